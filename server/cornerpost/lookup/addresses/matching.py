@@ -1,0 +1,123 @@
+"""Comparison of addresses. A part that both addresses state must agree."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from cornerpost.lookup.addresses.house_numbers import split_house_number
+from cornerpost.lookup.addresses.parsing import (
+    Locality,
+    StreetAddress,
+    parse_address,
+    parse_locality,
+)
+from cornerpost.lookup.addresses.streets import Street
+
+# "12 OAK" is as likely as "12 OAK ST" to mean Oak St, but less likely than "12 OAK CT" to mean
+# Oak Ct.
+_COMMONLY_OMITTED_TYPES = frozenset({"AVE", "BLVD", "DR", "RD", "ST"})
+
+
+def parse_requested_address(typed_address: str, matched_address: str) -> StreetAddress | None:
+    """Parse the geocoder's address, restoring a unit, direction or type that it dropped."""
+    typed, matched = _parse_pair(typed_address, matched_address)
+    if typed is None or matched is None:
+        return matched
+    street = matched.street
+    if typed.street.name == street.name:
+        source = street if street.directions else typed.street
+        street = replace(
+            street,
+            pre_direction=source.pre_direction,
+            post_direction=source.post_direction,
+            street_type=street.street_type or typed.street.street_type,
+        )
+    return replace(matched, street=street, unit=typed.unit or matched.unit)
+
+
+def is_address_changed(typed_address: str, matched_address: str) -> bool:
+    """Return whether the geocoder changed the number, a direction, the name or a typed type."""
+    typed, matched = _parse_pair(typed_address, matched_address)
+    return (
+        typed is None
+        or matched is None
+        or typed.number != matched.number
+        or not is_same_street(typed.street, matched.street)
+        or (
+            typed.street.name == matched.street.name
+            and typed.street.directions != matched.street.directions
+        )
+    )
+
+
+def is_same_street(first: Street, second: Street) -> bool:
+    """Return whether the streets agree in every part that both state."""
+    return _count_street_differences(first, second) is not None
+
+
+def find_best_matches(
+    requested: StreetAddress, site_addresses: Sequence[str], locality: Locality
+) -> list[int]:
+    """Return the indexes of the `site_addresses` that match `requested` equally well."""
+    ranks: dict[int, tuple[int, bool]] = {}
+    units: dict[int, str] = {}
+    for index, text in enumerate(site_addresses):
+        number_parts = split_house_number(text.upper())
+        if number_parts is None or not number_parts[0].includes(requested.number):
+            continue
+        site = parse_address(text, locality)
+        if site is None:
+            continue
+        difference_count = _count_street_differences(requested.street, site.street)
+        if difference_count is not None:
+            ranks[index] = (difference_count, site.number != requested.number)
+            units[index] = site.unit
+    best_rank = min(ranks.values(), default=None)
+    indexes = [index for index, rank in ranks.items() if rank == best_rank]
+    same_unit_indexes = [index for index in indexes if units[index] == requested.unit]
+    is_other_unit = len(indexes) == 1 and requested.unit and units[indexes[0]]
+    return same_unit_indexes or ([] if is_other_unit else indexes)
+
+
+def _parse_pair(
+    typed_address: str, matched_address: str
+) -> tuple[StreetAddress | None, StreetAddress | None]:
+    locality = parse_locality(matched_address)
+    return parse_address(typed_address, locality), parse_address(matched_address, locality)
+
+
+def _count_street_differences(requested: Street, site: Street) -> int | None:
+    """Count the parts that only one street states. Return None if a stated part conflicts."""
+    if requested.name != site.name:
+        return 1 if _is_type_in_name(requested, site) or _is_type_in_name(site, requested) else None
+    if not _are_directions_compatible(requested, site):
+        return None
+    if requested.street_type and site.street_type and requested.street_type != site.street_type:
+        return None
+    is_type_equivalent = requested.street_type == site.street_type or (
+        requested.street_type in _COMMONLY_OMITTED_TYPES
+    )
+    return (
+        (not is_type_equivalent)
+        + (requested.directions != site.directions)
+        + (requested.pre_direction != site.pre_direction)
+    )
+
+
+def _is_type_in_name(short: Street, full: Street) -> bool:
+    """Return whether `short` is `full` without its type, as W COURT is for W COURT ST."""
+    return (
+        short.pre_direction + short.name + short.street_type == full.pre_direction + full.name
+        and bool(short.street_type and full.street_type)
+        and short.post_direction == full.post_direction
+    )
+
+
+def _are_directions_compatible(first: Street, second: Street) -> bool:
+    """Allow an omitted direction, and a single direction on either side of the name."""
+    if len(first.directions) == len(second.directions):
+        return first.directions == second.directions
+    return (
+        not (first.directions and second.directions)
+        or first.pre_direction == second.pre_direction
+        or first.post_direction == second.post_direction
+    )

@@ -1,0 +1,42 @@
+"""Selection and description of a lot from parcel layer rows. No I/O."""
+
+from cornerpost.lookup.lots.description import describe_lot
+from cornerpost.lookup.lots.models import (
+    Building,
+    BuildingKind,
+    Envelope,
+    GeocodedAddress,
+    LatLon,
+    Lot,
+    LotLine,
+    LotLineRole,
+    Neighbor,
+    ParcelCandidate,
+    ParcelRecord,
+    Rings,
+)
+from cornerpost.lookup.lots.projection import compute_parcel_envelope, compute_point_envelope
+from cornerpost.lookup.lots.selection import find_candidate, rank_candidates, select_parcel
+from cornerpost.lookup.lots.surroundings import NEIGHBOR_MARGIN_FEET
+
+__all__ = [
+    "NEIGHBOR_MARGIN_FEET",
+    "Building",
+    "BuildingKind",
+    "Envelope",
+    "GeocodedAddress",
+    "LatLon",
+    "Lot",
+    "LotLine",
+    "LotLineRole",
+    "Neighbor",
+    "ParcelCandidate",
+    "ParcelRecord",
+    "Rings",
+    "compute_parcel_envelope",
+    "compute_point_envelope",
+    "describe_lot",
+    "find_candidate",
+    "rank_candidates",
+    "select_parcel",
+]

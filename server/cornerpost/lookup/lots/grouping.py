@@ -1,0 +1,86 @@
+"""Grouping of a ring's straight segments into the sides that a person would name."""
+
+from itertools import accumulate, pairwise
+
+from cornerpost.lookup.lots.sides import Side, join_sides, measure_turn
+
+_MIN_CORNER_DEGREES = 35.0
+# A curve that turns this much within _MAX_ROUNDED_CORNER_FEET is a corner between two sides.
+_MIN_ROUNDED_CORNER_DEGREES = 55.0
+_MAX_ROUNDED_CORNER_FEET = 70.0
+_MIN_SIDE_FEET = 6.0
+_MAX_CHAMFER_FEET = 30.0
+_MAX_CHAMFER_DEGREES = 70.0
+
+
+def group_segments(segments: list[Side]) -> list[Side]:
+    """Return at least two sides that cover `segments` once, ordered by start index."""
+    groups = [part for group in _split_at_corners(segments) for part in _split_curve(group)]
+    if len(groups) == 1:
+        middle = len(segments) // 2
+        groups = [segments[:middle], segments[middle:]]
+    sides = _merge_minor_sides([join_sides(group) for group in groups])
+    return sorted(sides, key=lambda side: side.start_index)
+
+
+def _split_at_corners(segments: list[Side]) -> list[list[Side]]:
+    starts = [
+        index for index, segment in enumerate(segments) if _is_corner(segments[index - 1], segment)
+    ] or [0]
+    wrapped = segments + segments
+    return [wrapped[start:end] for start, end in pairwise([*starts, starts[0] + len(segments)])]
+
+
+def _is_corner(previous: Side, following: Side) -> bool:
+    return (
+        previous.gap_kind != following.gap_kind
+        or abs(measure_turn(previous, following)) >= _MIN_CORNER_DEGREES
+    )
+
+
+def _split_curve(segments: list[Side]) -> list[list[Side]]:
+    """Split `segments` at the middle of each rounded corner."""
+    turns = [measure_turn(previous, following) for previous, following in pairwise(segments)]
+    headings = [0.0, *accumulate(turns)]
+    distances = [0.0, *accumulate(segment.length for segment in segments)]
+    windows = [
+        (headings[last] - headings[first], first, last)
+        for first in range(len(segments))
+        for last in range(first + 1, len(segments))
+        if distances[last] - distances[first + 1] <= _MAX_ROUNDED_CORNER_FEET
+    ]
+    turn, first, last = max(windows, default=(0.0, 0, 0))
+    if turn < _MIN_ROUNDED_CORNER_DEGREES:
+        return [segments]
+    middle = next(
+        index
+        for index in range(first + 1, last + 1)
+        if headings[index] - headings[first] > turn / 2
+    )
+    return _split_curve(segments[:middle]) + _split_curve(segments[middle:])
+
+
+def _merge_minor_sides(sides: list[Side]) -> list[Side]:
+    """Join each short jog and each clipped corner to the longer of the sides beside it."""
+    while len(sides) > 3:
+        index = next((index for index in range(len(sides)) if _is_minor(sides, index)), None)
+        if index is None:
+            break
+        minor, following, *others, previous = sides[index:] + sides[:index]
+        if previous.length >= following.length:
+            sides = [join_sides([previous, minor]), following, *others]
+        else:
+            sides = [previous, join_sides([minor, following]), *others]
+    return sides
+
+
+def _is_minor(sides: list[Side], index: int) -> bool:
+    previous, side, following = sides[index - 1], sides[index], sides[(index + 1) % len(sides)]
+    is_chamfer = (
+        side.length <= min(_MAX_CHAMFER_FEET, previous.length, following.length)
+        and previous.gap_kind == following.gap_kind != "shared"
+        and side.gap_kind != "shared"
+        and 0 < measure_turn(previous, side) < _MAX_CHAMFER_DEGREES
+        and 0 < measure_turn(side, following) < _MAX_CHAMFER_DEGREES
+    )
+    return side.length < _MIN_SIDE_FEET or is_chamfer

@@ -1,0 +1,77 @@
+"""Inputs and results of lot selection. Result rings are open and counterclockwise."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Literal, NamedTuple
+
+LatLon = tuple[float, float]
+# ArcGIS rings of [longitude, latitude, ...] positions.
+Rings = Sequence[Sequence[Sequence[float]]]
+LotLineRole = Literal["front", "street_side", "side_rear", "alley", "unknown"]
+BuildingKind = Literal["house", "garage", "shed"]
+
+
+class Envelope(NamedTuple):
+    west: float
+    south: float
+    east: float
+    north: float
+
+
+@dataclass(frozen=True, slots=True)
+class ParcelRecord:
+    """One row of a parcel layer."""
+
+    parcel_id: str | None
+    site_address: str | None
+    rings: Rings
+
+
+@dataclass(frozen=True, slots=True)
+class GeocodedAddress:
+    typed_address: str
+    matched_address: str
+    lat: float
+    lon: float
+
+
+@dataclass(frozen=True, slots=True)
+class ParcelCandidate:
+    candidate_id: str
+    site_address: str | None
+    polygon: list[LatLon]
+
+
+@dataclass(frozen=True, slots=True)
+class LotLine:
+    """The edges from vertex `start_index` forward to vertex `end_index`, wrapping."""
+
+    start_index: int
+    end_index: int
+    role: LotLineRole
+    street_name: str | None
+    adjoining_addresses: list[str]
+
+
+@dataclass(frozen=True, slots=True)
+class Building:
+    kind: BuildingKind
+    polygon: list[LatLon]
+
+
+@dataclass(frozen=True, slots=True)
+class Neighbor:
+    site_address: str | None
+    polygon: list[LatLon]
+
+
+@dataclass(frozen=True, slots=True)
+class Lot:
+    polygon: list[LatLon]
+    holes: list[list[LatLon]]
+    other_parts: list[list[LatLon]]
+    parcel_id: str | None
+    site_address: str | None
+    lot_lines: list[LotLine]
+    buildings: list[Building]
+    neighbors: list[Neighbor]

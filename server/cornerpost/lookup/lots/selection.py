@@ -1,0 +1,132 @@
+"""Choice of one parcel by site address, and of candidates when no single parcel matches."""
+
+import hashlib
+from collections.abc import Sequence
+
+import numpy as np
+
+from cornerpost.lookup.addresses import (
+    StreetAddress,
+    find_best_matches,
+    is_same_street,
+    parse_address,
+    parse_locality,
+    parse_requested_address,
+)
+from cornerpost.lookup.lots.models import GeocodedAddress, ParcelCandidate, ParcelRecord
+from cornerpost.lookup.lots.projection import LocalPlane
+from cornerpost.lookup.lots.shapes import build_polygons, unproject_outline
+from cornerpost.lookup.lots.site_addresses import format_site_address
+
+_ShapeKey = tuple[tuple[float, float], ...]
+
+# House numbers that differ by at most this much are within a few lots of each other.
+_NEARBY_NUMBER_DIFFERENCE = 20
+_UNRELATED_ADDRESS_RANK = _NEARBY_NUMBER_DIFFERENCE + 1
+
+
+def select_parcel(records: Sequence[ParcelRecord], address: GeocodedAddress) -> ParcelRecord | None:
+    """Return the one lot whose site address matches `address`. Distance never decides.
+
+    Several matching rows are one lot if they have the same shape, or if they have the same
+    parcel id and touch.
+    """
+    requested = parse_requested_address(address.typed_address, address.matched_address)
+    if requested is None:
+        return None
+    site_addresses = [record.site_address or "" for record in records]
+    indexes = find_best_matches(requested, site_addresses, parse_locality(address.matched_address))
+    matches = list(
+        {_compute_shape_key(records[index]): records[index] for index in indexes}.values()
+    )
+    if not matches:
+        return None
+    plane = LocalPlane(address.lat, address.lon)
+    first = matches[0]
+    if len(matches) == 1:
+        return first if build_polygons(first.rings, plane) else None
+    if not first.parcel_id or any(match.parcel_id != first.parcel_id for match in matches):
+        return None
+    rings = [ring for match in matches for ring in match.rings]
+    is_contiguous = len(build_polygons(rings, plane)) == 1
+    return ParcelRecord(first.parcel_id, first.site_address, rings) if is_contiguous else None
+
+
+def rank_candidates(
+    records: Sequence[ParcelRecord], address: GeocodedAddress, limit: int
+) -> list[ParcelCandidate]:
+    """Return at most `limit` lots of distinct shape, likeliest first."""
+    plane = LocalPlane(address.lat, address.lon)
+    locality = parse_locality(address.matched_address)
+    candidates: dict[_ShapeKey, ParcelCandidate] = {}
+    for record in _sort_by_likelihood(records, address, plane):
+        if len(candidates) == limit:
+            break
+        shape_key = _compute_shape_key(record)
+        if shape_key not in candidates and (polygons := build_polygons(record.rings, plane)):
+            candidates[shape_key] = ParcelCandidate(
+                _compute_candidate_id(record),
+                format_site_address(record.site_address, locality),
+                unproject_outline(polygons[0], plane),
+            )
+    return list(candidates.values())
+
+
+def find_candidate(records: Sequence[ParcelRecord], candidate_id: str) -> ParcelRecord | None:
+    """Return the row to which `rank_candidates` gave `candidate_id`."""
+    for record in records:
+        if any(record.rings) and _compute_candidate_id(record) == candidate_id:
+            lon, lat = _compute_center(record)
+            return record if build_polygons(record.rings, LocalPlane(lat, lon)) else None
+    return None
+
+
+def _sort_by_likelihood(
+    records: Sequence[ParcelRecord], address: GeocodedAddress, plane: LocalPlane
+) -> list[ParcelRecord]:
+    """Sort by address similarity, then by distance to the geocoded point or the likeliest lot."""
+    records = [record for record in records if any(record.rings)]
+    if not records:
+        return []
+    locality = parse_locality(address.matched_address)
+    requested = parse_requested_address(address.typed_address, address.matched_address)
+    ranks = [
+        _rank_address(requested, parse_address(record.site_address or "", locality))
+        for record in records
+    ]
+    centers = plane.project_positions(map(_compute_center, records))
+    distances = np.linalg.norm(centers, axis=1)
+    if min(ranks) < _UNRELATED_ADDRESS_RANK:
+        likeliest_center = centers[np.lexsort((distances, ranks))[0]]
+        distances = np.minimum(distances, np.linalg.norm(centers - likeliest_center, axis=1))
+    return [records[index] for index in np.lexsort((distances, ranks))]
+
+
+def _rank_address(requested: StreetAddress | None, site: StreetAddress | None) -> int:
+    """Return 0 for the same address, 1 for its number on another street, and more for others."""
+    if requested is None or site is None:
+        return _UNRELATED_ADDRESS_RANK
+    is_on_street = is_same_street(requested.street, site.street)
+    if site.number.includes(requested.number):
+        return 0 if is_on_street else 1
+    if is_on_street and site.number.has_same_parity(requested.number):
+        return min(abs(site.number.first - requested.number.first), _UNRELATED_ADDRESS_RANK)
+    return _UNRELATED_ADDRESS_RANK
+
+
+def _compute_center(record: ParcelRecord) -> tuple[float, float]:
+    """Return the mean longitude and latitude of the longest ring of `record`."""
+    longitudes, latitudes, *_ = zip(*max(record.rings, key=len), strict=False)
+    return sum(longitudes) / len(longitudes), sum(latitudes) / len(latitudes)
+
+
+def _compute_shape_key(record: ParcelRecord) -> _ShapeKey:
+    """Identify a shape regardless of ring order, winding and start vertex."""
+    return tuple(sorted({(position[0], position[1]) for ring in record.rings for position in ring}))
+
+
+def _compute_candidate_id(record: ParcelRecord) -> str:
+    """Hash the whole row, because parcel ids and addresses both repeat."""
+    identity = ascii((record.parcel_id, record.site_address)).encode()
+    coordinates = np.array(_compute_shape_key(record), dtype="<f8").tobytes()
+    return hashlib.blake2b(identity + coordinates, digest_size=8).hexdigest()

@@ -1,0 +1,111 @@
+"""The parcels around a lot, as one array of edges for ray casting."""
+
+from collections.abc import Sequence
+from functools import cached_property
+
+import numpy as np
+from numpy.typing import NDArray
+
+from cornerpost.lookup.addresses import Locality, StreetAddress, find_house_number, parse_address
+from cornerpost.lookup.lots.models import ParcelRecord
+from cornerpost.lookup.lots.projection import FloatArray, IndexArray, LocalPlane
+
+# The range of a ray. The caller supplies every parcel within this distance of the lot.
+NEIGHBOR_MARGIN_FEET = 130.0
+# Bounds the size of the rays-by-edges arrays.
+_RAY_BATCH_SIZE = 64
+
+
+class Surroundings:
+    """The edges of `records`, in a `plane` whose origin is the geocoded point.
+
+    Rays ignore parcels that contain `lot_point` (the lot itself and rows stacked on it), and an
+    unnumbered parcel that contains the geocoded point, which is a street drawn as a parcel.
+    """
+
+    def __init__(
+        self,
+        records: Sequence[ParcelRecord],
+        plane: LocalPlane,
+        lot_point: FloatArray,
+        locality: Locality,
+    ) -> None:
+        self.records = [record for record in records if any(record.rings)]
+        self._locality = locality
+        rings = [ring for record in self.records for ring in record.rings if ring]
+        ring_sizes = np.array([len(ring) for ring in rings], dtype=np.intp)
+        ring_ends = ring_sizes.cumsum()
+        self._starts = plane.project_positions(position for ring in rings for position in ring)
+        self._ends = np.roll(self._starts, -1, axis=0)
+        self._ends[ring_ends - 1] = self._starts[ring_ends - ring_sizes]
+
+        sizes = np.array([sum(map(len, record.rings)) for record in self.records], dtype=np.intp)
+        self._first_edge_indexes = sizes.cumsum() - sizes
+        self._record_indexes = np.repeat(np.arange(len(sizes)), sizes)
+        self._is_ignored = self._test_containment(lot_point)
+        for index in np.flatnonzero(self._test_containment(np.zeros(2))):
+            if find_house_number(self.records[index].site_address or "") is None:
+                self._is_ignored[index] = True
+
+    @cached_property
+    def addresses(self) -> list[StreetAddress | None]:
+        """The parsed site address of each record; None for an ignored or unnumbered one."""
+        return [
+            None if is_ignored else parse_address(record.site_address or "", self._locality)
+            for record, is_ignored in zip(self.records, self._is_ignored, strict=True)
+        ]
+
+    def cast_rays(
+        self, origins: FloatArray, directions: FloatArray
+    ) -> tuple[FloatArray, IndexArray]:
+        """Return each ray's distance to the first parcel and that record's index.
+
+        `directions` are unit vectors. A ray that hits nothing gives infinity and -1.
+        """
+        distances = np.full(len(origins), np.inf)
+        record_indexes = np.full(len(origins), -1, dtype=np.intp)
+        for offset in range(0, len(origins), _RAY_BATCH_SIZE):
+            batch = slice(offset, offset + _RAY_BATCH_SIZE)
+            rays, records, hit_distances = self._intersect_rays(origins[batch], directions[batch])
+            np.minimum.at(distances[batch], rays, hit_distances)
+            is_first = hit_distances == distances[batch][rays]
+            record_indexes[batch][rays[is_first]] = records[is_first]
+        return distances, record_indexes
+
+    def measure_extents(
+        self, origin: FloatArray, axis: FloatArray
+    ) -> tuple[FloatArray, FloatArray]:
+        """Return each record's least and greatest coordinate along `axis`, from `origin`."""
+        coordinates = (self._starts - origin) @ axis
+        return (
+            np.minimum.reduceat(coordinates, self._first_edge_indexes),
+            np.maximum.reduceat(coordinates, self._first_edge_indexes),
+        )
+
+    def _intersect_rays(
+        self, origins: FloatArray, directions: FloatArray
+    ) -> tuple[IndexArray, IndexArray, FloatArray]:
+        rays, records, distances = self._find_crossings(origins, directions)
+        is_hit = ~self._is_ignored[records]
+        return rays[is_hit], records[is_hit], distances[is_hit]
+
+    def _test_containment(self, point: FloatArray) -> NDArray[np.bool_]:
+        """Return whether each record contains `point`, by the even-odd rule."""
+        _, records, _ = self._find_crossings(point[np.newaxis], np.array([[1.0, 0.0]]))
+        return (np.bincount(records, minlength=len(self.records)) % 2).astype(np.bool_)
+
+    def _find_crossings(
+        self, origins: FloatArray, directions: FloatArray
+    ) -> tuple[IndexArray, IndexArray, FloatArray]:
+        """Return the ray index, record index and distance of every crossing of an edge."""
+        normals = directions[:, ::-1] * (1, -1)
+        ray_offsets = (origins * normals).sum(axis=1, keepdims=True)
+        start_offsets = normals @ self._starts.T - ray_offsets
+        end_offsets = normals @ self._ends.T - ray_offsets
+        rays, edges = np.nonzero((start_offsets > 0) != (end_offsets > 0))
+        start_offsets, end_offsets = start_offsets[rays, edges], end_offsets[rays, edges]
+        fractions = (start_offsets / (start_offsets - end_offsets))[:, np.newaxis]
+        points = self._starts[edges] * (1 - fractions) + self._ends[edges] * fractions
+        distances = ((points - origins[rays]) * directions[rays]).sum(axis=1)
+        is_ahead = distances >= 0
+        return rays[is_ahead], self._record_indexes[edges[is_ahead]], distances[is_ahead]
