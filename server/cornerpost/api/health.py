@@ -1,0 +1,22 @@
+"""GET /health."""
+
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from cornerpost.api.resources import ResourcesDependency
+from cornerpost.api.schemas import ApiModel
+
+router = APIRouter()
+
+
+class Health(ApiModel):
+    status: Literal["ok"] = "ok"
+
+
+@router.get("/health")
+async def get_health(resources: ResourcesDependency) -> Health:
+    """Check that this worker can query its database."""
+    await resources.database.run_query(lambda session: session.execute(select(1)))
+    return Health()

@@ -1,0 +1,54 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import httpx2
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from cornerpost.api import health
+from cornerpost.api.body_limit import BodyLimitMiddleware
+from cornerpost.api.error_handlers import UnexpectedErrorMiddleware, register_error_handlers
+from cornerpost.api.errors import DatabaseUnavailableError, InternalError, describe_errors
+from cornerpost.api.rate_limit import RateLimiter
+from cornerpost.api.resources import Resources
+from cornerpost.coverage import routes as coverage_routes
+from cornerpost.database import Database
+from cornerpost.lookup import routes as lookup_routes
+from cornerpost.settings import Settings
+from cornerpost.upstream.client import create_http_client, create_live_transport
+
+
+def create_app(settings: Settings, transport: httpx2.AsyncBaseTransport) -> FastAPI:
+    """Build the API. Every request to the geocoder and the map layers goes through `transport`."""
+
+    @asynccontextmanager
+    async def open_resources(_app: FastAPI) -> AsyncIterator[dict[str, Resources]]:
+        database = Database(settings)
+        rate_limiter = RateLimiter(settings.lookups_per_minute)
+        async with create_http_client(transport) as http_client:
+            yield {"resources": Resources(settings, database, http_client, rate_limiter)}
+        await database.close()
+
+    app = FastAPI(
+        title="Cornerpost API",
+        version="1.0.0",
+        lifespan=open_resources,
+        responses=describe_errors(InternalError, DatabaseUnavailableError),
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.include_router(lookup_routes.router)
+    app.include_router(coverage_routes.router)
+    app.include_router(health.router)
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UnexpectedErrorMiddleware)
+    app.add_middleware(
+        CORSMiddleware, allow_origin_regex=settings.cors_origin_regex, allow_methods=["GET", "POST"]
+    )
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(Settings(), create_live_transport())

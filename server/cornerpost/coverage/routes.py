@@ -1,0 +1,30 @@
+"""GET /coverage and GET /cities/{cityId}."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Path
+
+from cornerpost.api.errors import CityNotFoundError, InvalidRequestError, describe_errors
+from cornerpost.api.resources import ResourcesDependency
+from cornerpost.coverage.repository import find_city_by_id, read_coverage
+from cornerpost.coverage.schemas import IDENTIFIER_PATTERN, City, Coverage
+
+router = APIRouter()
+
+
+@router.get("/coverage")
+async def get_coverage(resources: ResourcesDependency) -> Coverage:
+    """List the covered cities and the offices that supply the map data."""
+    return await resources.database.run_query(read_coverage)
+
+
+@router.get("/cities/{cityId}", responses=describe_errors(CityNotFoundError, InvalidRequestError))
+async def get_city(
+    city_id: Annotated[str, Path(alias="cityId", pattern=IDENTIFIER_PATTERN)],
+    resources: ResourcesDependency,
+) -> City:
+    """Return a city's rules, permit office and form template."""
+    city = await resources.database.run_query(lambda session: find_city_by_id(session, city_id))
+    if city is None:
+        raise CityNotFoundError
+    return city

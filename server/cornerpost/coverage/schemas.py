@@ -1,0 +1,137 @@
+"""Response bodies that describe cities, their rules and the data sources."""
+
+from typing import Annotated, Literal
+
+from pydantic import Field, NonNegativeFloat
+
+from cornerpost.api.schemas import ApiModel
+
+IDENTIFIER_PATTERN = r"^[a-z0-9-]+$"
+
+Identifier = Annotated[str, Field(pattern=IDENTIFIER_PATTERN)]
+StateCode = Annotated[str, Field(pattern=r"^[A-Z]{2}$")]
+WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$")]
+PartialDate = Annotated[str, Field(pattern=r"^\d{4}(-\d{2}){0,2}$")]
+DataKind = Literal["parcels", "buildings"]
+RuleCategory = Literal[
+    "height_front",
+    "height_side_rear",
+    "height_street_side",
+    "setback",
+    "neighbor_consent",
+    "fee",
+    "corner_visibility",
+    "material",
+    "finished_side",
+    "other",
+]
+
+
+class RuleContent(ApiModel):
+    category: RuleCategory
+    zone: Literal["front", "street_side", "side_rear", "any"]
+    limit_value: NonNegativeFloat | None = Field(description="Null: no number is on file.")
+    unit: Literal["ft", "usd"] | None = None
+    conditional_limit_value: NonNegativeFloat | None = Field(
+        default=None,
+        description="A greater height or smaller setback, allowed under the condition in `text`.",
+    )
+    requires_open: bool = False
+    min_open_percent: float | None = Field(default=None, gt=0, le=100)
+    prohibited_materials: list[str] = []
+    section: str | None = None
+    code_section_url: WebUrl
+    source_kind: Literal["code", "city_page", "secondary"]
+    source_date: PartialDate | None = None
+    text: str = Field(min_length=1)
+
+
+class Rule(RuleContent):
+    id: str
+
+
+class FormField(ApiModel):
+    label: str
+    kind: Literal["text", "checkbox", "signature"]
+    value_key: str | None = Field(
+        default=None, description="A value that the app knows. Null: left blank for ink."
+    )
+    column_span: int = Field(ge=1, le=12)
+
+
+class FormBlock(ApiModel):
+    title: str
+    fields: list[FormField]
+    notices: list[str] = Field(default=[], description="Printed above the block's fields.")
+
+
+class FormTemplate(ApiModel):
+    id: Identifier
+    title: str
+    blocks: list[FormBlock]
+
+
+class PermitOffice(ApiModel):
+    name: str | None
+    url: WebUrl | None
+    phone: str | None
+    address: str | None
+
+
+class CityForm(ApiModel):
+    """The city's own form and the page that leads to it."""
+
+    title: str | None
+    page_url: WebUrl
+
+
+class CityContent(ApiModel):
+    id: Identifier
+    name: str
+    state: StateCode
+    code_url: WebUrl
+    code_url_kind: Literal["code", "city_page", "home_page"]
+    permit_required: bool | None = Field(description="Null: the source is silent.")
+    permit_note: str | None
+    permit_office: PermitOffice
+    submittals: list[str]
+    form_template_id: Identifier | None = None
+    city_form: CityForm | None = None
+
+
+class City(CityContent):
+    rules: list[Rule]
+    form_template: FormTemplate | None
+
+
+class OnFile(ApiModel):
+    """Height limits, setback and fee count only when a number is on file."""
+
+    height_limits: bool
+    setback: bool
+    fee: bool
+    neighbor_consent: bool
+    permit_form: bool
+
+
+class CitySummary(ApiModel):
+    id: Identifier
+    name: str
+    state: StateCode
+    on_file: OnFile
+
+
+class SourceOffice(ApiModel):
+    id: Identifier
+    state: StateCode | None = Field(description="Null: nationwide.")
+    area: str
+    office_name: str
+    url: WebUrl
+    data_kind: DataKind
+    credit: str | None = Field(default=None, description="The notice that the terms ask for.")
+    terms_url: WebUrl | None = None
+
+
+class Coverage(ApiModel):
+    cities: list[CitySummary]
+    source_offices: list[SourceOffice]

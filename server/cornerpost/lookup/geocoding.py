@@ -1,0 +1,55 @@
+"""The first step of a lookup: from typed text to one address, or a short list to choose from."""
+
+import asyncio
+import logging
+import re
+
+import httpx2
+
+from cornerpost.api.errors import (
+    AddressNotFoundError,
+    GeocoderUnavailableError,
+    LookupTimeoutError,
+)
+from cornerpost.lookup.addresses import format_address
+from cornerpost.upstream.census import AddressMatch, geocode_address
+from cornerpost.upstream.client import UpstreamError
+
+MAX_ADDRESS_CANDIDATES = 10
+
+logger = logging.getLogger(__name__)
+
+
+def get_comparison_key(address: str) -> tuple[str, ...]:
+    return tuple(re.findall(r"\w+", address.casefold()))
+
+
+def narrow_matches(typed_address: str, matches: list[AddressMatch]) -> list[AddressMatch]:
+    """Drop repeated addresses, and keep only the exact match if there is one.
+
+    The app sends a chosen candidate back as `typed_address`, and the geocoder can answer it
+    with the same list. Preferring the exact match ends that cycle.
+    """
+    matches_by_key: dict[tuple[str, ...], AddressMatch] = {}
+    for match in matches:
+        matches_by_key.setdefault(get_comparison_key(format_address(match.matched_address)), match)
+    exact_match = matches_by_key.get(get_comparison_key(typed_address))
+    return [exact_match] if exact_match else list(matches_by_key.values())[:MAX_ADDRESS_CANDIDATES]
+
+
+async def find_address_matches(
+    client: httpx2.AsyncClient, typed_address: str, deadline: float
+) -> list[AddressMatch]:
+    """Return at least one match, or raise the ApiError that explains why there is none."""
+    try:
+        async with asyncio.timeout_at(deadline):
+            matches = await geocode_address(client, typed_address)
+    except TimeoutError:
+        logger.warning("Geocoder did not answer before the deadline")
+        raise LookupTimeoutError from None
+    except UpstreamError as error:
+        logger.warning("Geocoder failed: %r", error)
+        raise GeocoderUnavailableError from None
+    if not matches:
+        raise AddressNotFoundError
+    return narrow_matches(typed_address, matches)

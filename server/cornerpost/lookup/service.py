@@ -1,0 +1,132 @@
+"""Runs the steps of a lookup under one deadline: geocode, parcel search, then the extras."""
+
+import asyncio
+from dataclasses import dataclass, field
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from cornerpost.api.resources import Resources
+from cornerpost.coverage import repository
+from cornerpost.coverage.file_schemas import DataSource
+from cornerpost.coverage.schemas import City
+from cornerpost.lookup.addresses import format_address, is_address_changed
+from cornerpost.lookup.extras import fetch_footprints, fetch_neighbors
+from cornerpost.lookup.geocoding import find_address_matches
+from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, ParcelRecord, describe_lot
+from cornerpost.lookup.parcel_search import search_by_address, search_candidates
+from cornerpost.lookup.schemas import (
+    AddressCandidate,
+    LookupRequest,
+    LookupResponse,
+    LookupStatus,
+    Parcel,
+)
+from cornerpost.upstream.arcgis import Layer
+from cornerpost.upstream.census import AddressMatch
+from cornerpost.upstream.client import UpstreamError
+from cornerpost.upstream.fallback import query_with_fallback
+
+# Waiting stops this long before the deadline, which leaves time to build the response.
+RESPONSE_MARGIN_SECONDS = 0.1
+
+
+@dataclass(frozen=True)
+class ParcelOutcome:
+    status: LookupStatus
+    parcel: Parcel | None = None
+    candidates: list[ParcelCandidate] = field(default_factory=list)
+
+
+async def run_lookup(resources: Resources, request: LookupRequest) -> LookupResponse:
+    timeout_seconds = resources.settings.lookup_deadline_seconds - RESPONSE_MARGIN_SECONDS
+    deadline = asyncio.get_running_loop().time() + timeout_seconds
+    matches = await find_address_matches(resources.http_client, request.address, deadline)
+    if len(matches) > 1:
+        return await list_address_candidates(resources, matches, deadline)
+
+    match = matches[0]
+    city, sources = await resources.database.run_query(
+        lambda session: read_jurisdiction(session, match), deadline
+    )
+    address = GeocodedAddress(request.address, match.matched_address, match.lat, match.lon)
+    outcome = (
+        await resolve_parcel(resources, request, address, sources, deadline)
+        if city
+        else ParcelOutcome("uncovered")
+    )
+    return LookupResponse(
+        status=outcome.status,
+        city_id=city.id if city else None,
+        matched_address=format_address(match.matched_address),
+        address_changed=is_address_changed(request.address, match.matched_address),
+        lat=match.lat,
+        lon=match.lon,
+        city=city,
+        parcel=outcome.parcel,
+        parcel_candidates=outcome.candidates,
+    )
+
+
+async def list_address_candidates(
+    resources: Resources, matches: list[AddressMatch], deadline: float
+) -> LookupResponse:
+    city_names = await resources.database.run_query(repository.get_city_names, deadline)
+    candidates = [
+        AddressCandidate(
+            matched_address=format_address(match.matched_address),
+            city_name=city_names.get(match.place_geoid),
+        )
+        for match in matches
+    ]
+    return LookupResponse(status="choose_address", address_candidates=candidates)
+
+
+async def read_jurisdiction(
+    session: AsyncSession, match: AddressMatch
+) -> tuple[City | None, list[DataSource]]:
+    """Choose by GEOID: the postal city in the address is often another municipality."""
+    city = await repository.find_city_by_place(session, match.place_geoid)
+    return city, await repository.list_county_sources(session, match.county_geoid)
+
+
+async def resolve_parcel(
+    resources: Resources,
+    request: LookupRequest,
+    address: GeocodedAddress,
+    sources: list[DataSource],
+    deadline: float,
+) -> ParcelOutcome:
+    client = resources.http_client
+    source = next((source for source in sources if source.data_kind == "parcels"), None)
+    if source is None:
+        return ParcelOutcome("no_parcel")
+
+    async def search_layer(layer: Layer) -> ParcelRecord | list[ParcelCandidate]:
+        if request.list_candidates:
+            return await search_candidates(client, layer, address, candidate_id=None)
+        if request.candidate_id:
+            return await search_candidates(client, layer, address, request.candidate_id)
+        return await search_by_address(client, layer, address)
+
+    try:
+        layer, result = await query_with_fallback(source.layers, search_layer, deadline)
+    except UpstreamError:
+        return ParcelOutcome("parcel_unavailable")
+    if isinstance(result, list):
+        return ParcelOutcome("choose_parcel" if result else "no_parcel", candidates=result)
+
+    now = asyncio.get_running_loop().time()
+    extras_deadline = min(deadline, now + resources.settings.extras_timeout_seconds)
+    neighbors, footprints = await asyncio.gather(
+        fetch_neighbors(client, layer, result, extras_deadline),
+        fetch_footprints(client, sources, result, extras_deadline),
+    )
+    lot = describe_lot(result, address, neighbors, footprints.shapes)
+    parcel = Parcel(
+        **vars(lot),
+        source_office_id=source.id,
+        source_office_name=source.office_name,
+        credit=source.credit,
+        building_credit=footprints.credit if lot.buildings else None,
+    )
+    return ParcelOutcome("matched", parcel)

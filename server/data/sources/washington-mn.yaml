@@ -1,0 +1,21 @@
+id: washington-mn
+data_kind: parcels
+state: MN
+area: Washington County, MN
+county_geoids:
+- '27163'
+office_name: Metropolitan Council (MetroGIS)
+url: https://www.arcgis.com/home/item.html?id=136b28bd0d874076b702ca55b9aafffc
+layers:
+- url: https://arcgis.metc.state.mn.us/data1/rest/services/parcels/Parcels/FeatureServer/6
+  parcel_id_field: COUNTY_PIN
+  site_address_fields:
+  - ANUMBER
+  - ANUMBERSUF
+  - ST_PRE_DIR
+  - ST_PRE_TYP
+  - ST_NAME
+  - ST_POS_TYP
+  - ST_POS_DIR
+  is_house_number_numeric: true
+last_available_date: '2026-12-24'
