@@ -74,8 +74,9 @@ def find_best_matches(
     best_rank = min(ranks.values(), default=None)
     indexes = [index for index, rank in ranks.items() if rank == best_rank]
     same_unit_indexes = [index for index in indexes if units[index] == requested.unit]
-    is_other_unit = len(indexes) == 1 and requested.unit and units[indexes[0]]
-    return same_unit_indexes or ([] if is_other_unit else indexes)
+    return same_unit_indexes or [
+        index for index in indexes if not (requested.unit and units[index])
+    ]
 
 
 def _parse_pair(
@@ -96,18 +97,26 @@ def _count_street_differences(requested: Street, site: Street) -> int | None:
     is_type_equivalent = requested.street_type == site.street_type or (
         requested.street_type in _COMMONLY_OMITTED_TYPES
     )
-    return (
-        (not is_type_equivalent)
-        + (requested.directions != site.directions)
-        + (requested.pre_direction != site.pre_direction)
-    )
+    return (not is_type_equivalent) + _count_direction_differences(requested, site)
+
+
+def _count_direction_differences(first: Street, second: Street) -> int:
+    """Count an omitted direction as 2, and one on the other side of the name as 1."""
+    if first.directions != second.directions:
+        return 2
+    return int(first.pre_direction != second.pre_direction)
 
 
 def _is_type_in_name(short: Street, full: Street) -> bool:
-    """Return whether `short` is `full` without its type, as W COURT is for W COURT ST."""
+    """Return whether `short` is `full` without its type, as W COURT is for W COURT ST.
+
+    5TH AVE is not short for 5TH AVE CT, which is a court beside it.
+    """
     return (
         short.pre_direction + short.name + short.street_type == full.pre_direction + full.name
-        and bool(short.street_type and full.street_type)
+        and short.street_type not in _COMMONLY_OMITTED_TYPES
+        and full.street_type in _COMMONLY_OMITTED_TYPES
+        and bool(short.street_type)
         and short.post_direction == full.post_direction
     )
 

@@ -1,12 +1,13 @@
 """What the addresses of nearby lots show about the street along a side."""
 
+import statistics
 from collections import Counter
 from dataclasses import dataclass
 
 import numpy as np
 
 from cornerpost.lookup.addresses import Street, StreetAddress, is_same_street
-from cornerpost.lookup.lots.sides import Side
+from cornerpost.lookup.lots.sides import MAX_ALLEY_WIDTH_FEET, Side
 from cornerpost.lookup.lots.surroundings import Surroundings
 
 _ALIGNMENT_TOLERANCE_FEET = 10.0
@@ -24,6 +25,9 @@ class FrontingLot:
 
     address: StreetAddress
     is_opposite: bool
+    # Its extent along the side, from the side's midpoint.
+    start: float
+    end: float
 
 
 def find_fronting_lots(side: Side, surroundings: Surroundings) -> list[FrontingLot]:
@@ -35,7 +39,7 @@ def find_fronting_lots(side: Side, surroundings: Surroundings) -> list[FrontingL
     is_beside = abs(far_offsets) <= tolerances
     is_opposite = abs(near_offsets - side.gap) <= tolerances
     return [
-        FrontingLot(address, bool(is_opposite[index]))
+        FrontingLot(address, bool(is_opposite[index]), float(starts[index]), float(ends[index]))
         for index in np.flatnonzero(is_beside | is_opposite)
         if (address := surroundings.addresses[index])
     ]
@@ -67,26 +71,33 @@ def has_facing_lot(lots: list[FrontingLot], address: StreetAddress) -> bool:
     )
 
 
-def identify_street(
-    lots: list[FrontingLot], surroundings: Surroundings, front_street: Street
-) -> Street | None:
-    """Return the one street, other than `front_street`, that `lots` show to run along a side.
+def identify_street(side: Side, surroundings: Surroundings, front_street: Street) -> Street | None:
+    """Return the street, other than `front_street`, of most mid-block lots along `side`.
 
-    Most nearby lots addressed on that street must be among `lots`, with odd and even numbers on
-    opposite sides. That excludes the next cross street, whose corner lots are among them.
+    A corner lot is no evidence, because it can have the cross street's address.
     """
+    lots = find_fronting_lots(side, surroundings)
     nearby_counts = Counter(address.street for address in surroundings.addresses if address)
-    streets = []
-    for street, count in Counter(lot.address.street for lot in lots).items():
-        parities = {
-            (lot.address.number.first + lot.is_opposite) % 2
-            for lot in lots
-            if lot.address.street == street
-        }
-        is_along_side = len(parities) == 1 and count >= nearby_counts[street] * _MIN_FRONTING_SHARE
-        if is_along_side and not is_same_street(street, front_street):
-            streets.append(street)
+    fronting_counts = Counter(lot.address.street for lot in lots)
+    streets = statistics.multimode(
+        street
+        for lot in lots
+        if not is_same_street(street := lot.address.street, front_street)
+        and fronting_counts[street] >= nearby_counts[street] * _MIN_FRONTING_SHARE
+        and _is_mid_block(lot, lots, side)
+    )
     return streets[0] if len(streets) == 1 else None
+
+
+def _is_mid_block(lot: FrontingLot, lots: list[FrontingLot], side: Side) -> bool:
+    """Return whether the row continues at both ends of `lot`, leaving no room for a street."""
+    row = [(other.start, other.end) for other in lots if other.is_opposite == lot.is_opposite]
+    if not lot.is_opposite:
+        row.append((-side.length / 2, side.length / 2))
+    center = (lot.start + lot.end) / 2
+    has_previous = any(lot.start - MAX_ALLEY_WIDTH_FEET <= end < center for _, end in row)
+    has_following = any(center < start <= lot.end + MAX_ALLEY_WIDTH_FEET for start, _ in row)
+    return has_previous and has_following
 
 
 def _has_expected_parity(lot: FrontingLot, address: StreetAddress) -> bool:

@@ -1,5 +1,6 @@
 """Grouping of a ring's straight segments into the sides that a person would name."""
 
+from bisect import bisect_right
 from itertools import accumulate, pairwise
 
 from cornerpost.lookup.lots.sides import Side, join_sides, measure_turn
@@ -42,12 +43,11 @@ def _split_curve(segments: list[Side]) -> list[list[Side]]:
     """Split `segments` at the middle of each rounded corner."""
     turns = [measure_turn(previous, following) for previous, following in pairwise(segments)]
     headings = [0.0, *accumulate(turns)]
-    distances = [0.0, *accumulate(segment.length for segment in segments)]
+    distances = [0.0, *accumulate(segment.length for segment in segments[:-1])]
     windows = [
         (headings[last] - headings[first], first, last)
-        for first in range(len(segments))
-        for last in range(first + 1, len(segments))
-        if distances[last] - distances[first + 1] <= _MAX_ROUNDED_CORNER_FEET
+        for first, distance in enumerate(distances[1:])
+        for last in range(first + 1, bisect_right(distances, distance + _MAX_ROUNDED_CORNER_FEET))
     ]
     turn, first, last = max(windows, default=(0.0, 0, 0))
     if turn < _MIN_ROUNDED_CORNER_DEGREES:
@@ -61,13 +61,15 @@ def _split_curve(segments: list[Side]) -> list[list[Side]]:
 
 
 def _merge_minor_sides(sides: list[Side]) -> list[Side]:
-    """Join each short jog and each clipped corner to the longer of the sides beside it."""
+    """Join the sides across each short jog, and each clipped corner to its longer neighbor."""
     while len(sides) > 3:
         index = next((index for index in range(len(sides)) if _is_minor(sides, index)), None)
         if index is None:
             break
         minor, following, *others, previous = sides[index:] + sides[:index]
-        if previous.length >= following.length:
+        if len(others) > 1 and not _is_corner(previous, following):
+            sides = [join_sides([previous, minor, following]), *others]
+        elif previous.length >= following.length:
             sides = [join_sides([previous, minor]), following, *others]
         else:
             sides = [previous, join_sides([minor, following]), *others]

@@ -18,7 +18,7 @@ class Envelope(NamedTuple):
     north: float
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class ParcelRecord:
     """One row of a parcel layer."""
 
@@ -27,7 +27,7 @@ class ParcelRecord:
     rings: Rings
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class GeocodedAddress:
     typed_address: str
     matched_address: str
@@ -35,14 +35,14 @@ class GeocodedAddress:
     lon: float
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class ParcelCandidate:
     candidate_id: str
     site_address: str | None
     polygon: list[LatLon]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class LotLine:
     """The edges from vertex `start_index` forward to vertex `end_index`, wrapping."""
 
@@ -53,19 +53,19 @@ class LotLine:
     adjoining_addresses: list[str]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Building:
     kind: BuildingKind
     polygon: list[LatLon]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Neighbor:
     site_address: str | None
     polygon: list[LatLon]
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Lot:
     polygon: list[LatLon]
     holes: list[list[LatLon]]

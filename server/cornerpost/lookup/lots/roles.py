@@ -87,7 +87,7 @@ def _classify_side(
         return SideRole("alley")
     if _is_gap_enclosed(side, surroundings):
         return SideRole("unknown")
-    street = identify_street(find_fronting_lots(side, surroundings), surroundings, front_street)
+    street = identify_street(side, surroundings, front_street)
     is_rear = abs(measure_turn(front, side)) > 180 - _MAX_PARALLEL_DEGREES
     if street is None and (is_rear or math.isinf(side.gap)):
         # Water, a railway and unmapped land look the same as a street without addresses.
@@ -101,4 +101,5 @@ def _is_gap_enclosed(side: Side, surroundings: Surroundings) -> bool:
     distances, _ = surroundings.cast_rays(
         np.array([origin, origin]), np.array([side.direction, -side.direction])
     )
-    return bool(distances.max() < side.length / 2 + NEIGHBOR_MARGIN_FEET)
+    near_end, far_end = sorted((distances - side.length / 2).tolist())
+    return bool(near_end <= MAX_ALLEY_WIDTH_FEET and far_end <= NEIGHBOR_MARGIN_FEET)

@@ -36,20 +36,7 @@ def select_parcel(records: Sequence[ParcelRecord], address: GeocodedAddress) -> 
         return None
     site_addresses = [record.site_address or "" for record in records]
     indexes = find_best_matches(requested, site_addresses, parse_locality(address.matched_address))
-    matches = list(
-        {_compute_shape_key(records[index]): records[index] for index in indexes}.values()
-    )
-    if not matches:
-        return None
-    plane = LocalPlane(address.lat, address.lon)
-    first = matches[0]
-    if len(matches) == 1:
-        return first if build_polygons(first.rings, plane) else None
-    if not first.parcel_id or any(match.parcel_id != first.parcel_id for match in matches):
-        return None
-    rings = [ring for match in matches for ring in match.rings]
-    is_contiguous = len(build_polygons(rings, plane)) == 1
-    return ParcelRecord(first.parcel_id, first.site_address, rings) if is_contiguous else None
+    return _merge_rows([records[index] for index in indexes], LocalPlane(address.lat, address.lon))
 
 
 def rank_candidates(
@@ -79,6 +66,24 @@ def find_candidate(records: Sequence[ParcelRecord], candidate_id: str) -> Parcel
             lon, lat = _compute_center(record)
             return record if build_polygons(record.rings, LocalPlane(lat, lon)) else None
     return None
+
+
+def _merge_rows(rows: list[ParcelRecord], plane: LocalPlane) -> ParcelRecord | None:
+    """Return `rows` as one lot with the attributes that they share, or None if they are not one."""
+    rings_by_shape = {_compute_shape_key(row): row.rings for row in rows}
+    merged = ParcelRecord(
+        _find_common_value([row.parcel_id for row in rows]),
+        _find_common_value([row.site_address for row in rows]),
+        [ring for rings in rings_by_shape.values() for ring in rings],
+    )
+    part_count = len(build_polygons(merged.rings, plane))
+    if len(rings_by_shape) == 1:
+        return merged if part_count > 0 else None
+    return merged if merged.parcel_id and part_count == 1 else None
+
+
+def _find_common_value(values: list[str | None]) -> str | None:
+    return values[0] if len(set(values)) == 1 else None
 
 
 def _sort_by_likelihood(

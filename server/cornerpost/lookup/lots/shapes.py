@@ -30,7 +30,7 @@ def list_polygons(geometry: Geometry) -> list[Polygon]:
 def extract_vertices(ring: LinearRing) -> FloatArray:
     """Return the vertices of `ring`: open, counterclockwise and without consecutive repeats."""
     closed = shapely.get_coordinates(ring)[:: 1 if ring.is_ccw else -1]
-    is_distinct = abs(closed[1:] - closed[:-1]).max(axis=1) > _TOUCH_TOLERANCE_FEET / 2
+    is_distinct = (closed[1:] != closed[:-1]).any(axis=1)
     vertices: FloatArray = closed[:-1][is_distinct]
     return vertices
 
@@ -57,4 +57,5 @@ def _combine_outlines(outlines: list[Polygon]) -> Geometry:
         is_hole = is_reversed and combined.contains(region.representative_point())
         combined = combined.difference(region) if is_hole else combined.union(region)
     dilated = combined.buffer(_TOUCH_TOLERANCE_FEET, join_style="mitre")
-    return dilated.buffer(-_TOUCH_TOLERANCE_FEET, join_style="mitre")
+    eroded = dilated.buffer(-_TOUCH_TOLERANCE_FEET, join_style="mitre")
+    return eroded.simplify(_TOUCH_TOLERANCE_FEET / 2)

@@ -26,7 +26,10 @@ _OBLIQUE_RAY_ANGLE = math.radians(40)
 
 @dataclass(frozen=True)
 class Side:
-    """Consecutive edges of a counterclockwise ring, with the gap at points along them."""
+    """Consecutive edges of a counterclockwise ring, with the gap at points along them.
+
+    `start` and `end` give the side's line: the part that makes up most of it, or else its chord.
+    """
 
     start_index: int
     end_index: int
@@ -72,12 +75,15 @@ def measure_turn(first: Side, second: Side) -> float:
 
 def join_sides(sides: list[Side]) -> Side:
     """Return consecutive `sides` as one."""
+    length = sum(side.length for side in sides)
+    longest = max(sides, key=lambda side: side.length)
+    first, last = (longest, longest) if longest.length > length / 2 else (sides[0], sides[-1])
     return Side(
         sides[0].start_index,
         sides[-1].end_index,
-        sides[0].start,
-        sides[-1].end,
-        sum(side.length for side in sides),
+        first.start,
+        last.end,
+        length,
         [gap for side in sides for gap in side.gaps],
         list(dict.fromkeys(index for side in sides for index in side.adjoining_indexes)),
     )

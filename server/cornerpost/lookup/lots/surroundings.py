@@ -12,8 +12,8 @@ from cornerpost.lookup.lots.projection import FloatArray, IndexArray, LocalPlane
 
 # The range of a ray. The caller supplies every parcel within this distance of the lot.
 NEIGHBOR_MARGIN_FEET = 130.0
-# Bounds the size of the rays-by-edges arrays.
-_RAY_BATCH_SIZE = 64
+# Rays are cast in batches, which bounds memory beside a parcel with very many edges.
+_MAX_RAY_EDGE_PAIRS = 100_000
 
 
 class Surroundings:
@@ -64,12 +64,14 @@ class Surroundings:
         """
         distances = np.full(len(origins), np.inf)
         record_indexes = np.full(len(origins), -1, dtype=np.intp)
-        for offset in range(0, len(origins), _RAY_BATCH_SIZE):
-            batch = slice(offset, offset + _RAY_BATCH_SIZE)
-            rays, records, hit_distances = self._intersect_rays(origins[batch], directions[batch])
-            np.minimum.at(distances[batch], rays, hit_distances)
-            is_first = hit_distances == distances[batch][rays]
-            record_indexes[batch][rays[is_first]] = records[is_first]
+        batch_size = max(1, _MAX_RAY_EDGE_PAIRS // max(1, len(self._starts)))
+        for offset in range(0, len(origins), batch_size):
+            batch = slice(offset, offset + batch_size)
+            rays, records, hit_distances = self._find_crossings(origins[batch], directions[batch])
+            is_hit = ~self._is_ignored[records]
+            np.minimum.at(distances, offset + rays[is_hit], hit_distances[is_hit])
+            is_first = is_hit & (hit_distances == distances[offset + rays])
+            record_indexes[offset + rays[is_first]] = records[is_first]
         return distances, record_indexes
 
     def measure_extents(
@@ -81,13 +83,6 @@ class Surroundings:
             np.minimum.reduceat(coordinates, self._first_edge_indexes),
             np.maximum.reduceat(coordinates, self._first_edge_indexes),
         )
-
-    def _intersect_rays(
-        self, origins: FloatArray, directions: FloatArray
-    ) -> tuple[IndexArray, IndexArray, FloatArray]:
-        rays, records, distances = self._find_crossings(origins, directions)
-        is_hit = ~self._is_ignored[records]
-        return rays[is_hit], records[is_hit], distances[is_hit]
 
     def _test_containment(self, point: FloatArray) -> NDArray[np.bool_]:
         """Return whether each record contains `point`, by the even-odd rule."""
