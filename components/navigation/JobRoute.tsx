@@ -1,0 +1,56 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import type { ComponentType, ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { Job } from '@/lib/jobs/schema';
+import { useJob, useJobStore } from '@/lib/jobs/store';
+import { listNewSegments } from '@/lib/plan/segments';
+
+import { NotFoundScreen } from './NotFoundScreen';
+import { getJobHref } from './routes';
+
+type Props = { screen: ComponentType<{ job: Job }>; requiresFence?: boolean };
+
+/** Resolves the route's `jobId` and renders `screen` with that job. */
+export function JobRoute({ screen: JobScreen, requiresFence }: Props): ReactElement {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const job = useJob(jobId);
+  const isLoaded = useJobStore((state) => state.isLoaded);
+
+  if (!job && isLoaded) {
+    return (
+      <NotFoundScreen
+        title="This job isn’t here"
+        message="It may have been deleted, or saved on another device."
+      />
+    );
+  }
+  if (!job) {
+    return (
+      <Screen header={<ScreenHeader title="" />}>
+        <LoadingState message="Opening your plan…" />
+      </Screen>
+    );
+  }
+  if (requiresFence && listNewSegments(job.plan).length === 0) {
+    return (
+      <Screen header={<ScreenHeader title="" />}>
+        <EmptyState
+          icon={PencilRuler}
+          title="Draw your fence first"
+          message="Place at least two posts. The rules, materials and packet all follow from your plan."
+        >
+          <Button
+            label="Open the plan"
+            onPress={() => router.dismissTo(getJobHref(jobId, 'plot'))}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return <JobScreen key={job.id} job={job} />;
+}

@@ -1,0 +1,102 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactElement, useContext, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
+import { BUTTON_HEIGHT, FONT_FAMILY, RADIUS, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
+
+import { SheetContext } from './SheetContext';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+export type FieldProps = TextInputProps & {
+  label: string;
+  /** For a search field, whose icon and placeholder say what it is. */
+  isLabelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: LucideIcon;
+  /** A unit shown after the text, such as "ft". */
+  suffix?: string;
+};
+
+export function Field({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  icon: Icon,
+  suffix,
+  style,
+  ...inputProps
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = useContext(SheetContext) ? BottomSheetTextInput : TextInput;
+  const note = error ?? hint;
+  useAnnouncement(error);
+  return (
+    <Column gap="xs">
+      {!isLabelHidden && (
+        <Text variant="captionStrong" color="textMuted" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <Row
+        gap="sm"
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        {Icon && <Icon size={20} color={colors.textMuted} />}
+        <Input
+          aria-label={label}
+          accessibilityHint={note}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        />
+        {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
+      </Row>
+      {note !== undefined && (
+        <Text variant="caption" color={error === undefined ? 'textMuted' : 'fail'}>
+          {note}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.fail, boxShadow: `0 0 0 1px ${colors.fail}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: BUTTON_HEIGHT - 2,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 0,
+    fontFamily: FONT_FAMILY.regular,
+    fontSize: TEXT_STYLES.body.fontSize,
+    color: colors.text,
+  },
+  multiline: { textAlignVertical: 'top' },
+}));

@@ -1,0 +1,61 @@
+import { clampNumber } from '@/lib/utils/numbers';
+
+import { getCrossProduct, getDistance, type Point, subtractPoints, translatePoint } from './point';
+
+export type Segment = { start: Point; end: Point };
+
+/** The unit vector from start to end; (1, 0) for a zero-length segment. */
+export function getDirection({ start, end }: Segment): Point {
+  const length = getDistance(start, end);
+  if (length === 0) return { x: 1, y: 0 };
+  return { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
+}
+
+/** The unit normal on the left of the segment. It points into a counterclockwise ring. */
+export function getLeftNormal(segment: Segment): Point {
+  const direction = getDirection(segment);
+  return { x: -direction.y, y: direction.x };
+}
+
+export function getPointAtFraction({ start, end }: Segment, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+export function getPointAtOffset(segment: Segment, offsetFt: number): Point {
+  return translatePoint(segment.start, getDirection(segment), offsetFt);
+}
+
+/** The fraction, from 0 to 1, at which `segment` is closest to `point`. */
+export function getClosestFraction({ start, end }: Segment, point: Point): number {
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  const squaredLength = dx * dx + dy * dy;
+  if (squaredLength === 0) return 0;
+  return clampNumber(((point.x - start.x) * dx + (point.y - start.y) * dy) / squaredLength, 0, 1);
+}
+
+export function getClosestPoint(segment: Segment, point: Point): Point {
+  return getPointAtFraction(segment, getClosestFraction(segment, point));
+}
+
+export function getDistanceToSegment(segment: Segment, point: Point): number {
+  return getDistance(getClosestPoint(segment, point), point);
+}
+
+const PARALLEL_TOLERANCE = 1e-9;
+
+/** Where the infinite lines through `a` and `b` meet, as a fraction of each; null if parallel. */
+export function intersectLines(
+  a: Segment,
+  b: Segment,
+): { fractionA: number; fractionB: number } | null {
+  const vectorA = subtractPoints(a.end, a.start);
+  const vectorB = subtractPoints(b.end, b.start);
+  const determinant = getCrossProduct(vectorA, vectorB);
+  if (Math.abs(determinant) < PARALLEL_TOLERANCE) return null;
+  const startOffset = subtractPoints(b.start, a.start);
+  return {
+    fractionA: getCrossProduct(startOffset, vectorB) / determinant,
+    fractionB: getCrossProduct(startOffset, vectorA) / determinant,
+  };
+}

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import { parseJson } from '@/lib/storage/json';
+import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+import { enqueueWrite } from '@/lib/storage/writeQueue';
+
+import { type Job, jobSchema, SCHEMA_VERSION } from './schema';
+
+/** A stored record that this version cannot open. It stays in storage until the user deletes it. */
+export type UnreadableJob = { id: string; reason: 'corrupt' | 'newer_version' };
+
+const KEY_PREFIX = 'job:';
+
+/** At least one screenful of the job list, on a tablet too. */
+export const RECENT_JOB_COUNT = 18;
+
+/** Lets the list load its first screenful without reading every job. Its size is bounded. */
+const RECENT_JOB_IDS: Preference<string[]> = {
+  name: 'recentJobIds',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
+
+const newerVersionSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
+
+/** The ids of all stored jobs, starting with the most recently saved. */
+export async function listJobIds(): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  const ids = new Set(
+    keys.filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length)),
+  );
+  const recentIds = getPreference(RECENT_JOB_IDS).filter((id) => ids.has(id));
+  return [...new Set([...recentIds, ...ids])];
+}
+
+export async function readJob(id: string): Promise<Job | UnreadableJob> {
+  const text = await AsyncStorage.getItem(KEY_PREFIX + id).catch(() => null);
+  const record = parseJson(text ?? '');
+  const result = jobSchema.safeParse(record);
+  if (result.success) return result.data;
+  return { id, reason: newerVersionSchema.safeParse(record).success ? 'newer_version' : 'corrupt' };
+}
+
+export function writeJob(job: Job): void {
+  void enqueueWrite(KEY_PREFIX + job.id, JSON.stringify(job));
+  const recentIds = getPreference(RECENT_JOB_IDS);
+  if (recentIds[0] === job.id) return;
+  setPreference(RECENT_JOB_IDS, [...new Set([job.id, ...recentIds])].slice(0, RECENT_JOB_COUNT));
+}
+
+/** Resolves to whether the record was removed. */
+export function removeJob(id: string): Promise<boolean> {
+  return enqueueWrite(KEY_PREFIX + id, null);
+}

@@ -1,0 +1,71 @@
+import { TOLERANCE_FT } from '@/lib/geometry/point';
+import { getPointAtOffset, type Segment } from '@/lib/geometry/segment';
+import { memoizeByReference } from '@/lib/utils/memoize';
+import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
+
+import type { Gate, Plan } from './schema';
+import { listSegments, type PlanSegment } from './segments';
+
+/** A part of a segment between its posts and its gates. */
+export type Span = Segment & { lengthFt: number; bayCount: number };
+export type GateOpening = Segment & { gate: Gate };
+export type SegmentLayout = { segment: PlanSegment; spans: Span[]; openings: GateOpening[] };
+
+export type PlanLayout = {
+  /** Existing fence included. */
+  segmentLayouts: SegmentLayout[];
+  /** Gates that lost a post or their room. They are kept, and count in no quantity. */
+  invalidGates: Gate[];
+};
+
+export type PlanTotals = { lengthFt: number; segmentCount: number; gateCount: number };
+
+function splitSegment(segment: PlanSegment, plan: Plan): SegmentLayout {
+  const spans: Span[] = [];
+  const openings: GateOpening[] = [];
+  const getInterval = (startFt: number, endFt: number): Segment => ({
+    start: getPointAtOffset(segment, startFt),
+    end: getPointAtOffset(segment, endFt),
+  });
+  const addSpan = (startFt: number, endFt: number): void => {
+    const lengthFt = endFt - startFt;
+    if (lengthFt <= TOLERANCE_FT) return;
+    const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / plan.postSpacingFt));
+    spans.push({ ...getInterval(startFt, endFt), lengthFt, bayCount });
+  };
+
+  const gates = plan.gates
+    .filter((gate) => gate.startPostId === segment.start.id && gate.endPostId === segment.end.id)
+    .sort((a, b) => a.offsetFt - b.offsetFt);
+  let cursorFt = 0;
+  for (const gate of gates) {
+    const gateEndFt = gate.offsetFt + gate.widthFt;
+    const hasRoom =
+      gate.offsetFt >= cursorFt - TOLERANCE_FT && gateEndFt <= segment.lengthFt + TOLERANCE_FT;
+    if (!hasRoom) continue;
+    addSpan(cursorFt, gate.offsetFt);
+    openings.push({ ...getInterval(gate.offsetFt, gateEndFt), gate });
+    cursorFt = gateEndFt;
+  }
+  addSpan(cursorFt, segment.lengthFt);
+  return { segment, spans, openings };
+}
+
+/** Splits each segment at its gates. Drawings and quantities both start from this result. */
+export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
+  const segmentLayouts = listSegments(plan).map((segment) => splitSegment(segment, plan));
+  const validGates = new Set(
+    segmentLayouts.flatMap(({ openings }) => openings.map((opening) => opening.gate)),
+  );
+  return { segmentLayouts, invalidGates: plan.gates.filter((gate) => !validGates.has(gate)) };
+});
+
+/** Totals of the new fence. The length includes gates. */
+export function computeTotals(plan: Plan): PlanTotals {
+  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => !segment.isExisting);
+  return {
+    lengthFt: sumNumbers(layouts.map(({ segment }) => segment.lengthFt)),
+    segmentCount: layouts.length,
+    gateCount: sumNumbers(layouts.map(({ openings }) => openings.length)),
+  };
+}

@@ -1,0 +1,47 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileService } from '../types';
+
+const getFile = (path: string): File => new File(Paths.document, path);
+const getDirectory = (path: string): Directory => new Directory(Paths.document, path);
+
+export const files: FileService = {
+  getUri: (path) => getFile(path).uri,
+  hasFile: (path) => getFile(path).exists,
+  readBytes: (path) => getFile(path).bytes(),
+  readBase64: (path) => getFile(path).base64(),
+
+  async writeBytes(path, bytes) {
+    const file = getFile(path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+  },
+
+  async deleteFile(path) {
+    const file = getFile(path);
+    if (file.exists) file.delete();
+  },
+
+  async deleteDirectory(path) {
+    const directory = getDirectory(path);
+    if (directory.exists) directory.delete();
+  },
+
+  async copyDirectory(sourcePath, destinationPath) {
+    const source = getDirectory(sourcePath);
+    if (source.exists) await source.copy(getDirectory(destinationPath));
+  },
+
+  async listNames(directoryPath) {
+    const directory = getDirectory(directoryPath);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+};
+
+/** Reads a file that a native module wrote to the cache directory, and deletes it. */
+export async function consumeTemporaryFile(uri: string): Promise<Uint8Array> {
+  const file = new File(uri);
+  const bytes = await file.bytes();
+  file.delete();
+  return bytes;
+}

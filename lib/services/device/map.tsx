@@ -1,0 +1,5 @@
+import type { Services } from '../types';
+
+export function getMapView(): Services['MapView'] {
+  return null;
+}

@@ -1,0 +1,90 @@
+import type { ComponentType } from 'react';
+
+import type { MapViewProps } from './map';
+
+/** `canAskAgain` is false after a permanent denial, which only the system settings can undo. */
+export type PermissionDenial = { status: 'denied'; canAskAgain: boolean };
+
+/** Paths are relative to the document directory, whose absolute path changes between installs. */
+export type FileService = {
+  /** A URI for displaying the file. Never store it. */
+  getUri(path: string): string;
+  hasFile(path: string): boolean;
+  readBytes(path: string): Promise<Uint8Array>;
+  readBase64(path: string): Promise<string>;
+  /** Creates parent directories and replaces an existing file. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** The following operations treat a missing file or directory as empty. */
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(path: string): Promise<void>;
+  copyDirectory(sourcePath: string, destinationPath: string): Promise<void>;
+  listNames(directoryPath: string): Promise<string[]>;
+};
+
+/** In PDF points. */
+export type PageMargins = { top: number; right: number; bottom: number; left: number };
+
+export type PrinterService = {
+  /** Lays `html` out on US Letter. The printer applies `margins`; `html` has no `@page` rule. */
+  renderPdf(html: string, margins: PageMargins): Promise<Uint8Array>;
+  /** Opens the system print dialog. Resolves when the user cancels it, too. */
+  printFile(path: string): Promise<void>;
+};
+
+export type SharingService = {
+  sharePdf(path: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+};
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PickerService = {
+  /** Each photo is an upright, downscaled JPEG without metadata. Cancelling gives an empty list. */
+  pickPhotos(
+    source: PhotoSource,
+    maxCount: number,
+  ): Promise<{ status: 'picked'; photos: Uint8Array[] } | PermissionDenial>;
+  /** Resolves to null when the user cancels. */
+  pickPdf(): Promise<PickedDocument | null>;
+};
+
+export type PickedDocument = { name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> };
+
+export type LocationResult =
+  { status: 'found'; address: string } | { status: 'unavailable' } | PermissionDenial;
+
+export type FontWeight = 'regular' | 'bold';
+
+/** Inter as TrueType, for embedding in a PDF. */
+export type FontService = {
+  readBytes(weight: FontWeight): Promise<Uint8Array>;
+  readBase64(weight: FontWeight): Promise<string>;
+};
+
+export type PdfViewerProps = {
+  uri: string;
+  /** Shows only the first page, filling the view, with no scrolling or zoom. */
+  isSinglePage?: boolean;
+  onError: () => void;
+};
+
+/** Everything that only a phone can do. The entry point supplies the implementations. */
+export type Services = {
+  apiBaseUrl: string;
+  fetch(request: Request): Promise<Response>;
+  /** Null when the build has no map key. */
+  MapView: ComponentType<MapViewProps> | null;
+  PdfViewer: ComponentType<PdfViewerProps>;
+  files: FileService;
+  fonts: FontService;
+  printer: PrinterService;
+  sharing: SharingService;
+  pickers: PickerService;
+  /** Asks for the location permission, then reverse-geocodes on the phone. */
+  getCurrentAddress(): Promise<LocationResult>;
+  /** Reports the current connectivity and each change. Returns the unsubscribe function. */
+  subscribeToNetwork(listener: (isOnline: boolean) => void): () => void;
+  playSnapHaptic(): void;
+  openUrl(url: string): Promise<void>;
+  openSettings(): Promise<void>;
+};

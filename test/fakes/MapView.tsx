@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function FakeMapView(props) {
+  return <View testID="map-view" {...props} />;
+}

@@ -1,0 +1,49 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { View } from 'react-native';
+
+import { createMemoryFiles } from '@/dev/memoryFiles';
+import type { Services } from '@/lib/services/types';
+
+import { diskFonts } from './fonts';
+import { FakeMapView } from './MapView';
+
+async function createBlankPdf() {
+  const document = await PDFDocument.create();
+  document.addPage([612, 792]);
+  return document.save({ objectsPerTick: Infinity });
+}
+
+function FakePdfViewer(props) {
+  return <View testID="pdf-viewer" {...props} />;
+}
+
+/** Every function is a Jest mock. `fetch` fails until a test supplies one. */
+export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiBaseUrl: 'http://localhost',
+    fetch: jest.fn(() => Promise.reject(new TypeError('Network request failed'))),
+    MapView: FakeMapView,
+    PdfViewer: FakePdfViewer,
+    files: createMemoryFiles(),
+    fonts: diskFonts,
+    printer: { renderPdf: jest.fn(createBlankPdf), printFile: jest.fn(async () => {}) },
+    sharing: { sharePdf: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    pickers: {
+      pickPhotos: jest.fn(async () => ({ status: 'picked' as const, photos: [] })),
+      pickPdf: jest.fn(async () => null),
+    },
+    getCurrentAddress: jest.fn(async () => ({ status: 'unavailable' as const })),
+    subscribeToNetwork: createFakeNetwork(true),
+    playSnapHaptic: jest.fn(),
+    openUrl: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
+    ...overrides,
+  };
+}
+
+export function createFakeNetwork(isOnline: boolean): Services['subscribeToNetwork'] {
+  return (listener) => {
+    listener(isOnline);
+    return () => {};
+  };
+}

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+import type { Job } from '@/lib/jobs/schema';
+import { useJobStore } from '@/lib/jobs/store';
+import { ServicesContext } from '@/lib/services/context';
+import type { Services } from '@/lib/services/types';
+import { flushWrites } from '@/lib/storage/writeQueue';
+import { createFakeServices } from '@/test/fakes/services';
+
+beforeEach(async () => {
+  await flushWrites();
+  await AsyncStorage.clear();
+});
+
+type Options = { url?: string; jobs?: Job[]; services?: Partial<Services> };
+
+/** Starts the app at `url` with `jobs` added to storage. Timers are fake from here on. */
+export async function renderApp({ url = '/', jobs = [], services: overrides }: Options = {}) {
+  await AsyncStorage.multiSet(jobs.map((job) => [`job:${job.id}`, JSON.stringify(job)]));
+  useJobStore.setState(useJobStore.getInitialState());
+  const services = createFakeServices(overrides);
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await advanceTime(0);
+  return services;
+}
+
+/** Unmounts the app and starts it again from what is in storage. */
+export async function restartApp(options: Options = {}) {
+  await advanceTime(0);
+  screen.unmount();
+  return renderApp(options);
+}
+
+export function advanceTime(durationMs: number) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export async function readStoredJob(jobId: string): Promise<Job> {
+  await advanceTime(0);
+  return JSON.parse((await AsyncStorage.getItem(`job:${jobId}`)) ?? 'null');
+}

@@ -1,0 +1,14 @@
+require('react-native-gesture-handler/jestSetup');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// expo-router/testing-library mocks Reanimated on import; the bottom sheet needs the actual module.
+require('expo-router/testing-library');
+jest.dontMock('react-native-reanimated');
+require('react-native-reanimated').setUpTests();
