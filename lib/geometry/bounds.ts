@@ -17,3 +17,26 @@ export function getBounds(points: readonly Point[]): Bounds {
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }
+
+export function createBox({ x, y }: Point, width: number, height: number): Bounds {
+  return { minX: x - width / 2, minY: y - height / 2, maxX: x + width / 2, maxY: y + height / 2 };
+}
+
+export function expandBounds({ minX, minY, maxX, maxY }: Bounds, margin: number): Bounds {
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+}
+
+/** Boxes that only touch do not overlap. */
+export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
+  return a.minX < b.maxX && b.minX < a.maxX && a.minY < b.maxY && b.minY < a.maxY;
+}
+
+/** A counterclockwise ring that starts at (`minX`, `minY`). */
+export function listBoundsCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
+  return [
+    { x: minX, y: minY },
+    { x: maxX, y: minY },
+    { x: maxX, y: maxY },
+    { x: minX, y: maxY },
+  ];
+}

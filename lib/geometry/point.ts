@@ -40,3 +40,7 @@ export function getDotProduct(a: Point, b: Point): number {
 export function getCrossProduct(a: Point, b: Point): number {
   return a.x * b.y - a.y * b.x;
 }
+
+export function isSamePoint(a: Point, b: Point): boolean {
+  return getDistance(a, b) < TOLERANCE_FT;
+}

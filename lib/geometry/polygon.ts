@@ -1,7 +1,9 @@
 import { sumNumbers } from '@/lib/utils/numbers';
 
+import { getBounds, getBoundsCenter } from './bounds';
+import { getSegmentFrame, toFrame } from './frame';
 import { getCrossProduct, type Point } from './point';
-import type { Segment } from './segment';
+import { getPointAtFraction, type Segment } from './segment';
 
 /** The edges of an open polyline. */
 export function listPathEdges(path: readonly Point[]): Segment[] {
@@ -30,4 +32,33 @@ export function isPointInRing(ring: readonly Point[], point: Point): boolean {
     start = end;
   }
   return isInside;
+}
+
+/** The middle of the widest interior interval at half the ring's height. It suits a label. */
+export function getInteriorPoint(ring: readonly Point[]): Point {
+  const center = getBoundsCenter(getBounds(ring));
+  const { y } = center;
+  const crossings = listRingEdges(ring)
+    .filter(({ start, end }) => start.y > y !== end.y > y)
+    .map((edge) => getPointAtFraction(edge, (y - edge.start.y) / (edge.end.y - edge.start.y)).x)
+    .sort((a, b) => a - b);
+  let widest = { x: center.x, width: 0 };
+  for (let index = 0; index < crossings.length; index += 2) {
+    const width = crossings[index + 1] - crossings[index];
+    if (width > widest.width) widest = { x: crossings[index] + width / 2, width };
+  }
+  return { x: widest.x, y };
+}
+
+/** The part of `ring` on the left of the infinite line through `line` (Sutherland-Hodgman). */
+export function clipRingToLeft(ring: readonly Point[], line: Segment): Point[] {
+  const frame = getSegmentFrame(line);
+  const clippedRing: Point[] = [];
+  for (const edge of listRingEdges(ring)) {
+    const startY = toFrame(frame, edge.start).y;
+    const endY = toFrame(frame, edge.end).y;
+    if (startY >= 0) clippedRing.push(edge.start);
+    if (startY * endY < 0) clippedRing.push(getPointAtFraction(edge, startY / (startY - endY)));
+  }
+  return clippedRing;
 }

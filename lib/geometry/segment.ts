@@ -4,6 +4,10 @@ import { getCrossProduct, getDistance, type Point, subtractPoints, translatePoin
 
 export type Segment = { start: Point; end: Point };
 
+export function getSegmentLength({ start, end }: Segment): number {
+  return getDistance(start, end);
+}
+
 /** The unit vector from start to end; (1, 0) for a zero-length segment. */
 export function getDirection({ start, end }: Segment): Point {
   const length = getDistance(start, end);
@@ -43,6 +47,7 @@ export function getDistanceToSegment(segment: Segment, point: Point): number {
 }
 
 const PARALLEL_TOLERANCE = 1e-9;
+const FRACTION_TOLERANCE = 1e-9;
 
 /** Where the infinite lines through `a` and `b` meet, as a fraction of each; null if parallel. */
 export function intersectLines(
@@ -58,4 +63,15 @@ export function intersectLines(
     fractionA: getCrossProduct(startOffset, vectorB) / determinant,
     fractionB: getCrossProduct(startOffset, vectorA) / determinant,
   };
+}
+
+/** Where `a` and `b` cross or touch, as a fraction of each; null if they are apart or parallel. */
+export function intersectSegments(a: Segment, b: Segment): ReturnType<typeof intersectLines> {
+  const crossing = intersectLines(a, b);
+  if (!crossing) return null;
+  const { fractionA, fractionB } = crossing;
+  const isWithinBoth =
+    Math.min(fractionA, fractionB) >= -FRACTION_TOLERANCE &&
+    Math.max(fractionA, fractionB) <= 1 + FRACTION_TOLERANCE;
+  return isWithinBoth ? crossing : null;
 }

@@ -1,6 +1,7 @@
 import { TOLERANCE_FT } from '@/lib/geometry/point';
 import { getPointAtOffset, type Segment } from '@/lib/geometry/segment';
 import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import type { Gate, Plan } from './schema';
@@ -20,7 +21,15 @@ export type PlanLayout = {
 
 export type PlanTotals = { lengthFt: number; segmentCount: number; gateCount: number };
 
-function splitSegment(segment: PlanSegment, plan: Plan): SegmentLayout {
+export function isGateOnSegment(gate: Gate, segment: PlanSegment): boolean {
+  return gate.startPostId === segment.start.id && gate.endPostId === segment.end.id;
+}
+
+function splitSegment(
+  segment: PlanSegment,
+  postSpacingFt: number,
+  ...gates: Gate[]
+): SegmentLayout {
   const spans: Span[] = [];
   const openings: GateOpening[] = [];
   const getInterval = (startFt: number, endFt: number): Segment => ({
@@ -30,15 +39,12 @@ function splitSegment(segment: PlanSegment, plan: Plan): SegmentLayout {
   const addSpan = (startFt: number, endFt: number): void => {
     const lengthFt = endFt - startFt;
     if (lengthFt <= TOLERANCE_FT) return;
-    const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / plan.postSpacingFt));
+    const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / postSpacingFt));
     spans.push({ ...getInterval(startFt, endFt), lengthFt, bayCount });
   };
 
-  const gates = plan.gates
-    .filter((gate) => gate.startPostId === segment.start.id && gate.endPostId === segment.end.id)
-    .sort((a, b) => a.offsetFt - b.offsetFt);
   let cursorFt = 0;
-  for (const gate of gates) {
+  for (const gate of gates.sort((a, b) => a.offsetFt - b.offsetFt)) {
     const gateEndFt = gate.offsetFt + gate.widthFt;
     const hasRoom =
       gate.offsetFt >= cursorFt - TOLERANCE_FT && gateEndFt <= segment.lengthFt + TOLERANCE_FT;
@@ -51,9 +57,18 @@ function splitSegment(segment: PlanSegment, plan: Plan): SegmentLayout {
   return { segment, spans, openings };
 }
 
+/** An unchanged segment keeps its layout's identity across edits. */
+const getSegmentLayout = memoizeLatestCall(splitSegment);
+
 /** Splits each segment at its gates. Drawings and quantities both start from this result. */
 export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
-  const segmentLayouts = listSegments(plan).map((segment) => splitSegment(segment, plan));
+  const gatedSegmentIds = new Set(plan.gates.map((gate) => gate.startPostId));
+  const segmentLayouts = listSegments(plan).map((segment) => {
+    const gates = gatedSegmentIds.has(segment.id)
+      ? plan.gates.filter((gate) => isGateOnSegment(gate, segment))
+      : [];
+    return getSegmentLayout(segment, plan.postSpacingFt, ...gates);
+  });
   const validGates = new Set(
     segmentLayouts.flatMap(({ openings }) => openings.map((opening) => opening.gate)),
   );

@@ -1,7 +1,8 @@
 import { getDistance } from '@/lib/geometry/point';
 import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
 
-import type { Plan, Post } from './schema';
+import type { Plan, Post, Run } from './schema';
 
 export type PlanSegment = {
   /** The id of the start post. */
@@ -23,6 +24,26 @@ function formatSegmentLabel(index: number): string {
   return (prefixIndex < 0 ? '' : formatSegmentLabel(prefixIndex)) + LETTERS[index % LETTERS.length];
 }
 
+/** An unchanged segment keeps its identity across edits. `labelIndex` is null for existing fence. */
+const createSegment = memoizeLatestCall(
+  (
+    start: Post,
+    end: Post,
+    runId: string,
+    heightFt: number,
+    labelIndex: number | null,
+  ): PlanSegment => ({
+    id: start.id,
+    runId,
+    label: labelIndex === null ? '' : formatSegmentLabel(labelIndex),
+    start,
+    end,
+    lengthFt: getDistance(start, end),
+    heightFt,
+    isExisting: labelIndex === null,
+  }),
+);
+
 /** Every segment of every run, existing fence included. */
 export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
   const segments: PlanSegment[] = [];
@@ -32,16 +53,8 @@ export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
     for (let index = 0; index < segmentCount; index++) {
       const start = posts[index];
       const end = posts[(index + 1) % posts.length];
-      segments.push({
-        id: start.id,
-        runId,
-        label: isExisting ? '' : formatSegmentLabel(labelIndex++),
-        start,
-        end,
-        lengthFt: getDistance(start, end),
-        heightFt: start.segmentHeightFt ?? plan.heightFt,
-        isExisting,
-      });
+      const heightFt = start.segmentHeightFt ?? plan.heightFt;
+      segments.push(createSegment(start, end, runId, heightFt, isExisting ? null : labelIndex++));
     }
   }
   return segments;
@@ -50,4 +63,22 @@ export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
 /** The segments to be built. */
 export const listNewSegments = memoizeByReference((plan: Plan): PlanSegment[] =>
   listSegments(plan).filter((segment) => !segment.isExisting),
+);
+
+export function findSegment(plan: Plan, segmentId: string): PlanSegment | undefined {
+  return listSegments(plan).find((segment) => segment.id === segmentId);
+}
+
+export type PostLocation = { run: Run; index: number; post: Post };
+
+export function findPost(plan: Plan, postId: string): PostLocation | undefined {
+  for (const run of plan.runs) {
+    const index = run.posts.findIndex((post) => post.id === postId);
+    if (index >= 0) return { run, index, post: run.posts[index] };
+  }
+  return undefined;
+}
+
+export const listPosts = memoizeByReference((plan: Plan): Post[] =>
+  plan.runs.flatMap((run) => run.posts),
 );

@@ -1,4 +1,17 @@
-import type { Point } from '@/lib/geometry/point';
+import { type Frame, getSegmentFrame, toFrame } from '@/lib/geometry/frame';
+import { offsetPath } from '@/lib/geometry/offset';
+import { simplifyPath } from '@/lib/geometry/path';
+import { getDistance, type Point } from '@/lib/geometry/point';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
+import {
+  getPointAtFraction,
+  getPointAtOffset,
+  getSegmentLength,
+  intersectSegments,
+  type Segment,
+} from '@/lib/geometry/segment';
+import { findMinimum } from '@/lib/utils/findMinimum';
+import { memoizeByReference } from '@/lib/utils/memoize';
 
 import type { Lot, LotLine } from './schema';
 
@@ -11,4 +24,55 @@ export function getLotLinePath({ ring }: Pick<Lot, 'ring'>, lotLine: LotLine): P
     { length: edgeCount + 1 },
     (_, offset) => ring[(lotLine.startIndex + offset) % ring.length],
   );
+}
+
+export type LotEdge = Segment & { lotLineIndex: number };
+
+export const listLotEdges = memoizeByReference((lot: Lot): LotEdge[] =>
+  lot.lotLines.flatMap((lotLine, lotLineIndex) =>
+    listPathEdges(getLotLinePath(lot, lotLine)).map((edge) => ({ ...edge, lotLineIndex })),
+  ),
+);
+
+/** x runs along the chord of the longest front lot line and y into the lot. Null with no front. */
+export function getFrontFrame({ ring, lotLines }: Lot): Frame | null {
+  const chords = lotLines
+    .filter(({ role }) => role === 'front')
+    .map(({ startIndex, endIndex }) => ({ start: ring[startIndex], end: ring[endIndex] }));
+  const longestChord = findMinimum(chords, (chord) => -getSegmentLength(chord));
+  return longestChord ? getSegmentFrame(longestChord) : null;
+}
+
+/** The distance of `point` behind the front lot line, negative in the street. Null with no front. */
+export function getFrontDepth(lot: Lot, point: Point): number | null {
+  const frame = getFrontFrame(lot);
+  return frame && toFrame(frame, point).y;
+}
+
+/** Slides `start` along the line toward `end` to the nearest crossing of `ring` within `rangeFt`. */
+function slideToRing(edge: Segment, ring: Point[], rangeFt: number): Point {
+  const range = { start: getPointAtOffset(edge, -rangeFt), end: getPointAtOffset(edge, rangeFt) };
+  const crossings = listRingEdges(ring)
+    .flatMap((ringEdge) => intersectSegments(range, ringEdge)?.fractionA ?? [])
+    .map((fraction) => getPointAtFraction(range, fraction));
+  return findMinimum(crossings, (point) => getDistance(point, edge.start)) ?? edge.start;
+}
+
+const STRIP_TOLERANCE_FT = 0.25;
+
+/** The area within `widthFt` of one side. `innerPath` is its edge inside the lot. */
+export function getLotLineStrip(
+  lot: Lot,
+  lotLineIndex: number,
+  widthFt: number,
+): { ring: Point[]; innerPath: Point[] } {
+  const outerPath = getLotLinePath(lot, lot.lotLines[lotLineIndex]);
+  const path = offsetPath(simplifyPath(outerPath, STRIP_TOLERANCE_FT), widthFt);
+  const lastIndex = path.length - 1;
+  const innerPath = [
+    slideToRing({ start: path[0], end: path[1] }, lot.ring, 2 * widthFt),
+    ...path.slice(1, -1),
+    slideToRing({ start: path[lastIndex], end: path[lastIndex - 1] }, lot.ring, 2 * widthFt),
+  ];
+  return { ring: [...outerPath, ...[...innerPath].reverse()], innerPath };
 }

@@ -1,0 +1,79 @@
+import { type Bounds, createBox } from '@/lib/geometry/bounds';
+import type { Segment } from '@/lib/geometry/segment';
+
+import { BOLD_WIDTHS, FIRST_CHARACTER_CODE, REGULAR_WIDTHS } from './fontMetrics';
+import { ObstacleGrid } from './obstacleGrid';
+import type { CanvasPoint } from './paths';
+
+const UNITS_PER_EM = 1000;
+
+/** The width of `text` in Inter, without kerning. A character outside ASCII counts as one em. */
+export function measureText(text: string, fontSize: number, isBold = false): number {
+  const widths = isBold ? BOLD_WIDTHS : REGULAR_WIDTHS;
+  let totalWidth = 0;
+  for (let index = 0; index < text.length; index++) {
+    totalWidth += widths[text.charCodeAt(index) - FIRST_CHARACTER_CODE] ?? UNITS_PER_EM;
+  }
+  return (totalWidth * fontSize) / UNITS_PER_EM;
+}
+
+export type LabelRequest = {
+  width: number;
+  height: number;
+  /** Centers of the label's box, best first. */
+  candidates: readonly CanvasPoint[];
+  /** With no free candidate, a required label takes the least obstructed one. */
+  isRequired?: boolean;
+};
+
+export type LabelObstacles = { boxes: readonly Bounds[]; lines: readonly Segment[] };
+
+/** A label across a line is still legible, unlike one on another label or out of bounds. */
+const COSTS = { line: 1, box: 10, label: 100, outOfBounds: 10000 };
+
+function containsBox(outer: Bounds, inner: Bounds): boolean {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
+function chooseCenter(
+  request: LabelRequest,
+  grid: ObstacleGrid,
+  bounds: Bounds,
+): CanvasPoint | null {
+  let bestCenter: CanvasPoint | null = null;
+  let bestCost = request.isRequired ? Infinity : COSTS.line;
+  for (const center of request.candidates) {
+    const box = createBox(center, request.width, request.height);
+    const cost = containsBox(bounds, box) ? grid.getCost(box, bestCost) : COSTS.outOfBounds;
+    if (cost === 0) return center;
+    if (cost < bestCost) {
+      bestCenter = center;
+      bestCost = cost;
+    }
+  }
+  return bestCenter;
+}
+
+/**
+ * Gives each request, in order, its first candidate that is inside `bounds` and clear of the
+ * obstacles and of earlier labels. The result is null for a request with no such candidate.
+ */
+export function placeLabels(
+  requests: readonly LabelRequest[],
+  obstacles: LabelObstacles,
+  bounds: Bounds,
+): (CanvasPoint | null)[] {
+  const grid = new ObstacleGrid(bounds);
+  for (const box of obstacles.boxes) grid.addBox(box, COSTS.box);
+  for (const line of obstacles.lines) grid.addLine(line, COSTS.line);
+  return requests.map((request) => {
+    const center = chooseCenter(request, grid, bounds);
+    if (center) grid.addBox(createBox(center, request.width, request.height), COSTS.label);
+    return center;
+  });
+}

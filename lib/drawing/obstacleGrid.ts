@@ -1,0 +1,80 @@
+import { type Bounds, doBoundsOverlap } from '@/lib/geometry/bounds';
+import type { Segment } from '@/lib/geometry/segment';
+
+/** `lastQueryId` keeps an obstacle that spans several cells from counting twice in one query. */
+type Obstacle = { box: Bounds; line: Segment | null; cost: number; lastQueryId: number };
+
+const CELLS_PER_SIDE = 24;
+
+/** The separating axis test along the line's normal. The caller has tested the other two axes. */
+function doesLineCrossBox({ start, end }: Segment, { minX, minY, maxX, maxY }: Bounds): boolean {
+  const dx = end.x - start.x;
+  const dy = end.y - start.y;
+  const separation = dx * (minY + maxY - 2 * start.y) - dy * (minX + maxX - 2 * start.x);
+  return Math.abs(separation) < Math.abs(dy) * (maxX - minX) + Math.abs(dx) * (maxY - minY);
+}
+
+/** A uniform spatial index of the boxes and lines that labels avoid. */
+export class ObstacleGrid {
+  private readonly bounds: Bounds;
+  private readonly cellSize: number;
+  private readonly cells = new Array<Obstacle[] | undefined>((CELLS_PER_SIDE + 1) ** 2);
+  private queryId = 0;
+
+  constructor(bounds: Bounds) {
+    this.bounds = bounds;
+    this.cellSize = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) / CELLS_PER_SIDE;
+  }
+
+  addBox(box: Bounds, cost: number): void {
+    this.addObstacle({ box, line: null, cost, lastQueryId: 0 });
+  }
+
+  addLine(line: Segment, cost: number): void {
+    const { start, end } = line;
+    const box = {
+      minX: Math.min(start.x, end.x),
+      minY: Math.min(start.y, end.y),
+      maxX: Math.max(start.x, end.x),
+      maxY: Math.max(start.y, end.y),
+    };
+    this.addObstacle({ box, line, cost, lastQueryId: 0 });
+  }
+
+  /** The total cost of the obstacles under `box`. Counting stops once it reaches `maxCost`. */
+  getCost(box: Bounds, maxCost: number): number {
+    const queryId = ++this.queryId;
+    let totalCost = 0;
+    for (const cell of this.listCells(box)) {
+      for (const obstacle of cell) {
+        if (obstacle.lastQueryId === queryId) continue;
+        obstacle.lastQueryId = queryId;
+        if (!doBoundsOverlap(obstacle.box, box)) continue;
+        if (obstacle.line && !doesLineCrossBox(obstacle.line, box)) continue;
+        totalCost += obstacle.cost;
+        if (totalCost >= maxCost) return totalCost;
+      }
+    }
+    return totalCost;
+  }
+
+  private addObstacle(obstacle: Obstacle): void {
+    if (!doBoundsOverlap(obstacle.box, this.bounds)) return;
+    for (const cell of this.listCells(obstacle.box)) cell.push(obstacle);
+  }
+
+  private listCells(box: Bounds): Obstacle[][] {
+    const { bounds, cellSize } = this;
+    const firstColumn = Math.max(0, Math.floor((box.minX - bounds.minX) / cellSize));
+    const firstRow = Math.max(0, Math.floor((box.minY - bounds.minY) / cellSize));
+    const lastColumn = Math.min(CELLS_PER_SIDE, (box.maxX - bounds.minX) / cellSize);
+    const lastRow = Math.min(CELLS_PER_SIDE, (box.maxY - bounds.minY) / cellSize);
+    const cells: Obstacle[][] = [];
+    for (let row = firstRow; row <= lastRow; row++) {
+      for (let column = firstColumn; column <= lastColumn; column++) {
+        cells.push((this.cells[row * (CELLS_PER_SIDE + 1) + column] ??= []));
+      }
+    }
+    return cells;
+  }
+}

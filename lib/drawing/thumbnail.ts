@@ -1,0 +1,116 @@
+import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import type { Plan } from '@/lib/plan/schema';
+import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { isBuilding } from '@/lib/site/structures';
+
+import { getPlanBounds } from './fenceGeometry';
+import { formatPath, formatSegmentsPath, type ToCanvas } from './paths';
+import type { Drawing, Paint, PathShape } from './shapes';
+
+/** The theme's colors satisfy this type. Without `gridMinor` no grid is drawn. */
+export type ThumbnailPalette = {
+  fence: string;
+  lotFill: string;
+  buildingFill: string;
+  textMuted: string;
+  gridMinor?: string;
+};
+
+type ThumbnailOptions = {
+  width: number;
+  height: number;
+  palette: ThumbnailPalette;
+  /** These segments are drawn heavier, and the rest of the new fence is muted. */
+  highlightedSegmentIds?: readonly string[];
+};
+
+const PADDING_FRACTION = 0.1;
+const MIN_EXTENT_FT = 20;
+const GRID_CELL_COUNT = 8;
+const FENCE_WIDTH = 2.5;
+
+function fitToCanvas(bounds: Bounds, { width, height }: ThumbnailOptions): ToCanvas {
+  const padding = Math.min(width, height) * PADDING_FRACTION;
+  const scale = Math.min(
+    (width - 2 * padding) / Math.max(bounds.maxX - bounds.minX, MIN_EXTENT_FT),
+    (height - 2 * padding) / Math.max(bounds.maxY - bounds.minY, MIN_EXTENT_FT),
+  );
+  const center = getBoundsCenter(bounds);
+  return ({ x, y }) => ({
+    x: width / 2 + (x - center.x) * scale,
+    y: height / 2 - (y - center.y) * scale,
+  });
+}
+
+function drawGrid({ width, height, palette }: ThumbnailOptions): PathShape[] {
+  if (!palette.gridMinor) return [];
+  const cellSize = Math.max(width, height) / GRID_CELL_COUNT;
+  const lines = Array.from({ length: GRID_CELL_COUNT }, (_, index) => {
+    const offset = (index + 0.5) * cellSize;
+    return `M${offset} 0V${height}M0 ${offset}H${width}`;
+  });
+  return [{ kind: 'path', d: lines.join(''), stroke: palette.gridMinor, strokeWidth: 1 }];
+}
+
+function drawSite({ site }: Plan, toCanvas: ToCanvas, palette: ThumbnailPalette): PathShape[] {
+  const lotShape: PathShape = {
+    kind: 'path',
+    d: formatPath(site.lot?.ring ?? [], toCanvas, true),
+    fill: palette.lotFill,
+    stroke: palette.textMuted,
+    strokeWidth: 1,
+    strokeDasharray: [3, 2],
+  };
+  const buildingShapes = site.structures
+    .filter(isBuilding)
+    .map(({ ring }): PathShape => ({
+      kind: 'path',
+      d: formatPath(ring, toCanvas, true),
+      fill: palette.buildingFill,
+    }));
+  return [lotShape, ...buildingShapes];
+}
+
+function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): PathShape[] {
+  const { palette, highlightedSegmentIds = [] } = options;
+  const drawSegments = (
+    isIncluded: (segment: PlanSegment) => boolean,
+    paint: Paint,
+  ): PathShape => ({
+    kind: 'path',
+    d: formatSegmentsPath(listSegments(plan).filter(isIncluded), toCanvas),
+    strokeLinecap: 'round',
+    ...paint,
+  });
+  const mutedPaint = { stroke: palette.textMuted, strokeWidth: 1.5 };
+  const fencePaint = { stroke: palette.fence, strokeWidth: FENCE_WIDTH };
+  return [
+    drawSegments(({ isExisting }) => isExisting, { ...mutedPaint, strokeDasharray: [0.5, 3] }),
+    drawSegments(
+      ({ isExisting }) => !isExisting,
+      highlightedSegmentIds.length > 0 ? mutedPaint : fencePaint,
+    ),
+    drawSegments(({ id }) => highlightedSegmentIds.includes(id), {
+      ...fencePaint,
+      strokeWidth: 2 * FENCE_WIDTH,
+    }),
+  ];
+}
+
+/** A small unlabeled plan: the lot, its buildings and the fence. */
+export function drawPlanThumbnail(plan: Plan, options: ThumbnailOptions): Drawing {
+  const shapes = drawGrid(options);
+  const bounds = getPlanBounds(plan);
+  if (bounds) {
+    const toCanvas = fitToCanvas(bounds, options);
+    shapes.push(
+      ...drawSite(plan, toCanvas, options.palette),
+      ...drawFence(plan, toCanvas, options),
+    );
+  }
+  return {
+    width: options.width,
+    height: options.height,
+    shapes: shapes.filter(({ d }) => d !== ''),
+  };
+}
