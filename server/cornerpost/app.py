@@ -37,6 +37,8 @@ def create_app(settings: Settings, transport: httpx2.AsyncBaseTransport) -> Fast
         lifespan=open_resources,
         responses=describe_errors(InternalError, DatabaseUnavailableError),
         generate_unique_id_function=lambda route: route.name,
+        # FastAPI's OpenTelemetry log records include exception messages.
+        telemetry={"logs": False},
     )
     app.include_router(lookup_routes.router)
     app.include_router(coverage_routes.router)

@@ -3,7 +3,7 @@
 import logging
 import traceback
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
@@ -11,6 +11,8 @@ from starlette.types import ASGIApp, Receive, Scope, Send
 
 from cornerpost.api.errors import ApiError, InternalError, InvalidRequestError, RequestTooLargeError
 from cornerpost.api.schemas import ErrorResponse
+
+INVALID_JSON_MESSAGE = "The request body must be a JSON object, sent as application/json."
 
 logger = logging.getLogger(__name__)
 
@@ -28,7 +30,7 @@ def describe_validation_error(error: RequestValidationError) -> str:
         # The name of an unknown field is request data.
         return "The request has an unknown field."
     if detail["type"] == "json_invalid" or len(detail["loc"]) == 1:
-        return "The request body must be a JSON object, sent as application/json."
+        return INVALID_JSON_MESSAGE
     return f"{detail['loc'][1]}: {detail['msg']}."
 
 
@@ -48,6 +50,8 @@ def register_error_handlers(app: FastAPI) -> None:
         """Handle an oversized or undecodable body, an unknown path and a wrong method."""
         if error.status_code == RequestTooLargeError.status_code:
             return create_error_response(RequestTooLargeError())
+        if error.status_code == status.HTTP_400_BAD_REQUEST:
+            return create_error_response(InvalidRequestError(INVALID_JSON_MESSAGE))
         body = ErrorResponse(code="invalid_request", message=f"{error.detail}.")
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 

@@ -3,10 +3,10 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from cornerpost.api.resources import ResourcesDependency
 from cornerpost.api.schemas import ApiModel
+from cornerpost.coverage.repository import check_data_loaded
 
 router = APIRouter()
 
@@ -18,5 +18,5 @@ class Health(ApiModel):
 @router.get("/health")
 async def get_health(resources: ResourcesDependency) -> Health:
     """Check that this worker can query its database."""
-    await resources.database.run_query(lambda session: session.execute(select(1)))
+    await resources.database.run_query(check_data_loaded)
     return Health()

@@ -31,7 +31,7 @@ class CoverageData:
 def read_definition(path: Path, model: type[Definition]) -> Definition:
     try:
         content = yaml.load(path.read_bytes(), yaml.CSafeLoader)
-        definition = model.model_validate(content, by_alias=False)
+        definition = model.model_validate(content)
     except (yaml.YAMLError, ValidationError) as error:
         raise DataFileError(f"{path}: {error}") from error
     if definition.id != path.stem:

@@ -1,16 +1,31 @@
 """Queries on the coverage tables."""
 
+import logging
+
 from sqlalchemy import ColumnElement, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from cornerpost.api.errors import DatabaseUnavailableError
 from cornerpost.coverage.file_schemas import DataSource
 from cornerpost.coverage.models import CityRow, DataSourceRow
 from cornerpost.coverage.schemas import City, CitySummary, Coverage, OnFile, SourceOffice
 
+logger = logging.getLogger(__name__)
+
+
+async def check_data_loaded(session: AsyncSession) -> None:
+    """Raise if the tables are empty, which would otherwise read as "no city is covered"."""
+    if await session.scalar(select(CityRow.id).limit(1)) is None:
+        logger.error("The cities table is empty. Run `python -m cornerpost load-data`.")
+        raise DatabaseUnavailableError
+
 
 async def find_city(session: AsyncSession, condition: ColumnElement[bool]) -> City | None:
     row = (await session.scalars(select(CityRow).where(condition))).unique().one_or_none()
-    return City.model_validate(row, by_alias=False) if row else None
+    if row is None:
+        await check_data_loaded(session)
+        return None
+    return City.model_validate(row)
 
 
 async def find_city_by_id(session: AsyncSession, city_id: str) -> City | None:
@@ -35,7 +50,7 @@ async def list_county_sources(session: AsyncSession, county_geoid: str) -> list[
         .where(or_(DataSourceRow.county_geoids.contains([county_geoid]), is_nationwide))
         .order_by(is_nationwide, DataSourceRow.id)
     )
-    return [DataSource.model_validate(row, by_alias=False) for row in rows]
+    return [DataSource.model_validate(row) for row in rows]
 
 
 def summarize_city(city: CityRow) -> CitySummary:
@@ -51,6 +66,7 @@ def summarize_city(city: CityRow) -> CitySummary:
 
 
 async def read_coverage(session: AsyncSession) -> Coverage:
+    await check_data_loaded(session)
     cities = await session.scalars(select(CityRow).order_by(CityRow.name, CityRow.state))
     sources = await session.scalars(
         select(DataSourceRow).order_by(DataSourceRow.state, DataSourceRow.area)

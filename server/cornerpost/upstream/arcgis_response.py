@@ -8,11 +8,17 @@ from cornerpost.upstream.client import TransientUpstreamError, UpstreamError
 GEOGRAPHIC_WKIDS = {4326, 4269}
 
 
+class PolygonGeometry(BaseModel):
+    rings: list[list[list[float]]]
+
+
 class Feature(BaseModel):
     attributes: dict[str, JsonValue] = Field(default_factory=dict)
-    rings: list[list[list[float]]] = Field(
-        default_factory=list, validation_alias=AliasPath("geometry", "rings")
-    )
+    geometry: PolygonGeometry | None = None
+
+    @property
+    def rings(self) -> list[list[list[float]]]:
+        return self.geometry.rings if self.geometry else []
 
     @field_validator("attributes")
     @classmethod
@@ -68,9 +74,8 @@ def parse_query_page(body: bytes) -> QueryPage:
         raise convert_error(page.error)
     if "features" not in page.model_fields_set:
         raise TransientUpstreamError("body has no features key")
-    has_only_empty_shapes = page.features and not any(feature.rings for feature in page.features)
-    if page.geometry_type != "esriGeometryPolygon" or has_only_empty_shapes:
-        raise UpstreamError("layer returned no polygon geometry")
+    if page.geometry_type != "esriGeometryPolygon":
+        raise UpstreamError("geometryType is not esriGeometryPolygon")
     if page.features and not has_geographic_coordinates(page):
         raise UpstreamError("coordinates are not longitude and latitude")
     return page

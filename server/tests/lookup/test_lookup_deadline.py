@@ -1,0 +1,85 @@
+"""An upstream request here blocks forever, so any response proves that a deadline applied."""
+
+import asyncio
+
+import pytest
+
+from tests.support.upstream import (
+    FEMA_BUILDINGS,
+    GEOCODER,
+    SAMPLE_ADDRESS,
+    SEMCOG_BUILDINGS,
+    WAYNE_FALLBACK,
+    WAYNE_PARCELS,
+    apply_to_unfiltered_queries,
+    block_forever,
+    post_lookup,
+)
+
+
+def test_unresponsive_geocoder_returns_504(create_client):
+    response = post_lookup(create_client(lookup_deadline_seconds=0.15), "1 Delayed Rd")
+
+    assert (response.status_code, response.json()["code"]) == (504, "lookup_timeout")
+
+
+def test_unresponsive_parcel_layers_still_return_the_city(create_client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = upstream.handlers[WAYNE_FALLBACK] = block_forever
+
+    body = post_lookup(create_client(lookup_deadline_seconds=1.5)).json()
+
+    assert (body["status"], body["cityId"]) == ("parcel_unavailable", "gp-park-mi")
+
+
+def test_unresponsive_layer_leaves_time_for_its_fallback(create_client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = block_forever
+
+    assert post_lookup(create_client(lookup_deadline_seconds=2)).json()["status"] == "matched"
+
+
+@pytest.mark.parametrize(
+    "settings",
+    [
+        {"extras_timeout_seconds": 0.05, "lookup_deadline_seconds": 600},
+        {"extras_timeout_seconds": 600, "lookup_deadline_seconds": 1.5},
+    ],
+    ids=["extras timeout", "lookup deadline"],
+)
+def test_unresponsive_extras_still_return_the_lot(create_client, upstream, settings):
+    upstream.handlers[WAYNE_PARCELS] = apply_to_unfiltered_queries(block_forever)
+    upstream.handlers[SEMCOG_BUILDINGS] = upstream.handlers[FEMA_BUILDINGS] = block_forever
+
+    parcel = post_lookup(create_client(**settings)).json()["parcel"]
+
+    assert (len(parcel["polygon"]), parcel["neighbors"], parcel["buildings"]) == (4, [], [])
+
+
+class RoundTripCounter:
+    """Measures the longest chain of requests in which each starts after the previous one ends."""
+
+    def __init__(self):
+        self.round_trip_count = 0
+
+    async def __call__(self, request, call_fixture):
+        depth = self.round_trip_count + 1
+        await asyncio.sleep(0.02)
+        self.round_trip_count = max(self.round_trip_count, depth)
+        return await call_fixture()
+
+
+def count_round_trips(client, upstream, address, **fields):
+    counter = upstream.handlers[GEOCODER] = upstream.handlers["/query"] = RoundTripCounter()
+    post_lookup(client, address, **fields)
+    return counter.round_trip_count
+
+
+@pytest.mark.parametrize("address", [SAMPLE_ADDRESS, "150 Sample St"])
+def test_lookup_takes_three_sequential_round_trips(client, upstream, address):
+    assert count_round_trips(client, upstream, address) == 3
+
+
+def test_choosing_a_candidate_takes_three_sequential_round_trips(client, upstream):
+    candidates = post_lookup(client, listCandidates=True).json()["parcelCandidates"]
+    candidate_id = candidates[1]["candidateId"]
+
+    assert count_round_trips(client, upstream, SAMPLE_ADDRESS, candidateId=candidate_id) == 3

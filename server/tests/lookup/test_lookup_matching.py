@@ -1,0 +1,135 @@
+import pytest
+
+from cornerpost.lookup.parcel_search import MAX_PARCEL_CANDIDATES
+from fixtures.layers import build_query_body
+from tests.support.upstream import (
+    GEOCODER,
+    SAMPLE_ADDRESS,
+    WAYNE_PARCELS,
+    edit_fixture_body,
+    post_lookup,
+    replace_fixture_text,
+    respond_with,
+)
+
+UNMATCHED_ADDRESS = "150 Sample St, Grosse Pointe Park, MI"
+
+
+def test_match_includes_everything_a_job_needs_offline(client):
+    body = post_lookup(client).json()
+
+    assert body["matchedAddress"] == "100 Sample St, Grosse Pointe Park, MI 48230"
+    assert body["addressChanged"] is False
+    assert body["city"] == client.get("/cities/gp-park-mi").json()
+    assert body["parcel"]["sourceOfficeName"] == "Wayne County GIS"
+    assert "SEMCOG" in body["parcel"]["buildingCredit"]
+
+
+def test_untidy_input_gives_the_same_response(client):
+    untidy_address = "  100  sample street\nGrosse Pointe Park, mi, USA "
+
+    assert post_lookup(client, untidy_address).json() == post_lookup(client).json()
+
+
+def test_rewritten_street_is_flagged(client):
+    body = post_lookup(client, "100 Sampel St").json()
+
+    assert (body["status"], body["addressChanged"]) == ("matched", True)
+
+
+def test_unknown_address_returns_404(client):
+    response = post_lookup(client, "1 Missing Rd")
+
+    assert (response.status_code, response.json()["code"]) == (404, "address_not_found")
+
+
+def test_apostrophe_matches_without_entering_the_where_clause(client, upstream):
+    upstream.handlers[GEOCODER] = replace_fixture_text("SAMPLE", "O'BRIEN")
+    upstream.handlers[WAYNE_PARCELS] = replace_fixture_text("SAMPLE", "O'BRIEN")
+
+    parcel = post_lookup(client).json()["parcel"]
+
+    assert parcel["siteAddress"] == "100 O'Brien St"
+    assert upstream.list_parameters(WAYNE_PARCELS)[0]["where"] == "Address LIKE '%100%'"
+
+
+def test_padded_site_address_without_street_type_matches(client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = replace_fixture_text("100 SAMPLE ST", "  100 SAMPLE     ")
+
+    assert post_lookup(client).json()["status"] == "matched"
+
+
+def test_several_geocoder_matches_become_address_candidates(client):
+    body = post_lookup(client, "1 Ambiguous Rd").json()
+
+    assert (body["status"], body["cityId"]) == ("choose_address", None)
+    assert body["addressCandidates"] == [
+        {
+            "matchedAddress": f"1 {direction} Ambiguous Rd, Grosse Pointe Park, MI 48230",
+            "cityName": "Grosse Pointe Park",
+        }
+        for direction in "NS"
+    ]
+
+
+def test_chosen_address_resolves_although_geocoder_repeats_the_list(client):
+    candidate = post_lookup(client, "1 Ambiguous Rd").json()["addressCandidates"][1]
+
+    body = post_lookup(client, candidate["matchedAddress"]).json()
+
+    assert body["parcel"]["siteAddress"] == "1 S Ambiguous Rd"
+
+
+def test_repeated_geocoder_match_is_not_a_choice(client, upstream):
+    upstream.handlers[GEOCODER] = edit_fixture_body(
+        lambda body, _: {"result": {"addressMatches": body["result"]["addressMatches"] * 2}}
+    )
+
+    assert post_lookup(client).json()["status"] == "matched"
+
+
+def test_address_without_parcel_offers_candidates_instead_of_the_nearest(client):
+    body = post_lookup(client, UNMATCHED_ADDRESS).json()
+
+    assert (body["status"], body["cityId"], body["parcel"]) == ("choose_parcel", "gp-park-mi", None)
+    assert len(body["parcelCandidates"]) == MAX_PARCEL_CANDIDATES
+
+
+def test_address_shared_by_two_lots_offers_candidates(client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = replace_fixture_text("100 MODEL RD", "100 SAMPLE ST")
+
+    assert post_lookup(client).json()["status"] == "choose_parcel"
+
+
+def test_geocoded_intersection_offers_candidates(client, upstream):
+    upstream.handlers[GEOCODER] = replace_fixture_text("100 SAMPLE ST", "SAMPLE ST & EXAMPLE AVE")
+
+    assert post_lookup(client).json()["status"] == "choose_parcel"
+
+
+def test_list_candidates_overrides_a_match(client):
+    body = post_lookup(client, listCandidates=True).json()
+
+    assert body["status"] == "choose_parcel"
+    assert body["parcelCandidates"][0]["siteAddress"] == "100 Sample St"
+
+
+@pytest.mark.parametrize("address", [SAMPLE_ADDRESS, UNMATCHED_ADDRESS])
+def test_candidate_id_selects_that_lot(client, address):
+    candidate = post_lookup(client, address, listCandidates=True).json()["parcelCandidates"][3]
+
+    parcel = post_lookup(client, address, candidateId=candidate["candidateId"]).json()["parcel"]
+
+    assert parcel["siteAddress"] == candidate["siteAddress"]
+
+
+def test_stale_candidate_id_offers_candidates_again(client):
+    assert post_lookup(client, candidateId="0" * 16).json()["status"] == "choose_parcel"
+
+
+def test_layer_with_no_nearby_rows_returns_city_without_parcel(client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = respond_with(json=build_query_body([]))
+
+    body = post_lookup(client).json()
+
+    assert (body["status"], body["cityId"]) == ("no_parcel", "gp-park-mi")
