@@ -1,0 +1,164 @@
+import { getPicketLayout } from '@/lib/materials/catalog';
+import { countRailsPerBay } from '@/lib/materials/rails';
+import type { PicketLayout } from '@/lib/materials/schema';
+
+import type { Shape } from '../shapes';
+import {
+  type Box,
+  distributeEvenly,
+  drawBoards,
+  drawLines,
+  drawSolid,
+  type FenceStyle,
+  formatBox,
+  formatChamferedBox,
+  formatPolygon,
+  formatPolyline,
+  formatRail,
+  listIndexes,
+  scaleInches,
+} from './primitives';
+
+/** Below these pitches, in drawing units, a pattern blurs into a flat tone. */
+const MIN_BOARD_PITCH = 3.5;
+const MIN_MESH_PITCH = 6;
+
+/** Divides `box` into a whole number of boards with about the pitch of `layout`. */
+function layOutBoards(style: FenceStyle, box: Box, { widthIn, gapIn }: PicketLayout): Box[] {
+  const width = box.right - box.left;
+  const nominalPitch = scaleInches(style, widthIn + gapIn, MIN_BOARD_PITCH);
+  const boardCount = Math.max(1, Math.round(width / nominalPitch));
+  const pitch = width / boardCount;
+  const inset = (pitch * gapIn) / (widthIn + gapIn) / 2;
+  return listIndexes(boardCount).map((index) => ({
+    ...box,
+    left: box.left + index * pitch + inset,
+    right: box.left + (index + 1) * pitch - inset,
+  }));
+}
+
+/** The centerline of each wooden rail, from the top. */
+export function listRailPositions(style: FenceStyle, { top, bottom }: Box): number[] {
+  const inset = Math.min(scaleInches(style, 10), (bottom - top) * 0.24);
+  const railCount = countRailsPerBay(style.materialId, style.heightFt);
+  const topInset = style.materialId === 'split_rail' ? scaleInches(style, 4) : inset;
+  return distributeEvenly(top + topInset, bottom - inset, railCount);
+}
+
+function drawPickets(style: FenceStyle, box: Box, layout: PicketLayout): Shape[] {
+  const isPointed = style.materialId === 'wood_picket';
+  const railPositions = listRailPositions(style, box);
+  const boards = layOutBoards(style, box, layout);
+  const rails = railPositions.map((y) => formatRail(box, y, scaleInches(style, 3.5)));
+  const pickets = boards.map((board) => {
+    const width = board.right - board.left;
+    return isPointed
+      ? formatChamferedBox(board, width / 2, width * 0.8)
+      : formatChamferedBox(board, width / 4, width / 4);
+  });
+  const screwHeads = boards.flatMap(({ left, right }) => {
+    const x = (left + right) / 2;
+    return railPositions.map((y) => formatPolyline([x, y - 0.1], [x, y + 0.1]));
+  });
+  return [
+    drawSolid(style, style.colors.rail, ...rails),
+    ...drawBoards(style, pickets),
+    drawLines(style.colors.edge, 0.9, ...screwHeads),
+  ];
+}
+
+/** Boards between a top and a bottom rail. A wood panel also shows a middle rail. */
+function drawFramedPanel(style: FenceStyle, box: Box): Shape[] {
+  const isVinyl = style.materialId === 'vinyl';
+  const thickness = scaleInches(style, isVinyl ? 5.5 : 3.5);
+  const boards = layOutBoards(style, box, { widthIn: isVinyl ? 7 : 4, gapIn: 0 });
+  const rails = distributeEvenly(
+    box.top + thickness / 2,
+    box.bottom - thickness / 2,
+    isVinyl ? 2 : 3,
+  ).map((y) => formatRail(box, y, thickness));
+  return [
+    ...drawBoards(style, boards.map(formatBox)),
+    drawSolid(style, style.colors.rail, ...rails),
+  ];
+}
+
+function drawAluminumPanel(style: FenceStyle, box: Box): Shape[] {
+  const thickness = scaleInches(style, 1.1, 1.3);
+  const pickets = layOutBoards(style, box, { widthIn: 0.4, gapIn: 4.2 });
+  const rails = [
+    box.top + thickness / 2,
+    box.top + scaleInches(style, 7),
+    box.bottom - scaleInches(style, 4),
+  ].map((y) => formatRail(box, y, thickness));
+  return [
+    ...drawBoards(style, pickets.map(formatBox)),
+    drawSolid(style, style.colors.rail, ...rails),
+  ];
+}
+
+function drawChainLink(style: FenceStyle, box: Box): Shape[] {
+  const { left, right, top, bottom } = box;
+  const [width, height] = [right - left, bottom - top];
+  const pitch = scaleInches(style, 5, MIN_MESH_PITCH);
+  // Each wire is the line x + y = offset clipped to the box, and its mirror image.
+  const wires = listIndexes(Math.floor((width + height) / pitch)).flatMap((index) => {
+    const offset = (index + 1) * pitch;
+    const [startX, endX] = [Math.min(offset, width), Math.max(0, offset - height)];
+    const [startY, endY] = [top + offset - startX, top + offset - endX];
+    return [
+      formatPolyline([left + startX, startY], [left + endX, endY]),
+      formatPolyline([right - startX, startY], [right - endX, endY]),
+    ];
+  });
+  const thickness = scaleInches(style, 1.4, 2);
+  return [
+    drawLines(
+      style.colors.boards[0],
+      0.6,
+      ...wires,
+      formatPolyline([left, bottom], [right, bottom]),
+    ),
+    drawSolid(style, style.colors.rail, formatRail(box, top + thickness / 2, thickness)),
+  ];
+}
+
+function drawSplitRails(style: FenceStyle, box: Box): Shape[] {
+  const radius = scaleInches(style, 2.3, 1.8);
+  const getX = (fraction: number): number => box.left + (box.right - box.left) * fraction;
+  const railPositions = listRailPositions(style, box);
+  const rails = railPositions.map((y, index) => {
+    const skew = index % 2 === 0 ? 0.2 : -0.2;
+    return formatPolygon(
+      [box.left, y - radius * 0.5],
+      [getX(0.12), y - radius * (1 + skew)],
+      [getX(0.55), y - radius * 0.85],
+      [getX(0.88), y - radius * (1 - skew)],
+      [box.right, y - radius * 0.5],
+      [box.right, y + radius * 0.5],
+      [getX(0.86), y + radius],
+      [getX(0.42), y + radius * (1 + skew)],
+      [getX(0.12), y + radius * 0.9],
+      [box.left, y + radius * 0.5],
+    );
+  });
+  const grain = railPositions.map((y, index) => {
+    const shift = (index % 2) * 0.2;
+    return formatPolyline(
+      [getX(0.14 + shift), y],
+      [getX(0.4 + shift), y + radius * 0.25],
+      [getX(0.66 + shift), y - radius * 0.1],
+    );
+  });
+  return [...drawBoards(style, rails), drawLines(style.colors.edge, 0.35, ...grain)];
+}
+
+/** Fills `box`, the space between two posts, with the material of `style`. */
+export function drawInfill(style: FenceStyle, box: Box): Shape[] {
+  const layout = getPicketLayout(style.materialId, style.inputs);
+  if (layout) return drawPickets(style, box, layout);
+  if (style.materialId === 'aluminum') return drawAluminumPanel(style, box);
+  if (style.materialId === 'chain_link') return drawChainLink(style, box);
+  if (style.materialId === 'split_rail') return drawSplitRails(style, box);
+  return drawFramedPanel(style, box);
+}

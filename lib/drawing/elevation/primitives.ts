@@ -1,0 +1,92 @@
+import type { MaterialId, TakeoffInputs } from '@/lib/materials/schema';
+import { INCHES_PER_FOOT } from '@/lib/materials/sizes';
+import { roundNumber } from '@/lib/utils/numbers';
+
+import type { PathShape } from '../shapes';
+import type { MaterialColors } from './palette';
+
+/** A rectangle in drawing units. */
+export type Box = { left: number; right: number; top: number; bottom: number };
+export type Vertex = [x: number, y: number];
+
+export type FenceStyle = {
+  materialId: MaterialId;
+  inputs: TakeoffInputs;
+  heightFt: number;
+  /** Drawing units per foot. */
+  scale: number;
+  colors: MaterialColors;
+};
+
+const EDGE_WIDTH = 0.5;
+
+/** Converts `sizeIn` to drawing units, keeping thin parts at least `minSize` wide. */
+export function scaleInches({ scale }: FenceStyle, sizeIn: number, minSize = 0): number {
+  return Math.max(minSize, (sizeIn * scale) / INCHES_PER_FOOT);
+}
+
+export function listIndexes(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+/** `count` values from `first` to `last`, evenly spaced. `count` must be at least 2. */
+export function distributeEvenly(first: number, last: number, count: number): number[] {
+  return listIndexes(count).map((index) => first + ((last - first) * index) / (count - 1));
+}
+
+export function formatPolyline(...vertices: Vertex[]): string {
+  return `M${vertices.map(([x, y]) => `${roundNumber(x, 2)} ${roundNumber(y, 2)}`).join('L')}`;
+}
+
+export function formatPolygon(...vertices: Vertex[]): string {
+  return `${formatPolyline(...vertices)}Z`;
+}
+
+export function formatBox({ left, right, top, bottom }: Box): string {
+  return formatPolygon([left, top], [right, top], [right, bottom], [left, bottom]);
+}
+
+/** `box` with each top corner cut off by `cutWidth` and `cutHeight`. */
+export function formatChamferedBox(box: Box, cutWidth: number, cutHeight: number): string {
+  const { left, right, top, bottom } = box;
+  return formatPolygon(
+    [left, bottom],
+    [left, top + cutHeight],
+    [left + cutWidth, top],
+    [right - cutWidth, top],
+    [right, top + cutHeight],
+    [right, bottom],
+  );
+}
+
+/** A horizontal member across `box`, centered on `centerY`. */
+export function formatRail(box: Box, centerY: number, thickness: number): string {
+  return formatBox({ ...box, top: centerY - thickness / 2, bottom: centerY + thickness / 2 });
+}
+
+/** All `paths` as one outlined shape, which keeps the number of native views small. */
+export function drawSolid({ colors }: FenceStyle, fill: string, ...paths: string[]): PathShape {
+  return {
+    kind: 'path',
+    d: paths.join(''),
+    fill,
+    stroke: colors.edge,
+    strokeWidth: EDGE_WIDTH,
+    strokeLinejoin: 'round',
+  };
+}
+
+export function drawLines(stroke: string, strokeWidth: number, ...paths: string[]): PathShape {
+  return { kind: 'path', d: paths.join(''), stroke, strokeWidth, strokeLinecap: 'round' };
+}
+
+/** Spreads `paths` over the material's board tones in an irregular, repeatable order. */
+export function drawBoards(style: FenceStyle, paths: string[]): PathShape[] {
+  const tones = style.colors.boards;
+  const getToneIndex = (index: number): number => (index + Math.floor(index / 4)) % tones.length;
+  return tones
+    .map((tone, toneIndex) =>
+      drawSolid(style, tone, ...paths.filter((_, index) => getToneIndex(index) === toneIndex)),
+    )
+    .filter(({ d }) => d !== '');
+}

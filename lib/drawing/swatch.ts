@@ -1,0 +1,48 @@
+import { getPostSpecification } from '@/lib/materials/posts';
+import { DEFAULT_TAKEOFF_INPUTS, type MaterialId } from '@/lib/materials/schema';
+
+import { drawInfill } from './elevation/infill';
+import { getMaterialColors } from './elevation/palette';
+import { drawPost } from './elevation/post';
+import { type FenceStyle, scaleInches } from './elevation/primitives';
+import type { Drawing, Shape } from './shapes';
+
+const SIZE = 64;
+const GRADE_Y = 55;
+const POST_CENTERS_X = [7, 57];
+const SCALE = 16;
+const HEIGHT_FT = 4;
+
+/** Sky, shrubs and lawn. The shrubs show how much an open material hides. */
+const BACKDROP: Shape[] = [
+  { kind: 'rect', x: 0, y: 0, width: SIZE, height: SIZE, fill: '#DCEAEC' },
+  { kind: 'circle', cx: 16, cy: 50, r: 15, fill: '#BFD8B4' },
+  { kind: 'circle', cx: 44, cy: 48, r: 21, fill: '#B2D0A8' },
+  { kind: 'rect', x: 0, y: 51, width: SIZE, height: SIZE - 51, fill: '#8DB57F' },
+];
+
+/** A square picture of one short bay, the same in both color schemes. */
+export function drawSwatch(materialId: MaterialId): Drawing {
+  const inputs = DEFAULT_TAKEOFF_INPUTS;
+  const colors = getMaterialColors(materialId, 'light');
+  const style: FenceStyle = { materialId, inputs, heightFt: HEIGHT_FT, scale: SCALE, colors };
+  const { widthIn } = getPostSpecification({ materialId }, inputs, HEIGHT_FT, 'end');
+  const halfWidth = scaleInches(style, widthIn) / 2;
+  const top = materialId === 'wood_picket' || materialId === 'split_rail' ? 19 : 14;
+  const posts = POST_CENTERS_X.map((x) => ({
+    left: x - halfWidth,
+    right: x + halfWidth,
+    top,
+    bottom: GRADE_Y + 1,
+  }));
+  const bay = { left: posts[0].right, right: posts[1].left, top, bottom: GRADE_Y - 1 };
+  return {
+    width: SIZE,
+    height: SIZE,
+    shapes: [
+      ...BACKDROP,
+      ...drawInfill(style, bay),
+      ...posts.flatMap((box) => drawPost(style, box)),
+    ],
+  };
+}

@@ -1,0 +1,155 @@
+import { getDistance, getDotProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
+import { getDirection, type Segment } from '@/lib/geometry/segment';
+import { computeLayout, type SegmentLayout, type Span } from '@/lib/plan/layout';
+import type { Gate, Plan } from '@/lib/plan/schema';
+import { memoizeByReference } from '@/lib/utils/memoize';
+import { sumNumbers } from '@/lib/utils/numbers';
+
+import { listDistinctSizes } from './sizes';
+
+/** Three or more spans meet at a `junction`. A straight fence changes height at a `transition`. */
+export const POST_ROLES = ['line', 'corner', 'junction', 'transition', 'end', 'gate'] as const;
+export type PostRole = (typeof POST_ROLES)[number];
+
+/** `count` identical posts. */
+export type PostSet = {
+  role: PostRole;
+  count: number;
+  /** The height of the tallest span or gate on the post. */
+  heightFt: number;
+  /** One entry for each span on the post, ascending. */
+  spanHeightsFt: number[];
+};
+
+/** All spans of one height. */
+export type HeightGroup = {
+  heightFt: number;
+  spansBySegment: Span[][];
+  lengthFt: number;
+  bayCount: number;
+};
+
+export type SizedGate = { gate: Gate; heightFt: number };
+
+/** The new fence as countable parts, independent of any product. */
+export type FenceModel = { postSets: PostSet[]; heightGroups: HeightGroup[]; gates: SizedGate[] };
+
+/** One end of a span or gate. `direction` points away from the post. */
+type Attachment = { position: Point; direction: Point; heightFt: number; isGate: boolean };
+
+/** A line post takes a bend of up to 10°. The margin keeps rounding from deciding that case. */
+const MIN_STRAIGHT_COSINE = Math.cos(10.001 * RADIANS_PER_DEGREE);
+/** Either of two gates at one post can stop up to `TOLERANCE_FT` short of it. */
+const MERGE_DISTANCE_FT = 2.5 * TOLERANCE_FT;
+
+function listAttachments({ segment: { heightFt }, spans, openings }: SegmentLayout): Attachment[] {
+  const listEnds = ({ start, end }: Segment, isGate: boolean): Attachment[] => [
+    { position: start, direction: getDirection({ start, end }), heightFt, isGate },
+    { position: end, direction: getDirection({ start: end, end: start }), heightFt, isGate },
+  ];
+  return [
+    ...spans.flatMap((span) => listEnds(span, false)),
+    ...openings.flatMap((opening) => listEnds(opening, true)),
+  ];
+}
+
+/** Groups the attachments that share a post, in one sweep along x. */
+function groupByPosition(attachments: Attachment[]): Attachment[][] {
+  const groups: Attachment[][] = [];
+  let nearbyGroups: Attachment[][] = [];
+  for (const attachment of [...attachments].sort((a, b) => a.position.x - b.position.x)) {
+    const { position } = attachment;
+    nearbyGroups = nearbyGroups.filter(
+      ([first]) => position.x - first.position.x <= MERGE_DISTANCE_FT,
+    );
+    let group = nearbyGroups.find(
+      ([first]) => getDistance(first.position, position) <= MERGE_DISTANCE_FT,
+    );
+    if (!group) {
+      group = [];
+      groups.push(group);
+      nearbyGroups.push(group);
+    }
+    group.push(attachment);
+  }
+  return groups;
+}
+
+function classifyPost(attachments: Attachment[]): PostRole {
+  if (attachments.some(({ isGate }) => isGate)) return 'gate';
+  if (attachments.length === 1) return 'end';
+  if (attachments.length > 2) return 'junction';
+  const [first, second] = attachments;
+  if (-getDotProduct(first.direction, second.direction) < MIN_STRAIGHT_COSINE) return 'corner';
+  return first.heightFt === second.heightFt ? 'line' : 'transition';
+}
+
+function createSpanEndPost(attachments: Attachment[]): PostSet {
+  return {
+    role: classifyPost(attachments),
+    count: 1,
+    heightFt: Math.max(...attachments.map(({ heightFt }) => heightFt)),
+    spanHeightsFt: attachments
+      .filter(({ isGate }) => !isGate)
+      .map(({ heightFt }) => heightFt)
+      .sort((a, b) => a - b),
+  };
+}
+
+function createInteriorPosts({ heightFt, spansBySegment, bayCount }: HeightGroup): PostSet {
+  const count = bayCount - spansBySegment.flat().length;
+  return { role: 'line', count, heightFt, spanHeightsFt: [heightFt, heightFt] };
+}
+
+/** Tallest first. */
+function groupSpansByHeight(layouts: SegmentLayout[]): HeightGroup[] {
+  const fencedLayouts = layouts.filter(({ spans }) => spans.length > 0);
+  const heightsFt = listDistinctSizes(fencedLayouts.map(({ segment }) => segment.heightFt));
+  return heightsFt.reverse().map((heightFt) => {
+    const spansBySegment = fencedLayouts
+      .filter(({ segment }) => segment.heightFt === heightFt)
+      .map(({ spans }) => spans);
+    const spans = spansBySegment.flat();
+    return {
+      heightFt,
+      spansBySegment,
+      lengthFt: sumNumbers(spans.map((span) => span.lengthFt)),
+      bayCount: sumNumbers(spans.map((span) => span.bayCount)),
+    };
+  });
+}
+
+export const buildFenceModel = memoizeByReference((plan: Plan): FenceModel => {
+  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => !segment.isExisting);
+  const heightGroups = groupSpansByHeight(layouts);
+  return {
+    postSets: [
+      ...heightGroups.map(createInteriorPosts).filter(({ count }) => count > 0),
+      ...groupByPosition(layouts.flatMap(listAttachments)).map(createSpanEndPost),
+    ].sort(
+      (a, b) =>
+        b.heightFt - a.heightFt ||
+        POST_ROLES.indexOf(a.role) - POST_ROLES.indexOf(b.role) ||
+        sumNumbers(b.spanHeightsFt) - sumNumbers(a.spanHeightsFt),
+    ),
+    heightGroups,
+    gates: layouts.flatMap(({ segment: { heightFt }, openings }) =>
+      openings.map(({ gate }) => ({ gate, heightFt })),
+    ),
+  };
+});
+
+/** The number of posts with `role`, or of all posts. */
+export function countPosts(postSets: readonly PostSet[], role?: PostRole): number {
+  return sumNumbers(postSets.filter((set) => !role || set.role === role).map(({ count }) => count));
+}
+
+export function countBays({ heightGroups }: FenceModel): number {
+  return sumNumbers(heightGroups.map(({ bayCount }) => bayCount));
+}
+
+/** The length of the new fence without its gates. */
+export function getNetLength({ heightGroups }: FenceModel): number {
+  return sumNumbers(heightGroups.map(({ lengthFt }) => lengthFt));
+}

@@ -1,0 +1,145 @@
+import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
+import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
+
+import { countPosts, getNetLength, type HeightGroup, type PostSet } from '../fenceModel';
+import { getPostSpecification } from '../posts';
+import { INCHES_PER_FOOT } from '../sizes';
+import {
+  createFastenerItem,
+  createProductId,
+  groupValues,
+  isStockHeight,
+  type Item,
+  type TakeoffContext,
+} from './item';
+
+const ROLL_LENGTH_FT = 50;
+const TOP_RAIL_LENGTH_FT = 21;
+const RAIL_TIE_INTERVAL_IN = 24;
+const POST_TIE_INTERVAL_IN = 16;
+
+/** A fitting that is sold by the diameter of its post. */
+type Fitting = { id: string; name: string; detail: string; countPerPost(post: PostSet): number };
+
+/** The height of each fabric end on a post. Fabric passes a line post without ending. */
+function listFabricEnds({ role, spanHeightsFt }: PostSet): number[] {
+  return role === 'line' ? [] : spanHeightsFt;
+}
+
+const BANDS: Fitting[] = [
+  {
+    id: 'tension_band',
+    name: 'Tension bands',
+    detail: '1 per foot of height at each fabric end',
+    countPerPost: (post) => sumNumbers(listFabricEnds(post).map(roundUpCount)),
+  },
+  {
+    id: 'brace_band',
+    name: 'Brace bands',
+    detail: '1 for each fabric end',
+    countPerPost: (post) => listFabricEnds(post).length,
+  },
+];
+
+const CAPS: Fitting[] = [
+  {
+    id: 'loop_cap',
+    name: 'Loop caps',
+    detail: '1 for each line post',
+    countPerPost: ({ role }) => (role === 'line' ? 1 : 0),
+  },
+  {
+    id: 'terminal_cap',
+    name: 'Post caps',
+    detail: '1 for each terminal post',
+    countPerPost: ({ role }) => (role === 'line' ? 0 : 1),
+  },
+];
+
+function listFittingItems({ plan, inputs, model }: TakeoffContext, fitting: Fitting): Item[] {
+  const posts = model.postSets.map((set) => ({
+    ...getPostSpecification(plan, inputs, set.heightFt, set.role),
+    fittingCount: set.count * fitting.countPerPost(set),
+  }));
+  return groupValues(posts, ({ sizeText }) => sizeText).map((group) => ({
+    kind: 'hardware',
+    productId: createProductId(fitting.id, group[0].widthIn),
+    name: `${fitting.name}, ${group[0].sizeText}`,
+    detail: fitting.detail,
+    quantity: sumNumbers(group.map(({ fittingCount }) => fittingCount)),
+  }));
+}
+
+function listFabricItems({ material, model }: TakeoffContext, group: HeightGroup): Item[] {
+  const { heightFt, lengthFt } = group;
+  const isSpecialOrder = !isStockHeight(material, heightFt);
+  const fabricEnds = model.postSets.flatMap(listFabricEnds);
+  return [
+    {
+      kind: 'fabric',
+      productId: createProductId('fabric', heightFt),
+      name: `Fabric, ${formatFeet(heightFt)} × ${ROLL_LENGTH_FT} ft rolls`,
+      detail: `${formatLength(lengthFt)} ÷ ${ROLL_LENGTH_FT} ft`,
+      quantity: roundUpCount(lengthFt / ROLL_LENGTH_FT),
+      isSpecialOrder,
+    },
+    {
+      kind: 'hardware',
+      productId: createProductId('tension_bar', heightFt),
+      name: `Tension bars, ${formatFeet(heightFt)}`,
+      detail: '1 for each fabric end; a corner has 2',
+      quantity: fabricEnds.filter((endHeightFt) => endHeightFt === heightFt).length,
+      isSpecialOrder,
+    },
+  ];
+}
+
+function countTies({ model }: TakeoffContext): number {
+  const postTieCounts = model.postSets.map(
+    (set) =>
+      countPosts([set], 'line') *
+      roundUpCount((set.heightFt * INCHES_PER_FOOT) / POST_TIE_INTERVAL_IN),
+  );
+  const railTieCount = roundUpCount((getNetLength(model) * INCHES_PER_FOOT) / RAIL_TIE_INTERVAL_IN);
+  return railTieCount + sumNumbers(postTieCounts);
+}
+
+export function listChainLinkItems(context: TakeoffContext): Item[] {
+  const { model, inputs } = context;
+  const bandItems = BANDS.flatMap((band) => listFittingItems(context, band));
+  const bandCount = sumNumbers(bandItems.map(({ quantity }) => quantity));
+  const ties = {
+    id: 'tie_wire',
+    name: 'Tie wires',
+    packSize: 100,
+    count: countTies(context),
+    rate: `${RAIL_TIE_INTERVAL_IN} in on rails, ${POST_TIE_INTERVAL_IN} in on posts`,
+  };
+  return [
+    ...model.heightGroups.flatMap((group) => listFabricItems(context, group)),
+    {
+      kind: 'rail',
+      productId: 'top_rail',
+      name: `Top rails, 1⅜ in × ${TOP_RAIL_LENGTH_FT} ft`,
+      detail: `${formatLength(getNetLength(model))} ÷ ${TOP_RAIL_LENGTH_FT} ft`,
+      quantity: roundUpCount(getNetLength(model) / TOP_RAIL_LENGTH_FT),
+    },
+    ...bandItems,
+    {
+      kind: 'hardware',
+      productId: 'carriage_bolt',
+      name: 'Carriage bolts with nuts',
+      detail: `1 for each of ${formatCount(bandCount, 'band')}`,
+      quantity: bandCount,
+    },
+    {
+      kind: 'hardware',
+      productId: 'rail_end',
+      name: 'Rail ends, 1⅜ in',
+      detail: '1 for each fabric end',
+      quantity: model.postSets.flatMap(listFabricEnds).length,
+    },
+    ...CAPS.flatMap((cap) => listFittingItems(context, cap)),
+    createFastenerItem(ties, inputs),
+  ];
+}
