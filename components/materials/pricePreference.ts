@@ -1,0 +1,13 @@
+import { EMPTY_PRICES, type Prices, pricesSchema } from '@/lib/materials/pricing';
+import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+
+export const PRICES: Preference<Prices> = {
+  name: 'prices',
+  schema: pricesSchema,
+  defaultValue: EMPTY_PRICES,
+};
+
+/** A null `price` removes the stored one. */
+export function savePrice(productId: string, price: number | null): void {
+  setPreference(PRICES, { ...getPreference(PRICES), [productId]: price ?? undefined });
+}
