@@ -61,13 +61,11 @@ function drawSite({ site }: Plan, toCanvas: ToCanvas, palette: ThumbnailPalette)
     strokeWidth: 1,
     strokeDasharray: [3, 2],
   };
-  const buildingShapes = site.structures
-    .filter(isBuilding)
-    .map(({ ring }): PathShape => ({
-      kind: 'path',
-      d: formatPath(ring, toCanvas, true),
-      fill: palette.buildingFill,
-    }));
+  const buildingShapes = site.structures.filter(isBuilding).map(({ ring }): PathShape => ({
+    kind: 'path',
+    d: formatPath(ring, toCanvas, true),
+    fill: palette.buildingFill,
+  }));
   return [lotShape, ...buildingShapes];
 }
 

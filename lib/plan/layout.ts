@@ -1,4 +1,5 @@
-import { TOLERANCE_FT } from '@/lib/geometry/point';
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { getDistance, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getPointAtOffset, type Segment } from '@/lib/geometry/segment';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
@@ -28,6 +29,7 @@ export function isGateOnSegment(gate: Gate, segment: PlanSegment): boolean {
 function splitSegment(
   segment: PlanSegment,
   postSpacingFt: number,
+  junctionOffsets: number[] | undefined,
   ...gates: Gate[]
 ): SegmentLayout {
   const spans: Span[] = [];
@@ -39,6 +41,14 @@ function splitSegment(
   const addSpan = (startFt: number, endFt: number): void => {
     const lengthFt = endFt - startFt;
     if (lengthFt <= TOLERANCE_FT) return;
+    const junctionFt = junctionOffsets?.find(
+      (offsetFt) => offsetFt > startFt + TOLERANCE_FT && offsetFt < endFt - TOLERANCE_FT,
+    );
+    if (junctionFt !== undefined) {
+      addSpan(startFt, junctionFt);
+      addSpan(junctionFt, endFt);
+      return;
+    }
     const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / postSpacingFt));
     spans.push({ ...getInterval(startFt, endFt), lengthFt, bayCount });
   };
@@ -60,14 +70,33 @@ function splitSegment(
 /** An unchanged segment keeps its layout's identity across edits. */
 const getSegmentLayout = memoizeLatestCall(splitSegment);
 
-/** Splits each segment at its gates. Drawings and quantities both start from this result. */
+/** The offsets at which new runs end on a segment, by segment id. */
+function findJunctions(plan: Plan): Map<string, number[]> {
+  const offsetsBySegmentId = new Map<string, number[]>();
+  for (const { posts, isClosed, isExisting } of plan.runs) {
+    if (isClosed || isExisting || posts.length < 2) continue;
+    for (const post of [posts[0], posts[posts.length - 1]]) {
+      const segments = listSegments(plan).filter(
+        ({ start, end }) => start !== post && end !== post,
+      );
+      const segment = getClosestPathPoint(segments, post, TOLERANCE_FT)?.edge;
+      if (!segment) continue;
+      const offsets = offsetsBySegmentId.get(segment.id) ?? [];
+      offsetsBySegmentId.set(segment.id, [...offsets, getDistance(segment.start, post)]);
+    }
+  }
+  return offsetsBySegmentId;
+}
+
+/** Splits each segment at its gates and junctions. Drawings and quantities start from this. */
 export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
+  const junctions = findJunctions(plan);
   const gatedSegmentIds = new Set(plan.gates.map((gate) => gate.startPostId));
   const segmentLayouts = listSegments(plan).map((segment) => {
     const gates = gatedSegmentIds.has(segment.id)
       ? plan.gates.filter((gate) => isGateOnSegment(gate, segment))
       : [];
-    return getSegmentLayout(segment, plan.postSpacingFt, ...gates);
+    return getSegmentLayout(segment, plan.postSpacingFt, junctions.get(segment.id), ...gates);
   });
   const validGates = new Set(
     segmentLayouts.flatMap(({ openings }) => openings.map((opening) => opening.gate)),

@@ -1,4 +1,4 @@
-import { type Frame, getSegmentFrame, toFrame } from '@/lib/geometry/frame';
+import { type Frame, getSegmentFrame } from '@/lib/geometry/frame';
 import { offsetPath } from '@/lib/geometry/offset';
 import { simplifyPath } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
@@ -41,12 +41,6 @@ export function getFrontFrame({ ring, lotLines }: Lot): Frame | null {
     .map(({ startIndex, endIndex }) => ({ start: ring[startIndex], end: ring[endIndex] }));
   const longestChord = findMinimum(chords, (chord) => -getSegmentLength(chord));
   return longestChord ? getSegmentFrame(longestChord) : null;
-}
-
-/** The distance of `point` behind the front lot line, negative in the street. Null with no front. */
-export function getFrontDepth(lot: Lot, point: Point): number | null {
-  const frame = getFrontFrame(lot);
-  return frame && toFrame(frame, point).y;
 }
 
 /** Slides `start` along the line toward `end` to the nearest crossing of `ring` within `rangeFt`. */

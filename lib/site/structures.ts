@@ -10,9 +10,10 @@ import {
 import { type Frame, fromFrame, PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { getDistance, type Point, rotatePoint } from '@/lib/geometry/point';
 import { getSignedArea, isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
-import { getDirection, getSegmentLength } from '@/lib/geometry/segment';
+import { getDirection, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
+import { memoizeByReference } from '@/lib/utils/memoize';
 import { clampNumber } from '@/lib/utils/numbers';
 
 import { getFrontFrame } from './lotLines';
@@ -34,6 +35,10 @@ export const MIN_STRUCTURE_SIZE_FT = 2;
 export function isBuilding({ kind }: Structure): boolean {
   return kind === 'house' || kind === 'garage' || kind === 'shed';
 }
+
+export const listWalls = memoizeByReference((site: Site): Segment[] =>
+  site.structures.filter(isBuilding).flatMap(({ ring }) => listRingEdges(ring)),
+);
 
 /** The largest house. */
 export function findHouse(site: Site): Structure | undefined {

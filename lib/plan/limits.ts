@@ -1,0 +1,51 @@
+import { formatNumber } from '@/lib/text/format';
+import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
+
+import type { Plan } from './schema';
+import { listPosts, listSegments } from './segments';
+
+export const MIN_HEIGHT_FT = 2;
+export const MAX_HEIGHT_FT = 12;
+export const MIN_GATE_WIDTH_FT = 2;
+export const MAX_GATE_WIDTH_FT = 16;
+/** A shorter segment would be displayed as 0.0 ft. */
+export const MIN_SEGMENT_LENGTH_FT = 0.05;
+
+const MAX_POST_COUNT = 500;
+const MAX_FENCE_LENGTH_FT = 20000;
+
+/** The message for a `valueFt` out of range, or null. `noun` includes its article: "a width". */
+export function validateSize(
+  noun: string,
+  valueFt: number,
+  { minFt, maxFt }: { minFt: number; maxFt: number },
+): string | null {
+  if (valueFt >= minFt && valueFt <= maxFt) return null;
+  return `Enter ${noun} from ${minFt} to ${formatNumber(maxFt, 0)} ft.`;
+}
+
+export function validateHeight(heightFt: number): string | null {
+  return validateSize('a height', heightFt, { minFt: MIN_HEIGHT_FT, maxFt: MAX_HEIGHT_FT });
+}
+
+/** The message for a typed length that is too short, or null. */
+export function validateSegmentLength(lengthFt: number): string | null {
+  return lengthFt > MIN_SEGMENT_LENGTH_FT ? null : 'Enter a length of at least 1 inch.';
+}
+
+/** The message for the first limit that the runs break, or null. Existing fence counts too. */
+export function validateRuns(plan: Plan): string | null {
+  const posts = listPosts(plan);
+  if (posts.length > MAX_POST_COUNT) {
+    return `A plan can have up to ${MAX_POST_COUNT} posts. Line posts are added for you, so place only the corners and ends.`;
+  }
+  const lengths = listSegments(plan).map((segment) => segment.lengthFt);
+  const isWithinRange =
+    roundNumber(sumNumbers(lengths), 1) <= MAX_FENCE_LENGTH_FT &&
+    posts.every(({ x, y }) => Number.isFinite(x + y));
+  if (!isWithinRange)
+    return `A plan can have up to ${formatNumber(MAX_FENCE_LENGTH_FT, 0)} ft of fence.`;
+  if (lengths.some((lengthFt) => lengthFt < MIN_SEGMENT_LENGTH_FT))
+    return 'There’s already a post here.';
+  return null;
+}

@@ -1,0 +1,124 @@
+import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { traceFace } from '@/lib/geometry/faceTracing';
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { getCrossProduct, getDistance, type Point } from '@/lib/geometry/point';
+import {
+  getDirection,
+  getPointAtFraction,
+  getSegmentLength,
+  intersectLines,
+  type Segment,
+} from '@/lib/geometry/segment';
+import { isClearOfLotLines, listInsetEdges } from '@/lib/site/lotInset';
+import { listLotEdges } from '@/lib/site/lotLines';
+import type { Lot } from '@/lib/site/schema';
+import { isBuilding } from '@/lib/site/structures';
+import { findMinimum } from '@/lib/utils/findMinimum';
+
+import { type EditResult, isRefusal } from './editResult';
+import { addFencePaths, buildFencePaths, isAlreadyFenced, listSamplePoints } from './fencePaths';
+import { validateSize } from './limits';
+import { movePost } from './postEdits';
+import { listRunEnds } from './runJoining';
+import type { Plan, Post } from './schema';
+
+const OFFSET_RANGE = { minFt: 0, maxFt: 200 };
+/** The sine of 10 degrees. */
+const MAX_PARALLEL_SINE = 0.174;
+
+type Side = { lot: Lot; lotLineIndex: number; offsetFt: number };
+
+/** Where the run that ends at `post` meets the new fence. `segment` ends at `post`. */
+type Joint = { post: Post; segment: Segment; point: Point };
+
+/** One side of the lot's inset, which ends `offsetFt` from the adjoining sides too. */
+function traceSide({ lot, lotLineIndex, offsetFt }: Side): Segment[] {
+  const getOffset = (): number => offsetFt;
+  const isClear = (point: Point): boolean => isClearOfLotLines(lot, point, getOffset);
+  const edges = listInsetEdges(lot, getOffset);
+  const sideEdges = edges
+    .filter((edge) => edge.lotLineIndex === lotLineIndex)
+    .sort((a, b) => getSegmentLength(b) - getSegmentLength(a));
+  for (const sideEdge of sideEdges) {
+    const firstPoint = listSamplePoints(sideEdge).find(isClear);
+    const boundary = firstPoint && traceFace(edges, sideEdge, firstPoint);
+    if (!boundary) continue;
+    return boundary.filter(
+      ({ edge, start, end }) =>
+        edge.lotLineIndex === lotLineIndex && isClear(start) && isClear(end),
+    );
+  }
+  return [];
+}
+
+/** The corner of `endEdge` with a run along an adjoining side, whose offset may differ. */
+function findJoint(
+  plan: Plan,
+  { lot, lotLineIndex, offsetFt }: Side,
+  endEdge: Segment,
+): Joint | undefined {
+  const otherEdges = listLotEdges(lot).filter((edge) => edge.lotLineIndex !== lotLineIndex);
+  const joints = listRunEnds(plan).flatMap(({ run, index, post }): Joint[] => {
+    const segment = { start: run.posts[index === 0 ? 1 : index - 1], end: post };
+    const crossing = intersectLines(endEdge, segment);
+    if (run.isExisting || !crossing || Math.min(crossing.fractionA, crossing.fractionB) < 0.5)
+      return [];
+    const parallelEdges = otherEdges.filter(
+      (edge) =>
+        Math.abs(getCrossProduct(getDirection(edge), getDirection(segment))) < MAX_PARALLEL_SINE,
+    );
+    const runOffsetFt = getClosestPathPoint(parallelEdges, post)?.distanceFt;
+    if (runOffsetFt === undefined) return [];
+    const point = getPointAtFraction(endEdge, crossing.fractionA);
+    const maxShiftFt = 2 * Math.abs(runOffsetFt - offsetFt) + 1;
+    const isCorner =
+      Math.max(getDistance(post, point), getDistance(endEdge.end, point)) <= maxShiftFt;
+    return isCorner && isClearOfLotLines(lot, point, () => 0) ? [{ post, segment, point }] : [];
+  });
+  return findMinimum(joints, ({ point }) => getDistance(point, endEdge.end));
+}
+
+/** Moves a run's end post to the joint. Gates measured from that post keep their positions. */
+function moveEndToJoint(plan: Plan, { post, segment, point }: Joint): Plan {
+  const growthFt = getDistance(segment.start, point) - getSegmentLength(segment);
+  const gates = plan.gates.map((gate) =>
+    gate.startPostId === post.id ? { ...gate, offsetFt: gate.offsetFt + growthFt } : gate,
+  );
+  const result = movePost({ ...plan, gates }, post.id, point);
+  return isRefusal(result) ? plan : result;
+}
+
+/** Adds a fence `offsetFt` inside one side. It joins fences on adjoining sides and skips buildings. */
+export function addLotLineFence(plan: Plan, lotLineIndex: number, offsetFt: number): EditResult {
+  const { lot, structures } = plan.site;
+  if (!lot) return { message: 'Add your lot first, so the fence can follow its lines.' };
+  const message = validateSize('a distance', offsetFt, OFFSET_RANGE);
+  if (message) return { message };
+
+  const side = { lot, lotLineIndex, offsetFt };
+  let segments = traceSide(side);
+  for (const { ring } of structures.filter(isBuilding)) {
+    segments = segments.flatMap((segment) => splitSegmentByRing(segment, ring).outside);
+  }
+  const newSegments = segments.filter((segment) => !isAlreadyFenced(plan, segment));
+  const paths = buildFencePaths(newSegments);
+  if (paths.length === 0) {
+    return newSegments.length < segments.length
+      ? { message: 'There’s already a fence along this side.' }
+      : { message: 'There isn’t room for a fence that far inside this lot line.' };
+  }
+
+  let nextPlan = plan;
+  const lastPath = paths[paths.length - 1];
+  const ends = [
+    { path: paths[0], endIndex: 0, innerIndex: 1 },
+    { path: lastPath, endIndex: lastPath.length - 1, innerIndex: lastPath.length - 2 },
+  ];
+  for (const { path, endIndex, innerIndex } of ends) {
+    const joint = findJoint(nextPlan, side, { start: path[innerIndex], end: path[endIndex] });
+    if (!joint) continue;
+    nextPlan = moveEndToJoint(nextPlan, joint);
+    path[endIndex] = joint.point;
+  }
+  return addFencePaths(nextPlan, paths);
+}

@@ -1,0 +1,91 @@
+import { getDistance, isSamePoint, type Point } from '@/lib/geometry/point';
+import { getClosestPoint } from '@/lib/geometry/segment';
+import { createId } from '@/lib/utils/createId';
+
+import type { EditResult } from './editResult';
+import { refreshGateCenters } from './gates';
+import { isGateOnSegment } from './layout';
+import { MIN_SEGMENT_LENGTH_FT } from './limits';
+import { appendRun, closeRun } from './runEdits';
+import { isEndLocation, joinRunsAt, MIN_LOOP_POST_COUNT } from './runJoining';
+import { finishEdit, replaceRun, setHeightOverride } from './runUpdates';
+import type { Gate, Plan, Post } from './schema';
+import { findPost, findSegment, type PlanSegment } from './segments';
+
+export function createPost({ x, y }: Point): Post {
+  return { id: createId(), x, y };
+}
+
+export function startRun(plan: Plan, post: Post): EditResult {
+  return finishEdit(appendRun(plan, [post]));
+}
+
+/** Whether a run can be continued from the post. */
+export function isRunEnd(plan: Plan, postId: string): boolean {
+  const location = findPost(plan, postId);
+  return location !== undefined && isEndLocation(location);
+}
+
+/**
+ * Continues a run from either end. On the run's other end it closes the loop and adds no post,
+ * and on another run's end it joins that run.
+ */
+export function extendRun(plan: Plan, endPostId: string, post: Post): EditResult {
+  const location = findPost(plan, endPostId);
+  if (!location || !isEndLocation(location))
+    return { message: 'A run can only continue from one of its ends.' };
+  const { run, index } = location;
+  const lastIndex = run.posts.length - 1;
+  if (lastIndex > 0 && isSamePoint(post, run.posts[lastIndex - index]))
+    return closeRun(plan, run.id);
+  const posts = index === lastIndex ? [...run.posts, post] : [post, ...run.posts];
+  return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), post.id));
+}
+
+/** Assigns `gate` to the half that holds its center, at the same distance from that half's old post. */
+function reassignSplitGate(gate: Gate, segment: PlanSegment, post: Post): Gate {
+  const splitOffsetFt = getDistance(segment.start, getClosestPoint(segment, post));
+  if (gate.offsetFt + gate.widthFt / 2 <= splitOffsetFt) return { ...gate, endPostId: post.id };
+  const offsetFt = getDistance(post, segment.end) - (segment.lengthFt - gate.offsetFt);
+  return { ...gate, startPostId: post.id, offsetFt };
+}
+
+/** Splits a segment at `post`. Both halves keep its height, and the second one's id is `post.id`. */
+export function insertPost(plan: Plan, segmentId: string, post: Post): EditResult {
+  const segment = findSegment(plan, segmentId);
+  const location = findPost(plan, segmentId);
+  if (!segment || !location) return plan;
+  const { run, index } = location;
+  const posts = [...run.posts];
+  posts.splice(index + 1, 0, setHeightOverride(post, segment.start.segmentHeightFt));
+  const gates = plan.gates.map((gate) =>
+    isGateOnSegment(gate, segment) ? reassignSplitGate(gate, segment, post) : gate,
+  );
+  return finishEdit({ ...replaceRun(plan, run.id, { ...run, posts }), gates });
+}
+
+/** An end post moved onto another end closes the loop or joins the two runs. */
+export function movePost(plan: Plan, postId: string, { x, y }: Point): EditResult {
+  const location = findPost(plan, postId);
+  if (!location || (location.post.x === x && location.post.y === y)) return plan;
+  const { run } = location;
+  const posts = run.posts.map((post) => (post.id === postId ? { ...post, x, y } : post));
+  return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), postId));
+}
+
+/** Connects the post's neighbors, merging them if they coincide. Its gates become invalid. */
+export function deletePost(plan: Plan, postId: string): Plan {
+  const location = findPost(plan, postId);
+  if (!location) return plan;
+  const { run } = location;
+  const posts = run.posts
+    .filter((post) => post.id !== postId)
+    .filter((post, index, remainingPosts) => {
+      const next = remainingPosts[run.isClosed ? (index + 1) % remainingPosts.length : index + 1];
+      return !next || getDistance(post, next) >= MIN_SEGMENT_LENGTH_FT;
+    });
+  if (posts.length === 0) return replaceRun(plan, run.id);
+  const isClosed = run.isClosed && posts.length >= MIN_LOOP_POST_COUNT;
+  if (!isClosed) posts[posts.length - 1] = setHeightOverride(posts[posts.length - 1], undefined);
+  return refreshGateCenters(replaceRun(plan, run.id, { ...run, posts, isClosed }));
+}

@@ -1,0 +1,53 @@
+import { addPoints, type Point } from '@/lib/geometry/point';
+import { createId } from '@/lib/utils/createId';
+
+import type { EditResult } from './editResult';
+import { refreshGateCenters } from './gates';
+import { MIN_LOOP_POST_COUNT } from './runJoining';
+import { finishEdit, replaceRun } from './runUpdates';
+import type { Plan, Post, Run } from './schema';
+
+function findRun(plan: Plan, runId: string): Run | undefined {
+  return plan.runs.find((run) => run.id === runId);
+}
+
+/** Appends an open run of new fence. It checks nothing; see `finishEdit`. */
+export function appendRun(plan: Plan, posts: Post[]): Plan {
+  const run = { id: createId(), posts, isClosed: false, isExisting: false };
+  return { ...plan, runs: [...plan.runs, run] };
+}
+
+export function canCloseRun({ posts, isClosed }: Run): boolean {
+  return !isClosed && posts.length >= MIN_LOOP_POST_COUNT;
+}
+
+export function closeRun(plan: Plan, runId: string): EditResult {
+  const run = findRun(plan, runId);
+  if (!run || run.isClosed) return plan;
+  if (!canCloseRun(run)) return { message: `A loop needs at least ${MIN_LOOP_POST_COUNT} posts.` };
+  return finishEdit(replaceRun(plan, runId, { ...run, isClosed: true }));
+}
+
+export function moveRun(plan: Plan, runId: string, delta: Point): Plan {
+  const run = findRun(plan, runId);
+  if (!run || (delta.x === 0 && delta.y === 0)) return plan;
+  const posts = run.posts.map((post) => ({ ...post, ...addPoints(post, delta) }));
+  return refreshGateCenters(replaceRun(plan, runId, { ...run, posts }));
+}
+
+/** Deletes the run together with the gates that refer to its posts. */
+export function deleteRun(plan: Plan, runId: string): Plan {
+  const run = findRun(plan, runId);
+  if (!run) return plan;
+  const postIds = new Set(run.posts.map((post) => post.id));
+  const gates = plan.gates.filter(
+    (gate) => !postIds.has(gate.startPostId) && !postIds.has(gate.endPostId),
+  );
+  return { ...replaceRun(plan, runId), gates };
+}
+
+export function setRunExisting(plan: Plan, runId: string, isExisting: boolean): Plan {
+  const run = findRun(plan, runId);
+  if (!run || run.isExisting === isExisting) return plan;
+  return replaceRun(plan, runId, { ...run, isExisting });
+}

@@ -1,0 +1,20 @@
+import type { EditResult } from './editResult';
+import { refreshGateCenters } from './gates';
+import { validateRuns } from './limits';
+import type { Plan, Post, Run } from './schema';
+
+/** Replaces the run `runId` with any number of runs. It checks nothing; see `finishEdit`. */
+export function replaceRun(plan: Plan, runId: string, ...replacements: Run[]): Plan {
+  return { ...plan, runs: plan.runs.flatMap((run) => (run.id === runId ? replacements : run)) };
+}
+
+/** The last step of an edit that adds or moves posts: applies the limits and updates the gates. */
+export function finishEdit(plan: Plan): EditResult {
+  const message = validateRuns(plan);
+  return message ? { message } : refreshGateCenters(plan);
+}
+
+/** Sets the height override of the segment that starts at `post`; undefined removes it. */
+export function setHeightOverride({ id, x, y }: Post, segmentHeightFt: number | undefined): Post {
+  return segmentHeightFt === undefined ? { id, x, y } : { id, x, y, segmentHeightFt };
+}

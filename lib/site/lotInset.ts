@@ -1,0 +1,63 @@
+import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
+import { joinOffsetEdges, type OffsetEdge } from '@/lib/geometry/offset';
+import { getPathLength, simplifyPath } from '@/lib/geometry/path';
+import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { isPointInRing, listPathEdges } from '@/lib/geometry/polygon';
+import { getDistanceToSegment } from '@/lib/geometry/segment';
+import { clampNumber } from '@/lib/utils/numbers';
+
+import { getLotLinePath, listLotEdges, type LotEdge } from './lotLines';
+import type { Lot, LotLineRole } from './schema';
+
+/** The distance to keep from a lot line with `role`, in feet. */
+export type GetOffset = (role: LotLineRole) => number;
+
+/** A chord may depart from a curved side by this fraction of the side's length, within the range. */
+const CHORD_TOLERANCE = { fraction: 0.01, minFt: 1, maxFt: 3 };
+
+/** A few chords for one side. Each one's offset also clears the vertices that bulge into the lot. */
+function listChords(path: Point[], offsetFt: number): OffsetEdge[] {
+  const { fraction, minFt, maxFt } = CHORD_TOLERANCE;
+  const toleranceFt = clampNumber(getPathLength(path) * fraction, minFt, maxFt);
+  return listPathEdges(simplifyPath(path, toleranceFt)).map((chord) => {
+    const frame = getSegmentFrame(chord);
+    const vertices = path.slice(path.indexOf(chord.start), path.lastIndexOf(chord.end));
+    const bulgeFt = Math.max(0, ...vertices.map((vertex) => toFrame(frame, vertex).y));
+    return { ...chord, offsetFt: offsetFt + bulgeFt };
+  });
+}
+
+/**
+ * The lot's simplified boundary moved inward, as a closed counterclockwise chain. It crosses itself
+ * where the lot is narrow, so `traceFace` extracts the usable area.
+ */
+export function listInsetEdges(lot: Lot, getOffset: GetOffset): LotEdge[] {
+  const chords = lot.lotLines.flatMap((lotLine, lotLineIndex) =>
+    listChords(getLotLinePath(lot, lotLine), getOffset(lotLine.role)).map((chord) => ({
+      ...chord,
+      lotLineIndex,
+    })),
+  );
+  const joints = chords.map((chord, index) =>
+    joinOffsetEdges(chords[(index + chords.length - 1) % chords.length], chord),
+  );
+  return chords
+    .flatMap(({ lotLineIndex }, index) => {
+      const [end] = joints[(index + 1) % chords.length];
+      return listPathEdges([...joints[index], end]).map((edge) => ({ ...edge, lotLineIndex }));
+    })
+    .filter(({ start, end }) => start.x !== end.x || start.y !== end.y);
+}
+
+/** Whether `point` is in the lot or on its boundary, and at least the offset from each lot line. */
+export function isClearOfLotLines(lot: Lot, point: Point, getOffset: GetOffset): boolean {
+  let isOnLot =
+    isPointInRing(lot.ring, point) && !lot.holes.some((hole) => isPointInRing(hole, point));
+  for (const edge of listLotEdges(lot)) {
+    const distanceFt = getDistanceToSegment(edge, point);
+    if (distanceFt < getOffset(lot.lotLines[edge.lotLineIndex].role) - 2 * TOLERANCE_FT)
+      return false;
+    isOnLot ||= distanceFt < 2 * TOLERANCE_FT;
+  }
+  return isOnLot;
+}
