@@ -31,7 +31,7 @@ export type RuleCheck = {
   reason: string;
   ruleText: string | null;
   section: string | null;
-  /** Formatted for display: "March 2024". */
+  /** Formatted for display: "Mar 2024". */
   sourceDate: string | null;
   link: RuleLink | null;
   isUserLimit: boolean;

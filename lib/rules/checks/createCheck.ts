@@ -1,0 +1,60 @@
+import type { Rule } from '../citySchema';
+import type { Limit } from '../limits';
+import type { FencePart, RuleCheck, RuleLink } from '../types';
+
+/** The outcome of comparing the plan with one rule. `parts` are the parts that cause it. */
+export type Finding = Pick<RuleCheck, 'verdict'> &
+  Partial<Pick<RuleCheck, 'limitText' | 'planText' | 'reason' | 'missingSiteInput' | 'fix'>> & {
+    parts?: readonly FencePart[];
+  };
+
+/** What a row is about. A `Limit` is one. */
+type Subject = Pick<RuleCheck, 'id' | 'category'> &
+  Partial<Pick<Limit, 'rule' | 'value' | 'limitKey'>>;
+
+// Intl date formatting is too slow to run for every rule on every drag frame.
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** `sourceDate` is YYYY, YYYY-MM or YYYY-MM-DD. */
+function formatSourceDate(sourceDate: string): string {
+  const [year, month] = sourceDate.split('-');
+  return month ? `${MONTH_NAMES[Number(month) - 1]} ${year}` : year;
+}
+
+/** A city page that gives no number for a limit is not the city's statement of its code. */
+export function getRuleLink(rule: Rule, isLimitMissing = false): RuleLink {
+  const labels = {
+    code: 'View code',
+    city_page: isLimitMissing ? 'City page' : 'View code',
+    secondary: 'News report',
+  };
+  return { label: labels[rule.sourceKind], url: rule.codeSectionUrl };
+}
+
+export function getRuleSubject(rule: Rule): Subject {
+  return { id: rule.id, category: rule.category, rule };
+}
+
+export function createCheck(subject: Subject, title: string, finding: Finding): RuleCheck {
+  const { id, category, rule, value = null, limitKey = null } = subject;
+  const { parts = [] } = finding;
+  return {
+    id,
+    category,
+    title,
+    verdict: finding.verdict,
+    limitText: finding.limitText ?? '',
+    planText: finding.planText ?? '',
+    reason: finding.reason ?? '',
+    ruleText: rule?.text ?? null,
+    section: rule?.section ?? null,
+    sourceDate: rule?.sourceDate ? formatSourceDate(rule.sourceDate) : null,
+    link: rule ? getRuleLink(rule, limitKey !== null) : null,
+    isUserLimit: limitKey !== null && value !== null,
+    limitKey,
+    missingSiteInput: finding.missingSiteInput ?? null,
+    segmentIds: [...new Set(parts.map((part) => part.segmentId))],
+    highlights: parts.map(({ start, end }) => ({ start, end })),
+    fix: finding.fix ?? null,
+  };
+}

@@ -1,0 +1,54 @@
+import type { Job } from '@/lib/jobs/schema';
+import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
+import type { LotLineRole, Site } from '@/lib/site/schema';
+import { listStreetYards } from '@/lib/site/yards/streetYards';
+import { splitByZone, type Zone, type ZonePart } from '@/lib/site/yardZones';
+import { memoizeByReference } from '@/lib/utils/memoize';
+
+import type { City } from './citySchema';
+import type { FencePart, SiteInput } from './types';
+
+export type ZonedFencePart = FencePart & ZonePart & { heightFt: number };
+
+/** What every check reads. It covers the new fence only. */
+export type RuleContext = {
+  job: Job;
+  city: City;
+  site: Site;
+  segments: PlanSegment[];
+  /** The parts of the fence that are, or may be, in each zone. */
+  partsByZone: Record<Zone, ZonedFencePart[]>;
+  missingSiteInput: SiteInput | null;
+};
+
+export function hasLotLine({ lot }: Site, role: LotLineRole): boolean {
+  return lot !== null && lot.lotLines.some((lotLine) => lotLine.role === role);
+}
+
+function findMissingSiteInput(site: Site): SiteInput | null {
+  if (!site.lot) return 'lot';
+  if (hasLotLine(site, 'unknown') || !hasLotLine(site, 'front')) return 'lotLineRoles';
+  return listStreetYards(site).some(({ yardLine }) => !yardLine) ? 'house' : null;
+}
+
+const getZoneSplitter = memoizeByReference((site: Site) =>
+  memoizeByReference((segment: PlanSegment): ZonedFencePart[] =>
+    splitByZone(site, segment).map(({ start, end, zones }) => ({
+      start,
+      end,
+      zones,
+      segmentId: segment.id,
+      heightFt: segment.heightFt,
+    })),
+  ),
+);
+
+export function createRuleContext(job: Job, city: City): RuleContext {
+  const { site } = job.plan;
+  const segments = listNewSegments(job.plan);
+  const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };
+  for (const part of segments.flatMap(getZoneSplitter(site))) {
+    for (const zone of part.zones) partsByZone[zone].push(part);
+  }
+  return { job, city, site, segments, partsByZone, missingSiteInput: findMissingSiteInput(site) };
+}

@@ -1,0 +1,49 @@
+import type { City } from './citySchema';
+import type { RuleCheck, RuleLink, Verdict } from './types';
+
+export const UNCHECKED_ITEMS = [
+  'HOA rules and deed restrictions',
+  'Easements that aren’t marked on your plan, recorded or not',
+  'Slope and retaining walls, which change how height is measured',
+  'Historic districts, floodplains, waterfronts and special zoning',
+  'Where your lot lines really are: only a survey shows that',
+  'Buried utility lines: call 811 before you dig',
+];
+
+const SURVEY_PATTERN = /survey/i;
+const NO_SURVEY_PATTERN = /\b(no|without a) survey|survey is not/i;
+
+export function describePermitRequirement({ permitRequired, permitNote }: City): string {
+  if (permitRequired === null) return 'Ask whether you need a permit.';
+  if (!permitRequired) return 'An ordinary fence needs no permit.';
+  return permitNote ? 'Expect to need a permit.' : 'You need a permit.';
+}
+
+export function isSurveySubmittal(submittal: string): boolean {
+  return SURVEY_PATTERN.test(submittal) && !NO_SURVEY_PATTERN.test(submittal);
+}
+
+/** True when the office lists a survey, even as one of several options. */
+export function isSurveyRequested(city: City): boolean {
+  return city.submittals.some(isSurveySubmittal);
+}
+
+export function getCityCodeLink({ codeUrl, codeUrlKind }: City): RuleLink {
+  return { label: codeUrlKind === 'home_page' ? 'Open city site' : 'Open city code', url: codeUrl };
+}
+
+/** "1 to fix · 3 to check · 1 passes". */
+export function summarizeVerdicts(checks: readonly RuleCheck[]): string {
+  const countChecks = (verdict: Verdict): number =>
+    checks.filter((check) => check.verdict === verdict).length;
+  const passCount = countChecks('pass');
+  const counts: [number, string][] = [
+    [countChecks('fail'), 'to fix'],
+    [countChecks('check'), 'to check'],
+    [passCount, passCount === 1 ? 'passes' : 'pass'],
+  ];
+  return counts
+    .filter(([count]) => count > 0)
+    .map(([count, label]) => `${count} ${label}`)
+    .join(' · ');
+}

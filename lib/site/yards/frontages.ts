@@ -1,0 +1,92 @@
+import { getPathLength, simplifyPath } from '@/lib/geometry/path';
+import { getDistance, getDotProduct, type Point } from '@/lib/geometry/point';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import { getDirection, type Segment } from '@/lib/geometry/segment';
+import { memoizeByReference } from '@/lib/utils/memoize';
+
+import { getLotLinePath } from '../lotLines';
+import type { Lot, LotLineRole } from '../schema';
+
+/** Consecutive lot lines with one role and one general direction. The lot is on the left. */
+export type Frontage = { role: LotLineRole; path: Point[] };
+
+const STRAIGHTNESS_TOLERANCE_FT = 0.5;
+/** A shorter lot line is a jog or a corner cut, which belongs to the line beside it. */
+const MIN_FRONTAGE_LENGTH_FT = 20;
+/** The cosine of the largest turn, 50 degrees, within one frontage. */
+const MIN_CONTINUATION_COSINE = 0.64;
+const MAX_CORNER_CUT_LENGTH_FT = 40;
+const DOMINANT_EDGE_RATIO = 2;
+
+export function isStreetRole(role: LotLineRole): boolean {
+  return role === 'front' || role === 'street_side';
+}
+
+export function getChord(path: readonly Point[]): Segment {
+  return { start: path[0], end: path[path.length - 1] };
+}
+
+function isContinuation(previous: Frontage, next: Frontage): boolean {
+  const cosine = getDotProduct(
+    getDirection(getChord(previous.path)),
+    getDirection(getChord(next.path)),
+  );
+  return cosine > MIN_CONTINUATION_COSINE;
+}
+
+function canJoin(previous: Frontage, next: Frontage): boolean {
+  if (previous.role !== next.role) return false;
+  const shorterLengthFt = Math.min(getPathLength(previous.path), getPathLength(next.path));
+  return Math.round(shorterLengthFt) < MIN_FRONTAGE_LENGTH_FT || isContinuation(previous, next);
+}
+
+function joinFrontages(previous: Frontage, next: Frontage): Frontage {
+  return { role: previous.role, path: [...previous.path, ...next.path.slice(1)] };
+}
+
+function groupLotLines(lot: Lot): Frontage[] {
+  const frontages: Frontage[] = [];
+  for (const lotLine of lot.lotLines) {
+    const next = { role: lotLine.role, path: getLotLinePath(lot, lotLine) };
+    const lastIndex = frontages.length - 1;
+    if (lastIndex >= 0 && canJoin(frontages[lastIndex], next)) {
+      frontages[lastIndex] = joinFrontages(frontages[lastIndex], next);
+    } else {
+      frontages.push(next);
+    }
+  }
+  const last = frontages[frontages.length - 1];
+  return frontages.length > 1 && canJoin(last, frontages[0])
+    ? [joinFrontages(last, frontages[0]), ...frontages.slice(1, -1)]
+    : frontages;
+}
+
+/** The index of the edge that is much longer than every other; -1 for a curve. */
+function findDominantEdgeIndex(path: readonly Point[]): number {
+  const lengthsFt = listPathEdges(path).map(({ start, end }) => getDistance(start, end));
+  const [longestFt, secondLongestFt = 0] = [...lengthsFt].sort((a, b) => b - a);
+  return longestFt > secondLongestFt * DOMINANT_EDGE_RATIO ? lengthsFt.indexOf(longestFt) : -1;
+}
+
+/** Removes a rounded or cut street corner, since a yard is measured from the straight part. */
+function trimCornerCuts(path: Point[], previous: Frontage, next: Frontage): Point[] {
+  const edgeIndex = findDominantEdgeIndex(path);
+  if (edgeIndex < 0) return path;
+  const isCornerCut = (part: Point[], neighbor: Frontage): boolean =>
+    neighbor.role !== 'side_rear' && getPathLength(part) < MAX_CORNER_CUT_LENGTH_FT;
+  return path.slice(
+    isCornerCut(path.slice(0, edgeIndex + 1), previous) ? edgeIndex : 0,
+    isCornerCut(path.slice(edgeIndex + 1), next) ? edgeIndex + 2 : path.length,
+  );
+}
+
+/** The lot's sides in ring order. */
+export const listFrontages = memoizeByReference((lot: Lot): Frontage[] =>
+  groupLotLines(lot).map(({ role, path }, index, frontages) => {
+    if (role === 'side_rear') return { role, path };
+    const previous = frontages[(index + frontages.length - 1) % frontages.length];
+    const next = frontages[(index + 1) % frontages.length];
+    const simplifiedPath = simplifyPath(path, STRAIGHTNESS_TOLERANCE_FT);
+    return { role, path: trimCornerCuts(simplifiedPath, previous, next) };
+  }),
+);
