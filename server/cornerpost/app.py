@@ -14,7 +14,7 @@ from cornerpost.api.errors import DatabaseUnavailableError, InternalError, descr
 from cornerpost.api.rate_limit import RateLimiter
 from cornerpost.api.resources import Resources
 from cornerpost.coverage import routes as coverage_routes
-from cornerpost.database import Database
+from cornerpost.coverage.repository import CoverageRepository
 from cornerpost.lookup import routes as lookup_routes
 from cornerpost.settings import Settings
 from cornerpost.upstream.client import create_http_client, create_live_transport
@@ -25,11 +25,11 @@ def create_app(settings: Settings, transport: httpx2.AsyncBaseTransport) -> Fast
 
     @asynccontextmanager
     async def open_resources(_app: FastAPI) -> AsyncIterator[dict[str, Resources]]:
-        database = Database(settings)
+        repository = CoverageRepository(settings)
         rate_limiter = RateLimiter(settings.lookups_per_minute)
         async with create_http_client(transport) as http_client:
-            yield {"resources": Resources(settings, database, http_client, rate_limiter)}
-        await database.close()
+            yield {"resources": Resources(settings, repository, http_client, rate_limiter)}
+        await repository.close()
 
     app = FastAPI(
         title="Cornerpost API",

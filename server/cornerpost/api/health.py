@@ -6,7 +6,6 @@ from fastapi import APIRouter
 
 from cornerpost.api.resources import ResourcesDependency
 from cornerpost.api.schemas import ApiModel
-from cornerpost.coverage.repository import check_data_loaded
 
 router = APIRouter()
 
@@ -18,5 +17,5 @@ class Health(ApiModel):
 @router.get("/health")
 async def get_health(resources: ResourcesDependency) -> Health:
     """Check that this worker can query its database."""
-    await resources.database.run_query(check_data_loaded)
+    await resources.repository.get_snapshot()
     return Health()

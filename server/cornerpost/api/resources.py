@@ -7,14 +7,14 @@ import httpx2
 from fastapi import Depends, Request
 
 from cornerpost.api.rate_limit import RateLimiter
-from cornerpost.database import Database
+from cornerpost.coverage.repository import CoverageRepository
 from cornerpost.settings import Settings
 
 
 @dataclass(frozen=True)
 class Resources:
     settings: Settings
-    database: Database
+    repository: CoverageRepository
     http_client: httpx2.AsyncClient
     rate_limiter: RateLimiter
 

@@ -10,7 +10,14 @@ from sqlalchemy.orm import Session
 
 from cornerpost.coverage.data_files import CoverageData
 from cornerpost.coverage.file_schemas import CityDefinition
-from cornerpost.coverage.models import Base, CityRow, DataSourceRow, FormTemplateRow, RuleRow
+from cornerpost.coverage.models import (
+    Base,
+    CityRow,
+    DataSourceRow,
+    DataVersionRow,
+    FormTemplateRow,
+    RuleRow,
+)
 
 Row = TypeVar("Row", bound=Base)
 
@@ -37,6 +44,7 @@ def load_coverage_data(database_url: str, data: CoverageData) -> None:
         session.execute(text("LOCK TABLE cities IN EXCLUSIVE MODE"))
         for table in reversed(Base.metadata.sorted_tables):
             session.execute(delete(table))
+        session.add(DataVersionRow())
         session.add_all(create_row(FormTemplateRow, template) for template in data.form_templates)
         session.add_all(create_row(DataSourceRow, source) for source in data.sources)
         session.add_all(

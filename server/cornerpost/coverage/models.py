@@ -1,6 +1,7 @@
 """The tables. They hold a copy of server/data and nothing from any request."""
 
 from typing import Any
+from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, MetaData, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
@@ -22,6 +23,14 @@ class Base(DeclarativeBase):
         dict[str, Any]: JSONB(none_as_null=True),
         list[dict[str, Any]]: JSONB,
     }
+
+
+class DataVersionRow(Base):
+    """One row, replaced by every load. Workers compare it with the version that they hold."""
+
+    __tablename__ = "data_version"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
 
 
 class FormTemplateRow(Base):

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Path
 
 from cornerpost.api.errors import CityNotFoundError, InvalidRequestError, describe_errors
 from cornerpost.api.resources import ResourcesDependency
-from cornerpost.coverage.repository import find_city_by_id, read_coverage
 from cornerpost.coverage.schemas import IDENTIFIER_PATTERN, City, Coverage
 
 router = APIRouter()
@@ -15,7 +14,8 @@ router = APIRouter()
 @router.get("/coverage")
 async def get_coverage(resources: ResourcesDependency) -> Coverage:
     """List the covered cities and the offices that supply the map data."""
-    return await resources.database.run_query(read_coverage)
+    snapshot = await resources.repository.get_snapshot()
+    return snapshot.summarize_coverage()
 
 
 @router.get("/cities/{cityId}", responses=describe_errors(CityNotFoundError, InvalidRequestError))
@@ -24,7 +24,8 @@ async def get_city(
     resources: ResourcesDependency,
 ) -> City:
     """Return a city's rules, permit office and form template."""
-    city = await resources.database.run_query(lambda session: find_city_by_id(session, city_id))
+    snapshot = await resources.repository.get_snapshot()
+    city = snapshot.find_city_by_id(city_id)
     if city is None:
         raise CityNotFoundError
     return city

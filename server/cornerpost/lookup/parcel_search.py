@@ -1,11 +1,10 @@
 """The second step of a lookup: the parcel with the address, or nearby parcels to choose from."""
 
-import asyncio
-
 import httpx2
 
 from cornerpost.lookup import lots
 from cornerpost.lookup.addresses import find_house_number
+from cornerpost.lookup.concurrency import run_concurrently
 from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, ParcelRecord
 from cornerpost.upstream.arcgis import Layer, QueryResult, query_layer
 
@@ -49,13 +48,10 @@ async def search_candidates(
     client: httpx2.AsyncClient, layer: Layer, address: GeocodedAddress, candidate_id: str | None
 ) -> ParcelRecord | list[ParcelCandidate]:
     """Return the parcel with `candidate_id`. If it is None or unknown, return the candidates."""
-    try:
-        async with asyncio.TaskGroup() as task_group:
-            numbered = task_group.create_task(query_house_number(client, layer, address))
-            nearby = task_group.create_task(query_nearby(client, layer, address))
-    except ExceptionGroup as errors:
-        raise errors.exceptions[0] from None
-    records = numbered.result().records + nearby.result().records
+    numbered, nearby = await run_concurrently(
+        query_house_number(client, layer, address), query_nearby(client, layer, address)
+    )
+    records = numbered.records + nearby.records
     if candidate_id and (parcel := lots.find_candidate(records, candidate_id)):
         return parcel
     return lots.rank_candidates(records, address, MAX_PARCEL_CANDIDATES)

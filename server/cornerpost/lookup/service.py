@@ -3,13 +3,11 @@
 import asyncio
 from dataclasses import dataclass, field
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
 from cornerpost.api.resources import Resources
-from cornerpost.coverage import repository
 from cornerpost.coverage.file_schemas import DataSource
-from cornerpost.coverage.schemas import City
+from cornerpost.coverage.snapshot import CoverageSnapshot
 from cornerpost.lookup.addresses import format_address, is_address_changed
+from cornerpost.lookup.concurrency import run_concurrently
 from cornerpost.lookup.extras import fetch_footprints, fetch_neighbors
 from cornerpost.lookup.geocoding import find_address_matches
 from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, ParcelRecord, describe_lot
@@ -40,14 +38,16 @@ class ParcelOutcome:
 async def run_lookup(resources: Resources, request: LookupRequest) -> LookupResponse:
     timeout_seconds = resources.settings.lookup_deadline_seconds - RESPONSE_MARGIN_SECONDS
     deadline = asyncio.get_running_loop().time() + timeout_seconds
+    snapshot = await resources.repository.get_snapshot()
     matches = await find_address_matches(resources.http_client, request.address, deadline)
     if len(matches) > 1:
-        return await list_address_candidates(resources, matches, deadline)
+        candidates = [create_address_candidate(snapshot, match) for match in matches]
+        return LookupResponse(status="choose_address", address_candidates=candidates)
 
+    # GEOIDs decide the jurisdiction: the postal city is often another municipality.
     match = matches[0]
-    city, sources = await resources.database.run_query(
-        lambda session: read_jurisdiction(session, match), deadline
-    )
+    city = snapshot.find_city_by_place(match.place_geoid)
+    sources = snapshot.list_county_sources(match.county_geoid)
     address = GeocodedAddress(request.address, match.matched_address, match.lat, match.lon)
     outcome = (
         await resolve_parcel(resources, request, address, sources, deadline)
@@ -67,26 +67,11 @@ async def run_lookup(resources: Resources, request: LookupRequest) -> LookupResp
     )
 
 
-async def list_address_candidates(
-    resources: Resources, matches: list[AddressMatch], deadline: float
-) -> LookupResponse:
-    city_names = await resources.database.run_query(repository.get_city_names, deadline)
-    candidates = [
-        AddressCandidate(
-            matched_address=format_address(match.matched_address),
-            city_name=city_names.get(match.place_geoid),
-        )
-        for match in matches
-    ]
-    return LookupResponse(status="choose_address", address_candidates=candidates)
-
-
-async def read_jurisdiction(
-    session: AsyncSession, match: AddressMatch
-) -> tuple[City | None, list[DataSource]]:
-    """Choose by GEOID: the postal city in the address is often another municipality."""
-    city = await repository.find_city_by_place(session, match.place_geoid)
-    return city, await repository.list_county_sources(session, match.county_geoid)
+def create_address_candidate(snapshot: CoverageSnapshot, match: AddressMatch) -> AddressCandidate:
+    city = snapshot.find_city_by_place(match.place_geoid)
+    return AddressCandidate(
+        matched_address=format_address(match.matched_address), city_name=city.name if city else None
+    )
 
 
 async def resolve_parcel(
@@ -117,7 +102,7 @@ async def resolve_parcel(
 
     now = asyncio.get_running_loop().time()
     extras_deadline = min(deadline, now + resources.settings.extras_timeout_seconds)
-    neighbors, footprints = await asyncio.gather(
+    neighbors, footprints = await run_concurrently(
         fetch_neighbors(client, layer, result, extras_deadline),
         fetch_footprints(client, sources, result, extras_deadline),
     )

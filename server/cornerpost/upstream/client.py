@@ -9,7 +9,8 @@ import httpx2
 
 RETRY_DELAY_SECONDS = 0.1
 CONNECT_TIMEOUT_SECONDS = 3
-MAX_CONNECTIONS = 200
+# The pool polls every idle socket on each request, so idle connections cost CPU time.
+CONNECTION_LIMITS = httpx2.Limits(max_connections=200, max_keepalive_connections=10)
 
 Parsed = TypeVar("Parsed")
 
@@ -27,7 +28,7 @@ class TransientUpstreamError(UpstreamError):
 
 
 def create_live_transport() -> httpx2.AsyncBaseTransport:
-    return httpx2.AsyncHTTPTransport(limits=httpx2.Limits(max_connections=MAX_CONNECTIONS))
+    return httpx2.AsyncHTTPTransport(limits=CONNECTION_LIMITS)
 
 
 def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClient:

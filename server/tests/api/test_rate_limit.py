@@ -61,10 +61,10 @@ def test_client_key_identifies_one_device(client_host, expected_key):
     ],
 )
 def test_limit_applies_to_the_client_behind_a_trusted_proxy(
-    monkeypatch, upstream, peer_host, second_forwarded_for, expected_status_code
+    monkeypatch, database_url, upstream, peer_host, second_forwarded_for, expected_status_code
 ):
     monkeypatch.setenv("FORWARDED_ALLOW_IPS", PROXY_HOST)
-    app = create_app(Settings(database_url="postgresql://", lookups_per_minute=1), upstream)
+    app = create_app(Settings(database_url=database_url, lookups_per_minute=1), upstream)
     config = uvicorn.Config(app, log_config=None)
     config.load()
 

@@ -66,9 +66,8 @@ def test_rule_ids_survive_removal_of_another_kind_of_rule(coverage_data):
     assert edited_ids == [row.id for row in create_rule_rows(city)][1:]
 
 
-def test_unloaded_database_is_an_outage_not_missing_coverage(
-    client, writable_database_url, coverage_data
-):
-    load_coverage_data(writable_database_url, replace(coverage_data, cities=[]))
+def test_unloaded_database_is_an_outage_not_missing_coverage(client, writable_database_url):
+    run_alembic(writable_database_url, command.downgrade, "base")
+    run_alembic(writable_database_url, command.upgrade, "head")
 
     assert (post_lookup(client).status_code, client.get("/health").status_code) == (503, 503)
