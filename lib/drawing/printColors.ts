@@ -5,6 +5,7 @@ export const PRINT_COLORS = {
   faint: '#9A9A9A',
   rule: '#CCCCCC',
   building: '#E2E2E2',
+  easement: '#EDEDED',
   tint: '#F4F4F4',
   paper: '#FFFFFF',
   water: '#DDECF2',

@@ -42,6 +42,7 @@ const recipientEditSchema = z.object({
 export const packetInputsSchema = z.object({
   excludedSectionIds: z.array(z.enum(SECTION_IDS)),
   includesPrices: z.boolean(),
+  isFinishedSideOut: z.boolean(),
   /** Null while the letter follows the plan. */
   editedLetter: editedLetterSchema.nullable(),
   recipientEdits: z.array(recipientEditSchema),
@@ -59,6 +60,7 @@ export type PacketInputs = z.infer<typeof packetInputsSchema>;
 export const DEFAULT_PACKET_INPUTS: PacketInputs = {
   excludedSectionIds: [],
   includesPrices: false,
+  isFinishedSideOut: true,
   editedLetter: null,
   recipientEdits: [],
   photos: [],

@@ -86,6 +86,9 @@ export const PRINT_STYLE = html`<style>
   .small {
     font-size: 8pt;
   }
+  .number {
+    text-align: right;
+  }
   .unbroken {
     break-inside: avoid;
   }

@@ -1,0 +1,71 @@
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import type { Point } from '@/lib/geometry/point';
+import { listRingEdges } from '@/lib/geometry/polygon';
+import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import { listLotEdges } from '@/lib/site/lotLines';
+import type { Lot, Site } from '@/lib/site/schema';
+import { isBuilding } from '@/lib/site/structures';
+import { computeYardZones } from '@/lib/site/yardZones';
+
+import { formatPath } from '../paths';
+import { PRINT_COLORS } from '../printColors';
+import type { Paint, Shape } from '../shapes';
+import { buildSiteGeometry } from '../siteGeometry';
+import type { Annotator } from './annotator';
+import { PAINTS, STRUCTURE_PAINTS } from './paints';
+import type { View } from './view';
+
+const STUB_LENGTH = 20;
+const MAX_CONTACT_GAP_FT = 1;
+
+/** The first `lengthFt` of each neighbor's lot line that leads away from `lot`. */
+function listAdjoiningStubs(lot: Lot, lengthFt: number): Segment[] {
+  const isOnBoundary = (point: Point): boolean =>
+    getClosestPathPoint(listLotEdges(lot), point, MAX_CONTACT_GAP_FT) !== null;
+  return lot.neighbors
+    .flatMap(({ ring }) => listRingEdges(ring))
+    .flatMap((edge) => [edge, { start: edge.end, end: edge.start }])
+    .filter(({ start }) => isOnBoundary(start))
+    .map((edge) => ({
+      ...edge,
+      end: getPointAtOffset(edge, Math.min(lengthFt, getSegmentLength(edge))),
+    }))
+    .filter(({ end }) => !isOnBoundary(end));
+}
+
+/** Draws the lot and what stands on it, and makes each line an obstacle for labels. */
+export function drawSite(
+  site: Site,
+  sightTriangles: Point[][],
+  { toCanvas, pointsPerFoot }: View,
+  annotator: Annotator,
+): Shape[] {
+  const drawRing = (ring: Point[], paint: Paint): Shape => {
+    if (paint.stroke) annotator.avoidRing(ring.map(toCanvas));
+    return { kind: 'path', d: formatPath(ring, toCanvas, true), ...paint };
+  };
+  const drawPath = (path: Point[], paint: Paint): Shape => {
+    annotator.avoidPath(path.map(toCanvas));
+    return { kind: 'path', d: formatPath(path, toCanvas), ...paint };
+  };
+  const drawStructures = (areBuildings: boolean): Shape[] =>
+    site.structures
+      .filter((structure) => isBuilding(structure) === areBuildings)
+      .map(({ ring, kind }) => drawRing(ring, STRUCTURE_PAINTS[kind]));
+
+  const { lot } = site;
+  const lotRings = lot ? [lot.ring, ...lot.holes, ...lot.otherParts] : [];
+  const stubs = lot ? listAdjoiningStubs(lot, STUB_LENGTH / pointsPerFoot) : [];
+  const { easements } = buildSiteGeometry(site);
+  return [
+    ...stubs.map(({ start, end }) => drawPath([start, end], PAINTS.context)),
+    ...lotRings.map((ring) => drawRing(ring, { fill: PRINT_COLORS.paper })),
+    ...easements.map(({ ring }) => drawRing(ring, { fill: PRINT_COLORS.easement })),
+    ...drawStructures(false),
+    ...easements.map(({ innerPath }) => drawPath(innerPath, PAINTS.easement)),
+    ...computeYardZones(site).frontYards.map(({ line }) => drawPath(line, PAINTS.yardLine)),
+    ...sightTriangles.map((ring) => drawRing(ring, PAINTS.sightTriangle)),
+    ...drawStructures(true),
+    ...lotRings.map((ring) => drawRing(ring, PAINTS.lotLine)),
+  ];
+}

@@ -1,0 +1,115 @@
+import { offsetPath } from '@/lib/geometry/offset';
+import { getPathLength, simplifyPath } from '@/lib/geometry/path';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import { getPointAtOffset, getSegmentLength } from '@/lib/geometry/segment';
+import type { LotLine, LotLineRole, Site } from '@/lib/site/schema';
+
+import { type CanvasPoint, formatPath, type ToCanvas } from '../paths';
+import { PRINT_COLORS } from '../printColors';
+import type { Shape } from '../shapes';
+import { buildSiteGeometry } from '../siteGeometry';
+import type { Annotator } from './annotator';
+import { createTextLabel, getTextRotation, listAnchors } from './placements';
+import { TEXT, type TextStyle } from './text';
+
+/** In points: parcel maps give no pavement, so a street is a symbol and is not to scale. */
+type StreetStyle = {
+  offset: number;
+  width: number;
+  overrun: number;
+  name: string;
+  text: TextStyle;
+};
+type Street = StreetStyle & { centerline: CanvasPoint[] };
+
+const STREET: StreetStyle = {
+  offset: 36,
+  width: 28,
+  overrun: 64,
+  name: 'Street',
+  text: TEXT.street,
+};
+const STYLES: Partial<Record<LotLineRole, StreetStyle>> = {
+  front: STREET,
+  street_side: STREET,
+  alley: {
+    offset: 30,
+    width: 16,
+    overrun: 40,
+    name: 'Alley',
+    text: { ...TEXT.note, letterSpacing: 1.5 },
+  },
+};
+
+const STRAIGHTNESS_TOLERANCE = 3;
+/** A side with this share of its length in one edge is straight, apart from a rounded corner. */
+const MIN_STRAIGHT_FRACTION = 0.65;
+const CURB_WIDTH = 0.6;
+
+/** How far from `lotLine` its street's centerline is drawn, in points; 0 with no street. */
+export function getStreetExtent({ role }: LotLine): number {
+  return STYLES[role]?.offset ?? 0;
+}
+
+function getCenterline(
+  lotLinePath: CanvasPoint[],
+  { offset, overrun }: StreetStyle,
+): CanvasPoint[] {
+  const simplePath = simplifyPath(lotLinePath, STRAIGHTNESS_TOLERANCE);
+  const length = getPathLength(simplePath);
+  const mainEdge = listPathEdges(simplePath).find(
+    (edge) => getSegmentLength(edge) >= MIN_STRAIGHT_FRACTION * length,
+  );
+  const path = offsetPath(mainEdge ? [mainEdge.start, mainEdge.end] : simplePath, offset);
+  const extension = overrun + (mainEdge ? length - getSegmentLength(mainEdge) : 0);
+  const extendStart = ([start, end]: CanvasPoint[]): CanvasPoint =>
+    getPointAtOffset({ start, end }, -extension);
+  return [extendStart(path), ...path, extendStart([...path].reverse())];
+}
+
+function labelStreet({ centerline, name, text }: Street, annotator: Annotator): void {
+  const styles = [text, { ...text, fontSize: TEXT.note.fontSize, letterSpacing: 0 }];
+  const placements = styles.flatMap((style) =>
+    listAnchors(centerline).map((anchor) => ({
+      label: createTextLabel([[name.toUpperCase(), style]], getTextRotation(anchor)),
+      center: anchor.point,
+    })),
+  );
+  // The upright box of a diagonal name reaches the lot although its letters stay in the street.
+  const compactPlacements = placements.map(({ label, center }) => ({
+    label: { ...label, width: label.width / 2, height: label.height / 2 },
+    center,
+  }));
+  annotator.placeLabel([...placements, ...compactPlacements]);
+}
+
+/** Draws and names the street or alley along each lot line that has one. */
+export function drawStreets(site: Site, toCanvas: ToCanvas, annotator: Annotator): Shape[] {
+  const streets = buildSiteGeometry(site).lotLines.flatMap(({ lotLine, path }): Street[] => {
+    const style = STYLES[lotLine.role];
+    if (!style) return [];
+    return [
+      {
+        ...style,
+        name: lotLine.streetName ?? style.name,
+        centerline: getCenterline(path.map(toCanvas), style),
+      },
+    ];
+  });
+  for (const street of streets) labelStreet(street, annotator);
+  for (const { centerline, width } of streets) {
+    for (const fraction of [-0.5, -0.25, 0, 0.25, 0.5])
+      annotator.avoidPath(offsetPath(centerline, fraction * width));
+  }
+  // All curbs are drawn under all pavement, which opens the intersections.
+  const drawBands = (stroke: string, inset: number): Shape[] =>
+    streets.map(({ centerline, width }) => ({
+      kind: 'path',
+      d: formatPath(centerline, (point) => point),
+      stroke,
+      strokeWidth: width - 2 * inset,
+      strokeLinejoin: 'round',
+      strokeLinecap: 'butt',
+    }));
+  return [...drawBands(PRINT_COLORS.faint, 0), ...drawBands(PRINT_COLORS.tint, CURB_WIDTH)];
+}

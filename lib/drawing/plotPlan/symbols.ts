@@ -1,0 +1,74 @@
+import { fromFrame } from '@/lib/geometry/frame';
+import { formatNumber } from '@/lib/text/format';
+
+import { type CanvasPoint, formatPath } from '../paths';
+import { PRINT_COLORS } from '../printColors';
+import type { Shape } from '../shapes';
+import { POINTS_PER_INCH, TITLE_BLOCK_TOP } from './sheetLayout';
+import { drawText, TEXT } from './text';
+
+const { ink, paper, faint } = PRINT_COLORS;
+
+const SCALE_BAR = { x: 18, y: TITLE_BLOCK_TOP - 16, height: 4.5 };
+const SCALE_BAR_MARKS_IN = [0, 0.5, 1, 2];
+
+export function drawScaleBar(feetPerInch: number): Shape[] {
+  const { x, y, height } = SCALE_BAR;
+  const lastIndex = SCALE_BAR_MARKS_IN.length - 1;
+  return SCALE_BAR_MARKS_IN.flatMap((inches, index): Shape[] => {
+    const feet = inches * feetPerInch;
+    const markX = x + inches * POINTS_PER_INCH;
+    const text =
+      formatNumber(feet, Number.isInteger(feet) ? 0 : 1) + (index === lastIndex ? ' ft' : '');
+    const label = drawText(
+      text,
+      { x: markX, y: y - 4 },
+      { ...TEXT.body, fontSize: 7, textAnchor: 'middle' },
+    );
+    if (index === lastIndex) return [label];
+    const width = (SCALE_BAR_MARKS_IN[index + 1] - inches) * POINTS_PER_INCH;
+    const fill = index % 2 === 0 ? ink : paper;
+    return [
+      label,
+      { kind: 'rect', x: markX, y, width, height, fill, stroke: ink, strokeWidth: 0.5 },
+    ];
+  });
+}
+
+const COMPASS_RADIUS = 19;
+
+/** `north` is a unit vector on the sheet. */
+export function drawNorthArrow(center: CanvasPoint, north: CanvasPoint): Shape[] {
+  const toSheet = (point: CanvasPoint): CanvasPoint =>
+    fromFrame({ origin: center, xAxis: north }, point);
+  const drawHalf = (y: number, fill: string): Shape => ({
+    kind: 'path',
+    d: formatPath(
+      [
+        { x: COMPASS_RADIUS, y: 0 },
+        { x: -14, y },
+        { x: -7, y: 0 },
+      ],
+      toSheet,
+      true,
+    ),
+    fill,
+    stroke: ink,
+    strokeWidth: 0.7,
+    strokeLinejoin: 'round',
+  });
+  const { x, y } = toSheet({ x: COMPASS_RADIUS + 9, y: 0 });
+  return [
+    {
+      kind: 'circle',
+      cx: center.x,
+      cy: center.y,
+      r: COMPASS_RADIUS,
+      stroke: faint,
+      strokeWidth: 0.5,
+    },
+    drawHalf(8.5, ink),
+    drawHalf(-8.5, paper),
+    drawText('N', { x, y: y + 3.6 }, { ...TEXT.strong, fontSize: 10, textAnchor: 'middle' }),
+  ];
+}

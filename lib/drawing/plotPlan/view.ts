@@ -1,0 +1,86 @@
+import { expandBounds, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
+import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
+import { type Point, translatePoint } from '@/lib/geometry/point';
+import type { Plan } from '@/lib/plan/schema';
+import { listNewSegments, listPosts } from '@/lib/plan/segments';
+import { getFrontFrame } from '@/lib/site/lotLines';
+
+import { buildFenceGeometry } from '../fenceGeometry';
+import type { ToCanvas } from '../paths';
+import { buildSiteGeometry } from '../siteGeometry';
+import { POINTS_PER_INCH, VIEWPORT } from './sheetLayout';
+import { getStreetExtent } from './streets';
+
+export type View = { feetPerInch: number; pointsPerFoot: number; toCanvas: ToCanvas };
+
+/** The faces of an engineer's scale, each of which also serves at any power of ten. */
+const SCALE_FACES = [1, 2, 3, 4, 5, 6];
+/** The index of 1 in = 5 ft. */
+const FIRST_SCALE_INDEX = 4;
+/** Room for labels around the drawn features, in points. */
+const LABEL_MARGIN = 30;
+/** From this scale on, posts and gates are too small to read. */
+const MIN_OVERVIEW_FEET_PER_INCH = 40;
+
+function getFeetPerInch(scaleIndex: number): number {
+  return (
+    SCALE_FACES[scaleIndex % SCALE_FACES.length] * 10 ** Math.floor(scaleIndex / SCALE_FACES.length)
+  );
+}
+
+/** The largest engineering scale that fits the points, with the front lot line at the bottom. */
+function fitView(plan: Plan, listPoints: (pointsPerFoot: number) => Point[]): View {
+  const frame = (plan.site.lot && getFrontFrame(plan.site.lot)) ?? PLANE_FRAME;
+  for (let scaleIndex = FIRST_SCALE_INDEX; ; scaleIndex++) {
+    const feetPerInch = getFeetPerInch(scaleIndex);
+    const pointsPerFoot = POINTS_PER_INCH / feetPerInch;
+    const points = listPoints(pointsPerFoot).map((point) => toFrame(frame, point));
+    const bounds = expandBounds(getBounds(points), LABEL_MARGIN / pointsPerFoot);
+    if ((bounds.maxX - bounds.minX) * pointsPerFoot > VIEWPORT.maxX - VIEWPORT.minX) continue;
+    if ((bounds.maxY - bounds.minY) * pointsPerFoot > VIEWPORT.maxY - VIEWPORT.minY) continue;
+
+    const center = getBoundsCenter(bounds);
+    const canvasCenter = getBoundsCenter(VIEWPORT);
+    const toCanvas: ToCanvas = (point) => {
+      const { x, y } = toFrame(frame, point);
+      return {
+        x: canvasCenter.x + (x - center.x) * pointsPerFoot,
+        y: canvasCenter.y - (y - center.y) * pointsPerFoot,
+      };
+    };
+    return { feetPerInch, pointsPerFoot, toCanvas };
+  }
+}
+
+/** The ends of the new segments and the tips of their open gates. */
+function listFencePoints(plan: Plan): Point[] {
+  const leaves = buildFenceGeometry(plan).flatMap(({ gates }) =>
+    gates.flatMap((gate) => gate.leaves),
+  );
+  return [...listNewSegments(plan), ...leaves].flatMap(({ start, end }) => [start, end]);
+}
+
+/** The whole site, and an enlargement when the fence would be too small to read on it. */
+export function chooseViews(plan: Plan): { siteView: View; detailView: View | null } {
+  const { site } = plan;
+  const fencePoints = listFencePoints(plan);
+  const siteView = fitView(plan, (pointsPerFoot) => [
+    ...fencePoints,
+    ...listPosts(plan),
+    ...site.structures.flatMap((structure) => structure.ring),
+    ...(site.lot?.ring ?? []),
+    ...buildSiteGeometry(site).lotLines.flatMap(({ lotLine, path, outwardNormal }) =>
+      path.map((point) =>
+        translatePoint(point, outwardNormal, getStreetExtent(lotLine) / pointsPerFoot),
+      ),
+    ),
+  ]);
+  const detailView = fitView(plan, (pointsPerFoot) =>
+    fencePoints.flatMap((point) =>
+      listBoundsCorners(expandBounds(getBounds([point]), LABEL_MARGIN / 2 / pointsPerFoot)),
+    ),
+  );
+  const needsDetail =
+    siteView.feetPerInch >= Math.max(MIN_OVERVIEW_FEET_PER_INCH, 2 * detailView.feetPerInch);
+  return { siteView, detailView: needsDetail ? detailView : null };
+}

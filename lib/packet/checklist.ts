@@ -1,0 +1,78 @@
+import type { Job } from '@/lib/jobs/schema';
+import { computeLayout } from '@/lib/plan/layout';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { isSurveyRequested } from '@/lib/rules/summary';
+import type { FileService } from '@/lib/services/types';
+import { findHouse } from '@/lib/site/structures';
+import { formatCount } from '@/lib/text/format';
+
+import { listStaleFigures } from './letter/letterText';
+import { omitMissingFiles } from './missingFiles';
+import { listMissingPermitItems, type MissingPermitItem } from './permit/missingItems';
+import { listIncludedSections } from './sectionList';
+
+/** Something to do before filing, and the screen on which to do it. */
+export type ChecklistItem = {
+  message: string;
+  screenName:
+    | MissingPermitItem['screenName']
+    | 'plot'
+    | 'lookup'
+    | 'rules'
+    | 'permit-form'
+    | 'letter'
+    | 'photos'
+    | 'attachments';
+  params?: Record<string, string>;
+};
+
+function listPlanItems({ plan, addressText }: Job): ChecklistItem[] {
+  const { site } = plan;
+  const items: ChecklistItem[] = [];
+  const addSiteItem = (message: string): void => {
+    items.push({ message, screenName: 'plot', params: { tool: 'site' } });
+  };
+  const invalidGateCount = computeLayout(plan).invalidGates.length;
+  if (invalidGateCount > 0) {
+    const message = formatCount(invalidGateCount, 'gate no longer fits', 'gates no longer fit');
+    items.push({ message, screenName: 'plot' });
+  }
+  if (!addressText) items.push({ message: 'Add the address', screenName: 'lookup' });
+  if (!site.lot) addSiteItem('Add your lot lines to the plan');
+  if (site.lot?.lotLines.some(({ role }) => role === 'unknown'))
+    addSiteItem('Say which lot lines face a street');
+  if (!findHouse(site)) addSiteItem('Add your house to the plan');
+  return items;
+}
+
+function listRuleItems(job: Job): ChecklistItem[] {
+  return evaluateRules(job)
+    .filter((check) => check.verdict === 'fail')
+    .map(({ title }) => ({
+      message: `The ${title.toLowerCase()} rule fails`,
+      screenName: 'rules',
+    }));
+}
+
+function listDocumentItems(job: Job): ChecklistItem[] {
+  const sectionIds = listIncludedSections(job);
+  const items: ChecklistItem[] = [];
+  if (sectionIds.includes('neighborLetter') && listStaleFigures(job).length > 0) {
+    items.push({ message: 'Your letter is out of date', screenName: 'letter' });
+  }
+  if (job.city && isSurveyRequested(job.city) && !sectionIds.includes('attachments')) {
+    items.push({ message: 'Attach a survey, which the city lists', screenName: 'attachments' });
+  }
+  return items;
+}
+
+/** What is missing before filing. None of it blocks a build. */
+export function listChecklistItems(job: Job, files: FileService): ChecklistItem[] {
+  return [
+    ...listRuleItems(job),
+    ...listPlanItems(job),
+    ...listMissingPermitItems(job),
+    ...listDocumentItems(job),
+    ...omitMissingFiles(job, files).warnings,
+  ];
+}

@@ -1,0 +1,31 @@
+import { getJobFilePath } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import type { FileService } from '@/lib/services/types';
+
+import type { ChecklistItem } from './checklist';
+import { isSectionEnabled } from './sectionList';
+
+/** `job` with only the photos and attachments that can be printed, and a warning for each lost file. */
+export function omitMissingFiles(
+  job: Job,
+  files: FileService,
+): { printableJob: Job; warnings: ChecklistItem[] } {
+  const warnings: ChecklistItem[] = [];
+  function filterStored<Item extends { fileName: string }>(
+    sectionId: 'photos' | 'attachments',
+    items: Item[],
+    getName: (item: Item, index: number) => string,
+  ): Item[] {
+    if (!isSectionEnabled(job, sectionId)) return [];
+    return items.filter((item, index) => {
+      if (files.hasFile(getJobFilePath(job.id, item.fileName))) return true;
+      const message = `${getName(item, index)} is missing from this device`;
+      warnings.push({ message, screenName: sectionId });
+      return false;
+    });
+  }
+  const { packet } = job;
+  const photos = filterStored('photos', packet.photos, (_, index) => `Photo ${index + 1}`);
+  const attachments = filterStored('attachments', packet.attachments, ({ name }) => `“${name}”`);
+  return { printableJob: { ...job, packet: { ...packet, photos, attachments } }, warnings };
+}

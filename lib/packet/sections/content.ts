@@ -1,0 +1,28 @@
+import { getJobTitle } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import { describeFence } from '@/lib/materials/catalog';
+import type { Prices } from '@/lib/materials/pricing';
+
+/** Everything that the sections print. */
+export type PacketContent = {
+  job: Job;
+  date: Date;
+  prices: Prices;
+  photos: { base64: string; caption: string }[];
+};
+
+/** Identifies the job in a page heading. */
+export function getSubtitle(job: Job): string {
+  return job.addressText || getJobTitle(job);
+}
+
+/** "New 6 ft wood privacy fence". */
+export function describeWork({ plan, permit }: Job): string {
+  return `${permit.isReplacement ? 'Replacement' : 'New'} ${describeFence(plan)} fence`;
+}
+
+/** "Parcel 00-000-00-0000"; empty when the number is unknown. */
+export function describeParcel({ parcel, permit }: Job): string {
+  const parcelNumber = parcel?.parcelId ?? permit.parcelNumber.trim();
+  return parcelNumber && `Parcel ${parcelNumber}`;
+}

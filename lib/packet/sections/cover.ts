@@ -1,0 +1,200 @@
+import { getJobTitle } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import { computeTotals } from '@/lib/plan/layout';
+import type { City } from '@/lib/rules/citySchema';
+import { describePermitRequirement } from '@/lib/rules/summary';
+import { formatLongDate } from '@/lib/text/dates';
+import { formatCount, formatLength } from '@/lib/text/format';
+
+import { html, type Html } from '../html';
+import { listLetterCopies } from '../letter/recipients';
+import { listParties } from '../parties';
+import type { SectionId } from '../schema';
+import { listIncludedSections, SECTION_TITLES } from '../sectionList';
+import { describeParcel, describeWork, type PacketContent } from './content';
+import { renderLines, renderSmallPlan, renderUrl } from './fragments';
+
+const MAX_LARGE_TITLE_LENGTH = 32;
+
+/** The cover has a fixed size, and its plan takes whatever height the text leaves. */
+const STYLE = html`<style>
+  .cover {
+    position: relative;
+    padding-top: 129.5%;
+    overflow: hidden;
+  }
+  .cover-content {
+    position: absolute;
+    inset: 0;
+    display: flex;
+    flex-direction: column;
+  }
+  .cover-kicker {
+    display: flex;
+    justify-content: space-between;
+    padding: 9pt 0 12pt;
+    border-top: 3pt solid var(--ink);
+  }
+  .cover-kicker b {
+    color: var(--fence);
+    letter-spacing: 0.1em;
+  }
+  .cover-summary {
+    display: flex;
+    flex: 1 0 auto;
+    margin-top: 14pt;
+    border: 0.5pt solid var(--rule);
+  }
+  .cover-summary figure {
+    position: relative;
+    flex: 1 0 25%;
+    background: var(--tint);
+  }
+  .cover-summary svg {
+    position: absolute;
+    height: 100%;
+  }
+  .cover-summary dl {
+    min-width: 40%;
+    padding: 4pt 14pt 14pt;
+  }
+  .cover-summary dt {
+    margin-top: 10pt;
+  }
+  .cover-summary b {
+    font-size: 11pt;
+  }
+  .cover-checklist {
+    padding: 0;
+    list-style: none;
+  }
+  .cover-checklist li {
+    display: flex;
+    gap: 6pt;
+    margin-bottom: 2pt;
+  }
+  .cover-checklist li::before {
+    content: '';
+    flex: none;
+    width: 7pt;
+    height: 7pt;
+    margin-top: 2.5pt;
+    border: 0.7pt solid var(--ink);
+  }
+</style>`;
+
+function renderFacts(job: Job): Html[] {
+  const { lengthFt, segmentCount, gateCount } = computeTotals(job.plan);
+  const gatesText = gateCount === 0 ? 'no gates' : formatCount(gateCount, 'gate');
+  const facts = [
+    ['Work', describeWork(job)],
+    [
+      'Total length',
+      formatLength(lengthFt),
+      `${formatCount(segmentCount, 'segment')}, ${gatesText}`,
+    ],
+    ...listParties(job).map(({ role, contact }) => [role, contact.name, contact.phone]),
+  ];
+  return facts.map(
+    ([label, value, ...details]) =>
+      html`<dt class="label">${label}</dt>
+        <dd><b>${value}</b>${renderLines(details)}</dd>`,
+  );
+}
+
+function renderContents(job: Job): Html {
+  const countsBySection: Partial<Record<SectionId, string>> = {
+    neighborLetter: formatCount(listLetterCopies(job).length, 'copy', 'copies'),
+    photos: String(job.packet.photos.length),
+    attachments: String(job.packet.attachments.length),
+  };
+  const items = listIncludedSections(job)
+    .filter((id) => id !== 'cover')
+    .map(
+      (id) =>
+        html`<li>
+          ${SECTION_TITLES[id]}
+          ${countsBySection[id] && html`<span class="muted">(${countsBySection[id]})</span>`}
+        </li>`,
+    );
+  return html`<div>
+    <h2>Contents</h2>
+    ${
+      items.length > 0
+        ? html`<ol>
+            ${items}
+          </ol>`
+        : 'This page only'
+    }
+  </div>`;
+}
+
+function renderOffice(city: City | null): Html[] {
+  if (!city)
+    return renderLines([
+      'Ask your city or county whether you need a permit, and what its fence rules are. They were not checked for this plan.',
+    ]);
+  const { name, address, phone, url } = city.permitOffice;
+  return renderLines([
+    html`<b>${city.name}, ${city.state}</b>${name && ` · ${name}`}`,
+    [address, phone].filter(Boolean).join(' · '),
+    url && html`<span class="small muted">${renderUrl(url)}</span>`,
+    `${describePermitRequirement(city)} ${city.permitNote ?? ''}`,
+  ]);
+}
+
+function listItemsToBring(job: Job): string[] {
+  const sectionIds = listIncludedSections(job);
+  const items = [...(job.city?.submittals ?? [])];
+  if (sectionIds.includes('permitForm')) items.push('Your signature on the permit form');
+  if (sectionIds.includes('neighborLetter'))
+    items.push('The signed neighbor letters, if the office asks for consent');
+  return [...items, 'Anything else the office names: call ahead about forms, fees and copies'];
+}
+
+export function renderCover({ job, date }: PacketContent): Html {
+  const title = getJobTitle(job);
+  const fontSize = title.length > MAX_LARGE_TITLE_LENGTH ? 16 : 30;
+  return html`<section class="page cover">
+    ${STYLE}
+    <div class="cover-content">
+      <p class="cover-kicker"><b>FENCE PERMIT PACKET</b><span>${formatLongDate(date)}</span></p>
+      <h1 style="font-size: ${fontSize}pt">${title}</h1>
+      <p class="muted" style="margin-top: 4pt; font-size: 11pt">
+        ${[job.addressText, describeParcel(job)].filter(Boolean).join(' · ')}
+      </p>
+      <div class="cover-summary">
+        <figure>${renderSmallPlan(job.plan, { width: 280, height: 280 })}</figure>
+        <dl>${renderFacts(job)}</dl>
+      </div>
+      <div class="columns">
+        ${renderContents(job)}
+        <div style="flex: 2.5">
+          <h2>Permit office</h2>
+          ${renderOffice(job.city)}
+          <h2>What to bring</h2>
+          <ul class="cover-checklist">
+            ${listItemsToBring(job).map((item) => html`<li>${item}</li>`)}
+          </ul>
+        </div>
+      </div>
+      <div class="note">
+        <p>
+          <b>Call 811 before you dig.</b> It is free. Call a few working days ahead to have buried
+          lines marked.
+        </p>
+        ${
+          (job.permit.isReplacement || job.permit.isRemovingFence) &&
+          html`<p>
+            <b>Ask the city before you remove the old fence.</b> Its place or height may not be
+            allowed for a new one.
+          </p>`
+        }
+      </div>
+      <p class="small muted" style="margin-top: 8pt">
+        Prepared by the applicant with Cornerpost, which is independent and represents no city,
+        county or state.
+      </p>
+    </div>
+  </section>`;
+}

@@ -1,0 +1,109 @@
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
+import type { RuleCheck } from '@/lib/rules/types';
+import { VERDICT_LABELS } from '@/lib/rules/verdicts';
+
+import { html, type Html } from '../html';
+import { renderPage } from '../styles/page';
+import { getSubtitle, type PacketContent } from './content';
+import { renderLines, renderUrl } from './fragments';
+
+const STYLE = html`<style>
+  .check {
+    padding: 6pt 0;
+    border-bottom: 0.5pt solid var(--rule);
+    break-inside: avoid;
+  }
+  .check-values {
+    display: grid;
+    grid-template-columns: 42pt 5fr 4fr 4fr;
+    align-items: baseline;
+    gap: 10pt;
+  }
+  .check-notes {
+    margin: 1pt 0 0 52pt;
+  }
+  .verdict {
+    padding: 1pt;
+    border: 0.8pt solid var(--ink);
+    border-radius: 3pt;
+    font-size: 7.5pt;
+    text-align: center;
+  }
+  .verdict-check .verdict {
+    border-style: dashed;
+  }
+  .verdict-fail {
+    color: var(--fail);
+  }
+  .verdict-fail .check-values {
+    font-weight: 700;
+  }
+  .verdict-fail .verdict {
+    border: 2pt solid var(--fail);
+  }
+</style>`;
+
+function renderCheck(check: RuleCheck, urls: string[]): Html {
+  const { verdict, link, sourceDate, isUserLimit } = check;
+  const linkNumber = urls.indexOf(link?.url ?? '') + 1;
+  const citation = [
+    check.section,
+    sourceDate && `as of ${sourceDate}`,
+    linkNumber > 0 && `link ${linkNumber}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const source = [check.ruleText, citation && `(${citation})`].filter(Boolean).join(' ');
+  return html`<div class="check verdict-${verdict}">
+    <div class="check-values">
+      <b class="verdict">${VERDICT_LABELS[verdict].toUpperCase()}</b>
+      <b>${check.title}</b>
+      <p>${check.limitText}</p>
+      <p>${check.planText}</p>
+    </div>
+    <div class="check-notes small">
+      ${renderLines([
+        isUserLimit
+          ? html`<b>The applicant entered this limit. It is not from the city’s code.</b>`
+          : null,
+        html`${check.reason} <span class="muted">${source}</span>`,
+      ])}
+    </div>
+  </div>`;
+}
+
+export function renderOrdinanceCheck({ job }: PacketContent): Html {
+  const { city } = job;
+  const checks = evaluateRules(job);
+  const linkUrls = [...checks.map(({ link }) => link?.url ?? ''), city?.codeUrl ?? ''];
+  const urls = [...new Set(linkUrls.filter((url) => url.startsWith('http')))];
+  const body = html`${STYLE}
+    <p><b>${city?.name}, ${city?.state}: ${summarizeVerdicts(checks)}</b></p>
+    <p class="muted">
+      This compares the plan with the rules on file. “Check” means that it needs confirming. Rules
+      change, and only the city decides.
+    </p>
+    <div class="check check-values label" style="margin-top: 6pt">
+      <p>Result</p>
+      <p>Rule</p>
+      <p>Limit</p>
+      <p>This plan</p>
+    </div>
+    ${checks.map((check) => renderCheck(check, urls))}
+    <div class="columns unbroken small">
+      <div>
+        <h2>Not checked</h2>
+        <ul>
+          ${UNCHECKED_ITEMS.map((item) => html`<li>${item}</li>`)}
+        </ul>
+      </div>
+      <div>
+        <h2>Links</h2>
+        <ol>
+          ${urls.map((url) => html`<li>${renderUrl(url)}</li>`)}
+        </ol>
+      </div>
+    </div>`;
+  return renderPage({ title: 'Ordinance check', subtitle: getSubtitle(job), body });
+}

@@ -1,0 +1,29 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+
+import { test } from '@playwright/test';
+
+import { buildPacketPdf } from '@/test/e2e/support/packet';
+import { createGridJob } from '@/test/fixtures/jobs';
+import {
+  createCornerLotJob,
+  createFiveAcreJob,
+  createManySegmentJob,
+} from '@/test/fixtures/packetJobs';
+import { createPermitJob } from '@/test/fixtures/permitJobs';
+
+const OUTPUT_DIRECTORY = '.artifacts/packets';
+
+const JOBS = {
+  'grosse-pointe': createPermitJob(),
+  'raleigh-corner-lot': createCornerLotJob(),
+  'five-acres': createFiveAcreJob(),
+  '60-segments': createManySegmentJob(),
+  grid: createGridJob(),
+};
+
+for (const [name, job] of Object.entries(JOBS)) {
+  test(name, async ({ browser }) => {
+    await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+    await writeFile(`${OUTPUT_DIRECTORY}/${name}.pdf`, await buildPacketPdf(browser, job));
+  });
+}
