@@ -52,3 +52,8 @@ const CONTACT_GETTERS = { owner: getOwner, tenant: getTenant, contractor: getCon
 export function getApplicant(job: Job): Contact {
   return CONTACT_GETTERS[job.permit.applicantRole ?? 'owner'](job);
 }
+
+/** The recorded parcel number, else the one that the user typed. */
+export function getParcelNumber({ parcel, permit }: Job): string {
+  return parcel?.parcelId ?? cleanText(permit.parcelNumber);
+}

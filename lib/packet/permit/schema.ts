@@ -28,8 +28,21 @@ export const applicantInputsSchema = z.object({
   isNextToWater: answerSchema,
 });
 
-/** In PDF points from the top left corner of the page as displayed: cropped, then rotated. */
-const boxSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
+const sizeSchema = z.object({ width: z.number(), height: z.number() });
+
+/** In PDF points from the top left corner of the upright page. */
+const boxSchema = sizeSchema.extend({ x: z.number(), y: z.number() });
+
+/** A fillable field, or a blank line or box printed on the city's form. */
+const formTargetSchema = z.object({
+  box: boxSchema,
+  isCheckbox: z.boolean(),
+  /** Empty when the form gives none. */
+  label: z.string(),
+  suggestedValueKey: z.string().nullable(),
+});
+
+export const formPagesSchema = z.array(sizeSchema.extend({ targets: z.array(formTargetSchema) }));
 
 const entryContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('value'), valueKey: z.string() }),
@@ -37,7 +50,7 @@ const entryContentSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('check') }),
 ]);
 
-/** One value, text or check mark on the city's form. An entry in a fillable field has its id. */
+/** One value, text or check mark on the city's form. */
 const formEntrySchema = z.object({
   id: z.string(),
   pageIndex: z.int(),
@@ -47,8 +60,8 @@ const formEntrySchema = z.object({
 
 export const cityFormSchema = z.object({
   cityId: z.string(),
-  /** Relative to the job's directory. Unique to one import of the form. */
-  fileName: z.string(),
+  /** Holds the form's files inside the job's directory. Unique to one import of the form. */
+  directoryName: z.string(),
   /** The name of the file that the user picked. */
   displayName: z.string(),
   entries: z.array(formEntrySchema),
@@ -63,6 +76,9 @@ export const permitInputsSchema = applicantInputsSchema.extend({
 
 export type Contractor = z.infer<typeof contractorSchema>;
 export type ApplicantInputs = z.infer<typeof applicantInputsSchema>;
+export type Size = z.infer<typeof sizeSchema>;
+export type FormTarget = z.infer<typeof formTargetSchema>;
+export type FormPage = z.infer<typeof formPagesSchema>[number];
 export type Box = z.infer<typeof boxSchema>;
 export type EntryContent = z.infer<typeof entryContentSchema>;
 export type FormEntry = z.infer<typeof formEntrySchema>;

@@ -1,0 +1,42 @@
+import type { Job } from '@/lib/jobs/schema';
+import type { Services } from '@/lib/services/types';
+
+import { PacketError } from '../packetError';
+import { getJobFormDirectory, readBlankPdf } from './cityFormFiles';
+import { describeMissingCharacter } from './fill/entryProblems';
+import { fillFormPdf } from './fill/fillFormPdf';
+import { loadFormFont } from './fill/formFont';
+import type { CityForm } from './schema';
+import { resolveContent } from './values';
+
+/** The job's copy of its city's form. Null also after the job has moved to another city. */
+export function getCityForm({ city, permit }: Job): CityForm | null {
+  return permit.cityForm?.cityId === city?.id ? permit.cityForm : null;
+}
+
+/** Null when the packet uses Cornerpost's application page. */
+export function getSelectedCityForm(job: Job): CityForm | null {
+  return job.permit.isCityFormSelected ? getCityForm(job) : null;
+}
+
+/** The selected city form with the job's current values. Throws `PacketError` if it cannot be filled. */
+export async function buildCityFormPdf(
+  job: Job,
+  { files, fonts }: Pick<Services, 'files' | 'fonts'>,
+): Promise<Uint8Array | null> {
+  const form = getSelectedCityForm(job);
+  if (!form) return null;
+  const font = await loadFormFont(fonts);
+  const createError = (cause: string): PacketError =>
+    new PacketError(`${cause} This packet has our application page instead.`);
+  for (const { content } of form.entries) {
+    const message = describeMissingCharacter(resolveContent(content, job), font);
+    if (message) throw createError(message);
+  }
+  try {
+    const blankPdf = await readBlankPdf(files, getJobFormDirectory(job.id, form));
+    return await fillFormPdf(blankPdf, { job, entries: form.entries, font });
+  } catch {
+    throw createError('The file of the city’s form is missing or damaged.');
+  }
+}

@@ -1,0 +1,83 @@
+import type { PathShape, TextShape } from '@/lib/drawing/shapes';
+
+import { getBottom, getCenter } from '../boxes';
+import type { Box } from '../schema';
+import type { FormFont } from './formFont';
+
+/** Dark blue, which sets values apart from the form and still copies as black. */
+export const INK_COLOR = '#14286E';
+
+const MAX_FONT_SIZE = 10;
+const SHRINK_FACTOR = 0.96;
+const HORIZONTAL_PADDING = 2;
+const MAX_CHECK_SIZE = 12;
+/** A single line sits at the bottom of a box up to this height, and at the top of a taller one. */
+const MAX_SINGLE_LINE_HEIGHT = 30;
+/** As fractions of the font size. */
+const LINE_HEIGHT = 1.15;
+const DESCENT = 0.26;
+
+function wrapText(text: string, maxWidth: number, font: FormFont): string[] {
+  const lines: string[] = [];
+  for (const word of text.split(' ')) {
+    const extendedLine = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && font.measureText(extendedLine) <= maxWidth) {
+      lines[lines.length - 1] = extendedLine;
+    } else {
+      lines.push(word);
+    }
+  }
+  return lines;
+}
+
+function fitText(text: string, box: Box, font: FormFont): { lines: string[]; fontSize: number } {
+  const width = Math.max(1, box.width - 2 * HORIZONTAL_PADDING);
+  const widestWord = Math.max(...text.split(' ').map(font.measureText));
+  const sizeFillingArea = Math.sqrt((width * box.height) / (font.measureText(text) * LINE_HEIGHT));
+  let fontSize = Math.min(MAX_FONT_SIZE, width / widestWord, sizeFillingArea);
+  for (; ; fontSize *= SHRINK_FACTOR) {
+    const lines = wrapText(text, width / fontSize, font);
+    if (lines.length * fontSize * LINE_HEIGHT <= box.height) return { lines, fontSize };
+  }
+}
+
+/** Wraps and shrinks `text` until all of it is inside `box`. */
+export function layOutText(text: string, box: Box, font: FormFont): TextShape[] {
+  const { lines, fontSize } = fitText(text, box, font);
+  const lineHeight = fontSize * LINE_HEIGHT;
+  const textHeight = lines.length * lineHeight;
+  const inset = Math.min(1.5, (box.height - textHeight) / 2);
+  const top =
+    box.height > MAX_SINGLE_LINE_HEIGHT ? box.y + inset : getBottom(box) - inset - textHeight;
+  return lines.map((line, index) => ({
+    kind: 'text',
+    text: line,
+    x: box.x + HORIZONTAL_PADDING,
+    y: top + (index + 1) * lineHeight - fontSize * DESCENT,
+    fontSize,
+    fill: INK_COLOR,
+  }));
+}
+
+/** Centered in a square box, and at the left end of a wide one, where the user tapped. */
+function layOutCheckMark(box: Box): PathShape {
+  const size = Math.min(box.width, box.height, MAX_CHECK_SIZE);
+  const { x, y } = getCenter(box.width > 3 * box.height ? { ...box, width: box.height } : box);
+  const formatPoint = (dx: number, dy: number): string => `${x + dx * size} ${y + dy * size}`;
+  return {
+    kind: 'path',
+    d: `M ${formatPoint(-0.36, 0.02)} L ${formatPoint(-0.1, 0.3)} L ${formatPoint(0.38, -0.34)}`,
+    stroke: INK_COLOR,
+    strokeWidth: size / 7,
+  };
+}
+
+/** The shapes of a text or a check mark in page coordinates, for both the editor and the PDF. */
+export function layOutValue(
+  value: string | boolean,
+  box: Box,
+  font: FormFont,
+): (TextShape | PathShape)[] {
+  if (!value) return [];
+  return value === true ? [layOutCheckMark(box)] : layOutText(value, box, font);
+}

@@ -1,0 +1,79 @@
+import {
+  AcroButtonFlags,
+  AcroFieldFlags,
+  AnnotationFlags,
+  PDFDict,
+  type PDFObject,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
+
+import { cleanText } from '../contacts';
+import type { Box } from '../schema';
+import { lookUp, readArray, readNumber, readRectangle, readText } from './pdfObjects';
+
+/** `static` is a read-only field or a markup annotation; `omitted` is a button or a signature. */
+type AnnotationKind = 'text' | 'choice' | 'checkbox' | 'static' | 'omitted';
+
+export type Annotation = {
+  dictionary: PDFDict;
+  kind: AnnotationKind;
+  /** In the page's own coordinates. */
+  rectangle: Box;
+  name: string;
+  tooltip: string;
+  /** The text that the field holds, or the state name of a checked box. */
+  presetValue: string;
+};
+
+const MAX_FIELD_DEPTH = 16;
+
+/** The annotation and the fields that it inherits from, nearest first. */
+function listAncestors(dictionary: PDFDict): PDFDict[] {
+  const ancestors: PDFDict[] = [];
+  let current: PDFObject | undefined = dictionary;
+  while (current instanceof PDFDict && ancestors.length < MAX_FIELD_DEPTH) {
+    ancestors.push(current);
+    current = lookUp(current, 'Parent');
+  }
+  return ancestors;
+}
+
+function getKind(fieldType: string, fieldFlags: number): AnnotationKind {
+  if (fieldType === 'Sig') return 'omitted';
+  if (fieldType === '' || fieldFlags & AcroFieldFlags.ReadOnly) return 'static';
+  if (fieldType === 'Btn') return fieldFlags & AcroButtonFlags.PushButton ? 'omitted' : 'checkbox';
+  return fieldType === 'Ch' ? 'choice' : 'text';
+}
+
+function readAnnotation(dictionary: PDFDict): Annotation {
+  const ancestors = listAncestors(dictionary);
+  const listInherited = (key: string): PDFObject[] =>
+    ancestors.flatMap((ancestor) => lookUp(ancestor, key) ?? []);
+  const readInherited = (key: string): string => cleanText(readText(listInherited(key)[0]));
+
+  const kind = getKind(readInherited('FT'), readNumber(listInherited('Ff')[0]));
+  const value = readInherited(kind === 'checkbox' ? 'AS' : 'V');
+  // Nobody entered a list's default choice, or the zero of a calculated total.
+  const isUnset =
+    kind === 'checkbox'
+      ? value === 'Off'
+      : /^[$0._ -]*$/.test(value) || (kind === 'choice' && value === readInherited('DV'));
+  return {
+    dictionary,
+    kind,
+    rectangle: readRectangle(lookUp(dictionary, 'Rect')),
+    name: cleanText(listInherited('T').map(readText).reverse().join('.')),
+    tooltip: readInherited('TU'),
+    presetValue: isUnset ? '' : value,
+  };
+}
+
+/** Reads from the page rather than the field tree, which edited forms often leave incomplete. */
+export function listVisibleAnnotations(page: PDFPage): Annotation[] {
+  const hiddenFlags = AnnotationFlags.Hidden | AnnotationFlags.NoView;
+  return readArray(lookUp(page.node, 'Annots'))
+    .filter((object) => object instanceof PDFDict)
+    .filter((dictionary) => !(readNumber(lookUp(dictionary, 'F')) & hiddenFlags))
+    .map(readAnnotation)
+    .filter(({ rectangle }) => rectangle.width > 0 && rectangle.height > 0);
+}

@@ -1,0 +1,87 @@
+import type { PDFPage } from '@cantoo/pdf-lib';
+
+import { getCenter, getDistanceToBox, getRight, isSameRow, sortInReadingOrder } from '../boxes';
+import type { Box, Size } from '../schema';
+import { listVisibleAnnotations } from './annotations';
+import { type PageMarks, type PositionedText, readPageMarks } from './contentStream';
+import { type Matrix, transformBox } from './matrix';
+import { getFormGeometry } from './formGeometry';
+import { listBlanks, listPhrases, listPrintedCheckboxes } from './printedLayout';
+
+type Input = {
+  box: Box;
+  isCheckbox: boolean;
+  /** False for a blank or box that is only printed. */
+  isField: boolean;
+  name: string;
+  tooltip: string;
+  presetValue: string;
+};
+
+/** A space that could take a value, with the evidence for what it asks. */
+export type Candidate = Input & { printedLabel?: PositionedText };
+
+/** `candidates` are in reading order. */
+export type AnalyzedPage = Size & { candidates: Candidate[]; phrases: PositionedText[] };
+
+/** Later pages keep their fields, but their printed content is not read. */
+const MAX_ANALYZED_PAGE_COUNT = 8;
+const MAX_LABEL_GAP = 90;
+const MAX_CHECKBOX_LABEL_GAP = 20;
+
+function listFields(page: PDFPage, matrix: Matrix): Input[] {
+  return listVisibleAnnotations(page)
+    .filter(({ kind }) => kind !== 'static' && kind !== 'omitted')
+    .map(({ kind, rectangle, name, tooltip, presetValue }) => ({
+      box: transformBox(matrix, rectangle),
+      isCheckbox: kind === 'checkbox',
+      isField: true,
+      name,
+      tooltip,
+      presetValue,
+    }));
+}
+
+function listPrintedInputs(marks: PageMarks, phrases: PositionedText[]): Input[] {
+  const unnamed = { isField: false, name: '', tooltip: '', presetValue: '' };
+  return [
+    ...listBlanks(marks, phrases).map((box) => ({ ...unnamed, box, isCheckbox: false })),
+    ...listPrintedCheckboxes(marks).map((box) => ({ ...unnamed, box, isCheckbox: true })),
+  ];
+}
+
+/** The phrase next to `input` in its row: after a checkbox, before anything else. */
+function findPrintedLabel(
+  input: Input,
+  neighbors: (Input | PositionedText)[],
+): PositionedText | undefined {
+  const { box, isCheckbox } = input;
+  const getGap = (other: Box): number =>
+    isCheckbox ? other.x - getRight(box) : box.x - getRight(other);
+  const isOnLabelSide = (other: Box): boolean =>
+    isCheckbox ? other.x > getCenter(box).x : getCenter(other).x < box.x;
+  const nearest = neighbors
+    .filter((other) => isOnLabelSide(other.box) && isSameRow(other.box, box))
+    .sort((a, b) => getGap(a.box) - getGap(b.box))
+    .at(0);
+  const maxGap = isCheckbox ? MAX_CHECKBOX_LABEL_GAP : MAX_LABEL_GAP;
+  return nearest && 'text' in nearest && getGap(nearest.box) <= maxGap ? nearest : undefined;
+}
+
+export function analyzePage(page: PDFPage, pageIndex: number): AnalyzedPage {
+  const { width, height, matrix } = getFormGeometry(page);
+  const marks =
+    pageIndex < MAX_ANALYZED_PAGE_COUNT ? readPageMarks(page, matrix) : { glyphs: [], shapes: [] };
+  const phrases = listPhrases(marks);
+  const fields = listFields(page, matrix);
+  const inputs = (fields.length > 0 ? fields : listPrintedInputs(marks, phrases)).filter(
+    ({ box }) => getDistanceToBox({ x: 0, y: 0, width, height }, getCenter(box)) === 0,
+  );
+  const wordPhrases = phrases.filter(({ text }) => /[a-z\ufffd]/i.test(text));
+  const neighbors = [...wordPhrases, ...inputs];
+  const candidates = sortInReadingOrder(inputs).map((input) => ({
+    ...input,
+    printedLabel: findPrintedLabel(input, neighbors),
+  }));
+  return { width, height, candidates, phrases: wordPhrases };
+}

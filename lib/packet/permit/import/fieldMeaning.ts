@@ -1,0 +1,92 @@
+import { getBottom, getDistanceToBox, getRight, hasHorizontalOverlap, isSameRow } from '../boxes';
+import type { Box } from '../schema';
+import type { AnalyzedPage, Candidate } from './candidates';
+import { hasForeignWord, type Meaning, normalizeLabel, parseLabel } from './vocabulary';
+
+const RESERVED_HEADING =
+  /\b(office|official|department|dept|city|staff|internal) use\b|do not (write|complete)|\b(adjoining|adjacent|abutting) (property )?owner|\bneighbor(s|ing)?\b/;
+/** The assumed height of a reserved area that starts in the upper half of a page. */
+const RESERVED_AREA_HEIGHT = 90;
+const RESERVED_AREA_MARGIN = 40;
+const MAX_CAPTION_GAP = 10;
+/** A longer tooltip is an instruction, which may mention anyone. */
+const MAX_TOOLTIP_LENGTH = 60;
+
+/** The areas under headings such as "For office use only" and "Consent of adjoining owners". */
+export function listReservedAreas({ phrases, width, height }: AnalyzedPage): Box[] {
+  return phrases
+    .filter(({ text }) => RESERVED_HEADING.test(normalizeLabel(text)))
+    .map(({ box }) => ({
+      x: box.x > width * 0.6 ? box.x - RESERVED_AREA_MARGIN : 0,
+      y: box.y,
+      width,
+      height: box.y > height / 2 ? height : RESERVED_AREA_HEIGHT,
+    }));
+}
+
+export function isInArea({ box }: Candidate, area: Box): boolean {
+  return getDistanceToBox(area, { x: getRight(box) - box.width / 2, y: box.y }) === 0;
+}
+
+function hasForeignCaption({ box }: Candidate, { phrases }: AnalyzedPage): boolean {
+  return phrases.some(
+    (phrase) =>
+      hasHorizontalOverlap(phrase.box, box) &&
+      getBottom(phrase.box) > box.y - MAX_CAPTION_GAP &&
+      phrase.box.y < getBottom(box) + MAX_CAPTION_GAP &&
+      hasForeignWord(phrase.text),
+  );
+}
+
+/** "Owner ______ Date ______" asks for a signature, although it does not say so. */
+function isSignatureLine(candidate: Candidate, page: AnalyzedPage): boolean {
+  const isBesideDate = page.candidates.some(
+    ({ box, name, printedLabel }) =>
+      isSameRow(box, candidate.box) &&
+      [name, printedLabel?.text ?? ''].some((text) => /^dated?\b/.test(normalizeLabel(text))),
+  );
+  return isBesideDate || hasForeignCaption(candidate, page);
+}
+
+/** Form editors copy a tooltip along with its field, so a repeated one proves nothing. */
+function hasReliableTooltip(candidate: Candidate, page: AnalyzedPage): boolean {
+  const isRepeated = page.candidates.some(
+    (other) => other !== candidate && other.tooltip === candidate.tooltip,
+  );
+  return !isRepeated && !hasForeignCaption(candidate, page);
+}
+
+/** Null when the two meanings disagree. */
+function mergeMeanings(named: Meaning, printed: Meaning): Meaning | null {
+  const party = named.party ?? printed.party;
+  const attribute = named.attribute ?? printed.attribute;
+  const isConsistent =
+    named.valueKey === printed.valueKey &&
+    party === (printed.party ?? party) &&
+    (named.attribute ?? 'name') === (printed.attribute ?? 'name');
+  return isConsistent ? { ...named, party, attribute } : null;
+}
+
+function chooseMeaning(candidate: Candidate, page: AnalyzedPage): Meaning | null {
+  const { name, tooltip, printedLabel } = candidate;
+  const printed = printedLabel ? parseLabel(printedLabel.text) : null;
+  if (normalizeLabel(name) !== '') {
+    const named = parseLabel(name);
+    return named && printed ? mergeMeanings(named, printed) : named;
+  }
+  if (printedLabel) return printed;
+  return hasReliableTooltip(candidate, page) ? parseLabel(tooltip) : null;
+}
+
+/**
+ * Reads a text input by its name, else its printed label, else its tooltip.
+ * Null when that is not understood, or when other evidence speaks against it.
+ */
+export function readMeaning(candidate: Candidate, page: AnalyzedPage): Meaning | null {
+  const { tooltip, printedLabel } = candidate;
+  if (hasForeignWord(printedLabel?.text ?? '')) return null;
+  if (tooltip.length <= MAX_TOOLTIP_LENGTH && hasForeignWord(tooltip)) return null;
+  const meaning = chooseMeaning(candidate, page);
+  if (!meaning?.party || meaning.attribute) return meaning;
+  return isSignatureLine(candidate, page) ? null : { ...meaning, attribute: 'name' };
+}

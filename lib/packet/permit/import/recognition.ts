@@ -1,0 +1,73 @@
+import { ALWAYS_CHECKED_KEY, findFormValue } from '../values';
+import type { AnalyzedPage, Candidate } from './candidates';
+import { isInArea, listReservedAreas, readMeaning } from './fieldMeaning';
+import { inferParty, type Reading } from './partyInference';
+import { hasForeignWord, type Meaning, normalizeLabel } from './vocabulary';
+
+type Match = { candidate: Candidate; valueKey: string; isPartyInferred: boolean };
+
+/** A narrower input takes only part of a value, such as an area code. */
+const MIN_INPUT_WIDTH = 50;
+const SHORT_VALUE_KEY = /_(state|zip|height|length|value)$/;
+
+function readCheckboxMeaning({ name, printedLabel }: Candidate): Meaning | null {
+  const label = printedLabel?.text ?? '';
+  const isFence = /^fence( permit)?$/.test(normalizeLabel(name) || normalizeLabel(label));
+  const isContradicted = hasForeignWord(label) || (label !== '' && !/fence/i.test(label));
+  return isFence && !isContradicted ? { valueKey: ALWAYS_CHECKED_KEY } : null;
+}
+
+function readPage(page: AnalyzedPage): Map<Candidate, Reading> {
+  const reservedAreas = listReservedAreas(page);
+  const readings = new Map<Candidate, Reading>();
+  for (const candidate of page.candidates) {
+    if (reservedAreas.some((area) => isInArea(candidate, area))) continue;
+    const meaning = candidate.isCheckbox
+      ? readCheckboxMeaning(candidate)
+      : readMeaning(candidate, page);
+    if (meaning?.attribute && !meaning.party) {
+      const party = inferParty(candidate, meaning.attribute, { page, readings });
+      readings.set(candidate, { ...meaning, party, isPartyInferred: true });
+    } else if (meaning) {
+      readings.set(candidate, { ...meaning, isPartyInferred: false });
+    }
+  }
+  return readings;
+}
+
+function listMatches(page: AnalyzedPage): Match[] {
+  return [...readPage(page)].flatMap(([candidate, reading]) => {
+    const valueKey = reading.valueKey ?? `${reading.party}_${reading.attribute}`;
+    const hasRoom =
+      candidate.isCheckbox ||
+      candidate.box.width >= MIN_INPUT_WIDTH ||
+      SHORT_VALUE_KEY.test(valueKey);
+    return hasRoom && findFormValue(valueKey)
+      ? [{ candidate, valueKey, isPartyInferred: reading.isPartyInferred }]
+      : [];
+  });
+}
+
+/** A second "Owner" may be a co-owner or a neighbor, so each value goes to one field at most. */
+function isBestMatch({ candidate, valueKey }: Match, matches: Match[]): boolean {
+  const rivals = matches.filter((match) => match.valueKey === valueKey);
+  const isSameField = (match: Match): boolean =>
+    match.candidate === candidate || (candidate.isField && match.candidate.name === candidate.name);
+  const firstExplicit = rivals.find((match) => !match.isPartyInferred);
+  return firstExplicit ? isSameField(firstExplicit) : rivals.every(isSameField);
+}
+
+/** Leaves out what the form prints or asks for elsewhere: the dollar sign, or the city. */
+function refineValueKey({ candidate, valueKey }: Match, matches: Match[]): string {
+  if (valueKey === 'work_value' && candidate.printedLabel?.text.endsWith('$')) return 'work_amount';
+  const party = /^(.+)_address$/.exec(valueKey)?.[1];
+  const hasCityInput = matches.some((match) => match.valueKey.startsWith(`${party}_city`));
+  return hasCityInput ? `${party}_street` : valueKey;
+}
+
+/** The value key of each input whose meaning is beyond doubt. */
+export function recognizeInputs(pages: AnalyzedPage[]): Map<Candidate, string> {
+  const allMatches = pages.flatMap(listMatches);
+  const matches = allMatches.filter((match) => isBestMatch(match, allMatches));
+  return new Map(matches.map((match) => [match.candidate, refineValueKey(match, matches)]));
+}

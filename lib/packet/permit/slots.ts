@@ -1,0 +1,50 @@
+import type { Point } from '@/lib/geometry/point';
+
+import { constrainBox, getCenter, getDistanceToBox, sortInReadingOrder } from './boxes';
+import { BLANK_HEIGHT } from './import/printedLayout';
+import type { Box, FormEntry, FormPage, FormTarget } from './schema';
+
+/** A position on a page of the city's form, with the entry that occupies it. */
+export type Slot = FormTarget & { entry?: FormEntry };
+
+const FREE_SLOT_WIDTH = 180;
+const UNLABELED = { label: '', isCheckbox: false, suggestedValueKey: null };
+
+/** Boxes may overlap, in which case the one whose middle line is closest wins. */
+function findNearest<Item extends { box: Box }>(
+  items: readonly Item[],
+  point: Point,
+  tolerance: number,
+): Item | undefined {
+  const getOffset = ({ box }: Item): number => Math.abs(getCenter(box).y - point.y);
+  const getDistance = ({ box }: Item): number => getDistanceToBox(box, point);
+  return items
+    .filter((item) => getDistance(item) <= tolerance)
+    .sort((a, b) => getDistance(a) - getDistance(b) || getOffset(a) - getOffset(b))[0];
+}
+
+/** The entries of one page and its unoccupied targets, in reading order. */
+export function listSlots(page: FormPage, entries: readonly FormEntry[]): Slot[] {
+  const emptyTargets = new Set(page.targets);
+  const filledSlots = entries.map((entry) => {
+    const target = findNearest(page.targets, getCenter(entry.box), 0);
+    if (target) emptyTargets.delete(target);
+    return { ...(target ?? UNLABELED), box: entry.box, entry };
+  });
+  return sortInReadingOrder([...filledSlots, ...emptyTargets]);
+}
+
+/** The slot within `tolerance` of `point`, else a new one that starts there. Null off the page. */
+export function findSlotAt(
+  page: FormPage,
+  slots: readonly Slot[],
+  point: Point,
+  tolerance: number,
+): Slot | null {
+  if (getDistanceToBox({ ...page, x: 0, y: 0 }, point) > 0) return null;
+  const x = point.x - BLANK_HEIGHT / 2;
+  const y = point.y - BLANK_HEIGHT / 2;
+  const width = Math.min(FREE_SLOT_WIDTH, page.width - x);
+  const box = constrainBox({ x, y, width, height: BLANK_HEIGHT }, page);
+  return findNearest(slots, point, tolerance) ?? { ...UNLABELED, box };
+}
