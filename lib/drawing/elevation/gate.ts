@@ -10,6 +10,7 @@ import {
   formatBox,
   formatPolygon,
   formatPolyline,
+  getCenterX,
   formatRail,
   scaleInches,
 } from './primitives';
@@ -93,7 +94,7 @@ function drawLeaf(style: FenceStyle, leaf: Leaf): Shape[] {
 export function drawGate(style: FenceStyle, gate: Gate, opening: Box): Shape[] {
   const clearance = scaleInches(style, 1, 1.4);
   const box = { ...opening, left: opening.left + clearance, right: opening.right - clearance };
-  const centerX = (box.left + box.right) / 2;
+  const centerX = getCenterX(box);
   const leaves =
     gate.kind === 'double'
       ? [

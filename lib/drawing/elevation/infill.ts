@@ -15,6 +15,7 @@ import {
   formatPolygon,
   formatPolyline,
   formatRail,
+  getCenterX,
   listIndexes,
   scaleInches,
 } from './primitives';
@@ -56,10 +57,9 @@ function drawPickets(style: FenceStyle, box: Box, layout: PicketLayout): Shape[]
       ? formatChamferedBox(board, width / 2, width * 0.8)
       : formatChamferedBox(board, width / 4, width / 4);
   });
-  const screwHeads = boards.flatMap(({ left, right }) => {
-    const x = (left + right) / 2;
-    return railPositions.map((y) => formatPolyline([x, y - 0.1], [x, y + 0.1]));
-  });
+  const screwHeads = boards
+    .map(getCenterX)
+    .flatMap((x) => railPositions.map((y) => formatPolyline([x, y - 0.1], [x, y + 0.1])));
   return [
     drawSolid(style, style.colors.rail, ...rails),
     ...drawBoards(style, pickets),

@@ -25,6 +25,10 @@ export function scaleInches({ scale }: FenceStyle, sizeIn: number, minSize = 0):
   return Math.max(minSize, (sizeIn * scale) / INCHES_PER_FOOT);
 }
 
+export function getCenterX({ left, right }: Box): number {
+  return (left + right) / 2;
+}
+
 export function listIndexes(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index);
 }

@@ -13,6 +13,7 @@ import {
   type FenceStyle,
   formatBox,
   formatPolyline,
+  getCenterX,
   scaleInches,
 } from './primitives';
 
@@ -42,10 +43,12 @@ const GROUND_PADDING = 7;
 const GROUND_CLEARANCE_IN = 2;
 
 function drawHole({ palette, style }: Scene, post: PostSpecification, box: Box): Shape {
-  const overhang = scaleInches(style, post.holeDiameterIn - post.widthIn) / 2;
+  const centerX = getCenterX(box);
+  // An unusually wide hole is drawn narrower, so that it stays inside the ground.
+  const radius = Math.min(scaleInches(style, post.holeDiameterIn) / 2, SCENE_MARGINS.left - 2);
   return {
     kind: 'path',
-    d: formatBox({ ...box, left: box.left - overhang, right: box.right + overhang }),
+    d: formatBox({ ...box, left: centerX - radius, right: centerX + radius }),
     stroke: palette.line,
     strokeWidth: 0.4,
     ...(post.hasFooting ? { fill: palette.footing } : { strokeDasharray: [2, 2] }),
@@ -66,7 +69,7 @@ function drawBay(scene: Scene, bay: Bay, [start, end]: Box[], gradeY: number): S
   const bottom = gradeY - scaleInches(scene.style, GROUND_CLEARANCE_IN);
   const box = { left: start.right, right: end.left, top: start.top, bottom };
   if (bay.label === undefined) return bay.draw(box);
-  const centers = { left: (start.left + start.right) / 2, right: (end.left + end.right) / 2 };
+  const centers = { left: getCenterX(start), right: getCenterX(end) };
   const line = { ...(bay.isOpening ? box : centers), y: box.top - 12 };
   return [...bay.draw(box), ...drawHorizontalDimension(scene.palette, bay.label, line)];
 }
@@ -79,7 +82,7 @@ export function drawScene(scene: Scene): Drawing {
   const gradeY = top + style.heightFt * style.scale;
   const bottom = gradeY + scaleInches(style, depthIn);
   const postBoxes = layOutPosts(scene, top, bottom);
-  const left = (postBoxes[0].left + postBoxes[0].right) / 2 - SCENE_MARGINS.left;
+  const left = getCenterX(postBoxes[0]) - SCENE_MARGINS.left;
   const right = width - left - SCENE_MARGINS.right + SCENE_MARGINS.left;
   const x = right + 7;
   const drawBays = (isOpening: boolean): Shape[] =>

@@ -2,12 +2,11 @@ import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { countPosts, getNetLength, type HeightGroup, type PostSet } from '../fenceModel';
-import { getPostSpecification } from '../posts';
 import { INCHES_PER_FOOT } from '../sizes';
+import { type Fitting, listFittingItems } from './fittingItems';
 import {
   createFastenerItem,
   createProductId,
-  groupValues,
   isStockHeight,
   type Item,
   type TakeoffContext,
@@ -18,9 +17,6 @@ const TOP_RAIL_LENGTH_FT = 21;
 const RAIL_TIE_INTERVAL_IN = 24;
 const POST_TIE_INTERVAL_IN = 16;
 
-/** A fitting that is sold by the diameter of its post. */
-type Fitting = { id: string; name: string; detail: string; countPerPost(post: PostSet): number };
-
 /** The height of each fabric end on a post. Fabric passes a line post without ending. */
 function listFabricEnds({ role, spanHeightsFt }: PostSet): number[] {
   return role === 'line' ? [] : spanHeightsFt;
@@ -28,12 +24,14 @@ function listFabricEnds({ role, spanHeightsFt }: PostSet): number[] {
 
 const BANDS: Fitting[] = [
   {
+    kind: 'hardware',
     id: 'tension_band',
     name: 'Tension bands',
     detail: '1 per foot of height at each fabric end',
     countPerPost: (post) => sumNumbers(listFabricEnds(post).map(roundUpCount)),
   },
   {
+    kind: 'hardware',
     id: 'brace_band',
     name: 'Brace bands',
     detail: '1 for each fabric end',
@@ -43,32 +41,20 @@ const BANDS: Fitting[] = [
 
 const CAPS: Fitting[] = [
   {
+    kind: 'post_fitting',
     id: 'loop_cap',
     name: 'Loop caps',
     detail: '1 for each line post',
     countPerPost: ({ role }) => (role === 'line' ? 1 : 0),
   },
   {
+    kind: 'post_fitting',
     id: 'terminal_cap',
     name: 'Post caps',
     detail: '1 for each terminal post',
     countPerPost: ({ role }) => (role === 'line' ? 0 : 1),
   },
 ];
-
-function listFittingItems({ plan, inputs, model }: TakeoffContext, fitting: Fitting): Item[] {
-  const posts = model.postSets.map((set) => ({
-    ...getPostSpecification(plan, inputs, set.heightFt, set.role),
-    fittingCount: set.count * fitting.countPerPost(set),
-  }));
-  return groupValues(posts, ({ sizeText }) => sizeText).map((group) => ({
-    kind: 'hardware',
-    productId: createProductId(fitting.id, group[0].widthIn),
-    name: `${fitting.name}, ${group[0].sizeText}`,
-    detail: fitting.detail,
-    quantity: sumNumbers(group.map(({ fittingCount }) => fittingCount)),
-  }));
-}
 
 function listFabricItems({ material, model }: TakeoffContext, group: HeightGroup): Item[] {
   const { heightFt, lengthFt } = group;

@@ -22,12 +22,12 @@ function listLeafItems({ material, model }: TakeoffContext): Item[] {
     const [{ gate, heightFt }] = group;
     const isDouble = gate.kind === 'double';
     const leafWidthFt = isDouble ? gate.widthFt / 2 : gate.widthFt;
-    const leavesText = isDouble ? `two ${formatFeet(leafWidthFt)} leaves` : 'one leaf';
+    const widthText = formatFeet(gate.widthFt);
     return {
       kind: 'gate',
       productId: getProductId(group[0]),
-      name: `${isDouble ? 'Double' : 'Single'} gate, ${formatFeet(gate.widthFt)} opening`,
-      detail: `${formatFeet(heightFt)} high, ${leavesText}`,
+      name: `${isDouble ? 'Double' : 'Single'} gate, ${formatFeet(heightFt)} high × ${widthText}`,
+      detail: `${isDouble ? '2 leaves' : '1 leaf'}, for ${widthText} between the posts`,
       quantity: group.length,
       isSpecialOrder:
         leafWidthFt > MAX_STOCK_LEAF_WIDTH_FT ||

@@ -1,8 +1,9 @@
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber, roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
-import { countBays, countPosts, type HeightGroup } from '../fenceModel';
+import { countBays, type HeightGroup } from '../fenceModel';
 import { cutPanels } from '../panelCutting';
+import { type Fitting, listFittingItems } from './fittingItems';
 import {
   createFastenerItem,
   createProductId,
@@ -13,12 +14,28 @@ import {
 
 const BRACKETS_PER_BAY = 4;
 
+const POST_CAP: Fitting = {
+  kind: 'post_fitting',
+  id: 'post_cap',
+  name: 'Post caps',
+  detail: '1 for each post',
+  countPerPost: () => 1,
+};
+
+const GATE_POST_INSERT: Fitting = {
+  kind: 'post_fitting',
+  id: 'post_insert',
+  name: 'Gate post inserts',
+  detail: '1 for each gate post',
+  countPerPost: ({ role }) => (role === 'gate' ? 1 : 0),
+};
+
 function createPanelItem({ plan, material }: TakeoffContext, group: HeightGroup): Item {
   const { heightFt, lengthFt, spansBySegment } = group;
   const widthFt = plan.postSpacingFt;
   const quantity = sumNumbers(spansBySegment.map((spans) => cutPanels(spans, widthFt).length));
   const exactCount = roundNumber(lengthFt / widthFt, 2);
-  const note = quantity > roundUpCount(exactCount) ? ', plus offcuts' : '';
+  const note = quantity > roundUpCount(exactCount) ? ', plus cutting waste' : '';
   return {
     kind: 'panel',
     productId: createProductId(material.id, 'panel', heightFt, widthFt),
@@ -50,28 +67,9 @@ function listBracketItems({ model, inputs }: TakeoffContext): Item[] {
   ];
 }
 
-function listPostFittingItems({ material, model: { postSets } }: TakeoffContext): Item[] {
-  const isVinyl = material.id === 'vinyl';
-  const gatePostCount = countPosts(postSets, 'gate');
-  return [
-    {
-      kind: 'post_fitting',
-      productId: createProductId(material.id, 'post_cap'),
-      name: 'Post caps',
-      detail:
-        isVinyl || gatePostCount === 0
-          ? '1 for each post'
-          : `1 for each post; ${gatePostCount} to fit the gate posts`,
-      quantity: countPosts(postSets),
-    },
-    {
-      kind: 'post_fitting',
-      productId: 'gate_post_insert',
-      name: 'Gate post inserts',
-      detail: '1 for each gate post',
-      quantity: isVinyl ? gatePostCount : 0,
-    },
-  ];
+function listPostFittingItems(context: TakeoffContext): Item[] {
+  const fittings = context.material.id === 'vinyl' ? [POST_CAP, GATE_POST_INSERT] : [POST_CAP];
+  return fittings.flatMap((fitting) => listFittingItems(context, fitting));
 }
 
 export function listPanelFenceItems(context: TakeoffContext): Item[] {

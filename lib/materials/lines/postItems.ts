@@ -4,7 +4,7 @@ import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 import { countPosts, POST_ROLES, type PostRole, type PostSet } from '../fenceModel';
 import { calculateBagsPerPost, getPostSpecification, type PostSpecification } from '../posts';
 import { countRailsPerBay } from '../rails';
-import { formatHeights, listDistinctSizes } from '../sizes';
+import { formatHeights } from '../sizes';
 import {
   createProductId,
   groupValues,
@@ -62,37 +62,33 @@ function listPlainPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): I
 /** Says how a post is routed when its role and the fence's height leave that open. */
 function describeRouting({ model }: TakeoffContext, { role, spanHeightsFt }: PostSet): string {
   const sideCount = spanHeightsFt.length;
-  if (sideCount === 0) return ', with no rail holes';
+  if (sideCount === 0) return ', blank';
   const hasExtraSides = role === 'junction' || (role === 'gate' && sideCount > 1);
-  const sidesText = hasExtraSides ? `, with rail holes on ${sideCount} sides` : '';
+  const sidesText = hasExtraSides ? `, ${sideCount}-way` : '';
   if (model.heightGroups.length === 1) return sidesText;
-  return `${sidesText}, for ${formatHeights(listDistinctSizes(spanHeightsFt))} fence`;
+  const heightsFt = new Set(spanHeightsFt).size > 1 ? spanHeightsFt : [spanHeightsFt[0]];
+  return `${sidesText}, for ${formatHeights(heightsFt)} fence`;
 }
 
 /** Posts with factory-made rail holes: each role and pattern of holes is its own product. */
 function listRoutedPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): Item[] {
   const { material } = context;
-  const getProductId = ({ role, heightFt, spanHeightsFt, specification }: SpecifiedPosts): string =>
-    createProductId(
-      `${material.id}_post`,
-      role,
-      specification.lengthFt,
-      heightFt,
-      ...spanHeightsFt,
-    );
+  const getProductId = ({ role, spanHeightsFt, specification }: SpecifiedPosts): string =>
+    createProductId(`${material.id}_post`, role, specification.lengthFt, ...spanHeightsFt);
   return groupValues(posts, getProductId).map((sets) => {
-    const [{ role, heightFt, spanHeightsFt, specification }] = sets;
+    const [{ role, spanHeightsFt, specification }] = sets;
     const sizeText =
-      material.id === 'split_rail'
-        ? `${countRailsPerBay(material.id, heightFt)}-rail`
+      material.id === 'split_rail' && spanHeightsFt.length > 0
+        ? `${countRailsPerBay(material.id, Math.max(...spanHeightsFt))}-rail`
         : specification.sizeText;
     const isHeavy = material.id === 'aluminum' && role === 'gate';
     const roleLabel = isHeavy ? 'Heavy gate' : ROLE_LABELS[role];
+    const name = `${roleLabel} posts, ${sizeText}, ${formatFeet(specification.lengthFt)}`;
     return {
       kind: 'post',
       productId: getProductId(sets[0]),
-      name: `${roleLabel} posts, ${sizeText}, ${formatFeet(specification.lengthFt)}`,
-      detail: ROLE_RATES[role] + describeRouting(context, sets[0]),
+      name: name + describeRouting(context, sets[0]),
+      detail: ROLE_RATES[role],
       quantity: countPosts(sets),
       isSpecialOrder:
         specification.isSpecialOrder ||

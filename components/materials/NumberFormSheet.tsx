@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement, ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { showToast } from '@/components/ui/Toast';
+
+import type { NumberField } from './numberField';
+
+type Props = {
+  title: string;
+  fields: NumberField[];
+  /** Shown above the fields. */
+  children?: ReactNode;
+  /** Shown below the Save button. */
+  actions?: ReactNode;
+  onClose: () => void;
+};
+
+const MIN_FIELD_WIDTH = 130;
+
+function getFieldName(index: number): string {
+  return `field${index}`;
+}
+
+function mapFields<Value>(
+  fields: NumberField[],
+  getValue: (field: NumberField) => Value,
+): Record<string, Value> {
+  return Object.fromEntries(fields.map((field, index) => [getFieldName(index), getValue(field)]));
+}
+
+/** Save requires every field to be valid. Dismissing the sheet saves the fields that are. */
+export function NumberFormSheet({
+  title,
+  fields,
+  children,
+  actions,
+  onClose,
+}: Props): ReactElement {
+  const halfWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const { control, getValues, handleSubmit } = useForm({
+    defaultValues: mapFields(fields, ({ initialText }) => initialText),
+    resolver: zodResolver(z.object(mapFields(fields, ({ schema }) => schema))),
+    mode: 'onTouched',
+  });
+
+  const saveAndClose = (): void => {
+    fields.forEach((field, index) => {
+      const text = getValues(getFieldName(index));
+      if (text === field.initialText) return;
+      const result = field.schema.safeParse(text);
+      if (result.success) field.onSave(result.data);
+      else showToast(`“${field.props.label}” wasn’t changed. ${result.error.issues[0].message}`);
+    });
+    onClose();
+  };
+
+  return (
+    <Sheet title={title} onClose={saveAndClose}>
+      {children}
+      <Row gap="md" isWrapping style={styles.fields}>
+        {fields.map(({ props, isHalfWidth }, index) => (
+          <View key={index} style={[styles.field, { width: isHalfWidth ? halfWidth : '100%' }]}>
+            <FormField
+              control={control}
+              name={getFieldName(index)}
+              inputMode="decimal"
+              maxLength={20}
+              selectTextOnFocus
+              {...props}
+            />
+          </View>
+        ))}
+      </Row>
+      <Column gap="xs">
+        <Button label="Save" onPress={handleSubmit(saveAndClose)} />
+        {actions}
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, minWidth: '40%' },
+});

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { editPlan } from '@/lib/jobs/history';
+import type { Job } from '@/lib/jobs/schema';
+import { getMaterial } from '@/lib/materials/catalog';
+import { BAG_SIZES_LB } from '@/lib/materials/schema';
+import { formatFeet } from '@/lib/text/format';
+
+import { NumberFormSheet } from './NumberFormSheet';
+import { listSettingsFields } from './settingsFields';
+import { updateTakeoffInputs } from './takeoffActions';
+
+const BAG_OPTIONS = BAG_SIZES_LB.map((value) => ({ label: `${value} lb`, value }));
+const FOOTING_OPTIONS = [
+  { label: 'Tamped earth', value: false },
+  { label: 'Concrete', value: true },
+];
+
+export function SettingsSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
+  const material = getMaterial(job.plan.materialId);
+  const saveSpacing = (postSpacingFt: number): void =>
+    editPlan(job.id, (plan) =>
+      plan.postSpacingFt === postSpacingFt ? plan : { ...plan, postSpacingFt },
+    );
+  return (
+    <NumberFormSheet title="Settings" fields={listSettingsFields(job)} onClose={onClose}>
+      <ChoiceGroup
+        label={material.isPanel ? 'Panel width' : 'Post spacing'}
+        options={material.spacingOptionsFt.map((value) => ({ label: formatFeet(value), value }))}
+        value={job.plan.postSpacingFt}
+        onChange={saveSpacing}
+      />
+      <ChoiceGroup
+        label="Concrete bag size"
+        options={BAG_OPTIONS}
+        value={job.takeoffInputs.bagSizeLb}
+        onChange={(bagSizeLb) => updateTakeoffInputs(job.id, () => ({ bagSizeLb }))}
+      />
+      {material.id === 'split_rail' && (
+        <ChoiceGroup
+          label="Set line posts in"
+          options={FOOTING_OPTIONS}
+          value={job.takeoffInputs.hasSplitRailFootings}
+          onChange={(hasSplitRailFootings) =>
+            updateTakeoffInputs(job.id, () => ({ hasSplitRailFootings }))
+          }
+        />
+      )}
+    </NumberFormSheet>
+  );
+}

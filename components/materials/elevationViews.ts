@@ -1,0 +1,33 @@
+import {
+  drawFenceElevation,
+  drawGateElevation,
+  type ElevationOptions,
+} from '@/lib/drawing/elevation';
+import type { Drawing } from '@/lib/drawing/shapes';
+import type { Job } from '@/lib/jobs/schema';
+import { listFenceHeights } from '@/lib/materials/catalog';
+import { buildFenceModel } from '@/lib/materials/fenceModel';
+import { formatFeet } from '@/lib/text/format';
+
+type ElevationView = { label: string; heightFt: number; draw(options: ElevationOptions): Drawing };
+
+/** One view for each fence height and each distinct gate. Labels are unique. */
+export function listElevationViews({ plan, takeoffInputs }: Job): ElevationView[] {
+  const heightsFt = listFenceHeights(plan).reverse();
+  const fenceViews = heightsFt.map((heightFt): ElevationView => ({
+    label: `${formatFeet(heightFt)} fence`,
+    heightFt,
+    draw: (options) => drawFenceElevation(plan, takeoffInputs, heightFt, options),
+  }));
+  const gateViews = buildFenceModel(plan).gates.map((sizedGate): ElevationView => {
+    const { gate, heightFt } = sizedGate;
+    const noun = gate.kind === 'double' ? 'double gate' : 'gate';
+    const heightText = heightsFt.length > 1 ? `, ${formatFeet(heightFt)} high` : '';
+    return {
+      label: `${formatFeet(gate.widthFt)} ${noun}${heightText}`,
+      heightFt,
+      draw: (options) => drawGateElevation(plan, takeoffInputs, sizedGate, options),
+    };
+  });
+  return [...new Map([...fenceViews, ...gateViews].map((view) => [view.label, view])).values()];
+}

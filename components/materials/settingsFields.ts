@@ -1,0 +1,91 @@
+import type { Job } from '@/lib/jobs/schema';
+import { getPicketLayout, listFenceHeights } from '@/lib/materials/catalog';
+import {
+  holeDiameterFieldSchema,
+  picketGapFieldSchema,
+  picketWidthFieldSchema,
+  postDepthFieldSchema,
+  wasteFieldSchema,
+} from '@/lib/materials/fieldSchemas';
+import { getPostSpecification } from '@/lib/materials/posts';
+import { DEFAULT_TAKEOFF_INPUTS, type PicketLayout } from '@/lib/materials/schema';
+
+import type { NumberField } from './numberField';
+import { updateTakeoffInputs } from './takeoffActions';
+
+function listFootingFields({ id, plan, takeoffInputs }: Job): NumberField[] {
+  const heightFt = Math.max(...listFenceHeights(plan));
+  const defaultPost = getPostSpecification(plan, DEFAULT_TAKEOFF_INPUTS, heightFt);
+  return [
+    {
+      props: {
+        label: 'Post depth',
+        placeholder: `Auto (${defaultPost.depthIn})`,
+        suffix: 'in',
+        hint: 'Cities with frost may ask for 36 to 42 in',
+      },
+      initialText: String(takeoffInputs.postDepthIn ?? ''),
+      schema: postDepthFieldSchema,
+      onSave: (postDepthIn) => updateTakeoffInputs(id, () => ({ postDepthIn })),
+    },
+    {
+      props: {
+        label: 'Hole width',
+        placeholder: `Auto (${defaultPost.holeDiameterIn})`,
+        suffix: 'in',
+        hint: 'At least twice the post’s width is used',
+      },
+      initialText: String(takeoffInputs.holeDiameterIn ?? ''),
+      schema: holeDiameterFieldSchema,
+      onSave: (holeDiameterIn) => updateTakeoffInputs(id, () => ({ holeDiameterIn })),
+    },
+  ];
+}
+
+function listPicketFields({ id, plan: { materialId }, takeoffInputs }: Job): NumberField<number>[] {
+  const layout = getPicketLayout(materialId, takeoffInputs);
+  if (!layout) return [];
+  const saveLayout = (changes: Partial<PicketLayout>): void =>
+    updateTakeoffInputs(id, ({ picketLayouts }) => ({
+      picketLayouts: {
+        ...picketLayouts,
+        [materialId]: { ...layout, ...picketLayouts[materialId], ...changes },
+      },
+    }));
+  return [
+    {
+      props: { label: 'Picket width', suffix: 'in' },
+      initialText: String(layout.widthIn),
+      schema: picketWidthFieldSchema,
+      onSave: (widthIn) => saveLayout({ widthIn }),
+    },
+    {
+      props: { label: 'Picket gap', suffix: 'in' },
+      initialText: String(layout.gapIn),
+      schema: picketGapFieldSchema,
+      onSave: (gapIn) => saveLayout({ gapIn }),
+    },
+  ];
+}
+
+function listWasteFields({ id, takeoffInputs }: Job): NumberField<number>[] {
+  return [
+    {
+      props: { label: 'Spare parts', suffix: '%', hint: 'Pickets and fasteners' },
+      initialText: String(takeoffInputs.wastePercent),
+      schema: wasteFieldSchema,
+      onSave: (wastePercent) => updateTakeoffInputs(id, () => ({ wastePercent })),
+    },
+    {
+      props: { label: 'Spare concrete', suffix: '%', hint: 'For uneven holes' },
+      initialText: String(takeoffInputs.concreteWastePercent),
+      schema: wasteFieldSchema,
+      onSave: (concreteWastePercent) => updateTakeoffInputs(id, () => ({ concreteWastePercent })),
+    },
+  ];
+}
+
+export function listSettingsFields(job: Job): NumberField[] {
+  const fields = [...listFootingFields(job), ...listPicketFields(job), ...listWasteFields(job)];
+  return fields.map((field) => ({ ...field, isHalfWidth: true }));
+}

@@ -1,0 +1,82 @@
+import { buildFenceModel, countBays } from '@/lib/materials/fenceModel';
+import { EMPTY_PLAN, type Run } from '@/lib/plan/schema';
+import { createGate, createRun } from '@/test/fixtures/plans';
+
+import { countPostsByRole, createCornerPlan, createStraightPlan } from './support';
+
+/** `path` lists posts as "x,y x,y". */
+function parseRun(path: string, overrides: Partial<Run> = {}) {
+  const coordinates = path.split(' ').map((pair) => pair.split(',').map(Number));
+  return createRun(coordinates as [number, number][], overrides);
+}
+
+function countRunPosts(...runs: Run[]) {
+  return countPostsByRole({ ...EMPTY_PLAN, runs });
+}
+
+test('a length of 32.2 − 8.2 ft is three 8 ft bays', () => {
+  expect(countBays(buildFenceModel({ ...EMPTY_PLAN, runs: [parseRun('8.2,0 32.2,0')] }))).toBe(3);
+});
+
+test('a closed run has no end post', () => {
+  expect(countRunPosts(parseRun('0,0 8,0 8,8 0,8', { isClosed: true }))).toEqual({ corner: 4 });
+});
+
+test('a run that returns to its first post shares that post', () => {
+  expect(countRunPosts(parseRun('0,0 8,0 8,8 0,8 0,0'))).toEqual({ corner: 4 });
+});
+
+test.each([
+  ['at an angle share a corner post', '8,0 8,8', { corner: 1, end: 2 }],
+  ['in a straight line share a line post', '16,0 8,0', { line: 1, end: 2 }],
+  ['with a gap keep their end posts', '8.5,0 16,0', { end: 4 }],
+])('two runs that meet %s', (_, path, expectedCounts) => {
+  expect(countRunPosts(parseRun('0,0 8,0'), parseRun(path, { id: 'b' }))).toEqual(expectedCounts);
+});
+
+test.each([
+  ['at a tapped post', '0,0 10,0 20,0'],
+  ['in the middle of a segment', '0,0 20,0'],
+])('a tee %s has one junction post', (_, path) => {
+  const counts = countRunPosts(parseRun(path), parseRun('10,0 10,8', { id: 'b' }));
+  expect(counts).toEqual({ line: 2, junction: 1, end: 3 });
+});
+
+test.each([
+  ['8°', '0,0 7,0 14,1', { line: 1, end: 2 }],
+  ['16°', '0,0 7,0 14,2', { corner: 1, end: 2 }],
+])('classifies the post at a bend of %s', (_, path, expectedCounts) => {
+  expect(countRunPosts(parseRun(path))).toEqual(expectedCounts);
+});
+
+test('a change of height in a straight fence takes a transition post', () => {
+  const run = parseRun('0,0 8,0 16,0');
+  run.posts[0].segmentHeightFt = 4;
+  expect(countRunPosts(run)).toEqual({ transition: 1, end: 2 });
+});
+
+test('a new fence has its own end post where it meets an existing fence', () => {
+  const existingRun = parseRun('8,0 8,40', { id: 'b', isExisting: true });
+  expect(countRunPosts(parseRun('0,0 8,0'), existingRun)).toEqual({ end: 2 });
+});
+
+test('a gate at a corner makes the corner post a gate post', () => {
+  const plan = createCornerPlan({ gates: [createGate({ offsetFt: 26 })] });
+  expect(countPostsByRole(plan)).toEqual({ line: 7, end: 2, gate: 2 });
+});
+
+test('gates on both sides of a corner share its post', () => {
+  const secondGate = createGate({ id: 'gate2', startPostId: 'a1', endPostId: 'a2', offsetFt: 0 });
+  const plan = createCornerPlan({ gates: [createGate({ offsetFt: 26 }), secondGate] });
+  expect(countPostsByRole(plan)).toEqual({ line: 7, end: 2, gate: 3 });
+});
+
+test('adjacent gates share a post', () => {
+  const gates = [createGate(), createGate({ id: 'gate2', offsetFt: 9 })];
+  expect(countPostsByRole(createStraightPlan(20, { gates }))).toEqual({ end: 2, gate: 3 });
+});
+
+test('an invalid gate is counted as fence', () => {
+  const plan = createStraightPlan(8, { gates: [createGate({ offsetFt: 5 })] });
+  expect(countPostsByRole(plan)).toEqual({ end: 2 });
+});

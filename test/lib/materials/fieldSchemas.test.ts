@@ -1,0 +1,35 @@
+import {
+  picketWidthFieldSchema,
+  postDepthFieldSchema,
+  priceFieldSchema,
+  wasteFieldSchema,
+} from '@/lib/materials/fieldSchemas';
+
+test.each(['42', ' 42 ', '42 in', '42"', '42”', '3.5 ft', `3' 6"`])('reads %j as 42 in', (text) => {
+  expect(postDepthFieldSchema.parse(text)).toBe(42);
+});
+
+test.each(['5.5', '5,5', '5 1/2', '5½', '5-1/2"'])('reads %j as 5.5 in', (text) => {
+  expect(picketWidthFieldSchema.parse(text)).toBe(5.5);
+});
+
+test.each(['3', '73', '-24', 'deep'])('refuses the post depth %j and names the range', (text) => {
+  expect(postDepthFieldSchema.safeParse(text).error?.issues[0].message).toBe(
+    'Enter 12 to 72 inches.',
+  );
+});
+
+test('an empty post depth or price is null', () => {
+  expect([postDepthFieldSchema.parse(' '), priceFieldSchema.parse('')]).toEqual([null, null]);
+});
+
+test.each([
+  ['0', 0],
+  ['7.5', 7.5],
+  ['10 %', 10],
+  ['', undefined],
+  ['-5', undefined],
+  ['51', undefined],
+])('reads the waste %j as %s', (text, expectedPercent) => {
+  expect(wasteFieldSchema.safeParse(text).data).toBe(expectedPercent);
+});

@@ -1,0 +1,90 @@
+import { type Page, test } from '@playwright/test';
+
+import { MATERIALS } from '@/lib/materials/catalog';
+import { openApp, tapButton } from '@/test/e2e/support/app';
+import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
+import { createGate } from '@/test/fixtures/plans';
+
+import { captureScreen } from './captureScreen';
+
+function tapTab(page: Page, name: string | RegExp) {
+  return page.getByRole('tab', { name }).tap();
+}
+
+function fillField(page: Page, name: string | RegExp, text: string) {
+  return page.getByRole('textbox', { name }).fill(text);
+}
+
+async function captureSection(page: Page, name: string, heading: string) {
+  await page
+    .getByText(heading, { exact: true })
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, name, heading);
+}
+
+test('list, sheets and comparison', async ({ page }) => {
+  const materialRule = createRule({ category: 'material', prohibitedMaterials: ['chain_link'] });
+  const job = createCoveredJob({
+    city: createCity({ rules: [...createCity().rules, materialRule] }),
+  });
+  await openApp(page, `/jobs/${job.id}/materials`, [job]);
+  await captureScreen(page, 'materials-list', 'Posts and concrete');
+  await captureSection(page, 'materials-list-end', 'Cost');
+  await tapTab(page, 'Compare');
+  await captureScreen(page, 'materials-compare', 'Wood picket');
+  await captureSection(page, 'materials-compare-end', 'Split rail');
+  await tapTab(page, 'List');
+
+  await tapButton(page, /^Concrete/);
+  await fillField(page, 'Quantity', '2.5');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'materials-line-error', 'whole units');
+  await fillField(page, 'Quantity', '80');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'materials-override', 'Changed from');
+
+  await tapButton(page, 'Settings');
+  await captureScreen(page, 'materials-settings', 'Post depth');
+  await fillField(page, 'Post depth', '36');
+  await tapButton(page, 'Save');
+  await tapButton(page, /^Concrete/);
+  await captureScreen(page, 'materials-line-stale', 'The plan has changed');
+  await tapButton(page, 'Close');
+
+  await tapButton(page, 'Prices');
+  await fillField(page, 'Labor', '14');
+  await fillField(page, /^4×4/, '18.48');
+  await fillField(page, /^Concrete/, '6.35');
+  await captureScreen(page, 'materials-prices', 'Your prices');
+  await tapButton(page, 'Save');
+  await captureSection(page, 'materials-priced', 'Concrete, 80 lb bags');
+  await captureSection(page, 'materials-total', 'Cost');
+  await tapTab(page, 'Compare');
+  await captureScreen(page, 'materials-compare-priced', 'Wood picket');
+});
+
+test('every material', async ({ page }) => {
+  const job = createCoveredJob();
+  job.plan.heightFt = 4;
+  await openApp(page, `/jobs/${job.id}/materials`, [job]);
+  for (const { id, name } of MATERIALS.slice(1)) {
+    await tapTab(page, 'Compare');
+    await page.getByRole('radio', { name }).tap();
+    await tapTab(page, 'List');
+    await captureScreen(page, `materials-in-${id.replace('_', '-')}`, 'Posts and concrete');
+  }
+});
+
+test('mixed heights, a double gate and an invalid gate', async ({ page }) => {
+  const job = createCoveredJob();
+  job.plan.materialId = 'vinyl';
+  job.plan.runs[0].posts[4].segmentHeightFt = 4;
+  const position = { startPostId: 'a4', endPostId: 'a5', offsetFt: 2, widthFt: 10 };
+  job.plan.gates.push(
+    createGate({ id: 'gate2', kind: 'double', ...position }),
+    createGate({ id: 'gate3', offsetFt: 12 }),
+  );
+  await openApp(page, `/jobs/${job.id}/materials`, [job]);
+  await tapTab(page, /double gate/);
+  await captureScreen(page, 'materials-mixed', '1 gate isn’t counted');
+});
