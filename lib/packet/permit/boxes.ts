@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/geometry/point';
+import { addPoints, type Point } from '@/lib/geometry/point';
 import { clampNumber, roundNumber } from '@/lib/utils/numbers';
 
 import type { Box, Size } from './schema';
@@ -21,6 +21,10 @@ export function getDistanceToBox(box: Box, { x, y }: Point): number {
     x - clampNumber(x, box.x, getRight(box)),
     y - clampNumber(y, box.y, getBottom(box)),
   );
+}
+
+export function isOnPage({ width, height }: Size, point: Point): boolean {
+  return getDistanceToBox({ x: 0, y: 0, width, height }, point) === 0;
 }
 
 export function hasHorizontalOverlap(a: Box, b: Box): boolean {
@@ -64,4 +68,13 @@ export function constrainBox(box: Box, page: Size): Box {
     width: roundNumber(width, 1),
     height: roundNumber(height, 1),
   };
+}
+
+export function moveBox(box: Box, offset: Point): Box {
+  return { ...box, ...addPoints(box, offset) };
+}
+
+/** Moves the bottom right corner of `box` by `offset`. */
+export function resizeBox(box: Box, offset: Point): Box {
+  return { ...box, width: box.width + offset.x, height: box.height + offset.y };
 }

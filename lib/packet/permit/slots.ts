@@ -1,8 +1,9 @@
 import type { Point } from '@/lib/geometry/point';
 
-import { constrainBox, getCenter, getDistanceToBox, sortInReadingOrder } from './boxes';
+import { constrainBox, getCenter, getDistanceToBox, isOnPage, sortInReadingOrder } from './boxes';
 import { BLANK_HEIGHT } from './import/printedLayout';
-import type { Box, FormEntry, FormPage, FormTarget } from './schema';
+import type { Box, EntryContent, FormEntry, FormPage, FormTarget } from './schema';
+import { getContentGroup } from './values';
 
 /** A position on a page of the city's form, with the entry that occupies it. */
 export type Slot = FormTarget & { entry?: FormEntry };
@@ -11,7 +12,7 @@ const FREE_SLOT_WIDTH = 180;
 const UNLABELED = { label: '', isCheckbox: false, suggestedValueKey: null };
 
 /** Boxes may overlap, in which case the one whose middle line is closest wins. */
-function findNearest<Item extends { box: Box }>(
+export function findNearest<Item extends { box: Box }>(
   items: readonly Item[],
   point: Point,
   tolerance: number,
@@ -34,17 +35,17 @@ export function listSlots(page: FormPage, entries: readonly FormEntry[]): Slot[]
   return sortInReadingOrder([...filledSlots, ...emptyTargets]);
 }
 
-/** The slot within `tolerance` of `point`, else a new one that starts there. Null off the page. */
-export function findSlotAt(
-  page: FormPage,
-  slots: readonly Slot[],
-  point: Point,
-  tolerance: number,
-): Slot | null {
-  if (getDistanceToBox({ ...page, x: 0, y: 0 }, point) > 0) return null;
+/** A slot whose first character, or check mark, is centered on `point`. Undefined off the page. */
+export function createFreeSlot(page: FormPage, point: Point): Slot | undefined {
+  if (!isOnPage(page, point)) return undefined;
   const x = point.x - BLANK_HEIGHT / 2;
   const y = point.y - BLANK_HEIGHT / 2;
   const width = Math.min(FREE_SLOT_WIDTH, page.width - x);
-  const box = constrainBox({ x, y, width, height: BLANK_HEIGHT }, page);
-  return findNearest(slots, point, tolerance) ?? { ...UNLABELED, box };
+  return { ...UNLABELED, box: constrainBox({ x, y, width, height: BLANK_HEIGHT }, page) };
+}
+
+/** A check mark takes only the left end of a line, so that the rest can still be tapped. */
+export function getEntryBox({ box, isCheckbox }: Slot, content: EntryContent): Box {
+  const isCheckOnLine = !isCheckbox && getContentGroup(content) === 'check';
+  return isCheckOnLine ? { ...box, width: Math.min(box.width, box.height) } : box;
 }

@@ -6,9 +6,11 @@ import { cleanText } from './contacts';
 import { isValidPhone } from './phone';
 import { applicantInputsSchema, contractorSchema } from './schema';
 
-export const MAX_TEXT_LENGTH = 200;
+const MAX_TEXT_LENGTH = 200;
 
-const textSchema = z.string().max(MAX_TEXT_LENGTH, `Use up to ${MAX_TEXT_LENGTH} characters.`);
+export const textSchema = z
+  .string()
+  .max(MAX_TEXT_LENGTH, `Use up to ${MAX_TEXT_LENGTH} characters.`);
 
 /** Nothing is required, so empty text is always valid. */
 function createOptionalSchema(isValid: (text: string) => boolean, message: string): z.ZodString {

@@ -59,10 +59,9 @@ export function layOutText(text: string, box: Box, font: FormFont): TextShape[] 
   }));
 }
 
-/** Centered in a square box, and at the left end of a wide one, where the user tapped. */
 function layOutCheckMark(box: Box): PathShape {
   const size = Math.min(box.width, box.height, MAX_CHECK_SIZE);
-  const { x, y } = getCenter(box.width > 3 * box.height ? { ...box, width: box.height } : box);
+  const { x, y } = getCenter(box);
   const formatPoint = (dx: number, dy: number): string => `${x + dx * size} ${y + dy * size}`;
   return {
     kind: 'path',

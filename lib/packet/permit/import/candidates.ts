@@ -1,6 +1,6 @@
 import type { PDFPage } from '@cantoo/pdf-lib';
 
-import { getCenter, getDistanceToBox, getRight, isSameRow, sortInReadingOrder } from '../boxes';
+import { getCenter, getRight, isOnPage, isSameRow, sortInReadingOrder } from '../boxes';
 import type { Box, Size } from '../schema';
 import { listVisibleAnnotations } from './annotations';
 import { type PageMarks, type PositionedText, readPageMarks } from './contentStream';
@@ -75,7 +75,7 @@ export function analyzePage(page: PDFPage, pageIndex: number): AnalyzedPage {
   const phrases = listPhrases(marks);
   const fields = listFields(page, matrix);
   const inputs = (fields.length > 0 ? fields : listPrintedInputs(marks, phrases)).filter(
-    ({ box }) => getDistanceToBox({ x: 0, y: 0, width, height }, getCenter(box)) === 0,
+    ({ box }) => isOnPage({ width, height }, getCenter(box)),
   );
   const wordPhrases = phrases.filter(({ text }) => /[a-z\ufffd]/i.test(text));
   const neighbors = [...wordPhrases, ...inputs];

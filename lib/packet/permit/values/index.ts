@@ -4,7 +4,7 @@ import { cleanText } from '../contacts';
 import type { EntryContent } from '../schema';
 import { CONTACT_VALUES } from './contactValues';
 import { FENCE_VALUES } from './fenceValues';
-import type { FormValue } from './formValue';
+import type { FormValue, ValueGroup } from './formValue';
 import { QUESTIONS } from './questions';
 
 /** For a box such as "Fence". Unlike a plain check mark, it is remembered for the next job. */
@@ -54,4 +54,8 @@ export function describeContent(content: EntryContent, job: Job): string {
   const value = resolveContent(content, job);
   if (typeof value === 'string') return value || 'Not entered yet';
   return value ? 'Checked' : 'Not checked for this job';
+}
+
+export function getContentGroup(content: EntryContent): ValueGroup | 'text' | undefined {
+  return content.kind === 'value' ? findFormValue(content.valueKey)?.group : content.kind;
 }

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { navigateBack } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { Job } from '@/lib/jobs/schema';
+
+import { ChoiceField } from './ChoiceField';
+import { ContactFields } from './ContactFields';
+import { ContractorSection } from './ContractorSection';
+import { OwnerSection } from './OwnerSection';
+import { useApplicantForm } from './useApplicantForm';
+import { ConditionsSection, WorkSection } from './WorkSections';
+
+const ROLES = [
+  { label: 'Owner', value: 'owner' },
+  { label: 'Tenant', value: 'tenant' },
+  { label: 'Contractor', value: 'contractor' },
+] as const;
+
+export function ApplicantScreen({ job }: { job: Job }): ReactElement {
+  const form = useApplicantForm(job);
+  const hasPermitForm = Boolean(job.city?.formTemplate);
+  const sectionProps = { job, form, hasPermitForm };
+  return (
+    <Screen
+      header={<ScreenHeader title="Owner and contractor" />}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
+      <Text variant="caption" color="textMuted">
+        These details go on the {hasPermitForm && 'permit form, '}cover, plot plan and neighbor
+        letter. They’re saved as you type, and none is required.
+      </Text>
+      <Card>
+        <ChoiceField form={form} name="applicantRole" label="Who is applying?" options={ROLES} />
+      </Card>
+      {job.permit.applicantRole === 'tenant' && (
+        <Section title="Tenant">
+          <Card>
+            <ContactFields form={form} role="tenant" />
+          </Card>
+        </Section>
+      )}
+      <OwnerSection {...sectionProps} />
+      <ContractorSection {...sectionProps} />
+      <WorkSection {...sectionProps} />
+      {hasPermitForm && <ConditionsSection {...sectionProps} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+
+import { AddressField, ContactFields } from './ContactFields';
+import { SwitchField } from './SwitchField';
+import type { SectionProps } from './useApplicantForm';
+
+export function OwnerSection({ job, form, hasPermitForm }: SectionProps): ReactElement {
+  return (
+    <Section title="Property owner">
+      <Card>
+        <ContactFields form={form} role="owner" />
+        {hasPermitForm && (
+          <SwitchField
+            form={form}
+            name="owner.isAtSite"
+            label="Same as the site address"
+            detail={job.addressText || 'This job has no address yet'}
+          />
+        )}
+        {hasPermitForm && !job.permit.owner.isAtSite && <AddressField form={form} role="owner" />}
+      </Card>
+    </Section>
+  );
+}

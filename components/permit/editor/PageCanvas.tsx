@@ -1,0 +1,120 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Stack';
+import { constrainBox, getCenter } from '@/lib/packet/permit/boxes';
+import type { FormEntry, Size } from '@/lib/packet/permit/schema';
+import { LIGHT_COLORS } from '@/lib/theme/colors';
+import { createStylesHook } from '@/lib/theme/hooks';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
+
+import { EmptySlotViews, EntryView, LAYOUT_SCALE } from './PageOverlay';
+import { SelectionFrame } from './SelectionFrame';
+import type { FormEditor } from './useFormEditor';
+import { toPagePoint, usePageCamera } from './usePageCamera';
+
+type Props = { editor: FormEditor; viewport: Size; pageImage: ReactNode };
+
+const ZOOM_STEP = 1.8;
+/** In screen points. */
+const TAP_TOLERANCE = 8;
+
+export function PageCanvas({ editor, viewport, pageImage }: Props): ReactElement {
+  const styles = useStyles();
+  const { job, font, page, entries, slots, selectedEntry } = editor;
+  const { width, height } = page;
+  const { camera, pan, pinch, zoomBy } = usePageCamera(page, viewport);
+  const [draggedEntry, setDraggedEntry] = useState<FormEntry | null>(null);
+  const focus = selectedEntry && getCenter(selectedEntry.box);
+
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .withTestId('tap-form')
+    .onStart((event) => {
+      const view = camera.get();
+      editor.handleTap(toPagePoint(view, event), TAP_TOLERANCE / view.scale);
+    });
+
+  // A transform scales about the view's center.
+  const pageTransform = useAnimatedStyle(() => {
+    const { x, y, scale } = camera.get();
+    return {
+      transform: [
+        { translateX: x + (width * (scale - LAYOUT_SCALE)) / 2 },
+        { translateY: y + (height * (scale - LAYOUT_SCALE)) / 2 },
+        { scale: scale / LAYOUT_SCALE },
+      ],
+    };
+  });
+  const pageSize = { width: width * LAYOUT_SCALE, height: height * LAYOUT_SCALE };
+
+  return (
+    <>
+      <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
+        <View
+          accessible
+          role="img"
+          aria-label="The city’s form"
+          accessibilityHint="Use the list to read and change its values."
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View pointerEvents="none" style={[styles.page, pageSize, pageTransform]}>
+            {pageImage}
+            <EmptySlotViews slots={slots} />
+            {entries.map((entry) => (
+              <EntryView
+                key={entry.id}
+                entry={entry.id === draggedEntry?.id ? draggedEntry : entry}
+                job={job}
+                font={font}
+              />
+            ))}
+          </Animated.View>
+          {selectedEntry && (
+            <SelectionFrame
+              savedBox={selectedEntry.box}
+              displayedBox={(draggedEntry ?? selectedEntry).box}
+              camera={camera}
+              pagePan={pan}
+              onDrag={(box) => setDraggedEntry({ ...selectedEntry, box: constrainBox(box, page) })}
+              onDrop={(box) => {
+                editor.setEntryBox(selectedEntry, box);
+                setDraggedEntry(null);
+              }}
+            />
+          )}
+        </View>
+      </GestureDetector>
+      <Row style={styles.zoomButtons}>
+        <IconButton
+          icon={ZoomOut}
+          accessibilityLabel="Zoom out"
+          onPress={() => zoomBy(1 / ZOOM_STEP, focus)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          accessibilityLabel="Zoom in"
+          onPress={() => zoomBy(ZOOM_STEP, focus)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  page: { position: 'absolute', backgroundColor: LIGHT_COLORS.surface },
+  zoomButtons: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,0 +1,107 @@
+import { useMemo, useState } from 'react';
+
+import { showToast } from '@/components/ui/Toast';
+import type { Point } from '@/lib/geometry/point';
+import type { Job } from '@/lib/jobs/schema';
+import { constrainBox } from '@/lib/packet/permit/boxes';
+import { getJobFormDirectory } from '@/lib/packet/permit/cityFormFiles';
+import { removeEntry, saveEntry } from '@/lib/packet/permit/cityFormStore';
+import type { FormFont } from '@/lib/packet/permit/fill/formFont';
+import type { Box, CityForm, EntryContent, FormEntry, FormPage } from '@/lib/packet/permit/schema';
+import {
+  createFreeSlot,
+  findNearest,
+  getEntryBox,
+  listSlots,
+  type Slot,
+} from '@/lib/packet/permit/slots';
+import { createId } from '@/lib/utils/createId';
+
+export type EditorSource = { job: Job; form: CityForm; pages: FormPage[]; font: FormFont };
+
+export type FormEditor = Pick<EditorSource, 'job' | 'font'> & {
+  directory: string;
+  page: FormPage;
+  pageIndex: number;
+  pageCount: number;
+  /** Of the current page. */
+  entries: FormEntry[];
+  slots: Slot[];
+  selectedEntry?: FormEntry;
+  /** The slot whose content is being chosen, as it was when its sheet opened. */
+  openedSlot?: Slot;
+  showPage: (pageIndex: number) => void;
+  handleTap: (point: Point, tolerance: number) => void;
+  selectEntry: (entry?: FormEntry) => void;
+  openSlot: (slot?: Slot) => void;
+  closeSlot: () => void;
+  /** Null empties the opened slot. */
+  setSlotContent: (content: EntryContent | null) => void;
+  setEntryBox: (entry: FormEntry, box: Box) => void;
+  deleteEntry: (entry: FormEntry) => void;
+};
+
+export function useFormEditor({ job, form, pages, font }: EditorSource): FormEditor {
+  const [pageIndex, setPageIndex] = useState(0);
+  // For an empty slot, `entryId` is the id that its entry will get.
+  const [{ entryId, openedSlot }, setSelection] = useState<{ entryId?: string; openedSlot?: Slot }>(
+    {},
+  );
+  const page = pages[pageIndex];
+  const entries = useMemo(
+    () => form.entries.filter((entry) => entry.pageIndex === pageIndex),
+    [form.entries, pageIndex],
+  );
+  const slots = useMemo(() => listSlots(page, entries), [page, entries]);
+  const selectedEntry = entries.find(({ id }) => id === entryId);
+
+  const selectEntry = (entry?: FormEntry): void => setSelection({ entryId: entry?.id });
+  const openSlot = (slot?: Slot): void =>
+    setSelection({ entryId: slot?.entry?.id ?? createId(), openedSlot: slot });
+
+  return {
+    job,
+    font,
+    directory: getJobFormDirectory(job.id, form),
+    page,
+    pageIndex,
+    pageCount: pages.length,
+    entries,
+    slots,
+    selectedEntry,
+    openedSlot,
+    showPage: setPageIndex,
+    selectEntry,
+    openSlot,
+    closeSlot: () => setSelection({ entryId }),
+    setEntryBox: (entry, box) => saveEntry(job.id, { ...entry, box: constrainBox(box, page) }),
+
+    handleTap(point, tolerance) {
+      const slot = findNearest(slots, point, tolerance);
+      if (slot?.entry && slot.entry !== selectedEntry) selectEntry(slot.entry);
+      else if (!slot && selectedEntry) selectEntry();
+      else openSlot(slot ?? createFreeSlot(page, point));
+    },
+
+    setSlotContent(content) {
+      if (!openedSlot || !entryId) return;
+      if (content)
+        saveEntry(job.id, {
+          id: entryId,
+          pageIndex,
+          box: getEntryBox(openedSlot, content),
+          content,
+        });
+      else removeEntry(job.id, entryId);
+    },
+
+    deleteEntry(entry) {
+      removeEntry(job.id, entry.id);
+      selectEntry();
+      showToast('Removed from the form', {
+        label: 'Undo',
+        onPress: () => saveEntry(job.id, entry),
+      });
+    },
+  };
+}

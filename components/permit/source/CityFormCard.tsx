@@ -1,0 +1,123 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import FileUp from 'lucide-react-native/icons/file-up';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import type { Job } from '@/lib/jobs/schema';
+import { getCityForm, getSelectedCityForm } from '@/lib/packet/permit/cityForm';
+import type { CityForm } from '@/lib/packet/permit/schema';
+import type { City } from '@/lib/rules/citySchema';
+import { formatCount } from '@/lib/text/format';
+
+import { FormIllustration } from './FormIllustration';
+import { SourceCard } from './SourceCard';
+import { type CityFormActions, useCityFormActions } from './useCityFormActions';
+
+type BodyProps = { city: City; actions: CityFormActions; onOpenCityPage: () => void };
+
+function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactElement {
+  const title = city.cityForm?.title;
+  return (
+    <>
+      <Column gap="sm">
+        <Text variant="captionStrong">
+          1. {title ? `Download “${title}”` : 'Look for a fence or building permit form'}
+        </Text>
+        <Button
+          label="Open the city’s page"
+          variant="secondary"
+          icon={ArrowUpRight}
+          onPress={onOpenCityPage}
+        />
+      </Column>
+      <Column gap="sm">
+        <Text variant="captionStrong">2. Come back and add it. A scan works too.</Text>
+        <Button
+          label="Choose the PDF"
+          variant="secondary"
+          icon={FileUp}
+          isBusy={actions.isBusy}
+          onPress={actions.pickForm}
+        />
+      </Column>
+    </>
+  );
+}
+
+function SavedFormActions({ city, actions, onOpenCityPage }: BodyProps): ReactElement {
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const confirmRemoval = (): void => {
+    setIsConfirmingRemoval(false);
+    actions.removeForm();
+  };
+  return (
+    <>
+      <Button
+        label="Review and fill in"
+        variant="secondary"
+        icon={PenLine}
+        isBusy={actions.isBusy}
+        onPress={actions.openEditor}
+      />
+      <List>
+        <ListRow title="Open the city’s page" isExternal onPress={onOpenCityPage} />
+        <ListRow
+          title="Remove or replace this form"
+          isDestructive
+          trailing={null}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      </List>
+      {isConfirmingRemoval && (
+        <Dialog
+          title="Remove this form?"
+          message={`What you placed on it goes too, here and for new jobs in ${city.name}. Other jobs keep their copies. You can then choose another PDF.`}
+          confirmLabel="Remove form"
+          isDestructive
+          onConfirm={confirmRemoval}
+          onCancel={() => setIsConfirmingRemoval(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function describeForm(form: CityForm | null, job: Job): string {
+  if (!form) return 'Add the city’s PDF and we fill it in. It replaces our page in your packet.';
+  const origin = getCityForm(job) ? '' : ', saved from an earlier job';
+  return `${form.displayName}\n${formatCount(form.entries.length, 'value')} placed${origin}`;
+}
+
+export function CityFormCard({ job, city }: { job: Job; city: City }): ReactElement {
+  const actions = useCityFormActions(job, city.id);
+  const openUrl = useOpenUrl();
+  const pageUrl = city.cityForm?.pageUrl ?? city.permitOffice.url ?? city.codeUrl;
+  const Body = actions.form ? SavedFormActions : DownloadSteps;
+  return (
+    <SourceCard
+      title="Use the city’s own form"
+      description={describeForm(actions.form, job)}
+      illustration={<FormIllustration kind="city" />}
+      isSelected={getSelectedCityForm(job) !== null}
+      onSelect={actions.selectForm}
+    >
+      {actions.errorMessage !== undefined && (
+        <Notice
+          tone="fail"
+          title="Couldn’t use that form"
+          message={actions.errorMessage}
+          isAnnounced
+        />
+      )}
+      <Body city={city} actions={actions} onOpenCityPage={() => openUrl(pageUrl)} />
+    </SourceCard>
+  );
+}
