@@ -1,18 +1,20 @@
 import { type Bounds, createBox } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
 
-import { BOLD_WIDTHS, FIRST_CHARACTER_CODE, REGULAR_WIDTHS } from './fontMetrics';
+import { BOLD_WIDTHS, REGULAR_WIDTHS } from './fontMetrics';
 import { ObstacleGrid } from './obstacleGrid';
 import type { CanvasPoint } from './paths';
 
 const UNITS_PER_EM = 1000;
 
-/** The width of `text` in Inter, without kerning. A character outside ASCII counts as one em. */
+/** The width of `text` in Inter, without kerning. An unlisted character counts as one em. */
 export function measureText(text: string, fontSize: number, isBold = false): number {
   const widths = isBold ? BOLD_WIDTHS : REGULAR_WIDTHS;
   let totalWidth = 0;
-  for (let index = 0; index < text.length; index++) {
-    totalWidth += widths[text.charCodeAt(index) - FIRST_CHARACTER_CODE] ?? UNITS_PER_EM;
+  for (const character of text) {
+    // An accented letter is as wide as its base letter.
+    totalWidth +=
+      widths.get(character) ?? widths.get(character.normalize('NFD')[0]) ?? UNITS_PER_EM;
   }
   return (totalWidth * fontSize) / UNITS_PER_EM;
 }

@@ -4,7 +4,6 @@ import {
   doBoundsOverlap,
   expandBounds,
   getBounds,
-  getBoundsCenter,
   listBoundsCorners,
 } from '@/lib/geometry/bounds';
 import { type Frame, fromFrame, PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
@@ -14,7 +13,6 @@ import { getDirection, getSegmentLength, type Segment } from '@/lib/geometry/seg
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
-import { clampNumber } from '@/lib/utils/numbers';
 
 import { getFrontFrame } from './lotLines';
 import type { Site, Structure } from './schema';
@@ -79,55 +77,66 @@ const DEFAULTS: Record<StructureKind, { widthFt: number; depthFt: number; positi
   pool: { widthFt: 24, depthFt: 12, position: { x: 0.5, y: 0.65 } },
 };
 
-const ASSUMED_LOT_SIZE = { widthFt: 60, depthFt: 120 };
+const ASSUMED_LOT_SIZE_FT = 120;
+const CENTER_POSITION = { x: 0.5, y: 0.5 };
 const MAX_LOT_FRACTION = { width: 0.6, depth: 0.4 };
+const SEARCH_SCALES = [1, 0.7, 0.5, 0.3];
 const SEARCH_FRACTIONS = Array.from({ length: 19 }, (_, index) => (index + 1) / 20);
 const SEARCH_POSITIONS = SEARCH_FRACTIONS.flatMap((x) => SEARCH_FRACTIONS.map((y) => ({ x, y })));
-const CONTACT_TOLERANCE_FT = 0.5;
 
-/** The lot's ring, or with no lot a typical one around `center`. */
-function getSiteRing({ lot }: Site, center: Point): Point[] {
-  const { widthFt, depthFt } = ASSUMED_LOT_SIZE;
-  return lot?.ring ?? listBoundsCorners(createBox(center, widthFt, depthFt));
+/** Boxes on whole feet within `area`, from the usual size and position to the least usual. */
+function listCandidateBoxes(area: Bounds, usual: (typeof DEFAULTS)[StructureKind]): Bounds[] {
+  const [areaWidthFt, areaDepthFt] = [area.maxX - area.minX, area.maxY - area.minY];
+  const usualSizes = [
+    Math.min(usual.widthFt, areaWidthFt * MAX_LOT_FRACTION.width),
+    Math.min(usual.depthFt, areaDepthFt * MAX_LOT_FRACTION.depth),
+  ];
+  const positions = [usual.position, ...SEARCH_POSITIONS].sort(
+    (a, b) => getDistance(a, usual.position) - getDistance(b, usual.position),
+  );
+  return SEARCH_SCALES.flatMap((scale) => {
+    const [widthFt, depthFt] = usualSizes.map((sizeFt) =>
+      Math.max(MIN_STRUCTURE_SIZE_FT, Math.floor(sizeFt * scale)),
+    );
+    return positions.map(({ x, y }) => {
+      const minX = Math.round(area.minX + (areaWidthFt - widthFt) * x);
+      const minY = Math.round(area.minY + (areaDepthFt - depthFt) * y);
+      return { minX, minY, maxX: minX + widthFt, maxY: minY + depthFt };
+    });
+  });
 }
 
-/** A typical structure facing the street, at the free position nearest to its usual one. */
+/**
+ * A typical structure facing the street, at the free position nearest to its usual one.
+ * With no lot, the usual position is `center`.
+ */
 export function createStructure(
   site: Site,
   kind: StructureKind,
   center = PLANE_FRAME.origin,
 ): Structure {
-  const frame = (site.lot && getFrontFrame(site.lot)) ?? PLANE_FRAME;
+  const { lot } = site;
+  const frame = (lot && getFrontFrame(lot)) ?? PLANE_FRAME;
   const toLocalRing = (ring: Point[]): Point[] => ring.map((point) => toFrame(frame, point));
-  const lotRing = toLocalRing(getSiteRing(site, center));
-  const { minX, minY, maxX, maxY } = getBounds(lotRing);
-  const fitSize = (sizeFt: number, maxSizeFt: number): number =>
-    clampNumber(Math.floor(maxSizeFt), MIN_STRUCTURE_SIZE_FT, sizeFt);
-  const widthFt = fitSize(DEFAULTS[kind].widthFt, (maxX - minX) * MAX_LOT_FRACTION.width);
-  const depthFt = fitSize(DEFAULTS[kind].depthFt, (maxY - minY) * MAX_LOT_FRACTION.depth);
-  const getBoxAt = (position: Point): Bounds => {
-    const x = Math.round(minX + (maxX - minX - widthFt) * position.x);
-    const y = Math.round(minY + (maxY - minY - depthFt) * position.y);
-    return { minX: x, minY: y, maxX: x + widthFt, maxY: y + depthFt };
-  };
-
-  const occupiedBoxes = site.structures.map(({ ring }) => getBounds(toLocalRing(ring)));
-  const isFree = (box: Bounds): boolean => {
-    const innerBox = expandBounds(box, -CONTACT_TOLERANCE_FT);
-    return (
-      !occupiedBoxes.some((occupiedBox) => doBoundsOverlap(innerBox, occupiedBox)) &&
-      listBoundsCorners(innerBox).every((corner) => isPointInRing(lotRing, corner))
-    );
-  };
-  const usualBox = getBoxAt(site.lot ? DEFAULTS[kind].position : { x: 0.5, y: 0.5 });
-  const getShift = (box: Bounds): number =>
-    getDistance(getBoundsCenter(box), getBoundsCenter(usualBox));
-  const boxes = [
-    usualBox,
-    ...SEARCH_POSITIONS.map(getBoxAt).sort((a, b) => getShift(a) - getShift(b)),
-  ];
-  const ring = listBoundsCorners(boxes.find(isFree) ?? usualBox).map((corner) =>
-    fromFrame(frame, corner),
+  const lotRing = toLocalRing(
+    lot?.ring ?? listBoundsCorners(createBox(center, ASSUMED_LOT_SIZE_FT, ASSUMED_LOT_SIZE_FT)),
   );
-  return { id: createId(), kind, source: 'user', ring };
+  const occupiedBoxes = site.structures.map(({ ring }) => getBounds(toLocalRing(ring)));
+  // A driveway reaches the street. Anything else keeps clear of the lot lines.
+  const lotLineMarginFt = kind === 'driveway' ? -0.5 : 1;
+  const isFree = (box: Bounds): boolean =>
+    !occupiedBoxes.some((occupiedBox) => doBoundsOverlap(box, occupiedBox)) &&
+    listBoundsCorners(expandBounds(box, lotLineMarginFt)).every((corner) =>
+      isPointInRing(lotRing, corner),
+    );
+
+  const usual = lot ? DEFAULTS[kind] : { ...DEFAULTS[kind], position: CENTER_POSITION };
+  const boxes = listCandidateBoxes(getBounds(lotRing), usual);
+  const corners = listBoundsCorners(boxes.find(isFree) ?? boxes[0]);
+  return {
+    id: createId(),
+    kind,
+    source: 'user',
+    ring: corners.map((corner) => fromFrame(frame, corner)),
+  };
 }

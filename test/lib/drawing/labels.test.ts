@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+
+import { create as createFont } from '@cantoo/fontkit';
+import fc from 'fast-check';
+
+import { measureText, placeLabels } from '@/lib/drawing/labels';
+import { createBox, doBoundsOverlap } from '@/lib/geometry/bounds';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import { parsePoints } from '@/test/lib/plan/support';
+
+const BOUNDS = { minX: 0, minY: 0, maxX: 400, maxY: 800 };
+const NO_OBSTACLES = { boxes: [], lines: [] };
+const DIAGONAL = listPathEdges(parsePoints('-100,-100 900,900'));
+
+const createRequest = (candidates: string, isRequired = false) => ({
+  width: 40,
+  height: 20,
+  candidates: parsePoints(candidates),
+  isRequired,
+});
+
+test.each([
+  ['400Regular', false],
+  ['600SemiBold', true],
+])('measureText agrees with the font file %s', (weight, isBold) => {
+  const font = createFont(
+    readFileSync(`node_modules/@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`),
+  );
+  const text = 'Front yard · 1,258.5 ft, Nguyễn’s Way';
+  const expected = font
+    .glyphsForString(text)
+    .reduce((total, glyph) => total + glyph.advanceWidth, 0);
+  expect(measureText(text, 12, isBold)).toBeCloseTo((expected * 12) / font.unitsPerEm, 0);
+});
+
+test('a later label yields to an earlier one', () => {
+  const requests = [createRequest('100,100'), createRequest('110,100 200,100')];
+  expect(placeLabels(requests, NO_OBSTACLES, BOUNDS)).toEqual(parsePoints('100,100 200,100'));
+});
+
+test('a label avoids a diagonal line, not its whole bounding box', () => {
+  expect(
+    placeLabels([createRequest('125,100 135,100')], { boxes: [], lines: DIAGONAL }, BOUNDS),
+  ).toEqual(parsePoints('135,100'));
+});
+
+test('a label with no candidate inside the bounds is omitted', () => {
+  expect(placeLabels([createRequest('10,100 100,795')], NO_OBSTACLES, BOUNDS)).toEqual([null]);
+});
+
+test('a required label crosses a line rather than another label', () => {
+  const requests = [createRequest('200,100'), createRequest('205,100 100,100', true)];
+  expect(placeLabels(requests, { boxes: [], lines: DIAGONAL }, BOUNDS)[1]).toEqual({
+    x: 100,
+    y: 100,
+  });
+});
+
+test('placed labels never overlap', () => {
+  const candidates = fc.array(fc.record({ x: fc.nat(400), y: fc.nat(300) }), { maxLength: 4 });
+  const sizes = fc.integer({ min: 5, max: 90 });
+  const requestLists = fc.array(fc.record({ width: sizes, height: sizes, candidates }), {
+    minLength: 20,
+  });
+  fc.assert(
+    fc.property(requestLists, (requests) => {
+      const boxes = placeLabels(requests, NO_OBSTACLES, BOUNDS).flatMap((center, index) =>
+        center ? createBox(center, requests[index].width, requests[index].height) : [],
+      );
+      return boxes.every((box, index) =>
+        boxes.slice(index + 1).every((other) => !doBoundsOverlap(box, other)),
+      );
+    }),
+    { seed: 311 },
+  );
+});

@@ -1,0 +1,133 @@
+import fc from 'fast-check';
+
+import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
+import { getDistance } from '@/lib/geometry/point';
+import { editPlan, redoPlanEdit, undoPlanEdit } from '@/lib/jobs/history';
+import { getJob, saveJob } from '@/lib/jobs/store';
+import { refreshGateCenters, validateGate } from '@/lib/plan/gates';
+import { computeLayout, computeTotals } from '@/lib/plan/layout';
+import { planSchema } from '@/lib/plan/schema';
+import { listPosts, listSegments } from '@/lib/plan/segments';
+import { createGridJob } from '@/test/fixtures/jobs';
+import { createBackYardPlan, createGate } from '@/test/fixtures/plans';
+
+import { applyEdit, editSequences } from './editArbitraries';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+const PARAMETERS = { seed: 20270109, numRuns: 100 };
+const INITIAL_PLAN = refreshGateCenters(
+  createBackYardPlan({
+    gates: [0, 1, 2, 4].map((index) =>
+      createGate({ id: `gate${index}`, startPostId: `a${index}`, endPostId: `a${index + 1}` }),
+    ),
+  }),
+);
+
+/** Asserts that `predicate(plan, previousPlan, editName)` holds after every edit of random sequences. */
+function assertAfterEachEdit(predicate) {
+  const property = fc.property(editSequences, (edits) => {
+    let plan = INITIAL_PLAN;
+    return edits.every((edit) => {
+      const previousPlan = plan;
+      plan = applyEdit(plan, edit);
+      return predicate(plan, previousPlan, edit.name);
+    });
+  });
+  fc.assert(property, PARAMETERS);
+}
+
+function measureNewFence({ runs }) {
+  let totalFt = 0;
+  for (const { posts, isClosed } of runs.filter((run) => !run.isExisting)) {
+    const path = isClosed ? [...posts, posts[0]] : posts;
+    for (let index = 1; index < path.length; index++) {
+      totalFt += Math.hypot(path[index].x - path[index - 1].x, path[index].y - path[index - 1].y);
+    }
+  }
+  return totalFt;
+}
+
+const listDrawnGates = (plan) => buildFenceGeometry(plan).flatMap(({ gates }) => gates);
+
+test('the total is the sum of the new fence’s segments', () => {
+  assertAfterEachEdit(
+    (plan) => Math.abs(computeTotals(plan).lengthFt - measureNewFence(plan)) < 1e-6,
+  );
+});
+
+test('the plan matches its schema, which admits no NaN', () => {
+  assertAfterEachEdit((plan) => planSchema.safeParse(plan).success);
+});
+
+test('no segment is displayed as 0.0 ft', () => {
+  assertAfterEachEdit((plan) => listSegments(plan).every(({ lengthFt }) => lengthFt >= 0.05));
+});
+
+test('post ids are unique', () => {
+  assertAfterEachEdit(
+    (plan) => new Set(listPosts(plan).map(({ id }) => id)).size === listPosts(plan).length,
+  );
+});
+
+test('a gate is removed only by deleting it or its run', () => {
+  assertAfterEachEdit(
+    (plan, previousPlan, editName) =>
+      ['deleteGate', 'deleteRun'].includes(editName) ||
+      previousPlan.gates.every((gate) => plan.gates.some(({ id }) => id === gate.id)),
+  );
+});
+
+test('a gate is marked invalid exactly when it has an error message', () => {
+  assertAfterEachEdit((plan) =>
+    plan.gates.every(
+      (gate) =>
+        computeLayout(plan).invalidGates.includes(gate) === (validateGate(plan, gate) !== null),
+    ),
+  );
+});
+
+test('the last center of a valid gate is its drawn center', () => {
+  assertAfterEachEdit((plan) =>
+    listDrawnGates(plan).every(({ gate, center }) => getDistance(gate.lastCenter, center) < 0.02),
+  );
+});
+
+test('adding fence or inserting a post moves no valid gate', () => {
+  assertAfterEachEdit(
+    (plan, previousPlan, editName) =>
+      !['insertPost', 'extendRun', 'addSegment', 'fenceBackYard', 'fenceLotLine'].includes(
+        editName,
+      ) ||
+      listDrawnGates(plan).every(({ gate, center }) => {
+        const previous = listDrawnGates(previousPlan).find((drawn) => drawn.gate.id === gate.id);
+        return !previous || getDistance(previous.center, center) < 0.02;
+      }),
+  );
+});
+
+test('undo and redo step through exactly the plans that the edits produced', () => {
+  const property = fc.property(editSequences, (edits) => {
+    const job = createGridJob({ plan: INITIAL_PLAN });
+    const serializePlan = () => JSON.stringify(getJob(job.id).plan);
+    saveJob(job);
+    const snapshots = [serializePlan()];
+    for (const edit of edits) {
+      const previousPlan = getJob(job.id).plan;
+      editPlan(job.id, (plan) => applyEdit(plan, edit));
+      if (getJob(job.id).plan !== previousPlan) snapshots.push(serializePlan());
+    }
+
+    for (const expected of snapshots.slice(0, -1).reverse()) {
+      undoPlanEdit(job.id);
+      expect(serializePlan()).toBe(expected);
+    }
+    for (const expected of snapshots.slice(1)) {
+      redoPlanEdit(job.id);
+      expect(serializePlan()).toBe(expected);
+    }
+  });
+  fc.assert(property, { ...PARAMETERS, numRuns: 40 });
+});

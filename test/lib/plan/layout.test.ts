@@ -1,0 +1,77 @@
+import { computeLayout, computeTotals } from '@/lib/plan/layout';
+import { movePost } from '@/lib/plan/postEdits';
+import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { listSegments } from '@/lib/plan/segments';
+import { createGate, createPlan, createRun } from '@/test/fixtures/plans';
+
+import { parseCoordinates, parsePlan, unwrapPlan } from './support';
+
+const listSpanLengths = (plan) =>
+  computeLayout(plan).segmentLayouts[0].spans.map((span) => span.lengthFt);
+
+function createTwoRunPlan(secondPath: string, isExisting = false) {
+  const runs = [
+    createRun(parseCoordinates('0,0 30,0')),
+    createRun(parseCoordinates(secondPath), { id: 'b', isExisting }),
+  ];
+  return { ...EMPTY_PLAN, runs };
+}
+
+test('the total includes gates', () => {
+  const plan = parsePlan('0,0 30,0 30,40', { gates: [createGate()] });
+  expect(computeTotals(plan)).toEqual({ lengthFt: 70, segmentCount: 2, gateCount: 1 });
+});
+
+test('the total excludes existing fence', () => {
+  expect(computeTotals(createTwoRunPlan('0,9 50,9', true))).toMatchObject({
+    lengthFt: 30,
+    segmentCount: 1,
+  });
+});
+
+test('a closed run has a segment back to its first post', () => {
+  const runs = [createRun(parseCoordinates('0,0 30,0 30,40'), { isClosed: true })];
+  expect(computeTotals({ ...EMPTY_PLAN, runs }).lengthFt).toBe(120);
+});
+
+test('segment labels continue from Z to AA', () => {
+  const plan = createPlan(Array.from({ length: 29 }, (_, index) => [index, 0]));
+  expect(
+    listSegments(plan)
+      .slice(25)
+      .map(({ label }) => label),
+  ).toEqual(['Z', 'AA', 'AB']);
+});
+
+test('a gate splits its segment into spans', () => {
+  expect(listSpanLengths(parsePlan('0,0 30,0', { gates: [createGate()] }))).toEqual([5, 21]);
+});
+
+test('a gate at a post leaves no empty span', () => {
+  expect(listSpanLengths(parsePlan('0,0 30,0', { gates: [createGate({ offsetFt: 0 })] }))).toEqual([
+    26,
+  ]);
+});
+
+test('a run that ends on a segment splits its span', () => {
+  expect(listSpanLengths(createTwoRunPlan('10,0 10,20'))).toEqual([10, 20]);
+});
+
+test('floating-point noise adds no bay', () => {
+  const [layout] = computeLayout(parsePlan('0,0 24.000000001,0')).segmentLayouts;
+  expect(layout.spans[0].bayCount).toBe(3);
+});
+
+test('the later of two overlapping gates is invalid', () => {
+  const gates = [createGate({ id: 'later', offsetFt: 7 }), createGate()];
+  expect(computeLayout(parsePlan('0,0 30,0', { gates })).invalidGates).toEqual([gates[0]]);
+});
+
+test('moving a post replaces only the layouts of its own segments', () => {
+  const plan = parsePlan('0,0 30,0 30,40 0,40', {
+    gates: [createGate({ lastCenter: { x: 7, y: 0 } })],
+  });
+  const before = computeLayout(plan).segmentLayouts;
+  const after = computeLayout(unwrapPlan(movePost(plan, 'a3', { x: 1, y: 40 }))).segmentLayouts;
+  expect(after.map((layout, index) => layout === before[index])).toEqual([true, true, false]);
+});

@@ -1,0 +1,99 @@
+import { listRingEdges } from '@/lib/geometry/polygon';
+import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
+import { proposeGate, saveGate } from '@/lib/plan/gates';
+import { computeTotals } from '@/lib/plan/layout';
+import { addLotLineFence } from '@/lib/plan/lotLineFence';
+import { EMPTY_PLAN, type Plan } from '@/lib/plan/schema';
+import { listSegments } from '@/lib/plan/segments';
+import { addStructure } from '@/lib/plan/structureEdits';
+import { createLot, createSite } from '@/test/fixtures/plans';
+
+import { createRectangularStructure, formatRuns, parsePoints, unwrapPlan } from './support';
+
+const sitePlan: Plan = { ...EMPTY_PLAN, site: createSite() };
+const fenceSides = (indexes: number[]) =>
+  indexes.reduce((plan, index) => unwrapPlan(addLotLineFence(plan, index, 2)), sitePlan);
+
+test('keeps the offset from the side and from both adjoining sides', () => {
+  expect(formatRuns(fenceSides([1]))).toEqual(['58,2 58,118']);
+});
+
+test('an offset of zero follows the lot line', () => {
+  expect(formatRuns(addLotLineFence(sitePlan, 2, 0))).toEqual(['60,120 0,120']);
+});
+
+test('a side between two fenced sides joins them into one run', () => {
+  expect(formatRuns(fenceSides([1, 3, 2]))).toEqual(['58,2 58,118 2,118 2,2']);
+});
+
+test('the last side closes the loop', () => {
+  const plan = fenceSides([0, 2, 1, 3]);
+  expect(plan.runs).toMatchObject([{ isClosed: true }]);
+  expect(computeTotals(plan)).toMatchObject({ lengthFt: 344, segmentCount: 4 });
+});
+
+test.each([
+  [10, '58,2 58,110 10,110'],
+  [0, '58,2 58,120 0,120'],
+])('a side at %d ft meets a side at 2 ft in one corner', (offsetFt, expected) => {
+  expect(formatRuns(addLotLineFence(fenceSides([1]), 2, offsetFt))).toEqual([expected]);
+});
+
+test('a gate keeps its position when its run is trimmed to a corner', () => {
+  const plan = fenceSides([3]);
+  const gatedPlan = unwrapPlan(
+    saveGate(plan, proposeGate(plan, listSegments(plan)[0], { x: 2, y: 60 })),
+  );
+  expect(unwrapPlan(addLotLineFence(gatedPlan, 2, 10)).gates[0].lastCenter).toEqual({
+    x: 2,
+    y: 60,
+  });
+});
+
+test('skips a shed that stands on the line', () => {
+  const plan = addStructure(sitePlan, createRectangularStructure('shed', 50, 90, 59, 100));
+  expect(formatRuns(addLotLineFence(plan, 1, 2))).toEqual(['58,2 58,90', '58,100 58,118']);
+});
+
+describe.each([
+  ['outward', 15],
+  ['inward', -15],
+])('along a side that curves %s', (_, bulgeFt) => {
+  const curve = Array.from({ length: 41 }, (_, index) => ({
+    x: 60 - 1.5 * index,
+    y: 120 + bulgeFt * Math.sin((Math.PI * index) / 40),
+  }));
+  const ring = [...parsePoints('0,0 60,0'), ...curve];
+  const [front, right, rear, left] = createLot().lotLines;
+  const lot = {
+    ...createLot(),
+    ring,
+    lotLines: [front, right, { ...rear, endIndex: 42 }, { ...left, startIndex: 42 }],
+  };
+  const segments = listSegments(
+    unwrapPlan(addLotLineFence({ ...EMPTY_PLAN, site: createSite({ lot }) }, 2, 2)),
+  );
+
+  test('the fence has a few segments', () => {
+    expect(segments.length).toBeGreaterThanOrEqual(3);
+    expect(segments.length).toBeLessThanOrEqual(6);
+  });
+
+  test('the fence keeps the whole offset', () => {
+    const distances = segments.flatMap((segment) =>
+      listRingEdges(ring).map((edge) => getDistanceBetweenSegments(segment, edge)),
+    );
+    expect(Math.min(...distances)).toBeCloseTo(2, 1);
+  });
+});
+
+test.each([
+  ['already a fence', fenceSides([1]), 2],
+  ['isn’t room', sitePlan, 31],
+  ['from 0 to 200 ft', sitePlan, -1],
+  ['Add your lot', EMPTY_PLAN, 2],
+])('refuses with "%s"', (expectedText, plan, offsetFt) => {
+  expect(addLotLineFence(plan, 1, offsetFt)).toEqual({
+    message: expect.stringContaining(expectedText),
+  });
+});

@@ -1,0 +1,46 @@
+import type { Point } from '@/lib/geometry/point';
+import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import type { Plan } from '@/lib/plan/schema';
+import { listSegments } from '@/lib/plan/segments';
+import type { Structure } from '@/lib/site/schema';
+import { roundNumber } from '@/lib/utils/numbers';
+import { createPlan, createRectangle } from '@/test/fixtures/plans';
+
+/** The plan of an edit that must succeed. */
+export function unwrapPlan(result: EditResult): Plan {
+  if (isRefusal(result)) throw new Error(`The edit was refused: ${result.message}`);
+  return result;
+}
+
+/** Parses the notation of an SVG polyline: "0,0 30,0 30,40". */
+export function parseCoordinates(text: string) {
+  return text.split(' ').map((pair) => pair.split(',').map(Number) as [number, number]);
+}
+
+export function parsePoints(text: string) {
+  return parseCoordinates(text).map(([x, y]) => ({ x, y }));
+}
+
+export function parsePlan(text: string, overrides: Partial<Plan> = {}) {
+  return createPlan(parseCoordinates(text), overrides);
+}
+
+export function formatPoints(points: readonly Point[]) {
+  return points.map(({ x, y }) => `${roundNumber(x, 2)},${roundNumber(y, 2)}`).join(' ');
+}
+
+/** One string for each run. A closed run ends with "Z". */
+export function formatRuns(result: EditResult) {
+  return unwrapPlan(result).runs.map((run) => formatPoints(run.posts) + (run.isClosed ? ' Z' : ''));
+}
+
+export function listHeights(result: EditResult) {
+  return listSegments(unwrapPlan(result)).map((segment) => segment.heightFt);
+}
+
+export function createRectangularStructure(
+  kind: Structure['kind'],
+  ...bounds: Parameters<typeof createRectangle>
+): Structure {
+  return { id: kind, kind, source: 'recorded', ring: createRectangle(...bounds) };
+}
