@@ -1,0 +1,54 @@
+import { Stack } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useBackHandler } from '@/components/ui/useBackHandler';
+import type { Job } from '@/lib/jobs/schema';
+import { useIsWide } from '@/lib/theme/hooks';
+
+import { BottomPanel, SidePanel } from './chrome/panels';
+import { selectTool, setSelection } from './editor/commands';
+import { createEditorStore, type EditorProps } from './editor/store';
+import { useRouteRequests } from './editor/useRouteRequests';
+import { SheetHost } from './sheets/SheetHost';
+import { Workspace } from './Workspace';
+
+/** The iOS back swipe would compete with panning and dragging on the canvas. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
+
+/** Android's back action clears the selection, then the tool, before it leaves the screen. */
+function EditorBackHandler({ editor }: EditorProps): null {
+  const hasSelection = useStore(editor.store, (state) => state.selection !== null);
+  const hasMode = useStore(
+    editor.store,
+    (state) => state.tool !== 'post' || state.checkId !== null,
+  );
+  useBackHandler(hasSelection || hasMode, () =>
+    hasSelection ? setSelection(editor, null) : selectTool(editor, 'post'),
+  );
+  return null;
+}
+
+function PlotEditor({ job }: { job: Job }): ReactElement {
+  const isWide = useIsWide();
+  const [store] = useState(() => createEditorStore(job.plan));
+  const editor = useMemo(() => ({ job, store }), [job, store]);
+  useRouteRequests(editor);
+  return (
+    <View style={[styles.screen, isWide && styles.twoPanes]}>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <EditorBackHandler editor={editor} />
+      <Workspace editor={editor} />
+      {isWide ? <SidePanel editor={editor} /> : <BottomPanel editor={editor} />}
+      <SheetHost editor={editor} />
+    </View>
+  );
+}
+
+export function PlotScreen({ job }: { job: Job }): ReactElement {
+  // A new origin is a new plane, in which the viewport and the selection mean nothing.
+  return <PlotEditor key={JSON.stringify(job.origin)} job={job} />;
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 }, twoPanes: { flexDirection: 'row' } });

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors, useIsWide } from '@/lib/theme/hooks';
+import { RADIUS, SPACING } from '@/lib/theme/tokens';
+
+import { DragReadout } from './canvas/DragReadout';
+import { usePalette } from './canvas/palette';
+import { PlotCanvas } from './canvas/PlotCanvas';
+import { useBasemap } from './canvas/useBasemap';
+import { useCanvasLayout } from './canvas/useCanvasLayout';
+import { ContextBar } from './chrome/ContextBar';
+import { Legend } from './chrome/Legend';
+import { SIDE_PANEL_WIDTH } from './chrome/panels';
+import { PlotHeader } from './chrome/PlotHeader';
+import { ToolBar } from './chrome/ToolBar';
+import { ViewControls } from './chrome/ViewControls';
+import type { EditorProps } from './editor/store';
+import { useViewSize } from './useViewSize';
+
+/** Heights at the default text size. They position the first frame, which precedes measurement. */
+const ESTIMATED_HEIGHTS = { topControls: 113, bottomControls: 114, bottomPanel: 112 };
+
+/** The canvas and the controls that float over it. */
+export function Workspace({ editor }: EditorProps): ReactElement {
+  const colors = useColors();
+  const window = useWindowDimensions();
+  const safeArea = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const safeBottom = Math.max(safeArea.bottom, SPACING.md);
+  const margins = {
+    top: Math.max(safeArea.top + SPACING.xs, SPACING.md),
+    right: SPACING.md + (isWide ? 0 : safeArea.right),
+    // The bottom panel's rounded corners overlap the canvas.
+    bottom: isWide ? safeBottom : RADIUS.sheet + SPACING.md,
+    left: SPACING.md + safeArea.left,
+  };
+
+  const [size, handleLayout] = useViewSize({
+    width: window.width - (isWide ? SIDE_PANEL_WIDTH + safeArea.right : 0),
+    height: window.height - (isWide ? 0 : ESTIMATED_HEIGHTS.bottomPanel + safeBottom),
+  });
+  const [topSize, handleTopLayout] = useViewSize({
+    width: 0,
+    height: ESTIMATED_HEIGHTS.topControls,
+  });
+  const [bottomSize, handleBottomLayout] = useViewSize({
+    width: 0,
+    height: ESTIMATED_HEIGHTS.bottomControls,
+  });
+  const layout = useCanvasLayout(editor, size, {
+    top: margins.top + topSize.height,
+    right: margins.right - SPACING.sm,
+    bottom: margins.bottom + bottomSize.height,
+    left: margins.left - SPACING.sm,
+  });
+  const basemap = useBasemap(editor.job.origin, layout.settledViewport);
+  const palette = usePalette(basemap.isImageryVisible);
+
+  return (
+    <View onLayout={handleLayout} style={styles.workspace}>
+      <PlotCanvas editor={editor} layout={layout} basemap={basemap} />
+      {basemap.isImageryVisible && (
+        <View
+          style={[styles.statusBar, { height: safeArea.top, backgroundColor: colors.background }]}
+        />
+      )}
+      <View style={[styles.overlay, margins]}>
+        <View onLayout={handleTopLayout} style={styles.controls}>
+          <PlotHeader editor={editor} />
+          <ViewControls editor={editor} basemap={basemap} />
+        </View>
+        <Legend scale={layout.viewport.scale} palette={palette} note={basemap.fallbackNote} />
+        <View onLayout={handleBottomLayout} style={[styles.controls, styles.bottomControls]}>
+          <ContextBar editor={editor} />
+          <ToolBar editor={editor} />
+        </View>
+      </View>
+      <DragReadout editor={editor} layout={layout} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  workspace: { flex: 1, overflow: 'hidden' },
+  statusBar: { opacity: 0.8, pointerEvents: 'none' },
+  overlay: { position: 'absolute', gap: SPACING.xs, pointerEvents: 'box-none' },
+  controls: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  bottomControls: { position: 'absolute', right: 0, bottom: 0, left: 0, alignItems: 'center' },
+});

@@ -1,0 +1,36 @@
+import { type Colors, DARK_COLORS } from '@/lib/theme/colors';
+import { useColors } from '@/lib/theme/hooks';
+import { memoizeByReference } from '@/lib/utils/memoize';
+
+export type Palette = Colors & {
+  isOverImagery: boolean;
+  lotLine: string;
+  postFill: string;
+  noteFill: string;
+};
+
+/** `scale` is in points per foot. */
+export type LayerProps = { scale: number; palette: Palette };
+
+/** Imagery is dark in either color scheme. */
+const IMAGERY_PALETTE: Palette = {
+  ...DARK_COLORS,
+  isOverImagery: true,
+  textMuted: DARK_COLORS.text,
+  lotLine: DARK_COLORS.lotLineOverImagery,
+  postFill: DARK_COLORS.text,
+  noteFill: DARK_COLORS.scrim,
+};
+
+const getGridPalette = memoizeByReference((colors: Colors): Palette => ({
+  ...colors,
+  isOverImagery: false,
+  lotLine: colors.text,
+  postFill: colors.surface,
+  noteFill: colors.background,
+}));
+
+export function usePalette(isOverImagery = false): Palette {
+  const colors = useColors();
+  return isOverImagery ? IMAGERY_PALETTE : getGridPalette(colors);
+}

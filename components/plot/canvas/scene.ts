@@ -1,0 +1,58 @@
+import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
+import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
+import { getCanvasBounds } from '@/lib/drawing/viewport';
+import type { Segment } from '@/lib/geometry/segment';
+import type { Job } from '@/lib/jobs/schema';
+import type { Plan, Post } from '@/lib/plan/schema';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+
+import { getActivePost, listSegmentsAtPost, listSelectedSegments } from '../editor/selection';
+import type { EditorState } from '../editor/store';
+import type { CanvasLayout } from './useCanvasLayout';
+
+type SceneState = Pick<EditorState, 'tool' | 'selection' | 'checkId' | 'dragFrame'>;
+
+type Scene = {
+  /** The draft during a drag, otherwise the saved plan. */
+  plan: Plan;
+  labels: CanvasLabel[];
+  activePost?: Post;
+  selectedEdges: Segment[];
+  failingEdges: Segment[];
+  /** The parts that the highlighted check refers to, unless it is a fail. */
+  checkedEdges: Segment[];
+};
+
+/** What the canvas shows. The result is deterministic, so hit testing builds it again. */
+export function buildScene(
+  savedJob: Job,
+  { tool, selection, checkId, dragFrame }: SceneState,
+  { viewport, size, insets }: CanvasLayout,
+  fontScale: number,
+): Scene {
+  const job = dragFrame ? { ...savedJob, plan: dragFrame.plan } : savedJob;
+  const { plan } = job;
+  const checks = evaluateRules(job);
+  const shownCheck = checks.find((check) => check.id === checkId);
+  const fails = (shownCheck ? [shownCheck] : checks).filter((check) => check.verdict === 'fail');
+  const selectedEdges = listSelectedSegments(plan, selection);
+  const changingSegments =
+    dragFrame && selection?.kind === 'post' ? listSegmentsAtPost(plan, selection.id) : [];
+  const labels = layOutCanvasLabels(job, {
+    scale: viewport.scale,
+    bounds: getCanvasBounds(viewport, size, insets),
+    fontScale,
+    selectedSegmentIds: [...selectedEdges, ...changingSegments].map((segment) => segment.id),
+    failingSegmentIds: fails.flatMap((check) => check.segmentIds),
+    hasLotLineLabels: tool === 'site' || tool === 'lotLine',
+    hasSegmentLetters: shownCheck !== undefined,
+  });
+  return {
+    plan,
+    labels,
+    activePost: getActivePost(plan, tool, selection),
+    selectedEdges,
+    failingEdges: fails.flatMap((check) => check.highlights),
+    checkedEdges: shownCheck?.verdict === 'check' ? shownCheck.highlights : [],
+  };
+}

@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { type Tone, TONES } from '@/lib/theme/colors';
+import { useColors } from '@/lib/theme/hooks';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
+
+import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
+
+export type Action = {
+  label: string;
+  onPress: () => void;
+  /** Shown in place of `label`. */
+  icon?: LucideIcon;
+  isDestructive?: boolean;
+};
+
+export type ActionBarProps = {
+  message?: string;
+  actions?: Action[];
+  tone?: Tone;
+  onDismiss?: () => void;
+};
+
+function ActionButton({ label, onPress, icon, isDestructive }: Action): ReactElement {
+  const color = isDestructive ? 'fail' : 'primary';
+  if (icon) {
+    return <IconButton icon={icon} color={color} accessibilityLabel={label} onPress={onPress} />;
+  }
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.action}>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One line over the tool bar: a prompt, actions, or both. */
+export function ActionBar({ message, actions, tone, onDismiss }: ActionBarProps): ReactElement {
+  const colors = useColors();
+  useAnnouncement(message);
+  return (
+    <FloatingSurface
+      style={[styles.bar, tone && { backgroundColor: colors[TONES[tone].background] }]}
+    >
+      {message !== undefined && (
+        <Text
+          variant="caption"
+          color={tone ? TONES[tone].foreground : 'text'}
+          maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      )}
+      <Row isWrapping style={message === undefined && styles.wrappedActions}>
+        {actions?.map((action) => (
+          <ActionButton key={action.label} {...action} />
+        ))}
+      </Row>
+      {onDismiss && (
+        <IconButton icon={X} color="textMuted" accessibilityLabel="Dismiss" onPress={onDismiss} />
+      )}
+    </FloatingSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SPACING.xs },
+  message: { paddingHorizontal: 10, paddingVertical: 6 },
+  wrappedActions: { flexShrink: 1, justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 10 },
+});

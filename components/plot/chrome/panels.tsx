@@ -1,0 +1,125 @@
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MaterialSwatch } from '@/components/materials/MaterialSwatch';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getJobTitle } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import { describeFence } from '@/lib/materials/catalog';
+import { formatFeet } from '@/lib/text/format';
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
+
+import { openSheet } from '../editor/commands';
+import type { EditorProps } from '../editor/store';
+import { FenceSettings } from '../sheets/FenceSettings';
+import { OVERLAY_FONT_SCALE } from './FloatingSurface';
+import { NextSteps } from './NextSteps';
+
+export const SIDE_PANEL_WIDTH = 360;
+
+function FenceSummary({ job }: { job: Job }): ReactElement {
+  return (
+    <Row gap="md" isFlexible>
+      <MaterialSwatch materialId={job.plan.materialId} size={52} />
+      <Column isFlexible>
+        <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+          {describeFence(job.plan)}
+        </Text>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
+        >
+          Posts every {formatFeet(job.plan.postSpacingFt)} · {getJobTitle(job)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** The collapsed settings sheet. A tap or an upward fling opens it. */
+export function BottomPanel({ editor }: EditorProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const openSettings = (): void => openSheet(editor, { kind: 'settings' });
+  const fling = Gesture.Fling().direction(Directions.UP).runOnJS(true).onStart(openSettings);
+  return (
+    <View style={[styles.bottomPanel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+      <GestureDetector gesture={fling}>
+        <View collapsable={false}>
+          <Touchable
+            aria-label={`Fence settings, ${describeFence(editor.job.plan)}`}
+            onPress={openSettings}
+          >
+            <View style={styles.handle} />
+            <Row gap="sm">
+              <FenceSummary job={editor.job} />
+              <ChevronUp size={22} color={colors.textMuted} />
+            </Row>
+          </Touchable>
+        </View>
+      </GestureDetector>
+      <NextSteps editor={editor} />
+    </View>
+  );
+}
+
+export function SidePanel({ editor }: EditorProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    width: SIDE_PANEL_WIDTH + insets.right,
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: Math.max(insets.bottom, SPACING.md),
+  };
+  return (
+    <View style={[styles.sidePanel, safeArea]}>
+      <KeyboardAwareScrollView
+        bottomOffset={SPACING.xxl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.sideContent}
+      >
+        <Row>
+          <FenceSummary job={editor.job} />
+        </Row>
+        <FenceSettings editor={editor} />
+      </KeyboardAwareScrollView>
+      <View style={styles.sideFooter}>
+        <NextSteps editor={editor} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bottomPanel: {
+    gap: SPACING.md,
+    marginTop: -RADIUS.sheet,
+    paddingHorizontal: SPACING.lg,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+  },
+  sidePanel: { borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  sideContent: { gap: SPACING.lg, padding: SPACING.lg },
+  sideFooter: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+}));

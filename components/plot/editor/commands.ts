@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+
+import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
+import { showToast } from '@/components/ui/Toast';
+import { getBoundsCenter } from '@/lib/geometry/bounds';
+import { getPointAtFraction } from '@/lib/geometry/segment';
+import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
+import { getJob } from '@/lib/jobs/store';
+import { proposeBackYardFence } from '@/lib/plan/backYard';
+import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import { proposeGate } from '@/lib/plan/gates';
+import type { Plan } from '@/lib/plan/schema';
+import type { PlanSegment } from '@/lib/plan/segments';
+import { addStructure, removeStructure } from '@/lib/plan/structureEdits';
+import { getClearOffset } from '@/lib/rules/limits';
+import type { Structure } from '@/lib/site/schema';
+import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
+
+import { type Editor, getFitBounds, type Selection, type SheetRequest, type Tool } from './store';
+
+export function selectTool({ store }: Editor, tool: Tool): void {
+  store.setState({ tool, selection: null, checkId: null });
+}
+
+export function setSelection({ store }: Editor, selection: Selection | null): void {
+  store.setState({ selection });
+}
+
+export function openSheet({ store }: Editor, sheet: SheetRequest): void {
+  store.setState({ sheet });
+}
+
+export function closeSheet({ store }: Editor): void {
+  store.setState({ sheet: null });
+}
+
+export function fitToPlan({ store, job }: Editor, plan = job.plan): void {
+  store.setState({ view: { kind: 'fitted', bounds: getFitBounds(plan) } });
+}
+
+/** Resets the tool first, so that this screen does not consume Android's back action on the next. */
+export function openJobScreen(
+  editor: Editor,
+  screenName: JobScreenName,
+  params?: Record<string, string>,
+): void {
+  selectTool(editor, 'post');
+  closeSheet(editor);
+  router.navigate(getJobHref(editor.job.id, screenName, params));
+}
+
+/** Saves `result` as one undo step, or passes its message to `onRefusal`. */
+export function applyEdit(
+  editor: Editor,
+  result: EditResult,
+  onRefusal: (message: string) => void = showToast,
+): result is Plan {
+  if (isRefusal(result)) {
+    onRefusal(result.message);
+    return false;
+  }
+  editPlan(editor.job.id, () => result);
+  return true;
+}
+
+/** Saves `plan`, from which something was deleted, and offers to undo that deletion. */
+export function applyDeletion(editor: Editor, plan: Plan, message: string): void {
+  const jobId = editor.job.id;
+  applyEdit(editor, plan);
+  editor.store.setState({ selection: null, sheet: null });
+  showToast(message, {
+    label: 'Restore',
+    onPress: () => {
+      if (getJob(jobId)?.plan === plan) undoPlanEdit(jobId);
+      else showToast('The plan has changed since. Use Undo to step back.');
+    },
+  });
+}
+
+export function placeStructure(editor: Editor, kind: Structure['kind']): void {
+  const center = getBoundsCenter(getFitBounds(editor.job.plan));
+  const structure = createStructure(editor.job.plan.site, kind, center);
+  const plan = addStructure(editor.job.plan, structure);
+  applyEdit(editor, plan);
+  const selection: Selection = { kind: 'structure', id: structure.id };
+  editor.store.setState({ tool: 'site', selection, sheet: null });
+  fitToPlan(editor, plan);
+}
+
+/** Draws the back yard fence on `plan`, or asks for what the proposal lacks. */
+export function fenceBackYard(editor: Editor, plan = editor.job.plan): void {
+  const result = proposeBackYardFence(plan, (role) => getClearOffset(editor.job, role));
+  if (!isRefusal(result)) {
+    applyEdit(editor, result);
+    selectTool(editor, 'post');
+    fitToPlan(editor, result);
+  } else if (result.reason === 'no_lot') {
+    openSheet(editor, { kind: 'lotSize', isForBackYard: true });
+  } else if (result.reason === 'no_house') {
+    openSheet(editor, { kind: 'addHouse' });
+  } else {
+    if (result.reason === 'no_front') selectTool(editor, 'site');
+    showToast(result.message);
+  }
+}
+
+/** Opens the gate sheet with a new gate near the middle of `segment`. */
+export function openNewGate(editor: Editor, segment: PlanSegment): void {
+  const gate = proposeGate(editor.job.plan, segment, getPointAtFraction(segment, 0.5));
+  editor.store.setState({ sheet: { kind: 'gate', gate }, selection: null });
+}
+
+export function deleteStructure(editor: Editor, { id, kind }: Structure): void {
+  applyDeletion(editor, removeStructure(editor.job.plan, id), `${STRUCTURE_NAMES[kind]} removed`);
+}

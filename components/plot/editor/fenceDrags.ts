@@ -1,0 +1,140 @@
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { addPoints, getDotProduct, type Point, translatePoint } from '@/lib/geometry/point';
+import { isPointInRing } from '@/lib/geometry/polygon';
+import { getClosestPoint, getLeftNormal } from '@/lib/geometry/segment';
+import { isRefusal } from '@/lib/plan/editResult';
+import { findGateSegment, moveGate } from '@/lib/plan/gates';
+import { hitTestFence } from '@/lib/plan/hitTesting';
+import { movePost } from '@/lib/plan/postEdits';
+import { moveRun } from '@/lib/plan/runEdits';
+import type { Gate, Plan, Post } from '@/lib/plan/schema';
+import type { PlanSegment } from '@/lib/plan/segments';
+import { snapDelta, snapPoint } from '@/lib/plan/snapping';
+import { listLotEdges } from '@/lib/site/lotLines';
+import { formatFeet, formatLength } from '@/lib/text/format';
+import { roundNumber } from '@/lib/utils/numbers';
+
+import { listSegmentsAtPost } from './selection';
+import type { Drag, EditorState } from './store';
+import type { Touch } from './taps';
+
+const SNAP_NAMES: Record<ReturnType<typeof snapPoint>['kind'], string | undefined> = {
+  post: 'On a post',
+  corner: 'On the corner',
+  lot_line: 'On the lot line',
+  wall: 'Against the wall',
+  fence: 'On the fence',
+  right_angle: undefined,
+  whole_foot: undefined,
+};
+
+function describeLotDistance({ site: { lot } }: Plan, point: Point): string | undefined {
+  const closest = lot && getClosestPathPoint(listLotEdges(lot), point);
+  if (!lot || !closest) return undefined;
+  const { distanceFt } = closest;
+  if (roundNumber(distanceFt, 1) === 0) return SNAP_NAMES.lot_line;
+  const side = isPointInRing(lot.ring, point) ? 'inside' : 'outside';
+  return `${formatLength(distanceFt)} ${side} the lot line`;
+}
+
+export function describeMove(delta: Point): string {
+  return `Moved ${formatLength(Math.hypot(delta.x, delta.y))}`;
+}
+
+function createPostDrag(plan: Plan, post: Post, scale: number): Drag {
+  return {
+    selection: { kind: 'post', id: post.id },
+    getFrame(delta) {
+      const options = { pointsPerFoot: scale, movingPostId: post.id };
+      const { point, kind, guides } = snapPoint(plan, addPoints(post, delta), options);
+      const result = movePost(plan, post.id, point);
+      if (isRefusal(result)) return null;
+      const lengths = listSegmentsAtPost(result, post.id).map(({ lengthFt }) =>
+        formatLength(lengthFt),
+      );
+      return {
+        plan: result,
+        anchor: point,
+        readout: lengths.join(' · ') || describeMove(delta),
+        readoutDetail: SNAP_NAMES[kind] ?? describeLotDistance(plan, point),
+        guides,
+        snapKey: kind === 'whole_foot' ? undefined : `${kind}-${guides.length}`,
+      };
+    },
+  };
+}
+
+function createGateDrag(plan: Plan, gate: Gate, segment: PlanSegment): Drag {
+  return {
+    selection: null,
+    getFrame(delta) {
+      const result = moveGate(plan, gate.id, addPoints(gate.lastCenter, delta));
+      if (isRefusal(result)) return null;
+      const moved = result.gates.find(({ id }) => id === gate.id) ?? gate;
+      const remainderFt = segment.lengthFt - moved.offsetFt - moved.widthFt;
+      return {
+        plan: result,
+        anchor: moved.lastCenter,
+        readout: `${formatFeet(gate.widthFt)} gate`,
+        readoutDetail: `${formatLength(moved.offsetFt)} and ${formatLength(remainderFt)} from the ends`,
+      };
+    },
+  };
+}
+
+/** Moves `segment` sideways by whole feet; its neighbors stretch to follow. */
+function createSegmentDrag(plan: Plan, segment: PlanSegment, touchPoint: Point): Drag {
+  const normal = getLeftNormal(segment);
+  return {
+    selection: { kind: 'segment', id: segment.id },
+    getFrame(delta) {
+      const offsetFt = Math.round(getDotProduct(delta, normal));
+      let draft = plan;
+      for (const post of [segment.start, segment.end]) {
+        const result = movePost(draft, post.id, translatePoint(post, normal, offsetFt));
+        if (isRefusal(result)) return null;
+        draft = result;
+      }
+      const anchor = translatePoint(getClosestPoint(segment, touchPoint), normal, offsetFt);
+      return {
+        plan: draft,
+        anchor,
+        readout: describeMove({ x: offsetFt, y: 0 }),
+        readoutDetail: describeLotDistance(plan, anchor),
+      };
+    },
+  };
+}
+
+function createRunDrag(plan: Plan, runId: string, touchPoint: Point): Drag {
+  return {
+    selection: { kind: 'run', id: runId },
+    getFrame(rawDelta) {
+      const delta = snapDelta(rawDelta);
+      const anchor = addPoints(touchPoint, delta);
+      return { plan: moveRun(plan, runId, delta), anchor, readout: describeMove(delta) };
+    },
+  };
+}
+
+/** Posts and gates always drag. A segment or a run drags only when selected, and otherwise pans. */
+export function findFenceDrag(
+  plan: Plan,
+  { tool, selection }: EditorState,
+  { point, scale }: Touch,
+): Drag | null {
+  const hit = hitTestFence(plan, point, scale);
+  if (!hit) return null;
+  if (hit.kind !== 'gate' && selection?.kind === 'run') {
+    const runId = hit.kind === 'post' ? hit.run.id : hit.segment.runId;
+    if (runId === selection.id) return createRunDrag(plan, runId, point);
+  }
+  if (tool === 'site') return null;
+  if (hit.kind === 'post') return createPostDrag(plan, hit.post, scale);
+  if (hit.kind === 'gate') {
+    const segment = findGateSegment(plan, hit.gate);
+    return segment ? createGateDrag(plan, hit.gate, segment) : null;
+  }
+  const isSelected = selection?.kind === 'segment' && selection.id === hit.segment.id;
+  return isSelected ? createSegmentDrag(plan, hit.segment, point) : null;
+}

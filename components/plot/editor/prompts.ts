@@ -1,0 +1,78 @@
+import ListIcon from 'lucide-react-native/icons/list';
+
+import { listSegments } from '@/lib/plan/segments';
+import { getClearOffset } from '@/lib/rules/limits';
+import { formatFeet } from '@/lib/text/format';
+
+import type { Action, ActionBarProps } from '../chrome/ActionBar';
+import { dismissDrawingHint } from '../preferences';
+import { openJobScreen, openSheet } from './commands';
+import type { Editor, EditorState } from './store';
+
+type PromptState = Pick<EditorState, 'tool' | 'lotLineOffsetFt'> & { isHintDismissed: boolean };
+
+function createLotSizeAction(editor: Editor): Action {
+  return { label: 'Type lot size', onPress: () => openSheet(editor, { kind: 'lotSize' }) };
+}
+
+function describePostTool(editor: Editor, isHintDismissed: boolean): ActionBarProps {
+  const { plan, parcel } = editor.job;
+  if (listSegments(plan).length === 0) {
+    const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
+    const actions = parcel ? [{ label: 'Not my lot', onPress: chooseLot }] : [];
+    return { message: 'Tap the plan to place a post', actions };
+  }
+  if (isHintDismissed) return { message: 'Tap to add a post, or tap the fence to edit it' };
+  return {
+    message: 'Drag a post to move it. Hold to delete it.\nTap a length to type it exactly.',
+    tone: 'primary',
+    onDismiss: dismissDrawingHint,
+  };
+}
+
+function describeLotLineTool(editor: Editor, chosenOffsetFt: number | null): ActionBarProps {
+  if (!editor.job.plan.site.lot) {
+    return { message: 'No lot lines yet', actions: [createLotSizeAction(editor)] };
+  }
+  const offsetFt = chosenOffsetFt ?? getClearOffset(editor.job, 'side_rear');
+  const label = offsetFt === 0 ? 'On the line' : `${formatFeet(offsetFt)} inside`;
+  return {
+    message: 'Tap a lot line to fence it',
+    actions: [{ label, onPress: () => openSheet(editor, { kind: 'offset' }) }],
+  };
+}
+
+function describeSiteTool(editor: Editor): ActionBarProps {
+  const openStructures = (): void => openSheet(editor, { kind: 'addStructure' });
+  if (!editor.job.plan.site.lot) {
+    return {
+      actions: [createLotSizeAction(editor), { label: 'Add a building', onPress: openStructures }],
+    };
+  }
+  const openList = (): void => openSheet(editor, { kind: 'site' });
+  return {
+    message: 'Tap a lot line or a building',
+    actions: [
+      { label: 'Add', onPress: openStructures },
+      { label: 'Lot and buildings', icon: ListIcon, onPress: openList },
+    ],
+  };
+}
+
+/** What the active tool does, shown while nothing is selected. */
+export function describeTool(editor: Editor, state: PromptState): ActionBarProps {
+  switch (state.tool) {
+    case 'post':
+      return describePostTool(editor, state.isHintDismissed);
+    case 'gate':
+      return listSegments(editor.job.plan).length > 0
+        ? { message: 'Tap the fence where the gate goes' }
+        : { message: 'Draw a fence first, then add its gate' };
+    case 'run':
+      return { message: 'Tap where the new run starts' };
+    case 'lotLine':
+      return describeLotLineTool(editor, state.lotLineOffsetFt);
+    case 'site':
+      return describeSiteTool(editor);
+  }
+}

@@ -1,0 +1,136 @@
+import Trash from 'lucide-react-native/icons/trash';
+
+import { getPointAtFraction } from '@/lib/geometry/segment';
+import { computeLayout } from '@/lib/plan/layout';
+import { createPost, deletePost, insertPost, isRunEnd } from '@/lib/plan/postEdits';
+import { canCloseRun, closeRun, deleteRun, setRunExisting } from '@/lib/plan/runEdits';
+import type { Post, Run } from '@/lib/plan/schema';
+import { deleteSegment } from '@/lib/plan/segmentEdits';
+import { findPost, findSegment, type PlanSegment } from '@/lib/plan/segments';
+import { snapToSegment } from '@/lib/plan/snapping';
+import type { Structure } from '@/lib/site/schema';
+
+import type { Action, ActionBarProps } from '../chrome/ActionBar';
+import {
+  applyDeletion,
+  applyEdit,
+  deleteStructure,
+  openNewGate,
+  openSheet,
+  setSelection,
+} from './commands';
+import { getSelectedStructure } from './selection';
+import type { Editor, Selection } from './store';
+
+function createDeleteAction(label: string, onPress: () => void): Action {
+  return { label, icon: Trash, isDestructive: true, onPress };
+}
+
+function describePost(editor: Editor, run: Run, post: Post): ActionBarProps {
+  const { plan } = editor.job;
+  const isEnd = isRunEnd(plan, post.id);
+  const closeAction: Action = {
+    label: 'Close loop',
+    onPress: () => {
+      if (applyEdit(editor, closeRun(plan, run.id))) setSelection(editor, null);
+    },
+  };
+  return {
+    message: isEnd ? 'Tap to add the next post' : 'Drag to move this post',
+    actions: [
+      ...(isEnd && canCloseRun(run) ? [closeAction] : []),
+      createDeleteAction('Delete post', () =>
+        applyDeletion(editor, deletePost(plan, post.id), 'Post deleted'),
+      ),
+    ],
+  };
+}
+
+/** Inserts a post in the middle of the segment's longest span, where it cannot split a gate. */
+function splitSegment(editor: Editor, segment: PlanSegment): void {
+  const { plan } = editor.job;
+  const layout = computeLayout(plan).segmentLayouts.find((item) => item.segment.id === segment.id);
+  const longestSpan = [...(layout?.spans ?? [])].sort((a, b) => b.lengthFt - a.lengthFt).at(0);
+  const post = createPost(snapToSegment(segment, getPointAtFraction(longestSpan ?? segment, 0.5)));
+  if (applyEdit(editor, insertPost(plan, segment.id, post))) {
+    setSelection(editor, { kind: 'post', id: post.id });
+  }
+}
+
+function describeSegment(editor: Editor, segment: PlanSegment): ActionBarProps {
+  const segmentId = segment.id;
+  return {
+    actions: [
+      { label: 'Edit', onPress: () => openSheet(editor, { kind: 'segment', segmentId }) },
+      { label: 'Add post', onPress: () => splitSegment(editor, segment) },
+      { label: 'Add gate', onPress: () => openNewGate(editor, segment) },
+      {
+        label: 'Whole run',
+        onPress: () => setSelection(editor, { kind: 'run', id: segment.runId }),
+      },
+      createDeleteAction('Delete segment', () =>
+        applyDeletion(editor, deleteSegment(editor.job.plan, segmentId), 'Segment deleted'),
+      ),
+    ],
+  };
+}
+
+function describeRun(editor: Editor, run: Run): ActionBarProps {
+  const { plan } = editor.job;
+  return {
+    message: 'Drag to move the run',
+    actions: [
+      {
+        label: run.isExisting ? 'Mark as new' : 'Mark as existing',
+        onPress: () => applyEdit(editor, setRunExisting(plan, run.id, !run.isExisting)),
+      },
+      createDeleteAction('Delete run', () =>
+        applyDeletion(editor, deleteRun(plan, run.id), 'Run deleted'),
+      ),
+    ],
+  };
+}
+
+function describeStructure(editor: Editor, structure: Structure): ActionBarProps {
+  return {
+    message: 'Drag it, or drag a corner',
+    actions: [
+      {
+        label: 'Type size',
+        onPress: () => openSheet(editor, { kind: 'structure', structureId: structure.id }),
+      },
+      createDeleteAction(`Remove ${structure.kind}`, () => deleteStructure(editor, structure)),
+    ],
+  };
+}
+
+/** The prompt and the actions for `selection`; undefined if its item is gone. */
+export function describeSelection(
+  editor: Editor,
+  selection: Selection,
+): ActionBarProps | undefined {
+  const { plan } = editor.job;
+  switch (selection.kind) {
+    case 'post': {
+      const location = findPost(plan, selection.id);
+      return location && describePost(editor, location.run, location.post);
+    }
+    case 'segment': {
+      const segment = findSegment(plan, selection.id);
+      return segment && describeSegment(editor, segment);
+    }
+    case 'run': {
+      const run = plan.runs.find(({ id }) => id === selection.id);
+      return run && describeRun(editor, run);
+    }
+    case 'structure': {
+      const structure = getSelectedStructure(plan, selection);
+      return structure && describeStructure(editor, structure);
+    }
+    case 'gate':
+      return {
+        message: 'Tap the fence to move the gate there',
+        actions: [{ label: 'Cancel', onPress: () => setSelection(editor, null) }],
+      };
+  }
+}

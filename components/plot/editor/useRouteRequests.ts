@@ -1,0 +1,40 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+
+import { expandBounds, getBounds } from '@/lib/geometry/bounds';
+import { listSegments } from '@/lib/plan/segments';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+
+import { fitToPlan, selectTool } from './commands';
+import type { Editor } from './store';
+
+type RouteParams = { checkId?: string; tool?: string };
+
+const CHECK_MARGIN_FT = 10;
+
+function showCheck(editor: Editor, checkId: string): void {
+  const check = evaluateRules(editor.job).find(({ id }) => id === checkId);
+  if (!check) return;
+  editor.store.setState({ checkId });
+  const points = listSegments(editor.job.plan)
+    .filter((segment) => check.segmentIds.includes(segment.id))
+    .flatMap(({ start, end }) => [start, end]);
+  if (points.length === 0) return;
+  const bounds = expandBounds(getBounds(points), CHECK_MARGIN_FT);
+  editor.store.setState({ view: { kind: 'fitted', bounds } });
+}
+
+/** Applies the route's `checkId` or `tool`, then clears it so that the same request can recur. */
+export function useRouteRequests(editor: Editor): void {
+  const navigation = useNavigation<{ setParams: (params: RouteParams) => void }>();
+  const { checkId, tool } = useLocalSearchParams<RouteParams>();
+  const applyRequest = useEffectEvent(() => {
+    selectTool(editor, tool === 'site' ? 'site' : 'post');
+    fitToPlan(editor);
+    if (checkId) showCheck(editor, checkId);
+    navigation.setParams({ checkId: undefined, tool: undefined });
+  });
+  useEffect(() => {
+    if (checkId || tool) applyRequest();
+  }, [checkId, tool]);
+}

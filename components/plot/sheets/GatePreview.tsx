@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
+import { expandBounds, getBounds } from '@/lib/geometry/bounds';
+import type { Job } from '@/lib/jobs/schema';
+import type { Gate } from '@/lib/plan/schema';
+import { SPACING } from '@/lib/theme/tokens';
+
+import { ActionBar } from '../chrome/ActionBar';
+import { PlanView } from '../PlanView';
+
+const MARGIN_FT = 2;
+
+type Props = { job: Job; gate: Gate; onChangeHinge: (hingeEdge: Gate['hingeEdge']) => void };
+
+/** The unsaved `gate` on its part of the plan. */
+export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
+  const plan = { ...job.plan, gates: [...job.plan.gates.filter(({ id }) => id !== gate.id), gate] };
+  const geometry = buildFenceGeometry(plan)
+    .flatMap(({ gates }) => gates)
+    .find((candidate) => candidate.gate.id === gate.id);
+  const points = geometry
+    ? [geometry.start, geometry.end, ...geometry.arcs.flat()]
+    : [gate.lastCenter];
+  const flipHinge = (): void => onChangeHinge(gate.hingeEdge === 'start' ? 'end' : 'start');
+  return (
+    <View style={styles.preview}>
+      <PlanView
+        job={{ ...job, plan }}
+        focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
+        isCompact
+      />
+      {gate.kind === 'single' && (
+        <View style={styles.action}>
+          <ActionBar actions={[{ label: 'Flip hinges', onPress: flipHinge }]} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { height: 124 },
+  action: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Move from 'lucide-react-native/icons/move';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import {
+  deleteGate,
+  findGateSegment,
+  proposeGate,
+  resizeGate,
+  saveGate,
+  validateGate,
+} from '@/lib/plan/gates';
+import type { Gate } from '@/lib/plan/schema';
+import type { PlanSegment } from '@/lib/plan/segments';
+import { getYardSide } from '@/lib/plan/yardSide';
+import { parseLength } from '@/lib/text/parseLength';
+
+import { applyDeletion, applyEdit, closeSheet } from '../editor/commands';
+import type { EditorProps } from '../editor/store';
+import { GatePreview } from './GatePreview';
+import { formatLengthInput, LengthField, lengthSchema } from './LengthField';
+
+const WIDTH_PRESETS_FT = [3, 4, 5, 10, 12];
+const formSchema = z.object({ widthFt: lengthSchema });
+
+const KIND_OPTIONS = [
+  { label: 'Single', value: 'single' },
+  { label: 'Double', value: 'double' },
+] as const;
+
+type Props = EditorProps & { gate: Gate };
+type FormProps = Props & { segment: PlanSegment; isNew: boolean };
+
+function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
+  const { plan } = editor.job;
+  const [choices, setChoices] = useState<Partial<Gate>>({});
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { widthFt: formatLengthInput(gate.widthFt) },
+  });
+  const widthFt = parseLength(useWatch({ control, name: 'widthFt' })) ?? gate.widthFt;
+  // Until the user chooses, a changed width selects the usual kind for that width.
+  const { kind } =
+    widthFt === gate.widthFt ? gate : proposeGate(plan, segment, gate.lastCenter, widthFt);
+  const draft = { ...resizeGate(plan, gate, widthFt), kind, ...choices };
+  const yardSide = getYardSide(plan, segment);
+  const submitForm = handleSubmit(() => {
+    const showError = (message: string): void => setError('widthFt', { message });
+    if (applyEdit(editor, saveGate(plan, draft), showError)) closeSheet(editor);
+  });
+
+  return (
+    <>
+      <GatePreview
+        job={editor.job}
+        gate={validateGate(plan, draft) === null ? draft : { ...gate, ...choices }}
+        onChangeHinge={(hingeEdge) => setChoices({ ...choices, hingeEdge })}
+      />
+      <LengthField
+        control={control}
+        name="widthFt"
+        label="Width"
+        presetsFt={WIDTH_PRESETS_FT}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Row gap="lg" isWrapping>
+        <Column style={styles.growing}>
+          <ChoiceGroup
+            label="Type"
+            options={KIND_OPTIONS}
+            value={draft.kind}
+            onChange={(value) => setChoices({ ...choices, kind: value })}
+          />
+        </Column>
+        <Column style={styles.growing}>
+          <ChoiceGroup<Gate['swingSide']>
+            label="Swings"
+            options={[
+              { label: 'Inward', value: yardSide },
+              { label: 'Outward', value: yardSide === 'left' ? 'right' : 'left' },
+            ]}
+            value={draft.swingSide}
+            onChange={(swingSide) => setChoices({ ...choices, swingSide })}
+          />
+        </Column>
+      </Row>
+      <Button label={isNew ? 'Add gate' : 'Save gate'} onPress={submitForm} />
+    </>
+  );
+}
+
+export function GateSheet({ editor, gate }: Props): ReactElement {
+  const { plan } = editor.job;
+  const segment = findGateSegment(plan, gate);
+  const isNew = !plan.gates.some(({ id }) => id === gate.id);
+  const problem = validateGate(plan, gate);
+  const startMove = (): void =>
+    editor.store.setState({ tool: 'gate', selection: { kind: 'gate', id: gate.id }, sheet: null });
+  return (
+    <Sheet title={isNew ? 'New gate' : 'Edit gate'} onClose={() => closeSheet(editor)}>
+      {problem !== null && <Notice tone="check" title="This gate doesn’t fit" message={problem} />}
+      {segment && <GateForm editor={editor} gate={gate} segment={segment} isNew={isNew} />}
+      {!isNew && (
+        <Row gap="sm" isWrapping>
+          <Button
+            label="Move gate"
+            icon={Move}
+            variant="secondary"
+            onPress={startMove}
+            style={styles.growing}
+          />
+          <Button
+            label="Delete gate"
+            icon={Trash}
+            variant="destructive"
+            onPress={() => applyDeletion(editor, deleteGate(plan, gate.id), 'Gate deleted')}
+            style={styles.growing}
+          />
+        </Row>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ growing: { flexGrow: 1, maxWidth: '100%' } });

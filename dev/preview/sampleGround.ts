@@ -1,0 +1,129 @@
+/** An illustrated aerial view around a lot, in feet with y downward. */
+import { formatPath } from '@/lib/drawing/paths';
+import type { Shape } from '@/lib/drawing/shapes';
+import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
+import { createToCanvas } from '@/lib/drawing/viewport';
+import { getDistance, type Point, translatePoint } from '@/lib/geometry/point';
+import { isPointInRing } from '@/lib/geometry/polygon';
+import { getDistanceToSegment, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import type { Site, Structure } from '@/lib/site/schema';
+import { getStructureBox } from '@/lib/site/structures';
+
+export const LAWN_COLOR = '#55703F';
+const LAWN_PATCH_COLORS = ['#648049', '#496336', '#74844C'];
+const CANOPY_COLORS = ['#2F4C2A', '#38582F', '#456836'];
+const ROOF_COLORS = ['#6B655F', '#5E5954', '#8A837B', '#7C756E'];
+const SHADOW_COLOR = '#16230F';
+const EXTENT_FT = 260;
+const CELL_SIZE_FT = 40;
+
+type Road = Segment & { widthFt: number };
+
+const toCanvas = createToCanvas(1);
+
+/** A repeatable pseudo-random number from 0 to 1. */
+function hashPoint({ x, y }: Point, seed: number): number {
+  return Math.abs(Math.sin(x * 12.9898 + y * 78.233 + seed * 37.719) * 43758.5453) % 1;
+}
+
+function scatterPoints(seed: number): Point[] {
+  const points: Point[] = [];
+  for (let x = -EXTENT_FT; x < EXTENT_FT; x += CELL_SIZE_FT) {
+    for (let y = -EXTENT_FT; y < EXTENT_FT; y += CELL_SIZE_FT) {
+      const jitter = { x: hashPoint({ x, y }, seed), y: hashPoint({ x, y }, seed + 1) };
+      points.push(translatePoint({ x, y }, jitter, CELL_SIZE_FT));
+    }
+  }
+  return points;
+}
+
+function drawDisc({ x, y }: Point, r: number, fill: string, opacity = 1): Shape {
+  return { kind: 'circle', cx: x, cy: -y, r, fill, opacity };
+}
+
+function listRoads(site: Site): Road[] {
+  return buildSiteGeometry(site)
+    .lotLines.filter(({ lotLine }) => lotLine.role !== 'side_rear' && lotLine.role !== 'unknown')
+    .map(({ lotLine, midpoint, outwardNormal }) => {
+      const widthFt = lotLine.role === 'alley' ? 16 : 50;
+      const center = translatePoint(midpoint, outwardNormal, widthFt / 2 + 1);
+      const direction = { x: -outwardNormal.y, y: outwardNormal.x };
+      const start = translatePoint(center, direction, -2 * EXTENT_FT);
+      return { start, end: translatePoint(center, direction, 2 * EXTENT_FT), widthFt };
+    });
+}
+
+/** Sidewalks, verges and asphalt are strokes of decreasing width, so that roads join cleanly. */
+function drawRoads(roads: Road[]): Shape[] {
+  const bands = [
+    { stroke: '#A6A397', share: 1 },
+    { stroke: LAWN_COLOR, share: 0.84 },
+    { stroke: '#8E8D85', share: 0.64 },
+    { stroke: '#54575A', share: 0.61 },
+  ];
+  return bands.flatMap(({ stroke, share }) =>
+    roads.map(({ start, end, widthFt }): Shape => {
+      const d = formatPath([start, end], toCanvas);
+      return { kind: 'path', d, stroke, strokeWidth: widthFt * share };
+    }),
+  );
+}
+
+function drawRoof(structure: Structure): Shape[] {
+  const { corners } = getStructureBox(structure);
+  const apex = getPointAtFraction({ start: corners[0], end: corners[2] }, 0.5);
+  const shadow = corners.map(({ x, y }) => ({ x: x + 2.5, y: y - 2.5 }));
+  return [
+    { kind: 'path', d: formatPath(shadow, toCanvas, true), fill: SHADOW_COLOR, opacity: 0.4 },
+    ...corners.map((corner, index): Shape => {
+      const face = [corner, corners[(index + 1) % corners.length], apex];
+      return { kind: 'path', d: formatPath(face, toCanvas, true), fill: ROOF_COLORS[index] };
+    }),
+  ];
+}
+
+function drawCanopy(center: Point, radius: number, fill: string, opacity = 1): Shape {
+  const lobeCount = 9;
+  const tips = Array.from({ length: lobeCount }, (_, index) => {
+    const angle = (2 * Math.PI * (index + hashPoint(center, index) / 2)) / lobeCount;
+    return toCanvas(translatePoint(center, { x: Math.cos(angle), y: Math.sin(angle) }, radius));
+  });
+  const arcs = [...tips.slice(1), tips[0]].map(
+    ({ x, y }) => `A${radius / 2} ${radius / 2} 0 0 0 ${x} ${y}`,
+  );
+  return { kind: 'path', d: `M${tips[0].x} ${tips[0].y}${arcs.join('')}`, fill, opacity };
+}
+
+function drawTree(center: Point): Shape[] {
+  const radius = 7 + 6 * hashPoint(center, 5);
+  const towardSun = { x: -radius, y: radius };
+  return [
+    drawCanopy(translatePoint(center, towardSun, -0.22), radius, SHADOW_COLOR, 0.35),
+    ...CANOPY_COLORS.map((fill, index) =>
+      drawCanopy(
+        translatePoint(center, towardSun, 0.11 * index),
+        radius * (1 - 0.28 * index),
+        fill,
+      ),
+    ),
+  ];
+}
+
+export function drawSampleGround(site: Site): Shape[] {
+  const roads = listRoads(site);
+  const roofs = site.structures.filter((structure) => structure.source === 'recorded');
+  const hasRoomForTree = (point: Point): boolean =>
+    !(site.lot && isPointInRing(site.lot.ring, point)) &&
+    roads.every((road) => getDistanceToSegment(road, point) > road.widthFt / 2 + 4) &&
+    roofs.every(({ ring }) => ring.every((corner) => getDistance(corner, point) > 20));
+  return [
+    ...scatterPoints(1).map((point, index) =>
+      drawDisc(point, 14 + 18 * hashPoint(point, 3), LAWN_PATCH_COLORS[index % 3], 0.16),
+    ),
+    ...drawRoads(roads),
+    ...roofs.flatMap(drawRoof),
+    ...scatterPoints(7)
+      .filter((point) => hashPoint(point, 9) < 0.55 && hasRoomForTree(point))
+      .flatMap(drawTree),
+  ];
+}

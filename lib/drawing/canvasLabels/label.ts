@@ -1,0 +1,70 @@
+import { translatePoint } from '@/lib/geometry/point';
+import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+
+import { type LabelRequest, measureText } from '../labels';
+import type { CanvasPoint } from '../paths';
+import type { Size } from '../viewport';
+
+const PILL = { fontSize: 12, height: 22, paddingX: 8, letterSpacing: 0 };
+const CAPTION = { fontSize: 11.5, height: 18, paddingX: 5, letterSpacing: 0 };
+
+export const LABEL_METRICS = {
+  length: PILL,
+  selectedLength: PILL,
+  failingLength: PILL,
+  existingLength: PILL,
+  lotLine: PILL,
+  question: PILL,
+  note: CAPTION,
+  zone: CAPTION,
+  street: { ...CAPTION, fontSize: 11, letterSpacing: 1.2 },
+};
+
+export type LabelKind = keyof typeof LABEL_METRICS;
+
+/** `segmentId` or `lotLineIndex` names what a tap on the label edits. */
+type LabelContent = Size & {
+  id: string;
+  kind: LabelKind;
+  text: string;
+  segmentId?: string;
+  lotLineIndex?: number;
+};
+
+export type CanvasLabelRequest = LabelContent & LabelRequest;
+
+/** A label whose center is (`x`, `y`) in canvas space. */
+export type CanvasLabel = LabelContent & CanvasPoint;
+
+export function measureLabel(
+  id: string,
+  kind: LabelKind,
+  text: string,
+  fontScale: number,
+): LabelContent {
+  const { fontSize, height, paddingX, letterSpacing } = LABEL_METRICS[kind];
+  const width = measureText(text, fontSize, true) + text.length * letterSpacing + 2 * paddingX;
+  return { id, kind, text, width: Math.ceil(width * fontScale), height: height * fontScale };
+}
+
+/** The center of a box of `size` whose nearest corner is `gap` from `anchor` along `normal`. */
+export function offsetBox(
+  anchor: CanvasPoint,
+  normal: CanvasPoint,
+  size: Size,
+  gap: number,
+): CanvasPoint {
+  const extent = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
+  return translatePoint(anchor, normal, Math.sign(gap) * extent + gap);
+}
+
+const CANDIDATE_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
+
+/** Positions beside the canvas-space `line`, from its middle outward. A gap's sign picks the side. */
+export function listCandidatesAlong(line: Segment, size: Size, gaps: number[]): CanvasPoint[] {
+  const normal = getLeftNormal(line);
+  return CANDIDATE_FRACTIONS.flatMap((fraction) => {
+    const anchor = getPointAtFraction(line, fraction);
+    return gaps.map((gap) => offsetBox(anchor, normal, size, gap));
+  });
+}

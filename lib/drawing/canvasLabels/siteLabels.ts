@@ -1,0 +1,99 @@
+import { getBounds } from '@/lib/geometry/bounds';
+import { type Point, translatePoint } from '@/lib/geometry/point';
+import type { Job } from '@/lib/jobs/schema';
+import { getFrontHeightLimit } from '@/lib/rules/limits';
+import type { LotLineRole } from '@/lib/site/schema';
+import { computeYardZones } from '@/lib/site/yardZones';
+import { formatFeet } from '@/lib/text/format';
+
+import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
+import { createToCanvas } from '../viewport';
+import { type CanvasLabelRequest, type LabelKind, measureLabel, offsetBox } from './label';
+
+type Options = { scale: number; fontScale: number; hasLotLineLabels?: boolean };
+
+export const ROLE_NAMES: Record<LotLineRole, string> = {
+  front: 'Front',
+  street_side: 'Side street',
+  side_rear: 'Neighbor',
+  alley: 'Alley',
+  unknown: 'Street?',
+};
+
+const ROW_OFFSETS = [0, 1, -1];
+const LOT_LINE_GAPS = [7, 13, 32];
+
+function describeFrontYard(job: Job): string {
+  const limitFt = getFrontHeightLimit(job);
+  if (limitFt === null) return 'Front yard';
+  return limitFt === 0 ? 'Front yard · no fence' : `Front yard · up to ${formatFeet(limitFt)}`;
+}
+
+function requestOutsideLabel(
+  { index, midpoint, outwardNormal, lengthFt }: LotLineGeometry,
+  kind: LabelKind,
+  text: string,
+  { scale, fontScale }: Options,
+): CanvasLabelRequest {
+  const content = measureLabel(`${kind}-${index}`, kind, text, fontScale);
+  const normal = { x: outwardNormal.x, y: -outwardNormal.y };
+  const tangent = { x: -normal.y, y: normal.x };
+  const center = createToCanvas(scale)(midpoint);
+  const candidates = [0, 0.25, -0.25].flatMap((fraction) => {
+    const anchor = translatePoint(center, tangent, fraction * lengthFt * scale);
+    return LOT_LINE_GAPS.map((gap) => offsetBox(anchor, normal, content, gap));
+  });
+  // A lot line's own label may also go inside the lot, where a street's name would mislead.
+  if (kind !== 'street') candidates.push(offsetBox(center, normal, content, -LOT_LINE_GAPS[2]));
+  return { ...content, candidates };
+}
+
+/** Tappable labels: every lot line's with `hasLotLineLabels`, else only those of unknown role. */
+export function listLotLineLabels(job: Job, options: Options): CanvasLabelRequest[] {
+  return buildSiteGeometry(job.plan.site)
+    .lotLines.filter(({ lotLine }) => options.hasLotLineLabels || lotLine.role === 'unknown')
+    .map((geometry) => {
+      const { role } = geometry.lotLine;
+      const kind = role === 'unknown' ? 'question' : 'lotLine';
+      const request = requestOutsideLabel(geometry, kind, ROLE_NAMES[role], options);
+      return { ...request, lotLineIndex: geometry.index };
+    });
+}
+
+/** The names of structures, yards, easements and streets. */
+export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest[] {
+  const { site } = job.plan;
+  const { lotLines, easements, structures } = buildSiteGeometry(site);
+  const requestAt = (id: string, kind: LabelKind, text: string, at: Point): CanvasLabelRequest => {
+    const content = measureLabel(id, kind, text, options.fontScale);
+    const { x, y } = createToCanvas(options.scale)(at);
+    return {
+      ...content,
+      candidates: ROW_OFFSETS.map((row) => ({ x, y: y + row * content.height })),
+    };
+  };
+
+  const requests = computeYardZones(site).frontYards.map((yard, index) =>
+    requestAt(`front-yard-${index}`, 'zone', describeFrontYard(job), yard.labelPoint),
+  );
+  for (const { structure, name, labelPoint } of structures) {
+    const request = requestAt(structure.id, 'note', name, labelPoint);
+    const { minX, maxX } = getBounds(structure.ring);
+    if ((maxX - minX) * options.scale >= request.width * 0.4) requests.push(request);
+  }
+  for (const { easement, labelPoint } of easements) {
+    const text = `${formatFeet(easement.widthFt)} easement`;
+    requests.push(requestAt(`easement-${easement.lotLineIndex}`, 'note', text, labelPoint));
+  }
+  for (const geometry of lotLines) {
+    const { role, streetName } = geometry.lotLine;
+    if (role === 'side_rear' || role === 'unknown') continue;
+    const name = role === 'alley' ? 'Alley' : (streetName ?? 'Street');
+    requests.push(requestOutsideLabel(geometry, 'street', name.toUpperCase(), options));
+  }
+  if (site.lot?.source === 'user') {
+    const topLine = lotLines.reduce((a, b) => (b.midpoint.y > a.midpoint.y ? b : a));
+    requests.push(requestOutsideLabel(topLine, 'note', 'Lot size entered by you', options));
+  }
+  return requests;
+}

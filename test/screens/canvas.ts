@@ -1,0 +1,74 @@
+import { act, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { OVERSCAN } from '@/components/plot/canvas/useCanvasGesture';
+
+import { advanceTime } from './renderApp';
+
+/** A position on the plan, in feet. */
+type Position = [x: number, y: number];
+
+/** Points per foot, read from the scale bar. */
+export function getCanvasScale() {
+  const { width } = StyleSheet.flatten(screen.getByTestId('scale-bar').props.style);
+  return width / parseFloat(screen.getByTestId('scale-length').props.children);
+}
+
+export function getViewPoint([x, y]: Position) {
+  const scale = getCanvasScale();
+  const { minX, minY } = screen.getByTestId('fence-drawing').props;
+  return { x: x * scale - minX - OVERSCAN, y: -y * scale - minY - OVERSCAN };
+}
+
+/** Unlike fireGestureHandler, this can leave a gesture unfinished. */
+async function emitDragEvent(event) {
+  const { handlerTag } = getByGestureTestId('canvas-drag');
+  const name = 'oldState' in event ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
+  act(() => DeviceEventEmitter.emit(name, { handlerTag, numberOfPointers: 1, ...event }));
+  await advanceTime(0);
+}
+
+async function pressViewPoint(gestureId: string, point) {
+  const states = [State.BEGAN, State.ACTIVE, State.END];
+  await emitDragEvent({ ...point, oldState: State.UNDETERMINED, state: State.BEGAN });
+  await emitDragEvent({ ...point, oldState: State.BEGAN, state: State.FAILED });
+  const events = states.map((state) => ({ ...point, state }));
+  act(() => fireGestureHandler(getByGestureTestId(gestureId), events));
+  await advanceTime(0);
+}
+
+export async function tapPlan(...positions: Position[]) {
+  for (const position of positions) await pressViewPoint('canvas-tap', getViewPoint(position));
+}
+
+export function longPressPlan(position: Position) {
+  return pressViewPoint('canvas-long-press', getViewPoint(position));
+}
+
+/** Taps the first label on the canvas that reads `text`. */
+export function tapLabel(text: string) {
+  const [label] = screen.getAllByTestId(`label-${text}`);
+  const { left, top, width, height } = StyleSheet.flatten(label.props.style);
+  const center = { x: left + width / 2 - OVERSCAN, y: top + height / 2 - OVERSCAN };
+  return pressViewPoint('canvas-tap', center);
+}
+
+/** Puts a finger down at `start` and leaves it there. */
+export async function beginDrag(start: Position) {
+  const point = getViewPoint(start);
+  await emitDragEvent({ ...point, oldState: State.UNDETERMINED, state: State.BEGAN });
+  await emitDragEvent({ ...point, oldState: State.BEGAN, state: State.ACTIVE });
+  return {
+    moveTo: (target: Position) => emitDragEvent({ ...getViewPoint(target), state: State.ACTIVE }),
+    release: () => emitDragEvent({ oldState: State.ACTIVE, state: State.END }),
+    cancel: () => emitDragEvent({ oldState: State.ACTIVE, state: State.CANCELLED }),
+  };
+}
+
+export async function dragPlan(start: Position, end: Position) {
+  const drag = await beginDrag(start);
+  await drag.moveTo(end);
+  await drag.release();
+}
