@@ -47,3 +47,9 @@ export function summarizeVerdicts(checks: readonly RuleCheck[]): string {
     .map(([count, label]) => `${count} ${label}`)
     .join(' · ');
 }
+
+/** Null when the office's phone number is not on file. An extension is not dialed. */
+export function getOfficePhoneUrl({ permitOffice }: City): string | null {
+  const digits = permitOffice.phone?.replace(/[a-z].*|\D/gi, '');
+  return digits ? `tel:${digits}` : null;
+}

@@ -7,6 +7,7 @@ import type { FencePart, SiteInput } from './types';
 export const NOT_ON_FILE = 'Not on file';
 export const NOT_KNOWN = 'Not known yet';
 export const NO_FENCE_HERE = 'No fence here';
+export const USER_LIMIT_LABEL = 'Entered by you';
 
 export const ZONE_TITLES: Record<Zone, string> = {
   front: 'Front yard',

@@ -56,7 +56,7 @@ export const computeYardZones = memoizeByReference((site: Site): YardZones => {
 /** The `frontYardDepthFt` that puts the front yard line through `point`; null with no front. */
 export function getFrontYardDepthAt(site: Site, point: Point): number | null {
   const frontYard = listStreetYards(site).find(({ role }) => role === 'front');
-  return frontYard ? measureYardDepth(frontYard.frame, point) : null;
+  return frontYard ? measureYardDepth(frontYard.street, point) : null;
 }
 
 /** `yards` are those that contain the part, and those whose extent is unknown. */

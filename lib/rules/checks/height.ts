@@ -1,3 +1,4 @@
+import { getDotProduct } from '@/lib/geometry/point';
 import { getMaterial, getOpenPercent } from '@/lib/materials/catalog';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { type Zone, ZONES } from '@/lib/site/yardZones';
@@ -43,8 +44,9 @@ function hasRearStreet({ site }: RuleContext): boolean {
   const front = yards.find(({ role }) => role === 'front');
   if (!front) return false;
   return yards.some(
-    ({ role, frame }) =>
-      role !== 'front' && Math.cos(frame.angleRad - front.frame.angleRad) < MAX_OPPOSITE_COSINE,
+    ({ role, street }) =>
+      role !== 'front' &&
+      getDotProduct(street.frame.xAxis, front.street.frame.xAxis) < MAX_OPPOSITE_COSINE,
   );
 }
 

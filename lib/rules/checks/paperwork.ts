@@ -1,4 +1,5 @@
 import type { Job } from '@/lib/jobs/schema';
+import { isSectionEnabled } from '@/lib/packet/sectionList';
 import { formatDollars } from '@/lib/text/format';
 
 import type { RuleContext } from '../context';
@@ -8,8 +9,8 @@ import { NOT_ON_FILE } from '../wording';
 import { createCheck, type Finding, getRuleSubject } from './createCheck';
 
 /** The confirmation counts only while the packet still has the letter. */
-export function isLetterIncluded({ ruleInputs, packet }: Job): boolean {
-  return ruleInputs.isLetterConfirmed && !packet.excludedSectionIds.includes('neighborLetter');
+function isLetterIncluded(job: Job): boolean {
+  return job.ruleInputs.isLetterConfirmed && isSectionEnabled(job, 'neighborLetter');
 }
 
 export function checkConsent({ job, city }: RuleContext): RuleCheck[] {

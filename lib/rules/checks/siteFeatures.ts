@@ -1,9 +1,11 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
+import type { Segment } from '@/lib/geometry/segment';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { getLotLinePath, getLotLineStrip } from '@/lib/site/lotLines';
-import type { Site } from '@/lib/site/schema';
+import type { Easement, Lot, Site } from '@/lib/site/schema';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
@@ -12,14 +14,22 @@ import type { FencePart, RuleCheck } from '../types';
 import { formatSegmentsSubject } from '../wording';
 import { createCheck } from './createCheck';
 
-/** A fence on the lot line is in the easement. A fence on the easement's inner edge is not. */
+/** A fence on a lot line that bounds the strip is in it. A fence on its inner edge is not. */
+function createStrip(
+  lot: Lot,
+  { lotLineIndex, widthFt }: Easement,
+): { ring: Point[]; lotLineEdges: Segment[] } {
+  const testedWidthFt = widthFt - BOUNDARY_TOLERANCE_FT - TOLERANCE_FT;
+  const { ring, innerPath } = getLotLineStrip(lot, lotLineIndex, testedWidthFt);
+  const outerPath = getLotLinePath(lot, lot.lotLines[lotLineIndex]);
+  return {
+    ring,
+    lotLineEdges: listPathEdges([innerPath[0], ...outerPath, ...innerPath.slice(-1)]),
+  };
+}
+
 const getEasementClipper = memoizeByReference(({ lot, easements }: Site) => {
-  const strips = lot
-    ? easements.map(({ lotLineIndex, widthFt }) => ({
-        ring: getLotLineStrip(lot, lotLineIndex, widthFt - BOUNDARY_TOLERANCE_FT).ring,
-        lotLineEdges: listPathEdges(getLotLinePath(lot, lot.lotLines[lotLineIndex])),
-      }))
-    : [];
+  const strips = lot ? easements.map((easement) => createStrip(lot, easement)) : [];
   return memoizeByReference((segment: PlanSegment): FencePart[] =>
     strips
       .flatMap(({ ring, lotLineEdges }) => {

@@ -1,5 +1,6 @@
 import { getBounds } from '@/lib/geometry/bounds';
-import { type Point, rotatePoint } from '@/lib/geometry/point';
+import { fromFrame, toFrame } from '@/lib/geometry/frame';
+import type { Point } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 
@@ -30,11 +31,11 @@ function sliceProfile(profile: readonly Point[], startX: number, endX: number): 
 
 /** How far `segment` is inside the yard at each fraction where that depth changes slope. */
 function samplePenetration(
-  { angleRad, profile }: YardLine,
+  { frame, profile }: YardLine,
   segment: Segment,
 ): { fraction: number; depthFt: number }[] {
-  const start = rotatePoint(segment.start, -angleRad);
-  const end = rotatePoint(segment.end, -angleRad);
+  const start = toFrame(frame, segment.start);
+  const end = toFrame(frame, segment.end);
   const vertexFractions = sliceProfile(profile, start.x, end.x).map(
     ({ x }) => (x - start.x) / (end.x - start.x),
   );
@@ -72,29 +73,29 @@ export function splitAtYardLine(yardLine: YardLine, segment: Segment): YardPart[
 
 /** The part of `ring` in the yard, or the part outside it. Empty if there is none. */
 export function clipRingAtYardLine(ring: Point[], yardLine: YardLine, isInYard: boolean): Point[] {
-  const { angleRad, profile } = yardLine;
+  const { frame, profile } = yardLine;
   const parts = listRingEdges(ring)
     .flatMap((edge) => splitAtYardLine(yardLine, edge))
     .filter((part) => part.isInYard === isInYard);
   return parts.flatMap(({ start, end }, index) => {
     const nextStart = parts[(index + 1) % parts.length].start;
     if (nextStart === end) return [start];
-    const exitX = rotatePoint(end, -angleRad).x;
-    const entryX = rotatePoint(nextStart, -angleRad).x;
+    const exitX = toFrame(frame, end).x;
+    const entryX = toFrame(frame, nextStart).x;
     const boundary = sliceProfile(profile, exitX, entryX);
-    return [start, end, ...boundary.map((point) => rotatePoint(point, angleRad))];
+    return [start, end, ...boundary.map((point) => fromFrame(frame, point))];
   });
 }
 
 /** The yard line in the plan's plane, limited to where it bounds `area` if it does. */
-export function getYardLinePath({ angleRad, profile }: YardLine, area: Point[]): Point[] {
+export function getYardLinePath({ frame, profile }: YardLine, area: Point[]): Point[] {
   const contacts = area
-    .map((point) => rotatePoint(point, -angleRad))
+    .map((point) => toFrame(frame, point))
     .filter(({ x, y }) => getProfileY(profile, x) - y < BOUNDARY_TOLERANCE_FT);
   const { minX, maxX } = getBounds(contacts.length > 1 ? contacts : profile);
   return [
     { x: minX, y: getProfileY(profile, minX) },
     ...sliceProfile(profile, minX + EPSILON_FT, maxX - EPSILON_FT),
     { x: maxX, y: getProfileY(profile, maxX) },
-  ].map((point) => rotatePoint(point, angleRad));
+  ].map((point) => fromFrame(frame, point));
 }

@@ -1,16 +1,16 @@
 import { getBounds } from '@/lib/geometry/bounds';
+import { type Frame, getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { getPathMidpoint, simplifyPath } from '@/lib/geometry/path';
-import { type Point, rotatePoint, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
+import { type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
-import { getDirection, getLeftNormal, type Segment } from '@/lib/geometry/segment';
+import { getLeftNormal, type Segment } from '@/lib/geometry/segment';
 
 import { type Frontage, getChord } from './frontages';
 
 /** A frontage in its own axes: x runs along the street and y into the lot. */
-export type StreetFrame = {
-  /** The rotation from this frame to the plan's plane. */
-  angleRad: number;
+export type StreetLine = {
+  frame: Frame;
   path: Point[];
   /** The distance from the lot line to the house; null without a house. */
   houseDepthFt: number | null;
@@ -19,7 +19,7 @@ export type StreetFrame = {
 };
 
 /** The inner boundary of a yard. `profile` is in the street's frame, in order of x. */
-export type YardLine = { angleRad: number; profile: Point[]; depthFt: number };
+export type YardLine = { frame: Frame; profile: Point[]; depthFt: number };
 
 const PROFILE_STEP_COUNT = 96;
 
@@ -31,28 +31,27 @@ function getDistanceToPath(path: readonly Point[], segments: readonly Segment[])
   );
 }
 
-export function createStreetFrame(frontage: Frontage, houseRing: Point[] | null): StreetFrame {
-  const direction = getDirection(getChord(frontage.path));
-  const angleRad = Math.atan2(direction.y, direction.x);
-  const path = frontage.path.map((point) => rotatePoint(point, -angleRad));
+export function createStreetLine(frontage: Frontage, houseRing: Point[] | null): StreetLine {
+  const frame = getSegmentFrame(getChord(frontage.path));
+  const path = frontage.path.map((point) => toFrame(frame, point));
   if (!houseRing) {
-    return { angleRad, path, houseDepthFt: null, baselineY: getPathMidpoint(path).point.y };
+    return { frame, path, houseDepthFt: null, baselineY: getPathMidpoint(path).point.y };
   }
 
-  const ring = houseRing.map((point) => rotatePoint(point, -angleRad));
+  const ring = houseRing.map((point) => toFrame(frame, point));
   const wallY = getBounds(ring).minY;
   const distanceFt = getDistanceToPath(path, listRingEdges(ring));
   // The perpendicular is shorter for a house that is not opposite the frontage, as on a flag lot.
   const perpendicularFt = wallY - getBounds(path).minY;
   const houseDepthFt = perpendicularFt > 0 ? Math.min(distanceFt, perpendicularFt) : distanceFt;
-  return { angleRad, path, houseDepthFt, baselineY: wallY - houseDepthFt };
+  return { frame, path, houseDepthFt, baselineY: wallY - houseDepthFt };
 }
 
 /** The depth whose yard line passes through `point`, which is in the plan's plane. */
-export function measureYardDepth(frame: StreetFrame, point: Point): number {
-  const position = rotatePoint(point, -frame.angleRad);
-  const distanceFt = getDistanceToPath(frame.path, [{ start: position, end: position }]);
-  return Math.max(0, Math.min(distanceFt, position.y - frame.baselineY));
+export function measureYardDepth(street: StreetLine, point: Point): number {
+  const position = toFrame(street.frame, point);
+  const distanceFt = getDistanceToPath(street.path, [{ start: position, end: position }]);
+  return Math.max(0, Math.min(distanceFt, position.y - street.baselineY));
 }
 
 /** The greatest y at `x` that is within `depthFt` of `path`; -Infinity if there is none. */
@@ -76,12 +75,12 @@ function getBufferTop(path: readonly Point[], depthFt: number, x: number): numbe
  * Codes define a yard either as all land ahead of the house's wall, or as all land within a
  * distance of the street. The two differ on a curved street, so the yard is their union.
  */
-export function buildYardLine(frame: StreetFrame, depthFt: number, lotRing: Point[]): YardLine {
-  const { angleRad, path, baselineY } = frame;
-  const { minX, maxX } = getBounds(lotRing.map((point) => rotatePoint(point, -angleRad)));
+export function buildYardLine(street: StreetLine, depthFt: number, lotRing: Point[]): YardLine {
+  const { frame, path, baselineY } = street;
+  const { minX, maxX } = getBounds(lotRing.map((point) => toFrame(frame, point)));
   const samples = Array.from({ length: PROFILE_STEP_COUNT + 1 }, (_, index) => {
     const x = minX + ((maxX - minX) * index) / PROFILE_STEP_COUNT;
     return { x, y: Math.max(baselineY + depthFt, getBufferTop(path, depthFt, x)) };
   });
-  return { angleRad, profile: simplifyPath(samples, TOLERANCE_FT), depthFt };
+  return { frame, profile: simplifyPath(samples, TOLERANCE_FT), depthFt };
 }

@@ -1,0 +1,61 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { TextLink } from '@/components/ui/TextLink';
+import type { Job } from '@/lib/jobs/schema';
+import type { City } from '@/lib/rules/citySchema';
+import type { RuleCheck } from '@/lib/rules/types';
+import { formatLimitValue, getLimitKind } from '@/lib/rules/userLimits';
+import { usePreference } from '@/lib/storage/preferences';
+
+import { LimitSheet } from './LimitSheet';
+import { REMEMBERED_LIMITS, saveUserLimit } from './ruleActions';
+import { OfficeLink } from './RuleLinks';
+
+type Props = { job: Job; city: City; check: RuleCheck; limitKey: string };
+
+/** Enters, reuses, changes or removes a limit that is not on file. */
+export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const rememberedValue: number | undefined = usePreference(REMEMBERED_LIMITS)[limitKey];
+  const kind = getLimitKind(check);
+  const noun = kind === 'fee' ? 'fee' : 'limit';
+  const label = check.isUserLimit ? `Change the ${noun}` : `Enter the ${noun} the city gave you`;
+  const saveValue = (value: number | null): void => {
+    setIsEditing(false);
+    saveUserLimit(job.id, limitKey, value);
+  };
+  return (
+    <>
+      <Row gap="md" isJustified isWrapping>
+        <TextLink
+          label={label}
+          accessibilityLabel={`${label}: ${check.title}`}
+          onPress={() => setIsEditing(true)}
+        />
+        {check.link && !check.isUserLimit && <OfficeLink city={city} topic={check.title} />}
+      </Row>
+      {!check.isUserLimit && rememberedValue !== undefined && (
+        <Button
+          label={`Use ${formatLimitValue(kind, rememberedValue)}, as you entered before`}
+          variant="secondary"
+          icon={RotateCcw}
+          isCompact
+          onPress={() => saveValue(rememberedValue)}
+        />
+      )}
+      {isEditing && (
+        <LimitSheet
+          title={check.title}
+          kind={kind}
+          cityName={city.name}
+          value={job.ruleInputs.limits[limitKey]}
+          onSave={saveValue}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </>
+  );
+}

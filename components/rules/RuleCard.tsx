@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import type { Job } from '@/lib/jobs/schema';
+import type { City } from '@/lib/rules/citySchema';
+import type { RuleCheck } from '@/lib/rules/types';
+import { USER_LIMIT_LABEL } from '@/lib/rules/wording';
+
+import { LimitEntry } from './LimitEntry';
+import { PlanActions } from './PlanActions';
+import { setLetterConfirmation } from './ruleActions';
+import { OfficeLink, SourceLink } from './RuleLinks';
+import { VerdictChip } from './VerdictChip';
+
+const LETTER_LABEL = 'The neighbor letter is in my packet';
+
+type ValueProps = { label: string; value: string; isFailing?: boolean };
+
+function LabeledValue({ label, value, isFailing }: ValueProps): ReactElement {
+  return (
+    <Column accessible style={styles.value}>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="label" color={isFailing ? 'fail' : 'text'}>
+        {value}
+      </Text>
+    </Column>
+  );
+}
+
+function formatCitation({ section, ruleText, sourceDate }: RuleCheck): string {
+  const citation = [section, ruleText].filter(Boolean).join(' · ');
+  return sourceDate ? `${citation} Source dated ${sourceDate}.` : citation;
+}
+
+type Props = { job: Job; city: City; check: RuleCheck };
+
+export function RuleCard({ job, city, check }: Props): ReactElement {
+  const { title, verdict, limitText, planText, reason, limitKey } = check;
+  const hasValues = limitText !== '';
+  const link = check.link ? (
+    <SourceLink link={check.link} topic={title} />
+  ) : (
+    <OfficeLink city={city} topic={title} />
+  );
+  return (
+    <Card testID="rule-card">
+      <Column gap="sm">
+        <Row gap="sm" isJustified>
+          <Text role="heading" variant="label">
+            {title}
+          </Text>
+          <VerdictChip verdict={verdict} />
+        </Row>
+        {hasValues && (
+          <Row gap="sm" isJustified isWrapping style={styles.values}>
+            <Row gap="md" isWrapping style={styles.valuePair}>
+              <LabeledValue
+                label={check.isUserLimit ? USER_LIMIT_LABEL : 'Code limit'}
+                value={limitText}
+              />
+              <LabeledValue label="Your plan" value={planText} isFailing={verdict === 'fail'} />
+            </Row>
+            {link}
+          </Row>
+        )}
+        {reason !== '' && <Text variant="caption">{reason}</Text>}
+        {check.ruleText !== null && (
+          <Text variant="caption" color={hasValues ? 'textMuted' : 'text'}>
+            {formatCitation(check)}
+          </Text>
+        )}
+        {!hasValues && <Row>{link}</Row>}
+      </Column>
+      {limitKey !== null && <LimitEntry job={job} city={city} check={check} limitKey={limitKey} />}
+      {check.category === 'neighbor_consent' && (
+        <Row gap="md" isJustified>
+          <Text variant="captionStrong" aria-hidden>
+            {LETTER_LABEL}
+          </Text>
+          <Switch
+            accessibilityLabel={LETTER_LABEL}
+            value={verdict === 'pass'}
+            onChange={(isConfirmed) => setLetterConfirmation(job.id, isConfirmed)}
+          />
+        </Row>
+      )}
+      <PlanActions job={job} check={check} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  values: { alignItems: 'flex-end' },
+  valuePair: { maxWidth: '100%' },
+  value: { minWidth: 96, maxWidth: '100%' },
+});

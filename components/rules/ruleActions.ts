@@ -1,0 +1,41 @@
+import { showToast } from '@/components/ui/Toast';
+import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
+import { getJob, updateJob } from '@/lib/jobs/store';
+import { setSectionEnabled } from '@/lib/packet/packetEdits';
+import type { Fix } from '@/lib/rules/fixes/computeFix';
+import { type RuleInputs, ruleInputsSchema } from '@/lib/rules/schema';
+import { setLimitValue } from '@/lib/rules/userLimits';
+import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+
+/** The last value entered for each limit of each city. It is offered, never applied unasked. */
+export const REMEMBERED_LIMITS: Preference<RuleInputs['limits']> = {
+  name: 'ruleLimits',
+  schema: ruleInputsSchema.shape.limits,
+  defaultValue: {},
+};
+
+/** A null `value` removes the limit from the job and stops offering it. */
+export function saveUserLimit(jobId: string, limitKey: string, value: number | null): void {
+  updateJob(jobId, ({ ruleInputs }) => ({
+    ruleInputs: { ...ruleInputs, limits: setLimitValue(ruleInputs.limits, limitKey, value) },
+  }));
+  setPreference(
+    REMEMBERED_LIMITS,
+    setLimitValue(getPreference(REMEMBERED_LIMITS), limitKey, value),
+  );
+}
+
+/** Confirming also puts the letter back into a packet that excludes it. */
+export function setLetterConfirmation(jobId: string, isLetterConfirmed: boolean): void {
+  if (isLetterConfirmed) setSectionEnabled(jobId, 'neighborLetter', true);
+  updateJob(jobId, ({ ruleInputs }) => ({ ruleInputs: { ...ruleInputs, isLetterConfirmed } }));
+}
+
+export function applyFix(jobId: string, { plan, message }: Fix): void {
+  editPlan(jobId, () => plan);
+  const undoFix = (): void => {
+    // The toast outlives the screen, so a later edit may be on top of the undo stack.
+    if (getJob(jobId)?.plan === plan) undoPlanEdit(jobId);
+  };
+  showToast(message, { label: 'Undo', onPress: undoFix });
+}

@@ -1,0 +1,100 @@
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { getDistance, type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
+import {
+  getClosestPoint,
+  getDirection,
+  getLeftNormal,
+  getPointAtFraction,
+  type Segment,
+} from '@/lib/geometry/segment';
+import type { EditResult } from '@/lib/plan/editResult';
+import { computeLayout } from '@/lib/plan/layout';
+import { finishEdit } from '@/lib/plan/runUpdates';
+import type { Gate, Plan, Post } from '@/lib/plan/schema';
+import { listSegments } from '@/lib/plan/segments';
+import type { Lot } from '@/lib/site/schema';
+import { findMinimum } from '@/lib/utils/findMinimum';
+import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
+
+import { type BoundaryZone, isPointInLot, listBoundaries } from '../lotBoundary';
+
+/** The distance that a post must keep from the lot lines of `zone`, given its present distance. */
+type GetOffset = (zone: BoundaryZone, distanceFt: number) => number;
+
+type Contact = { zone: BoundaryZone; edge: Segment; point: Point; distanceFt: number };
+
+/** In an acute corner a post converges on its position by alternating between the two lot lines. */
+const MAX_STEP_COUNT = 60;
+
+/** The closest point on each of `listBoundaries(lot)`. */
+function listContacts(lot: Lot, point: Point): Contact[] {
+  return listBoundaries(lot).flatMap(({ zone, edges }) => {
+    const closest = getClosestPathPoint(edges, point);
+    return closest ? [{ ...closest, zone }] : [];
+  });
+}
+
+/** Resolves the worst violation of `offsetsFt`, one for each boundary. Null if there is none. */
+function stepInward(lot: Lot, position: Point, offsetsFt: readonly number[]): Point | null {
+  const contacts = listContacts(lot, position).map((contact, index) => ({
+    ...contact,
+    offsetFt: offsetsFt[index],
+  }));
+  const nearest = findMinimum(contacts, ({ distanceFt }) => distanceFt);
+  if (nearest && nearest.distanceFt > TOLERANCE_FT && !isPointInLot(lot, position)) {
+    return translatePoint(nearest.point, getLeftNormal(nearest.edge), nearest.offsetFt);
+  }
+  const worst = findMinimum(contacts, ({ distanceFt, offsetFt }) => distanceFt - offsetFt);
+  if (!worst || worst.distanceFt > worst.offsetFt - TOLERANCE_FT) return null;
+  const direction =
+    worst.distanceFt > TOLERANCE_FT
+      ? getDirection({ start: worst.point, end: position })
+      : getLeftNormal(worst.edge);
+  return translatePoint(worst.point, direction, worst.offsetFt);
+}
+
+function movePostInside(lot: Lot, post: Post, getOffset: GetOffset): Post {
+  const offsetsFt = listContacts(lot, post).map(({ zone, distanceFt }) =>
+    getOffset(zone, distanceFt),
+  );
+  let movedPost = post;
+  for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
+    const position = stepInward(lot, movedPost, offsetsFt);
+    if (!position) break;
+    movedPost = { ...post, ...position };
+  }
+  return movedPost;
+}
+
+/** Keeps each gate as near to its former position as its moved segment has room for. */
+function refitGates(plan: Plan, movedPlan: Plan): Gate[] {
+  const offsetsFt = new Map<Gate, number>();
+  computeLayout(plan).segmentLayouts.forEach(({ openings }, index) => {
+    const segment = listSegments(movedPlan)[index];
+    let minOffsetFt = 0;
+    let maxOffsetFt = segment.lengthFt - sumNumbers(openings.map(({ gate }) => gate.widthFt));
+    for (const opening of openings) {
+      const { widthFt } = opening.gate;
+      const center = getClosestPoint(segment, getPointAtFraction(opening, 0.5));
+      const offsetFt = clampNumber(
+        getDistance(segment.start, center) - widthFt / 2,
+        minOffsetFt,
+        maxOffsetFt,
+      );
+      offsetsFt.set(opening.gate, offsetFt);
+      minOffsetFt = offsetFt + widthFt;
+      maxOffsetFt += widthFt;
+    }
+  });
+  return plan.gates.map((gate) => ({ ...gate, offsetFt: offsetsFt.get(gate) ?? gate.offsetFt }));
+}
+
+/** Moves the new fence's posts into `lot`. A segment may still cut a corner that juts into it. */
+export function moveInside(plan: Plan, lot: Lot, getOffset: GetOffset): EditResult {
+  const runs = plan.runs.map((run) =>
+    run.isExisting
+      ? run
+      : { ...run, posts: run.posts.map((post) => movePostInside(lot, post, getOffset)) },
+  );
+  return finishEdit({ ...plan, runs, gates: refitGates(plan, { ...plan, runs }) });
+}

@@ -1,0 +1,194 @@
+import * as fc from 'fast-check';
+
+import { addPoints, rotatePoint } from '@/lib/geometry/point';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
+import { getPointAtFraction } from '@/lib/geometry/segment';
+import { MATERIALS } from '@/lib/materials/catalog';
+import { computeTotals } from '@/lib/plan/layout';
+import { MIN_HEIGHT_FT, validateRuns } from '@/lib/plan/limits';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { computeFix } from '@/lib/rules/fixes/computeFix';
+import { VERDICT_SEVERITY } from '@/lib/rules/verdicts';
+import { computeYardZones } from '@/lib/site/yardZones';
+import { CITIES } from '@/test/fixtures/cities';
+import { createCoveredJob } from '@/test/fixtures/jobs';
+import { createGate, createPlan, createSite } from '@/test/fixtures/plans';
+
+import { CORNER_SITE, createShapedLot, createSiteWithRoles, NOTCHED_SITE } from './ruleJobs';
+
+const RUNS_PER_CITY = 12;
+
+const SITES = [
+  createSite(),
+  createSite({ frontYardDepthFt: 40, easements: [{ lotLineIndex: 2, widthFt: 6 }] }),
+  CORNER_SITE,
+  NOTCHED_SITE,
+  createSiteWithRoles({ 2: 'street_side' }),
+  createSiteWithRoles({ 2: 'alley', 3: 'unknown' }),
+  createSite({
+    lot: createShapedLot('15,0 25,3 35,3 45,0 90,120 -30,120', {
+      0: 'front',
+      1: 'front',
+      2: 'front',
+    }),
+  }),
+  createSite({
+    lot: createShapedLot('0,8 20,0 41,0 60,7 60,120 0,120', {
+      0: 'front',
+      1: 'front',
+      2: 'front',
+      3: 'street_side',
+    }),
+  }),
+];
+
+/** Free positions, and positions snapped onto a lot line or a yard line. */
+function createPositionArbitrary(site) {
+  const { frontYards, streetSideYards } = computeYardZones(site);
+  const yardEdges = [...frontYards, ...streetSideYards].flatMap(({ line }) => listPathEdges(line));
+  const snappedPositions = fc
+    .tuple(
+      fc.constantFrom(...yardEdges, ...listRingEdges(site.lot.ring)),
+      fc.subarray([0, 0.3, 0.5, 1], { minLength: 1, maxLength: 2 }),
+    )
+    .map(([edge, fractions]) => fractions.map((fraction) => getPointAtFraction(edge, fraction)));
+  const freePositions = fc.tuple(
+    fc.record({ x: fc.integer({ min: -3, max: 63 }), y: fc.integer({ min: -3, max: 123 }) }),
+  );
+  return fc
+    .array(fc.oneof(snappedPositions, freePositions), { minLength: 1, maxLength: 3 })
+    .map((groups) => groups.flat());
+}
+
+const planArbitrary = fc.constantFrom(...SITES).chain((site) =>
+  fc
+    .tuple(
+      createPositionArbitrary(site).filter((points) => points.length > 1),
+      fc.constantFrom(2, 3, 3.5, 4, 5, 6, 7, 8),
+      fc.constantFrom(...MATERIALS.map(({ id }) => id)),
+    )
+    .map(([points, heightFt, materialId]) =>
+      createPlan(
+        points.map(({ x, y }) => [x, y]),
+        { site, heightFt, materialId, gates: [createGate()] },
+      ),
+    ),
+);
+
+function assertForAllCities(parameterArbitrary, assertProperty) {
+  CITIES.forEach((city, seed) => {
+    const job = createCoveredJob({ city });
+    const property = fc.property(planArbitrary, parameterArbitrary, (plan, parameter) =>
+      assertProperty({ ...job, plan }, parameter),
+    );
+    fc.assert(property, { seed, numRuns: RUNS_PER_CITY });
+  });
+}
+
+function getVerdicts(job) {
+  return Object.fromEntries(evaluateRules(job).map(({ id, verdict }) => [id, verdict]));
+}
+
+function changePlan(job, changes) {
+  return { ...job, plan: { ...job.plan, ...changes } };
+}
+
+function listNewPasses(job, changedJob) {
+  const verdicts = getVerdicts(changedJob);
+  return evaluateRules(job).filter(
+    ({ id, verdict }) => verdict !== 'pass' && verdicts[id] === 'pass',
+  );
+}
+
+function transformPlan({ runs, site }, transformPoint) {
+  const transformRing = (owner) => ({ ...owner, ring: owner.ring.map(transformPoint) });
+  return {
+    runs: runs.map((run) => ({
+      ...run,
+      posts: run.posts.map((post) => ({ ...post, ...transformPoint(post) })),
+    })),
+    site: { ...site, lot: transformRing(site.lot), structures: site.structures.map(transformRing) },
+  };
+}
+
+test('the properties cover all 57 cities', () => {
+  expect(CITIES).toHaveLength(57);
+});
+
+test('raising a fence never improves a verdict', () => {
+  assertForAllCities(fc.constantFrom(0.01, 0.5, 1, 4), (job, increaseFt) => {
+    const verdicts = getVerdicts(changePlan(job, { heightFt: job.plan.heightFt + increaseFt }));
+    const improvedChecks = evaluateRules(job).filter(
+      ({ id, verdict }) => !(VERDICT_SEVERITY[verdicts[id]] >= VERDICT_SEVERITY[verdict]),
+    );
+    expect(improvedChecks).toEqual([]);
+  });
+});
+
+test('nulling a limit never turns a verdict into pass', () => {
+  assertForAllCities(fc.nat(), (job, ruleNumber) => {
+    const rules = job.city.rules.map((rule, index, { length }) =>
+      index === ruleNumber % length
+        ? { ...rule, limitValue: null, conditionalLimitValue: null }
+        : rule,
+    );
+    expect(listNewPasses(job, { ...job, city: { ...job.city, rules } })).toEqual([]);
+  });
+});
+
+test.each([
+  ['the lot', { lot: null }],
+  ['the front yard line', { structures: [], frontYardDepthFt: null }],
+])('nulling %s never turns a verdict into pass', (_, siteChanges) => {
+  assertForAllCities(fc.constant(siteChanges), (job, changes) => {
+    expect(listNewPasses(job, changePlan(job, { site: { ...job.plan.site, ...changes } }))).toEqual(
+      [],
+    );
+  });
+});
+
+test('rotating and moving the whole site changes no verdict', () => {
+  const coordinate = fc.integer({ min: -50000, max: 50000 }).map((value) => value / 100);
+  assertForAllCities(
+    fc.tuple(coordinate, fc.record({ x: coordinate, y: coordinate })),
+    (job, [angleRad, offset]) => {
+      const changes = transformPlan(job.plan, (point) =>
+        addPoints(rotatePoint(point, angleRad), offset),
+      );
+      expect(getVerdicts(changePlan(job, changes))).toEqual(getVerdicts(job));
+    },
+  );
+});
+
+test('a fence with a post off the lot always has a failing setback row', () => {
+  const position = fc.constantFrom(
+    { x: 30, y: -2 },
+    { x: 95, y: 60 },
+    { x: 10, y: 121 },
+    { x: -40, y: -40 },
+  );
+  assertForAllCities(position, (job, point) => {
+    const runs = job.plan.runs.map((run) => ({
+      ...run,
+      posts: [...run.posts, { id: 'outside', ...point }],
+    }));
+    expect(evaluateRules(changePlan(job, { runs }))).toContainEqual(
+      expect.objectContaining({ category: 'setback', verdict: 'fail' }),
+    );
+  });
+});
+
+test('every height over a buildable limit has a fix that ends the failure and keeps the gates', () => {
+  assertForAllCities(fc.constantFrom(7, 10), (sampledJob, heightFt) => {
+    const job = changePlan(sampledJob, { heightFt });
+    fc.pre(validateRuns(job.plan) === null);
+    const checks = evaluateRules(job).filter(
+      ({ verdict, fix }) => verdict === 'fail' && fix?.heightFt >= MIN_HEIGHT_FT,
+    );
+    for (const check of checks) {
+      const { plan } = computeFix(job, check);
+      expect(getVerdicts({ ...job, plan })[check.id]).not.toBe('fail');
+      expect(computeTotals(plan).gateCount).toBe(computeTotals(job.plan).gateCount);
+    }
+  });
+});
