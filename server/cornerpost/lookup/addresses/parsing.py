@@ -129,10 +129,7 @@ def _find_city(words: list[str], city_words: list[str]) -> int | None:
 
 def _remove_unknown_city(words: list[str]) -> list[str]:
     """Drop what follows the last street type, apart from a direction and a unit."""
-    name_index = 1 if words and words[0] in DIRECTIONS else 0
-    type_indexes = [
-        index for index in range(name_index + 1, len(words)) if words[index] in STREET_TYPES
-    ]
+    type_indexes = [index for index in range(1, len(words)) if words[index] in STREET_TYPES]
     if not type_indexes:
         return words
     for index in range(type_indexes[-1] + 1, len(words)):

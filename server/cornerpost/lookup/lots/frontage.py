@@ -15,6 +15,8 @@ _ALIGNMENT_TOLERANCE_FEET = 10.0
 _ALIGNMENT_TOLERANCE_PER_FOOT = 0.08
 # A lot across the street outweighs one beside the lot, which also lines the rear of the block.
 _OPPOSITE_LOT_WEIGHT = 2.0
+# Odd and even numbers meet at the end of a cul-de-sac, where they must not cancel out.
+_WRONG_PARITY_FACTOR = -0.5
 _OTHER_STREET_WEIGHT = 0.25
 _MIN_FRONTING_SHARE = 0.6
 
@@ -38,6 +40,9 @@ def find_fronting_lots(side: Side, surroundings: Surroundings) -> list[FrontingL
     tolerances = _ALIGNMENT_TOLERANCE_FEET + distances * _ALIGNMENT_TOLERANCE_PER_FOOT
     is_beside = abs(far_offsets) <= tolerances
     is_opposite = abs(near_offsets - side.gap) <= tolerances
+    # Around a curve or a cul-de-sac the opposite lots are not in line, but rays reach them.
+    is_opposite[list(set(side.record_indexes) - {-1, *side.adjoining_indexes})] = True
+    is_opposite &= ~is_beside
     return [
         FrontingLot(address, bool(is_opposite[index]), float(starts[index]), float(ends[index]))
         for index in np.flatnonzero(is_beside | is_opposite)
@@ -57,7 +62,7 @@ def score_frontage(lots: list[FrontingLot], address: StreetAddress) -> float:
             score -= _OTHER_STREET_WEIGHT
             continue
         weight = _OPPOSITE_LOT_WEIGHT if lot.is_opposite else 1.0
-        score += weight if _has_expected_parity(lot, address) else -weight
+        score += weight * (1.0 if _has_expected_parity(lot, address) else _WRONG_PARITY_FACTOR)
     return score
 
 

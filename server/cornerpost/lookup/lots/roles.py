@@ -20,7 +20,10 @@ _MIN_ALLEY_WIDTH_FEET = 8.0
 _STREET_CENTERLINE_OFFSET_FEET = 30.0
 # The geocoded point costs a side one point of score at this distance from its street, or more.
 _MAX_GEOCODE_DISTANCE_FEET = 60.0
+# With nothing opposite, a row of lots in line is as likely to be their rear as their front.
+_OPEN_LAND_WEIGHT = 0.5
 _MAX_PARALLEL_DEGREES = 35.0
+_MAX_STREET_BEND_DEGREES = 60.0
 
 
 class SideRole(NamedTuple):
@@ -37,7 +40,7 @@ def assign_roles(
         return [SideRole("unknown")] * len(sides)
     return [
         SideRole("front", address.street)
-        if side is front or _continues_front(side, front)
+        if side is front or _continues_front(side, front, surroundings, address)
         else _classify_side(side, front, surroundings, address.street)
         for side in sides
     ]
@@ -54,7 +57,8 @@ def _find_front(
             continue
         lots = find_fronting_lots(side, surroundings)
         if side.gap_kind == "wide" or has_facing_lot(lots, address):
-            scores[index] = score_frontage(lots, address) - _compute_geocode_penalty(side)
+            weight = _OPEN_LAND_WEIGHT if math.isinf(side.gap) else 1.0
+            scores[index] = score_frontage(lots, address) * weight - _compute_geocode_penalty(side)
     return sides[max(scores, key=scores.__getitem__)] if scores else None
 
 
@@ -67,14 +71,21 @@ def _compute_geocode_penalty(side: Side) -> float:
     return min(distance / _MAX_GEOCODE_DISTANCE_FEET, 1.0)
 
 
-def _continues_front(side: Side, front: Side) -> bool:
-    """Return whether `side` is a step in the frontage, or follows it around a cul-de-sac."""
+def _continues_front(
+    side: Side, front: Side, surroundings: Surroundings, address: StreetAddress
+) -> bool:
+    """Return whether `side` is a step in the frontage, or follows a bend in the same street."""
+    if side.gap_kind != "wide":
+        return False
     turn = measure_turn(front, side)
-    offset = abs(float((side.midpoint - front.midpoint) @ front.normal))
-    return side.gap_kind == "wide" and (
-        (abs(turn) < _MAX_PARALLEL_DEGREES and offset <= MAX_ALLEY_WIDTH_FEET)
-        or (side.start_index == front.end_index and turn < 0)
-        or (side.end_index == front.start_index and turn > 0)
+    is_after, is_before = side.start_index == front.end_index, side.end_index == front.start_index
+    if not (is_after or is_before):
+        offset = abs(float((side.midpoint - front.midpoint) @ front.normal))
+        return abs(turn) < _MAX_PARALLEL_DEGREES and offset <= MAX_ALLEY_WIDTH_FEET
+    convex_turn = turn if is_after else -turn
+    return convex_turn < _MAX_PARALLEL_DEGREES or (
+        convex_turn < _MAX_STREET_BEND_DEGREES
+        and score_frontage(find_fronting_lots(side, surroundings), address) > 0
     )
 
 

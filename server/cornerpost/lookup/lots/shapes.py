@@ -58,4 +58,4 @@ def _combine_outlines(outlines: list[Polygon]) -> Geometry:
         combined = combined.difference(region) if is_hole else combined.union(region)
     dilated = combined.buffer(_TOUCH_TOLERANCE_FEET, join_style="mitre")
     eroded = dilated.buffer(-_TOUCH_TOLERANCE_FEET, join_style="mitre")
-    return eroded.simplify(_TOUCH_TOLERANCE_FEET / 2)
+    return _repair_polygon(eroded.simplify(_TOUCH_TOLERANCE_FEET / 2))

@@ -37,7 +37,14 @@ class Side:
     end: FloatArray
     length: float
     gaps: list[float]
-    adjoining_indexes: list[int]
+    # For each of `gaps`, the index of the record beyond it, or -1.
+    record_indexes: list[int]
+
+    @property
+    def adjoining_indexes(self) -> list[int]:
+        """The records that touch this side, in ring order."""
+        hits = zip(self.record_indexes, self.gaps, strict=True)
+        return list(dict.fromkeys(index for index, gap in hits if gap < _MAX_SHARED_GAP_FEET))
 
     @cached_property
     def gap(self) -> float:
@@ -46,7 +53,7 @@ class Side:
 
     @property
     def gap_kind(self) -> GapKind:
-        if self.gap <= _MAX_SHARED_GAP_FEET:
+        if self.gap < _MAX_SHARED_GAP_FEET:
             return "shared"
         return "narrow" if self.gap <= MAX_ALLEY_WIDTH_FEET else "wide"
 
@@ -85,7 +92,7 @@ def join_sides(sides: list[Side]) -> Side:
         last.end,
         length,
         [gap for side in sides for gap in side.gaps],
-        list(dict.fromkeys(index for side in sides for index in side.adjoining_indexes)),
+        [index for side in sides for index in side.record_indexes],
     )
 
 
@@ -115,7 +122,7 @@ def measure_segments(vertices: FloatArray, surroundings: Surroundings) -> list[S
             ends[index],
             float(lengths[index]),
             gaps[rays].tolist(),
-            [record_index for record_index in record_indexes[rays].tolist() if record_index >= 0],
+            record_indexes[rays].tolist(),
         )
         for index, rays in enumerate(ray_slices)
     ]
@@ -130,14 +137,14 @@ def _find_bend_indexes(vertices: FloatArray) -> list[int]:
 def _measure_gaps(
     points: FloatArray, normals: FloatArray, surroundings: Surroundings
 ) -> tuple[FloatArray, IndexArray]:
-    """Return the open depth beyond each point, and the record that adjoins there or -1.
+    """Return the open depth beyond each point, and the record straight ahead or -1.
 
     The deeper of two oblique rays caps the perpendicular depth, so that a ray that runs
     down the length of an alley does not read as a street.
     """
     distances, record_indexes = surroundings.cast_rays(points - normals * _RAY_INSET_FEET, normals)
     gaps = distances - _RAY_INSET_FEET
-    record_indexes[gaps > _MAX_SHARED_GAP_FEET] = -1
+    record_indexes[gaps > NEIGHBOR_MARGIN_FEET] = -1
 
     is_wide = gaps > MAX_ALLEY_WIDTH_FEET
     forward = normals[is_wide] * math.cos(_OBLIQUE_RAY_ANGLE)

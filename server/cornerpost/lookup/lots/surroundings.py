@@ -9,18 +9,21 @@ from numpy.typing import NDArray
 from cornerpost.lookup.addresses import Locality, StreetAddress, find_house_number, parse_address
 from cornerpost.lookup.lots.models import ParcelRecord
 from cornerpost.lookup.lots.projection import FloatArray, IndexArray, LocalPlane
+from cornerpost.lookup.lots.shapes import build_polygons
 
 # The range of a ray. The caller supplies every parcel within this distance of the lot.
 NEIGHBOR_MARGIN_FEET = 130.0
 # Rays are cast in batches, which bounds memory beside a parcel with very many edges.
 _MAX_RAY_EDGE_PAIRS = 100_000
+# Perimeter squared over area. A rectangle reaches this at seven times as long as wide.
+_MIN_STREET_ELONGATION = 36.0
 
 
 class Surroundings:
     """The edges of `records`, in a `plane` whose origin is the geocoded point.
 
-    Rays ignore parcels that contain `lot_point` (the lot itself and rows stacked on it), and an
-    unnumbered parcel that contains the geocoded point, which is a street drawn as a parcel.
+    Rays ignore parcels that contain `lot_point` (the lot itself and rows stacked on it), and a
+    street drawn as a parcel around the geocoded point.
     """
 
     def __init__(
@@ -44,7 +47,7 @@ class Surroundings:
         self._record_indexes = np.repeat(np.arange(len(sizes)), sizes)
         self._is_ignored = self._test_containment(lot_point)
         for index in np.flatnonzero(self._test_containment(np.zeros(2))):
-            if find_house_number(self.records[index].site_address or "") is None:
+            if _resembles_street(self.records[index], plane):
                 self._is_ignored[index] = True
 
     @cached_property
@@ -104,3 +107,10 @@ class Surroundings:
         distances = ((points - origins[rays]) * directions[rays]).sum(axis=1)
         is_ahead = distances >= 0
         return rays[is_ahead], self._record_indexes[edges[is_ahead]], distances[is_ahead]
+
+
+def _resembles_street(record: ParcelRecord, plane: LocalPlane) -> bool:
+    return find_house_number(record.site_address or "") is None and any(
+        part.length**2 >= part.area * _MIN_STREET_ELONGATION
+        for part in build_polygons(record.rings, plane)
+    )

@@ -20,6 +20,12 @@ INTERIOR_ROLES = ["front", "side_rear", "side_rear", "side_rear"]
 CORNER_ROLES = ["front", "street_side", "side_rear", "side_rear"]
 ALLEY_ROLES = ["front", "side_rear", "alley", "side_rear"]
 
+WEDGE = Polygon([(25, -50), (135, 120), (-85, 120)]) - Point(25, -50).buffer(50)
+CUL_DE_SAC = {
+    f"{number} MAIN": affinity.rotate(WEDGE, degrees, origin=(25, -50))
+    for number, degrees in [(96, 131.6), (98, 65.8), (99, -65.8), (97, -131.6)]
+}
+
 
 def test_interior_lot_has_one_front():
     assert list_roles(describe_shape(LOT, INTERIOR_BLOCK)) == INTERIOR_ROLES
@@ -84,13 +90,24 @@ def test_short_jog_does_not_split_a_lot_line():
 
 
 def test_cul_de_sac_arc_is_one_front():
-    wedge = Polygon([(25, -50), (135, 120), (-85, 120)]) - Point(25, -50).buffer(50)
-    neighbors = {
-        f"{number} MAIN": affinity.rotate(wedge, degrees, origin=(25, -50))
-        for number, degrees in [(96, 131.6), (98, 65.8), (99, -65.8), (97, -131.6)]
-    }
-    neighbors["101 ELM"] = box(-85, 120, 135, 240)
-    assert list_roles(describe_shape(wedge, neighbors)) == INTERIOR_ROLES
+    neighbors = CUL_DE_SAC | {"101 ELM": box(-85, 120, 135, 240)}
+    assert list_roles(describe_shape(WEDGE, neighbors)) == INTERIOR_ROLES
+
+
+def test_cul_de_sac_lot_does_not_front_the_open_land_behind_it():
+    lot = describe_shape(WEDGE, CUL_DE_SAC, point=(25, -300))
+    assert list_roles(lot) == ["front", "side_rear", "unknown", "side_rear"]
+
+
+def test_bend_in_the_street_is_not_a_corner():
+    shape = Polygon([(0, 0), (26, 0), (50, 20), (50, 120), (0, 120)])
+    lot = describe_shape(shape, INTERIOR_BLOCK | create_row("MAIN", 102, 50, 20, 3))
+    assert list_roles(lot) == ["front", *INTERIOR_ROLES]
+
+
+def test_unnumbered_lot_around_the_geocoded_point_is_not_a_street():
+    neighbors = {key.replace("102 ", ""): shape for key, shape in INTERIOR_BLOCK.items()}
+    assert list_roles(describe_shape(LOT, neighbors, point=(75, 5))) == INTERIOR_ROLES
 
 
 def test_flag_lot_fronts_at_the_end_of_its_driveway():
