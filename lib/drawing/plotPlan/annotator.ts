@@ -1,4 +1,10 @@
-import { type Bounds, createBox, listBoundsCorners } from '@/lib/geometry/bounds';
+import {
+  type Bounds,
+  createBox,
+  doBoundsOverlap,
+  getBounds,
+  listBoundsCorners,
+} from '@/lib/geometry/bounds';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import type { Segment } from '@/lib/geometry/segment';
@@ -22,7 +28,7 @@ export function isInViewport({ x, y }: CanvasPoint): boolean {
 export class Annotator {
   readonly shapes: Shape[] = [];
   private readonly grid = new ObstacleGrid(VIEWPORT);
-  private readonly labelRings: CanvasPoint[][] = [];
+  private readonly labelBoxes: Bounds[] = [];
 
   avoidPath(path: readonly CanvasPoint[]): void {
     for (const edge of listPathEdges(path)) this.grid.addLine(edge, 1);
@@ -43,21 +49,28 @@ export class Annotator {
     const { label, center, lines = [] } = placement;
     const box = createBox(center, label.width, label.height);
     this.avoidBox(box);
-    this.labelRings.push(listBoundsCorners(box));
+    this.labelBoxes.push(box);
     for (const line of lines) this.grid.addLine(line, 1);
     const d = formatSegmentsPath(lines, (point) => point);
     this.shapes.push({ kind: 'path', d, ...PAINTS.dimension }, ...label.drawAt(center));
     return true;
   }
 
+  crossesLabel(line: Segment): boolean {
+    const lineBox = getBounds([line.start, line.end]);
+    return this.labelBoxes.some(
+      (box) =>
+        doBoundsOverlap(box, lineBox) &&
+        splitSegmentByRing(line, listBoundsCorners(box)).inside.length > 0,
+    );
+  }
+
   private isFree({ label, center, lines = [] }: Placement): boolean {
     const box = createBox(center, label.width, label.height);
-    const crossesLabel = (line: Segment): boolean =>
-      this.labelRings.some((ring) => splitSegmentByRing(line, ring).inside.length > 0);
     return (
       listBoundsCorners(box).every(isInViewport) &&
       this.grid.getCost(box, 1) === 0 &&
-      !lines.some(crossesLabel)
+      !lines.some((line) => this.crossesLabel(line))
     );
   }
 }

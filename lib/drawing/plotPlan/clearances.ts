@@ -21,8 +21,6 @@ export type Clearance = Segment & { distanceFt: number };
 const SAMPLE_FRACTIONS = [0.78, 0.22, 0.66, 0.34, 0.9, 0.1, 0.5];
 /** Edges beyond this many of the longest are measured only at their ends. */
 const MAX_SAMPLED_EDGE_COUNT = 40;
-/** Dimensions within this share of the shortest are equally good places to measure. */
-const RELATIVE_TOLERANCE = 0.01;
 
 /** The places at which `edges` are closest to one lot line or farthest over it, best first. */
 export function listClearances(
@@ -57,6 +55,5 @@ export function listClearances(
     return [{ start, end: closest.point, distanceFt: isOver ? -distanceFt : distanceFt }];
   });
   const minDistanceFt = Math.min(...clearances.map(({ distanceFt }) => distanceFt));
-  const maxDistanceFt = minDistanceFt + Math.max(0, minDistanceFt * RELATIVE_TOLERANCE);
-  return clearances.filter(({ distanceFt }) => distanceFt <= maxDistanceFt);
+  return clearances.filter(({ distanceFt }) => distanceFt === minDistanceFt);
 }

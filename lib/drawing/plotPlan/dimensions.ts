@@ -1,36 +1,33 @@
-import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { rotatePoint, translatePoint } from '@/lib/geometry/point';
+import { translatePoint } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
-import {
-  getDirection,
-  getPointAtFraction,
-  getSegmentLength,
-  type Segment,
-} from '@/lib/geometry/segment';
+import { getDirection, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import { computeLayout } from '@/lib/plan/layout';
 import type { Plan } from '@/lib/plan/schema';
-import { listNewSegments } from '@/lib/plan/segments';
-import type { Site } from '@/lib/site/schema';
-import { findHouse, isBuilding } from '@/lib/site/structures';
+import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 
 import type { ToCanvas } from '../paths';
 import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Placement } from './annotator';
 import { type Clearance, listClearances } from './clearances';
+import { type DimensionRoute, listDimensionRoutes } from './dimensionRoutes';
 import {
   addFlippedAnchors,
+  createAlignedLabel,
   createTextLabel,
+  createTick,
   listAnchors,
   listLeaderPlacements,
   listPlacementsAlong,
+  SHORT_LEADER_LENGTHS,
   type TextLine,
 } from './placements';
 import { TEXT } from './text';
+import type { View } from './view';
 
 /** A gap shorter than this many points is called out with a leader, not with a dimension line. */
 const MIN_DIMENSION_LENGTH = 30;
-const TICK_RADIUS = 3.5;
-const MAX_CANDIDATE_COUNT = 14;
+const MAX_CANDIDATE_COUNT = 20;
 
 function describeClearance({ distanceFt }: Clearance): TextLine[] {
   if (distanceFt === 0) return [['On lot line', TEXT.body]];
@@ -40,62 +37,78 @@ function describeClearance({ distanceFt }: Clearance): TextLine[] {
   ];
 }
 
-function listDimensionPlacements(line: Segment, distanceFt: number): Placement[] {
-  const tickDirection = rotatePoint(getDirection(line), Math.PI / 4);
-  const ticks = [line.start, line.end].map((point) => ({
-    start: translatePoint(point, tickDirection, -TICK_RADIUS),
-    end: translatePoint(point, tickDirection, TICK_RADIUS),
-  }));
-  const text: TextLine[] = [[formatLength(distanceFt), TEXT.body]];
-  const anchors = addFlippedAnchors(listAnchors([line.start, line.end]));
+function listDimensionPlacements(route: DimensionRoute, toCanvas: ToCanvas): Placement[] {
+  const [measuredPoint, start, end] = [route.measuredPoint, route.start, route.end].map(toCanvas);
+  const line = { start, end };
+  const lines = [
+    line,
+    createTick(line, start, 1),
+    createTick(line, end, 1),
+    { start, end: measuredPoint },
+  ];
+  const text: TextLine[] = [[formatLength(route.distanceFt), TEXT.body]];
+  const anchors = addFlippedAnchors(listAnchors([start, end]));
   return [
     ...listPlacementsAlong(text, anchors, [1]),
     ...listLeaderPlacements(createTextLabel(text), anchors),
-  ].map((placement) => ({ ...placement, lines: [line, ...ticks, ...(placement.lines ?? [])] }));
+  ].map((placement) => ({ ...placement, lines: [...lines, ...(placement.lines ?? [])] }));
 }
 
-function listPlacements(
-  clearance: Clearance,
+/** All of `clearances` have the same distance. */
+function listCalloutPlacements(
+  clearances: Clearance[],
   { outwardNormal }: LotLineGeometry,
   toCanvas: ToCanvas,
 ): Placement[] {
-  const line = { start: toCanvas(clearance.start), end: toCanvas(clearance.end) };
-  if (![line.start, line.end].every(isInViewport)) return [];
-  if (clearance.distanceFt > 0 && getSegmentLength(line) >= MIN_DIMENSION_LENGTH) {
-    return listDimensionPlacements(line, clearance.distanceFt);
-  }
-  const outsidePoint = toCanvas(translatePoint(clearance.end, outwardNormal, 1));
-  const anchor = {
-    point: getPointAtFraction(line, clearance.distanceFt < 0 ? 0 : 0.5),
-    normal: getDirection({ start: line.end, end: outsidePoint }),
-  };
-  return listLeaderPlacements(
-    createTextLabel(describeClearance(clearance)),
-    addFlippedAnchors([anchor]),
-  );
-}
-
-/** Puts the clearances that would be drawn through a building last. */
-function sortByObstruction(clearances: Clearance[], site: Site): Clearance[] {
-  const buildings = site.structures.filter(isBuilding);
-  const countCrossings = (clearance: Clearance): number =>
-    buildings.filter(({ ring }) => splitSegmentByRing(clearance, ring).inside.length > 0).length;
-  return [...clearances].sort((a, b) => countCrossings(a) - countCrossings(b));
+  const isOver = clearances[0].distanceFt < 0;
+  const anchors = clearances.map((clearance) => ({
+    point: toCanvas(getPointAtFraction(clearance, isOver ? 0 : 0.5)),
+    normal: getDirection({
+      start: toCanvas(clearance.end),
+      end: toCanvas(translatePoint(clearance.end, outwardNormal, 1)),
+    }),
+  }));
+  const lines = describeClearance(clearances[0]);
+  const label = createTextLabel(lines);
+  // One line of text fits between the lot and a street.
+  const narrowLabel = isOver ? label : createAlignedLabel(lines.slice(0, 1), anchors[0]);
+  return [
+    ...listLeaderPlacements(label, anchors, SHORT_LEADER_LENGTHS),
+    ...listLeaderPlacements(narrowLabel, anchors, SHORT_LEADER_LENGTHS),
+    ...listLeaderPlacements(label, addFlippedAnchors(anchors)),
+  ];
 }
 
 /** Writes the fence's least distance to each lot line, and that of the house to the front one. */
-export function labelDistances(plan: Plan, toCanvas: ToCanvas, annotator: Annotator): void {
+export function labelDistances(
+  plan: Plan,
+  { toCanvas, pointsPerFoot }: View,
+  annotator: Annotator,
+): void {
   const { site } = plan;
   const { lot } = site;
   if (!lot) return;
-  const labelDistance = (edges: Segment[], lotLine: LotLineGeometry): boolean =>
-    sortByObstruction(listClearances(edges, lot, lotLine), site)
+  const labelDistance = (edges: Segment[], lotLine: LotLineGeometry): boolean => {
+    const clearances = listClearances(edges, lot, lotLine)
+      .filter(({ start, end }) => [start, end].map(toCanvas).every(isInViewport))
+      .slice(0, MAX_CANDIDATE_COUNT);
+    if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < MIN_DIMENSION_LENGTH)) {
+      return annotator.placeLabel(listCalloutPlacements(clearances, lotLine, toCanvas));
+    }
+    return listDimensionRoutes(clearances, site, lotLine, pointsPerFoot)
+      .filter(
+        ({ start, end }) => !annotator.crossesLabel({ start: toCanvas(start), end: toCanvas(end) }),
+      )
       .slice(0, MAX_CANDIDATE_COUNT)
-      .some((clearance) => annotator.placeLabel(listPlacements(clearance, lotLine, toCanvas)));
+      .some((route) => annotator.placeLabel(listDimensionPlacements(route, toCanvas)));
+  };
 
+  const fenceEdges = computeLayout(plan)
+    .segmentLayouts.filter(({ segment }) => !segment.isExisting)
+    .flatMap(({ spans, openings }): Segment[] => [...spans, ...openings]);
   const house = findHouse(site);
   for (const lotLine of buildSiteGeometry(site).lotLines) {
-    labelDistance(listNewSegments(plan), lotLine);
+    labelDistance(fenceEdges, lotLine);
     if (house && lotLine.lotLine.role === 'front')
       labelDistance(listRingEdges(house.ring), lotLine);
   }

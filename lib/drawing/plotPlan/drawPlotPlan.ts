@@ -32,10 +32,14 @@ type SheetOptions = { title: string; view: View; isOverview: boolean };
 const CROWDING_NOTE =
   'Segments are lettered in order along the fence. Some are too close together to tag.';
 
-/** Labels take their positions in the order of these calls, so the essential ones come first. */
+/**
+ * Labels take their positions in the order of these calls. The compact layout tags the segments
+ * first, with letters only, and leaves their figures to the schedule.
+ */
 function drawViewport(
   { plan, sightTriangles }: PlotPlanInput,
   { view, isOverview }: SheetOptions,
+  { isCompact }: { isCompact: boolean },
 ): { shapes: Shape[]; isCrowded: boolean } {
   const { site } = plan;
   const { toCanvas } = view;
@@ -44,11 +48,12 @@ function drawViewport(
   const fenceShapes = drawFence(plan, view, annotator);
   const streetShapes = drawStreets(site, toCanvas, annotator);
   labelStructures(site, toCanvas, annotator);
-  labelLotLines(site, toCanvas, annotator);
   if (!isOverview) labelGates(plan, view, annotator);
-  labelDistances(plan, toCanvas, annotator);
+  let isCrowded = isCompact && !labelSegments(plan, view, annotator, { showsFigures: false });
+  labelLotLines(site, toCanvas, annotator);
+  labelDistances(plan, view, annotator);
   if (isOverview) labelDetailReference(plan, view, annotator);
-  const isCrowded = !isOverview && !labelSegments(plan, view, annotator);
+  else if (!isCompact) isCrowded = !labelSegments(plan, view, annotator, { showsFigures: true });
   labelEasements(site, toCanvas, annotator);
   labelSurroundings(site, toCanvas, annotator);
   return {
@@ -63,7 +68,10 @@ function drawSheet(
 ): { drawing: Drawing; isItemized: boolean } {
   const { plan, north, sightTriangles, titleBlock, notes } = input;
   const { toCanvas, feetPerInch } = options.view;
-  const viewport = drawViewport(input, options);
+  const fullViewport = drawViewport(input, options, { isCompact: false });
+  const viewport = fullViewport.isCrowded
+    ? drawViewport(input, options, { isCompact: true })
+    : fullViewport;
   const sidebar = drawSidebar(plan, {
     north: north && getDirection({ start: toCanvas({ x: 0, y: 0 }), end: toCanvas(north) }),
     hasSightTriangles: sightTriangles.length > 0,

@@ -1,12 +1,12 @@
-import { translatePoint } from '@/lib/geometry/point';
-import { getSegmentLength } from '@/lib/geometry/segment';
+import { rotatePoint, translatePoint } from '@/lib/geometry/point';
+import { getSegmentLength, intersectSegments, type Segment } from '@/lib/geometry/segment';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import type { Plan } from '@/lib/plan/schema';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
-import { buildFenceGeometry } from '../fenceGeometry';
+import { buildFenceGeometry, type SegmentGeometry } from '../fenceGeometry';
 import { PRINT_COLORS } from '../printColors';
 import type { Annotator, Label, Placement } from './annotator';
 import {
@@ -17,26 +17,38 @@ import {
   getPlacementBeside,
   listAnchors,
   listLeaderPlacements,
+  SHORT_LEADER_LENGTHS,
 } from './placements';
 import { drawText, TEXT } from './text';
 import type { View } from './view';
 
-const TAG_RADIUS = 6.5;
-const TAG_SIZE = 2 * TAG_RADIUS + 2;
+const TAG_SIZE = 15;
+const SMALL_TAG_SIZE = 12;
 const FENCE_GAP = 5;
 /** With more segments than this, only the long ones repeat the schedule's figures on the plan. */
 const MAX_SPARSE_SEGMENT_COUNT = 14;
 /** In points. */
 const MIN_LONG_SEGMENT_LENGTH = 60;
+const STEM_LENGTHS = [6, 10, 15, 20, 27, 34, 42, 52];
+const STEM_ANGLES_RAD = [0, 0.35, -0.35, 0.7, -0.7];
 
-function createTag({ label }: PlanSegment): Label {
-  const fontSize = label.length === 1 ? 8 : 6.2;
+function createTag({ label }: PlanSegment, size: number): Label {
+  const radius = size / 2 - 0.8;
+  const fontSize = radius * (label.length === 1 ? 1.2 : 1);
   const { paper, fence } = PRINT_COLORS;
   return {
-    width: TAG_SIZE,
-    height: TAG_SIZE,
+    width: size,
+    height: size,
     drawAt: ({ x, y }) => [
-      { kind: 'circle', cx: x, cy: y, r: TAG_RADIUS, fill: paper, stroke: fence, strokeWidth: 0.9 },
+      {
+        kind: 'circle',
+        cx: x,
+        cy: y,
+        r: radius,
+        fill: paper,
+        stroke: fence,
+        strokeWidth: size / 18,
+      },
       drawText(
         label,
         { x, y: y + 0.36 * fontSize },
@@ -55,7 +67,7 @@ function createTagWithFigures(segment: PlanSegment): Label {
     width: figures.width,
     height: TAG_SIZE + figures.height,
     drawAt: ({ x, y }) => [
-      ...createTag(segment).drawAt({ x, y: y - figures.height / 2 }),
+      ...createTag(segment, TAG_SIZE).drawAt({ x, y: y - figures.height / 2 }),
       ...figures.drawAt({ x, y: y + TAG_SIZE / 2 }),
     ],
   };
@@ -65,29 +77,73 @@ function listAdjacentPlacements(label: Label, anchors: Anchor[]): Placement[] {
   return addFlippedAnchors(anchors).map((anchor) => getPlacementBeside(label, anchor, FENCE_GAP));
 }
 
+/** Among short segments a tag needs a stem to show which one it names. */
+function listStemPlacements(label: Label, anchors: Anchor[]): Placement[] {
+  return STEM_LENGTHS.flatMap((length) =>
+    addFlippedAnchors(anchors).flatMap(({ point, normal }) =>
+      STEM_ANGLES_RAD.map((angleRad) => {
+        const center = translatePoint(
+          point,
+          rotatePoint(normal, angleRad),
+          length + label.width / 2,
+        );
+        return { label, center, lines: [{ start: point, end: center }] };
+      }),
+    ),
+  );
+}
+
 /** Tags each new segment, on the yard's side if possible. Returns whether all found room. */
-export function labelSegments(plan: Plan, view: View, annotator: Annotator): boolean {
-  const segments = listNewSegments(plan);
-  const isSparse = segments.length <= MAX_SPARSE_SEGMENT_COUNT;
-  const requests = segments.map((segment) => {
-    const ends = [segment.start, segment.end].map(view.toCanvas);
-    const anchors = listAnchors(getYardSide(plan, segment) === 'left' ? ends.reverse() : ends);
-    const isLong = segment.lengthFt * view.pointsPerFoot >= MIN_LONG_SEGMENT_LENGTH;
-    const tag = createTag(segment);
-    const label = isSparse || isLong ? createTagWithFigures(segment) : tag;
-    return { tag, label, anchors: isLong ? anchors : anchors.slice(0, 5) };
-  });
-  const unplacedRequests = requests
-    .filter(({ label, anchors }) => !annotator.placeLabel(listAdjacentPlacements(label, anchors)))
-    .filter(({ tag, label, anchors }) => {
-      const leaderAnchors = addFlippedAnchors(anchors.slice(0, isSparse ? anchors.length : 1));
-      return !annotator.placeLabel([
-        ...(isSparse ? listLeaderPlacements(label, leaderAnchors) : []),
-        ...listAdjacentPlacements(tag, anchors),
-        ...listLeaderPlacements(tag, leaderAnchors),
-      ]);
-    });
-  return unplacedRequests.length === 0;
+export function labelSegments(
+  plan: Plan,
+  view: View,
+  annotator: Annotator,
+  { showsFigures }: { showsFigures: boolean },
+): boolean {
+  const geometries = buildFenceGeometry(plan).filter(({ segment }) => !segment.isExisting);
+  const isSparse = geometries.length <= MAX_SPARSE_SEGMENT_COUNT;
+  const listYardAnchors = (
+    segment: PlanSegment,
+    { start, end }: Segment,
+    fractions?: number[],
+  ): Anchor[] => {
+    const ends = getYardSide(plan, segment) === 'left' ? [end, start] : [start, end];
+    return listAnchors(ends.map(view.toCanvas), fractions);
+  };
+  const crossesOtherSegment = (line: Segment, ownSegment: PlanSegment): boolean =>
+    listNewSegments(plan).some(
+      ({ id, start, end }) =>
+        id !== ownSegment.id &&
+        intersectSegments(line, { start: view.toCanvas(start), end: view.toCanvas(end) }),
+    );
+  const placeFigures = ({ segment, spans }: SegmentGeometry): boolean => {
+    if (!isSparse && segment.lengthFt * view.pointsPerFoot < MIN_LONG_SEGMENT_LENGTH) return false;
+    const label = createTagWithFigures(segment);
+    // An arrow into a gate's opening would seem to give the gate's width.
+    const targets: Segment[] = spans.length > 0 ? spans : [segment];
+    const leaderAnchors = targets.flatMap((target) =>
+      listYardAnchors(segment, target, [0.5, 0.3, 0.7]),
+    );
+    return (
+      annotator.placeLabel(listAdjacentPlacements(label, listYardAnchors(segment, segment))) ||
+      annotator.placeLabel(
+        listLeaderPlacements(label, addFlippedAnchors(leaderAnchors), SHORT_LEADER_LENGTHS).filter(
+          ({ lines: [leader] = [] }) => !crossesOtherSegment(leader, segment),
+        ),
+      )
+    );
+  };
+  const placeTag = ({ segment }: SegmentGeometry): boolean =>
+    annotator.placeLabel(
+      listStemPlacements(
+        createTag(segment, SMALL_TAG_SIZE),
+        listYardAnchors(segment, segment, [0.5]),
+      ),
+    );
+  return geometries
+    .filter((geometry) => !(showsFigures && placeFigures(geometry)))
+    .map(placeTag)
+    .every(Boolean);
 }
 
 export function labelGates(

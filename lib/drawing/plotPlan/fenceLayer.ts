@@ -1,15 +1,18 @@
 import { createBox, listBoundsCorners } from '@/lib/geometry/bounds';
+import { getPointAtFraction, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/plan/schema';
 
-import { buildFenceGeometry, type SegmentGeometry } from '../fenceGeometry';
+import { buildFenceGeometry } from '../fenceGeometry';
 import { type CanvasPoint, formatPath, formatSegmentsPath } from '../paths';
 import { PRINT_COLORS } from '../printColors';
-import type { Paint, Shape } from '../shapes';
+import type { Shape } from '../shapes';
 import type { Annotator } from './annotator';
 import { PAINTS } from './paints';
+import { createTick } from './placements';
 import type { View } from './view';
 
 const POST_SIZE = 4.6;
+const CROSS_PITCH = 16;
 /** Posts closer together than this many points would merge into the fence line. */
 const MIN_POST_PITCH = 10;
 
@@ -19,6 +22,22 @@ export function drawPosts(centers: CanvasPoint[]): Shape {
   );
   const d = squares.map((square) => formatPath(square, (point) => point, true)).join('');
   return { kind: 'path', d, fill: PRINT_COLORS.fence };
+}
+
+/** The surveyor's symbol for an existing fence, which also shows where it lies on a lot line. */
+export function drawExistingFence(spans: Segment[]): Shape {
+  const crosses = spans.flatMap((span) => {
+    const crossCount = Math.ceil(getSegmentLength(span) / CROSS_PITCH);
+    return Array.from({ length: crossCount }, (_, index) => {
+      const center = getPointAtFraction(span, (index + 0.5) / crossCount);
+      return [1, -1].map((slant) => createTick(span, center, slant));
+    }).flat();
+  });
+  return {
+    kind: 'path',
+    d: formatSegmentsPath([...spans, ...crosses], (point) => point),
+    ...PAINTS.existingFence,
+  };
 }
 
 /** Draws the new and existing fence with posts and gates, and makes them obstacles for labels. */
@@ -45,21 +64,20 @@ export function drawFence(
   for (const path of gatePaths) annotator.avoidPath(path.map(toCanvas));
   for (const post of posts) annotator.avoidBox(createBox(post, POST_SIZE, POST_SIZE));
 
-  const drawSpans = (selection: SegmentGeometry[], paint: Paint): Shape => ({
-    kind: 'path',
-    d: formatSegmentsPath(
-      selection.flatMap(({ spans }) => spans),
-      toCanvas,
-    ),
-    strokeLinecap: 'round',
-    ...paint,
-  });
+  const existingSpans = geometries
+    .filter(({ segment }) => segment.isExisting)
+    .flatMap(({ spans }) =>
+      spans.map(({ start, end }) => ({ start: toCanvas(start), end: toCanvas(end) })),
+    );
+  const newSpans = newGeometries.flatMap(({ spans }) => spans);
   return [
-    drawSpans(
-      geometries.filter(({ segment }) => segment.isExisting),
-      PAINTS.existingFence,
-    ),
-    drawSpans(newGeometries, PAINTS.fence),
+    drawExistingFence(existingSpans),
+    {
+      kind: 'path',
+      d: formatSegmentsPath(newSpans, toCanvas),
+      ...PAINTS.fence,
+      strokeLinecap: 'round',
+    },
     {
       kind: 'path',
       d: gatePaths.map((path) => formatPath(path, toCanvas)).join(''),

@@ -7,7 +7,7 @@ import { computeYardZones } from '@/lib/site/yardZones';
 import type { CanvasPoint } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
-import { drawPosts } from './fenceLayer';
+import { drawExistingFence, drawPosts } from './fenceLayer';
 import { PAINTS } from './paints';
 
 export const SWATCH_WIDTH = 30;
@@ -44,7 +44,7 @@ export function listLegendEntries(plan: Plan, hasSightTriangles: boolean): Legen
     [
       listSegments(plan).some(({ isExisting }) => isExisting),
       'Existing fence',
-      createLineSwatch(PAINTS.existingFence),
+      (start) => [drawExistingFence([{ start, end: { ...start, x: start.x + SWATCH_WIDTH } }])],
     ],
     [
       site.lot !== null,

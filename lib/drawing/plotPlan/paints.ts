@@ -8,12 +8,7 @@ const { ink, muted, faint, building, tint, water, fence } = PRINT_COLORS;
 /** Each line differs in weight or dash, so none depends on color. */
 export const PAINTS = {
   fence: { stroke: fence, strokeWidth: 2.2 },
-  existingFence: {
-    stroke: muted,
-    strokeWidth: 1.8,
-    strokeDasharray: [0.1, 3.6],
-    strokeLinecap: 'round',
-  },
+  existingFence: { stroke: ink, strokeWidth: 0.6 },
   gate: { stroke: ink, strokeWidth: 0.7, strokeLinejoin: 'round' },
   lotLine: { stroke: ink, strokeWidth: 1, strokeDasharray: [13, 2.5, 2, 2.5, 2, 2.5] },
   easement: { stroke: muted, strokeWidth: 0.6, strokeDasharray: [2.5, 2] },

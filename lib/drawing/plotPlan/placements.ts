@@ -4,6 +4,7 @@ import { addPoints, rotatePoint, translatePoint } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import {
+  getDirection,
   getLeftNormal,
   getPointAtOffset,
   getSegmentLength,
@@ -28,8 +29,10 @@ const LABEL_LINE_SPACING = 1.18;
 const DESCENT = 0.23;
 /** Text follows a line only this close to an axis, where its upright bounding box stays tight. */
 const MAX_TILT_DEG = 12;
-const LEADER_LENGTHS = [18, 28, 42, 60];
-const LEADER_ANGLES_DEG = [30, -30, 0, 55, -55];
+export const SHORT_LEADER_LENGTHS = [18, 11, 28];
+const LEADER_LENGTHS = [...SHORT_LEADER_LENGTHS, 42, 60];
+const LEADER_ANGLES_DEG = [30, -30, 0, 55, -55, 68, -68];
+const TICK_RADIUS = 3.4;
 const ARROW = { length: 3.6, angleRad: 0.3 };
 
 export function createTextLabel(lines: TextLine[], rotationDeg = 0): Label {
@@ -94,23 +97,30 @@ export function getPlacementBeside(
   return { label, center: translatePoint(point, normal, gap + extent) };
 }
 
-/** Text beside a line, and parallel to it unless the line is diagonal. */
+/** Text that is parallel to the anchor's line, unless the line is diagonal. */
+export function createAlignedLabel(lines: TextLine[], anchor: Anchor): Label {
+  const rotationDeg = getTextRotation(anchor);
+  const tiltDeg = Math.abs(rotationDeg - 90 * Math.round(rotationDeg / 90));
+  return createTextLabel(lines, tiltDeg <= MAX_TILT_DEG ? rotationDeg : 0);
+}
+
 export function listPlacementsAlong(
   lines: TextLine[],
   anchors: Anchor[],
   gaps: number[],
 ): Placement[] {
   return gaps.flatMap((gap) =>
-    anchors.map((anchor) => {
-      const rotationDeg = getTextRotation(anchor);
-      const tiltDeg = Math.abs(rotationDeg - 90 * Math.round(rotationDeg / 90));
-      return getPlacementBeside(
-        createTextLabel(lines, tiltDeg <= MAX_TILT_DEG ? rotationDeg : 0),
-        anchor,
-        gap,
-      );
-    }),
+    anchors.map((anchor) => getPlacementBeside(createAlignedLabel(lines, anchor), anchor, gap)),
   );
+}
+
+/** A short stroke through `center` at 45° to `line`. `slant` is 1 or -1. */
+export function createTick(line: Segment, center: CanvasPoint, slant: number): Segment {
+  const direction = rotatePoint(getDirection(line), (slant * Math.PI) / 4);
+  return {
+    start: translatePoint(center, direction, -TICK_RADIUS),
+    end: translatePoint(center, direction, TICK_RADIUS),
+  };
 }
 
 function createLeader(tip: CanvasPoint, direction: CanvasPoint, length: number): Segment[] {
@@ -121,8 +131,12 @@ function createLeader(tip: CanvasPoint, direction: CanvasPoint, length: number):
 }
 
 /** Positions away from the anchors, each with an arrow back to its anchor, shortest first. */
-export function listLeaderPlacements(label: Label, anchors: Anchor[]): Placement[] {
-  return LEADER_LENGTHS.flatMap((length) =>
+export function listLeaderPlacements(
+  label: Label,
+  anchors: Anchor[],
+  lengths = LEADER_LENGTHS,
+): Placement[] {
+  return lengths.flatMap((length) =>
     anchors.flatMap(({ point, normal }) =>
       LEADER_ANGLES_DEG.map((angleDeg) => {
         // Mirrored on the left and right, so that leaders on both sides of a lot rise alike.

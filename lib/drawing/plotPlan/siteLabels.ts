@@ -1,14 +1,15 @@
-import { createBox, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
+import { createBox, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
 import { addPoints } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import type { Site } from '@/lib/site/schema';
 import { isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
+import { clampNumber } from '@/lib/utils/numbers';
 
 import type { CanvasPoint, ToCanvas } from '../paths';
 import { buildSiteGeometry } from '../siteGeometry';
-import type { Annotator, Label, Placement } from './annotator';
+import { type Annotator, isInViewport, type Label, type Placement } from './annotator';
 import {
   addFlippedAnchors,
   createTextLabel,
@@ -17,6 +18,7 @@ import {
   listPlacementsAlong,
   type TextLine,
 } from './placements';
+import { VIEWPORT } from './sheetLayout';
 import { TEXT } from './text';
 
 const SHIFTS = [0, -8, 8, -18, 18, -32, 32, -50, 50];
@@ -33,9 +35,19 @@ function listPlacementsInside(label: Label, center: CanvasPoint, ring: CanvasPoi
   );
 }
 
+function getVisibleCenter(ring: CanvasPoint[]): CanvasPoint {
+  const { minX, minY, maxX, maxY } = VIEWPORT;
+  return getBoundsCenter(
+    getBounds(
+      ring.map(({ x, y }) => ({ x: clampNumber(x, minX, maxX), y: clampNumber(y, minY, maxY) })),
+    ),
+  );
+}
+
 export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
   for (const { structure, name, labelPoint } of buildSiteGeometry(site).structures) {
     const ring = structure.ring.map(toCanvas);
+    const center = ring.every(isInViewport) ? toCanvas(labelPoint) : getVisibleCenter(ring);
     const style = isBuilding(structure) ? TEXT.strong : TEXT.note;
     const smallLine: TextLine = [name.toUpperCase(), { ...style, fontSize: 6.2 }];
     const smallLabel = createTextLabel([smallLine]);
@@ -46,7 +58,7 @@ export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annot
     ];
     annotator.placeLabel([
       ...labels.flatMap((label) =>
-        listPlacementsInside({ ...label, width: label.width + 2 }, toCanvas(labelPoint), ring),
+        listPlacementsInside({ ...label, width: label.width + 2 }, center, ring),
       ),
       ...listLeaderPlacements(smallLabel, listAnchors([...ring, ring[0]])),
     ]);

@@ -15,7 +15,7 @@ const SCALE_BAR_MARKS_IN = [0, 0.5, 1, 2];
 export function drawScaleBar(feetPerInch: number): Shape[] {
   const { x, y, height } = SCALE_BAR;
   const lastIndex = SCALE_BAR_MARKS_IN.length - 1;
-  return SCALE_BAR_MARKS_IN.flatMap((inches, index): Shape[] => {
+  const marks = SCALE_BAR_MARKS_IN.flatMap((inches, index): Shape[] => {
     const feet = inches * feetPerInch;
     const markX = x + inches * POINTS_PER_INCH;
     const text =
@@ -33,6 +33,13 @@ export function drawScaleBar(feetPerInch: number): Shape[] {
       { kind: 'rect', x: markX, y, width, height, fill, stroke: ink, strokeWidth: 0.5 },
     ];
   });
+  const backdrop = {
+    x: x - 10,
+    y: y - 16,
+    width: SCALE_BAR_MARKS_IN[lastIndex] * POINTS_PER_INCH + 30,
+    height: 26,
+  };
+  return [{ kind: 'rect', ...backdrop, fill: paper }, ...marks];
 }
 
 const COMPASS_RADIUS = 19;

@@ -54,7 +54,7 @@ type TextBox = CanvasPoint & { width: number; height: number };
 
 /** Wraps `text` into `box`, at a smaller size than that of `style` if it would overflow. */
 export function drawFittedText(text: string, box: TextBox, style: TextStyle): TextShape[] {
-  const lines = wrapText(text, box.width, style);
+  const lines = text.split('\n').flatMap((paragraph) => wrapText(paragraph, box.width, style));
   return lines.length * style.fontSize * LINE_SPACING > box.height
     ? drawFittedText(text, box, { ...style, fontSize: style.fontSize * SHRINK_FACTOR })
     : drawLines(lines, box, style);

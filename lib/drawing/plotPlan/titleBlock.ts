@@ -1,6 +1,6 @@
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
-import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP, VIEWPORT } from './sheetLayout';
+import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawFittedText, drawText, TEXT } from './text';
 
 export type TitleField = { label: string; value: string };
@@ -20,13 +20,13 @@ const FIELD_LABEL_HEIGHT = 10;
 const BORDER_WIDTH = 1.3;
 const VALUE_STYLE = { ...TEXT.body, fontSize: 9.5 };
 
-/** Covers whatever was drawn outside the viewport, then rules the sheet's border and cells. */
+/** Covers whatever was drawn in the sidebar and title block, then rules the sheet's border and cells. */
 export function drawFrame(): Shape[] {
   const { width, height } = SHEET;
-  const { minX, minY, maxX, maxY } = VIEWPORT;
+
   const { ink, paper } = PRINT_COLORS;
   const inset = BORDER_WIDTH / 2;
-  const mask = `M-2 -2H${width + 2}V${height + 2}H-2ZM${minX} ${minY}V${maxY}H${maxX}V${minY}Z`;
+  const mask = `M${SIDEBAR_LEFT} 0H${width}V${height}H0V${TITLE_BLOCK_TOP}H${SIDEBAR_LEFT}Z`;
   const border = `M${inset} ${inset}H${width - inset}V${height - inset}H${inset}Z`;
   const cells = `M${SIDEBAR_LEFT} 0V${height}M0 ${TITLE_BLOCK_TOP}H${width}M${FIELDS_LEFT} ${TITLE_BLOCK_TOP}V${height}`;
   return [
@@ -63,7 +63,7 @@ export function drawTitleBlock(title: string, feetPerInch: number, block: TitleB
   return [
     drawText(title, { x: column.x, y: TITLE_BLOCK_TOP + 27 }, { ...TEXT.strong, fontSize: 18 }),
     ...drawFittedText(
-      block.address,
+      block.address.replace(', ', '\n'),
       { ...column, y: TITLE_BLOCK_TOP + 35, height: 26 },
       VALUE_STYLE,
     ),

@@ -19,6 +19,8 @@ const SCALE_FACES = [1, 2, 3, 4, 5, 6];
 const FIRST_SCALE_INDEX = 4;
 /** Room for labels around the drawn features, in points. */
 const LABEL_MARGIN = 30;
+/** Further room on the detail sheet for what stands around the fence. */
+const DETAIL_CONTEXT_MARGIN = 24;
 /** From this scale on, posts and gates are too small to read. */
 const MIN_OVERVIEW_FEET_PER_INCH = 40;
 
@@ -77,7 +79,7 @@ export function chooseViews(plan: Plan): { siteView: View; detailView: View | nu
   ]);
   const detailView = fitView(plan, (pointsPerFoot) =>
     fencePoints.flatMap((point) =>
-      listBoundsCorners(expandBounds(getBounds([point]), LABEL_MARGIN / 2 / pointsPerFoot)),
+      listBoundsCorners(expandBounds(getBounds([point]), DETAIL_CONTEXT_MARGIN / pointsPerFoot)),
     ),
   );
   const needsDetail =

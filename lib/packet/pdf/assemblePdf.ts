@@ -1,6 +1,7 @@
 import { PDFDocument, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 
 import { loadPdf } from '../pdfFile';
+import { flattenEntries } from './flattenEntries';
 import { stampFooter } from './footer';
 
 type PacketParts = {
@@ -17,6 +18,7 @@ async function insertPdf(
   pageIndex: number,
 ): Promise<PDFPage[]> {
   const source = await loadPdf(bytes);
+  flattenEntries(source);
   const pages = await document.copyPages(source, source.getPageIndices());
   return pages.map((page, index) => document.insertPage(pageIndex + index, page));
 }

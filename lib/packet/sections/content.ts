@@ -3,6 +3,8 @@ import type { Job } from '@/lib/jobs/schema';
 import { describeFence } from '@/lib/materials/catalog';
 import type { Prices } from '@/lib/materials/pricing';
 
+import { getParcelNumber } from '../permit/contacts';
+
 /** Everything that the sections print. */
 export type PacketContent = {
   job: Job;
@@ -22,7 +24,7 @@ export function describeWork({ plan, permit }: Job): string {
 }
 
 /** "Parcel 00-000-00-0000"; empty when the number is unknown. */
-export function describeParcel({ parcel, permit }: Job): string {
-  const parcelNumber = parcel?.parcelId ?? permit.parcelNumber.trim();
+export function describeParcel(job: Job): string {
+  const parcelNumber = getParcelNumber(job);
   return parcelNumber && `Parcel ${parcelNumber}`;
 }

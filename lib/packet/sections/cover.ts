@@ -137,9 +137,10 @@ function renderOffice(city: City | null): Html[] {
   const { name, address, phone, url } = city.permitOffice;
   return renderLines([
     html`<b>${city.name}, ${city.state}</b>${name && ` · ${name}`}`,
-    [address, phone].filter(Boolean).join(' · '),
+    address,
+    phone,
     url && html`<span class="small muted">${renderUrl(url)}</span>`,
-    `${describePermitRequirement(city)} ${city.permitNote ?? ''}`,
+    city.permitNote ?? describePermitRequirement(city),
   ]);
 }
 

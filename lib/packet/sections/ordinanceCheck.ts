@@ -81,8 +81,8 @@ export function renderOrdinanceCheck({ job }: PacketContent): Html {
   const body = html`${STYLE}
     <p><b>${city?.name}, ${city?.state}: ${summarizeVerdicts(checks)}</b></p>
     <p class="muted">
-      This compares the plan with the rules on file. “Check” means that it needs confirming. Rules
-      change, and only the city decides.
+      The plan against the rules on file. “Check” needs confirming. Rules change, and only the city
+      decides.
     </p>
     <div class="check check-values label" style="margin-top: 6pt">
       <p>Result</p>

@@ -1,0 +1,119 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { getJobFilePath } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import { addAttachment } from '@/lib/packet/packetEdits';
+import { PacketError } from '@/lib/packet/packetError';
+import {
+  formatFileSize,
+  MAX_PDF_MEGABYTES,
+  MAX_PDF_PAGE_COUNT,
+  readPickedPdf,
+} from '@/lib/packet/pdfFile';
+import type { Attachment } from '@/lib/packet/schema';
+import { useServices } from '@/lib/services/context';
+import { formatCount } from '@/lib/text/format';
+
+import { RemoveFileButton } from './RemoveFileButton';
+import { FailureNotice, useAction } from './useAction';
+
+const FAILURES = {
+  attach: {
+    title: 'Couldn’t attach the PDF',
+    message: 'The file couldn’t be opened, or this device is out of space.',
+  },
+};
+
+function AttachmentRow({
+  jobId,
+  attachment,
+}: {
+  jobId: string;
+  attachment: Attachment;
+}): ReactElement {
+  const { fileName, name, pageCount, sizeBytes } = attachment;
+  const isMissing = !useServices().files.hasFile(getJobFilePath(jobId, fileName));
+  return (
+    <ListRow
+      title={name}
+      icon={isMissing ? FileX : FileText}
+      isDestructive={isMissing}
+      detail={
+        isMissing
+          ? 'Missing from this device. Remove it and attach it again.'
+          : `${formatCount(pageCount, 'page')} · ${formatFileSize(sizeBytes)}`
+      }
+      trailing={
+        <RemoveFileButton
+          jobId={jobId}
+          fileName={fileName}
+          displayName={`“${name}”`}
+          message="It leaves this job. Your original file isn’t changed."
+        />
+      }
+    />
+  );
+}
+
+export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
+  const { files, pickers } = useServices();
+  const { pendingName, failure, runAction } = useAction(FAILURES);
+  const { attachments } = job.packet;
+
+  const attachPdf = async (): Promise<void> => {
+    const document = await pickers.pickPdf();
+    if (!document) return;
+    const result = await readPickedPdf(document);
+    if (result.status === 'refused') throw new PacketError(result.message);
+    await addAttachment(job.id, { ...result, name: document.name }, files);
+  };
+
+  const footer = (
+    <>
+      <FailureNotice failure={failure} />
+      <Button
+        label="Attach a PDF"
+        icon={Paperclip}
+        isBusy={pendingName === 'attach'}
+        onPress={() => runAction('attach', attachPdf)}
+      />
+      <Text variant="caption" color="textMuted" isCentered>
+        Up to {MAX_PDF_MEGABYTES} MB and {MAX_PDF_PAGE_COUNT} pages each
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Attachments" />} footer={footer}>
+      {attachments.length === 0 ? (
+        <EmptyState
+          icon={Paperclip}
+          title="No attachments yet"
+          message="Add your survey, a product sheet or a letter from your homeowners’ association."
+        />
+      ) : (
+        <Section title="At the end of the packet">
+          <ListCard>
+            {attachments.map((attachment) => (
+              <AttachmentRow key={attachment.id} jobId={job.id} attachment={attachment} />
+            ))}
+          </ListCard>
+          <Text variant="caption" color="textMuted">
+            Each page keeps its scale. The page number goes on a strip added below it.
+          </Text>
+        </Section>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Dialog } from '@/components/ui/Dialog';
+import { Field } from '@/components/ui/Field';
+import { Section } from '@/components/ui/Section';
+import { TextLink } from '@/components/ui/TextLink';
+import { showToast } from '@/components/ui/Toast';
+import type { Job } from '@/lib/jobs/schema';
+import { editLetter, getLetterText, MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
+import { updatePacket } from '@/lib/packet/packetEdits';
+import { formatCount, formatNumber } from '@/lib/text/format';
+
+const LIMIT_TEXT = formatCount(MAX_LETTER_LENGTH, 'character');
+
+export function LetterEditor({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
+  /** Text over the limit stays in the field, unsaved, until the user shortens or discards it. */
+  const [overlongText, setOverlongText] = useState<string>();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const text = overlongText ?? getLetterText(job);
+  const isOverlong = overlongText !== undefined;
+  usePreventRemove(isOverlong, ({ data }) => setBlockedAction(data.action));
+
+  const changeText = (nextText: string): void => {
+    const isWithinLimit = nextText.length <= MAX_LETTER_LENGTH;
+    setOverlongText(isWithinLimit ? undefined : nextText);
+    if (isWithinLimit) updatePacket(job.id, () => ({ editedLetter: editLetter(job, nextText) }));
+    // The error below so long a field may be off the screen.
+    else if (!isOverlong) showToast('The letter is too long to save');
+  };
+  const resetLetter = (): void => {
+    setIsConfirmingReset(false);
+    setOverlongText(undefined);
+    updatePacket(job.id, () => ({ editedLetter: null }));
+  };
+
+  const excessCount = formatNumber(text.length - MAX_LETTER_LENGTH, 0);
+  const isEdited = isOverlong || job.packet.editedLetter !== null;
+  return (
+    <Section
+      title="Your letter"
+      action={
+        isEdited && <TextLink label="Start over" onPress={() => setIsConfirmingReset(true)} />
+      }
+    >
+      <Field
+        label="Letter text"
+        isLabelHidden
+        multiline
+        scrollEnabled={false}
+        value={text}
+        onChangeText={changeText}
+        hint="Each copy adds a greeting, your name, a small plan and a place to sign."
+        error={
+          isOverlong ? `The limit is ${LIMIT_TEXT}. Remove ${excessCount} to save.` : undefined
+        }
+        style={styles.input}
+      />
+      {isConfirmingReset && (
+        <Dialog
+          title="Start the letter over?"
+          message="Your wording is replaced by a letter written from the plan."
+          confirmLabel="Replace my wording"
+          isDestructive
+          onConfirm={resetLetter}
+          onCancel={() => setIsConfirmingReset(false)}
+        />
+      )}
+      {blockedAction && (
+        <Dialog
+          title="Leave without your last changes?"
+          message={`The letter is over ${LIMIT_TEXT}. If you leave, it goes back to the last version that fit.`}
+          confirmLabel="Leave"
+          isDestructive
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onCancel={() => setBlockedAction(undefined)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 400, lineHeight: 23 } });

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+
+import { getJobHref } from '@/components/navigation/routes';
+import { PlanView } from '@/components/plot/PlanView';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import type { Job } from '@/lib/jobs/schema';
+import { listChecklistItems } from '@/lib/packet/checklist';
+import { listAvailableSections, listIncludedSections } from '@/lib/packet/sectionList';
+import { useServices } from '@/lib/services/context';
+
+import { Checklist } from './Checklist';
+import { PacketDetails } from './PacketDetails';
+import { SectionRow } from './SectionRow';
+
+export function PacketScreen({ job }: { job: Job }): ReactElement {
+  const checklistItems = listChecklistItems(job, useServices().files);
+  const isEmpty = listIncludedSections(job).length === 0;
+  const footer = (
+    <>
+      <Button
+        label="Build PDF"
+        icon={FileText}
+        isDisabled={isEmpty}
+        onPress={() => router.navigate(getJobHref(job.id, 'preview'))}
+      />
+      <Text variant="caption" color={isEmpty ? 'fail' : 'textMuted'} isCentered>
+        {isEmpty
+          ? 'The packet has no pages. Turn on a section.'
+          : 'Nothing is submitted for you. You take it to the city.'}
+      </Text>
+    </>
+  );
+  return (
+    <Screen header={<ScreenHeader title="Packet" />} aside={<PlanView job={job} />} footer={footer}>
+      {checklistItems.length > 0 ? (
+        <Checklist jobId={job.id} title="Before you file" items={checklistItems} />
+      ) : (
+        <Notice
+          tone="pass"
+          icon={CircleCheck}
+          title="Nothing missing that we can see"
+          message="The permit office may still ask for more."
+        />
+      )}
+      <Section title="In this packet">
+        <ListCard>
+          {listAvailableSections(job).map((sectionId) => (
+            <SectionRow key={sectionId} job={job} sectionId={sectionId} />
+          ))}
+        </ListCard>
+      </Section>
+      <PacketDetails job={job} />
+    </Screen>
+  );
+}

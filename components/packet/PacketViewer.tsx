@@ -1,0 +1,109 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import Printer from 'lucide-react-native/icons/printer';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { BuiltPacket } from '@/lib/packet/buildPacket';
+import { formatFileSize } from '@/lib/packet/pdfFile';
+import { useServices } from '@/lib/services/context';
+import { formatCount } from '@/lib/text/format';
+import { SPACING } from '@/lib/theme/tokens';
+
+import { Checklist } from './Checklist';
+import { FailureNotice, useAction } from './useAction';
+
+const FAILURES = {
+  print: {
+    title: 'Couldn’t print',
+    message:
+      'The print service didn’t accept the PDF. Try again, or share it and print from there.',
+  },
+  share: {
+    title: 'Couldn’t share',
+    message: 'The share sheet didn’t open. Try again, or print the PDF.',
+  },
+};
+
+export function PacketViewer({
+  jobId,
+  packet,
+}: {
+  jobId: string;
+  packet: BuiltPacket;
+}): ReactElement {
+  const { PdfViewer, files, printer, sharing } = useServices();
+  const [hasViewerFailed, setHasViewerFailed] = useState(false);
+  const { failure, runAction } = useAction(FAILURES);
+  const summary = `${formatCount(packet.pageCount, 'page')} · ${formatFileSize(packet.sizeBytes)}`;
+  useAnnouncement(`Your packet is ready. ${summary}`);
+
+  const footer = (
+    <>
+      <FailureNotice failure={failure} />
+      <Row gap="sm" isWrapping>
+        <Button
+          label="Print"
+          icon={Printer}
+          variant="secondary"
+          onPress={() => runAction('print', () => printer.printFile(packet.path))}
+          style={styles.action}
+        />
+        <Button
+          label="Share"
+          icon={Share}
+          onPress={() => runAction('share', () => sharing.sharePdf(packet.path))}
+          style={styles.action}
+        />
+      </Row>
+      <Text variant="caption" color="textMuted" isCentered>
+        Print at 100% to keep the plan to scale.
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Preview" />} footer={footer} isScrollable={false}>
+      <Row gap="md" isJustified style={styles.inset}>
+        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+          {packet.fileName}
+        </Text>
+        <Text variant="caption" color="textMuted" style={styles.summary}>
+          {summary}
+        </Text>
+      </Row>
+      {packet.warnings.length > 0 && (
+        <ScrollView style={styles.warnings} contentContainerStyle={styles.inset}>
+          <Checklist jobId={jobId} title="Left out of this PDF" items={packet.warnings} />
+        </ScrollView>
+      )}
+      {hasViewerFailed ? (
+        <ScrollView contentContainerStyle={styles.action}>
+          <EmptyState
+            icon={FileX}
+            title="Couldn’t show the pages"
+            message="The PDF is built. You can still share or print it."
+          />
+        </ScrollView>
+      ) : (
+        <Column isFlexible>
+          <PdfViewer uri={files.getUri(packet.path)} onError={() => setHasViewerFailed(true)} />
+        </Column>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  summary: { flexShrink: 0 },
+  warnings: { flexGrow: 0, maxHeight: '35%' },
+  action: { flexGrow: 1 },
+});

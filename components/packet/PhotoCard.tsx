@@ -1,0 +1,81 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { memo, type ReactElement } from 'react';
+import { Image } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Row } from '@/components/ui/Stack';
+import { getJobFilePath } from '@/lib/jobs/job';
+import { setPhotoCaption } from '@/lib/packet/packetEdits';
+import type { Photo } from '@/lib/packet/schema';
+import { useServices } from '@/lib/services/context';
+import { createStylesHook } from '@/lib/theme/hooks';
+import { RADIUS, SPACING } from '@/lib/theme/tokens';
+
+import { RemoveFileButton } from './RemoveFileButton';
+
+/** What fits beside the photo on its page. */
+const MAX_CAPTION_LENGTH = 300;
+
+type Props = { jobId: string; photo: Photo; photoNumber: number };
+
+export const PhotoCard = memo(function PhotoCard({
+  jobId,
+  photo,
+  photoNumber,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { files } = useServices();
+  const path = getJobFilePath(jobId, photo.fileName);
+  const isAtLimit = photo.caption.length >= MAX_CAPTION_LENGTH;
+  return (
+    <Card style={styles.card}>
+      {files.hasFile(path) ? (
+        <Image
+          alt={`Photo ${photoNumber}`}
+          source={{ uri: files.getUri(path) }}
+          resizeMode="contain"
+          style={styles.image}
+        />
+      ) : (
+        <Notice
+          tone="check"
+          icon={ImageOff}
+          title={`Photo ${photoNumber} is missing`}
+          message="Its file is no longer on this device, so the PDF leaves it out. Remove it and add it again."
+        />
+      )}
+      <Row gap="xs">
+        <Column isFlexible>
+          <Field
+            label={`Caption for photo ${photoNumber}`}
+            isLabelHidden
+            placeholder={`Caption for photo ${photoNumber}`}
+            value={photo.caption}
+            maxLength={MAX_CAPTION_LENGTH}
+            hint={isAtLimit ? `A caption holds ${MAX_CAPTION_LENGTH} characters.` : undefined}
+            returnKeyType="done"
+            onChangeText={(caption) => setPhotoCaption(jobId, photo.id, caption)}
+          />
+        </Column>
+        <RemoveFileButton
+          jobId={jobId}
+          fileName={photo.fileName}
+          displayName={`photo ${photoNumber}`}
+          message="The photo and its caption leave this job. Your photo library isn’t changed."
+        />
+      </Row>
+    </Card>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm, gap: SPACING.sm },
+  image: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));

@@ -1,0 +1,108 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PermissionNotice } from '@/components/ui/PermissionNotice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { Job } from '@/lib/jobs/schema';
+import { addPhoto, MAX_PHOTO_COUNT } from '@/lib/packet/packetEdits';
+import { PacketError } from '@/lib/packet/packetError';
+import { useServices } from '@/lib/services/context';
+import type { PermissionDenial, PhotoSource } from '@/lib/services/types';
+
+import { PhotoCard } from './PhotoCard';
+import { FailureNotice, useAction } from './useAction';
+
+const LIMIT_MESSAGE = `A job holds ${MAX_PHOTO_COUNT} photos. Remove one to add another.`;
+
+const SOURCE_BUTTONS = [
+  { source: 'library', label: 'Library', icon: Images, variant: 'secondary' },
+  { source: 'camera', label: 'Camera', icon: Camera, variant: 'primary' },
+] as const;
+
+const FAILURES = {
+  camera: {
+    title: 'Couldn’t add the photo',
+    message: 'The camera isn’t available, or this device is out of space.',
+  },
+  library: {
+    title: 'Couldn’t add every photo',
+    message: 'A picture couldn’t be read, or this device is out of space.',
+  },
+};
+
+const DENIALS = {
+  camera: {
+    title: 'Camera access is off',
+    message: 'Allow it to take a photo, or choose one from your library.',
+  },
+  library: {
+    title: 'Photo access is off',
+    message: 'Allow it to choose a photo, or take one with the camera.',
+  },
+};
+
+export function PhotosScreen({ job }: { job: Job }): ReactElement {
+  const { files, pickers } = useServices();
+  const { pendingName, failure, runAction } = useAction(FAILURES);
+  const [denial, setDenial] = useState<PermissionDenial & { source: PhotoSource }>();
+  const { photos } = job.packet;
+  const remainingCount = MAX_PHOTO_COUNT - photos.length;
+
+  const pickPhotos = async (source: PhotoSource): Promise<void> => {
+    setDenial(undefined);
+    const result = await pickers.pickPhotos(source, remainingCount);
+    if (result.status === 'denied') return setDenial({ ...result, source });
+    for (const bytes of result.photos.slice(0, remainingCount))
+      await addPhoto(job.id, bytes, files);
+    // Some Android pickers ignore the selection limit.
+    if (result.photos.length > remainingCount) throw new PacketError(LIMIT_MESSAGE);
+  };
+
+  const footer = (
+    <>
+      <FailureNotice failure={failure} />
+      {denial && <PermissionNotice {...DENIALS[denial.source]} canAskAgain={denial.canAskAgain} />}
+      <Row gap="sm" isWrapping>
+        {SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
+          <Button
+            key={source}
+            {...buttonProps}
+            isBusy={pendingName === source}
+            isDisabled={remainingCount <= 0 || (pendingName ?? source) !== source}
+            onPress={() => runAction(source, () => pickPhotos(source))}
+            style={styles.action}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" color="textMuted" isCentered>
+        {remainingCount > 0
+          ? `${photos.length} of ${MAX_PHOTO_COUNT} photos · Location data is removed`
+          : LIMIT_MESSAGE}
+      </Text>
+    </>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Photos" />} footer={footer}>
+      {photos.length === 0 && (
+        <EmptyState
+          icon={Camera}
+          title="No photos yet"
+          message="Show where the fence will go, the fence it replaces, or the style you have in mind."
+        />
+      )}
+      {photos.map((photo, index) => (
+        <PhotoCard key={photo.id} jobId={job.id} photo={photo} photoNumber={index + 1} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,45 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Stack';
+import type { Job } from '@/lib/jobs/schema';
+import {
+  dismissStaleFigures,
+  listStaleFigures,
+  replaceStaleFigures,
+} from '@/lib/packet/letter/letterText';
+import { updatePacket } from '@/lib/packet/packetEdits';
+
+export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
+  const figures = listStaleFigures(job);
+  if (figures.length === 0) return null;
+  const lines = figures.map(
+    ({ quotedText, currentText }) => `It says “${quotedText}”. The plan now has “${currentText}”.`,
+  );
+  return (
+    <Notice
+      tone="check"
+      icon={TriangleAlert}
+      title="Your letter is out of date"
+      message={lines.join('\n')}
+    >
+      <Row gap="xs" isWrapping>
+        {figures.some((figure) => figure.isReplaceable) && (
+          <Button
+            label="Update it"
+            isCompact
+            onPress={() => updatePacket(job.id, () => ({ editedLetter: replaceStaleFigures(job) }))}
+          />
+        )}
+        <Button
+          label="Keep my wording"
+          variant="plain"
+          isCompact
+          onPress={() => updatePacket(job.id, () => ({ editedLetter: dismissStaleFigures(job) }))}
+        />
+      </Row>
+    </Notice>
+  );
+}

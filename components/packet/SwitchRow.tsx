@@ -1,0 +1,49 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Column, Row } from '@/components/ui/Stack';
+import { Switch } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+type Props = {
+  title: string;
+  icon: LucideIcon;
+  detail?: string;
+  /** Named after `detail`. The whole row beside the switch is its touch target. */
+  action?: { label: string; onPress: () => void };
+  value: boolean;
+  onChange: (value: boolean) => void;
+};
+
+export function SwitchRow({ title, icon, detail, action, value, onChange }: Props): ReactElement {
+  return (
+    <Row gap="md">
+      <Column isFlexible>
+        {action ? (
+          <Touchable
+            aria-label={`${action.label} ${title}, ${detail}`}
+            onPress={() => action.onPress()}
+          >
+            <ListRow
+              title={title}
+              icon={icon}
+              detail={
+                <Text variant="caption" color="textMuted">
+                  {detail} ·{' '}
+                  <Text variant="captionStrong" color="primary">
+                    {action.label}
+                  </Text>
+                </Text>
+              }
+            />
+          </Touchable>
+        ) : (
+          <ListRow title={title} icon={icon} detail={detail} />
+        )}
+      </Column>
+      <Switch accessibilityLabel={title} value={value} onChange={onChange} />
+    </Row>
+  );
+}

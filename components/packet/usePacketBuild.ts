@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+
+import { PRICES } from '@/components/materials/pricePreference';
+import type { Job } from '@/lib/jobs/schema';
+import { buildPacket, type BuildStep, type BuiltPacket } from '@/lib/packet/buildPacket';
+import { PacketError } from '@/lib/packet/packetError';
+import { useServices } from '@/lib/services/context';
+import { getPreference } from '@/lib/storage/preferences';
+
+type BuildState =
+  | { status: 'building'; step: BuildStep }
+  | { status: 'built'; packet: BuiltPacket }
+  | { status: 'failed'; message: string; canRetry: boolean };
+
+const INITIAL_STATE: BuildState = { status: 'building', step: 'drawing' };
+
+const FAILURE_MESSAGES: Record<BuildStep, string> = {
+  drawing: 'A photo or another part of the packet couldn’t be read. Your plan is saved.',
+  printing: 'This device couldn’t lay out the pages. Your plan is saved.',
+  assembling: 'The pages couldn’t be joined into one PDF. If you attached a file, try without it.',
+  saving: 'The PDF couldn’t be saved. Free some space on this device, then try again.',
+};
+
+/** Builds the PDF of `job`, and again whenever `job` changes. Unmounting cancels the build. */
+export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () => void } {
+  const services = useServices();
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [latest, setLatest] = useState({ job, attemptIndex, state: INITIAL_STATE });
+
+  useEffect(() => {
+    let isCancelled = false;
+    let currentStep: BuildStep = 'drawing';
+    const publishState = (state: BuildState): void => {
+      if (!isCancelled) setLatest({ job, attemptIndex, state });
+    };
+    const onStep = async (step: BuildStep): Promise<void> => {
+      currentStep = step;
+      publishState({ status: 'building', step });
+      // Yields, so that the step is rendered before its work occupies the JavaScript thread.
+      await new Promise((resolve) => setTimeout(resolve));
+      if (isCancelled) throw new Error(`The build was cancelled before step "${step}".`);
+    };
+    buildPacket(job, services, { prices: getPreference(PRICES), date: new Date(), onStep }).then(
+      (packet) => publishState({ status: 'built', packet }),
+      (error: unknown) =>
+        publishState(
+          error instanceof PacketError
+            ? { status: 'failed', message: error.message, canRetry: false }
+            : { status: 'failed', message: FAILURE_MESSAGES[currentStep], canRetry: true },
+        ),
+    );
+    return () => {
+      isCancelled = true;
+    };
+  }, [job, attemptIndex, services]);
+
+  const isCurrent = latest.job === job && latest.attemptIndex === attemptIndex;
+  return {
+    build: isCurrent ? latest.state : INITIAL_STATE,
+    retryBuild: () => setAttemptIndex(attemptIndex + 1),
+  };
+}
