@@ -12,3 +12,14 @@ jest.mock('react-native-keyboard-controller', () =>
 require('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
 require('react-native-reanimated').setUpTests();
+
+function ignoreConsoleMessage(method, text) {
+  const log = console[method];
+  console[method] = (message, ...details) => {
+    if (!String(message).includes(text)) log(message, ...details);
+  };
+}
+
+// Under Jest, ReanimatedSwipeable is loaded precompiled and views have no native handle.
+ignoreConsoleMessage('error', 'Some of the callbacks in the gesture are worklets');
+ignoreConsoleMessage('warn', "Couldn't find the scrollable node handle id");

@@ -35,7 +35,11 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
-  useEffect(() => sheetRef.current?.present(), []);
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    sheet?.present();
+    return () => sheet?.dismiss();
+  }, []);
   useBackHandler(true, onClose);
 
   // onDismiss also follows an unmount, by which time the parent may have opened another sheet.

@@ -8,7 +8,10 @@ import { type UnreadableJob, writeJob } from './storage';
 export type PlanHistory = { undoStack: Plan[]; redoStack: Plan[] };
 
 type JobState = {
-  jobsById: Record<string, Job>;
+  /** Mutated in place, so that saving one job does not copy the others. Jobs are immutable. */
+  jobsById: Map<string, Job>;
+  /** Incremented after each change to `jobsById`. */
+  revision: number;
   unreadableJobs: UnreadableJob[];
   /** False while stored jobs are still being read. */
   isLoaded: boolean;
@@ -17,29 +20,37 @@ type JobState = {
 };
 
 export const useJobStore = create<JobState>(() => ({
-  jobsById: {},
+  jobsById: new Map(),
+  revision: 0,
   unreadableJobs: [],
   isLoaded: false,
   historyByJobId: {},
 }));
 
-function findJob({ jobsById }: JobState, jobId: string): Job | undefined {
-  // jobId can come from a link, so inherited keys such as "constructor" must not match.
-  return Object.hasOwn(jobsById, jobId) ? jobsById[jobId] : undefined;
+export function mutateJobs(mutate: (jobsById: Map<string, Job>) => void): void {
+  const { jobsById, revision } = useJobStore.getState();
+  mutate(jobsById);
+  useJobStore.setState({ revision: revision + 1 });
+}
+
+/** All loaded jobs, most recently edited first. */
+export function useSortedJobs(): Job[] {
+  const { jobsById } = useJobStore();
+  return [...jobsById.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
 }
 
 export function useJob(jobId: string): Job | undefined {
-  return useJobStore((state) => findJob(state, jobId));
+  return useJobStore((state) => state.jobsById.get(jobId));
 }
 
 export function getJob(jobId: string): Job | undefined {
-  return findJob(useJobStore.getState(), jobId);
+  return useJobStore.getState().jobsById.get(jobId);
 }
 
 /** Adds or replaces a job and writes it to storage. */
 export function saveJob(job: Job): void {
   writeJob(job);
-  useJobStore.setState((state) => ({ jobsById: { ...state.jobsById, [job.id]: job } }));
+  mutateJobs((jobsById) => jobsById.set(job.id, job));
 }
 
 /** Saves the fields that `getChanges` returns. For an undoable change to the plan use `editPlan`. */

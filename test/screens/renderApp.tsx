@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import type { Job } from '@/lib/jobs/schema';
-import { useJobStore } from '@/lib/jobs/store';
 import { ServicesContext } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 import { flushWrites } from '@/lib/storage/writeQueue';
 import { createFakeServices } from '@/test/fakes/services';
+import { resetJobStore } from '@/test/fixtures/resetJobStore';
 
 beforeEach(async () => {
   await flushWrites();
@@ -18,7 +18,7 @@ type Options = { url?: string; jobs?: Job[]; services?: Partial<Services> };
 /** Starts the app at `url` with `jobs` added to storage. Timers are fake from here on. */
 export async function renderApp({ url = '/', jobs = [], services: overrides }: Options = {}) {
   await AsyncStorage.multiSet(jobs.map((job) => [`job:${job.id}`, JSON.stringify(job)]));
-  useJobStore.setState(useJobStore.getInitialState());
+  resetJobStore();
   const services = createFakeServices(overrides);
   renderRouter('./app', {
     initialUrl: url,
