@@ -29,7 +29,10 @@ export const files: FileService = {
 
   async copyDirectory(sourcePath, destinationPath) {
     const source = getDirectory(sourcePath);
-    if (source.exists) await source.copy(getDirectory(destinationPath));
+    if (!source.exists) return;
+    const destination = getDirectory(destinationPath);
+    destination.create({ intermediates: true, idempotent: true });
+    for (const entry of source.list()) await entry.copy(destination);
   },
 
   async listNames(directoryPath) {

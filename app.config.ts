@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.cornerpost.mobile';
+const LIGHT_BACKGROUND = '#F6F4EE';
+const DARK_BACKGROUND = '#111613';
+const BRAND_GREEN = '#1E5B43';
+
+/** Android caps AsyncStorage at 6 MB by default, which a few hundred jobs would fill. */
+const ASYNC_STORAGE_SIZE_MB = 256;
+
+const withAsyncStorageSize: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ASYNC_STORAGE_SIZE_MB),
+    );
+    return gradleConfig;
+  });
+
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+const config: ExpoConfig = {
+  name: 'Cornerpost',
+  slug: 'cornerpost',
+  scheme: 'cornerpost',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-monochrome.png',
+      backgroundColor: BRAND_GREEN,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Cornerpost uses your location once, to fill in the address of your fence.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Cornerpost uses the camera to add photos of your yard to the packet.',
+        photosPermission: 'Cornerpost adds the photos you choose to the packet.',
+        microphonePermission: false,
+      },
+    ],
+    ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+  ],
+  extra: {
+    hasMapKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
+  },
+};
+
+export default withAsyncStorageSize(config);

@@ -1,0 +1,69 @@
+import { execFileSync } from 'node:child_process';
+
+import { EXPO_OFFLINE_ENVIRONMENT } from '@/dev/environment';
+import { getCity } from '@/test/fixtures/cities';
+import { createCoveredJob } from '@/test/fixtures/jobs';
+
+const output = execFileSync(
+  'node_modules/.bin/expo',
+  ['config', '--type', 'introspect', '--json'],
+  {
+    env: {
+      ...process.env,
+      ...EXPO_OFFLINE_ENVIRONMENT,
+      GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
+      GOOGLE_MAPS_ANDROID_API_KEY: '',
+    },
+  },
+);
+const config = JSON.parse(output.toString());
+const { ios, android } = config._internal.modResults;
+
+test('iOS asks only for the camera, photos and foreground location, each with its own explanation', () => {
+  // The development client adds the local network entry and removes it from release builds.
+  const descriptions = Object.entries(ios.infoPlist).filter(
+    ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
+  );
+
+  expect(Object.fromEntries(descriptions)).toEqual({
+    NSCameraUsageDescription: expect.stringMatching(/^Cornerpost uses the camera/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Cornerpost adds the photos/),
+    NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Cornerpost uses your location/),
+  });
+});
+
+test('iOS has no background mode', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test('Android asks for no microphone and no background location', () => {
+  const permissions = android.manifest.manifest['uses-permission']
+    .filter(({ $ }) => $['tools:node'] !== 'remove')
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+
+  // expo-image-picker needs the storage permissions to open the camera before Android 10.
+  expect(permissions.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'READ_EXTERNAL_STORAGE',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('a map key from the environment reaches only its own platform', () => {
+  expect(ios.infoPlist.GMSApiKey).toBe('ios-key');
+  expect(config.extra.hasMapKey).toEqual({ ios: true, android: false });
+});
+
+test('1,000 full jobs fit in the Android storage cap, with room for SQLite overhead', () => {
+  const { value } = android.gradleProperties.find(
+    ({ key }) => key === 'AsyncStorage_db_size_in_MB',
+  );
+  const jobSizeBytes = Buffer.byteLength(
+    JSON.stringify(createCoveredJob({ city: getCity('gp-woods-mi') })),
+  );
+
+  expect(1000 * jobSizeBytes * 2).toBeLessThan(Number(value) * 1024 * 1024);
+});
