@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import type { ApiError, FailureKind } from '@/lib/api/client';
+import type { City } from '@/lib/rules/citySchema';
+
+import { CityChooser } from './CityChooser';
+import { LookupMessage, useLookupFrame } from './LookupStep';
+
+const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: string }> = {
+  not_found: {
+    icon: SearchX,
+    title: 'Address not found',
+    message:
+      'Check the number, street, city and state. Some real homes are missing from the national address list. If yours is, choose your city to get its rules.',
+  },
+  timeout: {
+    icon: Hourglass,
+    title: 'The lookup is taking too long',
+    message: 'The public address service is slow at times. A second try often works.',
+  },
+  unreachable: {
+    icon: CloudOff,
+    title: 'The lookup isn’t answering',
+    message: 'It may be your connection, or the service may be down for a moment.',
+  },
+  refused: {
+    icon: CircleAlert,
+    title: 'Couldn’t look that up',
+    message: 'Check the address and try again.',
+  },
+};
+
+type Props = { error: ApiError; onRetry: () => void; onContinue: (city: City | null) => void };
+
+export function LookupFailure({ error, onRetry, onContinue }: Props): ReactElement {
+  const { onEditAddress } = useLookupFrame();
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
+  if (isChoosingCity)
+    return <CityChooser onChoose={onContinue} onBack={() => setIsChoosingCity(false)} />;
+
+  const { icon, title, message } = MESSAGES[error.kind];
+  const refusalMessage = error.kind === 'refused' ? error.userMessage : undefined;
+  return (
+    <LookupMessage icon={icon} title={title} message={refusalMessage ?? message}>
+      {error.kind === 'not_found' ? (
+        <Button label="Fix the address" onPress={onEditAddress} />
+      ) : (
+        <Button label="Retry" onPress={onRetry} />
+      )}
+      <Button label="Choose my city" variant="secondary" onPress={() => setIsChoosingCity(true)} />
+      <Button label="Continue in grid mode" variant="plain" onPress={() => onContinue(null)} />
+    </LookupMessage>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { useBackHandler } from '@/components/ui/useBackHandler';
+import type { LookupRequest } from '@/lib/api/types';
+import type { LookupOutcome } from '@/lib/jobs/applyLookup';
+
+import { AddressForm } from './AddressForm';
+import { LookupProgress } from './LookupProgress';
+import { LookupFrameContext } from './LookupStep';
+
+type Props = {
+  screenTitle: string;
+  initialAddress?: string;
+  /** Skips the address form. */
+  initialRequest?: LookupRequest;
+  onComplete: (outcome: LookupOutcome) => void;
+  /** Shown under the address form. */
+  children: ReactNode;
+};
+
+/** From a typed address to a `LookupOutcome`, for a new job and for a saved one. */
+export function LookupFlow({
+  screenTitle,
+  initialAddress = '',
+  initialRequest,
+  onComplete,
+  children,
+}: Props): ReactElement {
+  const [typedAddress, setTypedAddress] = useState(initialAddress);
+  const [request, setRequest] = useState(initialRequest);
+  const editAddress = (): void => setRequest(undefined);
+  useBackHandler(request !== undefined, editAddress);
+
+  if (request) {
+    return (
+      <LookupFrameContext
+        value={{ screenTitle, address: request.address, onEditAddress: editAddress }}
+      >
+        <LookupProgress
+          key={JSON.stringify(request)}
+          request={request}
+          onRequest={setRequest}
+          onComplete={onComplete}
+        />
+      </LookupFrameContext>
+    );
+  }
+  const submitAddress = (address: string): void => {
+    setTypedAddress(address);
+    setRequest({ address });
+  };
+  return (
+    <AddressForm screenTitle={screenTitle} initialAddress={typedAddress} onSubmit={submitAddress}>
+      {children}
+    </AddressForm>
+  );
+}

@@ -1,0 +1,59 @@
+import type { LucideIcon } from 'lucide-react-native';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
+
+import { ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { TextLink } from '@/components/ui/TextLink';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+
+type LookupFrame = { screenTitle: string; address: string; onEditAddress: () => void };
+
+/** What every step of one lookup shows around its own content. */
+export const LookupFrameContext = createContext<LookupFrame | null>(null);
+
+export function useLookupFrame(): LookupFrame {
+  const frame = useContext(LookupFrameContext);
+  if (!frame) throw new Error('useLookupFrame requires a LookupFrameContext provider.');
+  return frame;
+}
+
+/** A step of the lookup, under the address that is being looked up. */
+export function LookupStep({
+  footer,
+  children,
+}: {
+  footer?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const { screenTitle, address, onEditAddress } = useLookupFrame();
+  return (
+    <Screen header={<ScreenHeader title={screenTitle} onBack={onEditAddress} />} footer={footer}>
+      <ListCard>
+        <ListRow
+          icon={MapPin}
+          title={address}
+          trailing={
+            <TextLink label="Edit" accessibilityLabel="Edit the address" onPress={onEditAddress} />
+          }
+        />
+      </ListCard>
+      {children}
+    </Screen>
+  );
+}
+
+type MessageProps = { icon: LucideIcon; title: string; message: string; children: ReactNode };
+
+/** A step that explains a result. `children` are the ways to go on. */
+export function LookupMessage({ icon, title, message, children }: MessageProps): ReactElement {
+  useAnnouncement(title);
+  return (
+    <LookupStep footer={children}>
+      <EmptyState icon={icon} title={title} message={message} />
+    </LookupStep>
+  );
+}

@@ -1,0 +1,63 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { ParcelCandidate } from '@/lib/api/types';
+
+import { CandidateMap } from './CandidateMap';
+import { LookupStep } from './LookupStep';
+
+const TITLE = 'Which lot is yours?';
+
+type Props = {
+  candidates: ParcelCandidate[];
+  onChoose: (candidateId: string) => void;
+  onSkip: () => void;
+};
+
+export function LotChooser({ candidates, onChoose, onSkip }: Props): ReactElement {
+  const [selection, setSelection] = useState<ParcelCandidate | null>(null);
+  const selectionName = selection?.siteAddress ?? 'this lot';
+  useAnnouncement(selection ? `Selected ${selectionName}` : TITLE);
+  const footer = (
+    <>
+      <Button
+        label={`Use ${selectionName}`}
+        isDisabled={!selection}
+        onPress={() => selection && onChoose(selection.candidateId)}
+      />
+      <Button label="None of these, use the grid" variant="plain" onPress={onSkip} />
+    </>
+  );
+  return (
+    <LookupStep footer={footer}>
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          {TITLE}
+        </Text>
+        <Text color="textMuted">Tap it on the map or in the list. North is up.</Text>
+      </Column>
+      <CandidateMap candidates={candidates} selection={selection} onSelect={setSelection} />
+      <Section title="Nearby lots">
+        <ListCard>
+          {candidates.map((candidate) => (
+            <ListRow
+              key={candidate.candidateId}
+              icon={candidate === selection ? CircleCheck : Circle}
+              title={candidate.siteAddress ?? 'No address on file'}
+              trailing={null}
+              onPress={() => setSelection(candidate)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </LookupStep>
+  );
+}

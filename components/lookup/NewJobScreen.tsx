@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Landmark from 'lucide-react-native/icons/landmark';
+import { type ReactElement, useState } from 'react';
+
+import { getJobHref } from '@/components/navigation/routes';
+import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { applyLookup } from '@/lib/jobs/applyLookup';
+import { createJob } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import { saveJob } from '@/lib/jobs/store';
+
+import { LookupFlow } from './LookupFlow';
+
+function openJob(job: Job): void {
+  saveJob(job);
+  router.replace(getJobHref(job.id, 'plot'));
+}
+
+export function NewJobScreen(): ReactElement {
+  // One id for the life of the screen, so a double tap saves the same job twice.
+  const [job] = useState(createJob);
+  return (
+    <LookupFlow screenTitle="New job" onComplete={(outcome) => openJob(applyLookup(job, outcome))}>
+      <ListCard>
+        <ListRow
+          icon={Grid3x3}
+          title="Start without an address"
+          detail="Draw on a grid, and add it later"
+          onPress={() => openJob(job)}
+        />
+        <ListRow
+          icon={Landmark}
+          title="See the covered cities"
+          onPress={() => router.navigate({ pathname: '/sources', params: { view: 'cities' } })}
+        />
+      </ListCard>
+    </LookupFlow>
+  );
+}

@@ -1,0 +1,57 @@
+import type { Parcel } from '@/lib/api/types';
+import type { City } from '@/lib/rules/citySchema';
+import { EMPTY_SITE } from '@/lib/site/schema';
+
+import { movePlanToParcel } from './movePlan';
+import type { Job } from './schema';
+
+/** What the user accepted at the end of a lookup. A null city or parcel was not obtained. */
+export type LookupOutcome = {
+  addressText: string;
+  city: City | null;
+  parcel: Parcel | null;
+  /** The user said that none of the nearby lots is theirs. */
+  isLotRejected?: boolean;
+};
+
+function applyParcel(job: Job, parcel: Parcel): Job {
+  const { parcelId, siteAddress, sourceOfficeId, sourceOfficeName, credit, buildingCredit } =
+    parcel;
+  const fetchedAt = new Date().toISOString();
+  return {
+    ...job,
+    ...movePlanToParcel(job, parcel),
+    parcel: {
+      parcelId,
+      siteAddress,
+      sourceOfficeId,
+      sourceOfficeName,
+      credit,
+      buildingCredit,
+      fetchedAt,
+    },
+  };
+}
+
+function removeParcel(job: Job): Job {
+  if (!job.parcel) return job;
+  const structures = job.plan.site.structures.filter(({ source }) => source === 'user');
+  return {
+    ...job,
+    origin: null,
+    parcel: null,
+    plan: { ...job.plan, site: { ...EMPTY_SITE, structures } },
+  };
+}
+
+/**
+ * Returns `job` with the outcome's address, city and lot. The fence is always kept.
+ * A city or lot that was not obtained is kept for the same address and removed for another.
+ */
+export function applyLookup(job: Job, outcome: LookupOutcome): Job {
+  const { addressText, city, parcel, isLotRejected } = outcome;
+  const isSameAddress = addressText === job.addressText;
+  const updatedJob = { ...job, addressText, city: city ?? (isSameAddress ? job.city : null) };
+  if (parcel) return applyParcel(updatedJob, parcel);
+  return isSameAddress && !isLotRejected ? updatedJob : removeParcel(updatedJob);
+}

@@ -1,0 +1,61 @@
+import type { Parcel } from '@/lib/api/types';
+import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import { getDistance, type Point } from '@/lib/geometry/point';
+import { type Origin, projectToPlane, RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
+import { getDirection } from '@/lib/geometry/segment';
+import type { Lot, Structure } from '@/lib/site/schema';
+import { createId } from '@/lib/utils/createId';
+import { roundNumber } from '@/lib/utils/numbers';
+
+type Polygon = Parcel['polygon'];
+
+const STORED_DECIMAL_COUNT = 3;
+
+export function projectRing(origin: Origin, polygon: Polygon): Point[] {
+  return polygon.map(([lat, lon]) => {
+    const { x, y } = projectToPlane(origin, [lat, lon]);
+    return { x: roundNumber(x, STORED_DECIMAL_COUNT), y: roundNumber(y, STORED_DECIMAL_COUNT) };
+  });
+}
+
+export function getNorthUpOrigin(polygon: Polygon): Origin {
+  const center = getBoundsCenter(getBounds(polygon.map(([lat, lon]) => ({ x: lon, y: lat }))));
+  return { lat: center.y, lon: center.x, headingDeg: 0 };
+}
+
+/** Centers the plane on the lot, with the front at the bottom; with no front, squares it to the longest side. */
+export function getParcelOrigin({ polygon, lotLines }: Parcel): Origin {
+  const northUpOrigin = getNorthUpOrigin(polygon);
+  const ring = projectRing(northUpOrigin, polygon);
+  const frontLines = lotLines.filter(({ role }) => role === 'front');
+  const [longestChord] = (frontLines.length > 0 ? frontLines : lotLines)
+    .map(({ startIndex, endIndex }) => ({ start: ring[startIndex], end: ring[endIndex] }))
+    .sort((a, b) => getDistance(b.start, b.end) - getDistance(a.start, a.end));
+  const direction = getDirection(longestChord);
+  const angleDeg = Math.atan2(direction.y, direction.x) / RADIANS_PER_DEGREE;
+  const targetAngleDeg = frontLines.length > 0 ? 0 : 90;
+  return { ...northUpOrigin, headingDeg: (targetAngleDeg - angleDeg + 360) % 360 };
+}
+
+export function projectLot(origin: Origin, parcel: Parcel): Lot {
+  return {
+    source: 'recorded',
+    ring: projectRing(origin, parcel.polygon),
+    holes: parcel.holes.map((polygon) => projectRing(origin, polygon)),
+    otherParts: parcel.otherParts.map((polygon) => projectRing(origin, polygon)),
+    lotLines: parcel.lotLines,
+    neighbors: parcel.neighbors.map(({ siteAddress, polygon }) => ({
+      siteAddress,
+      ring: projectRing(origin, polygon),
+    })),
+  };
+}
+
+export function projectBuildings(origin: Origin, parcel: Parcel): Structure[] {
+  return parcel.buildings.map(({ kind, polygon }) => ({
+    id: createId(),
+    kind,
+    source: 'recorded',
+    ring: projectRing(origin, polygon),
+  }));
+}

@@ -1,0 +1,75 @@
+import { test } from '@playwright/test';
+
+import { openApp, tapButton } from '@/test/e2e/support/app';
+import { submitAddress } from '@/test/e2e/support/lookup';
+import { createCoveredJob } from '@/test/fixtures/jobs';
+
+import { captureScreen } from './captureScreen';
+
+const RESULTS = [
+  ['1 Uncovered Rd', 'lookup-uncovered', 'aren’t available here'],
+  ['1 Ambiguous Rd', 'lookup-choose-address', 'Which address is yours?'],
+  ['100 Sampel St', 'lookup-address-changed', 'Did you mean'],
+  ['1 Outage Rd', 'lookup-parcel-outage', 'The lot map isn’t answering'],
+];
+
+test('address form', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await openApp(page, '/new-job');
+  await captureScreen(page, 'lookup-form', 'Where is the fence going?');
+  await tapButton(page, 'Find my lot');
+  await tapButton(page, 'Use my location');
+  await captureScreen(page, 'lookup-location-denied', 'Location is off');
+  await context.setOffline(true);
+  await submitAddress(page, '100 Sample St, Grosse Pointe Park, MI');
+  await captureScreen(page, 'lookup-offline', 'You’re offline');
+});
+
+test('lookup results', async ({ page }) => {
+  await openApp(page, '/new-job');
+  for (const [address, name, visibleText] of RESULTS) {
+    await submitAddress(page, address);
+    await captureScreen(page, name, visibleText);
+    await tapButton(page, 'Edit the address');
+  }
+  await submitAddress(page, '150 Sample St, Duluth, MN');
+  await page
+    .getByRole('button', { name: /Sample St/ })
+    .first()
+    .tap();
+  await page.getByRole('button', { name: 'Edit the address' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'lookup-choose-lot', 'Which lot is yours?');
+});
+
+test('lookup failures', async ({ page }) => {
+  await openApp(page, '/new-job');
+  await submitAddress(page, '1 Delayed Rd');
+  await captureScreen(page, 'lookup-progress', 'Finding the lot');
+  await captureScreen(page, 'lookup-timeout', 'taking too long');
+  await tapButton(page, 'Edit the address');
+  await submitAddress(page, '1 Missing Rd');
+  await captureScreen(page, 'lookup-not-found', 'Address not found');
+  await tapButton(page, 'Choose my city');
+  await captureScreen(page, 'lookup-choose-city', 'Arizona');
+});
+
+test('a saved job', async ({ page }) => {
+  const job = createCoveredJob();
+  await openApp(page, `/jobs/${job.id}/lookup`, [job]);
+  await captureScreen(page, 'lookup-saved-job', 'Address and lot');
+  await submitAddress(page, '1 Uncovered Rd');
+  await tapButton(page, 'Continue in grid mode');
+  await captureScreen(page, 'lookup-remove-lot', 'Remove the saved lot');
+});
+
+test('Sources', async ({ page }) => {
+  await page.route('**/coverage', (route) => route.abort(), { times: 1 });
+  await openApp(page, '/sources');
+  await captureScreen(page, 'sources-error', 'Couldn’t load the list');
+  await tapButton(page, 'Retry');
+  await captureScreen(page, 'sources-offices', 'Arizona');
+  await page.getByRole('tab', { name: /cities/ }).tap();
+  await captureScreen(page, 'sources-cities', 'Goodyear');
+  await page.getByLabel('Search cities').fill('Atlantis');
+  await captureScreen(page, 'sources-no-match', 'No covered city matches');
+});
