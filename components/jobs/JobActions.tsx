@@ -1,0 +1,92 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { List } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { Field } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/Toast';
+import { getJobTitle } from '@/lib/jobs/job';
+import { deleteJob, duplicateJob } from '@/lib/jobs/lifecycle';
+import { updateJob, useJob } from '@/lib/jobs/store';
+import { useServices } from '@/lib/services/context';
+
+export type JobAction = { jobId: string; kind: 'menu' | 'rename' | 'delete' };
+
+type Props = { action: JobAction; onChange: (action: JobAction | null) => void };
+
+/** A job's menu, and the sheet or dialog that each item leads to. */
+export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactElement {
+  const { files } = useServices();
+  const job = useJob(jobId);
+  const close = (): void => onChange(null);
+
+  // A job that cannot be read can only be deleted.
+  if (!job || kind === 'delete') {
+    const confirmDeletion = (): void => {
+      close();
+      deleteJob(jobId, files).catch(() =>
+        showToast('The job’s files will be removed the next time Cornerpost opens.'),
+      );
+    };
+    return (
+      <Dialog
+        title={job ? `Delete “${getJobTitle(job)}”?` : 'Delete this job?'}
+        message="Its plan, photos and packet will be removed from this device. This can’t be undone."
+        confirmLabel="Delete job"
+        isDestructive
+        onConfirm={confirmDeletion}
+        onCancel={close}
+      />
+    );
+  }
+
+  if (kind === 'rename') {
+    return (
+      <Sheet title="Rename job" onClose={close}>
+        <Field
+          label="Job name"
+          defaultValue={job.name}
+          placeholder={getJobTitle({ ...job, name: '' })}
+          autoFocus
+          selectTextOnFocus
+          returnKeyType="done"
+          onChangeText={(name) => updateJob(jobId, () => ({ name }))}
+          onSubmitEditing={close}
+        />
+        <Button label="Done" onPress={close} />
+      </Sheet>
+    );
+  }
+
+  const copyJob = (): void => {
+    close();
+    duplicateJob(job, files).catch(() =>
+      showToast('Couldn’t copy the job’s files. Storage may be full.'),
+    );
+  };
+  return (
+    <Sheet title={getJobTitle(job)} onClose={close}>
+      <List>
+        <ListRow
+          icon={Pencil}
+          title="Rename"
+          trailing={null}
+          onPress={() => onChange({ jobId, kind: 'rename' })}
+        />
+        <ListRow icon={Copy} title="Duplicate" trailing={null} onPress={copyJob} />
+        <ListRow
+          icon={Trash}
+          title="Delete"
+          isDestructive
+          trailing={null}
+          onPress={() => onChange({ jobId, kind: 'delete' })}
+        />
+      </List>
+    </Sheet>
+  );
+}

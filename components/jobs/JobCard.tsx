@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getJobHref } from '@/components/navigation/routes';
+import { PlanThumbnail } from '@/components/plan/PlanThumbnail';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getJobTitle } from '@/lib/jobs/job';
+import type { Job } from '@/lib/jobs/schema';
+import { computeTotals } from '@/lib/plan/layout';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { formatShortDate } from '@/lib/text/dates';
+import { formatCount, formatLength, formatNumber } from '@/lib/text/format';
+import { createStylesHook } from '@/lib/theme/hooks';
+import { RADIUS, SPACING } from '@/lib/theme/tokens';
+
+/** Below this width, in text-scaled points, the thumbnail gives room to the text. */
+const MIN_REGULAR_WIDTH = 350;
+
+export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void }): ReactElement {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const title = getJobTitle(job);
+  const address = job.addressText || 'No address';
+  const date = formatShortDate(new Date(job.updatedAt), new Date());
+  const { lengthFt } = computeTotals(job.plan);
+  const coverageLabel = job.city ? 'Covered' : 'Grid';
+  const failCount = evaluateRules(job).filter(({ verdict }) => verdict === 'fail').length;
+  const failLabel = failCount > 0 ? formatCount(failCount, 'fail') : null;
+  return (
+    <View style={styles.card}>
+      <Touchable
+        aria-label={[title, address, formatLength(lengthFt), coverageLabel, failLabel, date]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() => router.navigate(getJobHref(job.id, 'plot'))}
+        style={styles.content}
+      >
+        <PlanThumbnail plan={job.plan} size={width / fontScale < MIN_REGULAR_WIDTH ? 64 : 88} />
+        <Column gap="sm" isFlexible style={styles.details}>
+          <Column>
+            <Row isWrapping isJustified style={styles.titleRow}>
+              <Text variant="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {date}
+              </Text>
+            </Row>
+            <Text variant="caption" color="textMuted" numberOfLines={Math.ceil(fontScale)}>
+              {address}
+            </Text>
+          </Column>
+          <Row gap="xs" isWrapping isJustified>
+            <Text variant="title" isTabular>
+              {formatNumber(lengthFt, 1)}
+              <Text variant="captionStrong" color="textMuted">
+                {' ft'}
+              </Text>
+            </Text>
+            <Row gap="xs" isWrapping style={styles.chips}>
+              <Chip
+                label={coverageLabel}
+                tone={job.city ? 'primary' : 'neutral'}
+                icon={job.city ? MapPin : Grid3x3}
+              />
+              {failLabel !== null && <Chip label={failLabel} tone="fail" />}
+            </Row>
+          </Row>
+        </Column>
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
+        color="textMuted"
+        accessibilityLabel={`Options for ${title}`}
+        onPress={onOpenMenu}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    flexGrow: 1,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  details: { justifyContent: 'space-between', paddingVertical: 2 },
+  titleRow: { columnGap: SPACING.sm, marginRight: SPACING.xl, marginBottom: 2 },
+  chips: { flexShrink: 1 },
+  menuButton: { position: 'absolute', top: 3, right: -2 },
+}));

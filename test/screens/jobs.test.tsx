@@ -1,0 +1,194 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from 'expo-router/testing-library';
+import { AppState, BackHandler } from 'react-native';
+
+import { createMemoryFiles } from '@/dev/memoryFiles';
+import { getJobFilePath } from '@/lib/jobs/job';
+import { DEFAULT_PACKET_INPUTS } from '@/lib/packet/schema';
+import * as dates from '@/lib/text/dates';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  readStoredJob,
+  renderApp,
+  restartApp,
+} from './renderApp';
+
+const SAVE_FAILURE_TITLE = 'Your latest changes aren’t saved yet';
+
+async function renameJob(title: string, name: string) {
+  await pressControl(`Options for ${title}`);
+  await pressControl('Rename');
+  await enterText('Job name', name);
+}
+
+/** Makes every write fail while `action` runs. */
+async function runWithFullStorage(action: () => Promise<void>) {
+  await jest
+    .mocked(AsyncStorage.setItem)
+    .withImplementation(() => Promise.reject(new Error('database or disk is full')), action);
+}
+
+describe('the job list', () => {
+  test('a fresh install shows the empty state and the New job button', async () => {
+    await renderApp();
+
+    expect(screen.getByText('No fence plans yet')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'New job' })).toBeOnTheScreen();
+  });
+
+  test('cards show name, address, length, coverage and date, newest first', async () => {
+    await renderApp({
+      jobs: [
+        createGridJob({ name: 'Dog run', updatedAt: '2020-12-18T12:00:00.000Z' }),
+        createCoveredJob({ name: 'Back yard', updatedAt: '2021-01-06T12:00:00.000Z' }),
+      ],
+    });
+
+    const [firstCard, secondCard] = screen.getAllByRole('button', { name: / ft, / });
+    expect(firstCard).toHaveAccessibleName(
+      'Back yard, 100 Sample St, Sampleton, MI 48230, 212.0 ft, Covered, Jan 6, 2021',
+    );
+    expect(secondCard).toHaveAccessibleName('Dog run, No address, 70.0 ft, Grid, Dec 18, 2020');
+  });
+
+  test('deleting a job with two photos removes its card and its files', async () => {
+    const photos = ['a.jpg', 'b.jpg'].map((fileName) => ({ id: fileName, fileName, caption: '' }));
+    const job = createGridJob({ name: 'Dog run', packet: { ...DEFAULT_PACKET_INPUTS, photos } });
+    const bytesByPath = new Map(
+      photos.map(({ fileName }) => [getJobFilePath(job.id, fileName), new Uint8Array(1)]),
+    );
+    await renderApp({ jobs: [job], services: { files: createMemoryFiles({ bytesByPath }) } });
+    await pressControl('Options for Dog run');
+    await pressControl('Delete');
+    expect(bytesByPath.size).toBe(2);
+
+    await pressControl('Delete job');
+
+    expect(screen.getByText('No fence plans yet')).toBeOnTheScreen();
+    expect(bytesByPath.size).toBe(0);
+  });
+
+  test('cancelling the confirmation keeps the job', async () => {
+    const job = createGridJob({ name: 'Dog run' });
+    await renderApp({ jobs: [job] });
+    await pressControl('Options for Dog run');
+    await pressControl('Delete');
+
+    await pressControl('Cancel');
+
+    expect(await readStoredJob(job.id)).toEqual(job);
+  });
+
+  test('a new name survives a restart', async () => {
+    await renderApp({ jobs: [createGridJob({ name: 'Dog run' })] });
+    await renameJob('Dog run', 'Garden');
+
+    await restartApp();
+
+    expect(screen.getByText('Garden')).toBeOnTheScreen();
+  });
+
+  test('Duplicate adds a copy', async () => {
+    await renderApp({ jobs: [createGridJob({ name: 'Dog run' })] });
+    await pressControl('Options for Dog run');
+
+    await pressControl('Duplicate');
+
+    expect(screen.getByText('Dog run copy')).toBeOnTheScreen();
+  });
+
+  test('a long list can be searched', async () => {
+    const otherJobs = Array.from({ length: 6 }, () => createGridJob());
+    await renderApp({ jobs: [...otherJobs, createGridJob({ name: 'Nguyễn yard' })] });
+
+    await enterText('Search jobs', 'nguyen');
+
+    expect(screen.getByRole('button', { name: / ft, / })).toHaveAccessibleName(/^Nguyễn yard/);
+  });
+
+  test('a corrupt job is reported beside the readable ones', async () => {
+    await AsyncStorage.setItem('job:corrupt', '{"schemaVersion":1,');
+
+    await renderApp({ jobs: [createGridJob({ name: 'Dog run' })] });
+
+    expect(screen.getByText('A saved job can’t be opened')).toBeOnTheScreen();
+    expect(screen.getByText('Dog run')).toBeOnTheScreen();
+  });
+});
+
+describe('full storage', () => {
+  test('a failed write is shown until a retry succeeds', async () => {
+    const job = createGridJob({ name: 'Dog run' });
+    await renderApp({ jobs: [job] });
+    await runWithFullStorage(() => renameJob('Dog run', 'Garden'));
+    expect(screen.getByText(SAVE_FAILURE_TITLE)).toBeOnTheScreen();
+
+    await advanceTime(5000);
+
+    expect(screen.queryByText(SAVE_FAILURE_TITLE)).toBeNull();
+    expect((await readStoredJob(job.id)).name).toBe('Garden');
+  });
+
+  test('going to the background retries a pending write at once', async () => {
+    const job = createGridJob({ name: 'Dog run' });
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    await renderApp({ jobs: [job] });
+    await runWithFullStorage(() => renameJob('Dog run', 'Garden'));
+
+    await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('background')));
+
+    expect((await readStoredJob(job.id)).name).toBe('Garden');
+  });
+});
+
+describe('navigation', () => {
+  test('an unknown route has a screen', async () => {
+    await renderApp({ url: '/no-such-route' });
+
+    expect(screen.getByText('This page isn’t here')).toBeOnTheScreen();
+  });
+
+  test.each(['missing', 'constructor'])('the unknown job id %p has a screen', async (jobId) => {
+    await renderApp({ url: `/jobs/${jobId}/lookup` });
+
+    expect(screen.getByText('This job isn’t here')).toBeOnTheScreen();
+  });
+
+  test('the back action closes an open sheet first', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderApp({ jobs: [createGridJob({ name: 'Dog run' })] });
+    await pressControl('Options for Dog run');
+
+    await act(async () => addListener.mock.lastCall?.[1]());
+    await advanceTime(1000);
+
+    expect(screen.queryByText('Duplicate')).toBeNull();
+  });
+
+  test('a render error keeps the jobs, and "Try again" shows them', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const formatDate = jest.spyOn(dates, 'formatShortDate').mockImplementation(() => {
+      throw new Error('Render failure');
+    });
+    await renderApp({ jobs: [createGridJob({ name: 'Dog run' })] });
+    formatDate.mockRestore();
+    logError.mockRestore();
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('Dog run')).toBeOnTheScreen();
+  });
+
+  test('About states that the app is independent and submits nothing', async () => {
+    await renderApp();
+
+    await pressControl('About Cornerpost');
+
+    expect(screen.getByText(/It represents no city, county or state/)).toBeOnTheScreen();
+    expect(screen.getByText('It submits nothing for you')).toBeOnTheScreen();
+  });
+});

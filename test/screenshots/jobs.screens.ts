@@ -1,0 +1,80 @@
+import { test } from '@playwright/test';
+
+import { openApp, tapButton } from '@/test/e2e/support/app';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { createBackYardPlan, createPlan, createSite } from '@/test/fixtures/plans';
+
+import { captureScreen } from './captureScreen';
+
+const getPastDate = (dayCount: number) =>
+  new Date(Date.now() - dayCount * 86_400_000).toISOString();
+
+const createSampleJobs = () => [
+  createCoveredJob({ name: 'Back yard', plan: createBackYardPlan({ heightFt: 8 }) }),
+  createCoveredJob({
+    name: 'Side yard, vinyl',
+    addressText: '12 Example Ave, Sampleton',
+    updatedAt: getPastDate(3),
+    plan: createPlan(
+      [
+        [2, 30],
+        [2, 118],
+        [58, 118],
+        [58, 97.5],
+      ],
+      { site: createSite() },
+    ),
+  }),
+  createGridJob({ name: 'Dog run', updatedAt: getPastDate(7) }),
+];
+
+test('empty list and About', async ({ page }) => {
+  await openApp(page);
+  await captureScreen(page, 'jobs-empty', 'No fence plans yet');
+  await tapButton(page, 'About Cornerpost');
+  await captureScreen(page, 'about', 'Version');
+  await page.getByText('Fence rules', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'about-credits', 'Data credits');
+});
+
+test('list and menu', async ({ page }) => {
+  await openApp(page, '/', createSampleJobs());
+  await captureScreen(page, 'jobs', 'Back yard');
+  await tapButton(page, 'Options for Back yard');
+  await captureScreen(page, 'jobs-menu', 'Duplicate');
+  await tapButton(page, 'Delete');
+  await captureScreen(page, 'jobs-delete', 'Delete job');
+  await tapButton(page, 'Cancel');
+  await tapButton(page, 'Options for Back yard');
+  await tapButton(page, 'Rename');
+  await captureScreen(page, 'jobs-rename', 'Rename job');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Storage is full.');
+    };
+  });
+  await page.getByRole('textbox', { name: 'Job name' }).fill('Garden');
+  await tapButton(page, 'Done');
+  await captureScreen(page, 'jobs-save-failed', 'aren’t saved yet');
+});
+
+test('long list with an unreadable job', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('job:corrupt', '{'));
+  const longNameJob = createGridJob({
+    name: 'The long side of the vegetable garden, behind the compost bins',
+  });
+  await openApp(page, '/', [...createSampleJobs(), ...createSampleJobs(), longNameJob]);
+  await captureScreen(page, 'jobs-long-list', 'can’t be opened');
+  await page.getByLabel('Search jobs').fill('pool');
+  await captureScreen(page, 'jobs-no-match', 'No jobs match');
+});
+
+test('unknown route and job, and a job without a fence', async ({ page }) => {
+  const job = createGridJob({ plan: createPlan([[0, 0]]) });
+  await openApp(page, '/no-such-route', [job]);
+  await captureScreen(page, 'unknown-route', 'This page isn’t here');
+  await page.goto('/jobs/missing/plot');
+  await captureScreen(page, 'unknown-job', 'This job isn’t here');
+  await page.goto(`/jobs/${job.id}/materials`);
+  await captureScreen(page, 'fence-required', 'Draw your fence first');
+});
