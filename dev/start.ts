@@ -1,0 +1,70 @@
+/** `npm run dev [-- --offline]`: starts the API, Expo for a phone, and the browser preview. */
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+
+import concurrently from 'concurrently';
+
+import {
+  EXPO_OFFLINE_ENVIRONMENT,
+  getPreviewEnvironment,
+  PYTHON_PATH,
+  SERVER_ENVIRONMENT,
+} from './environment';
+import { checkPrerequisites, prepareDatabase, runCommand } from './prerequisites';
+
+const PORTS = { api: 8000, phone: 8081, preview: 8082, pdf: 8083 };
+const LOOPBACK_ADDRESS = '127.0.0.1';
+
+/** The address at which a phone on the same network reaches this computer. */
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return (
+    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address ??
+    LOOPBACK_ADDRESS
+  );
+}
+
+const { offline: isOffline } = parseArgs({ options: { offline: { type: 'boolean' } } }).values;
+const host = isOffline ? LOOPBACK_ADDRESS : getLanAddress();
+const apiUrl = `http://${host}:${PORTS.api}`;
+
+checkPrerequisites();
+prepareDatabase();
+
+console.log(`
+Browser preview  http://localhost:${PORTS.preview}
+Phone            http://${host}:${PORTS.phone} (in a development build)
+API              ${apiUrl}
+
+Sample addresses:`);
+runCommand(PYTHON_PATH, ['dev/api_server.py', '--list-samples']);
+console.log(`Any other address ${isOffline ? 'is not found' : 'goes to the live services'}.\n`);
+
+const { result } = concurrently(
+  [
+    {
+      name: 'api',
+      command: `"${PYTHON_PATH}" dev/api_server.py --port ${PORTS.api} ${isOffline ? '--offline' : ''}`,
+      env: SERVER_ENVIRONMENT,
+    },
+    { name: 'pdf', command: `tsx dev/pdfServer.ts ${PORTS.pdf}` },
+    {
+      name: 'preview',
+      command: `expo start dev/preview --localhost --port ${PORTS.preview}`,
+      env: getPreviewEnvironment(PORTS),
+    },
+    {
+      name: 'phone',
+      command: `expo start ${isOffline ? '--localhost' : '--lan'} --port ${PORTS.phone}`,
+      env: {
+        ...(isOffline && EXPO_OFFLINE_ENVIRONMENT),
+        EXPO_OFFLINE: '1',
+        EXPO_PUBLIC_API_URL: apiUrl,
+      },
+      // Expo prints its QR code only when it has the terminal.
+      raw: true,
+    },
+  ],
+  { killOthersOn: ['failure', 'success'] },
+);
+result.catch(() => process.exit(1));
