@@ -21,10 +21,12 @@ def test_committed_openapi_file_is_current():
 
 
 @pytest.mark.parametrize("scheme", ["postgres", "postgresql"])
-def test_load_data_accepts_either_url_scheme(database_url, scheme):
+def test_load_data_accepts_either_url_scheme(database_url, coverage_data, scheme):
     url = database_url.replace("postgresql+psycopg", scheme)
 
-    assert run_command("load-data", database_url=url).stdout.startswith("Loaded 57 cities")
+    result = run_command("load-data", database_url=url)
+
+    assert result.stdout.startswith(f"Loaded {len(coverage_data.cities)} cities")
 
 
 @pytest.mark.parametrize("database_url", [None, "mysql://user:secret@database.test/cornerpost"])

@@ -18,6 +18,10 @@ class AddressNotFoundError(ApiError):
     message = "Address not found. Check the house number, street and city."
 
 
+class ConflictingCitiesError(AddressNotFoundError):
+    message = "Public records put this address in more than one city. Choose your city to go on."
+
+
 class CityNotFoundError(ApiError):
     status_code = 404
     code = "city_not_found"

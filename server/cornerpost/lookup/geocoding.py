@@ -3,11 +3,13 @@
 import asyncio
 import logging
 import re
+from collections import defaultdict
 
 import httpx2
 
 from cornerpost.api.errors import (
     AddressNotFoundError,
+    ConflictingCitiesError,
     GeocoderUnavailableError,
     LookupTimeoutError,
 )
@@ -30,11 +32,15 @@ def narrow_matches(typed_address: str, matches: list[AddressMatch]) -> list[Addr
     The app sends a chosen candidate back as `typed_address`, and the geocoder can answer it
     with the same list. Preferring the exact match ends that cycle.
     """
-    matches_by_key: dict[tuple[str, ...], AddressMatch] = {}
+    matches_by_key: dict[tuple[str, ...], list[AddressMatch]] = defaultdict(list)
     for match in matches:
-        matches_by_key.setdefault(get_comparison_key(format_address(match.matched_address)), match)
-    exact_match = matches_by_key.get(get_comparison_key(typed_address))
-    return [exact_match] if exact_match else list(matches_by_key.values())[:MAX_ADDRESS_CANDIDATES]
+        matches_by_key[get_comparison_key(format_address(match.matched_address))].append(match)
+    exact_matches = matches_by_key.get(get_comparison_key(typed_address))
+    groups = [exact_matches] if exact_matches else list(matches_by_key.values())
+    # Identical text in different places cannot be offered as a choice, and either may be wrong.
+    if len(groups) == 1 and len({match.place_geoid for match in groups[0]}) > 1:
+        raise ConflictingCitiesError
+    return [group[0] for group in groups[:MAX_ADDRESS_CANDIDATES]]
 
 
 async def find_address_matches(

@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+import ssl
 from collections.abc import Callable, Mapping
 from typing import TypeVar
 
@@ -50,7 +51,8 @@ async def fetch_body(
 ) -> bytes:
     try:
         response = await client.get(url, params=parameters)
-    except httpx2.HTTPError as error:
+    # httpx2 does not wrap a TLS error that occurs after the handshake.
+    except (httpx2.HTTPError, ssl.SSLError) as error:
         raise TransientUpstreamError(type(error).__name__) from None
     if not response.is_success:
         error_type = TransientUpstreamError if response.is_server_error else UpstreamError

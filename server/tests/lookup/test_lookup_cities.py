@@ -52,6 +52,18 @@ def test_covered_postal_city_outside_its_limits_is_uncovered(client, upstream, p
     assert (body["status"], body["cityId"], body["parcel"]) == ("uncovered", None, None)
 
 
+def test_identical_address_in_two_places_is_not_guessed(client, upstream):
+    match = build_city_match("100 SAMPLE ST", CITIES_BY_ID["gp-park-mi"])
+    other_match = build_city_match("100 SAMPLE ST", CITIES_BY_ID["gp-city-mi"])
+    other_match["matchedAddress"] = match["matchedAddress"]
+    upstream.handlers[GEOCODER] = respond_with(json=build_geocoder_body([match, other_match]))
+
+    response = post_lookup(client)
+
+    assert response.status_code == 404
+    assert "more than one city" in response.json()["message"]
+
+
 def test_county_without_layer_returns_city_without_parcel(client, upstream):
     kaufman_county_geoid = "48257"
     script_geocoder(upstream, "dallas-tx", county_geoids=[kaufman_county_geoid])

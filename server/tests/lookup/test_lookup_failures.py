@@ -11,6 +11,7 @@ from tests.support.upstream import (
     apply_to_unfiltered_queries,
     edit_fixture_body,
     post_lookup,
+    raise_tls_error,
     replace_fixture_text,
     reset_connection,
     respond_with,
@@ -26,6 +27,7 @@ COMMON_FAILURES = {
     "HTTP 403": respond_with(403),
     "HTTP 503": respond_with(503),
     "reset connection": reset_connection,
+    "TLS error": raise_tls_error,
 }
 GEOCODER_FAILURES = {
     **COMMON_FAILURES,

@@ -1,6 +1,7 @@
 """Scripted upstream behavior. A handler takes a request and a function that calls the fixture."""
 
 import asyncio
+import ssl
 from functools import partial
 
 import httpx2
@@ -92,6 +93,10 @@ def apply_to_unfiltered_queries(handler):
 
 async def reset_connection(request, call_fixture):
     raise httpx2.ReadError(f"Connection reset while reading {request.url}")
+
+
+async def raise_tls_error(request, call_fixture):
+    raise ssl.SSLError("decryption failed or bad record mac")
 
 
 async def block_forever(request, call_fixture):
