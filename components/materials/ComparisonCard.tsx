@@ -67,7 +67,7 @@ export function ComparisonCard({ comparison, isSelected, onSelect }: Props): Rea
       </Row>
       <Row gap="sm" isWrapping>
         {listFigures(comparison).map(({ label, value, minWidth }) => (
-          <Column key={label} style={[styles.figure, { minWidth: minWidth * fontScale }]}>
+          <Column key={label} style={[styles.figure, { width: minWidth * fontScale }]}>
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
@@ -89,11 +89,18 @@ export function ComparisonCard({ comparison, isSelected, onSelect }: Props): Rea
       )}
       {ruleChecks.length > 0 && (
         <Column gap="sm" style={styles.divided}>
-          {ruleChecks.map(({ id, verdict, title }) => (
-            <Row key={id} gap="sm">
-              <VerdictChip verdict={verdict} />
-              <Text variant="captionStrong">{title}</Text>
-            </Row>
+          {ruleChecks.map(({ id, verdict, title, reason }) => (
+            <Column key={id} gap="xs">
+              <Row gap="sm" isWrapping>
+                <VerdictChip verdict={verdict} />
+                <Text variant="captionStrong">{title}</Text>
+              </Row>
+              {reason !== '' && (
+                <Text variant="caption" color="textMuted">
+                  {reason}
+                </Text>
+              )}
+            </Column>
           ))}
         </Column>
       )}

@@ -37,7 +37,7 @@ export function ComparisonList({ job, prices, summaryText }: Props): ReactElemen
         })}
       </Column>
       <Text variant="caption" color="textMuted" isCentered>
-        {rulesText} To price a material, choose it and open Prices on its list.
+        {rulesText}
       </Text>
     </>
   );

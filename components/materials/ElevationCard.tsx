@@ -95,7 +95,7 @@ export function ElevationCard({
 
 const useStyles = createStylesHook((colors) => ({
   card: { gap: 0, paddingTop: SPACING.xs },
-  tabs: { marginHorizontal: -SPACING.lg },
+  tabs: { marginHorizontal: -SPACING.lg, marginBottom: SPACING.xs },
   tabsContent: { paddingHorizontal: SPACING.md },
   tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.sm },
   pill: { paddingHorizontal: SPACING.md, paddingVertical: 5, borderRadius: RADIUS.pill },

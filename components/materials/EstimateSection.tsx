@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { describeLabor } from '@/lib/materials/listText';
 import { describeEstimate, type Estimate } from '@/lib/materials/pricing';
-import { formatDollars } from '@/lib/text/format';
+import { formatNumber } from '@/lib/text/format';
 import { SPACING } from '@/lib/theme/tokens';
 
 type AmountProps = { label: string; note?: string; amount: number; isTotal?: boolean };
@@ -27,7 +27,7 @@ function AmountRow({ label, note, amount, isTotal }: AmountProps): ReactElement 
         )}
       </Column>
       <Text variant={isTotal ? 'title' : 'item'} isTabular>
-        {formatDollars(amount)}
+        ${formatNumber(amount, 2)}
       </Text>
     </Row>
   );

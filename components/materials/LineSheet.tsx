@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
@@ -28,23 +27,16 @@ export function LineSheet({ jobId, line, prices, onClose }: Props): ReactElement
     label: 'Price each',
     hint: 'Kept for all your jobs',
   });
+  const resetAction = {
+    label: `Reset to ${computedText}`,
+    onPress: () => saveQuantity(jobId, line, line.computedQuantity),
+  };
   return (
     <NumberFormSheet
       title={line.name}
       fields={[quantityField, priceField].map((field) => ({ ...field, isHalfWidth: true }))}
       onClose={onClose}
-      actions={
-        line.override && (
-          <Button
-            label={`Reset to ${computedText}`}
-            variant="plain"
-            onPress={() => {
-              saveQuantity(jobId, line, line.computedQuantity);
-              onClose();
-            }}
-          />
-        )
-      }
+      secondaryAction={line.override ? resetAction : undefined}
     >
       <Text color="textMuted">{line.detail}</Text>
       {isOverrideStale(line) && (

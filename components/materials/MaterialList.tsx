@@ -16,17 +16,15 @@ import { ElevationCard } from './ElevationCard';
 import { EstimateSection } from './EstimateSection';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
-import { PricesSheet } from './PricesSheet';
 import { SettingsSheet } from './SettingsSheet';
 import { saveQuantity } from './takeoffActions';
 
-type Props = { job: Job; takeoff: Takeoff; prices: Prices };
-type OpenSheet = { kind: 'settings' | 'prices' } | { kind: 'line'; lineId: string };
+type Props = { job: Job; takeoff: Takeoff; prices: Prices; onEditPrices: () => void };
+type OpenSheet = { kind: 'settings' } | { kind: 'line'; lineId: string };
 
-export function MaterialList({ job, takeoff, prices }: Props): ReactElement {
+export function MaterialList({ job, takeoff, prices, onEditPrices }: Props): ReactElement {
   const [sheet, setSheet] = useState<OpenSheet>();
   const closeSheet = (): void => setSheet(undefined);
-  const openPrices = (): void => setSheet({ kind: 'prices' });
   const estimate = priceTakeoff(takeoff, prices);
   const editedLine = sheet?.kind === 'line' && takeoff.lines.find(({ id }) => id === sheet.lineId);
   return (
@@ -46,7 +44,7 @@ export function MaterialList({ job, takeoff, prices }: Props): ReactElement {
           icon={Tag}
           variant="secondary"
           isCompact
-          onPress={openPrices}
+          onPress={onEditPrices}
           style={styles.button}
         />
       </Row>
@@ -65,15 +63,12 @@ export function MaterialList({ job, takeoff, prices }: Props): ReactElement {
           </ListCard>
         </Section>
       ))}
-      <EstimateSection estimate={estimate} onEditPrices={openPrices} />
+      <EstimateSection estimate={estimate} onEditPrices={onEditPrices} />
       <Text variant="caption" color="textMuted" isCentered>
-        Quantities assume level ground. Measure on site before you order.
+        Assumes level ground. Measure before you order.
       </Text>
 
       {sheet?.kind === 'settings' && <SettingsSheet job={job} onClose={closeSheet} />}
-      {sheet?.kind === 'prices' && (
-        <PricesSheet takeoff={takeoff} prices={prices} onClose={closeSheet} />
-      )}
       {editedLine && (
         <LineSheet jobId={job.id} line={editedLine} prices={prices} onClose={closeSheet} />
       )}

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 
 import type { NumberField } from './numberField';
@@ -17,12 +18,14 @@ type Props = {
   fields: NumberField[];
   /** Shown above the fields. */
   children?: ReactNode;
-  /** Shown below the Save button. */
-  actions?: ReactNode;
+  /** A second button. Its `onPress` runs after the valid fields are saved. */
+  secondaryAction?: { label: string; onPress: () => void };
   onClose: () => void;
 };
 
 const MIN_FIELD_WIDTH = 130;
+/** In a longer form an invalid field can be off screen, so it is named beside Save. */
+const MAX_SHORT_FORM_FIELD_COUNT = 2;
 
 function getFieldName(index: number): string {
   return `field${index}`;
@@ -40,15 +43,15 @@ export function NumberFormSheet({
   title,
   fields,
   children,
-  actions,
+  secondaryAction,
   onClose,
 }: Props): ReactElement {
   const halfWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit } = useForm({
     defaultValues: mapFields(fields, ({ initialText }) => initialText),
     resolver: zodResolver(z.object(mapFields(fields, ({ schema }) => schema))),
-    mode: 'onTouched',
   });
+  const invalidField = fields.find((_, index) => getFieldName(index) in formState.errors);
 
   const saveAndClose = (): void => {
     fields.forEach((field, index) => {
@@ -78,9 +81,23 @@ export function NumberFormSheet({
           </View>
         ))}
       </Row>
+      {invalidField && fields.length > MAX_SHORT_FORM_FIELD_COUNT && (
+        <Text variant="captionStrong" color="fail" isCentered>
+          Check “{invalidField.props.label}” above.
+        </Text>
+      )}
       <Column gap="xs">
         <Button label="Save" onPress={handleSubmit(saveAndClose)} />
-        {actions}
+        {secondaryAction && (
+          <Button
+            label={secondaryAction.label}
+            variant="plain"
+            onPress={() => {
+              saveAndClose();
+              secondaryAction.onPress();
+            }}
+          />
+        )}
       </Column>
     </Sheet>
   );

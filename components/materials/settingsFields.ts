@@ -1,5 +1,5 @@
 import type { Job } from '@/lib/jobs/schema';
-import { getPicketLayout, listFenceHeights } from '@/lib/materials/catalog';
+import { getMaterial, getPicketLayout, listFenceHeights } from '@/lib/materials/catalog';
 import {
   holeDiameterFieldSchema,
   picketGapFieldSchema,
@@ -33,7 +33,7 @@ function listFootingFields({ id, plan, takeoffInputs }: Job): NumberField[] {
         label: 'Hole width',
         placeholder: `Auto (${defaultPost.holeDiameterIn})`,
         suffix: 'in',
-        hint: 'At least twice the post’s width is used',
+        hint: 'Never less than twice the post’s width',
       },
       initialText: String(takeoffInputs.holeDiameterIn ?? ''),
       schema: holeDiameterFieldSchema,
@@ -68,21 +68,22 @@ function listPicketFields({ id, plan: { materialId }, takeoffInputs }: Job): Num
   ];
 }
 
-function listWasteFields({ id, takeoffInputs }: Job): NumberField<number>[] {
-  return [
-    {
-      props: { label: 'Spare parts', suffix: '%', hint: 'Pickets and fasteners' },
-      initialText: String(takeoffInputs.wastePercent),
-      schema: wasteFieldSchema,
-      onSave: (wastePercent) => updateTakeoffInputs(id, () => ({ wastePercent })),
-    },
-    {
-      props: { label: 'Spare concrete', suffix: '%', hint: 'For uneven holes' },
-      initialText: String(takeoffInputs.concreteWastePercent),
-      schema: wasteFieldSchema,
-      onSave: (concreteWastePercent) => updateTakeoffInputs(id, () => ({ concreteWastePercent })),
-    },
-  ];
+function listWasteFields({ id, plan, takeoffInputs }: Job): NumberField<number>[] {
+  const partsField: NumberField<number> = {
+    props: { label: 'Spare parts', suffix: '%', hint: 'Pickets and fasteners' },
+    initialText: String(takeoffInputs.wastePercent),
+    schema: wasteFieldSchema,
+    onSave: (wastePercent) => updateTakeoffInputs(id, () => ({ wastePercent })),
+  };
+  const concreteField: NumberField<number> = {
+    props: { label: 'Spare concrete', suffix: '%', hint: 'For uneven holes' },
+    initialText: String(takeoffInputs.concreteWastePercent),
+    schema: wasteFieldSchema,
+    onSave: (concreteWastePercent) => updateTakeoffInputs(id, () => ({ concreteWastePercent })),
+  };
+  return getMaterial(plan.materialId).hasRoutedPosts
+    ? [concreteField]
+    : [partsField, concreteField];
 }
 
 export function listSettingsFields(job: Job): NumberField[] {

@@ -15,6 +15,8 @@ export type Material = {
   isPanel: boolean;
   /** One face shows the rails, so a finished-side rule matters. */
   hasFinishedSide: boolean;
+  /** Rails slot into holes in the posts, without fasteners, so each role has its own post. */
+  hasRoutedPosts?: boolean;
   /** Present for a fence that is built picket by picket. */
   picketLayout?: PicketLayout;
   /** The fence heights that stores carry. Absent when the parts are cut to any height. */
@@ -60,6 +62,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     defaultSpacingFt: 8,
     isPanel: true,
     hasFinishedSide: false,
+    hasRoutedPosts: true,
     stockHeightsFt: [3, 4, 5, 6],
   },
   aluminum: {
@@ -70,6 +73,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     defaultSpacingFt: 6,
     isPanel: true,
     hasFinishedSide: false,
+    hasRoutedPosts: true,
     stockHeightsFt: [3, 4, 4.5, 5, 6],
   },
   chain_link: {
@@ -90,6 +94,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     defaultSpacingFt: 10,
     isPanel: false,
     hasFinishedSide: false,
+    hasRoutedPosts: true,
     stockHeightsFt: [3, 4],
   },
 };

@@ -151,6 +151,16 @@ describe('Compare', () => {
     expectQuantity('Panels, 6 ft high × 6 ft', 12);
   });
 
+  test('prices the chosen material', async () => {
+    await openMaterials();
+    await pressControl('Compare', 'tab');
+    await pressControl(/^Vinyl/, 'radio');
+    await pressControl('Prices for vinyl');
+    await enterText('Panels, 6 ft high × 8 ft', '100');
+    await pressControl('Save');
+    expect(screen.getByLabelText(/Partial total/)).toHaveTextContent(/^Vinyl.*\$900$/);
+  });
+
   test('names the rule that a material would fail', async () => {
     const rules = [createRule({ category: 'material', prohibitedMaterials: ['chain_link'] })];
     await openMaterials(createCoveredJob({ city: createCity({ rules }) }));

@@ -52,12 +52,12 @@ test('list, sheets and comparison', async ({ page }) => {
   await tapButton(page, 'Close');
 
   await tapButton(page, 'Prices');
+  await captureScreen(page, 'materials-prices', 'Fill in the ones you know');
   await fillField(page, 'Labor', '14');
   await fillField(page, /^4×4/, '18.48');
   await fillField(page, /^Concrete/, '6.35');
-  await captureScreen(page, 'materials-prices', 'Your prices');
   await tapButton(page, 'Save');
-  await captureSection(page, 'materials-priced', 'Concrete, 80 lb bags');
+  await captureSection(page, 'materials-priced', 'Rails and pickets');
   await captureSection(page, 'materials-total', 'Cost');
   await tapTab(page, 'Compare');
   await captureScreen(page, 'materials-compare-priced', 'Wood picket');

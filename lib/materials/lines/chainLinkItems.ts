@@ -99,7 +99,7 @@ export function listChainLinkItems(context: TakeoffContext): Item[] {
     name: 'Tie wires',
     packSize: 100,
     count: countTies(context),
-    rate: `${RAIL_TIE_INTERVAL_IN} in on rails, ${POST_TIE_INTERVAL_IN} in on posts`,
+    rate: `Every ${RAIL_TIE_INTERVAL_IN} in on rails, ${POST_TIE_INTERVAL_IN} in on posts`,
   };
   return [
     ...model.heightGroups.flatMap((group) => listFabricItems(context, group)),

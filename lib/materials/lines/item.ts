@@ -63,7 +63,7 @@ export function addWaste(count: number, { wastePercent }: TakeoffInputs): number
 }
 
 export function describeWaste({ wastePercent }: TakeoffInputs): string {
-  return wastePercent > 0 ? `, plus ${wastePercent}% spare` : '';
+  return wastePercent > 0 ? ` + ${wastePercent}% spare` : '';
 }
 
 /** Prefixes `detail` with `heightFt` when the fence has more than one height. */
@@ -80,7 +80,7 @@ export function createFastenerItem(fastener: Fastener, inputs: TakeoffInputs): I
     kind: 'hardware',
     productId: createProductId(id, packSize),
     name: `${name}, packs of ${packSize}`,
-    detail: `${formatNumber(count, 0)} at ${rate}${describeWaste(inputs)}`,
+    detail: `${rate} = ${formatNumber(count, 0)}${describeWaste(inputs)}`,
     quantity: roundUpCount(addWaste(count, inputs) / packSize),
   };
 }

@@ -35,7 +35,7 @@ function createPanelItem({ plan, material }: TakeoffContext, group: HeightGroup)
   const widthFt = plan.postSpacingFt;
   const quantity = sumNumbers(spansBySegment.map((spans) => cutPanels(spans, widthFt).length));
   const exactCount = roundNumber(lengthFt / widthFt, 2);
-  const note = quantity > roundUpCount(exactCount) ? ', plus cutting waste' : '';
+  const note = quantity > roundUpCount(exactCount) ? ' + offcuts' : '';
   return {
     kind: 'panel',
     productId: createProductId(material.id, 'panel', heightFt, widthFt),

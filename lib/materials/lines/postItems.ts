@@ -26,7 +26,7 @@ const ROLE_LABELS: Record<PostRole, string> = {
 };
 
 const ROLE_RATES: Record<PostRole, string> = {
-  line: '1 between sections',
+  line: '1 between each two sections',
   corner: '1 at each corner',
   junction: '1 where fences meet',
   transition: '1 at each change',
@@ -46,13 +46,14 @@ function listPlainPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): I
   return groupValues(posts, (set) => `${set.heightFt}:${set.specification.widthIn}`).map((sets) => {
     const [{ role, heightFt, specification }] = sets;
     const { sizeText, widthIn, lengthFt, isSpecialOrder } = specification;
+    const detail = isChainLink && role === 'line' ? ROLE_RATES.line : describeRoles(sets);
     const pipeName = `${role === 'line' ? 'Line' : 'Terminal'} posts, ${sizeText} ×`;
     return {
       kind: 'post',
       productId: createProductId(isChainLink ? 'pipe_post' : 'wood_post', widthIn, lengthFt),
       heightFt,
       name: `${isChainLink ? pipeName : `${sizeText} posts,`} ${formatFeet(lengthFt)}`,
-      detail: prefixHeight(context, heightFt, describeRoles(sets)),
+      detail: prefixHeight(context, heightFt, detail),
       quantity: countPosts(sets),
       isSpecialOrder,
     };
@@ -121,9 +122,6 @@ export function listPostItems(context: TakeoffContext): Item[] {
     ...set,
     specification: getPostSpecification(plan, inputs, set.heightFt, set.role),
   }));
-  const isRouted = ['vinyl', 'aluminum', 'split_rail'].includes(material.id);
-  return [
-    ...(isRouted ? listRoutedPostItems(context, posts) : listPlainPostItems(context, posts)),
-    createConcreteItem(context, posts),
-  ];
+  const listItems = material.hasRoutedPosts ? listRoutedPostItems : listPlainPostItems;
+  return [...listItems(context, posts), createConcreteItem(context, posts)];
 }

@@ -79,7 +79,7 @@ test('three 5 ft spans take three 8 ft panels, although two would cover their le
   const takeoff = calculateForMaterial(createStraightPlan(23, { gates }), 'vinyl');
   expect(findLine(takeoff, 'Panels')).toMatchObject({
     quantity: 3,
-    detail: '15.0 ft ÷ 8 ft = 1.88 needed, plus cutting waste',
+    detail: '15.0 ft ÷ 8 ft = 1.88 needed + offcuts',
   });
 });
 
