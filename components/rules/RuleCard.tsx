@@ -33,6 +33,11 @@ function LabeledValue({ label, value, isFailing }: ValueProps): ReactElement {
   );
 }
 
+/** Keeps a number on the same line as its unit. */
+function joinUnits(text: string): string {
+  return text.replace(/(\d) (?=ft\b|inch)/g, '$1\u00A0');
+}
+
 function formatCitation({ section, ruleText, sourceDate }: RuleCheck): string {
   const citation = [section, ruleText].filter(Boolean).join(' · ');
   return sourceDate ? `${citation} Source dated ${sourceDate}.` : citation;
@@ -69,10 +74,10 @@ export function RuleCard({ job, city, check }: Props): ReactElement {
             {link}
           </Row>
         )}
-        {reason !== '' && <Text variant="caption">{reason}</Text>}
+        {reason !== '' && <Text variant="caption">{joinUnits(reason)}</Text>}
         {check.ruleText !== null && (
           <Text variant="caption" color={hasValues ? 'textMuted' : 'text'}>
-            {formatCitation(check)}
+            {joinUnits(formatCitation(check))}
           </Text>
         )}
         {!hasValues && <Row>{link}</Row>}

@@ -57,9 +57,7 @@ function CityHeading({ city, summary }: { city: City; summary: string }): ReactE
 function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
   const checks = useStableOrder(evaluateRules(job));
   const highlights = checks.flatMap((check) => (check.verdict === 'fail' ? check.highlights : []));
-  const hasLimits =
-    city.rules.some((rule) => rule.unit === 'ft' && rule.limitValue !== null) ||
-    checks.some((check) => check.isUserLimit);
+  const hasLimitsOnFile = city.rules.some((rule) => rule.unit === 'ft' && rule.limitValue !== null);
   return (
     <Screen
       header={<ScreenHeader title="Rules" />}
@@ -67,12 +65,12 @@ function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
     >
       <CityHeading city={city} summary={summarizeVerdicts(checks)} />
       <PermitCard city={city} />
-      {!hasLimits && (
+      {!hasLimitsOnFile && (
         <Notice
           tone="primary"
           icon={Phone}
           title="Get the limits from the city"
-          message="They aren’t on file yet. Ask the office about each row below and enter its answers, and your plan is checked against them."
+          message="None are on file yet. Ask the office and enter its answers below to check your plan against them."
         />
       )}
       {checks.map((check) => (

@@ -5,6 +5,7 @@ export const UNCHECKED_ITEMS = [
   'HOA rules and deed restrictions',
   'Easements that aren’t marked on your plan, recorded or not',
   'Slope and retaining walls, which change how height is measured',
+  'A required front yard that reaches past the front of your house',
   'Historic districts, floodplains, waterfronts and special zoning',
   'Where your lot lines really are: only a survey shows that',
   'Buried utility lines: call 811 before you dig',

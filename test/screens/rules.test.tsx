@@ -1,15 +1,20 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { getCity } from '@/test/fixtures/cities';
+import { createFakeNetwork } from '@/test/fakes/services';
 import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createFenceJob } from '@/test/lib/rules/ruleJobs';
+import { createFenceJob, createHeightRule, createSetbackRule } from '@/test/lib/rules/ruleJobs';
 
+import { dragPlan } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
 
 const SIDE_REAR = 'Side and rear height';
 
 function openRules(job) {
   return renderApp({ url: `/jobs/${job.id}/rules`, jobs: [job] });
+}
+
+function openPlot(job) {
+  return renderApp({ url: `/jobs/${job.id}/plot`, jobs: [job] });
 }
 
 function getCard(title: string) {
@@ -28,6 +33,36 @@ async function enterSideRearLimit(text: string) {
   await enterText('Tallest fence allowed', text);
   await pressControl('Save');
 }
+
+test('raising the fence to 6 ft on Plot fails a 4 ft side and rear limit', async () => {
+  await openPlot(
+    createFenceJob('10,70 10,100', { rules: [createHeightRule('side_rear', 4)], heightFt: 4 }),
+  );
+  await pressControl('6 ft', 'radio');
+  await pressControl('Rules, 1 fail');
+  expect(getVerdict(SIDE_REAR)).toBe('Fail');
+});
+
+test('dragging a post to half a foot past the setback limit makes the row check', async () => {
+  await openPlot(createFenceJob('20,70 30,70', { rules: [createSetbackRule('any', 7.5)] }));
+  await dragPlan([20, 70], [8, 70]);
+  await pressControl('Rules');
+  expect(getVerdict('Setback')).toBe('Check');
+  expect(getCard('Setback').getByText('8.0 ft')).toBeOnTheScreen();
+});
+
+test('a saved job reopened offline shows its posts and verdicts', async () => {
+  const job = createFenceJob('5,10 5,70 30,70');
+  await openPlot(job);
+  const services = await restartApp({
+    url: `/jobs/${job.id}/plot`,
+    services: { subscribeToNetwork: createFakeNetwork(false) },
+  });
+  expect(screen.getAllByTestId('post')).toHaveLength(3);
+  await pressControl('Rules, 1 fail');
+  expect([getVerdict('Front yard height'), getVerdict(SIDE_REAR)]).toEqual(['Fail', 'Pass']);
+  expect(services.fetch).not.toHaveBeenCalled();
+});
 
 test('the links open the city code, a rule’s section and the office’s phone', async () => {
   const services = await openRules(createCoveredJob());
@@ -61,7 +96,7 @@ test('one tap lowers the front-yard part, and Undo restores the plan', async () 
 test('Show on plan opens Plot at the row’s check', async () => {
   await openRules(createFenceJob('5,10 5,70'));
   await pressControl('Show on plan: Front yard height');
-  expect(screen).toHavePathname(expect.stringMatching(/plot$/));
+  expect(screen.getByTestId('lot-outline')).toBeOnTheScreen();
   expect(screen.getByText(/Front yard height/)).toBeOnTheScreen();
 });
 
@@ -79,8 +114,8 @@ test('a job with no city says why it has no rules', async () => {
 });
 
 describe('a city with no limit on file', () => {
-  const createJobWithoutLimits = (cityId = 'gp-city-mi') =>
-    createCoveredJob({ city: { ...getCity(cityId), rules: [] } });
+  const createJobWithoutLimits = (id = 'sampleton-mi') =>
+    createCoveredJob({ city: createCity({ id, rules: [] }) });
   const openLaterJob = (job) => restartApp({ url: `/jobs/${job.id}/rules`, jobs: [job] });
 
   beforeEach(() => openRules(createJobWithoutLimits()));
@@ -113,7 +148,7 @@ describe('a city with no limit on file', () => {
 
   test('a job in another city is not offered the limit', async () => {
     await enterSideRearLimit('6');
-    await openLaterJob(createJobWithoutLimits('gp-park-mi'));
+    await openLaterJob(createJobWithoutLimits('other-mi'));
     expect(getCard(SIDE_REAR).queryByText(/entered before/)).toBeNull();
   });
 });

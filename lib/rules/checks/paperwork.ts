@@ -21,7 +21,7 @@ export function checkConsent({ job, city }: RuleContext): RuleCheck[] {
         planText: 'Letter included',
         reason: 'Your neighbors still need to sign it.',
       }
-    : { verdict: 'check', planText: 'No letter yet' };
+    : { verdict: 'check', planText: 'Not confirmed' };
   const rules = city.rules.filter(({ category }) => category === 'neighbor_consent');
   if (rules.length > 0) {
     return rules.map((rule) =>

@@ -1,10 +1,10 @@
-import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import { listPathEdges } from '@/lib/geometry/polygon';
+import { buildEdgeTree, type EdgeTree, listNearbyEdges } from '@/lib/geometry/edgeTree';
+import { getDistance, type Point } from '@/lib/geometry/point';
+import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
-import type { Segment } from '@/lib/geometry/segment';
+import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { PlanSegment } from '@/lib/plan/segments';
-import { getLotLinePath, getLotLineStrip } from '@/lib/site/lotLines';
+import { getLotLineStrip } from '@/lib/site/lotLines';
 import type { Easement, Lot, Site } from '@/lib/site/schema';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { memoizeByReference } from '@/lib/utils/memoize';
@@ -14,39 +14,44 @@ import type { FencePart, RuleCheck } from '../types';
 import { formatSegmentsSubject } from '../wording';
 import { createCheck } from './createCheck';
 
-/** A fence on a lot line that bounds the strip is in it. A fence on its inner edge is not. */
-function createStrip(
-  lot: Lot,
-  { lotLineIndex, widthFt }: Easement,
-): { ring: Point[]; lotLineEdges: Segment[] } {
-  const testedWidthFt = widthFt - BOUNDARY_TOLERANCE_FT - TOLERANCE_FT;
-  const { ring, innerPath } = getLotLineStrip(lot, lotLineIndex, testedWidthFt);
-  const outerPath = getLotLinePath(lot, lot.lotLines[lotLineIndex]);
-  return {
-    ring,
-    lotLineEdges: listPathEdges([innerPath[0], ...outerPath, ...innerPath.slice(-1)]),
-  };
+type Strip = { ring: Point[]; tree: EdgeTree };
+
+/** Touching the strip counts, so it is narrowed to leave out a fence on the easement's inner edge. */
+function createStrip(lot: Lot, { lotLineIndex, widthFt }: Easement): Strip {
+  const { ring } = getLotLineStrip(lot, lotLineIndex, widthFt - 2 * BOUNDARY_TOLERANCE_FT);
+  return { ring, tree: buildEdgeTree(listRingEdges(ring)) };
 }
 
-const getEasementClipper = memoizeByReference(({ lot, easements }: Site) => {
-  const strips = lot ? easements.map((easement) => createStrip(lot, easement)) : [];
-  return memoizeByReference((segment: PlanSegment): FencePart[] =>
-    strips
-      .flatMap(({ ring, lotLineEdges }) => {
-        const { near, far } = splitByProximity(segment, lotLineEdges, BOUNDARY_TOLERANCE_FT);
-        return [...near, ...far.flatMap((part) => splitSegmentByRing(part, ring).inside)];
-      })
-      .map((part) => ({ ...part, segmentId: segment.id })),
-  );
-});
+function clipToStrip(segment: Segment, { ring, tree }: Strip): Segment[] {
+  const edges = listNearbyEdges(tree, segment, BOUNDARY_TOLERANCE_FT);
+  const { near, far } = splitByProximity(segment, edges, BOUNDARY_TOLERANCE_FT);
+  const inside = far.filter((part) => {
+    const midpoint = getPointAtFraction(part, 0.5);
+    return getDistance(midpoint, tree.center) < tree.radiusFt && isPointInRing(ring, midpoint);
+  });
+  return [...near, ...inside];
+}
+
+/** Keyed by lot and easement, so dragging the house or the front yard line recomputes nothing. */
+const getStripCache = memoizeByReference((lot: Lot) =>
+  memoizeByReference((easement: Easement) => createStrip(lot, easement)),
+);
+
+const getStripClipper = memoizeByReference((strip: Strip) =>
+  memoizeByReference((segment: PlanSegment): FencePart[] =>
+    clipToStrip(segment, strip).map((part) => ({ ...part, segmentId: segment.id })),
+  ),
+);
 
 /** Null when no easement is marked. */
 export function checkEasements(context: RuleContext): RuleCheck | null {
-  const { site, segments } = context;
-  if (!site.lot || site.easements.length === 0) return null;
+  const { lot, easements } = context.site;
+  if (!lot || easements.length === 0) return null;
   const subject = { id: 'easement', category: 'easement' } as const;
   const limitText = 'Keep clear';
-  const parts = segments.flatMap(getEasementClipper(site));
+  const parts = easements
+    .map(getStripCache(lot))
+    .flatMap((strip) => context.segments.flatMap(getStripClipper(strip)));
   if (parts.length === 0) {
     const reason = 'Your fence stays out of the easements that you marked.';
     return createCheck(subject, 'Easement', {

@@ -68,11 +68,12 @@ function improvesVerdict(job: Job, check: RuleCheck, fixedPlan: Plan): boolean {
   const failingIds = evaluateRules(job).flatMap(({ id, verdict }) =>
     verdict === 'fail' ? id : [],
   );
-  return evaluateRules({ ...job, plan: fixedPlan }).every(({ id, verdict }) =>
-    id === check.id
-      ? VERDICT_SEVERITY[verdict] < VERDICT_SEVERITY[check.verdict]
-      : verdict !== 'fail' || failingIds.includes(id),
-  );
+  return evaluateRules({ ...job, plan: fixedPlan }).every(({ id, category, verdict }) => {
+    if (id === check.id) return VERDICT_SEVERITY[verdict] < VERDICT_SEVERITY[check.verdict];
+    // Lowering moves nothing, though a new post can reassign an off-lot part to another setback row.
+    if (category === 'setback' && check.fix?.kind === 'lower') return true;
+    return verdict !== 'fail' || failingIds.includes(id);
+  });
 }
 
 /**

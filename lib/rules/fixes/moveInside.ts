@@ -1,8 +1,10 @@
+import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistance, type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
 import {
   getClosestPoint,
   getDirection,
+  getDistanceToSegment,
   getLeftNormal,
   getPointAtFraction,
   type Segment,
@@ -53,17 +55,49 @@ function stepInward(lot: Lot, position: Point, offsetsFt: readonly number[]): Po
   return translatePoint(worst.point, direction, worst.offsetFt);
 }
 
+function getInwardDistance(edge: Segment, point: Point): number {
+  return toFrame(getSegmentFrame(edge), point).y;
+}
+
+/** Applies `getNextPosition` until it returns null. */
+function iteratePosition(start: Point, getNextPosition: (position: Point) => Point | null): Point {
+  let position = start;
+  for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
+    const nextPosition = getNextPosition(position);
+    if (!nextPosition) break;
+    position = nextPosition;
+  }
+  return position;
+}
+
+/**
+ * Clears the extensions of the edges beside `start`. At a corner that juts into the lot, this
+ * also moves both of the post's segments clear, which keeping away from the vertex would not.
+ */
+function clearEdgeExtensions(lot: Lot, start: Point, offsetsFt: readonly number[]): Point {
+  const constraints = listBoundaries(lot).flatMap(({ edges }, index) =>
+    edges
+      .filter(
+        (edge) =>
+          getDistanceToSegment(edge, start) < offsetsFt[index] - TOLERANCE_FT &&
+          getInwardDistance(edge, start) > -TOLERANCE_FT,
+      )
+      .map((edge) => ({ edge, offsetFt: offsetsFt[index] })),
+  );
+  return iteratePosition(start, (position) => {
+    const getSlack = ({ edge, offsetFt }: (typeof constraints)[number]): number =>
+      getInwardDistance(edge, position) - offsetFt;
+    const worst = findMinimum(constraints, getSlack, -TOLERANCE_FT);
+    return worst ? translatePoint(position, getLeftNormal(worst.edge), -getSlack(worst)) : null;
+  });
+}
+
 function movePostInside(lot: Lot, post: Post, getOffset: GetOffset): Post {
   const offsetsFt = listContacts(lot, post).map(({ zone, distanceFt }) =>
     getOffset(zone, distanceFt),
   );
-  let movedPost = post;
-  for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex++) {
-    const position = stepInward(lot, movedPost, offsetsFt);
-    if (!position) break;
-    movedPost = { ...post, ...position };
-  }
-  return movedPost;
+  const start = clearEdgeExtensions(lot, post, offsetsFt);
+  return { ...post, ...iteratePosition(start, (position) => stepInward(lot, position, offsetsFt)) };
 }
 
 /** Keeps each gate as near to its former position as its moved segment has room for. */

@@ -2,7 +2,7 @@ import { getBounds } from '@/lib/geometry/bounds';
 import { fromFrame, toFrame } from '@/lib/geometry/frame';
 import type { Point } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
-import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import { getPointAtFraction, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 
 import type { YardLine } from './yardLine';
 
@@ -13,6 +13,8 @@ export const BOUNDARY_TOLERANCE_FT = 0.05;
 const EPSILON_FT = 1e-6;
 
 type YardPart = Segment & { isInYard: boolean };
+type Sample = { fraction: number; depthFt: number };
+type Incursion = { startFraction: number; endFraction: number };
 
 /** The profile continues level beyond both of its ends. */
 function getProfileY(profile: readonly Point[], x: number): number {
@@ -30,10 +32,7 @@ function sliceProfile(profile: readonly Point[], startX: number, endX: number): 
 }
 
 /** How far `segment` is inside the yard at each fraction where that depth changes slope. */
-function samplePenetration(
-  { frame, profile }: YardLine,
-  segment: Segment,
-): { fraction: number; depthFt: number }[] {
+function samplePenetration({ frame, profile }: YardLine, segment: Segment): Sample[] {
   const start = toFrame(frame, segment.start);
   const end = toFrame(frame, segment.end);
   const vertexFractions = sliceProfile(profile, start.x, end.x).map(
@@ -45,30 +44,49 @@ function samplePenetration(
   });
 }
 
-/** Splits `segment`, in order, where it crosses the yard line. */
-export function splitAtYardLine(yardLine: YardLine, segment: Segment): YardPart[] {
-  const samples = samplePenetration(yardLine, segment);
-  if (samples.every(({ depthFt }) => depthFt < BOUNDARY_TOLERANCE_FT)) {
-    return [{ start: segment.start, end: segment.end, isInYard: false }];
-  }
-  if (samples.every(({ depthFt }) => depthFt > -BOUNDARY_TOLERANCE_FT)) {
-    return [{ start: segment.start, end: segment.end, isInYard: true }];
-  }
-
-  const parts: YardPart[] = [];
-  let start = segment.start;
+/** The stretches that are in the yard and, somewhere, deeper than the boundary tolerance. */
+function listIncursions(samples: readonly Sample[]): Incursion[] {
+  const incursions: Incursion[] = [];
+  let startFraction = 0;
+  let maxDepthFt = 0;
   let previous = samples[0];
   for (const sample of samples) {
     if (previous.depthFt > 0 !== sample.depthFt > 0) {
       const share = previous.depthFt / (previous.depthFt - sample.depthFt);
-      const fraction = previous.fraction + share * (sample.fraction - previous.fraction);
-      const end = getPointAtFraction(segment, fraction);
-      parts.push({ start, end, isInYard: previous.depthFt > 0 });
-      start = end;
+      const endFraction = previous.fraction + share * (sample.fraction - previous.fraction);
+      if (maxDepthFt >= BOUNDARY_TOLERANCE_FT) incursions.push({ startFraction, endFraction });
+      startFraction = endFraction;
+      maxDepthFt = 0;
     }
+    maxDepthFt = Math.max(maxDepthFt, sample.depthFt);
     previous = sample;
   }
-  return [...parts, { start, end: segment.end, isInYard: previous.depthFt > 0 }];
+  if (maxDepthFt >= BOUNDARY_TOLERANCE_FT) incursions.push({ startFraction, endFraction: 1 });
+  return incursions;
+}
+
+/** Splits `segment`, in order, where it crosses the yard line. */
+export function splitAtYardLine(yardLine: YardLine, segment: Segment): YardPart[] {
+  const parts: YardPart[] = [];
+  let start = segment.start;
+  let cursorFraction = 0;
+  const addPart = (endFraction: number, isInYard: boolean): void => {
+    if (endFraction === cursorFraction) return;
+    const end = endFraction === 1 ? segment.end : getPointAtFraction(segment, endFraction);
+    parts.push({ start, end, isInYard });
+    start = end;
+    cursorFraction = endFraction;
+  };
+  // A post on the yard line must not leave a sliver of its segment in the next zone.
+  const sliverFraction = BOUNDARY_TOLERANCE_FT / getSegmentLength(segment);
+  for (const { startFraction, endFraction } of listIncursions(
+    samplePenetration(yardLine, segment),
+  )) {
+    addPart(startFraction < sliverFraction ? cursorFraction : startFraction, false);
+    addPart(endFraction > 1 - sliverFraction ? 1 : endFraction, true);
+  }
+  addPart(1, false);
+  return parts;
 }
 
 /** The part of `ring` in the yard, or the part outside it. Empty if there is none. */

@@ -74,6 +74,12 @@ describe('moving', () => {
     );
   });
 
+  test('moves a fence that follows a notch clear of its corners', () => {
+    expect(formatPosts(moveFence('25,110 25,100 35,100 35,110', { site: NOTCHED_SITE }))).toBe(
+      '21,110 21,96 39,96 39,110',
+    );
+  });
+
   test('brings a fence back onto the lot with no setback on file', () => {
     expect(formatPosts(moveFence('10,80 -3,80', { rules: [] }))).toBe('10,80 1,80');
   });

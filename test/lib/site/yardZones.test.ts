@@ -68,6 +68,12 @@ describe('splitByZone', () => {
     expect(getZonesAt(CONVEX_SITE, 78, 45)).toEqual(['side_rear']);
   });
 
+  test('a segment that ends on the front yard line is not split', () => {
+    expect(
+      splitByZone(createSite(), { start: { x: 5, y: 5 }, end: { x: 5, y: 25.01 } }),
+    ).toMatchObject([{ zones: ['front'] }]);
+  });
+
   test('the front yard of a cul-de-sac lot reaches its flared side lines', () => {
     const site = createSite({
       lot: createShapedLot('15,0 25,3 35,3 45,0 200,100 -140,100', THREE_FRONT_EDGES),
