@@ -6,7 +6,7 @@ import type { Plan } from '@/lib/plan/schema';
 import { listPosts, type PlanSegment } from '@/lib/plan/segments';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-export type GateGeometry = GateOpening & {
+type GateGeometry = GateOpening & {
   center: Point;
   /** The unit vector toward the side that the gate opens to. */
   swingNormal: Point;

@@ -14,14 +14,14 @@ export type LotLineGeometry = {
   midpoint: Point;
   outwardNormal: Point;
 };
-export type EasementGeometry = {
+type EasementGeometry = {
   easement: Easement;
   ring: Point[];
   innerPath: Point[];
   labelPoint: Point;
 };
-export type StructureGeometry = { structure: Structure; name: string; labelPoint: Point };
-export type SiteGeometry = {
+type StructureGeometry = { structure: Structure; name: string; labelPoint: Point };
+type SiteGeometry = {
   lotLines: LotLineGeometry[];
   easements: EasementGeometry[];
   structures: StructureGeometry[];

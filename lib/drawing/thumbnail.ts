@@ -8,7 +8,7 @@ import { formatPath, formatSegmentsPath, type ToCanvas } from './paths';
 import type { Drawing, Paint, PathShape } from './shapes';
 
 /** The theme's colors satisfy this type. Without `gridMinor` no grid is drawn. */
-export type ThumbnailPalette = {
+type ThumbnailPalette = {
   fence: string;
   lotFill: string;
   buildingFill: string;

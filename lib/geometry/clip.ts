@@ -1,16 +1,35 @@
-import { isSamePoint, type Point } from './point';
-import { isPointInRing, listPathEdges, listRingEdges } from './polygon';
+import { expandBounds, getBounds } from './bounds';
+import { isSamePoint, type Point, TOLERANCE_FT } from './point';
+import { isPointInRing, listPathEdges } from './polygon';
 import { getPointAtFraction, intersectSegments, type Segment } from './segment';
+
+/** The points at which `segment` crosses or touches `ring`, in order from its start. */
+export function listRingCrossings(segment: Segment, ring: readonly Point[]): Point[] {
+  const { minX, minY, maxX, maxY } = expandBounds(
+    getBounds([segment.start, segment.end]),
+    TOLERANCE_FT,
+  );
+  const fractions: number[] = [];
+  let start = ring[ring.length - 1];
+  for (const end of ring) {
+    const isOutOfRange =
+      (start.x < minX && end.x < minX) ||
+      (start.x > maxX && end.x > maxX) ||
+      (start.y < minY && end.y < minY) ||
+      (start.y > maxY && end.y > maxY);
+    const crossing = !isOutOfRange && intersectSegments(segment, { start, end });
+    if (crossing) fractions.push(crossing.fractionA);
+    start = end;
+  }
+  return fractions.sort((a, b) => a - b).map((fraction) => getPointAtFraction(segment, fraction));
+}
 
 /** Cuts `segment` where it crosses `ring`. A part along the boundary may be in either list. */
 export function splitSegmentByRing(
   segment: Segment,
   ring: readonly Point[],
 ): { inside: Segment[]; outside: Segment[] } {
-  const crossings = listRingEdges(ring)
-    .flatMap((edge) => intersectSegments(segment, edge)?.fractionA ?? [])
-    .sort((a, b) => a - b)
-    .map((fraction) => getPointAtFraction(segment, fraction));
+  const crossings = listRingCrossings(segment, ring);
   const inside: Segment[] = [];
   const outside: Segment[] = [];
   for (const part of listPathEdges([segment.start, ...crossings, segment.end])) {

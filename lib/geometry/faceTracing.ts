@@ -10,7 +10,7 @@ import {
 } from './segment';
 
 /** The part of `edge` that lies on a face's boundary. */
-export type FaceEdge<Edge> = Segment & { edge: Edge };
+type FaceEdge<Edge> = Segment & { edge: Edge };
 
 const CONTACT_TOLERANCE_FT = 1e-5;
 const ANGLE_TOLERANCE_RAD = 1e-6;

@@ -27,7 +27,7 @@ export function getPathMidpoint(path: readonly Point[]): { point: Point; leftNor
   return { point: getPointAtOffset(edge, remainingFt), leftNormal: getLeftNormal(edge) };
 }
 
-export type ClosestPathPoint<Edge> = { edge: Edge; point: Point; distanceFt: number };
+type ClosestPathPoint<Edge> = { edge: Edge; point: Point; distanceFt: number };
 
 /** The closest point on `edges`; null if none is closer than `maxDistanceFt`. */
 export function getClosestPathPoint<Edge extends Segment>(

@@ -1,7 +1,6 @@
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import { getBounds, getBoundsCenter } from './bounds';
-import { getSegmentFrame, toFrame } from './frame';
 import { getCrossProduct, type Point } from './point';
 import { getPointAtFraction, type Segment } from './segment';
 
@@ -48,17 +47,4 @@ export function getInteriorPoint(ring: readonly Point[]): Point {
     if (width > widest.width) widest = { x: crossings[index] + width / 2, width };
   }
   return { x: widest.x, y };
-}
-
-/** The part of `ring` on the left of the infinite line through `line` (Sutherland-Hodgman). */
-export function clipRingToLeft(ring: readonly Point[], line: Segment): Point[] {
-  const frame = getSegmentFrame(line);
-  const clippedRing: Point[] = [];
-  for (const edge of listRingEdges(ring)) {
-    const startY = toFrame(frame, edge.start).y;
-    const endY = toFrame(frame, edge.end).y;
-    if (startY >= 0) clippedRing.push(edge.start);
-    if (startY * endY < 0) clippedRing.push(getPointAtFraction(edge, startY / (startY - endY)));
-  }
-  return clippedRing;
 }

@@ -1,6 +1,6 @@
 import { clampNumber } from '@/lib/utils/numbers';
 
-import { getCrossProduct, getDistance, type Point, subtractPoints, translatePoint } from './point';
+import { getDistance, type Point, translatePoint } from './point';
 
 export type Segment = { start: Point; end: Point };
 
@@ -42,8 +42,13 @@ export function getClosestPoint(segment: Segment, point: Point): Point {
   return getPointAtFraction(segment, getClosestFraction(segment, point));
 }
 
+// This and the intersection functions run thousands of times in a drag frame, so they use scalars.
 export function getDistanceToSegment(segment: Segment, point: Point): number {
-  return getDistance(getClosestPoint(segment, point), point);
+  const { start, end } = segment;
+  const fraction = getClosestFraction(segment, point);
+  const dx = start.x + (end.x - start.x) * fraction - point.x;
+  const dy = start.y + (end.y - start.y) * fraction - point.y;
+  return Math.sqrt(dx * dx + dy * dy);
 }
 
 const PARALLEL_TOLERANCE = 1e-9;
@@ -54,14 +59,17 @@ export function intersectLines(
   a: Segment,
   b: Segment,
 ): { fractionA: number; fractionB: number } | null {
-  const vectorA = subtractPoints(a.end, a.start);
-  const vectorB = subtractPoints(b.end, b.start);
-  const determinant = getCrossProduct(vectorA, vectorB);
+  const ax = a.end.x - a.start.x;
+  const ay = a.end.y - a.start.y;
+  const bx = b.end.x - b.start.x;
+  const by = b.end.y - b.start.y;
+  const determinant = ax * by - ay * bx;
   if (Math.abs(determinant) < PARALLEL_TOLERANCE) return null;
-  const startOffset = subtractPoints(b.start, a.start);
+  const dx = b.start.x - a.start.x;
+  const dy = b.start.y - a.start.y;
   return {
-    fractionA: getCrossProduct(startOffset, vectorB) / determinant,
-    fractionB: getCrossProduct(startOffset, vectorA) / determinant,
+    fractionA: (dx * by - dy * bx) / determinant,
+    fractionB: (dx * ay - dy * ax) / determinant,
   };
 }
 

@@ -1,3 +1,4 @@
+import { getBounds } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { traceFace } from '@/lib/geometry/faceTracing';
 import { type Frame, toFrame } from '@/lib/geometry/frame';
@@ -16,7 +17,7 @@ import type { Lot, Site, Structure } from '@/lib/site/schema';
 import { findHouse, getStructureBox, isBuilding, listWalls } from '@/lib/site/structures';
 
 import { isRefusal, type Refusal } from './editResult';
-import { addFencePaths, buildFencePaths, isAlreadyFenced, listSamplePoints } from './fencePaths';
+import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } from './fencePaths';
 import type { Plan } from './schema';
 
 const MESSAGES = {
@@ -28,7 +29,7 @@ const MESSAGES = {
   already_fenced: 'The back yard is already fenced.',
 };
 
-export type BackYardRefusal = Refusal & { reason: keyof typeof MESSAGES | 'limit' };
+type BackYardRefusal = Refusal & { reason: keyof typeof MESSAGES | 'limit' };
 
 /** Directed with the yard on its left. */
 type YardEdge = Segment & { isWall?: boolean };
@@ -70,33 +71,39 @@ function isBuildable({ site, lot, getOffset }: YardInput, segment: Segment): boo
   );
 }
 
-/** A point of `edge` with open, usable ground on its left. */
-function findOpenPoint({ site, lot, getOffset }: YardInput, edge: Segment): Point | undefined {
+/** A point of `wall` that faces open, usable ground behind the returns. */
+function findYardPoint(
+  { site, lot, frame, getOffset }: YardInput,
+  returns: Segment[],
+  wall: Segment,
+): Point | undefined {
   const buildings = site.structures.filter(isBuilding);
-  return listSamplePoints(edge).find((point) => {
-    const ground = translatePoint(point, getLeftNormal(edge), TOLERANCE_FT);
+  const corners = getBounds(
+    [returns[0].end, returns[1].start].map((corner) => toFrame(frame, corner)),
+  );
+  const isRearWall = getDotProduct(getDirection(wall), frame.xAxis) > Math.SQRT1_2;
+  return listSamplePoints(wall).find((point) => {
+    const ground = translatePoint(point, getLeftNormal(wall), TOLERANCE_FT);
+    const { x, y } = toFrame(frame, ground);
+    const isBetweenCorners = isRearWall && x > corners.minX && x < corners.maxX;
     return (
+      y > (isBetweenCorners ? corners.minY : corners.maxY) &&
       isClearOfLotLines(lot, point, getOffset) &&
       !buildings.some(({ ring }) => isPointInRing(ring, ground))
     );
   });
 }
 
-/** The largest area behind a rear wall that the returns, the walls and the inset lot lines enclose. */
+/** The largest area behind the house that the returns, the walls and the inset lot lines enclose. */
 function findYard(input: YardInput): Yard | null {
-  const { site, lot, frame, getOffset } = input;
+  const { site, lot, getOffset } = input;
   // Walls come first, so that a wall replaces a fence that would run along it.
   const walls = listWalls(site).map(({ start, end }) => ({ start: end, end: start, isWall: true }));
   const returns = listReturnEdges(input);
   const edges: YardEdge[] = [...walls, ...returns, ...listInsetEdges(lot, getOffset)];
-  const minDepthFt =
-    Math.min(...returns.map(({ start }) => toFrame(frame, start).y)) - TOLERANCE_FT;
   let largestYard: Yard | null = null;
   for (const wall of walls) {
-    const isRearWall =
-      getDotProduct(getDirection(wall), frame.xAxis) > 0.5 &&
-      toFrame(frame, wall.start).y >= minDepthFt;
-    const firstPoint = isRearWall && findOpenPoint(input, wall);
+    const firstPoint = findYardPoint(input, returns, wall);
     const boundary = firstPoint && traceFace(edges, wall, firstPoint);
     if (!boundary) continue;
     const areaSqFt = getSignedArea(boundary.map(({ start }) => start));
@@ -124,7 +131,7 @@ export function proposeBackYardFence(plan: Plan, getOffset: GetOffset): Plan | B
   const { frame } = getStructureBox(house, frontFrame.xAxis);
   const yard = findYard({ site, lot, house, frame, getOffset });
   if (!yard) return createRefusal('no_room');
-  const paths = buildFencePaths(yard.fence.filter((segment) => !isAlreadyFenced(plan, segment)));
+  const paths = buildFencePaths(yard.fence.flatMap((segment) => listUnfencedParts(plan, segment)));
   if (paths.length === 0) return createRefusal('already_fenced');
   // Clockwise, so that the segment letters run from left to right as seen from the street.
   const result = addFencePaths(plan, paths.map((path) => path.reverse()).reverse());

@@ -1,6 +1,13 @@
+import { getBounds } from '@/lib/geometry/bounds';
+import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint, simplifyPath } from '@/lib/geometry/path';
 import { getDistance, isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import {
+  getPointAtFraction,
+  getPointAtOffset,
+  getSegmentLength,
+  type Segment,
+} from '@/lib/geometry/segment';
 
 import type { EditResult } from './editResult';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
@@ -21,11 +28,28 @@ export function listSamplePoints(segment: Segment): Point[] {
   return SAMPLE_FRACTIONS.map((fraction) => getPointAtFraction(segment, fraction));
 }
 
-/** Whether the plan already has a fence, new or existing, along `segment`. */
-export function isAlreadyFenced(plan: Plan, segment: Segment): boolean {
-  return listSamplePoints(segment).every((point) =>
-    getClosestPathPoint(listSegments(plan), point, COVERED_DISTANCE_FT),
-  );
+/** The parts of `segment` along which the plan has no fence, new or existing. */
+export function listUnfencedParts(plan: Plan, segment: Segment): Segment[] {
+  const frame = getSegmentFrame(segment);
+  const lengthFt = getSegmentLength(segment);
+  const fencedIntervals = listSegments(plan)
+    .map(({ start, end }) => getBounds([toFrame(frame, start), toFrame(frame, end)]))
+    .filter(
+      ({ minX, minY, maxY }) => minX < lengthFt && Math.max(-minY, maxY) < COVERED_DISTANCE_FT,
+    )
+    .sort((a, b) => a.minX - b.minX);
+  const parts: Segment[] = [];
+  let cursorFt = 0;
+  for (const { minX, maxX } of [...fencedIntervals, { minX: lengthFt, maxX: lengthFt }]) {
+    if (minX > cursorFt + TOLERANCE_FT) {
+      parts.push({
+        start: getPointAtOffset(segment, cursorFt),
+        end: getPointAtOffset(segment, minX),
+      });
+    }
+    cursorFt = Math.max(cursorFt, maxX);
+  }
+  return parts;
 }
 
 /** Connects consecutive `segments` that touch. They are cyclic: the last may lead into the first. */

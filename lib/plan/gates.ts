@@ -12,7 +12,7 @@ import type { Gate, Plan } from './schema';
 import { findSegment, type PlanSegment } from './segments';
 import { getYardSide } from './yardSide';
 
-export const DEFAULT_GATE_WIDTH_FT = 4;
+const DEFAULT_GATE_WIDTH_FT = 4;
 
 const MIN_DOUBLE_GATE_WIDTH_FT = 8;
 const OFFSET_STEP_FT = 0.5;

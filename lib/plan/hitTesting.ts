@@ -10,7 +10,7 @@ import { computeLayout, type GateOpening } from './layout';
 import type { Gate, Plan, Post, Run } from './schema';
 import { listSegments, type PlanSegment } from './segments';
 
-export type FenceHit =
+type FenceHit =
   | { kind: 'post'; post: Post; run: Run }
   | { kind: 'gate'; gate: Gate }
   | { kind: 'segment'; segment: PlanSegment };

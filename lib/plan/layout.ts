@@ -13,14 +13,14 @@ export type Span = Segment & { lengthFt: number; bayCount: number };
 export type GateOpening = Segment & { gate: Gate };
 export type SegmentLayout = { segment: PlanSegment; spans: Span[]; openings: GateOpening[] };
 
-export type PlanLayout = {
+type PlanLayout = {
   /** Existing fence included. */
   segmentLayouts: SegmentLayout[];
   /** Gates that lost a post or their room. They are kept, and count in no quantity. */
   invalidGates: Gate[];
 };
 
-export type PlanTotals = { lengthFt: number; segmentCount: number; gateCount: number };
+type PlanTotals = { lengthFt: number; segmentCount: number; gateCount: number };
 
 export function isGateOnSegment(gate: Gate, segment: PlanSegment): boolean {
   return gate.startPostId === segment.start.id && gate.endPostId === segment.end.id;

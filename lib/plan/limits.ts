@@ -5,7 +5,7 @@ import type { Plan } from './schema';
 import { listPosts, listSegments } from './segments';
 
 export const MIN_HEIGHT_FT = 2;
-export const MAX_HEIGHT_FT = 12;
+const MAX_HEIGHT_FT = 12;
 export const MIN_GATE_WIDTH_FT = 2;
 export const MAX_GATE_WIDTH_FT = 16;
 /** A shorter segment would be displayed as 0.0 ft. */

@@ -16,7 +16,7 @@ import { isBuilding } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { type EditResult, isRefusal } from './editResult';
-import { addFencePaths, buildFencePaths, isAlreadyFenced, listSamplePoints } from './fencePaths';
+import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } from './fencePaths';
 import { validateSize } from './limits';
 import { movePost } from './postEdits';
 import { listRunEnds } from './runJoining';
@@ -73,7 +73,8 @@ function findJoint(
     const maxShiftFt = 2 * Math.abs(runOffsetFt - offsetFt) + 1;
     const isCorner =
       Math.max(getDistance(post, point), getDistance(endEdge.end, point)) <= maxShiftFt;
-    return isCorner && isClearOfLotLines(lot, point, () => 0) ? [{ post, segment, point }] : [];
+    const isClear = isClearOfLotLines(lot, point, () => Math.min(offsetFt, runOffsetFt));
+    return isCorner && isClear ? [{ post, segment, point }] : [];
   });
   return findMinimum(joints, ({ point }) => getDistance(point, endEdge.end));
 }
@@ -100,10 +101,9 @@ export function addLotLineFence(plan: Plan, lotLineIndex: number, offsetFt: numb
   for (const { ring } of structures.filter(isBuilding)) {
     segments = segments.flatMap((segment) => splitSegmentByRing(segment, ring).outside);
   }
-  const newSegments = segments.filter((segment) => !isAlreadyFenced(plan, segment));
-  const paths = buildFencePaths(newSegments);
+  const paths = buildFencePaths(segments.flatMap((segment) => listUnfencedParts(plan, segment)));
   if (paths.length === 0) {
-    return newSegments.length < segments.length
+    return buildFencePaths(segments).length > 0
       ? { message: 'There’s already a fence along this side.' }
       : { message: 'There isn’t room for a fence that far inside this lot line.' };
   }

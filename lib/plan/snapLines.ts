@@ -18,9 +18,9 @@ export type SnapSubject = {
 };
 
 /** A post that the snapped point will connect to, and the post beyond it in its run. */
-export type SnapAnchor = { post: Post; beyond: Post | undefined };
+type SnapAnchor = { post: Post; beyond: Post | undefined };
 
-export type SnapNeighbors = {
+type SnapNeighbors = {
   anchors: SnapAnchor[];
   /** The run's other end, when the snapped point is an end that could close a loop. */
   oppositeEnd?: SnapAnchor;

@@ -30,7 +30,7 @@ import {
   type SnapSubject,
 } from './snapLines';
 
-export type Snap = {
+type Snap = {
   point: Point;
   kind: 'post' | 'corner' | SnapLine['kind'] | 'whole_foot';
   guides: Segment[];

@@ -3,7 +3,7 @@ import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { getPathLength } from '@/lib/geometry/path';
 import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getInteriorPoint, getSignedArea } from '@/lib/geometry/polygon';
-import { getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
+import { getPointAtFraction } from '@/lib/geometry/segment';
 import type { Site } from '@/lib/site/schema';
 import { findHouse } from '@/lib/site/structures';
 import { memoizeByReference } from '@/lib/utils/memoize';
@@ -43,12 +43,4 @@ export function getYardSide(plan: Plan, segment: PlanSegment): Side {
   if (enclosedSide) return enclosedSide;
   const center = getYardCenter(plan.site) ?? getFenceCenter(plan);
   return toFrame(getSegmentFrame(segment), center).y > -TOLERANCE_FT ? 'left' : 'right';
-}
-
-/** The unit normal of `segment` that points into the yard. */
-export function getYardNormal(plan: Plan, segment: PlanSegment): Point {
-  const { start, end } = segment;
-  return getLeftNormal(
-    getYardSide(plan, segment) === 'left' ? segment : { start: end, end: start },
-  );
 }

@@ -1,9 +1,9 @@
 import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { joinOffsetEdges, type OffsetEdge } from '@/lib/geometry/offset';
 import { getPathLength, simplifyPath } from '@/lib/geometry/path';
-import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getCrossProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { isPointInRing, listPathEdges } from '@/lib/geometry/polygon';
-import { getDistanceToSegment } from '@/lib/geometry/segment';
+import { getDirection, getDistanceToSegment } from '@/lib/geometry/segment';
 import { clampNumber } from '@/lib/utils/numbers';
 
 import { getLotLinePath, listLotEdges, type LotEdge } from './lotLines';
@@ -15,15 +15,37 @@ export type GetOffset = (role: LotLineRole) => number;
 /** A chord may depart from a curved side by this fraction of the side's length, within the range. */
 const CHORD_TOLERANCE = { fraction: 0.01, minFt: 1, maxFt: 3 };
 
-/** A few chords for one side. Each one's offset also clears the vertices that bulge into the lot. */
-function listChords(path: Point[], offsetFt: number): OffsetEdge[] {
+/** `bulgeFt` is how far the vertices that the chord replaces reach past it into the lot. */
+type Chord = LotEdge & { bulgeFt: number };
+
+function listChords(lot: Lot, lotLineIndex: number): Chord[] {
+  const path = getLotLinePath(lot, lot.lotLines[lotLineIndex]);
   const { fraction, minFt, maxFt } = CHORD_TOLERANCE;
   const toleranceFt = clampNumber(getPathLength(path) * fraction, minFt, maxFt);
   return listPathEdges(simplifyPath(path, toleranceFt)).map((chord) => {
     const frame = getSegmentFrame(chord);
     const vertices = path.slice(path.indexOf(chord.start), path.lastIndexOf(chord.end));
     const bulgeFt = Math.max(0, ...vertices.map((vertex) => toFrame(frame, vertex).y));
-    return { ...chord, offsetFt: offsetFt + bulgeFt };
+    return { ...chord, lotLineIndex, bulgeFt };
+  });
+}
+
+function isReflexCorner(incoming: Chord, outgoing: Chord): boolean {
+  return getCrossProduct(getDirection(incoming), getDirection(outgoing)) < 0;
+}
+
+/** Both chords at a reflex corner pass its vertex, so both keep the larger of their two offsets. */
+function listOffsetChords(lot: Lot, getOffset: GetOffset): (Chord & OffsetEdge)[] {
+  const chords = lot.lotLines.flatMap((_, index) => listChords(lot, index));
+  return chords.map((chord, index) => {
+    const previous = chords[(index + chords.length - 1) % chords.length];
+    const next = chords[(index + 1) % chords.length];
+    const offsets = [
+      chord,
+      isReflexCorner(previous, chord) ? previous : chord,
+      isReflexCorner(chord, next) ? next : chord,
+    ].map(({ lotLineIndex }) => getOffset(lot.lotLines[lotLineIndex].role));
+    return { ...chord, offsetFt: Math.max(...offsets) + chord.bulgeFt };
   });
 }
 
@@ -32,12 +54,7 @@ function listChords(path: Point[], offsetFt: number): OffsetEdge[] {
  * where the lot is narrow, so `traceFace` extracts the usable area.
  */
 export function listInsetEdges(lot: Lot, getOffset: GetOffset): LotEdge[] {
-  const chords = lot.lotLines.flatMap((lotLine, lotLineIndex) =>
-    listChords(getLotLinePath(lot, lotLine), getOffset(lotLine.role)).map((chord) => ({
-      ...chord,
-      lotLineIndex,
-    })),
-  );
+  const chords = listOffsetChords(lot, getOffset);
   const joints = chords.map((chord, index) =>
     joinOffsetEdges(chords[(index + chords.length - 1) % chords.length], chord),
   );

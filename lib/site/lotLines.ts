@@ -1,15 +1,10 @@
+import { listRingCrossings } from '@/lib/geometry/clip';
 import { type Frame, getSegmentFrame } from '@/lib/geometry/frame';
 import { offsetPath } from '@/lib/geometry/offset';
 import { simplifyPath } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
-import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
-import {
-  getPointAtFraction,
-  getPointAtOffset,
-  getSegmentLength,
-  intersectSegments,
-  type Segment,
-} from '@/lib/geometry/segment';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
@@ -46,9 +41,7 @@ export function getFrontFrame({ ring, lotLines }: Lot): Frame | null {
 /** Slides `start` along the line toward `end` to the nearest crossing of `ring` within `rangeFt`. */
 function slideToRing(edge: Segment, ring: Point[], rangeFt: number): Point {
   const range = { start: getPointAtOffset(edge, -rangeFt), end: getPointAtOffset(edge, rangeFt) };
-  const crossings = listRingEdges(ring)
-    .flatMap((ringEdge) => intersectSegments(range, ringEdge)?.fractionA ?? [])
-    .map((fraction) => getPointAtFraction(range, fraction));
+  const crossings = listRingCrossings(range, ring);
   return findMinimum(crossings, (point) => getDistance(point, edge.start)) ?? edge.start;
 }
 

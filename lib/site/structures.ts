@@ -45,7 +45,7 @@ export function findHouse(site: Site): Structure | undefined {
 }
 
 /** `corners` run counterclockwise from the bottom left, which is the origin of `frame`. */
-export type StructureBox = { frame: Frame; corners: Point[]; widthFt: number; depthFt: number };
+type StructureBox = { frame: Frame; corners: Point[]; widthFt: number; depthFt: number };
 
 const QUARTER_TURN_RAD = Math.PI / 2;
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { create as createFont } from '@cantoo/fontkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { measureText, placeLabels } from '@/lib/drawing/labels';
 import { createBox, doBoundsOverlap } from '@/lib/geometry/bounds';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 
 import { getDistance } from '@/lib/geometry/point';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
 import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
@@ -71,6 +71,17 @@ test('stops at both sides of a garage in the corner', () => {
 test('starts from a garage attached to the house', () => {
   const plan = addStructure(createSitePlan(), createRectangularStructure('garage', 44, 30, 55, 54));
   expect(formatRuns(proposeFence(plan))).toEqual(['16,54 2,54 2,118 58,118 58,54 55,54']);
+});
+
+test('keeps the larger of two offsets from a reflex corner', () => {
+  const lot = createLot(
+    ['front', 'side_rear', 'alley', 'side_rear', 'side_rear', 'side_rear'],
+    parsePoints('0,0 60,0 60,100 40,100 40,120 0,120'),
+  );
+  const result = proposeBackYardFence(createSitePlan({ lot }), (role) =>
+    role === 'alley' ? 4 : 1,
+  );
+  expect(formatRuns(result)).toEqual(['16,54 1,54 1,119 36,119 36,96 59,96 59,54 44,54']);
 });
 
 test('skips a side that has an existing fence', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { getDistance } from '@/lib/geometry/point';

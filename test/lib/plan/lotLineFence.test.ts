@@ -6,7 +6,7 @@ import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { EMPTY_PLAN, type Plan } from '@/lib/plan/schema';
 import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
-import { createLot, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';
 
 import { createRectangularStructure, formatRuns, parsePoints, unwrapPlan } from './support';
 
@@ -48,6 +48,10 @@ test('a gate keeps its position when its run is trimmed to a corner', () => {
     x: 2,
     y: 60,
   });
+});
+
+test('adds only the part of a side that has no fence yet', () => {
+  expect(formatRuns(addLotLineFence(createBackYardPlan(), 1, 2)).slice(1)).toEqual(['58,2 58,54']);
 });
 
 test('skips a shed that stands on the line', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeTotals } from '@/lib/plan/layout';
 import { createPost, extendRun, startRun } from '@/lib/plan/postEdits';
