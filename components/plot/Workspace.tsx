@@ -6,12 +6,11 @@ import { useColors, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { DragReadout } from './canvas/DragReadout';
-import { usePalette } from './canvas/palette';
 import { PlotCanvas } from './canvas/PlotCanvas';
 import { useBasemap } from './canvas/useBasemap';
 import { useCanvasLayout } from './canvas/useCanvasLayout';
 import { ContextBar } from './chrome/ContextBar';
-import { Legend } from './chrome/Legend';
+import { Credits } from './chrome/Credits';
 import { SIDE_PANEL_WIDTH } from './chrome/panels';
 import { PlotHeader } from './chrome/PlotHeader';
 import { ToolBar } from './chrome/ToolBar';
@@ -20,7 +19,7 @@ import type { EditorProps } from './editor/store';
 import { useViewSize } from './useViewSize';
 
 /** Heights at the default text size. They position the first frame, which precedes measurement. */
-const ESTIMATED_HEIGHTS = { topControls: 113, bottomControls: 114, bottomPanel: 112 };
+const ESTIMATED_HEIGHTS = { topControls: 113, bottomControls: 126, bottomPanel: 112 };
 
 /** The canvas and the controls that float over it. */
 export function Workspace({ editor }: EditorProps): ReactElement {
@@ -33,7 +32,7 @@ export function Workspace({ editor }: EditorProps): ReactElement {
     top: Math.max(safeArea.top + SPACING.xs, SPACING.md),
     right: SPACING.md + (isWide ? 0 : safeArea.right),
     // The bottom panel's rounded corners overlap the canvas.
-    bottom: isWide ? safeBottom : RADIUS.sheet + SPACING.md,
+    bottom: isWide ? safeArea.bottom : RADIUS.sheet,
     left: SPACING.md + safeArea.left,
   };
 
@@ -56,10 +55,9 @@ export function Workspace({ editor }: EditorProps): ReactElement {
     left: margins.left - SPACING.sm,
   });
   const basemap = useBasemap(editor.job.origin, layout.settledViewport);
-  const palette = usePalette(basemap.isImageryVisible);
 
   return (
-    <View onLayout={handleLayout} style={styles.workspace}>
+    <View testID="workspace" onLayout={handleLayout} style={styles.workspace}>
       <PlotCanvas editor={editor} layout={layout} basemap={basemap} />
       {basemap.isImageryVisible && (
         <View
@@ -67,14 +65,14 @@ export function Workspace({ editor }: EditorProps): ReactElement {
         />
       )}
       <View style={[styles.overlay, margins]}>
-        <View onLayout={handleTopLayout} style={styles.controls}>
+        <View onLayout={handleTopLayout} style={styles.topControls}>
           <PlotHeader editor={editor} />
-          <ViewControls editor={editor} basemap={basemap} />
+          <ViewControls editor={editor} layout={layout} basemap={basemap} />
         </View>
-        <Legend scale={layout.viewport.scale} palette={palette} note={basemap.fallbackNote} />
-        <View onLayout={handleBottomLayout} style={[styles.controls, styles.bottomControls]}>
+        <View onLayout={handleBottomLayout} style={styles.bottomControls}>
           <ContextBar editor={editor} />
           <ToolBar editor={editor} />
+          <Credits job={editor.job} isOverImagery={basemap.isImageryVisible} />
         </View>
       </View>
       <DragReadout editor={editor} layout={layout} />
@@ -85,7 +83,14 @@ export function Workspace({ editor }: EditorProps): ReactElement {
 const styles = StyleSheet.create({
   workspace: { flex: 1, overflow: 'hidden' },
   statusBar: { opacity: 0.8, pointerEvents: 'none' },
-  overlay: { position: 'absolute', gap: SPACING.xs, pointerEvents: 'box-none' },
-  controls: { gap: SPACING.sm, pointerEvents: 'box-none' },
-  bottomControls: { position: 'absolute', right: 0, bottom: 0, left: 0, alignItems: 'center' },
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+  topControls: { gap: SPACING.sm, pointerEvents: 'box-none' },
+  bottomControls: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
 });

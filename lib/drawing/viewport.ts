@@ -65,21 +65,29 @@ export function zoomViewport(
   return panViewport(centered, focus.x - size.width / 2, focus.y - size.height / 2);
 }
 
+export function getInsetCenter(size: Size, { top, right, bottom, left }: Insets): ViewPoint {
+  return { x: (size.width + left - right) / 2, y: (size.height + top - bottom) / 2 };
+}
+
+/** The viewport that shows `center` in the middle of the part of the view inside `insets`. */
+export function centerViewport(center: Point, scale: number, insets: Insets): Viewport {
+  return panViewport(
+    { centerX: center.x, centerY: center.y, scale: clampNumber(scale, MIN_SCALE, MAX_SCALE) },
+    (insets.left - insets.right) / 2,
+    (insets.top - insets.bottom) / 2,
+  );
+}
+
 /** The viewport that centers `bounds` in the part of the view inside `insets`. */
 export function fitViewport(bounds: Bounds, size: Size, insets: Insets): Viewport {
   const width = Math.max(size.width - insets.left - insets.right, size.width / 4);
   const height = Math.max(size.height - insets.top - insets.bottom, size.height / 4);
-  const scale = clampNumber(
-    Math.min(width / (bounds.maxX - bounds.minX), height / (bounds.maxY - bounds.minY)),
-    MIN_SCALE,
+  const scale = Math.min(
+    width / (bounds.maxX - bounds.minX),
+    height / (bounds.maxY - bounds.minY),
     MAX_FIT_SCALE,
   );
-  const center = getBoundsCenter(bounds);
-  return panViewport(
-    { centerX: center.x, centerY: center.y, scale },
-    (insets.left - insets.right) / 2,
-    (insets.top - insets.bottom) / 2,
-  );
+  return centerViewport(getBoundsCenter(bounds), scale, insets);
 }
 
 /** The transform, about the view's center, that shows content drawn for `source` as `target`. */

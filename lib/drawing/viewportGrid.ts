@@ -13,7 +13,7 @@ const GRID_SPACINGS_FT = [
   { minorFt: 1000, majorFt: 5000 },
 ];
 const MIN_CELL_SIZE = 11;
-const MAX_SCALE_BAR_WIDTH = 80;
+const MAX_SCALE_BAR_WIDTH = 70;
 
 /** SVG path data for the grid lines inside the canvas-space `bounds`. */
 export function formatGridPaths(scale: number, bounds: Bounds): { minor: string; major: string } {

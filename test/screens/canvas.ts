@@ -1,14 +1,34 @@
 import { act, screen } from 'expo-router/testing-library';
-import { DeviceEventEmitter, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { OVERSCAN } from '@/components/plot/canvas/useCanvasGesture';
+import type { Job } from '@/lib/jobs/schema';
+import type { Services } from '@/lib/services/types';
 
-import { advanceTime } from './renderApp';
+import { advanceTime, readStoredJob, renderApp } from './renderApp';
 
 /** A position on the plan, in feet. */
 type Position = [x: number, y: number];
+
+export function resizeWindow(width: number, height: number) {
+  Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+}
+
+/** Opens the Plot screen of `job` in a phone-sized window. */
+export async function openPlot(job: Job, overrides?: Partial<Services>) {
+  resizeWindow(390, 844);
+  const url = `/jobs/${job.id}/plot`;
+  const services = await renderApp({ url, jobs: [job], services: overrides });
+  return { services, readPlan: async () => (await readStoredJob(job.id)).plan };
+}
+
+/** The header as it is spoken: "Total 70.0 ft, 2 segments, 0 gates". */
+export function getTotals() {
+  const { props } = screen.getByLabelText(/^Total /, { includeHiddenElements: true });
+  return props['aria-label'];
+}
 
 /** Points per foot, read from the scale bar. */
 export function getCanvasScale() {

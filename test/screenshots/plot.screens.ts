@@ -44,7 +44,7 @@ test('drawing on a recorded lot', async ({ page }) => {
   await captureScreen(page, 'plot-length', 'Type what your tape says');
   await leaveSheet(page);
   const touch = await holdDrag(page, [58, 54], [58, 14]);
-  await captureScreen(page, 'plot-drag', 'inside the lot line');
+  await captureScreen(page, 'plot-drag', 'the lot line');
   await touch.release();
 });
 
@@ -110,7 +110,7 @@ test('problems', async ({ page }) => {
   await captureScreen(page, 'plot-check', 'Fail');
   await tapButton(page, 'Dismiss');
   await page.evaluate(() => window.dispatchEvent(new Event('offline')));
-  await captureScreen(page, 'plot-offline', 'Offline');
+  await captureScreen(page, 'plot-offline', 'No imagery offline');
   await tapButton(page, 'Fix');
-  await captureScreen(page, 'plot-invalid-gate', 'This gate doesn’t fit');
+  await captureScreen(page, 'plot-invalid-gate', 'No room for this gate');
 });

@@ -12,7 +12,8 @@ import { Stroke } from './primitives';
 
 export const POST_RADIUS = 7;
 const MIN_POST_RADIUS = 3.5;
-const LINE_POST_SIZE = 5;
+/** The fence's stroke width adds to this. */
+const LINE_POST_SIZE = 3;
 /** Below this scale, in points per foot, line posts would merge. */
 const MIN_LINE_POST_SCALE = 1.5;
 const EXISTING_DASHES = [7, 4];
@@ -35,7 +36,8 @@ const SegmentShape = memo(function SegmentShape({
   const toCanvas = createToCanvas(scale);
   const { isExisting } = segment;
   const color = isExisting ? palette.textMuted : palette.fence;
-  const posts = [...linePosts, ...gates.flatMap(({ start, end }) => [start, end])];
+  const gatePosts = gates.flatMap(({ start, end }) => [start, end]);
+  const posts = isExisting || scale < MIN_LINE_POST_SCALE ? [] : [...linePosts, ...gatePosts];
   const swings = gates.flatMap(({ arcs, leaves }) =>
     arcs.map((arc, index) => formatPath([...arc, leaves[index].start], toCanvas)),
   );
@@ -48,21 +50,12 @@ const SegmentShape = memo(function SegmentShape({
         palette={palette}
       />
       <Stroke
-        d={formatSegmentsPath(spans, toCanvas)}
+        d={formatSegmentsPath(spans, toCanvas) + posts.map(toCanvas).map(formatLinePost).join('')}
         color={color}
         width={isExisting ? 2.5 : 3.5}
         dashes={isExisting ? EXISTING_DASHES : undefined}
         palette={palette}
       />
-      {!isExisting && scale >= MIN_LINE_POST_SCALE && (
-        <Stroke
-          d={posts.map((post) => formatLinePost(toCanvas(post))).join('')}
-          color={color}
-          fill={color}
-          width={1}
-          palette={palette}
-        />
-      )}
     </>
   );
 });

@@ -14,7 +14,7 @@ const LABEL_COLORS: Record<LabelKind, { text: ColorName; fill?: ColorName; borde
   length: { text: 'text', fill: 'surface', border: 'border' },
   selectedLength: { text: 'onFence', fill: 'fenceStrong' },
   failingLength: { text: 'fail', fill: 'failContainer', border: 'fail' },
-  existingLength: { text: 'textMuted', fill: 'surface', border: 'border' },
+  existingLength: { text: 'textMuted', fill: 'background', border: 'border' },
   lotLine: { text: 'primary', fill: 'primaryContainer', border: 'primary' },
   question: { text: 'check', fill: 'checkContainer', border: 'check' },
   note: { text: 'textMuted' },
@@ -33,11 +33,12 @@ const Label = memo(function Label({
   y,
   width,
   height,
+  isVertical,
   palette,
 }: CanvasLabel & { palette: Palette }): ReactElement {
   const colors = LABEL_COLORS[kind];
   const metrics = LABEL_METRICS[kind];
-  const fontScale = height / metrics.height;
+  const fontScale = (isVertical ? width : height) / metrics.height;
   const fill = colors.fill ?? (palette.isOverImagery ? 'scrim' : undefined);
   const boxStyle = {
     left: x - width / 2,
@@ -50,14 +51,17 @@ const Label = memo(function Label({
   };
   const textStyle = {
     // Wider than the box, so that a platform's own measurement never truncates the text.
-    width: width * 2,
+    width: (isVertical ? height : width) * 2,
     color: palette[colors.text],
     fontSize: metrics.fontSize * fontScale,
     letterSpacing: metrics.letterSpacing * fontScale,
   };
   return (
     <View testID={`label-${text}`} style={[styles.box, boxStyle]}>
-      <Text allowFontScaling={false} style={[styles.text, textStyle]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.text, textStyle, isVertical && styles.vertical]}
+      >
         {text}
       </Text>
     </View>
@@ -87,4 +91,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   text: { fontFamily: FONT_FAMILY.semibold, textAlign: 'center', includeFontPadding: false },
+  vertical: { transform: [{ rotate: '-90deg' }] },
 });

@@ -48,12 +48,12 @@ export function PlotCanvas({ editor, layout, basemap }: Props): ReactElement {
   const { playSnapHaptic } = useServices();
   const palette = usePalette(basemap.isImageryVisible);
   const fontScale = useLabelFontScale();
-  const { viewport, isFitted } = layout;
+  const { viewport, isAnimated } = layout;
 
   const liveViewport = useSharedValue(viewport);
   useEffect(() => {
-    if (isFitted) liveViewport.set(withTiming(viewport, { duration: FIT_DURATION_MS }));
-  }, [isFitted, viewport, liveViewport]);
+    if (isAnimated) liveViewport.set(withTiming(viewport, { duration: FIT_DURATION_MS }));
+  }, [isAnimated, viewport, liveViewport]);
   const liveStyle = useAnimatedStyle(() => ({
     transform: getViewTransform(REFERENCE_VIEWPORT, liveViewport.get()),
   }));

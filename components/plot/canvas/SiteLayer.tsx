@@ -120,7 +120,7 @@ export function SiteLayer(props: Props): ReactElement {
           d={formatLot(site.lot, scale)}
           color={palette.lotLine}
           width={palette.isOverImagery ? 2 : 1.5}
-          dashes={LOT_LINE_DASHES}
+          dashes={palette.isOverImagery ? undefined : LOT_LINE_DASHES}
           palette={palette}
         />
       )}

@@ -32,7 +32,7 @@ export function createCanvasHandlers(
   return {
     onViewportChange,
     onTouchStart(viewPoint) {
-      if (layout.isFitted) onViewportChange(viewport, true);
+      if (layout.isAnimated) onViewportChange(viewport, true);
       return prepareDrag(editor, getTouch(viewPoint));
     },
     onDrag: (viewPoint) => updateDrag(editor, getTouch(viewPoint).point, playSnapHaptic),

@@ -55,7 +55,7 @@ export function SiteHandles({ site, structure, scale, palette }: SiteHandlesProp
       <Stroke
         d={lineEnds.map((end) => formatYardHandle(toCanvas(end))).join('')}
         color={palette.check}
-        fill={palette.surface}
+        fill={palette.checkContainer}
         width={1.5}
         palette={palette}
       />

@@ -12,15 +12,18 @@ export type Palette = Colors & {
 /** `scale` is in points per foot. */
 export type LayerProps = { scale: number; palette: Palette };
 
-/** Imagery is dark in either color scheme. */
-const IMAGERY_PALETTE: Palette = {
+/** Imagery is dark in either color scheme, so only the labels' surfaces follow the scheme. */
+const getImageryPalette = memoizeByReference((colors: Colors): Palette => ({
   ...DARK_COLORS,
   isOverImagery: true,
+  surface: colors.surface,
+  border: DARK_COLORS.scrim,
+  text: colors.text,
   textMuted: DARK_COLORS.text,
   lotLine: DARK_COLORS.lotLineOverImagery,
   postFill: DARK_COLORS.text,
   noteFill: DARK_COLORS.scrim,
-};
+}));
 
 const getGridPalette = memoizeByReference((colors: Colors): Palette => ({
   ...colors,
@@ -32,5 +35,5 @@ const getGridPalette = memoizeByReference((colors: Colors): Palette => ({
 
 export function usePalette(isOverImagery = false): Palette {
   const colors = useColors();
-  return isOverImagery ? IMAGERY_PALETTE : getGridPalette(colors);
+  return isOverImagery ? getImageryPalette(colors) : getGridPalette(colors);
 }

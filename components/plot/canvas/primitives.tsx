@@ -9,7 +9,7 @@ import type { Segment } from '@/lib/geometry/segment';
 
 import type { Palette } from './palette';
 
-const OUTLINE_WIDTH = 1.25;
+const OUTLINE_WIDTH = 1;
 
 type CanvasSvgProps = { bounds: Bounds; testID?: string; children: ReactNode };
 
@@ -59,6 +59,8 @@ export function Stroke({
           fill="none"
           stroke={palette.scrim}
           strokeWidth={width + 2 * OUTLINE_WIDTH}
+          strokeDasharray={dashes}
+          strokeLinecap="round"
           strokeLinejoin="round"
         />
       )}

@@ -1,6 +1,8 @@
 import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
+import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
+import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/jobs/schema';
 import type { Plan, Post } from '@/lib/plan/schema';
@@ -19,9 +21,15 @@ type Scene = {
   activePost?: Post;
   selectedEdges: Segment[];
   failingEdges: Segment[];
-  /** The parts that the highlighted check refers to, unless it is a fail. */
+  /** The parts that a highlighted check verdict refers to, else the lot lines of unknown role. */
   checkedEdges: Segment[];
 };
+
+function listUnknownEdges({ site }: Plan): Segment[] {
+  return buildSiteGeometry(site)
+    .lotLines.filter(({ lotLine }) => lotLine.role === 'unknown')
+    .flatMap(({ path }) => listPathEdges(path));
+}
 
 /** What the canvas shows. The result is deterministic, so hit testing builds it again. */
 export function buildScene(
@@ -53,6 +61,6 @@ export function buildScene(
     activePost: getActivePost(plan, tool, selection),
     selectedEdges,
     failingEdges: fails.flatMap((check) => check.highlights),
-    checkedEdges: shownCheck?.verdict === 'check' ? shownCheck.highlights : [],
+    checkedEdges: shownCheck?.verdict === 'check' ? shownCheck.highlights : listUnknownEdges(plan),
   };
 }

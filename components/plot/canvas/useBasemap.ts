@@ -51,7 +51,7 @@ export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
 
   const getFallbackNote = (): string | undefined => {
     if (!prefersImagery) return undefined;
-    if (!isOnline) return 'Offline, so no imagery';
+    if (!isOnline) return 'No imagery offline';
     if (tileStatus === 'timedOut') return 'Imagery didn’t load';
     return isTooClose ? 'Zoom out for imagery' : undefined;
   };

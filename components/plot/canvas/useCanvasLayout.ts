@@ -13,11 +13,12 @@ export type CanvasLayout = {
   viewport: Viewport;
   /** What the map's camera shows. It changes only when a gesture ends. */
   settledViewport: Viewport;
-  isFitted: boolean;
+  /** `viewport` comes from a button or a fit, not from a gesture, so the view animates to it. */
+  isAnimated: boolean;
 };
 
 /** Room around a fitted plan for its labels. */
-const FIT_MARGIN = { top: 14, bottom: 26, horizontal: 44 };
+const FIT_MARGIN = { top: 29, bottom: 30, horizontal: 34 };
 
 export function useCanvasLayout({ store }: Editor, size: Size, insets: Insets): CanvasLayout {
   const view = useStore(store, (state) => state.view);
@@ -26,14 +27,17 @@ export function useCanvasLayout({ store }: Editor, size: Size, insets: Insets): 
     const frame = { size, insets: { top, right, bottom, left } };
     if (view.kind === 'manual') {
       const { viewport, settledViewport } = view;
-      return { ...frame, viewport, settledViewport, isFitted: false };
+      return { ...frame, viewport, settledViewport, isAnimated: false };
     }
-    const viewport = fitViewport(view.bounds, size, {
-      top: top + FIT_MARGIN.top,
-      right: right + FIT_MARGIN.horizontal,
-      bottom: bottom + FIT_MARGIN.bottom,
-      left: left + FIT_MARGIN.horizontal,
-    });
-    return { ...frame, viewport, settledViewport: viewport, isFitted: true };
+    const viewport =
+      view.kind === 'zoomed'
+        ? view.viewport
+        : fitViewport(view.bounds, size, {
+            top: top + FIT_MARGIN.top,
+            right: right + FIT_MARGIN.horizontal,
+            bottom: bottom + FIT_MARGIN.bottom,
+            left: left + FIT_MARGIN.horizontal,
+          });
+    return { ...frame, viewport, settledViewport: viewport, isAnimated: true };
   }, [view, size, top, right, bottom, left]);
 }

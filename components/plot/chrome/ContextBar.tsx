@@ -49,9 +49,10 @@ export const ContextBar = memo(function ContextBar({ editor }: EditorProps): Rea
 
   const check = checkId === null ? undefined : evaluateRules(job).find(({ id }) => id === checkId);
   const problem = check ? undefined : describeProblem(editor);
+  const hasHint = !isHintDismissed && !problem;
   const prompt =
     (selection && describeSelection(editor, selection)) ??
-    (check ? undefined : describeTool(editor, { tool, lotLineOffsetFt, isHintDismissed }));
+    (check ? undefined : describeTool(editor, { tool, lotLineOffsetFt, hasHint }));
   return (
     <View style={styles.bar}>
       {check && <CheckCard check={check} onDismiss={() => store.setState({ checkId: null })} />}

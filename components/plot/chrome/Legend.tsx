@@ -1,50 +1,58 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getScaleBarLengthFt } from '@/lib/drawing/viewportGrid';
 import { formatFeet } from '@/lib/text/format';
-import { SPACING } from '@/lib/theme/tokens';
 
-import type { LayerProps } from '../canvas/palette';
-import { OVERLAY_FONT_SCALE } from './FloatingSurface';
+import type { LayerProps, Palette } from '../canvas/palette';
 
-type Props = LayerProps & { note?: string };
+type SmallPrintProps = { text?: string; palette: Palette; testID?: string; children?: ReactNode };
 
-/** The scale bar, and under it a `note` about the basemap. */
-export function Legend({ scale, palette, note }: Props): ReactElement {
-  const lengthFt = getScaleBarLengthFt(scale);
-  const backgroundColor = palette.noteFill;
-  const textProps = {
-    maxFontSizeMultiplier: OVERLAY_FONT_SCALE,
-    style: [styles.text, { color: palette.textMuted }],
-  };
+export function SmallPrint({
+  text,
+  palette,
+  testID,
+  children,
+}: SmallPrintProps): ReactElement | null {
+  if (!text) return null;
   return (
-    <View style={styles.legend}>
-      <View style={[styles.item, styles.scale, { backgroundColor }]}>
-        <Text testID="scale-length" variant="captionStrong" {...textProps}>
-          {formatFeet(lengthFt)}
-        </Text>
-        <View
-          testID="scale-bar"
-          style={[styles.bar, { width: lengthFt * scale, borderColor: palette.textMuted }]}
-        />
+    <Row gap="xs" style={[styles.item, { backgroundColor: palette.noteFill }]}>
+      {children}
+      <Text
+        testID={testID}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={[styles.text, { color: palette.textMuted }]}
+      >
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** The scale bar and a note. It never wraps, because its height affects the fitted scale. */
+export function Legend({ scale, palette, note }: LayerProps & { note?: string }): ReactElement {
+  const lengthFt = getScaleBarLengthFt(scale);
+  return (
+    <Row style={styles.legend}>
+      <View>
+        <SmallPrint testID="scale-length" text={formatFeet(lengthFt)} palette={palette}>
+          <View
+            testID="scale-bar"
+            style={[styles.bar, { width: lengthFt * scale, borderColor: palette.textMuted }]}
+          />
+        </SmallPrint>
       </View>
-      {note !== undefined && (
-        <View style={[styles.item, { backgroundColor }]}>
-          <Text variant="caption" {...textProps}>
-            {note}
-          </Text>
-        </View>
-      )}
-    </View>
+      <SmallPrint text={note} palette={palette} />
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { maxWidth: 92, alignItems: 'flex-start', gap: SPACING.xs, pointerEvents: 'none' },
-  item: { maxWidth: '100%', paddingHorizontal: 5, paddingVertical: 2, borderRadius: 6 },
-  scale: { paddingBottom: 5 },
-  text: { fontSize: 11, lineHeight: 14 },
+  legend: { alignSelf: 'stretch', gap: 3 },
+  item: { flexShrink: 1, paddingHorizontal: 6, borderRadius: 6 },
+  text: { fontSize: 10.5, lineHeight: 15 },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
 });

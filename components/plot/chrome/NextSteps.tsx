@@ -4,36 +4,24 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Row } from '@/components/ui/Stack';
 import { listNewSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { formatCount } from '@/lib/text/format';
 
 import { fenceBackYard, openJobScreen } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { OVERLAY_FONT_SCALE } from './FloatingSurface';
 
 /** The screen's main buttons: the proposal on an empty plan, then Rules, Materials and Packet. */
 export function NextSteps({ editor }: EditorProps): ReactElement {
   const { job } = editor;
   if (listNewSegments(job.plan).length === 0) {
     return (
-      <Column gap="sm">
-        <Button
-          label="Fence the back yard"
-          icon={WandSparkles}
-          onPress={() => fenceBackYard(editor)}
-        />
-        <Text
-          variant="caption"
-          color="textMuted"
-          isCentered
-          maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-        >
-          {job.city ? 'Rules, Materials' : 'Materials'} and Packet need at least two posts.
-        </Text>
-      </Column>
+      <Button
+        label="Fence the back yard"
+        icon={WandSparkles}
+        onPress={() => fenceBackYard(editor)}
+      />
     );
   }
   const failCount = evaluateRules(job).filter((check) => check.verdict === 'fail').length;

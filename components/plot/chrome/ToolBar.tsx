@@ -59,7 +59,7 @@ export const ToolBar = memo(function ToolBar({ editor }: EditorProps): ReactElem
 });
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { width: 332, padding: SPACING.xs },
+  bar: { width: 332, marginTop: SPACING.sm, padding: SPACING.xs },
   tool: {
     flex: 1,
     minHeight: 50,

@@ -1,35 +1,47 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Grid from 'lucide-react-native/icons/grid-3x3';
+import Layers from 'lucide-react-native/icons/layers';
 import Ruler from 'lucide-react-native/icons/ruler';
-import Satellite from 'lucide-react-native/icons/satellite';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { centerViewport, convertViewToPlan, getInsetCenter } from '@/lib/drawing/viewport';
+import { findPost } from '@/lib/plan/segments';
 import { useColors } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { usePalette } from '../canvas/palette';
 import type { Basemap } from '../canvas/useBasemap';
+import type { CanvasLayout } from '../canvas/useCanvasLayout';
 import { openSheet } from '../editor/commands';
-import type { EditorProps } from '../editor/store';
-import { formatCredits } from '../sheets/MenuSheet';
+import type { Editor, EditorProps } from '../editor/store';
 import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
+import { Legend } from './Legend';
 
-/** The row under the header: the disclaimer, the data credits, the basemap toggle and the menu. */
-export function ViewControls({
-  editor,
-  basemap,
-}: EditorProps & { basemap: Basemap }): ReactElement {
+const ZOOM_FACTOR = 2;
+
+/** The one-finger alternative to a pinch. It centers the selected post or spot, if there is one. */
+function zoomIn({ job, store }: Editor, { viewport, size, insets }: CanvasLayout): void {
+  const { selection } = store.getState();
+  const selectedPoint = selection && (selection.point ?? findPost(job.plan, selection.id)?.post);
+  const center = selectedPoint ?? convertViewToPlan(viewport, size, getInsetCenter(size, insets));
+  const zoomed = centerViewport(center, viewport.scale * ZOOM_FACTOR, insets);
+  store.setState({ view: { kind: 'zoomed', viewport: zoomed } });
+}
+
+type Props = EditorProps & { layout: CanvasLayout; basemap: Basemap };
+
+/** The row under the header: the disclaimer, the legend, and the view's buttons. */
+export function ViewControls({ editor, layout, basemap }: Props): ReactElement {
   const colors = useColors();
-  const { isImageryVisible, toggleImagery } = basemap;
+  const { isImageryVisible, toggleImagery, fallbackNote } = basemap;
   const palette = usePalette(isImageryVisible);
-  const credits = formatCredits(editor.job);
   return (
-    <Row gap="sm" isJustified style={styles.row}>
-      <Column style={styles.notes}>
+    <Row gap="sm" style={styles.row}>
+      <Column isFlexible style={styles.notes}>
         <FloatingSurface gap="xs" style={styles.disclaimer}>
           <Ruler size={14} color={colors.textMuted} />
           <Text
@@ -41,23 +53,17 @@ export function ViewControls({
             Approximate, not a survey
           </Text>
         </FloatingSurface>
-        {credits !== '' && (
-          <Text
-            numberOfLines={1}
-            maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-            style={[
-              styles.credits,
-              { color: palette.textMuted, backgroundColor: palette.noteFill },
-            ]}
-          >
-            {credits}
-          </Text>
-        )}
+        <Legend scale={layout.viewport.scale} palette={palette} note={fallbackNote} />
       </Column>
       <FloatingSurface>
+        <IconButton
+          icon={ZoomIn}
+          accessibilityLabel="Zoom in"
+          onPress={() => zoomIn(editor, layout)}
+        />
         {toggleImagery && (
           <IconButton
-            icon={isImageryVisible ? Grid : Satellite}
+            icon={Layers}
             accessibilityLabel={isImageryVisible ? 'Show the grid' : 'Show satellite imagery'}
             onPress={toggleImagery}
           />
@@ -74,8 +80,7 @@ export function ViewControls({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', pointerEvents: 'box-none' },
-  notes: { flexShrink: 1, alignItems: 'flex-start', gap: 3, pointerEvents: 'none' },
-  disclaimer: { paddingHorizontal: 10, paddingVertical: SPACING.xs },
-  disclaimerText: { fontSize: 12 },
-  credits: { paddingHorizontal: 5, borderRadius: 6, fontSize: 10, lineHeight: 15 },
+  notes: { alignItems: 'flex-start', gap: 3, pointerEvents: 'none' },
+  disclaimer: { paddingHorizontal: 10, paddingVertical: SPACING.xs + 1 },
+  disclaimerText: { fontSize: 12, lineHeight: 16 },
 });

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getJobTitle } from '@/lib/jobs/job';
 import type { Job } from '@/lib/jobs/schema';
 import { describeFence } from '@/lib/materials/catalog';
+import { listNewSegments } from '@/lib/plan/segments';
 import { formatFeet } from '@/lib/text/format';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
@@ -25,6 +26,10 @@ import { NextSteps } from './NextSteps';
 export const SIDE_PANEL_WIDTH = 360;
 
 function FenceSummary({ job }: { job: Job }): ReactElement {
+  const hasFence = listNewSegments(job.plan).length > 0;
+  const caption = hasFence
+    ? `Posts every ${formatFeet(job.plan.postSpacingFt)} · ${getJobTitle(job)}`
+    : `${job.city ? 'Rules, Materials' : 'Materials'} and Packet need 2 posts`;
   return (
     <Row gap="md" isFlexible>
       <MaterialSwatch materialId={job.plan.materialId} size={52} />
@@ -35,10 +40,10 @@ function FenceSummary({ job }: { job: Job }): ReactElement {
         <Text
           variant="caption"
           color="textMuted"
-          numberOfLines={1}
+          numberOfLines={hasFence ? 1 : 2}
           maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
         >
-          Posts every {formatFeet(job.plan.postSpacingFt)} · {getJobTitle(job)}
+          {caption}
         </Text>
       </Column>
     </Row>

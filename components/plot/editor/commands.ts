@@ -104,9 +104,12 @@ export function fenceBackYard(editor: Editor, plan = editor.job.plan): void {
   }
 }
 
-/** Opens the gate sheet with a new gate near the middle of `segment`. */
-export function openNewGate(editor: Editor, segment: PlanSegment): void {
-  const gate = proposeGate(editor.job.plan, segment, getPointAtFraction(segment, 0.5));
+export function openNewGate(
+  editor: Editor,
+  segment: PlanSegment,
+  point = getPointAtFraction(segment, 0.5),
+): void {
+  const gate = proposeGate(editor.job.plan, segment, point);
   editor.store.setState({ sheet: { kind: 'gate', gate }, selection: null });
 }
 

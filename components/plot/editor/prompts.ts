@@ -9,20 +9,20 @@ import { dismissDrawingHint } from '../preferences';
 import { openJobScreen, openSheet } from './commands';
 import type { Editor, EditorState } from './store';
 
-type PromptState = Pick<EditorState, 'tool' | 'lotLineOffsetFt'> & { isHintDismissed: boolean };
+type PromptState = Pick<EditorState, 'tool' | 'lotLineOffsetFt'> & { hasHint: boolean };
 
 function createLotSizeAction(editor: Editor): Action {
   return { label: 'Type lot size', onPress: () => openSheet(editor, { kind: 'lotSize' }) };
 }
 
-function describePostTool(editor: Editor, isHintDismissed: boolean): ActionBarProps {
+function describePostTool(editor: Editor, hasHint: boolean): ActionBarProps {
   const { plan, parcel } = editor.job;
   if (listSegments(plan).length === 0) {
     const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
     const actions = parcel ? [{ label: 'Not my lot', onPress: chooseLot }] : [];
     return { message: 'Tap the plan to place a post', actions };
   }
-  if (isHintDismissed) return { message: 'Tap to add a post, or tap the fence to edit it' };
+  if (!hasHint) return { message: 'Tap to add a post, or tap the fence to edit it' };
   return {
     message: 'Drag a post to move it. Hold to delete it.\nTap a length to type it exactly.',
     tone: 'primary',
@@ -63,7 +63,7 @@ function describeSiteTool(editor: Editor): ActionBarProps {
 export function describeTool(editor: Editor, state: PromptState): ActionBarProps {
   switch (state.tool) {
     case 'post':
-      return describePostTool(editor, state.isHintDismissed);
+      return describePostTool(editor, state.hasHint);
     case 'gate':
       return listSegments(editor.job.plan).length > 0
         ? { message: 'Tap the fence where the gate goes' }

@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 
+import type { Point } from '@/lib/geometry/point';
 import { getPointAtFraction } from '@/lib/geometry/segment';
-import { computeLayout } from '@/lib/plan/layout';
 import { createPost, deletePost, insertPost, isRunEnd } from '@/lib/plan/postEdits';
 import { canCloseRun, closeRun, deleteRun, setRunExisting } from '@/lib/plan/runEdits';
 import type { Post, Run } from '@/lib/plan/schema';
@@ -46,24 +46,25 @@ function describePost(editor: Editor, run: Run, post: Post): ActionBarProps {
   };
 }
 
-/** Inserts a post in the middle of the segment's longest span, where it cannot split a gate. */
-function splitSegment(editor: Editor, segment: PlanSegment): void {
+function splitSegment(editor: Editor, segment: PlanSegment, point: Point): void {
   const { plan } = editor.job;
-  const layout = computeLayout(plan).segmentLayouts.find((item) => item.segment.id === segment.id);
-  const longestSpan = [...(layout?.spans ?? [])].sort((a, b) => b.lengthFt - a.lengthFt).at(0);
-  const post = createPost(snapToSegment(segment, getPointAtFraction(longestSpan ?? segment, 0.5)));
+  const post = createPost(snapToSegment(segment, point));
   if (applyEdit(editor, insertPost(plan, segment.id, post))) {
     setSelection(editor, { kind: 'post', id: post.id });
   }
 }
 
-function describeSegment(editor: Editor, segment: PlanSegment): ActionBarProps {
+function describeSegment(
+  editor: Editor,
+  segment: PlanSegment,
+  point = getPointAtFraction(segment, 0.5),
+): ActionBarProps {
   const segmentId = segment.id;
   return {
     actions: [
       { label: 'Edit', onPress: () => openSheet(editor, { kind: 'segment', segmentId }) },
-      { label: 'Add post', onPress: () => splitSegment(editor, segment) },
-      { label: 'Add gate', onPress: () => openNewGate(editor, segment) },
+      { label: 'Add post', onPress: () => splitSegment(editor, segment, point) },
+      { label: 'Add gate', onPress: () => openNewGate(editor, segment, point) },
       {
         label: 'Whole run',
         onPress: () => setSelection(editor, { kind: 'run', id: segment.runId }),
@@ -117,7 +118,7 @@ export function describeSelection(
     }
     case 'segment': {
       const segment = findSegment(plan, selection.id);
-      return segment && describeSegment(editor, segment);
+      return segment && describeSegment(editor, segment, selection.point);
     }
     case 'run': {
       const run = plan.runs.find(({ id }) => id === selection.id);

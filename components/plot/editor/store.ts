@@ -10,8 +10,13 @@ import type { Gate, Plan } from '@/lib/plan/schema';
 
 export type Tool = 'post' | 'gate' | 'run' | 'lotLine' | 'site';
 
-/** An undo can remove the selected item, so `id` may match nothing. */
-export type Selection = { kind: 'post' | 'segment' | 'run' | 'gate' | 'structure'; id: string };
+export type Selection = {
+  kind: 'post' | 'segment' | 'run' | 'gate' | 'structure';
+  /** An edit can remove the selected item, so this may match nothing. */
+  id: string;
+  /** Where a segment was tapped, which is where a new post or gate goes. */
+  point?: Point;
+};
 
 export type SheetRequest =
   | { kind: 'menu' | 'settings' | 'height' | 'segments' | 'addSegment' | 'offset' }
@@ -40,6 +45,7 @@ export type Drag = { selection: Selection | null; getFrame: (delta: Point) => Dr
 /** A fitted view follows layout changes until the canvas is touched. */
 type ViewState =
   | { kind: 'fitted'; bounds: Bounds }
+  | { kind: 'zoomed'; viewport: Viewport }
   | { kind: 'manual'; viewport: Viewport; settledViewport: Viewport };
 
 export type EditorState = {

@@ -59,7 +59,7 @@ function handlePostToolTap(editor: Editor, touch: Touch): void {
   } else if (hit?.kind === 'gate') {
     openSheet(editor, { kind: 'gate', gate: hit.gate });
   } else if (hit?.kind === 'segment') {
-    setSelection(editor, { kind: 'segment', id: hit.segment.id });
+    setSelection(editor, { kind: 'segment', id: hit.segment.id, point: touch.point });
   } else if (activePost && isRunEnd(plan, activePost.id)) {
     addPost(editor, touch, activePost.id);
   } else if (selection) {

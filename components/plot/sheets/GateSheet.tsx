@@ -107,7 +107,7 @@ export function GateSheet({ editor, gate }: Props): ReactElement {
     editor.store.setState({ tool: 'gate', selection: { kind: 'gate', id: gate.id }, sheet: null });
   return (
     <Sheet title={isNew ? 'New gate' : 'Edit gate'} onClose={() => closeSheet(editor)}>
-      {problem !== null && <Notice tone="check" title="This gate doesn’t fit" message={problem} />}
+      {problem !== null && <Notice tone="fail" title="No room for this gate" message={problem} />}
       {segment && <GateForm editor={editor} gate={gate} segment={segment} isNew={isNew} />}
       {!isNew && (
         <Row gap="sm" isWrapping>

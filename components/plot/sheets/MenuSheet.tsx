@@ -2,6 +2,7 @@ import LandPlot from 'lucide-react-native/icons/land-plot';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 
 import { List } from '@/components/ui/Card';
@@ -9,21 +10,25 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { getJobTitle } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
 
-import { closeSheet, openJobScreen, openSheet } from '../editor/commands';
+import { formatCredits } from '../chrome/Credits';
+import { closeSheet, fenceBackYard, openJobScreen, openSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-
-/** The credits that the lot's data sources ask for; empty when there are none. */
-export function formatCredits({ parcel }: Job): string {
-  return [parcel?.credit, parcel?.buildingCredit].filter(Boolean).join(' · ');
-}
 
 export function MenuSheet({ editor }: EditorProps): ReactElement {
   const { job } = editor;
   return (
     <Sheet title={getJobTitle(job)} onClose={() => closeSheet(editor)}>
       <List>
+        <ListRow
+          icon={WandSparkles}
+          title="Fence the back yard"
+          detail="From the house around the side and rear lot lines"
+          onPress={() => {
+            closeSheet(editor);
+            fenceBackYard(editor);
+          }}
+        />
         <ListRow
           icon={ListIcon}
           title="Segments and gates"

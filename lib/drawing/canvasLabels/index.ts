@@ -12,6 +12,7 @@ import type { Segment } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/jobs/schema';
 import type { Plan } from '@/lib/plan/schema';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { getYardSide } from '@/lib/plan/yardSide';
 import { isBuilding } from '@/lib/site/structures';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
@@ -46,7 +47,8 @@ type VisibleSegment = { segment: PlanSegment; line: Segment; length: number };
 const MIN_LABELED_LENGTH = 18;
 const MAX_LENGTH_LABEL_COUNT = 24;
 const POST_BOX_SIZE = 18;
-const LENGTH_GAPS = [13, -13];
+/** A length goes next to its segment or, failing that, one row farther out. */
+const LENGTH_GAPS = [13, 38];
 
 function containsPoint({ minX, minY, maxX, maxY }: Bounds, { x, y }: CanvasPoint): boolean {
   return x >= minX && x <= maxX && y >= minY && y <= maxY;
@@ -88,7 +90,11 @@ function requestLengthLabel(
   // The mark keeps a fail from being shown by color alone.
   const text = (kind === 'failingLength' ? '! ' : '') + parts.filter(Boolean).join(' · ');
   const content = measureLabel(segment.id, kind, text, options.fontScale);
-  const candidates = listCandidatesAlong(line, content, LENGTH_GAPS);
+  // Canvas space mirrors the plane, so a positive gap is on the segment's right side.
+  const outsideSign = getYardSide(plan, segment) === 'left' ? 1 : -1;
+  const candidates = LENGTH_GAPS.flatMap((gap) =>
+    listCandidatesAlong(line, content, [outsideSign * gap, -outsideSign * gap]),
+  );
   return { ...content, segmentId: segment.id, candidates, isRequired: true };
 }
 

@@ -27,6 +27,8 @@ type LabelContent = Size & {
   id: string;
   kind: LabelKind;
   text: string;
+  /** The text reads upward; `width` and `height` are those of the rotated box. */
+  isVertical?: boolean;
   segmentId?: string;
   lotLineIndex?: number;
 };
@@ -45,6 +47,14 @@ export function measureLabel(
   const { fontSize, height, paddingX, letterSpacing } = LABEL_METRICS[kind];
   const width = measureText(text, fontSize, true) + text.length * letterSpacing + 2 * paddingX;
   return { id, kind, text, width: Math.ceil(width * fontScale), height: height * fontScale };
+}
+
+/** A line whose normal is within 30 degrees of horizontal gets a vertical label. */
+const MIN_VERTICAL_NORMAL_X = 0.87;
+
+export function alignLabel(content: LabelContent, lineNormal: CanvasPoint): LabelContent {
+  if (Math.abs(lineNormal.x) < MIN_VERTICAL_NORMAL_X) return content;
+  return { ...content, width: content.height, height: content.width, isVertical: true };
 }
 
 /** The center of a box of `size` whose nearest corner is `gap` from `anchor` along `normal`. */

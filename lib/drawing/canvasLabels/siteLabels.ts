@@ -8,7 +8,13 @@ import { formatFeet } from '@/lib/text/format';
 
 import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 import { createToCanvas } from '../viewport';
-import { type CanvasLabelRequest, type LabelKind, measureLabel, offsetBox } from './label';
+import {
+  alignLabel,
+  type CanvasLabelRequest,
+  type LabelKind,
+  measureLabel,
+  offsetBox,
+} from './label';
 
 type Options = { scale: number; fontScale: number; hasLotLineLabels?: boolean };
 
@@ -20,8 +26,10 @@ export const ROLE_NAMES: Record<LotLineRole, string> = {
   unknown: 'Street?',
 };
 
+const UP = { x: 0, y: 1 };
 const ROW_OFFSETS = [0, 1, -1];
-const LOT_LINE_GAPS = [7, 13, 32];
+const OUTER_GAPS = [6, 13, 32];
+const INNER_GAPS = [14, 40];
 
 function describeFrontYard(job: Job): string {
   const limitFt = getFrontHeightLimit(job);
@@ -35,16 +43,21 @@ function requestOutsideLabel(
   text: string,
   { scale, fontScale }: Options,
 ): CanvasLabelRequest {
-  const content = measureLabel(`${kind}-${index}`, kind, text, fontScale);
+  const content = alignLabel(
+    measureLabel(`${kind}-${index}`, kind, text, fontScale),
+    outwardNormal,
+  );
   const normal = { x: outwardNormal.x, y: -outwardNormal.y };
   const tangent = { x: -normal.y, y: normal.x };
   const center = createToCanvas(scale)(midpoint);
   const candidates = [0, 0.25, -0.25].flatMap((fraction) => {
     const anchor = translatePoint(center, tangent, fraction * lengthFt * scale);
-    return LOT_LINE_GAPS.map((gap) => offsetBox(anchor, normal, content, gap));
+    return OUTER_GAPS.map((gap) => offsetBox(anchor, normal, content, gap));
   });
   // A lot line's own label may also go inside the lot, where a street's name would mislead.
-  if (kind !== 'street') candidates.push(offsetBox(center, normal, content, -LOT_LINE_GAPS[2]));
+  if (kind !== 'street') {
+    candidates.push(...INNER_GAPS.map((gap) => offsetBox(center, normal, content, -gap)));
+  }
   return { ...content, candidates };
 }
 
@@ -64,8 +77,14 @@ export function listLotLineLabels(job: Job, options: Options): CanvasLabelReques
 export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest[] {
   const { site } = job.plan;
   const { lotLines, easements, structures } = buildSiteGeometry(site);
-  const requestAt = (id: string, kind: LabelKind, text: string, at: Point): CanvasLabelRequest => {
-    const content = measureLabel(id, kind, text, options.fontScale);
+  const requestAt = (
+    id: string,
+    kind: LabelKind,
+    text: string,
+    at: Point,
+    lineNormal = UP,
+  ): CanvasLabelRequest => {
+    const content = alignLabel(measureLabel(id, kind, text, options.fontScale), lineNormal);
     const { x, y } = createToCanvas(options.scale)(at);
     return {
       ...content,
@@ -83,11 +102,12 @@ export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest
   }
   for (const { easement, labelPoint } of easements) {
     const text = `${formatFeet(easement.widthFt)} easement`;
-    requests.push(requestAt(`easement-${easement.lotLineIndex}`, 'note', text, labelPoint));
+    const { index, outwardNormal } = lotLines[easement.lotLineIndex];
+    requests.push(requestAt(`easement-${index}`, 'note', text, labelPoint, outwardNormal));
   }
   for (const geometry of lotLines) {
     const { role, streetName } = geometry.lotLine;
-    if (role === 'side_rear' || role === 'unknown') continue;
+    if (options.hasLotLineLabels || role === 'side_rear' || role === 'unknown') continue;
     const name = role === 'alley' ? 'Alley' : (streetName ?? 'Street');
     requests.push(requestOutsideLabel(geometry, 'street', name.toUpperCase(), options));
   }

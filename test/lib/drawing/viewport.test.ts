@@ -65,7 +65,7 @@ test.each([0.02, 0.3, 1, 4, 12, 48])('the grid has 8 to 37 columns at scale %d',
 
 test.each([
   [48, 1],
-  [4, 20],
+  [3, 20],
   [0.5, 100],
 ])('at scale %d the scale bar is %d ft long', (scale, expectedFt) => {
   expect(getScaleBarLengthFt(scale)).toBe(expectedFt);

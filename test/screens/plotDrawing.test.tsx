@@ -1,0 +1,315 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, within } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
+import { Path } from 'react-native-svg';
+
+import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+
+import {
+  beginDrag,
+  dragPlan,
+  getTotals,
+  longPressPlan,
+  openPlot,
+  tapLabel,
+  tapPlan,
+} from './canvas';
+import { enterText, pressControl } from './renderApp';
+
+const openEmptyGrid = () => openPlot(createGridJob({ plan: EMPTY_PLAN }));
+
+describe('posts', () => {
+  test('three taps total 70.0 ft', async () => {
+    await openEmptyGrid();
+
+    await tapPlan([0, 0], [30, 0], [30, 40]);
+
+    expect(getTotals()).toBe('Total 70.0 ft, 2 segments, 0 gates');
+  });
+
+  test('Materials and Packet wait for a second post, and say so', async () => {
+    await openEmptyGrid();
+
+    await tapPlan([0, 0]);
+    expect(screen.getByText('Materials and Packet need 2 posts')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Packet')).toBeNull();
+
+    await tapPlan([30, 0]);
+    expect(screen.getByLabelText('Packet')).toBeOnTheScreen();
+  });
+
+  test('tapping the first post while drawing closes the loop', async () => {
+    await openEmptyGrid();
+
+    await tapPlan([0, 0], [30, 0], [30, 40], [0, 0]);
+
+    expect(getTotals()).toBe('Total 120.0 ft, 3 segments, 0 gates');
+  });
+
+  test('a run continues from its first post once that is selected', async () => {
+    await openPlot(createGridJob());
+
+    await tapPlan([0, 0], [0, 25]);
+
+    expect(getTotals()).toBe('Total 95.0 ft, 3 segments, 0 gates');
+  });
+
+  test('a new run is not joined to the previous one', async () => {
+    await openPlot(createGridJob());
+
+    await pressControl('New run');
+    await tapPlan([0, 30], [10, 30]);
+
+    expect(getTotals()).toBe('Total 80.0 ft, 3 segments, 0 gates');
+  });
+
+  test('a long press deletes a post', async () => {
+    await openPlot(createGridJob());
+
+    await longPressPlan([30, 0]);
+
+    expect(getTotals()).toBe('Total 50.0 ft, 1 segment, 0 gates');
+  });
+
+  test('a post is inserted where the segment was tapped', async () => {
+    const { readPlan } = await openPlot(createGridJob());
+
+    await tapPlan([10, 0]);
+    await pressControl('Add post');
+
+    expect((await readPlan()).runs[0].posts[1]).toMatchObject({ x: 10, y: 0 });
+  });
+
+  test('the back action clears the selection and stays on the plan', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openPlot(createGridJob());
+    await tapPlan([10, 0]);
+
+    const [, handleBack] = addListener.mock.lastCall;
+    act(() => void expect(handleBack()).toBe(true));
+
+    expect(screen.queryByLabelText('Whole run')).toBeNull();
+  });
+});
+
+describe('dragging', () => {
+  test('the total and the readout follow the finger', async () => {
+    await openPlot(createGridJob());
+
+    await (await beginDrag([30, 40])).moveTo([30, 25]);
+
+    expect(getTotals()).toBe('Total 55.0 ft, 2 segments, 0 gates');
+    expect(within(screen.getByTestId('drag-readout')).getByText('25.0 ft')).toBeOnTheScreen();
+  });
+
+  test('a snap shows a guide and plays one haptic', async () => {
+    const { services } = await openPlot(createGridJob());
+    const drag = await beginDrag([30, 40]);
+    await drag.moveTo([18, 30]);
+    services.playSnapHaptic.mockClear();
+
+    await drag.moveTo([29.5, 30]);
+    await drag.moveTo([29.5, 28]);
+
+    expect(screen.getByTestId('snap-guide')).toBeOnTheScreen();
+    expect(services.playSnapHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  test('a drag writes the job once, at its end', async () => {
+    await openPlot(createGridJob());
+    const countWrites = () =>
+      AsyncStorage.setItem.mock.calls.filter(([key]) => key.startsWith('job:')).length;
+    AsyncStorage.setItem.mockClear();
+
+    const drag = await beginDrag([30, 40]);
+    for (const y of [35, 30, 25]) await drag.moveTo([30, y]);
+    expect(countWrites()).toBe(0);
+
+    await drag.release();
+    expect(countWrites()).toBe(1);
+  });
+
+  test('a drag frame renders only the moved post and its segment', async () => {
+    await openPlot(createCoveredJob(), { MapView: null });
+    const drag = await beginDrag([44, 54]);
+    await drag.moveTo([36, 72]);
+    const renderPath = jest.spyOn(Path.prototype, 'render');
+
+    await drag.moveTo([34, 78]);
+
+    expect(renderPath).toHaveBeenCalledTimes(2);
+    renderPath.mockRestore();
+  });
+
+  test('a drag is one step to undo and redo', async () => {
+    await openPlot(createGridJob());
+    const drag = await beginDrag([30, 40]);
+    for (const y of [35, 30, 25]) await drag.moveTo([30, y]);
+    await drag.release();
+
+    await pressControl('Undo');
+    expect(getTotals()).toMatch('Total 70.0 ft');
+
+    await pressControl('Redo');
+    expect(getTotals()).toMatch('Total 55.0 ft');
+  });
+
+  test('an interrupted drag changes nothing', async () => {
+    await openPlot(createGridJob());
+    const drag = await beginDrag([30, 40]);
+    await drag.moveTo([30, 25]);
+
+    await drag.cancel();
+
+    expect(getTotals()).toMatch('Total 70.0 ft');
+  });
+
+  test('a 6 ft segment is marked while it is dragged into the front yard', async () => {
+    await openPlot(createCoveredJob());
+    const drag = await beginDrag([44, 54]);
+    expect(screen.queryByTestId('failing-fence')).toBeNull();
+
+    await drag.moveTo([51, 12]);
+
+    expect(screen.getByTestId('failing-fence')).toBeOnTheScreen();
+  });
+
+  test('a selected segment moves sideways and its neighbor follows', async () => {
+    await openPlot(createGridJob());
+    await tapPlan([30, 30]);
+
+    await dragPlan([30, 30], [25, 33]);
+
+    expect(getTotals()).toMatch('Total 65.0 ft');
+  });
+
+  test('a selected run moves as a whole', async () => {
+    const { readPlan } = await openPlot(createGridJob());
+    await tapPlan([10, 0]);
+    await pressControl('Whole run');
+
+    await dragPlan([10, 0], [13, 4]);
+
+    expect((await readPlan()).runs[0].posts).toMatchObject([
+      { x: 3, y: 4 },
+      { x: 33, y: 4 },
+      { x: 33, y: 44 },
+    ]);
+  });
+
+  test('the first-use hint goes away after a drag', async () => {
+    await openPlot(createGridJob());
+    expect(screen.getByText(/Hold to delete/)).toBeOnTheScreen();
+
+    await dragPlan([30, 40], [30, 25]);
+    await pressControl('Post');
+
+    expect(screen.queryByText(/Hold to delete/)).toBeNull();
+  });
+});
+
+describe('typed values', () => {
+  test('a tapped length takes feet and inches', async () => {
+    await openPlot(createGridJob());
+
+    await tapLabel('40.0 ft');
+    await enterText('Length', '58’6”');
+    await pressControl('Save');
+
+    expect(getTotals()).toMatch('Total 88.5 ft');
+  });
+
+  test('an unreadable length gets an inline error', async () => {
+    await openPlot(createGridJob());
+
+    await tapLabel('40.0 ft');
+    await enterText('Length', 'long');
+    await pressControl('Save');
+
+    expect(screen.getByText(/^Enter feet/)).toBeOnTheScreen();
+  });
+
+  test('a segment takes its own height', async () => {
+    await openPlot(createGridJob());
+
+    await tapLabel('30.0 ft');
+    await pressControl('4 ft', 'radio');
+    await pressControl('Save');
+
+    expect(screen.getByText('30.0 ft · 4 ft high')).toBeOnTheScreen();
+  });
+
+  test('the segment list adds a segment by length and direction', async () => {
+    const { readPlan } = await openPlot(createGridJob());
+
+    await pressControl('More');
+    await pressControl(/^Segments and gates/);
+    await pressControl('Add a segment');
+    await enterText('Length', '12');
+    await pressControl('Left', 'radio');
+    await pressControl('Add segment');
+
+    expect((await readPlan()).runs[0].posts[3]).toMatchObject({ x: 18, y: 40 });
+  });
+});
+
+describe('gates', () => {
+  async function addGate(widthText: string) {
+    await pressControl('Gate');
+    await tapPlan([15, 0]);
+    await enterText('Width in feet', widthText);
+    await pressControl('Add gate');
+  }
+
+  test('a 4 ft gate is counted', async () => {
+    await openPlot(createGridJob());
+
+    await addGate('4');
+
+    expect(getTotals()).toBe('Total 70.0 ft, 2 segments, 1 gate');
+  });
+
+  test('an 18 ft gate is rejected with an inline error', async () => {
+    await openPlot(createGridJob());
+
+    await addGate('18');
+
+    expect(screen.getByText('A gate must be 2 to 16 ft wide.')).toBeOnTheScreen();
+    expect(getTotals()).toMatch('0 gates');
+  });
+
+  test('a tapped gate changes its width, type and swing', async () => {
+    const { readPlan } = await openPlot(createCoveredJob());
+
+    await tapPlan([9, 54]);
+    await pressControl('10 ft', 'radio');
+    await pressControl('Outward', 'radio');
+    await pressControl('Save gate');
+
+    expect((await readPlan()).gates).toMatchObject([
+      { widthFt: 10, kind: 'double', swingSide: 'left' },
+    ]);
+  });
+
+  test('a gate drags along its segment', async () => {
+    const { readPlan } = await openPlot(createCoveredJob());
+
+    await dragPlan([9, 54], [7, 60]);
+
+    expect((await readPlan()).gates).toMatchObject([{ startPostId: 'a0', offsetFt: 7 }]);
+  });
+
+  test('a gate that loses its post is marked until it is moved to another segment', async () => {
+    await openPlot(createCoveredJob());
+    await longPressPlan([16, 54]);
+    expect(screen.getByTestId('invalid-gate')).toBeOnTheScreen();
+
+    await pressControl('Fix');
+    await pressControl('Move gate');
+    await tapPlan([30, 118]);
+    await pressControl('Save gate');
+
+    expect(getTotals()).toBe('Total 198.0 ft, 4 segments, 1 gate');
+  });
+});
