@@ -24,13 +24,17 @@ type ThumbnailOptions = {
   highlightedSegmentIds?: readonly string[];
 };
 
-const PADDING_FRACTION = 0.1;
+const PADDING_FRACTIONS = { withLot: 0.1, withoutLot: 0.2 };
 const MIN_EXTENT_FT = 20;
 const GRID_CELL_COUNT = 8;
 const FENCE_WIDTH = 2.5;
 
-function fitToCanvas(bounds: Bounds, { width, height }: ThumbnailOptions): ToCanvas {
-  const padding = Math.min(width, height) * PADDING_FRACTION;
+function fitToCanvas(
+  bounds: Bounds,
+  paddingFraction: number,
+  { width, height }: ThumbnailOptions,
+): ToCanvas {
+  const padding = Math.min(width, height) * paddingFraction;
   const scale = Math.min(
     (width - 2 * padding) / Math.max(bounds.maxX - bounds.minX, MIN_EXTENT_FT),
     (height - 2 * padding) / Math.max(bounds.maxY - bounds.minY, MIN_EXTENT_FT),
@@ -100,7 +104,8 @@ export function drawPlanThumbnail(plan: Plan, options: ThumbnailOptions): Drawin
   const shapes = drawGrid(options);
   const bounds = getPlanBounds(plan);
   if (bounds) {
-    const toCanvas = fitToCanvas(bounds, options);
+    const paddingFraction = PADDING_FRACTIONS[plan.site.lot ? 'withLot' : 'withoutLot'];
+    const toCanvas = fitToCanvas(bounds, paddingFraction, options);
     shapes.push(
       ...drawSite(plan, toCanvas, options.palette),
       ...drawFence(plan, toCanvas, options),

@@ -1,6 +1,6 @@
 import { getBounds } from '@/lib/geometry/bounds';
 import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
-import { getClosestPathPoint, simplifyPath } from '@/lib/geometry/path';
+import { simplifyPath } from '@/lib/geometry/path';
 import { getDistance, isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import {
   getPointAtFraction,

@@ -1,7 +1,8 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { traceFace } from '@/lib/geometry/faceTracing';
 import { getClosestPathPoint } from '@/lib/geometry/path';
-import { getCrossProduct, getDistance, type Point } from '@/lib/geometry/point';
+import { getCrossProduct, getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
 import {
   getDirection,
   getPointAtFraction,
@@ -12,7 +13,7 @@ import {
 import { isClearOfLotLines, listInsetEdges } from '@/lib/site/lotInset';
 import { listLotEdges } from '@/lib/site/lotLines';
 import type { Lot } from '@/lib/site/schema';
-import { isBuilding } from '@/lib/site/structures';
+import { isBuilding, listWalls } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { type EditResult, isRefusal } from './editResult';
@@ -25,6 +26,7 @@ import type { Plan, Post } from './schema';
 const OFFSET_RANGE = { minFt: 0, maxFt: 200 };
 /** The sine of 10 degrees. */
 const MAX_PARALLEL_SINE = 0.174;
+const MAX_JOINT_SHIFT_FT = 35;
 
 type Side = { lot: Lot; lotLineIndex: number; offsetFt: number };
 
@@ -51,6 +53,10 @@ function traceSide({ lot, lotLineIndex, offsetFt }: Side): Segment[] {
   return [];
 }
 
+function isTouchingWall({ site }: Plan, segment: Segment): boolean {
+  return listWalls(site).some((wall) => getDistanceBetweenSegments(wall, segment) < TOLERANCE_FT);
+}
+
 /** The corner of `endEdge` with a run along an adjoining side, whose offset may differ. */
 function findJoint(
   plan: Plan,
@@ -70,10 +76,12 @@ function findJoint(
     const runOffsetFt = getClosestPathPoint(parallelEdges, post)?.distanceFt;
     if (runOffsetFt === undefined) return [];
     const point = getPointAtFraction(endEdge, crossing.fractionA);
-    const maxShiftFt = 2 * Math.abs(runOffsetFt - offsetFt) + 1;
+    const maxShiftFt = Math.min(2 * Math.abs(runOffsetFt - offsetFt) + 1, MAX_JOINT_SHIFT_FT);
     const isCorner =
       Math.max(getDistance(post, point), getDistance(endEdge.end, point)) <= maxShiftFt;
-    const isClear = isClearOfLotLines(lot, point, () => Math.min(offsetFt, runOffsetFt));
+    const isClear =
+      isClearOfLotLines(lot, point, () => Math.min(offsetFt, runOffsetFt)) &&
+      !isTouchingWall(plan, { start: post, end: point });
     return isCorner && isClear ? [{ post, segment, point }] : [];
   });
   return findMinimum(joints, ({ point }) => getDistance(point, endEdge.end));

@@ -93,7 +93,10 @@ function listRightAngleLines(site: Site, anchor: SnapAnchor, point: Point): Snap
     });
 }
 
-/** The lines within `thresholdFt` of `point`: drawn edges first, then right angles, nearest first. */
+/** Lets a drawn edge win over a right angle that nearly coincides with it. */
+const RIGHT_ANGLE_PENALTY_FT = 0.5;
+
+/** The lines within `thresholdFt` of `point`, nearest first. The opposite end's lines come last. */
 export function listSnapLines(
   plan: Plan,
   point: Point,
@@ -117,10 +120,10 @@ export function listSnapLines(
       },
     ];
   };
+  const penaltyFt = Math.min(RIGHT_ANGLE_PENALTY_FT, thresholdFt / 2);
+  const getScore = ({ edge, distanceFt }: SnapLine): number => distanceFt + (edge ? 0 : penaltyFt);
   const sortByDistance = (lines: SnapLine[]): SnapLine[] =>
-    lines
-      .filter((line) => line.distanceFt < thresholdFt)
-      .sort((a, b) => a.distanceFt - b.distanceFt);
+    lines.filter((line) => line.distanceFt < thresholdFt).sort((a, b) => getScore(a) - getScore(b));
 
   const connectedIds = new Set([movingPostId, ...anchors.map(({ post }) => post.id)]);
   const otherSegments = listSegments(plan).filter(
@@ -131,8 +134,8 @@ export function listSnapLines(
       ...findEdgeLine('fence', otherSegments),
       ...findEdgeLine('wall', listWalls(site)),
       ...findEdgeLine('lot_line', site.lot ? listLotEdges(site.lot) : []),
+      ...anchors.flatMap((anchor) => listRightAngleLines(site, anchor, point)),
     ]),
-    ...sortByDistance(anchors.flatMap((anchor) => listRightAngleLines(site, anchor, point))),
     ...sortByDistance(oppositeEnd ? listRightAngleLines(site, oppositeEnd, point) : []),
   ];
 }

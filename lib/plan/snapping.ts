@@ -110,6 +110,15 @@ function snapToWholeFeet(
   return fromFrame(frame, { x: roundFeet(x, thresholdFt), y: roundFeet(y, thresholdFt) });
 }
 
+/** Whether `point` follows a right angle beside `corner`, as a fence inside a lot line does. */
+function isPassingCorner(line: SnapLine | undefined, point: Point, corner: Point): boolean {
+  return (
+    line?.kind === 'right_angle' &&
+    Math.abs(toFrame(line.frame, corner).y) > TOLERANCE_FT &&
+    line.distanceFt < getDistance(point, corner) / 2
+  );
+}
+
 /** In order of priority: a post, a corner, the crossing of two lines, one line, and whole feet. */
 export function snapPoint(plan: Plan, point: Point, options: SnapOptions): Snap {
   const { pointsPerFoot, movingPostId } = options;
@@ -126,10 +135,12 @@ export function snapPoint(plan: Plan, point: Point, options: SnapOptions): Snap 
   };
 
   const post = findTarget(listPosts(plan).filter(({ id }) => id !== movingPostId));
-  const target = post ?? findTarget(listSiteCorners(plan.site));
-  if (target)
-    return { point: { x: target.x, y: target.y }, kind: post ? 'post' : 'corner', guides: [] };
+  if (post) return { point: { x: post.x, y: post.y }, kind: 'post', guides: [] };
   const lines = listSnapLines(plan, point, { ...neighbors, movingPostId, thresholdFt });
+  const corner = findTarget(listSiteCorners(plan.site));
+  if (corner && !isPassingCorner(lines.at(0), point, corner)) {
+    return { point: corner, kind: 'corner', guides: [] };
+  }
   if (lines.length > 0) return snapToLines(lines, point, anchorPosts[0], thresholdFt);
   return {
     point: snapToWholeFeet(plan.site, point, anchorPosts[0], thresholdFt),

@@ -90,12 +90,12 @@ describe('thumbnail', () => {
     );
 
   test('centers the fence with y upward', () => {
-    expect(listFenceShapes()).toMatchObject([{ d: 'M20 90L80 90M80 90L80 10' }]);
+    expect(listFenceShapes()).toMatchObject([{ d: 'M27.5 80L72.5 80M72.5 80L72.5 20' }]);
   });
 
   test('colors only the highlighted segments', () => {
     expect(listFenceShapes({ highlightedSegmentIds: ['a1'] })).toMatchObject([
-      { d: 'M80 90L80 10' },
+      { d: 'M72.5 80L72.5 20' },
     ]);
   });
 

@@ -4,7 +4,7 @@ import { computeTotals } from '@/lib/plan/layout';
 import { createPost, extendRun, startRun } from '@/lib/plan/postEdits';
 import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { snapPoint, snapToSegment } from '@/lib/plan/snapping';
-import { createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createSite } from '@/test/fixtures/plans';
 
 import { formatPoints, parsePlan, parsePoints, unwrapPlan } from './support';
 
@@ -90,6 +90,14 @@ test('a dragged corner is square to both neighbors', () => {
   expect(describeSnap(parsePlan('0,0 25,5 30.5,40'), 29.5, 1, { movingPostId: 'a1' })).toBe(
     'right_angle 30.5,0',
   );
+});
+
+test.each([
+  [58.2, 100.3, '58,100'],
+  [58.2, 118.3, '58,118'],
+])('a corner dragged to (%d, %d) keeps its offset from the lot line', (x, y, expected) => {
+  const options = { pointsPerFoot: 3.3, movingPostId: 'a3' };
+  expect(describeSnap(createBackYardPlan(), x, y, options)).toBe(`right_angle ${expected}`);
 });
 
 test('the fourth corner of a rectangle aligns with the first', () => {
