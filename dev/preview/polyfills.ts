@@ -21,3 +21,8 @@ document.head.insertAdjacentHTML(
   'beforeend',
   '<style>input, textarea { outline: none } svg { flex-shrink: 0; user-select: none }</style>',
 );
+
+// Focusing a field in a sheet that is still sliding in would scroll the sheet's container.
+HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};
