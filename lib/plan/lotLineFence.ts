@@ -27,6 +27,8 @@ const OFFSET_RANGE = { minFt: 0, maxFt: 200 };
 /** The sine of 10 degrees. */
 const MAX_PARALLEL_SINE = 0.174;
 const MAX_JOINT_SHIFT_FT = 35;
+/** A straight run's distance from a slightly bent lot line varies by about this much. */
+const OFFSET_VARIATION_FT = 1;
 
 type Side = { lot: Lot; lotLineIndex: number; offsetFt: number };
 
@@ -76,11 +78,14 @@ function findJoint(
     const runOffsetFt = getClosestPathPoint(parallelEdges, post)?.distanceFt;
     if (runOffsetFt === undefined) return [];
     const point = getPointAtFraction(endEdge, crossing.fractionA);
-    const maxShiftFt = Math.min(2 * Math.abs(runOffsetFt - offsetFt) + 1, MAX_JOINT_SHIFT_FT);
+    const maxShiftFt = Math.min(
+      2 * Math.abs(runOffsetFt - offsetFt) + OFFSET_VARIATION_FT,
+      MAX_JOINT_SHIFT_FT,
+    );
     const isCorner =
       Math.max(getDistance(post, point), getDistance(endEdge.end, point)) <= maxShiftFt;
     const isClear =
-      isClearOfLotLines(lot, point, () => Math.min(offsetFt, runOffsetFt)) &&
+      isClearOfLotLines(lot, point, () => Math.min(offsetFt, runOffsetFt - OFFSET_VARIATION_FT)) &&
       !isTouchingWall(plan, { start: post, end: point });
     return isCorner && isClear ? [{ post, segment, point }] : [];
   });
