@@ -46,6 +46,7 @@ export function ComparisonCard({ comparison, isSelected, onSelect }: Props): Rea
   const { fontScale } = useWindowDimensions();
   const { material, spacingFt, hasOverrides, estimate, ruleChecks } = comparison;
   const total = describeEstimate(estimate);
+  const isPartial = estimate.unpricedLineCount > 0;
   const RadioIcon = isSelected ? CircleCheck : Circle;
   return (
     <Touchable
@@ -78,14 +79,23 @@ export function ComparisonCard({ comparison, isSelected, onSelect }: Props): Rea
         ))}
       </Row>
       {estimate.hasPrices && (
-        <Row gap="xs" isJustified isWrapping style={styles.divided}>
+        <Column style={styles.divided}>
+          <Row gap="xs" isJustified isWrapping>
+            <Text variant="captionStrong" color={isPartial ? 'check' : 'text'}>
+              {total.label}
+            </Text>
+            <Text
+              variant={isPartial ? 'item' : 'heading'}
+              color={isPartial ? 'textMuted' : 'text'}
+              isTabular
+            >
+              {formatDollars(estimate.totalAmount)}
+            </Text>
+          </Row>
           <Text variant="caption" color="textMuted">
-            {total.label} · {total.note}
+            {total.note}
           </Text>
-          <Text variant="heading" isTabular>
-            {formatDollars(estimate.totalAmount)}
-          </Text>
-        </Row>
+        </Column>
       )}
       {ruleChecks.length > 0 && (
         <Column gap="sm" style={styles.divided}>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, useColorScheme, View } from 'react-native';
+import { ScrollView, useColorScheme, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { DrawingView } from '@/components/ui/DrawingView';
@@ -10,16 +10,20 @@ import type { ElevationOptions } from '@/lib/drawing/elevation';
 import type { Job } from '@/lib/jobs/schema';
 import { describeFence } from '@/lib/materials/catalog';
 import { describeConstruction } from '@/lib/materials/construction';
-import { createStylesHook, useColors, useIsWide } from '@/lib/theme/hooks';
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { listElevationViews } from './elevationViews';
 
+/** From this window width, the list's pane is wide enough for the larger drawing's text. */
+const LARGE_DRAWING_MIN_WINDOW_WIDTH = 1000;
+
 function useElevationOptions(): ElevationOptions {
   const colors = useColors();
   const isDark = useColorScheme() === 'dark';
+  const isLarge = useWindowDimensions().width >= LARGE_DRAWING_MIN_WINDOW_WIDTH;
   return {
-    ...(useIsWide() ? { width: 480, maxHeight: 220 } : { width: 310, maxHeight: 200 }),
+    ...(isLarge ? { width: 480, maxHeight: 220 } : { width: 310, maxHeight: 200 }),
     palette: {
       text: colors.textMuted,
       line: colors.outline,

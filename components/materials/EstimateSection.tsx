@@ -17,19 +17,19 @@ type AmountProps = { label: string; note?: string; amount: number; isTotal?: boo
 
 function AmountRow({ label, note, amount, isTotal }: AmountProps): ReactElement {
   return (
-    <Row accessible gap="xs" isJustified isWrapping style={styles.row}>
-      <Column style={styles.label}>
+    <Column accessible style={styles.row}>
+      <Row gap="xs" isJustified isWrapping>
         <Text variant={isTotal ? 'label' : 'item'}>{label}</Text>
-        {note !== undefined && (
-          <Text variant="caption" color="textMuted">
-            {note}
-          </Text>
-        )}
-      </Column>
-      <Text variant={isTotal ? 'title' : 'item'} isTabular>
-        ${formatNumber(amount, 2)}
-      </Text>
-    </Row>
+        <Text variant={isTotal ? 'title' : 'item'} isTabular>
+          ${formatNumber(amount, 2)}
+        </Text>
+      </Row>
+      {note !== undefined && (
+        <Text variant="caption" color="textMuted">
+          {note}
+        </Text>
+      )}
+    </Column>
   );
 }
 
@@ -64,5 +64,4 @@ export function EstimateSection({ estimate, onEditPrices }: Props): ReactElement
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  label: { flexShrink: 1 },
 });

@@ -17,6 +17,11 @@ type Props = { line: TakeoffLine; cost?: LineCost; onEdit: () => void; onReset: 
 
 const COMPUTED_TONE = { foreground: 'text', background: 'background' } as const;
 
+/** Keeps a number on the same line as the unit or noun after it. */
+function joinUnits(text: string): string {
+  return text.replace(/([\d¼-¾⅛-⅞%]) (?=[a-z])/g, '$1\u00A0');
+}
+
 export function LineRow({ line, cost, onEdit, onReset }: Props): ReactElement {
   const colors = useColors();
   const isStale = isOverrideStale(line);
@@ -33,9 +38,9 @@ export function LineRow({ line, cost, onEdit, onReset }: Props): ReactElement {
         style={styles.row}
       >
         <Column isFlexible>
-          <Text variant="item">{line.name}</Text>
+          <Text variant="item">{joinUnits(line.name)}</Text>
           <Text variant="caption" color="textMuted">
-            {line.detail}
+            {joinUnits(line.detail)}
           </Text>
           {costText !== undefined && <Text variant="captionStrong">{costText}</Text>}
         </Column>

@@ -1,4 +1,4 @@
-import { getDistance, getDotProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getDotProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getDirection, type Segment } from '@/lib/geometry/segment';
 import { computeLayout, type SegmentLayout, type Span } from '@/lib/plan/layout';
@@ -54,26 +54,22 @@ function listAttachments({ segment: { heightFt }, spans, openings }: SegmentLayo
   ];
 }
 
-/** Groups the attachments that share a post, in one sweep along x. */
-function groupByPosition(attachments: Attachment[]): Attachment[][] {
+/** Splits `attachments` at every gap along `axis` that exceeds `MERGE_DISTANCE_FT`. */
+function splitAtGaps(attachments: Attachment[], axis: keyof Point): Attachment[][] {
   const groups: Attachment[][] = [];
-  let nearbyGroups: Attachment[][] = [];
-  for (const attachment of [...attachments].sort((a, b) => a.position.x - b.position.x)) {
-    const { position } = attachment;
-    nearbyGroups = nearbyGroups.filter(
-      ([first]) => position.x - first.position.x <= MERGE_DISTANCE_FT,
-    );
-    let group = nearbyGroups.find(
-      ([first]) => getDistance(first.position, position) <= MERGE_DISTANCE_FT,
-    );
-    if (!group) {
-      group = [];
-      groups.push(group);
-      nearbyGroups.push(group);
-    }
-    group.push(attachment);
+  let previousCoordinate = -Infinity;
+  for (const attachment of [...attachments].sort((a, b) => a.position[axis] - b.position[axis])) {
+    const coordinate = attachment.position[axis];
+    if (coordinate - previousCoordinate > MERGE_DISTANCE_FT) groups.push([]);
+    groups[groups.length - 1].push(attachment);
+    previousCoordinate = coordinate;
   }
   return groups;
+}
+
+/** Groups the attachments that share a post. */
+function groupByPosition(attachments: Attachment[]): Attachment[][] {
+  return splitAtGaps(attachments, 'x').flatMap((column) => splitAtGaps(column, 'y'));
 }
 
 function classifyPost(attachments: Attachment[]): PostRole {

@@ -66,9 +66,8 @@ export function priceTakeoff(takeoff: Takeoff, prices: Prices): Estimate {
 /** The label for an estimate's total, and a note on what it leaves out. */
 export function describeEstimate(estimate: Estimate): { label: string; note: string } {
   const { unpricedLineCount, labor } = estimate;
-  if (unpricedLineCount === 0) {
-    return { label: 'Total', note: labor ? 'With labor, before tax' : 'Before labor and tax' };
-  }
-  const note = `${formatCount(unpricedLineCount, 'item has', 'items have')} no price`;
-  return { label: 'Partial total', note };
+  const scopeText = labor ? 'With labor, before tax' : 'Before labor and tax';
+  if (unpricedLineCount === 0) return { label: 'Total', note: scopeText };
+  const countText = formatCount(unpricedLineCount, 'item has', 'items have');
+  return { label: 'Partial total', note: `${countText} no price. ${scopeText}` };
 }

@@ -22,7 +22,7 @@ describe('priceTakeoff', () => {
     expect(estimate.totalAmount).toBe(165.1);
     expect(describeEstimate(estimate)).toEqual({
       label: 'Partial total',
-      note: '5 items have no price',
+      note: '5 items have no price. Before labor and tax',
     });
   });
 
