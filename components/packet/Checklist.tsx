@@ -1,25 +1,16 @@
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getJobHref } from '@/components/navigation/routes';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ChecklistItem } from '@/lib/packet/checklist';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-type Props = { jobId: string; title: string; items: ChecklistItem[] };
+type Props = { title: string; items: ChecklistItem[]; onOpen: (item: ChecklistItem) => void };
 
-function openItem(jobId: string, { screenName, params }: ChecklistItem): void {
-  const href = getJobHref(jobId, screenName, params);
-  // The plot screen is already on the stack, below the packet.
-  if (screenName === 'plot') router.dismissTo(href);
-  else router.navigate(href);
-}
-
-export function Checklist({ jobId, title, items }: Props): ReactElement {
+export function Checklist({ title, items, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -31,7 +22,7 @@ export function Checklist({ jobId, title, items }: Props): ReactElement {
         <Touchable
           key={index}
           aria-label={item.message}
-          onPress={() => openItem(jobId, item)}
+          onPress={() => onOpen(item)}
           style={styles.item}
         >
           <Text color="check">{item.message}</Text>

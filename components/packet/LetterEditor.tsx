@@ -7,7 +7,6 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
-import { showToast } from '@/components/ui/Toast';
 import type { Job } from '@/lib/jobs/schema';
 import { editLetter, getLetterText, MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
 import { updatePacket } from '@/lib/packet/packetEdits';
@@ -15,10 +14,15 @@ import { formatCount, formatNumber } from '@/lib/text/format';
 
 const LIMIT_TEXT = formatCount(MAX_LETTER_LENGTH, 'character');
 
-export function LetterEditor({ job }: { job: Job }): ReactElement {
-  const navigation = useNavigation();
+type Props = {
+  job: Job;
   /** Text over the limit stays in the field, unsaved, until the user shortens or discards it. */
-  const [overlongText, setOverlongText] = useState<string>();
+  overlongText?: string;
+  setOverlongText: (text?: string) => void;
+};
+
+export function LetterEditor({ job, overlongText, setOverlongText }: Props): ReactElement {
+  const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const text = overlongText ?? getLetterText(job);
@@ -29,8 +33,6 @@ export function LetterEditor({ job }: { job: Job }): ReactElement {
     const isWithinLimit = nextText.length <= MAX_LETTER_LENGTH;
     setOverlongText(isWithinLimit ? undefined : nextText);
     if (isWithinLimit) updatePacket(job.id, () => ({ editedLetter: editLetter(job, nextText) }));
-    // The error below so long a field may be off the screen.
-    else if (!isOverlong) showToast('The letter is too long to save');
   };
   const resetLetter = (): void => {
     setIsConfirmingReset(false);

@@ -1,28 +1,42 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { navigateBack } from '@/components/navigation/routes';
 import { PlanView } from '@/components/plot/PlanView';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/jobs/schema';
+import { MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
+import { formatCount, formatNumber } from '@/lib/text/format';
 
 import { LetterEditor } from './LetterEditor';
 import { RecipientList } from './RecipientList';
 import { StaleFiguresNotice } from './StaleFiguresNotice';
 
 export function LetterScreen({ job }: { job: Job }): ReactElement {
+  const [overlongText, setOverlongText] = useState<string>();
+  // The field's own error is below pages of text, so the footer repeats the cause.
+  const footer = (
+    <>
+      {overlongText !== undefined && (
+        <Text variant="captionStrong" color="fail" isCentered>
+          Not saved: {formatNumber(overlongText.length, 0)} of{' '}
+          {formatCount(MAX_LETTER_LENGTH, 'character')}
+        </Text>
+      )}
+      <Button label="Done" accessibilityLabel="Done with the letter" onPress={navigateBack} />
+    </>
+  );
   return (
     <Screen
       header={<ScreenHeader title="Neighbor letter" />}
       aside={<PlanView job={job} />}
-      footer={
-        <Button label="Done" accessibilityLabel="Done with the letter" onPress={navigateBack} />
-      }
+      footer={footer}
     >
       <StaleFiguresNotice job={job} />
       <RecipientList job={job} />
-      <LetterEditor job={job} />
+      <LetterEditor job={job} overlongText={overlongText} setOverlongText={setOverlongText} />
     </Screen>
   );
 }

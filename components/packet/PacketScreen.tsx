@@ -13,7 +13,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/jobs/schema';
-import { listChecklistItems } from '@/lib/packet/checklist';
+import { type ChecklistItem, listChecklistItems } from '@/lib/packet/checklist';
 import { listAvailableSections, listIncludedSections } from '@/lib/packet/sectionList';
 import { useServices } from '@/lib/services/context';
 
@@ -24,6 +24,12 @@ import { SectionRow } from './SectionRow';
 export function PacketScreen({ job }: { job: Job }): ReactElement {
   const checklistItems = listChecklistItems(job, useServices().files);
   const isEmpty = listIncludedSections(job).length === 0;
+  const openItem = ({ screenName, params }: ChecklistItem): void => {
+    const href = getJobHref(job.id, screenName, params);
+    // The plot screen is already on the stack, below this one.
+    if (screenName === 'plot') router.dismissTo(href);
+    else router.navigate(href);
+  };
   const footer = (
     <>
       <Button
@@ -42,7 +48,7 @@ export function PacketScreen({ job }: { job: Job }): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Packet" />} aside={<PlanView job={job} />} footer={footer}>
       {checklistItems.length > 0 ? (
-        <Checklist jobId={job.id} title="Before you file" items={checklistItems} />
+        <Checklist title="Before you file" items={checklistItems} onOpen={openItem} />
       ) : (
         <Notice
           tone="pass"

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -41,7 +43,7 @@ export function PacketViewer({
 }): ReactElement {
   const { PdfViewer, files, printer, sharing } = useServices();
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
-  const { failure, runAction } = useAction(FAILURES);
+  const { pendingName, failure, runAction } = useAction(FAILURES);
   const summary = `${formatCount(packet.pageCount, 'page')} · ${formatFileSize(packet.sizeBytes)}`;
   useAnnouncement(`Your packet is ready. ${summary}`);
 
@@ -52,6 +54,7 @@ export function PacketViewer({
         <Button
           label="Print"
           icon={Printer}
+          isBusy={pendingName === 'print'}
           variant="secondary"
           onPress={() => runAction('print', () => printer.printFile(packet.path))}
           style={styles.action}
@@ -59,6 +62,7 @@ export function PacketViewer({
         <Button
           label="Share"
           icon={Share}
+          isBusy={pendingName === 'share'}
           onPress={() => runAction('share', () => sharing.sharePdf(packet.path))}
           style={styles.action}
         />
@@ -81,7 +85,11 @@ export function PacketViewer({
       </Row>
       {packet.warnings.length > 0 && (
         <ScrollView style={styles.warnings} contentContainerStyle={styles.inset}>
-          <Checklist jobId={jobId} title="Left out of this PDF" items={packet.warnings} />
+          <Checklist
+            title="Left out of this PDF"
+            items={packet.warnings}
+            onOpen={({ screenName }) => router.replace(getJobHref(jobId, screenName))}
+          />
         </ScrollView>
       )}
       {hasViewerFailed ? (

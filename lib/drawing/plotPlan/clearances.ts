@@ -1,18 +1,23 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
-import { isPointInRing, listPathEdges } from '@/lib/geometry/polygon';
+import { listPathEdges } from '@/lib/geometry/polygon';
 import {
   getPointAtFraction,
   getSegmentLength,
   intersectSegments,
   type Segment,
 } from '@/lib/geometry/segment';
-import { listLotEdges } from '@/lib/site/lotLines';
+import { computeLayout } from '@/lib/plan/layout';
+import type { Plan } from '@/lib/plan/schema';
+import { isPointInLot } from '@/lib/rules/lotBoundary';
+import { getFrontFrame, listLotEdges } from '@/lib/site/lotLines';
 import type { Lot } from '@/lib/site/schema';
+import { memoizeByReference } from '@/lib/utils/memoize';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import type { LotLineGeometry } from '../siteGeometry';
+import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 
 /** From a point of a fence or wall, `start`, to a lot line. `distanceFt` is negative outside the lot. */
 export type Clearance = Segment & { distanceFt: number };
@@ -49,11 +54,48 @@ export function listClearances(
     const closest = getClosestPathPoint(lineEdges, start);
     if (!closest) return [];
     const isOver =
-      !isPointInRing(lot.ring, start) &&
+      !isPointInLot(lot, start) &&
       getClosestPathPoint(listLotEdges(lot), start)?.edge.lotLineIndex === index;
     const distanceFt = roundNumber(closest.distanceFt, 1);
     return [{ start, end: closest.point, distanceFt: isOver ? -distanceFt : distanceFt }];
   });
   const minDistanceFt = Math.min(...clearances.map(({ distanceFt }) => distanceFt));
   return clearances.filter(({ distanceFt }) => distanceFt === minDistanceFt);
+}
+
+/** The clearances of the new fence, by lot line index. */
+export const listFenceClearances = memoizeByReference((plan: Plan): Clearance[][] => {
+  const { lot } = plan.site;
+  if (!lot) return [];
+  const edges = computeLayout(plan)
+    .segmentLayouts.filter(({ segment }) => !segment.isExisting)
+    .flatMap(({ segment, spans, openings }): Segment[] =>
+      openings.length > 0 ? [...spans, ...openings] : [segment],
+    );
+  return buildSiteGeometry(plan.site).lotLines.map((lotLine) =>
+    listClearances(edges, lot, lotLine),
+  );
+});
+
+const SIDE_NAMES = ['Front', 'Left side', 'Right side', 'Rear'];
+
+/** As seen on the sheet, from the street. */
+function getSideName(lot: Lot, { lotLine, outwardNormal }: LotLineGeometry): string {
+  const frame = getFrontFrame(lot);
+  const { x, y } = toFrame({ ...PLANE_FRAME, xAxis: (frame ?? PLANE_FRAME).xAxis }, outwardNormal);
+  if (frame ? lotLine.role === 'front' : -y > Math.abs(x)) return 'Front';
+  if (y > Math.abs(x)) return 'Rear';
+  return x < 0 ? 'Left side' : 'Right side';
+}
+
+/** The new fence's least distance to each side of the lot, negative where it is over the line. */
+export function listSideDistances(plan: Plan): { name: string; distanceFt: number }[] {
+  const { lot } = plan.site;
+  if (!lot) return [];
+  return SIDE_NAMES.flatMap((name) => {
+    const distancesFt = buildSiteGeometry(plan.site)
+      .lotLines.filter((lotLine) => getSideName(lot, lotLine) === name)
+      .map((lotLine) => listFenceClearances(plan)[lotLine.index][0].distanceFt);
+    return distancesFt.length > 0 ? [{ name, distanceFt: Math.min(...distancesFt) }] : [];
+  });
 }

@@ -1,7 +1,6 @@
 import { translatePoint } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
-import { getDirection, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import { computeLayout } from '@/lib/plan/layout';
+import { getDirection, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/plan/schema';
 import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
@@ -9,7 +8,7 @@ import { formatLength } from '@/lib/text/format';
 import type { ToCanvas } from '../paths';
 import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Placement } from './annotator';
-import { type Clearance, listClearances } from './clearances';
+import { type Clearance, listClearances, listFenceClearances } from './clearances';
 import { type DimensionRoute, listDimensionRoutes } from './dimensionRoutes';
 import {
   addFlippedAnchors,
@@ -28,6 +27,8 @@ import type { View } from './view';
 /** A gap shorter than this many points is called out with a leader, not with a dimension line. */
 const MIN_DIMENSION_LENGTH = 30;
 const MAX_CANDIDATE_COUNT = 20;
+/** Later anchors are near corners, where an arrow could mean either lot line. */
+const PREFERRED_ANCHOR_COUNT = 4;
 
 function describeClearance({ distanceFt }: Clearance): TextLine[] {
   if (distanceFt === 0) return [['On lot line', TEXT.body]];
@@ -73,7 +74,7 @@ function listCalloutPlacements(
   // One line of text fits between the lot and a street.
   const narrowLabel = isOver ? label : createAlignedLabel(lines.slice(0, 1), anchors[0]);
   return [
-    ...listLeaderPlacements(label, anchors, SHORT_LEADER_LENGTHS),
+    ...listLeaderPlacements(label, anchors.slice(0, PREFERRED_ANCHOR_COUNT), SHORT_LEADER_LENGTHS),
     ...listLeaderPlacements(narrowLabel, anchors, SHORT_LEADER_LENGTHS),
     ...listLeaderPlacements(label, addFlippedAnchors(anchors)),
   ];
@@ -88,8 +89,8 @@ export function labelDistances(
   const { site } = plan;
   const { lot } = site;
   if (!lot) return;
-  const labelDistance = (edges: Segment[], lotLine: LotLineGeometry): boolean => {
-    const clearances = listClearances(edges, lot, lotLine)
+  const labelDistance = (allClearances: Clearance[], lotLine: LotLineGeometry): boolean => {
+    const clearances = allClearances
       .filter(({ start, end }) => [start, end].map(toCanvas).every(isInViewport))
       .slice(0, MAX_CANDIDATE_COUNT);
     if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < MIN_DIMENSION_LENGTH)) {
@@ -103,13 +104,11 @@ export function labelDistances(
       .some((route) => annotator.placeLabel(listDimensionPlacements(route, toCanvas)));
   };
 
-  const fenceEdges = computeLayout(plan)
-    .segmentLayouts.filter(({ segment }) => !segment.isExisting)
-    .flatMap(({ spans, openings }): Segment[] => [...spans, ...openings]);
   const house = findHouse(site);
   for (const lotLine of buildSiteGeometry(site).lotLines) {
-    labelDistance(fenceEdges, lotLine);
-    if (house && lotLine.lotLine.role === 'front')
-      labelDistance(listRingEdges(house.ring), lotLine);
+    labelDistance(listFenceClearances(plan)[lotLine.index], lotLine);
+    if (house && lotLine.lotLine.role === 'front') {
+      labelDistance(listClearances(listRingEdges(house.ring), lot, lotLine), lotLine);
+    }
   }
 }

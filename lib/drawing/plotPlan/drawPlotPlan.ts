@@ -34,7 +34,7 @@ const CROWDING_NOTE =
 
 /**
  * Labels take their positions in the order of these calls. The compact layout tags the segments
- * first, with letters only, and leaves their figures to the schedule.
+ * before the lot lines, with letters only, and leaves their figures to the schedule.
  */
 function drawViewport(
   { plan, sightTriangles }: PlotPlanInput,
@@ -49,11 +49,12 @@ function drawViewport(
   const streetShapes = drawStreets(site, toCanvas, annotator);
   labelStructures(site, toCanvas, annotator);
   if (!isOverview) labelGates(plan, view, annotator);
-  let isCrowded = isCompact && !labelSegments(plan, view, annotator, { showsFigures: false });
-  labelLotLines(site, toCanvas, annotator);
+  if (!isCompact) labelLotLines(site, toCanvas, annotator);
   labelDistances(plan, view, annotator);
   if (isOverview) labelDetailReference(plan, view, annotator);
-  else if (!isCompact) isCrowded = !labelSegments(plan, view, annotator, { showsFigures: true });
+  const isCrowded =
+    !isOverview && !labelSegments(plan, view, annotator, { showsFigures: !isCompact });
+  if (isCompact) labelLotLines(site, toCanvas, annotator);
   labelEasements(site, toCanvas, annotator);
   labelSurroundings(site, toCanvas, annotator);
   return {

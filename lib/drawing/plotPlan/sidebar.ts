@@ -9,6 +9,7 @@ import { sumNumbers } from '@/lib/utils/numbers';
 import type { CanvasPoint } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
+import { listSideDistances } from './clearances';
 import { listLegendEntries, SWATCH_WIDTH } from './legend';
 import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawNorthArrow } from './symbols';
@@ -62,6 +63,7 @@ function createTableRow(
 function listScheduleRows(plan: Plan, isItemized: boolean): Row[] {
   const { lengthFt, segmentCount } = computeTotals(plan);
   const totalRows = [
+    { height: 3, drawAt: () => [] },
     createParagraph(`Total ${formatLength(lengthFt)}`, TEXT.strong),
     createParagraph(`${getMaterial(plan.materialId).name}, gates included`, TEXT.note),
   ];
@@ -84,6 +86,15 @@ function listScheduleRows(plan: Plan, isItemized: boolean): Row[] {
     ...totalRows,
     ...(gateRows.length > 0 ? [createHeading('GATES'), ...gateRows] : []),
   ];
+}
+
+function listDistanceRows(plan: Plan): Row[] {
+  const rows = listSideDistances(plan).map(({ name, distanceFt }) =>
+    distanceFt < 0
+      ? createTableRow([name, '', `${formatLength(-distanceFt)} OVER`], TEXT.body, TEXT.strong)
+      : createTableRow([name, '', formatLength(distanceFt)], TEXT.body, TEXT.body),
+  );
+  return rows.length > 0 ? [createHeading('FENCE TO LOT LINES'), ...rows] : [];
 }
 
 function getTotalHeight(rows: Row[]): number {
@@ -122,6 +133,7 @@ export function drawSidebar(
     ...northRows,
     createHeading('FENCE SCHEDULE'),
     ...listScheduleRows(plan, isItemized),
+    ...listDistanceRows(plan),
     createHeading('LEGEND'),
     ...legendRows,
   ];

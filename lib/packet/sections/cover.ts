@@ -14,7 +14,8 @@ import { listIncludedSections, SECTION_TITLES } from '../sectionList';
 import { describeParcel, describeWork, type PacketContent } from './content';
 import { renderLines, renderSmallPlan, renderUrl } from './fragments';
 
-const MAX_LARGE_TITLE_LENGTH = 32;
+/** Longer text is set smaller, so that it leaves room for the rest of the page. */
+const MAX_LARGE_LENGTHS = { title: 32, fact: 48 };
 
 /** The cover has a fixed size, and its plan takes whatever height the text leaves. */
 const STYLE = html`<style>
@@ -61,9 +62,7 @@ const STYLE = html`<style>
   .cover-summary dt {
     margin-top: 10pt;
   }
-  .cover-summary b {
-    font-size: 11pt;
-  }
+
   .cover-checklist {
     padding: 0;
     list-style: none;
@@ -98,7 +97,10 @@ function renderFacts(job: Job): Html[] {
   return facts.map(
     ([label, value, ...details]) =>
       html`<dt class="label">${label}</dt>
-        <dd><b>${value}</b>${renderLines(details)}</dd>`,
+        <dd>
+          <b style="font-size: ${value.length > MAX_LARGE_LENGTHS.fact ? 8 : 11}pt">${value}</b
+          >${renderLines(details)}
+        </dd>`,
   );
 }
 
@@ -155,7 +157,7 @@ function listItemsToBring(job: Job): string[] {
 
 export function renderCover({ job, date }: PacketContent): Html {
   const title = getJobTitle(job);
-  const fontSize = title.length > MAX_LARGE_TITLE_LENGTH ? 16 : 30;
+  const fontSize = title.length > MAX_LARGE_LENGTHS.title ? 16 : 30;
   return html`<section class="page cover">
     ${STYLE}
     <div class="cover-content">

@@ -4,6 +4,7 @@ import type { Browser } from '@playwright/test';
 
 import { printHtml } from '@/dev/chromium';
 import { createMemoryFiles } from '@/dev/memoryFiles';
+import { PRINT_COLORS } from '@/lib/drawing/printColors';
 import type { Job } from '@/lib/jobs/schema';
 import { buildPacket } from '@/lib/packet/buildPacket';
 import { addPageRule } from '@/lib/services/pageRule';
@@ -41,6 +42,29 @@ export async function readPageTexts(bytes: Uint8Array) {
       .map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''))
       .join('')
       .replace(/\s+/g, ' ')
+      // Inter draws U+2019 and U+02BC with one glyph, which a PDF maps back to the latter.
+      .replace(/\u02bc/g, '’')
       .normalize('NFC'),
   );
+}
+
+/** The printed length, in points, of the first line that the first page strokes in the fence color. */
+export async function measureFenceLine(bytes: Uint8Array) {
+  const { OPS, Util } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const [page] = await readPages(bytes);
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const states = [{ matrix: [1, 0, 0, 1, 0, 0], color: '' }];
+  for (const [index, operator] of fnArray.entries()) {
+    const [state, args] = [states[0], argsArray[index]];
+    if (operator === OPS.save) states.unshift({ ...state });
+    if (operator === OPS.restore) states.shift();
+    if (operator === OPS.transform) state.matrix = Util.transform(state.matrix, args);
+    if (operator === OPS.setStrokeRGBColor)
+      state.color = Util.makeHexColor(args[0], args[1], args[2]);
+    if (operator === OPS.constructPath && state.color.toUpperCase() === PRINT_COLORS.fence) {
+      const [startX, startY, endX, endY] = args[1];
+      return Math.hypot((endX - startX) * state.matrix[0], (endY - startY) * state.matrix[3]);
+    }
+  }
+  throw new Error(`The first page strokes no path in ${PRINT_COLORS.fence}.`);
 }

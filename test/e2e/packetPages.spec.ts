@@ -1,0 +1,219 @@
+import { expect, test } from '@playwright/test';
+
+import { createMemoryFiles } from '@/dev/memoryFiles';
+import { calculateTakeoff } from '@/lib/materials/takeoff';
+import { buildPacket } from '@/lib/packet/buildPacket';
+import { SECTION_IDS } from '@/lib/packet/schema';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { diskFonts } from '@/test/fakes/fonts';
+import { getCity } from '@/test/fixtures/cities';
+import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { attachPdf, createSurvey } from '@/test/fixtures/packetFiles';
+import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
+import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
+import { createBackYardPlan, createPlan } from '@/test/fixtures/plans';
+
+import {
+  BUILD_OPTIONS,
+  buildPacketPdf,
+  createChromiumPrinter,
+  measureFenceLine,
+  readPageTexts,
+} from './support/packet';
+import { addPhotos } from './support/photos';
+
+const FOOTER = 'Approximate, not a survey. Not a government document.';
+/** A CSS pixel is 0.8 pt when iOS prints, and 0.75 pt in Chromium. */
+const IOS_PIXEL_RATIO = 0.8 / 0.75;
+
+const SECTION_MARKERS = {
+  cover: 'Call 811 before you dig.',
+  permitForm: 'Application for Fence Permit',
+  plotPlan: 'FENCE SCHEDULE',
+  elevations: 'FOOTING',
+  ordinanceCheck: 'Not checked',
+  materials: 'Measure on site',
+  neighborLetter: 'Neighbor’s consent',
+  photos: 'Back corner',
+  attachments: 'Sample survey',
+};
+
+async function createFullJob(page, files) {
+  const job = await addPhotos(page, createPermitJob(), files, ['Back corner', 'Gate']);
+  return attachPdf(job, files, await createSurvey());
+}
+
+async function buildWithPixelRatio(page, job, files, scale) {
+  const renderPdf = async (html, margins) => {
+    await page.setContent(html);
+    const margin = Object.fromEntries(
+      Object.entries<number>(margins).map(([side, points]) => [side, `${points / 72}in`]),
+    );
+    return page.pdf({ format: 'Letter', margin, scale });
+  };
+  const printer = { renderPdf, printFile: async () => {} };
+  const { path } = await buildPacket(job, { files, fonts: diskFonts, printer }, BUILD_OPTIONS);
+  return files.readBytes(path);
+}
+
+const removeSpaces = (text: string) => text.replace(/\s/g, '');
+
+test('every page has the footer and its number', async ({ browser, page }) => {
+  const files = createMemoryFiles();
+  const texts = await readPageTexts(
+    await buildPacketPdf(browser, await createFullJob(page, files), files),
+  );
+  expect(texts).toHaveLength(11);
+  texts.forEach((text, index) => expect(text).toContain(`${FOOTER} Page ${index + 1} of 11`));
+});
+
+test('each toggle selects exactly its own section', async ({ browser, page }) => {
+  const files = createMemoryFiles();
+  const job = await createFullJob(page, files);
+  for (const sectionId of SECTION_IDS) {
+    const text = (
+      await readPageTexts(await buildPacketPdf(browser, selectSections(job, [sectionId]), files))
+    ).join();
+    expect(SECTION_IDS.filter((id) => text.includes(SECTION_MARKERS[id]))).toEqual([sectionId]);
+  }
+});
+
+for (const pixelRatio of [1, IOS_PIXEL_RATIO]) {
+  test(`a 100 ft line prints within 0.5% of the stated scale at pixel ratio ${pixelRatio.toFixed(2)}`, async ({
+    page,
+  }) => {
+    const job = selectSections(
+      createGridJob({
+        plan: createPlan([
+          [0, 0],
+          [60, 80],
+        ]),
+      }),
+      ['plotPlan'],
+    );
+    const bytes = await buildWithPixelRatio(page, job, createMemoryFiles(), pixelRatio);
+    const [text] = await readPageTexts(bytes);
+    const feetPerInch = Number(/1 in = (\d+) ft/.exec(text)![1]);
+    const lengthFt = ((await measureFenceLine(bytes)) / 72) * feetPerInch;
+    expect(Math.abs(lengthFt - 100)).toBeLessThan(0.5);
+  });
+}
+
+test('the larger CSS pixel of iOS adds no page', async ({ page }) => {
+  const files = createMemoryFiles();
+  const bytes = await buildWithPixelRatio(
+    page,
+    await createFullJob(page, files),
+    files,
+    IOS_PIXEL_RATIO,
+  );
+  expect(await readPageTexts(bytes)).toHaveLength(11);
+});
+
+test('markup, quotes and accents print as typed', async ({ browser, page }) => {
+  const text = `<b>Nguyễn</b> & "Sons" 'n' $& </head>`;
+  const files = createMemoryFiles();
+  const job = await addPhotos(
+    page,
+    createPermitJob({ owner: { ...COMPLETE_PERMIT_INPUTS.owner, name: text } }),
+    files,
+    [text],
+  );
+  const bytes = await buildPacketPdf(
+    browser,
+    selectSections(job, ['cover', 'plotPlan', 'neighborLetter', 'photos']),
+    files,
+  );
+  expect(await readPageTexts(bytes)).toEqual(Array(6).fill(expect.stringContaining(text)));
+});
+
+test('very long names print whole on the fullest cover and in the title block', async ({
+  page,
+}) => {
+  const name = 'Nguyễn-Sample Family Revocable Living Trust '.repeat(5).slice(0, 200);
+  const { owner, contractor } = COMPLETE_PERMIT_INPUTS;
+  const permitJob = createPermitJob({
+    owner: { ...owner, name },
+    contractor: { ...contractor, name },
+    isReplacement: true,
+  });
+  const job = selectSections(
+    { ...permitJob, name: name.slice(0, 100), city: getCity('raleigh-nc') },
+    ['cover', 'plotPlan'],
+  );
+  const texts = await readPageTexts(
+    await buildWithPixelRatio(page, job, createMemoryFiles(), IOS_PIXEL_RATIO),
+  );
+  expect(texts.map((text) => removeSpaces(text).split(removeSpaces(name)).length - 1)).toEqual([
+    2, 2,
+  ]);
+  expect(texts[0]).toContain('represents no city, county or state.');
+});
+
+test('a 10,000-character letter flows over pages and keeps every word', async ({ browser }) => {
+  const words = Array.from({ length: 1000 }, (_, index) => `word${10000 + index}`);
+  const job = setPacketInputs(createGridJob(), {
+    editedLetter: { text: `${words.join(' ')}.`, quotedFigures: {} },
+  });
+  const texts = await readPageTexts(
+    await buildPacketPdf(browser, selectSections(job, ['neighborLetter'])),
+  );
+  expect(texts.length).toBeGreaterThan(2);
+  expect(texts.join(' ').match(/word\d{5}/g)).toEqual(words);
+  expect(texts.at(-1)).toContain('Neighbor’s consent');
+});
+
+test('a packet with 10 photos is under 5 MB', async ({ browser, page }) => {
+  const files = createMemoryFiles();
+  const job = await addPhotos(page, createPermitJob(), files, Array(10).fill('Yard'));
+  const bytes = await buildPacketPdf(browser, job, files);
+  expect(
+    Buffer.from(bytes)
+      .toString('latin1')
+      .match(/\/DCTDecode/g),
+  ).toHaveLength(10);
+  expect(bytes.length).toBeLessThan(5_000_000);
+});
+
+test('the ordinance page says FAIL in words and marks a limit that the user entered', async ({
+  browser,
+}) => {
+  const job = createCoveredJob({
+    city: createCity({ rules: [] }),
+    plan: createBackYardPlan({ heightFt: 8 }),
+  });
+  const { limitKey } = evaluateRules(job).find(({ category }) => category === 'height_side_rear')!;
+  const ruleInputs = { ...job.ruleInputs, limits: { [limitKey!]: 6 } };
+  const [text] = await readPageTexts(
+    await buildPacketPdf(browser, selectSections({ ...job, ruleInputs }, ['ordinanceCheck'])),
+  );
+  expect(text).toMatch(
+    /FAIL Side and rear height Up to 6 ft 8 ft The applicant entered this limit/,
+  );
+});
+
+test('no page says approved or compliant', async ({ browser }) => {
+  const texts = await readPageTexts(await buildPacketPdf(browser, createPermitJob()));
+  expect(texts.join()).not.toMatch(/approved|compliant/i);
+});
+
+for (const includesPrices of [false, true]) {
+  test(`the materials list ${includesPrices ? 'shows prices when they are on' : 'hides prices by default'}`, async ({
+    browser,
+  }) => {
+    const job = selectSections(createGridJob(), ['materials']);
+    const prices = { [calculateTakeoff(job.plan, job.takeoffInputs).lines[0].productId]: 12.5 };
+    const services = {
+      files: createMemoryFiles(),
+      fonts: diskFonts,
+      printer: createChromiumPrinter(browser),
+    };
+    const { path } = await buildPacket(
+      includesPrices ? setPacketInputs(job, { includesPrices }) : job,
+      services,
+      { ...BUILD_OPTIONS, prices },
+    );
+    const [text] = await readPageTexts(await services.files.readBytes(path));
+    expect(text.includes('$12.50')).toBe(includesPrices);
+  });
+}

@@ -1,0 +1,149 @@
+import * as fc from 'fast-check';
+
+import { measureText } from '@/lib/drawing/labels';
+import { drawPlotPlan, type PlotPlanInput } from '@/lib/drawing/plotPlan/drawPlotPlan';
+import type { Drawing, TextShape } from '@/lib/drawing/shapes';
+import { doBoundsOverlap, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
+import { addPoints, rotatePoint } from '@/lib/geometry/point';
+import type { Plan } from '@/lib/plan/schema';
+import { listNewSegments } from '@/lib/plan/segments';
+import { createGridJob } from '@/test/fixtures/jobs';
+import {
+  createCornerLotJob,
+  createFiveAcreJob,
+  createManySegmentJob,
+} from '@/test/fixtures/packetJobs';
+import {
+  createBackYardPlan,
+  createLot,
+  createPlan,
+  createRectangle,
+  createSite,
+} from '@/test/fixtures/plans';
+
+function drawSheets(plan: Plan, north: PlotPlanInput['north'] = null) {
+  const titleBlock = { address: '', parcelText: '', fields: [], dateText: '' };
+  return drawPlotPlan({ plan, north, sightTriangles: [], titleBlock, notes: [] });
+}
+
+const listTextShapes = ({ shapes }: Drawing) =>
+  shapes.filter((shape) => shape.kind === 'text').filter(({ text }) => text !== '');
+const listTexts = (sheet: Drawing) => listTextShapes(sheet).map(({ text }) => text);
+const joinTexts = (plan: Plan) => listTexts(drawSheets(plan).sheets[0]).join(' ');
+const findText = (sheet: Drawing, text: string) =>
+  listTextShapes(sheet).find((shape) => shape.text === text)!;
+
+function getTextBox(shape: TextShape) {
+  const { text, fontSize, isBold, textAnchor = 'start', rotationDeg = 0 } = shape;
+  const width = measureText(text, fontSize, isBold);
+  const minX = -width * { start: 0, middle: 0.5, end: 1 }[textAnchor];
+  const corners = listBoundsCorners({ minX, maxX: minX + width, minY: -0.73 * fontSize, maxY: 0 });
+  return getBounds(
+    corners.map((corner) => addPoints(shape, rotatePoint(corner, (rotationDeg * Math.PI) / 180))),
+  );
+}
+
+function listOverlappingTexts(sheet: Drawing) {
+  const shapes = listTextShapes(sheet);
+  const boxes = shapes.map(getTextBox);
+  return shapes.filter((_, index) =>
+    boxes.slice(0, index).some((box) => doBoundsOverlap(box, boxes[index])),
+  );
+}
+
+test.each([
+  '1 in = 20 ft',
+  'SAMPLE ST',
+  'EXAMPLE AVE',
+  'ALLEY',
+  '120.0 ft lot line',
+  'HOUSE GARAGE DRIVEWAY POOL',
+  '6 ft easement',
+  'Existing fence',
+  'B 69.5 ft 4 ft high',
+  'On lot line',
+  'G2: 10 ft double, swings in',
+  'Front 50.0 ft Left side 0.0 ft Right side 2.0 ft Rear 0.5 ft',
+])('a corner lot’s sheet says "%s"', (expected) => {
+  expect(joinTexts(createCornerLotJob().plan)).toContain(expected);
+});
+
+test('a fence across a lot line is marked with how far it is over', () => {
+  expect(
+    joinTexts(
+      createPlan(
+        [
+          [40, 80],
+          [63, 80],
+        ],
+        { site: createSite() },
+      ),
+    ),
+  ).toContain('3.0 ft OVER lot line');
+});
+
+describe('with the front on the right of the plane', () => {
+  const site = createSite({ lot: createLot(['side_rear', 'front', 'side_rear', 'side_rear']) });
+  const [sheet] = drawSheets(createBackYardPlan({ site }), { x: 0, y: 1 }).sheets;
+
+  test('the street is turned to the bottom', () => {
+    const street = findText(sheet, 'SAMPLE ST');
+    expect(street.rotationDeg).toBeCloseTo(0);
+    expect(street.y).toBeGreaterThan(findText(sheet, 'HOUSE').y);
+  });
+
+  test('north turns with it, from up to right', () => {
+    const [unturnedSheet] = drawSheets(createBackYardPlan(), { x: 0, y: 1 }).sheets;
+    expect(findText(sheet, 'N').x).toBeGreaterThan(findText(unturnedSheet, 'N').x + 20);
+  });
+});
+
+test('there is no north arrow when north is unknown', () => {
+  expect(listTexts(drawSheets(createGridJob().plan).sheets[0])).not.toContain('N');
+});
+
+test('a small fence on a large lot gets an enlarged second sheet', () => {
+  const { sheets } = drawSheets(createFiveAcreJob().plan);
+  expect(sheets.flatMap(listTexts).filter((text) => text.startsWith('1 in'))).toEqual([
+    '1 in = 100 ft',
+    '1 in = 20 ft',
+  ]);
+});
+
+test('each of 60 segments is tagged', () => {
+  const { plan } = createManySegmentJob();
+  expect(listTexts(drawSheets(plan).sheets[0])).toEqual(
+    expect.arrayContaining(listNewSegments(plan).map(({ label }) => label)),
+  );
+});
+
+test.each([
+  [8, false],
+  [60, true],
+])('a schedule of %d segments needs its own page: %s', (segmentCount, expected) => {
+  expect(drawSheets(createManySegmentJob(segmentCount).plan).needsSchedulePage).toBe(expected);
+});
+
+test('no two texts overlap, whatever the lot and the fence', () => {
+  const sizeFt = fc.integer({ min: 50, max: 700 });
+  const percent = fc.integer({ min: -5, max: 105 });
+  const positions = fc.uniqueArray(fc.tuple(percent, percent), {
+    minLength: 2,
+    maxLength: 20,
+    selector: String,
+  });
+  fc.assert(
+    fc.property(sizeFt, sizeFt, positions, (widthFt, depthFt, posts) => {
+      const lot = createLot(
+        ['front', 'street_side', 'alley', 'side_rear'],
+        createRectangle(0, 0, widthFt, depthFt),
+      );
+      const plan = createPlan(
+        posts.map(([x, y]) => [(x * widthFt) / 100, (y * depthFt) / 100]),
+        { site: createSite({ lot }) },
+      );
+      expect(drawSheets(plan).sheets.flatMap(listOverlappingTexts)).toEqual([]);
+    }),
+    { seed: 7, numRuns: 20 },
+  );
+});

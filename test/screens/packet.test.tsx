@@ -1,0 +1,129 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { getCity } from '@/test/fixtures/cities';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
+import { createPermitJob } from '@/test/fixtures/permitJobs';
+import { createBackYardPlan } from '@/test/fixtures/plans';
+
+import { advanceTime, pressControl, renderApp } from './renderApp';
+
+const openPacket = (job = createCoveredJob()) =>
+  renderApp({ url: `/jobs/${job.id}/packet`, jobs: [job] });
+const createFailingJob = () => createCoveredJob({ plan: createBackYardPlan({ heightFt: 8 }) });
+
+async function buildPdf(buttonName = 'Build PDF') {
+  await pressControl(buttonName);
+  await advanceTime(100);
+}
+
+test('a Grosse Pointe job has a permit form toggle', async () => {
+  await openPacket(createPermitJob());
+  expect(screen.getByRole('switch', { name: 'Permit form' })).toBeChecked();
+});
+
+test('another covered city has no permit form toggle', async () => {
+  await openPacket(createCoveredJob({ city: getCity('raleigh-nc') }));
+  expect(screen.getByRole('switch', { name: 'Ordinance check' })).toBeChecked();
+  expect(screen.queryByRole('switch', { name: 'Permit form' })).toBeNull();
+});
+
+test('a grid job prints no ordinance check, permit form or north arrow', async () => {
+  const { printer } = await openPacket(createGridJob());
+  await buildPdf();
+  const [[markup]] = jest.mocked(printer.renderPdf).mock.calls;
+  expect(markup.match(/Ordinance check|Application for|>N<|FENCE SCHEDULE/g)).toEqual([
+    'FENCE SCHEDULE',
+  ]);
+});
+
+test('a failed rule links to the rules', async () => {
+  const job = createFailingJob();
+  await openPacket(job);
+  await pressControl('The side and rear height rule fails');
+  expect(screen).toHavePathname(`/jobs/${job.id}/rules`);
+});
+
+test('a plan with a failed rule still builds, and is shared under its address', async () => {
+  const job = createFailingJob();
+  const { sharing } = await openPacket(job);
+  await buildPdf();
+  await pressControl('Share');
+  expect(sharing.sharePdf).toHaveBeenCalledWith(
+    `jobs/${job.id}/packet/100-Sample-St-fence-packet.pdf`,
+  );
+});
+
+test('turning off the last section explains why there is nothing to build', async () => {
+  await openPacket(selectSections(createGridJob(), ['cover']));
+  await pressControl('Cover', 'switch');
+  expect(screen.getByText('The packet has no pages. Turn on a section.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Build PDF' })).toBeDisabled();
+});
+
+test('a second build shows its progress, never the earlier PDF', async () => {
+  const { printer } = await openPacket();
+  await buildPdf();
+  await pressControl('Back');
+  jest.mocked(printer.renderPdf).mockReturnValue(new Promise(() => {}));
+  await buildPdf();
+  expect(screen.getByRole('progressbar', { name: 'Laying out the pages' })).toBeVisible();
+  expect(screen.queryByTestId('pdf-viewer')).toBeNull();
+});
+
+test('a build replaces the earlier PDF', async () => {
+  const job = createGridJob();
+  const { files } = await openPacket(job);
+  await files.writeBytes(`jobs/${job.id}/packet/Earlier-name.pdf`, new Uint8Array(1));
+  await buildPdf();
+  expect(await files.listNames(`jobs/${job.id}/packet`)).toEqual(['Fence-packet.pdf']);
+});
+
+test('leaving during a build writes no file', async () => {
+  const { files, printer } = await openPacket();
+  const renderPdf = jest.mocked(printer.renderPdf);
+  renderPdf.mockImplementationOnce(
+    (...args) => new Promise((resolve) => setTimeout(() => resolve(renderPdf(...args)), 5000)),
+  );
+  await buildPdf();
+  await pressControl('Back');
+  await advanceTime(6000);
+  expect(await files.listNames('jobs')).toEqual([]);
+});
+
+test('a failed build names its cause and can be tried again', async () => {
+  const { files } = await openPacket();
+  jest.spyOn(files, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+  await buildPdf();
+  expect(screen.getByText(/Free some space/)).toBeVisible();
+  await buildPdf('Try again');
+  expect(screen.getByTestId('pdf-viewer')).toBeVisible();
+});
+
+test('a missing photo file is named, and the rest of the packet is built', async () => {
+  await openPacket(
+    setPacketInputs(createGridJob(), {
+      photos: [{ id: 'lost', fileName: 'lost.jpg', caption: '' }],
+    }),
+  );
+  await buildPdf();
+  expect(screen.getByText('Photo 1 is missing from this device')).toBeVisible();
+  expect(screen.getByTestId('pdf-viewer')).toBeVisible();
+});
+
+test('a failed print is explained, and the PDF stays', async () => {
+  const { printer } = await openPacket();
+  jest.mocked(printer.printFile).mockRejectedValue(new Error('No print service'));
+  await buildPdf();
+  await pressControl('Print');
+  expect(screen.getByText('Couldn’t print')).toBeVisible();
+  expect(screen.getByTestId('pdf-viewer')).toBeVisible();
+});
+
+test('a PDF that the viewer cannot show can still be shared', async () => {
+  await openPacket();
+  await buildPdf();
+  fireEvent(screen.getByTestId('pdf-viewer'), 'error');
+  expect(screen.getByText('Couldn’t show the pages')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+});
