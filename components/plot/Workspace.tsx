@@ -11,7 +11,7 @@ import { useBasemap } from './canvas/useBasemap';
 import { useCanvasLayout } from './canvas/useCanvasLayout';
 import { ContextBar } from './chrome/ContextBar';
 import { Credits } from './chrome/Credits';
-import { SIDE_PANEL_WIDTH } from './chrome/panels';
+import { SIDE_PANEL_WIDTH, useHasDockedControls } from './chrome/panels';
 import { PlotHeader } from './chrome/PlotHeader';
 import { ToolBar } from './chrome/ToolBar';
 import { ViewControls } from './chrome/ViewControls';
@@ -27,6 +27,7 @@ export function Workspace({ editor }: EditorProps): ReactElement {
   const window = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWide();
+  const hasDockedControls = useHasDockedControls();
   const safeBottom = Math.max(safeArea.bottom, SPACING.md);
   const margins = {
     top: Math.max(safeArea.top + SPACING.xs, SPACING.md),
@@ -66,12 +67,12 @@ export function Workspace({ editor }: EditorProps): ReactElement {
       )}
       <View style={[styles.overlay, margins]}>
         <View onLayout={handleTopLayout} style={styles.topControls}>
-          <PlotHeader editor={editor} />
+          {!hasDockedControls && <PlotHeader editor={editor} />}
           <ViewControls editor={editor} layout={layout} basemap={basemap} />
         </View>
         <View onLayout={handleBottomLayout} style={styles.bottomControls}>
           <ContextBar editor={editor} />
-          <ToolBar editor={editor} />
+          {!hasDockedControls && <ToolBar editor={editor} />}
           <Credits job={editor.job} isOverImagery={basemap.isImageryVisible} />
         </View>
       </View>

@@ -121,6 +121,7 @@ export function drawSampleGround(site: Site): Shape[] {
       drawDisc(point, 14 + 18 * hashPoint(point, 3), LAWN_PATCH_COLORS[index % 3], 0.16),
     ),
     ...drawRoads(roads),
+    { kind: 'path', d: formatPath(site.lot?.ring ?? [], toCanvas, true), fill: LAWN_COLOR },
     ...roofs.flatMap(drawRoof),
     ...scatterPoints(7)
       .filter((point) => hashPoint(point, 9) < 0.55 && hasRoomForTree(point))

@@ -200,12 +200,12 @@ describe('dragging', () => {
 
   test('the first-use hint goes away after a drag', async () => {
     await openPlot(createGridJob());
-    expect(screen.getByText(/Hold to delete/)).toBeOnTheScreen();
+    expect(screen.getByText(/hold to delete/)).toBeOnTheScreen();
 
     await dragPlan([30, 40], [30, 25]);
     await pressControl('Post');
 
-    expect(screen.queryByText(/Hold to delete/)).toBeNull();
+    expect(screen.queryByText(/hold to delete/)).toBeNull();
   });
 });
 

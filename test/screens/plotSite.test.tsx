@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
@@ -41,6 +42,30 @@ describe('basemap', () => {
 
     expect(screen.getByTestId('grid')).toBeOnTheScreen();
     expect(screen.getByText('Imagery didn’t load')).toBeOnTheScreen();
+  });
+
+  test('tiles that load after the timeout replace the grid', async () => {
+    await openPlot(createCoveredJob(), { MapView: StalledMapView });
+    await advanceTime(10_000);
+
+    fireEvent(screen.getByTestId('map-view'), 'tilesLoaded');
+
+    expect(screen.queryByTestId('grid')).toBeNull();
+  });
+
+  test('a pan moves the map’s camera only on release', async () => {
+    await openPlot(createCoveredJob());
+    const getCamera = () => screen.getByTestId('map-view').props.camera;
+    const initialCamera = getCamera();
+    const { onChange, onFinalize } = getByGestureTestId('canvas-pan').handlers;
+
+    onChange({ changeX: 200, changeY: 0 });
+    await advanceTime(20);
+    expect(getCamera()).toEqual(initialCamera);
+
+    onFinalize();
+    await advanceTime(20);
+    expect(getCamera().center).not.toEqual(initialCamera.center);
   });
 
   test('the toggle switches to the grid and back', async () => {

@@ -39,12 +39,12 @@ test('drawing on a recorded lot', async ({ page }) => {
   await tapButton(page, 'Show the grid');
   await captureScreen(page, 'plot-grid', '1 gate');
   await tapPlan(page, [58, 100]);
-  await captureScreen(page, 'plot-selection', 'Whole run');
+  await captureScreen(page, 'plot-selection', 'Add post');
   await tapButton(page, 'Edit');
   await captureScreen(page, 'plot-length', 'Type what your tape says');
   await leaveSheet(page);
   const touch = await holdDrag(page, [58, 54], [58, 14]);
-  await captureScreen(page, 'plot-drag', 'the lot line');
+  await captureScreen(page, 'plot-drag', 'inside the lot line');
   await touch.release();
 });
 

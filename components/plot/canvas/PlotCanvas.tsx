@@ -21,7 +21,7 @@ const FIT_DURATION_MS = 260;
 
 function MapLayer({ map, layout }: { map: MapState; layout: CanvasLayout }): ReactElement {
   const { MapView } = useServices();
-  const { magnification, ...mapProps } = map;
+  const { magnification, retryCount, ...mapProps } = map;
   const { settledViewport, size, insets } = layout;
   const mapViewport = { ...settledViewport, scale: settledViewport.scale / magnification };
   const getPadding = (viewLength: number, inset: number): number =>
@@ -32,7 +32,7 @@ function MapLayer({ map, layout }: { map: MapState; layout: CanvasLayout }): Rea
   };
   return (
     <View style={[styles.layer, { transform: getViewTransform(mapViewport, REFERENCE_VIEWPORT) }]}>
-      {MapView && <MapView {...mapProps} padding={padding} />}
+      {MapView && <MapView key={retryCount} {...mapProps} padding={padding} />}
     </View>
   );
 }

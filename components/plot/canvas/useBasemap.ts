@@ -17,7 +17,11 @@ const MAX_MAP_ZOOM = 21;
 /** Magnifying the map also magnifies its attribution, which must fit the view. */
 const MAX_MAGNIFICATION = 3;
 
-export type MapState = Omit<MapViewProps, 'padding'> & { magnification: number };
+export type MapState = Omit<MapViewProps, 'padding'> & {
+  magnification: number;
+  /** A change remounts the map, which requests its tiles again. */
+  retryCount: number;
+};
 
 export type Basemap = {
   /** Null while no map is mounted. The grid covers a mounted map until its tiles load. */
@@ -35,6 +39,7 @@ export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
   const prefersImagery = usePreference(PREFERS_IMAGERY);
   const [tileStatus, setTileStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
   const [maxZoom, setMaxZoom] = useState(MAX_MAP_ZOOM);
+  const [retryCount, setRetryCount] = useState(0);
   const onTilesLoaded = useCallback(() => setTileStatus('loaded'), []);
 
   const isRequested = origin !== null && MapView !== null && prefersImagery && isOnline;
@@ -53,18 +58,24 @@ export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
     if (!prefersImagery) return undefined;
     if (!isOnline) return 'No imagery offline';
     if (tileStatus === 'timedOut') return 'Imagery didn’t load';
+    if (tileStatus === 'loading') return 'Loading imagery…';
     return isTooClose ? 'Zoom out for imagery' : undefined;
+  };
+  const retryTiles = (): void => {
+    setTileStatus('loading');
+    setRetryCount(retryCount + 1);
   };
   const toggleImagery = (): void => {
     if (!isOnline) showToast('Satellite imagery needs a connection.');
-    else if (tileStatus === 'timedOut') setTileStatus('loading');
+    else if (tileStatus === 'timedOut') retryTiles();
     else if (prefersImagery && isTooClose) showToast('Zoom out to see the imagery.');
     else setPreference(PREFERS_IMAGERY, !prefersImagery);
   };
 
-  const isMounted = isRequested && tileStatus !== 'timedOut';
   return {
-    map: isMounted ? { camera, magnification, onTilesLoaded, onZoomClamped: setMaxZoom } : null,
+    map: isRequested
+      ? { retryCount, camera, magnification, onTilesLoaded, onZoomClamped: setMaxZoom }
+      : null,
     isImageryVisible: isRequested && tileStatus === 'loaded' && !isTooClose,
     fallbackNote: getFallbackNote(),
     toggleImagery,

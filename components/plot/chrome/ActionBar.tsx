@@ -77,5 +77,11 @@ const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.xs },
   message: { paddingHorizontal: 10, paddingVertical: 6 },
   wrappedActions: { flexShrink: 1, justifyContent: 'center' },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 10 },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
 });

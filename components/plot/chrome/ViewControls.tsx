@@ -18,10 +18,11 @@ import type { Basemap } from '../canvas/useBasemap';
 import type { CanvasLayout } from '../canvas/useCanvasLayout';
 import { openSheet } from '../editor/commands';
 import type { Editor, EditorProps } from '../editor/store';
-import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
+import { FloatingSurface } from './FloatingSurface';
 import { Legend } from './Legend';
 
 const ZOOM_FACTOR = 2;
+const NARROW_WIDTH = 360;
 
 /** The one-finger alternative to a pinch. It centers the selected post or spot, if there is one. */
 function zoomIn({ job, store }: Editor, { viewport, size, insets }: CanvasLayout): void {
@@ -38,17 +39,18 @@ type Props = EditorProps & { layout: CanvasLayout; basemap: Basemap };
 export function ViewControls({ editor, layout, basemap }: Props): ReactElement {
   const colors = useColors();
   const { isImageryVisible, toggleImagery, fallbackNote } = basemap;
+  const isNarrow = layout.size.width < NARROW_WIDTH;
   const palette = usePalette(isImageryVisible);
   return (
     <Row gap="sm" style={styles.row}>
       <Column isFlexible style={styles.notes}>
         <FloatingSurface gap="xs" style={styles.disclaimer}>
-          <Ruler size={14} color={colors.textMuted} />
+          {!isNarrow && <Ruler size={14} color={colors.textMuted} />}
           <Text
             variant="captionStrong"
             color="textMuted"
-            maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-            style={styles.disclaimerText}
+            maxFontSizeMultiplier={1.15}
+            style={[styles.disclaimerText, isNarrow && styles.narrowText]}
           >
             Approximate, not a survey
           </Text>
@@ -81,6 +83,7 @@ export function ViewControls({ editor, layout, basemap }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', pointerEvents: 'box-none' },
   notes: { alignItems: 'flex-start', gap: 3, pointerEvents: 'none' },
-  disclaimer: { paddingHorizontal: 10, paddingVertical: SPACING.xs + 1 },
+  disclaimer: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs + 1 },
   disclaimerText: { fontSize: 12, lineHeight: 16 },
+  narrowText: { fontSize: 11, letterSpacing: -0.1 },
 });

@@ -1,6 +1,6 @@
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ import type { Job } from '@/lib/jobs/schema';
 import { describeFence } from '@/lib/materials/catalog';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatFeet } from '@/lib/text/format';
-import { createStylesHook, useColors } from '@/lib/theme/hooks';
+import { createStylesHook, useColors, useIsWide } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { openSheet } from '../editor/commands';
@@ -22,8 +22,17 @@ import type { EditorProps } from '../editor/store';
 import { FenceSettings } from '../sheets/FenceSettings';
 import { OVERLAY_FONT_SCALE } from './FloatingSurface';
 import { NextSteps } from './NextSteps';
+import { PlotHeader } from './PlotHeader';
+import { ToolBar } from './ToolBar';
 
 export const SIDE_PANEL_WIDTH = 360;
+const MIN_FLOATING_CONTROLS_HEIGHT = 520;
+
+/** True for a phone in landscape, where the header and the tool bar move to the side panel. */
+export function useHasDockedControls(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsWide() && height < MIN_FLOATING_CONTROLS_HEIGHT;
+}
 
 function FenceSummary({ job }: { job: Job }): ReactElement {
   const hasFence = listNewSegments(job.plan).length > 0;
@@ -81,6 +90,7 @@ export function BottomPanel({ editor }: EditorProps): ReactElement {
 export function SidePanel({ editor }: EditorProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasDockedControls = useHasDockedControls();
   const safeArea = {
     width: SIDE_PANEL_WIDTH + insets.right,
     paddingTop: insets.top,
@@ -89,6 +99,12 @@ export function SidePanel({ editor }: EditorProps): ReactElement {
   };
   return (
     <View style={[styles.sidePanel, safeArea]}>
+      {hasDockedControls && (
+        <View style={styles.dockedControls}>
+          <PlotHeader editor={editor} />
+          <ToolBar editor={editor} />
+        </View>
+      )}
       <KeyboardAwareScrollView
         bottomOffset={SPACING.xxl}
         keyboardShouldPersistTaps="handled"
@@ -125,6 +141,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
   },
   sidePanel: { borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  dockedControls: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   sideContent: { gap: SPACING.lg, padding: SPACING.lg },
   sideFooter: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }));

@@ -3,14 +3,11 @@ import { router } from 'expo-router';
 import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
 import { showToast } from '@/components/ui/Toast';
 import { getBoundsCenter } from '@/lib/geometry/bounds';
-import { getPointAtFraction } from '@/lib/geometry/segment';
 import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob } from '@/lib/jobs/store';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
-import { proposeGate } from '@/lib/plan/gates';
 import type { Plan } from '@/lib/plan/schema';
-import type { PlanSegment } from '@/lib/plan/segments';
 import { addStructure, removeStructure } from '@/lib/plan/structureEdits';
 import { getClearOffset } from '@/lib/rules/limits';
 import type { Structure } from '@/lib/site/schema';
@@ -102,15 +99,6 @@ export function fenceBackYard(editor: Editor, plan = editor.job.plan): void {
     if (result.reason === 'no_front') selectTool(editor, 'site');
     showToast(result.message);
   }
-}
-
-export function openNewGate(
-  editor: Editor,
-  segment: PlanSegment,
-  point = getPointAtFraction(segment, 0.5),
-): void {
-  const gate = proposeGate(editor.job.plan, segment, point);
-  editor.store.setState({ sheet: { kind: 'gate', gate }, selection: null });
 }
 
 export function deleteStructure(editor: Editor, { id, kind }: Structure): void {

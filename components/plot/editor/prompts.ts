@@ -24,7 +24,7 @@ function describePostTool(editor: Editor, hasHint: boolean): ActionBarProps {
   }
   if (!hasHint) return { message: 'Tap to add a post, or tap the fence to edit it' };
   return {
-    message: 'Drag a post to move it. Hold to delete it.\nTap a length to type it exactly.',
+    message: 'Drag a post, or hold to delete it.\nTap a length to type it.',
     tone: 'primary',
     onDismiss: dismissDrawingHint,
   };

@@ -11,14 +11,7 @@ import { snapToSegment } from '@/lib/plan/snapping';
 import type { Structure } from '@/lib/site/schema';
 
 import type { Action, ActionBarProps } from '../chrome/ActionBar';
-import {
-  applyDeletion,
-  applyEdit,
-  deleteStructure,
-  openNewGate,
-  openSheet,
-  setSelection,
-} from './commands';
+import { applyDeletion, applyEdit, deleteStructure, openSheet, setSelection } from './commands';
 import { getSelectedStructure } from './selection';
 import type { Editor, Selection } from './store';
 
@@ -64,7 +57,6 @@ function describeSegment(
     actions: [
       { label: 'Edit', onPress: () => openSheet(editor, { kind: 'segment', segmentId }) },
       { label: 'Add post', onPress: () => splitSegment(editor, segment, point) },
-      { label: 'Add gate', onPress: () => openNewGate(editor, segment, point) },
       {
         label: 'Whole run',
         onPress: () => setSelection(editor, { kind: 'run', id: segment.runId }),

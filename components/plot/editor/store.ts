@@ -14,7 +14,7 @@ export type Selection = {
   kind: 'post' | 'segment' | 'run' | 'gate' | 'structure';
   /** An edit can remove the selected item, so this may match nothing. */
   id: string;
-  /** Where a segment was tapped, which is where a new post or gate goes. */
+  /** Where a segment was tapped, which is where an inserted post goes. */
   point?: Point;
 };
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { MaterialPicker } from '@/components/materials/MaterialPicker';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
@@ -49,6 +49,8 @@ function HeightChoice({ editor }: EditorProps): ReactElement {
 export function FenceSettings({ editor }: EditorProps): ReactElement {
   const { job } = editor;
   const { plan } = job;
+  // A sheet renders through a portal, one commit late, so a controlled input would drop keys.
+  const [initialName] = useState(job.name);
   const material = getMaterial(plan.materialId);
   return (
     <>
@@ -76,7 +78,7 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
       <Field
         label="Job name"
         placeholder="Optional, such as Back yard"
-        defaultValue={job.name}
+        defaultValue={initialName}
         returnKeyType="done"
         onChangeText={(name) => updateJob(job.id, () => ({ name }))}
       />

@@ -13,12 +13,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { getPointAtFraction } from '@/lib/geometry/segment';
 import { addSegment, describeBearing, getSegmentBearing } from '@/lib/plan/directions';
+import { proposeGate } from '@/lib/plan/gates';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
-import { applyEdit, closeSheet, fitToPlan, openNewGate, openSheet } from '../editor/commands';
+import { applyEdit, closeSheet, fitToPlan, openSheet } from '../editor/commands';
 import { getActivePost } from '../editor/selection';
 import type { EditorProps } from '../editor/store';
 import { DirectionChoice } from './DirectionChoice';
@@ -34,6 +36,10 @@ const START_OPTIONS = [
 
 function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment }): ReactElement {
   const title = getSegmentTitle(segment);
+  const openNewGate = (): void => {
+    const gate = proposeGate(editor.job.plan, segment, getPointAtFraction(segment, 0.5));
+    openSheet(editor, { kind: 'gate', gate });
+  };
   const direction = describeBearing(getSegmentBearing(segment));
   return (
     <Row gap="sm">
@@ -50,7 +56,7 @@ function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment })
         icon={DoorOpen}
         color="primary"
         accessibilityLabel={`Add a gate to ${title}`}
-        onPress={() => openNewGate(editor, segment)}
+        onPress={openNewGate}
       />
     </Row>
   );

@@ -13,6 +13,7 @@ import type { Job } from '@/lib/jobs/schema';
 import type { Plan } from '@/lib/plan/schema';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
+import type { Site } from '@/lib/site/schema';
 import { isBuilding } from '@/lib/site/structures';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
@@ -29,7 +30,7 @@ import {
 } from './label';
 import { listLotLineLabels, listSiteCaptions } from './siteLabels';
 
-export type LabelOptions = {
+type LabelOptions = {
   /** In points per foot. */
   scale: number;
   /** The part of canvas space that labels may occupy. */
@@ -47,8 +48,7 @@ type VisibleSegment = { segment: PlanSegment; line: Segment; length: number };
 const MIN_LABELED_LENGTH = 18;
 const MAX_LENGTH_LABEL_COUNT = 24;
 const POST_BOX_SIZE = 18;
-/** A length goes next to its segment or, failing that, one row farther out. */
-const LENGTH_GAPS = [13, 38];
+const LENGTH_GAP = 13;
 
 function containsPoint({ minX, minY, maxX, maxY }: Bounds, { x, y }: CanvasPoint): boolean {
   return x >= minX && x <= maxX && y >= minY && y <= maxY;
@@ -91,65 +91,69 @@ function requestLengthLabel(
   const text = (kind === 'failingLength' ? '! ' : '') + parts.filter(Boolean).join(' · ');
   const content = measureLabel(segment.id, kind, text, options.fontScale);
   // Canvas space mirrors the plane, so a positive gap is on the segment's right side.
-  const outsideSign = getYardSide(plan, segment) === 'left' ? 1 : -1;
-  const candidates = LENGTH_GAPS.flatMap((gap) =>
-    listCandidatesAlong(line, content, [outsideSign * gap, -outsideSign * gap]),
-  );
-  return { ...content, segmentId: segment.id, candidates, isRequired: true };
+  const outsideGap = getYardSide(plan, segment) === 'left' ? LENGTH_GAP : -LENGTH_GAP;
+  const candidates = listCandidatesAlong(line, content, [outsideGap, -outsideGap]);
+  return { ...content, segmentId: segment.id, candidates };
 }
 
-function listObstacles(
-  plan: Plan,
-  visibleSegments: VisibleSegment[],
-  labeledSegments: VisibleSegment[],
-  options: LabelOptions,
-): LabelObstacles {
-  const toCanvas = createToCanvas(options.scale);
-  const { lot, structures } = plan.site;
-  const outlines = [...(lot ? [lot] : []), ...structures.filter(isBuilding)];
+/** The boxes of the gates, and of the posts of `labeledSegments`. */
+function listFenceBoxes(plan: Plan, labeledSegments: VisibleSegment[], scale: number): Bounds[] {
+  const toCanvas = createToCanvas(scale);
   const gateBoxes = buildFenceGeometry(plan)
     .flatMap((geometry) => geometry.gates)
     .map(({ start, end, leaves }) => getBounds([start, end, leaves[0].end].map(toCanvas)));
   const postBoxes = labeledSegments
     .flatMap(({ segment }) => [segment.start, segment.end])
     .map((post) => createBox(toCanvas(post), POST_BOX_SIZE, POST_BOX_SIZE));
-  return {
-    boxes: [...gateBoxes, ...postBoxes],
-    lines: [
-      ...visibleSegments.map(({ line }) => line),
-      ...outlines.flatMap(({ ring }) => listRingEdges(ring.map(toCanvas))),
-    ],
-  };
+  return [...gateBoxes, ...postBoxes];
 }
 
-/** Places the canvas's labels. A length may cross a line, but no label covers a post or a label. */
+function listSiteEdges({ lot, structures }: Site, scale: number): Segment[] {
+  const outlines = [...(lot ? [lot] : []), ...structures.filter(isBuilding)];
+  return outlines.flatMap(({ ring }) => listRingEdges(ring.map(createToCanvas(scale))));
+}
+
+/** Omits each request that has no free position. */
+function placeRequests(
+  requests: CanvasLabelRequest[],
+  obstacles: LabelObstacles,
+  bounds: Bounds,
+): CanvasLabel[] {
+  if (requests.length === 0) return [];
+  return placeLabels(requests, obstacles, bounds).flatMap((center, index) => {
+    const { candidates, ...content } = requests[index];
+    return center ? [{ ...content, x: center.x, y: center.y }] : [];
+  });
+}
+
+/** Places the lengths, then the site's labels. No label covers the fence or another label. */
 export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel[] {
   const { plan } = job;
+  const { scale, bounds } = options;
   const visibleSegments = listVisibleSegments(plan, options);
   const selectedIds = new Set(options.selectedSegmentIds);
   const isSelected = ({ segment }: VisibleSegment): boolean => selectedIds.has(segment.id);
-  const labeledSegments = visibleSegments
-    .filter((visible) => visible.length >= MIN_LABELED_LENGTH || isSelected(visible))
-    .sort((a, b) => Number(isSelected(b)) - Number(isSelected(a)) || b.length - a.length)
-    .slice(0, MAX_LENGTH_LABEL_COUNT);
-  const requests = [
-    ...listLotLineLabels(job, options),
-    ...listSiteCaptions(job, options),
-    ...labeledSegments.map((visible) => requestLengthLabel(plan, visible, options)),
-  ];
-  const obstacles = listObstacles(plan, visibleSegments, labeledSegments, options);
+  const labeledSegments = [
+    ...visibleSegments.filter(isSelected),
+    ...visibleSegments
+      .filter((visible) => visible.length >= MIN_LABELED_LENGTH && !isSelected(visible))
+      .sort((a, b) => b.length - a.length),
+  ].slice(0, MAX_LENGTH_LABEL_COUNT);
 
-  const labels: CanvasLabel[] = [];
-  const occupiedBoxes = [...obstacles.boxes];
-  placeLabels(requests, obstacles, options.bounds).forEach((center, index) => {
-    if (!center || !containsPoint(options.bounds, center)) return;
-    const { candidates, isRequired, ...content } = requests[index];
-    const box = createBox(center, content.width, content.height);
-    if (isRequired && occupiedBoxes.some((occupied) => doBoundsOverlap(occupied, box))) return;
-    occupiedBoxes.push(box);
-    labels.push({ ...content, x: center.x, y: center.y });
-  });
-  return labels;
+  const boxes = listFenceBoxes(plan, labeledSegments, scale);
+  const lines = visibleSegments.map(({ line }) => line);
+  const lengthLabels = placeRequests(
+    labeledSegments.map((visible) => requestLengthLabel(plan, visible, options)),
+    { boxes, lines },
+    bounds,
+  );
+  const lengthBoxes = lengthLabels.map((label) => createBox(label, label.width, label.height));
+  const siteLabels = placeRequests(
+    [...listLotLineLabels(job, options), ...listSiteCaptions(job, options)],
+    { boxes: [...boxes, ...lengthBoxes], lines: [...lines, ...listSiteEdges(plan.site, scale)] },
+    bounds,
+  );
+  return [...lengthLabels, ...siteLabels];
 }
 
 /** The tappable label whose box, at least `minHeight` points high, contains `point`. */

@@ -68,7 +68,7 @@ export function offsetBox(
   return translatePoint(anchor, normal, Math.sign(gap) * extent + gap);
 }
 
-const CANDIDATE_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
+const CANDIDATE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 
 /** Positions beside the canvas-space `line`, from its middle outward. A gap's sign picks the side. */
 export function listCandidatesAlong(line: Segment, size: Size, gaps: number[]): CanvasPoint[] {

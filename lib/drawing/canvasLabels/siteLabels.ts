@@ -27,14 +27,23 @@ export const ROLE_NAMES: Record<LotLineRole, string> = {
 };
 
 const UP = { x: 0, y: 1 };
+/** Room for a fence along each side of the yard. */
+const FRONT_YARD_CAPTION_MARGIN = 16;
+/** A structure narrower than this share of its name is not labeled. */
+const MIN_STRUCTURE_WIDTH_RATIO = 0.4;
 const ROW_OFFSETS = [0, 1, -1];
-const OUTER_GAPS = [6, 13, 32];
+const OUTER_GAPS = [6, 13, 38];
 const INNER_GAPS = [14, 40];
 
-function describeFrontYard(job: Job): string {
+/** The caption of the front yard `area`; only its limit if the whole caption is too wide. */
+function describeFrontYard(job: Job, area: Point[], { scale, fontScale }: Options): string {
   const limitFt = getFrontHeightLimit(job);
   if (limitFt === null) return 'Front yard';
-  return limitFt === 0 ? 'Front yard · no fence' : `Front yard · up to ${formatFeet(limitFt)}`;
+  const limitText = limitFt === 0 ? 'No fence' : `Up to ${formatFeet(limitFt)}`;
+  const caption = `Front yard · ${limitText.toLowerCase()}`;
+  const { minX, maxX } = getBounds(area);
+  const { width } = measureLabel('', 'zone', caption, fontScale);
+  return width + FRONT_YARD_CAPTION_MARGIN <= (maxX - minX) * scale ? caption : limitText;
 }
 
 function requestOutsideLabel(
@@ -50,7 +59,7 @@ function requestOutsideLabel(
   const normal = { x: outwardNormal.x, y: -outwardNormal.y };
   const tangent = { x: -normal.y, y: normal.x };
   const center = createToCanvas(scale)(midpoint);
-  const candidates = [0, 0.25, -0.25].flatMap((fraction) => {
+  const candidates = [0, 0.33, -0.33].flatMap((fraction) => {
     const anchor = translatePoint(center, tangent, fraction * lengthFt * scale);
     return OUTER_GAPS.map((gap) => offsetBox(anchor, normal, content, gap));
   });
@@ -93,12 +102,18 @@ export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest
   };
 
   const requests = computeYardZones(site).frontYards.map((yard, index) =>
-    requestAt(`front-yard-${index}`, 'zone', describeFrontYard(job), yard.labelPoint),
+    requestAt(
+      `front-yard-${index}`,
+      'zone',
+      describeFrontYard(job, yard.area, options),
+      yard.labelPoint,
+    ),
   );
   for (const { structure, name, labelPoint } of structures) {
     const request = requestAt(structure.id, 'note', name, labelPoint);
     const { minX, maxX } = getBounds(structure.ring);
-    if ((maxX - minX) * options.scale >= request.width * 0.4) requests.push(request);
+    if ((maxX - minX) * options.scale >= request.width * MIN_STRUCTURE_WIDTH_RATIO)
+      requests.push(request);
   }
   for (const { easement, labelPoint } of easements) {
     const text = `${formatFeet(easement.widthFt)} easement`;
