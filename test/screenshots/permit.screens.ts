@@ -41,8 +41,8 @@ test('the city’s own form', async ({ page }) => {
   await locateFormPoint(page, 0, 0);
   await captureScreen(page, 'city-form', /Tap any blank/);
   await tapFormPoint(page, 180, 245);
-  await captureScreen(page, 'city-form-values', 'Choose from');
-  await page.getByRole('radio', { name: 'My own text' }).tap();
+  await captureScreen(page, 'city-form-values', /A value, a check mark/);
+  await page.getByRole('radio', { name: 'Own text' }).tap();
   await page.getByLabel('Text', { exact: true }).fill('R-1 区');
   await captureScreen(page, 'city-form-own-text', /can’t be printed/);
   await page.getByLabel('Text', { exact: true }).fill('R-1');

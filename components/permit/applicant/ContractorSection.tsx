@@ -35,7 +35,7 @@ function LicenseFields({ form }: { form: ApplicantForm }): ReactElement {
         name="contractor.insurer"
         label="Workers’ compensation carrier"
         autoCapitalize="words"
-        hint="Employer ID numbers are left blank, to write in by hand."
+        hint="Employer ID numbers are written in by hand."
       />
     </>
   );

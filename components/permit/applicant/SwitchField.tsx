@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Switch } from '@/components/ui/Switch';
+import { SPACING } from '@/lib/theme/tokens';
 
 import type { ApplicantForm } from './useApplicantForm';
 
@@ -16,10 +18,15 @@ type Props = {
 export function SwitchField({ form, name, label, detail }: Props): ReactElement {
   const { value, onChange } = useController({ control: form.control, name }).field;
   return (
-    <ListRow
-      title={label}
-      detail={detail}
-      trailing={<Switch accessibilityLabel={label} value={value} onChange={onChange} />}
-    />
+    <View style={styles.row}>
+      <ListRow
+        title={label}
+        detail={detail}
+        trailing={<Switch accessibilityLabel={label} value={value} onChange={onChange} />}
+      />
+    </View>
   );
 }
+
+// The card already spaces its children.
+const styles = StyleSheet.create({ row: { marginVertical: -SPACING.sm } });

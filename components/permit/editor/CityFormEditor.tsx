@@ -1,6 +1,10 @@
+import { router } from 'expo-router';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getJobHref } from '@/components/navigation/routes';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -20,8 +24,19 @@ const VIEWS = [
   { label: 'List', value: 'list' },
 ];
 
-export function EditorHeader(): ReactElement {
-  return <ScreenHeader title="The city’s own form" />;
+export function EditorHeader({ jobId }: { jobId: string }): ReactElement {
+  return (
+    <ScreenHeader
+      title="The city’s own form"
+      actions={
+        <IconButton
+          icon={UserRoundPen}
+          accessibilityLabel="Edit owner and contractor"
+          onPress={() => router.navigate(getJobHref(jobId, 'applicant'))}
+        />
+      }
+    />
+  );
 }
 
 export function CityFormEditor(source: EditorSource): ReactElement {
@@ -31,7 +46,7 @@ export function CityFormEditor(source: EditorSource): ReactElement {
   const pagePane = <PagePane editor={editor} />;
   return (
     <Screen
-      header={<EditorHeader />}
+      header={<EditorHeader jobId={source.job.id} />}
       footer={<EditorFooter editor={editor} />}
       aside={pagePane}
       isScrollable={false}

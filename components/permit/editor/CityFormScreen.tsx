@@ -42,7 +42,7 @@ export function CityFormScreen({ job }: { job: Job }): ReactElement {
     );
   }
   return (
-    <Screen header={<EditorHeader />}>
+    <Screen header={<EditorHeader jobId={job.id} />}>
       {form && !isError ? (
         <LoadingState message="Opening the form…" />
       ) : (

@@ -35,8 +35,8 @@ const GROUPS = [
   { label: 'Contractor', value: 'contractor' },
   { label: 'Tenant', value: 'tenant' },
   { label: 'Applicant', value: 'applicant' },
-  { label: 'Check marks', value: 'check' },
-  { label: 'My own text', value: 'text' },
+  { label: 'Check', value: 'check' },
+  { label: 'Own text', value: 'text' },
 ] as const;
 
 function listContents(group: ValueGroup): EntryContent[] {
@@ -114,7 +114,12 @@ export function ContentSheet({ editor, slot }: Props): ReactElement {
           <ContentRow editor={editor} content={suggestion} isSuggested />
         </ListCard>
       )}
-      <ChoiceGroup label="Choose from" options={GROUPS} value={group} onChange={setGroup} />
+      <ChoiceGroup
+        label="A value, a check mark or your own text"
+        options={GROUPS}
+        value={group}
+        onChange={setGroup}
+      />
       {group === 'text' ? (
         <OwnTextField editor={editor} />
       ) : (

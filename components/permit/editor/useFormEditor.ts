@@ -85,14 +85,9 @@ export function useFormEditor({ job, form, pages, font }: EditorSource): FormEdi
 
     setSlotContent(content) {
       if (!openedSlot || !entryId) return;
-      if (content)
-        saveEntry(job.id, {
-          id: entryId,
-          pageIndex,
-          box: getEntryBox(openedSlot, content),
-          content,
-        });
-      else removeEntry(job.id, entryId);
+      if (!content) return removeEntry(job.id, entryId);
+      const box = constrainBox(getEntryBox(openedSlot, content), page);
+      saveEntry(job.id, { id: entryId, pageIndex, box, content });
     },
 
     deleteEntry(entry) {

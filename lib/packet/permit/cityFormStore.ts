@@ -58,7 +58,8 @@ export async function addCityForm(
 ): Promise<void> {
   const picked = await readPickedPdf(document);
   if (picked.status === 'refused') throw new PacketError(picked.message);
-  const imported = await importForm(picked.bytes).catch(() => {
+  const imported = await importForm(picked.bytes).catch((error: unknown) => {
+    if (error instanceof PacketError) throw error;
     throw new PacketError(`“${document.name}” has a page that can’t be read. Download it again.`);
   });
   const form = {

@@ -6,6 +6,8 @@ import { type Contractor, DEFAULT_PERMIT_INPUTS } from './schema';
 /** Ready to print. An unknown value is an empty string. */
 export type Contact = { name: string; address: string; phone: string; email: string };
 
+export const EMPTY_CONTACT: Contact = { name: '', address: '', phone: '', email: '' };
+
 /** Collapses white space and drops the invisible characters that pasted text carries. */
 export function cleanText(text: string): string {
   return text
@@ -32,7 +34,7 @@ export function getOwner({ permit: { owner }, addressText }: Job): Contact {
 export function getTenant({ permit, addressText }: Job): Contact {
   return permit.applicantRole === 'tenant'
     ? formatContact({ ...permit.tenant, address: addressText })
-    : { ...DEFAULT_PERMIT_INPUTS.tenant, address: '' };
+    : EMPTY_CONTACT;
 }
 
 /** Whether the owner or tenant builds the fence. A contractor who applies always builds it. */

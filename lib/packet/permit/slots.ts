@@ -44,8 +44,11 @@ export function createFreeSlot(page: FormPage, point: Point): Slot | undefined {
   return { ...UNLABELED, box: constrainBox({ x, y, width, height: BLANK_HEIGHT }, page) };
 }
 
-/** A check mark takes only the left end of a line, so that the rest can still be tapped. */
-export function getEntryBox({ box, isCheckbox }: Slot, content: EntryContent): Box {
-  const isCheckOnLine = !isCheckbox && getContentGroup(content) === 'check';
-  return isCheckOnLine ? { ...box, width: Math.min(box.width, box.height) } : box;
+/** On a line, a check mark takes only the left end, and text that replaces it gets room again. */
+export function getEntryBox({ box, isCheckbox, entry }: Slot, content: EntryContent): Box {
+  if (isCheckbox) return box;
+  if (getContentGroup(content) === 'check')
+    return { ...box, width: Math.min(box.width, box.height) };
+  const wasCheckMark = entry && getContentGroup(entry.content) === 'check';
+  return wasCheckMark ? { ...box, width: FREE_SLOT_WIDTH } : box;
 }

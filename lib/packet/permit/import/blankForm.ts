@@ -22,7 +22,10 @@ import { lookUp, readNumber, readNumbers, readRectangle, readText } from './pdfO
 const BORDER_WIDTH = 0.5;
 
 /** Fits the annotation's appearance to its rectangle, as in section 12.5.5 of ISO 32000-1. */
-export function drawAppearance(page: PDFPage, { dictionary, rectangle }: Annotation): PDFOperator[] {
+export function drawAppearance(
+  page: PDFPage,
+  { dictionary, rectangle }: Annotation,
+): PDFOperator[] {
   const normal = lookUp(dictionary, 'AP', 'N');
   const appearance =
     normal instanceof PDFStream ? normal : lookUp(normal, readText(lookUp(dictionary, 'AS')));

@@ -26,6 +26,8 @@ export type AnalyzedPage = Size & { candidates: Candidate[]; phrases: Positioned
 
 /** Later pages keep their fields, but their printed content is not read. */
 const MAX_ANALYZED_PAGE_COUNT = 8;
+/** More blanks than this means graph paper for a sketch, so only the labeled ones are kept. */
+const MAX_PRINTED_INPUT_COUNT = 200;
 const MAX_LABEL_GAP = 90;
 const MAX_CHECKBOX_LABEL_GAP = 20;
 
@@ -83,5 +85,11 @@ export function analyzePage(page: PDFPage, pageIndex: number): AnalyzedPage {
     ...input,
     printedLabel: findPrintedLabel(input, neighbors),
   }));
-  return { width, height, candidates, phrases: wordPhrases };
+  const hasGrid = fields.length === 0 && candidates.length > MAX_PRINTED_INPUT_COUNT;
+  return {
+    width,
+    height,
+    candidates: hasGrid ? candidates.filter(({ printedLabel }) => printedLabel) : candidates,
+    phrases: wordPhrases,
+  };
 }

@@ -1,4 +1,4 @@
-import { getBottom, getDistanceToBox, getRight, hasHorizontalOverlap, isSameRow } from '../boxes';
+import { getBottom, getCenter, getDistanceToBox, hasHorizontalOverlap, isSameRow } from '../boxes';
 import type { Box } from '../schema';
 import type { AnalyzedPage, Candidate } from './candidates';
 import { hasForeignWord, type Meaning, normalizeLabel, parseLabel } from './vocabulary';
@@ -25,7 +25,7 @@ export function listReservedAreas({ phrases, width, height }: AnalyzedPage): Box
 }
 
 export function isInArea({ box }: Candidate, area: Box): boolean {
-  return getDistanceToBox(area, { x: getRight(box) - box.width / 2, y: box.y }) === 0;
+  return getDistanceToBox(area, { x: getCenter(box).x, y: box.y }) === 0;
 }
 
 function hasForeignCaption({ box }: Candidate, { phrases }: AnalyzedPage): boolean {
@@ -67,12 +67,20 @@ function mergeMeanings(named: Meaning, printed: Meaning): Meaning | null {
   return isConsistent ? { ...named, party, attribute } : null;
 }
 
+function hasCommonWord(first: string, second: string): boolean {
+  const words = normalizeLabel(second).split(' ');
+  return normalizeLabel(first)
+    .split(' ')
+    .some((word) => words.includes(word));
+}
+
 function chooseMeaning(candidate: Candidate, page: AnalyzedPage): Meaning | null {
   const { name, tooltip, printedLabel } = candidate;
   const printed = printedLabel ? parseLabel(printedLabel.text) : null;
   if (normalizeLabel(name) !== '') {
     const named = parseLabel(name);
-    return named && printed ? mergeMeanings(named, printed) : named;
+    if (named && printed) return mergeMeanings(named, printed);
+    return !printedLabel || hasCommonWord(name, printedLabel.text) ? named : null;
   }
   if (printedLabel) return printed;
   return hasReliableTooltip(candidate, page) ? parseLabel(tooltip) : null;

@@ -1,11 +1,15 @@
+import { PDFBool } from '@cantoo/pdf-lib';
+
 import { createId } from '@/lib/utils/createId';
 
+import { PacketError } from '../../packetError';
 import { loadPdf } from '../../pdfFile';
 import { constrainBox } from '../boxes';
 import type { FormFiles } from '../cityFormFiles';
 import type { EntryContent, FormEntry } from '../schema';
 import { createBlankForm } from './blankForm';
 import { analyzePage, type Candidate } from './candidates';
+import { lookUp } from './pdfObjects';
 import { recognizeInputs } from './recognition';
 import { normalizeLabel } from './vocabulary';
 
@@ -30,6 +34,12 @@ function getInitialContent(candidate: Candidate, valueKey?: string): EntryConten
 /** Separates a city's PDF into its blank pages, the spaces on them, and their first entries. */
 export async function importForm(bytes: Uint8Array): Promise<ImportedForm> {
   const source = await loadPdf(bytes);
+  // The pages of a dynamic XFA form hold only a placeholder message.
+  if (lookUp(source.catalog, 'NeedsRendering') === PDFBool.True) {
+    throw new PacketError(
+      'This form opens only in Adobe Reader. Print it to a PDF from there, or scan it, and choose that copy.',
+    );
+  }
   const analyzedPages = source.getPages().map(analyzePage);
   const valueKeys = recognizeInputs(analyzedPages);
 

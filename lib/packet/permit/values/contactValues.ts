@@ -3,6 +3,7 @@ import type { Job } from '@/lib/jobs/schema';
 import {
   cleanText,
   type Contact,
+  EMPTY_CONTACT,
   getApplicant,
   getContractor,
   getOwner,
@@ -44,6 +45,12 @@ function qualifyValues(labelPrefix: string, values: FormValue[]): FormValue[] {
   }));
 }
 
+/** With a contractor on the job, either could be the applicant until the user says who is. */
+function getKnownApplicant(job: Job): Contact {
+  const isAmbiguous = job.permit.applicantRole === null && getContractor(job).name !== '';
+  return isAmbiguous ? EMPTY_CONTACT : getApplicant(job);
+}
+
 const SITE_DEFINITIONS = defineAddress((job) => cleanText(job.addressText));
 
 const CONTRACTOR_DEFINITIONS: ValueDefinitions = {
@@ -57,7 +64,7 @@ export const CONTACT_VALUES: FormValue[] = [
   ...qualifyValues('Site’s', defineValues('site', SITE_DEFINITIONS)),
   ...defineValues('site', { parcel_number: ['Parcel number', getParcelNumber] }),
   ...qualifyValues('Owner’s', defineValues('owner', defineContact(getOwner))),
-  ...qualifyValues('Applicant’s', defineValues('applicant', defineContact(getApplicant))),
+  ...qualifyValues('Applicant’s', defineValues('applicant', defineContact(getKnownApplicant))),
   ...qualifyValues('Tenant’s', defineValues('tenant', defineContact(getTenant))),
   ...qualifyValues('Contractor’s', defineValues('contractor', CONTRACTOR_DEFINITIONS)),
 ];

@@ -1,0 +1,88 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Page, test } from '@playwright/test';
+
+import { DEFAULT_PERMIT_INPUTS } from '@/lib/packet/permit/schema';
+import { selectSections } from '@/test/fixtures/packetJobs';
+import { createSampleForm } from '@/test/fixtures/permitForms';
+import { createPermitJob } from '@/test/fixtures/permitJobs';
+
+import { openApp, readStoredJobs, tapButton } from './support/app';
+import { beginTouch } from './support/canvas';
+import { chooseCityForm, locateFormPoint, tapFormPoint } from './support/cityForm';
+import { readPageTexts } from './support/packet';
+
+async function buildAndReadPacket(page: Page) {
+  await tapButton(page, 'Build PDF');
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Share');
+  return readPageTexts(await readFile(await (await download).path()));
+}
+
+async function dragOnForm(page: Page, start: [number, number], end: [number, number]) {
+  const endPoint = await locateFormPoint(page, ...end);
+  const touch = await beginTouch(page, await locateFormPoint(page, ...start));
+  await touch.moveTo(endPoint);
+  await touch.release();
+}
+
+test('the typed owner is on the application page, with the server unreachable', async ({
+  page,
+}) => {
+  const job = selectSections(createPermitJob(DEFAULT_PERMIT_INPUTS), ['cover', 'permitForm']);
+  await page.route(
+    ({ pathname }) => /^\/(lookup|cities|coverage)/.test(pathname),
+    (route) => route.abort(),
+  );
+  await openApp(page, `/jobs/${job.id}/packet`, [job]);
+  await tapButton(page, /Add the owner’s name/);
+  await page.getByRole('textbox', { name: 'Owner’s name' }).fill('Sample Nguyễn');
+  await tapButton(page, 'Done');
+
+  expect((await buildAndReadPacket(page))[1]).toMatch(
+    /Application for Fence Permit.*Sample Nguyễn/,
+  );
+});
+
+test('the city’s filled pages replace the application page', async ({ page }) => {
+  const job = selectSections(createPermitJob(), ['cover', 'permitForm']);
+  await openApp(page, `/jobs/${job.id}/packet`, [job]);
+  await tapButton(page, /Edit.*Permit form/i);
+  await chooseCityForm(page, await createSampleForm());
+  await tapButton(page, 'Next page');
+  await tapFormPoint(page, 170, 76);
+  await page.getByText('Suggested').tap();
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Done');
+
+  expect((await buildAndReadPacket(page)).slice(1)).toEqual([
+    expect.stringMatching(/SAMPLE FENCE PERMIT.*Sample Nguyễn.*212\.0 ft/),
+    expect.stringMatching(/Estimated cost.*6,400/),
+  ]);
+});
+
+test('after a pinch, a value moves and resizes with the finger', async ({ page }) => {
+  const job = createPermitJob();
+  await openApp(page, `/jobs/${job.id}/permit-form`, [job]);
+  await chooseCityForm(page, await createSampleForm());
+  const { x, y } = await locateFormPoint(page, 100, 200);
+  const pinch = await beginTouch(page, { x, y: y - 40 }, { x, y: y + 40 });
+  await pinch.moveTo({ x, y: y - 90 }, { x, y: y + 90 });
+  await pinch.release();
+  await expect.poll(async () => (await locateFormPoint(page, 612, 0)).x).toBeGreaterThan(480);
+
+  await tapFormPoint(page, 170, 292);
+  await expect(page.getByLabel('Selected: Height. 6 ft')).toBeVisible();
+  await dragOnForm(page, [170, 292], [200, 392]);
+  await dragOnForm(page, [315, 400], [275, 420]);
+
+  const expectNear = (value: number) => expect.closeTo(value, -0.5);
+  await expect
+    .poll(async () => (await readStoredJobs(page))[0].permit.cityForm?.entries.at(-1)?.box)
+    .toEqual({
+      x: expectNear(151),
+      y: expectNear(384.5),
+      width: expectNear(121),
+      height: expectNear(35),
+    });
+});

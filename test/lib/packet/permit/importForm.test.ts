@@ -1,0 +1,85 @@
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+
+import { importForm } from '@/lib/packet/permit/import/importForm';
+import { createFormDocument, createFormPdf, savePdf } from '@/test/fixtures/permitForms';
+
+async function readPrintedText(bytes: Uint8Array) {
+  const contents = (await PDFDocument.load(bytes)).getPage(0).extractContents();
+  return contents.map((item) => (item.kind === 'text' ? item.getText().trim() : '')).join('');
+}
+
+const importDocument = async (document: PDFDocument) => importForm(await savePdf(document));
+
+test('text already in a field becomes the user’s own and leaves the blank form', async () => {
+  const form = await importForm(
+    await createFormPdf([{ label: 'Owner', name: 'Owner', value: 'Typed Earlier' }]),
+  );
+  expect(form.entries.map(({ content }) => content)).toEqual([
+    { kind: 'text', text: 'Typed Earlier' },
+  ]);
+  expect(await readPrintedText(form.blankPdf)).toBe('Owner');
+});
+
+test('a box that is already checked stays checked', async () => {
+  const document = await createFormDocument([{ name: 'Residential', isCheckbox: true }]);
+  document.getForm().getCheckBox('Residential').check();
+  expect((await importDocument(document)).entries).toMatchObject([{ content: { kind: 'check' } }]);
+});
+
+test('a read-only field is part of the printed form', async () => {
+  const document = await createFormDocument([{ name: 'Owner', value: 'Rev. 2026' }]);
+  document.getForm().getField('Owner').enableReadOnly();
+  const form = await importDocument(document);
+  expect(form.pages[0].targets).toEqual([]);
+  expect(await readPrintedText(form.blankPdf)).toBe('Rev. 2026');
+});
+
+test('a form that is locked against editing is imported', async () => {
+  const document = await createFormDocument([{ label: 'Owner', name: 'Owner Name' }]);
+  document.encrypt({ ownerPassword: 'secret' });
+  const form = await importDocument(document);
+  expect(form.entries).toMatchObject([{ content: { valueKey: 'owner_name' } }]);
+  expect(await readPrintedText(form.blankPdf)).toBe('Owner');
+});
+
+test('underscores are blanks with suggestions, and start empty', async () => {
+  const form = await importForm(
+    await createFormPdf([{ label: 'Owner: ______________ Job cost $__________' }]),
+  );
+  expect(form.pages[0].targets).toMatchObject([
+    { label: 'Owner', suggestedValueKey: 'owner_name', box: { x: 85, y: 68, width: 77.8 } },
+    { label: 'Job cost', suggestedValueKey: 'work_amount' },
+  ]);
+  expect(form.entries).toEqual([]);
+});
+
+test('a drawn line is a blank only where no text stands on it', async () => {
+  const document = await createFormDocument([{ label: 'Zone', x: 50, y: 100 }]);
+  document.getPage(0).drawLine({ start: { x: 50, y: 690 }, end: { x: 300, y: 690 } });
+  expect((await importDocument(document)).pages[0].targets).toMatchObject([
+    { box: { x: 72.8, width: 227.2 } },
+  ]);
+});
+
+test('the cells of graph paper are not blanks', async () => {
+  const document = await createFormDocument([{ label: 'Zone __________' }]);
+  for (let offset = 100; offset <= 500; offset += 20) {
+    document.getPage(0).drawLine({ start: { x: offset, y: 100 }, end: { x: offset, y: 500 } });
+    document.getPage(0).drawLine({ start: { x: 100, y: offset }, end: { x: 500, y: offset } });
+  }
+  expect((await importDocument(document)).pages[0].targets).toMatchObject([{ label: 'Zone' }]);
+});
+
+test('a scan at one point per pixel is reduced to Letter', async () => {
+  const document = await PDFDocument.create();
+  document.addPage([2550, 3300]);
+  expect((await importDocument(document)).pages).toEqual([
+    { width: 612, height: 792, targets: [] },
+  ]);
+});
+
+test('a form that only Adobe Reader can draw is refused', async () => {
+  const document = await createFormDocument([{ label: 'Please wait...' }]);
+  document.catalog.set(PDFName.of('NeedsRendering'), document.context.obj(true));
+  await expect(importDocument(document)).rejects.toThrow('opens only in Adobe Reader');
+});
