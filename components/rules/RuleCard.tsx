@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
@@ -18,11 +18,14 @@ import { VerdictChip } from './VerdictChip';
 
 const LETTER_LABEL = 'The neighbor letter is in my packet';
 
+const VALUE_WIDTH = 96;
+
 type ValueProps = { label: string; value: string; isFailing?: boolean };
 
 function LabeledValue({ label, value, isFailing }: ValueProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Column accessible style={styles.value}>
+    <Column accessible style={[styles.value, { minWidth: VALUE_WIDTH * Math.min(fontScale, 2) }]}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -64,7 +67,7 @@ export function RuleCard({ job, city, check }: Props): ReactElement {
         </Row>
         {hasValues && (
           <Row gap="sm" isJustified isWrapping style={styles.values}>
-            <Row gap="md" isWrapping style={styles.valuePair}>
+            <Row gap="md" isWrapping style={styles.value}>
               <LabeledValue
                 label={check.isUserLimit ? USER_LIMIT_LABEL : 'Code limit'}
                 value={limitText}
@@ -102,6 +105,5 @@ export function RuleCard({ job, city, check }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   values: { alignItems: 'flex-end' },
-  valuePair: { maxWidth: '100%' },
-  value: { minWidth: 96, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
 });

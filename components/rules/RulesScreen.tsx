@@ -47,6 +47,7 @@ function CityHeading({ city, summary }: { city: City; summary: string }): ReactE
         label={label}
         variant="secondary"
         icon={BookOpen}
+        style={styles.codeButton}
         isCompact
         onPress={() => openUrl(url)}
       />
@@ -70,7 +71,7 @@ function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
           tone="primary"
           icon={Phone}
           title="Get the limits from the city"
-          message="None are on file yet. Ask the office and enter its answers below to check your plan against them."
+          message="None are on file yet. Ask the office, then enter them below to check your plan."
         />
       )}
       {checks.map((check) => (
@@ -107,4 +108,8 @@ export function RulesScreen({ job }: { job: Job }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: 180 } });
+// The button keeps its own width beside the title, and fills the row once it wraps.
+const styles = StyleSheet.create({
+  title: { flexGrow: 1000, flexShrink: 1, flexBasis: 180 },
+  codeButton: { flexGrow: 1 },
+});

@@ -17,10 +17,13 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 export type BoundaryZone = Zone | 'unknown';
 
 /** All of a lot's edges in one zone. The lot is on the left of each edge. */
-export type Boundary = { zone: BoundaryZone; edges: Segment[]; tree: EdgeTree };
+type Boundary = { zone: BoundaryZone; edges: Segment[]; tree: EdgeTree };
 
-/** `zone` is that of the lot line nearest to the part's deepest point. */
-export type OutsidePart = Segment & { zone: BoundaryZone; depthFt: number };
+/** The distance from a point to the nearest lot line, and that line's zone. */
+type Depth = { zone: BoundaryZone; depthFt: number };
+
+/** A part outside the lot, with the greatest depth among its ends and its midpoint. */
+export type OutsidePart = Segment & Depth;
 
 export type Clearance = {
   /** Unsigned distances, one for each of `listBoundaries(lot)`. */
@@ -28,7 +31,7 @@ export type Clearance = {
   outsideParts: OutsidePart[];
 };
 
-const DEPTH_SAMPLE_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+const DEPTH_SAMPLE_FRACTIONS = [0, 0.5, 1];
 /** Distances that differ by less are equal, so a tie at a lot corner goes to the earlier zone. */
 const TIE_TOLERANCE_FT = 1e-6;
 
@@ -59,19 +62,23 @@ export function isPointInLot({ ring, otherParts, holes }: Lot, point: Point): bo
   return (containsPoint(ring) || otherParts.some(containsPoint)) && !holes.some(containsPoint);
 }
 
-function measureOutsidePart(boundaries: readonly Boundary[], part: Segment): OutsidePart {
-  let deepest = { zone: boundaries[0].zone, depthFt: 0 };
-  for (const fraction of DEPTH_SAMPLE_FRACTIONS) {
-    const point = getPointAtFraction(part, fraction);
-    const distancesFt = boundaries.map(({ tree }) =>
-      getDistanceToEdges(tree, { start: point, end: point }),
-    );
-    const depthFt = Math.min(...distancesFt);
-    if (depthFt < deepest.depthFt + TIE_TOLERANCE_FT) continue;
-    const index = distancesFt.findIndex((distanceFt) => distanceFt < depthFt + TIE_TOLERANCE_FT);
-    deepest = { zone: boundaries[index].zone, depthFt };
+function findNearestBoundary(boundaries: readonly Boundary[], point: Point): Depth {
+  const probe = { start: point, end: point };
+  let nearest: Depth = { zone: 'unknown', depthFt: Infinity };
+  for (const { zone, tree } of boundaries) {
+    const depthFt = getDistanceToEdges(tree, probe, nearest.depthFt);
+    if (depthFt < nearest.depthFt - TIE_TOLERANCE_FT) nearest = { zone, depthFt };
   }
-  return { ...part, ...deepest };
+  return nearest;
+}
+
+function measureOutsidePart(boundaries: readonly Boundary[], part: Segment): OutsidePart {
+  const { zone, depthFt } = DEPTH_SAMPLE_FRACTIONS.map((fraction) =>
+    findNearestBoundary(boundaries, getPointAtFraction(part, fraction)),
+  ).reduce((deepest, sample) =>
+    sample.depthFt > deepest.depthFt + TIE_TOLERANCE_FT ? sample : deepest,
+  );
+  return { start: part.start, end: part.end, zone, depthFt };
 }
 
 function computeClearance(lot: Lot, segment: Segment): Clearance {

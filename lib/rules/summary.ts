@@ -20,7 +20,7 @@ export function describePermitRequirement({ permitRequired, permitNote }: City):
   return permitNote ? 'Expect to need a permit.' : 'You need a permit.';
 }
 
-export function isSurveySubmittal(submittal: string): boolean {
+function isSurveySubmittal(submittal: string): boolean {
   return SURVEY_PATTERN.test(submittal) && !NO_SURVEY_PATTERN.test(submittal);
 }
 

@@ -25,7 +25,7 @@ export type Yard = {
 };
 
 /** Only yards whose extent is known. The user can drag the line of the first front yard. */
-export type YardZones = { frontYards: Yard[]; streetSideYards: Yard[] };
+type YardZones = { frontYards: Yard[]; streetSideYards: Yard[] };
 
 function listYardLines(site: Site, role: StreetYard['role']): YardLine[] {
   return listStreetYards(site).flatMap((yard) =>

@@ -5,7 +5,7 @@ import { splitByProximity } from '@/lib/geometry/proximity';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { getLotLineStrip } from '@/lib/site/lotLines';
-import type { Easement, Lot, Site } from '@/lib/site/schema';
+import type { Easement, Lot } from '@/lib/site/schema';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { memoizeByReference } from '@/lib/utils/memoize';
 

@@ -31,21 +31,28 @@ function sliceProfile(profile: readonly Point[], startX: number, endX: number): 
   return startX < endX ? vertices : vertices.reverse();
 }
 
-/** How far `segment` is inside the yard at each fraction where that depth changes slope. */
-function samplePenetration({ frame, profile }: YardLine, segment: Segment): Sample[] {
-  const start = toFrame(frame, segment.start);
-  const end = toFrame(frame, segment.end);
-  const vertexFractions = sliceProfile(profile, start.x, end.x).map(
-    ({ x }) => (x - start.x) / (end.x - start.x),
-  );
-  return [0, ...vertexFractions, 1].map((fraction) => {
-    const { x, y } = getPointAtFraction({ start, end }, fraction);
-    return { fraction, depthFt: getProfileY(profile, x) - y - EPSILON_FT };
+/** The depth inside the yard at each fraction where its slope changes, in the street's frame. */
+function sampleDepths(profile: readonly Point[], start: Point, end: Point): Sample[] {
+  const createSample = (fraction: number, profileY: number): Sample => ({
+    fraction,
+    depthFt: profileY - (start.y + fraction * (end.y - start.y)) - EPSILON_FT,
   });
+  return [
+    createSample(0, getProfileY(profile, start.x)),
+    ...sliceProfile(profile, start.x, end.x).map(({ x, y }) =>
+      createSample((x - start.x) / (end.x - start.x), y),
+    ),
+    createSample(1, getProfileY(profile, end.x)),
+  ];
 }
 
 /** The stretches that are in the yard and, somewhere, deeper than the boundary tolerance. */
-function listIncursions(samples: readonly Sample[]): Incursion[] {
+function listIncursions({ frame, profile, maxY }: YardLine, segment: Segment): Incursion[] {
+  const start = toFrame(frame, segment.start);
+  const end = toFrame(frame, segment.end);
+  if (start.y > maxY && end.y > maxY) return [];
+
+  const samples = sampleDepths(profile, start, end);
   const incursions: Incursion[] = [];
   let startFraction = 0;
   let maxDepthFt = 0;
@@ -79,9 +86,7 @@ export function splitAtYardLine(yardLine: YardLine, segment: Segment): YardPart[
   };
   // A post on the yard line must not leave a sliver of its segment in the next zone.
   const sliverFraction = BOUNDARY_TOLERANCE_FT / getSegmentLength(segment);
-  for (const { startFraction, endFraction } of listIncursions(
-    samplePenetration(yardLine, segment),
-  )) {
+  for (const { startFraction, endFraction } of listIncursions(yardLine, segment)) {
     addPart(startFraction < sliverFraction ? cursorFraction : startFraction, false);
     addPart(endFraction > 1 - sliverFraction ? 1 : endFraction, true);
   }

@@ -1,7 +1,7 @@
 import { getBounds } from '@/lib/geometry/bounds';
 import { type Frame, getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { getPathMidpoint, simplifyPath } from '@/lib/geometry/path';
-import { type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
+import { type Point, subtractPoints, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
 import { getLeftNormal, type Segment } from '@/lib/geometry/segment';
@@ -19,9 +19,9 @@ export type StreetLine = {
 };
 
 /** The inner boundary of a yard. `profile` is in the street's frame, in order of x. */
-export type YardLine = { frame: Frame; profile: Point[]; depthFt: number };
+export type YardLine = { frame: Frame; profile: Point[]; maxY: number; depthFt: number };
 
-const PROFILE_STEP_COUNT = 96;
+const CURVE_STEP_COUNT = 48;
 
 function getDistanceToPath(path: readonly Point[], segments: readonly Segment[]): number {
   return Math.min(
@@ -54,21 +54,22 @@ export function measureYardDepth(street: StreetLine, point: Point): number {
   return Math.max(0, Math.min(distanceFt, position.y - street.baselineY));
 }
 
-/** The greatest y at `x` that is within `depthFt` of `path`; -Infinity if there is none. */
-function getBufferTop(path: readonly Point[], depthFt: number, x: number): number {
-  let topY = -Infinity;
-  for (const vertex of path) {
-    const squaredRise = depthFt ** 2 - (x - vertex.x) ** 2;
-    if (squaredRise >= 0) topY = Math.max(topY, vertex.y + Math.sqrt(squaredRise));
-  }
-  for (const edge of listPathEdges(path)) {
-    const start = translatePoint(edge.start, getLeftNormal(edge), depthFt);
-    const fraction = (x - start.x) / (edge.end.x - edge.start.x);
-    if (fraction >= 0 && fraction <= 1) {
-      topY = Math.max(topY, start.y + fraction * (edge.end.y - edge.start.y));
+/** Raises each of `samples` to the greatest y at its x that is within `depthFt` of `path`. */
+function raiseToBuffer(samples: readonly Point[], path: readonly Point[], depthFt: number): void {
+  for (const { x, y } of path) {
+    for (const sample of samples) {
+      const squaredRise = depthFt * depthFt - (sample.x - x) * (sample.x - x);
+      if (squaredRise >= 0) sample.y = Math.max(sample.y, y + Math.sqrt(squaredRise));
     }
   }
-  return topY;
+  for (const edge of listPathEdges(path)) {
+    const { x, y } = translatePoint(edge.start, getLeftNormal(edge), depthFt);
+    const vector = subtractPoints(edge.end, edge.start);
+    for (const sample of samples) {
+      const fraction = (sample.x - x) / vector.x;
+      if (fraction >= 0 && fraction <= 1) sample.y = Math.max(sample.y, y + fraction * vector.y);
+    }
+  }
 }
 
 /**
@@ -78,9 +79,12 @@ function getBufferTop(path: readonly Point[], depthFt: number, x: number): numbe
 export function buildYardLine(street: StreetLine, depthFt: number, lotRing: Point[]): YardLine {
   const { frame, path, baselineY } = street;
   const { minX, maxX } = getBounds(lotRing.map((point) => toFrame(frame, point)));
-  const samples = Array.from({ length: PROFILE_STEP_COUNT + 1 }, (_, index) => {
-    const x = minX + ((maxX - minX) * index) / PROFILE_STEP_COUNT;
-    return { x, y: Math.max(baselineY + depthFt, getBufferTop(path, depthFt, x)) };
-  });
-  return { frame, profile: simplifyPath(samples, TOLERANCE_FT), depthFt };
+  const stepCount = path.length > 2 ? CURVE_STEP_COUNT : 1;
+  const samples = Array.from({ length: stepCount + 1 }, (_, index) => ({
+    x: minX + ((maxX - minX) * index) / stepCount,
+    y: baselineY + depthFt,
+  }));
+  raiseToBuffer(samples, path, depthFt);
+  const profile = simplifyPath(samples, TOLERANCE_FT);
+  return { frame, profile, maxY: getBounds(profile).maxY, depthFt };
 }
