@@ -26,6 +26,14 @@ class RuleDefinition(RuleContent):
         return self
 
     @model_validator(mode="after")
+    def check_zone_extent(self) -> Self:
+        if self.rear_yard_only and self.category != "height_side_rear":
+            raise ValueError("rear_yard_only requires category height_side_rear")
+        if self.front_depth_ft is not None and self.category != "height_front":
+            raise ValueError("front_depth_ft requires category height_front")
+        return self
+
+    @model_validator(mode="after")
     def check_conditional_limit(self) -> Self:
         if self.conditional_limit_value is None:
             return self

@@ -54,6 +54,8 @@ class RuleRow(Base):
     conditional_limit_value: Mapped[float | None]
     requires_open: Mapped[bool]
     min_open_percent: Mapped[float | None]
+    rear_yard_only: Mapped[bool]
+    front_depth_ft: Mapped[float | None]
     prohibited_materials: Mapped[list[str]]
     section: Mapped[str | None]
     code_section_url: Mapped[str]

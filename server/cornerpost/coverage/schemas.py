@@ -38,6 +38,14 @@ class RuleContent(ApiModel):
     )
     requires_open: bool = False
     min_open_percent: float | None = Field(default=None, gt=0, le=100)
+    rear_yard_only: bool = Field(
+        default=False, description="The city states this side and rear limit for the rear only."
+    )
+    front_depth_ft: float | None = Field(
+        default=None,
+        gt=0,
+        description="The distance from the front lot line within which this front limit holds.",
+    )
     prohibited_materials: list[str] = []
     section: str | None = None
     code_section_url: WebUrl

@@ -10,6 +10,11 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "data_version",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("data_version_pkey")),
+    )
+    op.create_table(
         "data_sources",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("data_kind", sa.Text(), nullable=False),
@@ -68,6 +73,8 @@ def upgrade() -> None:
         sa.Column("conditional_limit_value", sa.Double(), nullable=True),
         sa.Column("requires_open", sa.Boolean(), nullable=False),
         sa.Column("min_open_percent", sa.Double(), nullable=True),
+        sa.Column("rear_yard_only", sa.Boolean(), nullable=False),
+        sa.Column("front_depth_ft", sa.Double(), nullable=True),
         sa.Column("prohibited_materials", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("section", sa.Text(), nullable=True),
         sa.Column("code_section_url", sa.Text(), nullable=False),
@@ -86,3 +93,4 @@ def downgrade() -> None:
     op.drop_table("cities")
     op.drop_table("form_templates")
     op.drop_table("data_sources")
+    op.drop_table("data_version")
