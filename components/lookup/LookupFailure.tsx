@@ -16,8 +16,7 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
   not_found: {
     icon: SearchX,
     title: 'Address not found',
-    message:
-      'Check the number, street, city and state. Some real homes are missing from the national address list. If yours is, choose your city to get its rules.',
+    message: 'The national address list misses some real homes.',
   },
   timeout: {
     icon: Hourglass,
@@ -32,7 +31,7 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
   refused: {
     icon: CircleAlert,
     title: 'Couldn’t look that up',
-    message: 'Check the address and try again.',
+    message: 'You can also go on without the lookup.',
   },
 };
 
@@ -45,9 +44,13 @@ export function LookupFailure({ error, onRetry, onContinue }: Props): ReactEleme
     return <CityChooser onChoose={onContinue} onBack={() => setIsChoosingCity(false)} />;
 
   const { icon, title, message } = MESSAGES[error.kind];
-  const refusalMessage = error.kind === 'refused' ? error.userMessage : undefined;
+  const hasServerCause = error.kind === 'not_found' || error.kind === 'refused';
   return (
-    <LookupMessage icon={icon} title={title} message={refusalMessage ?? message}>
+    <LookupMessage
+      icon={icon}
+      title={title}
+      message={hasServerCause ? `${error.userMessage} ${message}` : message}
+    >
       {error.kind === 'not_found' ? (
         <Button label="Fix the address" onPress={onEditAddress} />
       ) : (
