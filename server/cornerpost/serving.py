@@ -23,6 +23,8 @@ def run_server(
         log_config=log_config,
         # An access log line holds the client's IP address and any query string that it sent.
         access_log=False,
+        # Above the usual 60 s of a proxy, which returns 502 if it reuses a closing connection.
+        timeout_keep_alive=75,
         # Async psycopg cannot use the default event loop on Windows.
         loop="asyncio:SelectorEventLoop",
     )

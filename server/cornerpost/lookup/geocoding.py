@@ -4,6 +4,7 @@ import asyncio
 import logging
 import re
 from collections import defaultdict
+from dataclasses import replace
 
 import httpx2
 
@@ -13,13 +14,30 @@ from cornerpost.api.errors import (
     GeocoderUnavailableError,
     LookupTimeoutError,
 )
-from cornerpost.lookup.addresses import format_address
+from cornerpost.lookup.addresses import format_address, is_address_changed, restore_unit
 from cornerpost.upstream.census import AddressMatch, geocode_address
 from cornerpost.upstream.client import UpstreamError
 
 MAX_ADDRESS_CANDIDATES = 10
 
 logger = logging.getLogger(__name__)
+
+
+def format_match(typed_address: str, match: AddressMatch) -> str:
+    """Return the display address. It keeps the typed unit, so a repeated lookup finds that unit."""
+    return format_address(restore_unit(typed_address, match.matched_address))
+
+
+def revert_rewrite(
+    typed_address: str, match: AddressMatch, site_address: str | None
+) -> AddressMatch:
+    """Give `match` the chosen lot's `site_address` if the geocoder rewrote that address."""
+    if site_address is None or not is_address_changed(typed_address, match.matched_address):
+        return match
+    lot_address = f"{site_address},{match.matched_address.partition(',')[2]}"
+    if is_address_changed(typed_address, lot_address):
+        return match
+    return replace(match, matched_address=lot_address)
 
 
 def get_comparison_key(address: str) -> tuple[str, ...]:
@@ -34,7 +52,7 @@ def narrow_matches(typed_address: str, matches: list[AddressMatch]) -> list[Addr
     """
     matches_by_key: dict[tuple[str, ...], list[AddressMatch]] = defaultdict(list)
     for match in matches:
-        matches_by_key[get_comparison_key(format_address(match.matched_address))].append(match)
+        matches_by_key[get_comparison_key(format_match(typed_address, match))].append(match)
     exact_matches = matches_by_key.get(get_comparison_key(typed_address))
     groups = [exact_matches] if exact_matches else list(matches_by_key.values())
     # Identical text in different places cannot be offered as a choice, and either may be wrong.

@@ -6,10 +6,10 @@ from dataclasses import dataclass, field
 from cornerpost.api.resources import Resources
 from cornerpost.coverage.file_schemas import DataSource
 from cornerpost.coverage.snapshot import CoverageSnapshot
-from cornerpost.lookup.addresses import format_address, is_address_changed
+from cornerpost.lookup.addresses import is_address_changed
 from cornerpost.lookup.concurrency import run_concurrently
 from cornerpost.lookup.extras import fetch_footprints, fetch_neighbors
-from cornerpost.lookup.geocoding import find_address_matches
+from cornerpost.lookup.geocoding import find_address_matches, format_match, revert_rewrite
 from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, ParcelRecord, describe_lot
 from cornerpost.lookup.parcel_search import search_by_address, search_candidates
 from cornerpost.lookup.schemas import (
@@ -41,7 +41,9 @@ async def run_lookup(resources: Resources, request: LookupRequest) -> LookupResp
     snapshot = await resources.repository.get_snapshot()
     matches = await find_address_matches(resources.http_client, request.address, deadline)
     if len(matches) > 1:
-        candidates = [create_address_candidate(snapshot, match) for match in matches]
+        candidates = [
+            create_address_candidate(snapshot, request.address, match) for match in matches
+        ]
         return LookupResponse(status="choose_address", address_candidates=candidates)
 
     # GEOIDs decide the jurisdiction: the postal city is often another municipality.
@@ -54,10 +56,12 @@ async def run_lookup(resources: Resources, request: LookupRequest) -> LookupResp
         if city
         else ParcelOutcome("uncovered")
     )
+    if request.candidate_id and outcome.parcel:
+        match = revert_rewrite(request.address, match, outcome.parcel.site_address)
     return LookupResponse(
         status=outcome.status,
         city_id=city.id if city else None,
-        matched_address=format_address(match.matched_address),
+        matched_address=format_match(request.address, match),
         address_changed=is_address_changed(request.address, match.matched_address),
         lat=match.lat,
         lon=match.lon,
@@ -67,10 +71,12 @@ async def run_lookup(resources: Resources, request: LookupRequest) -> LookupResp
     )
 
 
-def create_address_candidate(snapshot: CoverageSnapshot, match: AddressMatch) -> AddressCandidate:
+def create_address_candidate(
+    snapshot: CoverageSnapshot, typed_address: str, match: AddressMatch
+) -> AddressCandidate:
     city = snapshot.find_city_by_place(match.place_geoid)
     return AddressCandidate(
-        matched_address=format_address(match.matched_address), city_name=city.name if city else None
+        matched_address=format_match(typed_address, match), city_name=city.name if city else None
     )
 
 

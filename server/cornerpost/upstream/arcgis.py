@@ -107,4 +107,7 @@ async def query_layer(
     if page.is_truncated and not features:
         raise UpstreamError("truncated response has no rows")
     records = [create_record(layer, feature) for feature in features if feature.rings]
+    if house_number is None and features and not records:
+        # A layer that withholds its shapes must not read as "no lot nearby".
+        raise UpstreamError("no row has a geometry")
     return QueryResult(records, is_complete=not page.is_truncated)

@@ -83,6 +83,8 @@ def test_empty_directory_is_rejected(tmp_path):
         ({"conditional_limit_value": 3}, "less strict"),
         ({"category": "setback", "conditional_limit_value": 5}, "less strict"),
         ({"limit_value": None, "conditional_limit_value": 6}, "requires limit_value"),
+        ({"rear_yard_only": True}, "requires category height_side_rear"),
+        ({"category": "setback", "front_depth_ft": 20}, "requires category height_front"),
         ({"code_section_url": "city.test/code"}, "code_section_url"),
     ],
 )

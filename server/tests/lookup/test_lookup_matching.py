@@ -5,6 +5,7 @@ from fixtures.layers import build_query_body
 from tests.support.upstream import (
     GEOCODER,
     SAMPLE_ADDRESS,
+    WAYNE_FALLBACK,
     WAYNE_PARCELS,
     edit_fixture_body,
     post_lookup,
@@ -80,6 +81,23 @@ def test_chosen_address_resolves_although_geocoder_repeats_the_list(client):
     assert body["parcel"]["siteAddress"] == "1 S Ambiguous Rd"
 
 
+def test_chosen_address_keeps_the_typed_unit(client):
+    candidate = post_lookup(client, "1 Ambiguous Rd apt 2").json()["addressCandidates"][1]
+
+    body = post_lookup(client, candidate["matchedAddress"]).json()
+
+    assert body["matchedAddress"] == "1 S Ambiguous Rd Apt 2, Grosse Pointe Park, MI 48230"
+
+
+def test_matched_address_finds_the_same_unit_again(client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = replace_fixture_text("100 MODEL RD", "100 SAMPLE ST B")
+    body = post_lookup(client, "100 Sample St Unit B, Grosse Pointe Park").json()
+
+    parcel = post_lookup(client, body["matchedAddress"]).json()["parcel"]
+
+    assert parcel["siteAddress"] == "100 Sample St B"
+
+
 def test_repeated_geocoder_match_is_not_a_choice(client, upstream):
     upstream.handlers[GEOCODER] = edit_fixture_body(
         lambda body, _: {"result": {"addressMatches": body["result"]["addressMatches"] * 2}}
@@ -123,6 +141,15 @@ def test_candidate_id_selects_that_lot(client, address):
     assert parcel["siteAddress"] == candidate["siteAddress"]
 
 
+def test_choosing_the_typed_lot_reverts_the_geocoder_rewrite(client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = replace_fixture_text("100 MODEL RD", "100 SAMPEL ST")
+    candidates = post_lookup(client, "100 Sampel St").json()["parcelCandidates"]
+
+    body = post_lookup(client, "100 Sampel St", candidateId=candidates[1]["candidateId"]).json()
+
+    assert body["matchedAddress"] == "100 Sampel St, Grosse Pointe Park, MI 48230"
+
+
 def test_stale_candidate_id_offers_candidates_again(client):
     assert post_lookup(client, candidateId="0" * 16).json()["status"] == "choose_parcel"
 
@@ -133,3 +160,10 @@ def test_layer_with_no_nearby_rows_returns_city_without_parcel(client, upstream)
     body = post_lookup(client).json()
 
     assert (body["status"], body["cityId"]) == ("no_parcel", "gp-park-mi")
+
+
+def test_layer_that_withholds_shapes_is_an_outage(client, upstream):
+    handler = respond_with(json=build_query_body([{"attributes": {}}]))
+    upstream.handlers.update({WAYNE_PARCELS: handler, WAYNE_FALLBACK: handler})
+
+    assert post_lookup(client).json()["status"] == "parcel_unavailable"

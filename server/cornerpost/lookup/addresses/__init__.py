@@ -8,6 +8,7 @@ from cornerpost.lookup.addresses.matching import (
     is_address_changed,
     is_same_street,
     parse_requested_address,
+    restore_unit,
 )
 from cornerpost.lookup.addresses.parsing import (
     Locality,
@@ -31,4 +32,5 @@ __all__ = [
     "parse_address",
     "parse_locality",
     "parse_requested_address",
+    "restore_unit",
 ]

@@ -5,7 +5,7 @@ import re
 from cornerpost.lookup.addresses.vocabulary import ORDINAL
 
 _UPPER_CASE_WORDS = frozenset(
-    {"NE", "NW", "SE", "SW", "US", "SR", "CR", "FM", "MLK", "JFK", "II", "III"}
+    {"NE", "NW", "SE", "SW", "US", "SR", "CR", "FM", "NC", "MLK", "JFK", "II", "III"}
 )
 _WORD = re.compile(r"[\w']+")
 _NAME_PREFIX = re.compile(r"(MC|[ODL]')(\w{2,}.*)")

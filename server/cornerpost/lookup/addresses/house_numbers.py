@@ -5,13 +5,15 @@ from dataclasses import dataclass
 
 _HOUSE_NUMBER = re.compile(
     r"""\s*\#?
-    (?P<grid>[NSEW][0-9]{1,3}[ -]?[NSEW]|[NSEW])?
+    (?P<grid>[NSEW][ ]?[0-9]{1,3}[ -]?[NSEW][ ]?|[NSEW])?
     0*(?P<first>[1-9][0-9]{0,6})
     (?:\s*[-&]\s*(?P<last>[0-9]{1,7}))?
     (?P<suffix>-?[A-Z]|[\s-]+[1-3]/[2-4]|\.5)?
     (?=[\s,]|$)""",
     re.VERBOSE,
 )
+# A range lies within one block. A second number beyond that is a unit, as in 2001-204.
+_NUMBERS_PER_BLOCK = 100
 
 
 @dataclass(frozen=True, slots=True)
@@ -40,11 +42,12 @@ def split_house_number(text: str) -> tuple[HouseNumber, str, str] | None:
     first = match["first"]
     last = match["last"] or first
     # 1234-36 abbreviates 1234-1236.
-    full_last = first[: -len(last)] + last
-    grid_prefix = (match["grid"] or "").replace(" ", "").replace("-", "")
-    number = HouseNumber(grid_prefix, int(first), max(int(first), int(full_last)))
+    full_last = int(first[: -len(last)] + last)
     suffix = (match["suffix"] or "").replace("-", "").replace(".5", "1/2").strip()
-    return number, suffix, text[match.end() :]
+    if not 0 <= full_last - int(first) < _NUMBERS_PER_BLOCK:
+        full_last, suffix = int(first), f"-{last}{suffix}"
+    grid_prefix = (match["grid"] or "").replace(" ", "").replace("-", "")
+    return HouseNumber(grid_prefix, int(first), full_last), suffix, text[match.end() :]
 
 
 def find_house_number(text: str) -> str | None:

@@ -10,16 +10,34 @@ from cornerpost.lookup.addresses.parsing import (
     parse_address,
     parse_locality,
 )
-from cornerpost.lookup.addresses.streets import Street
+from cornerpost.lookup.addresses.streets import Street, starts_with_unit
 
 # "12 OAK" is as likely as "12 OAK ST" to mean Oak St, but less likely than "12 OAK CT" to mean
 # Oak Ct.
 _COMMONLY_OMITTED_TYPES = frozenset({"AVE", "BLVD", "DR", "RD", "ST"})
 
 
+def restore_unit(typed_address: str, matched_address: str) -> str:
+    """Return `matched_address` with the typed number suffix and unit, which the geocoder drops."""
+    typed, matched = _parse_pair(typed_address, matched_address)
+    if typed is None or matched is None or typed.number != matched.number:
+        return matched_address
+    street_line, separator, locality = matched_address.partition(",")
+    # The N of "12N Main St" is a direction.
+    if typed.suffix and not matched.unit and typed.suffix not in matched.street.text.split():
+        number_text = matched.text.removesuffix(matched.street.text).rstrip()
+        suffix_text = f" {typed.suffix}" if "/" in typed.suffix else typed.suffix
+        street_line = f"{number_text}{suffix_text} {matched.street.text}"
+    # A bare number after another street name can be a route number.
+    is_unit = starts_with_unit(typed.unit_words) or is_same_street(typed.street, matched.street)
+    if is_unit and not matched.unit_words:
+        street_line = " ".join([street_line, *typed.unit_words]).replace("# ", "#")
+    return street_line + separator + locality
+
+
 def parse_requested_address(typed_address: str, matched_address: str) -> StreetAddress | None:
     """Parse the geocoder's address, restoring a unit, direction or type that it dropped."""
-    typed, matched = _parse_pair(typed_address, matched_address)
+    typed, matched = _parse_pair(typed_address, restore_unit(typed_address, matched_address))
     if typed is None or matched is None:
         return matched
     street = matched.street
@@ -31,7 +49,7 @@ def parse_requested_address(typed_address: str, matched_address: str) -> StreetA
             post_direction=source.post_direction,
             street_type=street.street_type or typed.street.street_type,
         )
-    return replace(matched, street=street, unit=typed.unit or matched.unit)
+    return replace(matched, street=street)
 
 
 def is_address_changed(typed_address: str, matched_address: str) -> bool:
@@ -59,24 +77,29 @@ def find_best_matches(
 ) -> list[int]:
     """Return the indexes of the `site_addresses` that match `requested` equally well."""
     ranks: dict[int, tuple[int, bool]] = {}
-    units: dict[int, str] = {}
+    sites: dict[int, StreetAddress] = {}
     for index, text in enumerate(site_addresses):
         number_parts = split_house_number(text.upper())
         if number_parts is None or not number_parts[0].includes(requested.number):
             continue
         site = parse_address(text, locality)
-        if site is None:
+        if site is None or _are_separate_houses(requested, site):
             continue
         difference_count = _count_street_differences(requested.street, site.street)
         if difference_count is not None:
             ranks[index] = (difference_count, site.number != requested.number)
-            units[index] = site.unit
+            sites[index] = site
     best_rank = min(ranks.values(), default=None)
     indexes = [index for index, rank in ranks.items() if rank == best_rank]
-    same_unit_indexes = [index for index in indexes if units[index] == requested.unit]
-    return same_unit_indexes or [
-        index for index in indexes if not (requested.unit and units[index])
-    ]
+    if same_unit_indexes := [index for index in indexes if sites[index].unit == requested.unit]:
+        return same_unit_indexes
+    # Beside rows of other units, a row without a unit can be their common area, so all remain.
+    has_only_other_units = requested.unit and all(sites[index].unit for index in indexes)
+    return [] if has_only_other_units else indexes
+
+
+def _are_separate_houses(first: StreetAddress, second: StreetAddress) -> bool:
+    return (first.is_separate_house or second.is_separate_house) and first.unit != second.unit
 
 
 def _parse_pair(

@@ -4,18 +4,24 @@ import re
 from dataclasses import dataclass
 
 from cornerpost.lookup.addresses.house_numbers import HouseNumber, split_house_number
-from cornerpost.lookup.addresses.streets import Street, parse_street, split_unit, starts_with_unit
+from cornerpost.lookup.addresses.streets import (
+    Street,
+    is_unit_word,
+    parse_street,
+    split_unit,
+    starts_with_unit,
+)
 from cornerpost.lookup.addresses.vocabulary import (
     DIRECTIONS,
     STREET_TYPES,
     UNIT_DESIGNATORS,
     canonicalize_word,
-    is_identifier,
 )
 
 _SEGMENT_SEPARATOR = re.compile(r"[,\r\n]")
 _WORD = re.compile(r"#|\w[\w'/-]*")
 _ZIP_CODE = re.compile(r"[0-9]{5}(?:-?[0-9]{4}|-)?")
+_UNIT_PART = re.compile(r"[0-9]/[0-9]|[0-9]+|[A-Z]+")
 _DETACHED_NUMBER_SUFFIXES = frozenset("ABCD")
 
 
@@ -29,12 +35,25 @@ class Locality:
 
 @dataclass(frozen=True, slots=True)
 class StreetAddress:
-    """`unit` includes a house number suffix. `text` is the source without its locality."""
+    """`suffix` is the A of 12A. `text` is the source without its locality."""
 
     number: HouseNumber
+    suffix: str
     street: Street
-    unit: str
+    unit_words: list[str]
     text: str
+
+    @property
+    def unit(self) -> list[str]:
+        """The comparison form of the suffix and unit, in which 12B equals 12 APT B."""
+        words = [word for word in (self.suffix, *self.unit_words) if word not in UNIT_DESIGNATORS]
+        parts = _UNIT_PART.findall(" ".join(words))
+        return [part if "/" in part else canonicalize_word(part) for part in parts]
+
+    @property
+    def is_separate_house(self) -> bool:
+        """Whether this can be another lot than its plain number, as 12A, 12 1/2 and 12 REAR can."""
+        return bool(self.suffix) or "REAR" in self.unit_words
 
 
 def parse_locality(matched_address: str) -> Locality:
@@ -59,13 +78,9 @@ def parse_address(text: str, locality: Locality) -> StreetAddress | None:
     street_words, unit_words = split_unit(words)
     if not suffix and _starts_with_number_suffix(street_words):
         suffix, *street_words = street_words
-    unit = "".join(
-        canonicalize_word(word)
-        for word in (suffix, *unit_words)
-        if word and word not in UNIT_DESIGNATORS
-    )
     number_words = text.removesuffix(remainder).lstrip().lstrip("#0").split()
-    return StreetAddress(number, parse_street(street_words), unit, " ".join(number_words + words))
+    street_line = " ".join(number_words + words)
+    return StreetAddress(number, suffix, parse_street(street_words), unit_words, street_line)
 
 
 def _split_words(text: str) -> list[str]:
@@ -136,9 +151,6 @@ def _remove_unknown_city(words: list[str]) -> list[str]:
         word = words[index]
         # A direction spelled out before another word starts a city, as in WEST HILLS.
         is_direction = word in DIRECTIONS and (len(word) <= 2 or index == len(words) - 1)
-        is_unit = is_identifier(word) or not UNIT_DESIGNATORS.keys().isdisjoint(
-            words[index - 1 : index + 1]
-        )
-        if not (is_direction or is_unit):
+        if not (is_direction or is_unit_word(words, index)):
             return words[:index]
     return words

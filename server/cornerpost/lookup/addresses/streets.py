@@ -2,6 +2,8 @@
 
 import re
 from dataclasses import dataclass, field
+from functools import partial
+from itertools import takewhile
 
 from cornerpost.lookup.addresses.vocabulary import (
     DIRECTIONS,
@@ -15,7 +17,7 @@ from cornerpost.lookup.addresses.vocabulary import (
 # Canonical words after which a number or letter names the street: County Road 42, Avenue N.
 _ROUTE_PREFIX = re.compile(
     r"(?:[NS]?[EW] |[NS] )?(?:OLD )?"
-    r"(?:(?:US |STATE |CO )?(?:HWY|RTE|RD)|AVE|US|SR|CR|FM)"
+    r"(?:(?:US |STATE |CO )?(?:HWY|RTE|RD)|AVE|US|SR|FM|NC)"
 )
 _COMPOUND_NUMBER = re.compile(r"\b([2-9])0 ([1-9])\b")
 _MARTIN_LUTHER_KING = re.compile(r"^(?:REV)?(?:DR)?(?:MARTINL(?:UTHER)?KING|MLKING|MLK)(?:JR)?$")
@@ -37,13 +39,21 @@ class Street:
 
 
 def split_unit(words: list[str]) -> tuple[list[str], list[str]]:
-    """Split `words` into those of the street and those of the unit."""
+    """Split `words` into those of the street and of the unit, dropping any after the unit."""
     end = next(
         (index for index in range(1, len(words)) if starts_with_unit(words[index:])), len(words)
     )
     while end > 1 and _ends_with_bare_unit(words[:end]):
         end -= 1
-    return words[:end], words[end:]
+    unit_indexes = takewhile(partial(is_unit_word, words), range(end, len(words)))
+    return words[:end], [words[index] for index in unit_indexes]
+
+
+def is_unit_word(words: list[str], index: int) -> bool:
+    """Return whether `words[index]` is a unit designator or can be a unit's value."""
+    word = words[index]
+    is_designated = word in UNIT_DESIGNATORS or words[index - 1] in UNIT_DESIGNATORS
+    return is_designated or word in UNIT_NAMES or is_identifier(word)
 
 
 def starts_with_unit(words: list[str]) -> bool:
@@ -57,7 +67,7 @@ def starts_with_unit(words: list[str]) -> bool:
 
 def parse_street(words: list[str]) -> Street:
     """Parse nonempty `words`. The name keeps at least one word, so "North St" has no direction."""
-    name_words = list(words)
+    name_words = words[:-1] if _is_grid_street_with_type(words) else list(words)
     pre_direction = street_type = post_direction = ""
     if name_words[-1] in DIRECTIONS and _is_complete_street(name_words[:-1]):
         post_direction = DIRECTIONS[name_words.pop()]
@@ -67,6 +77,16 @@ def parse_street(words: list[str]) -> Street:
         pre_direction = DIRECTIONS[name_words.pop(0)]
     name = _canonicalize_name(name_words)
     return Street(pre_direction, name, street_type, post_direction, " ".join(words))
+
+
+def _is_grid_street_with_type(words: list[str]) -> bool:
+    """Return whether `words` end like 200 NORTH ST, which in Utah is the street 200 N."""
+    return (
+        len(words) > 2
+        and words[-3].isdigit()
+        and words[-2] in DIRECTIONS
+        and STREET_TYPES.get(words[-1]) == "ST"
+    )
 
 
 def _ends_with_bare_unit(words: list[str]) -> bool:

@@ -35,7 +35,11 @@ def select_parcel(records: Sequence[ParcelRecord], address: GeocodedAddress) -> 
     if requested is None:
         return None
     site_addresses = [record.site_address or "" for record in records]
-    indexes = find_best_matches(requested, site_addresses, parse_locality(address.matched_address))
+    locality = parse_locality(address.matched_address)
+    indexes = find_best_matches(requested, site_addresses, locality)
+    # The geocoder can rewrite one real address into another. Then both lots match.
+    if indexes and (typed := parse_address(address.typed_address, locality)):
+        indexes += find_best_matches(typed, site_addresses, locality)
     return _merge_rows([records[index] for index in indexes], LocalPlane(address.lat, address.lon))
 
 

@@ -39,6 +39,9 @@ def find_matches(street_line, site_addresses, typed=None, city="SAINT PAUL, MN, 
         ("12 CO RD E W", "12 County Road E West"),
         ("12 S 400 W", "12 SOUTH 400 WEST"),
         ("N112W16240 MEQUON RD", "N112 W16240 MEQUON ROAD"),
+        ("12 E 200 N", "12 E 200 NORTH ST"),
+        ("12 E CO RD 200 N", "12 E CR 200 N"),
+        ("12 CANYON CURV", "12 Canyon Curve"),
         ("14 OAK ST", "12-16 OAK ST"),
         ("1236 OAK ST", "1234-36 OAK ST"),
     ],
@@ -92,6 +95,14 @@ def test_street_named_after_the_city_is_kept():
         ("12 S 400 W", "12 W 400 S"),
         ("13 OAK ST", "12-16 OAK ST"),
         ("N112W16240 MEQUON RD", "N113W16240 MEQUON RD"),
+        ("12 E 200 NORTH CIR", "12 E 200 N"),
+        ("12 OAK ST", "12 1/2 OAK ST"),
+        ("12 1/2 OAK ST", "12 OAK ST"),
+        ("12 1/2 OAK ST", "12 OAK ST APT 12"),
+        ("12 OAK ST", "12A OAK ST"),
+        ("12 OAK ST", "12 OAK ST REAR"),
+        ("12 OAK ST BLDG 1 APT 12", "12 OAK ST BLDG 11 APT 2"),
+        ("2003 OAK ST", "2001-204 OAK ST"),
         ("12 OAK ST", "12"),
         ("12 OAK ST", "OAK ST"),
     ],
@@ -107,7 +118,6 @@ def test_different_addresses_never_match(street_line, site_address):
         ("12 N OAK ST", "12 OAK ST"),
         ("12 OAK ST", "12 N OAK ST"),
         ("12 OAK ST", "10-14 OAK ST"),
-        ("12 OAK ST", "12 1/2 OAK ST"),
     ],
 )
 def test_exact_match_is_preferred(street_line, weaker_match):
@@ -135,6 +145,8 @@ def test_equally_good_matches_are_all_returned(site_addresses):
         ("12 oak st #b saint paul mn", "12B OAK ST"),
         ("12b Oak St", "12 B Oak Street"),
         ("12 1/2 Oak St", "12.5 OAK ST"),
+        ("12 Oak St Apt 204", "12-204 OAK ST"),
+        ("12 Oak St Apt 2-B Roseville", "12 OAK ST 2B"),
         ("12 Oak St rear", "12 OAK REAR"),
     ],
 )
@@ -148,6 +160,11 @@ def test_typed_unit_matches_the_whole_building():
 
 def test_typed_unit_never_matches_another_unit():
     assert find_matches("12 OAK ST", ["12 OAK ST 1", "12 OAK ST 1"], "12 Oak St Apt 2") == []
+
+
+def test_unlisted_unit_does_not_single_out_the_common_area():
+    site_addresses = ["12 OAK ST", "12 OAK ST UNIT 1"]
+    assert find_matches("12 OAK ST", site_addresses, "12 Oak St Unit 7") == site_addresses
 
 
 def test_direction_that_the_geocoder_dropped_still_applies():

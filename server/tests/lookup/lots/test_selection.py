@@ -38,6 +38,24 @@ def test_intersection_chooses_no_parcel():
     assert select_parcel([PARCEL], address) is None
 
 
+@pytest.mark.parametrize(
+    ("typed", "other_address"),
+    [
+        ("100 S Main St", "100 S MAIN ST"),
+        ("100 Main St", "100 S MAIN ST"),
+        ("100 N Main Ct", "100 N MAIN CT"),
+        ("100 N Maine St", "100 N MAINE ST"),
+    ],
+)
+def test_rewritten_address_chooses_no_parcel_if_the_typed_one_exists(typed, other_address):
+    address = replace(ADDRESS, typed_address=typed, matched_address="100 N MAIN ST, DETROIT, MI")
+    records = [
+        create_record("100 N MAIN ST", LOT),
+        create_record(other_address, ADJOINING_SHAPE, parcel_id="2"),
+    ]
+    assert select_parcel(records, address) is None
+
+
 def test_stacked_units_are_one_lot():
     units = [create_record(f"100 MAIN {unit}", LOT, parcel_id=unit) for unit in "123"]
     assert select_parcel(units, ADDRESS).rings == PARCEL.rings
