@@ -20,6 +20,9 @@ import { useBackHandler } from './useBackHandler';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
+/** Short, because the backdrop takes touches until a closing sheet has settled. */
+const SPRING_CONFIG = { mass: 1, stiffness: 700, damping: 44, overshootClamping: true };
+
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
@@ -52,6 +55,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       ref={sheetRef}
       accessible={false}
       stackBehavior="push"
+      animationConfigs={SPRING_CONFIG}
       topInset={insets.top + SPACING.sm}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
