@@ -10,7 +10,7 @@ export type Size = { width: number; height: number };
 export type Insets = { top: number; right: number; bottom: number; left: number };
 /** A position in a view, in points from its top left corner. */
 export type ViewPoint = { x: number; y: number };
-export type ViewTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
+type ViewTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
 
 const MIN_SCALE = 0.02;
 const MAX_SCALE = 48;

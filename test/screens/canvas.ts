@@ -36,7 +36,7 @@ export function getCanvasScale() {
   return width / parseFloat(screen.getByTestId('scale-length').props.children);
 }
 
-export function getViewPoint([x, y]: Position) {
+function getViewPoint([x, y]: Position) {
   const scale = getCanvasScale();
   const { minX, minY } = screen.getByTestId('fence-drawing').props;
   return { x: x * scale - minX - OVERSCAN, y: -y * scale - minY - OVERSCAN };

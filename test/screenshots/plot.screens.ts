@@ -110,7 +110,7 @@ test('problems', async ({ page }) => {
   await captureScreen(page, 'plot-check', 'Fail');
   await tapButton(page, 'Dismiss');
   await page.evaluate(() => window.dispatchEvent(new Event('offline')));
-  await captureScreen(page, 'plot-offline', 'No imagery offline');
+  await captureScreen(page, 'plot-offline', 'Offline');
   await tapButton(page, 'Fix');
   await captureScreen(page, 'plot-invalid-gate', 'No room for this gate');
 });

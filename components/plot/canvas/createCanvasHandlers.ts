@@ -42,8 +42,8 @@ export function createCanvasHandlers(
       const { point, scale } = getTouch(viewPoint);
       const { labels } = buildScene(job, store.getState(), layout, fontScale);
       // A label's touch target extends past its box only where it takes nothing from the fence.
-      const minHeight = hitTestFence(job.plan, point, scale) ? 0 : MIN_TOUCH_SIZE;
-      const label = findLabelAt(labels, createToCanvas(scale)(point), minHeight);
+      const minSize = hitTestFence(job.plan, point, scale) ? 0 : MIN_TOUCH_SIZE;
+      const label = findLabelAt(labels, createToCanvas(scale)(point), minSize);
       handleTap(editor, { point, scale, label });
     },
   };

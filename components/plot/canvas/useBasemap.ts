@@ -56,7 +56,7 @@ export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
 
   const getFallbackNote = (): string | undefined => {
     if (!prefersImagery) return undefined;
-    if (!isOnline) return 'No imagery offline';
+    if (!isOnline) return 'Offline';
     if (tileStatus === 'timedOut') return 'Imagery didn’t load';
     if (tileStatus === 'loading') return 'Loading imagery…';
     return isTooClose ? 'Zoom out for imagery' : undefined;

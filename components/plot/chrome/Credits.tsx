@@ -14,12 +14,16 @@ export function formatCredits({ parcel }: Job): string {
 
 type Props = { job: Job; isOverImagery: boolean };
 
-/** The gap under the tool bar, with one line of credits. The menu shows them in full. */
+/** The gap under the tool bar, with one line on the lot's source. The menu has the full credits. */
 export function Credits({ job, isOverImagery }: Props): ReactElement {
   const palette = usePalette(isOverImagery);
+  const isTypedLot = job.plan.site.lot?.source === 'user';
   return (
     <View style={styles.credits}>
-      <SmallPrint text={formatCredits(job)} palette={palette} />
+      <SmallPrint
+        text={isTypedLot ? 'Lot size entered by you' : formatCredits(job)}
+        palette={palette}
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { navigateBack } from '@/components/navigation/routes';
@@ -17,11 +17,17 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { fitToPlan, setSelection } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
+import {
+  FloatingSurface,
+  NARROW_TEXT_STYLE,
+  NARROW_WIDTH,
+  OVERLAY_FONT_SCALE,
+} from './FloatingSurface';
 
 function Totals({ editor }: EditorProps): ReactElement {
   const plan = useStore(editor.store, (state) => state.dragFrame?.plan) ?? editor.job.plan;
   const { lengthFt, segmentCount, gateCount } = computeTotals(plan);
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const length = formatNumber(lengthFt, 1);
   const counts = [formatCount(segmentCount, 'segment'), formatCount(gateCount, 'gate')];
   return (
@@ -38,7 +44,14 @@ function Totals({ editor }: EditorProps): ReactElement {
           {' ft'}
         </Text>
       </Text>
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
+        style={isNarrow && NARROW_TEXT_STYLE}
+      >
         {counts.join(' · ')}
       </Text>
     </Column>

@@ -18,11 +18,10 @@ import type { Basemap } from '../canvas/useBasemap';
 import type { CanvasLayout } from '../canvas/useCanvasLayout';
 import { openSheet } from '../editor/commands';
 import type { Editor, EditorProps } from '../editor/store';
-import { FloatingSurface } from './FloatingSurface';
+import { FloatingSurface, NARROW_TEXT_STYLE, NARROW_WIDTH } from './FloatingSurface';
 import { Legend } from './Legend';
 
 const ZOOM_FACTOR = 2;
-const NARROW_WIDTH = 360;
 
 /** The one-finger alternative to a pinch. It centers the selected post or spot, if there is one. */
 function zoomIn({ job, store }: Editor, { viewport, size, insets }: CanvasLayout): void {
@@ -50,7 +49,7 @@ export function ViewControls({ editor, layout, basemap }: Props): ReactElement {
             variant="captionStrong"
             color="textMuted"
             maxFontSizeMultiplier={1.15}
-            style={[styles.disclaimerText, isNarrow && styles.narrowText]}
+            style={[styles.disclaimerText, isNarrow && NARROW_TEXT_STYLE]}
           >
             Approximate, not a survey
           </Text>
@@ -85,5 +84,4 @@ const styles = StyleSheet.create({
   notes: { alignItems: 'flex-start', gap: 3, pointerEvents: 'none' },
   disclaimer: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs + 1 },
   disclaimerText: { fontSize: 12, lineHeight: 16 },
-  narrowText: { fontSize: 11, letterSpacing: -0.1 },
 });

@@ -22,7 +22,7 @@ function describePostTool(editor: Editor, hasHint: boolean): ActionBarProps {
     const actions = parcel ? [{ label: 'Not my lot', onPress: chooseLot }] : [];
     return { message: 'Tap the plan to place a post', actions };
   }
-  if (!hasHint) return { message: 'Tap to add a post, or tap the fence to edit it' };
+  if (!hasHint) return { message: 'Tap to add a post or edit the fence' };
   return {
     message: 'Drag a post, or hold to delete it.\nTap a length to type it.',
     tone: 'primary',

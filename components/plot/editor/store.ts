@@ -28,7 +28,7 @@ export type SheetRequest =
   | { kind: 'structure'; structureId: string };
 
 /** One frame of a drag. Its `plan` is a draft, saved when the drag ends. */
-export type DragFrame = {
+type DragFrame = {
   plan: Plan;
   /** The position that the readout refers to. */
   anchor: Point;

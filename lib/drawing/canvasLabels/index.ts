@@ -156,16 +156,19 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
   return [...lengthLabels, ...siteLabels];
 }
 
-/** The tappable label whose box, at least `minHeight` points high, contains `point`. */
+/** The tappable label whose box, at least `minSize` points each way, contains `point`. */
 export function findLabelAt(
   labels: readonly CanvasLabel[],
   point: CanvasPoint,
-  minHeight: number,
+  minSize: number,
 ): CanvasLabel | undefined {
   return labels
     .filter((label) => label.segmentId !== undefined || label.lotLineIndex !== undefined)
     .sort((a, b) => getDistance(a, point) - getDistance(b, point))
     .find((label) =>
-      containsPoint(createBox(label, label.width, Math.max(label.height, minHeight)), point),
+      containsPoint(
+        createBox(label, Math.max(label.width, minSize), Math.max(label.height, minSize)),
+        point,
+      ),
     );
 }

@@ -118,17 +118,15 @@ export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest
   for (const { easement, labelPoint } of easements) {
     const text = `${formatFeet(easement.widthFt)} easement`;
     const { index, outwardNormal } = lotLines[easement.lotLineIndex];
-    requests.push(requestAt(`easement-${index}`, 'note', text, labelPoint, outwardNormal));
+    const request = requestAt(`easement-${index}`, 'note', text, labelPoint, outwardNormal);
+    // Another row would be outside the strip.
+    requests.push({ ...request, candidates: request.candidates.slice(0, 1) });
   }
   for (const geometry of lotLines) {
     const { role, streetName } = geometry.lotLine;
     if (options.hasLotLineLabels || role === 'side_rear' || role === 'unknown') continue;
     const name = role === 'alley' ? 'Alley' : (streetName ?? 'Street');
     requests.push(requestOutsideLabel(geometry, 'street', name.toUpperCase(), options));
-  }
-  if (site.lot?.source === 'user') {
-    const topLine = lotLines.reduce((a, b) => (b.midpoint.y > a.midpoint.y ? b : a));
-    requests.push(requestOutsideLabel(topLine, 'note', 'Lot size entered by you', options));
   }
   return requests;
 }
