@@ -74,7 +74,7 @@ test('after a pinch, a value moves and resizes with the finger', async ({ page }
   await tapFormPoint(page, 170, 292);
   await expect(page.getByLabel('Selected: Height. 6 ft')).toBeVisible();
   await dragOnForm(page, [170, 292], [200, 392]);
-  await dragOnForm(page, [315, 400], [275, 420]);
+  await dragOnForm(page, [322, 400], [282, 420]);
 
   const expectNear = (value: number) => expect.closeTo(value, -0.5);
   await expect

@@ -64,8 +64,8 @@ test('a damaged file is refused, and our page stays selected', async () => {
 test('own text goes into the tapped field as it is typed', async () => {
   const { job } = await openEditor();
   await tapPage(180, 245);
-  await pressControl('Own text', 'radio');
-  await enterText('Text', 'R-1');
+  await pressControl('Text', 'radio');
+  await enterText('Your text', 'R-1');
   expect(await readLastEntry(job.id)).toMatchObject({
     content: { text: 'R-1' },
     box: { y: 236.5 },

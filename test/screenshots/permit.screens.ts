@@ -42,10 +42,10 @@ test('the city’s own form', async ({ page }) => {
   await captureScreen(page, 'city-form', /Tap any blank/);
   await tapFormPoint(page, 180, 245);
   await captureScreen(page, 'city-form-values', /A value, a check mark/);
-  await page.getByRole('radio', { name: 'Own text' }).tap();
-  await page.getByLabel('Text', { exact: true }).fill('R-1 区');
+  await page.getByRole('radio', { name: 'Text' }).tap();
+  await page.getByLabel('Your text').fill('R-1 区');
   await captureScreen(page, 'city-form-own-text', /can’t be printed/);
-  await page.getByLabel('Text', { exact: true }).fill('R-1');
+  await page.getByLabel('Your text').fill('R-1');
   await tapButton(page, 'Put it on the form');
   await tapButton(page, 'Zoom in');
   await captureScreen(page, 'city-form-selected', /Drag to move/);

@@ -36,7 +36,7 @@ const GROUPS = [
   { label: 'Tenant', value: 'tenant' },
   { label: 'Applicant', value: 'applicant' },
   { label: 'Check', value: 'check' },
-  { label: 'Own text', value: 'text' },
+  { label: 'Text', value: 'text' },
 ] as const;
 
 function listContents(group: ValueGroup): EntryContent[] {
@@ -81,7 +81,7 @@ function OwnTextField({ editor }: { editor: FormEditor }): ReactElement {
   return (
     <Column gap="lg">
       <Field
-        label="Text"
+        label="Your text"
         hint="For this job only."
         value={text}
         error={error}

@@ -27,8 +27,8 @@ type Props = {
 
 /** Makes even a one-line box at the smallest zoom a full touch target. */
 const TOUCH_MARGIN = 20;
-const HANDLE_SIZE = 18;
-const HANDLE_OVERLAP = 6;
+const HANDLE_SIZE = 16;
+const HANDLE_GAP = 2;
 
 /** Dragging the frame moves the selected entry, and dragging its corner handle resizes it. */
 export function SelectionFrame({
@@ -72,7 +72,7 @@ export function SelectionFrame({
   const handlePosition = useAnimatedStyle(() => {
     const view = camera.get();
     return {
-      left: view.x + (x + width) * view.scale - HANDLE_OVERLAP,
+      left: view.x + (x + width) * view.scale + HANDLE_GAP,
       top: view.y + (y + height) * view.scale - MIN_TOUCH_SIZE / 2,
     };
   });

@@ -1,6 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
@@ -18,6 +19,8 @@ type Props = {
   children?: ReactNode;
 };
 
+const MIN_ILLUSTRATED_WIDTH = 340;
+
 export function SourceCard({
   title,
   description,
@@ -28,6 +31,7 @@ export function SourceCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Card style={isSelected && styles.selected}>
       <Touchable
@@ -38,7 +42,7 @@ export function SourceCard({
         onPress={onSelect}
         style={styles.header}
       >
-        {illustration}
+        {width / fontScale >= MIN_ILLUSTRATED_WIDTH && illustration}
         <Column gap="xs" isFlexible>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="textMuted">

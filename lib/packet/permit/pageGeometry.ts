@@ -6,7 +6,7 @@ import type { Matrix } from './import/matrix';
 import { readRectangle } from './import/pdfObjects';
 import type { Box, Size } from './schema';
 
-export type PageGeometry = Size & {
+type PageGeometry = Size & {
   /** The part of the page that a viewer shows, in the page's user space. */
   visibleBounds: Bounds;
   /** From displayed coordinates, with the origin at the bottom left, to user space. */

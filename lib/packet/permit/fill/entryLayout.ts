@@ -17,26 +17,30 @@ const MAX_SINGLE_LINE_HEIGHT = 30;
 const LINE_HEIGHT = 1.15;
 const DESCENT = 0.26;
 
-function wrapText(text: string, maxWidth: number, font: FormFont): string[] {
-  const lines: string[] = [];
-  for (const word of text.split(' ')) {
-    const extendedLine = `${lines.at(-1)} ${word}`;
-    if (lines.length > 0 && font.measureText(extendedLine) <= maxWidth) {
-      lines[lines.length - 1] = extendedLine;
+/** `width` is at a font size of 1. */
+type MeasuredText = { text: string; width: number };
+
+function wrapWords(words: MeasuredText[], spaceWidth: number, maxWidth: number): string[] {
+  const lines: MeasuredText[] = [];
+  for (const word of words) {
+    const line = lines.at(-1);
+    if (line && line.width + spaceWidth + word.width <= maxWidth) {
+      line.text += ` ${word.text}`;
+      line.width += spaceWidth + word.width;
     } else {
-      lines.push(word);
+      lines.push({ ...word });
     }
   }
-  return lines;
+  return lines.map((line) => line.text);
 }
 
 function fitText(text: string, box: Box, font: FormFont): { lines: string[]; fontSize: number } {
   const width = Math.max(1, box.width - 2 * HORIZONTAL_PADDING);
-  const widestWord = Math.max(...text.split(' ').map(font.measureText));
-  const sizeFillingArea = Math.sqrt((width * box.height) / (font.measureText(text) * LINE_HEIGHT));
-  let fontSize = Math.min(MAX_FONT_SIZE, width / widestWord, sizeFillingArea);
-  for (; ; fontSize *= SHRINK_FACTOR) {
-    const lines = wrapText(text, width / fontSize, font);
+  const words = text.split(' ').map((word) => ({ text: word, width: font.measureText(word) }));
+  const spaceWidth = font.measureText(' ');
+  const maxWordWidth = words.reduce((maximum, word) => Math.max(maximum, word.width), 0);
+  for (let fontSize = Math.min(MAX_FONT_SIZE, width / maxWordWidth); ; fontSize *= SHRINK_FACTOR) {
+    const lines = wrapWords(words, spaceWidth, width / fontSize);
     if (lines.length * fontSize * LINE_HEIGHT <= box.height) return { lines, fontSize };
   }
 }

@@ -1,15 +1,9 @@
-import {
-  type ContentStreamOperand,
-  type ContentStreamOperation,
-  mergeUint8Arrays,
-  parseContentStream,
-  type PDFObject,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { mergeUint8Arrays, type PDFObject, type PDFPage } from '@cantoo/pdf-lib';
 
 import type { Box } from '../schema';
 import { getFontDecoder } from './fontDecoder';
 import { IDENTITY_MATRIX, type Matrix, multiplyMatrices, toMatrix, transformBox } from './matrix';
+import { type Operation, parseOperations } from './operations';
 import { lookUp, readArray, readNumbers, readStream, readText } from './pdfObjects';
 
 /** The bottom of `box` is the baseline and its height is that of a capital letter. */
@@ -41,10 +35,6 @@ const MAX_NESTING_DEPTH = 4;
 /** Bounds the time spent on a page that is a detailed vector drawing. */
 const MAX_CONTENT_BYTES = 1_000_000;
 
-function readName(operand: ContentStreamOperand | undefined): string {
-  return operand instanceof Object && 'value' in operand ? String(operand.value) : '';
-}
-
 /** pdf-lib's `extractContents` merges text runs and omits their widths, which labels require. */
 class ContentInterpreter {
   readonly marks: PageMarks = { glyphs: [], shapes: [] };
@@ -63,17 +53,17 @@ class ContentInterpreter {
   runStream(bytes: Uint8Array, resources: PDFObject | undefined, depth: number): void {
     this.byteCount += bytes.length;
     if (depth > MAX_NESTING_DEPTH || this.byteCount > MAX_CONTENT_BYTES) return;
-    for (const { name, args } of parseContentStream(bytes)) {
-      const numbers = args.filter((operand) => typeof operand === 'number');
+    for (const { name, operands } of parseOperations(bytes)) {
+      const numbers = operands.filter((operand) => typeof operand === 'number');
       if (name === 'Do') {
-        this.runXObject(lookUp(resources, 'XObject', readName(args[0])), resources, depth);
+        this.runXObject(lookUp(resources, 'XObject', String(operands[0])), resources, depth);
       } else if (name === 'Tf') {
-        this.state.font = lookUp(resources, 'Font', readName(args[0]));
+        this.state.font = lookUp(resources, 'Font', String(operands[0]));
         this.state.fontSize = numbers[0];
       } else {
         this.updateState(name, numbers);
         this.updatePath(name, numbers);
-        this.updateText({ name, args }, numbers);
+        this.updateText({ name, operands }, numbers);
       }
     }
   }
@@ -114,16 +104,16 @@ class ContentInterpreter {
     if (name === 'n' || PAINT_OPERATORS.has(name)) this.path = [];
   }
 
-  private updateText({ name, args }: ContentStreamOperation, numbers: number[]): void {
+  private updateText({ name, operands }: Operation, numbers: number[]): void {
     if (name === 'BT' || name === 'Tm') this.startLine(toMatrix(numbers));
     else if (name === 'Td' || name === 'TD') this.moveLine(numbers[0], numbers[1]);
     else if (['T*', "'", '"'].includes(name)) this.moveLine(0, -this.state.leading);
     if (!['Tj', 'TJ', "'", '"'].includes(name)) return;
-    for (const operand of args.slice(-1).flat()) {
+    for (const operand of name === 'TJ' ? operands : operands.slice(-1)) {
       if (typeof operand === 'number') {
         this.textOffset -= (operand / 1000) * this.state.fontSize * this.state.horizontalScale;
-      } else if (operand instanceof Object && 'bytes' in operand) {
-        this.showText(operand.bytes as Uint8Array);
+      } else if (typeof operand !== 'string') {
+        this.showText(operand);
       }
     }
   }

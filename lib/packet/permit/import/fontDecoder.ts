@@ -10,7 +10,7 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 import { lookUp, readArray, readNumber, readNumbers, readStream, readText } from './pdfObjects';
 
 /** `width` is a fraction of the font size. */
-export type FontDecoder = (bytes: Uint8Array) => { text: string; width: number }[];
+type FontDecoder = (bytes: Uint8Array) => { text: string; width: number }[];
 
 const UNITS_PER_EM = 1000;
 

@@ -13,7 +13,7 @@ import { lookUp } from './pdfObjects';
 import { recognizeInputs } from './recognition';
 import { normalizeLabel } from './vocabulary';
 
-export type ImportedForm = FormFiles & { entries: FormEntry[] };
+type ImportedForm = FormFiles & { entries: FormEntry[] };
 
 const MAX_LABEL_LENGTH = 60;
 

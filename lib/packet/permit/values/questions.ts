@@ -3,7 +3,7 @@ import type { Job } from '@/lib/jobs/schema';
 import { getContractor, isSelfBuilt } from '../contacts';
 
 /** A row of checkboxes. */
-export type Question = {
+type Question = {
   label: string;
   labelsByAnswer: Record<string, string>;
   /** Null when the job does not know, which leaves every box empty. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { layOutText } from '@/lib/packet/permit/fill/entryLayout';
 import { describeEntryProblem } from '@/lib/packet/permit/fill/entryProblems';

@@ -1,6 +1,8 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import * as fc from 'fast-check';
 
 import { importForm } from '@/lib/packet/permit/import/importForm';
+import { formPagesSchema } from '@/lib/packet/permit/schema';
 import { createFormDocument, createFormPdf, savePdf } from '@/test/fixtures/permitForms';
 
 async function readPrintedText(bytes: Uint8Array) {
@@ -9,6 +11,13 @@ async function readPrintedText(bytes: Uint8Array) {
 }
 
 const importDocument = async (document: PDFDocument) => importForm(await savePdf(document));
+
+async function importContent(content: string) {
+  const document = await PDFDocument.create();
+  const stream = document.context.register(document.context.stream(content));
+  document.addPage().node.set(PDFName.of('Contents'), stream);
+  return importDocument(document);
+}
 
 test('text already in a field becomes the user’s own and leaves the blank form', async () => {
   const form = await importForm(
@@ -68,6 +77,26 @@ test('the cells of graph paper are not blanks', async () => {
     document.getPage(0).drawLine({ start: { x: 100, y: offset }, end: { x: 500, y: offset } });
   }
   expect((await importDocument(document)).pages[0].targets).toMatchObject([{ label: 'Zone' }]);
+});
+
+test('a line after an inline image is found', async () => {
+  const { pages } = await importContent(
+    'BI /IM true /W 8 /H 2 /D [1 0] ID (% EI 50 500 200 1 re f',
+  );
+  expect(pages[0].targets).toMatchObject([{ box: { x: 50, width: 200 } }]);
+});
+
+test('malformed page content still gives a valid page', async () => {
+  const tokens = 'q Q cm BT Tf Tj TJ Td re l m S Do BI ID EI [ ] ( ) << > { /F1 0 -5 100 . %'.split(
+    ' ',
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.constantFrom(...tokens), { minLength: 30 }), async (content) => {
+      const { pages } = await importContent(content.join(' '));
+      expect(formPagesSchema.parse(pages)).toHaveLength(1);
+    }),
+    { seed: 1, numRuns: 40 },
+  );
 });
 
 test('a scan at one point per pixel is reduced to Letter', async () => {
