@@ -46,7 +46,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   arrow: { flexShrink: 0 },
 }));

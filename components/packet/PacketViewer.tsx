@@ -75,11 +75,11 @@ export function PacketViewer({
 
   return (
     <Screen header={<ScreenHeader title="Preview" />} footer={footer} isScrollable={false}>
-      <Row gap="md" isJustified style={styles.inset}>
+      <Row isJustified isWrapping style={styles.inset}>
         <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
           {packet.fileName}
         </Text>
-        <Text variant="caption" color="textMuted" style={styles.summary}>
+        <Text variant="caption" color="textMuted">
           {summary}
         </Text>
       </Row>
@@ -110,8 +110,7 @@ export function PacketViewer({
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  summary: { flexShrink: 0 },
+  inset: { columnGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   warnings: { flexGrow: 0, maxHeight: '35%' },
   action: { flexGrow: 1 },
 });

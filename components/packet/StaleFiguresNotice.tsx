@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -30,6 +31,7 @@ export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
           <Button
             label="Update it"
             isCompact
+            style={styles.action}
             onPress={() => updatePacket(job.id, () => ({ editedLetter: replaceStaleFigures(job) }))}
           />
         )}
@@ -37,9 +39,12 @@ export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
           label="Keep my wording"
           variant="plain"
           isCompact
+          style={styles.action}
           onPress={() => updatePacket(job.id, () => ({ editedLetter: dismissStaleFigures(job) }))}
         />
       </Row>
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

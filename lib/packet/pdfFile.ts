@@ -9,7 +9,7 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 export const MAX_PDF_MEGABYTES = 20;
 export const MAX_PDF_PAGE_COUNT = 50;
 
-export type PickedPdfResult =
+type PickedPdfResult =
   { status: 'read'; bytes: Uint8Array; pageCount: number } | { status: 'refused'; message: string };
 
 /** "240 KB" or "1.2 MB", rounded up so that a size over a limit never reads as the limit. */

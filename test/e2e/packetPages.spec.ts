@@ -192,6 +192,15 @@ test('the ordinance page says FAIL in words and marks a limit that the user ente
   );
 });
 
+test('the plot plan credits the sources of the lot and the buildings', async ({ browser }) => {
+  const job = selectSections(createCoveredJob(), ['plotPlan']);
+  const parcel = { ...job.parcel!, credit: 'Sample GIS', buildingCredit: 'Sample Footprints' };
+  const [text] = await readPageTexts(await buildPacketPdf(browser, { ...job, parcel }));
+  expect(text).toMatch(
+    /Lot lines: Sample County parcel map. Sample GIS.*Buildings: Sample Footprints/,
+  );
+});
+
 test('no page says approved or compliant', async ({ browser }) => {
   const texts = await readPageTexts(await buildPacketPdf(browser, createPermitJob()));
   expect(texts.join()).not.toMatch(/approved|compliant/i);

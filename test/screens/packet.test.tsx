@@ -111,6 +111,14 @@ test('a missing photo file is named, and the rest of the packet is built', async
   expect(screen.getByTestId('pdf-viewer')).toBeVisible();
 });
 
+test('a city form whose file is missing gives way to our application page', async () => {
+  const cityForm = { cityId: 'gp-park-mi', directoryName: 'lost', displayName: '', entries: [] };
+  const { printer } = await openPacket(createPermitJob({ cityForm, isCityFormSelected: true }));
+  await buildPdf();
+  expect(screen.getByText(/our application page instead/)).toBeVisible();
+  expect(jest.mocked(printer.renderPdf).mock.calls[0][0].includes('Application for')).toBe(true);
+});
+
 test('a failed print is explained, and the PDF stays', async () => {
   const { printer } = await openPacket();
   jest.mocked(printer.printFile).mockRejectedValue(new Error('No print service'));

@@ -22,6 +22,8 @@ test('a complete packet', async ({ page }) => {
   const job = createPermitJob();
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
   await captureScreen(page, 'packet-complete', 'Nothing missing');
+  await page.getByText('None entered').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'packet-details', 'Show prices');
 
   await tapButton(page, /^Edit Neighbor letter/);
   await captureScreen(page, 'letter', 'One copy for each neighbor');

@@ -3,7 +3,7 @@ import type { Shape } from '../shapes';
 import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawFittedText, drawText, TEXT } from './text';
 
-export type TitleField = { label: string; value: string };
+type TitleField = { label: string; value: string };
 
 export type TitleBlock = {
   address: string;

@@ -11,7 +11,7 @@ export const MAX_LETTER_LENGTH = 10_000;
 const FIGURE_IDS = ['height', 'material', 'length', 'gates', 'address'] as const;
 type FigureId = (typeof FIGURE_IDS)[number];
 
-export type StaleFigure = {
+type StaleFigure = {
   id: FigureId;
   quotedText: string;
   currentText: string;

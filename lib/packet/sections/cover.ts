@@ -14,8 +14,9 @@ import { listIncludedSections, SECTION_TITLES } from '../sectionList';
 import { describeParcel, describeWork, type PacketContent } from './content';
 import { renderLines, renderSmallPlan, renderUrl } from './fragments';
 
-/** Longer text is set smaller, so that it leaves room for the rest of the page. */
-const MAX_LARGE_LENGTHS = { title: 32, fact: 48 };
+/** `maxLength` is the number of characters that fit at the full `fontSize`. */
+const TITLE_TEXT = { fontSize: 30, maxLength: 20 };
+const FACT_TEXT = { fontSize: 12, maxLength: 52 };
 
 /** The cover has a fixed size, and its plan takes whatever height the text leaves. */
 const STYLE = html`<style>
@@ -57,13 +58,25 @@ const STYLE = html`<style>
   }
   .cover-summary dl {
     min-width: 40%;
-    padding: 4pt 14pt 14pt;
+    line-height: 1.25;
+    padding: 4pt 14pt 10pt;
   }
   .cover-summary dt {
-    margin-top: 10pt;
+    margin-top: 9pt;
   }
 
+  .cover-contents {
+    display: grid;
+    grid-auto-flow: column;
+    grid-template-rows: repeat(4, auto);
+    column-gap: 18pt;
+    white-space: nowrap;
+    font-size: 9pt;
+  }
   .cover-checklist {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    column-gap: 18pt;
     padding: 0;
     list-style: none;
   }
@@ -77,10 +90,15 @@ const STYLE = html`<style>
     flex: none;
     width: 7pt;
     height: 7pt;
-    margin-top: 2.5pt;
+    margin-top: 2pt;
     border: 0.7pt solid var(--ink);
   }
 </style>`;
+
+/** Shrinks long text so that its area stays constant and the rest of the page keeps its room. */
+function fitFontSize(text: string, { fontSize, maxLength }: typeof TITLE_TEXT): number {
+  return fontSize * Math.min(1, Math.sqrt(maxLength / text.length));
+}
 
 function renderFacts(job: Job): Html[] {
   const { lengthFt, segmentCount, gateCount } = computeTotals(job.plan);
@@ -94,14 +112,14 @@ function renderFacts(job: Job): Html[] {
     ],
     ...listParties(job).map(({ role, contact }) => [role, contact.name, contact.phone]),
   ];
-  return facts.map(
-    ([label, value, ...details]) =>
-      html`<dt class="label">${label}</dt>
-        <dd>
-          <b style="font-size: ${value.length > MAX_LARGE_LENGTHS.fact ? 8 : 11}pt">${value}</b
-          >${renderLines(details)}
-        </dd>`,
-  );
+  return facts.map(([label, value, detail]) => {
+    const fontSize = fitFontSize(value, FACT_TEXT);
+    return html`<dt class="label">${label}</dt>
+      <dd style="font-size: ${fontSize}pt">
+        <b>${value}</b>
+        <p class="small">${detail}</p>
+      </dd>`;
+  });
 }
 
 function renderContents(job: Job): Html {
@@ -123,7 +141,7 @@ function renderContents(job: Job): Html {
     <h2>Contents</h2>
     ${
       items.length > 0
-        ? html`<ol>
+        ? html`<ol class="cover-contents">
             ${items}
           </ol>`
         : 'This page only'
@@ -152,12 +170,12 @@ function listItemsToBring(job: Job): string[] {
   if (sectionIds.includes('permitForm')) items.push('Your signature on the permit form');
   if (sectionIds.includes('neighborLetter'))
     items.push('The signed neighbor letters, if the office asks for consent');
-  return [...items, 'Anything else the office names: call ahead about forms, fees and copies'];
+  return [...items, 'Any other form, fee or copy: call the office first'];
 }
 
 export function renderCover({ job, date }: PacketContent): Html {
   const title = getJobTitle(job);
-  const fontSize = title.length > MAX_LARGE_LENGTHS.title ? 16 : 30;
+  const fontSize = fitFontSize(title, TITLE_TEXT);
   return html`<section class="page cover">
     ${STYLE}
     <div class="cover-content">
@@ -172,15 +190,15 @@ export function renderCover({ job, date }: PacketContent): Html {
       </div>
       <div class="columns">
         ${renderContents(job)}
-        <div style="flex: 2.5">
+        <div style="font-size: 9pt">
           <h2>Permit office</h2>
           ${renderOffice(job.city)}
-          <h2>What to bring</h2>
-          <ul class="cover-checklist">
-            ${listItemsToBring(job).map((item) => html`<li>${item}</li>`)}
-          </ul>
         </div>
       </div>
+      <h2>What to bring</h2>
+      <ul class="cover-checklist small">
+        ${listItemsToBring(job).map((item) => html`<li>${item}</li>`)}
+      </ul>
       <div class="note">
         <p>
           <b>Call 811 before you dig.</b> It is free. Call a few working days ahead to have buried

@@ -39,7 +39,9 @@ export function renderFenceSchedule(job: Job): Html {
   const tables = splitIntoChunks(listNewSegments(plan), COLUMN_COUNT * MAX_ROW_COUNT).map(
     (segments) => {
       const columns = splitIntoChunks(segments, Math.ceil(segments.length / COLUMN_COUNT));
-      return html`<div class="columns unbroken">${columns.map(renderColumn)}</div>`;
+      return html`<div class="columns unbroken" style="gap: 40pt">
+        ${columns.map(renderColumn)}
+      </div>`;
     },
   );
   const gateRows = listGateSummaries(plan).map(

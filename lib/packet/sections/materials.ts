@@ -16,7 +16,7 @@ const STYLE = html`<style>
     align-items: baseline;
   }
   .takeoff-row .number {
-    flex: 0 0 62pt;
+    flex: 0 0 54pt;
   }
   .takeoff-heading {
     margin-top: 10pt;
@@ -35,10 +35,8 @@ function listCostCells(cost: LineCost | undefined): string[] {
 
 function renderRow(name: string, detail: string, [quantity, ...costs]: string[]): Html {
   return html`<div class="row takeoff-row">
-    <div>
-      <p>${name}</p>
-      <p class="small muted">${detail}</p>
-    </div>
+    <p style="flex: 1.4">${name}</p>
+    <p class="small muted">${detail}</p>
     <b class="number">${quantity}</b>
     ${costs.map((cost) => html`<p class="number">${cost}</p>`)}
   </div>`;

@@ -17,7 +17,7 @@ function describeLotSource({ plan: { site }, parcel }: Job): string {
     return 'No lot lines are shown. The fence is drawn from the applicant’s measurements.';
   const source =
     site.lot.source === 'recorded' && parcel
-      ? (parcel.credit ?? `${parcel.sourceOfficeName} parcel map`)
+      ? [`${parcel.sourceOfficeName} parcel map`, parcel.credit].filter(Boolean).join('. ')
       : 'entered by the applicant';
   return `Lot lines: ${source.replace(/\.$/, '')}. They may be several feet off. Streets are not to scale.`;
 }
@@ -27,8 +27,7 @@ function listNotes(job: Job): string[] {
   const sources = job.plan.site.structures.map((structure) => structure.source);
   const notes = [describeLotSource(job)];
   const hasRecordedBuilding = parcel !== null && sources.includes('recorded');
-  if (hasRecordedBuilding)
-    notes.push(`Buildings: ${parcel.buildingCredit ?? parcel.sourceOfficeName}`);
+  if (hasRecordedBuilding) notes.push(`Buildings: ${parcel.buildingCredit ?? 'public map data.'}`);
   if (sources.includes('user')) {
     notes.push(
       `${hasRecordedBuilding ? 'Some structures' : 'Structures'} are drawn by the applicant.`,
@@ -53,7 +52,7 @@ function getTitleBlock(job: Job, date: Date): TitleBlock {
   };
 }
 
-export function drawJobPlotPlan(job: Job, date: Date): ReturnType<typeof drawPlotPlan> {
+function drawJobPlotPlan(job: Job, date: Date): ReturnType<typeof drawPlotPlan> {
   const { plan, origin } = job;
   return drawPlotPlan({
     plan,
