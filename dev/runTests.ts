@@ -4,6 +4,6 @@ import { checkPrerequisites, prepareDatabase, runCommand } from './prerequisites
 
 checkPrerequisites();
 prepareDatabase();
-runCommand(PYTHON_PATH, ['-m', 'pytest', '--quiet'], SERVER_DIRECTORY);
+runCommand(PYTHON_PATH, ['-m', 'pytest', '--quiet', '--cov'], SERVER_DIRECTORY);
 runCommand('jest', []);
 runCommand('playwright', ['test', '--project=e2e']);
