@@ -5,6 +5,7 @@ import { getLotLinePath, getLotLineStrip } from '@/lib/site/lotLines';
 import type { Easement, Lot, LotLine, Site, Structure } from '@/lib/site/schema';
 import { STRUCTURE_NAMES } from '@/lib/site/structures';
 import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
 
 export type LotLineGeometry = {
   index: number;
@@ -36,12 +37,12 @@ const buildLotLines = memoizeByReference((lot: Lot): LotLineGeometry[] =>
   }),
 );
 
-function buildEasement(lot: Lot, easement: Easement): EasementGeometry {
+const buildEasement = memoizeLatestCall((easement: Easement, lot: Lot): EasementGeometry => {
   const { lotLineIndex, widthFt } = easement;
   const { midpoint, outwardNormal } = buildLotLines(lot)[lotLineIndex];
   const labelPoint = translatePoint(midpoint, outwardNormal, -widthFt / 2);
   return { easement, ...getLotLineStrip(lot, lotLineIndex, widthFt), labelPoint };
-}
+});
 
 const buildStructure = memoizeByReference((structure: Structure): StructureGeometry => ({
   structure,
@@ -53,7 +54,7 @@ const buildStructure = memoizeByReference((structure: Structure): StructureGeome
 export const buildSiteGeometry = memoizeByReference(
   ({ lot, easements, structures }: Site): SiteGeometry => ({
     lotLines: lot ? buildLotLines(lot) : [],
-    easements: lot ? easements.map((easement) => buildEasement(lot, easement)) : [],
+    easements: lot ? easements.map((easement) => buildEasement(easement, lot)) : [],
     structures: structures.map(buildStructure),
   }),
 );

@@ -4,7 +4,7 @@ import { isPointInRing, listPathEdges } from './polygon';
 import { getPointAtFraction, intersectSegments, type Segment } from './segment';
 
 /** The points at which `segment` crosses or touches `ring`, in order from its start. */
-export function listRingCrossings(segment: Segment, ring: readonly Point[]): Point[] {
+function listRingCrossings(segment: Segment, ring: readonly Point[]): Point[] {
   const { minX, minY, maxX, maxY } = expandBounds(
     getBounds([segment.start, segment.end]),
     TOLERANCE_FT,

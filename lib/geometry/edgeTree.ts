@@ -25,8 +25,23 @@ export function buildEdgeTree(edges: readonly Segment[]): EdgeTree {
   };
 }
 
+/** Negative when `segment` enters the bounding circle. */
 function getLowerBound(tree: EdgeTree, segment: Segment): number {
-  return Math.max(0, getDistanceToSegment(segment, tree.center) - tree.radiusFt);
+  return getDistanceToSegment(segment, tree.center) - tree.radiusFt;
+}
+
+/** Visits the nearer child first, since its result usually prunes the other. */
+function searchDistance(tree: EdgeTree, segment: Segment, upperBoundFt: number): number {
+  if (tree.edge) return Math.min(upperBoundFt, getDistanceBetweenSegments(segment, tree.edge));
+  const lowerBoundsFt = [
+    getLowerBound(tree.children[0], segment),
+    getLowerBound(tree.children[1], segment),
+  ];
+  const nearIndex = lowerBoundsFt[0] <= lowerBoundsFt[1] ? 0 : 1;
+  if (lowerBoundsFt[nearIndex] >= upperBoundFt) return upperBoundFt;
+  const distanceFt = searchDistance(tree.children[nearIndex], segment, upperBoundFt);
+  if (distanceFt === 0 || lowerBoundsFt[1 - nearIndex] >= distanceFt) return distanceFt;
+  return searchDistance(tree.children[1 - nearIndex], segment, distanceFt);
 }
 
 /** The distance from `segment` to the nearest edge, or `upperBoundFt` if that is smaller. */
@@ -35,16 +50,8 @@ export function getDistanceToEdges(
   segment: Segment,
   upperBoundFt = Infinity,
 ): number {
-  if (tree.edge) return Math.min(upperBoundFt, getDistanceBetweenSegments(segment, tree.edge));
-  const lowerBoundsFt = [
-    getLowerBound(tree.children[0], segment),
-    getLowerBound(tree.children[1], segment),
-  ];
-  const nearIndex = lowerBoundsFt[0] <= lowerBoundsFt[1] ? 0 : 1;
-  if (lowerBoundsFt[nearIndex] >= upperBoundFt) return upperBoundFt;
-  const distanceFt = getDistanceToEdges(tree.children[nearIndex], segment, upperBoundFt);
-  if (lowerBoundsFt[1 - nearIndex] >= distanceFt) return distanceFt;
-  return getDistanceToEdges(tree.children[1 - nearIndex], segment, distanceFt);
+  const isInRange = getLowerBound(tree, segment) < upperBoundFt;
+  return isInRange ? searchDistance(tree, segment, upperBoundFt) : upperBoundFt;
 }
 
 /** A superset of the edges within `distanceFt` of `segment`. */

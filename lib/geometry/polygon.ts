@@ -20,13 +20,14 @@ export function getSignedArea(ring: readonly Point[]): number {
 }
 
 /** Even-odd test. The result for a point on the boundary is unspecified. */
-export function isPointInRing(ring: readonly Point[], point: Point): boolean {
+export function isPointInRing(ring: readonly Point[], { x, y }: Point): boolean {
   let isInside = false;
   let start = ring[ring.length - 1];
-  for (const end of ring) {
-    if (start.y > point.y !== end.y > point.y) {
-      const crossingX = start.x + ((point.y - start.y) * (end.x - start.x)) / (end.y - start.y);
-      if (point.x < crossingX) isInside = !isInside;
+  for (let index = 0; index < ring.length; index++) {
+    const end = ring[index];
+    if (start.y > y !== end.y > y) {
+      const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+      if (x < crossingX) isInside = !isInside;
     }
     start = end;
   }

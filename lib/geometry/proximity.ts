@@ -14,6 +14,7 @@ const EMPTY_INTERVAL: Interval = { start: Infinity, end: -Infinity };
 const UNBOUNDED_INTERVAL: Interval = { start: -Infinity, end: Infinity };
 
 export function getDistanceBetweenSegments(a: Segment, b: Segment): number {
+  if (a.start === a.end) return getDistanceToSegment(b, a.start);
   if (intersectSegments(a, b)) return 0;
   return Math.min(
     getDistanceToSegment(a, b.start),

@@ -1,5 +1,3 @@
-import { clampNumber } from '@/lib/utils/numbers';
-
 import { getDistance, type Point, translatePoint } from './point';
 
 export type Segment = { start: Point; end: Point };
@@ -34,8 +32,9 @@ export function getClosestFraction({ start, end }: Segment, point: Point): numbe
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   const squaredLength = dx * dx + dy * dy;
-  if (squaredLength === 0) return 0;
-  return clampNumber(((point.x - start.x) * dx + (point.y - start.y) * dy) / squaredLength, 0, 1);
+  const projection = (point.x - start.x) * dx + (point.y - start.y) * dy;
+  if (projection <= 0) return 0;
+  return projection >= squaredLength ? 1 : projection / squaredLength;
 }
 
 export function getClosestPoint(segment: Segment, point: Point): Point {

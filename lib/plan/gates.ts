@@ -6,7 +6,8 @@ import { findMinimum } from '@/lib/utils/findMinimum';
 import { clampNumber } from '@/lib/utils/numbers';
 
 import type { EditResult } from './editResult';
-import { computeLayout, isGateOnSegment } from './layout';
+import { findJunctions, type Interval, splitAtJunctions } from './junctions';
+import { computeLayout, getGateInterval, isGateOnSegment } from './layout';
 import { MAX_GATE_WIDTH_FT, MIN_GATE_WIDTH_FT } from './limits';
 import type { Gate, Plan } from './schema';
 import { findSegment, type PlanSegment } from './segments';
@@ -18,8 +19,6 @@ const MIN_DOUBLE_GATE_WIDTH_FT = 8;
 const OFFSET_STEP_FT = 0.5;
 /** A gate closer than this to a post or another gate shares that post. */
 const MIN_SPAN_FT = 1;
-
-type Interval = { startFt: number; endFt: number };
 
 export function findGateSegment(plan: Plan, gate: Gate): PlanSegment | undefined {
   const segment = findSegment(plan, gate.startPostId);
@@ -70,6 +69,7 @@ export function placeGate(plan: Plan, gate: Gate, segment: PlanSegment, point: P
   const centerFt = getClosestFraction(segment, point) * segment.lengthFt;
   const requestedFt = Math.round((centerFt - widthFt / 2) / OFFSET_STEP_FT) * OFFSET_STEP_FT + 0;
   const offsets = listFreeIntervals(plan, segment, gate.id)
+    .flatMap((interval) => splitAtJunctions(interval, findJunctions(plan).get(segment.id)))
     .filter(({ startFt, endFt }) => endFt - startFt >= widthFt - TOLERANCE_FT)
     .map((interval) => fitOffset(requestedFt, widthFt, interval));
   const offsetFt = findMinimum(offsets, (offset) => Math.abs(offset - requestedFt)) ?? requestedFt;
@@ -133,6 +133,9 @@ export function validateGate(plan: Plan, gate: Gate): string | null {
   }
   if (!listFreeIntervals(plan, segment, gate.id).some(containsGate)) {
     return 'This gate overlaps another gate. Move it or make it narrower.';
+  }
+  if (splitAtJunctions(getGateInterval(gate), findJunctions(plan).get(segment.id)).length > 1) {
+    return 'Another fence runs into this gate. Move the gate or make it narrower.';
   }
   return null;
 }

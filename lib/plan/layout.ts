@@ -1,15 +1,21 @@
-import { getClosestPathPoint } from '@/lib/geometry/path';
-import { getDistance, TOLERANCE_FT } from '@/lib/geometry/point';
+import { TOLERANCE_FT } from '@/lib/geometry/point';
 import { getPointAtOffset, type Segment } from '@/lib/geometry/segment';
+import { getMaterial } from '@/lib/materials/catalog';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
+import { findJunctions, type Interval, splitAtJunctions } from './junctions';
 import type { Gate, Plan } from './schema';
 import { listSegments, type PlanSegment } from './segments';
 
 /** A part of a segment between its posts and its gates. */
-export type Span = Segment & { lengthFt: number; bayCount: number };
+export type Span = Segment & {
+  lengthFt: number;
+  bayCount: number;
+  /** The length of every bay but the last, which is shorter where a panel is cut. */
+  bayLengthFt: number;
+};
 export type GateOpening = Segment & { gate: Gate };
 export type SegmentLayout = { segment: PlanSegment; spans: Span[]; openings: GateOpening[] };
 
@@ -26,77 +32,69 @@ export function isGateOnSegment(gate: Gate, segment: PlanSegment): boolean {
   return gate.startPostId === segment.start.id && gate.endPostId === segment.end.id;
 }
 
+export function getGateInterval({ offsetFt, widthFt }: Gate): Interval {
+  return { startFt: offsetFt, endFt: offsetFt + widthFt };
+}
+
+function getSegmentPart(segment: Segment, { startFt, endFt }: Interval): Segment {
+  return { start: getPointAtOffset(segment, startFt), end: getPointAtOffset(segment, endFt) };
+}
+
 function splitSegment(
   segment: PlanSegment,
   postSpacingFt: number,
-  junctionOffsets: number[] | undefined,
+  isPanel: boolean,
+  junctionOffsetsFt: number[] | undefined,
   ...gates: Gate[]
 ): SegmentLayout {
   const spans: Span[] = [];
   const openings: GateOpening[] = [];
-  const getInterval = (startFt: number, endFt: number): Segment => ({
-    start: getPointAtOffset(segment, startFt),
-    end: getPointAtOffset(segment, endFt),
-  });
-  const addSpan = (startFt: number, endFt: number): void => {
-    const lengthFt = endFt - startFt;
-    if (lengthFt <= TOLERANCE_FT) return;
-    const junctionFt = junctionOffsets?.find(
-      (offsetFt) => offsetFt > startFt + TOLERANCE_FT && offsetFt < endFt - TOLERANCE_FT,
-    );
-    if (junctionFt !== undefined) {
-      addSpan(startFt, junctionFt);
-      addSpan(junctionFt, endFt);
-      return;
+  const addSpans = (startFt: number, endFt: number): void => {
+    for (const interval of splitAtJunctions({ startFt, endFt }, junctionOffsetsFt)) {
+      const lengthFt = interval.endFt - interval.startFt;
+      if (lengthFt <= TOLERANCE_FT) continue;
+      const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / postSpacingFt));
+      const bayLengthFt = isPanel ? postSpacingFt : lengthFt / bayCount;
+      const { start, end } = getSegmentPart(segment, interval);
+      spans.push({ start, end, lengthFt, bayCount, bayLengthFt });
     }
-    const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / postSpacingFt));
-    spans.push({ ...getInterval(startFt, endFt), lengthFt, bayCount });
   };
 
   let cursorFt = 0;
   for (const gate of gates.sort((a, b) => a.offsetFt - b.offsetFt)) {
-    const gateEndFt = gate.offsetFt + gate.widthFt;
+    const interval = getGateInterval(gate);
     const hasRoom =
-      gate.offsetFt >= cursorFt - TOLERANCE_FT && gateEndFt <= segment.lengthFt + TOLERANCE_FT;
+      interval.startFt >= cursorFt - TOLERANCE_FT &&
+      interval.endFt <= segment.lengthFt + TOLERANCE_FT &&
+      splitAtJunctions(interval, junctionOffsetsFt).length === 1;
     if (!hasRoom) continue;
-    addSpan(cursorFt, gate.offsetFt);
-    openings.push({ ...getInterval(gate.offsetFt, gateEndFt), gate });
-    cursorFt = gateEndFt;
+    addSpans(cursorFt, interval.startFt);
+    openings.push({ ...getSegmentPart(segment, interval), gate });
+    cursorFt = interval.endFt;
   }
-  addSpan(cursorFt, segment.lengthFt);
+  addSpans(cursorFt, segment.lengthFt);
   return { segment, spans, openings };
 }
 
 /** An unchanged segment keeps its layout's identity across edits. */
 const getSegmentLayout = memoizeLatestCall(splitSegment);
 
-/** The offsets at which new runs end on a segment, by segment id. */
-function findJunctions(plan: Plan): Map<string, number[]> {
-  const offsetsBySegmentId = new Map<string, number[]>();
-  for (const { posts, isClosed, isExisting } of plan.runs) {
-    if (isClosed || isExisting || posts.length < 2) continue;
-    for (const post of [posts[0], posts[posts.length - 1]]) {
-      const segments = listSegments(plan).filter(
-        ({ start, end }) => start !== post && end !== post,
-      );
-      const segment = getClosestPathPoint(segments, post, TOLERANCE_FT)?.edge;
-      if (!segment) continue;
-      const offsets = offsetsBySegmentId.get(segment.id) ?? [];
-      offsetsBySegmentId.set(segment.id, [...offsets, getDistance(segment.start, post)]);
-    }
-  }
-  return offsetsBySegmentId;
-}
-
 /** Splits each segment at its gates and junctions. Drawings and quantities start from this. */
 export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
+  const { isPanel } = getMaterial(plan.materialId);
   const junctions = findJunctions(plan);
   const gatedSegmentIds = new Set(plan.gates.map((gate) => gate.startPostId));
   const segmentLayouts = listSegments(plan).map((segment) => {
     const gates = gatedSegmentIds.has(segment.id)
       ? plan.gates.filter((gate) => isGateOnSegment(gate, segment))
       : [];
-    return getSegmentLayout(segment, plan.postSpacingFt, junctions.get(segment.id), ...gates);
+    return getSegmentLayout(
+      segment,
+      plan.postSpacingFt,
+      isPanel,
+      junctions.get(segment.id),
+      ...gates,
+    );
   });
   const validGates = new Set(
     segmentLayouts.flatMap(({ openings }) => openings.map((opening) => opening.gate)),

@@ -1,6 +1,7 @@
 import { getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
 import type { Lot, LotLine, LotLineRole, Site } from '@/lib/site/schema';
+import { isStreetRole } from '@/lib/site/yards/frontages';
 import { roundNumber } from '@/lib/utils/numbers';
 
 import type { EditResult } from './editResult';
@@ -21,15 +22,15 @@ export function setLotLineRole(plan: Plan, lotLineIndex: number, role: LotLineRo
   const { lot } = plan.site;
   if (!lot || lot.lotLines[lotLineIndex].role === role) return plan;
   const lotLines = lot.lotLines.map((lotLine, index): LotLine => {
-    const isStreet = role === 'front' || role === 'street_side';
     if (index === lotLineIndex)
-      return { ...lotLine, role, streetName: isStreet ? lotLine.streetName : null };
+      return { ...lotLine, role, streetName: isStreetRole(role) ? lotLine.streetName : null };
     return role === 'front' && lotLine.role === 'front'
       ? { ...lotLine, role: 'street_side' }
       : lotLine;
   });
   // A depth measured from one front does not apply to another.
-  const frontYardDepthFt = role === 'front' ? null : plan.site.frontYardDepthFt;
+  const isFrontChanged = role === 'front' || lot.lotLines[lotLineIndex].role === 'front';
+  const frontYardDepthFt = isFrontChanged ? null : plan.site.frontYardDepthFt;
   return updateSite(plan, { lot: { ...lot, lotLines }, frontYardDepthFt });
 }
 

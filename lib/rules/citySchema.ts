@@ -20,6 +20,10 @@ const ruleSchema = z.object({
   conditionalLimitValue: z.number().nullable(),
   requiresOpen: z.boolean(),
   minOpenPercent: z.number().nullable(),
+  /** The side and rear limit is stated for the rear yard only. */
+  rearYardOnly: z.boolean(),
+  /** The front limit holds for this distance from the front lot line, even beside the house. */
+  frontDepthFt: z.number().nullable(),
   prohibitedMaterials: z.array(z.string()),
   section: z.string().nullable(),
   codeSectionUrl: z.string(),

@@ -16,6 +16,8 @@ export type RuleContext = {
   city: City;
   site: Site;
   segments: PlanSegment[];
+  /** The segments split at every yard line, in order. */
+  parts: ZonedFencePart[];
   /** The parts of the fence that are, or may be, in each zone. */
   partsByZone: Record<Zone, ZonedFencePart[]>;
   missingSiteInput: SiteInput | null;
@@ -47,8 +49,15 @@ export function createRuleContext(job: Job, city: City): RuleContext {
   const { site } = job.plan;
   const segments = listNewSegments(job.plan);
   const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };
-  for (const part of segments.flatMap(getZoneSplitter(site))) {
+  const parts = segments.flatMap(getZoneSplitter(site));
+  for (const part of parts) {
     for (const zone of part.zones) partsByZone[zone].push(part);
   }
-  return { job, city, site, segments, partsByZone, missingSiteInput: findMissingSiteInput(site) };
+  const missingSiteInput = findMissingSiteInput(site);
+  return { job, city, site, segments, parts, partsByZone, missingSiteInput };
+}
+
+/** The parts that are, or may be, in any of `zones`. */
+export function listZoneParts({ parts }: RuleContext, zones: readonly Zone[]): ZonedFencePart[] {
+  return parts.filter((part) => part.zones.some((zone) => zones.includes(zone)));
 }

@@ -25,12 +25,14 @@ type Depth = { zone: BoundaryZone; depthFt: number };
 /** A part outside the lot, with the greatest depth among its ends and its midpoint. */
 export type OutsidePart = Segment & Depth;
 
-export type Clearance = {
-  /** Unsigned distances, one for each of `listBoundaries(lot)`. */
+type Clearance = {
+  /** Unsigned distances up to `CLEARANCE_RANGE_FT`, one for each of `listBoundaries(lot)`. */
   distancesFt: number[];
   outsideParts: OutsidePart[];
 };
 
+/** Covers usual setbacks. A farther lot line is measured only on demand. */
+const CLEARANCE_RANGE_FT = 15;
 const DEPTH_SAMPLE_FRACTIONS = [0, 0.5, 1];
 /** Distances that differ by less are equal, so a tie at a lot corner goes to the earlier zone. */
 const TIE_TOLERANCE_FT = 1e-6;
@@ -83,7 +85,9 @@ function measureOutsidePart(boundaries: readonly Boundary[], part: Segment): Out
 
 function computeClearance(lot: Lot, segment: Segment): Clearance {
   const boundaries = listBoundaries(lot);
-  const distancesFt = boundaries.map(({ tree }) => getDistanceToEdges(tree, segment));
+  const distancesFt = boundaries.map(({ tree }) =>
+    getDistanceToEdges(tree, segment, CLEARANCE_RANGE_FT),
+  );
   const touchedEdges = boundaries.flatMap(({ tree }, index) =>
     distancesFt[index] > BOUNDARY_TOLERANCE_FT
       ? []
@@ -103,4 +107,19 @@ const getClearanceCache = memoizeByReference((lot: Lot) =>
 /** Cached by reference, so a drag measures only the segments that moved. */
 export function measureClearance(lot: Lot, segment: Segment): Clearance {
   return getClearanceCache(lot)(segment);
+}
+
+/** The distance to `listBoundaries(lot)[boundaryIndex]`, or `upperBoundFt` if that is smaller. */
+export function measureBoundaryDistance(
+  lot: Lot,
+  boundaryIndex: number,
+  segment: Segment,
+  upperBoundFt: number,
+): number {
+  const distanceFt = Math.min(
+    measureClearance(lot, segment).distancesFt[boundaryIndex],
+    upperBoundFt,
+  );
+  if (distanceFt < CLEARANCE_RANGE_FT) return distanceFt;
+  return getDistanceToEdges(listBoundaries(lot)[boundaryIndex].tree, segment, upperBoundFt);
 }

@@ -1,12 +1,11 @@
-import { formatList } from '@/lib/text/format';
+import { formatFeet, formatList } from '@/lib/text/format';
 import type { Zone } from '@/lib/site/yardZones';
 
-import type { RuleContext } from './context';
+import type { RuleContext, ZonedFencePart } from './context';
 import type { FencePart, SiteInput } from './types';
 
 export const NOT_ON_FILE = 'Not on file';
 export const NOT_KNOWN = 'Not known yet';
-export const NO_FENCE_HERE = 'No fence here';
 export const USER_LIMIT_LABEL = 'Entered by you';
 
 export const ZONE_TITLES: Record<Zone, string> = {
@@ -35,6 +34,11 @@ export function formatSegmentsSubject(context: RuleContext, parts: readonly Fenc
   if (segmentIds.size > MAX_NAMED_SEGMENT_COUNT) return `${segmentIds.size} segments are`;
   const labels = context.segments.filter(({ id }) => segmentIds.has(id)).map(({ label }) => label);
   return labels.length === 1 ? `Segment ${labels[0]} is` : `Segments ${formatList(labels)} are`;
+}
+
+export function formatTallestHeight(parts: readonly ZonedFencePart[]): string {
+  if (parts.length === 0) return 'No fence here';
+  return formatFeet(Math.max(...parts.map((part) => part.heightFt)));
 }
 
 export function describeUnknownZone({ missingSiteInput }: RuleContext, zone: Zone): string {

@@ -1,10 +1,15 @@
-import { listRingCrossings } from '@/lib/geometry/clip';
 import { type Frame, getSegmentFrame } from '@/lib/geometry/frame';
 import { offsetPath } from '@/lib/geometry/offset';
 import { simplifyPath } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
-import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import {
+  getPointAtFraction,
+  getPointAtOffset,
+  getSegmentLength,
+  intersectSegments,
+  type Segment,
+} from '@/lib/geometry/segment';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
@@ -38,10 +43,12 @@ export function getFrontFrame({ ring, lotLines }: Lot): Frame | null {
   return longestChord ? getSegmentFrame(longestChord) : null;
 }
 
-/** Slides `start` along the line toward `end` to the nearest crossing of `ring` within `rangeFt`. */
-function slideToRing(edge: Segment, ring: Point[], rangeFt: number): Point {
+/** Slides `start` along the line toward `end` to the nearest crossing of `path` within `rangeFt`. */
+function slideToPath(edge: Segment, path: Point[], rangeFt: number): Point {
   const range = { start: getPointAtOffset(edge, -rangeFt), end: getPointAtOffset(edge, rangeFt) };
-  const crossings = listRingCrossings(range, ring);
+  const crossings = listPathEdges(path)
+    .flatMap((pathEdge) => intersectSegments(range, pathEdge)?.fractionA ?? [])
+    .map((fraction) => getPointAtFraction(range, fraction));
   return findMinimum(crossings, (point) => getDistance(point, edge.start)) ?? edge.start;
 }
 
@@ -53,13 +60,16 @@ export function getLotLineStrip(
   lotLineIndex: number,
   widthFt: number,
 ): { ring: Point[]; innerPath: Point[] } {
-  const outerPath = getLotLinePath(lot, lot.lotLines[lotLineIndex]);
+  const { lotLines } = lot;
+  const [previousPath, outerPath, nextPath] = [-1, 0, 1].map((step) =>
+    getLotLinePath(lot, lotLines[(lotLineIndex + step + lotLines.length) % lotLines.length]),
+  );
   const path = offsetPath(simplifyPath(outerPath, STRIP_TOLERANCE_FT), widthFt);
   const lastIndex = path.length - 1;
   const innerPath = [
-    slideToRing({ start: path[0], end: path[1] }, lot.ring, 2 * widthFt),
+    slideToPath({ start: path[0], end: path[1] }, previousPath, 2 * widthFt),
     ...path.slice(1, -1),
-    slideToRing({ start: path[lastIndex], end: path[lastIndex - 1] }, lot.ring, 2 * widthFt),
+    slideToPath({ start: path[lastIndex], end: path[lastIndex - 1] }, nextPath, 2 * widthFt),
   ];
   return { ring: [...outerPath, ...[...innerPath].reverse()], innerPath };
 }

@@ -8,7 +8,12 @@ import {
 } from '@/lib/geometry/bounds';
 import { type Frame, fromFrame, PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { getDistance, type Point, rotatePoint } from '@/lib/geometry/point';
-import { getSignedArea, isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
+import {
+  getInteriorPoint,
+  getSignedArea,
+  isPointInRing,
+  listRingEdges,
+} from '@/lib/geometry/polygon';
 import { getDirection, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -42,6 +47,13 @@ export const listWalls = memoizeByReference((site: Site): Segment[] =>
 export function findHouse(site: Site): Structure | undefined {
   const houses = site.structures.filter(({ kind }) => kind === 'house');
   return findMinimum(houses, ({ ring }) => -getSignedArea(ring));
+}
+
+/** The house that defines the yards. One that stands off the lot defines none. */
+export function findHouseOnLot(site: Site): Structure | undefined {
+  const house = findHouse(site);
+  const isOnLot = house && site.lot && isPointInRing(site.lot.ring, getInteriorPoint(house.ring));
+  return isOnLot ? house : undefined;
 }
 
 /** `corners` run counterclockwise from the bottom left, which is the origin of `frame`. */

@@ -1,4 +1,5 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { simplifyPath } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
 import { getInteriorPoint } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
@@ -6,7 +7,12 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 
 import type { Site } from './schema';
 import { listStreetYards, type StreetYard } from './yards/streetYards';
-import { clipRingAtYardLine, getYardLinePath, splitAtYardLine } from './yards/yardClipping';
+import {
+  BOUNDARY_TOLERANCE_FT,
+  clipRingAtYardLine,
+  getYardLinePath,
+  splitAtYardLine,
+} from './yards/yardClipping';
 import { measureYardDepth, type YardLine } from './yards/yardLine';
 
 /** In order of precedence: land in both a front and a street-side yard is front yard. */
@@ -33,6 +39,11 @@ function listYardLines(site: Site, role: StreetYard['role']): YardLine[] {
   );
 }
 
+/** Drops vertices that no drawing shows, since a drag clips the ring on every frame. */
+const simplifyRing = memoizeByReference((ring: Point[]): Point[] =>
+  simplifyPath(ring, BOUNDARY_TOLERANCE_FT),
+);
+
 function createYard(ring: Point[], yardLine: YardLine): Yard {
   const area = clipRingAtYardLine(ring, yardLine, true);
   const line = getYardLinePath(yardLine, area);
@@ -41,7 +52,7 @@ function createYard(ring: Point[], yardLine: YardLine): Yard {
 }
 
 export const computeYardZones = memoizeByReference((site: Site): YardZones => {
-  const ring = site.lot?.ring ?? [];
+  const ring = site.lot ? simplifyRing(site.lot.ring) : [];
   const frontLines = listYardLines(site, 'front');
   const subtractFrontYards = (): Point[] =>
     frontLines.reduce((remainder, line) => clipRingAtYardLine(remainder, line, false), ring);

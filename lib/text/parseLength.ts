@@ -1,4 +1,4 @@
-const INCHES_PER_FOOT = 12;
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 
 const DECIMAL = String.raw`(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+`;
 const FRACTION = String.raw`(?:\d+[ -])?\d+/\d+`;
@@ -33,7 +33,7 @@ function normalizeText(text: string): string {
 }
 
 /** NaN for an improper fraction: "581/2" is more likely a mistyped "58 1/2" than 290.5. */
-function parseQuantity(text: string): number {
+function parseMixedNumber(text: string): number {
   if (!text.includes('/')) return Number(text.replace(/,/g, ''));
   const [denominator, numerator, whole = 0] = text.split(/[ /-]/).map(Number).reverse();
   return numerator < denominator ? whole + numerator / denominator : NaN;
@@ -41,12 +41,12 @@ function parseQuantity(text: string): number {
 
 function parseNormalizedLength(text: string): number {
   const feetMatch = FEET_PATTERN.exec(text);
-  if (feetMatch) return parseQuantity(feetMatch[1]);
+  if (feetMatch) return parseMixedNumber(feetMatch[1]);
   const inchesMatch = INCHES_PATTERN.exec(text);
-  if (inchesMatch) return parseQuantity(inchesMatch[1]) / INCHES_PER_FOOT;
+  if (inchesMatch) return parseMixedNumber(inchesMatch[1]) / INCHES_PER_FOOT;
   const match = FEET_AND_INCHES_PATTERN.exec(text);
   if (!match) return NaN;
-  const [feet, inches] = match.slice(1).map(parseQuantity);
+  const [feet, inches] = match.slice(1).map(parseMixedNumber);
   return Number.isInteger(feet) && inches < INCHES_PER_FOOT ? feet + inches / INCHES_PER_FOOT : NaN;
 }
 

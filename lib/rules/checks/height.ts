@@ -5,19 +5,20 @@ import { type Zone, ZONES } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import { hasLotLine, type RuleContext, type ZonedFencePart } from '../context';
+import { hasLotLine, listZoneParts, type RuleContext, type ZonedFencePart } from '../context';
 import { type Limit, listLimits } from '../limits';
 import type { RuleCheck, Verdict } from '../types';
 import { getWorstVerdict } from '../verdicts';
 import {
   describeUnknownZone,
   formatSegmentsSubject,
-  NO_FENCE_HERE,
+  formatTallestHeight,
   NOT_ON_FILE,
   YARD_NAMES,
   ZONE_TITLES,
 } from '../wording';
 import { createCheck, type Finding } from './createCheck';
+import { findFrontDepthExcess, findSideYardFence } from './heightExtent';
 
 /** How one row tests a height. */
 type HeightTest = {
@@ -110,6 +111,20 @@ function describeExcess(
   return [excess, condition, test.caveat].filter(Boolean).join(' ');
 }
 
+/** Tests a rule whose limit covers more, or less, than its zone. Null when that changes nothing. */
+function compareExtent(context: RuleContext, test: HeightTest, limitFt: number): Finding | null {
+  const { rule } = test.limit;
+  if (rule?.rearYardOnly) return findSideYardFence(context);
+  if (!rule?.frontDepthFt) return null;
+  const parts = listZoneParts(context, ['street_side', 'side_rear']).filter(
+    (part) => test.caveat !== null || isTallerThan(part, limitFt),
+  );
+  const finding = findFrontDepthExcess(context, parts, { depthFt: rule.frontDepthFt, limitFt });
+  return finding && test.caveat
+    ? { ...finding, reason: `${finding.reason} ${test.caveat}` }
+    : finding;
+}
+
 function compareHeights(context: RuleContext, test: HeightTest, tests: HeightTest[]): Finding {
   const { zone, limitFt, caveat } = test;
   const parts = context.partsByZone[zone];
@@ -141,7 +156,9 @@ function compareHeights(context: RuleContext, test: HeightTest, tests: HeightTes
   if (caveat && certainParts.length > 0) {
     return { verdict: 'check', reason: caveat, parts: certainParts };
   }
-  if (affectedParts.length === 0) return { verdict: 'pass' };
+  if (affectedParts.length === 0) {
+    return compareExtent(context, test, limitFt) ?? { verdict: 'pass' };
+  }
   const { missingSiteInput } = context;
   const reason = describeUnknownZone(context, zone);
   return { verdict: 'check', reason, parts: affectedParts, missingSiteInput };
@@ -165,12 +182,11 @@ export function checkHeights(context: RuleContext): RuleCheck[] {
   );
   return tests
     .filter((test) => isApplicable(context, test))
-    .map((test) => {
-      const heightsFt = context.partsByZone[test.zone].map((part) => part.heightFt);
-      return createCheck(test.limit, `${ZONE_TITLES[test.zone]} height`, {
-        ...compareHeights(context, test, tests),
+    .map((test) =>
+      createCheck(test.limit, `${ZONE_TITLES[test.zone]} height`, {
         limitText: formatHeightLimit(test.limitFt),
-        planText: heightsFt.length > 0 ? formatFeet(Math.max(...heightsFt)) : NO_FENCE_HERE,
-      });
-    });
+        planText: formatTallestHeight(context.partsByZone[test.zone]),
+        ...compareHeights(context, test, tests),
+      }),
+    );
 }

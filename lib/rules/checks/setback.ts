@@ -12,6 +12,7 @@ import { type Limit, listLimits, LOT_LINE_MARGIN_FT } from '../limits';
 import {
   type BoundaryZone,
   listBoundaries,
+  measureBoundaryDistance,
   measureClearance,
   type OutsidePart,
 } from '../lotBoundary';
@@ -42,7 +43,7 @@ function measureDistance({ lot, segments }: LotContext, zones: BoundaryZone[]): 
   listBoundaries(lot).forEach(({ zone }, index) => {
     if (!zones.includes(zone)) return;
     for (const segment of segments) {
-      distanceFt = Math.min(distanceFt, measureClearance(lot, segment).distancesFt[index]);
+      distanceFt = measureBoundaryDistance(lot, index, segment, distanceFt);
     }
   });
   return roundNumber(distanceFt, 1);
@@ -54,7 +55,8 @@ function listCloseParts(context: LotContext, zones: BoundaryZone[], limitFt: num
   const reachFt = limitFt + BOUNDARY_TOLERANCE_FT;
   return listBoundaries(lot).flatMap(({ zone, tree }, index) =>
     (zones.includes(zone) ? segments : []).flatMap((segment) => {
-      if (roundNumber(measureClearance(lot, segment).distancesFt[index], 1) >= limitFt) return [];
+      if (roundNumber(measureBoundaryDistance(lot, index, segment, reachFt), 1) >= limitFt)
+        return [];
       const { near } = splitByProximity(segment, listNearbyEdges(tree, segment, reachFt), reachFt);
       return near.map((part) => ({ ...part, segmentId: segment.id }));
     }),

@@ -1,16 +1,15 @@
 import { getMaterial, MATERIALS } from '@/lib/materials/catalog';
 
 import type { Rule } from '../citySchema';
-import type { RuleContext, ZonedFencePart } from '../context';
+import { listZoneParts, type RuleContext, type ZonedFencePart } from '../context';
 import type { RuleCheck } from '../types';
 import { describeUnknownZone, formatSegmentsSubject, YARD_NAMES, ZONE_TITLES } from '../wording';
 import { createCheck, type Finding, getRuleSubject } from './createCheck';
 
 /** A street-side yard is also a side or back yard, so side and rear rules reach into it. */
-function listRuleParts({ partsByZone }: RuleContext, { zone }: Rule): ZonedFencePart[] {
-  const { front, street_side: streetSide, side_rear: sideRear } = partsByZone;
-  if (zone === 'front' || zone === 'street_side') return partsByZone[zone];
-  return [...new Set([...(zone === 'any' ? front : []), ...streetSide, ...sideRear])];
+function listRuleParts(context: RuleContext, { zone }: Rule): ZonedFencePart[] {
+  if (zone === 'any') return context.parts;
+  return listZoneParts(context, zone === 'side_rear' ? ['street_side', zone] : [zone]);
 }
 
 function isZoneFenced(context: RuleContext, rule: Rule): boolean {

@@ -1,6 +1,7 @@
 import { getDistance } from '@/lib/geometry/point';
 import { getPointAtOffset } from '@/lib/geometry/segment';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import type { Interval } from '@/lib/plan/junctions';
 import { computeLayout, type SegmentLayout } from '@/lib/plan/layout';
 import { createPost, insertPost } from '@/lib/plan/postEdits';
 import type { Plan } from '@/lib/plan/schema';
@@ -10,7 +11,6 @@ import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import type { FencePart } from '../types';
 
 type Edit = (plan: Plan) => EditResult;
-type Interval = { startFt: number; endFt: number };
 
 /** A taller remainder shorter than this is not worth a post, so it is lowered too. */
 const MIN_REMAINDER_FT = 1;

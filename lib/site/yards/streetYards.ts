@@ -1,9 +1,7 @@
-import type { Point } from '@/lib/geometry/point';
-import { getInteriorPoint, isPointInRing } from '@/lib/geometry/polygon';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import type { Lot, Site } from '../schema';
-import { findHouse } from '../structures';
+import type { Site } from '../schema';
+import { findHouseOnLot } from '../structures';
 import { listFrontages } from './frontages';
 import { buildYardLine, createStreetLine, type StreetLine, type YardLine } from './yardLine';
 
@@ -15,17 +13,11 @@ export type StreetYard = {
   yardLine: YardLine | null;
 };
 
-/** A house that stands off the lot defines no yard. */
-function findHouseRing(site: Site, lot: Lot): Point[] | null {
-  const ring = findHouse(site)?.ring;
-  return ring && isPointInRing(lot.ring, getInteriorPoint(ring)) ? ring : null;
-}
-
 /** In ring order. `site.frontYardDepthFt` sets the depth of the first front yard. */
 export const listStreetYards = memoizeByReference((site: Site): StreetYard[] => {
   const { lot, frontYardDepthFt } = site;
   if (!lot) return [];
-  const houseRing = findHouseRing(site, lot);
+  const houseRing = findHouseOnLot(site)?.ring ?? null;
   const frontages = listFrontages(lot);
   const firstFront = frontages.find(({ role }) => role === 'front');
   return frontages.flatMap((frontage) => {

@@ -16,18 +16,34 @@ type YardPart = Segment & { isInYard: boolean };
 type Sample = { fraction: number; depthFt: number };
 type Incursion = { startFraction: number; endFraction: number };
 
+/** Binary search for the first vertex past `x`; `profile.length` if there is none. */
+function findNextVertexIndex(profile: readonly Point[], x: number): number {
+  let lowIndex = 0;
+  let highIndex = profile.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >> 1;
+    if (profile[middleIndex].x > x) highIndex = middleIndex;
+    else lowIndex = middleIndex + 1;
+  }
+  return lowIndex;
+}
+
 /** The profile continues level beyond both of its ends. */
 function getProfileY(profile: readonly Point[], x: number): number {
-  const index = profile.findIndex((point) => point.x > x);
-  if (index <= 0) return profile[index === 0 ? 0 : profile.length - 1].y;
+  const index = findNextVertexIndex(profile, x);
+  if (index === 0) return profile[0].y;
+  if (index === profile.length) return profile[index - 1].y;
   const start = profile[index - 1];
   const end = profile[index];
   return start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x);
 }
 
-/** The profile's vertices strictly between `startX` and `endX`, in that order. */
+/** The profile's vertices between `startX` and `endX`, in that order. */
 function sliceProfile(profile: readonly Point[], startX: number, endX: number): Point[] {
-  const vertices = profile.filter(({ x }) => (x - startX) * (x - endX) < 0);
+  const vertices = profile.slice(
+    findNextVertexIndex(profile, Math.min(startX, endX)),
+    findNextVertexIndex(profile, Math.max(startX, endX)),
+  );
   return startX < endX ? vertices : vertices.reverse();
 }
 

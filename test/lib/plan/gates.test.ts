@@ -10,6 +10,7 @@ import {
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeLayout } from '@/lib/plan/layout';
 import { createPost, deletePost, insertPost, movePost } from '@/lib/plan/postEdits';
+import { appendRun } from '@/lib/plan/runEdits';
 import { listSegments } from '@/lib/plan/segments';
 import { createBackYardPlan, createGate, createSite } from '@/test/fixtures/plans';
 
@@ -167,4 +168,25 @@ test('summaries number the gates along the fence and describe their swing', () =
     { label: 'G1', segment: { label: 'A' }, swingText: 'swings in' },
     { label: 'G2', segment: { label: 'E' }, swingText: 'swings out' },
   ]);
+});
+
+describe('a gate at a junction', () => {
+  const addJunction = (basePlan, x) =>
+    appendRun(basePlan, [createPost({ x, y: 0 }), createPost({ x, y: 20 })]);
+
+  test('is invalid when the junction is in its opening', () => {
+    expect(listInvalidGates(addJunction(plan, 7))).toEqual(plan.gates);
+  });
+
+  test('names the other fence as the cause', () => {
+    expect(validateGate(addJunction(plan, 7), plan.gates[0])).toMatch('Another fence');
+  });
+
+  test('stays valid when the junction is at its post', () => {
+    expect(listInvalidGates(addJunction(plan, 9))).toEqual([]);
+  });
+
+  test('is proposed beside the junction', () => {
+    expect(proposeOnFirstSegment(addJunction(gatelessPlan, 15), 16).offsetFt).toBe(15);
+  });
 });

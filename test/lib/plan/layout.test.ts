@@ -53,8 +53,16 @@ test('a gate at a post leaves no empty span', () => {
   ]);
 });
 
-test('a run that ends on a segment splits its span', () => {
-  expect(listSpanLengths(createTwoRunPlan('10,0 10,20'))).toEqual([10, 20]);
+test.each([
+  ['ends on', '10,0 10,20'],
+  ['has a corner on', '0,20 10,0 20,20'],
+  ['crosses', '10,-5 10,20'],
+])('a run that %s a segment splits its span', (_, path) => {
+  expect(listSpanLengths(createTwoRunPlan(path))).toEqual([10, 20]);
+});
+
+test('an existing fence that ends on a new segment does not split it', () => {
+  expect(listSpanLengths(createTwoRunPlan('10,0 10,20', true))).toEqual([30]);
 });
 
 test('floating-point noise adds no bay', () => {

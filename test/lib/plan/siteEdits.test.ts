@@ -37,6 +37,11 @@ describe('lot lines', () => {
     expect(setLotLineRole(depthPlan, 1, 'front').site.frontYardDepthFt).toBeNull();
   });
 
+  test('a front that becomes another side resets the front yard depth', () => {
+    const depthPlan = unwrapPlan(setFrontYardDepth(plan, 30));
+    expect(setLotLineRole(depthPlan, 0, 'alley').site.frontYardDepthFt).toBeNull();
+  });
+
   test('a side that faces no street loses its street name', () => {
     expect(setLotLineRole(plan, 0, 'side_rear').site.lot.lotLines[0].streetName).toBeNull();
   });

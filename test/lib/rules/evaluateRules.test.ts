@@ -196,6 +196,12 @@ describe('site features', () => {
     },
   );
 
+  test('an easement covers its whole lot line where the lot is narrower than the easement', () => {
+    const lot = createShapedLot('54,0 60,0 60,120 0,120');
+    const site = createSite({ lot, easements: [{ lotLineIndex: 1, widthFt: 12 }] });
+    expect(findCheck(createFenceJob('55,1 58,1', { site }), 'Easement').verdict).toBe('check');
+  });
+
   test('a pool adds a barrier row', () => {
     const pool = {
       id: 'pool1',

@@ -1,15 +1,9 @@
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
-import { createLot, createPlan, createPoints, createSite } from '@/test/fixtures/plans';
+import { createLot, createPlan, createSite } from '@/test/fixtures/plans';
+import { parseCoordinates, parsePoints } from '@/test/lib/plan/support';
 
-/** Parses "x,y x,y …". */
-export function parseCoordinates(text: string) {
-  return text.split(' ').map((pair) => pair.split(',').map(Number) as [number, number]);
-}
-
-export function parsePoints(text: string) {
-  return createPoints(parseCoordinates(text));
-}
+export { parseCoordinates, parsePoints };
 
 /** `rolesByIndex` gives the edges that are not side or rear lot lines. */
 export function createShapedLot(ringText: string, rolesByIndex: object = { 0: 'front' }) {

@@ -171,3 +171,15 @@ describe('setbacks by zone', () => {
     });
   });
 });
+
+test.each([
+  [24.9, 'fail'],
+  [25.5, 'check'],
+  [26, 'pass'],
+])('a fence %s ft from the front, with a 25 ft setback, is %s', (y, expected) => {
+  const job = createFenceJob(`5,${y} 5,100`, { rules: [createSetbackRule('front', 25)] });
+  expect(findCheck(job, 'Front yard setback')).toMatchObject({
+    verdict: expected,
+    planText: `${y.toFixed(1)} ft`,
+  });
+});

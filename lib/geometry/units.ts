@@ -1,0 +1,1 @@
+export const INCHES_PER_FOOT = 12;

@@ -1,0 +1,60 @@
+import type { Site } from '@/lib/site/schema';
+import { getRearWallLine } from '@/lib/site/yards/rearWall';
+import { listStreetYards } from '@/lib/site/yards/streetYards';
+import { splitAtYardLine } from '@/lib/site/yards/yardClipping';
+import { buildYardLine, type YardLine } from '@/lib/site/yards/yardLine';
+import { formatFeet } from '@/lib/text/format';
+import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
+
+import type { RuleContext, ZonedFencePart } from '../context';
+import { formatSegmentsSubject, formatTallestHeight, SITE_INPUT_REASONS } from '../wording';
+import type { Finding } from './createCheck';
+
+const listFrontLinesAtDepth = memoizeLatestCall((site: Site, depthFt: number): YardLine[] =>
+  listStreetYards(site).flatMap(({ role, street }) =>
+    site.lot && role === 'front' ? [buildYardLine(street, depthFt, site.lot.ring)] : [],
+  ),
+);
+
+function listPartsAhead(line: YardLine, parts: readonly ZonedFencePart[]): ZonedFencePart[] {
+  return parts.flatMap((part) =>
+    splitAtYardLine(line, part).flatMap(({ start, end, isInYard }) =>
+      isInYard ? [{ ...part, start, end }] : [],
+    ),
+  );
+}
+
+/** `parts` are those that break the front limit. Null when none is within `depthFt` of the front. */
+export function findFrontDepthExcess(
+  context: RuleContext,
+  parts: readonly ZonedFencePart[],
+  { depthFt, limitFt }: { depthFt: number; limitFt: number },
+): Finding | null {
+  const nearParts = listFrontLinesAtDepth(context.site, depthFt)
+    .map((line) => listPartsAhead(line, parts))
+    .find(({ length }) => length > 0);
+  if (!nearParts) return null;
+  return {
+    verdict: 'check',
+    planText: formatTallestHeight(nearParts),
+    reason: `${formatSegmentsSubject(context, nearParts)} within ${formatFeet(depthFt)} of the front lot line, where this limit can apply even beside the house.`,
+    parts: nearParts,
+    fix: { kind: 'lower', zone: 'front', heightFt: limitFt, parts: nearParts },
+  };
+}
+
+/** Null when all side and rear fence is on or behind the line of the house's rear wall. */
+export function findSideYardFence(context: RuleContext): Finding | null {
+  const line = getRearWallLine(context.site);
+  const zoneParts = context.partsByZone.side_rear;
+  const parts = line ? listPartsAhead(line, zoneParts) : zoneParts;
+  if (parts.length === 0) return null;
+  const scopeText = 'The city gives this limit for the back yard only';
+  if (line) {
+    const reason = `${formatSegmentsSubject(context, parts)} not fully behind the house. ${scopeText}, so ask about the side yard.`;
+    return { verdict: 'check', reason, parts };
+  }
+  const missingSiteInput = context.missingSiteInput ?? 'house';
+  const reason = `${scopeText}. ${SITE_INPUT_REASONS[missingSiteInput]}`;
+  return { verdict: 'check', reason, parts, missingSiteInput };
+}
