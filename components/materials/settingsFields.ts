@@ -5,9 +5,11 @@ import {
   picketGapFieldSchema,
   picketWidthFieldSchema,
   postDepthFieldSchema,
+  railCountFieldSchema,
   wasteFieldSchema,
 } from '@/lib/materials/fieldSchemas';
 import { getPostSpecification } from '@/lib/materials/posts';
+import { countRailsPerBay } from '@/lib/materials/rails';
 import { DEFAULT_TAKEOFF_INPUTS, type PicketLayout } from '@/lib/materials/schema';
 
 import type { NumberField } from './numberField';
@@ -42,7 +44,8 @@ function listFootingFields({ id, plan, takeoffInputs }: Job): NumberField[] {
   ];
 }
 
-function listPicketFields({ id, plan: { materialId }, takeoffInputs }: Job): NumberField<number>[] {
+function listPicketFields({ id, plan, takeoffInputs }: Job): NumberField[] {
+  const { materialId } = plan;
   const layout = getPicketLayout(materialId, takeoffInputs);
   if (!layout) return [];
   const saveLayout = (changes: Partial<PicketLayout>): void =>
@@ -52,7 +55,7 @@ function listPicketFields({ id, plan: { materialId }, takeoffInputs }: Job): Num
         [materialId]: { ...layout, ...picketLayouts[materialId], ...changes },
       },
     }));
-  return [
+  const sizeFields: NumberField<number>[] = [
     {
       props: { label: 'Picket width', suffix: 'in' },
       initialText: String(layout.widthIn),
@@ -66,6 +69,15 @@ function listPicketFields({ id, plan: { materialId }, takeoffInputs }: Job): Num
       onSave: (gapIn) => saveLayout({ gapIn }),
     },
   ];
+  const heightFt = Math.max(...listFenceHeights(plan));
+  const defaultRailCount = countRailsPerBay(materialId, DEFAULT_TAKEOFF_INPUTS, heightFt);
+  const railField: NumberField = {
+    props: { label: 'Rails per section', placeholder: `Auto (${defaultRailCount})` },
+    initialText: String(layout.railCount ?? ''),
+    schema: railCountFieldSchema,
+    onSave: (railCount) => saveLayout({ railCount: railCount ?? undefined }),
+  };
+  return [...sizeFields, railField];
 }
 
 function listWasteFields({ id, plan, takeoffInputs }: Job): NumberField<number>[] {
@@ -87,6 +99,6 @@ function listWasteFields({ id, plan, takeoffInputs }: Job): NumberField<number>[
 }
 
 export function listSettingsFields(job: Job): NumberField[] {
-  const fields = [...listFootingFields(job), ...listPicketFields(job), ...listWasteFields(job)];
+  const fields = [...listFootingFields(job), ...listWasteFields(job), ...listPicketFields(job)];
   return fields.map((field) => ({ ...field, isHalfWidth: true }));
 }

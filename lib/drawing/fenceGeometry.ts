@@ -55,7 +55,7 @@ const buildSegmentGeometry = memoizeByReference(
     const linePosts: Point[] = [];
     for (const span of spans) {
       for (let index = 1; index < span.bayCount; index++) {
-        linePosts.push(getPointAtFraction(span, index / span.bayCount));
+        linePosts.push(getPointAtFraction(span, (index * span.bayLengthFt) / span.lengthFt));
       }
     }
     return { segment, spans, linePosts, gates: openings.map(buildGateGeometry) };

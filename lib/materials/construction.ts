@@ -9,7 +9,7 @@ import { formatInches } from './sizes';
 
 function describeInfill(plan: Plan, inputs: TakeoffInputs, heightFt: number): string {
   const { id, name, isPanel } = getMaterial(plan.materialId);
-  const railCount = countRailsPerBay(id, heightFt);
+  const railCount = countRailsPerBay(id, inputs, heightFt);
   const layout = getPicketLayout(id, inputs);
   if (layout) {
     const gapText = layout.gapIn > 0 ? `${formatInches(layout.gapIn)} gaps` : 'no gaps';

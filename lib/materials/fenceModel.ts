@@ -3,6 +3,7 @@ import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getDirection, type Segment } from '@/lib/geometry/segment';
 import { computeLayout, type SegmentLayout, type Span } from '@/lib/plan/layout';
 import type { Gate, Plan } from '@/lib/plan/schema';
+import { groupValues } from '@/lib/utils/groupValues';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { sumNumbers } from '@/lib/utils/numbers';
 
@@ -98,6 +99,19 @@ function createInteriorPosts({ heightFt, spansBySegment, bayCount }: HeightGroup
   return { role: 'line', count, heightFt, spanHeightsFt: [heightFt, heightFt] };
 }
 
+/** Merges identical posts. The tallest come first, in the order of `POST_ROLES`. */
+function mergePostSets(postSets: PostSet[]): PostSet[] {
+  return groupValues(postSets, (set) => `${set.role}:${set.heightFt}:${set.spanHeightsFt.join()}`)
+    .map((sets) => ({ ...sets[0], count: countPosts(sets) }))
+    .filter(({ count }) => count > 0)
+    .sort(
+      (a, b) =>
+        b.heightFt - a.heightFt ||
+        POST_ROLES.indexOf(a.role) - POST_ROLES.indexOf(b.role) ||
+        sumNumbers(b.spanHeightsFt) - sumNumbers(a.spanHeightsFt),
+    );
+}
+
 /** Tallest first. */
 function groupSpansByHeight(layouts: SegmentLayout[]): HeightGroup[] {
   const fencedLayouts = layouts.filter(({ spans }) => spans.length > 0);
@@ -120,15 +134,10 @@ export const buildFenceModel = memoizeByReference((plan: Plan): FenceModel => {
   const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => !segment.isExisting);
   const heightGroups = groupSpansByHeight(layouts);
   return {
-    postSets: [
-      ...heightGroups.map(createInteriorPosts).filter(({ count }) => count > 0),
+    postSets: mergePostSets([
+      ...heightGroups.map(createInteriorPosts),
       ...groupByPosition(layouts.flatMap(listAttachments)).map(createSpanEndPost),
-    ].sort(
-      (a, b) =>
-        b.heightFt - a.heightFt ||
-        POST_ROLES.indexOf(a.role) - POST_ROLES.indexOf(b.role) ||
-        sumNumbers(b.spanHeightsFt) - sumNumbers(a.spanHeightsFt),
-    ),
+    ]),
     heightGroups,
     gates: layouts.flatMap(({ segment: { heightFt }, openings }) =>
       openings.map(({ gate }) => ({ gate, heightFt })),

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { formatDollars, formatNumber } from '@/lib/text/format';
 import { parseLength } from '@/lib/text/parseLength';
 import { MAX_PRICE, parsePrice } from '@/lib/text/parsePrice';
 import { MAX_QUANTITY, parseQuantity, type QuantityError } from '@/lib/text/parseQuantity';
 import { roundNumber } from '@/lib/utils/numbers';
-
-import { INCHES_PER_FOOT } from './sizes';
 
 /** Parses the text of one field. Its issue message is shown to the user. */
 export type FieldSchema<Value> = z.ZodType<Value, string>;
@@ -20,6 +19,7 @@ const QUANTITY_MESSAGES: Record<QuantityError, string> = {
 };
 
 const MAX_WASTE_PERCENT = 50;
+const RAIL_COUNT_RANGE = { minimum: 2, maximum: 6 };
 
 /** `parse` returns the value, or the message for invalid text. */
 function createFieldSchema<Value extends number | null>(
@@ -56,6 +56,15 @@ export const wasteFieldSchema = createFieldSchema<number>((text) => {
   const digits = /^(\d+(?:[.,]\d+)?) *%?$/.exec(text.normalize('NFKC'))?.[1];
   const percent = Number(digits?.replace(',', '.'));
   return percent <= MAX_WASTE_PERCENT ? percent : `Enter 0 to ${MAX_WASTE_PERCENT} percent.`;
+});
+
+/** Empty text gives null, for the derived count. */
+export const railCountFieldSchema = createFieldSchema<number | null>((text) => {
+  if (text === '') return null;
+  const { minimum, maximum } = RAIL_COUNT_RANGE;
+  const count = parseQuantity(text);
+  const isValid = typeof count === 'number' && count >= minimum && count <= maximum;
+  return isValid ? count : `Enter ${minimum} to ${maximum} rails.`;
 });
 
 /** Empty text gives null, for the derived size. */

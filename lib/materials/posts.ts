@@ -1,9 +1,10 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { Plan } from '@/lib/plan/schema';
 import { roundUpCount } from '@/lib/utils/numbers';
 
 import type { PostRole } from './fenceModel';
 import type { MaterialId, TakeoffInputs } from './schema';
-import { formatInches, INCHES_PER_FOOT, roundUpToMultiple, selectStockLength } from './sizes';
+import { formatInches, roundUpToMultiple, selectStockLength } from './sizes';
 
 type PostProfile = {
   sizeText: string;

@@ -16,6 +16,8 @@ export const BAG_SIZES_LB = [50, 60, 80] as const;
 const picketLayoutSchema = z.object({
   widthIn: z.number().positive(),
   gapIn: z.number().nonnegative(),
+  /** Rails in each bay. When absent, the count is derived from the fence height. */
+  railCount: z.int().min(2).optional(),
 });
 export type PicketLayout = z.infer<typeof picketLayoutSchema>;
 

@@ -1,8 +1,6 @@
 import { formatList } from '@/lib/text/format';
 import { roundNumber, roundUpCount } from '@/lib/utils/numbers';
 
-export const INCHES_PER_FOOT = 12;
-
 const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
 /** "5½ in" for a multiple of an eighth, otherwise "5.4 in". */

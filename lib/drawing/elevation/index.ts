@@ -1,7 +1,8 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { SizedGate } from '@/lib/materials/fenceModel';
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
 import type { TakeoffInputs } from '@/lib/materials/schema';
-import { formatInches, INCHES_PER_FOOT } from '@/lib/materials/sizes';
+import { formatInches } from '@/lib/materials/sizes';
 import type { Plan } from '@/lib/plan/schema';
 import { formatFeet } from '@/lib/text/format';
 

@@ -41,7 +41,7 @@ function layOutBoards(style: FenceStyle, box: Box, { widthIn, gapIn }: PicketLay
 /** The centerline of each wooden rail, from the top. */
 export function listRailPositions(style: FenceStyle, { top, bottom }: Box): number[] {
   const inset = Math.min(scaleInches(style, 10), (bottom - top) * 0.24);
-  const railCount = countRailsPerBay(style.materialId, style.heightFt);
+  const railCount = countRailsPerBay(style.materialId, style.inputs, style.heightFt);
   const topInset = style.materialId === 'split_rail' ? scaleInches(style, 4) : inset;
   return distributeEvenly(top + topInset, bottom - inset, railCount);
 }

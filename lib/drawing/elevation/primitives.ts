@@ -1,5 +1,5 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { MaterialId, TakeoffInputs } from '@/lib/materials/schema';
-import { INCHES_PER_FOOT } from '@/lib/materials/sizes';
 import { roundNumber } from '@/lib/utils/numbers';
 
 import type { PathShape } from '../shapes';

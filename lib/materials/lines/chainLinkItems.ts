@@ -1,8 +1,8 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { countPosts, getNetLength, type HeightGroup, type PostSet } from '../fenceModel';
-import { INCHES_PER_FOOT } from '../sizes';
 import { type Fitting, listFittingItems } from './fittingItems';
 import {
   createFastenerItem,
@@ -20,6 +20,15 @@ const POST_TIE_INTERVAL_IN = 16;
 /** The height of each fabric end on a post. Fabric passes a line post without ending. */
 function listFabricEnds({ role, spanHeightsFt }: PostSet): number[] {
   return role === 'line' ? [] : spanHeightsFt;
+}
+
+/** The number of fabric ends of `heightFt`, or of all heights. */
+function countFabricEnds(postSets: readonly PostSet[], heightFt?: number): number {
+  const isCounted = (endHeightFt: number): boolean =>
+    heightFt === undefined || endHeightFt === heightFt;
+  return sumNumbers(
+    postSets.map((set) => set.count * listFabricEnds(set).filter(isCounted).length),
+  );
 }
 
 const BANDS: Fitting[] = [
@@ -59,7 +68,6 @@ const CAPS: Fitting[] = [
 function listFabricItems({ material, model }: TakeoffContext, group: HeightGroup): Item[] {
   const { heightFt, lengthFt } = group;
   const isSpecialOrder = !isStockHeight(material, heightFt);
-  const fabricEnds = model.postSets.flatMap(listFabricEnds);
   return [
     {
       kind: 'fabric',
@@ -74,7 +82,7 @@ function listFabricItems({ material, model }: TakeoffContext, group: HeightGroup
       productId: createProductId('tension_bar', heightFt),
       name: `Tension bars, ${formatFeet(heightFt)}`,
       detail: '1 for each fabric end; a corner has 2',
-      quantity: fabricEnds.filter((endHeightFt) => endHeightFt === heightFt).length,
+      quantity: countFabricEnds(model.postSets, heightFt),
       isSpecialOrder,
     },
   ];
@@ -123,7 +131,7 @@ export function listChainLinkItems(context: TakeoffContext): Item[] {
       productId: 'rail_end',
       name: 'Rail ends, 1⅜ in',
       detail: '1 for each fabric end',
-      quantity: model.postSets.flatMap(listFabricEnds).length,
+      quantity: countFabricEnds(model.postSets),
     },
     ...CAPS.flatMap((cap) => listFittingItems(context, cap)),
     createFastenerItem(ties, inputs),

@@ -1,8 +1,9 @@
+import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { PostSet } from '../fenceModel';
 import { getPostSpecification } from '../posts';
-import { createProductId, groupValues, type Item, type TakeoffContext } from './item';
+import { createProductId, type Item, type TakeoffContext } from './item';
 
 /** A part that is sold by the size of its post. */
 export type Fitting = Pick<Item, 'kind' | 'name' | 'detail'> & {

@@ -1,13 +1,8 @@
 import { formatFeet } from '@/lib/text/format';
+import { groupValues } from '@/lib/utils/groupValues';
 
 import type { SizedGate } from '../fenceModel';
-import {
-  createProductId,
-  groupValues,
-  isStockHeight,
-  type Item,
-  type TakeoffContext,
-} from './item';
+import { createProductId, isStockHeight, type Item, type TakeoffContext } from './item';
 
 const MAX_STOCK_LEAF_WIDTH_FT = 6;
 const MAX_STOCK_GATE_HEIGHT_FT = 8;

@@ -42,18 +42,6 @@ export function createProductId(...parts: (string | number)[]): string {
   return parts.map((part) => (typeof part === 'number' ? roundNumber(part, 3) : part)).join(':');
 }
 
-/** Groups `values` by key, in order of first appearance. */
-export function groupValues<Value>(values: Value[], getKey: (value: Value) => string): Value[][] {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = getKey(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
-  return [...groups.values()];
-}
-
 export function isStockHeight({ stockHeightsFt }: Material, heightFt: number): boolean {
   return stockHeightsFt?.includes(heightFt) ?? true;
 }

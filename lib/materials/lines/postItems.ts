@@ -1,4 +1,5 @@
 import { formatCount, formatFeet } from '@/lib/text/format';
+import { groupValues } from '@/lib/utils/groupValues';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { countPosts, POST_ROLES, type PostRole, type PostSet } from '../fenceModel';
@@ -7,7 +8,6 @@ import { countRailsPerBay } from '../rails';
 import { formatHeights } from '../sizes';
 import {
   createProductId,
-  groupValues,
   isStockHeight,
   type Item,
   prefixHeight,
@@ -73,14 +73,14 @@ function describeRouting({ model }: TakeoffContext, { role, spanHeightsFt }: Pos
 
 /** Posts with factory-made rail holes: each role and pattern of holes is its own product. */
 function listRoutedPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): Item[] {
-  const { material } = context;
+  const { material, inputs } = context;
   const getProductId = ({ role, spanHeightsFt, specification }: SpecifiedPosts): string =>
     createProductId(`${material.id}_post`, role, specification.lengthFt, ...spanHeightsFt);
   return groupValues(posts, getProductId).map((sets) => {
     const [{ role, spanHeightsFt, specification }] = sets;
     const sizeText =
       material.id === 'split_rail' && spanHeightsFt.length > 0
-        ? `${countRailsPerBay(material.id, Math.max(...spanHeightsFt))}-rail`
+        ? `${countRailsPerBay(material.id, inputs, Math.max(...spanHeightsFt))}-rail`
         : specification.sizeText;
     const isHeavy = material.id === 'aluminum' && role === 'gate';
     const roleLabel = isHeavy ? 'Heavy gate' : ROLE_LABELS[role];

@@ -1,10 +1,11 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import type { HeightGroup } from '../fenceModel';
 import { countRailsPerBay } from '../rails';
 import type { PicketLayout } from '../schema';
-import { formatInches, INCHES_PER_FOOT, selectStockLength } from '../sizes';
+import { formatInches, selectStockLength } from '../sizes';
 import {
   addWaste,
   createFastenerItem,
@@ -20,14 +21,14 @@ const SPLIT_RAIL_LENGTHS_FT = [8, 10, 11];
 const PICKET_LENGTHS_FT = [3, 3.5, 4, 6, 8];
 
 export function listRailItems(context: TakeoffContext): Item[] {
-  const { plan, material, model } = context;
+  const { plan, material, inputs, model } = context;
   const isSplitRail = material.id === 'split_rail';
   const { lengthFt, isSpecialOrder } = selectStockLength(
     plan.postSpacingFt,
     isSplitRail ? SPLIT_RAIL_LENGTHS_FT : RAIL_LENGTHS_FT,
   );
   return model.heightGroups.map(({ heightFt, bayCount }) => {
-    const railsPerBay = countRailsPerBay(material.id, heightFt);
+    const railsPerBay = countRailsPerBay(material.id, inputs, heightFt);
     const detail = `${formatCount(bayCount, 'section')} × ${railsPerBay} rails`;
     return {
       kind: 'rail',
@@ -67,7 +68,8 @@ export function listPicketFenceItems(context: TakeoffContext, layout: PicketLayo
   const railItems = listRailItems(context);
   const crossingCounts = model.heightGroups.map(
     (group) =>
-      roundUpCount(countPickets(group, layout)) * countRailsPerBay(material.id, group.heightFt),
+      roundUpCount(countPickets(group, layout)) *
+      countRailsPerBay(material.id, inputs, group.heightFt),
   );
   const screws = [
     {

@@ -16,6 +16,11 @@ describe('fence geometry', () => {
     expect(formatPoints(linePosts)).toBe('16,0 23,0');
   });
 
+  test('line posts of a panel fence leave one cut panel in each span', () => {
+    const plan = parsePlan('0,0 30,0', { gates: [createGate()], materialId: 'vinyl' });
+    expect(formatPoints(buildFenceGeometry(plan)[0].linePosts)).toBe('17,0 25,0');
+  });
+
   test.each([
     [{}, ['5,0 5,-4']],
     [{ hingeEdge: 'end', swingSide: 'left' }, ['9,0 9,4']],

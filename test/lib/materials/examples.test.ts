@@ -51,6 +51,18 @@ describe('published examples', () => {
       'Pickets, 3½ in × 6 ft': 343,
     });
   });
+
+  test('theprimecalculator.com: the same 100 ft on two rails', () => {
+    const takeoff = calculateForMaterial(createStraightPlan(100), 'wood_privacy', {
+      picketLayouts: { wood_privacy: { widthIn: 3.5, gapIn: 0, railCount: 2 } },
+    });
+    expect(findLine(takeoff, '2×4 rails').quantity).toBe(26);
+  });
+
+  test('homesteady.com: 84 ft of chain link has 8 line posts', () => {
+    const takeoff = calculateForMaterial(createStraightPlan(84), 'chain_link');
+    expect(findLine(takeoff, 'Line posts').quantity).toBe(8);
+  });
 });
 
 describe('a yard with two gates', () => {

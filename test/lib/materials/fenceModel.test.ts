@@ -1,13 +1,12 @@
 import { buildFenceModel, countBays } from '@/lib/materials/fenceModel';
 import { EMPTY_PLAN, type Run } from '@/lib/plan/schema';
 import { createGate, createRun } from '@/test/fixtures/plans';
+import { parseCoordinates } from '@/test/lib/plan/support';
 
 import { countPostsByRole, createCornerPlan, createStraightPlan } from './support';
 
-/** `path` lists posts as "x,y x,y". */
 function parseRun(path: string, overrides: Partial<Run> = {}) {
-  const coordinates = path.split(' ').map((pair) => pair.split(',').map(Number));
-  return createRun(coordinates as [number, number][], overrides);
+  return createRun(parseCoordinates(path), overrides);
 }
 
 function countRunPosts(...runs: Run[]) {
@@ -79,4 +78,12 @@ test('adjacent gates share a post', () => {
 test('an invalid gate is counted as fence', () => {
   const plan = createStraightPlan(8, { gates: [createGate({ offsetFt: 5 })] });
   expect(countPostsByRole(plan)).toEqual({ end: 2 });
+});
+
+test.each([
+  ['a corner on another run', '0,3 4,0 8,3'],
+  ['a crossing of two runs', '4,-3 4,3'],
+])('%s is one junction post', (_, path) => {
+  const runs = [parseRun('0,0 8,0'), parseRun(path, { id: 'b' })];
+  expect(countRunPosts(...runs)).toEqual({ junction: 1, end: 4 });
 });

@@ -2,6 +2,7 @@ import {
   picketWidthFieldSchema,
   postDepthFieldSchema,
   priceFieldSchema,
+  railCountFieldSchema,
   wasteFieldSchema,
 } from '@/lib/materials/fieldSchemas';
 
@@ -32,4 +33,15 @@ test.each([
   ['51', undefined],
 ])('reads the waste %j as %s', (text, expectedPercent) => {
   expect(wasteFieldSchema.safeParse(text).data).toBe(expectedPercent);
+});
+
+test.each([
+  [' 2 ', 2],
+  ['', null],
+])('reads the rail count %j as %s', (text, expected) => {
+  expect(railCountFieldSchema.parse(text)).toBe(expected);
+});
+
+test.each(['1', '7', '2.5', 'two'])('refuses the rail count %j and names the range', (text) => {
+  expect(railCountFieldSchema.safeParse(text).error?.issues[0].message).toBe('Enter 2 to 6 rails.');
 });

@@ -192,3 +192,15 @@ describe('the catalog', () => {
     expect(getOpenPercent('wood_picket', { ...DEFAULT_TAKEOFF_INPUTS, picketLayouts })).toBe(30);
   });
 });
+
+test.each([
+  ['wood_privacy', 4, 2],
+  ['wood_privacy', 6, 3],
+  ['wood_picket', 6, 2],
+  ['wood_picket', 8, 4],
+  ['split_rail', 3, 2],
+  ['split_rail', 4, 3],
+] as const)('one bay of %s at %s ft has %s rails', (materialId, heightFt, expectedCount) => {
+  const { lines } = calculateForMaterial(createStraightPlan(8, { heightFt }), materialId);
+  expect(lines.find(({ kind }) => kind === 'rail')?.quantity).toBe(expectedCount);
+});
