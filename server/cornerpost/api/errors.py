@@ -15,7 +15,7 @@ class ApiError(Exception):
 class AddressNotFoundError(ApiError):
     status_code = 404
     code = "address_not_found"
-    message = "Address not found. Check the house number, street and city."
+    message = "Check the house number, street and city."
 
 
 class ConflictingCitiesError(AddressNotFoundError):

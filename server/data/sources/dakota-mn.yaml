@@ -12,9 +12,11 @@ layers:
   site_address_fields:
   - ANUMBER
   - ANUMBERSUF
+  - ST_PRE_MOD
   - ST_PRE_DIR
   - ST_PRE_TYP
   - ST_NAME
   - ST_POS_TYP
   - ST_POS_DIR
+  - ST_POS_MOD
   is_house_number_numeric: true

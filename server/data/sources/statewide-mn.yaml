@@ -16,22 +16,26 @@ layers:
   site_address_fields:
   - anumber
   - anumbersuf
+  - st_pre_mod
   - st_pre_dir
   - st_pre_typ
   - st_name
   - st_pos_typ
   - st_pos_dir
+  - st_pos_mod
   is_house_number_numeric: true
 - url: https://enterprise.gisdata.mn.gov/aghost/rest/services/us_mn_state_mngeo/plan_parcels_open/MapServer/0
   parcel_id_field: county_pin
   site_address_fields:
   - anumber
   - anumbersuf
+  - st_pre_mod
   - st_pre_dir
   - st_pre_typ
   - st_name
   - st_pos_typ
   - st_pos_dir
+  - st_pos_mod
   is_house_number_numeric: true
 last_available_date: '2026-09-14'
 license_terms: No license text.

@@ -8,6 +8,7 @@ from cornerpost.lookup.addresses import (
     is_address_changed,
     parse_address,
     parse_locality,
+    restore_unit,
 )
 
 LOCALITY = parse_locality("1 OAK ST, SAINT PAUL, MN, 55104")
@@ -48,3 +49,10 @@ def test_case_and_separators_are_not_a_change(line, separator, change_case):
 def test_display_form_is_a_change_only_for_a_different_address(first, second):
     typed = format_address(f"{first}, SAINT PAUL, MN, 55104")
     assert is_address_changed(typed, f"{second}, SAINT PAUL, MN, 55104") == (first != second)
+
+
+@given(street_lines, st.lists(st.sampled_from(AMBIGUOUS_WORDS), max_size=3))
+def test_display_form_is_stable_when_looked_up_again(line, trailing_words):
+    matched = f"{line}, SAINT PAUL, MN, 55104"
+    displayed = format_address(restore_unit(" ".join([line, *trailing_words]), matched))
+    assert format_address(restore_unit(displayed, matched)) == displayed

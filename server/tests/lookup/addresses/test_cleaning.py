@@ -52,3 +52,13 @@ def test_words_that_resemble_the_country_are_kept(typed):
 )
 def test_house_number_is_digits_or_none(text, expected):
     assert find_house_number(text) == expected
+
+
+@pytest.mark.parametrize("typed", ["Apt 2\n12 Oak St\nToledo", "12 Oak St, Toledo, USA, Apt 2"])
+def test_unit_is_moved_after_the_street_line(typed):
+    assert clean_address(typed) == "12 Oak St, Apt 2, Toledo"
+
+
+@pytest.mark.parametrize("typed", ["#12, Oak St, Toledo", "12, Oak St, Apt 2, Toledo"])
+def test_detached_house_number_stays_before_the_street(typed):
+    assert clean_address(typed) == typed
