@@ -79,6 +79,7 @@ export function splitByProximity(
   edges: readonly Segment[],
   distanceFt: number,
 ): { near: Segment[]; far: Segment[] } {
+  if (edges.length === 0) return { near: [], far: [{ start: segment.start, end: segment.end }] };
   const direction = getDirection(segment);
   const lengthFt = getDistance(segment.start, segment.end);
   const intervals = edges

@@ -56,8 +56,3 @@ export function createRuleContext(job: Job, city: City): RuleContext {
   const missingSiteInput = findMissingSiteInput(site);
   return { job, city, site, segments, parts, partsByZone, missingSiteInput };
 }
-
-/** The parts that are, or may be, in any of `zones`. */
-export function listZoneParts({ parts }: RuleContext, zones: readonly Zone[]): ZonedFencePart[] {
-  return parts.filter((part) => part.zones.some((zone) => zones.includes(zone)));
-}

@@ -142,6 +142,14 @@ test('settings change the list', async () => {
   expectQuantity('Concrete, 60 lb bags', 78);
 });
 
+test('the rail setting changes the rail count', async () => {
+  await openMaterials();
+  await pressControl('Settings');
+  await enterText('Rails per section', '2');
+  await pressControl('Save');
+  expectQuantity('2×4 rails, 8 ft', 18);
+});
+
 describe('Compare', () => {
   test('chooses a material in one tap', async () => {
     await openMaterials();

@@ -5,7 +5,7 @@ import { type Zone, ZONES } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import { hasLotLine, listZoneParts, type RuleContext, type ZonedFencePart } from '../context';
+import { hasLotLine, type RuleContext, type ZonedFencePart } from '../context';
 import { type Limit, listLimits } from '../limits';
 import type { RuleCheck, Verdict } from '../types';
 import { getWorstVerdict } from '../verdicts';
@@ -18,7 +18,7 @@ import {
   ZONE_TITLES,
 } from '../wording';
 import { createCheck, type Finding } from './createCheck';
-import { findFrontDepthExcess, findSideYardFence } from './heightExtent';
+import { describeMovedFrontLine, findFrontDepthExcess, findSideYardFence } from './heightExtent';
 
 /** How one row tests a height. */
 type HeightTest = {
@@ -111,18 +111,16 @@ function describeExcess(
   return [excess, condition, test.caveat].filter(Boolean).join(' ');
 }
 
-/** Tests a rule whose limit covers more, or less, than its zone. Null when that changes nothing. */
-function compareExtent(context: RuleContext, test: HeightTest, limitFt: number): Finding | null {
-  const { rule } = test.limit;
-  if (rule?.rearYardOnly) return findSideYardFence(context);
-  if (!rule?.frontDepthFt) return null;
-  const parts = listZoneParts(context, ['street_side', 'side_rear']).filter(
-    (part) => test.caveat !== null || isTallerThan(part, limitFt),
-  );
-  const finding = findFrontDepthExcess(context, parts, { depthFt: rule.frontDepthFt, limitFt });
-  return finding && test.caveat
-    ? { ...finding, reason: `${finding.reason} ${test.caveat}` }
-    : finding;
+/** The finding for a fence that meets the limit in its zone. The rule's extent may differ. */
+function compareExtent(context: RuleContext, test: HeightTest, limitFt: number): Finding {
+  const { zone, caveat, limit } = test;
+  if (limit.rule?.rearYardOnly) return findSideYardFence(context) ?? { verdict: 'pass' };
+  if (zone !== 'front') return { verdict: 'pass' };
+  const parts = context.parts.filter((part) => caveat !== null || isTallerThan(part, limitFt));
+  const depthFt = limit.rule?.frontDepthFt;
+  const excess = depthFt ? findFrontDepthExcess(context, parts, { depthFt, limitFt }) : null;
+  if (!excess) return { verdict: 'pass', reason: describeMovedFrontLine(context, parts) };
+  return caveat ? { ...excess, reason: `${excess.reason} ${caveat}` } : excess;
 }
 
 function compareHeights(context: RuleContext, test: HeightTest, tests: HeightTest[]): Finding {
@@ -156,9 +154,7 @@ function compareHeights(context: RuleContext, test: HeightTest, tests: HeightTes
   if (caveat && certainParts.length > 0) {
     return { verdict: 'check', reason: caveat, parts: certainParts };
   }
-  if (affectedParts.length === 0) {
-    return compareExtent(context, test, limitFt) ?? { verdict: 'pass' };
-  }
+  if (affectedParts.length === 0) return compareExtent(context, test, limitFt);
   const { missingSiteInput } = context;
   const reason = describeUnknownZone(context, zone);
   return { verdict: 'check', reason, parts: affectedParts, missingSiteInput };

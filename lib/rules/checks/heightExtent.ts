@@ -24,16 +24,41 @@ function listPartsAhead(line: YardLine, parts: readonly ZonedFencePart[]): Zoned
   );
 }
 
+/** On a lot with several fronts, the result is for the first front that has any such part. */
+function listPartsWithinDepth(
+  site: Site,
+  parts: readonly ZonedFencePart[],
+  depthFt: number,
+): ZonedFencePart[] {
+  const partsByFront = listFrontLinesAtDepth(site, depthFt).map((line) =>
+    listPartsAhead(line, parts),
+  );
+  return partsByFront.find(({ length }) => length > 0) ?? [];
+}
+
+/** Empty unless some of `parts` is outside the front yard only because its line was moved. */
+export function describeMovedFrontLine(
+  context: RuleContext,
+  parts: readonly ZonedFencePart[],
+): string {
+  const { site } = context;
+  const houseDepthFt = listStreetYards(site).find(({ role }) => role === 'front')?.street
+    .houseDepthFt;
+  if (site.frontYardDepthFt === null || !houseDepthFt || site.frontYardDepthFt >= houseDepthFt)
+    return '';
+  const nearParts = listPartsWithinDepth(site, parts, houseDepthFt);
+  if (nearParts.length === 0) return '';
+  return `${formatSegmentsSubject(context, nearParts)} ahead of the house, but behind the front yard line that you set at ${formatFeet(site.frontYardDepthFt)}. Confirm that line with the city.`;
+}
+
 /** `parts` are those that break the front limit. Null when none is within `depthFt` of the front. */
 export function findFrontDepthExcess(
   context: RuleContext,
   parts: readonly ZonedFencePart[],
   { depthFt, limitFt }: { depthFt: number; limitFt: number },
 ): Finding | null {
-  const nearParts = listFrontLinesAtDepth(context.site, depthFt)
-    .map((line) => listPartsAhead(line, parts))
-    .find(({ length }) => length > 0);
-  if (!nearParts) return null;
+  const nearParts = listPartsWithinDepth(context.site, parts, depthFt);
+  if (nearParts.length === 0) return null;
   return {
     verdict: 'check',
     planText: formatTallestHeight(nearParts),

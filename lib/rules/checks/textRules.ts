@@ -1,7 +1,7 @@
 import { getMaterial, MATERIALS } from '@/lib/materials/catalog';
 
 import type { Rule } from '../citySchema';
-import { listZoneParts, type RuleContext, type ZonedFencePart } from '../context';
+import type { RuleContext, ZonedFencePart } from '../context';
 import type { RuleCheck } from '../types';
 import { describeUnknownZone, formatSegmentsSubject, YARD_NAMES, ZONE_TITLES } from '../wording';
 import { createCheck, type Finding, getRuleSubject } from './createCheck';
@@ -9,7 +9,8 @@ import { createCheck, type Finding, getRuleSubject } from './createCheck';
 /** A street-side yard is also a side or back yard, so side and rear rules reach into it. */
 function listRuleParts(context: RuleContext, { zone }: Rule): ZonedFencePart[] {
   if (zone === 'any') return context.parts;
-  return listZoneParts(context, zone === 'side_rear' ? ['street_side', zone] : [zone]);
+  if (zone !== 'side_rear') return context.partsByZone[zone];
+  return context.parts.filter(({ zones }) => zones.some((partZone) => partZone !== 'front'));
 }
 
 function isZoneFenced(context: RuleContext, rule: Rule): boolean {

@@ -16,6 +16,8 @@ const MIN_FRONTAGE_LENGTH_FT = 20;
 /** The cosine of the largest turn, 50 degrees, within one frontage. */
 const MIN_CONTINUATION_COSINE = 0.64;
 const MAX_CORNER_CUT_LENGTH_FT = 40;
+/** The cosine of the smallest turn, 10 degrees, that is a corner cut and not a bend. */
+const MAX_CORNER_CUT_COSINE = 0.985;
 const DOMINANT_EDGE_RATIO = 2;
 
 export function isStreetRole(role: LotLineRole): boolean {
@@ -26,18 +28,17 @@ export function getChord(path: readonly Point[]): Segment {
   return { start: path[0], end: path[path.length - 1] };
 }
 
-function isContinuation(previous: Frontage, next: Frontage): boolean {
-  const cosine = getDotProduct(
-    getDirection(getChord(previous.path)),
-    getDirection(getChord(next.path)),
-  );
-  return cosine > MIN_CONTINUATION_COSINE;
+function getTurnCosine(a: readonly Point[], b: readonly Point[]): number {
+  return getDotProduct(getDirection(getChord(a)), getDirection(getChord(b)));
 }
 
 function canJoin(previous: Frontage, next: Frontage): boolean {
   if (previous.role !== next.role) return false;
   const shorterLengthFt = Math.min(getPathLength(previous.path), getPathLength(next.path));
-  return Math.round(shorterLengthFt) < MIN_FRONTAGE_LENGTH_FT || isContinuation(previous, next);
+  return (
+    Math.round(shorterLengthFt) < MIN_FRONTAGE_LENGTH_FT ||
+    getTurnCosine(previous.path, next.path) > MIN_CONTINUATION_COSINE
+  );
 }
 
 function joinFrontages(previous: Frontage, next: Frontage): Frontage {
@@ -73,7 +74,9 @@ function trimCornerCuts(path: Point[], previous: Frontage, next: Frontage): Poin
   const edgeIndex = findDominantEdgeIndex(path);
   if (edgeIndex < 0) return path;
   const isCornerCut = (part: Point[], neighbor: Frontage): boolean =>
-    neighbor.role !== 'side_rear' && getPathLength(part) < MAX_CORNER_CUT_LENGTH_FT;
+    neighbor.role !== 'side_rear' &&
+    getPathLength(part) < MAX_CORNER_CUT_LENGTH_FT &&
+    getTurnCosine(part, path.slice(edgeIndex, edgeIndex + 2)) < MAX_CORNER_CUT_COSINE;
   return path.slice(
     isCornerCut(path.slice(0, edgeIndex + 1), previous) ? edgeIndex : 0,
     isCornerCut(path.slice(edgeIndex + 1), next) ? edgeIndex + 2 : path.length,

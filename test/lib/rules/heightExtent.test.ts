@@ -6,7 +6,7 @@ import { getCity } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';
 import { createSite } from '@/test/fixtures/plans';
 
-import { createFenceJob, createHeightRule, findCheck } from './ruleJobs';
+import { createFenceJob, createHeightRule, createShapedLot, findCheck } from './ruleJobs';
 
 const FRONT = 'Front yard height';
 const SIDE_REAR = 'Side and rear height';
@@ -105,3 +105,22 @@ test.each(['shawano-wi', 'west-valley-city-ut'])(
     expect(findCheck(job, FRONT).verdict).toBe('check');
   },
 );
+
+test('a pass that relies on a moved front yard line says so', () => {
+  const site = createSite({ frontYardDepthFt: 10 });
+  expect(findCheck(createFenceJob('5,15 5,100', { site }), FRONT)).toMatchObject({
+    verdict: 'pass',
+    reason: expect.stringContaining('front yard line that you set at 10 ft'),
+  });
+});
+
+test('a front depth is measured from a slight bend beside an alley too', () => {
+  const lot = createShapedLot('-30,3 0,0 90,0 90,120 -30,120', {
+    0: 'front',
+    1: 'front',
+    4: 'alley',
+  });
+  const rules = [createHeightRule('front', 4, { frontDepthFt: 30 })];
+  const job = createFenceJob('-28,32 -28,100', { rules, site: createSite({ lot }) });
+  expect(findCheck(job, FRONT).verdict).toBe('check');
+});

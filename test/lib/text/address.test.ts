@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { addressSchema } from '@/lib/text/address';
 
 test.each([
@@ -15,4 +17,16 @@ test('the 100-character limit applies after trimming', () => {
 
 test('a blank address is refused', () => {
   expect(addressSchema.safeParse(' \n').success).toBe(false);
+});
+
+test('any text gives a message, or one line of at most 100 characters', () => {
+  const fragment = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('\n', '\r\n', '\t', ' ,'),
+  );
+  const property = fc.property(fc.array(fragment, { maxLength: 30 }), (fragments) => {
+    const { data, error } = addressSchema.safeParse(fragments.join(''));
+    expect(data ?? error?.issues[0].message).toMatch(/^.{1,100}$/);
+  });
+  fc.assert(property, { seed: 1 });
 });
