@@ -75,6 +75,7 @@ export function NumberFormSheet({
               name={getFieldName(index)}
               inputMode="decimal"
               maxLength={20}
+              returnKeyType={index < fields.length - 1 ? 'next' : 'done'}
               selectTextOnFocus
               {...props}
             />

@@ -1,7 +1,7 @@
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { addPoints, getDotProduct, type Point, subtractPoints } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
-import { getDirection, getPointAtOffset } from '@/lib/geometry/segment';
+import { getDirection, getPointAtOffset, type Segment } from '@/lib/geometry/segment';
 import { listLotEdges } from '@/lib/site/lotLines';
 import { listWalls } from '@/lib/site/structures';
 
@@ -10,19 +10,35 @@ import type { Plan, Post, Run } from './schema';
 import { listSegments, type PlanSegment } from './segments';
 
 /** One way to resize a segment: `posts` all move by `delta`. */
-type PostShift = { posts: Post[]; delta: Point };
+type PostShift = { posts: Post[]; delta: Point; canSlideEnd?: boolean };
 
 const CONTACT_DISTANCE_FT = 0.1;
 /** The cosine of 15 degrees. */
 const MIN_PARALLEL_COSINE = 0.966;
 
-/** Whether `post` touches a wall or another run. */
-function isAnchored(plan: Plan, run: Run, post: Post): boolean {
+/** Whether `point` touches a wall or a run other than `run`. */
+function isAnchored(plan: Plan, run: Run, point: Point): boolean {
   const edges = [
     ...listWalls(plan.site),
     ...listSegments(plan).filter(({ runId }) => runId !== run.id),
   ];
-  return getClosestPathPoint(edges, post, CONTACT_DISTANCE_FT) !== null;
+  return getClosestPathPoint(edges, point, CONTACT_DISTANCE_FT) !== null;
+}
+
+function isParallel(a: Segment, b: Segment): boolean {
+  return Math.abs(getDotProduct(getDirection(a), getDirection(b))) >= MIN_PARALLEL_COSINE;
+}
+
+/** With `canSlideEnd`, an anchored end stays attached if it moves sideways along its anchor. */
+function isDetachingEnd(plan: Plan, run: Run, { posts, delta, canSlideEnd }: PostShift): boolean {
+  const endIndexes = run.isClosed ? [] : [0, run.posts.length - 1];
+  return endIndexes.some((index) => {
+    const post = run.posts[index];
+    if (!posts.includes(post) || !isAnchored(plan, run, post)) return false;
+    const move = { start: post, end: addPoints(post, delta) };
+    const endSegment = { start: post, end: run.posts[index === 0 ? 1 : index - 1] };
+    return !canSlideEnd || isParallel(move, endSegment) || !isAnchored(plan, run, move.end);
+  });
 }
 
 function isLeavingLot({ site: { lot } }: Plan, { posts, delta }: PostShift): boolean {
@@ -34,20 +50,17 @@ function isLeavingLot({ site: { lot } }: Plan, { posts, delta }: PostShift): boo
 }
 
 /** Ends `shift` at the first parallel segment that is long enough to absorb it. */
-function truncateAtParallel({ posts, delta }: PostShift, axis: Point): PostShift[] {
+function truncateAtParallel({ posts, delta }: PostShift, segment: Segment): PostShift[] {
   const index = posts.slice(1).findIndex((end, startIndex) => {
     const start = posts[startIndex];
     const direction = getDirection({ start, end });
     const newLengthFt = getDotProduct(direction, subtractPoints(end, addPoints(start, delta)));
-    return (
-      Math.abs(getDotProduct(direction, axis)) >= MIN_PARALLEL_COSINE &&
-      newLengthFt >= MIN_SEGMENT_LENGTH_FT
-    );
+    return isParallel({ start, end }, segment) && newLengthFt >= MIN_SEGMENT_LENGTH_FT;
   });
   return index < 0 ? [] : [{ posts: posts.slice(0, index + 1), delta }];
 }
 
-/** In order of preference: the rest of the run, up to a parallel segment, then a single post. */
+/** Best first: the rest of the run, up to a parallel segment, with a sliding end, then one post. */
 function listShifts(run: Run, segment: PlanSegment, lengthFt: number): PostShift[] {
   const splitIndex = run.posts.indexOf(segment.start) + 1;
   const [before, after] = [run.posts.slice(0, splitIndex), run.posts.slice(splitIndex)];
@@ -62,9 +75,11 @@ function listShifts(run: Run, segment: PlanSegment, lengthFt: number): PostShift
       delta: subtractPoints(segment.end, newEnd),
     },
   ];
+  const openRunShifts = run.isClosed ? [] : wholeShifts;
   return [
-    ...(run.isClosed ? [] : wholeShifts),
-    ...wholeShifts.flatMap((shift) => truncateAtParallel(shift, getDirection(segment))),
+    ...openRunShifts,
+    ...wholeShifts.flatMap((shift) => truncateAtParallel(shift, segment)),
+    ...openRunShifts.map((shift) => ({ ...shift, canSlideEnd: true })),
     ...wholeShifts.map(({ posts, delta }) => ({ posts: posts.slice(0, 1), delta })),
   ];
 }
@@ -72,7 +87,7 @@ function listShifts(run: Run, segment: PlanSegment, lengthFt: number): PostShift
 /**
  * The run's posts after `segment` takes `lengthFt`. The following posts move with its end, so that
  * their corners and lengths are kept. Where that would detach an anchored end or leave the lot,
- * the preceding posts move instead, or a parallel segment absorbs the change.
+ * the preceding posts move instead, a parallel segment absorbs the change, or an end slides.
  */
 export function resizeSegment(
   plan: Plan,
@@ -80,12 +95,8 @@ export function resizeSegment(
   segment: PlanSegment,
   lengthFt: number,
 ): Post[] {
-  const ends = run.isClosed ? [] : [run.posts[0], run.posts[run.posts.length - 1]];
-  const anchoredEnds = ends.filter((post) => isAnchored(plan, run, post));
   const shifts = listShifts(run, segment, lengthFt);
-  const attachedShifts = shifts.filter(
-    ({ posts }) => !anchoredEnds.some((end) => posts.includes(end)),
-  );
+  const attachedShifts = shifts.filter((shift) => !isDetachingEnd(plan, run, shift));
   const { posts, delta } =
     attachedShifts.find((shift) => !isLeavingLot(plan, shift)) ?? attachedShifts[0] ?? shifts[0];
   const movedPosts = new Set(posts);

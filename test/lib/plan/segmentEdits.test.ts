@@ -50,6 +50,12 @@ describe('a typed length', () => {
     ]);
   });
 
+  test('slides a return along the house where the rear side would leave the lot', () => {
+    expect(formatRuns(setSegmentLength(createBackYardPlan(), 'a1', 70))).toEqual([
+      '16,48 2,48 2,118 58,118 58,54 44,54',
+    ]);
+  });
+
   test('moves the first post where the following posts would leave the lot', () => {
     const plan = parsePlan('2,2 2,118 58,118 58,2', { site: createSite() });
     expect(formatRuns(setSegmentLength(plan, 'a0', 60))).toEqual(['2,58 2,118 58,118 58,2']);
