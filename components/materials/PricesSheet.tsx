@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
+import { getMaterial } from '@/lib/materials/catalog';
 import { getLaborProductId, type Prices } from '@/lib/materials/pricing';
 import type { Takeoff } from '@/lib/materials/takeoff';
 
@@ -21,7 +22,11 @@ export function PricesSheet({ takeoff, prices, onClose }: Props): ReactElement {
     ),
   ];
   return (
-    <NumberFormSheet title="Your prices" fields={fields} onClose={onClose}>
+    <NumberFormSheet
+      title={`${getMaterial(takeoff.materialId).name} prices`}
+      fields={fields}
+      onClose={onClose}
+    >
       <Text color="textMuted">
         Fill in the ones you know. They stay on this device and apply to all your jobs.
       </Text>

@@ -4,7 +4,7 @@ import { createFakeNetwork } from '@/test/fakes/services';
 import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createFenceJob, createHeightRule, createSetbackRule } from '@/test/lib/rules/ruleJobs';
 
-import { dragPlan } from './canvas';
+import { countDrawnPosts, dragPlan } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
 
 const SIDE_REAR = 'Side and rear height';
@@ -58,7 +58,7 @@ test('a saved job reopened offline shows its posts and verdicts', async () => {
     url: `/jobs/${job.id}/plot`,
     services: { subscribeToNetwork: createFakeNetwork(false) },
   });
-  expect(screen.getAllByTestId('post')).toHaveLength(3);
+  expect(countDrawnPosts()).toBe(3);
   await pressControl('Rules, 1 fail');
   expect([getVerdict('Front yard height'), getVerdict(SIDE_REAR)]).toEqual(['Fail', 'Pass']);
   expect(services.fetch).not.toHaveBeenCalled();
