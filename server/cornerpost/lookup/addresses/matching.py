@@ -95,7 +95,12 @@ def find_best_matches(
         return same_unit_indexes
     # Beside rows of other units, a row without a unit can be their common area, so all remain.
     has_only_other_units = requested.unit and all(sites[index].unit for index in indexes)
-    return [] if has_only_other_units else indexes
+    if has_only_other_units:
+        return []
+    # A row of the requested unit remains even when its street matches less well.
+    return indexes + [
+        index for index, site in sites.items() if site.unit and site.unit == requested.unit
+    ]
 
 
 def _are_separate_houses(first: StreetAddress, second: StreetAddress) -> bool:

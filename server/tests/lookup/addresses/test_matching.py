@@ -167,6 +167,11 @@ def test_unlisted_unit_does_not_single_out_the_common_area():
     assert find_matches("12 OAK ST", site_addresses, "12 Oak St Unit 7") == site_addresses
 
 
+def test_whole_building_does_not_hide_a_unit_row_without_a_street_type():
+    site_addresses = ["12 OAK CT", "12 OAK 2"]
+    assert find_matches("12 OAK CT", site_addresses, "12 Oak Ct Unit 2") == site_addresses
+
+
 def test_direction_that_the_geocoder_dropped_still_applies():
     site_addresses = ["12 N OAK ST", "12 S OAK ST"]
     assert find_matches("12 OAK ST", site_addresses, "12 South Oak") == ["12 S OAK ST"]
