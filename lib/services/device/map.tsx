@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 
@@ -16,8 +16,23 @@ function SatelliteMapView({
   onZoomClamped,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<NativeMapView>(null);
+  const [isReady, setIsReady] = useState(false);
   const [latitude, longitude] = camera.center;
+  const { zoom, headingDeg } = camera;
+  const nativeCamera = useMemo(
+    () => ({ center: { latitude, longitude }, zoom, heading: headingDeg, pitch: 0 }),
+    [latitude, longitude, zoom, headingDeg],
+  );
+  // iOS ignores the `camera` prop until the previous move is idle. The command always applies.
+  useEffect(() => {
+    if (isReady) mapRef.current?.setCamera(nativeCamera);
+  }, [isReady, nativeCamera]);
+
   const { horizontal, vertical } = padding;
+  // Android dereferences a null map if `mapPadding` changes between layout and `onMapReady`.
+  const mapPadding = isReady
+    ? { top: vertical, right: horizontal, bottom: vertical, left: horizontal }
+    : undefined;
 
   const detectZoomClamp = async (): Promise<void> => {
     // getCamera rejects once the native view is detached.
@@ -27,7 +42,7 @@ function SatelliteMapView({
     const isCurrent =
       Math.abs(actual.center.latitude - latitude) < CENTER_TOLERANCE_DEG &&
       Math.abs(actual.center.longitude - longitude) < CENTER_TOLERANCE_DEG;
-    if (isCurrent && actual.zoom < camera.zoom - ZOOM_TOLERANCE) onZoomClamped(actual.zoom);
+    if (isCurrent && actual.zoom < zoom - ZOOM_TOLERANCE) onZoomClamped(actual.zoom);
   };
 
   return (
@@ -35,13 +50,8 @@ function SatelliteMapView({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       mapType="satellite"
-      camera={{
-        center: { latitude, longitude },
-        zoom: camera.zoom,
-        heading: camera.headingDeg,
-        pitch: 0,
-      }}
-      mapPadding={{ top: vertical, right: horizontal, bottom: vertical, left: horizontal }}
+      camera={nativeCamera}
+      mapPadding={mapPadding}
       paddingAdjustmentBehavior="never"
       scrollEnabled={false}
       zoomEnabled={false}
@@ -51,6 +61,7 @@ function SatelliteMapView({
       showsCompass={false}
       showsIndoors={false}
       showsMyLocationButton={false}
+      onMapReady={() => setIsReady(true)}
       onMapLoaded={() => onTilesLoaded()}
       onRegionChangeComplete={detectZoomClamp}
       style={StyleSheet.absoluteFill}
