@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
-import { getPlanBounds } from '@/lib/drawing/fenceGeometry';
+import { buildFenceGeometry, getPlanBounds } from '@/lib/drawing/fenceGeometry';
 import { fitViewport, getCanvasBounds, type Size } from '@/lib/drawing/viewport';
 import type { Bounds } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
@@ -14,6 +14,7 @@ import { RADIUS } from '@/lib/theme/tokens';
 import { FenceLayer } from './canvas/FenceLayer';
 import { GridLayer } from './canvas/GridLayer';
 import { LabelLayer, useLabelFontScale } from './canvas/LabelLayer';
+import { DetachedParts } from './canvas/markers';
 import { usePalette } from './canvas/palette';
 import { CanvasSvg, Highlight } from './canvas/primitives';
 import { SiteLayer } from './canvas/SiteLayer';
@@ -59,10 +60,11 @@ function PlanDrawing({
           scale={scale}
           palette={palette}
         />
-        <Highlight edges={highlights} scale={scale} color={palette.fail} />
-        <Highlight edges={selectedEdges} scale={scale} color={palette.primary} />
-        <FenceLayer plan={job.plan} scale={scale} palette={palette} />
+        <Highlight edges={highlights} color={palette.fail} scale={scale} palette={palette} />
+        <Highlight edges={selectedEdges} color={palette.primary} scale={scale} palette={palette} />
+        <FenceLayer segments={buildFenceGeometry(job.plan)} scale={scale} palette={palette} />
       </CanvasSvg>
+      <DetachedParts plan={job.plan} bounds={bounds} scale={scale} palette={palette} />
       <LabelLayer labels={labels} bounds={bounds} palette={palette} />
     </>
   );

@@ -9,6 +9,7 @@ import { DragReadout } from './canvas/DragReadout';
 import { PlotCanvas } from './canvas/PlotCanvas';
 import { useBasemap } from './canvas/useBasemap';
 import { useCanvasLayout } from './canvas/useCanvasLayout';
+import { BasemapNote } from './chrome/BasemapNote';
 import { ContextBar } from './chrome/ContextBar';
 import { Credits } from './chrome/Credits';
 import { SIDE_PANEL_WIDTH, useHasDockedControls } from './chrome/panels';
@@ -64,6 +65,9 @@ export function Workspace({ editor }: EditorProps): ReactElement {
         <View
           style={[styles.statusBar, { height: safeArea.top, backgroundColor: colors.background }]}
         />
+      )}
+      {basemap.fallbackNote !== undefined && (
+        <BasemapNote text={basemap.fallbackNote} insets={layout.insets} />
       )}
       <View style={[styles.overlay, margins]}>
         <View onLayout={handleTopLayout} style={styles.topControls}>

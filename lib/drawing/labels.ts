@@ -61,6 +61,25 @@ function chooseCenter(
   return bestCenter;
 }
 
+export type LabelPlacer = (
+  requests: readonly LabelRequest[],
+  obstacles: LabelObstacles,
+) => (CanvasPoint | null)[];
+
+/** Like `placeLabels`, but each call also avoids the obstacles and labels of earlier calls. */
+export function createLabelPlacer(bounds: Bounds): LabelPlacer {
+  const grid = new ObstacleGrid(bounds);
+  return (requests, { boxes, lines }) => {
+    for (const box of boxes) grid.addBox(box, COSTS.box);
+    for (const line of lines) grid.addLine(line, COSTS.line);
+    return requests.map((request) => {
+      const center = chooseCenter(request, grid, bounds);
+      if (center) grid.addBox(createBox(center, request.width, request.height), COSTS.label);
+      return center;
+    });
+  };
+}
+
 /**
  * Gives each request, in order, its first candidate that is inside `bounds` and clear of the
  * obstacles and of earlier labels. The result is null for a request with no such candidate.
@@ -70,12 +89,5 @@ export function placeLabels(
   obstacles: LabelObstacles,
   bounds: Bounds,
 ): (CanvasPoint | null)[] {
-  const grid = new ObstacleGrid(bounds);
-  for (const box of obstacles.boxes) grid.addBox(box, COSTS.box);
-  for (const line of obstacles.lines) grid.addLine(line, COSTS.line);
-  return requests.map((request) => {
-    const center = chooseCenter(request, grid, bounds);
-    if (center) grid.addBox(createBox(center, request.width, request.height), COSTS.label);
-    return center;
-  });
+  return createLabelPlacer(bounds)(requests, obstacles);
 }

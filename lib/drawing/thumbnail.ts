@@ -1,9 +1,10 @@
 import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import type { Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/plan/schema';
-import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import type { PlanSegment } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
 
-import { getPlanBounds } from './fenceGeometry';
+import { buildFenceGeometry, getPlanBounds, type SegmentGeometry } from './fenceGeometry';
 import { formatPath, formatSegmentsPath, type ToCanvas } from './paths';
 import type { Drawing, Paint, PathShape } from './shapes';
 
@@ -73,6 +74,11 @@ function drawSite({ site }: Plan, toCanvas: ToCanvas, palette: ThumbnailPalette)
   return [lotShape, ...buildingShapes];
 }
 
+/** A gate is drawn as its open leaves. */
+function listLines({ spans, gates }: SegmentGeometry): Segment[] {
+  return [...spans, ...gates.flatMap(({ leaves }) => leaves)];
+}
+
 function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): PathShape[] {
   const { palette, highlightedSegmentIds = [] } = options;
   const drawSegments = (
@@ -80,7 +86,12 @@ function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): P
     paint: Paint,
   ): PathShape => ({
     kind: 'path',
-    d: formatSegmentsPath(listSegments(plan).filter(isIncluded), toCanvas),
+    d: formatSegmentsPath(
+      buildFenceGeometry(plan)
+        .filter(({ segment }) => isIncluded(segment))
+        .flatMap(listLines),
+      toCanvas,
+    ),
     strokeLinecap: 'round',
     ...paint,
   });

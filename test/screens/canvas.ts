@@ -36,9 +36,14 @@ export function getCanvasScale() {
   return width / parseFloat(screen.getByTestId('scale-length').props.children);
 }
 
+/** The number of circles in the paths of posts. */
+export function countDrawnPosts() {
+  return screen.getAllByTestId('posts').flatMap(({ props }) => props.d.match(/M/g)).length;
+}
+
 function getViewPoint([x, y]: Position) {
   const scale = getCanvasScale();
-  const { minX, minY } = screen.getByTestId('fence-drawing').props;
+  const { minX, minY } = screen.getByTestId('site-drawing').props;
   return { x: x * scale - minX - OVERSCAN, y: -y * scale - minY - OVERSCAN };
 }
 

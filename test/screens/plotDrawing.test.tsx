@@ -5,6 +5,7 @@ import { Path } from 'react-native-svg';
 
 import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { createPlan } from '@/test/fixtures/plans';
 
 import {
   beginDrag,
@@ -18,6 +19,11 @@ import {
 import { enterText, pressControl } from './renderApp';
 
 const openEmptyGrid = () => openPlot(createGridJob({ plan: EMPTY_PLAN }));
+
+async function openSegmentList() {
+  await pressControl('More');
+  await pressControl(/^Segments and gates/);
+}
 
 describe('posts', () => {
   test('three taps total 70.0 ft', async () => {
@@ -243,14 +249,23 @@ describe('typed values', () => {
   test('the segment list adds a segment by length and direction', async () => {
     const { readPlan } = await openPlot(createGridJob());
 
-    await pressControl('More');
-    await pressControl(/^Segments and gates/);
+    await openSegmentList();
     await pressControl('Add a segment');
     await enterText('Length', '12');
     await pressControl('Left', 'radio');
     await pressControl('Add segment');
 
     expect((await readPlan()).runs[0].posts[3]).toMatchObject({ x: 18, y: 40 });
+  });
+
+  test('a long segment list shows one page at a time', async () => {
+    const plan = createPlan(Array.from({ length: 30 }, (_, index) => [index * 10, 0]));
+    await openPlot(createGridJob({ plan }));
+    await openSegmentList();
+
+    await pressControl('Next page');
+
+    expect(screen.getAllByText(/^Segment [A-Z]+$/)).toHaveLength(3);
   });
 });
 
@@ -268,6 +283,15 @@ describe('gates', () => {
     await addGate('4');
 
     expect(getTotals()).toBe('Total 70.0 ft, 2 segments, 1 gate');
+  });
+
+  test('after a gate is added, a tapped length opens its segment', async () => {
+    await openPlot(createGridJob());
+    await addGate('4');
+
+    await tapLabel('40.0 ft');
+
+    expect(screen.getByText('Segment B')).toBeOnTheScreen();
   });
 
   test('an 18 ft gate is rejected with an inline error', async () => {

@@ -8,7 +8,15 @@ import { createFakeNetwork } from '@/test/fakes/services';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 
-import { dragPlan, getCanvasScale, getTotals, openPlot, resizeWindow, tapPlan } from './canvas';
+import {
+  countDrawnPosts,
+  dragPlan,
+  getCanvasScale,
+  getTotals,
+  openPlot,
+  resizeWindow,
+  tapPlan,
+} from './canvas';
 import { advanceTime, enterText, pressControl, renderApp } from './renderApp';
 
 function openEmptyLot(site = createSite()) {
@@ -32,7 +40,7 @@ describe('basemap', () => {
 
     expect(screen.getByTestId('grid')).toBeOnTheScreen();
     expect(screen.getByTestId('lot-outline')).toBeOnTheScreen();
-    expect(screen.getAllByTestId('post')).toHaveLength(6);
+    expect(countDrawnPosts()).toBe(6);
   });
 
   test('the grid stays, with a note, when tiles never load', async () => {
@@ -190,7 +198,7 @@ describe('site', () => {
     await pressControl('Mark as existing');
 
     expect(getTotals()).toMatch('Total 0.0 ft');
-    expect(screen.getAllByTestId('post')).toHaveLength(3);
+    expect(countDrawnPosts()).toBe(3);
   });
 });
 

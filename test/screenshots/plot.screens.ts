@@ -5,6 +5,7 @@ import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
+import { CITIES } from '@/test/fixtures/cities';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
 
@@ -34,7 +35,6 @@ test('drawing on a recorded lot', async ({ page }) => {
   await captureScreen(page, 'plot-gate-error', 'A gate must be');
   await page.getByLabel('Width in feet').fill('4');
   await leaveSheet(page, 'Add gate');
-  await tapButton(page, 'Post');
   await tapButton(page, 'Dismiss');
   await tapButton(page, 'Show the grid');
   await captureScreen(page, 'plot-grid', '1 gate');
@@ -101,6 +101,21 @@ test('a job with no lot', async ({ page }) => {
   await captureScreen(page, 'plot-no-house', 'Where is your house?');
   await tapButton(page, 'Add the house');
   await captureScreen(page, 'plot-typed-lot', 'Lot size entered by you');
+});
+
+test('a corner lot with a long credit', async ({ page }) => {
+  const site = createSite({ lot: createLot(['front', 'street_side', 'side_rear', 'side_rear']) });
+  const city = CITIES.find(({ name }) => name === 'Raleigh');
+  const job = createCoveredJob({ city, plan: createBackYardPlan({ site }) });
+  const credit =
+    'Copyright Sample County. All rights reserved. Use without permission is prohibited.';
+  const parcel = { ...job.parcel!, credit, buildingCredit: 'Sample Laboratory, CC BY 4.0' };
+  const check = evaluateRules(job).find(({ title }) => title === 'Street-side height')!;
+  await openPlot(page, { ...job, parcel }, `?checkId=${check.id}`);
+  await captureScreen(page, 'plot-corner-check', 'Street-side height');
+  await tapButton(page, 'Dismiss');
+  await tapButton(page, 'Fit to plan');
+  await captureScreen(page, 'plot-corner', 'SAMPLE ST');
 });
 
 test('problems', async ({ page }) => {

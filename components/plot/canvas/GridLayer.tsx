@@ -2,15 +2,10 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { formatGridPaths } from '@/lib/drawing/viewportGrid';
-import type { Bounds } from '@/lib/geometry/bounds';
 
-import type { LayerProps } from './palette';
+import type { SvgLayerProps } from './palette';
 
-export function GridLayer({
-  bounds,
-  scale,
-  palette,
-}: LayerProps & { bounds: Bounds }): ReactElement {
+export function GridLayer({ bounds, scale, palette }: SvgLayerProps): ReactElement {
   const { minor, major } = formatGridPaths(scale, bounds);
   return (
     <>

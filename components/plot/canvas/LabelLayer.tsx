@@ -14,6 +14,7 @@ const LABEL_COLORS: Record<LabelKind, { text: ColorName; fill?: ColorName; borde
   length: { text: 'text', fill: 'surface', border: 'border' },
   selectedLength: { text: 'onFence', fill: 'fenceStrong' },
   failingLength: { text: 'fail', fill: 'failContainer', border: 'fail' },
+  checkedLength: { text: 'check', fill: 'checkContainer', border: 'check' },
   existingLength: { text: 'textMuted', fill: 'background', border: 'border' },
   lotLine: { text: 'primary', fill: 'primaryContainer', border: 'primary' },
   question: { text: 'check', fill: 'checkContainer', border: 'check' },

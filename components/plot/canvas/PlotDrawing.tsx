@@ -2,9 +2,9 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { formatSegmentsPath } from '@/lib/drawing/paths';
+import { buildFenceGeometry, type SegmentGeometry } from '@/lib/drawing/fenceGeometry';
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
-import { type Bounds, expandBounds } from '@/lib/geometry/bounds';
+import { expandBounds } from '@/lib/geometry/bounds';
 import { subtractPoints } from '@/lib/geometry/point';
 import type { Job } from '@/lib/jobs/schema';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
@@ -12,20 +12,19 @@ import type { Site } from '@/lib/site/schema';
 
 import { getSelectedStructure } from '../editor/selection';
 import type { EditorProps } from '../editor/store';
+import { ActivePostMarker } from './ActivePostMarker';
 import { FenceLayer } from './FenceLayer';
 import { GridLayer } from './GridLayer';
 import { LabelLayer, useLabelFontScale } from './LabelLayer';
-import { ActivePostMarker, SiteHandles } from './markers';
-import type { LayerProps, Palette } from './palette';
-import { CanvasSvg, Highlight, Stroke } from './primitives';
+import { DetachedParts, Highlights, SiteHandles, SnapGuides } from './markers';
+import type { Palette, SvgLayerProps } from './palette';
+import { CanvasSvg, CroppedSvg } from './primitives';
 import { buildScene } from './scene';
 import { SiteLayer } from './SiteLayer';
 import { OVERSCAN } from './useCanvasGesture';
 import type { CanvasLayout } from './useCanvasLayout';
 
-const GUIDE_DASHES = [5, 4];
-
-type SiteSvgProps = LayerProps & { job: Job; site: Site; bounds: Bounds };
+type SiteSvgProps = SvgLayerProps & { job: Job; site: Site };
 
 /** `job` is the saved job, and `site` differs from its site only during a drag with the Site tool. */
 const SiteSvg = memo(function SiteSvg({
@@ -36,16 +35,42 @@ const SiteSvg = memo(function SiteSvg({
 }: SiteSvgProps): ReactElement {
   const sightTriangles = computeSightTriangles({ ...job, plan: { ...job.plan, site } });
   return (
-    <CanvasSvg bounds={bounds}>
+    <CanvasSvg testID="site-drawing" bounds={bounds}>
       {!layerProps.palette.isOverImagery && <GridLayer bounds={bounds} {...layerProps} />}
       <SiteLayer site={site} sightTriangles={sightTriangles} {...layerProps} />
     </CanvasSvg>
   );
 });
 
+type FenceSvgProps = SvgLayerProps & { segments: SegmentGeometry[]; isEditable: boolean };
+
+/** Compares `segments` by its elements. A change of `scale` also changes `bounds`. */
+function areFencePropsEqual(previous: FenceSvgProps, next: FenceSvgProps): boolean {
+  return (
+    previous.bounds === next.bounds &&
+    previous.palette === next.palette &&
+    previous.isEditable === next.isEditable &&
+    previous.segments.length === next.segments.length &&
+    previous.segments.every((geometry, index) => geometry === next.segments[index])
+  );
+}
+
+const FenceSvg = memo(function FenceSvg({ bounds, ...layerProps }: FenceSvgProps): ReactElement {
+  const points = layerProps.segments.flatMap(({ segment, gates }) => [
+    segment.start,
+    segment.end,
+    ...gates.flatMap(({ arcs }) => arcs.flat()),
+  ]);
+  return (
+    <CroppedSvg points={points} scale={layerProps.scale} bounds={bounds}>
+      <FenceLayer {...layerProps} />
+    </CroppedSvg>
+  );
+}, areFencePropsEqual);
+
 type Props = EditorProps & { layout: CanvasLayout; palette: Palette };
 
-/** The site and the fence are separate SVGs, because a change repaints the whole of its SVG. */
+/** A change repaints the whole of its SVG, so the segments that a drag moves get their own. */
 export function PlotDrawing({ editor: { job, store }, layout, palette }: Props): ReactElement {
   const state = useStore(
     store,
@@ -58,50 +83,35 @@ export function PlotDrawing({ editor: { job, store }, layout, palette }: Props):
   );
   const scene = buildScene(job, state, layout, useLabelFontScale());
   const { plan, activePost } = scene;
-  const { site } = plan;
   const { viewport, size } = layout;
-  const { scale } = viewport;
-  const toCanvas = createToCanvas(scale);
   const bounds = useMemo(
     () => expandBounds(getCanvasBounds(viewport, size), OVERSCAN),
     [viewport, size],
   );
+  const toCanvas = createToCanvas(viewport.scale);
+  const layerProps = { bounds, scale: viewport.scale, palette };
+  const isEditable = state.tool !== 'site';
+  // A drag keeps the number and the order of the segments.
+  const savedSegments = buildFenceGeometry(job.plan);
+  const segments = buildFenceGeometry(plan);
+  const unmovedSegments = segments.filter((geometry, index) => geometry === savedSegments[index]);
+  const movedSegments = segments.filter((geometry, index) => geometry !== savedSegments[index]);
 
   return (
     <>
-      <SiteSvg job={job} site={site} bounds={bounds} scale={scale} palette={palette} />
-      <CanvasSvg testID="fence-drawing" bounds={bounds}>
-        <Highlight edges={scene.selectedEdges} scale={scale} color={palette.fence} />
-        <Highlight edges={scene.checkedEdges} scale={scale} color={palette.check} />
-        <Highlight
-          testID="failing-fence"
-          edges={scene.failingEdges}
-          scale={scale}
-          color={palette.fail}
+      <SiteSvg job={job} site={plan.site} {...layerProps} />
+      <Highlights scene={scene} {...layerProps} />
+      <SnapGuides guides={state.dragFrame?.guides ?? []} {...layerProps} />
+      <FenceSvg segments={unmovedSegments} isEditable={isEditable} {...layerProps} />
+      <FenceSvg segments={movedSegments} isEditable={isEditable} {...layerProps} />
+      <DetachedParts plan={plan} {...layerProps} />
+      {state.tool === 'site' && (
+        <SiteHandles
+          site={plan.site}
+          structure={getSelectedStructure(plan, state.selection)}
+          {...layerProps}
         />
-        <Stroke
-          testID="snap-guide"
-          d={formatSegmentsPath(state.dragFrame?.guides ?? [], toCanvas)}
-          color={palette.primary}
-          width={1.5}
-          dashes={GUIDE_DASHES}
-          palette={palette}
-        />
-        <FenceLayer
-          plan={plan}
-          isEditable={state.tool !== 'site'}
-          scale={scale}
-          palette={palette}
-        />
-        {state.tool === 'site' && (
-          <SiteHandles
-            site={site}
-            structure={getSelectedStructure(plan, state.selection)}
-            scale={scale}
-            palette={palette}
-          />
-        )}
-      </CanvasSvg>
+      )}
       {activePost && (
         <ActivePostMarker
           key={activePost.id}

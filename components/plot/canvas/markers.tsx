@@ -1,57 +1,133 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { type CanvasPoint, formatPath } from '@/lib/drawing/paths';
+import {
+  type CanvasPoint,
+  formatCircle,
+  formatPath,
+  formatPoint,
+  formatSegmentsPath,
+} from '@/lib/drawing/paths';
 import { createToCanvas } from '@/lib/drawing/viewport';
+import type { Point } from '@/lib/geometry/point';
+import type { Segment } from '@/lib/geometry/segment';
+import { computeLayout } from '@/lib/plan/layout';
+import type { Plan } from '@/lib/plan/schema';
 import type { Site, Structure } from '@/lib/site/schema';
 import { getStructureBox } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/tokens';
 
-import { formatCircle, POST_RADIUS } from './FenceLayer';
-import type { LayerProps, Palette } from './palette';
-import { Stroke } from './primitives';
+import { POST_RADIUS } from './FenceLayer';
+import type { SvgLayerProps } from './palette';
+import { CroppedSvg, Highlight, Stroke } from './primitives';
+import type { Scene } from './scene';
 
-const ACTIVE_POST_SIZE = 2 * POST_RADIUS + 5;
+const BADGE_RADIUS = 11;
+const GUIDE_DASHES = [5, 4];
 
-/** The selected or newest post, which scales in. `center` is relative to the parent view. */
-export function ActivePostMarker({
-  center,
-  palette,
-}: {
-  center: CanvasPoint;
-  palette: Palette;
-}): ReactElement {
-  const position = { left: center.x - MIN_TOUCH_SIZE / 2, top: center.y - MIN_TOUCH_SIZE / 2 };
+function listEndpoints(edges: readonly Segment[]): Point[] {
+  return edges.flatMap(({ start, end }) => [start, end]);
+}
+
+export function Highlights({
+  scene,
+  bounds,
+  ...layerProps
+}: SvgLayerProps & { scene: Scene }): ReactElement {
+  const { selectedEdges, checkedEdges, failingEdges } = scene;
+  const { scale, palette } = layerProps;
+  const points = listEndpoints([...selectedEdges, ...checkedEdges, ...failingEdges]);
   return (
-    <View testID="active-post" style={[styles.anchor, position]}>
-      <Animated.View entering={ZoomIn.duration(160)} style={styles.marker}>
-        <View style={[StyleSheet.absoluteFill, styles.halo, { backgroundColor: palette.fence }]} />
-        <View
-          style={[styles.post, { borderColor: palette.fence, backgroundColor: palette.postFill }]}
-        />
-      </Animated.View>
-    </View>
+    <CroppedSvg points={points} scale={scale} bounds={bounds}>
+      <Highlight edges={selectedEdges} color={palette.fence} {...layerProps} />
+      <Highlight edges={checkedEdges} color={palette.check} {...layerProps} />
+      <Highlight
+        testID="failing-fence"
+        edges={failingEdges}
+        color={palette.failHighlight}
+        {...layerProps}
+      />
+    </CroppedSvg>
+  );
+}
+
+export function SnapGuides({
+  guides,
+  bounds,
+  scale,
+  palette,
+}: SvgLayerProps & { guides: Segment[] }): ReactElement {
+  return (
+    <CroppedSvg points={listEndpoints(guides)} scale={scale} bounds={bounds}>
+      <Stroke
+        testID="snap-guide"
+        d={formatSegmentsPath(guides, createToCanvas(scale))}
+        color={palette.primary}
+        width={1.5}
+        dashes={GUIDE_DASHES}
+        palette={palette}
+      />
+    </CroppedSvg>
+  );
+}
+
+/** A circled exclamation mark. */
+function formatInvalidGate(center: CanvasPoint): string {
+  return `${formatCircle(center, BADGE_RADIUS)}M${formatPoint(center)}m0 -6v7.5m0 2v2.5`;
+}
+
+/** The parts of the fence that are on no segment: runs of one post, and invalid gates. */
+export function DetachedParts({
+  plan,
+  bounds,
+  scale,
+  palette,
+}: SvgLayerProps & { plan: Plan }): ReactElement {
+  const toCanvas = createToCanvas(scale);
+  const posts = plan.runs.flatMap((run) => (run.posts.length === 1 ? run.posts : []));
+  const gateCenters = computeLayout(plan).invalidGates.map((gate) => gate.lastCenter);
+  return (
+    <CroppedSvg points={[...posts, ...gateCenters]} scale={scale} bounds={bounds}>
+      <Stroke
+        d={posts.map((post) => formatCircle(toCanvas(post), POST_RADIUS)).join('')}
+        color={palette.fence}
+        fill={palette.postFill}
+        width={3}
+        palette={palette}
+      />
+      <Stroke
+        testID="invalid-gate"
+        d={gateCenters.map((center) => formatInvalidGate(toCanvas(center))).join('')}
+        color={palette.fail}
+        fill={palette.failContainer}
+        width={2.25}
+        palette={palette}
+      />
+    </CroppedSvg>
   );
 }
 
 /** A circle with an up and a down chevron. */
 function formatYardHandle(center: CanvasPoint): string {
-  const start = `M${(center.x - 3.5).toFixed(2)} ${(center.y - 2).toFixed(2)}`;
-  return `${formatCircle(center, 11)}${start}l3.5 -3.5l3.5 3.5m0 4l-3.5 3.5l-3.5 -3.5`;
+  const chevrons = 'm-3.5 -2l3.5 -3.5l3.5 3.5m0 4l-3.5 3.5l-3.5 -3.5';
+  return `${formatCircle(center, BADGE_RADIUS)}M${formatPoint(center)}${chevrons}`;
 }
 
-type SiteHandlesProps = LayerProps & { site: Site; structure?: Structure };
+type SiteHandlesProps = SvgLayerProps & { site: Site; structure?: Structure };
 
 /** The ends of the front yard line, and the corners of the selected `structure`. */
-export function SiteHandles({ site, structure, scale, palette }: SiteHandlesProps): ReactElement {
+export function SiteHandles({
+  site,
+  structure,
+  bounds,
+  scale,
+  palette,
+}: SiteHandlesProps): ReactElement {
   const toCanvas = createToCanvas(scale);
   const line = computeYardZones(site).frontYards.at(0)?.line ?? [];
   const lineEnds = [...line.slice(0, 1), ...line.slice(-1)];
   const corners = structure ? getStructureBox(structure).corners : [];
   return (
-    <>
+    <CroppedSvg points={[...lineEnds, ...corners]} scale={scale} bounds={bounds}>
       <Stroke
         d={lineEnds.map((end) => formatYardHandle(toCanvas(end))).join('')}
         color={palette.check}
@@ -72,23 +148,6 @@ export function SiteHandles({ site, structure, scale, palette }: SiteHandlesProp
         width={2.5}
         palette={palette}
       />
-    </>
+    </CroppedSvg>
   );
 }
-
-const styles = StyleSheet.create({
-  anchor: { position: 'absolute' },
-  marker: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  halo: { borderRadius: RADIUS.pill, opacity: 0.22 },
-  post: {
-    width: ACTIVE_POST_SIZE,
-    height: ACTIVE_POST_SIZE,
-    borderWidth: 3.5,
-    borderRadius: RADIUS.pill,
-  },
-});

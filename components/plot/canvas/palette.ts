@@ -1,16 +1,20 @@
-import { type Colors, DARK_COLORS } from '@/lib/theme/colors';
+import type { Bounds } from '@/lib/geometry/bounds';
+import { type Colors, DARK_COLORS, LIGHT_COLORS } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 export type Palette = Colors & {
   isOverImagery: boolean;
   lotLine: string;
+  gate: string;
+  failHighlight: string;
   postFill: string;
-  noteFill: string;
 };
 
 /** `scale` is in points per foot. */
 export type LayerProps = { scale: number; palette: Palette };
+/** `bounds` is the part of canvas space that the layer's parent shows. */
+export type SvgLayerProps = LayerProps & { bounds: Bounds };
 
 /** Imagery is dark in either color scheme, so only the labels' surfaces follow the scheme. */
 const getImageryPalette = memoizeByReference((colors: Colors): Palette => ({
@@ -21,16 +25,18 @@ const getImageryPalette = memoizeByReference((colors: Colors): Palette => ({
   text: colors.text,
   textMuted: DARK_COLORS.text,
   lotLine: DARK_COLORS.lotLineOverImagery,
+  gate: DARK_COLORS.text,
+  failHighlight: LIGHT_COLORS.fail,
   postFill: DARK_COLORS.text,
-  noteFill: DARK_COLORS.scrim,
 }));
 
 const getGridPalette = memoizeByReference((colors: Colors): Palette => ({
   ...colors,
   isOverImagery: false,
   lotLine: colors.text,
+  gate: colors.primary,
+  failHighlight: colors.fail,
   postFill: colors.surface,
-  noteFill: colors.background,
 }));
 
 export function usePalette(isOverImagery = false): Palette {

@@ -2,6 +2,7 @@ import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
+import type { Bounds } from '@/lib/geometry/bounds';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/jobs/schema';
@@ -14,7 +15,7 @@ import type { CanvasLayout } from './useCanvasLayout';
 
 type SceneState = Pick<EditorState, 'tool' | 'selection' | 'checkId' | 'dragFrame'>;
 
-type Scene = {
+export type Scene = {
   /** The draft during a drag, otherwise the saved plan. */
   plan: Plan;
   labels: CanvasLabel[];
@@ -24,6 +25,13 @@ type Scene = {
   /** The parts that a highlighted check verdict refers to, else the lot lines of unknown role. */
   checkedEdges: Segment[];
 };
+
+const ATTRIBUTION_SIZE = { width: 96, height: 30 };
+
+/** The map draws its attribution in the bottom left corner of `bounds`. */
+function getAttributionBox({ minX, maxY }: Bounds): Bounds {
+  return { minX, minY: maxY - ATTRIBUTION_SIZE.height, maxX: minX + ATTRIBUTION_SIZE.width, maxY };
+}
 
 function listUnknownEdges({ site }: Plan): Segment[] {
   return buildSiteGeometry(site)
@@ -46,12 +54,16 @@ export function buildScene(
   const selectedEdges = listSelectedSegments(plan, selection);
   const changingSegments =
     dragFrame && selection?.kind === 'post' ? listSegmentsAtPost(plan, selection.id) : [];
+  const uncertainCheck = shownCheck?.verdict === 'check' ? shownCheck : undefined;
+  const bounds = getCanvasBounds(viewport, size, insets);
   const labels = layOutCanvasLabels(job, {
     scale: viewport.scale,
-    bounds: getCanvasBounds(viewport, size, insets),
+    bounds,
+    reservedBoxes: job.origin ? [getAttributionBox(bounds)] : [],
     fontScale,
     selectedSegmentIds: [...selectedEdges, ...changingSegments].map((segment) => segment.id),
     failingSegmentIds: fails.flatMap((check) => check.segmentIds),
+    checkedSegmentIds: uncertainCheck?.segmentIds,
     hasLotLineLabels: tool === 'site' || tool === 'lotLine',
     hasSegmentLetters: shownCheck !== undefined,
   });
@@ -61,6 +73,6 @@ export function buildScene(
     activePost: getActivePost(plan, tool, selection),
     selectedEdges,
     failingEdges: fails.flatMap((check) => check.highlights),
-    checkedEdges: shownCheck?.verdict === 'check' ? shownCheck.highlights : listUnknownEdges(plan),
+    checkedEdges: uncertainCheck?.highlights ?? listUnknownEdges(plan),
   };
 }

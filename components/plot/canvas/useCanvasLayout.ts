@@ -18,7 +18,7 @@ export type CanvasLayout = {
 };
 
 /** Room around a fitted plan for its labels. */
-const FIT_MARGIN = { top: 32, bottom: 30, horizontal: 34 };
+const FIT_MARGIN = { top: 38, bottom: 32, horizontal: 34 };
 
 export function useCanvasLayout({ store }: Editor, size: Size, insets: Insets): CanvasLayout {
   const view = useStore(store, (state) => state.view);

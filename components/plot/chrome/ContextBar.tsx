@@ -49,10 +49,11 @@ export const ContextBar = memo(function ContextBar({ editor }: EditorProps): Rea
 
   const check = checkId === null ? undefined : evaluateRules(job).find(({ id }) => id === checkId);
   const problem = check ? undefined : describeProblem(editor);
-  const hasHint = !isHintDismissed && !problem;
+  const hasToolPrompt = !check && !(problem && tool === 'post');
+  const toolState = { tool, lotLineOffsetFt, hasHint: !isHintDismissed };
   const prompt =
     (selection && describeSelection(editor, selection)) ??
-    (check ? undefined : describeTool(editor, { tool, lotLineOffsetFt, hasHint }));
+    (hasToolPrompt ? describeTool(editor, toolState) : undefined);
   return (
     <View style={styles.bar}>
       {check && <CheckCard check={check} onDismiss={() => store.setState({ checkId: null })} />}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/jobs/schema';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { usePalette } from '../canvas/palette';
-import { SmallPrint } from './Legend';
 
 /** The credits that the lot's data sources ask for; empty when there are none. */
 export function formatCredits({ parcel }: Job): string {
@@ -14,20 +14,48 @@ export function formatCredits({ parcel }: Job): string {
 
 type Props = { job: Job; isOverImagery: boolean };
 
-/** The gap under the tool bar, with one line on the lot's source. The menu has the full credits. */
+/** The gap under the tool bar, with the lot's source. Licenses require a credit's whole text. */
 export function Credits({ job, isOverImagery }: Props): ReactElement {
   const palette = usePalette(isOverImagery);
   const isTypedLot = job.plan.site.lot?.source === 'user';
+  const text = isTypedLot ? 'Lot size entered by you' : formatCredits(job);
+  if (text === '') return <View style={styles.credits} />;
+  const scrimStyle = {
+    backgroundColor: palette.scrim,
+    boxShadow: `0 0 36px 28px ${palette.scrim}`,
+  };
   return (
     <View style={styles.credits}>
-      <SmallPrint
-        text={isTypedLot ? 'Lot size entered by you' : formatCredits(job)}
-        palette={palette}
-      />
+      {isOverImagery && <View style={[styles.scrim, scrimStyle]} />}
+      <Text
+        isCentered
+        maxFontSizeMultiplier={1.1}
+        style={[styles.text, { color: palette.textMuted }]}
+      >
+        {text}
+      </Text>
     </View>
   );
 }
 
+/** Takes the scrim past the screen's side and bottom safe areas. */
+const SCRIM_OVERHANG = 80;
+
 const styles = StyleSheet.create({
-  credits: { minHeight: SPACING.md, maxWidth: '100%', paddingVertical: 3, pointerEvents: 'none' },
+  credits: {
+    zIndex: -1,
+    minHeight: SPACING.md,
+    alignSelf: 'stretch',
+    paddingVertical: SPACING.xs,
+    pointerEvents: 'none',
+  },
+  scrim: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: -SCRIM_OVERHANG,
+    bottom: -SCRIM_OVERHANG,
+    left: -SCRIM_OVERHANG,
+    opacity: 0.75,
+  },
+  text: { fontSize: 10, lineHeight: 13 },
 });

@@ -1,58 +1,91 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import NorthArrow from 'lucide-react-native/icons/navigation-2';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { memo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getScaleBarLengthFt } from '@/lib/drawing/viewportGrid';
 import { formatFeet } from '@/lib/text/format';
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
-import type { LayerProps, Palette } from '../canvas/palette';
+import { FloatingSurface, NARROW_TEXT_STYLE, NARROW_WIDTH } from './FloatingSurface';
 
-type SmallPrintProps = { text?: string; palette: Palette; testID?: string; children?: ReactNode };
+const TEXT_PROPS = {
+  variant: 'captionStrong',
+  color: 'textMuted',
+  maxFontSizeMultiplier: 1.15,
+} as const;
 
-export function SmallPrint({
-  text,
-  palette,
-  testID,
-  children,
-}: SmallPrintProps): ReactElement | null {
-  if (!text) return null;
+function Compass({ headingDeg }: { headingDeg: number }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
   return (
-    <Row gap="xs" style={[styles.item, { backgroundColor: palette.noteFill }]}>
-      {children}
-      <Text
-        testID={testID}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
-        style={[styles.text, { color: palette.textMuted }]}
-      >
-        {text}
+    <Row gap="xs">
+      <View testID="north-arrow" style={{ transform: [{ rotate: `${-headingDeg}deg` }] }}>
+        <NorthArrow size={13} color={colors.primary} fill={colors.primary} />
+      </View>
+      <Text {...TEXT_PROPS} style={styles.detail}>
+        N
       </Text>
     </Row>
   );
 }
 
-/** The scale bar and a note. It never wraps, because its height affects the fitted scale. */
-export function Legend({ scale, palette, note }: LayerProps & { note?: string }): ReactElement {
+function ScaleBar({ scale }: { scale: number }): ReactElement {
+  const styles = useStyles();
   const lengthFt = getScaleBarLengthFt(scale);
   return (
-    <Row style={styles.legend}>
-      <View>
-        <SmallPrint testID="scale-length" text={formatFeet(lengthFt)} palette={palette}>
-          <View
-            testID="scale-bar"
-            style={[styles.bar, { width: lengthFt * scale, borderColor: palette.textMuted }]}
-          />
-        </SmallPrint>
-      </View>
-      <SmallPrint text={note} palette={palette} />
+    <Row gap="xs">
+      <View testID="scale-bar" style={[styles.bar, { width: lengthFt * scale }]} />
+      <Text testID="scale-length" {...TEXT_PROPS} variant="caption" style={styles.detail}>
+        {formatFeet(lengthFt)}
+      </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  legend: { alignSelf: 'stretch', gap: 3 },
-  item: { flexShrink: 1, paddingHorizontal: 6, borderRadius: 6 },
-  text: { fontSize: 10.5, lineHeight: 15 },
-  bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
+type Props = {
+  scale: number;
+  /** The bearing of the view's up direction; undefined for a plan with no location. */
+  headingDeg?: number;
+};
+
+/** The disclaimer, the scale bar and the north arrow. */
+export const Legend = memo(function Legend({ scale, headingDeg }: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  return (
+    <FloatingSurface style={styles.legend}>
+      <Column style={styles.content}>
+        <Row gap="xs">
+          {!isNarrow && <Ruler size={14} color={colors.textMuted} />}
+          <Text {...TEXT_PROPS} style={[styles.disclaimer, isNarrow && NARROW_TEXT_STYLE]}>
+            Approximate, not a survey
+          </Text>
+        </Row>
+        <Row gap="xs" isJustified>
+          <ScaleBar scale={scale} />
+          {headingDeg !== undefined && <Compass headingDeg={headingDeg} />}
+        </Row>
+      </Column>
+    </FloatingSurface>
+  );
 });
+
+const useStyles = createStylesHook((colors) => ({
+  legend: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10, paddingVertical: 3 },
+  content: { flexShrink: 1, gap: 1 },
+  disclaimer: { fontSize: 12, lineHeight: 16 },
+  // Never wraps, because the legend's height affects the fitted scale.
+  detail: { flexShrink: 0, fontSize: 11, lineHeight: 15 },
+  bar: {
+    height: 5,
+    marginLeft: 1,
+    borderWidth: 1.5,
+    borderTopWidth: 0,
+    borderColor: colors.textMuted,
+  },
+}));

@@ -19,8 +19,10 @@ function describePostTool(editor: Editor, hasHint: boolean): ActionBarProps {
   const { plan, parcel } = editor.job;
   if (listSegments(plan).length === 0) {
     const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
-    const actions = parcel ? [{ label: 'Not my lot', onPress: chooseLot }] : [];
-    return { message: 'Tap the plan to place a post', actions };
+    const action = parcel
+      ? { label: 'Not my lot', onPress: chooseLot }
+      : { label: 'Type a side', onPress: () => openSheet(editor, { kind: 'addSegment' }) };
+    return { message: 'Tap the plan to place a post', actions: [action] };
   }
   if (!hasHint) return { message: 'Tap to add a post or edit the fence' };
   return {

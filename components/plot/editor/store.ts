@@ -19,9 +19,10 @@ export type Selection = {
 };
 
 export type SheetRequest =
-  | { kind: 'menu' | 'settings' | 'height' | 'segments' | 'addSegment' | 'offset' }
+  | { kind: 'menu' | 'settings' | 'height' | 'addSegment' | 'offset' }
   | { kind: 'site' | 'addStructure' | 'addHouse' | 'frontYard' }
   | { kind: 'lotSize'; isForBackYard?: boolean }
+  | { kind: 'segments'; segmentId?: string }
   | { kind: 'segment'; segmentId: string; isFromList?: boolean }
   | { kind: 'gate'; gate: Gate }
   | { kind: 'lotLine' | 'easement'; lotLineIndex: number }

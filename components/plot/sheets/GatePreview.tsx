@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Notice } from '@/components/ui/Notice';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
+import { findSwingObstacle } from '@/lib/drawing/gateSwing';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import type { Job } from '@/lib/jobs/schema';
 import type { Gate } from '@/lib/plan/schema';
@@ -24,19 +26,30 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
     ? [geometry.start, geometry.end, ...geometry.arcs.flat()]
     : [gate.lastCenter];
   const flipHinge = (): void => onChangeHinge(gate.hingeEdge === 'start' ? 'end' : 'start');
+  const obstacle = geometry && findSwingObstacle(plan.site, geometry.arcs);
   return (
-    <View style={styles.preview}>
-      <PlanView
-        job={{ ...job, plan }}
-        focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
-        isCompact
-      />
-      {gate.kind === 'single' && (
-        <View style={styles.action}>
-          <ActionBar actions={[{ label: 'Flip hinges', onPress: flipHinge }]} />
-        </View>
+    <>
+      {' '}
+      <View style={styles.preview}>
+        <PlanView
+          job={{ ...job, plan }}
+          focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
+          isCompact
+        />
+        {gate.kind === 'single' && (
+          <View style={styles.action}>
+            <ActionBar actions={[{ label: 'Flip hinges', onPress: flipHinge }]} />
+          </View>
+        )}
+      </View>
+      {obstacle && (
+        <Notice
+          tone="check"
+          title={`This gate would hit the ${obstacle.kind}`}
+          message="Swing it the other way, or move it."
+        />
       )}
-    </View>
+    </>
   );
 }
 

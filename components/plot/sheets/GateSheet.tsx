@@ -55,7 +55,8 @@ function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
   const yardSide = getYardSide(plan, segment);
   const submitForm = handleSubmit(() => {
     const showError = (message: string): void => setError('widthFt', { message });
-    if (applyEdit(editor, saveGate(plan, draft), showError)) closeSheet(editor);
+    if (!applyEdit(editor, saveGate(plan, draft), showError)) return;
+    editor.store.setState({ tool: 'post', sheet: null });
   });
 
   return (

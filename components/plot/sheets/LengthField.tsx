@@ -55,7 +55,7 @@ export function LengthField<Values extends FieldValues, Output>({
       <FormField
         suffix="ft"
         keyboardType={KEYBOARD_TYPE}
-        returnKeyType="done"
+        returnKeyType={fieldProps.onSubmitEditing ? 'done' : 'next'}
         autoCorrect={false}
         selectTextOnFocus
         {...fieldProps}

@@ -50,7 +50,7 @@ export function LengthsSheet({
           name={`lengths.${index}`}
           label={label}
           presetsFt={presetsFt}
-          onSubmitEditing={index === lastIndex ? () => submitForm() : undefined}
+          {...(index === lastIndex && { onSubmitEditing: () => submitForm() })}
         />
       ))}
       <Column gap="sm">

@@ -37,7 +37,10 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
     defaultValues,
   });
   const handleClose = (): void =>
-    editor.store.setState({ selection: null, sheet: isFromList ? { kind: 'segments' } : null });
+    editor.store.setState({
+      selection: null,
+      sheet: isFromList ? { kind: 'segments', segmentId: segment.id } : null,
+    });
 
   const submitForm = handleSubmit(({ lengthFt, heightFt }) => {
     // The default text is rounded, so saving an unedited field would change the plan.

@@ -4,10 +4,11 @@ import { useStore } from 'zustand';
 import { findSegment } from '@/lib/plan/segments';
 
 import type { EditorProps } from '../editor/store';
+import { AddSegmentSheet } from './AddSegmentSheet';
 import { GateSheet } from './GateSheet';
 import { EasementSheet, LotLineSheet } from './lotLineSheets';
 import { MenuSheet } from './MenuSheet';
-import { AddSegmentSheet, SegmentListSheet } from './segmentListSheets';
+import { SegmentListSheet } from './SegmentListSheet';
 import { SegmentSheet } from './SegmentSheet';
 import { HeightSheet, OffsetSheet, SettingsSheet } from './settingsSheets';
 import { FrontYardSheet, LotSizeSheet, SiteSheet } from './siteSheets';
@@ -17,7 +18,6 @@ const PARAMETERLESS_SHEETS = {
   menu: MenuSheet,
   settings: SettingsSheet,
   height: HeightSheet,
-  segments: SegmentListSheet,
   addSegment: AddSegmentSheet,
   offset: OffsetSheet,
   site: SiteSheet,
@@ -39,6 +39,8 @@ export function SheetHost({ editor }: EditorProps): ReactNode {
       return <LotLineSheet editor={editor} lotLineIndex={sheet.lotLineIndex} />;
     case 'easement':
       return <EasementSheet editor={editor} lotLineIndex={sheet.lotLineIndex} />;
+    case 'segments':
+      return <SegmentListSheet editor={editor} segmentId={sheet.segmentId} />;
     case 'segment': {
       const segment = findSegment(plan, sheet.segmentId);
       return (

@@ -18,7 +18,7 @@ import { isBuilding } from '@/lib/site/structures';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
 import { buildFenceGeometry } from '../fenceGeometry';
-import { type LabelObstacles, placeLabels } from '../labels';
+import { createLabelPlacer, type LabelObstacles, type LabelPlacer } from '../labels';
 import type { CanvasPoint } from '../paths';
 import { createToCanvas } from '../viewport';
 import {
@@ -38,6 +38,9 @@ type LabelOptions = {
   fontScale: number;
   selectedSegmentIds?: readonly string[];
   failingSegmentIds?: readonly string[];
+  checkedSegmentIds?: readonly string[];
+  /** Parts of `bounds` that labels must not cover. */
+  reservedBoxes?: readonly Bounds[];
   hasLotLineLabels?: boolean;
   hasSegmentLetters?: boolean;
 };
@@ -45,7 +48,7 @@ type LabelOptions = {
 /** `line` is the part of `segment` inside the bounds, in canvas space. */
 type VisibleSegment = { segment: PlanSegment; line: Segment; length: number };
 
-const MIN_LABELED_LENGTH = 18;
+const MIN_LABELED_LENGTH = 8;
 const MAX_LENGTH_LABEL_COUNT = 24;
 const POST_BOX_SIZE = 18;
 const LENGTH_GAP = 13;
@@ -73,6 +76,7 @@ function listVisibleSegments(plan: Plan, { scale, bounds }: LabelOptions): Visib
 function getLengthKind(segment: PlanSegment, options: LabelOptions): LabelKind {
   if (options.failingSegmentIds?.includes(segment.id)) return 'failingLength';
   if (options.selectedSegmentIds?.includes(segment.id)) return 'selectedLength';
+  if (options.checkedSegmentIds?.includes(segment.id)) return 'checkedLength';
   return segment.isExisting ? 'existingLength' : 'length';
 }
 
@@ -115,12 +119,11 @@ function listSiteEdges({ lot, structures }: Site, scale: number): Segment[] {
 
 /** Omits each request that has no free position. */
 function placeRequests(
+  placeLabels: LabelPlacer,
   requests: CanvasLabelRequest[],
   obstacles: LabelObstacles,
-  bounds: Bounds,
 ): CanvasLabel[] {
-  if (requests.length === 0) return [];
-  return placeLabels(requests, obstacles, bounds).flatMap((center, index) => {
+  return placeLabels(requests, obstacles).flatMap((center, index) => {
     const { candidates, ...content } = requests[index];
     return center ? [{ ...content, x: center.x, y: center.y }] : [];
   });
@@ -129,7 +132,7 @@ function placeRequests(
 /** Places the lengths, then the site's labels. No label covers the fence or another label. */
 export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel[] {
   const { plan } = job;
-  const { scale, bounds } = options;
+  const { scale, bounds, reservedBoxes = [] } = options;
   const visibleSegments = listVisibleSegments(plan, options);
   const selectedIds = new Set(options.selectedSegmentIds);
   const isSelected = ({ segment }: VisibleSegment): boolean => selectedIds.has(segment.id);
@@ -140,18 +143,18 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
       .sort((a, b) => b.length - a.length),
   ].slice(0, MAX_LENGTH_LABEL_COUNT);
 
-  const boxes = listFenceBoxes(plan, labeledSegments, scale);
+  const boxes = [...reservedBoxes, ...listFenceBoxes(plan, labeledSegments, scale)];
   const lines = visibleSegments.map(({ line }) => line);
+  const placeLabels = createLabelPlacer(bounds);
   const lengthLabels = placeRequests(
+    placeLabels,
     labeledSegments.map((visible) => requestLengthLabel(plan, visible, options)),
     { boxes, lines },
-    bounds,
   );
-  const lengthBoxes = lengthLabels.map((label) => createBox(label, label.width, label.height));
   const siteLabels = placeRequests(
+    placeLabels,
     [...listLotLineLabels(job, options), ...listSiteCaptions(job, options)],
-    { boxes: [...boxes, ...lengthBoxes], lines: [...lines, ...listSiteEdges(plan.site, scale)] },
-    bounds,
+    { boxes: [], lines: listSiteEdges(plan.site, scale) },
   );
   return [...lengthLabels, ...siteLabels];
 }

@@ -1,4 +1,4 @@
-import { translatePoint } from '@/lib/geometry/point';
+import { addPoints, translatePoint } from '@/lib/geometry/point';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 
 import { type LabelRequest, measureText } from '../labels';
@@ -12,6 +12,7 @@ export const LABEL_METRICS = {
   length: PILL,
   selectedLength: PILL,
   failingLength: PILL,
+  checkedLength: PILL,
   existingLength: PILL,
   lotLine: PILL,
   question: PILL,
@@ -23,7 +24,7 @@ export const LABEL_METRICS = {
 export type LabelKind = keyof typeof LABEL_METRICS;
 
 /** `segmentId` or `lotLineIndex` names what a tap on the label edits. */
-type LabelContent = Size & {
+export type LabelContent = Size & {
   id: string;
   kind: LabelKind;
   text: string;
@@ -73,8 +74,11 @@ const CANDIDATE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 /** Positions beside the canvas-space `line`, from its middle outward. A gap's sign picks the side. */
 export function listCandidatesAlong(line: Segment, size: Size, gaps: number[]): CanvasPoint[] {
   const normal = getLeftNormal(line);
-  return CANDIDATE_FRACTIONS.flatMap((fraction) => {
+  const offsets = gaps.map((gap) => offsetBox({ x: 0, y: 0 }, normal, size, gap));
+  const candidates: CanvasPoint[] = [];
+  for (const fraction of CANDIDATE_FRACTIONS) {
     const anchor = getPointAtFraction(line, fraction);
-    return gaps.map((gap) => offsetBox(anchor, normal, size, gap));
-  });
+    for (const offset of offsets) candidates.push(addPoints(anchor, offset));
+  }
+  return candidates;
 }

@@ -1,8 +1,9 @@
 import { getBounds } from '@/lib/geometry/bounds';
-import { type Point, translatePoint } from '@/lib/geometry/point';
+import { addPoints, type Point, subtractPoints, translatePoint } from '@/lib/geometry/point';
+import { getClosestPoint, getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/jobs/schema';
-import { getFrontHeightLimit } from '@/lib/rules/limits';
-import type { LotLineRole } from '@/lib/site/schema';
+import { getFrontHeightLimit, listLimits } from '@/lib/rules/limits';
+import type { LotLineRole, Site } from '@/lib/site/schema';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
 
@@ -11,6 +12,7 @@ import { createToCanvas } from '../viewport';
 import {
   alignLabel,
   type CanvasLabelRequest,
+  type LabelContent,
   type LabelKind,
   measureLabel,
   offsetBox,
@@ -26,20 +28,23 @@ export const ROLE_NAMES: Record<LotLineRole, string> = {
   unknown: 'Street?',
 };
 
-const UP = { x: 0, y: 1 };
 /** Room for a fence along each side of the yard. */
 const FRONT_YARD_CAPTION_MARGIN = 16;
 /** A structure narrower than this share of its name is not labeled. */
 const MIN_STRUCTURE_WIDTH_RATIO = 0.4;
-const ROW_OFFSETS = [0, 1, -1];
+const YARD_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.15, 0.85];
 const OUTER_GAPS = [6, 13, 38];
 const INNER_GAPS = [14, 40];
+
+function describeLimit(limitFt: number): string {
+  return limitFt === 0 ? 'No fence' : `Up to ${formatFeet(limitFt)}`;
+}
 
 /** The caption of the front yard `area`; only its limit if the whole caption is too wide. */
 function describeFrontYard(job: Job, area: Point[], { scale, fontScale }: Options): string {
   const limitFt = getFrontHeightLimit(job);
   if (limitFt === null) return 'Front yard';
-  const limitText = limitFt === 0 ? 'No fence' : `Up to ${formatFeet(limitFt)}`;
+  const limitText = describeLimit(limitFt);
   const caption = `Front yard · ${limitText.toLowerCase()}`;
   const { minX, maxX } = getBounds(area);
   const { width } = measureLabel('', 'zone', caption, fontScale);
@@ -82,51 +87,84 @@ export function listLotLineLabels(job: Job, options: Options): CanvasLabelReques
     });
 }
 
-/** The names of structures, yards, easements and streets. */
+/** A request centered on `anchor`, which is in feet, or else moved down by one of `offsets`. */
+function requestNear(
+  content: LabelContent,
+  anchor: Point,
+  offsets: number[],
+  scale: number,
+): CanvasLabelRequest {
+  const { x, y } = createToCanvas(scale)(anchor);
+  return { ...content, candidates: [0, ...offsets].map((offset) => ({ x, y: y + offset })) };
+}
+
+function listFrontYardCaptions(job: Job, options: Options): CanvasLabelRequest[] {
+  return computeYardZones(job.plan.site).frontYards.map(({ area, labelPoint }, index) => {
+    const text = describeFrontYard(job, area, options);
+    const content = measureLabel(`front-yard-${index}`, 'zone', text, options.fontScale);
+    return requestNear(content, labelPoint, [content.height, -content.height], options.scale);
+  });
+}
+
+/** The height limit of each street-side yard, on the yard's center line. */
+function listStreetSideCaptions(job: Job, { scale, fontScale }: Options): CanvasLabelRequest[] {
+  const limitsFt = listLimits(job, 'height_street_side', 'street_side').flatMap(
+    ({ value }) => value ?? [],
+  );
+  if (limitsFt.length === 0) return [];
+  const text = describeLimit(Math.min(...limitsFt));
+  return computeYardZones(job.plan.site).streetSideYards.flatMap((yard, index) => {
+    const content = measureLabel(`street-side-${index}`, 'zone', text, fontScale);
+    if (yard.area.length === 0 || yard.depthFt * scale < content.height) return [];
+    const line = { start: yard.line[0], end: yard.line[yard.line.length - 1] };
+    const offset = subtractPoints(yard.labelPoint, getClosestPoint(line, yard.labelPoint));
+    const candidates = YARD_FRACTIONS.map((fraction) =>
+      createToCanvas(scale)(addPoints(getPointAtFraction(line, fraction), offset)),
+    );
+    return { ...alignLabel(content, getLeftNormal(line)), candidates };
+  });
+}
+
+/** A name goes inside its structure, or else just above or below it. */
+function listStructureCaptions(site: Site, { scale, fontScale }: Options): CanvasLabelRequest[] {
+  return buildSiteGeometry(site).structures.flatMap(({ structure, name, labelPoint }) => {
+    const content = measureLabel(structure.id, 'note', name, fontScale);
+    const { width, height } = content;
+    const { minX, minY, maxX, maxY } = getBounds(structure.ring);
+    if ((maxX - minX) * scale < width * MIN_STRUCTURE_WIDTH_RATIO) return [];
+    const aboveOffset = (labelPoint.y - maxY) * scale - height * 0.7;
+    const belowOffset = (labelPoint.y - minY) * scale + height * 0.7;
+    return requestNear(content, labelPoint, [height, -height, aboveOffset, belowOffset], scale);
+  });
+}
+
+function listEasementCaptions(site: Site, { scale, fontScale }: Options): CanvasLabelRequest[] {
+  const { easements, lotLines } = buildSiteGeometry(site);
+  return easements.map(({ easement, labelPoint }) => {
+    const { index, outwardNormal } = lotLines[easement.lotLineIndex];
+    const text = `${formatFeet(easement.widthFt)} easement`;
+    const content = measureLabel(`easement-${index}`, 'note', text, fontScale);
+    return requestNear(alignLabel(content, outwardNormal), labelPoint, [], scale);
+  });
+}
+
+function listStreetNames(site: Site, options: Options): CanvasLabelRequest[] {
+  return buildSiteGeometry(site).lotLines.flatMap((geometry) => {
+    const { role, streetName } = geometry.lotLine;
+    if (role === 'side_rear' || role === 'unknown') return [];
+    const name = role === 'alley' ? 'Alley' : (streetName ?? 'Street');
+    return requestOutsideLabel(geometry, 'street', name.toUpperCase(), options);
+  });
+}
+
+/** The names of yards, structures, easements and streets. */
 export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest[] {
   const { site } = job.plan;
-  const { lotLines, easements, structures } = buildSiteGeometry(site);
-  const requestAt = (
-    id: string,
-    kind: LabelKind,
-    text: string,
-    at: Point,
-    lineNormal = UP,
-  ): CanvasLabelRequest => {
-    const content = alignLabel(measureLabel(id, kind, text, options.fontScale), lineNormal);
-    const { x, y } = createToCanvas(options.scale)(at);
-    return {
-      ...content,
-      candidates: ROW_OFFSETS.map((row) => ({ x, y: y + row * content.height })),
-    };
-  };
-
-  const requests = computeYardZones(site).frontYards.map((yard, index) =>
-    requestAt(
-      `front-yard-${index}`,
-      'zone',
-      describeFrontYard(job, yard.area, options),
-      yard.labelPoint,
-    ),
-  );
-  for (const { structure, name, labelPoint } of structures) {
-    const request = requestAt(structure.id, 'note', name, labelPoint);
-    const { minX, maxX } = getBounds(structure.ring);
-    if ((maxX - minX) * options.scale >= request.width * MIN_STRUCTURE_WIDTH_RATIO)
-      requests.push(request);
-  }
-  for (const { easement, labelPoint } of easements) {
-    const text = `${formatFeet(easement.widthFt)} easement`;
-    const { index, outwardNormal } = lotLines[easement.lotLineIndex];
-    const request = requestAt(`easement-${index}`, 'note', text, labelPoint, outwardNormal);
-    // Another row would be outside the strip.
-    requests.push({ ...request, candidates: request.candidates.slice(0, 1) });
-  }
-  for (const geometry of lotLines) {
-    const { role, streetName } = geometry.lotLine;
-    if (options.hasLotLineLabels || role === 'side_rear' || role === 'unknown') continue;
-    const name = role === 'alley' ? 'Alley' : (streetName ?? 'Street');
-    requests.push(requestOutsideLabel(geometry, 'street', name.toUpperCase(), options));
-  }
-  return requests;
+  return [
+    ...listFrontYardCaptions(job, options),
+    ...listStructureCaptions(site, options),
+    ...listEasementCaptions(site, options),
+    ...listStreetSideCaptions(job, options),
+    ...(options.hasLotLineLabels ? [] : listStreetNames(site, options)),
+  ];
 }

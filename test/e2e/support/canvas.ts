@@ -10,7 +10,7 @@ const LONG_PRESS_MS = 900;
 /** Waits until the canvas is at rest, then reads its projection from the drawing and the scale bar. */
 export async function getCanvasProjection(page: Page) {
   const handle = await page.waitForFunction(() => {
-    const [svg, bar, length] = ['fence-drawing', 'scale-bar', 'scale-length'].map((testId) =>
+    const [svg, bar, length] = ['site-drawing', 'scale-bar', 'scale-length'].map((testId) =>
       document.querySelector<HTMLElement>(`[data-testid="${testId}"]`),
     );
     if (!svg || !bar || !length) return null;

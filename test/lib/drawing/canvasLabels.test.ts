@@ -4,11 +4,19 @@ import { findLabelAt, layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
 import { createBox, doBoundsOverlap } from '@/lib/geometry/bounds';
 import { createCoveredJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createLot, createPlan, createSite } from '@/test/fixtures/plans';
+import {
+  createBackYardPlan,
+  createLot,
+  createPlan,
+  createRectangle,
+  createSite,
+} from '@/test/fixtures/plans';
 
-function layOutLabels(plan, viewport = { centerX: 30, centerY: 60, scale: 3.3 }) {
+const FITTED_VIEWPORT = { centerX: 30, centerY: 60, scale: 3.3 };
+
+function layOutLabels(plan, viewport = FITTED_VIEWPORT, reservedBoxes = []) {
   const bounds = getCanvasBounds(viewport, { width: 390, height: 500 });
-  const options = { scale: viewport.scale, bounds, fontScale: 1 };
+  const options = { scale: viewport.scale, bounds, fontScale: 1, reservedBoxes };
   return layOutCanvasLabels(createCoveredJob({ plan }), options);
 }
 
@@ -45,6 +53,23 @@ test('the name of a side street is vertical', () => {
   const labels = layOutLabels(createBackYardPlan({ site: createSite({ lot }) }));
 
   expect(labels.find((label) => label.text === 'EXAMPLE AVE')).toMatchObject({ isVertical: true });
+});
+
+test('a structure that is narrower than its name is labeled outside', () => {
+  const structures = [{ id: 'garage', kind: 'garage', ring: createRectangle(20, 80, 32, 100) }];
+
+  const labels = layOutLabels(createBackYardPlan({ site: createSite({ structures }) }));
+
+  expect(listTexts(labels)).toContain('Garage');
+});
+
+test('a street name moves off a reserved box', () => {
+  const reservedBox = { minX: 0, minY: 0, maxX: 96, maxY: 50 };
+
+  const labels = layOutLabels(createBackYardPlan(), FITTED_VIEWPORT, [reservedBox]);
+
+  const { x, width } = labels.find(({ kind }) => kind === 'street');
+  expect(x - width / 2).toBeGreaterThanOrEqual(reservedBox.maxX);
 });
 
 test('a length has a touch target 44 points high', () => {

@@ -1,15 +1,27 @@
 import { buildFenceGeometry, getPlanBounds } from '@/lib/drawing/fenceGeometry';
 import { formatPath, formatSegmentsPath } from '@/lib/drawing/paths';
+import { findSwingObstacle } from '@/lib/drawing/gateSwing';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { EMPTY_PLAN } from '@/lib/plan/schema';
-import { createGate, createLot, createSite } from '@/test/fixtures/plans';
+import { createGate, createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 import { formatPoints, parsePlan, parsePoints } from '@/test/lib/plan/support';
 
 describe('fence geometry', () => {
   const buildGate = (overrides) =>
     buildFenceGeometry(parsePlan('0,0 30,0', { gates: [createGate(overrides)] }))[0].gates[0];
+
+  test.each([
+    ['left', 'garage'],
+    ['right', undefined],
+  ])('a gate that swings %s beside a garage hits: %s', (swingSide, expectedKind) => {
+    const structures = [{ id: 'garage', kind: 'garage', ring: createRectangle(0, 2, 20, 22) }];
+
+    const obstacle = findSwingObstacle(createSite({ structures }), buildGate({ swingSide }).arcs);
+
+    expect(obstacle?.kind).toBe(expectedKind);
+  });
 
   test('line posts divide each span evenly', () => {
     const [{ linePosts }] = buildFenceGeometry(parsePlan('0,0 30,0', { gates: [createGate()] }));
@@ -96,6 +108,14 @@ describe('thumbnail', () => {
 
   test('centers the fence with y upward', () => {
     expect(listFenceShapes()).toMatchObject([{ d: 'M27.5 80L72.5 80M72.5 80L72.5 20' }]);
+  });
+
+  test('draws a gate as a leaf between two spans', () => {
+    const gatedPlan = parsePlan('0,0 30,0', { gates: [createGate()] });
+
+    const [{ d }] = drawPlanThumbnail(gatedPlan, { width: 100, height: 100, palette }).shapes;
+
+    expect(d.match(/M/g)).toHaveLength(3);
   });
 
   test('colors only the highlighted segments', () => {

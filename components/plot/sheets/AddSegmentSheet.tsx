@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { addSegment } from '@/lib/plan/directions';
+
+import { applyEdit, fitToPlan, openSheet } from '../editor/commands';
+import { getActivePost } from '../editor/selection';
+import type { EditorProps } from '../editor/store';
+import { DirectionChoice } from './DirectionChoice';
+import { LengthField, lengthSchema } from './LengthField';
+
+const formSchema = z.object({ lengthFt: lengthSchema });
+
+const START_OPTIONS = [
+  { label: 'The last post', value: true },
+  { label: 'A new run', value: false },
+];
+
+export function AddSegmentSheet({ editor }: EditorProps): ReactElement {
+  const { plan } = editor.job;
+  const lastPost = getActivePost(plan, 'post', null);
+  const [isContinuing, setIsContinuing] = useState(true);
+  const [bearingDeg, setBearingDeg] = useState(0);
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { lengthFt: '' },
+  });
+  const returnToList = (): void => openSheet(editor, { kind: 'segments' });
+  const submitForm = handleSubmit(({ lengthFt }) => {
+    const fromPostId = isContinuing && lastPost ? lastPost.id : null;
+    const result = addSegment(plan, fromPostId, { lengthFt, bearingDeg });
+    if (!applyEdit(editor, result, (message) => setError('lengthFt', { message }))) return;
+    fitToPlan(editor, result);
+    returnToList();
+  });
+  return (
+    <Sheet title="New segment" onClose={returnToList}>
+      <LengthField control={control} name="lengthFt" label="Length" />
+      <DirectionChoice value={bearingDeg} onChange={setBearingDeg} />
+      {lastPost && (
+        <ChoiceGroup
+          label="Start from"
+          options={START_OPTIONS}
+          value={isContinuing}
+          onChange={setIsContinuing}
+        />
+      )}
+      <Button label="Add segment" onPress={submitForm} />
+    </Sheet>
+  );
+}

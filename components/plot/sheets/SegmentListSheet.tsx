@@ -1,0 +1,87 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { getPointAtFraction } from '@/lib/geometry/segment';
+import { describeBearing, getSegmentBearing } from '@/lib/plan/directions';
+import { proposeGate } from '@/lib/plan/gates';
+import { listGateSummaries } from '@/lib/plan/gateSummaries';
+import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { formatFeet, formatLength } from '@/lib/text/format';
+
+import { closeSheet, openSheet } from '../editor/commands';
+import type { EditorProps } from '../editor/store';
+import { PagedList } from './PagedList';
+import { getSegmentTitle } from './SegmentSheet';
+
+function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment }): ReactElement {
+  const title = getSegmentTitle(segment);
+  const openNewGate = (): void => {
+    const gate = proposeGate(editor.job.plan, segment, getPointAtFraction(segment, 0.5));
+    openSheet(editor, { kind: 'gate', gate });
+  };
+  const direction = describeBearing(getSegmentBearing(segment));
+  return (
+    <Row gap="sm">
+      <Column isFlexible>
+        <ListRow
+          title={title}
+          detail={`${formatLength(segment.lengthFt)} · ${direction} · ${formatFeet(segment.heightFt)} high`}
+          onPress={() =>
+            openSheet(editor, { kind: 'segment', segmentId: segment.id, isFromList: true })
+          }
+        />
+      </Column>
+      <IconButton
+        icon={DoorOpen}
+        color="primary"
+        accessibilityLabel={`Add a gate to ${title}`}
+        onPress={openNewGate}
+      />
+    </Row>
+  );
+}
+
+/** The list opens on the page that has `segmentId`. */
+type Props = EditorProps & { segmentId?: string };
+
+/** Everything on the canvas as a list, so that a fence can be drawn without touching the plan. */
+export function SegmentListSheet({ editor, segmentId }: Props): ReactElement {
+  const { plan } = editor.job;
+  const segments = listSegments(plan);
+  const segmentIndex = segments.findIndex(({ id }) => id === segmentId);
+  const segmentRows = segments.map((segment) => (
+    <SegmentRow key={segment.id} editor={editor} segment={segment} />
+  ));
+  const gateRows = listGateSummaries(plan).map(({ gate, label, segment, swingText }) => (
+    <ListRow
+      key={gate.id}
+      title={`Gate ${label}`}
+      detail={`${formatFeet(gate.widthFt)} ${gate.kind} on segment ${segment.label}, ${swingText}`}
+      onPress={() => openSheet(editor, { kind: 'gate', gate })}
+    />
+  ));
+  return (
+    <Sheet title="Segments and gates" onClose={() => closeSheet(editor)}>
+      {segments.length === 0 ? (
+        <Text color="textMuted">No fence yet. Add each side by its length and direction.</Text>
+      ) : (
+        <PagedList
+          rows={[...segmentRows, ...gateRows]}
+          initialRowIndex={Math.max(0, segmentIndex)}
+        />
+      )}
+      <Button
+        label="Add a segment"
+        icon={Plus}
+        onPress={() => openSheet(editor, { kind: 'addSegment' })}
+      />
+    </Sheet>
+  );
+}
