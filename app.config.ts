@@ -21,6 +21,16 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
+/** Without an address the app would crash at launch, and a release refuses cleartext HTTP. */
+function validateReleaseEnvironment(): void {
+  const profile = process.env.EAS_BUILD_PROFILE ?? 'development';
+  if (profile !== 'development' && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL for build profile "${profile}".`);
+  }
+}
+
+validateReleaseEnvironment();
+
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_API_KEY;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
@@ -33,7 +43,12 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    // AsyncStorage opts out of backups by default, so a restored or new iPhone would have no jobs.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -44,7 +59,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -4,19 +4,24 @@ import { EXPO_OFFLINE_ENVIRONMENT } from '@/dev/environment';
 import { getCity } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';
 
-const output = execFileSync(
-  'node_modules/.bin/expo',
-  ['config', '--type', 'introspect', '--json'],
-  {
-    env: {
-      ...process.env,
-      ...EXPO_OFFLINE_ENVIRONMENT,
-      GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
-      GOOGLE_MAPS_ANDROID_API_KEY: '',
+function introspectConfig(environment) {
+  const output = execFileSync(
+    'node_modules/.bin/expo',
+    ['config', '--type', 'introspect', '--json'],
+    {
+      env: { ...process.env, ...EXPO_OFFLINE_ENVIRONMENT, ...environment },
+      stdio: 'pipe',
     },
-  },
-);
-const config = JSON.parse(output.toString());
+  );
+  return JSON.parse(output.toString());
+}
+
+const config = introspectConfig({
+  EAS_BUILD_PROFILE: 'production',
+  EXPO_PUBLIC_API_URL: 'https://api.example.org',
+  GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
+  GOOGLE_MAPS_ANDROID_API_KEY: '',
+});
 const { ios, android } = config._internal.modResults;
 
 test('iOS asks only for the camera, photos and foreground location, each with its own explanation', () => {
@@ -50,6 +55,21 @@ test('Android asks for no microphone and no background location', () => {
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('saved jobs are included in the phone’s backup', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('true');
+});
+
+test('the router’s sitemap screen is disabled', () => {
+  expect(config.extra.router.sitemap).toBe(false);
+});
+
+test('a release build without an HTTPS API address fails', () => {
+  const environment = { EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_API_URL: '' };
+
+  expect(() => introspectConfig(environment)).toThrow();
 });
 
 test('a map key from the environment reaches only its own platform', () => {
