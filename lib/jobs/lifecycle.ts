@@ -3,7 +3,7 @@ import type { FileService } from '@/lib/services/types';
 import { createJob, getJobDirectory, getJobTitle, JOBS_DIRECTORY } from './job';
 import type { Job } from './schema';
 import { listJobIds, readJob, RECENT_JOB_COUNT, removeJob } from './storage';
-import { mutateJobs, saveJob, useJobStore } from './store';
+import { getJob, mutateJobs, saveJob, useJobStore } from './store';
 
 const LOAD_BATCH_SIZE = 50;
 
@@ -43,7 +43,8 @@ export async function deleteOrphanedFiles(files: FileService): Promise<void> {
   const directoryNames = await files.listNames(JOBS_DIRECTORY);
   const jobIds = new Set(await listJobIds());
   for (const name of directoryNames) {
-    if (!jobIds.has(name)) await files.deleteDirectory(getJobDirectory(name));
+    // A job whose first write is pending or has failed exists only in memory.
+    if (!jobIds.has(name) && !getJob(name)) await files.deleteDirectory(getJobDirectory(name));
   }
 }
 

@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import * as DocumentPicker from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -7,10 +7,10 @@ import * as Location from 'expo-location';
 import * as Network from 'expo-network';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { files } from '@/lib/services/device/files';
-import { getCurrentAddress } from '@/lib/services/device/location';
+import { getCurrentAddress, LOCATION_TIMEOUT_MS } from '@/lib/services/device/location';
 import { subscribeToNetwork } from '@/lib/services/device/network';
 import { PdfViewer } from '@/lib/services/device/PdfViewer';
 import { pickers } from '@/lib/services/device/pickers';
@@ -47,6 +47,15 @@ describe('files', () => {
     await files.writeBytes('jobs/a/photo.jpg', BYTES);
 
     expect(await files.readBytes('jobs/a/photo.jpg')).toEqual(BYTES);
+  });
+
+  test('a failed write leaves no partial file', async () => {
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+      throw new Error('No space left on device');
+    });
+
+    await expect(files.writeBytes('jobs/a/page.pdf', BYTES)).rejects.toThrow('No space');
+    expect(files.hasFile('jobs/a/page.pdf')).toBe(false);
   });
 
   test('a copied directory outlives its source', async () => {
@@ -147,6 +156,16 @@ describe('pickers', () => {
     expect(context.resize).toHaveBeenCalledWith({ width: 960, height: 1280 });
   });
 
+  test('a photo that cannot be decoded is not left in the cache', async () => {
+    const file = createCacheFile('damaged.heic');
+    mockResult(ImagePicker.launchImageLibraryAsync, { assets: [file] });
+    const renderAsync = () => Promise.reject(new Error('Could not load the image'));
+    (ImageManipulator.manipulate as jest.Mock).mockReturnValue({ renderAsync });
+
+    await expect(pickers.pickPhotos('library', 5)).rejects.toThrow('Could not load');
+    expect(file.exists).toBe(false);
+  });
+
   test('cancelling the document picker gives null', async () => {
     mockResult(DocumentPicker.getDocumentAsync, { canceled: true, assets: null });
 
@@ -187,6 +206,24 @@ describe('location', () => {
     expect(await getCurrentAddress()).toEqual({ status: 'unavailable' });
   });
 
+  test('an approximate position gives no address', async () => {
+    mockResult(Location.getCurrentPositionAsync, { coords: { accuracy: 2000 } });
+    mockResult(Location.reverseGeocodeAsync, [{ street: 'Sample St' }]);
+
+    expect(await getCurrentAddress()).toEqual({ status: 'unavailable' });
+  });
+
+  test('a position request that never settles times out', async () => {
+    jest.useFakeTimers();
+    jest.mocked(Location.getCurrentPositionAsync).mockReturnValue(new Promise(() => {}));
+    const result = getCurrentAddress();
+
+    await jest.advanceTimersByTimeAsync(LOCATION_TIMEOUT_MS);
+    jest.useRealTimers();
+
+    expect(await result).toEqual({ status: 'unavailable' });
+  });
+
   test('disabled location services are unavailable', async () => {
     jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Disabled'));
 
@@ -203,10 +240,26 @@ test('a shared PDF has its file URI and type', async () => {
   });
 });
 
-test('the network listener receives the initial state', async () => {
-  mockResult(Network.getNetworkStateAsync, { isConnected: false });
+describe('network', () => {
+  test.each([
+    ['NONE', false],
+    ['UNKNOWN', true],
+  ])('an initial connection of type %s gives isOnline %p', async (type, expected) => {
+    mockResult(Network.getNetworkStateAsync, { type, isConnected: false });
 
-  expect(await new Promise(subscribeToNetwork)).toBe(false);
+    expect(await new Promise(subscribeToNetwork)).toBe(expected);
+  });
+
+  test('the state is read again when the app returns to the foreground', async () => {
+    const listener = jest.fn();
+    mockResult(Network.getNetworkStateAsync, { type: 'NONE' });
+    subscribeToNetwork(listener);
+    mockResult(Network.getNetworkStateAsync, { type: 'WIFI' });
+
+    jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+    await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
+  });
 });
 
 test('the PDF viewer passes its file and mode to the native view', () => {

@@ -14,7 +14,13 @@ export const files: FileService = {
   async writeBytes(path, bytes) {
     const file = getFile(path);
     file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
+    try {
+      file.write(bytes);
+    } catch (error) {
+      // With storage full, `hasFile` must not report the partial file.
+      file.delete();
+      throw error;
+    }
   },
 
   async deleteFile(path) {

@@ -2,22 +2,36 @@ import * as Location from 'expo-location';
 
 import type { LocationResult } from '../types';
 
+/** Neither expo-location's position request nor its geocoder takes a timeout. */
+export const LOCATION_TIMEOUT_MS = 20_000;
+
+/** An approximate-location grant is off by kilometers, and would give another street's address. */
+const MAX_ERROR_RADIUS_METERS = 200;
+
+const UNAVAILABLE: LocationResult = { status: 'unavailable' };
+
 function joinParts(parts: (string | null)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
+}
+
+async function geocodeCurrentPosition(): Promise<LocationResult> {
+  const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+  if ((coords.accuracy ?? 0) > MAX_ERROR_RADIUS_METERS) return UNAVAILABLE;
+  const [match] = await Location.reverseGeocodeAsync(coords);
+  if (!match?.street) return UNAVAILABLE;
+  const streetLine = joinParts([match.streetNumber, match.street], ' ');
+  const regionLine = joinParts([match.region, match.postalCode], ' ');
+  return { status: 'found', address: joinParts([streetLine, match.city, regionLine], ', ') };
 }
 
 export async function getCurrentAddress(): Promise<LocationResult> {
   const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return { status: 'denied', canAskAgain };
-  try {
-    const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
-    const [match] = await Location.reverseGeocodeAsync(coords);
-    if (!match?.street) return { status: 'unavailable' };
-    const streetLine = joinParts([match.streetNumber, match.street], ' ');
-    const regionLine = joinParts([match.region, match.postalCode], ' ');
-    return { status: 'found', address: joinParts([streetLine, match.city, regionLine], ', ') };
-  } catch {
-    // Location services are off, there is no fix, or the system geocoder is absent or offline.
-    return { status: 'unavailable' };
-  }
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(UNAVAILABLE), LOCATION_TIMEOUT_MS);
+    void geocodeCurrentPosition()
+      // Rejects when location is off, there is no fix, or the system geocoder is absent or offline.
+      .then(resolve, () => resolve(UNAVAILABLE))
+      .finally(() => clearTimeout(timer));
+  });
 }

@@ -17,8 +17,20 @@ async function encodePhoto(uri: string): Promise<Uint8Array> {
     compress: PHOTO_JPEG_QUALITY,
   });
   for (const nativeObject of [original, downscaled, context]) nativeObject.release();
-  new File(uri).delete();
   return consumeTemporaryFile(result.uri);
+}
+
+/** Encodes `assets`, then deletes the picker's cached copies, which may hold a location. */
+async function consumePickedPhotos(assets: ImagePicker.ImagePickerAsset[]): Promise<Uint8Array[]> {
+  try {
+    const photos: Uint8Array[] = [];
+    // One at a time, since a decoded camera image takes tens of megabytes.
+    for (const { uri } of assets) photos.push(await encodePhoto(uri));
+    return photos;
+  } finally {
+    // For a file of unknown type, Android returns the user's original as a content: URI.
+    for (const { uri } of assets) if (uri.startsWith('file:')) new File(uri).delete();
+  }
 }
 
 export const pickers: PickerService = {
@@ -35,10 +47,7 @@ export const pickers: PickerService = {
           allowsMultipleSelection: true,
           selectionLimit: maxCount,
         }));
-    const photos: Uint8Array[] = [];
-    // One at a time, since a decoded camera image takes tens of megabytes.
-    for (const asset of result.assets ?? []) photos.push(await encodePhoto(asset.uri));
-    return { status: 'picked', photos };
+    return { status: 'picked', photos: await consumePickedPhotos(result.assets ?? []) };
   },
 
   async pickPdf() {

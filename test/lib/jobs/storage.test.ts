@@ -145,6 +145,15 @@ describe('files', () => {
     expect(files.hasFile(path)).toBe(true);
   });
 
+  test('a job that exists only in memory keeps its files', async () => {
+    const { job, files, path } = await saveJobWithFile();
+    await AsyncStorage.removeItem(`job:${job.id}`);
+
+    await deleteOrphanedFiles(files);
+
+    expect(files.hasFile(path)).toBe(true);
+  });
+
   test('an unreadable job keeps its files', async () => {
     const { job, files, path } = await saveJobWithFile();
     await AsyncStorage.setItem(`job:${job.id}`, '{');
