@@ -23,6 +23,7 @@ import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 /** Below this width, in text-scaled points, the thumbnail gives room to the text. */
 const MIN_REGULAR_WIDTH = 350;
+const MAX_INLINE_DATE_FONT_SCALE = 1.3;
 
 export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void }): ReactElement {
   const styles = useStyles();
@@ -46,11 +47,15 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
         <PlanThumbnail plan={job.plan} size={width / fontScale < MIN_REGULAR_WIDTH ? 64 : 88} />
         <Column gap="sm" isFlexible style={styles.details}>
           <Column>
-            <Row isWrapping isJustified style={styles.titleRow}>
+            <Row
+              isWrapping={fontScale > MAX_INLINE_DATE_FONT_SCALE}
+              isJustified
+              style={styles.titleRow}
+            >
               <Text variant="heading" numberOfLines={2}>
                 {title}
               </Text>
-              <Text variant="caption" color="textMuted">
+              <Text variant="caption" color="textMuted" style={styles.date}>
                 {date}
               </Text>
             </Row>
@@ -97,7 +102,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   content: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   details: { justifyContent: 'space-between', paddingVertical: 2 },
-  titleRow: { columnGap: SPACING.sm, marginRight: SPACING.xl, marginBottom: 2 },
+  date: { flexShrink: 0, paddingTop: 2 },
+  titleRow: {
+    alignItems: 'flex-start',
+    columnGap: SPACING.sm,
+    marginRight: SPACING.xl,
+    marginBottom: 2,
+  },
   chips: { flexShrink: 1 },
   menuButton: { position: 'absolute', top: 3, right: -2 },
 }));

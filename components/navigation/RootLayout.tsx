@@ -1,19 +1,29 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { ToastHost } from '@/components/ui/Toast';
 import { createQueryClient } from '@/lib/api/queryClient';
 import { useWriteStatus } from '@/lib/storage/writeQueue';
-import { createStylesHook } from '@/lib/theme/hooks';
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
 
 import { SaveFailureBanner } from './SaveFailureBanner';
 import { useStartup } from './useStartup';
+
+/** The theme's background fills each screen, and shows behind the screens during a transition. */
+function ScreenStack(): ReactElement {
+  const { background } = useColors();
+  return (
+    <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />
+    </ThemeProvider>
+  );
+}
 
 export function RootLayout(): ReactElement | null {
   const styles = useStyles();
@@ -26,18 +36,12 @@ export function RootLayout(): ReactElement | null {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar style="auto" />
-          <BottomSheetModalProvider>
-            {hasWriteFailed && <SaveFailureBanner />}
+          {hasWriteFailed && <SaveFailureBanner />}
+          <SheetProvider>
             <SafeAreaInsetsContext value={hasWriteFailed ? { ...insets, top: 0 } : insets}>
-              <Stack
-                screenOptions={{
-                  headerShown: false,
-                  freezeOnBlur: true,
-                  contentStyle: styles.root,
-                }}
-              />
+              <ScreenStack />
             </SafeAreaInsetsContext>
-          </BottomSheetModalProvider>
+          </SheetProvider>
           <ToastHost />
         </QueryClientProvider>
       </KeyboardProvider>

@@ -23,6 +23,7 @@ export function SaveFailureBanner(): ReactElement {
       style={{
         paddingTop: insets.top,
         paddingLeft: insets.left,
+        paddingRight: insets.right,
         backgroundColor: colors.failContainer,
       }}
     >

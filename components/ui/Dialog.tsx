@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
@@ -26,6 +26,7 @@ export function Dialog({
   onCancel,
 }: Props): ReactElement {
   const styles = useStyles();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
@@ -35,14 +36,19 @@ export function Dialog({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}
     >
-      <View style={styles.scrim}>
+      <View collapsable={false} onAccessibilityEscape={onCancel} style={styles.scrim}>
         <Pressable
           accessible={false}
           tabIndex={-1}
           onPress={onCancel}
           style={StyleSheet.absoluteFill}
         />
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.dialog}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>

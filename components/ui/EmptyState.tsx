@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useColors } from '@/lib/theme/hooks';
+import { useColors, useIsShort } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { Illustration } from './Illustration';
@@ -13,9 +13,10 @@ type Props = { icon: LucideIcon; title: string; message: string; children?: Reac
 
 /** An empty or error state. `children` are its actions. */
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
+  const isShort = useIsShort();
   return (
     <Column gap="lg" style={styles.container}>
-      <Illustration icon={icon} />
+      {!isShort && <Illustration icon={icon} />}
       <Column gap="sm" style={styles.content}>
         <Text role="heading" variant="title" isCentered>
           {title}

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useContext, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { BUTTON_HEIGHT, FONT_FAMILY, RADIUS, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
@@ -22,6 +23,12 @@ export type FieldProps = TextInputProps & {
   suffix?: string;
 };
 
+const NEXT_KEY_PROPS: TextInputProps = {
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+/** With `returnKeyType="next"`, the return key moves to the next field and keeps the keyboard. */
 export function Field({
   label,
   isLabelHidden,
@@ -56,6 +63,7 @@ export function Field({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          {...(inputProps.returnKeyType === 'next' && NEXT_KEY_PROPS)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -22,6 +22,8 @@ type Props = {
   /** `onPress` leaves the app. */
   isExternal?: boolean;
   isDestructive?: boolean;
+  /** Spoken by screen readers; `icon` or `trailing` shows it. */
+  isSelected?: boolean;
 };
 
 export function ListRow({
@@ -32,6 +34,7 @@ export function ListRow({
   onPress,
   isExternal,
   isDestructive,
+  isSelected,
 }: Props): ReactElement {
   const colors = useColors();
   const Arrow = isExternal ? ArrowUpRight : ChevronRight;
@@ -58,6 +61,7 @@ export function ListRow({
     <Touchable
       role={isExternal ? 'link' : 'button'}
       aria-label={typeof detail === 'string' ? `${title}, ${detail}` : title}
+      aria-selected={isSelected}
       onPress={() => onPress()}
       style={styles.row}
     >

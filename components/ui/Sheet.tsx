@@ -1,12 +1,15 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetHandle,
+  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/lib/theme/hooks';
@@ -14,18 +17,35 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { SheetContext } from './SheetContext';
-import { Row } from './Stack';
+import { useSheetRegistration } from './SheetProvider';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
+import { useScrollToFocusedField } from './useScrollToFocusedField';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 
 /** Short, because the backdrop takes touches until a closing sheet has settled. */
 const SPRING_CONFIG = { mass: 1, stiffness: 700, damping: 44, overshootClamping: true };
 
+// Screen readers stop at the library's default backdrop, background and handle. They skip these.
+
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+function SheetBackground({ style, pointerEvents }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={style} pointerEvents={pointerEvents} />;
+}
+
+function SheetHandle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
   );
 }
 
@@ -38,11 +58,20 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const topInset = insets.top + SPACING.sm;
+  const scrollViewRef = useScrollToFocusedField(topInset);
   useEffect(() => {
     const sheet = sheetRef.current;
+    // A sheet avoids only a keyboard that one of its own fields opened.
+    Keyboard.dismiss();
     sheet?.present();
-    return () => sheet?.dismiss();
+    return () => {
+      sheet?.dismiss();
+      Keyboard.dismiss();
+    };
   }, []);
+  useSheetRegistration();
+  useAnnouncement(title);
   useBackHandler(true, onClose);
 
   // onDismiss also follows an unmount, by which time the parent may have opened another sheet.
@@ -56,28 +85,37 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
       accessible={false}
       stackBehavior="push"
       animationConfigs={SPRING_CONFIG}
-      topInset={insets.top + SPACING.sm}
+      topInset={topInset}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 }}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
-        aria-modal
-        onAccessibilityEscape={onClose}
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
-        <Row isJustified style={styles.header}>
-          <Text role="heading" variant="title">
-            {title}
-          </Text>
-          <IconButton icon={X} color="textMuted" accessibilityLabel="Close" onPress={onClose} />
-        </Row>
-        <SheetContext value>{children}</SheetContext>
+        <Column
+          gap="lg"
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+          // The content outlives this component while it slides out, and must ignore a second tap.
+          onStartShouldSetResponderCapture={() => sheetRef.current === null}
+        >
+          <Row isJustified style={styles.header}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <IconButton icon={X} color="textMuted" accessibilityLabel="Close" onPress={onClose} />
+          </Row>
+          <SheetContext value>{children}</SheetContext>
+        </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
@@ -86,6 +124,6 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   background: { borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   handle: { width: 36, backgroundColor: colors.border },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  content: { paddingHorizontal: SPACING.lg },
   header: { marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
 }));

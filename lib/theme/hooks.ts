@@ -5,6 +5,9 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { TWO_PANE_MIN_WIDTH } from './tokens';
 
+/** In text-scaled points. */
+const MIN_REGULAR_HEIGHT = 660;
+
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
 }
@@ -22,4 +25,10 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
 /** Depends on the window's width alone, so opening the keyboard does not change it. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= TWO_PANE_MIN_WIDTH;
+}
+
+/** True for a phone in landscape, a very small phone, or large text. */
+export function useIsShort(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }

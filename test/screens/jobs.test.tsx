@@ -1,13 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from 'expo-router/testing-library';
-import { AppState, BackHandler } from 'react-native';
+import { act, fireEvent, render, screen } from 'expo-router/testing-library';
+import {
+  AppState,
+  BackHandler,
+  DeviceEventEmitter,
+  Keyboard,
+  ScrollView,
+  TextInput,
+} from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { Field } from '@/components/ui/Field';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { getJobFilePath } from '@/lib/jobs/job';
 import { DEFAULT_PACKET_INPUTS } from '@/lib/packet/schema';
 import * as dates from '@/lib/text/dates';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 
+import { tapPlan } from './canvas';
 import {
   advanceTime,
   enterText,
@@ -145,6 +155,50 @@ describe('full storage', () => {
   });
 });
 
+describe('sheets and the keyboard', () => {
+  beforeEach(() => renderApp({ jobs: [createGridJob({ name: 'Dog run' })] }));
+
+  test('an open sheet hides the screen behind it from screen readers', async () => {
+    const button = screen.getByRole('button', { name: 'New job' });
+
+    await pressControl('Options for Dog run');
+
+    expect(button).not.toBeVisible();
+  });
+
+  test('opening a sheet dismisses the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('Options for Dog run');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('a sheet scrolls to its focused field once the keyboard is open', async () => {
+    const scrollToInput = jest.fn();
+    jest
+      .mocked(ScrollView.prototype.getScrollResponder)
+      .mockReturnValueOnce({ scrollResponderScrollNativeHandleToKeyboard: scrollToInput });
+    await renameJob('Dog run', 'Garden');
+    const input = {};
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+
+    act(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300, screenY: 500 } }),
+    );
+
+    expect(scrollToInput).toHaveBeenCalledWith(input, expect.any(Number), true);
+  });
+});
+
+test('the Next key moves to the following field', () => {
+  render(<Field label="Name" returnKeyType="next" />);
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+
+  expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+});
+
 describe('navigation', () => {
   test('an unknown route has a screen', async () => {
     await renderApp({ url: '/no-such-route' });
@@ -167,6 +221,18 @@ describe('navigation', () => {
     await advanceTime(1000);
 
     expect(screen.queryByText('Duplicate')).toBeNull();
+  });
+
+  test('a screen under the current one does not consume the back action', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const job = createGridJob();
+    await renderApp({ url: `/jobs/${job.id}/plot`, jobs: [job] });
+    await tapPlan([10, 0]);
+    const [, clearSelection] = addListener.mock.lastCall;
+
+    await pressControl(/^Materials/);
+
+    expect(clearSelection()).toBe(false);
   });
 
   test('a render error keeps the jobs, and "Try again" shows them', async () => {
