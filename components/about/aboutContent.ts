@@ -48,7 +48,7 @@ export const ABOUT_SECTIONS: { title: string; statements: Statement[] }[] = [
         icon: MapIcon,
         title: 'Satellite imagery',
         detail:
-          'Google supplies it, and sees the area on your screen and your device’s network address. The grid sends nothing.',
+          'Google supplies it, and sees the area on your screen, your network address, and basic device and usage data. The grid sends nothing.',
       },
       {
         icon: LocateFixed,

@@ -37,14 +37,17 @@ export function AddressForm({
   children,
 }: Props): ReactElement {
   const { getCurrentAddress } = useServices();
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { address: initialAddress },
   });
   const location = useMutation({
     mutationFn: () => getCurrentAddress(),
-    onSuccess: (result) => {
-      if (result.status === 'found') setValue('address', result.address, { shouldValidate: true });
+    onMutate: () => getValues('address'),
+    onSuccess: (result, _variables, addressAtRequest) => {
+      // A slow result does not replace what the user typed in the meantime.
+      if (result.status !== 'found' || getValues('address') !== addressAtRequest) return;
+      setValue('address', result.address, { shouldValidate: true });
     },
   });
   const submitForm = handleSubmit(({ address }) => onSubmit(address));
@@ -98,7 +101,7 @@ export function AddressForm({
           tone="check"
           icon={LocateOff}
           title="Couldn’t find your address from here"
-          message="Check that location is on and that you have a signal, or type the address."
+          message="Check that precise location is on and that you have a signal, or type the address."
           isAnnounced
         />
       )}

@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Polygon, Text } from 'react-native-svg';
+import Svg, { Polygon, Rect, Text } from 'react-native-svg';
 
 import type { ParcelCandidate } from '@/lib/api/types';
+import { measureText } from '@/lib/drawing/labels';
 import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
@@ -15,33 +16,87 @@ const WIDTH = 360;
 const HEIGHT = 300;
 const MARGIN = 14;
 const MAX_TAP_DISTANCE = 10;
-const LABEL_SIZE = { width: 30, height: 13 };
+const LABEL_FONT_SIZE = 10;
+const LABEL_HEIGHT = 13;
+const LABEL_PADDING = 1.5;
 
-type CandidateShape = { candidate: ParcelCandidate; ring: Point[]; center: Point; label?: string };
+type CandidateShape = {
+  candidate: ParcelCandidate;
+  ring: Point[];
+  center: Point;
+  label: string;
+  labelWidth: number;
+};
 
-/** Fits the lots in the view. The likelier of two colliding house numbers is kept. */
+/** Fits the lots in the view. */
 function layOutCandidates(candidates: ParcelCandidate[]): CandidateShape[] {
   const origin = getNorthUpOrigin(candidates.flatMap(({ polygon }) => polygon));
   const rings = candidates.map(({ polygon }) => projectRing(origin, polygon));
   const { maxX, maxY } = getBounds(rings.flat());
   const scale = Math.min((WIDTH / 2 - MARGIN) / maxX, (HEIGHT / 2 - MARGIN) / maxY);
-  const shapes: CandidateShape[] = [];
-  candidates.forEach((candidate, index) => {
+  return candidates.map((candidate, index) => {
     const ring = rings[index].map(({ x, y }) => ({
       x: WIDTH / 2 + x * scale,
       y: HEIGHT / 2 - y * scale,
     }));
-    const center = getBoundsCenter(getBounds(ring));
-    const hasCollision = shapes.some(
-      (other) =>
-        other.label &&
-        Math.abs(other.center.x - center.x) < LABEL_SIZE.width &&
-        Math.abs(other.center.y - center.y) < LABEL_SIZE.height,
-    );
-    const houseNumber = candidate.siteAddress?.match(/^\d+/)?.[0];
-    shapes.push({ candidate, ring, center, label: hasCollision ? undefined : houseNumber });
+    const label = candidate.siteAddress?.match(/^\d+/)?.[0] ?? '';
+    const labelWidth = measureText(label, LABEL_FONT_SIZE, true) + 2 * LABEL_PADDING;
+    return { candidate, ring, center: getBoundsCenter(getBounds(ring)), label, labelWidth };
   });
-  return shapes;
+}
+
+/** Of two colliding house numbers, keeps the selected one, else the likelier. */
+function listLabeledShapes(
+  shapes: CandidateShape[],
+  selection: ParcelCandidate | null,
+): CandidateShape[] {
+  const numberedShapes = shapes.filter(({ label }) => label);
+  const labeledShapes = numberedShapes.filter(({ candidate }) => candidate === selection);
+  for (const shape of numberedShapes) {
+    const hasCollision = labeledShapes.some(
+      ({ center, labelWidth }) =>
+        Math.abs(center.x - shape.center.x) < (labelWidth + shape.labelWidth) / 2 &&
+        Math.abs(center.y - shape.center.y) < LABEL_HEIGHT,
+    );
+    if (!hasCollision) labeledShapes.push(shape);
+  }
+  return labeledShapes;
+}
+
+/** A selected label has its own background, since it can be wider than its lot. */
+function HouseNumber({
+  shape,
+  isSelected,
+}: {
+  shape: CandidateShape;
+  isSelected: boolean;
+}): ReactElement {
+  const colors = useColors();
+  const { center, label, labelWidth } = shape;
+  return (
+    <>
+      {isSelected && (
+        <Rect
+          x={center.x - labelWidth / 2}
+          y={center.y - LABEL_HEIGHT / 2}
+          width={labelWidth}
+          height={LABEL_HEIGHT}
+          rx={3}
+          fill={colors.primary}
+        />
+      )}
+      <Text
+        x={center.x}
+        y={center.y + 3.5}
+        textAnchor="middle"
+        fontFamily={FONT_FAMILY.semibold}
+        fontSize={LABEL_FONT_SIZE}
+        fill={isSelected ? colors.onPrimary : colors.text}
+      >
+        {label}
+      </Text>
+    </>
+  );
 }
 
 type Props = {
@@ -82,18 +137,12 @@ export function CandidateMap({ candidates, selection, onSelect }: Props): ReactE
               strokeLinejoin="round"
             />
           ))}
-          {shapes.map(({ candidate, center, label }) => (
-            <Text
-              key={candidate.candidateId}
-              x={center.x}
-              y={center.y + 3.5}
-              textAnchor="middle"
-              fontFamily={FONT_FAMILY.semibold}
-              fontSize={10}
-              fill={candidate === selection ? colors.onPrimary : colors.text}
-            >
-              {label}
-            </Text>
+          {listLabeledShapes(shapes, selection).map((shape) => (
+            <HouseNumber
+              key={shape.candidate.candidateId}
+              shape={shape}
+              isSelected={shape.candidate === selection}
+            />
           ))}
         </Svg>
       </View>

@@ -37,21 +37,32 @@ function RefreshRulesButton({ jobId, city }: { jobId: string; city: City }): Rea
   );
 }
 
+/** True when `outcome` would silently drop saved data, or undo the user's choice of lot. */
+function needsConfirmation(job: Job, updatedJob: Job, outcome: LookupOutcome): boolean {
+  if (job.city && !updatedJob.city) return true;
+  if (!job.parcel) return false;
+  if (!updatedJob.parcel) return true;
+  const isSameAddress = updatedJob.addressText === job.addressText;
+  return isSameAddress && updatedJob.origin !== job.origin && !outcome.isLotChosen;
+}
+
 /** Adds or changes a saved job's address, repeats its lookup, or picks another lot. */
 export function JobLookupScreen({ job }: { job: Job }): ReactElement {
   const { action } = useLocalSearchParams<{ action?: string }>();
   const [unconfirmedJob, setUnconfirmedJob] = useState<Job | null>(null);
 
-  const commitJob = (updatedJob: Job): void => {
+  const returnToPlot = (): void => {
     setUnconfirmedJob(null);
-    clearPlanHistory(job.id);
-    updateJob(job.id, () => updatedJob);
     router.dismissTo(getJobHref(job.id, 'plot'));
+  };
+  const commitJob = (updatedJob: Job): void => {
+    if (updatedJob.plan !== job.plan) clearPlanHistory(job.id);
+    updateJob(job.id, () => updatedJob);
+    returnToPlot();
   };
   const applyOutcome = (outcome: LookupOutcome): void => {
     const updatedJob = applyLookup(job, outcome);
-    const removesData = (job.parcel && !updatedJob.parcel) || (job.city && !updatedJob.city);
-    if (removesData) setUnconfirmedJob(updatedJob);
+    if (needsConfirmation(job, updatedJob, outcome)) setUnconfirmedJob(updatedJob);
     else commitJob(updatedJob);
   };
 
@@ -70,7 +81,16 @@ export function JobLookupScreen({ job }: { job: Job }): ReactElement {
           The fence you drew is always kept.
         </Text>
       </LookupFlow>
-      {unconfirmedJob && (
+      {unconfirmedJob?.parcel && (
+        <Dialog
+          title="Replace the saved lot?"
+          message="This address leads to different lot lines from the ones in your plan. Your fence would move to the new lot."
+          confirmLabel="Use the new lot"
+          onConfirm={() => commitJob(unconfirmedJob)}
+          onCancel={returnToPlot}
+        />
+      )}
+      {unconfirmedJob && !unconfirmedJob.parcel && (
         <Dialog
           title={
             unconfirmedJob.city ? 'Remove the saved lot lines?' : 'Remove the saved lot and rules?'

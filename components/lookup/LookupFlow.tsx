@@ -1,5 +1,7 @@
+import { Stack } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { navigateBack } from '@/components/navigation/routes';
 import { useBackHandler } from '@/components/ui/useBackHandler';
 import type { LookupRequest } from '@/lib/api/types';
 import type { LookupOutcome } from '@/lib/jobs/applyLookup';
@@ -28,30 +30,47 @@ export function LookupFlow({
 }: Props): ReactElement {
   const [typedAddress, setTypedAddress] = useState(initialAddress);
   const [request, setRequest] = useState(initialRequest);
-  const editAddress = (): void => setRequest(undefined);
-  useBackHandler(request !== undefined, editAddress);
-
-  if (request) {
-    return (
-      <LookupFrameContext
-        value={{ screenTitle, address: request.address, onEditAddress: editAddress }}
-      >
-        <LookupProgress
-          key={JSON.stringify(request)}
-          request={request}
-          onRequest={setRequest}
-          onComplete={onComplete}
-        />
-      </LookupFrameContext>
-    );
-  }
+  const [hasShownForm, setHasShownForm] = useState(!initialRequest);
+  const editAddress = (): void => {
+    setRequest(undefined);
+    setHasShownForm(true);
+  };
   const submitAddress = (address: string): void => {
     setTypedAddress(address);
     setRequest({ address });
   };
+  const canReturnToForm = hasShownForm && request !== undefined;
+  useBackHandler(canReturnToForm, editAddress);
+
   return (
-    <AddressForm screenTitle={screenTitle} initialAddress={typedAddress} onSubmit={submitAddress}>
-      {children}
-    </AddressForm>
+    <>
+      {/* The iOS back swipe would skip the form and discard the typed address. */}
+      <Stack.Screen options={{ gestureEnabled: !canReturnToForm }} />
+      {request ? (
+        <LookupFrameContext
+          value={{
+            screenTitle,
+            address: request.address,
+            onEditAddress: editAddress,
+            onBack: canReturnToForm ? editAddress : navigateBack,
+          }}
+        >
+          <LookupProgress
+            key={JSON.stringify(request)}
+            request={request}
+            onRequest={setRequest}
+            onComplete={onComplete}
+          />
+        </LookupFrameContext>
+      ) : (
+        <AddressForm
+          screenTitle={screenTitle}
+          initialAddress={typedAddress}
+          onSubmit={submitAddress}
+        >
+          {children}
+        </AddressForm>
+      )}
+    </>
   );
 }

@@ -43,10 +43,11 @@ export function LookupResult({
   const { onEditAddress } = useLookupFrame();
   const { status, city, parcel, matchedAddress, addressChanged } = response;
   const { address } = request;
+  const isLotChosen = Boolean(request.candidateId);
   // A lot is chosen only after the changed address has been confirmed.
-  const [isAddressConfirmed, setIsAddressConfirmed] = useState(Boolean(request.candidateId));
+  const [isAddressConfirmed, setIsAddressConfirmed] = useState(isLotChosen);
   const outcome = { addressText: city && matchedAddress ? matchedAddress : address, city, parcel };
-  const acceptResult = (): void => onComplete(outcome);
+  const acceptResult = (): void => onComplete({ ...outcome, isLotChosen });
 
   if (city && addressChanged && !isAddressConfirmed) {
     return (

@@ -9,8 +9,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextLink } from '@/components/ui/TextLink';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { useIsShort } from '@/lib/theme/hooks';
 
-type LookupFrame = { screenTitle: string; address: string; onEditAddress: () => void };
+type LookupFrame = {
+  screenTitle: string;
+  address: string;
+  onEditAddress: () => void;
+  onBack: () => void;
+};
 
 /** What every step of one lookup shows around its own content. */
 export const LookupFrameContext = createContext<LookupFrame | null>(null);
@@ -29,9 +35,9 @@ export function LookupStep({
   footer?: ReactNode;
   children: ReactNode;
 }): ReactElement {
-  const { screenTitle, address, onEditAddress } = useLookupFrame();
+  const { screenTitle, address, onEditAddress, onBack } = useLookupFrame();
   return (
-    <Screen header={<ScreenHeader title={screenTitle} onBack={onEditAddress} />} footer={footer}>
+    <Screen header={<ScreenHeader title={screenTitle} onBack={onBack} />} footer={footer}>
       <ListCard>
         <ListRow
           icon={MapPin}
@@ -50,10 +56,14 @@ type MessageProps = { icon: LucideIcon; title: string; message: string; children
 
 /** A step that explains a result. `children` are the ways to go on. */
 export function LookupMessage({ icon, title, message, children }: MessageProps): ReactElement {
+  // In a short window a footer of three buttons would cover the message, so they scroll with it.
+  const isShort = useIsShort();
   useAnnouncement(title);
   return (
-    <LookupStep footer={children}>
-      <EmptyState icon={icon} title={title} message={message} />
+    <LookupStep footer={!isShort && children}>
+      <EmptyState icon={icon} title={title} message={message}>
+        {isShort && children}
+      </EmptyState>
     </LookupStep>
   );
 }

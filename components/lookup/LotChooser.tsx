@@ -53,6 +53,7 @@ export function LotChooser({ candidates, onChoose, onSkip }: Props): ReactElemen
               icon={candidate === selection ? CircleCheck : Circle}
               title={candidate.siteAddress ?? 'No address on file'}
               trailing={null}
+              isSelected={candidate === selection}
               onPress={() => setSelection(candidate)}
             />
           ))}

@@ -33,6 +33,7 @@ export function NewJobScreen(): ReactElement {
         <ListRow
           icon={Landmark}
           title="See the covered cities"
+          detail="Where we have lot lines and rules"
           onPress={() => router.navigate({ pathname: '/sources', params: { view: 'cities' } })}
         />
       </ListCard>

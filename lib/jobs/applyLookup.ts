@@ -10,6 +10,8 @@ export type LookupOutcome = {
   addressText: string;
   city: City | null;
   parcel: Parcel | null;
+  /** The user picked `parcel` from the nearby lots. */
+  isLotChosen?: boolean;
   /** The user said that none of the nearby lots is theirs. */
   isLotRejected?: boolean;
 };

@@ -140,7 +140,7 @@ describe('a new job', () => {
   test('a rate limit shows the server message', async () => {
     await startLookup(createErrorReply(429, 'rate_limited', 'Wait a minute.'));
 
-    expect(await screen.findByText('Wait a minute.')).toBeOnTheScreen();
+    expect(await screen.findByText(/^Wait a minute\./)).toBeOnTheScreen();
   });
 
   test('a timeout offers Retry, which opens the lot', async () => {
@@ -213,6 +213,17 @@ describe('Use my location', () => {
     expect(screen.getByLabelText('Address')).toHaveDisplayValue(SAMPLE_ADDRESS);
   });
 
+  test('a slow result does not replace an address typed in the meantime', async () => {
+    let resolveLocation;
+    await requestLocation(new Promise((resolve) => (resolveLocation = resolve)));
+    await enterText('Address', '5 Other Rd');
+
+    resolveLocation({ status: 'found', address: SAMPLE_ADDRESS });
+    await advanceTime(10);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('5 Other Rd');
+  });
+
   test('a denial is explained, and the address field still works', async () => {
     await requestLocation({ status: 'denied', canAskAgain: true });
 
@@ -263,6 +274,32 @@ describe('a saved job', () => {
     await pressControl('Use 102 Sample St');
 
     expect(await readStoredJobs()).toMatchObject([{ parcel: { parcelId: 'lot-60' } }]);
+  });
+
+  test('Back from "Not my lot" leaves the screen without showing the address form', async () => {
+    const job = createCoveredJob();
+    const { fetch } = createFakeApi(CHOOSE_PARCEL_RESPONSE);
+    await renderApp({
+      url: `/jobs/${job.id}/lookup?action=choose-lot`,
+      jobs: [job],
+      services: { fetch },
+    });
+    await screen.findByText('Which lot is yours?');
+
+    await pressControl('Back');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  test('a repeated lookup asks before it replaces the saved lot', async () => {
+    const job = createCoveredJob({ addressText: SAMPLE_ADDRESS });
+    const { fetch } = createFakeApi(createLookupResponse({ parcel: createParcel(60) }));
+    await renderApp({ url: `/jobs/${job.id}/lookup`, jobs: [job], services: { fetch } });
+
+    await submitAddress();
+
+    expect(await screen.findByText('Replace the saved lot?')).toBeOnTheScreen();
+    expect(await readStoredJobs()).toEqual([job]);
   });
 
   test('refreshing the rules replaces the cached city and keeps the plan', async () => {
