@@ -14,6 +14,7 @@ import type { Plan } from '@/lib/plan/schema';
 import { isPointInLot } from '@/lib/rules/lotBoundary';
 import { getFrontFrame, listLotEdges } from '@/lib/site/lotLines';
 import type { Lot } from '@/lib/site/schema';
+import { formatLength } from '@/lib/text/format';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { roundNumber } from '@/lib/utils/numbers';
 
@@ -86,6 +87,11 @@ function getSideName(lot: Lot, { lotLine, outwardNormal }: LotLineGeometry): str
   if (frame ? lotLine.role === 'front' : -y > Math.abs(x)) return 'Front';
   if (y > Math.abs(x)) return 'Rear';
   return x < 0 ? 'Left side' : 'Right side';
+}
+
+/** "60.0 ft rear lot line". */
+export function describeLotLine(lot: Lot, lotLine: LotLineGeometry): string {
+  return `${formatLength(lotLine.lengthFt)} ${getSideName(lot, lotLine).toLowerCase()} lot line`;
 }
 
 /** The new fence's least distance to each side of the lot, negative where it is over the line. */

@@ -1,14 +1,15 @@
-import { translatePoint } from '@/lib/geometry/point';
+import { getDistance, translatePoint } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getDirection, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/plan/schema';
+import type { Site } from '@/lib/site/schema';
 import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 
 import type { ToCanvas } from '../paths';
 import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Placement } from './annotator';
-import { type Clearance, listClearances, listFenceClearances } from './clearances';
+import { type Clearance, describeLotLine, listClearances, listFenceClearances } from './clearances';
 import { type DimensionRoute, listDimensionRoutes } from './dimensionRoutes';
 import {
   addFlippedAnchors,
@@ -29,6 +30,8 @@ const MIN_DIMENSION_LENGTH = 30;
 const MAX_CANDIDATE_COUNT = 20;
 /** Later anchors are near corners, where an arrow could mean either lot line. */
 const PREFERRED_ANCHOR_COUNT = 4;
+
+const CORNER_TOLERANCE_FT = 0.01;
 
 function describeClearance({ distanceFt }: Clearance): TextLine[] {
   if (distanceFt === 0) return [['On lot line', TEXT.body]];
@@ -80,35 +83,64 @@ function listCalloutPlacements(
   ];
 }
 
-/** Writes the fence's least distance to each lot line, and that of the house to the front one. */
-export function labelDistances(
-  plan: Plan,
-  { toCanvas, pointsPerFoot }: View,
-  annotator: Annotator,
-): void {
+function labelDistance(
+  allClearances: Clearance[],
+  lotLine: LotLineGeometry,
+  {
+    site,
+    view: { toCanvas, pointsPerFoot },
+    annotator,
+  }: { site: Site; view: View; annotator: Annotator },
+): boolean {
+  const clearances = allClearances
+    .filter(({ start, end }) => [start, end].map(toCanvas).every(isInViewport))
+    .slice(0, MAX_CANDIDATE_COUNT);
+  if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < MIN_DIMENSION_LENGTH)) {
+    return annotator.placeLabel(listCalloutPlacements(clearances, lotLine, toCanvas));
+  }
+  return listDimensionRoutes(clearances, site, lotLine, pointsPerFoot)
+    .filter(
+      ({ start, end }) => !annotator.crossesLabel({ start: toCanvas(start), end: toCanvas(end) }),
+    )
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .some((route) => annotator.placeLabel(listDimensionPlacements(route, toCanvas)));
+}
+
+/** The fence is nearest to a corner of this side line, so the next lot line is at least as near. */
+function isRedundant(clearances: Clearance[], { lotLine, path }: LotLineGeometry): boolean {
+  const corners = [path[0], path[path.length - 1]];
+  return (
+    lotLine.role === 'side_rear' &&
+    clearances.every(
+      ({ end, distanceFt }) =>
+        distanceFt > 0 && corners.some((corner) => getDistance(corner, end) < CORNER_TOLERANCE_FT),
+    )
+  );
+}
+
+/**
+ * Writes the fence's least distance to each lot line, and that of the house to the front one.
+ * Returns a description of each distance that found no room.
+ */
+export function labelDistances(plan: Plan, view: View, annotator: Annotator): string[] {
   const { site } = plan;
   const { lot } = site;
-  if (!lot) return;
-  const labelDistance = (allClearances: Clearance[], lotLine: LotLineGeometry): boolean => {
-    const clearances = allClearances
-      .filter(({ start, end }) => [start, end].map(toCanvas).every(isInViewport))
-      .slice(0, MAX_CANDIDATE_COUNT);
-    if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < MIN_DIMENSION_LENGTH)) {
-      return annotator.placeLabel(listCalloutPlacements(clearances, lotLine, toCanvas));
-    }
-    return listDimensionRoutes(clearances, site, lotLine, pointsPerFoot)
-      .filter(
-        ({ start, end }) => !annotator.crossesLabel({ start: toCanvas(start), end: toCanvas(end) }),
-      )
-      .slice(0, MAX_CANDIDATE_COUNT)
-      .some((route) => annotator.placeLabel(listDimensionPlacements(route, toCanvas)));
-  };
-
+  if (!lot) return [];
   const house = findHouse(site);
-  for (const lotLine of buildSiteGeometry(site).lotLines) {
-    labelDistance(listFenceClearances(plan)[lotLine.index], lotLine);
+  return buildSiteGeometry(site).lotLines.flatMap((lotLine) => {
+    const subjects = [{ name: 'Fence', clearances: listFenceClearances(plan)[lotLine.index] }];
     if (house && lotLine.lotLine.role === 'front') {
-      labelDistance(listClearances(listRingEdges(house.ring), lot, lotLine), lotLine);
+      subjects.push({
+        name: 'House',
+        clearances: listClearances(listRingEdges(house.ring), lot, lotLine),
+      });
     }
-  }
+    return subjects.flatMap(({ name, clearances }) => {
+      if (isRedundant(clearances, lotLine)) return [];
+      if (labelDistance(clearances, lotLine, { site, view, annotator })) return [];
+      const [{ distanceFt }] = clearances;
+      const distanceText = `${formatLength(Math.abs(distanceFt))} ${distanceFt < 0 ? 'OVER' : 'from'}`;
+      return `${name} ${distanceText} the ${describeLotLine(lot, lotLine)}`;
+    });
+  });
 }

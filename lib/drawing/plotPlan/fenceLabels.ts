@@ -29,6 +29,8 @@ const FENCE_GAP = 5;
 const MAX_SPARSE_SEGMENT_COUNT = 14;
 /** In points. */
 const MIN_LONG_SEGMENT_LENGTH = 60;
+/** Nearer to a corner, a tag would seem to name the next segment. */
+const MIDDLE_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7];
 const STEM_LENGTHS = [6, 10, 15, 20, 27, 34, 42, 52];
 const STEM_ANGLES_RAD = [0, 0.35, -0.35, 0.7, -0.7];
 
@@ -93,19 +95,19 @@ function listStemPlacements(label: Label, anchors: Anchor[]): Placement[] {
   );
 }
 
-/** Tags each new segment, on the yard's side if possible. Returns whether all found room. */
+/** Tags each new segment, on the yard's side if possible. Returns those that found no room. */
 export function labelSegments(
   plan: Plan,
   view: View,
   annotator: Annotator,
   { showsFigures }: { showsFigures: boolean },
-): boolean {
+): PlanSegment[] {
   const geometries = buildFenceGeometry(plan).filter(({ segment }) => !segment.isExisting);
   const isSparse = geometries.length <= MAX_SPARSE_SEGMENT_COUNT;
   const listYardAnchors = (
     segment: PlanSegment,
     { start, end }: Segment,
-    fractions?: number[],
+    fractions: number[],
   ): Anchor[] => {
     const ends = getYardSide(plan, segment) === 'left' ? [end, start] : [start, end];
     return listAnchors(ends.map(view.toCanvas), fractions);
@@ -125,7 +127,9 @@ export function labelSegments(
       listYardAnchors(segment, target, [0.5, 0.3, 0.7]),
     );
     return (
-      annotator.placeLabel(listAdjacentPlacements(label, listYardAnchors(segment, segment))) ||
+      annotator.placeLabel(
+        listAdjacentPlacements(label, listYardAnchors(segment, segment, MIDDLE_FRACTIONS)),
+      ) ||
       annotator.placeLabel(
         listLeaderPlacements(label, addFlippedAnchors(leaderAnchors), SHORT_LEADER_LENGTHS).filter(
           ({ lines: [leader] = [] }) => !crossesOtherSegment(leader, segment),
@@ -133,44 +137,47 @@ export function labelSegments(
       )
     );
   };
-  const placeTag = ({ segment }: SegmentGeometry): boolean =>
-    annotator.placeLabel(
-      listStemPlacements(
-        createTag(segment, SMALL_TAG_SIZE),
-        listYardAnchors(segment, segment, [0.5]),
-      ),
+  const placeTag = (segment: PlanSegment): boolean => {
+    const tag = createTag(segment, SMALL_TAG_SIZE);
+    const anchors = listYardAnchors(segment, segment, [0.5]);
+    return (
+      annotator.placeLabel(listStemPlacements(tag, anchors)) ||
+      (isSparse && annotator.placeLabel(listLeaderPlacements(tag, addFlippedAnchors(anchors))))
     );
+  };
   return geometries
     .filter((geometry) => !(showsFigures && placeFigures(geometry)))
-    .map(placeTag)
-    .every(Boolean);
+    .map(({ segment }) => segment)
+    .filter((segment) => !placeTag(segment));
 }
 
+/** Returns a description of each gate whose name found no room. */
 export function labelGates(
   plan: Plan,
   { toCanvas, pointsPerFoot }: View,
   annotator: Annotator,
-): void {
-  const namesByGate = new Map(listGateSummaries(plan).map(({ gate, label }) => [gate, label]));
-  for (const { gate, start, end, leaves } of buildFenceGeometry(plan).flatMap(
-    ({ gates }) => gates,
-  )) {
-    const name = namesByGate.get(gate);
-    const opening = gate.swingSide === 'left' ? [end, start] : [start, end];
-    const [anchor] = listAnchors(opening.map(toCanvas), [0.5]);
-    if (!name || !anchor) continue;
-    const label = createTextLabel([[name, TEXT.strong]]);
-    const swingRadius = getSegmentLength(leaves[0]) * pointsPerFoot;
-    const swingAnchor = {
-      ...anchor,
-      point: translatePoint(anchor.point, anchor.normal, swingRadius / 2),
-    };
-    annotator.placeLabel([
-      getPlacementBeside(label, anchor, swingRadius + 2),
-      getPlacementBeside(label, flipAnchor(anchor), FENCE_GAP),
-      ...listLeaderPlacements(label, addFlippedAnchors([swingAnchor])),
-    ]);
-  }
+): string[] {
+  const summaries = listGateSummaries(plan);
+  return buildFenceGeometry(plan)
+    .flatMap(({ gates }) => gates)
+    .flatMap(({ gate, start, end, leaves }) => {
+      const summary = summaries.find((candidate) => candidate.gate === gate);
+      const opening = gate.swingSide === 'left' ? [end, start] : [start, end];
+      const [anchor] = listAnchors(opening.map(toCanvas), [0.5]);
+      if (!summary || !anchor) return [];
+      const label = createTextLabel([[summary.label, TEXT.strong]]);
+      const swingRadius = getSegmentLength(leaves[0]) * pointsPerFoot;
+      const swingAnchor = {
+        ...anchor,
+        point: translatePoint(anchor.point, anchor.normal, swingRadius / 2),
+      };
+      const isPlaced = annotator.placeLabel([
+        getPlacementBeside(label, anchor, swingRadius + 2),
+        getPlacementBeside(label, flipAnchor(anchor), FENCE_GAP),
+        ...listLeaderPlacements(label, addFlippedAnchors([swingAnchor])),
+      ]);
+      return isPlaced ? [] : `Gate ${summary.label}, in segment ${summary.segment.label}`;
+    });
 }
 
 /** Refers from the whole site to the sheet on which the fence is enlarged. */

@@ -27,10 +27,10 @@ const LABEL_PADDING = 1.5;
 const LABEL_LINE_SPACING = 1.18;
 /** The baseline's distance above the bottom of its line, in ems. */
 const DESCENT = 0.23;
-/** Text follows a line only this close to an axis, where its upright bounding box stays tight. */
+/** Text this close to the vertical reads from the bottom, whichever way it leans. */
 const MAX_TILT_DEG = 12;
 export const SHORT_LEADER_LENGTHS = [18, 11, 28];
-const LEADER_LENGTHS = [...SHORT_LEADER_LENGTHS, 42, 60];
+const LEADER_LENGTHS = [...SHORT_LEADER_LENGTHS, 42, 60, 85];
 const LEADER_ANGLES_DEG = [30, -30, 0, 55, -55, 68, -68];
 const TICK_RADIUS = 3.4;
 const ARROW = { length: 3.6, angleRad: 0.3 };
@@ -43,15 +43,15 @@ export function createTextLabel(lines: TextLine[], rotationDeg = 0): Label {
   const heights = lines.map(([, { fontSize }]) => fontSize * LABEL_LINE_SPACING);
   const width = Math.max(...widths) + 2 * LABEL_PADDING;
   const height = sumNumbers(heights);
-  const angleRad = rotationDeg * RADIANS_PER_DEGREE;
-  const [cos, sin] = [Math.abs(Math.cos(angleRad)), Math.abs(Math.sin(angleRad))];
+  const rotationRad = rotationDeg * RADIANS_PER_DEGREE;
   return {
-    width: width * cos + height * sin,
-    height: width * sin + height * cos,
+    width,
+    height,
+    rotationRad,
     drawAt: (center) =>
       lines.map(([text, style], index) => {
         const y = sumNumbers(heights.slice(0, index + 1)) - height / 2 - DESCENT * style.fontSize;
-        const position = addPoints(center, rotatePoint({ x: 0, y }, angleRad));
+        const position = addPoints(center, rotatePoint({ x: 0, y }, rotationRad));
         return drawText(text, position, { ...style, textAnchor: 'middle', rotationDeg });
       }),
   };
@@ -93,15 +93,14 @@ export function getPlacementBeside(
   { point, normal }: Anchor,
   gap: number,
 ): Placement {
-  const extent = (Math.abs(normal.x) * label.width + Math.abs(normal.y) * label.height) / 2;
+  const { x, y } = rotatePoint(normal, -(label.rotationRad ?? 0));
+  const extent = (Math.abs(x) * label.width + Math.abs(y) * label.height) / 2;
   return { label, center: translatePoint(point, normal, gap + extent) };
 }
 
-/** Text that is parallel to the anchor's line, unless the line is diagonal. */
+/** Text that is parallel to the anchor's line. */
 export function createAlignedLabel(lines: TextLine[], anchor: Anchor): Label {
-  const rotationDeg = getTextRotation(anchor);
-  const tiltDeg = Math.abs(rotationDeg - 90 * Math.round(rotationDeg / 90));
-  return createTextLabel(lines, tiltDeg <= MAX_TILT_DEG ? rotationDeg : 0);
+  return createTextLabel(lines, getTextRotation(anchor));
 }
 
 export function listPlacementsAlong(
@@ -144,8 +143,8 @@ export function listLeaderPlacements(
           normal,
           (normal.x > 0 ? -angleDeg : angleDeg) * RADIANS_PER_DEGREE,
         );
-        const extent =
-          Math.min(label.width / Math.abs(direction.x), label.height / Math.abs(direction.y)) / 2;
+        const { x, y } = rotatePoint(direction, -(label.rotationRad ?? 0));
+        const extent = Math.min(label.width / Math.abs(x), label.height / Math.abs(y)) / 2;
         const center = translatePoint(point, direction, length + extent);
         return { label, center, lines: createLeader(point, direction, length) };
       }),

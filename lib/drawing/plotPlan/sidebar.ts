@@ -61,11 +61,14 @@ function createTableRow(
 }
 
 function listScheduleRows(plan: Plan, isItemized: boolean): Row[] {
-  const { lengthFt, segmentCount } = computeTotals(plan);
+  const { lengthFt, segmentCount, gateCount } = computeTotals(plan);
   const totalRows = [
     { height: 3, drawAt: () => [] },
     createParagraph(`Total ${formatLength(lengthFt)}`, TEXT.strong),
-    createParagraph(`${getMaterial(plan.materialId).name}, gates included`, TEXT.note),
+    createParagraph(
+      `${getMaterial(plan.materialId).name}${gateCount > 0 ? ', gates included' : ''}`,
+      TEXT.note,
+    ),
   ];
   if (!isItemized) {
     const reference = `See the fence schedule page for the ${formatCount(segmentCount, 'segment')} and any gates.`;
@@ -97,6 +100,15 @@ function listDistanceRows(plan: Plan): Row[] {
   return rows.length > 0 ? [createHeading('FENCE TO LOT LINES'), ...rows] : [];
 }
 
+function listOmissionRows(omissions: string[], isItemized: boolean): Row[] {
+  if (omissions.length === 0) return [];
+  const texts = isItemized ? omissions : ['See the fence schedule page.'];
+  return [
+    createHeading('NO ROOM TO LABEL'),
+    ...texts.map((text) => createParagraph(text, TEXT.body)),
+  ];
+}
+
 function getTotalHeight(rows: Row[]): number {
   return sumNumbers(rows.map(({ height }) => height));
 }
@@ -105,12 +117,17 @@ function drawRows(rows: Row[], top: number): Shape[] {
   return rows.flatMap((row, index) => row.drawAt(top + getTotalHeight(rows.slice(0, index))));
 }
 
-type SidebarOptions = { north: CanvasPoint | null; hasSightTriangles: boolean; notes: string[] };
+type SidebarOptions = {
+  north: CanvasPoint | null;
+  hasSightTriangles: boolean;
+  omissions: string[];
+  notes: string[];
+};
 
 /** `isItemized` is false when the schedule's rows do not fit, and so need a page of their own. */
 export function drawSidebar(
   plan: Plan,
-  { north, hasSightTriangles, notes }: SidebarOptions,
+  { north, hasSightTriangles, omissions, notes }: SidebarOptions,
 ): { shapes: Shape[]; isItemized: boolean } {
   const northRows: Row[] = north
     ? [
@@ -134,6 +151,7 @@ export function drawSidebar(
     createHeading('FENCE SCHEDULE'),
     ...listScheduleRows(plan, isItemized),
     ...listDistanceRows(plan),
+    ...listOmissionRows(omissions, isItemized),
     createHeading('LEGEND'),
     ...legendRows,
   ];

@@ -1,5 +1,5 @@
 import { createBox, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
-import { addPoints } from '@/lib/geometry/point';
+import { addPoints, rotatePoint } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import type { Site } from '@/lib/site/schema';
 import { isBuilding } from '@/lib/site/structures';
@@ -10,6 +10,7 @@ import { clampNumber } from '@/lib/utils/numbers';
 import type { CanvasPoint, ToCanvas } from '../paths';
 import { buildSiteGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Label, type Placement } from './annotator';
+import { describeLotLine } from './clearances';
 import {
   addFlippedAnchors,
   createTextLabel,
@@ -27,11 +28,12 @@ const MAX_LISTED_ADDRESS_COUNT = 2;
 
 /** Positions near `center` at which `label` lies inside `ring`. */
 function listPlacementsInside(label: Label, center: CanvasPoint, ring: CanvasPoint[]): Placement[] {
+  const corners = listBoundsCorners(createBox({ x: 0, y: 0 }, label.width, label.height)).map(
+    (corner) => rotatePoint(corner, label.rotationRad ?? 0),
+  );
   return AREA_OFFSETS.map((offset) => ({ label, center: addPoints(center, offset) })).filter(
     (placement) =>
-      listBoundsCorners(createBox(placement.center, label.width, label.height)).every((corner) =>
-        isPointInRing(ring, corner),
-      ),
+      corners.every((corner) => isPointInRing(ring, addPoints(placement.center, corner))),
   );
 }
 
@@ -44,7 +46,9 @@ function getVisibleCenter(ring: CanvasPoint[]): CanvasPoint {
   );
 }
 
-export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
+/** Returns the names that found no room. */
+export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annotator): string[] {
+  const omissions: string[] = [];
   for (const { structure, name, labelPoint } of buildSiteGeometry(site).structures) {
     const ring = structure.ring.map(toCanvas);
     const center = ring.every(isInViewport) ? toCanvas(labelPoint) : getVisibleCenter(ring);
@@ -56,45 +60,56 @@ export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annot
       smallLabel,
       createTextLabel([smallLine], -90),
     ];
-    annotator.placeLabel([
+    const isPlaced = annotator.placeLabel([
       ...labels.flatMap((label) =>
         listPlacementsInside({ ...label, width: label.width + 2 }, center, ring),
       ),
       ...listLeaderPlacements(smallLabel, listAnchors([...ring, ring[0]])),
     ]);
+    if (!isPlaced) omissions.push(name);
   }
   for (const { ring } of site.structures.filter(isBuilding))
     annotator.avoidBox(getBounds(ring.map(toCanvas)));
+  return omissions;
 }
 
-export function labelLotLines(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
+/** Returns a description of each lot line whose length found no room. */
+export function labelLotLines(site: Site, toCanvas: ToCanvas, annotator: Annotator): string[] {
+  const { lot } = site;
+  if (!lot) return [];
   const longestFirst = [...buildSiteGeometry(site).lotLines].sort(
     (a, b) => b.lengthFt - a.lengthFt,
   );
-  for (const { path, lengthFt } of longestFirst) {
-    const anchors = listAnchors(path.map(toCanvas));
-    const fullText: TextLine[] = [[`${formatLength(lengthFt)} lot line`, TEXT.body]];
-    annotator.placeLabel([
-      ...listPlacementsAlong(fullText, anchors, [4]),
-      ...listPlacementsAlong(
-        [[formatLength(lengthFt), TEXT.body]],
-        addFlippedAnchors(anchors),
-        [4, 9],
-      ),
-      ...listLeaderPlacements(createTextLabel(fullText), addFlippedAnchors(anchors)),
-    ]);
-  }
+  return longestFirst.flatMap((lotLine) => {
+    const outerAnchors = listAnchors(lotLine.path.map(toCanvas));
+    const anchors = addFlippedAnchors(outerAnchors);
+    const lengthText = formatLength(lotLine.lengthFt);
+    const fullText: TextLine[] = [[`${lengthText} lot line`, TEXT.body]];
+    const isPlaced =
+      annotator.placeLabel(listPlacementsAlong(fullText, outerAnchors, [4])) ||
+      annotator.placeLabel(listPlacementsAlong([[lengthText, TEXT.body]], outerAnchors, [4, 9])) ||
+      annotator.placeLabel(listLeaderPlacements(createTextLabel(fullText), anchors));
+    return isPlaced ? [] : describeLotLine(lot, lotLine);
+  });
 }
 
-export function labelEasements(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
-  for (const { easement, innerPath } of buildSiteGeometry(site).easements) {
+/** Returns a description of each easement whose width found no room. */
+export function labelEasements(site: Site, toCanvas: ToCanvas, annotator: Annotator): string[] {
+  const { lot } = site;
+  if (!lot) return [];
+  const { easements, lotLines } = buildSiteGeometry(site);
+  return easements.flatMap(({ easement, innerPath }) => {
     const anchors = addFlippedAnchors(listAnchors(innerPath.map(toCanvas)));
-    const text: TextLine[] = [[`${formatFeet(easement.widthFt)} easement`, TEXT.note]];
-    annotator.placeLabel([
+    const name = `${formatFeet(easement.widthFt)} easement`;
+    const text: TextLine[] = [[name, TEXT.note]];
+    const isPlaced = annotator.placeLabel([
       ...listPlacementsAlong(text, anchors, [1.5]),
       ...listLeaderPlacements(createTextLabel(text), anchors),
     ]);
-  }
+    return isPlaced
+      ? []
+      : `${name} along the ${describeLotLine(lot, lotLines[easement.lotLineIndex])}`;
+  });
 }
 
 /** Names the front yard and the adjoining lots, where there is room left. */

@@ -67,7 +67,7 @@ function getCenterline(
   return [extendStart(path), ...path, extendStart([...path].reverse())];
 }
 
-function labelStreet({ centerline, name, text }: Street, annotator: Annotator): void {
+function labelStreet({ centerline, name, text }: Street, annotator: Annotator): boolean {
   const styles = [text, { ...text, fontSize: TEXT.note.fontSize, letterSpacing: 0 }];
   const placements = styles.flatMap((style) =>
     listAnchors(centerline).map((anchor) => ({
@@ -75,16 +75,15 @@ function labelStreet({ centerline, name, text }: Street, annotator: Annotator): 
       center: anchor.point,
     })),
   );
-  // The upright box of a diagonal name reaches the lot although its letters stay in the street.
-  const compactPlacements = placements.map(({ label, center }) => ({
-    label: { ...label, width: label.width / 2, height: label.height / 2 },
-    center,
-  }));
-  annotator.placeLabel([...placements, ...compactPlacements]);
+  return annotator.placeLabel(placements);
 }
 
-/** Draws and names the street or alley along each lot line that has one. */
-export function drawStreets(site: Site, toCanvas: ToCanvas, annotator: Annotator): Shape[] {
+/** Draws and names the street or alley along each lot line that has one. `omissions` found no room. */
+export function drawStreets(
+  site: Site,
+  toCanvas: ToCanvas,
+  annotator: Annotator,
+): { shapes: Shape[]; omissions: string[] } {
   const streets = buildSiteGeometry(site).lotLines.flatMap(({ lotLine, path }): Street[] => {
     const style = STYLES[lotLine.role];
     if (!style) return [];
@@ -96,7 +95,9 @@ export function drawStreets(site: Site, toCanvas: ToCanvas, annotator: Annotator
       },
     ];
   });
-  for (const street of streets) labelStreet(street, annotator);
+  const omissions = streets
+    .filter((street) => !labelStreet(street, annotator))
+    .map(({ name }) => name);
   for (const { centerline, width } of streets) {
     for (const fraction of [-0.5, -0.25, 0, 0.25, 0.5])
       annotator.avoidPath(offsetPath(centerline, fraction * width));
@@ -111,5 +112,6 @@ export function drawStreets(site: Site, toCanvas: ToCanvas, annotator: Annotator
       strokeLinejoin: 'round',
       strokeLinecap: 'butt',
     }));
-  return [...drawBands(PRINT_COLORS.faint, 0), ...drawBands(PRINT_COLORS.tint, CURB_WIDTH)];
+  const shapes = [...drawBands(PRINT_COLORS.faint, 0), ...drawBands(PRINT_COLORS.tint, CURB_WIDTH)];
+  return { shapes, omissions };
 }

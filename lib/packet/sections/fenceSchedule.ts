@@ -33,8 +33,16 @@ function renderColumn(segments: PlanSegment[]): Html {
   </div>`;
 }
 
-/** The segments and gates of a fence that has too many for the plot plan's sidebar. */
-export function renderFenceSchedule(job: Job): Html {
+function renderList(title: string, items: (Html | string)[]): Html | null {
+  if (items.length === 0) return null;
+  return html`<div class="unbroken">
+    <h2>${title}</h2>
+    ${items.map((item) => html`<div class="row"><p>${item}</p></div>`)}
+  </div>`;
+}
+
+/** The segments, gates and label `omissions` that are too many for the plot plan's sidebar. */
+export function renderFenceSchedule(job: Job, omissions: string[]): Html {
   const { plan } = job;
   const tables = splitIntoChunks(listNewSegments(plan), COLUMN_COUNT * MAX_ROW_COUNT).map(
     (segments) => {
@@ -44,25 +52,15 @@ export function renderFenceSchedule(job: Job): Html {
       </div>`;
     },
   );
-  const gateRows = listGateSummaries(plan).map(
+  const gateItems = listGateSummaries(plan).map(
     (summary) =>
-      html`<div class="row">
-        <p>
-          <b>${summary.label}</b>: ${describeGate(summary)}, in segment ${summary.segment.label}
-        </p>
-      </div>`,
+      html`<b>${summary.label}</b>: ${describeGate(summary)}, in segment ${summary.segment.label}`,
   );
   const body = html`<p style="margin-bottom: 6pt">
       ${describeWork(job)}. <b>Total ${formatLength(computeTotals(plan).lengthFt)}</b>, gates
       included.
     </p>
-    ${tables}
-    ${
-      gateRows.length > 0 &&
-      html`<div class="unbroken">
-        <h2>Gates</h2>
-        ${gateRows}
-      </div>`
-    }`;
+    ${tables} ${renderList('Gates', gateItems)}
+    ${renderList('No room to label on the plot plan', omissions)}`;
   return renderPage({ title: 'Fence schedule', subtitle: getSubtitle(job), body });
 }

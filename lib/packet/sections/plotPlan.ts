@@ -65,7 +65,7 @@ function drawJobPlotPlan(job: Job, date: Date): ReturnType<typeof drawPlotPlan> 
 
 /** Each sheet fills the width between the margins, which keeps its scale true in any web view. */
 export function renderPlotPlan({ job, date }: PacketContent): Html[] {
-  const { sheets, needsSchedulePage } = drawJobPlotPlan(job, date);
+  const { sheets, needsSchedulePage, omissions } = drawJobPlotPlan(job, date);
   const pages = sheets.map((sheet) => html`<section class="page">${renderSvg(sheet)}</section>`);
-  return needsSchedulePage ? [...pages, renderFenceSchedule(job)] : pages;
+  return needsSchedulePage ? [...pages, renderFenceSchedule(job, omissions)] : pages;
 }

@@ -17,6 +17,7 @@ import {
   createBackYardPlan,
   createLot,
   createPlan,
+  createPoints,
   createRectangle,
   createSite,
 } from '@/test/fixtures/plans';
@@ -122,6 +123,53 @@ test.each([
   [60, true],
 ])('a schedule of %d segments needs its own page: %s', (segmentCount, expected) => {
   expect(drawSheets(createManySegmentJob(segmentCount).plan).needsSchedulePage).toBe(expected);
+});
+
+test('the length of a diagonal lot line is written along it', () => {
+  const ring = createPoints([
+    [0, 0],
+    [60, 0],
+    [150, 120],
+    [0, 120],
+  ]);
+  const site = createSite({ lot: createLot(['front', 'street_side', 'alley', 'side_rear'], ring) });
+  const [sheet] = drawSheets(createBackYardPlan({ site })).sheets;
+  expect(findText(sheet, '150.0 ft lot line').rotationDeg).toBeCloseTo(-53.13);
+});
+
+test.each([
+  ['a corner lot', createCornerLotJob],
+  ['five acres', createFiveAcreJob],
+  ['60 segments', createManySegmentJob],
+])('every label finds room with %s', (_, createJob) => {
+  expect(drawSheets(createJob().plan).omissions).toEqual([]);
+});
+
+test('a distance with no room on the plan is stated in the sidebar', () => {
+  const [house] = createSite().structures;
+  const site = createSite({
+    lot: createLot(undefined, createRectangle(0, 0, 16, 200)),
+    structures: [{ ...house, ring: createRectangle(0, 20, 16, 90) }],
+  });
+  const plan = createPlan(
+    [
+      [1, 190],
+      [8, 90],
+      [15, 190],
+    ],
+    { site },
+  );
+  expect(joinTexts(plan)).toContain(
+    'NO ROOM TO LABEL Fence 90.0 ft from the 16.0 ft front lot line',
+  );
+});
+
+test('each of 200 segments is either tagged or listed as omitted', () => {
+  const { plan } = createManySegmentJob(200);
+  const { sheets, omissions } = drawSheets(plan);
+  expect([...listTexts(sheets[0]), ...omissions[0].split(/,? /)]).toEqual(
+    expect.arrayContaining(listNewSegments(plan).map(({ label }) => label)),
+  );
 });
 
 test('no two texts overlap, whatever the lot and the fence', () => {
