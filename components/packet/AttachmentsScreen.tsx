@@ -13,14 +13,8 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { getJobFilePath } from '@/lib/jobs/job';
 import type { Job } from '@/lib/jobs/schema';
-import { addAttachment } from '@/lib/packet/packetEdits';
-import { PacketError } from '@/lib/packet/packetError';
-import {
-  formatFileSize,
-  MAX_PDF_MEGABYTES,
-  MAX_PDF_PAGE_COUNT,
-  readPickedPdf,
-} from '@/lib/packet/pdfFile';
+import { addAttachment, MAX_ATTACHMENT_COUNT, MAX_TOTAL_MEGABYTES } from '@/lib/packet/attachments';
+import { formatFileSize, MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT } from '@/lib/packet/pdfFile';
 import type { Attachment } from '@/lib/packet/schema';
 import { useServices } from '@/lib/services/context';
 import { formatCount } from '@/lib/text/format';
@@ -73,10 +67,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
 
   const attachPdf = async (): Promise<void> => {
     const document = await pickers.pickPdf();
-    if (!document) return;
-    const result = await readPickedPdf(document);
-    if (result.status === 'refused') throw new PacketError(result.message);
-    await addAttachment(job.id, { ...result, name: document.name }, files);
+    if (document) await addAttachment(job, document, files);
   };
 
   const footer = (
@@ -110,7 +101,8 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
             ))}
           </ListCard>
           <Text variant="caption" color="textMuted">
-            Each page keeps its scale. The page number goes on a strip added below it.
+            Each page keeps its scale. The page number goes on a strip added below it. A packet
+            holds {MAX_ATTACHMENT_COUNT} PDFs, up to {MAX_TOTAL_MEGABYTES} MB in all.
           </Text>
         </Section>
       )}

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
+import { PRICES } from '@/components/materials/pricePreference';
 import { getJobHref } from '@/components/navigation/routes';
 import { PlanView } from '@/components/plot/PlanView';
 import { Button } from '@/components/ui/Button';
@@ -16,13 +17,14 @@ import type { Job } from '@/lib/jobs/schema';
 import { type ChecklistItem, listChecklistItems } from '@/lib/packet/checklist';
 import { listAvailableSections, listIncludedSections } from '@/lib/packet/sectionList';
 import { useServices } from '@/lib/services/context';
+import { usePreference } from '@/lib/storage/preferences';
 
 import { Checklist } from './Checklist';
 import { PacketDetails } from './PacketDetails';
 import { SectionRow } from './SectionRow';
 
 export function PacketScreen({ job }: { job: Job }): ReactElement {
-  const checklistItems = listChecklistItems(job, useServices().files);
+  const checklistItems = listChecklistItems(job, useServices().files, usePreference(PRICES));
   const isEmpty = listIncludedSections(job).length === 0;
   const openItem = ({ screenName, params }: ChecklistItem): void => {
     const href = getJobHref(job.id, screenName, params);

@@ -33,6 +33,7 @@ export function RecipientSheet({ jobId, recipient, onClose }: Props): ReactEleme
         value={draft.name}
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="next"
         onChangeText={(name) => updateDraft({ name })}
       />
       <Field

@@ -12,6 +12,7 @@ type BuildState =
   | { status: 'built'; packet: BuiltPacket }
   | { status: 'failed'; message: string; canRetry: boolean };
 
+const FRAME_DURATION_MS = 16;
 const INITIAL_STATE: BuildState = { status: 'building', step: 'drawing' };
 
 const FAILURE_MESSAGES: Record<BuildStep, string> = {
@@ -36,8 +37,8 @@ export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () =>
     const onStep = async (step: BuildStep): Promise<void> => {
       currentStep = step;
       publishState({ status: 'building', step });
-      // Yields, so that the step is rendered before its work occupies the JavaScript thread.
-      await new Promise((resolve) => setTimeout(resolve));
+      // A timer of 0 ms can fire before React renders, and the step would then block its own display.
+      await new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS));
       if (isCancelled) throw new Error(`The build was cancelled before step "${step}".`);
     };
     buildPacket(job, services, { prices: getPreference(PRICES), date: new Date(), onStep }).then(

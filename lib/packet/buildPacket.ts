@@ -1,3 +1,5 @@
+import type { PDFDocument } from '@cantoo/pdf-lib';
+
 import { getJobFilePath, getJobTitle } from '@/lib/jobs/job';
 import type { Job } from '@/lib/jobs/schema';
 import type { Prices } from '@/lib/materials/pricing';
@@ -8,9 +10,12 @@ import { getPacketFileName } from './fileName';
 import { omitMissingFiles } from './missingFiles';
 import { PacketError } from './packetError';
 import { assemblePdf } from './pdf/assemblePdf';
+import { loadPdf } from './pdfFile';
 import { buildCityFormPdf } from './permit/cityForm';
-import { type HtmlSectionId, renderPacketHtml } from './renderPacketHtml';
+import { printSections } from './printSections';
+import { renderPacketHtml, renderSection } from './renderPacketHtml';
 import { listIncludedSections } from './sectionList';
+import type { PacketContent } from './sections/content';
 import { PAGE_MARGINS } from './styles/page';
 
 export const BUILD_STEPS = ['drawing', 'printing', 'assembling', 'saving'] as const;
@@ -40,41 +45,34 @@ const OUTPUT_DIRECTORY = 'packet';
 async function fillCityForm(
   job: Job,
   services: BuildServices,
-): Promise<{ bytes: Uint8Array | null; warnings: ChecklistItem[] }> {
+): Promise<{ document: PDFDocument | null; warnings: ChecklistItem[] }> {
   try {
     const isIncluded = listIncludedSections(job).includes('permitForm');
-    return { bytes: isIncluded ? await buildCityFormPdf(job, services) : null, warnings: [] };
+    const bytes = isIncluded ? await buildCityFormPdf(job, services) : null;
+    return { document: bytes && (await loadPdf(bytes)), warnings: [] };
   } catch (error) {
     if (!(error instanceof PacketError)) throw error;
-    return { bytes: null, warnings: [{ message: error.message, screenName: 'permit-form' }] };
+    return { document: null, warnings: [{ message: error.message, screenName: 'permit-form' }] };
   }
 }
 
-async function prepareHtml(
-  job: Job,
-  sectionIds: HtmlSectionId[],
-  { files, fonts }: BuildServices,
-  { prices, date }: BuildOptions,
-): Promise<string> {
-  const [regularBase64, boldBase64, ...photos] = await Promise.all([
-    fonts.readBase64('regular'),
-    fonts.readBase64('bold'),
-    ...job.packet.photos.map(async ({ fileName, caption }) => ({
+function readPhotos(job: Job, { files }: BuildServices): Promise<PacketContent['photos']> {
+  return Promise.all(
+    job.packet.photos.map(async ({ fileName, caption }) => ({
       base64: await files.readBase64(getJobFilePath(job.id, fileName)),
       caption,
     })),
-  ]);
-  return renderPacketHtml({ job, date, prices, photos }, sectionIds, { regularBase64, boldBase64 });
+  );
 }
 
 /** Builds the PDF of `storedJob` into the job's directory, replacing the previous build. */
 export async function buildPacket(
   storedJob: Job,
   services: BuildServices,
-  options: BuildOptions,
+  { prices, date, onStep }: BuildOptions,
 ): Promise<BuiltPacket> {
-  const { files, printer } = services;
-  await options.onStep?.('drawing');
+  const { files, fonts, printer } = services;
+  await onStep?.('drawing');
   const { printableJob: job, warnings } = omitMissingFiles(storedJob, files);
   const sectionIds = listIncludedSections(job);
   if (sectionIds.length === 0) {
@@ -83,32 +81,40 @@ export async function buildPacket(
     );
   }
   const cityForm = await fillCityForm(job, services);
-  const htmlSectionIds = sectionIds
-    .filter((id) => id !== 'attachments')
-    .filter((id) => id !== 'permitForm' || !cityForm.bytes);
-  const markup =
-    htmlSectionIds.length > 0 && (await prepareHtml(job, htmlSectionIds, services, options));
+  const content = { job, date, prices, photos: await readPhotos(job, services) };
+  const sections = sectionIds.map((id) =>
+    id === 'permitForm' && cityForm.document
+      ? { id, pages: [], pageCount: cityForm.document.getPageCount() }
+      : renderSection(id, content),
+  );
+  const embeddedFonts = {
+    regularBase64: await fonts.readBase64('regular'),
+    boldBase64: await fonts.readBase64('bold'),
+  };
 
-  await options.onStep?.('printing');
-  const printedPdf = markup ? await printer.renderPdf(markup, PAGE_MARGINS) : null;
+  await onStep?.('printing');
+  const printedDocument = await printSections(sections, async (printedSections) => {
+    const markup = renderPacketHtml(content, printedSections, embeddedFonts);
+    return loadPdf(await printer.renderPdf(markup, PAGE_MARGINS));
+  });
 
-  await options.onStep?.('assembling');
+  await onStep?.('assembling');
   const { bytes, pageCount } = await assemblePdf({
     title: `Fence packet: ${getJobTitle(job)}`,
-    printedPdf,
+    printedDocument,
     // The cover has a fixed size, so it is always exactly one page.
-    cityForm: cityForm.bytes && {
-      bytes: cityForm.bytes,
+    cityForm: cityForm.document && {
+      document: cityForm.document,
       pageIndex: sectionIds.includes('cover') ? 1 : 0,
     },
-    attachments: await Promise.all(
-      job.packet.attachments.map(({ fileName }) =>
-        files.readBytes(getJobFilePath(job.id, fileName)),
-      ),
+    attachmentReaders: job.packet.attachments.map(
+      ({ fileName }) =>
+        () =>
+          files.readBytes(getJobFilePath(job.id, fileName)),
     ),
   });
 
-  await options.onStep?.('saving');
+  await onStep?.('saving');
   const outputDirectory = getJobFilePath(job.id, OUTPUT_DIRECTORY);
   const fileName = getPacketFileName(job);
   const path = `${outputDirectory}/${fileName}`;

@@ -1,4 +1,6 @@
 import type { Job } from '@/lib/jobs/schema';
+import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
+import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { computeLayout } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { isSurveyRequested } from '@/lib/rules/summary';
@@ -9,7 +11,7 @@ import { formatCount } from '@/lib/text/format';
 import { listStaleFigures } from './letter/letterText';
 import { omitMissingFiles } from './missingFiles';
 import { listMissingPermitItems, type MissingPermitItem } from './permit/missingItems';
-import { listIncludedSections } from './sectionList';
+import { isSectionEnabled, listIncludedSections } from './sectionList';
 
 /** Something to do before filing, and the screen on which to do it. */
 export type ChecklistItem = {
@@ -19,6 +21,7 @@ export type ChecklistItem = {
     | 'plot'
     | 'lookup'
     | 'rules'
+    | 'materials'
     | 'permit-form'
     | 'letter'
     | 'photos'
@@ -66,13 +69,22 @@ function listDocumentItems(job: Job): ChecklistItem[] {
   return items;
 }
 
+/** A price belongs to one size, so a change of height can turn a full total into a partial one. */
+function listPriceItems(job: Job, prices: Prices): ChecklistItem[] {
+  if (!job.packet.includesPrices || !isSectionEnabled(job, 'materials')) return [];
+  const { unpricedLineCount } = priceTakeoff(calculateTakeoff(job.plan, job.takeoffInputs), prices);
+  const message = `${formatCount(unpricedLineCount, 'material has', 'materials have')} no price`;
+  return unpricedLineCount > 0 ? [{ message, screenName: 'materials' }] : [];
+}
+
 /** What is missing before filing. None of it blocks a build. */
-export function listChecklistItems(job: Job, files: FileService): ChecklistItem[] {
+export function listChecklistItems(job: Job, files: FileService, prices: Prices): ChecklistItem[] {
   return [
     ...listRuleItems(job),
     ...listPlanItems(job),
     ...listMissingPermitItems(job),
     ...listDocumentItems(job),
+    ...listPriceItems(job, prices),
     ...omitMissingFiles(job, files).warnings,
   ];
 }

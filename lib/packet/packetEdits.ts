@@ -55,19 +55,6 @@ export function setPhotoCaption(jobId: string, photoId: string, caption: string)
   }));
 }
 
-export async function addAttachment(
-  jobId: string,
-  { name, bytes, pageCount }: { name: string; bytes: Uint8Array; pageCount: number },
-  files: FileService,
-): Promise<void> {
-  const id = createId();
-  const fileName = `attachment-${id}.pdf`;
-  await files.writeBytes(getJobFilePath(jobId, fileName), bytes);
-  updatePacket(jobId, ({ attachments }) => ({
-    attachments: [...attachments, { id, fileName, name, pageCount, sizeBytes: bytes.length }],
-  }));
-}
-
 /** Removes the photo or attachment that is stored as `fileName`, and then its file. */
 export function removePacketFile(
   jobId: string,

@@ -4,7 +4,7 @@ import type { PickedDocument } from '@/lib/services/types';
 import { formatNumber } from '@/lib/text/format';
 
 const BYTES_PER_KILOBYTE = 1000;
-const BYTES_PER_MEGABYTE = 1_000_000;
+export const BYTES_PER_MEGABYTE = 1_000_000;
 
 export const MAX_PDF_MEGABYTES = 20;
 export const MAX_PDF_PAGE_COUNT = 50;

@@ -1,6 +1,6 @@
 import type { Html } from './html';
 import type { SectionId } from './schema';
-import type { PacketContent } from './sections/content';
+import type { PacketContent, PacketSection } from './sections/content';
 import { renderCover } from './sections/cover';
 import { renderElevations } from './sections/elevations';
 import { renderMaterials } from './sections/materials';
@@ -11,10 +11,9 @@ import { renderPhotos } from './sections/photos';
 import { renderPlotPlan } from './sections/plotPlan';
 import { type EmbeddedFonts, renderDocument } from './styles/page';
 
-export type HtmlSectionId = Exclude<SectionId, 'attachments'>;
+type HtmlSectionId = Exclude<SectionId, 'cover' | 'attachments'>;
 
 const RENDERERS: Record<HtmlSectionId, (content: PacketContent) => Html | Html[]> = {
-  cover: renderCover,
   permitForm: renderPermitForm,
   plotPlan: renderPlotPlan,
   elevations: renderElevations,
@@ -24,14 +23,21 @@ const RENDERERS: Record<HtmlSectionId, (content: PacketContent) => Html | Html[]
   photos: renderPhotos,
 };
 
-/** One self-contained document with the pages of `sectionIds`. */
+/** The result's `pageCount` assumes that no text flows onto a further page. */
+export function renderSection(id: SectionId, content: PacketContent): PacketSection {
+  if (id === 'cover' || id === 'attachments') return { id, pages: [], pageCount: 1 };
+  const pages = [RENDERERS[id](content)].flat();
+  return { id, pages, pageCount: pages.length };
+}
+
+/** One self-contained document. The cover is rendered here because it lists the page numbers. */
 export function renderPacketHtml(
   content: PacketContent,
-  sectionIds: readonly HtmlSectionId[],
+  sections: readonly PacketSection[],
   fonts: EmbeddedFonts,
 ): string {
   return renderDocument(
-    sectionIds.flatMap((id) => RENDERERS[id](content)),
+    sections.flatMap(({ id, pages }) => (id === 'cover' ? renderCover(content, sections) : pages)),
     fonts,
   );
 }

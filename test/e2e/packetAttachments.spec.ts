@@ -3,14 +3,14 @@ import { expect, test } from '@playwright/test';
 
 import { assemblePdf } from '@/lib/packet/pdf/assemblePdf';
 import { createEncryptedSurvey, createSurvey } from '@/test/fixtures/packetFiles';
-import { createFormDocument, createFormPdf, savePdf } from '@/test/fixtures/permitForms';
+import { createFormDocument, savePdf } from '@/test/fixtures/permitForms';
 
 import { readPages, readPageTexts } from './support/packet';
 
-const NO_PARTS = { title: 'Packet', printedPdf: null, cityForm: null, attachments: [] };
+const NO_PARTS = { title: 'Packet', printedDocument: null, cityForm: null, attachmentReaders: [] };
 
 async function assembleAttachment(bytes: Uint8Array) {
-  return (await assemblePdf({ ...NO_PARTS, attachments: [bytes] })).bytes;
+  return (await assemblePdf({ ...NO_PARTS, attachmentReaders: [async () => bytes] })).bytes;
 }
 
 /** The displayed size of the first page, and the displayed matrix of its text that starts with `prefix`. */
@@ -97,9 +97,9 @@ test('a PDF that is encrypted only against editing is readable in the packet', a
 test('the city form goes at its page index', async () => {
   const { bytes } = await assemblePdf({
     ...NO_PARTS,
-    printedPdf: await createFormPdf([{ label: 'Cover' }], [{ label: 'Plan' }]),
+    printedDocument: await createFormDocument([{ label: 'Cover' }], [{ label: 'Plan' }]),
     cityForm: {
-      bytes: await createFormPdf([{ label: 'Front' }], [{ label: 'Back' }]),
+      document: await createFormDocument([{ label: 'Front' }], [{ label: 'Back' }]),
       pageIndex: 1,
     },
   });

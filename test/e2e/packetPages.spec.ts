@@ -4,6 +4,7 @@ import { createMemoryFiles } from '@/dev/memoryFiles';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { buildPacket } from '@/lib/packet/buildPacket';
 import { SECTION_IDS } from '@/lib/packet/schema';
+import { SECTION_TITLES } from '@/lib/packet/sectionList';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
@@ -33,7 +34,7 @@ const SECTION_MARKERS = {
   elevations: 'FOOTING',
   ordinanceCheck: 'Not checked',
   materials: 'Measure on site',
-  neighborLetter: 'Neighbor’s consent',
+  neighborLetter: 'Dear neighbor',
   photos: 'Back corner',
   attachments: 'Sample survey',
 };
@@ -66,6 +67,23 @@ test('every page has the footer and its number', async ({ browser, page }) => {
   expect(texts).toHaveLength(11);
   texts.forEach((text, index) => expect(text).toContain(`${FOOTER} Page ${index + 1} of 11`));
 });
+
+for (const sentenceCount of [1, 600]) {
+  test(`the contents give each section’s first page, with a ${sentenceCount}-sentence letter`, async ({
+    browser,
+    page,
+  }) => {
+    const files = createMemoryFiles();
+    const job = setPacketInputs(await createFullJob(page, files), {
+      editedLetter: { text: 'A long letter. '.repeat(sentenceCount), quotedFigures: {} },
+    });
+    const [coverText, ...texts] = await readPageTexts(await buildPacketPdf(browser, job, files));
+    for (const id of SECTION_IDS.slice(1)) {
+      const pageNumber = 2 + texts.findIndex((text) => text.includes(SECTION_MARKERS[id]));
+      expect(coverText.replace(/ \(.*?\)/g, '')).toContain(`${SECTION_TITLES[id]} ${pageNumber} `);
+    }
+  });
+}
 
 test('each toggle selects exactly its own section', async ({ browser, page }) => {
   const files = createMemoryFiles();

@@ -44,6 +44,13 @@ test('a failed rule links to the rules', async () => {
   expect(screen).toHavePathname(`/jobs/${job.id}/rules`);
 });
 
+test('with prices on, unpriced materials link to the materials list', async () => {
+  const job = setPacketInputs(createGridJob(), { includesPrices: true });
+  await openPacket(job);
+  await pressControl(/materials have no price/);
+  expect(screen).toHavePathname(`/jobs/${job.id}/materials`);
+});
+
 test('a plan with a failed rule still builds, and is shared under its address', async () => {
   const job = createFailingJob();
   const { sharing } = await openPacket(job);

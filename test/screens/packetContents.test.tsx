@@ -120,6 +120,26 @@ describe('attachments', () => {
     ]);
   });
 
+  test.each([
+    [10, 1000, /The limit is 10 PDFs/],
+    [2, 20_000_000, /to 40.1 MB. The limit is 40 MB in all/],
+  ])('a PDF is refused after %d of %d bytes', async (count, sizeBytes, expectedMessage) => {
+    const attachments = Array.from({ length: count }, (_, index) => ({
+      id: `${index}`,
+      fileName: `${index}.pdf`,
+      name: 'Survey.pdf',
+      pageCount: 1,
+      sizeBytes,
+    }));
+    const job = setPacketInputs(createGridJob(), { attachments });
+    const document = createPickedForm(await savePdf(await createSurvey()));
+    const { pickers, listFileNames } = await openScreen('attachments', job);
+    pickers.pickPdf.mockResolvedValue(document);
+    await pressControl('Attach a PDF');
+    expect(screen.getByText(expectedMessage)).toBeVisible();
+    expect(await listFileNames()).toEqual([]);
+  });
+
   test('a damaged PDF is refused with its cause', async () => {
     const { pickers, listFileNames } = await openScreen('attachments');
     pickers.pickPdf.mockResolvedValue(createPickedForm(new Uint8Array(9)));

@@ -2,7 +2,7 @@ import type { Job } from '@/lib/jobs/schema';
 import { getMaterial, listFenceHeights } from '@/lib/materials/catalog';
 import { formatHeights } from '@/lib/materials/sizes';
 import { computeTotals } from '@/lib/plan/layout';
-import { formatCount, formatLength } from '@/lib/text/format';
+import { formatCount, formatNumber } from '@/lib/text/format';
 
 import type { EditedLetter } from '../schema';
 
@@ -24,7 +24,7 @@ function getFigures({ plan, addressText }: Job): Record<FigureId, string> {
   return {
     height: formatHeights(listFenceHeights(plan)),
     material: getMaterial(plan.materialId).name.toLowerCase(),
-    length: formatLength(lengthFt),
+    length: `${formatNumber(lengthFt, 0)} ft`,
     gates: gateCount === 0 ? 'no gates' : formatCount(gateCount, 'gate'),
     address: addressText.split(',')[0].trim() || 'the property next to yours',
   };

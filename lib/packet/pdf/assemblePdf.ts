@@ -3,21 +3,22 @@ import { PDFDocument, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 import { loadPdf } from '../pdfFile';
 import { flattenEntries } from './flattenEntries';
 import { stampFooter } from './footer';
+import { saveDocument } from './saveDocument';
 
 type PacketParts = {
   title: string;
   /** The pages printed from HTML; null when no included section has any. */
-  printedPdf: Uint8Array | null;
-  cityForm: { bytes: Uint8Array; pageIndex: number } | null;
-  attachments: Uint8Array[];
+  printedDocument: PDFDocument | null;
+  cityForm: { document: PDFDocument; pageIndex: number } | null;
+  /** Called in turn, so that only one source file is in memory at a time. */
+  attachmentReaders: (() => Promise<Uint8Array>)[];
 };
 
 async function insertPdf(
   document: PDFDocument,
-  bytes: Uint8Array,
+  source: PDFDocument,
   pageIndex: number,
 ): Promise<PDFPage[]> {
-  const source = await loadPdf(bytes);
   flattenEntries(source);
   const pages = await document.copyPages(source, source.getPageIndices());
   return pages.map((page, index) => document.insertPage(pageIndex + index, page));
@@ -27,13 +28,15 @@ async function insertPdf(
 export async function assemblePdf(
   parts: PacketParts,
 ): Promise<{ bytes: Uint8Array; pageCount: number }> {
-  const { title, printedPdf, cityForm, attachments } = parts;
-  const document = await (printedPdf ? loadPdf(printedPdf) : PDFDocument.create());
+  const { title, printedDocument, cityForm, attachmentReaders } = parts;
+  const document = printedDocument ?? (await PDFDocument.create());
   const insertedPages = cityForm
-    ? await insertPdf(document, cityForm.bytes, cityForm.pageIndex)
+    ? await insertPdf(document, cityForm.document, cityForm.pageIndex)
     : [];
-  for (const bytes of attachments)
-    insertedPages.push(...(await insertPdf(document, bytes, document.getPageCount())));
+  for (const readAttachment of attachmentReaders) {
+    const source = await loadPdf(await readAttachment());
+    insertedPages.push(...(await insertPdf(document, source, document.getPageCount())));
+  }
 
   const font = document.embedStandardFont(StandardFonts.Helvetica);
   const pages = document.getPages();
@@ -43,6 +46,5 @@ export async function assemblePdf(
   });
   document.setTitle(title);
   document.setCreator('Cornerpost');
-  const bytes = await document.save({ useObjectStreams: false, objectsPerTick: Infinity });
-  return { bytes, pageCount: pages.length };
+  return { bytes: await saveDocument(document), pageCount: pages.length };
 }

@@ -3,7 +3,9 @@ import type { Job } from '@/lib/jobs/schema';
 import { describeFence } from '@/lib/materials/catalog';
 import type { Prices } from '@/lib/materials/pricing';
 
+import type { Html } from '../html';
 import { getParcelNumber } from '../permit/contacts';
+import type { SectionId } from '../schema';
 
 /** Everything that the sections print. */
 export type PacketContent = {
@@ -12,6 +14,9 @@ export type PacketContent = {
   prices: Prices;
   photos: { base64: string; caption: string }[];
 };
+
+/** `pages` is empty for the cover, and for a section that is inserted as a PDF. */
+export type PacketSection = { id: SectionId; pages: Html[]; pageCount: number };
 
 /** Identifies the job in a page heading. */
 export function getSubtitle(job: Job): string {

@@ -5,95 +5,20 @@ import type { City } from '@/lib/rules/citySchema';
 import { describePermitRequirement } from '@/lib/rules/summary';
 import { formatLongDate } from '@/lib/text/dates';
 import { formatCount, formatLength } from '@/lib/text/format';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import { html, type Html } from '../html';
 import { listLetterCopies } from '../letter/recipients';
 import { listParties } from '../parties';
 import type { SectionId } from '../schema';
 import { listIncludedSections, SECTION_TITLES } from '../sectionList';
-import { describeParcel, describeWork, type PacketContent } from './content';
+import { COVER_STYLE } from '../styles/coverStyle';
+import { describeParcel, describeWork, type PacketContent, type PacketSection } from './content';
 import { renderLines, renderSmallPlan, renderUrl } from './fragments';
 
 /** `maxLength` is the number of characters that fit at the full `fontSize`. */
 const TITLE_TEXT = { fontSize: 30, maxLength: 20 };
 const FACT_TEXT = { fontSize: 12, maxLength: 52 };
-
-/** The cover has a fixed size, and its plan takes whatever height the text leaves. */
-const STYLE = html`<style>
-  .cover {
-    position: relative;
-    padding-top: 129.5%;
-    overflow: hidden;
-  }
-  .cover-content {
-    position: absolute;
-    inset: 0;
-    display: flex;
-    flex-direction: column;
-  }
-  .cover-kicker {
-    display: flex;
-    justify-content: space-between;
-    padding: 9pt 0 12pt;
-    border-top: 3pt solid var(--ink);
-  }
-  .cover-kicker b {
-    color: var(--fence);
-    letter-spacing: 0.1em;
-  }
-  .cover-summary {
-    display: flex;
-    flex: 1 0 auto;
-    margin-top: 14pt;
-    border: 0.5pt solid var(--rule);
-  }
-  .cover-summary figure {
-    position: relative;
-    flex: 1 0 25%;
-    background: var(--tint);
-  }
-  .cover-summary svg {
-    position: absolute;
-    height: 100%;
-  }
-  .cover-summary dl {
-    min-width: 40%;
-    line-height: 1.25;
-    padding: 4pt 14pt 10pt;
-  }
-  .cover-summary dt {
-    margin-top: 9pt;
-  }
-
-  .cover-contents {
-    display: grid;
-    grid-auto-flow: column;
-    grid-template-rows: repeat(4, auto);
-    column-gap: 18pt;
-    white-space: nowrap;
-    font-size: 9pt;
-  }
-  .cover-checklist {
-    display: grid;
-    grid-template-columns: 1fr 1fr;
-    column-gap: 18pt;
-    padding: 0;
-    list-style: none;
-  }
-  .cover-checklist li {
-    display: flex;
-    gap: 6pt;
-    margin-bottom: 2pt;
-  }
-  .cover-checklist li::before {
-    content: '';
-    flex: none;
-    width: 7pt;
-    height: 7pt;
-    margin-top: 2pt;
-    border: 0.7pt solid var(--ink);
-  }
-</style>`;
 
 /** Shrinks long text so that its area stays constant and the rest of the page keeps its room. */
 function fitFontSize(text: string, { fontSize, maxLength }: typeof TITLE_TEXT): number {
@@ -122,30 +47,23 @@ function renderFacts(job: Job): Html[] {
   });
 }
 
-function renderContents(job: Job): Html {
+function renderContents(job: Job, sections: readonly PacketSection[]): Html {
   const countsBySection: Partial<Record<SectionId, string>> = {
     neighborLetter: formatCount(listLetterCopies(job).length, 'copy', 'copies'),
     photos: String(job.packet.photos.length),
     attachments: String(job.packet.attachments.length),
   };
-  const items = listIncludedSections(job)
-    .filter((id) => id !== 'cover')
-    .map(
-      (id) =>
-        html`<li>
-          ${SECTION_TITLES[id]}
-          ${countsBySection[id] && html`<span class="muted">(${countsBySection[id]})</span>`}
-        </li>`,
-    );
+  const entries = sections.map(({ id }, index) => {
+    const pageNumber = 1 + sumNumbers(sections.slice(0, index).map(({ pageCount }) => pageCount));
+    return html`<p class="cover-entry">
+      ${SECTION_TITLES[id]}
+      ${countsBySection[id] && html`<span class="muted">(${countsBySection[id]})</span>`}
+      <span class="cover-leader"></span>${pageNumber}
+    </p>`;
+  });
   return html`<div>
     <h2>Contents</h2>
-    ${
-      items.length > 0
-        ? html`<ol class="cover-contents">
-            ${items}
-          </ol>`
-        : 'This page only'
-    }
+    ${entries.length > 1 ? entries.slice(1) : 'This page only'}
   </div>`;
 }
 
@@ -173,23 +91,30 @@ function listItemsToBring(job: Job): string[] {
   return [...items, 'Any other form, fee or copy: call the office first'];
 }
 
-export function renderCover({ job, date }: PacketContent): Html {
+export function renderCover(
+  { job, date }: PacketContent,
+  sections: readonly PacketSection[],
+): Html {
   const title = getJobTitle(job);
   const fontSize = fitFontSize(title, TITLE_TEXT);
+  const addressText = job.addressText
+    .split(/,\s*/)
+    .filter((part, index) => index > 0 || part !== title)
+    .join(', ');
   return html`<section class="page cover">
-    ${STYLE}
+    ${COVER_STYLE}
     <div class="cover-content">
       <p class="cover-kicker"><b>FENCE PERMIT PACKET</b><span>${formatLongDate(date)}</span></p>
       <h1 style="font-size: ${fontSize}pt">${title}</h1>
       <p class="muted" style="margin-top: 4pt; font-size: 11pt">
-        ${[job.addressText, describeParcel(job)].filter(Boolean).join(' · ')}
+        ${[addressText, describeParcel(job)].filter(Boolean).join(' · ')}
       </p>
       <div class="cover-summary">
         <figure>${renderSmallPlan(job.plan, { width: 280, height: 280 })}</figure>
         <dl>${renderFacts(job)}</dl>
       </div>
       <div class="columns">
-        ${renderContents(job)}
+        ${renderContents(job, sections)}
         <div style="font-size: 9pt">
           <h2>Permit office</h2>
           ${renderOffice(job.city)}

@@ -13,6 +13,7 @@ import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet, formatLength, formatList } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
+import { splitIntoChunks } from '@/lib/utils/splitIntoChunks';
 
 import { html, type Html } from '../html';
 import { renderPage } from '../styles/page';
@@ -21,6 +22,7 @@ import { getSubtitle, type PacketContent } from './content';
 
 const DRAWING_OPTIONS = { width: 420, maxHeight: 290, palette: PRINT_ELEVATION_PALETTE };
 const MAX_LISTED_SEGMENT_COUNT = 12;
+const ELEVATIONS_PER_PAGE = 2;
 
 const STYLE = html`<style>
   .elevation {
@@ -124,12 +126,14 @@ function renderGate(job: Job, { gate, label, segment, swingText }: GateSummary):
   );
 }
 
-export function renderElevations({ job }: PacketContent): Html {
+export function renderElevations({ job }: PacketContent): Html[] {
   const heights = listFenceHeights(job.plan).map((heightFt) => renderHeight(job, heightFt));
   const gates = listGateSummaries(job.plan).map((summary) => renderGate(job, summary));
-  return renderPage({
-    title: 'Elevation summary',
-    subtitle: getSubtitle(job),
-    body: html`${STYLE}${heights}${gates}`,
-  });
+  return splitIntoChunks([...heights, ...gates], ELEVATIONS_PER_PAGE).map((elevations) =>
+    renderPage({
+      title: 'Elevation summary',
+      subtitle: getSubtitle(job),
+      body: html`${STYLE}${elevations}`,
+    }),
+  );
 }

@@ -9,6 +9,7 @@ import { renderSvg } from '../svg';
 
 const THUMBNAIL_PALETTE = {
   fence: PRINT_COLORS.fence,
+  gate: PRINT_COLORS.ink,
   lotFill: PRINT_COLORS.paper,
   buildingFill: PRINT_COLORS.rule,
   textMuted: PRINT_COLORS.muted,
@@ -16,6 +17,8 @@ const THUMBNAIL_PALETTE = {
 
 /** In the thumbnail's bottom padding. */
 const STREET_BASELINE_FRACTION = 0.96;
+
+const MIN_URL_LAST_LINE_LENGTH = 10;
 
 type SmallPlanOptions = { width: number; height: number; highlightedSegmentIds?: string[] };
 
@@ -43,7 +46,11 @@ export function renderLines(lines: (Html | string | null)[]): Html[] {
   return lines.filter(Boolean).map((line) => html`<p>${line}</p>`);
 }
 
-/** Shows the address itself, since a link on paper cannot be followed otherwise. */
+/** Shows the address itself, for readers on paper. It wraps before a separator. */
 export function renderUrl(url: string): Html {
-  return html`<a href="${url}">${url.replace(/^https?:\/\//, '')}</a>`;
+  const text = url.replace(/^https?:\/\/|\/$/g, '');
+  const parts = text.slice(0, -MIN_URL_LAST_LINE_LENGTH).split(/(?=[/?&#])/);
+  const head = parts.map((part) => html`<wbr />${part}`);
+  const tail = text.slice(-MIN_URL_LAST_LINE_LENGTH);
+  return html`<a href="${url}">${head}<span style="white-space: nowrap">${tail}</span></a>`;
 }

@@ -16,7 +16,8 @@ const STYLE = html`<style>
     align-items: baseline;
   }
   .takeoff-row .number {
-    flex: 0 0 54pt;
+    flex: 0 0 58pt;
+    white-space: nowrap;
   }
   .takeoff-heading {
     margin-top: 10pt;
@@ -35,25 +36,38 @@ function listCostCells(cost: LineCost | undefined): string[] {
 
 function renderRow(name: string, detail: string, [quantity, ...costs]: string[]): Html {
   return html`<div class="row takeoff-row">
-    <p style="flex: 1.4">${name}</p>
+    <p style="flex: 1.1">${name}</p>
     <p class="small muted">${detail}</p>
     <b class="number">${quantity}</b>
     ${costs.map((cost) => html`<p class="number">${cost}</p>`)}
   </div>`;
 }
 
+/** Keeps the heading with the first row, since WebKit ignores `break-after: avoid`. */
+function renderGroup(title: string, columnTitles: string[], [firstRow, ...rows]: Html[]): Html {
+  const headings = columnTitles.map((text) => html`<p class="number label">${text}</p>`);
+  return html`<div class="unbroken">
+      <div class="row takeoff-row takeoff-heading"><b>${title}</b>${headings}</div>
+      ${firstRow}
+    </div>
+    ${rows}`;
+}
+
 function renderTotals(estimate: Estimate): Html {
-  const { labor, totalAmount } = estimate;
+  const { labor, materialsAmount, totalAmount } = estimate;
   const { label, note } = describeEstimate(estimate);
-  const laborCells = labor && [
-    formatLength(labor.lengthFt),
-    ...listCostCells({ ...labor, unitPrice: labor.pricePerFt }),
+  const subtotalRows = labor && [
+    renderRow('Materials', 'The items above', ['', '', formatAmount(materialsAmount)]),
+    renderRow('Labor', 'Per foot, gates included', [
+      formatLength(labor.lengthFt),
+      ...listCostCells({ ...labor, unitPrice: labor.pricePerFt }),
+    ]),
   ];
   return html`<div class="unbroken">
-    ${laborCells && renderRow('Labor', 'Per foot, gates included', laborCells)}
+    ${subtotalRows && renderGroup('Estimate', [], subtotalRows)}
     <div class="note columns">
-      <p><b>${label}</b> <span class="small muted">${note}</span></p>
-      <b class="number">${formatAmount(totalAmount)}</b>
+      <p><b>${label}</b> <span class="small muted">· ${note}</span></p>
+      <b style="flex: none">${formatAmount(totalAmount)}</b>
     </div>
   </div>`;
 }
@@ -70,14 +84,7 @@ export function renderMaterials({ job, prices }: PacketContent): Html {
         ...(showsPrices ? listCostCells(estimate.costByLineId[line.id]) : []),
       ]),
     );
-    return html`<div class="unbroken">
-        <div class="row takeoff-row takeoff-heading">
-          <b>${title}</b
-          >${columnTitles.map((columnTitle) => html`<p class="number label">${columnTitle}</p>`)}
-        </div>
-        ${rows[0]}
-      </div>
-      ${rows.slice(1)}`;
+    return renderGroup(title, columnTitles, rows);
   });
   const body = html`${STYLE}
     <p><b>${describeWork(job)}: ${takeoff.summaryText}</b></p>

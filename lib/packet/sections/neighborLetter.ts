@@ -5,7 +5,7 @@ import { formatLongDate } from '@/lib/text/dates';
 import { html, type Html } from '../html';
 import { getLetterText } from '../letter/letterText';
 import { listLetterCopies, type Recipient } from '../letter/recipients';
-import { getApplicant } from '../permit/contacts';
+import { getApplicant, getOwner } from '../permit/contacts';
 import { renderPage } from '../styles/page';
 import { getSubtitle, type PacketContent } from './content';
 import { renderLines, renderSmallPlan } from './fragments';
@@ -86,8 +86,18 @@ function renderReply(job: Job, { name, address, segments }: Recipient): Html {
   </div>`;
 }
 
+/** A neighbor knows the owner and not the contractor, so a contractor signs for the owner. */
+function renderSender(job: Job): Html[] {
+  const { name, phone, email } = getApplicant(job);
+  const ownerName = job.permit.applicantRole === 'contractor' ? getOwner(job).name : '';
+  return renderLines([
+    name,
+    ownerName && `Contractor for ${ownerName}`,
+    [phone, email].filter(Boolean).join(' · '),
+  ]);
+}
+
 export function renderNeighborLetters({ job, date }: PacketContent): Html[] {
-  const sender = getApplicant(job);
   return listLetterCopies(job).map((recipient) => {
     const body = html`${STYLE}
       <div class="letter">
@@ -101,7 +111,7 @@ export function renderNeighborLetters({ job, date }: PacketContent): Html[] {
         <div><span class="verbatim">${getLetterText(job).trim()}</span></div>
         <div class="unbroken">
           <p style="margin-bottom: 20pt">Thank you,</p>
-          ${renderLines([sender.name, [sender.phone, sender.email].filter(Boolean).join(' · ')])}
+          ${renderSender(job)}
         </div>
       </div>
       ${renderReply(job, recipient)}`;

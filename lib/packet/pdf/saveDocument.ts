@@ -1,0 +1,42 @@
+import {
+  copyStringIntoBuffer,
+  type PDFDocument,
+  PDFName,
+  PDFRawStream,
+  PDFStream,
+} from '@cantoo/pdf-lib';
+
+/** pdf-lib writes a stream one byte at a time, which is most of a build's time without a JIT. */
+class BulkCopiedStream extends PDFStream {
+  private readonly contents: Uint8Array;
+
+  constructor({ dict, contents }: PDFRawStream) {
+    super(dict);
+    this.contents = contents;
+  }
+
+  override getContentsSize(): number {
+    return this.contents.length;
+  }
+
+  override copyBytesInto(buffer: Uint8Array, startOffset: number): number {
+    this.updateDict();
+    let offset = startOffset + this.dict.copyBytesInto(buffer, startOffset);
+    offset += copyStringIntoBuffer('\nstream\n', buffer, offset);
+    buffer.set(this.contents, offset);
+    offset += this.contents.length;
+    return offset + copyStringIntoBuffer('\nendstream', buffer, offset) - startOffset;
+  }
+}
+
+/** Serializes `document`, whose images cannot be read afterward. */
+export function saveDocument(document: PDFDocument): Promise<Uint8Array> {
+  const { context } = document;
+  for (const [reference, object] of context.enumerateIndirectObjects()) {
+    const isImage =
+      object instanceof PDFRawStream &&
+      object.dict.get(PDFName.of('Subtype')) === PDFName.of('Image');
+    if (isImage) context.assign(reference, new BulkCopiedStream(object));
+  }
+  return document.save({ useObjectStreams: false, objectsPerTick: Infinity });
+}

@@ -1,0 +1,79 @@
+import { html } from '../html';
+
+/** The cover has a fixed size, and its plan takes whatever height the text leaves. */
+export const COVER_STYLE = html`<style>
+  .cover {
+    position: relative;
+    padding-top: 129.5%;
+    overflow: hidden;
+  }
+  .cover-content {
+    position: absolute;
+    inset: 0;
+    display: flex;
+    flex-direction: column;
+  }
+  .cover-kicker {
+    display: flex;
+    justify-content: space-between;
+    padding: 9pt 0 12pt;
+    border-top: 3pt solid var(--ink);
+  }
+  .cover-kicker b {
+    color: var(--fence);
+    letter-spacing: 0.1em;
+  }
+  .cover-summary {
+    display: flex;
+    flex: 1 0 auto;
+    margin-top: 14pt;
+    border: 0.5pt solid var(--rule);
+  }
+  .cover-summary figure {
+    position: relative;
+    flex: 1 0 25%;
+    background: var(--tint);
+  }
+  .cover-summary svg {
+    position: absolute;
+    height: 100%;
+  }
+  .cover-summary dl {
+    min-width: 40%;
+    line-height: 1.25;
+    padding: 4pt 14pt 10pt;
+  }
+  .cover-summary dt {
+    margin-top: 9pt;
+  }
+  .cover-entry {
+    display: flex;
+    align-items: baseline;
+    gap: 4pt;
+    font-size: 9pt;
+  }
+  .cover-leader {
+    flex: 1;
+    border-bottom: 0.7pt dotted var(--muted);
+  }
+  .cover-checklist {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    column-gap: 18pt;
+    padding: 0;
+    list-style: none;
+  }
+  .cover-checklist li {
+    display: flex;
+    gap: 6pt;
+    margin-bottom: 2pt;
+  }
+  .cover-checklist li::before {
+    content: '';
+    flex: none;
+    width: 7pt;
+    height: 7pt;
+    margin-top: 2pt;
+    border: 0.7pt solid var(--ink);
+  }
+</style>`;
