@@ -36,6 +36,10 @@ export function listLimits(job: Job, category: Rule['category'], zone: Rule['zon
   }));
 }
 
+export function isUserLimit({ limitKey, value }: Pick<Limit, 'limitKey' | 'value'>): boolean {
+  return limitKey !== null && value !== null;
+}
+
 function listValues(limits: readonly Limit[]): number[] {
   return limits.flatMap(({ value }) => value ?? []);
 }

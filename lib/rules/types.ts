@@ -34,6 +34,7 @@ export type RuleCheck = {
   /** Formatted for display: "Mar 2024". */
   sourceDate: string | null;
   link: RuleLink | null;
+  /** `limitText` comes from the user: from this row's entry, or a substituted one. */
   isUserLimit: boolean;
   /** The key in `ruleInputs.limits`. Null unless the user can enter this row's limit. */
   limitKey: string | null;

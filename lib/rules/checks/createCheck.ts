@@ -1,5 +1,5 @@
 import type { Rule } from '../citySchema';
-import type { Limit } from '../limits';
+import { isUserLimit, type Limit } from '../limits';
 import type { FencePart, RuleCheck, RuleLink } from '../types';
 
 /** The outcome of comparing the plan with one rule. `parts` are the parts that cause it. */
@@ -50,7 +50,7 @@ export function createCheck(subject: Subject, title: string, finding: Finding): 
     section: rule?.section ?? null,
     sourceDate: rule?.sourceDate ? formatSourceDate(rule.sourceDate) : null,
     link: rule ? getRuleLink(rule, limitKey !== null) : null,
-    isUserLimit: limitKey !== null && value !== null,
+    isUserLimit: isUserLimit({ limitKey, value }),
     limitKey,
     missingSiteInput: finding.missingSiteInput ?? null,
     segmentIds: [...new Set(parts.map((part) => part.segmentId))],

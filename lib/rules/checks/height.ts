@@ -1,12 +1,13 @@
 import { getDotProduct } from '@/lib/geometry/point';
 import { getMaterial, getOpenPercent } from '@/lib/materials/catalog';
+import { MAX_OPPOSITE_COSINE } from '@/lib/site/yards/frontages';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { type Zone, ZONES } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
 import { hasLotLine, type RuleContext, type ZonedFencePart } from '../context';
-import { type Limit, listLimits } from '../limits';
+import { isUserLimit, type Limit, listLimits } from '../limits';
 import type { RuleCheck, Verdict } from '../types';
 import { getWorstVerdict } from '../verdicts';
 import {
@@ -26,14 +27,14 @@ type HeightTest = {
   limit: Limit;
   limitFt: number | null;
   conditionalLimitFt: number | null;
+  /** True also when `limitFt` is substituted from a limit that the user entered for another zone. */
+  isUserLimit: boolean;
   /** Why a fence within `limitFt` is still at best check. */
   caveat: string | null;
 };
 
 /** Applies when a rule requires an open fence without giving a percentage. */
 const DEFAULT_MIN_OPEN_PERCENT = 50;
-/** Frontages whose directions differ by more than 135 degrees are on opposite sides of the lot. */
-const MAX_OPPOSITE_COSINE = -0.7;
 
 const SUBSTITUTE_LIMIT_NOTE =
   'No street-side limit is on file, so this is the side and rear limit. Many cities allow less along a street.';
@@ -73,7 +74,14 @@ function createHeightTest(context: RuleContext, zone: Zone, limit: Limit): Heigh
     : (describeOpennessShortfall(context, limit) ??
       (isStreetSide && hasRearStreet(context) ? REAR_STREET_NOTE : null));
   const conditionalLimitFt = rule?.conditionalLimitValue ?? null;
-  return { zone, limit, limitFt: value, conditionalLimitFt, caveat };
+  return {
+    zone,
+    limit,
+    limitFt: value,
+    conditionalLimitFt,
+    isUserLimit: isUserLimit(substitute ?? limit),
+    caveat,
+  };
 }
 
 /** Compares at the precision that `formatFeet` displays. */
@@ -178,11 +186,12 @@ export function checkHeights(context: RuleContext): RuleCheck[] {
   );
   return tests
     .filter((test) => isApplicable(context, test))
-    .map((test) =>
-      createCheck(test.limit, `${ZONE_TITLES[test.zone]} height`, {
+    .map((test) => ({
+      ...createCheck(test.limit, `${ZONE_TITLES[test.zone]} height`, {
         limitText: formatHeightLimit(test.limitFt),
         planText: formatTallestHeight(context.partsByZone[test.zone]),
         ...compareHeights(context, test, tests),
       }),
-    );
+      isUserLimit: test.isUserLimit,
+    }));
 }

@@ -1,5 +1,5 @@
 import type { Site } from '@/lib/site/schema';
-import { getRearWallLine } from '@/lib/site/yards/rearWall';
+import { listRearWallLines } from '@/lib/site/yards/rearWall';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitAtYardLine } from '@/lib/site/yards/yardClipping';
 import { buildYardLine, type YardLine } from '@/lib/site/yards/yardLine';
@@ -16,24 +16,19 @@ const listFrontLinesAtDepth = memoizeLatestCall((site: Site, depthFt: number): Y
   ),
 );
 
-function listPartsAhead(line: YardLine, parts: readonly ZonedFencePart[]): ZonedFencePart[] {
-  return parts.flatMap((part) =>
-    splitAtYardLine(line, part).flatMap(({ start, end, isInYard }) =>
-      isInYard ? [{ ...part, start, end }] : [],
+/** With several `lines`, the result is for the first one that has any part ahead of it. */
+function listPartsAhead(
+  lines: readonly YardLine[],
+  parts: readonly ZonedFencePart[],
+): ZonedFencePart[] {
+  const partsByLine = lines.map((line) =>
+    parts.flatMap((part) =>
+      splitAtYardLine(line, part).flatMap(({ start, end, isInYard }) =>
+        isInYard ? [{ ...part, start, end }] : [],
+      ),
     ),
   );
-}
-
-/** On a lot with several fronts, the result is for the first front that has any such part. */
-function listPartsWithinDepth(
-  site: Site,
-  parts: readonly ZonedFencePart[],
-  depthFt: number,
-): ZonedFencePart[] {
-  const partsByFront = listFrontLinesAtDepth(site, depthFt).map((line) =>
-    listPartsAhead(line, parts),
-  );
-  return partsByFront.find(({ length }) => length > 0) ?? [];
+  return partsByLine.find(({ length }) => length > 0) ?? [];
 }
 
 /** Empty unless some of `parts` is outside the front yard only because its line was moved. */
@@ -46,7 +41,7 @@ export function describeMovedFrontLine(
     .houseDepthFt;
   if (site.frontYardDepthFt === null || !houseDepthFt || site.frontYardDepthFt >= houseDepthFt)
     return '';
-  const nearParts = listPartsWithinDepth(site, parts, houseDepthFt);
+  const nearParts = listPartsAhead(listFrontLinesAtDepth(site, houseDepthFt), parts);
   if (nearParts.length === 0) return '';
   return `${formatSegmentsSubject(context, nearParts)} ahead of the house, but behind the front yard line that you set at ${formatFeet(site.frontYardDepthFt)}. Confirm that line with the city.`;
 }
@@ -57,7 +52,7 @@ export function findFrontDepthExcess(
   parts: readonly ZonedFencePart[],
   { depthFt, limitFt }: { depthFt: number; limitFt: number },
 ): Finding | null {
-  const nearParts = listPartsWithinDepth(context.site, parts, depthFt);
+  const nearParts = listPartsAhead(listFrontLinesAtDepth(context.site, depthFt), parts);
   if (nearParts.length === 0) return null;
   return {
     verdict: 'check',
@@ -70,12 +65,12 @@ export function findFrontDepthExcess(
 
 /** Null when all side and rear fence is on or behind the line of the house's rear wall. */
 export function findSideYardFence(context: RuleContext): Finding | null {
-  const line = getRearWallLine(context.site);
+  const lines = listRearWallLines(context.site);
   const zoneParts = context.partsByZone.side_rear;
-  const parts = line ? listPartsAhead(line, zoneParts) : zoneParts;
+  const parts = lines.length > 0 ? listPartsAhead(lines, zoneParts) : zoneParts;
   if (parts.length === 0) return null;
   const scopeText = 'The city gives this limit for the back yard only';
-  if (line) {
+  if (lines.length > 0) {
     const reason = `${formatSegmentsSubject(context, parts)} not fully behind the house. ${scopeText}, so ask about the side yard.`;
     return { verdict: 'check', reason, parts };
   }

@@ -19,6 +19,8 @@ const MAX_CORNER_CUT_LENGTH_FT = 40;
 /** The cosine of the smallest turn, 10 degrees, that is a corner cut and not a bend. */
 const MAX_CORNER_CUT_COSINE = 0.985;
 const DOMINANT_EDGE_RATIO = 2;
+/** Frontages whose directions differ by more than 135 degrees are on opposite sides of the lot. */
+export const MAX_OPPOSITE_COSINE = -0.7;
 
 export function isStreetRole(role: LotLineRole): boolean {
   return role === 'front' || role === 'street_side';
@@ -69,27 +71,43 @@ function findDominantEdgeIndex(path: readonly Point[]): number {
   return longestFt > secondLongestFt * DOMINANT_EDGE_RATIO ? lengthsFt.indexOf(longestFt) : -1;
 }
 
-/** Removes a rounded or cut street corner, since a yard is measured from the straight part. */
-function trimCornerCuts(path: Point[], previous: Frontage, next: Frontage): Point[] {
+/**
+ * Separates the ends of a frontage from its dominant edge. An end that spans a narrow lot becomes
+ * a frontage. A rounded or cut corner is removed, since a yard is measured from the straight part.
+ */
+function separateEnds(path: Point[], previous: Frontage, next: Frontage): Point[][] {
   const edgeIndex = findDominantEdgeIndex(path);
-  if (edgeIndex < 0) return path;
-  const isCornerCut = (part: Point[], neighbor: Frontage): boolean =>
-    neighbor.role !== 'side_rear' &&
-    getPathLength(part) < MAX_CORNER_CUT_LENGTH_FT &&
-    getTurnCosine(part, path.slice(edgeIndex, edgeIndex + 2)) < MAX_CORNER_CUT_COSINE;
-  return path.slice(
-    isCornerCut(path.slice(0, edgeIndex + 1), previous) ? edgeIndex : 0,
-    isCornerCut(path.slice(edgeIndex + 1), next) ? edgeIndex + 2 : path.length,
-  );
+  if (edgeIndex < 0) return [path];
+  const edge = path.slice(edgeIndex, edgeIndex + 2);
+  const classifyEnd = (end: Point[], neighbor: Frontage): 'side' | 'cornerCut' | 'bend' => {
+    if (end.length < 2) return 'bend';
+    const cosine = getTurnCosine(end, edge);
+    const isNeighborOpposite = getTurnCosine(neighbor.path, edge) < MAX_OPPOSITE_COSINE;
+    if (isNeighborOpposite && cosine < MIN_CONTINUATION_COSINE) return 'side';
+    const isCornerCut =
+      neighbor.role !== 'side_rear' &&
+      getPathLength(end) < MAX_CORNER_CUT_LENGTH_FT &&
+      cosine < MAX_CORNER_CUT_COSINE;
+    return isCornerCut ? 'cornerCut' : 'bend';
+  };
+  const head = path.slice(0, edgeIndex + 1);
+  const tail = path.slice(edgeIndex + 1);
+  const headKind = classifyEnd(head, previous);
+  const tailKind = classifyEnd(tail, next);
+  return [
+    ...(headKind === 'side' ? [head] : []),
+    [...(headKind === 'bend' ? head : [edge[0]]), ...(tailKind === 'bend' ? tail : [edge[1]])],
+    ...(tailKind === 'side' ? [tail] : []),
+  ];
 }
 
 /** The lot's sides in ring order. */
 export const listFrontages = memoizeByReference((lot: Lot): Frontage[] =>
-  groupLotLines(lot).map(({ role, path }, index, frontages) => {
-    if (role === 'side_rear') return { role, path };
+  groupLotLines(lot).flatMap(({ role, path }, index, frontages): Frontage[] => {
+    if (role === 'side_rear') return [{ role, path }];
     const previous = frontages[(index + frontages.length - 1) % frontages.length];
     const next = frontages[(index + 1) % frontages.length];
     const simplifiedPath = simplifyPath(path, STRAIGHTNESS_TOLERANCE_FT);
-    return { role, path: trimCornerCuts(simplifiedPath, previous, next) };
+    return separateEnds(simplifiedPath, previous, next).map((part) => ({ role, path: part }));
   }),
 );

@@ -74,12 +74,14 @@ function raiseToBuffer(samples: readonly Point[], path: readonly Point[], depthF
 
 /**
  * Codes define a yard either as all land ahead of the house's wall, or as all land within a
- * distance of the street. The two differ on a curved street, so the yard is their union.
+ * distance of the street. The two differ on a curved street, and where the house is behind the
+ * street's extended line, so the yard is their union.
  */
 export function buildYardLine(street: StreetLine, depthFt: number, lotRing: Point[]): YardLine {
   const { frame, path, baselineY } = street;
   const { minX, maxX } = getBounds(lotRing.map((point) => toFrame(frame, point)));
-  const stepCount = path.length > 2 ? CURVE_STEP_COUNT : 1;
+  const isCurved = path.length > 2 || baselineY < -TOLERANCE_FT;
+  const stepCount = isCurved ? CURVE_STEP_COUNT : 1;
   const samples = Array.from({ length: stepCount + 1 }, (_, index) => ({
     x: minX + ((maxX - minX) * index) / stepCount,
     y: baselineY + depthFt,

@@ -6,7 +6,13 @@ import { getCity } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';
 import { createSite } from '@/test/fixtures/plans';
 
-import { createFenceJob, createHeightRule, createShapedLot, findCheck } from './ruleJobs';
+import {
+  createFenceJob,
+  createHeightRule,
+  createShapedLot,
+  createSiteWithRoles,
+  findCheck,
+} from './ruleJobs';
 
 const FRONT = 'Front yard height';
 const SIDE_REAR = 'Side and rear height';
@@ -20,6 +26,15 @@ describe('a limit stated for the rear yard only', () => {
     [53.9, 'check'],
   ])('a fence that starts at y = %s is %s', (y, expected) => {
     expect(findCheck(createFenceJob(`5,${y} 5,100`, { rules }), SIDE_REAR).verdict).toBe(expected);
+  });
+
+  test.each([
+    ['5,30 5,50', 'check'],
+    ['20,100 40,100', 'check'],
+    ['5,60 5,100', 'pass'],
+  ])('with two fronts, only land behind both is rear yard: %s is %s', (postsText, expected) => {
+    const job = createFenceJob(postsText, { rules, site: createSiteWithRoles({ 1: 'front' }) });
+    expect(findCheck(job, SIDE_REAR).verdict).toBe(expected);
   });
 
   test('highlights only the part beside the house', () => {

@@ -2,7 +2,7 @@ import { getFrontHeightLimit } from '@/lib/rules/limits';
 import { createLimitSchema } from '@/lib/rules/userLimits';
 import { createCity } from '@/test/fixtures/jobs';
 
-import { createFenceJob, enterLimit, findCheck } from './ruleJobs';
+import { CORNER_SITE, createFenceJob, enterLimit, findCheck } from './ruleJobs';
 
 const job = createFenceJob('2,10 2,70', { rules: [] });
 
@@ -16,6 +16,15 @@ test.each([
   expect(findCheck(enterLimit(job, title, value), title)).toMatchObject({
     verdict,
     limitText,
+    isUserLimit: true,
+  });
+});
+
+test('an entered side and rear limit is marked as the user’s on the street-side row too', () => {
+  const cornerJob = createFenceJob('58,60 58,100', { rules: [], site: CORNER_SITE });
+  const enteredJob = enterLimit(cornerJob, 'Side and rear height', 6);
+  expect(findCheck(enteredJob, 'Street-side height')).toMatchObject({
+    limitText: 'Up to 6 ft',
     isUserLimit: true,
   });
 });

@@ -105,6 +105,30 @@ describe('splitByZone', () => {
     expect(getZonesAt(createSite({ lot }), 55, 80)).toEqual(['side_rear']);
   });
 
+  test.each(['side_rear', 'alley', 'street_side'])(
+    'a street across the rear of an 18 ft corner lot has its own yard, with %s on the far side',
+    (role) => {
+      const rolesByIndex = { 0: 'front', 1: 'street_side', 2: 'street_side', 3: role };
+      const site = createSite({
+        lot: createShapedLot('0,0 18,0 18,120 0,120', rolesByIndex),
+        structures: [createStructure('house', createRectangle(2, 25, 15, 60))],
+      });
+      expect([50, 100].map((y) => getZonesAt(site, 8, y))).toEqual([
+        ['side_rear'],
+        ['street_side'],
+      ]);
+    },
+  );
+
+  test('a street side that faces away from the house has a yard along it', () => {
+    const rolesByIndex = { 0: 'front', 3: 'street_side' };
+    const lot = createShapedLot(
+      '-100,0 60,0 60,80 90,80 120,80 300,80 300,200 -100,200',
+      rolesByIndex,
+    );
+    expect(getZonesAt(createSite({ lot }), 105, 85)).toEqual(['street_side']);
+  });
+
   test('a lot with two fronts has a front yard on each', () => {
     const site = createSiteWithRoles({ 2: 'front' });
     expect([10, 40, 60].map((y) => getZonesAt(site, 5, y))).toEqual([
