@@ -43,21 +43,32 @@ export function listRailItems(context: TakeoffContext): Item[] {
 }
 
 /** Not rounded. */
-function countPickets({ lengthFt }: HeightGroup, { widthIn, gapIn }: PicketLayout): number {
+function countPickets(lengthFt: number, { widthIn, gapIn }: PicketLayout): number {
   return (lengthFt * INCHES_PER_FOOT) / (widthIn + gapIn);
+}
+
+/** The pickets installed: the offcut of a span's last picket is not reused. */
+function countInstalledPickets({ spansBySegment }: HeightGroup, layout: PicketLayout): number {
+  return sumNumbers(
+    spansBySegment.flat().map(({ lengthFt }) => roundUpCount(countPickets(lengthFt, layout))),
+  );
 }
 
 function createPicketItem(context: TakeoffContext, layout: PicketLayout, group: HeightGroup): Item {
   const { heightFt } = group;
   const { lengthFt, isSpecialOrder } = selectStockLength(heightFt, PICKET_LENGTHS_FT);
-  const detail = `${formatLength(group.lengthFt)} ÷ ${formatInches(layout.widthIn + layout.gapIn)}`;
+  const countWithWaste = addWaste(countPickets(group.lengthFt, layout), context.inputs);
+  const quantity = Math.max(countWithWaste, countInstalledPickets(group, layout));
+  const divisionText = `${formatLength(group.lengthFt)} ÷ ${formatInches(layout.widthIn + layout.gapIn)}`;
+  const marginText =
+    quantity > countWithWaste ? ', rounded up for each stretch' : describeWaste(context.inputs);
   return {
     kind: 'picket',
     productId: createProductId(context.material.id, 'picket', layout.widthIn, lengthFt),
     heightFt,
     name: `Pickets, ${formatInches(layout.widthIn)} × ${formatFeet(lengthFt)}`,
-    detail: prefixHeight(context, heightFt, detail + describeWaste(context.inputs)),
-    quantity: addWaste(countPickets(group, layout), context.inputs),
+    detail: prefixHeight(context, heightFt, divisionText + marginText),
+    quantity,
     isSpecialOrder,
   };
 }
@@ -68,8 +79,7 @@ export function listPicketFenceItems(context: TakeoffContext, layout: PicketLayo
   const railItems = listRailItems(context);
   const crossingCounts = model.heightGroups.map(
     (group) =>
-      roundUpCount(countPickets(group, layout)) *
-      countRailsPerBay(material.id, inputs, group.heightFt),
+      countInstalledPickets(group, layout) * countRailsPerBay(material.id, inputs, group.heightFt),
   );
   const screws = [
     {

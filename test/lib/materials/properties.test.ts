@@ -113,6 +113,18 @@ test('the panels listed can be cut to fill every span, with one piece per bay', 
   );
 });
 
+test('the pickets listed fill every span, even with no spare', () => {
+  fc.assert(
+    fc.property(plans, (plan) => {
+      const takeoff = calculateForMaterial(plan, 'wood_privacy', { wastePercent: 0 });
+      const picketCounts = listSpansBySegment(plan)
+        .flat()
+        .map(({ lengthFt }) => Math.ceil((lengthFt * 12) / 5.5 - 1e-6));
+      expect(sumQuantities(takeoff, 'picket')).toBeGreaterThanOrEqual(sumNumbers(picketCounts));
+    }),
+  );
+});
+
 test('a segment with one gate takes its net length in panels, rounded up', () => {
   fc.assert(
     fc.property(fc.nat(600), fc.nat(600), (firstTenths, secondTenths) => {

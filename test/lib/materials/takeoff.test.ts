@@ -83,6 +83,14 @@ test('three 5 ft spans take three 8 ft panels, although two would cover their le
   });
 });
 
+test('two 1 ft spans beside a gate take three pickets each', () => {
+  const plan = createStraightPlan(6, { gates: [createGate({ offsetFt: 1 })] });
+  expect(findLine(calculateForMaterial(plan, 'wood_privacy'), 'Pickets')).toMatchObject({
+    quantity: 6,
+    detail: '2.0 ft ÷ 5½ in, rounded up for each stretch',
+  });
+});
+
 describe('heights', () => {
   test('each has its own lines, and the shared post is the taller one', () => {
     const takeoff = calculateForMaterial(createMixedHeightPlan(), 'wood_privacy');
