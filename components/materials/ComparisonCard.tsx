@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MaterialComparison } from '@/lib/materials/comparison';
 import { describeEstimate } from '@/lib/materials/pricing';
+import type { RuleCheck } from '@/lib/rules/types';
 import { VERDICT_LABELS } from '@/lib/rules/verdicts';
 import { formatCount, formatDollars, formatFeet, formatNumber } from '@/lib/text/format';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
@@ -16,7 +17,13 @@ import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { MaterialSwatch } from './MaterialSwatch';
 
-type Props = { comparison: MaterialComparison; isSelected: boolean; onSelect: () => void };
+type Props = {
+  comparison: MaterialComparison;
+  isSelected: boolean;
+  /** Set when the card is one of several columns, which stacks its content. */
+  columnWidth?: number;
+  onSelect: () => void;
+};
 
 /** `minWidth` is at the default text size. It aligns the columns of all cards. */
 type Figure = { label: string; value: string; minWidth: number };
@@ -40,35 +47,99 @@ function describeComparison(comparison: MaterialComparison): string {
   ].join('. ');
 }
 
-export function ComparisonCard({ comparison, isSelected, onSelect }: Props): ReactElement {
+function Total({ estimate }: Pick<MaterialComparison, 'estimate'>): ReactElement {
+  const styles = useStyles();
+  const { label, note } = describeEstimate(estimate);
+  const isPartial = estimate.unpricedLineCount > 0;
+  return (
+    <Column style={styles.divided}>
+      <Row isJustified isWrapping style={styles.total}>
+        <Text
+          variant="captionStrong"
+          color={isPartial ? 'check' : 'text'}
+          style={styles.totalLabel}
+        >
+          {label}
+        </Text>
+        <Text
+          variant={isPartial ? 'item' : 'heading'}
+          color={isPartial ? 'textMuted' : 'text'}
+          isTabular
+        >
+          {formatDollars(estimate.totalAmount)}
+        </Text>
+      </Row>
+      <Text variant="caption" color="textMuted">
+        {note}
+      </Text>
+    </Column>
+  );
+}
+
+function RuleFinding({ check }: { check: RuleCheck }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Row gap="sm" isWrapping>
+        <VerdictChip verdict={check.verdict} />
+        <Text variant="captionStrong">{check.title}</Text>
+      </Row>
+      {check.reason !== '' && (
+        <Text variant="caption" color="textMuted">
+          {check.reason}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function ComparisonCard({
+  comparison,
+  isSelected,
+  columnWidth,
+  onSelect,
+}: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const { material, spacingFt, hasOverrides, estimate, ruleChecks } = comparison;
-  const total = describeEstimate(estimate);
-  const isPartial = estimate.unpricedLineCount > 0;
+  const isColumn = columnWidth !== undefined;
   const RadioIcon = isSelected ? CircleCheck : Circle;
+  const heading = (
+    <Column isFlexible={!isColumn}>
+      <Text variant="heading">{material.name}</Text>
+      <Text variant="caption" color="textMuted">
+        {formatFeet(spacingFt)} sections
+      </Text>
+    </Column>
+  );
   return (
     <Touchable
       role="radio"
       aria-label={describeComparison(comparison)}
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.card, isSelected && styles.selected]}
+      style={[
+        styles.card,
+        isColumn && [styles.column, { width: columnWidth }],
+        isSelected && styles.selected,
+      ]}
     >
-      <Row gap="md">
-        <MaterialSwatch materialId={material.id} size={48} />
-        <Column isFlexible>
-          <Text variant="heading">{material.name}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatFeet(spacingFt)} sections{hasOverrides && ' · with your changes'}
-          </Text>
-        </Column>
+      <Row gap="md" isJustified style={isColumn && styles.columnHeader}>
+        <MaterialSwatch materialId={material.id} size={isColumn ? 80 : 48} />
+        {!isColumn && heading}
         <RadioIcon size={24} color={isSelected ? colors.primary : colors.outline} />
       </Row>
+      {isColumn && heading}
       <Row gap="sm" isWrapping>
         {listFigures(comparison).map(({ label, value, minWidth }) => (
-          <Column key={label} style={[styles.figure, { width: minWidth * fontScale }]}>
+          <Column
+            key={label}
+            style={
+              isColumn
+                ? [styles.divided, styles.columnFigure]
+                : [styles.figure, { width: minWidth * Math.min(fontScale, 2) }]
+            }
+          >
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
@@ -78,39 +149,16 @@ export function ComparisonCard({ comparison, isSelected, onSelect }: Props): Rea
           </Column>
         ))}
       </Row>
-      {estimate.hasPrices && (
-        <Column style={styles.divided}>
-          <Row gap="xs" isJustified isWrapping>
-            <Text variant="captionStrong" color={isPartial ? 'check' : 'text'}>
-              {total.label}
-            </Text>
-            <Text
-              variant={isPartial ? 'item' : 'heading'}
-              color={isPartial ? 'textMuted' : 'text'}
-              isTabular
-            >
-              {formatDollars(estimate.totalAmount)}
-            </Text>
-          </Row>
-          <Text variant="caption" color="textMuted">
-            {total.note}
-          </Text>
-        </Column>
+      {estimate.hasPrices && <Total estimate={estimate} />}
+      {hasOverrides && (
+        <Text variant="caption" color="primary">
+          With your quantities
+        </Text>
       )}
       {ruleChecks.length > 0 && (
         <Column gap="sm" style={styles.divided}>
-          {ruleChecks.map(({ id, verdict, title, reason }) => (
-            <Column key={id} gap="xs">
-              <Row gap="sm" isWrapping>
-                <VerdictChip verdict={verdict} />
-                <Text variant="captionStrong">{title}</Text>
-              </Row>
-              {reason !== '' && (
-                <Text variant="caption" color="textMuted">
-                  {reason}
-                </Text>
-              )}
-            </Column>
+          {ruleChecks.map((check) => (
+            <RuleFinding key={check.id} check={check} />
           ))}
         </Column>
       )}
@@ -129,6 +177,12 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  column: { paddingHorizontal: SPACING.md },
+  columnHeader: { alignItems: 'flex-start' },
+  columnFigure: { width: '100%' },
   figure: { flexGrow: 1 },
+  total: { columnGap: SPACING.xs },
+  // In a narrow column, every amount wraps below its label, so the amounts line up.
+  totalLabel: { minWidth: 100 },
   divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

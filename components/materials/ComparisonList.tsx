@@ -1,29 +1,45 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { editPlan } from '@/lib/jobs/history';
 import type { Job } from '@/lib/jobs/schema';
-import { listFenceHeights, selectMaterial } from '@/lib/materials/catalog';
+import { listFenceHeights, MATERIALS, selectMaterial } from '@/lib/materials/catalog';
 import { compareMaterials } from '@/lib/materials/comparison';
 import type { Prices } from '@/lib/materials/pricing';
 import { formatHeights } from '@/lib/materials/sizes';
+import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonCard } from './ComparisonCard';
 
-type Props = { job: Job; prices: Prices; summaryText: string };
+type Props = { job: Job; prices: Prices; summaryText: string; hasColumns: boolean };
 
-export function ComparisonList({ job, prices, summaryText }: Props): ReactElement {
+const MIN_COLUMN_WIDTH = 144;
+
+/** The card width that spreads the materials evenly over the fewest full-width rows. */
+function useColumnWidth(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const rowWidth = width - insets.left - insets.right - 2 * SPACING.lg + SPACING.sm;
+  const maxColumnCount = Math.floor(rowWidth / (MIN_COLUMN_WIDTH * fontScale + SPACING.sm));
+  const rowCount = Math.ceil(MATERIALS.length / maxColumnCount);
+  return Math.floor(rowWidth / Math.ceil(MATERIALS.length / rowCount)) - SPACING.sm;
+}
+
+export function ComparisonList({ job, prices, summaryText, hasColumns }: Props): ReactElement {
+  const columnWidth = useColumnWidth();
   const comparisons = useMemo(() => compareMaterials(job, prices), [job, prices]);
   const rulesText = job.city
-    ? `Checked against the rules on file for ${job.city.name}.`
+    ? `A material that fails a rule on file for ${job.city.name} is marked. Rules lists what is left to check.`
     : 'This job has no city rules to check against.';
   return (
     <>
       <Text variant="caption" color="textMuted" isCentered>
         {summaryText}, {formatHeights(listFenceHeights(job.plan))} high. Tap to choose.
       </Text>
-      <Column role="radiogroup" aria-label="Material" gap="sm">
+      <Column role="radiogroup" aria-label="Material" gap="sm" style={hasColumns && styles.columns}>
         {comparisons.map((comparison) => {
           const { id } = comparison.material;
           return (
@@ -31,6 +47,7 @@ export function ComparisonList({ job, prices, summaryText }: Props): ReactElemen
               key={id}
               comparison={comparison}
               isSelected={id === job.plan.materialId}
+              columnWidth={hasColumns ? columnWidth : undefined}
               onSelect={() => editPlan(job.id, (plan) => selectMaterial(plan, id))}
             />
           );
@@ -42,3 +59,5 @@ export function ComparisonList({ job, prices, summaryText }: Props): ReactElemen
     </>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row', flexWrap: 'wrap' } });

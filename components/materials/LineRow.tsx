@@ -9,6 +9,7 @@ import { describeLineCost } from '@/lib/materials/listText';
 import type { LineCost } from '@/lib/materials/pricing';
 import { describeOverride, isOverrideStale, type TakeoffLine } from '@/lib/materials/takeoff';
 import { formatNumber } from '@/lib/text/format';
+import { joinUnits } from '@/lib/text/joinUnits';
 import { TONES } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
@@ -16,11 +17,6 @@ import { RADIUS, SPACING } from '@/lib/theme/tokens';
 type Props = { line: TakeoffLine; cost?: LineCost; onEdit: () => void; onReset: () => void };
 
 const COMPUTED_TONE = { foreground: 'text', background: 'background' } as const;
-
-/** Keeps a number on the same line as the unit or noun after it. */
-function joinUnits(text: string): string {
-  return text.replace(/([\d¼-¾⅛-⅞%]) (?=[a-z])/g, '$1\u00A0');
-}
 
 export function LineRow({ line, cost, onEdit, onReset }: Props): ReactElement {
   const colors = useColors();

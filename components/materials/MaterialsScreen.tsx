@@ -1,30 +1,30 @@
-import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Tag from 'lucide-react-native/icons/tag';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { getJobHref } from '@/components/navigation/routes';
 import { PlanView } from '@/components/plot/PlanView';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TextLink } from '@/components/ui/TextLink';
 import { showToast } from '@/components/ui/Toast';
 import type { Job } from '@/lib/jobs/schema';
 import { getMaterial } from '@/lib/materials/catalog';
-import { describeOmittedGates, formatListText } from '@/lib/materials/listText';
+import { formatListText } from '@/lib/materials/listText';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
+import { useIsShort, useIsWide } from '@/lib/theme/hooks';
+import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonList } from './ComparisonList';
 import { MaterialList } from './MaterialList';
+import { OmittedGatesNotice } from './OmittedGatesNotice';
 import { PRICES } from './pricePreference';
 import { PricesSheet } from './PricesSheet';
+import { WideContent } from './WideContent';
 
 const VIEWS = [
   { label: 'List', value: 'list' },
@@ -38,7 +38,10 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
   const [view, setView] = useState<'list' | 'compare'>('list');
   const [isEditingPrices, setIsEditingPrices] = useState(false);
   const takeoff = useMemo(() => calculateTakeoff(plan, takeoffInputs), [plan, takeoffInputs]);
-  const omittedGatesText = describeOmittedGates(plan);
+  const isShort = useIsShort();
+  const isLargeWindow = useIsWide() && !isShort;
+  const hasColumns = isLargeWindow && view === 'compare';
+  const Content = hasColumns ? WideContent : Fragment;
 
   const openPrices = (): void => setIsEditingPrices(true);
   const shareList = (): void => {
@@ -47,13 +50,21 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
       .catch(() => showToast('Couldn’t share the list. Try again.'));
   };
 
+  const viewControl = (
+    <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />
+  );
   return (
     <Screen
       header={
-        <ScreenHeader
-          title="Materials"
-          actions={<IconButton icon={Share} accessibilityLabel="Share list" onPress={shareList} />}
-        />
+        <>
+          <ScreenHeader
+            title="Materials"
+            actions={
+              <IconButton icon={Share} accessibilityLabel="Share list" onPress={shareList} />
+            }
+          />
+          {isLargeWindow && <View style={styles.headerControl}>{viewControl}</View>}
+        </>
       }
       footer={
         view === 'compare' && (
@@ -65,30 +76,30 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
           />
         )
       }
-      aside={<PlanView job={job} />}
+      aside={!hasColumns && <PlanView job={job} />}
+      isScrollable={!hasColumns}
     >
-      <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />
-      {omittedGatesText !== null && (
-        <Notice
-          tone="check"
-          icon={TriangleAlert}
-          title={omittedGatesText}
-          message="A gate that no longer fits the fence is left out until you move or delete it."
-        >
-          <TextLink
-            label="Open the plan"
-            onPress={() => router.dismissTo(getJobHref(job.id, 'plot'))}
+      <Content>
+        {!isLargeWindow && viewControl}
+        <OmittedGatesNotice job={job} />
+        {view === 'list' ? (
+          <MaterialList job={job} takeoff={takeoff} prices={prices} onEditPrices={openPrices} />
+        ) : (
+          <ComparisonList
+            job={job}
+            prices={prices}
+            summaryText={takeoff.summaryText}
+            hasColumns={hasColumns}
           />
-        </Notice>
-      )}
-      {view === 'list' ? (
-        <MaterialList job={job} takeoff={takeoff} prices={prices} onEditPrices={openPrices} />
-      ) : (
-        <ComparisonList job={job} prices={prices} summaryText={takeoff.summaryText} />
-      )}
+        )}
+      </Content>
       {isEditingPrices && (
         <PricesSheet takeoff={takeoff} prices={prices} onClose={() => setIsEditingPrices(false)} />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerControl: { width: 360, alignSelf: 'center', paddingBottom: SPACING.sm },
+});

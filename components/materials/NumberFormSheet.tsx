@@ -63,6 +63,8 @@ export function NumberFormSheet({
     });
     onClose();
   };
+  const submitForm = handleSubmit(saveAndClose);
+  const lastFieldProps = { returnKeyType: 'done', onSubmitEditing: () => submitForm() } as const;
 
   return (
     <Sheet title={title} onClose={saveAndClose}>
@@ -75,8 +77,9 @@ export function NumberFormSheet({
               name={getFieldName(index)}
               inputMode="decimal"
               maxLength={20}
-              returnKeyType={index < fields.length - 1 ? 'next' : 'done'}
+              returnKeyType="next"
               selectTextOnFocus
+              {...(index === fields.length - 1 && lastFieldProps)}
               {...props}
             />
           </View>
@@ -88,7 +91,7 @@ export function NumberFormSheet({
         </Text>
       )}
       <Column gap="xs">
-        <Button label="Save" onPress={handleSubmit(saveAndClose)} />
+        <Button label="Save" onPress={submitForm} />
         {secondaryAction && (
           <Button
             label={secondaryAction.label}
@@ -106,5 +109,5 @@ export function NumberFormSheet({
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, minWidth: '40%' },
+  field: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

@@ -20,24 +20,25 @@ type Props = { job: Job; city: City; check: RuleCheck; limitKey: string };
 export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const rememberedValue: number | undefined = usePreference(REMEMBERED_LIMITS)[limitKey];
+  const hasEntry = limitKey in job.ruleInputs.limits;
   const kind = getLimitKind(check);
   const noun = kind === 'fee' ? 'fee' : 'limit';
-  const label = check.isUserLimit ? `Change the ${noun}` : `Enter the ${noun} the city gave you`;
+  const label = hasEntry ? `Change the ${noun}` : `Enter the ${noun} the city gave you`;
   const saveValue = (value: number | null): void => {
     setIsEditing(false);
     saveUserLimit(job.id, limitKey, value);
   };
   return (
     <>
-      <Row gap="md" isJustified isWrapping>
+      <Row gap="xl" isJustified isWrapping>
         <TextLink
           label={label}
           accessibilityLabel={`${label}: ${check.title}`}
           onPress={() => setIsEditing(true)}
         />
-        {check.link && !check.isUserLimit && <OfficeLink city={city} topic={check.title} />}
+        <OfficeLink city={city} topic={check.title} />
       </Row>
-      {!check.isUserLimit && rememberedValue !== undefined && (
+      {!hasEntry && rememberedValue !== undefined && (
         <Button
           label={`Use ${formatLimitValue(kind, rememberedValue)}, as you entered before`}
           variant="secondary"

@@ -51,6 +51,8 @@ export function LimitSheet({ title, kind, cityName, value, onSave, onClose }: Pr
         control={control}
         name="limit"
         keyboardType="decimal-pad"
+        returnKeyType="done"
+        autoFocus
         selectTextOnFocus
         onSubmitEditing={() => submitForm()}
       />

@@ -11,6 +11,7 @@ import {
   getOfficePhoneUrl,
   isSurveyRequested,
 } from '@/lib/rules/summary';
+import { joinUnits } from '@/lib/text/joinUnits';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
@@ -18,26 +19,48 @@ import { BulletList } from './BulletList';
 import { Disclosure } from './Disclosure';
 import { SourceLink } from './RuleLinks';
 
+type Props = { city: City };
+
+function OfficeContacts({ city }: Props): ReactElement | null {
+  const { name, phone, url } = city.permitOffice;
+  const phoneUrl = getOfficePhoneUrl(city);
+  if (phoneUrl === null && url === null) return null;
+  const topic = name ?? 'Permit office';
+  return (
+    <Row gap="xl" isWrapping>
+      {phoneUrl !== null && (
+        <SourceLink link={{ label: `Call ${phone}`, url: phoneUrl }} topic={topic} />
+      )}
+      {url !== null && <SourceLink link={{ label: 'Website', url }} topic={topic} />}
+    </Row>
+  );
+}
+
 /** Whether a permit is needed, what the office asks for, and how to reach it. */
-export function PermitCard({ city }: { city: City }): ReactElement {
+export function PermitCard({ city }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { permitOffice, permitNote, submittals } = city;
-  const officeName = permitOffice.name ?? 'Permit office';
-  const officeText = [permitOffice.name, permitOffice.address].filter(Boolean).join(' · ');
-  const phoneUrl = getOfficePhoneUrl(city);
+  const addressText = [permitOffice.name, permitOffice.address].filter(Boolean).join(' · ');
+  const address = addressText !== '' && (
+    <Text variant="caption" color="textMuted">
+      {addressText}
+    </Text>
+  );
   return (
     <ListCard>
       <Column gap="sm" style={styles.section}>
         <Row gap="sm">
-          <Stamp size={20} color={colors.primary} />
+          <View>
+            <Stamp size={20} color={colors.primary} />
+          </View>
           <Text role="heading" variant="label">
             {describePermitRequirement(city)}
           </Text>
         </Row>
         {permitNote !== null && (
           <Text variant="caption" color="textMuted">
-            {permitNote}
+            {joinUnits(permitNote)}
           </Text>
         )}
         {isSurveyRequested(city) && (
@@ -50,40 +73,21 @@ export function PermitCard({ city }: { city: City }): ReactElement {
             </Text>
           </View>
         )}
+        {submittals.length === 0 && address}
+        <OfficeContacts city={city} />
       </Column>
       {submittals.length > 0 && (
         <Disclosure title={`What the office asks for (${submittals.length})`}>
           <BulletList items={submittals} />
+          {address}
         </Disclosure>
-      )}
-      {Object.values(permitOffice).some(Boolean) && (
-        <Column gap="sm" style={styles.section}>
-          {officeText !== '' && (
-            <Text variant="caption" color="textMuted">
-              {officeText}
-            </Text>
-          )}
-          {(phoneUrl !== null || permitOffice.url !== null) && (
-            <Row gap="xl" isWrapping>
-              {phoneUrl !== null && (
-                <SourceLink
-                  link={{ label: `Call ${permitOffice.phone}`, url: phoneUrl }}
-                  topic={officeName}
-                />
-              )}
-              {permitOffice.url !== null && (
-                <SourceLink link={{ label: 'Website', url: permitOffice.url }} topic={officeName} />
-              )}
-            </Row>
-          )}
-        </Column>
       )}
     </ListCard>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  section: { paddingVertical: 14 },
+  section: { paddingVertical: SPACING.md },
   survey: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

@@ -8,6 +8,7 @@ import { type ReactElement, useMemo } from 'react';
 import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/jobs/schema';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import type { RuleCheck } from '@/lib/rules/types';
@@ -19,6 +20,9 @@ const SITE_INPUT_BUTTONS = {
   lotLineRoles: { label: 'Mark your lot’s sides', icon: LandPlot },
   house: { label: 'Add your house', icon: House },
 };
+
+const STREET_SIDE_ADVICE =
+  'Rather not lower it? Move it back from the street, in line with your house, where the side and rear limit applies.';
 
 const BUTTON_PROPS = {
   variant: 'secondary',
@@ -35,31 +39,38 @@ export function PlanActions({ job, check }: { job: Job; check: RuleCheck }): Rea
   const openPlot = (params: Record<string, string>): void =>
     router.dismissTo(getJobHref(job.id, 'plot', params));
   return (
-    <Row gap="sm" isWrapping>
-      {fix && (
-        <Button
-          {...BUTTON_PROPS}
-          label={fix.label}
-          icon={WandSparkles}
-          onPress={() => applyFix(job.id, fix)}
-        />
+    <>
+      <Row gap="sm" isWrapping>
+        {fix && (
+          <Button
+            {...BUTTON_PROPS}
+            label={fix.label}
+            icon={WandSparkles}
+            onPress={() => applyFix(job.id, fix)}
+          />
+        )}
+        {check.missingSiteInput && (
+          <Button
+            {...BUTTON_PROPS}
+            {...SITE_INPUT_BUTTONS[check.missingSiteInput]}
+            onPress={() => openPlot({ tool: 'site' })}
+          />
+        )}
+        {hasHighlights && (
+          <Button
+            {...BUTTON_PROPS}
+            label="Show on plan"
+            accessibilityLabel={`Show on plan: ${check.title}`}
+            icon={LocateFixed}
+            onPress={() => openPlot({ checkId: check.id })}
+          />
+        )}
+      </Row>
+      {check.fix?.kind === 'lower' && check.fix.zone === 'street_side' && (
+        <Text variant="caption" color="textMuted">
+          {STREET_SIDE_ADVICE}
+        </Text>
       )}
-      {check.missingSiteInput && (
-        <Button
-          {...BUTTON_PROPS}
-          {...SITE_INPUT_BUTTONS[check.missingSiteInput]}
-          onPress={() => openPlot({ tool: 'site' })}
-        />
-      )}
-      {hasHighlights && (
-        <Button
-          {...BUTTON_PROPS}
-          label="Show on plan"
-          accessibilityLabel={`Show on plan: ${check.title}`}
-          icon={LocateFixed}
-          onPress={() => openPlot({ checkId: check.id })}
-        />
-      )}
-    </Row>
+    </>
   );
 }

@@ -9,6 +9,7 @@ import type { Job } from '@/lib/jobs/schema';
 import type { City } from '@/lib/rules/citySchema';
 import type { RuleCheck } from '@/lib/rules/types';
 import { USER_LIMIT_LABEL } from '@/lib/rules/wording';
+import { joinUnits } from '@/lib/text/joinUnits';
 
 import { LimitEntry } from './LimitEntry';
 import { PlanActions } from './PlanActions';
@@ -18,14 +19,14 @@ import { VerdictChip } from './VerdictChip';
 
 const LETTER_LABEL = 'The neighbor letter is in my packet';
 
-const VALUE_WIDTH = 96;
+const MIN_VALUE_WIDTH = 120;
 
 type ValueProps = { label: string; value: string; isFailing?: boolean };
 
 function LabeledValue({ label, value, isFailing }: ValueProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Column accessible style={[styles.value, { minWidth: VALUE_WIDTH * Math.min(fontScale, 2) }]}>
+    <Column accessible style={[styles.value, { width: MIN_VALUE_WIDTH * Math.min(fontScale, 2) }]}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -34,11 +35,6 @@ function LabeledValue({ label, value, isFailing }: ValueProps): ReactElement {
       </Text>
     </Column>
   );
-}
-
-/** Keeps a number on the same line as its unit. */
-function joinUnits(text: string): string {
-  return text.replace(/(\d) (?=ft\b|inch)/g, '$1\u00A0');
 }
 
 function formatCitation({ section, ruleText, sourceDate }: RuleCheck): string {
@@ -51,11 +47,6 @@ type Props = { job: Job; city: City; check: RuleCheck };
 export function RuleCard({ job, city, check }: Props): ReactElement {
   const { title, verdict, limitText, planText, reason, limitKey } = check;
   const hasValues = limitText !== '';
-  const link = check.link ? (
-    <SourceLink link={check.link} topic={title} />
-  ) : (
-    <OfficeLink city={city} topic={title} />
-  );
   return (
     <Card testID="rule-card">
       <Column gap="sm">
@@ -66,15 +57,12 @@ export function RuleCard({ job, city, check }: Props): ReactElement {
           <VerdictChip verdict={verdict} />
         </Row>
         {hasValues && (
-          <Row gap="sm" isJustified isWrapping style={styles.values}>
-            <Row gap="md" isWrapping style={styles.value}>
-              <LabeledValue
-                label={check.isUserLimit ? USER_LIMIT_LABEL : 'Code limit'}
-                value={limitText}
-              />
-              <LabeledValue label="Your plan" value={planText} isFailing={verdict === 'fail'} />
-            </Row>
-            {link}
+          <Row gap="sm" isWrapping style={styles.values}>
+            <LabeledValue
+              label={check.isUserLimit ? USER_LIMIT_LABEL : 'Code limit'}
+              value={limitText}
+            />
+            <LabeledValue label="Your plan" value={planText} isFailing={verdict === 'fail'} />
           </Row>
         )}
         {reason !== '' && <Text variant="caption">{joinUnits(reason)}</Text>}
@@ -83,7 +71,15 @@ export function RuleCard({ job, city, check }: Props): ReactElement {
             {joinUnits(formatCitation(check))}
           </Text>
         )}
-        {!hasValues && <Row>{link}</Row>}
+        {(check.link !== null || limitKey === null) && (
+          <Row>
+            {check.link ? (
+              <SourceLink link={check.link} topic={title} />
+            ) : (
+              <OfficeLink city={city} topic={title} />
+            )}
+          </Row>
+        )}
       </Column>
       {limitKey !== null && <LimitEntry job={job} city={city} check={check} limitKey={limitKey} />}
       {check.category === 'neighbor_consent' && (
@@ -104,6 +100,6 @@ export function RuleCard({ job, city, check }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  values: { alignItems: 'flex-end' },
-  value: { maxWidth: '100%' },
+  values: { alignItems: 'flex-start' },
+  value: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,7 +9,6 @@ import { PlanView } from '@/components/plot/PlanView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
@@ -25,6 +23,7 @@ import { getCityCodeLink, summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules
 
 import { BulletList } from './BulletList';
 import { InapplicableRules } from './InapplicableRules';
+import { MissingLimitsNotice } from './MissingLimitsNotice';
 import { PermitCard } from './PermitCard';
 import { RuleCard } from './RuleCard';
 import { useStableOrder } from './useStableOrder';
@@ -58,7 +57,6 @@ function CityHeading({ city, summary }: { city: City; summary: string }): ReactE
 function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
   const checks = useStableOrder(evaluateRules(job));
   const highlights = checks.flatMap((check) => (check.verdict === 'fail' ? check.highlights : []));
-  const hasLimitsOnFile = city.rules.some((rule) => rule.unit === 'ft' && rule.limitValue !== null);
   return (
     <Screen
       header={<ScreenHeader title="Rules" />}
@@ -66,14 +64,7 @@ function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
     >
       <CityHeading city={city} summary={summarizeVerdicts(checks)} />
       <PermitCard city={city} />
-      {!hasLimitsOnFile && (
-        <Notice
-          tone="primary"
-          icon={Phone}
-          title="Get the limits from the city"
-          message="None are on file yet. Ask the office, then enter them below to check your plan."
-        />
-      )}
+      <MissingLimitsNotice job={job} city={city} checks={checks} />
       {checks.map((check) => (
         <RuleCard key={check.id} job={job} city={city} check={check} />
       ))}

@@ -146,6 +146,16 @@ describe('a city with no limit on file', () => {
     expect(getVerdict(SIDE_REAR)).toBe('Pass');
   });
 
+  test('a later job in the city takes all entered limits in one tap', async () => {
+    await enterSideRearLimit('6');
+    await pressControl('Enter the limit the city gave you: Setback');
+    await enterText('Distance from the lot line', '3');
+    await pressControl('Save');
+    await openLaterJob(createJobWithoutLimits());
+    await pressControl('Use them on this job');
+    expect([getVerdict(SIDE_REAR), getVerdict('Setback')]).toEqual(['Pass', 'Fail']);
+  });
+
   test('a job in another city is not offered the limit', async () => {
     await enterSideRearLimit('6');
     await openLaterJob(createJobWithoutLimits('other-mi'));

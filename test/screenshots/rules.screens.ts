@@ -52,7 +52,12 @@ test('a city with no rules on file', async ({ page }) => {
   await page.getByLabel('Tallest fence allowed').fill('4');
   await tapButton(page, 'Save');
   await captureScreen(page, 'rules-user-limit', 'Entered by you');
+  await tapButton(page, 'Enter the fee the city gave you: Permit fee');
+  await page.getByRole('textbox', { name: 'Fee' }).fill('45');
+  await tapButton(page, 'Save');
+  await page.getByText('$45').waitFor();
   await page.goto(`/jobs/${jobs[1].id}/rules`);
+  await captureScreen(page, 'rules-remembered-limits', 'Use them on this job');
   await captureFromText(page, 'rules-remembered-limit', 'Side and rear height');
 });
 
