@@ -11,8 +11,8 @@ import { cleanText } from '../contacts';
 import type { Box } from '../schema';
 import { lookUp, readArray, readNumber, readRectangle, readText } from './pdfObjects';
 
-/** `static` is a read-only field or a markup annotation; `omitted` is a button or a signature. */
-type AnnotationKind = 'text' | 'choice' | 'checkbox' | 'static' | 'omitted';
+/** `static` is a read-only field or a markup annotation. */
+type AnnotationKind = 'text' | 'choice' | 'checkbox' | 'signature' | 'button' | 'static';
 
 export type Annotation = {
   dictionary: PDFDict;
@@ -39,9 +39,9 @@ function listAncestors(dictionary: PDFDict): PDFDict[] {
 }
 
 function getKind(fieldType: string, fieldFlags: number): AnnotationKind {
-  if (fieldType === 'Sig') return 'omitted';
+  if (fieldType === 'Sig') return 'signature';
   if (fieldType === '' || fieldFlags & AcroFieldFlags.ReadOnly) return 'static';
-  if (fieldType === 'Btn') return fieldFlags & AcroButtonFlags.PushButton ? 'omitted' : 'checkbox';
+  if (fieldType === 'Btn') return fieldFlags & AcroButtonFlags.PushButton ? 'button' : 'checkbox';
   return fieldType === 'Ch' ? 'choice' : 'text';
 }
 
@@ -76,4 +76,13 @@ export function listVisibleAnnotations(page: PDFPage): Annotation[] {
     .filter((dictionary) => !(readNumber(lookUp(dictionary, 'F')) & hiddenFlags))
     .map(readAnnotation)
     .filter(({ rectangle }) => rectangle.width > 0 && rectangle.height > 0);
+}
+
+/** Whether a viewer lets the page show through `annotation`. */
+export function isBlended({ dictionary }: Annotation): boolean {
+  return (
+    readText(lookUp(dictionary, 'Subtype')) === 'Highlight' ||
+    lookUp(dictionary, 'BM') !== undefined ||
+    Number(lookUp(dictionary, 'CA') ?? 1) < 1
+  );
 }

@@ -1,5 +1,6 @@
 import {
   AnnotationFlags,
+  BlendMode,
   concatTransformationMatrix,
   drawObject,
   PDFDocument,
@@ -9,12 +10,13 @@ import {
   popGraphicsState,
   pushGraphicsState,
   rectangle as addRectangle,
+  setGraphicsState,
   setLineWidth,
   stroke,
 } from '@cantoo/pdf-lib';
 
 import { getPageGeometry } from '../pageGeometry';
-import { type Annotation, listVisibleAnnotations } from './annotations';
+import { type Annotation, isBlended, listVisibleAnnotations } from './annotations';
 import { getFormGeometry } from './formGeometry';
 import { multiplyMatrices, toMatrix, transformBox } from './matrix';
 import { lookUp, readNumber, readNumbers, readRectangle, readText } from './pdfObjects';
@@ -25,10 +27,10 @@ const BORDER_WIDTH = 0.5;
 export function drawAppearance(
   page: PDFPage,
   { dictionary, rectangle }: Annotation,
+  stateName = readText(lookUp(dictionary, 'AS')),
 ): PDFOperator[] {
   const normal = lookUp(dictionary, 'AP', 'N');
-  const appearance =
-    normal instanceof PDFStream ? normal : lookUp(normal, readText(lookUp(dictionary, 'AS')));
+  const appearance = normal instanceof PDFStream ? normal : lookUp(normal, stateName);
   const isPrinted = readNumber(lookUp(dictionary, 'F')) & AnnotationFlags.Print;
   const source = transformBox(
     toMatrix(readNumbers(lookUp(appearance, 'Matrix'))),
@@ -45,7 +47,6 @@ export function drawAppearance(
   ];
 }
 
-/** A field's appearance contains its value, so only its border is kept. */
 function drawBorder({ dictionary, rectangle: { x, y, width, height } }: Annotation): PDFOperator[] {
   const color = readNumbers(lookUp(dictionary, 'MK', 'BC'));
   const isInvisible = color.every((component) => component === 1);
@@ -58,14 +59,36 @@ function drawBorder({ dictionary, rectangle: { x, y, width, height } }: Annotati
   ];
 }
 
+/** Viewers multiply a highlight with the page. Drawn normally, it would cover the text under it. */
+function setBlendMode(page: PDFPage, annotation: Annotation): PDFOperator[] {
+  if (!isBlended(annotation)) return [];
+  const state = page.doc.context.obj({ BM: BlendMode.Multiply });
+  return [setGraphicsState(page.node.newExtGState('Blend', state))];
+}
+
+/** What `annotation` adds to the empty form. A field's appearance contains its value, so it is omitted. */
+function drawWithoutValue(page: PDFPage, annotation: Annotation): PDFOperator[] {
+  const { kind, dictionary } = annotation;
+  if (kind === 'static') {
+    return [...setBlendMode(page, annotation), ...drawAppearance(page, annotation)];
+  }
+  if (kind === 'button') {
+    // Form editors place a seal or a logo as a button with an icon.
+    return lookUp(dictionary, 'MK', 'I') ? drawAppearance(page, annotation) : [];
+  }
+  const emptyBox =
+    kind === 'checkbox' && lookUp(dictionary, 'AP', 'N', 'Off')
+      ? drawAppearance(page, annotation, 'Off')
+      : [];
+  return emptyBox.length > 0 ? emptyBox : drawBorder(annotation);
+}
+
 function flattenAnnotations(page: PDFPage): void {
-  const operators = listVisibleAnnotations(page)
-    .filter(({ kind }) => kind !== 'omitted')
-    .flatMap((annotation) => [
-      pushGraphicsState(),
-      ...(annotation.kind === 'static' ? drawAppearance(page, annotation) : drawBorder(annotation)),
-      popGraphicsState(),
-    ]);
+  const operators = listVisibleAnnotations(page).flatMap((annotation) => [
+    pushGraphicsState(),
+    ...drawWithoutValue(page, annotation),
+    popGraphicsState(),
+  ]);
   page.pushOperators(...operators);
 }
 

@@ -33,7 +33,7 @@ const MAX_CHECKBOX_LABEL_GAP = 20;
 
 function listFields(page: PDFPage, matrix: Matrix): Input[] {
   return listVisibleAnnotations(page)
-    .filter(({ kind }) => kind !== 'static' && kind !== 'omitted')
+    .filter(({ kind }) => kind === 'text' || kind === 'choice' || kind === 'checkbox')
     .map(({ kind, rectangle, name, tooltip, presetValue }) => ({
       box: transformBox(matrix, rectangle),
       isCheckbox: kind === 'checkbox',

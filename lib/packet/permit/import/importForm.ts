@@ -6,9 +6,11 @@ import { PacketError } from '../../packetError';
 import { loadPdf } from '../../pdfFile';
 import { constrainBox } from '../boxes';
 import type { FormFiles } from '../cityFormFiles';
+import { cleanText } from '../contacts';
 import type { EntryContent, FormEntry } from '../schema';
 import { createBlankForm } from './blankForm';
 import { analyzePage, type Candidate } from './candidates';
+import { repairDecryptedStrings } from './decryptedStrings';
 import { lookUp } from './pdfObjects';
 import { recognizeInputs } from './recognition';
 import { normalizeLabel } from './vocabulary';
@@ -20,7 +22,9 @@ const MAX_LABEL_LENGTH = 60;
 function getDisplayLabel({ name, tooltip, printedLabel }: Candidate): string {
   const texts = [printedLabel?.text ?? '', name, tooltip];
   const label = texts.find((text) => normalizeLabel(text) !== '' && !text.includes('\ufffd')) ?? '';
-  const trimmed = label.replace(/^[\s[\]),]+|[\s:$[(]+$/g, '').replace(/\x92/g, '’');
+  const trimmed = cleanText(label)
+    .replace(/^[\s[\]),]+|[\s:$[(]+$/g, '')
+    .replace(/\x92/g, '’');
   return trimmed.length > MAX_LABEL_LENGTH ? `${trimmed.slice(0, MAX_LABEL_LENGTH)}…` : trimmed;
 }
 
@@ -34,6 +38,7 @@ function getInitialContent(candidate: Candidate, valueKey?: string): EntryConten
 /** Separates a city's PDF into its blank pages, the spaces on them, and their first entries. */
 export async function importForm(bytes: Uint8Array): Promise<ImportedForm> {
   const source = await loadPdf(bytes);
+  repairDecryptedStrings(source);
   // The pages of a dynamic XFA form hold only a placeholder message.
   if (lookUp(source.catalog, 'NeedsRendering') === PDFBool.True) {
     throw new PacketError(

@@ -11,7 +11,10 @@ const PARTY_PATTERNS: [Party, RegExp][] = [
   ],
   ['applicant', /\bapplicants?\b/g],
   ['tenant', /\btenants?\b/g],
-  ['site', /\b(((job|work|project|construction) ?)?site|job|project|property|premises)\b/g],
+  [
+    'site',
+    /\b(((job|work|project|construction|building) ?)?site|job|project|property|premises)\b/g,
+  ],
 ];
 
 /** `other` belongs to a party, but has no value of ours. */
@@ -33,10 +36,11 @@ const COST = '(value|cost|valuation)';
 const WORK = '(job|project|construction|works?|fence|improvements?)';
 
 const VALUE_PATTERNS = {
-  site_address: /^(work ?site|job ?site|work location|location (work|fence))$/,
+  site_address:
+    /^(work ?site|job ?site|work location|construction address|(address|location) (proposed )?(work|fence|construction))$/,
   parcel_number: /^(tax |property )?(parcel|folio|sidwell|apn)( id| i d| identification)?( no)?$/,
   work_description: new RegExp(
-    `^((brief )?(description|scope) (proposed )?${WORK}|${WORK} description)$`,
+    `^((brief )?(description|scope) (proposed )?${WORK}|${WORK} desc(ription)?|describe (proposed )?${WORK}( to be done)?)$`,
   ),
   work_value: new RegExp(
     `^((estimated |est |total )*(${WORK} ${COST}|${COST} ${WORK})|(estimated|est) ${COST})$`,

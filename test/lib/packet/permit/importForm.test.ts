@@ -1,4 +1,4 @@
-import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
+import { AnnotationFlags, PDFDict, PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 import * as fc from 'fast-check';
 
 import { importForm } from '@/lib/packet/permit/import/importForm';
@@ -8,6 +8,11 @@ import { createFormDocument, createFormPdf, savePdf } from '@/test/fixtures/perm
 async function readPrintedText(bytes: Uint8Array) {
   const contents = (await PDFDocument.load(bytes)).getPage(0).extractContents();
   return contents.map((item) => (item.kind === 'text' ? item.getText().trim() : '')).join('');
+}
+
+async function listObjectTexts(bytes: Uint8Array) {
+  const { context } = await PDFDocument.load(bytes);
+  return context.enumerateIndirectObjects().map(([, object]) => String(object));
 }
 
 const importDocument = async (document: PDFDocument) => importForm(await savePdf(document));
@@ -49,6 +54,36 @@ test('a form that is locked against editing is imported', async () => {
   const form = await importDocument(document);
   expect(form.entries).toMatchObject([{ content: { valueKey: 'owner_name' } }]);
   expect(await readPrintedText(form.blankPdf)).toBe('Owner');
+});
+
+test('an unmatched parenthesis in a locked form’s font does not erase its text', async () => {
+  const document = await createFormDocument([{ label: 'Owner' }]);
+  await document.flush();
+  const font = document.context.lookup(document.getForm().getDefaultFont().ref, PDFDict);
+  font.set(PDFName.of('FontFamily'), PDFString.of('Sample \\('));
+  document.encrypt({ ownerPassword: 'secret' });
+  const form = await importForm(await document.save({ useObjectStreams: false }));
+  expect(await listObjectTexts(form.blankPdf)).toContainEqual(
+    expect.stringContaining('/FontFamily'),
+  );
+});
+
+test('a highlight is blended, so the text under it stays visible', async () => {
+  const document = await createFormDocument([{ label: 'Fee: $50' }]);
+  const { context } = document;
+  const appearance = context.stream('1 1 0 rg 0 0 1 1 re f', {
+    Subtype: 'Form',
+    BBox: [0, 0, 1, 1],
+  });
+  const highlight = context.obj({
+    Subtype: 'Highlight',
+    F: AnnotationFlags.Print,
+    Rect: [50, 708, 100, 722],
+    AP: { N: context.register(appearance) },
+  });
+  document.getPage(0).node.addAnnot(context.register(highlight));
+  const { blankPdf } = await importDocument(document);
+  expect(await listObjectTexts(blankPdf)).toContainEqual(expect.stringContaining('/BM /Multiply'));
 });
 
 test('underscores are blanks with suggestions, and start empty', async () => {

@@ -26,6 +26,8 @@ describe('by field name', () => {
     ['contractor_license_#', 'contractor_license'],
     ['3 Applicants Mailing Address', 'applicant_address'],
     ['Job Site', 'site_address'],
+    ['Building Site Address', 'site_address'],
+    ['Describe the proposed work', 'work_description'],
     ['Parcel ID', 'parcel_number'],
     ['Fence Ht', 'fence_height'],
     ['Estimated cost of construction', 'work_value'],
