@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { PickedDocument } from '@/lib/services/types';
-import { createPickedForm, createSampleForm } from '@/test/fixtures/permitForms';
+import { createFormPdf, createPickedForm, createSampleForm } from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
@@ -21,8 +21,8 @@ async function openPermitForm(document: PickedDocument | null, job = createPermi
   return { job, services: await renderApp({ url, jobs: [job], services: { pickers } }) };
 }
 
-async function openEditor(job = createPermitJob()) {
-  const result = await openPermitForm(sampleForm, job);
+async function openEditor(job = createPermitJob(), document = sampleForm) {
+  const result = await openPermitForm(document, job);
   await pressControl('Choose the PDF');
   // At this width one screen point is one page point.
   const layout = { width: 612 + 2 * PAGE_MARGIN, height: 900 };
@@ -92,6 +92,22 @@ test('a blank on a later page is filled and moved without gestures', async () =>
     nativeEvent: { actionName: 'Move down' },
   });
   expect((await readLastEntry(job.id))?.box.y).toBe(placed!.box.y + 6);
+});
+
+test('the suggestions for a flat page are applied together', async () => {
+  await openEditor();
+  await pressControl('Next page');
+  await pressControl('Fill in 1 blank for me');
+  expect(screen.getByText('Value, without the $ sign · 6,400')).toBeOnTheScreen();
+});
+
+test('on a scan, a tap just after a value starts the next one', async () => {
+  await openEditor(createPermitJob(), createPickedForm(await createFormPdf([])));
+  await tapPage(100, 300);
+  await pressControl('Site’s state, MI');
+  await tapPage(150, 300);
+  await pressControl('Site’s ZIP code, 48230');
+  expect(screen.getAllByText('Placed by you')).toHaveLength(2);
 });
 
 test('removing a recognized value can be undone', async () => {

@@ -40,6 +40,9 @@ test('the city’s own form', async ({ page }) => {
   await chooseCityForm(page, await createSampleForm());
   await locateFormPoint(page, 0, 0);
   await captureScreen(page, 'city-form', /Tap any blank/);
+  await tapButton(page, 'Next page');
+  await captureScreen(page, 'city-form-flat', /blank for me/);
+  await tapButton(page, 'Previous page');
   await tapFormPoint(page, 180, 245);
   await captureScreen(page, 'city-form-values', /A value, a check mark/);
   await page.getByRole('radio', { name: 'Text' }).tap();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { navigateBack } from '@/components/navigation/routes';
+import { PlanView } from '@/components/plot/PlanView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
@@ -29,11 +30,12 @@ export function ApplicantScreen({ job }: { job: Job }): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title="Owner and contractor" />}
+      aside={<PlanView job={job} />}
       footer={<Button label="Done" onPress={navigateBack} />}
     >
       <Text variant="caption" color="textMuted">
         These details go on the {hasPermitForm && 'permit form, '}cover, plot plan and neighbor
-        letter. They’re saved as you type, and none is required.
+        letter. They’re saved as you type. What you skip prints blank.
       </Text>
       <Card>
         <ChoiceField form={form} name="applicantRole" label="Who is applying?" options={ROLES} />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import type { FieldProps } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
@@ -7,15 +8,25 @@ import type { ApplicantForm } from './useApplicantForm';
 
 type Role = 'owner' | 'tenant' | 'contractor';
 
+/** With `isLast`, no text field follows, so the last return key closes the keyboard. */
+type Props = { form: ApplicantForm; role: Role; isLast?: boolean };
+
 const POSSESSIVES = { owner: 'Owner’s', tenant: 'Tenant’s', contractor: 'Contractor’s' };
 
 export const VERBATIM_INPUT = {
   autoCorrect: false,
-  returnKeyType: 'done',
+  returnKeyType: 'next',
 } satisfies Partial<FieldProps>;
 
-export function ContactFields({ form, role }: { form: ApplicantForm; role: Role }): ReactElement {
-  const sharedProps = { ...VERBATIM_INPUT, control: form.control };
+/** Android fills every matching field at once, which would give all parties the user's details. */
+function useAutofillImportance(form: ApplicantForm, role: Role): 'auto' | 'no' {
+  const applicantRole = useWatch({ control: form.control, name: 'applicantRole' });
+  return role === (applicantRole ?? 'owner') ? 'auto' : 'no';
+}
+
+export function ContactFields({ form, role, isLast }: Props): ReactElement {
+  const importantForAutofill = useAutofillImportance(form, role);
+  const sharedProps = { ...VERBATIM_INPUT, control: form.control, importantForAutofill };
   return (
     <>
       <FormField
@@ -40,6 +51,7 @@ export function ContactFields({ form, role }: { form: ApplicantForm; role: Role 
         keyboardType="email-address"
         autoCapitalize="none"
         autoComplete="email"
+        returnKeyType={isLast ? 'done' : 'next'}
       />
     </>
   );
@@ -48,6 +60,7 @@ export function ContactFields({ form, role }: { form: ApplicantForm; role: Role 
 type AddressProps = { form: ApplicantForm; role: Exclude<Role, 'tenant'> };
 
 export function AddressField({ form, role }: AddressProps): ReactElement {
+  const importantForAutofill = useAutofillImportance(form, role);
   return (
     <FormField
       {...VERBATIM_INPUT}
@@ -57,6 +70,7 @@ export function AddressField({ form, role }: AddressProps): ReactElement {
       placeholder="Street, city, state and ZIP"
       autoCapitalize="words"
       autoComplete="street-address"
+      importantForAutofill={importantForAutofill}
     />
   );
 }

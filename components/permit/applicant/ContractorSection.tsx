@@ -63,7 +63,7 @@ export function ContractorSection({ job, form, hasPermitForm }: SectionProps): R
                 }
               />
             )}
-            <ContactFields form={form} role="contractor" />
+            <ContactFields form={form} role="contractor" isLast={!hasPermitForm} />
             {hasPermitForm && <LicenseFields form={form} />}
           </>
         )}

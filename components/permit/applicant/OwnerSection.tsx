@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
+import { isSelfBuilt } from '@/lib/packet/permit/contacts';
 
 import { AddressField, ContactFields } from './ContactFields';
 import { SwitchField } from './SwitchField';
@@ -11,7 +12,7 @@ export function OwnerSection({ job, form, hasPermitForm }: SectionProps): ReactE
   return (
     <Section title="Property owner">
       <Card>
-        <ContactFields form={form} role="owner" />
+        <ContactFields form={form} role="owner" isLast={!hasPermitForm && isSelfBuilt(job)} />
         {hasPermitForm && (
           <SwitchField
             form={form}

@@ -1,3 +1,4 @@
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
@@ -19,6 +20,7 @@ const YES_OR_NO = [
 
 export function WorkSection({ job, form, hasPermitForm }: SectionProps): ReactElement {
   const sharedProps = { ...VERBATIM_INPUT, control: form.control };
+  const needsParcelNumber = hasPermitForm && !job.parcel?.parcelId;
   return (
     <Section title="The work">
       <Card>
@@ -28,17 +30,20 @@ export function WorkSection({ job, form, hasPermitForm }: SectionProps): ReactEl
             {...sharedProps}
             name="workValue"
             label="Value of the work"
-            hint="Materials and labor, in dollars."
+            hint="Materials and labor."
             keyboardType="decimal-pad"
+            icon={DollarSign}
+            returnKeyType={needsParcelNumber ? 'next' : 'done'}
           />
         )}
-        {hasPermitForm && !job.parcel?.parcelId && (
+        {needsParcelNumber && (
           <FormField
             {...sharedProps}
             name="parcelNumber"
             label="Parcel number"
             hint="It’s on the property tax bill."
             keyboardType="numbers-and-punctuation"
+            returnKeyType="done"
           />
         )}
       </Card>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { type FieldPath, useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { Job } from '@/lib/jobs/schema';
-import { updatePermit } from '@/lib/packet/permit/cityFormStore';
+import { updatePermit } from '@/lib/packet/permit/updatePermit';
 import {
   type ApplicantInputs,
   applicantInputsSchema,

@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useBackHandler } from '@/components/ui/useBackHandler';
 import { useIsWide } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
 
@@ -43,6 +44,7 @@ export function CityFormEditor(source: EditorSource): ReactElement {
   const editor = useFormEditor(source);
   const isWide = useIsWide();
   const [view, setView] = useState('page');
+  useBackHandler(editor.selectedEntry !== undefined && !editor.openedSlot, editor.selectEntry);
   const pagePane = <PagePane editor={editor} />;
   return (
     <Screen

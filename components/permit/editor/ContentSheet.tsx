@@ -57,6 +57,7 @@ function ContentRow({ editor, content, isSuggested }: RowProps): ReactElement {
     <ListRow
       title={label}
       detail={describeContent(content, editor.job)}
+      isSelected={isCurrent}
       trailing={isSuggested ? <Chip label="Suggested" tone="primary" /> : currentMark}
       onPress={() => {
         editor.setSlotContent(content);

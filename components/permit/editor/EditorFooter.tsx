@@ -1,115 +1,55 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import X from 'lucide-react-native/icons/x';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { moveBox, resizeBox } from '@/lib/packet/permit/boxes';
 import { describeEntryProblem } from '@/lib/packet/permit/fill/entryProblems';
-import type { Box, FormEntry } from '@/lib/packet/permit/schema';
-import { describeContent, getContentLabel, resolveContent } from '@/lib/packet/permit/values';
+import { getContentLabel } from '@/lib/packet/permit/values';
+import { formatCount } from '@/lib/text/format';
 
+import { SelectionBar } from './SelectionBar';
 import type { FormEditor } from './useFormEditor';
 
-/** A screen reader's substitutes for dragging, by their spoken labels. */
-const BOX_ACTIONS: Record<string, (box: Box) => Box> = {
-  'Move left': (box) => moveBox(box, { x: -6, y: 0 }),
-  'Move right': (box) => moveBox(box, { x: 6, y: 0 }),
-  'Move up': (box) => moveBox(box, { x: 0, y: -6 }),
-  'Move down': (box) => moveBox(box, { x: 0, y: 6 }),
-  'Make wider': (box) => resizeBox(box, { x: 18, y: 0 }),
-  'Make narrower': (box) => resizeBox(box, { x: -18, y: 0 }),
-};
-const ACCESSIBILITY_ACTIONS = Object.keys(BOX_ACTIONS).map((name) => ({ name, label: name }));
-
-function SelectionBar({ editor, entry }: { editor: FormEditor; entry: FormEntry }): ReactElement {
-  const { job, font, slots } = editor;
-  const label = getContentLabel(entry.content);
-  const valueText = describeContent(entry.content, job);
-  const problem = describeEntryProblem(entry, job, font);
-  const hint = resolveContent(entry.content, job)
-    ? 'Drag to move it, or its dot to resize.'
-    : `${valueText}, so this prints blank.`;
-  useAnnouncement(problem ?? `${label}, ${valueText}`);
+/** A problem to fix, else the suggestions for an untouched page, else a hint. */
+function NextStep({ editor }: { editor: FormEditor }): ReactElement {
+  const { job, font, entries, slots } = editor;
+  const faultyEntry = entries.find((entry) => describeEntryProblem(entry, job, font));
+  if (faultyEntry) {
+    return (
+      <Button
+        label={`${getContentLabel(faultyEntry.content)} won’t print well. See why`}
+        variant="destructive"
+        isCompact
+        onPress={() => editor.selectEntry(faultyEntry)}
+      />
+    );
+  }
+  const suggestionCount = slots.filter((slot) => slot.suggestedValueKey).length;
+  if (entries.length === 0 && suggestionCount > 0) {
+    return (
+      <Button
+        label={`Fill in ${formatCount(suggestionCount, 'blank')} for me`}
+        variant="secondary"
+        icon={WandSparkles}
+        isCompact
+        onPress={editor.applySuggestions}
+      />
+    );
+  }
   return (
-    <>
-      <Row>
-        <Column
-          isFlexible
-          accessible
-          aria-label={`Selected: ${label}. ${problem ?? valueText}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            editor.setEntryBox(entry, BOX_ACTIONS[nativeEvent.actionName](entry.box))
-          }
-        >
-          <Text variant="label" numberOfLines={1}>
-            {label}
-          </Text>
-          <Text
-            variant="caption"
-            color={problem ? 'fail' : 'textMuted'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {problem ?? hint}
-          </Text>
-        </Column>
-        <IconButton
-          icon={X}
-          color="textMuted"
-          accessibilityLabel="Deselect"
-          onPress={editor.selectEntry}
-        />
-      </Row>
-      <Row gap="sm" isWrapping>
-        <Button
-          label="Change"
-          variant="secondary"
-          icon={Pencil}
-          isCompact
-          style={styles.action}
-          onPress={() => editor.openSlot(slots.find((slot) => slot.entry === entry))}
-        />
-        <Button
-          label="Remove"
-          variant="destructive"
-          icon={Trash}
-          isCompact
-          style={styles.action}
-          onPress={() => editor.deleteEntry(entry)}
-        />
-      </Row>
-    </>
+    <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.4}>
+      Tap any blank to fill it in. Sign after printing.
+    </Text>
   );
 }
 
 export function EditorFooter({ editor }: { editor: FormEditor }): ReactElement {
-  const { job, font, entries, selectedEntry } = editor;
-  if (selectedEntry) return <SelectionBar editor={editor} entry={selectedEntry} />;
-  const faultyEntry = entries.find((entry) => describeEntryProblem(entry, job, font));
+  if (editor.selectedEntry) return <SelectionBar editor={editor} entry={editor.selectedEntry} />;
   return (
     <>
-      {faultyEntry ? (
-        <Button
-          label={`${getContentLabel(faultyEntry.content)} won’t print well. See why`}
-          variant="destructive"
-          isCompact
-          onPress={() => editor.selectEntry(faultyEntry)}
-        />
-      ) : (
-        <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.4}>
-          Tap any blank to fill it in. Sign after printing.
-        </Text>
-      )}
+      <NextStep editor={editor} />
       <Button label="Done" onPress={navigateBack} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

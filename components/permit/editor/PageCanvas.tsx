@@ -81,6 +81,7 @@ export function PageCanvas({ editor, viewport, pageImage }: Props): ReactElement
               savedBox={selectedEntry.box}
               displayedBox={(draggedEntry ?? selectedEntry).box}
               camera={camera}
+              viewportWidth={viewport.width}
               pagePan={pan}
               onDrag={(box) => setDraggedEntry({ ...selectedEntry, box: constrainBox(box, page) })}
               onDrop={(box) => {

@@ -4,12 +4,11 @@ import Svg from 'react-native-svg';
 
 import { ShapeList } from '@/components/ui/DrawingView';
 import type { Job } from '@/lib/jobs/schema';
-import { layOutText, layOutValue } from '@/lib/packet/permit/fill/entryLayout';
+import { layOutPreview } from '@/lib/packet/permit/fill/entryPreview';
 import { describeEntryProblem } from '@/lib/packet/permit/fill/entryProblems';
 import type { FormFont } from '@/lib/packet/permit/fill/formFont';
 import type { Box, FormEntry } from '@/lib/packet/permit/schema';
 import type { Slot } from '@/lib/packet/permit/slots';
-import { getContentLabel, resolveContent } from '@/lib/packet/permit/values';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 
 /**
@@ -33,31 +32,31 @@ function getBoxStyle({ x, y, width, height }: Box): ViewStyle {
 
 type EntryProps = { entry: FormEntry; job: Job; font: FormFont };
 
-/** An entry as it will print. One without a value shows its label, which does not print. */
 export const EntryView = memo(function EntryView({ entry, job, font }: EntryProps): ReactElement {
-  const { box, content } = entry;
-  const value = resolveContent(content, job);
-  const shapes =
-    value === ''
-      ? layOutText(getContentLabel(content), box, font).map((shape) => ({
-          ...shape,
-          fill: LIGHT_COLORS.check,
-        }))
-      : layOutValue(value, box, font);
-  const outerBox = { ...box, y: box.y - GLYPH_MARGIN, height: box.height + 2 * GLYPH_MARGIN };
+  const { shapes, inkBox, isPrinted } = layOutPreview(entry, job, font);
+  // Android backs an Svg with a bitmap of its size, about 95 MB for a box as large as the page.
+  const svgBox = {
+    ...inkBox,
+    y: inkBox.y - GLYPH_MARGIN,
+    height: inkBox.height + 2 * GLYPH_MARGIN,
+  };
   const hasProblem = describeEntryProblem(entry, job, font) !== undefined;
   return (
     <>
-      {(!value || hasProblem) && (
-        <View style={[getBoxStyle(box), hasProblem ? styles.problem : styles.valueless]} />
+      {(!isPrinted || hasProblem) && (
+        <View style={[getBoxStyle(entry.box), hasProblem ? styles.problem : styles.valueless]} />
       )}
-      <View style={getBoxStyle(outerBox)}>
+      <View style={getBoxStyle(svgBox)}>
         <Svg
           width="100%"
           height="100%"
-          viewBox={`${box.x} ${outerBox.y} ${box.width} ${outerBox.height}`}
+          viewBox={`${svgBox.x} ${svgBox.y} ${svgBox.width} ${svgBox.height}`}
         >
-          <ShapeList shapes={shapes} />
+          <ShapeList
+            shapes={
+              isPrinted ? shapes : shapes.map((shape) => ({ ...shape, fill: LIGHT_COLORS.check }))
+            }
+          />
         </Svg>
       </View>
     </>

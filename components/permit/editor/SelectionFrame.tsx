@@ -20,6 +20,7 @@ type Props = {
   savedBox: Box;
   displayedBox: Box;
   camera: SharedValue<Camera>;
+  viewportWidth: number;
   pagePan: PanGesture;
   onDrag: (box: Box) => void;
   onDrop: (box: Box) => void;
@@ -35,6 +36,7 @@ export function SelectionFrame({
   savedBox,
   displayedBox,
   camera,
+  viewportWidth,
   pagePan,
   onDrag,
   onDrop,
@@ -71,8 +73,11 @@ export function SelectionFrame({
   });
   const handlePosition = useAnimatedStyle(() => {
     const view = camera.get();
+    const left = view.x + x * view.scale;
+    // The viewport clips touches, and Android's back gesture takes those at the screen's edge.
+    const maxLeft = Math.max(left + TOUCH_MARGIN, viewportWidth - MIN_TOUCH_SIZE);
     return {
-      left: view.x + (x + width) * view.scale + HANDLE_GAP,
+      left: Math.min(left + width * view.scale + HANDLE_GAP, maxLeft),
       top: view.y + (y + height) * view.scale - MIN_TOUCH_SIZE / 2,
     };
   });

@@ -44,7 +44,7 @@ function SlotSection({ title, slots, editor }: SectionProps): ReactElement | nul
 
 /** The current page as rows, for checking it quickly and for screen readers. */
 export function SlotList({ editor }: { editor: FormEditor }): ReactElement {
-  const { page, slots } = editor;
+  const { page, slots, entries } = editor;
   const center = { x: page.width / 2, y: page.height / 2 };
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -58,7 +58,7 @@ export function SlotList({ editor }: { editor: FormEditor }): ReactElement {
       <Button
         label="Add a value to the page"
         variant="secondary"
-        onPress={() => editor.openSlot(createFreeSlot(page, center))}
+        onPress={() => editor.openSlot(createFreeSlot(page, center, entries))}
       />
     </ScrollView>
   );

@@ -6,6 +6,7 @@ import type { Job } from '@/lib/jobs/schema';
 import { constrainBox } from '@/lib/packet/permit/boxes';
 import { getJobFormDirectory } from '@/lib/packet/permit/cityFormFiles';
 import { removeEntry, saveEntry } from '@/lib/packet/permit/cityFormStore';
+import { layOutPreview } from '@/lib/packet/permit/fill/entryPreview';
 import type { FormFont } from '@/lib/packet/permit/fill/formFont';
 import type { Box, CityForm, EntryContent, FormEntry, FormPage } from '@/lib/packet/permit/schema';
 import {
@@ -13,6 +14,7 @@ import {
   findNearest,
   getEntryBox,
   listSlots,
+  narrowOverlappingEntries,
   type Slot,
 } from '@/lib/packet/permit/slots';
 import { createId } from '@/lib/utils/createId';
@@ -39,6 +41,8 @@ export type FormEditor = Pick<EditorSource, 'job' | 'font'> & {
   setSlotContent: (content: EntryContent | null) => void;
   setEntryBox: (entry: FormEntry, box: Box) => void;
   deleteEntry: (entry: FormEntry) => void;
+  /** Fills each empty slot that has a suggestion. */
+  applySuggestions: () => void;
 };
 
 export function useFormEditor({ job, form, pages, font }: EditorSource): FormEditor {
@@ -58,6 +62,11 @@ export function useFormEditor({ job, form, pages, font }: EditorSource): FormEdi
   const selectEntry = (entry?: FormEntry): void => setSelection({ entryId: entry?.id });
   const openSlot = (slot?: Slot): void =>
     setSelection({ entryId: slot?.entry?.id ?? createId(), openedSlot: slot });
+  const setEntryBox = (entry: FormEntry, box: Box): void =>
+    saveEntry(job.id, { ...entry, box: constrainBox(box, page) });
+  // Nothing shows how far a free entry's box extends, so only its ink takes a tap.
+  const getTapBox = ({ box, entry, isFree }: Slot): Box =>
+    isFree && entry ? layOutPreview(entry, job, font).inkBox : box;
 
   return {
     job,
@@ -74,20 +83,33 @@ export function useFormEditor({ job, form, pages, font }: EditorSource): FormEdi
     selectEntry,
     openSlot,
     closeSlot: () => setSelection({ entryId }),
-    setEntryBox: (entry, box) => saveEntry(job.id, { ...entry, box: constrainBox(box, page) }),
+    setEntryBox,
 
     handleTap(point, tolerance) {
-      const slot = findNearest(slots, point, tolerance);
+      const tapTargets = slots.map((slot) => ({ slot, box: getTapBox(slot) }));
+      const slot = findNearest(tapTargets, point, tolerance)?.slot;
+      // On a page without targets, such as a scan, the next value always goes on empty space.
+      const isDeselecting = !slot && selectedEntry && page.targets.length > 0;
       if (slot?.entry && slot.entry !== selectedEntry) selectEntry(slot.entry);
-      else if (!slot && selectedEntry) selectEntry();
-      else openSlot(slot ?? createFreeSlot(page, point));
+      else if (isDeselecting) selectEntry();
+      else openSlot(slot ?? createFreeSlot(page, point, entries));
     },
 
     setSlotContent(content) {
       if (!openedSlot || !entryId) return;
       if (!content) return removeEntry(job.id, entryId);
       const box = constrainBox(getEntryBox(openedSlot, content), page);
+      if (!selectedEntry) {
+        narrowOverlappingEntries(slots, box).forEach((entry) => setEntryBox(entry, entry.box));
+      }
       saveEntry(job.id, { id: entryId, pageIndex, box, content });
+    },
+
+    applySuggestions() {
+      for (const { box, entry, suggestedValueKey: valueKey } of slots) {
+        if (entry || !valueKey) continue;
+        saveEntry(job.id, { id: createId(), pageIndex, box, content: { kind: 'value', valueKey } });
+      }
     },
 
     deleteEntry(entry) {

@@ -42,7 +42,7 @@ export function toPagePoint(camera: Camera, { x, y }: Point): Point {
 }
 
 /** The camera at `requestedScale` that shows `pagePoint` at `viewportPoint`. */
-function aimCamera(
+function computeCamera(
   requestedScale: number,
   pagePoint: Point,
   viewportPoint: Point,
@@ -74,14 +74,18 @@ export function usePageCamera({ width, height }: Size, viewport: Size): PageCame
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
       const focus = { x: focalX, y: focalY };
       const current = camera.get();
-      camera.set(aimCamera(current.scale * scaleChange, toPagePoint(current, focus), focus, frame));
+      camera.set(
+        computeCamera(current.scale * scaleChange, toPagePoint(current, focus), focus, frame),
+      );
     });
     const zoomBy = (factor: number, focus?: Point): void => {
       const center = { x: frame.viewport.width / 2, y: frame.viewport.height / 2 };
       const current = camera.get();
       const pagePoint = focus ?? toPagePoint(current, center);
       camera.set(
-        withTiming(aimCamera(current.scale * factor, pagePoint, center, frame), { duration: 160 }),
+        withTiming(computeCamera(current.scale * factor, pagePoint, center, frame), {
+          duration: 160,
+        }),
       );
     };
     return { camera, pan, pinch, zoomBy };

@@ -3,11 +3,11 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, useState } from 'react';
 
+import { FailureNotice } from '@/components/packet/useAction';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
@@ -93,7 +93,7 @@ function SavedFormActions({ city, actions, onOpenCityPage }: BodyProps): ReactEl
 function describeForm(form: CityForm | null, job: Job): string {
   if (!form) return 'Add the city’s PDF and we fill it in. It replaces our page in your packet.';
   const origin = getCityForm(job) ? '' : ', saved from an earlier job';
-  return `${form.displayName}\n${formatCount(form.entries.length, 'value')} placed${origin}`;
+  return `${formatCount(form.entries.length, 'value')} placed${origin}`;
 }
 
 export function CityFormCard({ job, city }: { job: Job; city: City }): ReactElement {
@@ -104,19 +104,13 @@ export function CityFormCard({ job, city }: { job: Job; city: City }): ReactElem
   return (
     <SourceCard
       title="Use the city’s own form"
+      fileName={actions.form?.displayName}
       description={describeForm(actions.form, job)}
       illustration={<FormIllustration kind="city" />}
       isSelected={getSelectedCityForm(job) !== null}
       onSelect={actions.selectForm}
     >
-      {actions.errorMessage !== undefined && (
-        <Notice
-          tone="fail"
-          title="Couldn’t use that form"
-          message={actions.errorMessage}
-          isAnnounced
-        />
-      )}
+      <FailureNotice failure={actions.failure} />
       <Body city={city} actions={actions} onOpenCityPage={() => openUrl(pageUrl)} />
     </SourceCard>
   );

@@ -4,6 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { getJobHref, navigateBack } from '@/components/navigation/routes';
+import { PlanView } from '@/components/plot/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +15,7 @@ import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import type { Job } from '@/lib/jobs/schema';
 import { getSelectedCityForm } from '@/lib/packet/permit/cityForm';
-import { updatePermit } from '@/lib/packet/permit/cityFormStore';
+import { updatePermit } from '@/lib/packet/permit/updatePermit';
 import { getContractor, getOwner, getTenant } from '@/lib/packet/permit/contacts';
 
 import { CityFormCard } from './CityFormCard';
@@ -46,7 +47,11 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
     );
   }
   return (
-    <Screen header={header} footer={<Button label="Done" onPress={navigateBack} />}>
+    <Screen
+      header={header}
+      aside={<PlanView job={job} />}
+      footer={<Button label="Done" onPress={navigateBack} />}
+    >
       <ListCard>
         <ListRow
           title="Owner and contractor"

@@ -12,6 +12,7 @@ import { SPACING } from '@/lib/theme/tokens';
 
 type Props = {
   title: string;
+  fileName?: string;
   description: string;
   illustration: ReactNode;
   isSelected: boolean;
@@ -23,6 +24,7 @@ const MIN_ILLUSTRATED_WIDTH = 340;
 
 export function SourceCard({
   title,
+  fileName,
   description,
   illustration,
   isSelected,
@@ -37,7 +39,7 @@ export function SourceCard({
       <Touchable
         role="radio"
         aria-label={title}
-        accessibilityHint={description}
+        accessibilityHint={fileName ? `${fileName}, ${description}` : description}
         aria-checked={isSelected}
         onPress={onSelect}
         style={styles.header}
@@ -45,6 +47,11 @@ export function SourceCard({
         {width / fontScale >= MIN_ILLUSTRATED_WIDTH && illustration}
         <Column gap="xs" isFlexible>
           <Text variant="heading">{title}</Text>
+          {fileName !== undefined && (
+            <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+              {fileName}
+            </Text>
+          )}
           <Text variant="caption" color="textMuted">
             {description}
           </Text>

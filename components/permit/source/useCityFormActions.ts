@@ -1,18 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
 import { getJobHref } from '@/components/navigation/routes';
+import { useAction } from '@/components/packet/useAction';
 import type { Job } from '@/lib/jobs/schema';
-import { PacketError } from '@/lib/packet/packetError';
 import { getCityForm } from '@/lib/packet/permit/cityForm';
-import {
-  addCityForm,
-  copyRememberedForm,
-  getRememberedFormPreference,
-  removeCityForm,
-  updatePermit,
-} from '@/lib/packet/permit/cityFormStore';
+import { addCityForm, copyRememberedForm, removeCityForm } from '@/lib/packet/permit/cityFormStore';
+import { getRememberedFormPreference } from '@/lib/packet/permit/rememberedForm';
 import type { CityForm } from '@/lib/packet/permit/schema';
+import { updatePermit } from '@/lib/packet/permit/updatePermit';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 
@@ -20,25 +15,27 @@ export type CityFormActions = {
   /** The job's form, else the one remembered for its city. */
   form: CityForm | null;
   isBusy: boolean;
-  errorMessage?: string;
+  failure?: typeof STORAGE_FAILURE;
   pickForm: () => void;
   selectForm: () => void;
   openEditor: () => void;
   removeForm: () => void;
 };
 
-const STORAGE_MESSAGE = 'It couldn’t be opened or saved. Free up some space, then try again.';
+const STORAGE_FAILURE = {
+  title: 'Couldn’t use that form',
+  message: 'It couldn’t be opened or saved. Free up some space, then try again.',
+};
 
 export function useCityFormActions(job: Job, cityId: string): CityFormActions {
   const { files, pickers } = useServices();
   const rememberedForm = usePreference(getRememberedFormPreference(cityId));
   const jobForm = getCityForm(job);
   const form = jobForm ?? rememberedForm;
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: (action: () => Promise<void>) => action(),
-  });
+  const { pendingName, failure, runAction } = useAction({ form: STORAGE_FAILURE });
+  const isBusy = pendingName !== undefined;
   const createHandler = (action: () => Promise<void>) => (): void => {
-    if (!isPending) mutate(action);
+    if (!isBusy) void runAction('form', action);
   };
 
   const pickForm = async (): Promise<void> => {
@@ -53,11 +50,10 @@ export function useCityFormActions(job: Job, cityId: string): CityFormActions {
     else await pickForm();
   };
 
-  const errorMessage = error instanceof PacketError ? error.message : STORAGE_MESSAGE;
   return {
     form,
-    isBusy: isPending,
-    errorMessage: error ? errorMessage : undefined,
+    isBusy,
+    failure,
     pickForm: createHandler(pickForm),
     selectForm: createHandler(selectForm),
     openEditor: createHandler(async () => {

@@ -1,46 +1,23 @@
 import type { Job } from '@/lib/jobs/schema';
-import { getJob, updateJob } from '@/lib/jobs/store';
+import { getJob } from '@/lib/jobs/store';
 import type { FileService, PickedDocument } from '@/lib/services/types';
-import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
 import { createId } from '@/lib/utils/createId';
 
 import { PacketError } from '../packetError';
 import { readPickedPdf } from '../pdfFile';
-import {
-  type FormFiles,
-  getJobFormDirectory,
-  readBlankPdf,
-  readFormPages,
-  writeFormFiles,
-} from './cityFormFiles';
+import { getJobFormDirectory, writeFormFiles } from './cityFormFiles';
 import { importForm } from './import/importForm';
-import { type CityForm, cityFormSchema, type FormEntry, type PermitInputs } from './schema';
-
-// The remembered form of a city has its own files, and each job has a copy. Deleting one job, or
-// replacing the form in it, therefore never affects another.
-
-export function getRememberedFormPreference(cityId: string): Preference<CityForm | null> {
-  return { name: `cityForm:${cityId}`, schema: cityFormSchema.nullable(), defaultValue: null };
-}
-
-function getRememberedDirectory({ directoryName }: CityForm): string {
-  return `city-forms/${directoryName}`;
-}
-
-/** Keeps the positions of linked values. Own text and plain check marks belong to one job. */
-function rememberForm(form: CityForm): void {
-  const entries = form.entries.filter(({ content }) => content.kind === 'value');
-  setPreference(getRememberedFormPreference(form.cityId), { ...form, entries });
-}
-
-function isRemembered({ cityId, directoryName }: CityForm): boolean {
-  return getPreference(getRememberedFormPreference(cityId))?.directoryName === directoryName;
-}
-
-export function updatePermit(jobId: string, changes: Partial<PermitInputs>): void {
-  updateJob(jobId, ({ permit }) => ({ permit: { ...permit, ...changes } }));
-}
+import {
+  forgetForm,
+  getRememberedDirectory,
+  getRememberedForm,
+  isRemembered,
+  readRememberedFiles,
+  rememberForm,
+} from './rememberedForm';
+import type { CityForm, FormEntry } from './schema';
+import { updatePermit } from './updatePermit';
 
 /** Saves the record before deleting the previous files, so the record never names missing ones. */
 async function replaceJobForm(job: Job, form: CityForm | null, files: FileService): Promise<void> {
@@ -70,22 +47,10 @@ export async function addCityForm(
   };
   await writeFormFiles(files, getJobFormDirectory(job.id, form), imported);
   await writeFormFiles(files, getRememberedDirectory(form), imported);
-  const previous = getPreference(getRememberedFormPreference(cityId));
+  const previous = getRememberedForm(cityId);
   rememberForm(form);
   await replaceJobForm(job, form, files);
   if (previous) await files.deleteDirectory(getRememberedDirectory(previous));
-}
-
-async function readRememberedFiles(form: CityForm, files: FileService): Promise<FormFiles> {
-  const directory = getRememberedDirectory(form);
-  try {
-    return {
-      blankPdf: await readBlankPdf(files, directory),
-      pages: await readFormPages(files, directory),
-    };
-  } catch {
-    throw new PacketError('The saved form is no longer on this device. Choose its PDF again.');
-  }
 }
 
 export async function copyRememberedForm(
@@ -98,9 +63,18 @@ export async function copyRememberedForm(
   await replaceJobForm(job, form, files);
 }
 
+/**
+ * Starts a saved job that has no form with the one remembered for its city. If the copy fails, the
+ * job keeps the application page, and the Permit form screen offers the copy again.
+ */
+export async function applyRememberedForm(job: Job, files: FileService): Promise<void> {
+  const form = job.city && !job.permit.cityForm && getRememberedForm(job.city.id);
+  if (form) await copyRememberedForm(job, form, files).catch(() => undefined);
+}
+
 /** Removes `form` from the job and stops offering it for new jobs. */
 export async function removeCityForm(job: Job, form: CityForm, files: FileService): Promise<void> {
-  if (isRemembered(form)) setPreference(getRememberedFormPreference(form.cityId), null);
+  forgetForm(form);
   await replaceJobForm(job, null, files);
   await files.deleteDirectory(getRememberedDirectory(form));
 }

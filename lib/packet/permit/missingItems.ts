@@ -3,10 +3,13 @@ import { formatList } from '@/lib/text/format';
 
 import { listIncludedSections } from '../sectionList';
 import { getSelectedCityForm } from './cityForm';
-import { getContractor, getOwner, getTenant, isSelfBuilt } from './contacts';
+import { getContractor, getOwner, getTenant } from './contacts';
 import { contactFormSchema } from './validation';
+import { getBuilder } from './values/questions';
 
 export type MissingPermitItem = { message: string; screenName: 'applicant' | 'city-form' };
+
+const MAX_NAMED_QUESTION_COUNT = 2;
 
 function describeEmptyValues(role: string, valuesByLabel: Record<string, string>): string[] {
   const labels = Object.keys(valuesByLabel).filter((label) => valuesByLabel[label].trim() === '');
@@ -29,32 +32,61 @@ function listContactMessages(job: Job, hasForm: boolean): string[] {
   });
 }
 
-function hasUnansweredQuestion(job: Job): boolean {
+/** The value keys on the form that the packet uses. */
+function listRequestedKeys(job: Job): string[] {
+  const entries = getSelectedCityForm(job)?.entries;
+  if (entries)
+    return entries.flatMap(({ content }) => ('valueKey' in content ? content.valueKey : []));
+  const fields = job.city?.formTemplate?.blocks.flatMap((block) => block.fields) ?? [];
+  return fields.flatMap(({ valueKey }) => valueKey ?? []);
+}
+
+function listAnswerMessages(job: Job): string[] {
   const { permit } = job;
-  const answers = [
-    permit.applicantRole,
-    permit.isReplacement,
-    permit.isRemovingFence,
-    permit.isNextToWater,
+  const questions: [keyPattern: RegExp, isUnanswered: boolean, text: string][] = [
+    [/^applicant_/, permit.applicantRole === null, 'who is applying'],
+    [/^(builder|contractor_)/, getBuilder(job) === null, 'who will build'],
+    [/^work_type/, permit.isReplacement === null, 'the type of work'],
+    [/^work_(value|amount)/, permit.workValue.trim() === '', 'the value of the work'],
+    [/^removing_fence/, permit.isRemovingFence === null, 'whether a fence is removed'],
+    [
+      /^fence_ownership/,
+      permit.isRemovingFence === true && permit.isFenceOwnershipKnown === null,
+      'who owns the old fence',
+    ],
+    [/^next_to_water/, permit.isNextToWater === null, 'whether the lot is next to water'],
   ];
-  if (permit.isRemovingFence) answers.push(permit.isFenceOwnershipKnown);
-  const hasBuilder = isSelfBuilt(job) || getContractor(job).name !== '';
-  return answers.includes(null) || !hasBuilder || permit.workValue.trim() === '';
+  const keys = listRequestedKeys(job);
+  const texts = questions
+    .filter(
+      ([keyPattern, isUnanswered]) => isUnanswered && keys.some((key) => keyPattern.test(key)),
+    )
+    .map(([, , text]) => text);
+  if (texts.length > MAX_NAMED_QUESTION_COUNT) {
+    return [`Answer the permit form’s ${texts.length} questions`];
+  }
+  return texts.length > 0 ? [`The permit form asks ${formatList(texts)}`] : [];
+}
+
+function listCityFormMessages(job: Job): string[] {
+  const entries = getSelectedCityForm(job)?.entries;
+  if (entries?.length === 0) return ['Fill in the city’s form'];
+  const hasEmptyText = entries?.some(({ content }) => content.kind === 'text' && !content.text);
+  return hasEmptyText ? ['Add this job’s own text to the city’s form'] : [];
 }
 
 /** What a permit office would send the applicant back for. None of it blocks a build. */
 export function listMissingPermitItems(job: Job): MissingPermitItem[] {
   const hasForm = listIncludedSections(job).includes('permitForm');
-  const cityForm = getSelectedCityForm(job);
-  const items = listContactMessages(job, hasForm).map((message): MissingPermitItem => ({
-    message,
-    screenName: 'applicant',
-  }));
-  if (hasForm && !cityForm && hasUnansweredQuestion(job)) {
-    items.push({ message: 'Answer the permit form’s questions', screenName: 'applicant' });
-  }
-  if (hasForm && cityForm?.entries.length === 0) {
-    items.push({ message: 'Fill in the city’s form', screenName: 'city-form' });
-  }
-  return items;
+  const createItems = (
+    screenName: MissingPermitItem['screenName'],
+    messages: string[],
+  ): MissingPermitItem[] => messages.map((message) => ({ message, screenName }));
+  const contactItems = createItems('applicant', listContactMessages(job, hasForm));
+  if (!hasForm) return contactItems;
+  return [
+    ...contactItems,
+    ...createItems('applicant', listAnswerMessages(job)),
+    ...createItems('city-form', listCityFormMessages(job)),
+  ];
 }

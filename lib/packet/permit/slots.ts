@@ -1,15 +1,30 @@
 import type { Point } from '@/lib/geometry/point';
 
-import { constrainBox, getCenter, getDistanceToBox, isOnPage, sortInReadingOrder } from './boxes';
+import {
+  constrainBox,
+  getCenter,
+  getDistanceToBox,
+  getRight,
+  isOnPage,
+  isSameRow,
+  sortInReadingOrder,
+} from './boxes';
 import { BLANK_HEIGHT } from './import/printedLayout';
 import type { Box, EntryContent, FormEntry, FormPage, FormTarget } from './schema';
 import { getContentGroup } from './values';
 
 /** A position on a page of the city's form, with the entry that occupies it. */
-export type Slot = FormTarget & { entry?: FormEntry };
+export type Slot = FormTarget & {
+  entry?: FormEntry;
+  /** The position is the user's choice, and no field or blank of the form. */
+  isFree?: boolean;
+};
 
 const FREE_SLOT_WIDTH = 180;
-const UNLABELED = { label: '', isCheckbox: false, suggestedValueKey: null };
+const MIN_REMAINDER_WIDTH = 30;
+/** Printers leave about a quarter inch at each edge. */
+const PRINT_MARGIN = 18;
+const FREE_SLOT = { label: '', isCheckbox: false, suggestedValueKey: null, isFree: true };
 
 /** Boxes may overlap, in which case the one whose middle line is closest wins. */
 export function findNearest<Item extends { box: Box }>(
@@ -24,24 +39,66 @@ export function findNearest<Item extends { box: Box }>(
     .sort((a, b) => getDistance(a) - getDistance(b) || getOffset(a) - getOffset(b))[0];
 }
 
-/** The entries of one page and its unoccupied targets, in reading order. */
-export function listSlots(page: FormPage, entries: readonly FormEntry[]): Slot[] {
-  const emptyTargets = new Set(page.targets);
-  const filledSlots = entries.map((entry) => {
-    const target = findNearest(page.targets, getCenter(entry.box), 0);
-    if (target) emptyTargets.delete(target);
-    return { ...(target ?? UNLABELED), box: entry.box, entry };
-  });
-  return sortInReadingOrder([...filledSlots, ...emptyTargets]);
+/** What is left of `target` to the right of its narrowed text entries, for one more value. */
+function findRemainder(target: FormTarget, entries: FormEntry[]): Slot | undefined {
+  if (entries.length === 0) return target;
+  if (entries.some(({ content }) => getContentGroup(content) === 'check')) return undefined;
+  const x = Math.max(...entries.map(({ box }) => getRight(box)));
+  const box = { ...target.box, x, width: getRight(target.box) - x };
+  return box.width >= MIN_REMAINDER_WIDTH ? { ...target, box, suggestedValueKey: null } : undefined;
 }
 
-/** A slot whose first character, or check mark, is centered on `point`. Undefined off the page. */
-export function createFreeSlot(page: FormPage, point: Point): Slot | undefined {
+/** The entries of one page and the unoccupied parts of its targets, in reading order. */
+export function listSlots(page: FormPage, entries: readonly FormEntry[]): Slot[] {
+  const entryTargets = entries.map(({ box }) => findNearest(page.targets, getCenter(box), 0));
+  const filledSlots = entries.map((entry, index) => ({
+    ...(entryTargets[index] ?? FREE_SLOT),
+    box: entry.box,
+    entry,
+  }));
+  const emptySlots = page.targets.flatMap((target) => {
+    const targetEntries = entries.filter((_, index) => entryTargets[index] === target);
+    return findRemainder(target, targetEntries) ?? [];
+  });
+  return sortInReadingOrder([...filledSlots, ...emptySlots]);
+}
+
+/**
+ * A slot whose first character, or check mark, is centered on `point`, and which ends before the
+ * next of `entries` in its row. Undefined off the page.
+ */
+export function createFreeSlot(
+  page: FormPage,
+  point: Point,
+  entries: readonly FormEntry[],
+): Slot | undefined {
   if (!isOnPage(page, point)) return undefined;
-  const x = point.x - BLANK_HEIGHT / 2;
-  const y = point.y - BLANK_HEIGHT / 2;
-  const width = Math.min(FREE_SLOT_WIDTH, page.width - x);
-  return { ...UNLABELED, box: constrainBox({ x, y, width, height: BLANK_HEIGHT }, page) };
+  const box = {
+    x: point.x - BLANK_HEIGHT / 2,
+    y: point.y - BLANK_HEIGHT / 2,
+    width: FREE_SLOT_WIDTH,
+    height: BLANK_HEIGHT,
+  };
+  const laterEntries = entries.filter(
+    (entry) => isSameRow(entry.box, box) && entry.box.x > point.x,
+  );
+  const right = Math.min(
+    getRight(box),
+    page.width - PRINT_MARGIN,
+    ...laterEntries.map((entry) => entry.box.x),
+  );
+  const width = Math.max(right - box.x, BLANK_HEIGHT);
+  return { ...FREE_SLOT, box: constrainBox({ ...box, width }, page) };
+}
+
+/** The free entries that reach into `box` from the left, narrowed so that longer values stay out of it. */
+export function narrowOverlappingEntries(slots: readonly Slot[], box: Box): FormEntry[] {
+  return slots
+    .flatMap(({ entry, isFree }) => (isFree && entry ? entry : []))
+    .filter(
+      (entry) => isSameRow(entry.box, box) && entry.box.x < box.x && getRight(entry.box) > box.x,
+    )
+    .map((entry) => ({ ...entry, box: { ...entry.box, width: box.x - entry.box.x } }));
 }
 
 /** On a line, a check mark takes only the left end, and text that replaces it gets room again. */

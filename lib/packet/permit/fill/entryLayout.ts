@@ -63,8 +63,14 @@ export function layOutText(text: string, box: Box, font: FormFont): TextShape[] 
   }));
 }
 
-function layOutCheckMark(box: Box): PathShape {
+function getCheckMarkBox(box: Box): Box {
   const size = Math.min(box.width, box.height, MAX_CHECK_SIZE);
+  const { x, y } = getCenter(box);
+  return { x: x - size / 2, y: y - size / 2, width: size, height: size };
+}
+
+function layOutCheckMark(box: Box): PathShape {
+  const size = getCheckMarkBox(box).width;
   const { x, y } = getCenter(box);
   const formatPoint = (dx: number, dy: number): string => `${x + dx * size} ${y + dy * size}`;
   return {
@@ -83,4 +89,17 @@ export function layOutValue(
 ): (TextShape | PathShape)[] {
   if (!value) return [];
   return value === true ? [layOutCheckMark(box)] : layOutText(value, box, font);
+}
+
+/** The part of `box` that `shapes` occupy. */
+export function getInkBox(shapes: (TextShape | PathShape)[], box: Box, font: FormFont): Box {
+  const lines = shapes.filter((shape) => shape.kind === 'text');
+  if (lines.length === 0) return getCheckMarkBox(box);
+  const widths = lines.map(({ text, fontSize }) => font.measureText(text) * fontSize);
+  const { y, fontSize } = lines[lines.length - 1];
+  return {
+    ...box,
+    width: Math.max(...widths) + 2 * HORIZONTAL_PADDING,
+    height: y + fontSize * DESCENT - box.y,
+  };
 }

@@ -41,7 +41,7 @@ function isCornerLot({ plan }: Job): boolean | null {
   return exposedRoles.length === 1 && exposedRoles[0] === 'front' ? false : null;
 }
 
-function getBuilder(job: Job): string | null {
+export function getBuilder(job: Job): string | null {
   if (isSelfBuilt(job)) return job.permit.applicantRole ?? 'owner';
   return job.permit.applicantRole === 'contractor' || getContractor(job).name ? 'contractor' : null;
 }

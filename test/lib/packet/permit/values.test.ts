@@ -98,6 +98,11 @@ test.each([
   ],
   ['12 Oak St, detroit mi 48201-1234, USA', ['12 Oak St', 'detroit', 'MI', '48201-1234']],
   ['12 Oak St, Detroit, Michigan', ['12 Oak St', 'Detroit', 'MI', '']],
+  ['12 mill rd warren mi 48089', ['12 mill rd', 'warren', 'MI', '48089']],
+  ['12 Oak St St. Clair Shores, MI', ['12 Oak St', 'St. Clair Shores', 'MI', '']],
+  ['12 N St Clair Ave Detroit MI', ['12 N St Clair Ave', 'Detroit', 'MI', '']],
+  ['12 Oak St Apt B Detroit MI', ['12 Oak St Apt B Detroit MI', '', '', '']],
+  ['Unit 2, Oak St', ['Unit 2, Oak St', '', '', '']],
   ['12 Oak Ct 48230', ['12 Oak Ct 48230', '', '', '']],
 ])('%j splits into %j', (address, expected) => {
   expect(Object.values(splitAddress(address))).toEqual(expected);

@@ -1,0 +1,16 @@
+import type { PathShape, TextShape } from '@/lib/drawing/shapes';
+import type { Job } from '@/lib/jobs/schema';
+
+import type { Box, FormEntry } from '../schema';
+import { getContentLabel, resolveContent } from '../values';
+import { getInkBox, layOutValue } from './entryLayout';
+import type { FormFont } from './formFont';
+
+type EntryPreview = { shapes: (TextShape | PathShape)[]; inkBox: Box; isPrinted: boolean };
+
+/** `entry` as the editor shows it. Without a value it shows its label, which does not print. */
+export function layOutPreview({ box, content }: FormEntry, job: Job, font: FormFont): EntryPreview {
+  const value = resolveContent(content, job);
+  const shapes = layOutValue(value === '' ? getContentLabel(content) : value, box, font);
+  return { shapes, inkBox: getInkBox(shapes, box, font), isPrinted: Boolean(value) };
+}
