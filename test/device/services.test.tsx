@@ -14,7 +14,7 @@ import { getCurrentAddress, LOCATION_TIMEOUT_MS } from '@/lib/services/device/lo
 import { subscribeToNetwork } from '@/lib/services/device/network';
 import { PdfViewer } from '@/lib/services/device/PdfViewer';
 import { pickers } from '@/lib/services/device/pickers';
-import { printer } from '@/lib/services/device/printer';
+import { printer, RENDER_TIMEOUT_MS } from '@/lib/services/device/printer';
 import { sharing } from '@/lib/services/device/sharing';
 
 jest.mock('expo-document-picker');
@@ -107,6 +107,17 @@ describe('printer', () => {
   test('the rendered PDF is returned and not left in the cache', async () => {
     expect(await printer.renderPdf(html, margins)).toEqual(BYTES);
     expect(new File(Paths.cache, 'print.pdf').exists).toBe(false);
+  });
+
+  test('a render that never settles times out', async () => {
+    jest.useFakeTimers();
+    jest.mocked(Print.printToFileAsync).mockReturnValue(new Promise(() => {}));
+    const result = printer.renderPdf(html, margins);
+
+    jest.advanceTimersByTime(RENDER_TIMEOUT_MS);
+    jest.useRealTimers();
+
+    await expect(result).rejects.toThrow('exceeded timeoutMs');
   });
 
   test('cancelling the print dialog is not an error', async () => {

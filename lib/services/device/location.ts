@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 
 import type { LocationResult } from '../types';
+import { applyTimeout } from './timeout';
 
 /** Neither expo-location's position request nor its geocoder takes a timeout. */
 export const LOCATION_TIMEOUT_MS = 20_000;
@@ -27,11 +28,6 @@ async function geocodeCurrentPosition(): Promise<LocationResult> {
 export async function getCurrentAddress(): Promise<LocationResult> {
   const { granted, canAskAgain } = await Location.requestForegroundPermissionsAsync();
   if (!granted) return { status: 'denied', canAskAgain };
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(UNAVAILABLE), LOCATION_TIMEOUT_MS);
-    void geocodeCurrentPosition()
-      // Rejects when location is off, there is no fix, or the system geocoder is absent or offline.
-      .then(resolve, () => resolve(UNAVAILABLE))
-      .finally(() => clearTimeout(timer));
-  });
+  // Rejects when location is off, there is no fix, or the system geocoder is absent or offline.
+  return applyTimeout(geocodeCurrentPosition(), LOCATION_TIMEOUT_MS).catch(() => UNAVAILABLE);
 }

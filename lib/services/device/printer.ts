@@ -4,6 +4,10 @@ import { Platform } from 'react-native';
 import { addPageRule } from '../pageRule';
 import type { PrinterService } from '../types';
 import { consumeTemporaryFile, files } from './files';
+import { applyTimeout } from './timeout';
+
+/** expo-print never settles if iOS terminates the web view's process, as under memory pressure. */
+export const RENDER_TIMEOUT_MS = 90_000;
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';
@@ -16,7 +20,7 @@ export const printer: PrinterService = {
       Platform.OS === 'ios'
         ? { html, margins }
         : { html: addPageRule(html, margins), textZoom: 100 };
-    const { uri } = await Print.printToFileAsync(options);
+    const { uri } = await applyTimeout(Print.printToFileAsync(options), RENDER_TIMEOUT_MS);
     return consumeTemporaryFile(uri);
   },
 
