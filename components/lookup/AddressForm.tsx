@@ -18,6 +18,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/lib/services/context';
 import { addressSchema } from '@/lib/text/address';
+import { useIsShort } from '@/lib/theme/hooks';
 
 import { BlockIllustration } from './BlockIllustration';
 
@@ -37,6 +38,7 @@ export function AddressForm({
   children,
 }: Props): ReactElement {
   const { getCurrentAddress } = useServices();
+  const isShort = useIsShort();
   const { control, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { address: initialAddress },
@@ -57,7 +59,7 @@ export function AddressForm({
       header={<ScreenHeader title={screenTitle} />}
       footer={<Button label="Find my lot" icon={Search} onPress={submitForm} />}
     >
-      <BlockIllustration />
+      {!isShort && <BlockIllustration />}
       <Column gap="xs">
         <Text role="heading" variant="figure">
           Where is the fence going?

@@ -16,9 +16,9 @@ const WIDTH = 360;
 const HEIGHT = 300;
 const MARGIN = 14;
 const MAX_TAP_DISTANCE = 10;
-const LABEL_FONT_SIZE = 10;
-const LABEL_HEIGHT = 13;
-const LABEL_PADDING = 1.5;
+const LABEL_FONT_SIZE = 9;
+const LABEL_HEIGHT = 11;
+const LABEL_PADDING = 2;
 
 type CandidateShape = {
   candidate: ParcelCandidate;
@@ -40,7 +40,7 @@ function layOutCandidates(candidates: ParcelCandidate[]): CandidateShape[] {
       y: HEIGHT / 2 - y * scale,
     }));
     const label = candidate.siteAddress?.match(/^\d+/)?.[0] ?? '';
-    const labelWidth = measureText(label, LABEL_FONT_SIZE, true) + 2 * LABEL_PADDING;
+    const labelWidth = measureText(label, LABEL_FONT_SIZE, true);
     return { candidate, ring, center: getBoundsCenter(getBounds(ring)), label, labelWidth };
   });
 }
@@ -77,9 +77,9 @@ function HouseNumber({
     <>
       {isSelected && (
         <Rect
-          x={center.x - labelWidth / 2}
+          x={center.x - labelWidth / 2 - LABEL_PADDING}
           y={center.y - LABEL_HEIGHT / 2}
-          width={labelWidth}
+          width={labelWidth + 2 * LABEL_PADDING}
           height={LABEL_HEIGHT}
           rx={3}
           fill={colors.primary}
@@ -87,7 +87,7 @@ function HouseNumber({
       )}
       <Text
         x={center.x}
-        y={center.y + 3.5}
+        y={center.y + 3}
         textAnchor="middle"
         fontFamily={FONT_FAMILY.semibold}
         fontSize={LABEL_FONT_SIZE}

@@ -1,12 +1,13 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ParcelCandidate } from '@/lib/api/types';
@@ -27,14 +28,20 @@ export function LotChooser({ candidates, onChoose, onSkip }: Props): ReactElemen
   const selectionName = selection?.siteAddress ?? 'this lot';
   useAnnouncement(selection ? `Selected ${selectionName}` : TITLE);
   const footer = (
-    <>
+    <Row gap="sm" isWrapping>
       <Button
         label={`Use ${selectionName}`}
         isDisabled={!selection}
         onPress={() => selection && onChoose(selection.candidateId)}
+        style={styles.action}
       />
-      <Button label="None of these, use the grid" variant="plain" onPress={onSkip} />
-    </>
+      <Button
+        label="None of these, use the grid"
+        variant="plain"
+        onPress={onSkip}
+        style={styles.action}
+      />
+    </Row>
   );
   return (
     <LookupStep footer={footer}>
@@ -62,3 +69,6 @@ export function LotChooser({ candidates, onChoose, onSkip }: Props): ReactElemen
     </LookupStep>
   );
 }
+
+// The actions share a row in landscape, where height is scarce.
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 260 } });

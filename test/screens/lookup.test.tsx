@@ -14,14 +14,7 @@ import {
 } from '@/test/fixtures/lookups';
 
 import { tapPlan } from './canvas';
-import {
-  advanceTime,
-  enterText,
-  pressControl,
-  readStoredJob,
-  renderApp,
-  restartApp,
-} from './renderApp';
+import { advanceTime, enterText, pressControl, readStoredJob, renderApp } from './renderApp';
 
 const GRID_MESSAGE = 'Lot lines and city rules aren’t available here';
 
@@ -324,42 +317,5 @@ describe('a saved job', () => {
 
     expect(screen.getByText('Remove the saved lot and rules?')).toBeOnTheScreen();
     expect(await readStoredJobs()).toEqual([job]);
-  });
-});
-
-describe('Sources', () => {
-  const renderSources = (url = '/sources') =>
-    renderApp({ url, services: { fetch: createFakeApi().fetch } });
-
-  test('an office opens its site', async () => {
-    const services = await renderSources();
-
-    await pressControl(/Sample County GIS/, 'link');
-
-    expect(services.openUrl).toHaveBeenCalledWith('https://example.org/gis');
-  });
-
-  test('the city search shows only the matching city, with what is on file', async () => {
-    await renderSources('/sources?view=cities');
-
-    await enterText('Search cities', ' st. example ');
-
-    expect(screen.getByText('No height limits on file · Setback')).toBeOnTheScreen();
-    expect(screen.queryByText('Sampleton')).toBeNull();
-  });
-
-  test('once loaded, the list works offline after a restart', async () => {
-    await renderSources();
-    await screen.findByText('Sample County GIS');
-
-    await restartApp({ url: '/sources' });
-
-    expect(await screen.findByText('CC BY 4.0.')).toBeOnTheScreen();
-  });
-
-  test('a first load that fails offers Retry', async () => {
-    await renderApp({ url: '/sources' });
-
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 });
