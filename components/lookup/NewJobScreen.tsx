@@ -9,18 +9,22 @@ import { ListRow } from '@/components/ui/ListRow';
 import { applyLookup } from '@/lib/jobs/applyLookup';
 import { createJob } from '@/lib/jobs/job';
 import type { Job } from '@/lib/jobs/schema';
-import { saveJob } from '@/lib/jobs/store';
+import { getJob, saveJob } from '@/lib/jobs/store';
+import { applyRememberedForm } from '@/lib/packet/permit/cityFormStore';
+import { useServices } from '@/lib/services/context';
 
 import { LookupFlow } from './LookupFlow';
 
-function openJob(job: Job): void {
-  saveJob(job);
-  router.replace(getJobHref(job.id, 'plot'));
-}
-
 export function NewJobScreen(): ReactElement {
-  // One id for the life of the screen, so a double tap saves the same job twice.
+  const { files } = useServices();
+  // One id for the life of the screen, so a double tap creates one job.
   const [job] = useState(createJob);
+  const openJob = (newJob: Job): void => {
+    if (getJob(newJob.id)) return;
+    saveJob(newJob);
+    void applyRememberedForm(newJob, files);
+    router.replace(getJobHref(newJob.id, 'plot'));
+  };
   return (
     <LookupFlow screenTitle="New job" onComplete={(outcome) => openJob(applyLookup(job, outcome))}>
       <ListCard>
