@@ -41,6 +41,7 @@ test('the city’s own form', async ({ page }) => {
   await locateFormPoint(page, 0, 0);
   await captureScreen(page, 'city-form', /Tap any blank/);
   await tapButton(page, 'Next page');
+  await locateFormPoint(page, 0, 0);
   await captureScreen(page, 'city-form-flat', /blank for me/);
   await tapButton(page, 'Previous page');
   await tapFormPoint(page, 180, 245);

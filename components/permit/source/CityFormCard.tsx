@@ -39,7 +39,7 @@ function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactEleme
         />
       </Column>
       <Column gap="sm">
-        <Text variant="captionStrong">2. Come back and add it. A scan works too.</Text>
+        <Text variant="captionStrong">2. Add it here. A scan works too.</Text>
         <Button
           label="Choose the PDF"
           variant="secondary"
@@ -52,7 +52,7 @@ function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactEleme
   );
 }
 
-function SavedFormActions({ city, actions, onOpenCityPage }: BodyProps): ReactElement {
+function SavedFormActions({ actions, onOpenCityPage }: BodyProps): ReactElement {
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const confirmRemoval = (): void => {
     setIsConfirmingRemoval(false);
@@ -79,7 +79,7 @@ function SavedFormActions({ city, actions, onOpenCityPage }: BodyProps): ReactEl
       {isConfirmingRemoval && (
         <Dialog
           title="Remove this form?"
-          message={`What you placed on it goes too, here and for new jobs in ${city.name}. Other jobs keep their copies. You can then choose another PDF.`}
+          message="It goes, with all you placed on it, from this job and new ones. Other jobs keep their copies."
           confirmLabel="Remove form"
           isDestructive
           onConfirm={confirmRemoval}
