@@ -258,6 +258,16 @@ describe('typed values', () => {
     expect((await readPlan()).runs[0].posts[3]).toMatchObject({ x: 18, y: 40 });
   });
 
+  test('an empty grid starts from a typed side', async () => {
+    await openEmptyGrid();
+
+    await pressControl('Type a side');
+    await enterText('Length', '30');
+    await pressControl('Add segment');
+
+    expect(getTotals()).toBe('Total 30.0 ft, 1 segment, 0 gates');
+  });
+
   test('a long segment list shows one page at a time', async () => {
     const plan = createPlan(Array.from({ length: 30 }, (_, index) => [index * 10, 0]));
     await openPlot(createGridJob({ plan }));

@@ -35,6 +35,12 @@ describe('basemap', () => {
     });
   });
 
+  test('the north arrow turns against the plan’s heading', async () => {
+    await openEmptyLot();
+
+    expect(screen.getByTestId('north-arrow')).toHaveStyle({ transform: [{ rotate: '-20deg' }] });
+  });
+
   test('offline, the grid shows with the posts and the lot lines', async () => {
     await openPlot(createCoveredJob(), { subscribeToNetwork: createFakeNetwork(false) });
 

@@ -7,7 +7,13 @@ import { openApp, tapButton } from '@/test/e2e/support/app';
 import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
 import { CITIES } from '@/test/fixtures/cities';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
+import {
+  createBackYardPlan,
+  createGate,
+  createLot,
+  createPlan,
+  createSite,
+} from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';
 
@@ -69,8 +75,8 @@ test('the site and the lot line tool', async ({ page }) => {
   await openPlot(page, createCoveredJob({ plan: { ...EMPTY_PLAN, site } }));
   await captureScreen(page, 'plot-unknown-side', 'Answer');
   await tapButton(page, 'Answer');
-  await page.getByRole('radio', { name: 'An alley' }).tap();
   await captureScreen(page, 'plot-lot-line', 'What is on the other side?');
+  await page.getByRole('radio', { name: 'An alley' }).tap();
   await leaveSheet(page, 'Done');
   await tapButton(page, 'Show the grid');
   await tapButton(page, 'Lot line');
@@ -94,9 +100,9 @@ test('a job with no lot', async ({ page }) => {
   await captureScreen(page, 'plot-drawing', 'Close loop');
   for (let step = 0; step < 3; step++) await tapButton(page, 'Undo');
   await tapButton(page, 'Fence the back yard');
+  await captureScreen(page, 'plot-lot-size', 'How big is your lot?');
   await page.getByLabel('Width along the street').fill('70');
   await page.getByLabel('Depth, front to back').fill('110');
-  await captureScreen(page, 'plot-lot-size', 'How big is your lot?');
   await tapButton(page, 'Save');
   await captureScreen(page, 'plot-no-house', 'Where is your house?');
   await tapButton(page, 'Add the house');
@@ -116,6 +122,19 @@ test('a corner lot with a long credit', async ({ page }) => {
   await tapButton(page, 'Dismiss');
   await tapButton(page, 'Fit to plan');
   await captureScreen(page, 'plot-corner', 'SAMPLE ST');
+});
+
+test('a long fence beside the house', async ({ page }) => {
+  const zigzag = Array.from({ length: 40 }, (_, index) => [50 + 4 * (index % 2), 56 + 1.5 * index]);
+  const plan = createPlan([[10, 56], ...zigzag], { site: createSite() });
+  await openPlot(page, createCoveredJob({ plan }));
+  await tapButton(page, 'More');
+  await tapButton(page, /^Segments and gates/);
+  await captureScreen(page, 'plot-segment-pages', '1 to 26 of 40');
+  await tapButton(page, 'Add a gate to Segment A');
+  await captureScreen(page, 'plot-gate-from-list', 'New gate');
+  await page.getByRole('radio', { name: 'Outward' }).tap();
+  await captureScreen(page, 'plot-gate-obstacle', 'would hit the house');
 });
 
 test('problems', async ({ page }) => {

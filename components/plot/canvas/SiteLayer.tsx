@@ -76,7 +76,7 @@ function Zones({ site, sightTriangles, scale, palette }: Props): ReactElement {
       <Stroke
         d={formatPaths(yardLines, scale, false) + formatPaths(sightTriangles, scale, true)}
         color={palette.check}
-        width={1}
+        width={palette.isOverImagery ? 1.75 : 1}
         dashes={ZONE_DASHES}
         palette={palette}
       />

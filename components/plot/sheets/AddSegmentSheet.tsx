@@ -30,7 +30,7 @@ export function AddSegmentSheet({ editor }: EditorProps): ReactElement {
     resolver: zodResolver(formSchema),
     defaultValues: { lengthFt: '' },
   });
-  const returnToList = (): void => openSheet(editor, { kind: 'segments' });
+  const returnToList = (): void => openSheet(editor, { kind: 'segments', segmentId: lastPost?.id });
   const submitForm = handleSubmit(({ lengthFt }) => {
     const fromPostId = isContinuing && lastPost ? lastPost.id : null;
     const result = addSegment(plan, fromPostId, { lengthFt, bearingDeg });
@@ -40,7 +40,7 @@ export function AddSegmentSheet({ editor }: EditorProps): ReactElement {
   });
   return (
     <Sheet title="New segment" onClose={returnToList}>
-      <LengthField control={control} name="lengthFt" label="Length" />
+      <LengthField control={control} name="lengthFt" label="Length" returnKeyType="done" />
       <DirectionChoice value={bearingDeg} onChange={setBearingDeg} />
       {lastPost && (
         <ChoiceGroup

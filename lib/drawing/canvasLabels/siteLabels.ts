@@ -88,7 +88,7 @@ export function listLotLineLabels(job: Job, options: Options): CanvasLabelReques
 }
 
 /** A request centered on `anchor`, which is in feet, or else moved down by one of `offsets`. */
-function requestNear(
+function requestCaption(
   content: LabelContent,
   anchor: Point,
   offsets: number[],
@@ -102,7 +102,7 @@ function listFrontYardCaptions(job: Job, options: Options): CanvasLabelRequest[]
   return computeYardZones(job.plan.site).frontYards.map(({ area, labelPoint }, index) => {
     const text = describeFrontYard(job, area, options);
     const content = measureLabel(`front-yard-${index}`, 'zone', text, options.fontScale);
-    return requestNear(content, labelPoint, [content.height, -content.height], options.scale);
+    return requestCaption(content, labelPoint, [content.height, -content.height], options.scale);
   });
 }
 
@@ -134,7 +134,7 @@ function listStructureCaptions(site: Site, { scale, fontScale }: Options): Canva
     if ((maxX - minX) * scale < width * MIN_STRUCTURE_WIDTH_RATIO) return [];
     const aboveOffset = (labelPoint.y - maxY) * scale - height * 0.7;
     const belowOffset = (labelPoint.y - minY) * scale + height * 0.7;
-    return requestNear(content, labelPoint, [height, -height, aboveOffset, belowOffset], scale);
+    return requestCaption(content, labelPoint, [height, -height, aboveOffset, belowOffset], scale);
   });
 }
 
@@ -144,7 +144,7 @@ function listEasementCaptions(site: Site, { scale, fontScale }: Options): Canvas
     const { index, outwardNormal } = lotLines[easement.lotLineIndex];
     const text = `${formatFeet(easement.widthFt)} easement`;
     const content = measureLabel(`easement-${index}`, 'note', text, fontScale);
-    return requestNear(alignLabel(content, outwardNormal), labelPoint, [], scale);
+    return requestCaption(alignLabel(content, outwardNormal), labelPoint, [], scale);
   });
 }
 

@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { findLabelAt, layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
 import { createBox, doBoundsOverlap } from '@/lib/geometry/bounds';
+import { CITIES } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';
 import {
   createBackYardPlan,
@@ -14,10 +15,10 @@ import {
 
 const FITTED_VIEWPORT = { centerX: 30, centerY: 60, scale: 3.3 };
 
-function layOutLabels(plan, viewport = FITTED_VIEWPORT, reservedBoxes = []) {
+function layOutLabels(plan, viewport = FITTED_VIEWPORT, { reservedBoxes, ...jobFields } = {}) {
   const bounds = getCanvasBounds(viewport, { width: 390, height: 500 });
   const options = { scale: viewport.scale, bounds, fontScale: 1, reservedBoxes };
-  return layOutCanvasLabels(createCoveredJob({ plan }), options);
+  return layOutCanvasLabels(createCoveredJob({ plan, ...jobFields }), options);
 }
 
 const listTexts = (labels) => labels.map((label) => label.text).sort();
@@ -55,6 +56,15 @@ test('the name of a side street is vertical', () => {
   expect(labels.find((label) => label.text === 'EXAMPLE AVE')).toMatchObject({ isVertical: true });
 });
 
+test('a street-side yard shows its height limit', () => {
+  const site = createSite({ lot: createLot(['front', 'street_side', 'side_rear', 'side_rear']) });
+  const city = CITIES.find(({ name }) => name === 'Raleigh');
+
+  const labels = layOutLabels(createBackYardPlan({ site }), FITTED_VIEWPORT, { city });
+
+  expect(listTexts(labels)).toContain('Up to 4 ft');
+});
+
 test('a structure that is narrower than its name is labeled outside', () => {
   const structures = [{ id: 'garage', kind: 'garage', ring: createRectangle(20, 80, 32, 100) }];
 
@@ -66,7 +76,9 @@ test('a structure that is narrower than its name is labeled outside', () => {
 test('a street name moves off a reserved box', () => {
   const reservedBox = { minX: 0, minY: 0, maxX: 96, maxY: 50 };
 
-  const labels = layOutLabels(createBackYardPlan(), FITTED_VIEWPORT, [reservedBox]);
+  const labels = layOutLabels(createBackYardPlan(), FITTED_VIEWPORT, {
+    reservedBoxes: [reservedBox],
+  });
 
   const { x, width } = labels.find(({ kind }) => kind === 'street');
   expect(x - width / 2).toBeGreaterThanOrEqual(reservedBox.maxX);
