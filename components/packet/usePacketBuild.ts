@@ -16,9 +16,10 @@ const FRAME_DURATION_MS = 16;
 const INITIAL_STATE: BuildState = { status: 'building', step: 'drawing' };
 
 const FAILURE_MESSAGES: Record<BuildStep, string> = {
-  drawing: 'A photo or another part of the packet couldn’t be read. Your plan is saved.',
+  drawing: 'Part of the packet couldn’t be drawn. Your plan is saved.',
   printing: 'This device couldn’t lay out the pages. Your plan is saved.',
-  assembling: 'The pages couldn’t be joined into one PDF. If you attached a file, try without it.',
+  assembling:
+    'The pages couldn’t be joined into one PDF. If you added a photo or a file, try without it.',
   saving: 'The PDF couldn’t be saved. Free some space on this device, then try again.',
 };
 

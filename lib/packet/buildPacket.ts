@@ -15,7 +15,6 @@ import { buildCityFormPdf } from './permit/cityForm';
 import { printSections } from './printSections';
 import { renderPacketHtml, renderSection } from './renderPacketHtml';
 import { listIncludedSections } from './sectionList';
-import type { PacketContent } from './sections/content';
 import { PAGE_MARGINS } from './styles/page';
 
 export const BUILD_STEPS = ['drawing', 'printing', 'assembling', 'saving'] as const;
@@ -56,15 +55,6 @@ async function fillCityForm(
   }
 }
 
-function readPhotos(job: Job, { files }: BuildServices): Promise<PacketContent['photos']> {
-  return Promise.all(
-    job.packet.photos.map(async ({ fileName, caption }) => ({
-      base64: await files.readBase64(getJobFilePath(job.id, fileName)),
-      caption,
-    })),
-  );
-}
-
 /** Builds the PDF of `storedJob` into the job's directory, replacing the previous build. */
 export async function buildPacket(
   storedJob: Job,
@@ -81,7 +71,7 @@ export async function buildPacket(
     );
   }
   const cityForm = await fillCityForm(job, services);
-  const content = { job, date, prices, photos: await readPhotos(job, services) };
+  const content = { job, date, prices };
   const sections = sectionIds.map((id) =>
     id === 'permitForm' && cityForm.document
       ? { id, pages: [], pageCount: cityForm.document.getPageCount() }
@@ -99,19 +89,18 @@ export async function buildPacket(
   });
 
   await onStep?.('assembling');
+  const readFile = ({ fileName }: { fileName: string }): Promise<Uint8Array> =>
+    files.readBytes(getJobFilePath(job.id, fileName));
   const { bytes, pageCount } = await assemblePdf({
     title: `Fence packet: ${getJobTitle(job)}`,
     printedDocument,
+    photos: await Promise.all(job.packet.photos.map(readFile)),
     // The cover has a fixed size, so it is always exactly one page.
     cityForm: cityForm.document && {
       document: cityForm.document,
       pageIndex: sectionIds.includes('cover') ? 1 : 0,
     },
-    attachmentReaders: job.packet.attachments.map(
-      ({ fileName }) =>
-        () =>
-          files.readBytes(getJobFilePath(job.id, fileName)),
-    ),
+    attachmentReaders: job.packet.attachments.map((attachment) => () => readFile(attachment)),
   });
 
   await onStep?.('saving');

@@ -13,7 +13,7 @@ function serializeValue(value: HtmlValue): string {
 
 /** Template tag that escapes strings, joins arrays, and omits false, null and undefined. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
-  // Unlike join, concatenation need not copy an inlined photo at each level of nesting.
+  // Unlike join, concatenation need not copy an inlined font at each level of nesting.
   let markup = literals[0];
   values.forEach((value, index) => (markup += serializeValue(value) + literals[index + 1]));
   return { markup };

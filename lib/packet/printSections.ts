@@ -12,7 +12,6 @@ const FLOWING_SECTION_IDS: SectionId[] = [
   'materials',
   'plotPlan',
   'permitForm',
-  'photos',
 ];
 
 function hasHtml({ id, pages }: PacketSection): boolean {

@@ -7,7 +7,13 @@ import { createFormDocument, savePdf } from '@/test/fixtures/permitForms';
 
 import { readPages, readPageTexts } from './support/packet';
 
-const NO_PARTS = { title: 'Packet', printedDocument: null, cityForm: null, attachmentReaders: [] };
+const NO_PARTS = {
+  title: 'Packet',
+  printedDocument: null,
+  photos: [],
+  cityForm: null,
+  attachmentReaders: [],
+};
 
 async function assembleAttachment(bytes: Uint8Array) {
   return (await assemblePdf({ ...NO_PARTS, attachmentReaders: [async () => bytes] })).bytes;

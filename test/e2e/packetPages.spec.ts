@@ -17,6 +17,7 @@ import { createBackYardPlan, createPlan } from '@/test/fixtures/plans';
 import {
   BUILD_OPTIONS,
   buildPacketPdf,
+  countPageImages,
   createChromiumPrinter,
   measureFenceLine,
   readPageTexts,
@@ -191,6 +192,21 @@ test('a packet with 10 photos is under 5 MB', async ({ browser, page }) => {
       .match(/\/DCTDecode/g),
   ).toHaveLength(10);
   expect(bytes.length).toBeLessThan(5_000_000);
+});
+
+test('each photo is on the page of its caption', async ({ browser, page }) => {
+  const files = createMemoryFiles();
+  const photoJob = await addPhotos(page, createGridJob(), files, Array(3).fill('Back corner'));
+  const bytes = await buildPacketPdf(
+    browser,
+    await attachPdf(photoJob, files, await createSurvey()),
+    files,
+  );
+  const captionCounts = (await readPageTexts(bytes)).map(
+    (text) => text.split('Back corner').length - 1,
+  );
+  expect(await countPageImages(bytes)).toEqual(captionCounts);
+  expect(captionCounts.slice(-3)).toEqual([2, 1, 0]);
 });
 
 test('the ordinance page says FAIL in words and marks a limit that the user entered', async ({

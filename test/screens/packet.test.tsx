@@ -118,6 +118,16 @@ test('a missing photo file is named, and the rest of the packet is built', async
   expect(screen.getByTestId('pdf-viewer')).toBeVisible();
 });
 
+test('a damaged photo is named', async () => {
+  const job = setPacketInputs(createGridJob(), {
+    photos: [{ id: 'yard', fileName: 'yard.jpg', caption: '' }],
+  });
+  const { files } = await openPacket(job);
+  await files.writeBytes(`jobs/${job.id}/yard.jpg`, new Uint8Array(9));
+  await buildPdf();
+  expect(screen.getByText(/Photo 1 is damaged/)).toBeVisible();
+});
+
 test('a city form whose file is missing gives way to our application page', async () => {
   const cityForm = { cityId: 'gp-park-mi', directoryName: 'lost', displayName: '', entries: [] };
   const { printer } = await openPacket(createPermitJob({ cityForm, isCityFormSelected: true }));

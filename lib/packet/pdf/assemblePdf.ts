@@ -1,6 +1,7 @@
 import { PDFDocument, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 
 import { loadPdf } from '../pdfFile';
+import { drawPhotos } from './drawPhotos';
 import { flattenEntries } from './flattenEntries';
 import { stampFooter } from './footer';
 import { saveDocument } from './saveDocument';
@@ -9,6 +10,7 @@ type PacketParts = {
   title: string;
   /** The pages printed from HTML; null when no included section has any. */
   printedDocument: PDFDocument | null;
+  photos: Uint8Array[];
   cityForm: { document: PDFDocument; pageIndex: number } | null;
   /** Called in turn, so that only one source file is in memory at a time. */
   attachmentReaders: (() => Promise<Uint8Array>)[];
@@ -28,8 +30,9 @@ async function insertPdf(
 export async function assemblePdf(
   parts: PacketParts,
 ): Promise<{ bytes: Uint8Array; pageCount: number }> {
-  const { title, printedDocument, cityForm, attachmentReaders } = parts;
+  const { title, printedDocument, photos, cityForm, attachmentReaders } = parts;
   const document = printedDocument ?? (await PDFDocument.create());
+  await drawPhotos(document, photos);
   const insertedPages = cityForm
     ? await insertPdf(document, cityForm.document, cityForm.pageIndex)
     : [];

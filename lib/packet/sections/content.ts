@@ -12,7 +12,6 @@ export type PacketContent = {
   job: Job;
   date: Date;
   prices: Prices;
-  photos: { base64: string; caption: string }[];
 };
 
 /** `pages` is empty for the cover, and for a section that is inserted as a PDF. */

@@ -9,7 +9,6 @@ import { renderSvg } from '../svg';
 
 const THUMBNAIL_PALETTE = {
   fence: PRINT_COLORS.fence,
-  gate: PRINT_COLORS.ink,
   lotFill: PRINT_COLORS.paper,
   buildingFill: PRINT_COLORS.rule,
   textMuted: PRINT_COLORS.muted,

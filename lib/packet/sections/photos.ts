@@ -1,48 +1,34 @@
 import { splitIntoChunks } from '@/lib/utils/splitIntoChunks';
 
 import { html, type Html } from '../html';
-import { renderPage } from '../styles/page';
+import { CONTENT_WIDTH, renderPage } from '../styles/page';
 import { getSubtitle, type PacketContent } from './content';
 
-const PHOTOS_PER_PAGE = 2;
+/** Where `drawPhotos` puts the photos of a page, in points from the top left margins. */
+export const PHOTO_FRAMES = { width: 384, height: 288, tops: [62, 366] };
+const CAPTION_GAP = 12;
 
-const STYLE = html`<style>
-  .photo {
-    display: flex;
-    gap: 12pt;
-    break-inside: avoid;
-  }
-  .photo + .photo {
-    margin-top: 14pt;
-  }
-  .photo-frame {
-    position: relative;
-    flex: none;
-    width: 74%;
-    padding-top: 55.5%;
-    background: var(--tint);
-  }
-  .photo-frame img {
-    position: absolute;
-    top: 0;
-    width: 100%;
-    height: 100%;
-    object-fit: contain;
-  }
-</style>`;
+/** A CSS margin or padding of `points` on paper, whatever a CSS pixel measures. */
+function formatSpacing(points: number): string {
+  return `${(100 * points) / CONTENT_WIDTH}%`;
+}
 
-export function renderPhotos({ job, photos }: PacketContent): Html[] {
-  const figures = photos.map(
-    ({ base64, caption }, index) =>
-      html`<figure class="photo">
-        <div class="photo-frame"><img alt="" src="data:image/jpeg;base64,${base64}" /></div>
-        <figcaption>
-          <p><b>Photo ${index + 1}</b></p>
-          <span class="verbatim">${caption}</span>
-        </figcaption>
-      </figure>`,
-  );
-  return splitIntoChunks(figures, PHOTOS_PER_PAGE).map((pageFigures) =>
-    renderPage({ title: 'Photos', subtitle: getSubtitle(job), body: html`${STYLE}${pageFigures}` }),
+/** The headings and captions. The photos themselves never pass through the web view. */
+export function renderPhotos({ job }: PacketContent): Html[] {
+  const { width, height, tops } = PHOTO_FRAMES;
+  const captions = job.packet.photos.map(({ caption }, index) => {
+    const margin = [tops[index % tops.length], 0, 0, width + CAPTION_GAP].map(formatSpacing);
+    return html`<div style="position: absolute; top: 0; margin: ${margin.join(' ')}">
+      <p><b>Photo ${index + 1}</b></p>
+      <p style="font-size: 9pt">${caption}</p>
+    </div>`;
+  });
+  const spacer = html`<div style="padding-top: ${formatSpacing(height * tops.length)}"></div>`;
+  return splitIntoChunks(captions, tops.length).map((pageCaptions) =>
+    renderPage({
+      title: 'Photos',
+      subtitle: getSubtitle(job),
+      body: html`${spacer}${pageCaptions}`,
+    }),
   );
 }

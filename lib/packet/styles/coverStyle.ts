@@ -3,7 +3,6 @@ import { html } from '../html';
 /** The cover has a fixed size, and its plan takes whatever height the text leaves. */
 export const COVER_STYLE = html`<style>
   .cover {
-    position: relative;
     padding-top: 129.5%;
     overflow: hidden;
   }

@@ -6,6 +6,9 @@ import { PRINT_STYLE } from './printStyle';
 /** The bottom margin holds the footer that `assemblePdf` stamps. */
 export const PAGE_MARGINS: PageMargins = { top: 36, right: 36, bottom: 48, left: 36 };
 
+/** The width between the margins of US Letter, in points. */
+export const CONTENT_WIDTH = 612 - PAGE_MARGINS.left - PAGE_MARGINS.right;
+
 type PageOptions = { title: string; subtitle: string; body: Html };
 
 /** A section that starts on a new page under the standard heading, and flows over further pages. */

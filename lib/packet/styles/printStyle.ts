@@ -56,6 +56,9 @@ export const PRINT_STYLE = html`<style>
   ol {
     padding-left: 14pt;
   }
+  .page {
+    position: relative;
+  }
   .page ~ .page {
     break-before: page;
   }

@@ -48,6 +48,14 @@ export async function readPageTexts(bytes: Uint8Array) {
   );
 }
 
+export async function countPageImages(bytes: Uint8Array) {
+  const { OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  const lists = await Promise.all((await readPages(bytes)).map((page) => page.getOperatorList()));
+  return lists.map(
+    ({ fnArray }) => fnArray.filter((operator) => operator === OPS.paintImageXObject).length,
+  );
+}
+
 /** The printed length, in points, of the first line that the first page strokes in the fence color. */
 export async function measureFenceLine(bytes: Uint8Array) {
   const { OPS, Util } = await import('pdfjs-dist/legacy/build/pdf.mjs');
