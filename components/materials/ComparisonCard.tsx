@@ -116,6 +116,7 @@ export function ComparisonCard({
     <Touchable
       role="radio"
       aria-label={describeComparison(comparison)}
+      accessibilityHint={ruleChecks.map(({ reason }) => reason).join(' ')}
       aria-checked={isSelected}
       onPress={onSelect}
       style={[

@@ -10,6 +10,7 @@ import { listFenceHeights, MATERIALS, selectMaterial } from '@/lib/materials/cat
 import { compareMaterials } from '@/lib/materials/comparison';
 import type { Prices } from '@/lib/materials/pricing';
 import { formatHeights } from '@/lib/materials/sizes';
+import { joinUnits } from '@/lib/text/joinUnits';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonCard } from './ComparisonCard';
@@ -32,12 +33,12 @@ export function ComparisonList({ job, prices, summaryText, hasColumns }: Props):
   const columnWidth = useColumnWidth();
   const comparisons = useMemo(() => compareMaterials(job, prices), [job, prices]);
   const rulesText = job.city
-    ? `A material that fails a rule on file for ${job.city.name} is marked. Rules lists what is left to check.`
+    ? `Materials that fail a rule on file for ${job.city.name} are marked. See Rules for what’s left to check.`
     : 'This job has no city rules to check against.';
   return (
     <>
       <Text variant="caption" color="textMuted" isCentered>
-        {summaryText}, {formatHeights(listFenceHeights(job.plan))} high. Tap to choose.
+        {summaryText}, {joinUnits(formatHeights(listFenceHeights(job.plan)))} high. Tap to choose.
       </Text>
       <Column role="radiogroup" aria-label="Material" gap="sm" style={hasColumns && styles.columns}>
         {comparisons.map((comparison) => {

@@ -54,49 +54,52 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
     <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />
   );
   return (
-    <Screen
-      header={
-        <>
-          <ScreenHeader
-            title="Materials"
-            actions={
-              <IconButton icon={Share} accessibilityLabel="Share list" onPress={shareList} />
-            }
-          />
-          {isLargeWindow && <View style={styles.headerControl}>{viewControl}</View>}
-        </>
-      }
-      footer={
-        view === 'compare' && (
-          <Button
-            label={`Prices for ${getMaterial(plan.materialId).name.toLowerCase()}`}
-            icon={Tag}
-            variant="secondary"
-            onPress={openPrices}
-          />
-        )
-      }
-      aside={!hasColumns && <PlanView job={job} />}
-      isScrollable={!hasColumns}
-    >
-      <Content>
-        {!isLargeWindow && viewControl}
-        <OmittedGatesNotice job={job} />
-        {view === 'list' ? (
-          <MaterialList job={job} takeoff={takeoff} prices={prices} onEditPrices={openPrices} />
-        ) : (
-          <ComparisonList
-            job={job}
-            prices={prices}
-            summaryText={takeoff.summaryText}
-            hasColumns={hasColumns}
-          />
-        )}
-      </Content>
+    <>
+      <Screen
+        header={
+          <>
+            <ScreenHeader
+              title="Materials"
+              actions={
+                <IconButton icon={Share} accessibilityLabel="Share list" onPress={shareList} />
+              }
+            />
+            {isLargeWindow && <View style={styles.headerControl}>{viewControl}</View>}
+          </>
+        }
+        footer={
+          view === 'compare' && (
+            <Button
+              label={`Prices for ${getMaterial(plan.materialId).name.toLowerCase()}`}
+              icon={Tag}
+              variant="secondary"
+              onPress={openPrices}
+            />
+          )
+        }
+        aside={!hasColumns && <PlanView job={job} />}
+        isScrollable={!hasColumns}
+      >
+        <Content>
+          {!isLargeWindow && viewControl}
+          <OmittedGatesNotice job={job} />
+          {view === 'list' ? (
+            <MaterialList job={job} takeoff={takeoff} prices={prices} onEditPrices={openPrices} />
+          ) : (
+            <ComparisonList
+              job={job}
+              prices={prices}
+              summaryText={takeoff.summaryText}
+              hasColumns={hasColumns}
+            />
+          )}
+        </Content>
+      </Screen>
+      {/* Outside Screen, whose children remount when a resize changes `isScrollable`. */}
       {isEditingPrices && (
         <PricesSheet takeoff={takeoff} prices={prices} onClose={() => setIsEditingPrices(false)} />
       )}
-    </Screen>
+    </>
   );
 }
 

@@ -7,6 +7,7 @@ import type { Job } from '@/lib/jobs/schema';
 import { getRuleLink } from '@/lib/rules/checks/createCheck';
 import { listInapplicableRules } from '@/lib/rules/evaluateRules';
 import { formatCount } from '@/lib/text/format';
+import { joinUnits } from '@/lib/text/joinUnits';
 
 import { Disclosure } from './Disclosure';
 import { SourceLink } from './RuleLinks';
@@ -20,7 +21,7 @@ export function InapplicableRules({ job }: { job: Job }): ReactElement | null {
         {rules.map((rule) => (
           <Column key={rule.id} gap="xs">
             <Text variant="caption" color="textMuted">
-              {rule.text}
+              {joinUnits(rule.text)}
             </Text>
             <Row>
               <SourceLink link={getRuleLink(rule)} topic={rule.text} />

@@ -30,13 +30,15 @@ export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement 
   };
   return (
     <>
-      <Row gap="xl" isJustified isWrapping>
+      <Row gap="xl" isJustified>
         <TextLink
           label={label}
           accessibilityLabel={`${label}: ${check.title}`}
           onPress={() => setIsEditing(true)}
         />
-        <OfficeLink city={city} topic={check.title} />
+        <Row>
+          <OfficeLink city={city} topic={check.title} />
+        </Row>
       </Row>
       {!hasEntry && rememberedValue !== undefined && (
         <Button

@@ -9,6 +9,7 @@ import type { City } from '@/lib/rules/citySchema';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatLimitValue, getLimitKind } from '@/lib/rules/userLimits';
 import { usePreference } from '@/lib/storage/preferences';
+import { joinUnits } from '@/lib/text/joinUnits';
 
 import { REMEMBERED_LIMITS, saveUserLimit } from './ruleActions';
 
@@ -33,10 +34,10 @@ export function MissingLimitsNotice({ job, city, checks }: Props): ReactElement 
         tone="primary"
         icon={RotateCcw}
         title="You entered these on an earlier job"
-        message={offers.map(({ text }) => text).join('\n')}
+        message={offers.map(({ text }) => joinUnits(text)).join('\n')}
       >
         <Button
-          label="Use them on this job"
+          label="Use them here"
           isCompact
           onPress={() =>
             offers.forEach(({ limitKey, value }) => saveUserLimit(job.id, limitKey, value))

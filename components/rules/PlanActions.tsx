@@ -22,7 +22,7 @@ const SITE_INPUT_BUTTONS = {
 };
 
 const STREET_SIDE_ADVICE =
-  'Rather not lower it? Move it back from the street, in line with your house, where the side and rear limit applies.';
+  'Or move the fence back in line with your house, where the side and rear limit applies.';
 
 const BUTTON_PROPS = {
   variant: 'secondary',

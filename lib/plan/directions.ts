@@ -20,7 +20,7 @@ const NEW_RUN_GAP_FT = 10;
 const VECTOR_DECIMAL_COUNT = 9;
 
 /** Bearings are clockwise from the top of the plan, not from north. */
-export const DIRECTIONS = [
+const DIRECTION_NAMES = [
   'Up',
   'Up and right',
   'Right',
@@ -29,7 +29,7 @@ export const DIRECTIONS = [
   'Down and left',
   'Left',
   'Up and left',
-].map((name, index) => ({ bearingDeg: index * DIRECTION_STEP_DEG, name }));
+];
 
 /** In whole degrees, from 0 to 359. */
 export function getSegmentBearing({ start, end }: Segment): number {
@@ -38,7 +38,7 @@ export function getSegmentBearing({ start, end }: Segment): number {
 
 /** The name of the nearest of the eight directions. */
 export function describeBearing(bearingDeg: number): string {
-  return DIRECTIONS[Math.round(bearingDeg / DIRECTION_STEP_DEG) % DIRECTIONS.length].name;
+  return DIRECTION_NAMES[Math.round(bearingDeg / DIRECTION_STEP_DEG) % DIRECTION_NAMES.length];
 }
 
 function getDestination(start: Point, lengthFt: number, bearingDeg: number): Point {

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { editPlan } from '@/lib/jobs/history';
 import type { Plan } from '@/lib/plan/schema';
@@ -6,6 +6,7 @@ import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/
 import { createGate } from '@/test/fixtures/plans';
 import { createCornerPlan } from '@/test/lib/materials/support';
 
+import { resizeWindow } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
 
 const CONCRETE = 'Concrete, 80 lb bags';
@@ -150,8 +151,20 @@ test('the rail setting changes the rail count', async () => {
   expectQuantity('2×4 rails, 8 ft', 18);
 });
 
+test('the return key of a sheet’s last field saves the form', async () => {
+  await openMaterials();
+  await pressControl(/^Concrete/);
+  await enterText('Quantity', '30');
+  await act(async () => fireEvent(screen.getByLabelText('Price each'), 'submitEditing'));
+  expectQuantity(CONCRETE, 30);
+});
+
 describe('Compare', () => {
-  test('chooses a material in one tap', async () => {
+  test.each([
+    [1180, 820],
+    [390, 844],
+  ])('chooses a material in one tap at %s × %s', async (width, height) => {
+    resizeWindow(width, height);
     await openMaterials();
     await pressControl('Compare', 'tab');
     await pressControl(/^Aluminum\. Posts: 13\. Fencing: 12 panels/, 'radio');
@@ -167,6 +180,16 @@ describe('Compare', () => {
     await enterText('Panels, 6 ft high × 8 ft', '100');
     await pressControl('Save');
     expect(screen.getByLabelText(/^Vinyl.*Partial total: \$900$/)).toBeOnTheScreen();
+  });
+
+  test('keeps a typed price when a foldable is unfolded', async () => {
+    resizeWindow(390, 844);
+    await openMaterials();
+    await pressControl('Compare', 'tab');
+    await pressControl('Prices for wood privacy');
+    await enterText('Labor', '15');
+    await act(async () => resizeWindow(840, 844));
+    expect(screen.getByLabelText('Labor')).toHaveDisplayValue('15');
   });
 
   test('names the rule that a material would fail', async () => {

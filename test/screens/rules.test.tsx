@@ -152,7 +152,7 @@ describe('a city with no limit on file', () => {
     await enterText('Distance from the lot line', '3');
     await pressControl('Save');
     await openLaterJob(createJobWithoutLimits());
-    await pressControl('Use them on this job');
+    await pressControl('Use them here');
     expect([getVerdict(SIDE_REAR), getVerdict('Setback')]).toEqual(['Pass', 'Fail']);
   });
 

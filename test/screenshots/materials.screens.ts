@@ -36,6 +36,7 @@ test('list, sheets and comparison', async ({ page }) => {
   await tapTab(page, 'List');
 
   await tapButton(page, /^Concrete/);
+  await captureScreen(page, 'materials-line', 'The plan needs');
   await fillField(page, 'Quantity', '2.5');
   await tapButton(page, 'Save');
   await captureScreen(page, 'materials-line-error', 'whole units');

@@ -46,9 +46,10 @@ test('a city with no rules on file', async ({ page }) => {
   await openApp(page, `/jobs/${jobs[0].id}/rules`, jobs);
   await captureScreen(page, 'rules-not-on-file', 'Not on file');
   await tapButton(page, 'Enter the limit the city gave you: Side and rear height');
+  await captureScreen(page, 'rules-limit-sheet', 'Enter what the city told you');
   await page.getByLabel('Tallest fence allowed').fill('48');
   await tapButton(page, 'Save');
-  await captureScreen(page, 'rules-limit-sheet', 'Enter at most');
+  await captureScreen(page, 'rules-limit-error', 'Enter at most');
   await page.getByLabel('Tallest fence allowed').fill('4');
   await tapButton(page, 'Save');
   await captureScreen(page, 'rules-user-limit', 'Entered by you');
@@ -57,7 +58,7 @@ test('a city with no rules on file', async ({ page }) => {
   await tapButton(page, 'Save');
   await page.getByText('$45').waitFor();
   await page.goto(`/jobs/${jobs[1].id}/rules`);
-  await captureScreen(page, 'rules-remembered-limits', 'Use them on this job');
+  await captureScreen(page, 'rules-remembered-limits', 'Use them here');
   await captureFromText(page, 'rules-remembered-limit', 'Side and rear height');
 });
 

@@ -5,7 +5,7 @@ import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtFraction } from '@/lib/geometry/segment';
 import { MATERIALS } from '@/lib/materials/catalog';
 import { computeTotals } from '@/lib/plan/layout';
-import { MIN_HEIGHT_FT, validateRuns } from '@/lib/plan/limits';
+import { validateHeight, validateRuns } from '@/lib/plan/limits';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import { VERDICT_SEVERITY } from '@/lib/rules/verdicts';
@@ -183,7 +183,8 @@ test('every height over a buildable limit has a fix that ends the failure and ke
     const job = changePlan(sampledJob, { heightFt });
     fc.pre(validateRuns(job.plan) === null);
     const checks = evaluateRules(job).filter(
-      ({ verdict, fix }) => verdict === 'fail' && fix?.heightFt >= MIN_HEIGHT_FT,
+      ({ verdict, fix }) =>
+        verdict === 'fail' && fix?.kind === 'lower' && !validateHeight(fix.heightFt),
     );
     for (const check of checks) {
       const { plan } = computeFix(job, check);
