@@ -1,12 +1,20 @@
+import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getCrossProduct, type Point, translatePoint } from '@/lib/geometry/point';
 import { getDirection, getPointAtFraction, intersectLines } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/jobs/schema';
+import { listLotEdges } from '@/lib/site/lotLines';
 import type { Lot } from '@/lib/site/schema';
 import { getChord, isStreetRole, listFrontages } from '@/lib/site/yards/frontages';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-/** Where two street lot lines meet, extended past any corner cut, and the directions along them. */
-export type StreetCorner = { point: Point; incoming: Point; outgoing: Point };
+export type StreetCorner = {
+  /** Where two street lot lines meet, extended past any corner cut. */
+  point: Point;
+  /** The lot's closest point to `point`. The two differ at a rounded or cut corner. */
+  apex: Point;
+  incoming: Point;
+  outgoing: Point;
+};
 
 /** The sine of the smallest turn, 30 degrees, that is a street corner. */
 const MIN_CORNER_SINE = 0.49;
@@ -21,7 +29,9 @@ export const listStreetCorners = memoizeByReference((lot: Lot): StreetCorner[] =
     const outgoing = getDirection(outgoingEdge);
     const crossing = intersectLines(incomingEdge, outgoingEdge);
     if (!crossing || getCrossProduct(incoming, outgoing) < MIN_CORNER_SINE) return [];
-    return [{ point: getPointAtFraction(incomingEdge, crossing.fractionA), incoming, outgoing }];
+    const point = getPointAtFraction(incomingEdge, crossing.fractionA);
+    const apex = getClosestPathPoint(listLotEdges(lot), point)?.point ?? point;
+    return [{ point, apex, incoming, outgoing }];
   }),
 );
 

@@ -19,7 +19,10 @@ function mayBlockTraffic({ site, partsByZone }: RuleContext): boolean {
   return partsByZone.front.length + partsByZone.street_side.length > 0 || hasLotLine(site, 'alley');
 }
 
-/** Tests the circle around the corner, which contains the triangle: codes describe either shape. */
+/**
+ * Tests the circle around the corner, which contains the triangle: codes describe either shape.
+ * A rounded corner has no single vertex, so the circle around its apex is tested too.
+ */
 function compareCornerDistance(
   context: RuleContext,
   rule: Rule,
@@ -27,14 +30,15 @@ function compareCornerDistance(
   legFt: number,
 ): Finding {
   const { segments, missingSiteInput } = context;
-  const distancesFt = corners.flatMap(({ point }) =>
+  const points = corners.flatMap(({ point, apex }) => [point, apex]);
+  const distancesFt = points.flatMap((point) =>
     segments.map((segment) => getDistanceToSegment(segment, point)),
   );
   const distanceFt = roundNumber(Math.min(...distancesFt), 1);
   const planText = `${formatLength(distanceFt)} away`;
   const clearFt = legFt + LOT_LINE_MARGIN_FT;
   if (distanceFt < clearFt) {
-    const centers = corners.map(({ point }) => ({ start: point, end: point }));
+    const centers = points.map((point) => ({ start: point, end: point }));
     const parts = segments.flatMap((segment) =>
       splitByProximity(segment, centers, clearFt).near.map((part) => ({
         ...part,
