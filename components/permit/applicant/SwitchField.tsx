@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { Switch } from '@/components/ui/Switch';
+import { SwitchRow } from '@/components/packet/SwitchRow';
 import { SPACING } from '@/lib/theme/tokens';
 
 import type { ApplicantForm } from './useApplicantForm';
@@ -19,11 +18,7 @@ export function SwitchField({ form, name, label, detail }: Props): ReactElement 
   const { value, onChange } = useController({ control: form.control, name }).field;
   return (
     <View style={styles.row}>
-      <ListRow
-        title={label}
-        detail={detail}
-        trailing={<Switch accessibilityLabel={label} value={value} onChange={onChange} />}
-      />
+      <SwitchRow title={label} detail={detail} value={value} onChange={onChange} />
     </View>
   );
 }

@@ -79,7 +79,7 @@ function SavedFormActions({ actions, onOpenCityPage }: BodyProps): ReactElement 
       {isConfirmingRemoval && (
         <Dialog
           title="Remove this form?"
-          message="It goes, with all you placed on it, from this job and new ones. Other jobs keep their copies."
+          message="This job and new ones lose the form and what you placed on it. Other jobs keep their copies."
           confirmLabel="Remove form"
           isDestructive
           onConfirm={confirmRemoval}

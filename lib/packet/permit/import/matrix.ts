@@ -14,7 +14,7 @@ export function toMatrix(numbers: number[]): Matrix {
   return numbers.length === 6 ? (numbers as Matrix) : IDENTITY_MATRIX;
 }
 
-export function transformPoint([a, b, c, d, e, f]: Matrix, x: number, y: number): Point {
+function transformPoint([a, b, c, d, e, f]: Matrix, x: number, y: number): Point {
   return { x: a * x + c * y + e, y: b * x + d * y + f };
 }
 
