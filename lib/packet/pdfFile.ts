@@ -3,6 +3,8 @@ import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
 import type { PickedDocument } from '@/lib/services/types';
 import { formatNumber } from '@/lib/text/format';
 
+import { repairDecryptedStrings } from './pdf/decryptedStrings';
+
 const BYTES_PER_KILOBYTE = 1000;
 export const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -20,12 +22,14 @@ export function formatFileSize(sizeBytes: number): string {
 }
 
 /** The empty password opens a PDF that is encrypted only against editing. */
-export function loadPdf(bytes: Uint8Array): Promise<PDFDocument> {
-  return PDFDocument.load(bytes, {
+export async function loadPdf(bytes: Uint8Array): Promise<PDFDocument> {
+  const document = await PDFDocument.load(bytes, {
     password: '',
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
   });
+  repairDecryptedStrings(document);
+  return document;
 }
 
 /** Reads `document`, or refuses it with a message for the user that names the cause. */

@@ -6,7 +6,7 @@ import {
   pushGraphicsState,
 } from '@cantoo/pdf-lib';
 
-import { type Annotation, listVisibleAnnotations } from '../permit/import/annotations';
+import { type Annotation, isBlended, listVisibleAnnotations } from '../permit/import/annotations';
 import { drawAppearance } from '../permit/import/blankForm';
 import { lookUp, readText } from '../permit/import/pdfObjects';
 
@@ -14,10 +14,9 @@ import { lookUp, readText } from '../permit/import/pdfObjects';
 const ENTRY_SUBTYPES = ['Widget', 'FreeText', 'Ink', 'Stamp'];
 
 /** A blended annotation, such as a highlighter stroke, would turn opaque as page content. */
-function isEntry({ dictionary }: Annotation): boolean {
-  const isBlended =
-    lookUp(dictionary, 'BM') !== undefined || Number(lookUp(dictionary, 'CA') ?? 1) < 1;
-  return ENTRY_SUBTYPES.includes(readText(lookUp(dictionary, 'Subtype'))) && !isBlended;
+function isEntry(annotation: Annotation): boolean {
+  const subtype = readText(lookUp(annotation.dictionary, 'Subtype'));
+  return ENTRY_SUBTYPES.includes(subtype) && !isBlended(annotation);
 }
 
 function flattenPage(page: PDFPage): void {

@@ -10,7 +10,6 @@ import { cleanText } from '../contacts';
 import type { EntryContent, FormEntry } from '../schema';
 import { createBlankForm } from './blankForm';
 import { analyzePage, type Candidate } from './candidates';
-import { repairDecryptedStrings } from './decryptedStrings';
 import { lookUp } from './pdfObjects';
 import { recognizeInputs } from './recognition';
 import { normalizeLabel } from './vocabulary';
@@ -38,7 +37,6 @@ function getInitialContent(candidate: Candidate, valueKey?: string): EntryConten
 /** Separates a city's PDF into its blank pages, the spaces on them, and their first entries. */
 export async function importForm(bytes: Uint8Array): Promise<ImportedForm> {
   const source = await loadPdf(bytes);
-  repairDecryptedStrings(source);
   // The pages of a dynamic XFA form hold only a placeholder message.
   if (lookUp(source.catalog, 'NeedsRendering') === PDFBool.True) {
     throw new PacketError(

@@ -1,6 +1,6 @@
 import { PDFArray, PDFDocument, PDFHexString, PDFName, PDFString } from '@cantoo/pdf-lib';
 
-import { repairDecryptedStrings } from '@/lib/packet/permit/import/decryptedStrings';
+import { repairDecryptedStrings } from '@/lib/packet/pdf/decryptedStrings';
 import { savePdf } from '@/test/fixtures/permitForms';
 
 test('a decrypted string with an unmatched parenthesis survives saving', async () => {
