@@ -49,7 +49,7 @@ export function PacketDetails({ job }: { job: Job }): ReactElement {
           <SwitchRow
             title="Show prices"
             icon={DollarSign}
-            detail={hasPrices ? 'On the materials list' : 'None entered in Materials yet'}
+            detail={hasPrices ? 'On the materials list' : 'None entered yet'}
             value={job.packet.includesPrices}
             onChange={(includesPrices) => updatePacket(job.id, () => ({ includesPrices }))}
           />

@@ -43,7 +43,7 @@ export function PacketScreen({ job }: { job: Job }): ReactElement {
       <Text variant="caption" color={isEmpty ? 'fail' : 'textMuted'} isCentered>
         {isEmpty
           ? 'The packet has no pages. Turn on a section.'
-          : 'Nothing is submitted for you. You take it to the city.'}
+          : 'Nothing is submitted for you. You take it to\u00a0the\u00a0city.'}
       </Text>
     </>
   );

@@ -10,7 +10,7 @@ import { getJobFilePath } from '@/lib/jobs/job';
 import { setPhotoCaption } from '@/lib/packet/packetEdits';
 import type { Photo } from '@/lib/packet/schema';
 import { useServices } from '@/lib/services/context';
-import { createStylesHook } from '@/lib/theme/hooks';
+import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { RemoveFileButton } from './RemoveFileButton';
@@ -26,11 +26,12 @@ export const PhotoCard = memo(function PhotoCard({
   photoNumber,
 }: Props): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWide();
   const { files } = useServices();
   const path = getJobFilePath(jobId, photo.fileName);
   const isAtLimit = photo.caption.length >= MAX_CAPTION_LENGTH;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { width: isWide ? '48.5%' : '100%' }]}>
       {files.hasFile(path) ? (
         <Image
           alt={`Photo ${photoNumber}`}
@@ -55,6 +56,8 @@ export const PhotoCard = memo(function PhotoCard({
             value={photo.caption}
             maxLength={MAX_CAPTION_LENGTH}
             hint={isAtLimit ? `A caption holds ${MAX_CAPTION_LENGTH} characters.` : undefined}
+            multiline
+            submitBehavior="blurAndSubmit"
             returnKeyType="done"
             onChangeText={(caption) => setPhotoCaption(jobId, photo.id, caption)}
           />

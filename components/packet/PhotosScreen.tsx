@@ -91,18 +91,21 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title="Photos" />} footer={footer}>
-      {photos.length === 0 && (
+      {photos.length === 0 ? (
         <EmptyState
           icon={Camera}
           title="No photos yet"
           message="Show where the fence will go, the fence it replaces, or the style you have in mind."
         />
+      ) : (
+        <Row gap="md" isWrapping isJustified style={styles.grid}>
+          {photos.map((photo, index) => (
+            <PhotoCard key={photo.id} jobId={job.id} photo={photo} photoNumber={index + 1} />
+          ))}
+        </Row>
       )}
-      {photos.map((photo, index) => (
-        <PhotoCard key={photo.id} jobId={job.id} photo={photo} photoNumber={index + 1} />
-      ))}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 }, grid: { alignItems: 'flex-start' } });

@@ -17,7 +17,8 @@ export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
   const figures = listStaleFigures(job);
   if (figures.length === 0) return null;
   const lines = figures.map(
-    ({ quotedText, currentText }) => `It says “${quotedText}”. The plan now has “${currentText}”.`,
+    ({ quotedText, currentText }) =>
+      `It says “${quotedText}”. The plan now has “${currentText.replace(/(\d) /g, '$1\u00a0')}”.`,
   );
   return (
     <Notice

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
@@ -9,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 
 type Props = {
   title: string;
-  icon: LucideIcon;
+  icon?: LucideIcon;
   detail?: string;
   /** Named after `detail`. The whole row beside the switch is its touch target. */
   action?: { label: string; onPress: () => void };
@@ -31,7 +32,7 @@ export function SwitchRow({ title, icon, detail, action, value, onChange }: Prop
               icon={icon}
               detail={
                 <Text variant="caption" color="textMuted">
-                  {detail} ·{' '}
+                  {detail} ·&nbsp;
                   <Text variant="captionStrong" color="primary">
                     {action.label}
                   </Text>
@@ -40,7 +41,10 @@ export function SwitchRow({ title, icon, detail, action, value, onChange }: Prop
             />
           </Touchable>
         ) : (
-          <ListRow title={title} icon={icon} detail={detail} />
+          // The switch is the control for screen readers and keyboards.
+          <Pressable accessible={false} focusable={false} onPress={() => onChange(!value)}>
+            <ListRow title={title} icon={icon} detail={detail} />
+          </Pressable>
         )}
       </Column>
       <Switch accessibilityLabel={title} value={value} onChange={onChange} />
