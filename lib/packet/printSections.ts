@@ -7,8 +7,8 @@ import type { PacketSection } from './sections/content';
 
 /** The sections whose text can flow onto further pages, the likeliest first. */
 const FLOWING_SECTION_IDS: SectionId[] = [
-  'ordinanceCheck',
   'neighborLetter',
+  'ordinanceCheck',
   'materials',
   'plotPlan',
   'permitForm',

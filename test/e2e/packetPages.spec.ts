@@ -10,7 +10,7 @@ import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
 import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { attachPdf, createSurvey } from '@/test/fixtures/packetFiles';
-import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
+import { createCornerLotJob, selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 import { createBackYardPlan, createPlan } from '@/test/fixtures/plans';
 
@@ -127,6 +127,16 @@ test('the larger CSS pixel of iOS adds no page', async ({ page }) => {
     IOS_PIXEL_RATIO,
   );
   expect(await readPageTexts(bytes)).toHaveLength(11);
+});
+
+test('every page of a long ordinance check has its heading', async ({ page }) => {
+  const job = selectSections({ ...createCornerLotJob(), city: getCity('duluth-mn') }, [
+    'ordinanceCheck',
+  ]);
+  const bytes = await buildWithPixelRatio(page, job, createMemoryFiles(), IOS_PIXEL_RATIO);
+  expect(await readPageTexts(bytes)).toEqual(
+    Array(2).fill(expect.stringMatching(/^Ordinance check/)),
+  );
 });
 
 test('markup, quotes and accents print as typed', async ({ browser, page }) => {

@@ -30,7 +30,9 @@ class BulkCopiedStream extends PDFStream {
 }
 
 /** Serializes `document`, whose images cannot be read afterward. */
-export function saveDocument(document: PDFDocument): Promise<Uint8Array> {
+export async function saveDocument(document: PDFDocument): Promise<Uint8Array> {
+  // An embedded photo has no stream until the document is flushed.
+  await document.flush();
   const { context } = document;
   for (const [reference, object] of context.enumerateIndirectObjects()) {
     const isImage =

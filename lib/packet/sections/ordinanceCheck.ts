@@ -2,11 +2,20 @@ import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
 import type { RuleCheck } from '@/lib/rules/types';
 import { VERDICT_LABELS } from '@/lib/rules/verdicts';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import { html, type Html } from '../html';
 import { renderPage } from '../styles/page';
 import { getSubtitle, type PacketContent } from './content';
 import { renderLines, renderUrl } from './fragments';
+import { type Block, estimateTextHeight, paginateBlocks } from './pagination';
+
+/** In CSS points. `page` is what the headings leave. */
+const HEIGHTS = { page: 550, rowPadding: 15, listHeading: 34 };
+const VALUE_TEXT = { width: 128, fontSize: 9.5 };
+const NOTE_TEXT = { width: 450, fontSize: 8 };
+const UNCHECKED_TEXT = { width: 255, fontSize: 8 };
+const LINK_TEXT = { width: 200, fontSize: 8 };
 
 const STYLE = html`<style>
   .check {
@@ -44,7 +53,7 @@ const STYLE = html`<style>
   }
 </style>`;
 
-function renderCheck(check: RuleCheck, urls: string[]): Html {
+function createCheckBlock(check: RuleCheck, urls: string[]): Block {
   const { verdict, link, sourceDate, isUserLimit } = check;
   const linkNumber = urls.indexOf(link?.url ?? '') + 1;
   const citation = [
@@ -55,7 +64,10 @@ function renderCheck(check: RuleCheck, urls: string[]): Html {
     .filter(Boolean)
     .join(', ');
   const source = [check.ruleText, citation && `(${citation})`].filter(Boolean).join(' ');
-  return html`<div class="check verdict-${verdict}">
+  const warning = isUserLimit
+    ? 'The applicant entered this limit. It is not from the city’s code.'
+    : '';
+  const body = html`<div class="check verdict-${verdict}">
     <div class="check-values">
       <b class="verdict">${VERDICT_LABELS[verdict].toUpperCase()}</b>
       <b>${check.title}</b>
@@ -64,21 +76,50 @@ function renderCheck(check: RuleCheck, urls: string[]): Html {
     </div>
     <div class="check-notes small">
       ${renderLines([
-        isUserLimit
-          ? html`<b>The applicant entered this limit. It is not from the city’s code.</b>`
-          : null,
+        warning && html`<b>${warning}</b>`,
         html`${check.reason} <span class="muted">${source}</span>`,
       ])}
     </div>
   </div>`;
+  const values = [check.title, check.limitText, check.planText];
+  const notes = [warning, [check.reason, source].join(' ')];
+  const height =
+    HEIGHTS.rowPadding +
+    Math.max(...values.map((text) => estimateTextHeight(text, VALUE_TEXT))) +
+    sumNumbers(notes.map((text) => estimateTextHeight(text, NOTE_TEXT)));
+  return { body, height };
 }
 
-export function renderOrdinanceCheck({ job }: PacketContent): Html {
+function createClosingBlock(urls: string[]): Block {
+  const body = html`<div class="columns unbroken small">
+    <div style="flex: 1.25">
+      <h2>Not checked</h2>
+      <ul>
+        ${UNCHECKED_ITEMS.map((item) => html`<li>${item}</li>`)}
+      </ul>
+    </div>
+    <div>
+      <h2>Links</h2>
+      <ol>
+        ${urls.map((url) => html`<li>${renderUrl(url)}</li>`)}
+      </ol>
+    </div>
+  </div>`;
+  const listHeights = [
+    UNCHECKED_ITEMS.map((item) => estimateTextHeight(item, UNCHECKED_TEXT)),
+    urls.map((url) => estimateTextHeight(url, LINK_TEXT)),
+  ].map(sumNumbers);
+  return { body, height: HEIGHTS.listHeading + Math.max(...listHeights) };
+}
+
+export function renderOrdinanceCheck({ job }: PacketContent): Html[] {
   const { city } = job;
   const checks = evaluateRules(job);
   const linkUrls = [...checks.map(({ link }) => link?.url ?? ''), city?.codeUrl ?? ''];
   const urls = [...new Set(linkUrls.filter((url) => url.startsWith('http')))];
-  const body = html`${STYLE}
+  const closingBlock = createClosingBlock(urls);
+  const blocks = [...checks.map((check) => createCheckBlock(check, urls)), closingBlock];
+  const headings = html`${STYLE}
     <p><b>${city?.name}, ${city?.state}: ${summarizeVerdicts(checks)}</b></p>
     <p class="muted">
       The plan against the rules on file. “Check” needs confirming. Rules change, and only the city
@@ -89,21 +130,9 @@ export function renderOrdinanceCheck({ job }: PacketContent): Html {
       <p>Rule</p>
       <p>Limit</p>
       <p>This plan</p>
-    </div>
-    ${checks.map((check) => renderCheck(check, urls))}
-    <div class="columns unbroken small">
-      <div>
-        <h2>Not checked</h2>
-        <ul>
-          ${UNCHECKED_ITEMS.map((item) => html`<li>${item}</li>`)}
-        </ul>
-      </div>
-      <div>
-        <h2>Links</h2>
-        <ol>
-          ${urls.map((url) => html`<li>${renderUrl(url)}</li>`)}
-        </ol>
-      </div>
     </div>`;
-  return renderPage({ title: 'Ordinance check', subtitle: getSubtitle(job), body });
+  return paginateBlocks(blocks, HEIGHTS.page).map((parts) => {
+    const body = html`${parts[0] !== closingBlock.body && headings}${parts}`;
+    return renderPage({ title: 'Ordinance check', subtitle: getSubtitle(job), body });
+  });
 }

@@ -67,5 +67,5 @@ function drawJobPlotPlan(job: Job, date: Date): ReturnType<typeof drawPlotPlan> 
 export function renderPlotPlan({ job, date }: PacketContent): Html[] {
   const { sheets, needsSchedulePage, omissions } = drawJobPlotPlan(job, date);
   const pages = sheets.map((sheet) => html`<section class="page">${renderSvg(sheet)}</section>`);
-  return needsSchedulePage ? [...pages, renderFenceSchedule(job, omissions)] : pages;
+  return needsSchedulePage ? [...pages, ...renderFenceSchedule(job, omissions)] : pages;
 }
