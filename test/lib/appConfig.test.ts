@@ -1,8 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { EXPO_OFFLINE_ENVIRONMENT } from '@/dev/environment';
-import { getCity } from '@/test/fixtures/cities';
-import { createCoveredJob } from '@/test/fixtures/jobs';
+import fullJob from '@/test/fixtures/jobVersion1.json';
 
 function introspectConfig(environment) {
   const output = execFileSync(
@@ -81,9 +80,7 @@ test('1,000 full jobs fit in the Android storage cap, with room for SQLite overh
   const { value } = android.gradleProperties.find(
     ({ key }) => key === 'AsyncStorage_db_size_in_MB',
   );
-  const jobSizeBytes = Buffer.byteLength(
-    JSON.stringify(createCoveredJob({ city: getCity('gp-woods-mi') })),
-  );
+  const jobSizeBytes = Buffer.byteLength(JSON.stringify(fullJob));
 
   expect(1000 * jobSizeBytes * 2).toBeLessThan(Number(value) * 1024 * 1024);
 });

@@ -1,0 +1,60 @@
+// jobVersion1.json is a released format. When one of these tests fails, add a migration.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { Job } from '@/lib/jobs/schema';
+import { readJob } from '@/lib/jobs/storage';
+import { calculateTakeoff } from '@/lib/materials/takeoff';
+import { listRecipients } from '@/lib/packet/letter/recipients';
+import { resolveContent } from '@/lib/packet/permit/values';
+import { computeTotals } from '@/lib/plan/layout';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
+import record from '@/test/fixtures/jobVersion1.json';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+let job: Job;
+
+beforeAll(async () => {
+  await AsyncStorage.setItem(`job:${record.id}`, JSON.stringify(record));
+  job = (await readJob(record.id)) as Job;
+});
+
+test('every stored field is read', () => {
+  expect(job).toEqual(record);
+});
+
+test('the fence has its length, segments and gates', () => {
+  expect(computeTotals(job.plan)).toEqual({
+    lengthFt: expect.closeTo(193.955),
+    segmentCount: 5,
+    gateCount: 2,
+  });
+});
+
+test('each entered limit still applies to a rule', () => {
+  const userChecks = evaluateRules(job).filter(({ isUserLimit }) => isUserLimit);
+
+  expect(userChecks).toHaveLength(Object.keys(record.ruleInputs.limits).length);
+});
+
+test('the quantity override still applies to its line', () => {
+  const { lines } = calculateTakeoff(job.plan, job.takeoffInputs);
+
+  expect(lines.filter(({ override }) => override)).toMatchObject([{ quantity: 99 }]);
+});
+
+test('the neighbor name still applies to its adjoining lot', () => {
+  const [{ address, name }] = record.packet.recipientEdits;
+
+  expect(listRecipients(job).filter((recipient) => recipient.address === address)).toMatchObject([
+    { name },
+  ]);
+});
+
+test('each entry on the city form still has a value', () => {
+  const { entries } = job.permit.cityForm!;
+
+  expect(entries.filter(({ content }) => !resolveContent(content, job))).toEqual([]);
+});
