@@ -1,7 +1,7 @@
 import type { Job } from '@/lib/jobs/schema';
 import { getJob } from '@/lib/jobs/store';
 import type { FileService, PickedDocument } from '@/lib/services/types';
-import { flushWrites } from '@/lib/storage/writeQueue';
+import { flushWrites, useWriteStatus } from '@/lib/storage/writeQueue';
 import { createId } from '@/lib/utils/createId';
 
 import { PacketError } from '../packetError';
@@ -24,7 +24,8 @@ async function replaceJobForm(job: Job, form: CityForm | null, files: FileServic
   const previous = job.permit.cityForm;
   updatePermit(job.id, { cityForm: form, isCityFormSelected: form !== null });
   await flushWrites();
-  if (previous) await files.deleteDirectory(getJobFormDirectory(job.id, previous));
+  if (!previous || useWriteStatus.getState().hasFailed) return;
+  await files.deleteDirectory(getJobFormDirectory(job.id, previous));
 }
 
 /** Imports `document` for the job and remembers it. Throws `PacketError` for an unusable file. */

@@ -126,6 +126,17 @@ test('removing a form forgets it and leaves other jobs their copies', async () =
   expect(await readFilledValues(nextJob)).toContain('Second Owner');
 });
 
+test('a form whose removal cannot be stored keeps its files', async () => {
+  const storedJob = await createJobWithForm();
+
+  await jest.mocked(AsyncStorage.setItem).withImplementation(
+    () => Promise.reject(new Error('database or disk is full')),
+    () => removeCityForm(storedJob, storedJob.permit.cityForm!, files),
+  );
+
+  expect(await readFilledValues(storedJob)).toContain('Sample Nguyễn');
+});
+
 test('editing an older edition does not replace the remembered one', async () => {
   const olderJob = await createJobWithForm();
   const newerJob = await createJobWithForm();
