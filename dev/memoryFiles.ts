@@ -1,5 +1,3 @@
-import { encodeToBase64 } from '@cantoo/pdf-lib';
-
 import type { FileService } from '@/lib/services/types';
 
 type Options = {
@@ -19,7 +17,6 @@ export function createMemoryFiles({
   const files: FileService = {
     getUri: (path) => `file:///documents/${path}`,
     hasFile: (path) => bytesByPath.has(path),
-    readBase64: async (path) => encodeToBase64(await files.readBytes(path)),
 
     async readBytes(path) {
       const bytes = bytesByPath.get(path);

@@ -11,7 +11,6 @@ export type FileService = {
   getUri(path: string): string;
   hasFile(path: string): boolean;
   readBytes(path: string): Promise<Uint8Array>;
-  readBase64(path: string): Promise<string>;
   /** Creates parent directories and replaces an existing file. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** The following operations treat a missing file or directory as empty. */

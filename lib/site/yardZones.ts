@@ -22,7 +22,7 @@ export type Zone = (typeof ZONES)[number];
 /** `zones` lists, in the order of `ZONES`, every zone that the part may be in. */
 export type ZonePart = Segment & { zones: readonly Zone[] };
 
-export type Yard = {
+type Yard = {
   /** A ring inside the lot. Empty for a yard with no depth. */
   area: Point[];
   line: Point[];

@@ -9,7 +9,6 @@ export const files: FileService = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
   readBytes: (path) => getFile(path).bytes(),
-  readBase64: (path) => getFile(path).base64(),
 
   async writeBytes(path, bytes) {
     const file = getFile(path);
