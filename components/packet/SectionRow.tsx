@@ -15,7 +15,7 @@ import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
 import type { Job } from '@/lib/jobs/schema';
 import { listRecipients } from '@/lib/packet/letter/recipients';
 import { setSectionEnabled } from '@/lib/packet/packetEdits';
-import { getSelectedCityForm } from '@/lib/packet/permit/cityForm';
+import { getSelectedCityForm } from '@/lib/packet/permit/formSelection';
 import type { SectionId } from '@/lib/packet/schema';
 import { isSectionEnabled, SECTION_TITLES } from '@/lib/packet/sectionList';
 import { formatCount } from '@/lib/text/format';

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { Job } from '@/lib/jobs/schema';
-import { getCityForm } from '@/lib/packet/permit/cityForm';
+import { getCityForm } from '@/lib/packet/permit/formSelection';
 import { getJobFormDirectory, readFormPages } from '@/lib/packet/permit/cityFormFiles';
 import { loadFormFont } from '@/lib/packet/permit/fill/formFont';
 import { useServices } from '@/lib/services/context';

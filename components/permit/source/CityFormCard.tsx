@@ -12,7 +12,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
 import type { Job } from '@/lib/jobs/schema';
-import { getCityForm, getSelectedCityForm } from '@/lib/packet/permit/cityForm';
+import { getCityForm, getSelectedCityForm } from '@/lib/packet/permit/formSelection';
 import type { CityForm } from '@/lib/packet/permit/schema';
 import type { City } from '@/lib/rules/citySchema';
 import { formatCount } from '@/lib/text/format';

@@ -14,7 +14,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import type { Job } from '@/lib/jobs/schema';
-import { getSelectedCityForm } from '@/lib/packet/permit/cityForm';
+import { getSelectedCityForm } from '@/lib/packet/permit/formSelection';
 import { updatePermit } from '@/lib/packet/permit/updatePermit';
 import { getContractor, getOwner, getTenant } from '@/lib/packet/permit/contacts';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { getJobHref } from '@/components/navigation/routes';
 import { useAction } from '@/components/packet/useAction';
 import type { Job } from '@/lib/jobs/schema';
-import { getCityForm } from '@/lib/packet/permit/cityForm';
+import { getCityForm } from '@/lib/packet/permit/formSelection';
 import { addCityForm, copyRememberedForm, removeCityForm } from '@/lib/packet/permit/cityFormStore';
 import { getRememberedFormPreference } from '@/lib/packet/permit/rememberedForm';
 import type { CityForm } from '@/lib/packet/permit/schema';

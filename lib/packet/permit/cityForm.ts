@@ -6,18 +6,8 @@ import { getJobFormDirectory, readBlankPdf } from './cityFormFiles';
 import { describeMissingCharacter } from './fill/entryProblems';
 import { fillFormPdf } from './fill/fillFormPdf';
 import { loadFormFont } from './fill/formFont';
-import type { CityForm } from './schema';
+import { getSelectedCityForm } from './formSelection';
 import { resolveContent } from './values';
-
-/** The job's copy of its city's form. Null also after the job has moved to another city. */
-export function getCityForm({ city, permit }: Job): CityForm | null {
-  return permit.cityForm?.cityId === city?.id ? permit.cityForm : null;
-}
-
-/** Null when the packet uses Cornerpost's application page. */
-export function getSelectedCityForm(job: Job): CityForm | null {
-  return job.permit.isCityFormSelected ? getCityForm(job) : null;
-}
 
 /** The selected city form with the job's current values. Throws `PacketError` if it cannot be filled. */
 export async function buildCityFormPdf(

@@ -2,7 +2,7 @@ import type { Job } from '@/lib/jobs/schema';
 import { formatList } from '@/lib/text/format';
 
 import { listIncludedSections } from '../sectionList';
-import { getSelectedCityForm } from './cityForm';
+import { getSelectedCityForm } from './formSelection';
 import { getContractor, getOwner, getTenant } from './contacts';
 import { contactFormSchema } from './validation';
 import { getBuilder } from './values/questions';
