@@ -1,4 +1,4 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type LaunchOptions } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from './dev/chromium';
 import { getPreviewEnvironment, PYTHON_PATH, SERVER_ENVIRONMENT } from './dev/environment';
@@ -7,7 +7,10 @@ const PORTS = { api: 18000, preview: 18082, pdf: 18083 };
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
 const TABLET = { viewport: { width: 1180, height: 820 } };
-const LARGE_TEXT_ARGS = [...(LAUNCH_OPTIONS.args ?? []), '--blink-settings=defaultFontSize=32'];
+
+function addLaunchArgument(argument: string): LaunchOptions {
+  return { ...LAUNCH_OPTIONS, args: [...(LAUNCH_OPTIONS.args ?? []), argument] };
+}
 
 const SCREENSHOT_DEVICES = {
   'phone-light': PHONE,
@@ -15,7 +18,10 @@ const SCREENSHOT_DEVICES = {
   'tablet-light': TABLET,
   'tablet-dark': { ...TABLET, colorScheme: 'dark' },
   'phone-small': { ...PHONE, viewport: { width: 320, height: 640 } },
-  'phone-large-text': { ...PHONE, launchOptions: { ...LAUNCH_OPTIONS, args: LARGE_TEXT_ARGS } },
+  'phone-large-text': {
+    ...PHONE,
+    launchOptions: addLaunchArgument('--blink-settings=defaultFontSize=32'),
+  },
 } as const;
 
 const SERVERS = [
@@ -53,6 +59,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    {
+      name: 'benchmark',
+      testDir: 'test/benchmarks',
+      testMatch: '*.bench.ts',
+      workers: 1,
+      use: { launchOptions: addLaunchArgument('--js-flags=--jitless') },
+    },
     { name: 'packets', testDir: 'test/screenshots', testMatch: '*.packets.ts' },
     ...Object.entries(SCREENSHOT_DEVICES).map(([name, use]) => ({
       name,

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 type Position = [x: number, y: number];
 type PagePoint = { x: number; y: number };
 
-const MOVE_STEP_COUNT = 6;
+export const MOVE_STEP_COUNT = 6;
 const LONG_PRESS_MS = 900;
 
 /** Waits until the canvas is at rest, then reads its projection from the drawing and the scale bar. */
