@@ -47,7 +47,7 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
 
   if (kind === 'rename') {
     return (
-      <Sheet title="Rename job" onClose={close}>
+      <Sheet key="rename" title="Rename job" onClose={close}>
         <Field
           label="Job name"
           defaultValue={job.name}
@@ -70,7 +70,7 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
     );
   };
   return (
-    <Sheet title={getJobTitle(job)} onClose={close}>
+    <Sheet key="menu" title={getJobTitle(job)} onClose={close}>
       <List>
         <ListRow
           icon={Pencil}

@@ -90,7 +90,7 @@ export function LookupResult({
         <LookupMessage
           icon={CloudOff}
           title="The lot map isn’t answering"
-          message={`We have the fence rules for ${city?.name}, but the office that keeps its lot lines can’t be reached right now.`}
+          message={`${city?.name} is covered, but the office that keeps its lot lines can’t be reached right now.`}
         >
           <Button label="Retry" onPress={onRetry} />
           <Button
@@ -105,7 +105,7 @@ export function LookupResult({
         <LookupMessage
           icon={MapPinOff}
           title="No lot lines on file here"
-          message={`You still get the fence rules for ${city?.name}, and you can type the lot’s width and depth.`}
+          message={`You still get the rules on file for ${city?.name}, and you can type the lot’s width and depth.`}
         >
           <Button label="Use the grid, with city rules" onPress={acceptResult} />
         </LookupMessage>

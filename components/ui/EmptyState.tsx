@@ -1,22 +1,25 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { useColors, useIsShort } from '@/lib/theme/hooks';
+import { useColors } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { Illustration } from './Illustration';
 import { Column } from './Stack';
 import { Text } from './Text';
 
+/** In text-scaled points. A shorter window needs its room for the message. */
+const MIN_ILLUSTRATED_HEIGHT = 600;
+
 type Props = { icon: LucideIcon; title: string; message: string; children?: ReactNode };
 
 /** An empty or error state. `children` are its actions. */
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
-  const isShort = useIsShort();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Column gap="lg" style={styles.container}>
-      {!isShort && <Illustration icon={icon} />}
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration icon={icon} />}
       <Column gap="sm" style={styles.content}>
         <Text role="heading" variant="title" isCentered>
           {title}

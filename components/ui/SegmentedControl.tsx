@@ -59,6 +59,6 @@ const useStyles = createStylesHook((colors) => ({
     padding: SPACING.xs,
     borderRadius: RADIUS.button - 3,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceRaised },
   label: { fontSize: 14 },
 }));

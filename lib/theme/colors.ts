@@ -2,6 +2,7 @@ export const LIGHT_COLORS = {
   background: '#F6F4EE',
   surface: '#FFFFFF',
   surfaceMuted: '#E9E5DA',
+  surfaceRaised: '#FFFFFF',
   border: '#E2DED3',
   /** The boundary of a control, at 3:1 against the surface. */
   outline: '#858D86',
@@ -37,6 +38,7 @@ export const DARK_COLORS: Colors = {
   background: '#111613',
   surface: '#1B221E',
   surfaceMuted: '#28312C',
+  surfaceRaised: '#45524A',
   border: '#2C3530',
   outline: '#6B776F',
   text: '#EEF1EC',

@@ -29,7 +29,7 @@ async function leaveSheet(page: Page, buttonName = 'Close') {
 
 test('drawing on a recorded lot', async ({ page }) => {
   const job = createCoveredJob({ name: 'Back yard', plan: { ...EMPTY_PLAN, site: createSite() } });
-  await openPlot(page, { ...job, parcel: { ...job.parcel!, credit: 'Parcels: Sample County' } });
+  await openPlot(page, { ...job, parcel: { ...job.parcel!, credit: 'Sample County GIS' } });
   await captureScreen(page, 'plot-empty', 'Fence the back yard');
   await tapButton(page, 'Fence the back yard');
   await captureScreen(page, 'plot-imagery', 'Drag a post');
