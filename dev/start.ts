@@ -10,7 +10,8 @@ import {
   PYTHON_PATH,
   SERVER_ENVIRONMENT,
 } from './environment';
-import { checkPrerequisites, prepareDatabase, runCommand } from './prerequisites';
+import { waitUntilListening } from './ports';
+import { checkPorts, checkPrerequisites, prepareDatabase, runCommand } from './prerequisites';
 
 const PORTS = { api: 8000, phone: 8081, preview: 8082, pdf: 8083 };
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -28,43 +29,52 @@ const { offline: isOffline } = parseArgs({ options: { offline: { type: 'boolean'
 const host = isOffline ? LOOPBACK_ADDRESS : getLanAddress();
 const apiUrl = `http://${host}:${PORTS.api}`;
 
-checkPrerequisites();
-prepareDatabase();
+const COMMANDS = [
+  {
+    name: 'api',
+    command: `"${PYTHON_PATH}" dev/api_server.py --port ${PORTS.api} ${isOffline ? '--offline' : ''}`,
+    env: SERVER_ENVIRONMENT,
+  },
+  { name: 'pdf', command: `tsx dev/pdfServer.ts ${PORTS.pdf}` },
+  {
+    name: 'preview',
+    command: `expo start dev/preview --localhost --port ${PORTS.preview}`,
+    env: getPreviewEnvironment(PORTS),
+  },
+  {
+    name: 'phone',
+    command: `expo start ${isOffline ? '--localhost' : '--lan'} --port ${PORTS.phone}`,
+    env: {
+      ...(isOffline && EXPO_OFFLINE_ENVIRONMENT),
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
+    // Expo prints its QR code only when it has the terminal.
+    raw: true,
+  },
+];
 
-console.log(`
+function printSummary(): void {
+  console.log(
+    `\nSample addresses (any other ${isOffline ? 'is not found' : 'goes to the live services'}):`,
+  );
+  runCommand(PYTHON_PATH, ['dev/api_server.py', '--list-samples']);
+  console.log(`
 Browser preview  http://localhost:${PORTS.preview}
 Phone            http://${host}:${PORTS.phone} (in a development build)
 API              ${apiUrl}
+`);
+}
 
-Sample addresses:`);
-runCommand(PYTHON_PATH, ['dev/api_server.py', '--list-samples']);
-console.log(`Any other address ${isOffline ? 'is not found' : 'goes to the live services'}.\n`);
+async function startServers(): Promise<void> {
+  checkPrerequisites();
+  await checkPorts(Object.values(PORTS));
+  prepareDatabase();
+  const { result } = concurrently(COMMANDS, { killOthersOn: ['failure', 'success'] });
+  result.catch(() => process.exit(1));
+  // The summary comes last, so that the servers' startup logs do not scroll it away.
+  await Promise.all(Object.values(PORTS).map(waitUntilListening));
+  printSummary();
+}
 
-const { result } = concurrently(
-  [
-    {
-      name: 'api',
-      command: `"${PYTHON_PATH}" dev/api_server.py --port ${PORTS.api} ${isOffline ? '--offline' : ''}`,
-      env: SERVER_ENVIRONMENT,
-    },
-    { name: 'pdf', command: `tsx dev/pdfServer.ts ${PORTS.pdf}` },
-    {
-      name: 'preview',
-      command: `expo start dev/preview --localhost --port ${PORTS.preview}`,
-      env: getPreviewEnvironment(PORTS),
-    },
-    {
-      name: 'phone',
-      command: `expo start ${isOffline ? '--localhost' : '--lan'} --port ${PORTS.phone}`,
-      env: {
-        ...(isOffline && EXPO_OFFLINE_ENVIRONMENT),
-        EXPO_OFFLINE: '1',
-        EXPO_PUBLIC_API_URL: apiUrl,
-      },
-      // Expo prints its QR code only when it has the terminal.
-      raw: true,
-    },
-  ],
-  { killOthersOn: ['failure', 'success'] },
-);
-result.catch(() => process.exit(1));
+void startServers();

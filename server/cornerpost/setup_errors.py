@@ -24,4 +24,7 @@ def exit_on_setup_error() -> Iterator[None]:
     except DBAPIError as error:
         if isinstance(error.orig, UndefinedTable | UndefinedColumn):
             sys.exit("The database schema is out of date. Run `python -m alembic upgrade head`.")
-        sys.exit(f"The database at DATABASE_URL is unusable: {str(error.orig).splitlines()[0]}")
+        sys.exit(
+            "The database is unusable. Start PostgreSQL, create the role and database, or correct "
+            f"DATABASE_URL ({str(error.orig).splitlines()[0]})."
+        )
