@@ -7,7 +7,7 @@ import { OVERSCAN } from '@/components/plot/canvas/useCanvasGesture';
 import type { Job } from '@/lib/jobs/schema';
 import type { Services } from '@/lib/services/types';
 
-import { advanceTime, readStoredJob, renderApp } from './renderApp';
+import { advanceTime, enterText, pressControl, readStoredJob, renderApp } from './renderApp';
 
 /** A position on the plan, in feet. */
 type Position = [x: number, y: number];
@@ -96,4 +96,12 @@ export async function dragPlan(start: Position, end: Position) {
   const drag = await beginDrag(start);
   await drag.moveTo(end);
   await drag.release();
+}
+
+/** Adds a gate with the Gate tool, centered on `position`. */
+export async function addGate(widthText: string, position: Position = [15, 0]) {
+  await pressControl('Gate');
+  await tapPlan(position);
+  await enterText('Width in feet', widthText);
+  await pressControl('Add gate');
 }

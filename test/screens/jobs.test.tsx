@@ -53,8 +53,8 @@ describe('the job list', () => {
   test('cards show name, address, length, coverage and date, newest first', async () => {
     await renderApp({
       jobs: [
-        createGridJob({ name: 'Dog run', updatedAt: '2020-12-18T12:00:00.000Z' }),
-        createCoveredJob({ name: 'Back yard', updatedAt: '2021-01-06T12:00:00.000Z' }),
+        createGridJob({ name: 'Dog run', updatedAt: new Date(2020, 11, 18).toISOString() }),
+        createCoveredJob({ name: 'Back yard', updatedAt: new Date(2021, 0, 6).toISOString() }),
       ],
     });
 
@@ -120,12 +120,15 @@ describe('the job list', () => {
     expect(screen.getByRole('button', { name: / ft, / })).toHaveAccessibleName(/^Nguyễn yard/);
   });
 
-  test('a corrupt job is reported beside the readable ones', async () => {
-    await AsyncStorage.setItem('job:corrupt', '{"schemaVersion":1,');
+  test.each([
+    ['corrupt', '{"schemaVersion":1,', 'A saved job can’t be opened'],
+    ['newer', '{"schemaVersion":2}', 'A saved job needs a newer Cornerpost'],
+  ])('a %s job is reported beside the readable ones', async (_name, record, expectedTitle) => {
+    await AsyncStorage.setItem('job:unreadable', record);
 
     await renderApp({ jobs: [createGridJob({ name: 'Dog run' })] });
 
-    expect(screen.getByText('A saved job can’t be opened')).toBeOnTheScreen();
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText('Dog run')).toBeOnTheScreen();
   });
 });

@@ -162,6 +162,15 @@ describe('a new job', () => {
     expect(await readStoredJobs()).toMatchObject([{ city: { name: 'Sampleton' }, parcel: null }]);
   });
 
+  test('an address of 100 characters after trimming is looked up', async () => {
+    const { fetch } = createFakeApi(createLookupResponse());
+    await renderApp({ url: '/new-job', services: { fetch } });
+
+    await submitAddress(` ${'1'.repeat(100)} `);
+
+    expect(await readStoredJobs()).toHaveLength(1);
+  });
+
   test('an address over 100 characters is refused without a request', async () => {
     const services = await renderApp({ url: '/new-job' });
 

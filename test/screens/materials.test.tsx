@@ -6,7 +6,7 @@ import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/
 import { createGate } from '@/test/fixtures/plans';
 import { createCornerPlan } from '@/test/lib/materials/support';
 
-import { resizeWindow } from './canvas';
+import { addGate, openPlot, resizeWindow } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
 
 const CONCRETE = 'Concrete, 80 lb bags';
@@ -31,10 +31,17 @@ async function saveConcreteField(label: string, text: string) {
 }
 
 describe('a gate in 70 ft of fence', () => {
+  async function addGateOnPlot(widthFt: number) {
+    await pressControl('Back');
+    await addGate(`${widthFt}`);
+    await pressControl('Materials');
+  }
+
   test('of 4 ft lowers the picket count', async () => {
-    const { job } = await openMaterials();
+    await openPlot(createGridJob());
+    await pressControl('Materials');
     expectQuantity('Pickets, 5½ in × 6 ft', 161);
-    await changePlan(job.id, { gates: [createGate()] });
+    await addGateOnPlot(4);
     expect(screen.getByText('66.0 ft of fence + 1 gate')).toBeOnTheScreen();
     expectQuantity('Pickets, 5½ in × 6 ft', 152);
   });
@@ -44,9 +51,10 @@ describe('a gate in 70 ft of fence', () => {
     [8, '62.0 ft ÷ 8 ft = 7.75 needed', 8],
   ])('of %d ft shows "%s" and buys %d panels', async (widthFt, detail, panelCount) => {
     const plan = createCornerPlan({ materialId: 'wood_panel' });
-    const { job } = await openMaterials(createGridJob({ plan }));
+    await openPlot(createGridJob({ plan }));
+    await pressControl('Materials');
     expect(screen.getByText('70.0 ft ÷ 8 ft = 8.75 needed')).toBeOnTheScreen();
-    await changePlan(job.id, { gates: [createGate({ widthFt })] });
+    await addGateOnPlot(widthFt);
     expect(screen.getByText(detail)).toBeOnTheScreen();
     expectQuantity('Panels, 6 ft high × 8 ft', panelCount);
   });

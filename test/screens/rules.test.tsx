@@ -4,17 +4,13 @@ import { createFakeNetwork } from '@/test/fakes/services';
 import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createFenceJob, createHeightRule, createSetbackRule } from '@/test/lib/rules/ruleJobs';
 
-import { countDrawnPosts, dragPlan } from './canvas';
+import { countDrawnPosts, dragPlan, openPlot } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
 
 const SIDE_REAR = 'Side and rear height';
 
 function openRules(job) {
   return renderApp({ url: `/jobs/${job.id}/rules`, jobs: [job] });
-}
-
-function openPlot(job) {
-  return renderApp({ url: `/jobs/${job.id}/plot`, jobs: [job] });
 }
 
 function getCard(title: string) {
@@ -38,7 +34,9 @@ test('raising the fence to 6 ft on Plot fails a 4 ft side and rear limit', async
   await openPlot(
     createFenceJob('10,70 10,100', { rules: [createHeightRule('side_rear', 4)], heightFt: 4 }),
   );
+  await pressControl(/^Fence settings/);
   await pressControl('6 ft', 'radio');
+  await pressControl('Done');
   await pressControl('Rules, 1 fail');
   expect(getVerdict(SIDE_REAR)).toBe('Fail');
 });
