@@ -23,12 +23,12 @@ type Props = { action: JobAction; onChange: (action: JobAction | null) => void }
 export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactElement {
   const { files } = useServices();
   const job = useJob(jobId);
-  const close = (): void => onChange(null);
+  const closeActions = (): void => onChange(null);
 
   // A job that cannot be read can only be deleted.
   if (!job || kind === 'delete') {
     const confirmDeletion = (): void => {
-      close();
+      closeActions();
       deleteJob(jobId, files).catch(() =>
         showToast('The job’s files will be removed the next time Cornerpost opens.'),
       );
@@ -40,14 +40,14 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
         confirmLabel="Delete job"
         isDestructive
         onConfirm={confirmDeletion}
-        onCancel={close}
+        onCancel={closeActions}
       />
     );
   }
 
   if (kind === 'rename') {
     return (
-      <Sheet key="rename" title="Rename job" onClose={close}>
+      <Sheet key="rename" title="Rename job" onClose={closeActions}>
         <Field
           label="Job name"
           defaultValue={job.name}
@@ -56,21 +56,21 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
           selectTextOnFocus
           returnKeyType="done"
           onChangeText={(name) => updateJob(jobId, () => ({ name }))}
-          onSubmitEditing={close}
+          onSubmitEditing={closeActions}
         />
-        <Button label="Done" onPress={close} />
+        <Button label="Done" onPress={closeActions} />
       </Sheet>
     );
   }
 
   const copyJob = (): void => {
-    close();
+    closeActions();
     duplicateJob(job, files).catch(() =>
       showToast('Couldn’t copy the job’s files. Storage may be full.'),
     );
   };
   return (
-    <Sheet key="menu" title={getJobTitle(job)} onClose={close}>
+    <Sheet key="menu" title={getJobTitle(job)} onClose={closeActions}>
       <List>
         <ListRow
           icon={Pencil}

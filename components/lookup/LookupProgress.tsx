@@ -24,7 +24,7 @@ export function LookupProgress({ request, onRequest, onComplete }: Props): React
   const { onEditAddress } = useLookupFrame();
   const isOnline = useIsOnline();
   const { data, error, isFetching, refetch } = useLookupQuery(request, isOnline);
-  const retry = (): void => void refetch();
+  const retryLookup = (): void => void refetch();
   const continueOnGrid = (city: City | null): void =>
     onComplete({ addressText: request.address, city, parcel: null });
 
@@ -36,14 +36,14 @@ export function LookupProgress({ request, onRequest, onComplete }: Props): React
     );
   }
   if (error && isOnline)
-    return <LookupFailure error={error} onRetry={retry} onContinue={continueOnGrid} />;
+    return <LookupFailure error={error} onRetry={retryLookup} onContinue={continueOnGrid} />;
   if (data) {
     return (
       <LookupResult
         request={request}
         response={data}
         onRequest={onRequest}
-        onRetry={retry}
+        onRetry={retryLookup}
         onComplete={onComplete}
       />
     );
@@ -55,7 +55,7 @@ export function LookupProgress({ request, onRequest, onComplete }: Props): React
       message="You’re offline. Draw on the grid now, and look the address up later. Your fence will be kept."
     >
       <Button label="Continue in grid mode" onPress={() => continueOnGrid(null)} />
-      <Button label="Retry" variant="plain" onPress={retry} />
+      <Button label="Retry" variant="plain" onPress={retryLookup} />
     </LookupMessage>
   );
 }

@@ -36,9 +36,9 @@ function chooseTransform(
 ): Transform {
   const posts = plan.runs.flatMap((run) => run.posts);
   if (previousOrigin && posts.length > 0) {
-    const reproject: Transform = (point) =>
+    const reprojectPoint: Transform = (point) =>
       projectToPlane(origin, projectToLatLon(previousOrigin, point));
-    if (isPointInRing(lot.ring, reproject(getCenter(posts)))) return reproject;
+    if (isPointInRing(lot.ring, reprojectPoint(getCenter(posts)))) return reprojectPoint;
   }
   const anchorPoints = plan.site.lot?.ring ?? [
     ...posts,

@@ -50,11 +50,11 @@ function listMatches(page: AnalyzedPage): Match[] {
 
 /** A second "Owner" may be a co-owner or a neighbor, so each value goes to one field at most. */
 function isBestMatch({ candidate, valueKey }: Match, matches: Match[]): boolean {
-  const rivals = matches.filter((match) => match.valueKey === valueKey);
+  const sameKeyMatches = matches.filter((match) => match.valueKey === valueKey);
   const isSameField = (match: Match): boolean =>
     match.candidate === candidate || (candidate.isField && match.candidate.name === candidate.name);
-  const firstExplicit = rivals.find((match) => !match.isPartyInferred);
-  return firstExplicit ? isSameField(firstExplicit) : rivals.every(isSameField);
+  const firstExplicit = sameKeyMatches.find((match) => !match.isPartyInferred);
+  return firstExplicit ? isSameField(firstExplicit) : sameKeyMatches.every(isSameField);
 }
 
 /** Leaves out what the form prints or asks for elsewhere: the dollar sign, or the city. */
