@@ -17,6 +17,18 @@ from tests.support.upstream import (
 )
 
 
+@pytest.fixture
+def create_client(create_client):
+    """Load the coverage snapshot first, so that a slow database uses none of a short deadline."""
+
+    def start_ready_app(**settings):
+        client = create_client(**settings)
+        client.get("/health")
+        return client
+
+    return start_ready_app
+
+
 def test_unresponsive_geocoder_returns_504(create_client):
     response = post_lookup(create_client(lookup_deadline_seconds=0.15), "1 Delayed Rd")
 
