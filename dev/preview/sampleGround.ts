@@ -1,5 +1,5 @@
 /** An illustrated aerial view around a lot, in feet with y downward. */
-import { formatPath } from '@/lib/drawing/paths';
+import { formatCircle, formatPath, formatPoint } from '@/lib/drawing/paths';
 import type { Shape } from '@/lib/drawing/shapes';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { createToCanvas } from '@/lib/drawing/viewport';
@@ -8,16 +8,26 @@ import { isPointInRing } from '@/lib/geometry/polygon';
 import { getDistanceToSegment, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { Site, Structure } from '@/lib/site/schema';
 import { getStructureBox } from '@/lib/site/structures';
+import { roundNumber } from '@/lib/utils/numbers';
 
 export const LAWN_COLOR = '#55703F';
 const LAWN_PATCH_COLORS = ['#648049', '#496336', '#74844C'];
-const CANOPY_COLORS = ['#2F4C2A', '#38582F', '#456836'];
 const ROOF_COLORS = ['#6B655F', '#5E5954', '#8A837B', '#7C756E'];
 const SHADOW_COLOR = '#16230F';
+/** From the ground up. `radiusScale` and `sunwardShift` are fractions of a tree's radius. */
+const CANOPY_LAYERS = [
+  { fill: SHADOW_COLOR, opacity: 0.35, radiusScale: 1, sunwardShift: -0.22 },
+  { fill: '#2F4C2A', radiusScale: 1, sunwardShift: 0 },
+  { fill: '#38582F', radiusScale: 0.72, sunwardShift: 0.11 },
+  { fill: '#456836', radiusScale: 0.44, sunwardShift: 0.22 },
+];
+const SUN_DIRECTION = { x: -1, y: 1 };
+const LOBE_COUNT = 9;
 const EXTENT_FT = 260;
 const CELL_SIZE_FT = 40;
 
 type Road = Segment & { widthFt: number };
+type Tree = { center: Point; radiusFt: number; lobeDirections: Point[] };
 
 const toCanvas = createToCanvas(1);
 
@@ -37,8 +47,16 @@ function scatterPoints(seed: number): Point[] {
   return points;
 }
 
-function drawDisc({ x, y }: Point, r: number, fill: string, opacity = 1): Shape {
-  return { kind: 'circle', cx: x, cy: -y, r, fill, opacity };
+function drawLawnPatches(): Shape[] {
+  const patches = scatterPoints(1).map((center) =>
+    formatCircle(toCanvas(center), Math.round(14 + 18 * hashPoint(center, 3))),
+  );
+  return LAWN_PATCH_COLORS.map((fill, colorIndex) => {
+    const d = patches
+      .filter((_, index) => index % LAWN_PATCH_COLORS.length === colorIndex)
+      .join('');
+    return { kind: 'path', d, fill, opacity: 0.16 };
+  });
 }
 
 function listRoads(site: Site): Road[] {
@@ -82,33 +100,36 @@ function drawRoof(structure: Structure): Shape[] {
   ];
 }
 
-function drawCanopy(center: Point, radius: number, fill: string, opacity = 1): Shape {
-  const lobeCount = 9;
-  const tips = Array.from({ length: lobeCount }, (_, index) => {
-    const angle = (2 * Math.PI * (index + hashPoint(center, index) / 2)) / lobeCount;
-    return toCanvas(translatePoint(center, { x: Math.cos(angle), y: Math.sin(angle) }, radius));
+function createTree(center: Point): Tree {
+  const lobeDirections = Array.from({ length: LOBE_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * (index + hashPoint(center, index) / 2)) / LOBE_COUNT;
+    return { x: Math.cos(angleRad), y: Math.sin(angleRad) };
   });
-  const arcs = [...tips.slice(1), tips[0]].map(
-    ({ x, y }) => `A${radius / 2} ${radius / 2} 0 0 0 ${x} ${y}`,
+  return { center, radiusFt: 7 + 6 * hashPoint(center, 5), lobeDirections };
+}
+
+function formatCanopy({ center, radiusFt, lobeDirections }: Tree): string {
+  const lobeRadiusFt = roundNumber(radiusFt / 2, 1);
+  const tips = lobeDirections.map((direction) =>
+    formatPoint(toCanvas(translatePoint(center, direction, radiusFt))),
   );
-  return { kind: 'path', d: `M${tips[0].x} ${tips[0].y}${arcs.join('')}`, fill, opacity };
+  return `M${[...tips, tips[0]].join(`A${lobeRadiusFt} ${lobeRadiusFt} 0 0 0 `)}`;
 }
 
-function drawTree(center: Point): Shape[] {
-  const radius = 7 + 6 * hashPoint(center, 5);
-  const towardSun = { x: -radius, y: radius };
-  return [
-    drawCanopy(translatePoint(center, towardSun, -0.22), radius, SHADOW_COLOR, 0.35),
-    ...CANOPY_COLORS.map((fill, index) =>
-      drawCanopy(
-        translatePoint(center, towardSun, 0.11 * index),
-        radius * (1 - 0.28 * index),
-        fill,
-      ),
-    ),
-  ];
+function drawTrees(trees: Tree[]): Shape[] {
+  return CANOPY_LAYERS.map(({ radiusScale, sunwardShift, ...paint }) => {
+    const canopies = trees.map(({ center, radiusFt, lobeDirections }) =>
+      formatCanopy({
+        center: translatePoint(center, SUN_DIRECTION, radiusFt * sunwardShift),
+        radiusFt: radiusFt * radiusScale,
+        lobeDirections,
+      }),
+    );
+    return { kind: 'path', d: canopies.join(''), ...paint };
+  });
 }
 
+/** Lawn patches and canopies of one color share a path, because every shape is a component. */
 export function drawSampleGround(site: Site): Shape[] {
   const roads = listRoads(site);
   const roofs = site.structures.filter((structure) => structure.source === 'recorded');
@@ -116,15 +137,14 @@ export function drawSampleGround(site: Site): Shape[] {
     !(site.lot && isPointInRing(site.lot.ring, point)) &&
     roads.every((road) => getDistanceToSegment(road, point) > road.widthFt / 2 + 4) &&
     roofs.every(({ ring }) => ring.every((corner) => getDistance(corner, point) > 20));
+  const trees = scatterPoints(7)
+    .filter((point) => hashPoint(point, 9) < 0.55 && hasRoomForTree(point))
+    .map(createTree);
   return [
-    ...scatterPoints(1).map((point, index) =>
-      drawDisc(point, 14 + 18 * hashPoint(point, 3), LAWN_PATCH_COLORS[index % 3], 0.16),
-    ),
+    ...drawLawnPatches(),
     ...drawRoads(roads),
     { kind: 'path', d: formatPath(site.lot?.ring ?? [], toCanvas, true), fill: LAWN_COLOR },
     ...roofs.flatMap(drawRoof),
-    ...scatterPoints(7)
-      .filter((point) => hashPoint(point, 9) < 0.55 && hasRoomForTree(point))
-      .flatMap(drawTree),
+    ...drawTrees(trees),
   ];
 }
