@@ -1,6 +1,4 @@
-import { sumNumbers } from '@/lib/utils/numbers';
-
-import type { Point } from './point';
+import { getDistance, type Point } from './point';
 import { listPathEdges } from './polygon';
 import {
   getClosestPoint,
@@ -12,7 +10,11 @@ import {
 } from './segment';
 
 export function getPathLength(path: readonly Point[]): number {
-  return sumNumbers(listPathEdges(path).map(getSegmentLength));
+  let length = 0;
+  for (let index = 1; index < path.length; index++) {
+    length += getDistance(path[index - 1], path[index]);
+  }
+  return length;
 }
 
 /** The point halfway along `path`, which must have at least two points. */

@@ -1,5 +1,3 @@
-import { sumNumbers } from '@/lib/utils/numbers';
-
 import { getBounds, getBoundsCenter } from './bounds';
 import { getCrossProduct, type Point } from './point';
 import { getPointAtFraction, type Segment } from './segment';
@@ -16,7 +14,11 @@ export function listRingEdges(ring: readonly Point[]): Segment[] {
 
 /** Positive for a counterclockwise ring. */
 export function getSignedArea(ring: readonly Point[]): number {
-  return sumNumbers(listRingEdges(ring).map(({ start, end }) => getCrossProduct(start, end))) / 2;
+  let doubleArea = 0;
+  for (let index = 0; index < ring.length; index++) {
+    doubleArea += getCrossProduct(ring[index], ring[(index + 1) % ring.length]);
+  }
+  return doubleArea / 2;
 }
 
 /** Even-odd test. The result for a point on the boundary is unspecified. */

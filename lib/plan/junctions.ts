@@ -12,11 +12,14 @@ import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
 
+const getSweepEntry = memoizeByReference((segment: PlanSegment) => ({
+  segment,
+  box: getBounds([segment.start, segment.end]),
+}));
+
 /** Sweeps along x for the pairs whose bounding boxes touch. Consecutive segments are left out. */
 function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
-  const entries = segments
-    .map((segment) => ({ segment, box: getBounds([segment.start, segment.end]) }))
-    .sort((a, b) => a.box.minX - b.box.minX);
+  const entries = segments.map(getSweepEntry).sort((a, b) => a.box.minX - b.box.minX);
   const pairs: SegmentPair[] = [];
   entries.forEach(({ segment, box }, index) => {
     for (let otherIndex = index + 1; otherIndex < entries.length; otherIndex++) {

@@ -25,9 +25,12 @@ type Depth = { zone: BoundaryZone; depthFt: number };
 /** A part outside the lot, with the greatest depth among its ends and its midpoint. */
 export type OutsidePart = Segment & Depth;
 
+/** An unsigned distance, capped at the `rangeFt` within which it was searched for. */
+type CappedDistance = { distanceFt: number; rangeFt: number };
+
 type Clearance = {
-  /** Unsigned distances up to `CLEARANCE_RANGE_FT`, one for each of `listBoundaries(lot)`. */
-  distancesFt: number[];
+  /** One for each of `listBoundaries(lot)`. A search with a longer range replaces its entry. */
+  distances: CappedDistance[];
   outsideParts: OutsidePart[];
 };
 
@@ -83,13 +86,21 @@ function measureOutsidePart(boundaries: readonly Boundary[], part: Segment): Out
   return { start: part.start, end: part.end, zone, depthFt };
 }
 
+function measureCappedDistance(
+  { tree }: Boundary,
+  segment: Segment,
+  rangeFt: number,
+): CappedDistance {
+  return { distanceFt: getDistanceToEdges(tree, segment, rangeFt), rangeFt };
+}
+
 function computeClearance(lot: Lot, segment: Segment): Clearance {
   const boundaries = listBoundaries(lot);
-  const distancesFt = boundaries.map(({ tree }) =>
-    getDistanceToEdges(tree, segment, CLEARANCE_RANGE_FT),
+  const distances = boundaries.map((boundary) =>
+    measureCappedDistance(boundary, segment, CLEARANCE_RANGE_FT),
   );
   const touchedEdges = boundaries.flatMap(({ tree }, index) =>
-    distancesFt[index] > BOUNDARY_TOLERANCE_FT
+    distances[index].distanceFt > BOUNDARY_TOLERANCE_FT
       ? []
       : listNearbyEdges(tree, segment, BOUNDARY_TOLERANCE_FT),
   );
@@ -97,7 +108,7 @@ function computeClearance(lot: Lot, segment: Segment): Clearance {
   const outsideParts = splitByProximity(segment, touchedEdges, BOUNDARY_TOLERANCE_FT)
     .far.filter((part) => !isPointInLot(lot, getPointAtFraction(part, 0.5)))
     .map((part) => measureOutsidePart(boundaries, part));
-  return { distancesFt, outsideParts };
+  return { distances, outsideParts };
 }
 
 const getClearanceCache = memoizeByReference((lot: Lot) =>
@@ -116,10 +127,10 @@ export function measureBoundaryDistance(
   segment: Segment,
   upperBoundFt: number,
 ): number {
-  const distanceFt = Math.min(
-    measureClearance(lot, segment).distancesFt[boundaryIndex],
-    upperBoundFt,
-  );
-  if (distanceFt < CLEARANCE_RANGE_FT) return distanceFt;
-  return getDistanceToEdges(listBoundaries(lot)[boundaryIndex].tree, segment, upperBoundFt);
+  const { distances } = measureClearance(lot, segment);
+  const { distanceFt, rangeFt } = distances[boundaryIndex];
+  if (distanceFt < rangeFt || upperBoundFt <= rangeFt) return Math.min(distanceFt, upperBoundFt);
+  const boundary = listBoundaries(lot)[boundaryIndex];
+  distances[boundaryIndex] = measureCappedDistance(boundary, segment, upperBoundFt);
+  return distances[boundaryIndex].distanceFt;
 }

@@ -67,16 +67,14 @@ function listCloseParts(context: LotContext, zones: BoundaryZone[], limitFt: num
 function listOutsideParts(context: RuleContext, zone: Rule['zone']): (OutsidePart & FencePart)[] {
   const { lot } = context.site;
   if (!lot) return [];
-  return context.segments
-    .flatMap((segment) =>
-      measureClearance(lot, segment).outsideParts.map((part) => ({
-        ...part,
-        segmentId: segment.id,
-      })),
-    )
-    .filter(
-      (part) => zone === 'any' || zone === (part.zone === 'unknown' ? 'side_rear' : part.zone),
-    );
+  const parts: (OutsidePart & FencePart)[] = [];
+  for (const segment of context.segments) {
+    for (const part of measureClearance(lot, segment).outsideParts) {
+      const rowZone = part.zone === 'unknown' ? 'side_rear' : part.zone;
+      if (zone === 'any' || zone === rowZone) parts.push({ ...part, segmentId: segment.id });
+    }
+  }
+  return parts;
 }
 
 function findEncroachment(context: LotContext, { zone }: Limit): Finding | null {
