@@ -8,6 +8,7 @@ import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createPlan } from '@/test/fixtures/plans';
 
 import {
+  addGate,
   beginDrag,
   dragPlan,
   getTotals,
@@ -280,13 +281,6 @@ describe('typed values', () => {
 });
 
 describe('gates', () => {
-  async function addGate(widthText: string) {
-    await pressControl('Gate');
-    await tapPlan([15, 0]);
-    await enterText('Width in feet', widthText);
-    await pressControl('Add gate');
-  }
-
   test('a 4 ft gate is counted', async () => {
     await openPlot(createGridJob());
 
