@@ -37,5 +37,7 @@ const createPlatformProject = (platform) => ({
 module.exports = {
   // With an empty transform cache, the first render of the router exceeds the 5 s default.
   testTimeout: 180000,
+  // The default is one fewer than the core count, which is serial on 2 cores.
+  maxWorkers: '100%',
   projects: [unitProject, ...PLATFORMS.map(createPlatformProject)],
 };

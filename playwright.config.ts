@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig, type LaunchOptions } from '@playwright/test';
 
 import { LAUNCH_OPTIONS } from './dev/chromium';
@@ -32,7 +34,8 @@ const SERVERS = [
   },
   { command: `tsx dev/pdfServer.ts ${PORTS.pdf}`, port: PORTS.pdf },
   {
-    command: `expo export --platform web && sirv dist --single --quiet --host 127.0.0.1 --port ${PORTS.preview}`,
+    // Metro's default is a single worker on 2 cores.
+    command: `expo export --platform web --max-workers ${availableParallelism()} && sirv dist --single --quiet --host 127.0.0.1 --port ${PORTS.preview}`,
     cwd: 'dev/preview',
     env: getPreviewEnvironment(PORTS),
     port: PORTS.preview,
