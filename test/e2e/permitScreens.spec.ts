@@ -23,6 +23,11 @@ async function dragOnForm(page: Page, start: [number, number], end: [number, num
   const endPoint = await locateFormPoint(page, ...end);
   const touch = await beginTouch(page, await locateFormPoint(page, ...start));
   await touch.moveTo(endPoint);
+  // Chromium delivers touch moves once a frame, so an immediate release can miss the last one.
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
   await touch.release();
 }
 
