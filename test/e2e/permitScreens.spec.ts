@@ -22,12 +22,10 @@ async function buildAndReadPacket(page: Page) {
 async function dragOnForm(page: Page, start: [number, number], end: [number, number]) {
   const endPoint = await locateFormPoint(page, ...end);
   const touch = await beginTouch(page, await locateFormPoint(page, ...start));
+  // In a browser, gesture-handler ignores a move that leaves or enters the dragged view. The finger
+  // slows down over its last pixel, as a real one does, so that such a move is never the last.
+  await touch.moveTo({ x: endPoint.x, y: endPoint.y - 1 });
   await touch.moveTo(endPoint);
-  // Chromium delivers touch moves once a frame, so an immediate release can miss the last one.
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    await new Promise(requestAnimationFrame);
-  });
   await touch.release();
 }
 

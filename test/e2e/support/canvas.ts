@@ -57,16 +57,18 @@ export async function beginTouch(page: Page, ...startPoints: PagePoint[]) {
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
   await dispatchTouch('touchStart', startPoints);
+  let currentPoints = startPoints;
   return {
     async moveTo(...endPoints: PagePoint[]) {
       for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
         const fraction = step / MOVE_STEP_COUNT;
-        const points = startPoints.map(({ x, y }, index) => ({
+        const points = currentPoints.map(({ x, y }, index) => ({
           x: x + (endPoints[index].x - x) * fraction,
           y: y + (endPoints[index].y - y) * fraction,
         }));
         await dispatchTouch('touchMove', points);
       }
+      currentPoints = endPoints;
     },
     release: () => dispatchTouch('touchEnd', []),
   };
