@@ -1,28 +1,68 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-const PURE_DIRECTORIES = [
-  'drawing',
-  'geometry',
-  'materials',
-  'plan',
-  'rules',
-  'site',
-  'text',
-  'utils',
-];
-/** Pure modules of the other directories in lib/. */
-const PURE_MODULES = [
-  'jobs/schema.ts',
-  'packet/permit/schema.ts',
-  'packet/schema.ts',
-  'packet/sectionList.ts',
-];
-const PURE_PATHS = [...PURE_DIRECTORIES, ...PURE_MODULES];
+/** A directory imports only from the directories before it in its list. */
+const LAYERS = {
+  lib: [
+    'utils',
+    'geometry',
+    'text',
+    'theme',
+    'model',
+    'site',
+    'plan',
+    'rules',
+    'materials',
+    'drawing',
+    'services',
+    'storage',
+    'api',
+    'pdf',
+    'permit',
+    'formFill',
+    'packet',
+    'jobs',
+  ],
+  components: [
+    'ui',
+    'navigation',
+    'plan',
+    'about',
+    'sources',
+    'lookup',
+    'jobs',
+    'rules',
+    'materials',
+    'plot',
+    'permit',
+    'packet',
+  ],
+};
+
+const PURE_DIRECTORIES = LAYERS.lib
+  .slice(0, LAYERS.lib.indexOf('services'))
+  .filter((name) => name !== 'theme');
 const PURE_PACKAGES = ['cheap-ruler', 'nanoid', 'zod'];
 const PURITY_MESSAGE =
-  'Pure code imports no React, Expo or storage: only PURE_PATHS and PURE_PACKAGES.';
+  'Pure code imports no React, Expo or storage: only PURE_DIRECTORIES and PURE_PACKAGES.';
+
+function listLayerZones(root) {
+  const layers = LAYERS[root];
+  const unlistedNames = readdirSync(join(__dirname, root), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory() && !layers.includes(entry.name))
+    .map((entry) => entry.name);
+  if (unlistedNames.length > 0) throw new Error(`LAYERS.${root} does not list: ${unlistedNames}`);
+  return layers.map((name, index) => ({
+    target: `./${root}/${name}`,
+    from: `./${root}`,
+    except: layers.slice(0, index + 1),
+    message: `${root}/${name} imports only from the directories before it in LAYERS.`,
+  }));
+}
 
 module.exports = defineConfig([
   globalIgnores(['.artifacts', '**/.expo', '**/dist', 'server', 'lib/api/schema.d.ts']),
@@ -43,12 +83,7 @@ module.exports = defineConfig([
               target: ['./app', './components', './lib', './index.tsx', './app.config.ts'],
               from: ['./dev', './test'],
             },
-            {
-              target: PURE_PATHS.map((path) => `./lib/${path}`),
-              from: './lib',
-              except: PURE_PATHS,
-              message: PURITY_MESSAGE,
-            },
+            ...Object.keys(LAYERS).flatMap(listLayerZones),
           ],
         },
       ],
@@ -62,12 +97,17 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [`lib/{${PURE_DIRECTORIES}}/**`, `lib/{${PURE_MODULES}}`],
+    files: [`lib/{${PURE_DIRECTORIES}}/**`],
     rules: {
       'no-restricted-imports': [
         'error',
         {
-          patterns: [{ regex: `^(?![.]|@/|${PURE_PACKAGES.join('|')})`, message: PURITY_MESSAGE }],
+          patterns: [
+            {
+              regex: `^(?![.]|@/lib/(?!theme)|${PURE_PACKAGES.join('|')})`,
+              message: PURITY_MESSAGE,
+            },
+          ],
         },
       ],
     },

@@ -10,9 +10,9 @@ import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import { getJobTitle } from '@/lib/jobs/job';
 import { deleteJob, duplicateJob } from '@/lib/jobs/lifecycle';
 import { updateJob, useJob } from '@/lib/jobs/store';
+import { getJobTitle } from '@/lib/model/jobFiles';
 import { useServices } from '@/lib/services/context';
 
 export type JobAction = { jobId: string; kind: 'menu' | 'rename' | 'delete' };

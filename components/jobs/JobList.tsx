@@ -5,8 +5,8 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
-import type { Job } from '@/lib/jobs/schema';
 import { useJobStore, useSortedJobs } from '@/lib/jobs/store';
+import type { Job } from '@/lib/model/job';
 import { matchesSearch } from '@/lib/text/search';
 import { SPACING, TWO_PANE_MIN_WIDTH } from '@/lib/theme/tokens';
 

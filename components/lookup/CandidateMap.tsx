@@ -4,9 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Polygon, Rect, Text } from 'react-native-svg';
 
 import type { ParcelCandidate } from '@/lib/api/types';
-import { measureText } from '@/lib/drawing/labels';
+import { createCenteredToCanvas, getFitScale } from '@/lib/drawing/fit';
+import { LabelPlacer } from '@/lib/drawing/labelPlacer';
+import { measureText } from '@/lib/drawing/measureText';
 import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
-import type { Point } from '@/lib/geometry/point';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { getNorthUpOrigin, projectRing } from '@/lib/jobs/parcelSite';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
@@ -22,8 +24,8 @@ const LABEL_PADDING = 2;
 
 type CandidateShape = {
   candidate: ParcelCandidate;
-  ring: Point[];
-  center: Point;
+  ring: CanvasPoint[];
+  center: CanvasPoint;
   label: string;
   labelWidth: number;
 };
@@ -32,13 +34,11 @@ type CandidateShape = {
 function layOutCandidates(candidates: ParcelCandidate[]): CandidateShape[] {
   const origin = getNorthUpOrigin(candidates.flatMap(({ polygon }) => polygon));
   const rings = candidates.map(({ polygon }) => projectRing(origin, polygon));
-  const { maxX, maxY } = getBounds(rings.flat());
-  const scale = Math.min((WIDTH / 2 - MARGIN) / maxX, (HEIGHT / 2 - MARGIN) / maxY);
+  const bounds = getBounds(rings.flat());
+  const scale = getFitScale(bounds, { width: WIDTH - 2 * MARGIN, height: HEIGHT - 2 * MARGIN });
+  const toCanvas = createCenteredToCanvas(bounds, scale, { x: WIDTH / 2, y: HEIGHT / 2 });
   return candidates.map((candidate, index) => {
-    const ring = rings[index].map(({ x, y }) => ({
-      x: WIDTH / 2 + x * scale,
-      y: HEIGHT / 2 - y * scale,
-    }));
+    const ring = rings[index].map(toCanvas);
     const label = candidate.siteAddress?.match(/^\d+/)?.[0] ?? '';
     const labelWidth = measureText(label, LABEL_FONT_SIZE, true);
     return { candidate, ring, center: getBoundsCenter(getBounds(ring)), label, labelWidth };
@@ -50,17 +50,15 @@ function listLabeledShapes(
   shapes: CandidateShape[],
   selection: ParcelCandidate | null,
 ): CandidateShape[] {
-  const numberedShapes = shapes.filter(({ label }) => label);
-  const labeledShapes = numberedShapes.filter(({ candidate }) => candidate === selection);
-  for (const shape of numberedShapes) {
-    const hasCollision = labeledShapes.some(
-      ({ center, labelWidth }) =>
-        Math.abs(center.x - shape.center.x) < (labelWidth + shape.labelWidth) / 2 &&
-        Math.abs(center.y - shape.center.y) < LABEL_HEIGHT,
-    );
-    if (!hasCollision) labeledShapes.push(shape);
-  }
-  return labeledShapes;
+  const placer = new LabelPlacer({ minX: 0, minY: 0, maxX: WIDTH, maxY: HEIGHT });
+  return [
+    ...shapes.filter(({ candidate }) => candidate === selection),
+    ...shapes.filter(({ candidate }) => candidate !== selection),
+  ].filter(
+    ({ label, labelWidth, center }) =>
+      label &&
+      placer.reservePlacement([{ label: { width: labelWidth, height: LABEL_HEIGHT }, center }]),
+  );
 }
 
 /** A selected label has its own background, since it can be wider than its lot. */

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useBackHandler } from '@/components/ui/useBackHandler';
 import { useCityRequest } from '@/lib/api/queries';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
 
 type Props = { onChoose: (city: City) => void; onBack: () => void };
 

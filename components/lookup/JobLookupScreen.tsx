@@ -10,9 +10,9 @@ import { showToast } from '@/components/ui/Toast';
 import { useCityRequest } from '@/lib/api/queries';
 import { applyLookup, type LookupOutcome } from '@/lib/jobs/applyLookup';
 import { clearPlanHistory } from '@/lib/jobs/history';
-import type { Job } from '@/lib/jobs/schema';
 import { updateJob } from '@/lib/jobs/store';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 
 import { LookupFlow } from './LookupFlow';
 

@@ -7,7 +7,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import type { ApiError, FailureKind } from '@/lib/api/client';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
 
 import { CityChooser } from './CityChooser';
 import { LookupMessage, useLookupFrame } from './LookupStep';

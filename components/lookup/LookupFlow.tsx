@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { navigateBack } from '@/components/navigation/routes';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { useBackHandler } from '@/components/ui/useBackHandler';
 import type { LookupRequest } from '@/lib/api/types';
 import type { LookupOutcome } from '@/lib/jobs/applyLookup';

@@ -6,7 +6,7 @@ import { LoadingState } from '@/components/ui/EmptyState';
 import { useLookupQuery } from '@/lib/api/queries';
 import type { LookupRequest } from '@/lib/api/types';
 import type { LookupOutcome } from '@/lib/jobs/applyLookup';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
 import { useIsOnline } from '@/lib/services/useIsOnline';
 
 import { LookupFailure } from './LookupFailure';

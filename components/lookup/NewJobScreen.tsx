@@ -7,10 +7,10 @@ import { getJobHref } from '@/components/navigation/routes';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { applyLookup } from '@/lib/jobs/applyLookup';
-import { createJob } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
+import { applyRememberedForm } from '@/lib/jobs/cityForms';
 import { getJob, saveJob } from '@/lib/jobs/store';
-import { applyRememberedForm } from '@/lib/packet/permit/cityFormStore';
+import type { Job } from '@/lib/model/job';
+import { createJob } from '@/lib/model/jobFiles';
 import { useServices } from '@/lib/services/context';
 
 import { LookupFlow } from './LookupFlow';

@@ -3,10 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { VerdictChip } from '@/components/rules/VerdictChip';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { VerdictChip } from '@/components/ui/VerdictChip';
 import type { MaterialComparison } from '@/lib/materials/comparison';
 import { describeEstimate } from '@/lib/materials/pricing';
 import type { RuleCheck } from '@/lib/rules/types';

@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { editPlan } from '@/lib/jobs/history';
-import type { Job } from '@/lib/jobs/schema';
-import { listFenceHeights, MATERIALS, selectMaterial } from '@/lib/materials/catalog';
 import { compareMaterials } from '@/lib/materials/comparison';
 import type { Prices } from '@/lib/materials/pricing';
-import { formatHeights } from '@/lib/materials/sizes';
+import { MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
+import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { joinUnits } from '@/lib/text/joinUnits';
+import { formatHeights } from '@/lib/text/sizes';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonCard } from './ComparisonCard';

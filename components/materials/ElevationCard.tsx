@@ -7,9 +7,9 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ElevationOptions } from '@/lib/drawing/elevation';
-import type { Job } from '@/lib/jobs/schema';
-import { describeFence } from '@/lib/materials/catalog';
 import { describeConstruction } from '@/lib/materials/construction';
+import type { Job } from '@/lib/model/job';
+import { describeFence } from '@/lib/plan/fenceSummary';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 

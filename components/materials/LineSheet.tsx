@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
+import { saveQuantity } from '@/lib/jobs/takeoffEdits';
 import { quantityFieldSchema } from '@/lib/materials/fieldSchemas';
 import type { Prices } from '@/lib/materials/pricing';
 import { describeOverride, isOverrideStale, type TakeoffLine } from '@/lib/materials/takeoff';
@@ -11,7 +12,6 @@ import { formatNumber } from '@/lib/text/format';
 
 import { createPriceField, type NumberField } from './numberField';
 import { NumberFormSheet } from './NumberFormSheet';
-import { saveQuantity } from './takeoffActions';
 
 type Props = { jobId: string; line: TakeoffLine; prices: Prices; onClose: () => void };
 

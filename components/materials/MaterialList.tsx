@@ -8,16 +8,16 @@ import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import { saveQuantity } from '@/lib/jobs/takeoffEdits';
 import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
 import type { Takeoff } from '@/lib/materials/takeoff';
+import type { Job } from '@/lib/model/job';
 
 import { ElevationCard } from './ElevationCard';
 import { EstimateSection } from './EstimateSection';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 import { SettingsSheet } from './SettingsSheet';
-import { saveQuantity } from './takeoffActions';
 
 type Props = { job: Job; takeoff: Takeoff; prices: Prices; onEditPrices: () => void };
 type OpenSheet = { kind: 'settings' } | { kind: 'line'; lineId: string };

@@ -3,8 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { MATERIALS } from '@/lib/materials/catalog';
-import type { MaterialId } from '@/lib/materials/schema';
+import { MATERIALS } from '@/lib/model/catalog';
+import type { MaterialId } from '@/lib/model/takeoffInputs';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 

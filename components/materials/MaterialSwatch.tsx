@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { DrawingView } from '@/components/ui/DrawingView';
 import { drawSwatch } from '@/lib/drawing/swatch';
-import type { MaterialId } from '@/lib/materials/schema';
+import type { MaterialId } from '@/lib/model/takeoffInputs';
 
 type Props = { materialId: MaterialId; size: number };
 

@@ -3,17 +3,19 @@ import Tag from 'lucide-react-native/icons/tag';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlanView } from '@/components/plot/PlanView';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showToast } from '@/components/ui/Toast';
-import type { Job } from '@/lib/jobs/schema';
-import { getMaterial } from '@/lib/materials/catalog';
+import { WideContent } from '@/components/ui/WideContent';
+import { PRICES } from '@/lib/jobs/prices';
 import { formatListText } from '@/lib/materials/listText';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
+import { getMaterial } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 import { useIsShort, useIsWide } from '@/lib/theme/hooks';
@@ -22,9 +24,7 @@ import { SPACING } from '@/lib/theme/tokens';
 import { ComparisonList } from './ComparisonList';
 import { MaterialList } from './MaterialList';
 import { OmittedGatesNotice } from './OmittedGatesNotice';
-import { PRICES } from './pricePreference';
 import { PricesSheet } from './PricesSheet';
-import { WideContent } from './WideContent';
 
 const VIEWS = [
   { label: 'List', value: 'list' },

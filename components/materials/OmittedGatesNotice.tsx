@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { getJobHref } from '@/components/navigation/routes';
 import { Notice } from '@/components/ui/Notice';
 import { TextLink } from '@/components/ui/TextLink';
-import type { Job } from '@/lib/jobs/schema';
 import { describeOmittedGates } from '@/lib/materials/listText';
+import type { Job } from '@/lib/model/job';
 
 export function OmittedGatesNotice({ job }: { job: Job }): ReactElement | null {
   const title = describeOmittedGates(job.plan);

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { getMaterial } from '@/lib/materials/catalog';
 import { getLaborProductId, type Prices } from '@/lib/materials/pricing';
 import type { Takeoff } from '@/lib/materials/takeoff';
+import { getMaterial } from '@/lib/model/catalog';
 
 import { createPriceField } from './numberField';
 import { NumberFormSheet } from './NumberFormSheet';

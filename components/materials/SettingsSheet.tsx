@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { editPlan } from '@/lib/jobs/history';
-import type { Job } from '@/lib/jobs/schema';
-import { getMaterial } from '@/lib/materials/catalog';
-import { BAG_SIZES_LB } from '@/lib/materials/schema';
+import { updateTakeoffInputs } from '@/lib/jobs/takeoffEdits';
+import { getMaterial } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
+import { BAG_SIZES_LB } from '@/lib/model/takeoffInputs';
 import { formatFeet } from '@/lib/text/format';
 
 import { NumberFormSheet } from './NumberFormSheet';
 import { listSettingsFields } from './settingsFields';
-import { updateTakeoffInputs } from './takeoffActions';
 
 const BAG_OPTIONS = BAG_SIZES_LB.map((value) => ({ label: `${value} lb`, value }));
 const FOOTING_OPTIONS = [

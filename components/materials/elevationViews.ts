@@ -4,9 +4,9 @@ import {
   type ElevationOptions,
 } from '@/lib/drawing/elevation';
 import type { Drawing } from '@/lib/drawing/shapes';
-import type { Job } from '@/lib/jobs/schema';
-import { listFenceHeights } from '@/lib/materials/catalog';
 import { buildFenceModel } from '@/lib/materials/fenceModel';
+import type { Job } from '@/lib/model/job';
+import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { formatFeet } from '@/lib/text/format';
 
 type ElevationView = { label: string; heightFt: number; draw(options: ElevationOptions): Drawing };

@@ -1,11 +1,10 @@
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
 
 import type { FieldProps } from '@/components/ui/Field';
+import { savePrice } from '@/lib/jobs/prices';
 import { type FieldSchema, priceFieldSchema } from '@/lib/materials/fieldSchemas';
 import type { Prices } from '@/lib/materials/pricing';
 import { formatNumber } from '@/lib/text/format';
-
-import { savePrice } from './pricePreference';
 
 /** One field of a `NumberFormSheet`. */
 export type NumberField<Value = number | null> = {

@@ -1,5 +1,4 @@
-import type { Job } from '@/lib/jobs/schema';
-import { getMaterial, getPicketLayout, listFenceHeights } from '@/lib/materials/catalog';
+import { updateTakeoffInputs } from '@/lib/jobs/takeoffEdits';
 import {
   holeDiameterFieldSchema,
   picketGapFieldSchema,
@@ -10,10 +9,12 @@ import {
 } from '@/lib/materials/fieldSchemas';
 import { getPostSpecification } from '@/lib/materials/posts';
 import { countRailsPerBay } from '@/lib/materials/rails';
-import { DEFAULT_TAKEOFF_INPUTS, type PicketLayout } from '@/lib/materials/schema';
+import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
+import { DEFAULT_TAKEOFF_INPUTS, type PicketLayout } from '@/lib/model/takeoffInputs';
+import { listFenceHeights } from '@/lib/plan/fenceSummary';
 
 import type { NumberField } from './numberField';
-import { updateTakeoffInputs } from './takeoffActions';
 
 function listFootingFields({ id, plan, takeoffInputs }: Job): NumberField[] {
   const heightFt = Math.max(...listFenceHeights(plan));

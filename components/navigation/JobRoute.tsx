@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import type { Job } from '@/lib/jobs/schema';
 import { useJob, useJobStore } from '@/lib/jobs/store';
+import type { Job } from '@/lib/model/job';
 import { listNewSegments } from '@/lib/plan/segments';
 
 import { NotFoundScreen } from './NotFoundScreen';

@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import type { Href } from 'expo-router';
 
 /** The files in app/jobs/[jobId]/. */
 export type JobScreenName =
@@ -21,10 +21,4 @@ export function getJobHref(
   params: Record<string, string> = {},
 ): Href {
   return { pathname: `/jobs/[jobId]/${screenName}`, params: { ...params, jobId } };
-}
-
-/** A screen opened by a link has no history, so it returns to the job list. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }

@@ -11,16 +11,16 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { getJobFilePath } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
-import { addAttachment, MAX_ATTACHMENT_COUNT, MAX_TOTAL_MEGABYTES } from '@/lib/packet/attachments';
-import { formatFileSize, MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT } from '@/lib/packet/pdfFile';
-import type { Attachment } from '@/lib/packet/schema';
+import { FailureNotice, useAction } from '@/components/ui/useAction';
+import { addAttachment, MAX_ATTACHMENT_COUNT, MAX_TOTAL_MEGABYTES } from '@/lib/jobs/attachments';
+import type { Attachment } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import { getJobFilePath } from '@/lib/model/jobFiles';
+import { formatFileSize, MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT } from '@/lib/pdf/loadPdf';
 import { useServices } from '@/lib/services/context';
 import { formatCount } from '@/lib/text/format';
 
 import { RemoveFileButton } from './RemoveFileButton';
-import { FailureNotice, useAction } from './useAction';
 
 const FAILURES = {
   attach: {

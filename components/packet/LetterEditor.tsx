@@ -7,9 +7,9 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
-import type { Job } from '@/lib/jobs/schema';
+import { updatePacket } from '@/lib/jobs/documentEdits';
+import type { Job } from '@/lib/model/job';
 import { editLetter, getLetterText, MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
-import { updatePacket } from '@/lib/packet/packetEdits';
 import { formatCount, formatNumber } from '@/lib/text/format';
 
 const LIMIT_TEXT = formatCount(MAX_LETTER_LENGTH, 'character');

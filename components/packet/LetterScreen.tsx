@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { navigateBack } from '@/components/navigation/routes';
-import { PlanView } from '@/components/plot/PlanView';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
 import { formatCount, formatNumber } from '@/lib/text/format';
 

@@ -4,21 +4,20 @@ import Eye from 'lucide-react-native/icons/eye';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { PRICES } from '@/components/materials/pricePreference';
 import { getJobHref } from '@/components/navigation/routes';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import type { Job } from '@/lib/jobs/schema';
-import { getMaterial } from '@/lib/materials/catalog';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { updatePacket } from '@/lib/jobs/documentEdits';
+import { PRICES } from '@/lib/jobs/prices';
 import { priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
-import { updatePacket } from '@/lib/packet/packetEdits';
-import { listParties } from '@/lib/packet/parties';
-import { isSectionEnabled } from '@/lib/packet/sectionList';
+import { getMaterial } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
+import { isSectionEnabled } from '@/lib/model/sections';
+import { listParties } from '@/lib/permit/parties';
 import { usePreference } from '@/lib/storage/preferences';
-
-import { SwitchRow } from './SwitchRow';
 
 export function PacketDetails({ job }: { job: Job }): ReactElement {
   const { hasPrices } = priceTakeoff(

@@ -3,9 +3,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 
-import { PRICES } from '@/components/materials/pricePreference';
 import { getJobHref } from '@/components/navigation/routes';
-import { PlanView } from '@/components/plot/PlanView';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -13,9 +12,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import { PRICES } from '@/lib/jobs/prices';
+import type { Job } from '@/lib/model/job';
+import { listAvailableSections, listIncludedSections } from '@/lib/model/sections';
 import { type ChecklistItem, listChecklistItems } from '@/lib/packet/checklist';
-import { listAvailableSections, listIncludedSections } from '@/lib/packet/sectionList';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 

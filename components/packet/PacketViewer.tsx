@@ -12,15 +12,15 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { BuiltPacket } from '@/lib/packet/buildPacket';
-import { formatFileSize } from '@/lib/packet/pdfFile';
+import { formatFileSize } from '@/lib/pdf/loadPdf';
 import { useServices } from '@/lib/services/context';
 import { formatCount } from '@/lib/text/format';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { Checklist } from './Checklist';
-import { FailureNotice, useAction } from './useAction';
 
 const FAILURES = {
   print: {

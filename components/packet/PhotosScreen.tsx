@@ -10,14 +10,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
-import { addPhoto, MAX_PHOTO_COUNT } from '@/lib/packet/packetEdits';
-import { PacketError } from '@/lib/packet/packetError';
+import { FailureNotice, useAction } from '@/components/ui/useAction';
+import { addPhoto, MAX_PHOTO_COUNT } from '@/lib/jobs/documentEdits';
+import type { Job } from '@/lib/model/job';
+import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import type { PermissionDenial, PhotoSource } from '@/lib/services/types';
 
 import { PhotoCard } from './PhotoCard';
-import { FailureNotice, useAction } from './useAction';
 
 const LIMIT_MESSAGE = `A job holds ${MAX_PHOTO_COUNT} photos. Remove one to add another.`;
 
@@ -62,7 +62,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
     for (const bytes of result.photos.slice(0, remainingCount))
       await addPhoto(job.id, bytes, files);
     // Some Android pickers ignore the selection limit.
-    if (result.photos.length > remainingCount) throw new PacketError(LIMIT_MESSAGE);
+    if (result.photos.length > remainingCount) throw new DocumentError(LIMIT_MESSAGE);
   };
 
   const footer = (

@@ -1,12 +1,12 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
-import { navigateBack } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 
 import { BuildProgress } from './BuildProgress';
 import { PacketViewer } from './PacketViewer';

@@ -5,14 +5,14 @@ import { type ReactElement, useState } from 'react';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import type { Job } from '@/lib/jobs/schema';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { saveRecipient } from '@/lib/jobs/documentEdits';
+import type { Job } from '@/lib/model/job';
 import { BLANK_RECIPIENT, listRecipients, type Recipient } from '@/lib/packet/letter/recipients';
-import { saveRecipient } from '@/lib/packet/packetEdits';
 import { formatCount, formatList } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 
 import { RecipientSheet } from './RecipientSheet';
-import { SwitchRow } from './SwitchRow';
 
 const MAX_LISTED_SEGMENT_COUNT = 3;
 

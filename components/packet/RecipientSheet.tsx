@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import { removeRecipient, saveRecipient } from '@/lib/jobs/documentEdits';
 import type { Recipient } from '@/lib/packet/letter/recipients';
-import { removeRecipient, saveRecipient } from '@/lib/packet/packetEdits';
 
 type Props = { jobId: string; recipient: Recipient; onClose: () => void };
 

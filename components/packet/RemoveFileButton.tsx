@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/Toast';
-import { removePacketFile } from '@/lib/packet/packetEdits';
+import { removePacketFile } from '@/lib/jobs/documentEdits';
 import { useServices } from '@/lib/services/context';
 
 type Props = { jobId: string; fileName: string; displayName: string; message: string };

@@ -12,15 +12,14 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 
 import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
-import type { Job } from '@/lib/jobs/schema';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { setSectionEnabled } from '@/lib/jobs/documentEdits';
+import type { SectionId } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import { isSectionEnabled, SECTION_TITLES } from '@/lib/model/sections';
 import { listRecipients } from '@/lib/packet/letter/recipients';
-import { setSectionEnabled } from '@/lib/packet/packetEdits';
-import { getSelectedCityForm } from '@/lib/packet/permit/formSelection';
-import type { SectionId } from '@/lib/packet/schema';
-import { isSectionEnabled, SECTION_TITLES } from '@/lib/packet/sectionList';
+import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { formatCount } from '@/lib/text/format';
-
-import { SwitchRow } from './SwitchRow';
 
 const ICONS: Record<SectionId, LucideIcon> = {
   cover: FileIcon,

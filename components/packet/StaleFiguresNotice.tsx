@@ -5,13 +5,13 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
-import type { Job } from '@/lib/jobs/schema';
+import { updatePacket } from '@/lib/jobs/documentEdits';
+import type { Job } from '@/lib/model/job';
 import {
   dismissStaleFigures,
   listStaleFigures,
   replaceStaleFigures,
 } from '@/lib/packet/letter/letterText';
-import { updatePacket } from '@/lib/packet/packetEdits';
 
 export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
   const figures = listStaleFigures(job);

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { PRICES } from '@/components/materials/pricePreference';
-import type { Job } from '@/lib/jobs/schema';
+import { PRICES } from '@/lib/jobs/prices';
+import type { Job } from '@/lib/model/job';
 import { buildPacket, type BuildStep, type BuiltPacket } from '@/lib/packet/buildPacket';
-import { PacketError } from '@/lib/packet/packetError';
+import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import { getPreference } from '@/lib/storage/preferences';
 
@@ -46,7 +46,7 @@ export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () =>
       (packet) => publishState({ status: 'built', packet }),
       (error: unknown) =>
         publishState(
-          error instanceof PacketError
+          error instanceof DocumentError
             ? { status: 'failed', message: error.message, canRetry: false }
             : { status: 'failed', message: FAILURE_MESSAGES[currentStep], canRetry: true },
         ),

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { DrawingView } from '@/components/ui/DrawingView';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import { useColors } from '@/lib/theme/hooks';
 import { RADIUS } from '@/lib/theme/tokens';
 

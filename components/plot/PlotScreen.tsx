@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/components/ui/useBackHandler';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { useIsWide } from '@/lib/theme/hooks';
 
 import { BottomPanel, SidePanel } from './chrome/panels';

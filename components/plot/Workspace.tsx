@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useViewSize } from '@/components/ui/useViewSize';
 import { useColors, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
@@ -17,7 +18,6 @@ import { PlotHeader } from './chrome/PlotHeader';
 import { ToolBar } from './chrome/ToolBar';
 import { ViewControls } from './chrome/ViewControls';
 import type { EditorProps } from './editor/store';
-import { useViewSize } from './useViewSize';
 
 /** Heights at the default text size. They position the first frame, which precedes measurement. */
 const ESTIMATED_HEIGHTS = { topControls: 113, bottomControls: 126, bottomPanel: 112 };

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { getRuleLink } from '@/lib/rules/checks/createCheck';
 import { listInapplicableRules } from '@/lib/rules/evaluateRules';
 import { formatCount } from '@/lib/text/format';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { Job } from '@/lib/jobs/schema';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatLimitValue, getLimitKind } from '@/lib/rules/userLimits';
 import { usePreference } from '@/lib/storage/preferences';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
 import {
   describePermitRequirement,
   getOfficePhoneUrl,

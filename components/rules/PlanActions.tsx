@@ -9,7 +9,7 @@ import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import type { RuleCheck } from '@/lib/rules/types';
 

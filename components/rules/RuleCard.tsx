@@ -5,8 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
-import type { City } from '@/lib/rules/citySchema';
+import { VerdictChip } from '@/components/ui/VerdictChip';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 import type { RuleCheck } from '@/lib/rules/types';
 import { USER_LIMIT_LABEL } from '@/lib/rules/wording';
 import { joinUnits } from '@/lib/text/joinUnits';
@@ -15,7 +16,6 @@ import { LimitEntry } from './LimitEntry';
 import { PlanActions } from './PlanActions';
 import { setLetterConfirmation } from './ruleActions';
 import { OfficeLink, SourceLink } from './RuleLinks';
-import { VerdictChip } from './VerdictChip';
 
 const LETTER_LABEL = 'The neighbor letter is in my packet';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TextLink } from '@/components/ui/TextLink';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
 import { getOfficePhoneUrl } from '@/lib/rules/summary';
 import type { RuleLink } from '@/lib/rules/types';
 

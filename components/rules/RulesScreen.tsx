@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getJobHref } from '@/components/navigation/routes';
-import { PlanView } from '@/components/plot/PlanView';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -16,8 +16,8 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
-import type { Job } from '@/lib/jobs/schema';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { getCityCodeLink, summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
 

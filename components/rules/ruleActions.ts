@@ -1,9 +1,9 @@
 import { showToast } from '@/components/ui/Toast';
+import { setSectionEnabled } from '@/lib/jobs/documentEdits';
 import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob, updateJob } from '@/lib/jobs/store';
-import { setSectionEnabled } from '@/lib/packet/packetEdits';
+import { type RuleInputs, ruleInputsSchema } from '@/lib/model/ruleInputs';
 import type { Fix } from '@/lib/rules/fixes/computeFix';
-import { type RuleInputs, ruleInputsSchema } from '@/lib/rules/schema';
 import { setLimitValue } from '@/lib/rules/userLimits';
 import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
 

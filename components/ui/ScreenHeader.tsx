@@ -2,10 +2,10 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { navigateBack } from '@/components/navigation/routes';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { Row } from './Stack';
 import { Text } from './Text';
 

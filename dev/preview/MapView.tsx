@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { G } from 'react-native-svg';
 
-import { CanvasSvg } from '@/components/plot/canvas/primitives';
-import { useViewSize } from '@/components/plot/useViewSize';
+import { CanvasSvg } from '@/components/plan/primitives';
 import { ShapeList } from '@/components/ui/DrawingView';
+import { useViewSize } from '@/components/ui/useViewSize';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
 import { getMapScale } from '@/lib/drawing/viewportCamera';
 import { projectToPlane } from '@/lib/geometry/projection';

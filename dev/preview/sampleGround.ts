@@ -6,7 +6,7 @@ import { createToCanvas } from '@/lib/drawing/viewport';
 import { getDistance, type Point, translatePoint } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { getDistanceToSegment, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import type { Site, Structure } from '@/lib/site/schema';
+import type { Site, Structure } from '@/lib/model/site';
 import { getStructureBox } from '@/lib/site/structures';
 import { roundNumber } from '@/lib/utils/numbers';
 

@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
 import { useServices } from '@/lib/services/context';
 import { getPreference, setPreference } from '@/lib/storage/preferences';
 

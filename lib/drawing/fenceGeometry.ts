@@ -1,8 +1,8 @@
 import { type Bounds, getBounds } from '@/lib/geometry/bounds';
 import { getDistance, type Point, translatePoint } from '@/lib/geometry/point';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
 import { computeLayout, type GateOpening, type SegmentLayout, type Span } from '@/lib/plan/layout';
-import type { Plan } from '@/lib/plan/schema';
 import { listPosts, type PlanSegment } from '@/lib/plan/segments';
 import { memoizeByReference } from '@/lib/utils/memoize';
 

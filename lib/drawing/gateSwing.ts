@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
-import type { Site, Structure } from '@/lib/site/schema';
+import type { Site, Structure } from '@/lib/model/site';
 import { isBuilding } from '@/lib/site/structures';
 
 /** The building that a gate's swing `arcs` enter. The ends of an arc may touch a wall. */

@@ -1,13 +1,15 @@
 import { type Bounds, doBoundsOverlap } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
 
-/** `lastQueryId` keeps an obstacle that spans several cells from counting twice in one query. */
-type Obstacle = { box: Bounds; line: Segment | null; cost: number; lastQueryId: number };
+type Obstacle = { box: Bounds; line: Segment<'canvas'> | null };
 
 const CELLS_PER_SIDE = 24;
 
 /** The separating axis test along the line's normal. The caller has tested the other two axes. */
-function doesLineCrossBox({ start, end }: Segment, { minX, minY, maxX, maxY }: Bounds): boolean {
+function doesLineCrossBox(
+  { start, end }: Segment<'canvas'>,
+  { minX, minY, maxX, maxY }: Bounds,
+): boolean {
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   const separation = dx * (minY + maxY - 2 * start.y) - dy * (minX + maxX - 2 * start.x);
@@ -19,18 +21,17 @@ export class ObstacleGrid {
   private readonly bounds: Bounds;
   private readonly cellSize: number;
   private readonly cells = new Array<Obstacle[] | undefined>((CELLS_PER_SIDE + 1) ** 2);
-  private queryId = 0;
 
   constructor(bounds: Bounds) {
     this.bounds = bounds;
     this.cellSize = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) / CELLS_PER_SIDE;
   }
 
-  addBox(box: Bounds, cost: number): void {
-    this.addObstacle({ box, line: null, cost, lastQueryId: 0 });
+  addBox(box: Bounds): void {
+    this.addObstacle({ box, line: null });
   }
 
-  addLine(line: Segment, cost: number): void {
+  addLine(line: Segment<'canvas'>): void {
     const { start, end } = line;
     const box = {
       minX: Math.min(start.x, end.x),
@@ -38,24 +39,17 @@ export class ObstacleGrid {
       maxX: Math.max(start.x, end.x),
       maxY: Math.max(start.y, end.y),
     };
-    this.addObstacle({ box, line, cost, lastQueryId: 0 });
+    this.addObstacle({ box, line });
   }
 
-  /** The total cost of the obstacles under `box`. Counting stops once it reaches `maxCost`. */
-  getCost(box: Bounds, maxCost: number): number {
-    const queryId = ++this.queryId;
-    let totalCost = 0;
+  isObstructed(box: Bounds): boolean {
     for (const cell of this.listCells(box)) {
-      for (const obstacle of cell) {
-        if (obstacle.lastQueryId === queryId) continue;
-        obstacle.lastQueryId = queryId;
-        if (!doBoundsOverlap(obstacle.box, box)) continue;
-        if (obstacle.line && !doesLineCrossBox(obstacle.line, box)) continue;
-        totalCost += obstacle.cost;
-        if (totalCost >= maxCost) return totalCost;
+      for (const { box: obstacleBox, line } of cell) {
+        if (doBoundsOverlap(obstacleBox, box) && (!line || doesLineCrossBox(line, box)))
+          return true;
       }
     }
-    return totalCost;
+    return false;
   }
 
   private addObstacle(obstacle: Obstacle): void {

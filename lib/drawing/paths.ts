@@ -1,16 +1,18 @@
-import type { Point } from '@/lib/geometry/point';
+import type { CanvasPoint, Point, Space } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
 
-/** A position in a drawing's own units. y increases downward. */
-export type CanvasPoint = { x: number; y: number };
-export type ToCanvas = (point: Point) => CanvasPoint;
+export type ToCanvas<S extends Space = 'plane'> = (point: Point<S>) => CanvasPoint;
 
 export function formatPoint({ x, y }: CanvasPoint): string {
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
 /** SVG path data for a polyline or a ring. */
-export function formatPath(points: readonly Point[], toCanvas: ToCanvas, isClosed = false): string {
+export function formatPath<S extends Space = 'plane'>(
+  points: readonly Point<S>[],
+  toCanvas: ToCanvas<S>,
+  isClosed = false,
+): string {
   if (points.length === 0) return '';
   return `M${points.map((point) => formatPoint(toCanvas(point))).join('L')}${isClosed ? 'Z' : ''}`;
 }
@@ -21,7 +23,10 @@ export function formatCircle({ x, y }: CanvasPoint, radius: number): string {
 }
 
 /** SVG path data with one subpath for each segment. */
-export function formatSegmentsPath(segments: readonly Segment[], toCanvas: ToCanvas): string {
+export function formatSegmentsPath<S extends Space = 'plane'>(
+  segments: readonly Segment<S>[],
+  toCanvas: ToCanvas<S>,
+): string {
   return segments
     .map(({ start, end }) => `M${formatPoint(toCanvas(start))}L${formatPoint(toCanvas(end))}`)
     .join('');

@@ -12,3 +12,6 @@ export const PRINT_COLORS = {
   fence: '#C2410C',
   fail: '#B42318',
 };
+
+/** Dark blue, which sets values apart from the form and still copies as black. */
+export const INK_COLOR = '#14286E';

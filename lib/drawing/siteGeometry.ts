@@ -1,11 +1,10 @@
 import { getPathLength, getPathMidpoint } from '@/lib/geometry/path';
 import { type Point, translatePoint } from '@/lib/geometry/point';
 import { getInteriorPoint } from '@/lib/geometry/polygon';
+import type { Easement, Lot, LotLine, Site, Structure } from '@/lib/model/site';
 import { getLotLinePath, getLotLineStrip } from '@/lib/site/lotLines';
-import type { Easement, Lot, LotLine, Site, Structure } from '@/lib/site/schema';
 import { STRUCTURE_NAMES } from '@/lib/site/structures';
-import { memoizeByReference } from '@/lib/utils/memoize';
-import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 export type LotLineGeometry = {
   index: number;

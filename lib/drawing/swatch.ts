@@ -1,10 +1,10 @@
 import { getPostSpecification } from '@/lib/materials/posts';
-import { DEFAULT_TAKEOFF_INPUTS, type MaterialId } from '@/lib/materials/schema';
+import { DEFAULT_TAKEOFF_INPUTS, type MaterialId } from '@/lib/model/takeoffInputs';
 
 import { drawInfill } from './elevation/infill';
 import { getMaterialColors } from './elevation/palette';
 import { drawPost } from './elevation/post';
-import { type FenceStyle, scaleInches } from './elevation/primitives';
+import { type ElevationStyle, scaleInches } from './elevation/primitives';
 import type { Drawing, Shape } from './shapes';
 
 const SIZE = 64;
@@ -25,17 +25,17 @@ const BACKDROP: Shape[] = [
 export function drawSwatch(materialId: MaterialId): Drawing {
   const inputs = DEFAULT_TAKEOFF_INPUTS;
   const colors = getMaterialColors(materialId, 'light');
-  const style: FenceStyle = { materialId, inputs, heightFt: HEIGHT_FT, scale: SCALE, colors };
+  const style: ElevationStyle = { materialId, inputs, heightFt: HEIGHT_FT, scale: SCALE, colors };
   const { widthIn } = getPostSpecification({ materialId }, inputs, HEIGHT_FT, 'end');
   const halfWidth = scaleInches(style, widthIn) / 2;
-  const top = materialId === 'wood_picket' || materialId === 'split_rail' ? 19 : 14;
+  const minY = materialId === 'wood_picket' || materialId === 'split_rail' ? 19 : 14;
   const posts = POST_CENTERS_X.map((x) => ({
-    left: x - halfWidth,
-    right: x + halfWidth,
-    top,
-    bottom: GRADE_Y + 1,
+    minX: x - halfWidth,
+    maxX: x + halfWidth,
+    minY,
+    maxY: GRADE_Y + 1,
   }));
-  const bay = { left: posts[0].right, right: posts[1].left, top, bottom: GRADE_Y - 1 };
+  const bay = { minX: posts[0].maxX, maxX: posts[1].minX, minY, maxY: GRADE_Y - 1 };
   return {
     width: SIZE,
     height: SIZE,

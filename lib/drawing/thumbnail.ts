@@ -1,10 +1,11 @@
-import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import type { Bounds } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
 
 import { buildFenceGeometry, getPlanBounds, type SegmentGeometry } from './fenceGeometry';
+import { createCenteredToCanvas, getFitScale } from './fit';
 import { formatPath, formatSegmentsPath, type ToCanvas } from './paths';
 import type { Drawing, Paint, PathShape } from './shapes';
 
@@ -36,15 +37,10 @@ function fitToCanvas(
   { width, height }: ThumbnailOptions,
 ): ToCanvas {
   const padding = Math.min(width, height) * paddingFraction;
-  const scale = Math.min(
-    (width - 2 * padding) / Math.max(bounds.maxX - bounds.minX, MIN_EXTENT_FT),
-    (height - 2 * padding) / Math.max(bounds.maxY - bounds.minY, MIN_EXTENT_FT),
-  );
-  const center = getBoundsCenter(bounds);
-  return ({ x, y }) => ({
-    x: width / 2 + (x - center.x) * scale,
-    y: height / 2 - (y - center.y) * scale,
-  });
+  const size = { width: width - 2 * padding, height: height - 2 * padding };
+  const maxScale = Math.min(size.width, size.height) / MIN_EXTENT_FT;
+  const scale = Math.min(getFitScale(bounds, size), maxScale);
+  return createCenteredToCanvas(bounds, scale, { x: width / 2, y: height / 2 });
 }
 
 function drawGrid({ width, height, palette }: ThumbnailOptions): PathShape[] {

@@ -1,16 +1,16 @@
-import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
-import type { Point } from '@/lib/geometry/point';
+import { type Bounds, getBoundsCenter, type Size } from '@/lib/geometry/bounds';
+import type { Point, ViewPoint } from '@/lib/geometry/point';
 import { clampNumber } from '@/lib/utils/numbers';
 
+import { getFitScale } from './fit';
 import type { ToCanvas } from './paths';
 
 /** The plan position at the center of a view, in feet, and the view's scale in points per foot. */
 export type Viewport = { centerX: number; centerY: number; scale: number };
-export type Size = { width: number; height: number };
 export type Insets = { top: number; right: number; bottom: number; left: number };
-/** A position in a view, in points from its top left corner. */
-export type ViewPoint = { x: number; y: number };
 type ViewTransform = [{ translateX: number }, { translateY: number }, { scale: number }];
+
+export type ScaleRange = { minScale: number; maxScale: number };
 
 const MIN_SCALE = 0.02;
 const MAX_SCALE = 48;
@@ -56,10 +56,14 @@ export function zoomViewport(
   size: Size,
   focus: ViewPoint,
   factor: number,
+  range?: ScaleRange,
 ): Viewport {
   'worklet';
   // clampNumber is not a worklet.
-  const scale = Math.min(Math.max(viewport.scale * factor, MIN_SCALE), MAX_SCALE);
+  const scale = Math.min(
+    Math.max(viewport.scale * factor, range?.minScale ?? MIN_SCALE),
+    range?.maxScale ?? MAX_SCALE,
+  );
   const anchor = convertViewToPlan(viewport, size, focus);
   const centered = { centerX: anchor.x, centerY: anchor.y, scale };
   return panViewport(centered, focus.x - size.width / 2, focus.y - size.height / 2);
@@ -82,11 +86,7 @@ export function centerViewport(center: Point, scale: number, insets: Insets): Vi
 export function fitViewport(bounds: Bounds, size: Size, insets: Insets): Viewport {
   const width = Math.max(size.width - insets.left - insets.right, size.width / 4);
   const height = Math.max(size.height - insets.top - insets.bottom, size.height / 4);
-  const scale = Math.min(
-    width / (bounds.maxX - bounds.minX),
-    height / (bounds.maxY - bounds.minY),
-    MAX_FIT_SCALE,
-  );
+  const scale = Math.min(getFitScale(bounds, { width, height }), MAX_FIT_SCALE);
   return centerViewport(getBoundsCenter(bounds), scale, insets);
 }
 

@@ -1,9 +1,10 @@
-import type { Point } from './point';
+import type { Point, Space } from './point';
 
+export type Size = { width: number; height: number };
 export type Bounds = { minX: number; minY: number; maxX: number; maxY: number };
 
 /** The axis-aligned bounding box of `points`, which must not be empty. */
-export function getBounds(points: readonly Point[]): Bounds {
+export function getBounds<S extends Space = 'plane'>(points: readonly Point<S>[]): Bounds {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
   for (const { x, y } of points) {
     if (x < bounds.minX) bounds.minX = x;
@@ -14,11 +15,20 @@ export function getBounds(points: readonly Point[]): Bounds {
   return bounds;
 }
 
-export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
+export function getBoundsCenter<S extends Space = 'plane'>({
+  minX,
+  minY,
+  maxX,
+  maxY,
+}: Bounds): Point<S> {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }
 
-export function createBox({ x, y }: Point, width: number, height: number): Bounds {
+export function createBox<S extends Space = 'plane'>(
+  { x, y }: Point<S>,
+  width: number,
+  height: number,
+): Bounds {
   return { minX: x - width / 2, minY: y - height / 2, maxX: x + width / 2, maxY: y + height / 2 };
 }
 
@@ -32,7 +42,12 @@ export function doBoundsOverlap(a: Bounds, b: Bounds): boolean {
 }
 
 /** A counterclockwise ring that starts at (`minX`, `minY`). */
-export function listBoundsCorners({ minX, minY, maxX, maxY }: Bounds): Point[] {
+export function listBoundsCorners<S extends Space = 'plane'>({
+  minX,
+  minY,
+  maxX,
+  maxY,
+}: Bounds): Point<S>[] {
   return [
     { x: minX, y: minY },
     { x: maxX, y: minY },

@@ -1,10 +1,13 @@
 import { expandBounds, getBounds } from './bounds';
-import { isSamePoint, type Point, TOLERANCE_FT } from './point';
+import { isSamePoint, type Point, type Space, TOLERANCE_FT } from './point';
 import { isPointInRing, listPathEdges } from './polygon';
 import { getPointAtFraction, intersectSegments, type Segment } from './segment';
 
 /** The points at which `segment` crosses or touches `ring`, in order from its start. */
-function listRingCrossings(segment: Segment, ring: readonly Point[]): Point[] {
+function listRingCrossings<S extends Space = 'plane'>(
+  segment: Segment<S>,
+  ring: readonly Point<S>[],
+): Point<S>[] {
   const { minX, minY, maxX, maxY } = expandBounds(
     getBounds([segment.start, segment.end]),
     TOLERANCE_FT,
@@ -25,13 +28,13 @@ function listRingCrossings(segment: Segment, ring: readonly Point[]): Point[] {
 }
 
 /** Cuts `segment` where it crosses `ring`. A part along the boundary may be in either list. */
-export function splitSegmentByRing(
-  segment: Segment,
-  ring: readonly Point[],
-): { inside: Segment[]; outside: Segment[] } {
+export function splitSegmentByRing<S extends Space = 'plane'>(
+  segment: Segment<S>,
+  ring: readonly Point<S>[],
+): { inside: Segment<S>[]; outside: Segment<S>[] } {
   const crossings = listRingCrossings(segment, ring);
-  const inside: Segment[] = [];
-  const outside: Segment[] = [];
+  const inside: Segment<S>[] = [];
+  const outside: Segment<S>[] = [];
   for (const part of listPathEdges([segment.start, ...crossings, segment.end])) {
     if (isSamePoint(part.start, part.end)) continue;
     (isPointInRing(ring, getPointAtFraction(part, 0.5)) ? inside : outside).push(part);

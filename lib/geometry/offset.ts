@@ -4,6 +4,7 @@ import {
   getDotProduct,
   isSamePoint,
   type Point,
+  type Space,
   translatePoint,
 } from './point';
 import { listPathEdges } from './polygon';
@@ -17,12 +18,12 @@ import {
 } from './segment';
 
 /** An edge and the distance by which it moves to its left. */
-export type OffsetEdge = Segment & { offsetFt: number };
+export type OffsetEdge<S extends Space = 'plane'> = Segment<S> & { offsetFt: number };
 
 /** The longest miter of a reflex corner, as a multiple of the offset. */
 const MITER_LIMIT = 3;
 
-function shiftEdge(edge: OffsetEdge): Segment {
+function shiftEdge<S extends Space = 'plane'>(edge: OffsetEdge<S>): Segment<S> {
   const normal = getLeftNormal(edge);
   return {
     start: translatePoint(edge.start, normal, edge.offsetFt),
@@ -30,7 +31,11 @@ function shiftEdge(edge: OffsetEdge): Segment {
   };
 }
 
-function getMaxMiterLength(incoming: Segment, outgoing: Segment, offsetFt: number): number {
+function getMaxMiterLength<S extends Space = 'plane'>(
+  incoming: Segment<S>,
+  outgoing: Segment<S>,
+  offsetFt: number,
+): number {
   const [a, b] = [getDirection(incoming), getDirection(outgoing)];
   if (getDotProduct(a, b) < 0) return getCrossProduct(a, b) > 0 ? Infinity : MITER_LIMIT * offsetFt;
   const shorterEdgeFt = Math.min(getSegmentLength(incoming), getSegmentLength(outgoing));
@@ -38,7 +43,10 @@ function getMaxMiterLength(incoming: Segment, outgoing: Segment, offsetFt: numbe
 }
 
 /** The corner between two consecutive edges after offsetting: a miter, or else a two-point step. */
-export function joinOffsetEdges(incoming: OffsetEdge, outgoing: OffsetEdge): Point[] {
+export function joinOffsetEdges<S extends Space = 'plane'>(
+  incoming: OffsetEdge<S>,
+  outgoing: OffsetEdge<S>,
+): Point<S>[] {
   const [a, b] = [shiftEdge(incoming), shiftEdge(outgoing)];
   if (isSamePoint(a.end, b.start)) return [a.end];
   const offsetFt = Math.max(Math.abs(incoming.offsetFt), Math.abs(outgoing.offsetFt));
@@ -57,7 +65,10 @@ export function joinOffsetEdges(incoming: OffsetEdge, outgoing: OffsetEdge): Poi
 }
 
 /** Moves `path` to its left, with mitered corners. Loops at tight curves are not removed. */
-export function offsetPath(path: readonly Point[], offsetFt: number): Point[] {
+export function offsetPath<S extends Space = 'plane'>(
+  path: readonly Point<S>[],
+  offsetFt: number,
+): Point<S>[] {
   const edges = listPathEdges(path).map((edge) => ({ ...edge, offsetFt }));
   return [
     shiftEdge(edges[0]).start,

@@ -1,4 +1,4 @@
-import { getDistance, type Point } from './point';
+import { getDistance, type Point, type Space } from './point';
 import { listPathEdges } from './polygon';
 import {
   getClosestPoint,
@@ -9,7 +9,7 @@ import {
   type Segment,
 } from './segment';
 
-export function getPathLength(path: readonly Point[]): number {
+export function getPathLength<S extends Space = 'plane'>(path: readonly Point<S>[]): number {
   let length = 0;
   for (let index = 1; index < path.length; index++) {
     length += getDistance(path[index - 1], path[index]);
@@ -18,7 +18,9 @@ export function getPathLength(path: readonly Point[]): number {
 }
 
 /** The point halfway along `path`, which must have at least two points. */
-export function getPathMidpoint(path: readonly Point[]): { point: Point; leftNormal: Point } {
+export function getPathMidpoint<S extends Space = 'plane'>(
+  path: readonly Point<S>[],
+): { point: Point<S>; leftNormal: Point<S> } {
   const edges = listPathEdges(path);
   let remainingFt = getPathLength(path) / 2;
   let index = 0;
@@ -60,7 +62,10 @@ export function getClosestPathPoint<Edge extends Segment>(
 }
 
 /** Ramer-Douglas-Peucker. The result is a subsequence of `path` that includes both ends. */
-export function simplifyPath(path: readonly Point[], toleranceFt: number): Point[] {
+export function simplifyPath<S extends Space = 'plane'>(
+  path: readonly Point<S>[],
+  toleranceFt: number,
+): Point<S>[] {
   if (path.length <= 2) return [...path];
   const chord = { start: path[0], end: path[path.length - 1] };
   const deviations = path.map((point) => getDistanceToSegment(chord, point));

@@ -1,19 +1,19 @@
 import { getBounds, getBoundsCenter } from './bounds';
-import { getCrossProduct, type Point } from './point';
+import { getCrossProduct, type Point, type Space } from './point';
 import { getPointAtFraction, type Segment } from './segment';
 
 /** The edges of an open polyline. */
-export function listPathEdges(path: readonly Point[]): Segment[] {
+export function listPathEdges<S extends Space = 'plane'>(path: readonly Point<S>[]): Segment<S>[] {
   return path.slice(1).map((end, index) => ({ start: path[index], end }));
 }
 
 /** The edges of a ring, whose first point is not repeated at its end. */
-export function listRingEdges(ring: readonly Point[]): Segment[] {
+export function listRingEdges<S extends Space = 'plane'>(ring: readonly Point<S>[]): Segment<S>[] {
   return ring.map((start, index) => ({ start, end: ring[(index + 1) % ring.length] }));
 }
 
 /** Positive for a counterclockwise ring. */
-export function getSignedArea(ring: readonly Point[]): number {
+export function getSignedArea<S extends Space = 'plane'>(ring: readonly Point<S>[]): number {
   let doubleArea = 0;
   for (let index = 0; index < ring.length; index++) {
     doubleArea += getCrossProduct(ring[index], ring[(index + 1) % ring.length]);
@@ -22,7 +22,10 @@ export function getSignedArea(ring: readonly Point[]): number {
 }
 
 /** Even-odd test. The result for a point on the boundary is unspecified. */
-export function isPointInRing(ring: readonly Point[], { x, y }: Point): boolean {
+export function isPointInRing<S extends Space = 'plane'>(
+  ring: readonly Point<S>[],
+  { x, y }: Point<S>,
+): boolean {
   let isInside = false;
   let start = ring[ring.length - 1];
   for (let index = 0; index < ring.length; index++) {
@@ -37,7 +40,7 @@ export function isPointInRing(ring: readonly Point[], { x, y }: Point): boolean 
 }
 
 /** The middle of the widest interior interval at half the ring's height. It suits a label. */
-export function getInteriorPoint(ring: readonly Point[]): Point {
+export function getInteriorPoint<S extends Space = 'plane'>(ring: readonly Point<S>[]): Point<S> {
   const center = getBoundsCenter(getBounds(ring));
   const { y } = center;
   const crossings = listRingEdges(ring)

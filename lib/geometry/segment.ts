@@ -1,34 +1,43 @@
-import { getDistance, type Point, translatePoint } from './point';
+import { getDistance, type Point, type Space, translatePoint } from './point';
 
-export type Segment = { start: Point; end: Point };
+export type Segment<S extends Space = 'plane'> = { start: Point<S>; end: Point<S> };
 
-export function getSegmentLength({ start, end }: Segment): number {
+export function getSegmentLength<S extends Space = 'plane'>({ start, end }: Segment<S>): number {
   return getDistance(start, end);
 }
 
 /** The unit vector from start to end; (1, 0) for a zero-length segment. */
-export function getDirection({ start, end }: Segment): Point {
+export function getDirection<S extends Space = 'plane'>({ start, end }: Segment<S>): Point<S> {
   const length = getDistance(start, end);
   if (length === 0) return { x: 1, y: 0 };
   return { x: (end.x - start.x) / length, y: (end.y - start.y) / length };
 }
 
 /** The unit normal on the left of the segment. It points into a counterclockwise ring. */
-export function getLeftNormal(segment: Segment): Point {
+export function getLeftNormal<S extends Space = 'plane'>(segment: Segment<S>): Point<S> {
   const direction = getDirection(segment);
   return { x: -direction.y, y: direction.x };
 }
 
-export function getPointAtFraction({ start, end }: Segment, fraction: number): Point {
+export function getPointAtFraction<S extends Space = 'plane'>(
+  { start, end }: Segment<S>,
+  fraction: number,
+): Point<S> {
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
-export function getPointAtOffset(segment: Segment, offsetFt: number): Point {
+export function getPointAtOffset<S extends Space = 'plane'>(
+  segment: Segment<S>,
+  offsetFt: number,
+): Point<S> {
   return translatePoint(segment.start, getDirection(segment), offsetFt);
 }
 
 /** The fraction, from 0 to 1, at which `segment` is closest to `point`. */
-export function getClosestFraction({ start, end }: Segment, point: Point): number {
+export function getClosestFraction<S extends Space = 'plane'>(
+  { start, end }: Segment<S>,
+  point: Point<S>,
+): number {
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   const squaredLength = dx * dx + dy * dy;
@@ -37,12 +46,18 @@ export function getClosestFraction({ start, end }: Segment, point: Point): numbe
   return projection >= squaredLength ? 1 : projection / squaredLength;
 }
 
-export function getClosestPoint(segment: Segment, point: Point): Point {
+export function getClosestPoint<S extends Space = 'plane'>(
+  segment: Segment<S>,
+  point: Point<S>,
+): Point<S> {
   return getPointAtFraction(segment, getClosestFraction(segment, point));
 }
 
 // This and the intersection functions run thousands of times in a drag frame, so they use scalars.
-export function getDistanceToSegment(segment: Segment, point: Point): number {
+export function getDistanceToSegment<S extends Space = 'plane'>(
+  segment: Segment<S>,
+  point: Point<S>,
+): number {
   const { start, end } = segment;
   const fraction = getClosestFraction(segment, point);
   const dx = start.x + (end.x - start.x) * fraction - point.x;
@@ -54,9 +69,9 @@ const PARALLEL_TOLERANCE = 1e-9;
 const FRACTION_TOLERANCE = 1e-9;
 
 /** Where the infinite lines through `a` and `b` meet, as a fraction of each; null if parallel. */
-export function intersectLines(
-  a: Segment,
-  b: Segment,
+export function intersectLines<S extends Space = 'plane'>(
+  a: Segment<S>,
+  b: Segment<S>,
 ): { fractionA: number; fractionB: number } | null {
   const ax = a.end.x - a.start.x;
   const ay = a.end.y - a.start.y;
@@ -73,7 +88,10 @@ export function intersectLines(
 }
 
 /** Where `a` and `b` cross or touch, as a fraction of each; null if they are apart or parallel. */
-export function intersectSegments(a: Segment, b: Segment): ReturnType<typeof intersectLines> {
+export function intersectSegments<S extends Space = 'plane'>(
+  a: Segment<S>,
+  b: Segment<S>,
+): ReturnType<typeof intersectLines> {
   const crossing = intersectLines(a, b);
   if (!crossing) return null;
   const { fractionA, fractionB } = crossing;

@@ -1,9 +1,9 @@
 import type { Parcel } from '@/lib/api/types';
-import type { City } from '@/lib/rules/citySchema';
-import { EMPTY_SITE } from '@/lib/site/schema';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
+import { EMPTY_SITE } from '@/lib/model/site';
 
 import { movePlanToParcel } from './movePlan';
-import type { Job } from './schema';
 
 /** What the user accepted at the end of a lookup. A null city or parcel was not obtained. */
 export type LookupOutcome = {

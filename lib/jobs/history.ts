@@ -1,4 +1,4 @@
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 
 import { getJob, type PlanHistory, updateJob, useJobStore } from './store';
 

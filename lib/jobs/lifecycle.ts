@@ -1,19 +1,17 @@
+import type { Job } from '@/lib/model/job';
+import { createJob, getJobDirectory, getJobTitle, JOBS_DIRECTORY } from '@/lib/model/jobFiles';
 import type { FileService } from '@/lib/services/types';
 
-import { createJob, getJobDirectory, getJobTitle, JOBS_DIRECTORY } from './job';
-import type { Job } from './schema';
 import { listJobIds, readJob, RECENT_JOB_COUNT, removeJob } from './storage';
-import { getJob, mutateJobs, saveJob, useJobStore } from './store';
+import { getJob, saveJob, useJobStore } from './store';
 
 const LOAD_BATCH_SIZE = 50;
 
 async function loadBatch(jobIds: string[]): Promise<void> {
   const records = await Promise.all(jobIds.map(readJob));
   const jobs = records.filter((record) => 'plan' in record);
-  mutateJobs((jobsById) => {
-    for (const job of jobs) if (!jobsById.has(job.id)) jobsById.set(job.id, job);
-  });
   useJobStore.setState((state) => ({
+    jobsById: new Map([...jobs.map((job) => [job.id, job] as const), ...state.jobsById]),
     unreadableJobs: [...state.unreadableJobs, ...records.filter((record) => 'reason' in record)],
   }));
 }
@@ -31,8 +29,8 @@ export async function loadJobs(): Promise<void> {
 
 /** Removes the record before the files, so an interruption never leaves a job without its files. */
 export async function deleteJob(jobId: string, files: FileService): Promise<void> {
-  mutateJobs((jobsById) => jobsById.delete(jobId));
   useJobStore.setState((state) => ({
+    jobsById: new Map([...state.jobsById].filter(([id]) => id !== jobId)),
     unreadableJobs: state.unreadableJobs.filter(({ id }) => id !== jobId),
   }));
   if (await removeJob(jobId)) await files.deleteDirectory(getJobDirectory(jobId));

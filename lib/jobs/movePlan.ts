@@ -7,14 +7,13 @@ import {
   subtractPoints,
   TOLERANCE_FT,
 } from '@/lib/geometry/point';
-import { isPointInRing } from '@/lib/geometry/polygon';
 import { type Origin, projectToLatLon, projectToPlane } from '@/lib/geometry/projection';
-import type { Plan } from '@/lib/plan/schema';
-import { getLotLinePath } from '@/lib/site/lotLines';
-import type { Easement, Lot, Site, Structure } from '@/lib/site/schema';
+import type { Job } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
+import type { Easement, Lot, Site, Structure } from '@/lib/model/site';
+import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
 
 import { getParcelOrigin, projectBuildings, projectLot } from './parcelSite';
-import type { Job } from './schema';
 
 type Transform = (point: Point) => Point;
 
@@ -38,7 +37,7 @@ function chooseTransform(
   if (previousOrigin && posts.length > 0) {
     const reprojectPoint: Transform = (point) =>
       projectToPlane(origin, projectToLatLon(previousOrigin, point));
-    if (isPointInRing(lot.ring, reprojectPoint(getCenter(posts)))) return reprojectPoint;
+    if (isPointInLot(lot, reprojectPoint(getCenter(posts)))) return reprojectPoint;
   }
   const anchorPoints = plan.site.lot?.ring ?? [
     ...posts,

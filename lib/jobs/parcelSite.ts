@@ -3,7 +3,7 @@ import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import { type Origin, projectToPlane, RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getDirection } from '@/lib/geometry/segment';
-import type { Lot, Structure } from '@/lib/site/schema';
+import type { Lot, Structure } from '@/lib/model/site';
 import { createId } from '@/lib/utils/createId';
 import { roundNumber } from '@/lib/utils/numbers';
 

@@ -1,11 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+import { type Job, jobSchema, SCHEMA_VERSION } from '@/lib/model/job';
 import { parseJson } from '@/lib/storage/json';
 import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
 import { enqueueWrite } from '@/lib/storage/writeQueue';
-
-import { type Job, jobSchema, SCHEMA_VERSION } from './schema';
 
 /** A stored record that this version cannot open. It stays in storage until the user deletes it. */
 export type UnreadableJob = { id: string; reason: 'corrupt' | 'newer_version' };

@@ -1,17 +1,14 @@
 import { create } from 'zustand';
 
-import type { Plan } from '@/lib/plan/schema';
+import type { Job } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
 
-import type { Job } from './schema';
 import { type UnreadableJob, writeJob } from './storage';
 
 export type PlanHistory = { undoStack: Plan[]; redoStack: Plan[] };
 
 type JobState = {
-  /** Mutated in place, so that saving one job does not copy the others. Jobs are immutable. */
-  jobsById: Map<string, Job>;
-  /** Incremented after each change to `jobsById`. */
-  revision: number;
+  jobsById: ReadonlyMap<string, Job>;
   unreadableJobs: UnreadableJob[];
   /** False while stored jobs are still being read. */
   isLoaded: boolean;
@@ -21,21 +18,14 @@ type JobState = {
 
 export const useJobStore = create<JobState>(() => ({
   jobsById: new Map(),
-  revision: 0,
   unreadableJobs: [],
   isLoaded: false,
   historyByJobId: {},
 }));
 
-export function mutateJobs(mutate: (jobsById: Map<string, Job>) => void): void {
-  const { jobsById, revision } = useJobStore.getState();
-  mutate(jobsById);
-  useJobStore.setState({ revision: revision + 1 });
-}
-
 /** All loaded jobs, most recently edited first. */
 export function useSortedJobs(): Job[] {
-  const { jobsById } = useJobStore();
+  const jobsById = useJobStore((state) => state.jobsById);
   return [...jobsById.values()].sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1));
 }
 
@@ -50,7 +40,7 @@ export function getJob(jobId: string): Job | undefined {
 /** Adds or replaces a job and writes it to storage. */
 export function saveJob(job: Job): void {
   writeJob(job);
-  mutateJobs((jobsById) => jobsById.set(job.id, job));
+  useJobStore.setState(({ jobsById }) => ({ jobsById: new Map(jobsById).set(job.id, job) }));
 }
 
 /** Saves the fields that `getChanges` returns. For an undoable change to the plan use `editPlan`. */

@@ -1,9 +1,9 @@
-import type { Job } from '@/lib/jobs/schema';
+import { type Material, MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatCount } from '@/lib/text/format';
 
-import { type Material, MATERIALS, selectMaterial } from './catalog';
 import { type Estimate, type Prices, priceTakeoff } from './pricing';
 import { calculateTakeoff, sumQuantities, type Takeoff } from './takeoff';
 

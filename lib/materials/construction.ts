@@ -1,11 +1,11 @@
-import type { Plan } from '@/lib/plan/schema';
+import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
+import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatFeet } from '@/lib/text/format';
+import { formatInches } from '@/lib/text/sizes';
 
-import { getMaterial, getPicketLayout } from './catalog';
 import { getPostSpecification } from './posts';
 import { countRailsPerBay } from './rails';
-import type { TakeoffInputs } from './schema';
-import { formatInches } from './sizes';
 
 function describeInfill(plan: Plan, inputs: TakeoffInputs, heightFt: number): string {
   const { id, name, isPanel } = getMaterial(plan.materialId);

@@ -1,13 +1,12 @@
 import { getDotProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getDirection, type Segment } from '@/lib/geometry/segment';
+import type { Gate, Plan } from '@/lib/model/plan';
 import { computeLayout, type SegmentLayout, type Span } from '@/lib/plan/layout';
-import type { Gate, Plan } from '@/lib/plan/schema';
+import { listDistinctSizes } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { sumNumbers } from '@/lib/utils/numbers';
-
-import { listDistinctSizes } from './sizes';
 
 /** Three or more spans meet at a `junction`. A straight fence changes height at a `transition`. */
 export const POST_ROLES = ['line', 'corner', 'junction', 'transition', 'end', 'gate'] as const;
@@ -37,15 +36,19 @@ export type SizedGate = { gate: Gate; heightFt: number };
 export type FenceModel = { postSets: PostSet[]; heightGroups: HeightGroup[]; gates: SizedGate[] };
 
 /** One end of a span or gate. `direction` points away from the post. */
-type Attachment = { position: Point; direction: Point; heightFt: number; isGate: boolean };
+type PostConnection = { position: Point; direction: Point; heightFt: number; isGate: boolean };
 
 /** A line post takes a bend of up to 10°. The margin keeps rounding from deciding that case. */
 const MIN_STRAIGHT_COSINE = Math.cos(10.001 * RADIANS_PER_DEGREE);
 /** Either of two gates at one post can stop up to `TOLERANCE_FT` short of it. */
 const MERGE_DISTANCE_FT = 2.5 * TOLERANCE_FT;
 
-function listAttachments({ segment: { heightFt }, spans, openings }: SegmentLayout): Attachment[] {
-  const listEnds = ({ start, end }: Segment, isGate: boolean): Attachment[] => [
+function listAttachments({
+  segment: { heightFt },
+  spans,
+  openings,
+}: SegmentLayout): PostConnection[] {
+  const listEnds = ({ start, end }: Segment, isGate: boolean): PostConnection[] => [
     { position: start, direction: getDirection({ start, end }), heightFt, isGate },
     { position: end, direction: getDirection({ start: end, end: start }), heightFt, isGate },
   ];
@@ -55,39 +58,39 @@ function listAttachments({ segment: { heightFt }, spans, openings }: SegmentLayo
   ];
 }
 
-/** Splits `attachments` at every gap along `axis` that exceeds `MERGE_DISTANCE_FT`. */
-function splitAtGaps(attachments: Attachment[], axis: keyof Point): Attachment[][] {
-  const groups: Attachment[][] = [];
+/** Splits `connections` at every gap along `axis` that exceeds `MERGE_DISTANCE_FT`. */
+function splitAtGaps(connections: PostConnection[], axis: 'x' | 'y'): PostConnection[][] {
+  const groups: PostConnection[][] = [];
   let previousCoordinate = -Infinity;
-  for (const attachment of [...attachments].sort((a, b) => a.position[axis] - b.position[axis])) {
-    const coordinate = attachment.position[axis];
+  for (const connection of [...connections].sort((a, b) => a.position[axis] - b.position[axis])) {
+    const coordinate = connection.position[axis];
     if (coordinate - previousCoordinate > MERGE_DISTANCE_FT) groups.push([]);
-    groups[groups.length - 1].push(attachment);
+    groups[groups.length - 1].push(connection);
     previousCoordinate = coordinate;
   }
   return groups;
 }
 
-/** Groups the attachments that share a post. */
-function groupByPosition(attachments: Attachment[]): Attachment[][] {
-  return splitAtGaps(attachments, 'x').flatMap((column) => splitAtGaps(column, 'y'));
+/** Groups the connections that share a post. */
+function groupByPosition(connections: PostConnection[]): PostConnection[][] {
+  return splitAtGaps(connections, 'x').flatMap((column) => splitAtGaps(column, 'y'));
 }
 
-function classifyPost(attachments: Attachment[]): PostRole {
-  if (attachments.some(({ isGate }) => isGate)) return 'gate';
-  if (attachments.length === 1) return 'end';
-  if (attachments.length > 2) return 'junction';
-  const [first, second] = attachments;
+function classifyPost(connections: PostConnection[]): PostRole {
+  if (connections.some(({ isGate }) => isGate)) return 'gate';
+  if (connections.length === 1) return 'end';
+  if (connections.length > 2) return 'junction';
+  const [first, second] = connections;
   if (-getDotProduct(first.direction, second.direction) < MIN_STRAIGHT_COSINE) return 'corner';
   return first.heightFt === second.heightFt ? 'line' : 'transition';
 }
 
-function createSpanEndPost(attachments: Attachment[]): PostSet {
+function createSpanEndPost(connections: PostConnection[]): PostSet {
   return {
-    role: classifyPost(attachments),
+    role: classifyPost(connections),
     count: 1,
-    heightFt: Math.max(...attachments.map(({ heightFt }) => heightFt)),
-    spanHeightsFt: attachments
+    heightFt: Math.max(...connections.map(({ heightFt }) => heightFt)),
+    spanHeightsFt: connections
       .filter(({ isGate }) => !isGate)
       .map(({ heightFt }) => heightFt)
       .sort((a, b) => a - b),

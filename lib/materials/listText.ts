@@ -1,9 +1,9 @@
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
+import { describeFence } from '@/lib/plan/fenceSummary';
 import { computeLayout } from '@/lib/plan/layout';
-import type { Plan } from '@/lib/plan/schema';
 import { formatCount, formatDollars, formatLength, formatNumber } from '@/lib/text/format';
 
-import { describeFence } from './catalog';
 import {
   describeEstimate,
   type Estimate,

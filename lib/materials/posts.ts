@@ -1,10 +1,10 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
+import type { MaterialId, TakeoffInputs } from '@/lib/model/takeoffInputs';
+import { formatInches, roundUpToMultiple, selectStockLength } from '@/lib/text/sizes';
 import { roundUpCount } from '@/lib/utils/numbers';
 
 import type { PostRole } from './fenceModel';
-import type { MaterialId, TakeoffInputs } from './schema';
-import { formatInches, roundUpToMultiple, selectStockLength } from './sizes';
 
 type PostProfile = {
   sizeText: string;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { MaterialId } from '@/lib/model/takeoffInputs';
 import { formatCount } from '@/lib/text/format';
 import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
 
 import { getNetLength } from './fenceModel';
-import type { MaterialId } from './schema';
 import type { Takeoff } from './takeoff';
 
 /** Dollars per unit, by product id. Every price is typed by the user. */

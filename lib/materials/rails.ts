@@ -1,6 +1,5 @@
+import type { MaterialId, TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { roundUpCount } from '@/lib/utils/numbers';
-
-import type { MaterialId, TakeoffInputs } from './schema';
 
 const MAX_TWO_RAIL_HEIGHTS_FT: Partial<Record<MaterialId, number>> = {
   wood_picket: 6,

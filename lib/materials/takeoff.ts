@@ -1,8 +1,9 @@
-import type { Plan } from '@/lib/plan/schema';
+import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
+import type { MaterialId, QuantityOverride, TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatCount, formatLength, formatNumber } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import { getMaterial, getPicketLayout } from './catalog';
 import { buildFenceModel, type FenceModel, getNetLength } from './fenceModel';
 import { listChainLinkItems } from './lines/chainLinkItems';
 import { listGateItems } from './lines/gateItems';
@@ -10,7 +11,6 @@ import type { Item, ItemKind, TakeoffContext } from './lines/item';
 import { listPanelFenceItems } from './lines/panelItems';
 import { listPostItems } from './lines/postItems';
 import { listPicketFenceItems, listRailItems } from './lines/woodItems';
-import type { MaterialId, QuantityOverride, TakeoffInputs } from './schema';
 
 export type TakeoffLine = Pick<Item, 'kind' | 'productId' | 'name' | 'detail'> & {
   /** Includes the material id, so an override never applies to another material. */

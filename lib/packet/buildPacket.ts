@@ -1,20 +1,20 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
-import { getJobFilePath, getJobTitle } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
+import { buildCityFormPdf } from '@/lib/formFill/buildCityFormPdf';
 import type { Prices } from '@/lib/materials/pricing';
+import type { Job } from '@/lib/model/job';
+import { getJobFilePath, getJobTitle } from '@/lib/model/jobFiles';
+import { listIncludedSections } from '@/lib/model/sections';
+import { DocumentError } from '@/lib/pdf/documentError';
+import { loadPdf } from '@/lib/pdf/loadPdf';
 import type { Services } from '@/lib/services/types';
 
+import { assemblePdf } from './assembly/assemblePdf';
 import type { ChecklistItem } from './checklist';
 import { getPacketFileName } from './fileName';
 import { omitMissingFiles } from './missingFiles';
-import { PacketError } from './packetError';
-import { assemblePdf } from './pdf/assemblePdf';
-import { loadPdf } from './pdfFile';
-import { buildCityFormPdf } from './permit/cityForm';
 import { printSections } from './printSections';
 import { renderPacketHtml, renderSection } from './renderPacketHtml';
-import { listIncludedSections } from './sectionList';
 import { PAGE_MARGINS } from './styles/page';
 
 export const BUILD_STEPS = ['drawing', 'printing', 'assembling', 'saving'] as const;
@@ -50,7 +50,7 @@ async function fillCityForm(
     const bytes = isIncluded ? await buildCityFormPdf(job, services) : null;
     return { document: bytes && (await loadPdf(bytes)), warnings: [] };
   } catch (error) {
-    if (!(error instanceof PacketError)) throw error;
+    if (!(error instanceof DocumentError)) throw error;
     return { document: null, warnings: [{ message: error.message, screenName: 'permit-form' }] };
   }
 }
@@ -66,7 +66,7 @@ export async function buildPacket(
   const { printableJob: job, warnings } = omitMissingFiles(storedJob, files);
   const sectionIds = listIncludedSections(job);
   if (sectionIds.length === 0) {
-    throw new PacketError(
+    throw new DocumentError(
       'There are no pages to print. Turn on a section that has something in it.',
     );
   }

@@ -1,6 +1,8 @@
-import type { Job } from '@/lib/jobs/schema';
 import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
+import type { Job } from '@/lib/model/job';
+import { isSectionEnabled, listIncludedSections } from '@/lib/model/sections';
+import { listMissingPermitItems, type MissingPermitItem } from '@/lib/permit/missingItems';
 import { computeLayout } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { isSurveyRequested } from '@/lib/rules/summary';
@@ -10,8 +12,6 @@ import { formatCount } from '@/lib/text/format';
 
 import { listStaleFigures } from './letter/letterText';
 import { omitMissingFiles } from './missingFiles';
-import { listMissingPermitItems, type MissingPermitItem } from './permit/missingItems';
-import { isSectionEnabled, listIncludedSections } from './sectionList';
 
 /** Something to do before filing, and the screen on which to do it. */
 export type ChecklistItem = {

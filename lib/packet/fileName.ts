@@ -1,5 +1,5 @@
-import { getJobTitle } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import { getJobTitle } from '@/lib/model/jobFiles';
 
 const MAX_TITLE_LENGTH = 60;
 

@@ -1,9 +1,9 @@
-import { getJobFilePath } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import { getJobFilePath } from '@/lib/model/jobFiles';
+import { isSectionEnabled } from '@/lib/model/sections';
 import type { FileService } from '@/lib/services/types';
 
 import type { ChecklistItem } from './checklist';
-import { isSectionEnabled } from './sectionList';
 
 /** `job` with only the photos and attachments that can be printed, and a warning for each lost file. */
 export function omitMissingFiles(

@@ -1,8 +1,8 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
+import type { SectionId } from '@/lib/model/documents';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import type { SectionId } from './schema';
 import type { PacketSection } from './sections/content';
 
 /** The sections whose text can flow onto further pages, the likeliest first. */

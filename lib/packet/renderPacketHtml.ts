@@ -1,5 +1,6 @@
-import type { Html } from './html';
-import type { SectionId } from './schema';
+import type { SectionId } from '@/lib/model/documents';
+import type { Html } from '@/lib/text/html';
+
 import type { PacketContent, PacketSection } from './sections/content';
 import { renderCover } from './sections/cover';
 import { renderElevations } from './sections/elevations';

@@ -1,6 +1,5 @@
 import type { Drawing, Paint, Shape, TextShape } from '@/lib/drawing/shapes';
-
-import { html, type Html } from './html';
+import { html, type Html } from '@/lib/text/html';
 
 function renderAttributes(attributes: Record<string, string | number | undefined>): Html[] {
   return Object.entries(attributes)

@@ -11,14 +11,14 @@ import {
   getPointAtFraction,
   type Segment,
 } from '@/lib/geometry/segment';
-import { type GetOffset, isClearOfLotLines, listInsetEdges } from '@/lib/site/lotInset';
+import type { Plan } from '@/lib/model/plan';
+import type { Lot, Site, Structure } from '@/lib/model/site';
+import { type GetLotLineOffset, isClearOfLotLines, listInsetEdges } from '@/lib/site/lotInset';
 import { getFrontFrame } from '@/lib/site/lotLines';
-import type { Lot, Site, Structure } from '@/lib/site/schema';
 import { findHouse, getStructureBox, isBuilding, listWalls } from '@/lib/site/structures';
 
 import { isRefusal, type Refusal } from './editResult';
 import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } from './fencePaths';
-import type { Plan } from './schema';
 
 const MESSAGES = {
   no_lot: 'Add your lot first, so the fence can follow its lines.',
@@ -34,7 +34,13 @@ type BackYardRefusal = Refusal & { reason: keyof typeof MESSAGES | 'limit' };
 /** Directed with the yard on its left. */
 type YardEdge = Segment & { isWall?: boolean };
 type Yard = { fence: Segment[]; areaSqFt: number };
-type YardInput = { site: Site; lot: Lot; house: Structure; frame: Frame; getOffset: GetOffset };
+type YardInput = {
+  site: Site;
+  lot: Lot;
+  house: Structure;
+  frame: Frame;
+  getOffset: GetLotLineOffset;
+};
 
 const MIN_YARD_AREA_SQ_FT = 50;
 
@@ -119,7 +125,10 @@ function findYard(input: YardInput): Yard | null {
  * Adds a fence from the house's rear corners around the side and rear lot lines, `getOffset` inside
  * each. It stops at any building in its way, and skips sides that already have a fence.
  */
-export function proposeBackYardFence(plan: Plan, getOffset: GetOffset): Plan | BackYardRefusal {
+export function proposeBackYardFence(
+  plan: Plan,
+  getOffset: GetLotLineOffset,
+): Plan | BackYardRefusal {
   const { site } = plan;
   const { lot } = site;
   if (!lot) return createRefusal('no_lot');

@@ -3,6 +3,7 @@ import { addPoints, type Point, rotatePoint, subtractPoints } from '@/lib/geomet
 import { getInteriorPoint } from '@/lib/geometry/polygon';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import type { Segment } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
 import { findHouse } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { roundNumber } from '@/lib/utils/numbers';
@@ -12,7 +13,6 @@ import { validateSegmentLength } from './limits';
 import { createPost, extendRun } from './postEdits';
 import { appendRun } from './runEdits';
 import { finishEdit, replaceRun } from './runUpdates';
-import type { Plan } from './schema';
 import { findPost, findSegment, listPosts } from './segments';
 
 const DIRECTION_STEP_DEG = 45;

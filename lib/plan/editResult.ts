@@ -1,4 +1,4 @@
-import type { Plan } from './schema';
+import type { Plan } from '@/lib/model/plan';
 
 /** Why an edit was not applied, worded for the user. */
 export type Refusal = { message: string };

@@ -8,6 +8,7 @@ import {
   getSegmentLength,
   type Segment,
 } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
 
 import type { EditResult } from './editResult';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
@@ -15,7 +16,6 @@ import { createPost } from './postEdits';
 import { appendRun } from './runEdits';
 import { joinRunsAt } from './runJoining';
 import { finishEdit } from './runUpdates';
-import type { Plan } from './schema';
 import { listSegments } from './segments';
 
 /** A post's own width fills a shorter gap at the end of a run. */

@@ -1,7 +1,7 @@
+import type { Gate, Plan } from '@/lib/model/plan';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { computeLayout } from './layout';
-import type { Gate, Plan } from './schema';
 import type { PlanSegment } from './segments';
 import { getYardSide } from './yardSide';
 

@@ -1,5 +1,6 @@
 import { isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getClosestFraction, getPointAtOffset } from '@/lib/geometry/segment';
+import type { Gate, Plan } from '@/lib/model/plan';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -9,7 +10,6 @@ import type { EditResult } from './editResult';
 import { findJunctions, type Interval, splitAtJunctions } from './junctions';
 import { computeLayout, getGateInterval, isGateOnSegment } from './layout';
 import { MAX_GATE_WIDTH_FT, MIN_GATE_WIDTH_FT } from './limits';
-import type { Gate, Plan } from './schema';
 import { findSegment, type PlanSegment } from './segments';
 import { getYardSide } from './yardSide';
 

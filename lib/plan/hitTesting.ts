@@ -2,12 +2,12 @@ import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import { getSignedArea, isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceToSegment, getPointAtFraction } from '@/lib/geometry/segment';
+import type { Gate, Plan, Post, Run } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { listLotEdges } from '@/lib/site/lotLines';
-import type { Structure } from '@/lib/site/schema';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { computeLayout, type GateOpening } from './layout';
-import type { Gate, Plan, Post, Run } from './schema';
 import { listSegments, type PlanSegment } from './segments';
 
 type FenceHit =

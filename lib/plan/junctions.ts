@@ -5,9 +5,9 @@ import {
   getPointAtFraction,
   intersectSegments,
 } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import type { Plan } from './schema';
 import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];

@@ -1,12 +1,11 @@
 import { TOLERANCE_FT } from '@/lib/geometry/point';
 import { getPointAtOffset, type Segment } from '@/lib/geometry/segment';
-import { getMaterial } from '@/lib/materials/catalog';
-import { memoizeByReference } from '@/lib/utils/memoize';
-import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
+import { getMaterial } from '@/lib/model/catalog';
+import type { Gate, Plan } from '@/lib/model/plan';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { findJunctions, type Interval, splitAtJunctions } from './junctions';
-import type { Gate, Plan } from './schema';
 import { listSegments, type PlanSegment } from './segments';
 
 /** A part of a segment between its posts and its gates. */

@@ -1,7 +1,7 @@
+import type { Plan } from '@/lib/model/plan';
 import { formatNumber } from '@/lib/text/format';
 import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
 
-import type { Plan } from './schema';
 import { listPosts, listSegments } from './segments';
 
 const MIN_HEIGHT_FT = 2;

@@ -10,9 +10,10 @@ import {
   intersectLines,
   type Segment,
 } from '@/lib/geometry/segment';
+import type { Plan, Post } from '@/lib/model/plan';
+import type { Lot } from '@/lib/model/site';
 import { isClearOfLotLines, listInsetEdges } from '@/lib/site/lotInset';
 import { listLotEdges } from '@/lib/site/lotLines';
-import type { Lot } from '@/lib/site/schema';
 import { isBuilding, listWalls } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
@@ -21,7 +22,6 @@ import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } f
 import { validateSize } from './limits';
 import { movePost } from './postEdits';
 import { listRunEnds } from './runJoining';
-import type { Plan, Post } from './schema';
 
 const OFFSET_RANGE = { minFt: 0, maxFt: 200 };
 /** The sine of 10 degrees. */

@@ -1,5 +1,6 @@
 import { getDistance, isSamePoint, type Point } from '@/lib/geometry/point';
 import { getClosestPoint } from '@/lib/geometry/segment';
+import type { Gate, Plan, Post } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
 
 import type { EditResult } from './editResult';
@@ -9,7 +10,6 @@ import { MIN_SEGMENT_LENGTH_FT } from './limits';
 import { appendRun, closeRun } from './runEdits';
 import { isEndLocation, joinRunsAt, MIN_LOOP_POST_COUNT } from './runJoining';
 import { finishEdit, replaceRun, setHeightOverride } from './runUpdates';
-import type { Gate, Plan, Post } from './schema';
 import { findPost, findSegment, type PlanSegment } from './segments';
 
 export function createPost({ x, y }: Point): Post {

@@ -1,11 +1,11 @@
 import { addPoints, type Point } from '@/lib/geometry/point';
+import type { Plan, Post, Run } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
 
 import type { EditResult } from './editResult';
 import { refreshGateCenters } from './gates';
 import { MIN_LOOP_POST_COUNT } from './runJoining';
 import { finishEdit, replaceRun } from './runUpdates';
-import type { Plan, Post, Run } from './schema';
 
 function findRun(plan: Plan, runId: string): Run | undefined {
   return plan.runs.find((run) => run.id === runId);

@@ -1,8 +1,8 @@
 import { isSamePoint } from '@/lib/geometry/point';
+import type { Gate, Plan, Post, Run } from '@/lib/model/plan';
 
 import { findGateSegment } from './gates';
 import { replaceRun, setHeightOverride } from './runUpdates';
-import type { Gate, Plan, Post, Run } from './schema';
 import { findPost, type PostLocation } from './segments';
 
 export const MIN_LOOP_POST_COUNT = 3;
@@ -59,7 +59,11 @@ function mergeIntoLoop(plan: Plan, { run, post }: PostLocation, removed: Post): 
   };
 }
 
-function mergeRuns(plan: Plan, { run, index, post }: PostLocation, removed: PostLocation): Plan {
+function joinRunsAtPosts(
+  plan: Plan,
+  { run, index, post }: PostLocation,
+  removed: PostLocation,
+): Plan {
   const isPrepending = index === 0;
   const other =
     isPrepending === (removed.index === 0)
@@ -89,7 +93,7 @@ export function joinRunsAt(plan: Plan, postId: string): Plan {
       post.id !== postId && run.isExisting === kept.run.isExisting && isSamePoint(post, kept.post),
   );
   if (!removed) return plan;
-  if (removed.run !== kept.run) return mergeRuns(plan, kept, removed);
+  if (removed.run !== kept.run) return joinRunsAtPosts(plan, kept, removed);
   return kept.run.posts.length > MIN_LOOP_POST_COUNT
     ? mergeIntoLoop(plan, kept, removed.post)
     : plan;

@@ -1,7 +1,8 @@
+import type { Plan, Post, Run } from '@/lib/model/plan';
+
 import type { EditResult } from './editResult';
 import { refreshGateCenters } from './gates';
 import { validateRuns } from './limits';
-import type { Plan, Post, Run } from './schema';
 
 /** Replaces the run `runId` with any number of runs. It checks nothing; see `finishEdit`. */
 export function replaceRun(plan: Plan, runId: string, ...replacements: Run[]): Plan {

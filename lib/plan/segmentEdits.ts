@@ -1,10 +1,10 @@
 import { TOLERANCE_FT } from '@/lib/geometry/point';
+import type { Plan } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
 
 import type { EditResult } from './editResult';
 import { validateHeight, validateSegmentLength } from './limits';
 import { finishEdit, replaceRun, setHeightOverride } from './runUpdates';
-import type { Plan } from './schema';
 import { resizeSegment } from './segmentResizing';
 import { findPost, findSegment } from './segments';
 

@@ -1,12 +1,11 @@
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { addPoints, getDotProduct, type Point, subtractPoints } from '@/lib/geometry/point';
-import { isPointInRing } from '@/lib/geometry/polygon';
 import { getDirection, getPointAtOffset, type Segment } from '@/lib/geometry/segment';
-import { listLotEdges } from '@/lib/site/lotLines';
+import type { Plan, Post, Run } from '@/lib/model/plan';
+import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
 import { listWalls } from '@/lib/site/structures';
 
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
-import type { Plan, Post, Run } from './schema';
 import { listSegments, type PlanSegment } from './segments';
 
 /** One way to resize a segment: `posts` all move by `delta`. */
@@ -44,7 +43,7 @@ function isDetachingEnd(plan: Plan, run: Run, { posts, delta, canSlideEnd }: Pos
 function isLeavingLot({ site: { lot } }: Plan, { posts, delta }: PostShift): boolean {
   if (!lot) return false;
   const isOnLot = (point: Point): boolean =>
-    isPointInRing(lot.ring, point) ||
+    isPointInLot(lot, point) ||
     getClosestPathPoint(listLotEdges(lot), point, CONTACT_DISTANCE_FT) !== null;
   return posts.some((post) => isOnLot(post) && !isOnLot(addPoints(post, delta)));
 }

@@ -1,8 +1,6 @@
 import { getDistance } from '@/lib/geometry/point';
-import { memoizeByReference } from '@/lib/utils/memoize';
-import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
-
-import type { Plan, Post, Run } from './schema';
+import type { Plan, Post, Run } from '@/lib/model/plan';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 export type PlanSegment = {
   /** The id of the start post. */

@@ -1,12 +1,12 @@
 import { getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
-import type { Lot, LotLine, LotLineRole, Site } from '@/lib/site/schema';
+import type { Plan } from '@/lib/model/plan';
+import type { Lot, LotLine, LotLineRole, Site } from '@/lib/model/site';
 import { isStreetRole } from '@/lib/site/yards/frontages';
 import { roundNumber } from '@/lib/utils/numbers';
 
 import type { EditResult } from './editResult';
 import { validateSize } from './limits';
-import type { Plan } from './schema';
 import { listPosts } from './segments';
 
 const LOT_SIZE_RANGE = { minFt: 10, maxFt: 5000 };

@@ -2,12 +2,12 @@ import { type Frame, getSegmentFrame, PLANE_FRAME, toFrame } from '@/lib/geometr
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getDirection, type Segment } from '@/lib/geometry/segment';
+import type { Plan, Post, Run } from '@/lib/model/plan';
+import type { Site } from '@/lib/model/site';
 import { listLotEdges } from '@/lib/site/lotLines';
-import type { Site } from '@/lib/site/schema';
 import { listWalls } from '@/lib/site/structures';
 
 import { isEndLocation } from './runJoining';
-import type { Plan, Post, Run } from './schema';
 import { findPost, listSegments } from './segments';
 
 export type SnapSubject = {

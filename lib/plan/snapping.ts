@@ -14,13 +14,13 @@ import {
   getSegmentLength,
   type Segment,
 } from '@/lib/geometry/segment';
-import type { Site } from '@/lib/site/schema';
+import type { Plan } from '@/lib/model/plan';
+import type { Site } from '@/lib/model/site';
 import { listWalls } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { clampNumber, roundNumber } from '@/lib/utils/numbers';
 
-import type { Plan } from './schema';
 import { listPosts } from './segments';
 import {
   findSnapNeighbors,

@@ -1,12 +1,12 @@
 import { fromFrame, toFrame } from '@/lib/geometry/frame';
 import { addPoints, isSamePoint, type Point } from '@/lib/geometry/point';
-import type { Structure } from '@/lib/site/schema';
+import type { Plan } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { getStructureBox, MIN_STRUCTURE_SIZE_FT } from '@/lib/site/structures';
 import { clampNumber } from '@/lib/utils/numbers';
 
 import type { EditResult } from './editResult';
 import { validateSize } from './limits';
-import type { Plan } from './schema';
 import { updateSite } from './siteEdits';
 
 const SIZE_RANGE = { minFt: MIN_STRUCTURE_SIZE_FT, maxFt: 1000 };
@@ -68,7 +68,7 @@ export function dragStructureCorner(
     const fixedCornerIndex = (cornerIndex + 2) % box.corners.length;
     const frame = { ...box.frame, origin: box.corners[fixedCornerIndex] };
     const [corner, target] = [toFrame(frame, box.corners[cornerIndex]), toFrame(frame, point)];
-    const getSize = (axis: keyof Point): number =>
+    const getSize = (axis: 'x' | 'y'): number =>
       clampNumber(
         Math.round(target[axis] * Math.sign(corner[axis])),
         SIZE_RANGE.minFt,

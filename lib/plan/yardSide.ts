@@ -4,11 +4,11 @@ import { getPathLength } from '@/lib/geometry/path';
 import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getInteriorPoint, getSignedArea } from '@/lib/geometry/polygon';
 import { getPointAtFraction } from '@/lib/geometry/segment';
-import type { Site } from '@/lib/site/schema';
+import type { Gate, Plan, Run } from '@/lib/model/plan';
+import type { Site } from '@/lib/model/site';
 import { findHouse } from '@/lib/site/structures';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import type { Gate, Plan, Run } from './schema';
 import { listPosts, type PlanSegment } from './segments';
 
 type Side = Gate['swingSide'];

@@ -1,11 +1,11 @@
-import type { Job } from '@/lib/jobs/schema';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
+import type { LotLineRole, Site } from '@/lib/model/site';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
-import type { LotLineRole, Site } from '@/lib/site/schema';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitByZone, type Zone, type ZonePart } from '@/lib/site/yardZones';
-import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 
-import type { City } from './citySchema';
 import type { FencePart, SiteInput } from './types';
 
 export type ZonedFencePart = FencePart & ZonePart & { heightFt: number };
@@ -33,23 +33,21 @@ function findMissingSiteInput(site: Site): SiteInput | null {
   return listStreetYards(site).some(({ yardLine }) => !yardLine) ? 'house' : null;
 }
 
-const getZoneSplitter = memoizeByReference((site: Site) =>
-  memoizeByReference((segment: PlanSegment): ZonedFencePart[] =>
-    splitByZone(site, segment).map(({ start, end, zones }) => ({
-      start,
-      end,
-      zones,
-      segmentId: segment.id,
-      heightFt: segment.heightFt,
-    })),
-  ),
+const splitSegmentByZone = memoizeLatestCall((segment: PlanSegment, site: Site): ZonedFencePart[] =>
+  splitByZone(site, segment).map(({ start, end, zones }) => ({
+    start,
+    end,
+    zones,
+    segmentId: segment.id,
+    heightFt: segment.heightFt,
+  })),
 );
 
 export function createRuleContext(job: Job, city: City): RuleContext {
   const { site } = job.plan;
   const segments = listNewSegments(job.plan);
   const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };
-  const parts = segments.flatMap(getZoneSplitter(site));
+  const parts = segments.flatMap((segment) => splitSegmentByZone(segment, site));
   for (const part of parts) {
     for (const zone of part.zones) partsByZone[zone].push(part);
   }

@@ -1,13 +1,13 @@
-import type { Job } from '@/lib/jobs/schema';
+import type { Rule } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
+import { checkConsent, checkFees } from './checks/consentAndFees';
 import { checkCornerVisibility } from './checks/cornerVisibility';
 import { checkHeights } from './checks/height';
-import { checkConsent, checkFees } from './checks/paperwork';
 import { checkSetbacks } from './checks/setback';
 import { checkEasements, checkPool } from './checks/siteFeatures';
 import { checkMaterial, checkTextRule } from './checks/textRules';
-import type { Rule } from './citySchema';
 import { createRuleContext } from './context';
 import type { RuleCheck, Verdict } from './types';
 

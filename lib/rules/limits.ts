@@ -1,9 +1,9 @@
-import type { Job } from '@/lib/jobs/schema';
-import type { LotLineRole } from '@/lib/site/schema';
+import type { Rule } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
+import type { LotLineRole } from '@/lib/model/site';
 import { ZONES } from '@/lib/site/yardZones';
 import { roundUpCount } from '@/lib/utils/numbers';
 
-import type { Rule } from './citySchema';
 import { getBoundaryZone } from './lotBoundary';
 
 /** Recorded lot lines are inexact, so a fence passes only when it clears a limit by this much. */

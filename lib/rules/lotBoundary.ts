@@ -5,14 +5,14 @@ import {
   listNearbyEdges,
 } from '@/lib/geometry/edgeTree';
 import type { Point } from '@/lib/geometry/point';
-import { isPointInRing, listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import { getLotLinePath } from '@/lib/site/lotLines';
-import type { Lot, LotLineRole } from '@/lib/site/schema';
+import type { Lot, LotLineRole } from '@/lib/model/site';
+import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { type Zone, ZONES } from '@/lib/site/yardZones';
-import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 export type BoundaryZone = Zone | 'unknown';
 
@@ -62,11 +62,6 @@ export const listBoundaries = memoizeByReference((lot: Lot): Boundary[] =>
   }),
 );
 
-export function isPointInLot({ ring, otherParts, holes }: Lot, point: Point): boolean {
-  const containsPoint = (part: Point[]): boolean => isPointInRing(part, point);
-  return (containsPoint(ring) || otherParts.some(containsPoint)) && !holes.some(containsPoint);
-}
-
 function findNearestBoundary(boundaries: readonly Boundary[], point: Point): Depth {
   const probe = { start: point, end: point };
   let nearest: Depth = { zone: 'unknown', depthFt: Infinity };
@@ -94,7 +89,7 @@ function measureCappedDistance(
   return { distanceFt: getDistanceToEdges(tree, segment, rangeFt), rangeFt };
 }
 
-function computeClearance(lot: Lot, segment: Segment): Clearance {
+function computeClearance(segment: Segment, lot: Lot): Clearance {
   const boundaries = listBoundaries(lot);
   const distances = boundaries.map((boundary) =>
     measureCappedDistance(boundary, segment, CLEARANCE_RANGE_FT),
@@ -111,14 +106,8 @@ function computeClearance(lot: Lot, segment: Segment): Clearance {
   return { distances, outsideParts };
 }
 
-const getClearanceCache = memoizeByReference((lot: Lot) =>
-  memoizeByReference((segment: Segment) => computeClearance(lot, segment)),
-);
-
 /** Cached by reference, so a drag measures only the segments that moved. */
-export function measureClearance(lot: Lot, segment: Segment): Clearance {
-  return getClearanceCache(lot)(segment);
-}
+export const measureClearance = memoizeLatestCall(computeClearance);
 
 /** The distance to `listBoundaries(lot)[boundaryIndex]`, or `upperBoundFt` if that is smaller. */
 export function measureBoundaryDistance(
@@ -127,7 +116,7 @@ export function measureBoundaryDistance(
   segment: Segment,
   upperBoundFt: number,
 ): number {
-  const { distances } = measureClearance(lot, segment);
+  const { distances } = measureClearance(segment, lot);
   const { distanceFt, rangeFt } = distances[boundaryIndex];
   if (distanceFt < rangeFt || upperBoundFt <= rangeFt) return Math.min(distanceFt, upperBoundFt);
   const boundary = listBoundaries(lot)[boundaryIndex];

@@ -1,4 +1,5 @@
-import type { City } from './citySchema';
+import type { City } from '@/lib/model/city';
+
 import type { RuleCheck, RuleLink, Verdict } from './types';
 
 export const UNCHECKED_ITEMS = [

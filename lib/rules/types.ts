@@ -1,7 +1,6 @@
 import type { Segment } from '@/lib/geometry/segment';
+import type { Rule } from '@/lib/model/city';
 import type { Zone } from '@/lib/site/yardZones';
-
-import type { Rule } from './citySchema';
 
 export type Verdict = 'pass' | 'check' | 'fail';
 

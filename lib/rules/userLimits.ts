@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
+import type { RuleInputs } from '@/lib/model/ruleInputs';
 import { formatDollars, formatFeet } from '@/lib/text/format';
 import { parseLength } from '@/lib/text/parseLength';
 import { parsePrice } from '@/lib/text/parsePrice';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import type { RuleInputs } from './schema';
 import type { RuleCheck } from './types';
 
 export type LimitKind = 'height' | 'setback' | 'fee';

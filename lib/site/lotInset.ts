@@ -2,15 +2,15 @@ import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { joinOffsetEdges, type OffsetEdge } from '@/lib/geometry/offset';
 import { getPathLength, simplifyPath } from '@/lib/geometry/path';
 import { getCrossProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import { isPointInRing, listPathEdges } from '@/lib/geometry/polygon';
+import { listPathEdges } from '@/lib/geometry/polygon';
 import { getDirection, getDistanceToSegment } from '@/lib/geometry/segment';
+import type { Lot, LotLineRole } from '@/lib/model/site';
 import { clampNumber } from '@/lib/utils/numbers';
 
-import { getLotLinePath, listLotEdges, type LotEdge } from './lotLines';
-import type { Lot, LotLineRole } from './schema';
+import { getLotLinePath, isPointInLot, listLotEdges, type LotEdge } from './lotLines';
 
 /** The distance to keep from a lot line with `role`, in feet. */
-export type GetOffset = (role: LotLineRole) => number;
+export type GetLotLineOffset = (role: LotLineRole) => number;
 
 /** A chord may depart from a curved side by this fraction of the side's length, within the range. */
 const CHORD_TOLERANCE = { fraction: 0.01, minFt: 1, maxFt: 3 };
@@ -35,7 +35,7 @@ function isReflexCorner(incoming: Chord, outgoing: Chord): boolean {
 }
 
 /** Both chords at a reflex corner pass its vertex, so both keep the larger of their two offsets. */
-function listOffsetChords(lot: Lot, getOffset: GetOffset): (Chord & OffsetEdge)[] {
+function listOffsetChords(lot: Lot, getOffset: GetLotLineOffset): (Chord & OffsetEdge)[] {
   const chords = lot.lotLines.flatMap((_, index) => listChords(lot, index));
   return chords.map((chord, index) => {
     const previous = chords[(index + chords.length - 1) % chords.length];
@@ -53,7 +53,7 @@ function listOffsetChords(lot: Lot, getOffset: GetOffset): (Chord & OffsetEdge)[
  * The lot's simplified boundary moved inward, as a closed counterclockwise chain. It crosses itself
  * where the lot is narrow, so `traceFace` extracts the usable area.
  */
-export function listInsetEdges(lot: Lot, getOffset: GetOffset): LotEdge[] {
+export function listInsetEdges(lot: Lot, getOffset: GetLotLineOffset): LotEdge[] {
   const chords = listOffsetChords(lot, getOffset);
   const joints = chords.map((chord, index) =>
     joinOffsetEdges(chords[(index + chords.length - 1) % chords.length], chord),
@@ -67,9 +67,8 @@ export function listInsetEdges(lot: Lot, getOffset: GetOffset): LotEdge[] {
 }
 
 /** Whether `point` is in the lot or on its boundary, and at least the offset from each lot line. */
-export function isClearOfLotLines(lot: Lot, point: Point, getOffset: GetOffset): boolean {
-  let isOnLot =
-    isPointInRing(lot.ring, point) && !lot.holes.some((hole) => isPointInRing(hole, point));
+export function isClearOfLotLines(lot: Lot, point: Point, getOffset: GetLotLineOffset): boolean {
+  let isOnLot = isPointInLot(lot, point);
   for (const edge of listLotEdges(lot)) {
     const distanceFt = getDistanceToSegment(edge, point);
     if (distanceFt < getOffset(lot.lotLines[edge.lotLineIndex].role) - 2 * TOLERANCE_FT)

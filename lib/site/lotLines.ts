@@ -2,7 +2,7 @@ import { type Frame, getSegmentFrame } from '@/lib/geometry/frame';
 import { offsetPath } from '@/lib/geometry/offset';
 import { simplifyPath } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
-import { listPathEdges } from '@/lib/geometry/polygon';
+import { isPointInRing, listPathEdges } from '@/lib/geometry/polygon';
 import {
   getPointAtFraction,
   getPointAtOffset,
@@ -10,10 +10,9 @@ import {
   intersectSegments,
   type Segment,
 } from '@/lib/geometry/segment';
+import type { Lot, LotLine } from '@/lib/model/site';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
-
-import type { Lot, LotLine } from './schema';
 
 /** The vertices of one side in ring order, so the lot lies on the left of the path. */
 export function getLotLinePath({ ring }: Pick<Lot, 'ring'>, lotLine: LotLine): Point[] {
@@ -72,4 +71,9 @@ export function getLotLineStrip(
     slideToPath({ start: path[lastIndex], end: path[lastIndex - 1] }, nextPath, 2 * widthFt),
   ];
   return { ring: [...outerPath, ...[...innerPath].reverse()], innerPath };
+}
+
+export function isPointInLot({ ring, otherParts, holes }: Lot, point: Point): boolean {
+  const containsPoint = (part: Point[]): boolean => isPointInRing(part, point);
+  return (containsPoint(ring) || otherParts.some(containsPoint)) && !holes.some(containsPoint);
 }

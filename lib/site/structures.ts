@@ -15,12 +15,12 @@ import {
   listRingEdges,
 } from '@/lib/geometry/polygon';
 import { getDirection, getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import type { Site, Structure } from '@/lib/model/site';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import { getFrontFrame } from './lotLines';
-import type { Site, Structure } from './schema';
+import { getFrontFrame, isPointInLot } from './lotLines';
 
 type StructureKind = Structure['kind'];
 
@@ -52,7 +52,7 @@ export function findHouse(site: Site): Structure | undefined {
 /** The house that defines the yards. One that stands off the lot defines none. */
 export function findHouseOnLot(site: Site): Structure | undefined {
   const house = findHouse(site);
-  const isOnLot = house && site.lot && isPointInRing(site.lot.ring, getInteriorPoint(house.ring));
+  const isOnLot = house && site.lot && isPointInLot(site.lot, getInteriorPoint(house.ring));
   return isOnLot ? house : undefined;
 }
 

@@ -3,9 +3,9 @@ import { simplifyPath } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
 import { getInteriorPoint } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
+import type { Site } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import type { Site } from './schema';
 import { listStreetYards, type StreetYard } from './yards/streetYards';
 import {
   BOUNDARY_TOLERANCE_FT,

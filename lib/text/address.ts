@@ -15,3 +15,16 @@ export const addressSchema = z
   )
   .min(1, 'Enter the street address, city and state.')
   .max(MAX_ADDRESS_LENGTH, `An address can have up to ${MAX_ADDRESS_LENGTH} characters.`);
+
+/** The comma-separated parts of `address`, without empty ones. */
+export function listAddressLines(address: string): string[] {
+  return address
+    .split(',')
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
+
+/** "100 Sample St" of "100 Sample St, Sampleton, MI". Empty for an empty `address`. */
+export function getStreetLine(address: string): string {
+  return listAddressLines(address).at(0) ?? '';
+}

@@ -8,3 +8,20 @@ export function memoizeByReference<Input extends object, Output>(
     return cache.get(input) as Output;
   };
 }
+
+/** Caches the latest result for each `key`, and reuses it while the other arguments are identical. */
+export function memoizeLatestCall<Key extends object, Rest extends unknown[], Output>(
+  compute: (key: Key, ...rest: Rest) => Output,
+): (key: Key, ...rest: Rest) => Output {
+  const cache = new WeakMap<Key, { rest: Rest; output: Output }>();
+  return (key, ...rest) => {
+    const entry = cache.get(key);
+    const isCurrent =
+      entry?.rest.length === rest.length &&
+      entry.rest.every((value, index) => value === rest[index]);
+    if (isCurrent) return entry.output;
+    const output = compute(key, ...rest);
+    cache.set(key, { rest, output });
+    return output;
+  };
+}

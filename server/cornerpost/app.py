@@ -7,15 +7,13 @@ import httpx2
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from cornerpost.api import health
 from cornerpost.api.body_limit import BodyLimitMiddleware
 from cornerpost.api.error_handlers import UnexpectedErrorMiddleware, register_error_handlers
 from cornerpost.api.errors import DatabaseUnavailableError, InternalError, describe_errors
 from cornerpost.api.rate_limit import RateLimiter
-from cornerpost.api.resources import Resources
-from cornerpost.coverage import routes as coverage_routes
 from cornerpost.coverage.repository import CoverageRepository
-from cornerpost.lookup import routes as lookup_routes
+from cornerpost.resources import Resources
+from cornerpost.routes import coverage, health, lookup
 from cornerpost.settings import Settings
 from cornerpost.upstream.client import create_http_client, create_live_transport
 
@@ -40,8 +38,8 @@ def create_app(settings: Settings, transport: httpx2.AsyncBaseTransport) -> Fast
         # FastAPI's OpenTelemetry log records include exception messages.
         telemetry={"logs": False},
     )
-    app.include_router(lookup_routes.router)
-    app.include_router(coverage_routes.router)
+    app.include_router(lookup.router)
+    app.include_router(coverage.router)
     app.include_router(health.router)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

@@ -1,7 +1,7 @@
 import { degrees, PDFName } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 
-import { assemblePdf } from '@/lib/packet/pdf/assemblePdf';
+import { assemblePdf } from '@/lib/packet/assembly/assemblePdf';
 import { createEncryptedSurvey, createSurvey } from '@/test/fixtures/packetFiles';
 import { createFormDocument, savePdf } from '@/test/fixtures/permitForms';
 

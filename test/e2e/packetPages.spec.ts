@@ -2,9 +2,9 @@ import { expect, test } from '@playwright/test';
 
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
+import { SECTION_IDS } from '@/lib/model/documents';
+import { SECTION_TITLES } from '@/lib/model/sections';
 import { buildPacket } from '@/lib/packet/buildPacket';
-import { SECTION_IDS } from '@/lib/packet/schema';
-import { SECTION_TITLES } from '@/lib/packet/sectionList';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';

@@ -1,9 +1,9 @@
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 
-import { fillFormPdf } from '@/lib/packet/permit/fill/fillFormPdf';
-import { loadFormFont } from '@/lib/packet/permit/fill/formFont';
-import { importForm } from '@/lib/packet/permit/import/importForm';
+import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
+import { loadFormFont } from '@/lib/formFill/fill/formFont';
+import { importForm } from '@/lib/formFill/import/importForm';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
 import { selectSections } from '@/test/fixtures/packetJobs';

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page, test } from '@playwright/test';
 
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/packet/permit/schema';
+import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { selectSections } from '@/test/fixtures/packetJobs';
 import { createSampleForm } from '@/test/fixtures/permitForms';
 import { createPermitJob } from '@/test/fixtures/permitJobs';

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createGridJob } from '@/test/fixtures/jobs';
 
 import { openApp, tapButton } from './support/app';

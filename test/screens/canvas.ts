@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { OVERSCAN } from '@/components/plot/canvas/useCanvasGesture';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import type { Services } from '@/lib/services/types';
 
 import { advanceTime, enterText, pressControl, readStoredJob, renderApp } from './renderApp';

@@ -12,8 +12,8 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Field } from '@/components/ui/Field';
 import { createMemoryFiles } from '@/dev/memoryFiles';
-import { getJobFilePath } from '@/lib/jobs/job';
-import { DEFAULT_PACKET_INPUTS } from '@/lib/packet/schema';
+import { DEFAULT_PACKET_INPUTS } from '@/lib/model/documents';
+import { getJobFilePath } from '@/lib/model/jobFiles';
 import * as dates from '@/lib/text/dates';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { editPlan } from '@/lib/jobs/history';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
 import { createCornerPlan } from '@/test/lib/materials/support';

@@ -6,7 +6,7 @@ import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 import { createBackYardPlan } from '@/test/fixtures/plans';
 
-import { advanceTime, pressControl, renderApp } from './renderApp';
+import { advanceTime, pressControl, renderApp, toggleSwitch } from './renderApp';
 
 const openPacket = (job = createCoveredJob()) =>
   renderApp({ url: `/jobs/${job.id}/packet`, jobs: [job] });
@@ -63,7 +63,7 @@ test('a plan with a failed rule still builds, and is shared under its address', 
 
 test('turning off the last section explains why there is nothing to build', async () => {
   await openPacket(selectSections(createGridJob(), ['cover']));
-  await pressControl('Cover', 'switch');
+  await toggleSwitch('Cover');
   expect(screen.getByText('The packet has no pages. Turn on a section.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Build PDF' })).toBeDisabled();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import type { Job } from '@/lib/jobs/schema';
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/packet/permit/schema';
+import type { Job } from '@/lib/model/job';
+import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { createCoveredJob } from '@/test/fixtures/jobs';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 
@@ -12,6 +12,7 @@ import {
   readStoredJob,
   renderApp,
   restartApp,
+  toggleSwitch,
 } from './renderApp';
 
 const getOptions = (job: Job) => ({ url: `/jobs/${job.id}/applicant`, jobs: [job] });
@@ -59,15 +60,15 @@ test('a tenant gets fields with the matching keyboards and autofill', async () =
 test('“Same as the site address” replaces the address field', async () => {
   await renderApp(getOptions(createEmptyJob()));
   expect(screen.getByLabelText('Owner’s address')).toBeOnTheScreen();
-  await pressControl('Same as the site address', 'switch');
+  await toggleSwitch('Same as the site address');
   expect(screen.queryByLabelText('Owner’s address')).toBeNull();
 });
 
 test('“I’m building it myself” hides the contractor without erasing it', async () => {
   await renderApp(getOptions(createPermitJob()));
-  await pressControl('I’m building it myself', 'switch');
+  await toggleSwitch('I’m building it myself');
   expect(screen.queryByLabelText('Contractor’s name')).toBeNull();
-  await pressControl('I’m building it myself', 'switch');
+  await toggleSwitch('I’m building it myself');
   expect(screen.getByLabelText('Contractor’s name')).toHaveDisplayValue('Sample Fence Co.');
 });
 

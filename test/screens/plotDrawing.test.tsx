@@ -3,7 +3,7 @@ import { act, screen, within } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createPlan } from '@/test/fixtures/plans';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { StalledMapView } from '@/test/fakes/MapView';
 import { createFakeNetwork } from '@/test/fakes/services';

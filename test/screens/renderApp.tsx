@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { ServicesContext } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
 import { flushWrites } from '@/lib/storage/writeQueue';
@@ -41,6 +41,12 @@ export function advanceTime(durationMs: number) {
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export async function toggleSwitch(name: string | RegExp) {
+  const control = await screen.findByRole('switch', { name });
+  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
   await advanceTime(0);
 }
 

@@ -5,7 +5,14 @@ import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/job
 import { createFenceJob, createHeightRule, createSetbackRule } from '@/test/lib/rules/ruleJobs';
 
 import { countDrawnPosts, dragPlan, openPlot } from './canvas';
-import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
+import {
+  enterText,
+  pressControl,
+  readStoredJob,
+  renderApp,
+  restartApp,
+  toggleSwitch,
+} from './renderApp';
 
 const SIDE_REAR = 'Side and rear height';
 
@@ -101,7 +108,7 @@ test('Show on plan opens Plot at the row’s check', async () => {
 test('confirming the letter passes the consent row and puts the letter in the packet', async () => {
   const job = createCoveredJob();
   await openRules({ ...job, packet: { ...job.packet, excludedSectionIds: ['neighborLetter'] } });
-  await pressControl('The neighbor letter is in my packet', 'switch');
+  await toggleSwitch('The neighbor letter is in my packet');
   expect(getVerdict('Neighbor consent')).toBe('Pass');
   expect((await readStoredJob(job.id)).packet.excludedSectionIds).toEqual([]);
 });

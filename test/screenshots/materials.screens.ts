@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-import { MATERIALS } from '@/lib/materials/catalog';
+import { MATERIALS } from '@/lib/model/catalog';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/packet/permit/schema';
+import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { chooseCityForm, locateFormPoint, tapFormPoint } from '@/test/e2e/support/cityForm';
 import { createGridJob } from '@/test/fixtures/jobs';

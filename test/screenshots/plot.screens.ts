@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
-import type { Job } from '@/lib/jobs/schema';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import type { Job } from '@/lib/model/job';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';

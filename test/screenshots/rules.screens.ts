@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { CITIES, getCity } from '@/test/fixtures/cities';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';

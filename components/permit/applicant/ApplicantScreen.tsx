@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { navigateBack } from '@/components/navigation/routes';
-import { PlanView } from '@/components/plot/PlanView';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 
 import { ChoiceField } from './ChoiceField';
 import { ContactFields } from './ContactFields';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldPath, type FieldPathValue, useController } from 'react-hook-form';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import type { ApplicantInputs } from '@/lib/packet/permit/schema';
+import type { ApplicantInputs } from '@/lib/model/permit';
 
 import type { ApplicantForm } from './useApplicantForm';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Section';
-import { isSelfBuilt } from '@/lib/packet/permit/contacts';
+import { isSelfBuilt } from '@/lib/permit/contacts';
 import { getPreference } from '@/lib/storage/preferences';
 
 import { AddressField, ContactFields, VERBATIM_INPUT } from './ContactFields';

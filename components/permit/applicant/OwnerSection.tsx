@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { isSelfBuilt } from '@/lib/packet/permit/contacts';
+import { isSelfBuilt } from '@/lib/permit/contacts';
 
 import { AddressField, ContactFields } from './ContactFields';
 import { SwitchField } from './SwitchField';

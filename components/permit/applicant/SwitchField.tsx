@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { SwitchRow } from '@/components/packet/SwitchRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { SPACING } from '@/lib/theme/tokens';
 
 import type { ApplicantForm } from './useApplicantForm';

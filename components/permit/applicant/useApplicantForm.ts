@@ -2,15 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { type FieldPath, useForm, type UseFormReturn } from 'react-hook-form';
 
-import type { Job } from '@/lib/jobs/schema';
-import { updatePermit } from '@/lib/packet/permit/updatePermit';
+import { updatePermit } from '@/lib/jobs/updatePermit';
+import type { Job } from '@/lib/model/job';
 import {
   type ApplicantInputs,
   applicantInputsSchema,
   type Contractor,
   contractorSchema,
-} from '@/lib/packet/permit/schema';
-import { applicantFormSchema } from '@/lib/packet/permit/validation';
+} from '@/lib/model/permit';
+import { applicantFormSchema } from '@/lib/permit/validation';
 import { type Preference, setPreference } from '@/lib/storage/preferences';
 
 export type ApplicantForm = UseFormReturn<ApplicantInputs>;

@@ -7,10 +7,10 @@ import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import type { Job } from '@/lib/jobs/schema';
-import { getCityForm } from '@/lib/packet/permit/formSelection';
-import { getJobFormDirectory, readFormPages } from '@/lib/packet/permit/cityFormFiles';
-import { loadFormFont } from '@/lib/packet/permit/fill/formFont';
+import { getJobFormDirectory, readFormPages } from '@/lib/formFill/cityFormFiles';
+import { loadFormFont } from '@/lib/formFill/fill/formFont';
+import type { Job } from '@/lib/model/job';
+import { getCityForm } from '@/lib/permit/formSelection';
 import { useServices } from '@/lib/services/context';
 
 import { CityFormEditor, EditorHeader } from './CityFormEditor';

@@ -10,18 +10,18 @@ import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
-import { cleanText } from '@/lib/packet/permit/contacts';
-import { describeMissingCharacter } from '@/lib/packet/permit/fill/entryProblems';
-import type { EntryContent } from '@/lib/packet/permit/schema';
-import type { Slot } from '@/lib/packet/permit/slots';
-import { textSchema } from '@/lib/packet/permit/validation';
+import { describeMissingCharacter } from '@/lib/formFill/fill/entryProblems';
+import type { Slot } from '@/lib/formFill/slots';
+import type { EntryContent } from '@/lib/model/permit';
+import { textSchema } from '@/lib/permit/validation';
 import {
   describeContent,
   FORM_VALUES,
   getContentGroup,
   getContentLabel,
-} from '@/lib/packet/permit/values';
-import type { ValueGroup } from '@/lib/packet/permit/values/formValue';
+} from '@/lib/permit/values';
+import type { ValueGroup } from '@/lib/permit/values/formValue';
+import { cleanText } from '@/lib/text/cleanText';
 import { useColors } from '@/lib/theme/hooks';
 
 import type { FormEditor } from './useFormEditor';

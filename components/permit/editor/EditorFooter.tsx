@@ -1,11 +1,11 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 
-import { navigateBack } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Text } from '@/components/ui/Text';
-import { describeEntryProblem } from '@/lib/packet/permit/fill/entryProblems';
-import { getContentLabel } from '@/lib/packet/permit/values';
+import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
+import { getContentLabel } from '@/lib/permit/values';
 import { formatCount } from '@/lib/text/format';
 
 import { SelectionBar } from './SelectionBar';

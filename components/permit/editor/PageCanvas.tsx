@@ -7,8 +7,9 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
-import { constrainBox, getCenter } from '@/lib/packet/permit/boxes';
-import type { FormEntry, Size } from '@/lib/packet/permit/schema';
+import type { Size } from '@/lib/geometry/bounds';
+import { constrainBox, getCenter } from '@/lib/geometry/box';
+import type { FormEntry } from '@/lib/model/permit';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';

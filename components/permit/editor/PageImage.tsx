@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { extractFormPage } from '@/lib/packet/permit/cityFormFiles';
+import { extractFormPage } from '@/lib/formFill/cityFormFiles';
 import { useServices } from '@/lib/services/context';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 

@@ -3,12 +3,13 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ShapeList } from '@/components/ui/DrawingView';
-import type { Job } from '@/lib/jobs/schema';
-import { layOutPreview } from '@/lib/packet/permit/fill/entryPreview';
-import { describeEntryProblem } from '@/lib/packet/permit/fill/entryProblems';
-import type { FormFont } from '@/lib/packet/permit/fill/formFont';
-import type { Box, FormEntry } from '@/lib/packet/permit/schema';
-import type { Slot } from '@/lib/packet/permit/slots';
+import { layOutPreview } from '@/lib/formFill/fill/entryPreview';
+import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
+import type { FormFont } from '@/lib/formFill/fill/formFont';
+import type { Slot } from '@/lib/formFill/slots';
+import type { Box } from '@/lib/geometry/box';
+import type { Job } from '@/lib/model/job';
+import type { FormEntry } from '@/lib/model/permit';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 
 /**

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import type { Size } from '@/lib/packet/permit/schema';
+import type { Size } from '@/lib/geometry/bounds';
 import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS } from '@/lib/theme/tokens';
 

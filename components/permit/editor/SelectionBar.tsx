@@ -9,10 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { moveBox, resizeBox } from '@/lib/packet/permit/boxes';
-import { describeEntryProblem } from '@/lib/packet/permit/fill/entryProblems';
-import type { Box, FormEntry } from '@/lib/packet/permit/schema';
-import { describeContent, getContentLabel, resolveContent } from '@/lib/packet/permit/values';
+import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
+import { type Box, moveBox, resizeBox } from '@/lib/geometry/box';
+import type { FormEntry } from '@/lib/model/permit';
+import { describeContent, getContentLabel, resolveContent } from '@/lib/permit/values';
 import { SPACING } from '@/lib/theme/tokens';
 
 import type { FormEditor } from './useFormEditor';

@@ -7,9 +7,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import type { Point } from '@/lib/geometry/point';
-import { moveBox, resizeBox } from '@/lib/packet/permit/boxes';
-import type { Box } from '@/lib/packet/permit/schema';
+import { type Box, moveBox, resizeBox } from '@/lib/geometry/box';
+import type { PagePoint } from '@/lib/geometry/point';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/tokens';
 
@@ -44,7 +43,10 @@ export function SelectionFrame({
   const { x, y, width, height } = displayedBox;
   const touchStart = useSharedValue({ x: 0, y: 0 });
 
-  const createDrag = (testId: string, editBox: (box: Box, offset: Point) => Box): PanGesture => {
+  const createDrag = (
+    testId: string,
+    editBox: (box: Box, offset: PagePoint) => Box,
+  ): PanGesture => {
     // The view follows the finger, so only window coordinates give the distance dragged.
     const getBox = (event: { absoluteX: number; absoluteY: number }): Box =>
       editBox(savedBox, {

@@ -6,8 +6,8 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { createFreeSlot, type Slot } from '@/lib/packet/permit/slots';
-import { describeContent, getContentLabel } from '@/lib/packet/permit/values';
+import { createFreeSlot, type Slot } from '@/lib/formFill/slots';
+import { describeContent, getContentLabel } from '@/lib/permit/values';
 import { SPACING } from '@/lib/theme/tokens';
 
 import type { FormEditor } from './useFormEditor';

@@ -1,14 +1,9 @@
 import { useMemo, useState } from 'react';
 
 import { showToast } from '@/components/ui/Toast';
-import type { Point } from '@/lib/geometry/point';
-import type { Job } from '@/lib/jobs/schema';
-import { constrainBox } from '@/lib/packet/permit/boxes';
-import { getJobFormDirectory } from '@/lib/packet/permit/cityFormFiles';
-import { removeEntry, saveEntry } from '@/lib/packet/permit/cityFormStore';
-import { layOutPreview } from '@/lib/packet/permit/fill/entryPreview';
-import type { FormFont } from '@/lib/packet/permit/fill/formFont';
-import type { Box, CityForm, EntryContent, FormEntry, FormPage } from '@/lib/packet/permit/schema';
+import { getJobFormDirectory } from '@/lib/formFill/cityFormFiles';
+import { layOutPreview } from '@/lib/formFill/fill/entryPreview';
+import type { FormFont } from '@/lib/formFill/fill/formFont';
 import {
   createFreeSlot,
   findNearest,
@@ -16,7 +11,12 @@ import {
   listSlots,
   narrowOverlappingEntries,
   type Slot,
-} from '@/lib/packet/permit/slots';
+} from '@/lib/formFill/slots';
+import { type Box, constrainBox } from '@/lib/geometry/box';
+import type { PagePoint } from '@/lib/geometry/point';
+import { removeEntry, saveEntry } from '@/lib/jobs/cityForms';
+import type { Job } from '@/lib/model/job';
+import type { CityForm, EntryContent, FormEntry, FormPage } from '@/lib/model/permit';
 import { createId } from '@/lib/utils/createId';
 
 export type EditorSource = { job: Job; form: CityForm; pages: FormPage[]; font: FormFont };
@@ -33,7 +33,7 @@ export type FormEditor = Pick<EditorSource, 'job' | 'font'> & {
   /** The slot whose content is being chosen, as it was when its sheet opened. */
   openedSlot?: Slot;
   showPage: (pageIndex: number) => void;
-  handleTap: (point: Point, tolerance: number) => void;
+  handleTap: (point: PagePoint, tolerance: number) => void;
   selectEntry: (entry?: FormEntry) => void;
   openSlot: (slot?: Slot) => void;
   closeSlot: () => void;

@@ -1,13 +1,15 @@
 import { useMemo } from 'react';
-import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gesture-handler';
+import type { PanGesture, PinchGesture } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { Point } from '@/lib/geometry/point';
-import type { Size } from '@/lib/packet/permit/schema';
+import { createPanZoomGestures } from '@/components/ui/panZoomGestures';
+import type { Viewport } from '@/lib/drawing/viewport';
+import type { Size } from '@/lib/geometry/bounds';
+import type { PagePoint, ViewPoint } from '@/lib/geometry/point';
 import { SPACING } from '@/lib/theme/tokens';
 
 /** A page point appears in the viewport at `point * scale + (x, y)`. */
-export type Camera = Point & { scale: number };
+export type Camera = ViewPoint & { scale: number };
 
 type Frame = { page: Size; viewport: Size };
 
@@ -16,18 +18,13 @@ type PageCamera = {
   pan: PanGesture;
   pinch: PinchGesture;
   /** Brings the page point `focus` toward the center; without it, the center stays. */
-  zoomBy: (factor: number, focus?: Point) => void;
+  zoomBy: (factor: number, focus?: PagePoint) => void;
 };
 
 const MAX_SCALE = 3;
 const PAGE_MARGIN = SPACING.sm;
 /** Lets the bottom of the page scroll clear of the zoom buttons. */
 const BOTTOM_MARGIN = 64;
-
-function constrainScale(scale: number, { page, viewport }: Frame): number {
-  'worklet';
-  return Math.max((viewport.width - 2 * PAGE_MARGIN) / page.width, Math.min(scale, MAX_SCALE));
-}
 
 function constrainCamera({ x, y, scale }: Camera, { page, viewport }: Frame): Camera {
   'worklet';
@@ -36,58 +33,55 @@ function constrainCamera({ x, y, scale }: Camera, { page, viewport }: Frame): Ca
   return { x: clamp(x, minX, PAGE_MARGIN), y: clamp(y, minY, PAGE_MARGIN), scale };
 }
 
-export function toPagePoint(camera: Camera, { x, y }: Point): Point {
+export function toPagePoint(camera: Camera, { x, y }: ViewPoint): PagePoint {
   'worklet';
   return { x: (x - camera.x) / camera.scale, y: (y - camera.y) / camera.scale };
 }
 
-/** The camera at `requestedScale` that shows `pagePoint` at `viewportPoint`. */
-function computeCamera(
-  requestedScale: number,
-  pagePoint: Point,
-  viewportPoint: Point,
-  frame: Frame,
-): Camera {
+/** The page as a plane whose y is the negated page y. */
+function convertToViewport(camera: Camera, { width, height }: Size): Viewport {
   'worklet';
-  const scale = constrainScale(requestedScale, frame);
-  const x = viewportPoint.x - pagePoint.x * scale;
-  const y = viewportPoint.y - pagePoint.y * scale;
-  return constrainCamera({ x, y, scale }, frame);
+  const center = toPagePoint(camera, { x: width / 2, y: height / 2 });
+  return { centerX: center.x, centerY: -center.y, scale: camera.scale };
+}
+
+function convertToCamera({ centerX, centerY, scale }: Viewport, frame: Frame): Camera {
+  'worklet';
+  const { width, height } = frame.viewport;
+  return constrainCamera(
+    { x: width / 2 - centerX * scale, y: height / 2 + centerY * scale, scale },
+    frame,
+  );
 }
 
 /** Starts with the page's width fitted to the viewport. Pan and pinch run on the UI thread. */
 export function usePageCamera({ width, height }: Size, viewport: Size): PageCamera {
   const frame = useMemo(() => ({ page: { width, height }, viewport }), [width, height, viewport]);
-  const camera = useSharedValue({
-    x: PAGE_MARGIN,
-    y: PAGE_MARGIN,
-    scale: constrainScale(0, frame),
-  });
+  const minScale = (viewport.width - 2 * PAGE_MARGIN) / width;
+  const camera = useSharedValue<Camera>({ x: PAGE_MARGIN, y: PAGE_MARGIN, scale: minScale });
 
   return useMemo(() => {
-    const pan = Gesture.Pan()
-      .averageTouches(true)
-      .onChange(({ changeX, changeY }) => {
-        const { x, y, scale } = camera.get();
-        camera.set(constrainCamera({ x: x + changeX, y: y + changeY, scale }, frame));
-      });
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      const focus = { x: focalX, y: focalY };
-      const current = camera.get();
-      camera.set(
-        computeCamera(current.scale * scaleChange, toPagePoint(current, focus), focus, frame),
-      );
-    });
-    const zoomBy = (factor: number, focus?: Point): void => {
-      const center = { x: frame.viewport.width / 2, y: frame.viewport.height / 2 };
-      const current = camera.get();
-      const pagePoint = focus ?? toPagePoint(current, center);
-      camera.set(
-        withTiming(computeCamera(current.scale * factor, pagePoint, center, frame), {
-          duration: 160,
-        }),
-      );
+    const size = frame.viewport;
+    const maxScale = Math.max(minScale, MAX_SCALE);
+    const getViewport = (): Viewport => {
+      'worklet';
+      return convertToViewport(camera.get(), size);
     };
-    return { camera, pan, pinch, zoomBy };
-  }, [camera, frame]);
+    const setViewport = (next: Viewport): void => {
+      'worklet';
+      camera.set(convertToCamera(next, frame));
+    };
+    const zoomBy = (factor: number, focus?: PagePoint): void => {
+      const current = getViewport();
+      const scale = clamp(current.scale * factor, minScale, maxScale);
+      const next = focus ? { centerX: focus.x, centerY: -focus.y, scale } : { ...current, scale };
+      camera.set(withTiming(convertToCamera(next, frame), { duration: 160 }));
+    };
+    const scaleRange = { minScale, maxScale };
+    return {
+      camera,
+      zoomBy,
+      ...createPanZoomGestures({ size, scaleRange, getViewport, setViewport }),
+    };
+  }, [camera, frame, minScale]);
 }

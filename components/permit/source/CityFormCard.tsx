@@ -3,18 +3,18 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactElement, useState } from 'react';
 
-import { FailureNotice } from '@/components/packet/useAction';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { FailureNotice } from '@/components/ui/useAction';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
-import type { Job } from '@/lib/jobs/schema';
-import { getCityForm, getSelectedCityForm } from '@/lib/packet/permit/formSelection';
-import type { CityForm } from '@/lib/packet/permit/schema';
-import type { City } from '@/lib/rules/citySchema';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
+import type { CityForm } from '@/lib/model/permit';
+import { getCityForm, getSelectedCityForm } from '@/lib/permit/formSelection';
 import { formatCount } from '@/lib/text/format';
 
 import { FormIllustration } from './FormIllustration';

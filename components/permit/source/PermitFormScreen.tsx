@@ -3,20 +3,21 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import { getJobHref, navigateBack } from '@/components/navigation/routes';
-import { PlanView } from '@/components/plot/PlanView';
+import { getJobHref } from '@/components/navigation/routes';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
-import type { Job } from '@/lib/jobs/schema';
-import { getSelectedCityForm } from '@/lib/packet/permit/formSelection';
-import { updatePermit } from '@/lib/packet/permit/updatePermit';
-import { getContractor, getOwner, getTenant } from '@/lib/packet/permit/contacts';
+import { updatePermit } from '@/lib/jobs/updatePermit';
+import type { Job } from '@/lib/model/job';
+import { getContractor, getOwner, getTenant } from '@/lib/permit/contacts';
+import { getSelectedCityForm } from '@/lib/permit/formSelection';
 
 import { CityFormCard } from './CityFormCard';
 import { FormIllustration } from './FormIllustration';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
 import { getJobHref } from '@/components/navigation/routes';
-import { useAction } from '@/components/packet/useAction';
-import type { Job } from '@/lib/jobs/schema';
-import { getCityForm } from '@/lib/packet/permit/formSelection';
-import { addCityForm, copyRememberedForm, removeCityForm } from '@/lib/packet/permit/cityFormStore';
-import { getRememberedFormPreference } from '@/lib/packet/permit/rememberedForm';
-import type { CityForm } from '@/lib/packet/permit/schema';
-import { updatePermit } from '@/lib/packet/permit/updatePermit';
+import { useAction } from '@/components/ui/useAction';
+import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
+import { addCityForm, copyRememberedForm, removeCityForm } from '@/lib/jobs/cityForms';
+import { updatePermit } from '@/lib/jobs/updatePermit';
+import type { Job } from '@/lib/model/job';
+import type { CityForm } from '@/lib/model/permit';
+import { getCityForm } from '@/lib/permit/formSelection';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 

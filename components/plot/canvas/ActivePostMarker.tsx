@@ -2,11 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import type { CanvasPoint } from '@/lib/drawing/paths';
+import { POST_RADIUS } from '@/components/plan/FenceLayer';
+import type { Palette } from '@/components/plan/palette';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/tokens';
-
-import { POST_RADIUS } from './FenceLayer';
-import type { Palette } from './palette';
 
 const ACTIVE_POST_SIZE = 2 * POST_RADIUS + 5;
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Text } from '@/components/ui/Text';
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { clampNumber } from '@/lib/utils/numbers';
 
-import { OVERLAY_FONT_SCALE } from '../chrome/FloatingSurface';
 import type { EditorProps } from '../editor/store';
 import type { CanvasLayout } from './useCanvasLayout';
 

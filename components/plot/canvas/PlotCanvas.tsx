@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useLabelFontScale } from '@/components/plan/LabelLayer';
+import { usePalette } from '@/components/plan/palette';
 import { getViewTransform, REFERENCE_VIEWPORT } from '@/lib/drawing/viewport';
 import { getMapPadding } from '@/lib/drawing/viewportCamera';
 import { useServices } from '@/lib/services/context';
@@ -10,8 +12,6 @@ import { useServices } from '@/lib/services/context';
 import { openSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { createCanvasHandlers } from './createCanvasHandlers';
-import { useLabelFontScale } from './LabelLayer';
-import { usePalette } from './palette';
 import { PlotDrawing } from './PlotDrawing';
 import type { Basemap, MapState } from './useBasemap';
 import { OVERSCAN, useCanvasGesture } from './useCanvasGesture';

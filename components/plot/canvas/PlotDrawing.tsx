@@ -2,25 +2,26 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { FenceLayer } from '@/components/plan/FenceLayer';
+import { GridLayer } from '@/components/plan/GridLayer';
+import { LabelLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
+import { DetachedParts, SiteHandles, SnapGuides } from '@/components/plan/markers';
+import type { Palette, SvgLayerProps } from '@/components/plan/palette';
+import { CanvasSvg, CroppedSvg } from '@/components/plan/primitives';
+import { SiteLayer } from '@/components/plan/SiteLayer';
 import { buildFenceGeometry, type SegmentGeometry } from '@/lib/drawing/fenceGeometry';
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
 import { expandBounds } from '@/lib/geometry/bounds';
 import { subtractPoints } from '@/lib/geometry/point';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import type { Site } from '@/lib/model/site';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
-import type { Site } from '@/lib/site/schema';
 
 import { getSelectedStructure } from '../editor/selection';
 import type { EditorProps } from '../editor/store';
 import { ActivePostMarker } from './ActivePostMarker';
-import { FenceLayer } from './FenceLayer';
-import { GridLayer } from './GridLayer';
-import { LabelLayer, useLabelFontScale } from './LabelLayer';
-import { DetachedParts, Highlights, SiteHandles, SnapGuides } from './markers';
-import type { Palette, SvgLayerProps } from './palette';
-import { CanvasSvg, CroppedSvg } from './primitives';
+import { Highlights } from './Highlights';
 import { buildScene } from './scene';
-import { SiteLayer } from './SiteLayer';
 import { OVERSCAN } from './useCanvasGesture';
 import type { CanvasLayout } from './useCanvasLayout';
 

@@ -1,5 +1,6 @@
 import { findLabelAt } from '@/lib/drawing/canvasLabels';
-import { convertViewToPlan, createToCanvas, type ViewPoint } from '@/lib/drawing/viewport';
+import { convertViewToPlan, createToCanvas } from '@/lib/drawing/viewport';
+import type { ViewPoint } from '@/lib/geometry/point';
 import { hitTestFence } from '@/lib/plan/hitTesting';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 

@@ -5,8 +5,8 @@ import { getCanvasBounds } from '@/lib/drawing/viewport';
 import type { Bounds } from '@/lib/geometry/bounds';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/jobs/schema';
-import type { Plan, Post } from '@/lib/plan/schema';
+import type { Job } from '@/lib/model/job';
+import type { Plan, Post } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
 import { getActivePost, listSegmentsAtPost, listSelectedSegments } from '../editor/selection';

@@ -3,14 +3,10 @@ import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-ges
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  getEdgeDisplacement,
-  panViewport,
-  type Size,
-  type ViewPoint,
-  type Viewport,
-  zoomViewport,
-} from '@/lib/drawing/viewport';
+import { createPanZoomGestures } from '@/components/ui/panZoomGestures';
+import { getEdgeDisplacement, type Viewport } from '@/lib/drawing/viewport';
+import type { Size } from '@/lib/geometry/bounds';
+import type { ViewPoint } from '@/lib/geometry/point';
 
 /** The drawing extends this many points past each edge of the view. */
 export const OVERSCAN = 96;
@@ -82,6 +78,7 @@ function createViewportGesture(
 ): ComposedGesture {
   const moveView = (viewport: Viewport): void => {
     'worklet';
+    if (isEditing.get()) return;
     const reported = reportedViewport.get() ?? liveViewport.get();
     const needsRedraw = getEdgeDisplacement(reported, viewport, size) > OVERSCAN * 0.75;
     liveViewport.set(viewport);
@@ -94,25 +91,18 @@ function createViewportGesture(
     reportedViewport.set(null);
     scheduleOnRN(onViewportChange, liveViewport.get(), true);
   };
-  const pan = Gesture.Pan()
-    .withTestId('canvas-pan')
-    .minDistance(TOUCH_SLOP)
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      'worklet';
-      if (!isEditing.get()) moveView(panViewport(liveViewport.get(), changeX, changeY));
-    })
-    .onFinalize(settleView);
-  const pinch = Gesture.Pinch()
+  const getViewport = (): Viewport => {
+    'worklet';
+    return liveViewport.get();
+  };
+  const { pan, pinch } = createPanZoomGestures({ size, getViewport, setViewport: moveView });
+  pan.withTestId('canvas-pan').minDistance(TOUCH_SLOP).onFinalize(settleView);
+  pinch
     .withTestId('canvas-pinch')
     .onStart(() => {
       'worklet';
       isEditing.set(false);
       scheduleOnRN(onDragEnd, false);
-    })
-    .onChange(({ focalX, focalY, scaleChange }) => {
-      'worklet';
-      moveView(zoomViewport(liveViewport.get(), size, { x: focalX, y: focalY }, scaleChange));
     })
     .onFinalize(settleView);
   return Gesture.Simultaneous(pan, pinch);

@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { fitViewport, type Insets, type Size, type Viewport } from '@/lib/drawing/viewport';
+import { fitViewport, type Insets, type Viewport } from '@/lib/drawing/viewport';
+import type { Size } from '@/lib/geometry/bounds';
 
 import type { Editor } from '../editor/store';
 

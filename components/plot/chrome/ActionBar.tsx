@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FloatingSurface, OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -11,8 +12,6 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { type Tone, TONES } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
-
-import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
 
 export type Action = {
   label: string;

@@ -2,14 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { VerdictChip } from '@/components/rules/VerdictChip';
+import { FloatingSurface, OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { VerdictChip } from '@/components/ui/VerdictChip';
 import type { RuleCheck } from '@/lib/rules/types';
 import { SPACING } from '@/lib/theme/tokens';
-
-import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
 
 type Props = { check: RuleCheck; onDismiss: () => void };
 

@@ -9,15 +9,15 @@ import { formatCount } from '@/lib/text/format';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { openSheet } from '../editor/commands';
-import { describeTool } from '../editor/prompts';
-import { describeSelection } from '../editor/selectionActions';
+import { createToolActions } from '../editor/prompts';
+import { createSelectionActions } from '../editor/selectionActions';
 import type { Editor, EditorProps } from '../editor/store';
 import { IS_DRAWING_HINT_DISMISSED } from '../preferences';
 import { ActionBar, type ActionBarProps } from './ActionBar';
 import { CheckCard } from './CheckCard';
 
 /** The first thing in the plan that needs the user's answer. */
-function describeProblem(editor: Editor): ActionBarProps | undefined {
+function createProblemActions(editor: Editor): ActionBarProps | undefined {
   const { plan } = editor.job;
   const { invalidGates } = computeLayout(plan);
   if (invalidGates.length > 0) {
@@ -48,12 +48,12 @@ export const ContextBar = memo(function ContextBar({ editor }: EditorProps): Rea
   const isHintDismissed = usePreference(IS_DRAWING_HINT_DISMISSED);
 
   const check = checkId === null ? undefined : evaluateRules(job).find(({ id }) => id === checkId);
-  const problem = check ? undefined : describeProblem(editor);
+  const problem = check ? undefined : createProblemActions(editor);
   const hasToolPrompt = !check && !(problem && tool === 'post');
   const toolState = { tool, lotLineOffsetFt, hasHint: !isHintDismissed };
   const prompt =
-    (selection && describeSelection(editor, selection)) ??
-    (hasToolPrompt ? describeTool(editor, toolState) : undefined);
+    (selection && createSelectionActions(editor, selection)) ??
+    (hasToolPrompt ? createToolActions(editor, toolState) : undefined);
   return (
     <View style={styles.bar}>
       {check && <CheckCard check={check} onDismiss={() => store.setState({ checkId: null })} />}

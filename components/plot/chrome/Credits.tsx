@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePalette } from '@/components/plan/palette';
 import { Text } from '@/components/ui/Text';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { SPACING } from '@/lib/theme/tokens';
-
-import { usePalette } from '../canvas/palette';
 
 /** The credits that the lot's data sources ask for; empty when there are none. */
 export function formatCredits({ parcel }: Job): string {

@@ -3,14 +3,13 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { FloatingSurface, NARROW_TEXT_STYLE, NARROW_WIDTH } from '@/components/ui/FloatingSurface';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getScaleBarLengthFt } from '@/lib/drawing/viewportGrid';
 import { formatFeet } from '@/lib/text/format';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
-
-import { FloatingSurface, NARROW_TEXT_STYLE, NARROW_WIDTH } from './FloatingSurface';
 
 const TEXT_PROPS = {
   variant: 'captionStrong',

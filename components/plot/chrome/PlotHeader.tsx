@@ -6,8 +6,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
-import { navigateBack } from '@/components/navigation/routes';
+import {
+  FloatingSurface,
+  NARROW_TEXT_STYLE,
+  NARROW_WIDTH,
+  OVERLAY_FONT_SCALE,
+} from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { redoPlanEdit, undoPlanEdit, usePlanHistory } from '@/lib/jobs/history';
@@ -17,12 +23,6 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { fitToPlan, setSelection } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import {
-  FloatingSurface,
-  NARROW_TEXT_STYLE,
-  NARROW_WIDTH,
-  OVERLAY_FONT_SCALE,
-} from './FloatingSurface';
 
 function Totals({ editor }: EditorProps): ReactElement {
   const plan = useStore(editor.store, (state) => state.dragFrame?.plan) ?? editor.job.plan;

@@ -7,6 +7,7 @@ import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
@@ -14,7 +15,6 @@ import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { selectTool } from '../editor/commands';
 import type { EditorProps, Tool } from '../editor/store';
-import { FloatingSurface } from './FloatingSurface';
 
 const TOOLS: { tool: Tool; label: string; icon: LucideIcon }[] = [
   { tool: 'post', label: 'Post', icon: CircleDot },

@@ -4,6 +4,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { centerViewport, convertViewToPlan, getInsetCenter } from '@/lib/drawing/viewport';
@@ -13,7 +14,6 @@ import type { Basemap } from '../canvas/useBasemap';
 import type { CanvasLayout } from '../canvas/useCanvasLayout';
 import { openSheet } from '../editor/commands';
 import type { Editor, EditorProps } from '../editor/store';
-import { FloatingSurface } from './FloatingSurface';
 import { Legend } from './Legend';
 
 const ZOOM_FACTOR = 2;

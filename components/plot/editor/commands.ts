@@ -5,12 +5,12 @@ import { showToast } from '@/components/ui/Toast';
 import { getBoundsCenter } from '@/lib/geometry/bounds';
 import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob } from '@/lib/jobs/store';
+import type { Plan } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
-import type { Plan } from '@/lib/plan/schema';
 import { addStructure, removeStructure } from '@/lib/plan/structureEdits';
 import { getClearOffset } from '@/lib/rules/limits';
-import type { Structure } from '@/lib/site/schema';
 import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
 
 import { type Editor, getFitBounds, type Selection, type SheetRequest, type Tool } from './store';

@@ -1,16 +1,15 @@
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { addPoints, getDotProduct, type Point, translatePoint } from '@/lib/geometry/point';
-import { isPointInRing } from '@/lib/geometry/polygon';
 import { getClosestPoint, getLeftNormal } from '@/lib/geometry/segment';
+import type { Gate, Plan, Post } from '@/lib/model/plan';
 import { isRefusal } from '@/lib/plan/editResult';
 import { findGateSegment, moveGate } from '@/lib/plan/gates';
 import { hitTestFence } from '@/lib/plan/hitTesting';
 import { movePost } from '@/lib/plan/postEdits';
 import { moveRun } from '@/lib/plan/runEdits';
-import type { Gate, Plan, Post } from '@/lib/plan/schema';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { snapDelta, snapPoint } from '@/lib/plan/snapping';
-import { listLotEdges } from '@/lib/site/lotLines';
+import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
@@ -33,7 +32,7 @@ function describeLotDistance({ site: { lot } }: Plan, point: Point): string | un
   if (!lot || !closest) return undefined;
   const { distanceFt } = closest;
   if (roundNumber(distanceFt, 1) === 0) return SNAP_NAMES.lot_line;
-  const side = isPointInRing(lot.ring, point) ? 'inside' : 'outside';
+  const side = isPointInLot(lot, point) ? 'inside' : 'outside';
   return `${formatLength(distanceFt)} ${side} the lot line`;
 }
 

@@ -15,7 +15,7 @@ function createLotSizeAction(editor: Editor): Action {
   return { label: 'Type lot size', onPress: () => openSheet(editor, { kind: 'lotSize' }) };
 }
 
-function describePostTool(editor: Editor, hasHint: boolean): ActionBarProps {
+function createPostToolActions(editor: Editor, hasHint: boolean): ActionBarProps {
   const { plan, parcel } = editor.job;
   if (listSegments(plan).length === 0) {
     const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
@@ -32,7 +32,7 @@ function describePostTool(editor: Editor, hasHint: boolean): ActionBarProps {
   };
 }
 
-function describeLotLineTool(editor: Editor, chosenOffsetFt: number | null): ActionBarProps {
+function createLotLineToolActions(editor: Editor, chosenOffsetFt: number | null): ActionBarProps {
   if (!editor.job.plan.site.lot) {
     return { message: 'No lot lines yet', actions: [createLotSizeAction(editor)] };
   }
@@ -44,7 +44,7 @@ function describeLotLineTool(editor: Editor, chosenOffsetFt: number | null): Act
   };
 }
 
-function describeSiteTool(editor: Editor): ActionBarProps {
+function createSiteToolActions(editor: Editor): ActionBarProps {
   const openStructures = (): void => openSheet(editor, { kind: 'addStructure' });
   if (!editor.job.plan.site.lot) {
     return {
@@ -62,10 +62,10 @@ function describeSiteTool(editor: Editor): ActionBarProps {
 }
 
 /** What the active tool does, shown while nothing is selected. */
-export function describeTool(editor: Editor, state: PromptState): ActionBarProps {
+export function createToolActions(editor: Editor, state: PromptState): ActionBarProps {
   switch (state.tool) {
     case 'post':
-      return describePostTool(editor, state.hasHint);
+      return createPostToolActions(editor, state.hasHint);
     case 'gate':
       return listSegments(editor.job.plan).length > 0
         ? { message: 'Tap the fence where the gate goes' }
@@ -73,8 +73,8 @@ export function describeTool(editor: Editor, state: PromptState): ActionBarProps
     case 'run':
       return { message: 'Tap where the new run starts' };
     case 'lotLine':
-      return describeLotLineTool(editor, state.lotLineOffsetFt);
+      return createLotLineToolActions(editor, state.lotLineOffsetFt);
     case 'site':
-      return describeSiteTool(editor);
+      return createSiteToolActions(editor);
   }
 }

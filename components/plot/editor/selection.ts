@@ -1,6 +1,6 @@
-import type { Plan, Post } from '@/lib/plan/schema';
+import type { Plan, Post } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { findPost, listSegments, type PlanSegment } from '@/lib/plan/segments';
-import type { Structure } from '@/lib/site/schema';
 
 import type { Selection, Tool } from './store';
 

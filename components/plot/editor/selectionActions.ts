@@ -2,13 +2,13 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import type { Point } from '@/lib/geometry/point';
 import { getPointAtFraction } from '@/lib/geometry/segment';
+import type { Post, Run } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { createPost, deletePost, insertPost, isRunEnd } from '@/lib/plan/postEdits';
 import { canCloseRun, closeRun, deleteRun, setRunExisting } from '@/lib/plan/runEdits';
-import type { Post, Run } from '@/lib/plan/schema';
 import { deleteSegment } from '@/lib/plan/segmentEdits';
 import { findPost, findSegment, type PlanSegment } from '@/lib/plan/segments';
 import { snapToSegment } from '@/lib/plan/snapping';
-import type { Structure } from '@/lib/site/schema';
 
 import type { Action, ActionBarProps } from '../chrome/ActionBar';
 import { applyDeletion, applyEdit, deleteStructure, openSheet, setSelection } from './commands';
@@ -19,7 +19,7 @@ function createDeleteAction(label: string, onPress: () => void): Action {
   return { label, icon: Trash, isDestructive: true, onPress };
 }
 
-function describePost(editor: Editor, run: Run, post: Post): ActionBarProps {
+function createPostActions(editor: Editor, run: Run, post: Post): ActionBarProps {
   const { plan } = editor.job;
   const isEnd = isRunEnd(plan, post.id);
   const closeAction: Action = {
@@ -47,7 +47,7 @@ function splitSegment(editor: Editor, segment: PlanSegment, point: Point): void 
   }
 }
 
-function describeSegment(
+function createSegmentActions(
   editor: Editor,
   segment: PlanSegment,
   point = getPointAtFraction(segment, 0.5),
@@ -68,7 +68,7 @@ function describeSegment(
   };
 }
 
-function describeRun(editor: Editor, run: Run): ActionBarProps {
+function createRunActions(editor: Editor, run: Run): ActionBarProps {
   const { plan } = editor.job;
   return {
     message: 'Drag to move the run',
@@ -84,7 +84,7 @@ function describeRun(editor: Editor, run: Run): ActionBarProps {
   };
 }
 
-function describeStructure(editor: Editor, structure: Structure): ActionBarProps {
+function createStructureActions(editor: Editor, structure: Structure): ActionBarProps {
   return {
     message: 'Drag it, or drag a corner',
     actions: [
@@ -98,7 +98,7 @@ function describeStructure(editor: Editor, structure: Structure): ActionBarProps
 }
 
 /** The prompt and the actions for `selection`; undefined if its item is gone. */
-export function describeSelection(
+export function createSelectionActions(
   editor: Editor,
   selection: Selection,
 ): ActionBarProps | undefined {
@@ -106,19 +106,19 @@ export function describeSelection(
   switch (selection.kind) {
     case 'post': {
       const location = findPost(plan, selection.id);
-      return location && describePost(editor, location.run, location.post);
+      return location && createPostActions(editor, location.run, location.post);
     }
     case 'segment': {
       const segment = findSegment(plan, selection.id);
-      return segment && describeSegment(editor, segment, selection.point);
+      return segment && createSegmentActions(editor, segment, selection.point);
     }
     case 'run': {
       const run = plan.runs.find(({ id }) => id === selection.id);
-      return run && describeRun(editor, run);
+      return run && createRunActions(editor, run);
     }
     case 'structure': {
       const structure = getSelectedStructure(plan, selection);
-      return structure && describeStructure(editor, structure);
+      return structure && createStructureActions(editor, structure);
     }
     case 'gate':
       return {

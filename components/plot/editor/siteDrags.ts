@@ -1,13 +1,13 @@
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { addPoints, getDistance } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
+import type { Plan } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { isRefusal } from '@/lib/plan/editResult';
 import { hitTestStructure } from '@/lib/plan/hitTesting';
-import type { Plan } from '@/lib/plan/schema';
 import { setFrontYardDepth } from '@/lib/plan/siteEdits';
 import { snapDelta } from '@/lib/plan/snapping';
 import { dragStructureCorner, moveStructure } from '@/lib/plan/structureEdits';
-import type { Structure } from '@/lib/site/schema';
 import { getStructureBox } from '@/lib/site/structures';
 import { computeYardZones, getFrontYardDepthAt } from '@/lib/site/yardZones';
 import { formatFeet, formatLength } from '@/lib/text/format';

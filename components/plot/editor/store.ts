@@ -5,8 +5,8 @@ import type { Viewport } from '@/lib/drawing/viewport';
 import type { Bounds } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/jobs/schema';
-import type { Gate, Plan } from '@/lib/plan/schema';
+import type { Job } from '@/lib/model/job';
+import type { Gate, Plan } from '@/lib/model/plan';
 
 export type Tool = 'post' | 'gate' | 'run' | 'lotLine' | 'site';
 

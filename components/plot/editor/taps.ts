@@ -1,6 +1,7 @@
 import { showToast } from '@/components/ui/Toast';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import type { Point } from '@/lib/geometry/point';
+import type { Plan, Post, Run } from '@/lib/model/plan';
 import { deleteGate, placeGate, proposeGate } from '@/lib/plan/gates';
 import {
   hitTestFence,
@@ -11,7 +12,6 @@ import {
 import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { createPost, deletePost, extendRun, isRunEnd, startRun } from '@/lib/plan/postEdits';
 import { canCloseRun } from '@/lib/plan/runEdits';
-import type { Plan, Post, Run } from '@/lib/plan/schema';
 import { findPost, findSegment } from '@/lib/plan/segments';
 import { snapPoint } from '@/lib/plan/snapping';
 import { getClearOffset } from '@/lib/rules/limits';

@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { updateJob } from '@/lib/jobs/store';
-import { getMaterial, selectMaterial } from '@/lib/materials/catalog';
+import { getMaterial, selectMaterial } from '@/lib/model/catalog';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet } from '@/lib/text/format';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlanView } from '@/components/plan/PlanView';
 import { Notice } from '@/components/ui/Notice';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { findSwingObstacle } from '@/lib/drawing/gateSwing';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
-import type { Job } from '@/lib/jobs/schema';
-import type { Gate } from '@/lib/plan/schema';
+import type { Job } from '@/lib/model/job';
+import type { Gate } from '@/lib/model/plan';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { ActionBar } from '../chrome/ActionBar';
-import { PlanView } from '../PlanView';
 
 const MARGIN_FT = 2;
 

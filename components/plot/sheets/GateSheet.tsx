@@ -11,6 +11,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import type { Gate } from '@/lib/model/plan';
 import {
   deleteGate,
   findGateSegment,
@@ -19,7 +20,6 @@ import {
   saveGate,
   validateGate,
 } from '@/lib/plan/gates';
-import type { Gate } from '@/lib/plan/schema';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
 import { parseLength } from '@/lib/text/parseLength';

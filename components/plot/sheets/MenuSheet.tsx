@@ -9,7 +9,7 @@ import { List } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getJobTitle } from '@/lib/jobs/job';
+import { getJobTitle } from '@/lib/model/jobFiles';
 
 import { formatCredits } from '../chrome/Credits';
 import { closeSheet, fenceBackYard, openJobScreen, openSheet } from '../editor/commands';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
@@ -9,13 +10,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { listPathEdges } from '@/lib/geometry/polygon';
+import type { Easement, LotLineRole, Site } from '@/lib/model/site';
 import { setEasement, setLotLineRole, setStreetName } from '@/lib/plan/siteEdits';
-import type { Easement, LotLineRole, Site } from '@/lib/site/schema';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
 import { applyEdit, closeSheet } from '../editor/commands';
 import type { EditorProps, SheetRequest } from '../editor/store';
-import { PlanView } from '../PlanView';
 import { LengthsSheet } from './LengthsSheet';
 
 const ROLE_OPTIONS: { label: string; value: LotLineRole }[] = [

@@ -11,8 +11,8 @@ import { List } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import type { Structure } from '@/lib/model/site';
 import { setStructureSize } from '@/lib/plan/structureEdits';
-import type { Structure } from '@/lib/site/schema';
 import { getStructureBox, STRUCTURE_NAMES } from '@/lib/site/structures';
 
 import { applyEdit, closeSheet, deleteStructure, placeStructure } from '../editor/commands';

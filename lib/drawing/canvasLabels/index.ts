@@ -6,20 +6,19 @@ import {
   listBoundsCorners,
 } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { getDistance } from '@/lib/geometry/point';
+import { type CanvasPoint, getDistance } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/jobs/schema';
-import type { Plan } from '@/lib/plan/schema';
+import type { Job } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
+import type { Site } from '@/lib/model/site';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
-import type { Site } from '@/lib/site/schema';
 import { isBuilding } from '@/lib/site/structures';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
 import { buildFenceGeometry } from '../fenceGeometry';
-import { createLabelPlacer, type LabelObstacles, type LabelPlacer } from '../labels';
-import type { CanvasPoint } from '../paths';
+import { LabelPlacer } from '../labelPlacer';
 import { createToCanvas } from '../viewport';
 import {
   type CanvasLabel,
@@ -46,7 +45,7 @@ type LabelOptions = {
 };
 
 /** `line` is the part of `segment` inside the bounds, in canvas space. */
-type VisibleSegment = { segment: PlanSegment; line: Segment; length: number };
+type VisibleSegment = { segment: PlanSegment; line: Segment<'canvas'>; length: number };
 
 const MIN_LABELED_LENGTH = 8;
 const MAX_LENGTH_LABEL_COUNT = 24;
@@ -57,7 +56,7 @@ function containsPoint({ minX, minY, maxX, maxY }: Bounds, { x, y }: CanvasPoint
   return x >= minX && x <= maxX && y >= minY && y <= maxY;
 }
 
-function clipLine(line: Segment, bounds: Bounds): Segment | undefined {
+function clipLine(line: Segment<'canvas'>, bounds: Bounds): Segment<'canvas'> | undefined {
   if (containsPoint(bounds, line.start) && containsPoint(bounds, line.end)) return line;
   if (!doBoundsOverlap(bounds, getBounds([line.start, line.end]))) return undefined;
   return splitSegmentByRing(line, listBoundsCorners(bounds)).inside.at(0);
@@ -112,20 +111,16 @@ function listFenceBoxes(plan: Plan, labeledSegments: VisibleSegment[], scale: nu
   return [...gateBoxes, ...postBoxes];
 }
 
-function listSiteEdges({ lot, structures }: Site, scale: number): Segment[] {
+function listSiteEdges({ lot, structures }: Site, scale: number): Segment<'canvas'>[] {
   const outlines = [...(lot ? [lot] : []), ...structures.filter(isBuilding)];
   return outlines.flatMap(({ ring }) => listRingEdges(ring.map(createToCanvas(scale))));
 }
 
 /** Omits each request that has no free position. */
-function placeRequests(
-  placeLabels: LabelPlacer,
-  requests: CanvasLabelRequest[],
-  obstacles: LabelObstacles,
-): CanvasLabel[] {
-  return placeLabels(requests, obstacles).flatMap((center, index) => {
-    const { candidates, ...content } = requests[index];
-    return center ? [{ ...content, x: center.x, y: center.y }] : [];
+function placeRequests(placer: LabelPlacer, requests: CanvasLabelRequest[]): CanvasLabel[] {
+  return requests.flatMap(({ candidates, ...label }) => {
+    const placement = placer.reservePlacement(candidates.map((center) => ({ label, center })));
+    return placement ? [{ ...label, x: placement.center.x, y: placement.center.y }] : [];
   });
 }
 
@@ -143,19 +138,19 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
       .sort((a, b) => b.length - a.length),
   ].slice(0, MAX_LENGTH_LABEL_COUNT);
 
-  const boxes = [...reservedBoxes, ...listFenceBoxes(plan, labeledSegments, scale)];
-  const lines = visibleSegments.map(({ line }) => line);
-  const placeLabels = createLabelPlacer(bounds);
+  const placer = new LabelPlacer(bounds);
+  for (const box of [...reservedBoxes, ...listFenceBoxes(plan, labeledSegments, scale)])
+    placer.avoidBox(box);
+  for (const { line } of visibleSegments) placer.avoidLine(line);
   const lengthLabels = placeRequests(
-    placeLabels,
+    placer,
     labeledSegments.map((visible) => requestLengthLabel(plan, visible, options)),
-    { boxes, lines },
   );
-  const siteLabels = placeRequests(
-    placeLabels,
-    [...listLotLineLabels(job, options), ...listSiteCaptions(job, options)],
-    { boxes: [], lines: listSiteEdges(plan.site, scale) },
-  );
+  for (const edge of listSiteEdges(plan.site, scale)) placer.avoidLine(edge);
+  const siteLabels = placeRequests(placer, [
+    ...listLotLineLabels(job, options),
+    ...listSiteCaptions(job, options),
+  ]);
   return [...lengthLabels, ...siteLabels];
 }
 

@@ -1,9 +1,8 @@
-import { addPoints, translatePoint } from '@/lib/geometry/point';
+import type { Size } from '@/lib/geometry/bounds';
+import { addPoints, type CanvasPoint, type Point, translatePoint } from '@/lib/geometry/point';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 
-import { type LabelRequest, measureText } from '../labels';
-import type { CanvasPoint } from '../paths';
-import type { Size } from '../viewport';
+import { measureText } from '../measureText';
 
 const PILL = { fontSize: 12, height: 22, paddingX: 8, letterSpacing: 0 };
 const CAPTION = { fontSize: 11.5, height: 18, paddingX: 5, letterSpacing: 0 };
@@ -34,7 +33,8 @@ export type LabelContent = Size & {
   lotLineIndex?: number;
 };
 
-export type CanvasLabelRequest = LabelContent & LabelRequest;
+/** `candidates` are centers of the label's box, best first. */
+export type CanvasLabelRequest = LabelContent & { candidates: readonly CanvasPoint[] };
 
 /** A label whose center is (`x`, `y`) in canvas space. */
 export type CanvasLabel = LabelContent & CanvasPoint;
@@ -53,7 +53,7 @@ export function measureLabel(
 /** A line whose normal is within 30 degrees of horizontal gets a vertical label. */
 const MIN_VERTICAL_NORMAL_X = 0.87;
 
-export function alignLabel(content: LabelContent, lineNormal: CanvasPoint): LabelContent {
+export function alignLabel(content: LabelContent, lineNormal: Point): LabelContent {
   if (Math.abs(lineNormal.x) < MIN_VERTICAL_NORMAL_X) return content;
   return { ...content, width: content.height, height: content.width, isVertical: true };
 }
@@ -72,7 +72,11 @@ export function offsetBox(
 const CANDIDATE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 
 /** Positions beside the canvas-space `line`, from its middle outward. A gap's sign picks the side. */
-export function listCandidatesAlong(line: Segment, size: Size, gaps: number[]): CanvasPoint[] {
+export function listCandidatesAlong(
+  line: Segment<'canvas'>,
+  size: Size,
+  gaps: number[],
+): CanvasPoint[] {
   const normal = getLeftNormal(line);
   const offsets = gaps.map((gap) => offsetBox({ x: 0, y: 0 }, normal, size, gap));
   const candidates: CanvasPoint[] = [];

@@ -1,9 +1,9 @@
 import { getBounds } from '@/lib/geometry/bounds';
 import { addPoints, type Point, subtractPoints, translatePoint } from '@/lib/geometry/point';
 import { getClosestPoint, getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import type { LotLineRole, Site } from '@/lib/model/site';
 import { getFrontHeightLimit, listLimits } from '@/lib/rules/limits';
-import type { LotLineRole, Site } from '@/lib/site/schema';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
 

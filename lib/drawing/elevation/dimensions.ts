@@ -29,14 +29,12 @@ export function drawLabel(
 export function drawHorizontalDimension(
   palette: ElevationPalette,
   text: string,
-  { left, right, y }: { left: number; right: number; y: number },
+  { minX, maxX, y }: { minX: number; maxX: number; y: number },
 ): Shape[] {
-  const ticks = [left, right].map((x) =>
-    formatPolyline([x, y - TICK_LENGTH], [x, y + TICK_LENGTH]),
-  );
+  const ticks = [minX, maxX].map((x) => formatPolyline([x, y - TICK_LENGTH], [x, y + TICK_LENGTH]));
   return [
-    drawLines(palette.line, LINE_WIDTH, formatPolyline([left, y], [right, y]), ...ticks),
-    drawLabel(palette, text, [(left + right) / 2, y - TICK_LENGTH - 3]),
+    drawLines(palette.line, LINE_WIDTH, formatPolyline([minX, y], [maxX, y]), ...ticks),
+    drawLabel(palette, text, [(minX + maxX) / 2, y - TICK_LENGTH - 3]),
   ];
 }
 
@@ -44,14 +42,12 @@ export function drawHorizontalDimension(
 export function drawVerticalDimension(
   palette: ElevationPalette,
   text: string,
-  { top, bottom, x }: { top: number; bottom: number; x: number },
+  { minY, maxY, x }: { minY: number; maxY: number; x: number },
 ): Shape[] {
-  const ticks = [top, bottom].map((y) =>
-    formatPolyline([x - TICK_LENGTH, y], [x + TICK_LENGTH, y]),
-  );
-  const baseline = (top + bottom) / 2 + FONT_SIZE * 0.35;
+  const ticks = [minY, maxY].map((y) => formatPolyline([x - TICK_LENGTH, y], [x + TICK_LENGTH, y]));
+  const baseline = (minY + maxY) / 2 + FONT_SIZE * 0.35;
   return [
-    drawLines(palette.line, LINE_WIDTH, formatPolyline([x, top], [x, bottom]), ...ticks),
+    drawLines(palette.line, LINE_WIDTH, formatPolyline([x, minY], [x, maxY]), ...ticks),
     drawLabel(palette, text, [x + TICK_LENGTH + 2, baseline], { textAnchor: 'start' }),
   ];
 }

@@ -1,42 +1,42 @@
-import type { Gate } from '@/lib/plan/schema';
+import type { Bounds } from '@/lib/geometry/bounds';
+import type { Gate } from '@/lib/model/plan';
 
 import type { Shape } from '../shapes';
 import { drawInfill, listRailPositions } from './infill';
 import {
-  type Box,
   drawLines,
   drawSolid,
-  type FenceStyle,
+  type ElevationStyle,
   formatBox,
   formatPolygon,
   formatPolyline,
-  getCenterX,
   formatRail,
+  getCenterX,
   scaleInches,
 } from './primitives';
 
 /** `direction` is 1 when the hinges are on the left edge of `box`, and -1 on the right. */
-type Leaf = { box: Box; hingeX: number; latchX: number; direction: number };
+type Leaf = { box: Bounds; hingeX: number; latchX: number; direction: number };
 
-function createLeaf(box: Box, isHingedOnLeft: boolean): Leaf {
+function createLeaf(box: Bounds, isHingedOnLeft: boolean): Leaf {
   return isHingedOnLeft
-    ? { box, hingeX: box.left, latchX: box.right, direction: 1 }
-    : { box, hingeX: box.right, latchX: box.left, direction: -1 };
+    ? { box, hingeX: box.minX, latchX: box.maxX, direction: 1 }
+    : { box, hingeX: box.maxX, latchX: box.minX, direction: -1 };
 }
 
-function isMetal({ materialId }: FenceStyle): boolean {
+function isMetal({ materialId }: ElevationStyle): boolean {
   return materialId === 'aluminum' || materialId === 'chain_link';
 }
 
-function getHingePositions(style: FenceStyle, box: Box): [topY: number, bottomY: number] {
+function getHingePositions(style: ElevationStyle, box: Bounds): [topY: number, bottomY: number] {
   const railPositions = listRailPositions(style, box);
   return [railPositions[0], railPositions[railPositions.length - 1]];
 }
 
-function formatStiles(box: Box, thickness: number): string[] {
+function formatStiles(box: Bounds, thickness: number): string[] {
   return [
-    formatBox({ ...box, right: box.left + thickness }),
-    formatBox({ ...box, left: box.right - thickness }),
+    formatBox({ ...box, maxX: box.minX + thickness }),
+    formatBox({ ...box, minX: box.maxX - thickness }),
   ];
 }
 
@@ -52,10 +52,10 @@ function formatBrace(leaf: Leaf, topY: number, bottomY: number, thickness: numbe
 }
 
 /** The members of a leaf's frame, back to front. */
-function formatFrame(style: FenceStyle, leaf: Leaf): string[] {
+function formatFrame(style: ElevationStyle, leaf: Leaf): string[] {
   const { box } = leaf;
   const thickness = scaleInches(style, isMetal(style) ? 1.5 : 3.5, 2);
-  const edgePositions = [box.top + thickness / 2, box.bottom - thickness / 2] as const;
+  const edgePositions = [box.minY + thickness / 2, box.maxY - thickness / 2] as const;
   const hingePositions = getHingePositions(style, box);
   const formatRails = (positions: readonly number[]): string[] =>
     positions.map((y) => formatRail(box, y, thickness));
@@ -78,7 +78,7 @@ function formatFrame(style: FenceStyle, leaf: Leaf): string[] {
   }
 }
 
-function drawLeaf(style: FenceStyle, leaf: Leaf): Shape[] {
+function drawLeaf(style: ElevationStyle, leaf: Leaf): Shape[] {
   const { box, hingeX, direction } = leaf;
   const postX = hingeX - direction * scaleInches(style, 2, 2.5);
   const strapX = hingeX + direction * scaleInches(style, isMetal(style) ? 1 : 7);
@@ -91,27 +91,25 @@ function drawLeaf(style: FenceStyle, leaf: Leaf): Shape[] {
 }
 
 /** The leaves and hardware of `gate` in the `opening` between its posts. */
-export function drawGate(style: FenceStyle, gate: Gate, opening: Box): Shape[] {
+export function drawGate(style: ElevationStyle, gate: Gate, opening: Bounds): Shape[] {
   const clearance = scaleInches(style, 1, 1.4);
-  const box = { ...opening, left: opening.left + clearance, right: opening.right - clearance };
+  const box = { ...opening, minX: opening.minX + clearance, maxX: opening.maxX - clearance };
   const centerX = getCenterX(box);
   const leaves =
     gate.kind === 'double'
       ? [
-          createLeaf({ ...box, right: centerX - clearance / 2 }, true),
-          createLeaf({ ...box, left: centerX + clearance / 2 }, false),
+          createLeaf({ ...box, maxX: centerX - clearance / 2 }, true),
+          createLeaf({ ...box, minX: centerX + clearance / 2 }, false),
         ]
       : [createLeaf(box, gate.hingeEdge === 'start')];
 
   const { latchX } = leaves[0];
-  const latchY = box.top + (box.bottom - box.top) * 0.38;
+  const latchY = box.minY + (box.maxY - box.minY) * 0.38;
   const reach = scaleInches(style, 3, 3);
   const hardware = [formatPolyline([latchX - reach, latchY], [latchX + reach, latchY])];
   if (gate.kind === 'double') {
-    const [rodX, rodY] = [centerX + reach, box.bottom - scaleInches(style, 14)];
-    hardware.push(
-      formatPolyline([rodX + reach, rodY], [rodX, rodY], [rodX, box.bottom + 2 * reach]),
-    );
+    const [rodX, rodY] = [centerX + reach, box.maxY - scaleInches(style, 14)];
+    hardware.push(formatPolyline([rodX + reach, rodY], [rodX, rodY], [rodX, box.maxY + 2 * reach]));
   }
   return [
     ...leaves.flatMap((leaf) => drawLeaf(style, leaf)),

@@ -1,16 +1,16 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { SizedGate } from '@/lib/materials/fenceModel';
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
-import type { TakeoffInputs } from '@/lib/materials/schema';
-import { formatInches } from '@/lib/materials/sizes';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
+import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatFeet } from '@/lib/text/format';
+import { formatInches } from '@/lib/text/sizes';
 
 import type { Drawing } from '../shapes';
 import { drawGate } from './gate';
 import { drawInfill } from './infill';
 import { type ElevationPalette, getMaterialColors } from './palette';
-import { type FenceStyle, listIndexes } from './primitives';
+import { type ElevationStyle, listIndexes } from './primitives';
 import { type Bay, drawScene, SCENE_MARGINS } from './scene';
 
 export { type ElevationPalette, PRINT_ELEVATION_PALETTE } from './palette';
@@ -22,7 +22,7 @@ export type ElevationOptions = { width: number; maxHeight: number; palette: Elev
 const MIN_FLANK_WIDTH_FT = 2;
 
 function getContentWidth({ width }: ElevationOptions): number {
-  return width - SCENE_MARGINS.left - SCENE_MARGINS.right;
+  return width - SCENE_MARGINS.minX - SCENE_MARGINS.maxX;
 }
 
 /** The style at the largest scale that fits `widthFt`, `heightFt` and the post depth. */
@@ -31,9 +31,9 @@ function fitStyle(
   inputs: TakeoffInputs,
   { widthFt, heightFt }: { widthFt: number; heightFt: number },
   options: ElevationOptions,
-): FenceStyle {
+): ElevationStyle {
   const depthFt = getPostSpecification({ materialId }, inputs, heightFt).depthIn / INCHES_PER_FOOT;
-  const contentHeight = options.maxHeight - SCENE_MARGINS.top - SCENE_MARGINS.bottom;
+  const contentHeight = options.maxHeight - SCENE_MARGINS.minY - SCENE_MARGINS.maxY;
   const scale = Math.min(getContentWidth(options) / widthFt, contentHeight / (heightFt + depthFt));
   const colors = getMaterialColors(materialId, options.palette.background);
   return { materialId, inputs, heightFt, scale, colors };

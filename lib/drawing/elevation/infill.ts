@@ -1,15 +1,15 @@
-import { getPicketLayout } from '@/lib/materials/catalog';
+import type { Bounds } from '@/lib/geometry/bounds';
 import { countRailsPerBay } from '@/lib/materials/rails';
-import type { PicketLayout } from '@/lib/materials/schema';
+import { getPicketLayout } from '@/lib/model/catalog';
+import type { PicketLayout } from '@/lib/model/takeoffInputs';
 
 import type { Shape } from '../shapes';
 import {
-  type Box,
   distributeEvenly,
   drawBoards,
   drawLines,
   drawSolid,
-  type FenceStyle,
+  type ElevationStyle,
   formatBox,
   formatChamferedBox,
   formatPolygon,
@@ -25,34 +25,38 @@ const MIN_BOARD_PITCH = 3.5;
 const MIN_MESH_PITCH = 6;
 
 /** Divides `box` into a whole number of boards with about the pitch of `layout`. */
-function layOutBoards(style: FenceStyle, box: Box, { widthIn, gapIn }: PicketLayout): Box[] {
-  const width = box.right - box.left;
+function layOutBoards(
+  style: ElevationStyle,
+  box: Bounds,
+  { widthIn, gapIn }: PicketLayout,
+): Bounds[] {
+  const width = box.maxX - box.minX;
   const nominalPitch = scaleInches(style, widthIn + gapIn, MIN_BOARD_PITCH);
   const boardCount = Math.max(1, Math.round(width / nominalPitch));
   const pitch = width / boardCount;
   const inset = (pitch * gapIn) / (widthIn + gapIn) / 2;
   return listIndexes(boardCount).map((index) => ({
     ...box,
-    left: box.left + index * pitch + inset,
-    right: box.left + (index + 1) * pitch - inset,
+    minX: box.minX + index * pitch + inset,
+    maxX: box.minX + (index + 1) * pitch - inset,
   }));
 }
 
 /** The centerline of each wooden rail, from the top. */
-export function listRailPositions(style: FenceStyle, { top, bottom }: Box): number[] {
-  const inset = Math.min(scaleInches(style, 10), (bottom - top) * 0.24);
+export function listRailPositions(style: ElevationStyle, { minY, maxY }: Bounds): number[] {
+  const inset = Math.min(scaleInches(style, 10), (maxY - minY) * 0.24);
   const railCount = countRailsPerBay(style.materialId, style.inputs, style.heightFt);
   const topInset = style.materialId === 'split_rail' ? scaleInches(style, 4) : inset;
-  return distributeEvenly(top + topInset, bottom - inset, railCount);
+  return distributeEvenly(minY + topInset, maxY - inset, railCount);
 }
 
-function drawPickets(style: FenceStyle, box: Box, layout: PicketLayout): Shape[] {
+function drawPickets(style: ElevationStyle, box: Bounds, layout: PicketLayout): Shape[] {
   const isPointed = style.materialId === 'wood_picket';
   const railPositions = listRailPositions(style, box);
   const boards = layOutBoards(style, box, layout);
   const rails = railPositions.map((y) => formatRail(box, y, scaleInches(style, 3.5)));
   const pickets = boards.map((board) => {
-    const width = board.right - board.left;
+    const width = board.maxX - board.minX;
     return isPointed
       ? formatChamferedBox(board, width / 2, width * 0.8)
       : formatChamferedBox(board, width / 4, width / 4);
@@ -68,13 +72,13 @@ function drawPickets(style: FenceStyle, box: Box, layout: PicketLayout): Shape[]
 }
 
 /** Boards between a top and a bottom rail. A wood panel also shows a middle rail. */
-function drawFramedPanel(style: FenceStyle, box: Box): Shape[] {
+function drawFramedPanel(style: ElevationStyle, box: Bounds): Shape[] {
   const isVinyl = style.materialId === 'vinyl';
   const thickness = scaleInches(style, isVinyl ? 5.5 : 3.5);
   const boards = layOutBoards(style, box, { widthIn: isVinyl ? 7 : 4, gapIn: 0 });
   const rails = distributeEvenly(
-    box.top + thickness / 2,
-    box.bottom - thickness / 2,
+    box.minY + thickness / 2,
+    box.maxY - thickness / 2,
     isVinyl ? 2 : 3,
   ).map((y) => formatRail(box, y, thickness));
   return [
@@ -83,13 +87,13 @@ function drawFramedPanel(style: FenceStyle, box: Box): Shape[] {
   ];
 }
 
-function drawAluminumPanel(style: FenceStyle, box: Box): Shape[] {
+function drawAluminumPanel(style: ElevationStyle, box: Bounds): Shape[] {
   const thickness = scaleInches(style, 1.1, 1.3);
   const pickets = layOutBoards(style, box, { widthIn: 0.4, gapIn: 4.2 });
   const rails = [
-    box.top + thickness / 2,
-    box.top + scaleInches(style, 7),
-    box.bottom - scaleInches(style, 4),
+    box.minY + thickness / 2,
+    box.minY + scaleInches(style, 7),
+    box.maxY - scaleInches(style, 4),
   ].map((y) => formatRail(box, y, thickness));
   return [
     ...drawBoards(style, pickets.map(formatBox)),
@@ -97,49 +101,44 @@ function drawAluminumPanel(style: FenceStyle, box: Box): Shape[] {
   ];
 }
 
-function drawChainLink(style: FenceStyle, box: Box): Shape[] {
-  const { left, right, top, bottom } = box;
-  const [width, height] = [right - left, bottom - top];
+function drawChainLink(style: ElevationStyle, box: Bounds): Shape[] {
+  const { minX, maxX, minY, maxY } = box;
+  const [width, height] = [maxX - minX, maxY - minY];
   const pitch = scaleInches(style, 5, MIN_MESH_PITCH);
   // Each wire is the line x + y = offset clipped to the box, and its mirror image.
   const wires = listIndexes(Math.floor((width + height) / pitch)).flatMap((index) => {
     const offset = (index + 1) * pitch;
     const [startX, endX] = [Math.min(offset, width), Math.max(0, offset - height)];
-    const [startY, endY] = [top + offset - startX, top + offset - endX];
+    const [startY, endY] = [minY + offset - startX, minY + offset - endX];
     return [
-      formatPolyline([left + startX, startY], [left + endX, endY]),
-      formatPolyline([right - startX, startY], [right - endX, endY]),
+      formatPolyline([minX + startX, startY], [minX + endX, endY]),
+      formatPolyline([maxX - startX, startY], [maxX - endX, endY]),
     ];
   });
   const thickness = scaleInches(style, 1.4, 2);
   return [
-    drawLines(
-      style.colors.boards[0],
-      0.6,
-      ...wires,
-      formatPolyline([left, bottom], [right, bottom]),
-    ),
-    drawSolid(style, style.colors.rail, formatRail(box, top + thickness / 2, thickness)),
+    drawLines(style.colors.boards[0], 0.6, ...wires, formatPolyline([minX, maxY], [maxX, maxY])),
+    drawSolid(style, style.colors.rail, formatRail(box, minY + thickness / 2, thickness)),
   ];
 }
 
-function drawSplitRails(style: FenceStyle, box: Box): Shape[] {
+function drawSplitRails(style: ElevationStyle, box: Bounds): Shape[] {
   const radius = scaleInches(style, 2.3, 1.8);
-  const getX = (fraction: number): number => box.left + (box.right - box.left) * fraction;
+  const getX = (fraction: number): number => box.minX + (box.maxX - box.minX) * fraction;
   const railPositions = listRailPositions(style, box);
   const rails = railPositions.map((y, index) => {
     const skew = index % 2 === 0 ? 0.2 : -0.2;
     return formatPolygon(
-      [box.left, y - radius * 0.5],
+      [box.minX, y - radius * 0.5],
       [getX(0.12), y - radius * (1 + skew)],
       [getX(0.55), y - radius * 0.85],
       [getX(0.88), y - radius * (1 - skew)],
-      [box.right, y - radius * 0.5],
-      [box.right, y + radius * 0.5],
+      [box.maxX, y - radius * 0.5],
+      [box.maxX, y + radius * 0.5],
       [getX(0.86), y + radius],
       [getX(0.42), y + radius * (1 + skew)],
       [getX(0.12), y + radius * 0.9],
-      [box.left, y + radius * 0.5],
+      [box.minX, y + radius * 0.5],
     );
   });
   const grain = railPositions.map((y, index) => {
@@ -154,7 +153,7 @@ function drawSplitRails(style: FenceStyle, box: Box): Shape[] {
 }
 
 /** Fills `box`, the space between two posts, with the material of `style`. */
-export function drawInfill(style: FenceStyle, box: Box): Shape[] {
+export function drawInfill(style: ElevationStyle, box: Bounds): Shape[] {
   const layout = getPicketLayout(style.materialId, style.inputs);
   if (layout) return drawPickets(style, box, layout);
   if (style.materialId === 'aluminum') return drawAluminumPanel(style, box);

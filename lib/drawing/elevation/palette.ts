@@ -1,4 +1,4 @@
-import type { MaterialId } from '@/lib/materials/schema';
+import type { MaterialId } from '@/lib/model/takeoffInputs';
 
 export type ElevationPalette = {
   text: string;

@@ -1,23 +1,24 @@
+import type { Bounds } from '@/lib/geometry/bounds';
+
 import type { Shape } from '../shapes';
 import {
-  type Box,
   drawSolid,
-  type FenceStyle,
+  type ElevationStyle,
   formatBox,
   formatChamferedBox,
   scaleInches,
 } from './primitives';
 
 /** A post that fills `box`, with the cap of its material just above it. */
-export function drawPost(style: FenceStyle, box: Box): Shape[] {
-  const width = box.right - box.left;
+export function drawPost(style: ElevationStyle, box: Bounds): Shape[] {
+  const width = box.maxX - box.minX;
   const drawPart = (path: string): Shape => drawSolid(style, style.colors.post, path);
   const capHeight = scaleInches(style, 2, 2.5);
   const cap = {
-    left: box.left - 0.7,
-    right: box.right + 0.7,
-    top: box.top - capHeight,
-    bottom: box.top,
+    minX: box.minX - 0.7,
+    maxX: box.maxX + 0.7,
+    minY: box.minY - capHeight,
+    maxY: box.minY,
   };
   switch (style.materialId) {
     case 'vinyl':
@@ -26,6 +27,6 @@ export function drawPost(style: FenceStyle, box: Box): Shape[] {
     case 'chain_link':
       return [formatBox(box), formatChamferedBox(cap, width / 3, capHeight / 2)].map(drawPart);
     default:
-      return [drawPart(formatChamferedBox({ ...box, top: cap.top }, width / 5, width / 5))];
+      return [drawPart(formatChamferedBox({ ...box, minY: cap.minY }, width / 5, width / 5))];
   }
 }

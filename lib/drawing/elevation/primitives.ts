@@ -1,15 +1,14 @@
+import type { Bounds } from '@/lib/geometry/bounds';
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import type { MaterialId, TakeoffInputs } from '@/lib/materials/schema';
+import type { MaterialId, TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { roundNumber } from '@/lib/utils/numbers';
 
 import type { PathShape } from '../shapes';
 import type { MaterialColors } from './palette';
 
-/** A rectangle in drawing units. */
-export type Box = { left: number; right: number; top: number; bottom: number };
 export type Vertex = [x: number, y: number];
 
-export type FenceStyle = {
+export type ElevationStyle = {
   materialId: MaterialId;
   inputs: TakeoffInputs;
   heightFt: number;
@@ -21,12 +20,12 @@ export type FenceStyle = {
 const EDGE_WIDTH = 0.5;
 
 /** Converts `sizeIn` to drawing units, keeping thin parts at least `minSize` wide. */
-export function scaleInches({ scale }: FenceStyle, sizeIn: number, minSize = 0): number {
+export function scaleInches({ scale }: ElevationStyle, sizeIn: number, minSize = 0): number {
   return Math.max(minSize, (sizeIn * scale) / INCHES_PER_FOOT);
 }
 
-export function getCenterX({ left, right }: Box): number {
-  return (left + right) / 2;
+export function getCenterX({ minX, maxX }: Bounds): number {
+  return (minX + maxX) / 2;
 }
 
 export function listIndexes(count: number): number[] {
@@ -46,30 +45,30 @@ export function formatPolygon(...vertices: Vertex[]): string {
   return `${formatPolyline(...vertices)}Z`;
 }
 
-export function formatBox({ left, right, top, bottom }: Box): string {
-  return formatPolygon([left, top], [right, top], [right, bottom], [left, bottom]);
+export function formatBox({ minX, maxX, minY, maxY }: Bounds): string {
+  return formatPolygon([minX, minY], [maxX, minY], [maxX, maxY], [minX, maxY]);
 }
 
 /** `box` with each top corner cut off by `cutWidth` and `cutHeight`. */
-export function formatChamferedBox(box: Box, cutWidth: number, cutHeight: number): string {
-  const { left, right, top, bottom } = box;
+export function formatChamferedBox(box: Bounds, cutWidth: number, cutHeight: number): string {
+  const { minX, maxX, minY, maxY } = box;
   return formatPolygon(
-    [left, bottom],
-    [left, top + cutHeight],
-    [left + cutWidth, top],
-    [right - cutWidth, top],
-    [right, top + cutHeight],
-    [right, bottom],
+    [minX, maxY],
+    [minX, minY + cutHeight],
+    [minX + cutWidth, minY],
+    [maxX - cutWidth, minY],
+    [maxX, minY + cutHeight],
+    [maxX, maxY],
   );
 }
 
 /** A horizontal member across `box`, centered on `centerY`. */
-export function formatRail(box: Box, centerY: number, thickness: number): string {
-  return formatBox({ ...box, top: centerY - thickness / 2, bottom: centerY + thickness / 2 });
+export function formatRail(box: Bounds, centerY: number, thickness: number): string {
+  return formatBox({ ...box, minY: centerY - thickness / 2, maxY: centerY + thickness / 2 });
 }
 
 /** All `paths` as one outlined shape, which keeps the number of native views small. */
-export function drawSolid({ colors }: FenceStyle, fill: string, ...paths: string[]): PathShape {
+export function drawSolid({ colors }: ElevationStyle, fill: string, ...paths: string[]): PathShape {
   return {
     kind: 'path',
     d: paths.join(''),
@@ -85,7 +84,7 @@ export function drawLines(stroke: string, strokeWidth: number, ...paths: string[
 }
 
 /** Spreads `paths` over the material's board tones in an irregular, repeatable order. */
-export function drawBoards(style: FenceStyle, paths: string[]): PathShape[] {
+export function drawBoards(style: ElevationStyle, paths: string[]): PathShape[] {
   const tones = style.colors.boards;
   const getToneIndex = (index: number): number => (index + Math.floor(index / 4)) % tones.length;
   return tones

@@ -9,11 +9,10 @@ import {
   intersectSegments,
   type Segment,
 } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
+import type { Lot } from '@/lib/model/site';
 import { computeLayout } from '@/lib/plan/layout';
-import type { Plan } from '@/lib/plan/schema';
-import { isPointInLot } from '@/lib/rules/lotBoundary';
-import { getFrontFrame, listLotEdges } from '@/lib/site/lotLines';
-import type { Lot } from '@/lib/site/schema';
+import { getFrontFrame, isPointInLot, listLotEdges } from '@/lib/site/lotLines';
 import { formatLength } from '@/lib/text/format';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { roundNumber } from '@/lib/utils/numbers';

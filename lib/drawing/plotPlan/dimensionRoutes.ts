@@ -1,9 +1,10 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { type Point, translatePoint } from '@/lib/geometry/point';
-import { isPointInRing, listPathEdges } from '@/lib/geometry/polygon';
+import { listPathEdges } from '@/lib/geometry/polygon';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import type { Site } from '@/lib/site/schema';
+import type { Site } from '@/lib/model/site';
+import { isPointInLot } from '@/lib/site/lotLines';
 import { isBuilding } from '@/lib/site/structures';
 import { sumNumbers } from '@/lib/utils/numbers';
 
@@ -34,7 +35,7 @@ function getObstructionCost(line: Segment, { lot, structures }: Site): number {
   const structureCosts = structures
     .filter(({ ring }) => splitSegmentByRing(middle, ring).inside.length > 0)
     .map((structure) => (isBuilding(structure) ? COSTS.building : COSTS.flatStructure));
-  const isInLot = lot !== null && isPointInRing(lot.ring, getPointAtFraction(line, 0.5));
+  const isInLot = lot !== null && isPointInLot(lot, getPointAtFraction(line, 0.5));
   return sumNumbers(structureCosts) + (isInLot ? 0 : COSTS.outsideLot);
 }
 

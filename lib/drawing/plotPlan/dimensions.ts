@@ -1,8 +1,8 @@
 import { getDistance, translatePoint } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getDirection, getPointAtFraction } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/plan/schema';
-import type { Site } from '@/lib/site/schema';
+import type { Plan } from '@/lib/model/plan';
+import type { Site } from '@/lib/model/site';
 import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 

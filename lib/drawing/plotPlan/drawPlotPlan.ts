@@ -1,6 +1,6 @@
 import type { Point } from '@/lib/geometry/point';
 import { getDirection } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 
 import type { Drawing } from '../shapes';
 import { drawViewport, type SheetKind } from './drawViewport';

@@ -1,5 +1,5 @@
 import type { Point } from '@/lib/geometry/point';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { formatList } from '@/lib/text/format';
 

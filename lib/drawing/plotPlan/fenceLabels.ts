@@ -1,7 +1,7 @@
 import { rotatePoint, translatePoint } from '@/lib/geometry/point';
 import { getSegmentLength, intersectSegments, type Segment } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
-import type { Plan } from '@/lib/plan/schema';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
 import { formatFeet, formatLength } from '@/lib/text/format';
@@ -112,7 +112,7 @@ export function labelSegments(
     const ends = getYardSide(plan, segment) === 'left' ? [end, start] : [start, end];
     return listAnchors(ends.map(view.toCanvas), fractions);
   };
-  const crossesOtherSegment = (line: Segment, ownSegment: PlanSegment): boolean =>
+  const crossesOtherSegment = (line: Segment<'canvas'>, ownSegment: PlanSegment): boolean =>
     listNewSegments(plan).some(
       ({ id, start, end }) =>
         id !== ownSegment.id &&

@@ -1,9 +1,10 @@
 import { createBox, listBoundsCorners } from '@/lib/geometry/bounds';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { getPointAtFraction, getSegmentLength, type Segment } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 
 import { buildFenceGeometry } from '../fenceGeometry';
-import { type CanvasPoint, formatPath, formatSegmentsPath } from '../paths';
+import { formatPath, formatSegmentsPath } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
 import type { Annotator } from './annotator';
@@ -18,14 +19,14 @@ const MIN_POST_PITCH = 10;
 
 export function drawPosts(centers: CanvasPoint[]): Shape {
   const squares = centers.map((center) =>
-    listBoundsCorners(createBox(center, POST_SIZE, POST_SIZE)),
+    listBoundsCorners<'canvas'>(createBox(center, POST_SIZE, POST_SIZE)),
   );
   const d = squares.map((square) => formatPath(square, (point) => point, true)).join('');
   return { kind: 'path', d, fill: PRINT_COLORS.fence };
 }
 
 /** The surveyor's symbol for an existing fence, which also shows where it lies on a lot line. */
-export function drawExistingFence(spans: Segment[]): Shape {
+export function drawExistingFence(spans: Segment<'canvas'>[]): Shape {
   const crosses = spans.flatMap((span) => {
     const crossCount = Math.ceil(getSegmentLength(span) / CROSS_PITCH);
     return Array.from({ length: crossCount }, (_, index) => {

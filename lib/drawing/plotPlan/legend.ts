@@ -1,10 +1,10 @@
+import type { CanvasPoint } from '@/lib/geometry/point';
+import type { Plan } from '@/lib/model/plan';
 import { computeTotals } from '@/lib/plan/layout';
-import type { Plan } from '@/lib/plan/schema';
 import { listSegments } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 
-import type { CanvasPoint } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
 import { drawExistingFence, drawPosts } from './fenceLayer';

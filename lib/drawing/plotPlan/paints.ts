@@ -1,4 +1,4 @@
-import type { Structure } from '@/lib/site/schema';
+import type { Structure } from '@/lib/model/site';
 
 import { PRINT_COLORS } from '../printColors';
 import type { Paint } from '../shapes';

@@ -1,6 +1,6 @@
 import { listBoundsCorners } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { addPoints, rotatePoint, translatePoint } from '@/lib/geometry/point';
+import { addPoints, type CanvasPoint, rotatePoint, translatePoint } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import {
@@ -12,8 +12,7 @@ import {
 } from '@/lib/geometry/segment';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import { measureText } from '../labels';
-import type { CanvasPoint } from '../paths';
+import { measureText } from '../measureText';
 import type { Label, Placement } from './annotator';
 import { VIEWPORT } from './sheetLayout';
 import { drawText, type TextStyle } from './text';
@@ -59,7 +58,7 @@ export function createTextLabel(lines: TextLine[], rotationDeg = 0): Label {
 
 /** Anchors on the visible part of `path`. On a lot line, their normals point out of the lot. */
 export function listAnchors(path: CanvasPoint[], fractions = CENTERED_FRACTIONS): Anchor[] {
-  const viewportRing = listBoundsCorners(VIEWPORT);
+  const viewportRing = listBoundsCorners<'canvas'>(VIEWPORT);
   const edges = listPathEdges(path).flatMap(
     (edge) => splitSegmentByRing(edge, viewportRing).inside,
   );
@@ -114,7 +113,11 @@ export function listPlacementsAlong(
 }
 
 /** A short stroke through `center` at 45° to `line`. `slant` is 1 or -1. */
-export function createTick(line: Segment, center: CanvasPoint, slant: number): Segment {
+export function createTick(
+  line: Segment<'canvas'>,
+  center: CanvasPoint,
+  slant: number,
+): Segment<'canvas'> {
   const direction = rotatePoint(getDirection(line), (slant * Math.PI) / 4);
   return {
     start: translatePoint(center, direction, -TICK_RADIUS),
@@ -122,7 +125,11 @@ export function createTick(line: Segment, center: CanvasPoint, slant: number): S
   };
 }
 
-function createLeader(tip: CanvasPoint, direction: CanvasPoint, length: number): Segment[] {
+function createLeader(
+  tip: CanvasPoint,
+  direction: CanvasPoint,
+  length: number,
+): Segment<'canvas'>[] {
   const barbEnds = [ARROW.angleRad, -ARROW.angleRad].map((angleRad) =>
     translatePoint(tip, rotatePoint(direction, angleRad), ARROW.length),
   );

@@ -1,19 +1,19 @@
-import { getMaterial } from '@/lib/materials/catalog';
+import type { CanvasPoint } from '@/lib/geometry/point';
+import { getMaterial } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
 import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
-import type { Plan } from '@/lib/plan/schema';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import type { CanvasPoint } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
 import { listSideDistances } from './clearances';
 import { listLegendEntries, SWATCH_WIDTH } from './legend';
 import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawNorthArrow } from './symbols';
-import { drawLines, drawText, LINE_SPACING, TEXT, type TextStyle, wrapText } from './text';
+import { drawLines, drawText, LINE_SPACING, TEXT, type TextStyle, wrapStyledText } from './text';
 
 type Row = { height: number; drawAt: (top: number) => Shape[] };
 
@@ -32,7 +32,7 @@ function createHeading(text: string): Row {
 }
 
 function createParagraph(text: string, style: TextStyle): Row {
-  const lines = wrapText(text, RIGHT - LEFT, style);
+  const lines = wrapStyledText(text, RIGHT - LEFT, style);
   return {
     height: lines.length * style.fontSize * LINE_SPACING + 3,
     drawAt: (top) => drawLines(lines, { x: LEFT, y: top + 3 }, style),

@@ -1,13 +1,13 @@
 import { createBox, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
-import { addPoints, rotatePoint } from '@/lib/geometry/point';
+import { addPoints, type CanvasPoint, rotatePoint } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
-import type { Site } from '@/lib/site/schema';
+import type { Site } from '@/lib/model/site';
 import { isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { clampNumber } from '@/lib/utils/numbers';
 
-import type { CanvasPoint, ToCanvas } from '../paths';
+import type { ToCanvas } from '../paths';
 import { buildSiteGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Label, type Placement } from './annotator';
 import { describeLotLine } from './clearances';

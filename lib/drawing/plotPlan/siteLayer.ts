@@ -2,8 +2,8 @@ import { getClosestPathPoint } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import type { Lot, Site } from '@/lib/model/site';
 import { listLotEdges } from '@/lib/site/lotLines';
-import type { Lot, Site } from '@/lib/site/schema';
 import { isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 

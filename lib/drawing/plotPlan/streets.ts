@@ -1,10 +1,11 @@
 import { offsetPath } from '@/lib/geometry/offset';
 import { getPathLength, simplifyPath } from '@/lib/geometry/path';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { getPointAtOffset, getSegmentLength } from '@/lib/geometry/segment';
-import type { LotLine, LotLineRole, Site } from '@/lib/site/schema';
+import type { LotLine, LotLineRole, Site } from '@/lib/model/site';
 
-import { type CanvasPoint, formatPath, type ToCanvas } from '../paths';
+import { formatPath, type ToCanvas } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
 import { buildSiteGeometry } from '../siteGeometry';

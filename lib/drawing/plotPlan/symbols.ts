@@ -1,7 +1,8 @@
 import { fromFrame } from '@/lib/geometry/frame';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { formatNumber } from '@/lib/text/format';
 
-import { type CanvasPoint, formatPath } from '../paths';
+import { formatPath } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
 import { POINTS_PER_INCH, TITLE_BLOCK_TOP } from './sheetLayout';

@@ -1,5 +1,8 @@
-import { measureText } from '../labels';
-import type { CanvasPoint } from '../paths';
+import type { Size } from '@/lib/geometry/bounds';
+import type { CanvasPoint } from '@/lib/geometry/point';
+import { wrapText } from '@/lib/text/wrapText';
+
+import { measureText } from '../measureText';
 import { PRINT_COLORS } from '../printColors';
 import type { TextShape } from '../shapes';
 
@@ -21,23 +24,12 @@ export function drawText(text: string, { x, y }: CanvasPoint, style: TextStyle):
   return { kind: 'text', text, x, y, ...style };
 }
 
-/** Breaks at spaces, and inside a word that is wider than `maxWidth`. */
-export function wrapText(
+export function wrapStyledText(
   text: string,
   maxWidth: number,
   { fontSize, isBold }: TextStyle,
 ): string[] {
-  const isTooWide = (line: string): boolean => measureText(line, fontSize, isBold) > maxWidth;
-  const lines: string[] = [];
-  for (const word of text.match(/\S+/g) ?? []) {
-    const pieces = isTooWide(word) ? Array.from(word) : [word];
-    pieces.forEach((piece, index) => {
-      const extendedLine = `${lines[lines.length - 1]}${index === 0 ? ' ' : ''}${piece}`;
-      if (lines.length === 0 || isTooWide(extendedLine)) lines.push(piece);
-      else lines[lines.length - 1] = extendedLine;
-    });
-  }
-  return lines;
+  return wrapText(text, maxWidth, (piece) => measureText(piece, fontSize, isBold));
 }
 
 export function drawLines(lines: string[], topLeft: CanvasPoint, style: TextStyle): TextShape[] {
@@ -50,11 +42,15 @@ export function drawLines(lines: string[], topLeft: CanvasPoint, style: TextStyl
   );
 }
 
-type TextBox = CanvasPoint & { width: number; height: number };
-
 /** Wraps `text` into `box`, at a smaller size than that of `style` if it would overflow. */
-export function drawFittedText(text: string, box: TextBox, style: TextStyle): TextShape[] {
-  const lines = text.split('\n').flatMap((paragraph) => wrapText(paragraph, box.width, style));
+export function drawFittedText(
+  text: string,
+  box: CanvasPoint & Size,
+  style: TextStyle,
+): TextShape[] {
+  const lines = text
+    .split('\n')
+    .flatMap((paragraph) => wrapStyledText(paragraph, box.width, style));
   return lines.length * style.fontSize * LINE_SPACING > box.height
     ? drawFittedText(text, box, { ...style, fontSize: style.fontSize * SHRINK_FACTOR })
     : drawLines(lines, box, style);

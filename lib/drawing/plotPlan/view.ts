@@ -1,11 +1,12 @@
 import { expandBounds, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
 import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { type Point, translatePoint } from '@/lib/geometry/point';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import { listNewSegments, listPosts } from '@/lib/plan/segments';
 import { getFrontFrame } from '@/lib/site/lotLines';
 
 import { buildFenceGeometry } from '../fenceGeometry';
+import { createCenteredToCanvas, getFitScale } from '../fit';
 import type { ToCanvas } from '../paths';
 import { buildSiteGeometry } from '../siteGeometry';
 import { POINTS_PER_INCH, VIEWPORT } from './sheetLayout';
@@ -24,6 +25,11 @@ const DETAIL_CONTEXT_MARGIN = 24;
 /** From this scale on, posts and gates are too small to read. */
 const MIN_OVERVIEW_FEET_PER_INCH = 40;
 
+const VIEWPORT_SIZE = {
+  width: VIEWPORT.maxX - VIEWPORT.minX,
+  height: VIEWPORT.maxY - VIEWPORT.minY,
+};
+
 function getFeetPerInch(scaleIndex: number): number {
   return (
     SCALE_FACES[scaleIndex % SCALE_FACES.length] * 10 ** Math.floor(scaleIndex / SCALE_FACES.length)
@@ -38,18 +44,10 @@ function fitView(plan: Plan, listPoints: (pointsPerFoot: number) => Point[]): Vi
     const pointsPerFoot = POINTS_PER_INCH / feetPerInch;
     const points = listPoints(pointsPerFoot).map((point) => toFrame(frame, point));
     const bounds = expandBounds(getBounds(points), LABEL_MARGIN / pointsPerFoot);
-    if ((bounds.maxX - bounds.minX) * pointsPerFoot > VIEWPORT.maxX - VIEWPORT.minX) continue;
-    if ((bounds.maxY - bounds.minY) * pointsPerFoot > VIEWPORT.maxY - VIEWPORT.minY) continue;
+    if (getFitScale(bounds, VIEWPORT_SIZE) < pointsPerFoot) continue;
 
-    const center = getBoundsCenter(bounds);
-    const canvasCenter = getBoundsCenter(VIEWPORT);
-    const toCanvas: ToCanvas = (point) => {
-      const { x, y } = toFrame(frame, point);
-      return {
-        x: canvasCenter.x + (x - center.x) * pointsPerFoot,
-        y: canvasCenter.y - (y - center.y) * pointsPerFoot,
-      };
-    };
+    const frameToCanvas = createCenteredToCanvas(bounds, pointsPerFoot, getBoundsCenter(VIEWPORT));
+    const toCanvas: ToCanvas = (point) => frameToCanvas(toFrame(frame, point));
     return { feetPerInch, pointsPerFoot, toCanvas };
   }
 }

@@ -1,10 +1,10 @@
-import type { Plan } from '@/lib/plan/schema';
+import type { Material } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
+import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatFeet, formatNumber } from '@/lib/text/format';
 import { roundNumber, roundUpCount } from '@/lib/utils/numbers';
 
-import type { Material } from '../catalog';
 import type { FenceModel } from '../fenceModel';
-import type { TakeoffInputs } from '../schema';
 
 export type ItemKind =
   | 'post'

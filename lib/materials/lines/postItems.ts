@@ -1,11 +1,11 @@
 import { formatCount, formatFeet } from '@/lib/text/format';
+import { formatHeights } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { countPosts, POST_ROLES, type PostRole, type PostSet } from '../fenceModel';
 import { calculateBagsPerPost, getPostSpecification, type PostSpecification } from '../posts';
 import { countRailsPerBay } from '../rails';
-import { formatHeights } from '../sizes';
 import {
   createProductId,
   isStockHeight,

@@ -1,11 +1,11 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import type { PicketLayout } from '@/lib/model/takeoffInputs';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
+import { formatInches, selectStockLength } from '@/lib/text/sizes';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import type { HeightGroup } from '../fenceModel';
 import { countRailsPerBay } from '../rails';
-import type { PicketLayout } from '../schema';
-import { formatInches, selectStockLength } from '../sizes';
 import {
   addWaste,
   createFastenerItem,

@@ -1,10 +1,11 @@
-import type { Job } from '@/lib/jobs/schema';
-import { getMaterial, listFenceHeights } from '@/lib/materials/catalog';
-import { formatHeights } from '@/lib/materials/sizes';
+import { getMaterial } from '@/lib/model/catalog';
+import type { EditedLetter } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { computeTotals } from '@/lib/plan/layout';
+import { getStreetLine } from '@/lib/text/address';
 import { formatCount, formatNumber } from '@/lib/text/format';
-
-import type { EditedLetter } from '../schema';
+import { formatHeights } from '@/lib/text/sizes';
 
 export const MAX_LETTER_LENGTH = 10_000;
 
@@ -26,7 +27,7 @@ function getFigures({ plan, addressText }: Job): Record<FigureId, string> {
     material: getMaterial(plan.materialId).name.toLowerCase(),
     length: `${formatNumber(lengthFt, 0)} ft`,
     gates: gateCount === 0 ? 'no gates' : formatCount(gateCount, 'gate'),
-    address: addressText.split(',')[0].trim() || 'the property next to yours',
+    address: getStreetLine(addressText) || 'the property next to yours',
   };
 }
 

@@ -2,14 +2,13 @@ import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/jobs/schema';
-import type { Plan } from '@/lib/plan/schema';
+import type { RecipientEdit } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getLotLinePath } from '@/lib/site/lotLines';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { clampNumber } from '@/lib/utils/numbers';
-
-import type { RecipientEdit } from '../schema';
 
 export type Recipient = RecipientEdit & {
   /** The segments that run along this neighbor's lot. Empty for a neighbor that the user added. */

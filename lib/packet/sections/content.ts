@@ -1,11 +1,10 @@
-import { getJobTitle } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
-import { describeFence } from '@/lib/materials/catalog';
 import type { Prices } from '@/lib/materials/pricing';
-
-import type { Html } from '../html';
-import { getParcelNumber } from '../permit/contacts';
-import type { SectionId } from '../schema';
+import type { SectionId } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import { getJobTitle } from '@/lib/model/jobFiles';
+import { getParcelNumber } from '@/lib/permit/contacts';
+import { describeFence } from '@/lib/plan/fenceSummary';
+import type { Html } from '@/lib/text/html';
 
 /** Everything that the sections print. */
 export type PacketContent = {

@@ -1,17 +1,18 @@
-import { getJobTitle } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
+import type { City } from '@/lib/model/city';
+import type { SectionId } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import { getJobTitle } from '@/lib/model/jobFiles';
+import { listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
+import { listParties } from '@/lib/permit/parties';
 import { computeTotals } from '@/lib/plan/layout';
-import type { City } from '@/lib/rules/citySchema';
 import { describePermitRequirement } from '@/lib/rules/summary';
+import { listAddressLines } from '@/lib/text/address';
 import { formatLongDate } from '@/lib/text/dates';
 import { formatCount, formatLength } from '@/lib/text/format';
+import { html, type Html } from '@/lib/text/html';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import { html, type Html } from '../html';
 import { listLetterCopies } from '../letter/recipients';
-import { listParties } from '../parties';
-import type { SectionId } from '../schema';
-import { listIncludedSections, SECTION_TITLES } from '../sectionList';
 import { COVER_STYLE } from '../styles/coverStyle';
 import { describeParcel, describeWork, type PacketContent, type PacketSection } from './content';
 import { renderLines, renderSmallPlan, renderUrl } from './fragments';
@@ -97,8 +98,7 @@ export function renderCover(
 ): Html {
   const title = getJobTitle(job);
   const fontSize = fitFontSize(title, TITLE_TEXT);
-  const addressText = job.addressText
-    .split(/,\s*/)
+  const addressText = listAddressLines(job.addressText)
     .filter((part, index) => index > 0 || part !== title)
     .join(', ');
   return html`<section class="page cover">

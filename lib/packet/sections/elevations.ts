@@ -4,18 +4,19 @@ import {
   PRINT_ELEVATION_PALETTE,
 } from '@/lib/drawing/elevation';
 import type { Drawing } from '@/lib/drawing/shapes';
-import type { Job } from '@/lib/jobs/schema';
-import { getMaterial, listFenceHeights } from '@/lib/materials/catalog';
 import { describeConstruction } from '@/lib/materials/construction';
 import { getPostSpecification } from '@/lib/materials/posts';
-import { formatInches } from '@/lib/materials/sizes';
+import { getMaterial } from '@/lib/model/catalog';
+import type { Job } from '@/lib/model/job';
+import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet, formatLength, formatList } from '@/lib/text/format';
+import { html, type Html } from '@/lib/text/html';
+import { formatInches } from '@/lib/text/sizes';
 import { sumNumbers } from '@/lib/utils/numbers';
 import { splitIntoChunks } from '@/lib/utils/splitIntoChunks';
 
-import { html, type Html } from '../html';
 import { renderPage } from '../styles/page';
 import { renderSvg } from '../svg';
 import { getSubtitle, type PacketContent } from './content';

@@ -1,13 +1,13 @@
 import { describeGate } from '@/lib/drawing/plotPlan/sidebar';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { formatFeet, formatLength } from '@/lib/text/format';
+import { html, type Html } from '@/lib/text/html';
 import { sumNumbers } from '@/lib/utils/numbers';
 import { splitIntoChunks } from '@/lib/utils/splitIntoChunks';
 
-import { html, type Html } from '../html';
 import { renderPage } from '../styles/page';
 import { describeWork, getSubtitle } from './content';
 import { type Block, estimateTextHeight, paginateBlocks } from './pagination';

@@ -1,10 +1,10 @@
 import { drawText, TEXT } from '@/lib/drawing/plotPlan/text';
 import { PRINT_COLORS } from '@/lib/drawing/printColors';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import { getFrontFrame } from '@/lib/site/lotLines';
+import { html, type Html } from '@/lib/text/html';
 
-import { html, type Html } from '../html';
 import { renderSvg } from '../svg';
 
 const THUMBNAIL_PALETTE = {

@@ -6,8 +6,8 @@ import {
 } from '@/lib/materials/pricing';
 import { calculateTakeoff, describeOverride } from '@/lib/materials/takeoff';
 import { formatLength, formatNumber } from '@/lib/text/format';
+import { html, type Html } from '@/lib/text/html';
 
-import { html, type Html } from '../html';
 import { renderPage } from '../styles/page';
 import { describeWork, getSubtitle, type PacketContent } from './content';
 

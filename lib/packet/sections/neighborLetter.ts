@@ -1,11 +1,11 @@
-import type { Job } from '@/lib/jobs/schema';
-import { describeFence } from '@/lib/materials/catalog';
+import type { Job } from '@/lib/model/job';
+import { getApplicant, getOwner } from '@/lib/permit/contacts';
+import { describeFence } from '@/lib/plan/fenceSummary';
 import { formatLongDate } from '@/lib/text/dates';
+import { html, type Html } from '@/lib/text/html';
 
-import { html, type Html } from '../html';
 import { getLetterText } from '../letter/letterText';
 import { listLetterCopies, type Recipient } from '../letter/recipients';
-import { getApplicant, getOwner } from '../permit/contacts';
 import { renderPage } from '../styles/page';
 import { getSubtitle, type PacketContent } from './content';
 import { renderLines, renderSmallPlan } from './fragments';

@@ -2,9 +2,9 @@ import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
 import type { RuleCheck } from '@/lib/rules/types';
 import { VERDICT_LABELS } from '@/lib/rules/verdicts';
+import { html, type Html } from '@/lib/text/html';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import { html, type Html } from '../html';
 import { renderPage } from '../styles/page';
 import { getSubtitle, type PacketContent } from './content';
 import { renderLines, renderUrl } from './fragments';

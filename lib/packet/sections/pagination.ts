@@ -1,6 +1,5 @@
-import { TEXT, wrapText } from '@/lib/drawing/plotPlan/text';
-
-import type { Html } from '../html';
+import { TEXT, wrapStyledText } from '@/lib/drawing/plotPlan/text';
+import type { Html } from '@/lib/text/html';
 
 /** `height` is an estimate in CSS points, of which WebKit fits 506 by 663 on a page. */
 export type Block = { body: Html; height: number };
@@ -11,7 +10,7 @@ export function estimateTextHeight(
   text: string,
   { width, fontSize }: { width: number; fontSize: number },
 ): number {
-  return wrapText(text, width, { ...TEXT.body, fontSize }).length * fontSize * LINE_SPACING;
+  return wrapStyledText(text, width, { ...TEXT.body, fontSize }).length * fontSize * LINE_SPACING;
 }
 
 /**

@@ -1,5 +1,6 @@
-import { html, type Html } from '../html';
-import { renderApplicationPage } from '../permit/applicationPage';
+import { renderApplicationPage } from '@/lib/permit/applicationPage';
+import { html, type Html } from '@/lib/text/html';
+
 import type { PacketContent } from './content';
 
 export function renderPermitForm({ job }: PacketContent): Html {

@@ -1,6 +1,6 @@
+import { html, type Html } from '@/lib/text/html';
 import { splitIntoChunks } from '@/lib/utils/splitIntoChunks';
 
-import { html, type Html } from '../html';
 import { CONTENT_WIDTH, renderPage } from '../styles/page';
 import { getSubtitle, type PacketContent } from './content';
 

@@ -1,13 +1,13 @@
 import { drawPlotPlan } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import type { TitleBlock } from '@/lib/drawing/plotPlan/titleBlock';
 import { projectToPlane } from '@/lib/geometry/projection';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import { getOwner } from '@/lib/permit/contacts';
+import { listParties } from '@/lib/permit/parties';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { formatLongDate } from '@/lib/text/dates';
+import { html, type Html } from '@/lib/text/html';
 
-import { html, type Html } from '../html';
-import { listParties } from '../parties';
-import { getOwner } from '../permit/contacts';
 import { renderSvg } from '../svg';
 import { describeParcel, describeWork, getSubtitle, type PacketContent } from './content';
 import { renderFenceSchedule } from './fenceSchedule';

@@ -1,4 +1,4 @@
-import { html } from '../html';
+import { html } from '@/lib/text/html';
 
 /** The cover has a fixed size, and its plan takes whatever height the text leaves. */
 export const COVER_STYLE = html`<style>

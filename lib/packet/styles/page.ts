@@ -1,6 +1,6 @@
 import type { PageMargins } from '@/lib/services/types';
+import { html, type Html } from '@/lib/text/html';
 
-import { html, type Html } from '../html';
 import { PRINT_STYLE } from './printStyle';
 
 /** The bottom margin holds the footer that `assemblePdf` stamps. */

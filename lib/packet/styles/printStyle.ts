@@ -1,6 +1,5 @@
 import { PRINT_COLORS } from '@/lib/drawing/printColors';
-
-import { html } from '../html';
+import { html } from '@/lib/text/html';
 
 /**
  * iOS prints a CSS point about 7% larger than Android does. Text therefore flows, and whatever

@@ -1,12 +1,12 @@
 import { splitByProximity } from '@/lib/geometry/proximity';
 import { getDistanceToSegment } from '@/lib/geometry/segment';
+import type { Rule } from '@/lib/model/city';
+import { listStreetCorners, type StreetCorner } from '@/lib/site/streetCorners';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import type { Rule } from '../citySchema';
 import { hasLotLine, type RuleContext } from '../context';
 import { LOT_LINE_MARGIN_FT } from '../limits';
-import { listStreetCorners, type StreetCorner } from '../sightTriangles';
 import type { RuleCheck } from '../types';
 import { formatSegmentsSubject, NOT_KNOWN, SITE_INPUT_REASONS } from '../wording';
 import { createCheck, type Finding, getRuleSubject } from './createCheck';

@@ -1,4 +1,5 @@
-import type { Rule } from '../citySchema';
+import type { Rule } from '@/lib/model/city';
+
 import { isUserLimit, type Limit } from '../limits';
 import type { FencePart, RuleCheck, RuleLink } from '../types';
 

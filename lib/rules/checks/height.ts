@@ -1,5 +1,5 @@
 import { getDotProduct } from '@/lib/geometry/point';
-import { getMaterial, getOpenPercent } from '@/lib/materials/catalog';
+import { getMaterial, getOpenPercent } from '@/lib/model/catalog';
 import { MAX_OPPOSITE_COSINE } from '@/lib/site/yards/frontages';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { type Zone, ZONES } from '@/lib/site/yardZones';

@@ -1,10 +1,10 @@
-import type { Site } from '@/lib/site/schema';
+import type { Site } from '@/lib/model/site';
 import { listRearWallLines } from '@/lib/site/yards/rearWall';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitAtYardLine } from '@/lib/site/yards/yardClipping';
 import { buildYardLine, type YardLine } from '@/lib/site/yards/yardLine';
 import { formatFeet } from '@/lib/text/format';
-import { memoizeLatestCall } from '@/lib/utils/memoizeLatestCall';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 
 import type { RuleContext, ZonedFencePart } from '../context';
 import { formatSegmentsSubject, formatTallestHeight, SITE_INPUT_REASONS } from '../wording';

@@ -1,12 +1,12 @@
 import { listNearbyEdges } from '@/lib/geometry/edgeTree';
 import { splitByProximity } from '@/lib/geometry/proximity';
-import type { Lot } from '@/lib/site/schema';
+import type { Rule } from '@/lib/model/city';
+import type { Lot } from '@/lib/model/site';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { ZONES } from '@/lib/site/yardZones';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import type { Rule } from '../citySchema';
 import { hasLotLine, type RuleContext } from '../context';
 import { type Limit, listLimits, LOT_LINE_MARGIN_FT } from '../limits';
 import {
@@ -69,7 +69,7 @@ function listOutsideParts(context: RuleContext, zone: Rule['zone']): (OutsidePar
   if (!lot) return [];
   const parts: (OutsidePart & FencePart)[] = [];
   for (const segment of context.segments) {
-    for (const part of measureClearance(lot, segment).outsideParts) {
+    for (const part of measureClearance(segment, lot).outsideParts) {
       const rowZone = part.zone === 'unknown' ? 'side_rear' : part.zone;
       if (zone === 'any' || zone === rowZone) parts.push({ ...part, segmentId: segment.id });
     }

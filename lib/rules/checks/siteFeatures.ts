@@ -3,11 +3,11 @@ import { getDistance, type Point } from '@/lib/geometry/point';
 import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import type { Easement, Lot } from '@/lib/model/site';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { getLotLineStrip } from '@/lib/site/lotLines';
-import type { Easement, Lot } from '@/lib/site/schema';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
-import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 
 import type { RuleContext } from '../context';
 import type { FencePart, RuleCheck } from '../types';
@@ -33,14 +33,14 @@ function clipToStrip(segment: Segment, { ring, tree }: Strip): Segment[] {
 }
 
 /** Keyed by lot and easement, so dragging the house or the front yard line recomputes nothing. */
-const getStripCache = memoizeByReference((lot: Lot) =>
-  memoizeByReference((easement: Easement) => createStrip(lot, easement)),
+const listStrips = memoizeLatestCall((lot: Lot, easements: Easement[]): Strip[] =>
+  easements.map((easement) => createStrip(lot, easement)),
 );
 
-const getStripClipper = memoizeByReference((strip: Strip) =>
-  memoizeByReference((segment: PlanSegment): FencePart[] =>
-    clipToStrip(segment, strip).map((part) => ({ ...part, segmentId: segment.id })),
-  ),
+const clipToStrips = memoizeLatestCall((segment: PlanSegment, strips: Strip[]): FencePart[] =>
+  strips
+    .flatMap((strip) => clipToStrip(segment, strip))
+    .map((part) => ({ ...part, segmentId: segment.id })),
 );
 
 /** Null when no easement is marked. */
@@ -49,9 +49,8 @@ export function checkEasements(context: RuleContext): RuleCheck | null {
   if (!lot || easements.length === 0) return null;
   const subject = { id: 'easement', category: 'easement' } as const;
   const limitText = 'Keep clear';
-  const parts = easements
-    .map(getStripCache(lot))
-    .flatMap((strip) => context.segments.flatMap(getStripClipper(strip)));
+  const strips = listStrips(lot, easements);
+  const parts = context.segments.flatMap((segment) => clipToStrips(segment, strips));
   if (parts.length === 0) {
     const reason = 'Your fence stays out of the easements that you marked.';
     return createCheck(subject, 'Easement', {

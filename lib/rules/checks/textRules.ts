@@ -1,6 +1,6 @@
-import { getMaterial, MATERIALS } from '@/lib/materials/catalog';
+import { getMaterial, MATERIALS } from '@/lib/model/catalog';
+import type { Rule } from '@/lib/model/city';
 
-import type { Rule } from '../citySchema';
 import type { RuleContext, ZonedFencePart } from '../context';
 import type { RuleCheck } from '../types';
 import { describeUnknownZone, formatSegmentsSubject, YARD_NAMES, ZONE_TITLES } from '../wording';

@@ -1,10 +1,10 @@
 import { getDistance } from '@/lib/geometry/point';
 import { getPointAtOffset } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import type { Interval } from '@/lib/plan/junctions';
 import { computeLayout, type SegmentLayout } from '@/lib/plan/layout';
 import { createPost, insertPost } from '@/lib/plan/postEdits';
-import type { Plan } from '@/lib/plan/schema';
 import { setPlanHeight, setSegmentHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 

@@ -9,27 +9,28 @@ import {
   getPointAtFraction,
   type Segment,
 } from '@/lib/geometry/segment';
+import type { Gate, Plan, Post } from '@/lib/model/plan';
+import type { Lot } from '@/lib/model/site';
 import type { EditResult } from '@/lib/plan/editResult';
 import { computeLayout } from '@/lib/plan/layout';
 import { finishEdit } from '@/lib/plan/runUpdates';
-import type { Gate, Plan, Post } from '@/lib/plan/schema';
 import { listSegments } from '@/lib/plan/segments';
-import type { Lot } from '@/lib/site/schema';
+import { isPointInLot } from '@/lib/site/lotLines';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
 
-import { type BoundaryZone, isPointInLot, listBoundaries } from '../lotBoundary';
+import { type BoundaryZone, listBoundaries } from '../lotBoundary';
 
 /** The distance that a post must keep from the lot lines of `zone`, given its present distance. */
-type GetOffset = (zone: BoundaryZone, distanceFt: number) => number;
+type GetClearance = (zone: BoundaryZone, distanceFt: number) => number;
 
-type Contact = { zone: BoundaryZone; edge: Segment; point: Point; distanceFt: number };
+type BoundaryContact = { zone: BoundaryZone; edge: Segment; point: Point; distanceFt: number };
 
 /** In an acute corner a post converges on its position by alternating between the two lot lines. */
 const MAX_STEP_COUNT = 60;
 
 /** The closest point on each of `listBoundaries(lot)`. */
-function listContacts(lot: Lot, point: Point): Contact[] {
+function listContacts(lot: Lot, point: Point): BoundaryContact[] {
   return listBoundaries(lot).flatMap(({ zone, edges }) => {
     const closest = getClosestPathPoint(edges, point);
     return closest ? [{ ...closest, zone }] : [];
@@ -92,7 +93,7 @@ function clearEdgeExtensions(lot: Lot, start: Point, offsetsFt: readonly number[
   });
 }
 
-function movePostInside(lot: Lot, post: Post, getOffset: GetOffset): Post {
+function movePostInside(lot: Lot, post: Post, getOffset: GetClearance): Post {
   const offsetsFt = listContacts(lot, post).map(({ zone, distanceFt }) =>
     getOffset(zone, distanceFt),
   );
@@ -124,7 +125,7 @@ function refitGates(plan: Plan, movedPlan: Plan): Gate[] {
 }
 
 /** Moves the new fence's posts into `lot`. A segment may still cut a corner that juts into it. */
-export function moveInside(plan: Plan, lot: Lot, getOffset: GetOffset): EditResult {
+export function moveInside(plan: Plan, lot: Lot, getOffset: GetClearance): EditResult {
   const runs = plan.runs.map((run) =>
     run.isExisting
       ? run

@@ -2,10 +2,10 @@ import { getPathLength, simplifyPath } from '@/lib/geometry/path';
 import { getDistance, getDotProduct, type Point } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { getDirection, type Segment } from '@/lib/geometry/segment';
+import type { Lot, LotLineRole } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { getLotLinePath } from '../lotLines';
-import type { Lot, LotLineRole } from '../schema';
 
 /** Consecutive lot lines with one role and one general direction. The lot is on the left. */
 export type Frontage = { role: LotLineRole; path: Point[] };

@@ -1,7 +1,7 @@
+import type { Site } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { getFrontFrame } from '../lotLines';
-import type { Site } from '../schema';
 import { findHouseOnLot, getStructureBox } from '../structures';
 import { listStreetYards } from './streetYards';
 import type { YardLine } from './yardLine';

@@ -1,6 +1,6 @@
+import type { Site } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import type { Site } from '../schema';
 import { findHouseOnLot } from '../structures';
 import { listFrontages } from './frontages';
 import { buildYardLine, createStreetLine, type StreetLine, type YardLine } from './yardLine';

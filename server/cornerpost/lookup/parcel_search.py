@@ -5,8 +5,9 @@ import httpx2
 from cornerpost.lookup import lots
 from cornerpost.lookup.addresses import find_house_number
 from cornerpost.lookup.concurrency import run_concurrently
-from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, ParcelRecord
+from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate
 from cornerpost.upstream.arcgis import Layer, QueryResult, query_layer
+from cornerpost.upstream.models import ParcelRecord
 
 # The geocoded point is interpolated along the street. 98% fall within 250 m of the house.
 ADDRESS_RADIUS_METERS = 250

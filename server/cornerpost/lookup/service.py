@@ -3,14 +3,12 @@
 import asyncio
 from dataclasses import dataclass, field
 
-from cornerpost.api.resources import Resources
 from cornerpost.coverage.file_schemas import DataSource
 from cornerpost.coverage.snapshot import CoverageSnapshot
 from cornerpost.lookup.addresses import is_address_changed
 from cornerpost.lookup.concurrency import run_concurrently
-from cornerpost.lookup.extras import fetch_footprints, fetch_neighbors
 from cornerpost.lookup.geocoding import find_address_matches, format_match, revert_rewrite
-from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, ParcelRecord, describe_lot
+from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, describe_lot
 from cornerpost.lookup.parcel_search import search_by_address, search_candidates
 from cornerpost.lookup.schemas import (
     AddressCandidate,
@@ -19,10 +17,13 @@ from cornerpost.lookup.schemas import (
     LookupStatus,
     Parcel,
 )
+from cornerpost.lookup.surroundings_search import fetch_footprints, fetch_neighbors
+from cornerpost.resources import Resources
 from cornerpost.upstream.arcgis import Layer
 from cornerpost.upstream.census import AddressMatch
 from cornerpost.upstream.client import UpstreamError
 from cornerpost.upstream.fallback import query_with_fallback
+from cornerpost.upstream.models import ParcelRecord
 
 # Waiting stops this long before the deadline, which leaves time to build the response.
 RESPONSE_MARGIN_SECONDS = 0.1

@@ -6,9 +6,9 @@ from typing import Annotated
 import httpx2
 from pydantic import BaseModel, ConfigDict, Field
 
-from cornerpost.lookup.lots import Envelope, ParcelRecord
 from cornerpost.upstream.arcgis_response import Feature, parse_query_page
 from cornerpost.upstream.client import UpstreamError, fetch_parsed
+from cornerpost.upstream.models import Envelope, ParcelRecord
 
 MAX_PAGE_COUNT = 4
 

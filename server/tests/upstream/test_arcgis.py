@@ -3,7 +3,6 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from cornerpost.lookup.lots import Envelope
 from cornerpost.upstream.arcgis import (
     MAX_PAGE_COUNT,
     Layer,
@@ -13,6 +12,7 @@ from cornerpost.upstream.arcgis import (
 )
 from cornerpost.upstream.arcgis_response import parse_query_page
 from cornerpost.upstream.client import UpstreamError, create_http_client
+from cornerpost.upstream.models import Envelope
 from fixtures.layers import build_error_body
 
 pytestmark = pytest.mark.anyio

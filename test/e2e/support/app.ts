@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 
 /** Opens the preview at `url`. `jobs` are put in storage once, so a reload keeps later edits. */
 export async function openApp(page: Page, url = '/', jobs: Job[] = []) {

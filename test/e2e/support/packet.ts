@@ -5,7 +5,7 @@ import type { Browser } from '@playwright/test';
 import { printHtml } from '@/dev/chromium';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { PRINT_COLORS } from '@/lib/drawing/printColors';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import { buildPacket } from '@/lib/packet/buildPacket';
 import { addPageRule } from '@/lib/services/pageRule';
 import type { PrinterService } from '@/lib/services/types';

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { getJobFilePath } from '@/lib/jobs/job';
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
+import { getJobFilePath } from '@/lib/model/jobFiles';
 import { getDownscaledSize, PHOTO_JPEG_QUALITY } from '@/lib/services/photoFormat';
 import type { FileService } from '@/lib/services/types';
 import { setPacketInputs } from '@/test/fixtures/packetJobs';

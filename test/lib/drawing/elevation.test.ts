@@ -3,13 +3,13 @@ import {
   drawGateElevation,
   PRINT_ELEVATION_PALETTE,
 } from '@/lib/drawing/elevation';
-import { measureText } from '@/lib/drawing/labels';
+import { measureText } from '@/lib/drawing/measureText';
 import type { Drawing } from '@/lib/drawing/shapes';
 import { drawSwatch } from '@/lib/drawing/swatch';
-import { MATERIALS, selectMaterial } from '@/lib/materials/catalog';
 import { describeConstruction } from '@/lib/materials/construction';
-import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/materials/schema';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import { EMPTY_PLAN } from '@/lib/model/plan';
+import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { createGate } from '@/test/fixtures/plans';
 
 const OPTIONS = { width: 310, maxHeight: 200, palette: PRINT_ELEVATION_PALETTE };

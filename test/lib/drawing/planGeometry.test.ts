@@ -1,10 +1,10 @@
 import { buildFenceGeometry, getPlanBounds } from '@/lib/drawing/fenceGeometry';
-import { formatPath, formatSegmentsPath } from '@/lib/drawing/paths';
 import { findSwingObstacle } from '@/lib/drawing/gateSwing';
+import { formatPath, formatSegmentsPath } from '@/lib/drawing/paths';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
 import { listPathEdges } from '@/lib/geometry/polygon';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createGate, createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 import { formatPoints, parsePlan, parsePoints } from '@/test/lib/plan/support';
 

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { measureText } from '@/lib/drawing/labels';
+import { measureText } from '@/lib/drawing/measureText';
 import { drawPlotPlan, type PlotPlanInput } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import type { Drawing, TextShape } from '@/lib/drawing/shapes';
 import { doBoundsOverlap, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
-import type { Plan } from '@/lib/plan/schema';
+import type { Plan } from '@/lib/model/plan';
 import { listNewSegments } from '@/lib/plan/segments';
 import { createGridJob } from '@/test/fixtures/jobs';
 import {

@@ -2,7 +2,7 @@ import { getBounds } from '@/lib/geometry/bounds';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { projectToLatLon } from '@/lib/geometry/projection';
 import { applyLookup } from '@/lib/jobs/applyLookup';
-import { createJob } from '@/lib/jobs/job';
+import { createJob } from '@/lib/model/jobFiles';
 import { computeTotals } from '@/lib/plan/layout';
 import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createParcel, SAMPLE_ADDRESS } from '@/test/fixtures/lookups';

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { editPlan } from '@/lib/jobs/history';
-import { getJobFilePath } from '@/lib/jobs/job';
 import { deleteJob, deleteOrphanedFiles, duplicateJob, loadJobs } from '@/lib/jobs/lifecycle';
 import { RECENT_JOB_COUNT } from '@/lib/jobs/storage';
 import { getJob, saveJob, updateJob, useJobStore } from '@/lib/jobs/store';
+import { getJobFilePath } from '@/lib/model/jobFiles';
 import { loadPreferences } from '@/lib/storage/preferences';
 import { flushWrites, useWriteStatus } from '@/lib/storage/writeQueue';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';

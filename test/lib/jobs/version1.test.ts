@@ -1,11 +1,11 @@
 // jobVersion1.json is a released format. When one of these tests fails, add a migration.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Job } from '@/lib/jobs/schema';
 import { readJob } from '@/lib/jobs/storage';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
+import type { Job } from '@/lib/model/job';
 import { listRecipients } from '@/lib/packet/letter/recipients';
-import { resolveContent } from '@/lib/packet/permit/values';
+import { resolveContent } from '@/lib/permit/values';
 import { computeTotals } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import record from '@/test/fixtures/jobVersion1.json';

@@ -1,6 +1,6 @@
-import { selectMaterial } from '@/lib/materials/catalog';
 import { countBays } from '@/lib/materials/fenceModel';
 import { sumQuantities } from '@/lib/materials/takeoff';
+import { selectMaterial } from '@/lib/model/catalog';
 import { createGate } from '@/test/fixtures/plans';
 
 import {

@@ -1,5 +1,5 @@
 import { buildFenceModel, countBays } from '@/lib/materials/fenceModel';
-import { EMPTY_PLAN, type Run } from '@/lib/plan/schema';
+import { EMPTY_PLAN, type Run } from '@/lib/model/plan';
 import { createGate, createRun } from '@/test/fixtures/plans';
 import { parseCoordinates } from '@/test/lib/plan/support';
 

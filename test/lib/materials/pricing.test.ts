@@ -1,8 +1,8 @@
 import { compareMaterials } from '@/lib/materials/comparison';
 import { formatListText } from '@/lib/materials/listText';
 import { describeEstimate, getLaborProductId, priceTakeoff } from '@/lib/materials/pricing';
-import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/materials/schema';
 import { overrideQuantity } from '@/lib/materials/takeoff';
+import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/fixtures/jobs';
 import { createPlan, createSite } from '@/test/fixtures/plans';
 

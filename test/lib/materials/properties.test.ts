@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
 import { rotatePoint, TOLERANCE_FT } from '@/lib/geometry/point';
-import { getMaterial, MATERIALS, selectMaterial } from '@/lib/materials/catalog';
 import { buildFenceModel, countBays } from '@/lib/materials/fenceModel';
 import { cutPanels } from '@/lib/materials/panelCutting';
 import { getPostSpecification } from '@/lib/materials/posts';
-import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/materials/schema';
 import { sumQuantities } from '@/lib/materials/takeoff';
-import { EMPTY_PLAN, type Plan } from '@/lib/plan/schema';
+import { getMaterial, MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import { EMPTY_PLAN, type Plan } from '@/lib/model/plan';
+import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { listSegments } from '@/lib/plan/segments';
 import { sumNumbers } from '@/lib/utils/numbers';
 import { createGate, createRun } from '@/test/fixtures/plans';

@@ -1,12 +1,12 @@
-import { selectMaterial } from '@/lib/materials/catalog';
 import { buildFenceModel, countPosts, POST_ROLES } from '@/lib/materials/fenceModel';
+import { calculateTakeoff, type Takeoff } from '@/lib/materials/takeoff';
+import { selectMaterial } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
 import {
   DEFAULT_TAKEOFF_INPUTS,
   type MaterialId,
   type TakeoffInputs,
-} from '@/lib/materials/schema';
-import { calculateTakeoff, type Takeoff } from '@/lib/materials/takeoff';
-import type { Plan } from '@/lib/plan/schema';
+} from '@/lib/model/takeoffInputs';
 import { createGate, createPlan } from '@/test/fixtures/plans';
 
 export function createStraightPlan(lengthFt: number, overrides: Partial<Plan> = {}) {

@@ -1,7 +1,8 @@
-import { describeFence, getOpenPercent, MATERIALS, selectMaterial } from '@/lib/materials/catalog';
-import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/materials/schema';
 import { describeOverride, overrideQuantity } from '@/lib/materials/takeoff';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { getOpenPercent, MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import { EMPTY_PLAN } from '@/lib/model/plan';
+import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
+import { describeFence } from '@/lib/plan/fenceSummary';
 import { createGate } from '@/test/fixtures/plans';
 
 import {

@@ -1,4 +1,4 @@
-import type { Job } from '@/lib/jobs/schema';
+import type { Job } from '@/lib/model/job';
 import {
   dismissStaleFigures,
   editLetter,

@@ -1,6 +1,6 @@
-import { html } from '@/lib/packet/html';
 import { printSections } from '@/lib/packet/printSections';
 import type { PacketSection } from '@/lib/packet/sections/content';
+import { html } from '@/lib/text/html';
 import { sumNumbers } from '@/lib/utils/numbers';
 import { createSurvey } from '@/test/fixtures/packetFiles';
 

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import type { Plan } from '@/lib/model/plan';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { addSegment, setSegmentBearing } from '@/lib/plan/directions';
 import { isRefusal } from '@/lib/plan/editResult';
@@ -14,7 +15,6 @@ import {
   startRun,
 } from '@/lib/plan/postEdits';
 import { closeRun, deleteRun, moveRun, setRunExisting } from '@/lib/plan/runEdits';
-import type { Plan } from '@/lib/plan/schema';
 import { deleteSegment, setSegmentHeight, setSegmentLength } from '@/lib/plan/segmentEdits';
 import { listPosts, listSegments } from '@/lib/plan/segments';
 import { setLotLineRole } from '@/lib/plan/siteEdits';

@@ -1,6 +1,6 @@
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { computeLayout, computeTotals } from '@/lib/plan/layout';
 import { movePost } from '@/lib/plan/postEdits';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { listSegments } from '@/lib/plan/segments';
 import { createGate, createPlan, createRun } from '@/test/fixtures/plans';
 

@@ -1,9 +1,9 @@
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
+import { EMPTY_PLAN, type Plan } from '@/lib/model/plan';
 import { proposeGate, saveGate } from '@/lib/plan/gates';
 import { computeTotals } from '@/lib/plan/layout';
 import { addLotLineFence } from '@/lib/plan/lotLineFence';
-import { EMPTY_PLAN, type Plan } from '@/lib/plan/schema';
 import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
 import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';

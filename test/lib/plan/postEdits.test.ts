@@ -1,3 +1,4 @@
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { computeLayout } from '@/lib/plan/layout';
 import {
   createPost,
@@ -9,7 +10,6 @@ import {
   startRun,
 } from '@/lib/plan/postEdits';
 import { closeRun, deleteRun, moveRun, setRunExisting } from '@/lib/plan/runEdits';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { setSegmentHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { createGate, createPlan, createRun } from '@/test/fixtures/plans';

@@ -1,3 +1,4 @@
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import {
   addSegment,
   describeBearing,
@@ -5,7 +6,6 @@ import {
   setSegmentBearing,
 } from '@/lib/plan/directions';
 import { closeRun } from '@/lib/plan/runEdits';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
 import {
   deleteSegment,
   setPlanHeight,

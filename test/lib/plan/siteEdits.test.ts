@@ -1,4 +1,4 @@
-import { EMPTY_PLAN } from '@/lib/plan/schema';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import {
   removeTypedLot,
   setEasement,

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { computeTotals } from '@/lib/plan/layout';
 import { createPost, extendRun, startRun } from '@/lib/plan/postEdits';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { snapPoint, snapToSegment } from '@/lib/plan/snapping';
 import { createBackYardPlan, createSite } from '@/test/fixtures/plans';
 

@@ -1,8 +1,8 @@
 import type { Point } from '@/lib/geometry/point';
+import type { Plan } from '@/lib/model/plan';
+import type { Structure } from '@/lib/model/site';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
-import type { Plan } from '@/lib/plan/schema';
 import { listSegments } from '@/lib/plan/segments';
-import type { Structure } from '@/lib/site/schema';
 import { roundNumber } from '@/lib/utils/numbers';
 import { createPlan, createRectangle } from '@/test/fixtures/plans';
 

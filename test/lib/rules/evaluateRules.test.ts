@@ -1,7 +1,7 @@
+import { EMPTY_SITE } from '@/lib/model/site';
 import { evaluateRules, listInapplicableRules } from '@/lib/rules/evaluateRules';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { getOfficePhoneUrl, isSurveyRequested } from '@/lib/rules/summary';
-import { EMPTY_SITE } from '@/lib/site/schema';
 import { createCity, createGridJob, createRule } from '@/test/fixtures/jobs';
 import { createRectangle, createRun, createSite } from '@/test/fixtures/plans';
 

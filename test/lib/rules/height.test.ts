@@ -1,4 +1,4 @@
-import { EMPTY_SITE } from '@/lib/site/schema';
+import { EMPTY_SITE } from '@/lib/model/site';
 import { createRun, createSite } from '@/test/fixtures/plans';
 
 import {

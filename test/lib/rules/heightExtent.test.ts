@@ -1,6 +1,6 @@
 import { rotatePoint } from '@/lib/geometry/point';
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
-import { EMPTY_PLAN } from '@/lib/plan/schema';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import { getCity } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtFraction } from '@/lib/geometry/segment';
-import { MATERIALS } from '@/lib/materials/catalog';
+import { MATERIALS } from '@/lib/model/catalog';
 import { computeTotals } from '@/lib/plan/layout';
 import { validateHeight, validateRuns } from '@/lib/plan/limits';
 import { evaluateRules } from '@/lib/rules/evaluateRules';

@@ -1,5 +1,5 @@
+import { EMPTY_SITE } from '@/lib/model/site';
 import { getClearOffset } from '@/lib/rules/limits';
-import { EMPTY_SITE } from '@/lib/site/schema';
 import { createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 
 import {

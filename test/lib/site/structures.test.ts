@@ -1,6 +1,6 @@
 import { doBoundsOverlap, expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { isPointInRing } from '@/lib/geometry/polygon';
-import { EMPTY_SITE } from '@/lib/site/schema';
+import { EMPTY_SITE } from '@/lib/model/site';
 import { createStructure } from '@/lib/site/structures';
 import { createLot, createSite } from '@/test/fixtures/plans';
 import { formatPoints, parsePoints } from '@/test/lib/plan/support';

@@ -1,5 +1,5 @@
 import { getSignedArea } from '@/lib/geometry/polygon';
-import { EMPTY_SITE } from '@/lib/site/schema';
+import { EMPTY_SITE } from '@/lib/model/site';
 import { computeYardZones, getFrontYardDepthAt, splitByZone } from '@/lib/site/yardZones';
 import { createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 import { CORNER_SITE, createShapedLot, createSiteWithRoles } from '@/test/lib/rules/ruleJobs';

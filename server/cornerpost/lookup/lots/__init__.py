@@ -4,15 +4,12 @@ from cornerpost.lookup.lots.description import describe_lot
 from cornerpost.lookup.lots.models import (
     Building,
     BuildingKind,
-    Envelope,
     GeocodedAddress,
     LatLon,
     LotLine,
     LotLineRole,
     Neighbor,
     ParcelCandidate,
-    ParcelRecord,
-    Rings,
 )
 from cornerpost.lookup.lots.projection import compute_parcel_envelope, compute_point_envelope
 from cornerpost.lookup.lots.selection import find_candidate, rank_candidates, select_parcel
@@ -22,15 +19,12 @@ __all__ = [
     "NEIGHBOR_MARGIN_FEET",
     "Building",
     "BuildingKind",
-    "Envelope",
     "GeocodedAddress",
     "LatLon",
     "LotLine",
     "LotLineRole",
     "Neighbor",
     "ParcelCandidate",
-    "ParcelRecord",
-    "Rings",
     "compute_parcel_envelope",
     "compute_point_envelope",
     "describe_lot",

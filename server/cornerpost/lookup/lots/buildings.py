@@ -5,10 +5,11 @@ from collections.abc import Sequence
 import shapely
 from shapely import Polygon
 
-from cornerpost.lookup.lots.models import Building, BuildingKind, Rings
+from cornerpost.lookup.lots.models import Building, BuildingKind
 from cornerpost.lookup.lots.projection import LocalPlane
 from cornerpost.lookup.lots.shapes import build_polygons, list_polygons, unproject_outline
 from cornerpost.lookup.lots.sides import Side
+from cornerpost.upstream.models import Rings
 
 _MAX_BUILDING_COUNT = 8
 _MIN_SHED_SQUARE_FEET = 30.0

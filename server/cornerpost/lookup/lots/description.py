@@ -15,20 +15,14 @@ from cornerpost.lookup.addresses import (
 )
 from cornerpost.lookup.lots.buildings import select_buildings
 from cornerpost.lookup.lots.grouping import group_segments
-from cornerpost.lookup.lots.models import (
-    GeocodedAddress,
-    Lot,
-    LotLine,
-    Neighbor,
-    ParcelRecord,
-    Rings,
-)
+from cornerpost.lookup.lots.models import GeocodedAddress, Lot, LotLine, Neighbor
 from cornerpost.lookup.lots.projection import LocalPlane
 from cornerpost.lookup.lots.roles import SideRole, assign_roles
 from cornerpost.lookup.lots.shapes import build_polygons, extract_vertices, unproject_outline
 from cornerpost.lookup.lots.sides import Side, measure_segments
 from cornerpost.lookup.lots.site_addresses import format_site_address
 from cornerpost.lookup.lots.surroundings import Surroundings
+from cornerpost.upstream.models import ParcelRecord, Rings
 
 _MAX_NEIGHBOR_COUNT = 24
 

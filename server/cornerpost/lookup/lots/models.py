@@ -1,30 +1,11 @@
 """Inputs and results of lot selection. Result rings are open and counterclockwise."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Literal, NamedTuple
+from typing import Literal
 
 LatLon = tuple[float, float]
-# ArcGIS rings of [longitude, latitude, ...] positions.
-Rings = Sequence[Sequence[Sequence[float]]]
 LotLineRole = Literal["front", "street_side", "side_rear", "alley", "unknown"]
 BuildingKind = Literal["house", "garage", "shed"]
-
-
-class Envelope(NamedTuple):
-    west: float
-    south: float
-    east: float
-    north: float
-
-
-@dataclass(frozen=True)
-class ParcelRecord:
-    """One row of a parcel layer."""
-
-    parcel_id: str | None
-    site_address: str | None
-    rings: Rings
 
 
 @dataclass(frozen=True)

@@ -6,7 +6,8 @@ from collections.abc import Iterable, Sequence
 import numpy as np
 from numpy.typing import NDArray
 
-from cornerpost.lookup.lots.models import Envelope, LatLon, ParcelRecord
+from cornerpost.lookup.lots.models import LatLon
+from cornerpost.upstream.models import Envelope, ParcelRecord
 
 FloatArray = NDArray[np.float64]
 IndexArray = NDArray[np.intp]

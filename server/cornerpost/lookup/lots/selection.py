@@ -13,10 +13,11 @@ from cornerpost.lookup.addresses import (
     parse_locality,
     parse_requested_address,
 )
-from cornerpost.lookup.lots.models import GeocodedAddress, ParcelCandidate, ParcelRecord
+from cornerpost.lookup.lots.models import GeocodedAddress, ParcelCandidate
 from cornerpost.lookup.lots.projection import LocalPlane
 from cornerpost.lookup.lots.shapes import build_polygons, unproject_outline
 from cornerpost.lookup.lots.site_addresses import format_site_address
+from cornerpost.upstream.models import ParcelRecord
 
 _ShapeKey = tuple[tuple[float, float], ...]
 

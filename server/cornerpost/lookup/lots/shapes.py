@@ -3,8 +3,9 @@
 import shapely
 from shapely import Geometry, LinearRing, Polygon
 
-from cornerpost.lookup.lots.models import LatLon, Rings
+from cornerpost.lookup.lots.models import LatLon
 from cornerpost.lookup.lots.projection import FloatArray, LocalPlane
+from cornerpost.upstream.models import Rings
 
 _MIN_AREA_SQUARE_FEET = 1.0
 # Rounding coordinates to 7 decimals opens gaps of up to 0.05 ft between touching parts.

@@ -7,9 +7,9 @@ import numpy as np
 from numpy.typing import NDArray
 
 from cornerpost.lookup.addresses import Locality, StreetAddress, find_house_number, parse_address
-from cornerpost.lookup.lots.models import ParcelRecord
 from cornerpost.lookup.lots.projection import FloatArray, IndexArray, LocalPlane
 from cornerpost.lookup.lots.shapes import build_polygons
+from cornerpost.upstream.models import ParcelRecord
 
 # The range of a ray. The caller supplies every parcel within this distance of the lot.
 NEIGHBOR_MARGIN_FEET = 130.0

@@ -4,8 +4,9 @@ import numpy as np
 import shapely
 from shapely import box
 
-from cornerpost.lookup.lots import GeocodedAddress, ParcelRecord, describe_lot
+from cornerpost.lookup.lots import GeocodedAddress, describe_lot
 from cornerpost.lookup.lots.projection import LocalPlane
+from cornerpost.upstream.models import ParcelRecord
 
 PLANE = LocalPlane(42.38, -82.93)
 LOT = box(0, 0, 50, 120)

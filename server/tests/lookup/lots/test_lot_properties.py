@@ -2,7 +2,8 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 from shapely import Point, affinity
 
-from cornerpost.lookup.lots import ParcelRecord, describe_lot, select_parcel
+from cornerpost.lookup.lots import describe_lot, select_parcel
+from cornerpost.upstream.models import ParcelRecord
 from tests.lookup.lots.blocks import (
     CORNER_BLOCK,
     LOT,

@@ -3,13 +3,8 @@ from dataclasses import replace
 import pytest
 from shapely import box
 
-from cornerpost.lookup.lots import (
-    ParcelRecord,
-    describe_lot,
-    find_candidate,
-    rank_candidates,
-    select_parcel,
-)
+from cornerpost.lookup.lots import describe_lot, find_candidate, rank_candidates, select_parcel
+from cornerpost.upstream.models import ParcelRecord
 from tests.lookup.lots.blocks import (
     INTERIOR_BLOCK,
     LOT,

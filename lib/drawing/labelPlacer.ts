@@ -1,0 +1,113 @@
+import {
+  type Bounds,
+  createBox,
+  doBoundsOverlap,
+  getBounds,
+  listBoundsCorners,
+  type Size,
+} from '@/lib/geometry/bounds';
+import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { type CanvasPoint, translatePoint } from '@/lib/geometry/point';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import type { Segment } from '@/lib/geometry/segment';
+
+import { ObstacleGrid } from './obstacleGrid';
+
+/** One way to show a label. Its size is measured before the rotation. */
+export type LabelPlacement = {
+  label: Size & { rotationRad?: number };
+  center: CanvasPoint;
+  /** The label's leader or dimension line. */
+  lines?: Segment<'canvas'>[];
+};
+
+/** How far a box may reach beyond the tilted text that it covers, in points. */
+const MAX_BOX_EXCESS = 1.5;
+
+/** Upright boxes that cover the label: one, or a staircase along a diagonal label. */
+function listCoveringBoxes({ label, center }: LabelPlacement): Bounds[] {
+  const { width, height, rotationRad = 0 } = label;
+  if (rotationRad === 0) return [createBox(center, width, height)];
+  const direction = { x: Math.cos(rotationRad), y: Math.sin(rotationRad) };
+  const [cos, sin] = [Math.abs(direction.x), Math.abs(direction.y)];
+  const boxCount = Math.max(1, Math.ceil((width * cos * sin) / MAX_BOX_EXCESS));
+  const step = width / boxCount;
+  // A side that runs across the text is only as long as the text is thick.
+  const boxWidth = step * cos + height * sin ** 2;
+  const boxHeight = step * sin + height * cos ** 2;
+  return Array.from({ length: boxCount }, (_, index) =>
+    createBox(
+      translatePoint(center, direction, (index + 0.5) * step - width / 2),
+      boxWidth,
+      boxHeight,
+    ),
+  );
+}
+
+function containsBox(outer: Bounds, inner: Bounds): boolean {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
+/** Places labels one at a time inside `bounds`, clear of the obstacles and of each other. */
+export class LabelPlacer {
+  private readonly bounds: Bounds;
+  private readonly grid: ObstacleGrid;
+  private readonly labelBoxes: Bounds[] = [];
+
+  constructor(bounds: Bounds) {
+    this.bounds = bounds;
+    this.grid = new ObstacleGrid(bounds);
+  }
+
+  avoidLine(line: Segment<'canvas'>): void {
+    this.grid.addLine(line);
+  }
+
+  avoidPath(path: readonly CanvasPoint[]): void {
+    for (const edge of listPathEdges(path)) this.avoidLine(edge);
+  }
+
+  avoidRing(ring: readonly CanvasPoint[]): void {
+    this.avoidPath([...ring, ring[0]]);
+  }
+
+  avoidBox(box: Bounds): void {
+    this.grid.addBox(box);
+  }
+
+  /** Reserves and returns the first free placement, if there is one. */
+  reservePlacement<Placement extends LabelPlacement>(
+    placements: readonly Placement[],
+  ): Placement | undefined {
+    const placement = placements.find((candidate) => this.isFree(candidate));
+    if (!placement) return undefined;
+    for (const box of listCoveringBoxes(placement)) {
+      this.avoidBox(box);
+      this.labelBoxes.push(box);
+    }
+    for (const line of placement.lines ?? []) this.avoidLine(line);
+    return placement;
+  }
+
+  crossesLabel(line: Segment<'canvas'>): boolean {
+    const lineBox = getBounds([line.start, line.end]);
+    return this.labelBoxes.some(
+      (box) =>
+        doBoundsOverlap(box, lineBox) &&
+        splitSegmentByRing(line, listBoundsCorners(box)).inside.length > 0,
+    );
+  }
+
+  private isFree(placement: LabelPlacement): boolean {
+    return (
+      listCoveringBoxes(placement).every(
+        (box) => containsBox(this.bounds, box) && !this.grid.isObstructed(box),
+      ) && !placement.lines?.some((line) => this.crossesLabel(line))
+    );
+  }
+}

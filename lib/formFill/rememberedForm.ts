@@ -1,0 +1,51 @@
+import { type CityForm, cityFormSchema, type FormEntry } from '@/lib/model/permit';
+import { DocumentError } from '@/lib/pdf/documentError';
+import type { FileService } from '@/lib/services/types';
+import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+
+import { type FormFiles, readBlankPdf, readFormPages } from './cityFormFiles';
+
+// The remembered form of a city has its own files, and each job has a copy. Deleting one job, or
+// replacing the form in it, therefore never affects another.
+
+export function getRememberedFormPreference(cityId: string): Preference<CityForm | null> {
+  return { name: `cityForm:${cityId}`, schema: cityFormSchema.nullable(), defaultValue: null };
+}
+
+export function getRememberedForm(cityId: string): CityForm | null {
+  return getPreference(getRememberedFormPreference(cityId));
+}
+
+export function getRememberedDirectory({ directoryName }: CityForm): string {
+  return `city-forms/${directoryName}`;
+}
+
+export function isRemembered({ cityId, directoryName }: CityForm): boolean {
+  return getRememberedForm(cityId)?.directoryName === directoryName;
+}
+
+/** Own text and plain check marks belong to one job. Own text leaves its position behind. */
+export function rememberForm(form: CityForm): void {
+  const entries = form.entries
+    .filter(({ content }) => content.kind !== 'check')
+    .map((entry): FormEntry =>
+      entry.content.kind === 'text' ? { ...entry, content: { kind: 'text', text: '' } } : entry,
+    );
+  setPreference(getRememberedFormPreference(form.cityId), { ...form, entries });
+}
+
+export function forgetForm(form: CityForm): void {
+  if (isRemembered(form)) setPreference(getRememberedFormPreference(form.cityId), null);
+}
+
+export async function readRememberedFiles(form: CityForm, files: FileService): Promise<FormFiles> {
+  const directory = getRememberedDirectory(form);
+  try {
+    return {
+      blankPdf: await readBlankPdf(files, directory),
+      pages: await readFormPages(files, directory),
+    };
+  } catch {
+    throw new DocumentError('The saved form is no longer on this device. Choose its PDF again.');
+  }
+}

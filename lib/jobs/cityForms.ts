@@ -1,0 +1,98 @@
+import { getJobFormDirectory, writeFormFiles } from '@/lib/formFill/cityFormFiles';
+import { importForm } from '@/lib/formFill/import/importForm';
+import {
+  forgetForm,
+  getRememberedDirectory,
+  getRememberedForm,
+  isRemembered,
+  readRememberedFiles,
+  rememberForm,
+} from '@/lib/formFill/rememberedForm';
+import type { Job } from '@/lib/model/job';
+import type { CityForm, FormEntry } from '@/lib/model/permit';
+import { DocumentError } from '@/lib/pdf/documentError';
+import { readPickedPdf } from '@/lib/pdf/loadPdf';
+import type { FileService, PickedDocument } from '@/lib/services/types';
+import { flushWrites, useWriteStatus } from '@/lib/storage/writeQueue';
+import { createId } from '@/lib/utils/createId';
+
+import { getJob } from './store';
+import { updatePermit } from './updatePermit';
+
+/** Saves the record before deleting the previous files, so the record never names missing ones. */
+async function replaceJobForm(job: Job, form: CityForm | null, files: FileService): Promise<void> {
+  const previous = job.permit.cityForm;
+  updatePermit(job.id, { cityForm: form, isCityFormSelected: form !== null });
+  await flushWrites();
+  if (!previous || useWriteStatus.getState().hasFailed) return;
+  await files.deleteDirectory(getJobFormDirectory(job.id, previous));
+}
+
+/** Imports `document` for the job and remembers it. Throws `DocumentError` for an unusable file. */
+export async function addCityForm(
+  job: Job,
+  { cityId, document }: { cityId: string; document: PickedDocument },
+  files: FileService,
+): Promise<void> {
+  const picked = await readPickedPdf(document);
+  if (picked.status === 'refused') throw new DocumentError(picked.message);
+  const imported = await importForm(picked.bytes).catch((error: unknown) => {
+    if (error instanceof DocumentError) throw error;
+    throw new DocumentError(`“${document.name}” has a page that can’t be read. Download it again.`);
+  });
+  const form = {
+    cityId,
+    directoryName: `form-${createId()}`,
+    displayName: document.name,
+    entries: imported.entries,
+  };
+  await writeFormFiles(files, getJobFormDirectory(job.id, form), imported);
+  await writeFormFiles(files, getRememberedDirectory(form), imported);
+  const previous = getRememberedForm(cityId);
+  rememberForm(form);
+  await replaceJobForm(job, form, files);
+  if (previous) await files.deleteDirectory(getRememberedDirectory(previous));
+}
+
+export async function copyRememberedForm(
+  job: Job,
+  form: CityForm,
+  files: FileService,
+): Promise<void> {
+  const formFiles = await readRememberedFiles(form, files);
+  await writeFormFiles(files, getJobFormDirectory(job.id, form), formFiles);
+  await replaceJobForm(job, form, files);
+}
+
+/**
+ * Starts a saved job that has no form with the one remembered for its city. If the copy fails, the
+ * job keeps the application page, and the Permit form screen offers the copy again.
+ */
+export async function applyRememberedForm(job: Job, files: FileService): Promise<void> {
+  const form = job.city && !job.permit.cityForm && getRememberedForm(job.city.id);
+  if (form) await copyRememberedForm(job, form, files).catch(() => undefined);
+}
+
+/** Removes `form` from the job and stops offering it for new jobs. */
+export async function removeCityForm(job: Job, form: CityForm, files: FileService): Promise<void> {
+  forgetForm(form);
+  await replaceJobForm(job, null, files);
+  await files.deleteDirectory(getRememberedDirectory(form));
+}
+
+function editEntries(jobId: string, edit: (entries: FormEntry[]) => FormEntry[]): void {
+  const current = getJob(jobId)?.permit.cityForm;
+  if (!current) return;
+  const cityForm = { ...current, entries: edit(current.entries) };
+  updatePermit(jobId, { cityForm });
+  if (isRemembered(cityForm)) rememberForm(cityForm);
+}
+
+/** Adds `entry`, or replaces the entry with its id. */
+export function saveEntry(jobId: string, entry: FormEntry): void {
+  editEntries(jobId, (entries) => [...entries.filter(({ id }) => id !== entry.id), entry]);
+}
+
+export function removeEntry(jobId: string, entryId: string): void {
+  editEntries(jobId, (entries) => entries.filter(({ id }) => id !== entryId));
+}

@@ -1,0 +1,69 @@
+import type { PacketInputs, RecipientEdit, SectionId } from '@/lib/model/documents';
+import { getJobFilePath } from '@/lib/model/jobFiles';
+import type { FileService } from '@/lib/services/types';
+import { createId } from '@/lib/utils/createId';
+
+import { updateJob } from './store';
+
+export const MAX_PHOTO_COUNT = 20;
+
+export function updatePacket(
+  jobId: string,
+  getChanges: (packet: PacketInputs) => Partial<PacketInputs>,
+): void {
+  updateJob(jobId, ({ packet }) => ({ packet: { ...packet, ...getChanges(packet) } }));
+}
+
+export function setSectionEnabled(jobId: string, sectionId: SectionId, isEnabled: boolean): void {
+  updatePacket(jobId, ({ excludedSectionIds }) => {
+    const otherIds = excludedSectionIds.filter((id) => id !== sectionId);
+    return { excludedSectionIds: isEnabled ? otherIds : [...otherIds, sectionId] };
+  });
+}
+
+export function saveRecipient(jobId: string, recipient: RecipientEdit): void {
+  const { id, name, address, isIncluded } = recipient;
+  const edit = { id, name, address, isIncluded };
+  updatePacket(jobId, ({ recipientEdits }) => ({
+    recipientEdits: recipientEdits.some((other) => other.id === id)
+      ? recipientEdits.map((other) => (other.id === id ? edit : other))
+      : [...recipientEdits, edit],
+  }));
+}
+
+export function removeRecipient(jobId: string, recipientId: string): void {
+  updatePacket(jobId, ({ recipientEdits }) => ({
+    recipientEdits: recipientEdits.filter(({ id }) => id !== recipientId),
+  }));
+}
+
+/** Writes the file before the record, so a failed write leaves no photo without a file. */
+export async function addPhoto(
+  jobId: string,
+  bytes: Uint8Array,
+  files: FileService,
+): Promise<void> {
+  const id = createId();
+  const fileName = `photo-${id}.jpg`;
+  await files.writeBytes(getJobFilePath(jobId, fileName), bytes);
+  updatePacket(jobId, ({ photos }) => ({ photos: [...photos, { id, fileName, caption: '' }] }));
+}
+
+export function setPhotoCaption(jobId: string, photoId: string, caption: string): void {
+  updatePacket(jobId, ({ photos }) => ({
+    photos: photos.map((photo) => (photo.id === photoId ? { ...photo, caption } : photo)),
+  }));
+}
+
+/** Removes the photo or attachment that is stored as `fileName`, and then its file. */
+export function removePacketFile(
+  jobId: string,
+  fileName: string,
+  files: FileService,
+): Promise<void> {
+  updatePacket(jobId, ({ photos, attachments }) => ({
+    photos: photos.filter((photo) => photo.fileName !== fileName),
+    attachments: attachments.filter((attachment) => attachment.fileName !== fileName),
+  }));
+  return files.deleteFile(getJobFilePath(jobId, fileName));
+}

@@ -1,0 +1,92 @@
+import type { Job } from '@/lib/model/job';
+import { listIncludedSections } from '@/lib/model/sections';
+import { formatList } from '@/lib/text/format';
+
+import { getContractor, getOwner, getTenant } from './contacts';
+import { getSelectedCityForm } from './formSelection';
+import { contactFormSchema } from './validation';
+import { getBuilder } from './values/questions';
+
+export type MissingPermitItem = { message: string; screenName: 'applicant' | 'city-form' };
+
+const MAX_NAMED_QUESTION_COUNT = 2;
+
+function describeEmptyValues(role: string, valuesByLabel: Record<string, string>): string[] {
+  const labels = Object.keys(valuesByLabel).filter((label) => valuesByLabel[label].trim() === '');
+  return labels.length > 0 ? [`Add the ${role}’s ${formatList(labels)}`] : [];
+}
+
+function listContactMessages(job: Job, hasForm: boolean): string[] {
+  const { applicantRole } = job.permit;
+  const contacts = { owner: getOwner(job), tenant: getTenant(job), contractor: getContractor(job) };
+  return Object.entries(contacts).flatMap(([role, contact]) => {
+    if (role !== 'owner' && role !== applicantRole && contact.name === '') return [];
+    if (!contactFormSchema.safeParse(contact).success) return [`Correct the ${role}’s details`];
+    return describeEmptyValues(role, {
+      name: contact.name,
+      'phone number': contact.phone,
+      ...(hasForm && { address: contact.address }),
+      ...(hasForm &&
+        'licenseNumber' in contact && { 'license number': contacts.contractor.licenseNumber }),
+    });
+  });
+}
+
+/** The value keys on the form that the packet uses. */
+function listRequestedKeys(job: Job): string[] {
+  const entries = getSelectedCityForm(job)?.entries;
+  if (entries)
+    return entries.flatMap(({ content }) => ('valueKey' in content ? content.valueKey : []));
+  const fields = job.city?.formTemplate?.blocks.flatMap((block) => block.fields) ?? [];
+  return fields.flatMap(({ valueKey }) => valueKey ?? []);
+}
+
+function listAnswerMessages(job: Job): string[] {
+  const { permit } = job;
+  const questions: [keyPattern: RegExp, isUnanswered: boolean, text: string][] = [
+    [/^applicant_/, permit.applicantRole === null, 'who is applying'],
+    [/^(builder|contractor_)/, getBuilder(job) === null, 'who will build'],
+    [/^work_type/, permit.isReplacement === null, 'the type of work'],
+    [/^work_(value|amount)/, permit.workValue.trim() === '', 'the value of the work'],
+    [/^removing_fence/, permit.isRemovingFence === null, 'whether a fence is removed'],
+    [
+      /^fence_ownership/,
+      permit.isRemovingFence === true && permit.isFenceOwnershipKnown === null,
+      'who owns the old fence',
+    ],
+    [/^next_to_water/, permit.isNextToWater === null, 'whether the lot is next to water'],
+  ];
+  const keys = listRequestedKeys(job);
+  const texts = questions
+    .filter(
+      ([keyPattern, isUnanswered]) => isUnanswered && keys.some((key) => keyPattern.test(key)),
+    )
+    .map(([, , text]) => text);
+  if (texts.length > MAX_NAMED_QUESTION_COUNT) {
+    return [`Answer the permit form’s ${texts.length} questions`];
+  }
+  return texts.length > 0 ? [`The permit form asks ${formatList(texts)}`] : [];
+}
+
+function listCityFormMessages(job: Job): string[] {
+  const entries = getSelectedCityForm(job)?.entries;
+  if (entries?.length === 0) return ['Fill in the city’s form'];
+  const hasEmptyText = entries?.some(({ content }) => content.kind === 'text' && !content.text);
+  return hasEmptyText ? ['Add this job’s own text to the city’s form'] : [];
+}
+
+/** What a permit office would send the applicant back for. None of it blocks a build. */
+export function listMissingPermitItems(job: Job): MissingPermitItem[] {
+  const hasForm = listIncludedSections(job).includes('permitForm');
+  const createItems = (
+    screenName: MissingPermitItem['screenName'],
+    messages: string[],
+  ): MissingPermitItem[] => messages.map((message) => ({ message, screenName }));
+  const contactItems = createItems('applicant', listContactMessages(job, hasForm));
+  if (!hasForm) return contactItems;
+  return [
+    ...contactItems,
+    ...createItems('applicant', listAnswerMessages(job)),
+    ...createItems('city-form', listCityFormMessages(job)),
+  ];
+}

@@ -1,0 +1,61 @@
+import type { Job } from '@/lib/model/job';
+import type { EntryContent } from '@/lib/model/permit';
+
+import { cleanText } from '@/lib/text/cleanText';
+import { CONTACT_VALUES } from './contactValues';
+import { FENCE_VALUES } from './fenceValues';
+import type { FormValue, ValueGroup } from './formValue';
+import { QUESTIONS } from './questions';
+
+/** For a box such as "Fence". Unlike a plain check mark, it is remembered for the next job. */
+export const ALWAYS_CHECKED_KEY = 'always_checked';
+
+const ANSWER_VALUES = [...QUESTIONS].flatMap(([key, { label, labelsByAnswer, getAnswer }]) =>
+  Object.entries(labelsByAnswer).map(([answer, answerLabel]): FormValue => ({
+    key: `${key}_${answer}`,
+    label: `${label}: ${answerLabel}`,
+    group: 'check',
+    getValue: (job) => getAnswer(job) === answer,
+  })),
+);
+
+export const FORM_VALUES: readonly FormValue[] = [
+  ...CONTACT_VALUES,
+  ...FENCE_VALUES,
+  {
+    key: ALWAYS_CHECKED_KEY,
+    label: 'Check mark on every job',
+    group: 'check',
+    getValue: () => true,
+  },
+  ...ANSWER_VALUES,
+];
+
+/** Undefined for a key that this version does not know, as from a newer template. */
+export function findFormValue(valueKey: string | null): FormValue | undefined {
+  return FORM_VALUES.find(({ key }) => key === valueKey);
+}
+
+/** The text to print, or whether to print a check mark. */
+export function resolveContent(content: EntryContent, job: Job): string | boolean {
+  if (content.kind === 'check') return true;
+  const value =
+    content.kind === 'text' ? content.text : (findFormValue(content.valueKey)?.getValue(job) ?? '');
+  return typeof value === 'string' ? cleanText(value) : value;
+}
+
+export function getContentLabel(content: EntryContent): string {
+  if (content.kind === 'value') return findFormValue(content.valueKey)?.label ?? 'Value';
+  return content.kind === 'check' ? 'Check mark' : 'Your own text';
+}
+
+/** The resolved content in words, for a list or a screen reader. */
+export function describeContent(content: EntryContent, job: Job): string {
+  const value = resolveContent(content, job);
+  if (typeof value === 'string') return value || 'Not entered yet';
+  return value ? 'Checked' : 'Not checked for this job';
+}
+
+export function getContentGroup(content: EntryContent): ValueGroup | 'text' | undefined {
+  return content.kind === 'value' ? findFormValue(content.valueKey)?.group : content.kind;
+}

@@ -1,0 +1,70 @@
+import { isCornerLot } from '@/lib/site/streetCorners';
+import type { Job } from '@/lib/model/job';
+
+import { getContractor, isSelfBuilt } from '../contacts';
+
+/** A row of checkboxes. */
+type Question = {
+  label: string;
+  labelsByAnswer: Record<string, string>;
+  /** Null when the job does not know, which leaves every box empty. */
+  getAnswer: (job: Job) => string | null;
+};
+
+const ROLE_LABELS = { owner: 'Owner', tenant: 'Tenant', contractor: 'Contractor' };
+
+export function createYesNoQuestion(
+  label: string,
+  getFact: (job: Job) => boolean | null,
+): Question {
+  return {
+    label,
+    labelsByAnswer: { yes: 'Yes', no: 'No' },
+    getAnswer: (job) => selectAnswer(getFact(job), 'yes', 'no'),
+  };
+}
+
+function selectAnswer(fact: boolean | null, ifTrue: string, ifFalse: string): string | null {
+  if (fact === null) return null;
+  return fact ? ifTrue : ifFalse;
+}
+
+export function getBuilder(job: Job): string | null {
+  if (isSelfBuilt(job)) return job.permit.applicantRole ?? 'owner';
+  return job.permit.applicantRole === 'contractor' || getContractor(job).name ? 'contractor' : null;
+}
+
+const QUESTIONS_BY_KEY: Record<string, Question> = {
+  work_type: {
+    label: 'Type of work',
+    labelsByAnswer: { new: 'New', replacement: 'Replacement' },
+    getAnswer: ({ permit }) => selectAnswer(permit.isReplacement, 'replacement', 'new'),
+  },
+  corner_lot: createYesNoQuestion(
+    'Corner lot',
+    ({ plan: { site } }) => site.lot && isCornerLot(site.lot),
+  ),
+  applicant_role: {
+    label: 'Applicant',
+    labelsByAnswer: ROLE_LABELS,
+    getAnswer: ({ permit }) => permit.applicantRole,
+  },
+  builder: { label: 'Built by', labelsByAnswer: ROLE_LABELS, getAnswer: getBuilder },
+  material: {
+    label: 'Material',
+    labelsByAnswer: {
+      wood: 'Wood',
+      vinyl: 'Vinyl',
+      aluminum: 'Aluminum',
+      chain_link: 'Chain link',
+    },
+    getAnswer: ({ plan }) => plan.materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
+  },
+  removing_fence: createYesNoQuestion('Removing a fence', ({ permit }) => permit.isRemovingFence),
+  fence_ownership: createYesNoQuestion('Its ownership is established', ({ permit }) =>
+    permit.isRemovingFence ? permit.isFenceOwnershipKnown : null,
+  ),
+  next_to_water: createYesNoQuestion('Next to water', ({ permit }) => permit.isNextToWater),
+};
+
+export const QUESTIONS = new Map(Object.entries(QUESTIONS_BY_KEY));

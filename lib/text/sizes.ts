@@ -1,0 +1,38 @@
+import { roundNumber, roundUpCount } from '@/lib/utils/numbers';
+
+import { formatList } from './format';
+
+const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
+
+/** "5½ in" for a multiple of an eighth, otherwise "5.4 in". */
+export function formatInches(sizeIn: number): string {
+  const fraction: string | undefined = EIGHTHS[(sizeIn % 1) * EIGHTHS.length];
+  if (!fraction) return `${roundNumber(sizeIn, 2)} in`;
+  return `${Math.floor(sizeIn) || ''}${fraction} in`;
+}
+
+/** Ascending, without duplicates. */
+export function listDistinctSizes(sizes: readonly number[]): number[] {
+  return [...new Set(sizes)].sort((a, b) => a - b);
+}
+
+/** "6 ft" or "4 and 6 ft". */
+export function formatHeights(heightsFt: readonly number[]): string {
+  return `${formatList(heightsFt.map((heightFt) => String(roundNumber(heightFt, 2))))} ft`;
+}
+
+export function roundUpToMultiple(value: number, step: number): number {
+  return roundUpCount(value / step) * step;
+}
+
+/**
+ * The shortest of the ascending `stockLengthsFt` that covers `requiredFt`.
+ * Past the longest, the result is a special order in whole feet.
+ */
+export function selectStockLength(
+  requiredFt: number,
+  stockLengthsFt: readonly number[],
+): { lengthFt: number; isSpecialOrder: boolean } {
+  const stockFt = stockLengthsFt.find((lengthFt) => lengthFt >= roundNumber(requiredFt, 4));
+  return { lengthFt: stockFt ?? roundUpCount(requiredFt), isSpecialOrder: stockFt === undefined };
+}

@@ -1,0 +1,55 @@
+import type { Job } from '@/lib/model/job';
+import type { EntryContent } from '@/lib/model/permit';
+import { listMissingPermitItems } from '@/lib/permit/missingItems';
+import { createGridJob } from '@/test/fixtures/jobs';
+import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
+
+const { owner, contractor } = COMPLETE_PERMIT_INPUTS;
+
+function selectCityForm(...contents: EntryContent[]) {
+  const box = { x: 0, y: 0, width: 100, height: 13 };
+  const entries = contents.map((content) => ({ id: content.kind, pageIndex: 0, box, content }));
+  const cityForm = {
+    cityId: 'gp-park-mi',
+    directoryName: 'form',
+    displayName: 'Form.pdf',
+    entries,
+  };
+  return { cityForm, isCityFormSelected: true };
+}
+
+const listMessages = (job: Job) => listMissingPermitItems(job).map(({ message }) => message);
+
+test('a complete job lacks nothing', () => {
+  expect(listMessages(createPermitJob())).toEqual([]);
+});
+
+test('a job without a form needs only the owner’s name and phone number', () => {
+  expect(listMessages(createGridJob())).toEqual(['Add the owner’s name and phone number']);
+});
+
+test.each([
+  ['Add the owner’s address', { owner: { ...owner, isAtSite: false } }],
+  ['Correct the owner’s details', { owner: { ...owner, phone: '555' } }],
+  ['Add the tenant’s name and phone number', { applicantRole: 'tenant' as const }],
+  ['Add the contractor’s license number', { contractor: { ...contractor, licenseNumber: '' } }],
+  ['The permit form asks who owns the old fence', { isRemovingFence: true }],
+  [
+    'The permit form asks the type of work and the value of the work',
+    { isReplacement: null, workValue: '' },
+  ],
+  [
+    'Answer the permit form’s 3 questions',
+    { isReplacement: null, workValue: '', isNextToWater: null },
+  ],
+  ['Add this job’s own text to the city’s form', selectCityForm({ kind: 'text', text: '' })],
+  ['Fill in the city’s form', selectCityForm()],
+])('asks: %s', (expected, permit) => {
+  expect(listMessages(createPermitJob(permit))).toEqual([expected]);
+});
+
+test('the city’s form asks only for the answers that are placed on it', () => {
+  const form = selectCityForm({ kind: 'value', valueKey: 'work_amount' });
+  const job = createPermitJob({ ...form, workValue: '', isNextToWater: null });
+  expect(listMessages(job)).toEqual(['The permit form asks the value of the work']);
+});

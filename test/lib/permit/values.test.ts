@@ -1,0 +1,109 @@
+import type { Job } from '@/lib/model/job';
+import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
+import { FORM_VALUES, resolveContent } from '@/lib/permit/values';
+import { QUESTIONS } from '@/lib/permit/values/questions';
+import { splitAddress } from '@/lib/text/splitAddress';
+import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
+import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
+
+const getValue = (valueKey: string, job: Job) => resolveContent({ kind: 'value', valueKey }, job);
+
+test.each([
+  ['site_address', '100 Sample St, Grosse Pointe Park, MI 48230'],
+  ['parcel_number', '00-000-00-0000'],
+  ['owner_phone', '(313) 555-0142'],
+  ['contractor_city_state_zip', 'Sampleton, MI 48080'],
+  ['work_description', '6 ft wood privacy fence, 212.0 ft long'],
+  ['gates', '1 gate: 4 ft single'],
+  ['post_size', '4×4'],
+  ['post_depth', '24 in'],
+  ['work_value', '$6,400'],
+  ['a_key_from_a_newer_template', ''],
+])('%s is %j', (valueKey, expected) => {
+  expect(getValue(valueKey, createPermitJob())).toBe(expected);
+});
+
+test.each(['key', 'label'] as const)('every value has its own %s', (property) => {
+  expect(new Set(FORM_VALUES.map((value) => value[property])).size).toBe(FORM_VALUES.length);
+});
+
+test('every height of the fence is listed', () => {
+  const plan = createBackYardPlan();
+  plan.runs[0].posts[1].segmentHeightFt = 4;
+  expect(getValue('fence_height', { ...createPermitJob(), plan })).toBe('4 and 6 ft');
+});
+
+test('gates of one size are counted together', () => {
+  const longSegment = { startPostId: 'a1', endPostId: 'a2' };
+  const gates = [
+    createGate(),
+    createGate({ ...longSegment, id: 'b' }),
+    createGate({ ...longSegment, id: 'c', offsetFt: 20, widthFt: 10, kind: 'double' }),
+  ];
+  const job = { ...createPermitJob(), plan: createBackYardPlan({ gates }) };
+  expect(getValue('gates', job)).toBe('3 gates: 4 ft single (2) and 10 ft double');
+});
+
+test('an owner at the site follows a change of the site address', () => {
+  expect(getValue('owner_address', { ...createPermitJob(), addressText: '7 Other St' })).toBe(
+    '7 Other St',
+  );
+});
+
+test('a self-built fence prints no contractor', () => {
+  const job = createPermitJob({ isSelfBuilt: true });
+  expect(getValue('contractor_license', job)).toBe('');
+  expect(getValue('builder_owner', job)).toBe(true);
+});
+
+test('a tenant is printed only as the applicant', () => {
+  const tenant = { ...COMPLETE_PERMIT_INPUTS.tenant, name: 'Sample Tenant' };
+  expect(getValue('tenant_name', createPermitJob({ tenant }))).toBe('');
+  expect(getValue('applicant_name', createPermitJob({ tenant, applicantRole: 'tenant' }))).toBe(
+    'Sample Tenant',
+  );
+});
+
+test('the applicant is not guessed between an owner and a contractor', () => {
+  expect(getValue('applicant_name', createPermitJob({ applicantRole: null }))).toBe('');
+});
+
+test('a typed parcel number is used without a recorded lot', () => {
+  expect(
+    getValue('parcel_number', { ...createPermitJob({ parcelNumber: ' 39-01 ' }), parcel: null }),
+  ).toBe('39-01');
+});
+
+test('own text is composed and put on one line', () => {
+  const text = 'Nguye\u0302\u0303n\n\tFamily\u200b';
+  expect(resolveContent({ kind: 'text', text }, createPermitJob())).toBe('Nguyễn Family');
+});
+
+test.each([
+  [['front', 'side_rear', 'side_rear', 'street_side'], 'yes'],
+  [['front', 'side_rear', 'alley', 'side_rear'], 'no'],
+  [['front', 'unknown', 'side_rear', 'side_rear'], null],
+  [['front', 'side_rear', 'street_side', 'side_rear'], null],
+  [null, null],
+] as const)('lot lines %j give the corner lot answer %j', (roles, expected) => {
+  const plan = createBackYardPlan({ site: createSite({ lot: roles && createLot([...roles]) }) });
+  const job = { ...createPermitJob(DEFAULT_PERMIT_INPUTS), plan };
+  expect(QUESTIONS.get('corner_lot')?.getAnswer(job)).toBe(expected);
+});
+
+test.each([
+  [
+    '12 Oak St, Apt 2, St. Clair Shores, MI 48080',
+    ['12 Oak St, Apt 2', 'St. Clair Shores', 'MI', '48080'],
+  ],
+  ['12 Oak St, detroit mi 48201-1234, USA', ['12 Oak St', 'detroit', 'MI', '48201-1234']],
+  ['12 Oak St, Detroit, Michigan', ['12 Oak St', 'Detroit', 'MI', '']],
+  ['12 mill rd warren mi 48089', ['12 mill rd', 'warren', 'MI', '48089']],
+  ['12 Oak St St. Clair Shores, MI', ['12 Oak St', 'St. Clair Shores', 'MI', '']],
+  ['12 N St Clair Ave Detroit MI', ['12 N St Clair Ave', 'Detroit', 'MI', '']],
+  ['12 Oak St Apt B Detroit MI', ['12 Oak St Apt B Detroit MI', '', '', '']],
+  ['Unit 2, Oak St', ['Unit 2, Oak St', '', '', '']],
+  ['12 Oak Ct 48230', ['12 Oak Ct 48230', '', '', '']],
+])('%j splits into %j', (address, expected) => {
+  expect(Object.values(splitAddress(address))).toEqual(expected);
+});
