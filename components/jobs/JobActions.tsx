@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
 import { deleteJob, duplicateJob } from '@/lib/jobs/lifecycle';
 import { updateJob, useJob } from '@/lib/jobs/store';
-import { getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
 export type JobAction = { jobId: string; kind: 'menu' | 'rename' | 'delete' };

@@ -12,8 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Job } from '@/lib/model/job';
-import { getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { formatShortDate } from '@/lib/text/dates';
@@ -29,10 +28,10 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const title = getJobTitle(job);
-  const address = job.addressText || 'No address';
+  const address = job.property.addressText || 'No address';
   const date = formatShortDate(new Date(job.updatedAt), new Date());
-  const { lengthFt } = computeTotals(job.plan);
-  const coverageLabel = job.city ? 'Covered' : 'Grid';
+  const { lengthFt } = computeTotals(getPlan(job));
+  const coverageLabel = job.property.city ? 'Covered' : 'Grid';
   const failCount = evaluateRules(job).filter(({ verdict }) => verdict === 'fail').length;
   const failLabel = failCount > 0 ? formatCount(failCount, 'fail') : null;
   return (
@@ -44,7 +43,7 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
         onPress={() => router.navigate(getJobHref(job.id, 'plot'))}
         style={styles.content}
       >
-        <PlanThumbnail plan={job.plan} size={width / fontScale < MIN_REGULAR_WIDTH ? 64 : 88} />
+        <PlanThumbnail plan={getPlan(job)} size={width / fontScale < MIN_REGULAR_WIDTH ? 64 : 88} />
         <Column gap="sm" isFlexible style={styles.details}>
           <Column>
             <Row
@@ -73,8 +72,8 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
             <Row gap="xs" isWrapping style={styles.chips}>
               <Chip
                 label={coverageLabel}
-                tone={job.city ? 'primary' : 'neutral'}
-                icon={job.city ? MapPin : Grid3x3}
+                tone={job.property.city ? 'primary' : 'neutral'}
+                icon={job.property.city ? MapPin : Grid3x3}
               />
               {failLabel !== null && <Chip label={failLabel} tone="fail" />}
             </Row>

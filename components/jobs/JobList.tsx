@@ -39,7 +39,9 @@ export function JobList(): ReactElement {
 
   const hasQuery = query !== '';
   const matches = hasQuery
-    ? jobs.filter((job) => matchesSearch(query, [job.name, job.addressText, job.permit.owner.name]))
+    ? jobs.filter((job) =>
+        matchesSearch(query, [job.name, job.property.addressText, job.people.owner.name]),
+      )
     : jobs;
 
   const notices = unreadableJobs.map((job) => (

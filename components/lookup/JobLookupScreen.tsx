@@ -10,9 +10,9 @@ import { showToast } from '@/components/ui/Toast';
 import { useCityRequest } from '@/lib/api/queries';
 import { applyLookup, type LookupOutcome } from '@/lib/jobs/applyLookup';
 import { clearPlanHistory } from '@/lib/jobs/history';
-import { updateJob } from '@/lib/jobs/store';
+import { updateJob, updateJobPart } from '@/lib/jobs/store';
 import type { City } from '@/lib/model/city';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 
 import { LookupFlow } from './LookupFlow';
 
@@ -21,7 +21,7 @@ function RefreshRulesButton({ jobId, city }: { jobId: string; city: City }): Rea
   const refreshRules = (): void =>
     cityRequest.mutate(city.id, {
       onSuccess: (currentCity) => {
-        updateJob(jobId, () => ({ city: currentCity }));
+        updateJobPart(jobId, 'property', () => ({ city: currentCity }));
         showToast(`Loaded the latest rules on file for ${city.name}`);
       },
       onError: () => showToast('Couldn’t refresh the rules. The saved ones are kept.'),
@@ -39,11 +39,13 @@ function RefreshRulesButton({ jobId, city }: { jobId: string; city: City }): Rea
 
 /** True when `outcome` would silently drop saved data, or undo the user's choice of lot. */
 function needsConfirmation(job: Job, updatedJob: Job, outcome: LookupOutcome): boolean {
-  if (job.city && !updatedJob.city) return true;
-  if (!job.parcel) return false;
-  if (!updatedJob.parcel) return true;
-  const isSameAddress = updatedJob.addressText === job.addressText;
-  return isSameAddress && updatedJob.origin !== job.origin && !outcome.isLotChosen;
+  if (job.property.city && !updatedJob.property.city) return true;
+  if (!job.property.parcel) return false;
+  if (!updatedJob.property.parcel) return true;
+  const isSameAddress = updatedJob.property.addressText === job.property.addressText;
+  return (
+    isSameAddress && updatedJob.property.origin !== job.property.origin && !outcome.isLotChosen
+  );
 }
 
 /** Adds or changes a saved job's address, repeats its lookup, or picks another lot. */
@@ -56,7 +58,7 @@ export function JobLookupScreen({ job }: { job: Job }): ReactElement {
     router.dismissTo(getJobHref(job.id, 'plot'));
   };
   const commitJob = (updatedJob: Job): void => {
-    if (updatedJob.plan !== job.plan) clearPlanHistory(job.id);
+    if (getPlan(updatedJob) !== getPlan(job)) clearPlanHistory(job.id);
     updateJob(job.id, () => updatedJob);
     returnToPlot();
   };
@@ -70,18 +72,20 @@ export function JobLookupScreen({ job }: { job: Job }): ReactElement {
     <>
       <LookupFlow
         screenTitle="Address and lot"
-        initialAddress={job.addressText}
+        initialAddress={job.property.addressText}
         initialRequest={
-          action === 'choose-lot' ? { address: job.addressText, listCandidates: true } : undefined
+          action === 'choose-lot'
+            ? { address: job.property.addressText, listCandidates: true }
+            : undefined
         }
         onComplete={applyOutcome}
       >
-        {job.city && <RefreshRulesButton jobId={job.id} city={job.city} />}
+        {job.property.city && <RefreshRulesButton jobId={job.id} city={job.property.city} />}
         <Text variant="caption" color="textMuted" isCentered>
           The fence you drew is always kept.
         </Text>
       </LookupFlow>
-      {unconfirmedJob?.parcel && (
+      {unconfirmedJob?.property.parcel && (
         <Dialog
           title="Replace the saved lot?"
           message="This address leads to different lot lines from the ones in your plan. Your fence would move to the new lot."
@@ -90,10 +94,12 @@ export function JobLookupScreen({ job }: { job: Job }): ReactElement {
           onCancel={returnToPlot}
         />
       )}
-      {unconfirmedJob && !unconfirmedJob.parcel && (
+      {unconfirmedJob && !unconfirmedJob.property.parcel && (
         <Dialog
           title={
-            unconfirmedJob.city ? 'Remove the saved lot lines?' : 'Remove the saved lot and rules?'
+            unconfirmedJob.property.city
+              ? 'Remove the saved lot lines?'
+              : 'Remove the saved lot and rules?'
           }
           message="Your fence stays on the grid. You can look the address up again later."
           confirmLabel="Remove and use the grid"

@@ -9,8 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { applyLookup } from '@/lib/jobs/applyLookup';
 import { applyRememberedForm } from '@/lib/jobs/cityForms';
 import { getJob, saveJob } from '@/lib/jobs/store';
-import type { Job } from '@/lib/model/job';
-import { createJob } from '@/lib/model/jobFiles';
+import { createJob, type Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
 import { LookupFlow } from './LookupFlow';

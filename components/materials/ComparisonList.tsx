@@ -8,7 +8,7 @@ import { editPlan } from '@/lib/jobs/history';
 import { compareMaterials } from '@/lib/materials/comparison';
 import type { Prices } from '@/lib/materials/pricing';
 import { MATERIALS, selectMaterial } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { joinUnits } from '@/lib/text/joinUnits';
 import { formatHeights } from '@/lib/text/sizes';
@@ -33,13 +33,14 @@ function useColumnWidth(): number {
 export function ComparisonList({ job, prices, summaryText, hasColumns }: Props): ReactElement {
   const columnWidth = useColumnWidth();
   const comparisons = useMemo(() => compareMaterials(job, prices), [job, prices]);
-  const rulesText = job.city
-    ? `Materials that fail a rule on file for ${job.city.name} are marked. See Rules for what’s left to check.`
+  const rulesText = job.property.city
+    ? `Materials that fail a rule on file for ${job.property.city.name} are marked. See Rules for what’s left to check.`
     : 'This job has no city rules to check against.';
   return (
     <>
       <Text variant="caption" color="textMuted" isCentered>
-        {summaryText}, {joinUnits(formatHeights(listFenceHeights(job.plan)))} high. Tap to choose.
+        {summaryText}, {joinUnits(formatHeights(listFenceHeights(getPlan(job))))} high. Tap to
+        choose.
       </Text>
       <Column role="radiogroup" aria-label="Material" gap="sm" style={hasColumns && styles.columns}>
         {comparisons.map((comparison) => {
@@ -48,7 +49,7 @@ export function ComparisonList({ job, prices, summaryText, hasColumns }: Props):
             <ComparisonCard
               key={id}
               comparison={comparison}
-              isSelected={id === job.plan.materialId}
+              isSelected={id === getPlan(job).materialId}
               columnWidth={hasColumns ? columnWidth : undefined}
               onSelect={() => editPlan(job.id, (plan) => selectMaterial(plan, id))}
             />

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ElevationOptions } from '@/lib/drawing/elevation';
 import { describeConstruction } from '@/lib/materials/construction';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
@@ -46,9 +46,11 @@ export function ElevationCard({
   const [selectedLabel, setSelectedLabel] = useState<string>();
   const views = listElevationViews(job);
   const selectedView = views.find(({ label }) => label === selectedLabel) ?? views[0];
-  const details = describeConstruction(job.plan, job.takeoffInputs, selectedView.heightFt).map(
-    ({ label, value }) => `${label}: ${value}`,
-  );
+  const details = describeConstruction(
+    getPlan(job),
+    job.fence.takeoffInputs,
+    selectedView.heightFt,
+  ).map(({ label, value }) => `${label}: ${value}`);
   return (
     <Card style={styles.card}>
       {views.length > 1 && (
@@ -87,7 +89,7 @@ export function ElevationCard({
       />
       <Row isJustified isWrapping style={styles.caption}>
         <Text role="heading" variant="heading">
-          {describeFence(job.plan)}
+          {describeFence(getPlan(job))}
         </Text>
         <Text variant="caption" color="textMuted">
           {summaryText}

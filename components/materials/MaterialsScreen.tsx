@@ -15,7 +15,7 @@ import { PRICES } from '@/lib/jobs/prices';
 import { formatListText } from '@/lib/materials/listText';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { getMaterial } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 import { useIsShort, useIsWide } from '@/lib/theme/hooks';
@@ -32,7 +32,8 @@ const VIEWS = [
 ] as const;
 
 export function MaterialsScreen({ job }: { job: Job }): ReactElement {
-  const { plan, takeoffInputs } = job;
+  const plan = getPlan(job);
+  const { takeoffInputs } = job.fence;
   const { sharing } = useServices();
   const prices = usePreference(PRICES);
   const [view, setView] = useState<'list' | 'compare'>('list');

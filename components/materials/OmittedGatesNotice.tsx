@@ -6,10 +6,10 @@ import { getJobHref } from '@/components/navigation/routes';
 import { Notice } from '@/components/ui/Notice';
 import { TextLink } from '@/components/ui/TextLink';
 import { describeOmittedGates } from '@/lib/materials/listText';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 
 export function OmittedGatesNotice({ job }: { job: Job }): ReactElement | null {
-  const title = describeOmittedGates(job.plan);
+  const title = describeOmittedGates(getPlan(job));
   if (title === null) return null;
   return (
     <Notice

@@ -4,7 +4,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { editPlan } from '@/lib/jobs/history';
 import { updateTakeoffInputs } from '@/lib/jobs/takeoffEdits';
 import { getMaterial } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { BAG_SIZES_LB } from '@/lib/model/takeoffInputs';
 import { formatFeet } from '@/lib/text/format';
 
@@ -18,7 +18,7 @@ const FOOTING_OPTIONS = [
 ];
 
 export function SettingsSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
-  const material = getMaterial(job.plan.materialId);
+  const material = getMaterial(getPlan(job).materialId);
   const saveSpacing = (postSpacingFt: number): void =>
     editPlan(job.id, (plan) =>
       plan.postSpacingFt === postSpacingFt ? plan : { ...plan, postSpacingFt },
@@ -28,20 +28,20 @@ export function SettingsSheet({ job, onClose }: { job: Job; onClose: () => void 
       <ChoiceGroup
         label={material.isPanel ? 'Panel width' : 'Post spacing'}
         options={material.spacingOptionsFt.map((value) => ({ label: formatFeet(value), value }))}
-        value={job.plan.postSpacingFt}
+        value={getPlan(job).postSpacingFt}
         onChange={saveSpacing}
       />
       <ChoiceGroup
         label="Concrete bag size"
         options={BAG_OPTIONS}
-        value={job.takeoffInputs.bagSizeLb}
+        value={job.fence.takeoffInputs.bagSizeLb}
         onChange={(bagSizeLb) => updateTakeoffInputs(job.id, () => ({ bagSizeLb }))}
       />
       {material.id === 'split_rail' && (
         <ChoiceGroup
           label="Set line posts in"
           options={FOOTING_OPTIONS}
-          value={job.takeoffInputs.hasSplitRailFootings}
+          value={job.fence.takeoffInputs.hasSplitRailFootings}
           onChange={(hasSplitRailFootings) =>
             updateTakeoffInputs(job.id, () => ({ hasSplitRailFootings }))
           }

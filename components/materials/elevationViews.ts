@@ -5,14 +5,16 @@ import {
 } from '@/lib/drawing/elevation';
 import type { Drawing } from '@/lib/drawing/shapes';
 import { buildFenceModel } from '@/lib/materials/fenceModel';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { formatFeet } from '@/lib/text/format';
 
 type ElevationView = { label: string; heightFt: number; draw(options: ElevationOptions): Drawing };
 
 /** One view for each fence height and each distinct gate. Labels are unique. */
-export function listElevationViews({ plan, takeoffInputs }: Job): ElevationView[] {
+export function listElevationViews(job: Job): ElevationView[] {
+  const plan = getPlan(job);
+  const { takeoffInputs } = job.fence;
   const heightsFt = listFenceHeights(plan).reverse();
   const fenceViews = heightsFt.map((heightFt): ElevationView => ({
     label: `${formatFeet(heightFt)} fence`,

@@ -10,13 +10,16 @@ import {
 import { getPostSpecification } from '@/lib/materials/posts';
 import { countRailsPerBay } from '@/lib/materials/rails';
 import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { DEFAULT_TAKEOFF_INPUTS, type PicketLayout } from '@/lib/model/takeoffInputs';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 
 import type { NumberField } from './numberField';
 
-function listFootingFields({ id, plan, takeoffInputs }: Job): NumberField[] {
+function listFootingFields(job: Job): NumberField[] {
+  const plan = getPlan(job);
+  const { id } = job;
+  const { takeoffInputs } = job.fence;
   const heightFt = Math.max(...listFenceHeights(plan));
   const defaultPost = getPostSpecification(plan, DEFAULT_TAKEOFF_INPUTS, heightFt);
   return [
@@ -45,7 +48,10 @@ function listFootingFields({ id, plan, takeoffInputs }: Job): NumberField[] {
   ];
 }
 
-function listPicketFields({ id, plan, takeoffInputs }: Job): NumberField[] {
+function listPicketFields(job: Job): NumberField[] {
+  const plan = getPlan(job);
+  const { id } = job;
+  const { takeoffInputs } = job.fence;
   const { materialId } = plan;
   const layout = getPicketLayout(materialId, takeoffInputs);
   if (!layout) return [];
@@ -81,7 +87,10 @@ function listPicketFields({ id, plan, takeoffInputs }: Job): NumberField[] {
   return [...sizeFields, railField];
 }
 
-function listWasteFields({ id, plan, takeoffInputs }: Job): NumberField<number>[] {
+function listWasteFields(job: Job): NumberField<number>[] {
+  const plan = getPlan(job);
+  const { id } = job;
+  const { takeoffInputs } = job.fence;
   const partsField: NumberField<number> = {
     props: { label: 'Spare parts', suffix: '%', hint: 'Pickets and fasteners' },
     initialText: String(takeoffInputs.wastePercent),

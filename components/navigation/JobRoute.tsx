@@ -7,7 +7,7 @@ import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useJob, useJobStore } from '@/lib/jobs/store';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listNewSegments } from '@/lib/plan/segments';
 
 import { NotFoundScreen } from './NotFoundScreen';
@@ -36,7 +36,7 @@ export function JobRoute({ screen: JobScreen, requiresFence }: Props): ReactElem
       </Screen>
     );
   }
-  if (requiresFence && listNewSegments(job.plan).length === 0) {
+  if (requiresFence && listNewSegments(getPlan(job)).length === 0) {
     return (
       <Screen header={<ScreenHeader title="" />}>
         <EmptyState

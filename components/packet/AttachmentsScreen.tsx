@@ -63,7 +63,7 @@ function AttachmentRow({
 export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
   const { files, pickers } = useServices();
   const { pendingName, failure, runAction } = useAction(FAILURES);
-  const { attachments } = job.packet;
+  const { attachments } = job.documents;
 
   const attachPdf = async (): Promise<void> => {
     const document = await pickers.pickPdf();

@@ -7,7 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
-import { updatePacket } from '@/lib/jobs/documentEdits';
+import { updateJobPart } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
 import { editLetter, getLetterText, MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
 import { formatCount, formatNumber } from '@/lib/text/format';
@@ -32,16 +32,17 @@ export function LetterEditor({ job, overlongText, setOverlongText }: Props): Rea
   const changeText = (nextText: string): void => {
     const isWithinLimit = nextText.length <= MAX_LETTER_LENGTH;
     setOverlongText(isWithinLimit ? undefined : nextText);
-    if (isWithinLimit) updatePacket(job.id, () => ({ editedLetter: editLetter(job, nextText) }));
+    if (isWithinLimit)
+      updateJobPart(job.id, 'documents', () => ({ editedLetter: editLetter(job, nextText) }));
   };
   const resetLetter = (): void => {
     setIsConfirmingReset(false);
     setOverlongText(undefined);
-    updatePacket(job.id, () => ({ editedLetter: null }));
+    updateJobPart(job.id, 'documents', () => ({ editedLetter: null }));
   };
 
   const excessCount = formatNumber(text.length - MAX_LETTER_LENGTH, 0);
-  const isEdited = isOverlong || job.packet.editedLetter !== null;
+  const isEdited = isOverlong || job.documents.editedLetter !== null;
   return (
     <Section
       title="Your letter"

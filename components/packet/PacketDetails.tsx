@@ -9,19 +9,19 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { updatePacket } from '@/lib/jobs/documentEdits';
 import { PRICES } from '@/lib/jobs/prices';
+import { updateJobPart } from '@/lib/jobs/store';
 import { priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { getMaterial } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled } from '@/lib/model/sections';
 import { listParties } from '@/lib/permit/parties';
 import { usePreference } from '@/lib/storage/preferences';
 
 export function PacketDetails({ job }: { job: Job }): ReactElement {
   const { hasPrices } = priceTakeoff(
-    calculateTakeoff(job.plan, job.takeoffInputs),
+    calculateTakeoff(getPlan(job), job.fence.takeoffInputs),
     usePreference(PRICES),
   );
   const names = listParties(job).map(({ contact }) => contact.name);
@@ -34,14 +34,16 @@ export function PacketDetails({ job }: { job: Job }): ReactElement {
           detail={names.join(' · ') || 'For the cover, plot plan and letter'}
           onPress={() => router.navigate(getJobHref(job.id, 'applicant'))}
         />
-        {getMaterial(job.plan.materialId).hasFinishedSide &&
+        {getMaterial(getPlan(job).materialId).hasFinishedSide &&
           isSectionEnabled(job, 'elevations') && (
             <SwitchRow
               title="Finished side faces out"
               icon={Eye}
               detail="Stated on the elevations"
-              value={job.packet.isFinishedSideOut}
-              onChange={(isFinishedSideOut) => updatePacket(job.id, () => ({ isFinishedSideOut }))}
+              value={job.fence.isFinishedSideOut}
+              onChange={(isFinishedSideOut) =>
+                updateJobPart(job.id, 'fence', () => ({ isFinishedSideOut }))
+              }
             />
           )}
         {isSectionEnabled(job, 'materials') && (
@@ -49,8 +51,10 @@ export function PacketDetails({ job }: { job: Job }): ReactElement {
             title="Show prices"
             icon={DollarSign}
             detail={hasPrices ? 'On the materials list' : 'None entered yet'}
-            value={job.packet.includesPrices}
-            onChange={(includesPrices) => updatePacket(job.id, () => ({ includesPrices }))}
+            value={job.documents.includesPrices}
+            onChange={(includesPrices) =>
+              updateJobPart(job.id, 'documents', () => ({ includesPrices }))
+            }
           />
         )}
       </ListCard>

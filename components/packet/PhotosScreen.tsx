@@ -52,7 +52,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
   const { files, pickers } = useServices();
   const { pendingName, failure, runAction } = useAction(FAILURES);
   const [denial, setDenial] = useState<PermissionDenial & { source: PhotoSource }>();
-  const { photos } = job.packet;
+  const { photos } = job.documents;
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
 
   const pickPhotos = async (source: PhotoSource): Promise<void> => {

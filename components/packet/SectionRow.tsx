@@ -58,9 +58,12 @@ function summarizeSection(job: Job, sectionId: SectionId): SectionSummary {
       };
     }
     case 'photos':
-      return { ...summarizeFiles(job.packet.photos.length, 'photo'), screenName: 'photos' };
+      return { ...summarizeFiles(job.documents.photos.length, 'photo'), screenName: 'photos' };
     case 'attachments':
-      return { ...summarizeFiles(job.packet.attachments.length, 'PDF'), screenName: 'attachments' };
+      return {
+        ...summarizeFiles(job.documents.attachments.length, 'PDF'),
+        screenName: 'attachments',
+      };
     default:
       return {};
   }

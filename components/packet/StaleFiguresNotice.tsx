@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
-import { updatePacket } from '@/lib/jobs/documentEdits';
+import { updateJobPart } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
 import {
   dismissStaleFigures,
@@ -33,7 +33,9 @@ export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
             label="Update it"
             isCompact
             style={styles.action}
-            onPress={() => updatePacket(job.id, () => ({ editedLetter: replaceStaleFigures(job) }))}
+            onPress={() =>
+              updateJobPart(job.id, 'documents', () => ({ editedLetter: replaceStaleFigures(job) }))
+            }
           />
         )}
         <Button
@@ -41,7 +43,9 @@ export function StaleFiguresNotice({ job }: { job: Job }): ReactElement | null {
           variant="plain"
           isCompact
           style={styles.action}
-          onPress={() => updatePacket(job.id, () => ({ editedLetter: dismissStaleFigures(job) }))}
+          onPress={() =>
+            updateJobPart(job.id, 'documents', () => ({ editedLetter: dismissStaleFigures(job) }))
+          }
         />
       </Row>
     </Notice>

@@ -5,10 +5,9 @@ import { useViewSize } from '@/components/ui/useViewSize';
 import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import { buildFenceGeometry, getPlanBounds } from '@/lib/drawing/fenceGeometry';
 import { fitViewport, getCanvasBounds } from '@/lib/drawing/viewport';
-import type { Size } from '@/lib/geometry/bounds';
-import type { Bounds } from '@/lib/geometry/bounds';
+import type { Bounds, Size } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS } from '@/lib/theme/tokens';
@@ -56,16 +55,16 @@ function PlanDrawing({
       <CanvasSvg bounds={bounds}>
         <GridLayer bounds={bounds} scale={scale} palette={palette} />
         <SiteLayer
-          site={job.plan.site}
+          site={job.property.site}
           sightTriangles={computeSightTriangles(job)}
           scale={scale}
           palette={palette}
         />
         <Highlight edges={highlights} color={palette.fail} scale={scale} palette={palette} />
         <Highlight edges={selectedEdges} color={palette.primary} scale={scale} palette={palette} />
-        <FenceLayer segments={buildFenceGeometry(job.plan)} scale={scale} palette={palette} />
+        <FenceLayer segments={buildFenceGeometry(getPlan(job))} scale={scale} palette={palette} />
       </CanvasSvg>
-      <DetachedParts plan={job.plan} bounds={bounds} scale={scale} palette={palette} />
+      <DetachedParts plan={getPlan(job)} bounds={bounds} scale={scale} palette={palette} />
       <LabelLayer labels={labels} bounds={bounds} palette={palette} />
     </>
   );
@@ -75,7 +74,7 @@ function PlanDrawing({
 export function PlanView(props: Props): ReactElement {
   const styles = useStyles();
   const [size, handleLayout] = useViewSize({ width: 0, height: 0 });
-  const focusBounds = props.focusBounds ?? getPlanBounds(props.job.plan);
+  const focusBounds = props.focusBounds ?? getPlanBounds(getPlan(props.job));
   return (
     <View
       accessible

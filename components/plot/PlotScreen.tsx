@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useBackHandler } from '@/components/ui/useBackHandler';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { useIsWide } from '@/lib/theme/hooks';
 
 import { BottomPanel, SidePanel } from './chrome/panels';
@@ -32,7 +32,7 @@ function EditorBackHandler({ editor }: EditorProps): null {
 
 function PlotEditor({ job }: { job: Job }): ReactElement {
   const isWide = useIsWide();
-  const [store] = useState(() => createEditorStore(job.plan));
+  const [store] = useState(() => createEditorStore(getPlan(job)));
   const editor = useMemo(() => ({ job, store }), [job, store]);
   useRouteRequests(editor);
   return (
@@ -48,7 +48,7 @@ function PlotEditor({ job }: { job: Job }): ReactElement {
 
 export function PlotScreen({ job }: { job: Job }): ReactElement {
   // A new origin is a new plane, in which the viewport and the selection mean nothing.
-  return <PlotEditor key={JSON.stringify(job.origin)} job={job} />;
+  return <PlotEditor key={JSON.stringify(job.property.origin)} job={job} />;
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1 }, twoPanes: { flexDirection: 'row' } });

@@ -56,7 +56,7 @@ export function Workspace({ editor }: EditorProps): ReactElement {
     bottom: margins.bottom + bottomSize.height,
     left: margins.left - SPACING.sm,
   });
-  const basemap = useBasemap(editor.job.origin, layout.settledViewport);
+  const basemap = useBasemap(editor.job.property.origin, layout.settledViewport);
 
   return (
     <View testID="workspace" onLayout={handleLayout} style={styles.workspace}>

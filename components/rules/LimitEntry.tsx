@@ -20,7 +20,7 @@ type Props = { job: Job; city: City; check: RuleCheck; limitKey: string };
 export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const rememberedValue: number | undefined = usePreference(REMEMBERED_LIMITS)[limitKey];
-  const hasEntry = limitKey in job.ruleInputs.limits;
+  const hasEntry = limitKey in job.property.limits;
   const kind = getLimitKind(check);
   const noun = kind === 'fee' ? 'fee' : 'limit';
   const label = hasEntry ? `Change the ${noun}` : `Enter the ${noun} the city gave you`;
@@ -54,7 +54,7 @@ export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement 
           title={check.title}
           kind={kind}
           cityName={city.name}
-          value={job.ruleInputs.limits[limitKey]}
+          value={job.property.limits[limitKey]}
           onSave={saveValue}
           onClose={() => setIsEditing(false)}
         />

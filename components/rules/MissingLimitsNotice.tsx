@@ -19,7 +19,7 @@ type Props = { job: Job; city: City; checks: readonly RuleCheck[] };
 export function MissingLimitsNotice({ job, city, checks }: Props): ReactElement | null {
   const rememberedLimits = usePreference(REMEMBERED_LIMITS);
   const incompleteChecks = checks.filter(
-    ({ limitKey }) => limitKey !== null && !(limitKey in job.ruleInputs.limits),
+    ({ limitKey }) => limitKey !== null && !(limitKey in job.property.limits),
   );
   const offers = incompleteChecks.flatMap((check) => {
     const { limitKey, title } = check;

@@ -82,7 +82,7 @@ function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
 }
 
 export function RulesScreen({ job }: { job: Job }): ReactElement {
-  if (job.city) return <CityRules job={job} city={job.city} />;
+  if (job.property.city) return <CityRules job={job} city={job.property.city} />;
   return (
     <Screen header={<ScreenHeader title="Rules" />}>
       <EmptyState

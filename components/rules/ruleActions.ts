@@ -1,23 +1,23 @@
 import { showToast } from '@/components/ui/Toast';
 import { setSectionEnabled } from '@/lib/jobs/documentEdits';
 import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
-import { getJob, updateJob } from '@/lib/jobs/store';
-import { type RuleInputs, ruleInputsSchema } from '@/lib/model/ruleInputs';
+import { getJob, updateJobPart } from '@/lib/jobs/store';
+import { type EnteredLimits, enteredLimitsSchema } from '@/lib/model/property';
 import type { Fix } from '@/lib/rules/fixes/computeFix';
 import { setLimitValue } from '@/lib/rules/userLimits';
 import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
 
 /** The last value entered for each limit of each city. It is offered, never applied unasked. */
-export const REMEMBERED_LIMITS: Preference<RuleInputs['limits']> = {
+export const REMEMBERED_LIMITS: Preference<EnteredLimits> = {
   name: 'ruleLimits',
-  schema: ruleInputsSchema.shape.limits,
+  schema: enteredLimitsSchema,
   defaultValue: {},
 };
 
 /** A null `value` removes the limit from the job and stops offering it. */
 export function saveUserLimit(jobId: string, limitKey: string, value: number | null): void {
-  updateJob(jobId, ({ ruleInputs }) => ({
-    ruleInputs: { ...ruleInputs, limits: setLimitValue(ruleInputs.limits, limitKey, value) },
+  updateJobPart(jobId, 'property', ({ limits }) => ({
+    limits: setLimitValue(limits, limitKey, value),
   }));
   setPreference(
     REMEMBERED_LIMITS,
@@ -28,14 +28,15 @@ export function saveUserLimit(jobId: string, limitKey: string, value: number | n
 /** Confirming also puts the letter back into a packet that excludes it. */
 export function setLetterConfirmation(jobId: string, isLetterConfirmed: boolean): void {
   if (isLetterConfirmed) setSectionEnabled(jobId, 'neighborLetter', true);
-  updateJob(jobId, ({ ruleInputs }) => ({ ruleInputs: { ...ruleInputs, isLetterConfirmed } }));
+  updateJobPart(jobId, 'property', () => ({ isLetterConfirmed }));
 }
 
 export function applyFix(jobId: string, { plan, message }: Fix): void {
   editPlan(jobId, () => plan);
+  const fixedDesign = getJob(jobId)?.fence.design;
   const undoFix = (): void => {
     // The toast outlives the screen, so a later edit may be on top of the undo stack.
-    if (getJob(jobId)?.plan === plan) undoPlanEdit(jobId);
+    if (getJob(jobId)?.fence.design === fixedDesign) undoPlanEdit(jobId);
   };
   showToast(message, { label: 'Undo', onPress: undoFix });
 }

@@ -18,13 +18,15 @@ import { drawSampleGround, LAWN_COLOR } from './sampleGround';
 /** Draws an illustration of the open job's lot as it was when the map was mounted. */
 export function MapView({ camera, padding, onTilesLoaded }: MapViewProps): ReactElement | null {
   const job = getJob(useLocalSearchParams<{ jobId: string }>().jobId);
-  const [ground] = useState(() => job && <ShapeList shapes={drawSampleGround(job.plan.site)} />);
+  const [ground] = useState(
+    () => job && <ShapeList shapes={drawSampleGround(job.property.site)} />,
+  );
   const [size, handleLayout] = useViewSize({ width: 1, height: 1 });
   useEffect(() => onTilesLoaded(), [onTilesLoaded]);
-  if (!job?.origin) return null;
+  if (!job?.property.origin) return null;
 
-  const center = projectToPlane(job.origin, camera.center);
-  const scale = getMapScale(job.origin, camera.zoom);
+  const center = projectToPlane(job.property.origin, camera.center);
+  const scale = getMapScale(job.property.origin, camera.zoom);
   return (
     <View onLayout={handleLayout} style={styles.map}>
       <CanvasSvg bounds={getCanvasBounds({ centerX: center.x, centerY: center.y, scale }, size)}>

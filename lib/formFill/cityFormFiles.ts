@@ -1,7 +1,7 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
+import { type CityForm, type FormPage, formPagesSchema } from '@/lib/model/cityForm';
 import { getJobFilePath } from '@/lib/model/jobFiles';
-import { type CityForm, type FormPage, formPagesSchema } from '@/lib/model/permit';
 import { loadPdf } from '@/lib/pdf/loadPdf';
 import type { FileService } from '@/lib/services/types';
 

@@ -1,4 +1,4 @@
-import { type CityForm, cityFormSchema, type FormEntry } from '@/lib/model/permit';
+import { type CityForm, cityFormSchema, type FormEntry } from '@/lib/model/cityForm';
 import { DocumentError } from '@/lib/pdf/documentError';
 import type { FileService } from '@/lib/services/types';
 import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';

@@ -1,4 +1,5 @@
 import {
+  type Box,
   constrainBox,
   getCenter,
   getDistanceToBox,
@@ -8,8 +9,7 @@ import {
   sortInReadingOrder,
 } from '@/lib/geometry/box';
 import type { PagePoint } from '@/lib/geometry/point';
-import type { EntryContent, FormBlank, FormEntry, FormPage } from '@/lib/model/permit';
-import type { Box } from '@/lib/geometry/box';
+import type { EntryContent, FormBlank, FormEntry, FormPage } from '@/lib/model/cityForm';
 import { getContentGroup } from '@/lib/permit/values';
 
 import { BLANK_HEIGHT } from './import/printedLayout';

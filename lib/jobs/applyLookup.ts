@@ -1,6 +1,6 @@
 import type { Parcel } from '@/lib/api/types';
 import type { City } from '@/lib/model/city';
-import type { Job } from '@/lib/model/job';
+import { type Job, replacePlan } from '@/lib/model/job';
 import { EMPTY_SITE } from '@/lib/model/site';
 
 import { movePlanToParcel } from './movePlan';
@@ -20,30 +20,24 @@ function applyParcel(job: Job, parcel: Parcel): Job {
   const { parcelId, siteAddress, sourceOfficeId, sourceOfficeName, credit, buildingCredit } =
     parcel;
   const fetchedAt = new Date().toISOString();
-  return {
-    ...job,
-    ...movePlanToParcel(job, parcel),
-    parcel: {
-      parcelId,
-      siteAddress,
-      sourceOfficeId,
-      sourceOfficeName,
-      credit,
-      buildingCredit,
-      fetchedAt,
-    },
+  const record = {
+    parcelId,
+    siteAddress,
+    sourceOfficeId,
+    sourceOfficeName,
+    credit,
+    buildingCredit,
+    fetchedAt,
   };
+  const { origin, plan } = movePlanToParcel(job, parcel);
+  return replacePlan({ ...job, property: { ...job.property, origin, parcel: record } }, plan);
 }
 
 function removeParcel(job: Job): Job {
-  if (!job.parcel) return job;
-  const structures = job.plan.site.structures.filter(({ source }) => source === 'user');
-  return {
-    ...job,
-    origin: null,
-    parcel: null,
-    plan: { ...job.plan, site: { ...EMPTY_SITE, structures } },
-  };
+  if (!job.property.parcel) return job;
+  const structures = job.property.site.structures.filter(({ source }) => source === 'user');
+  const site = { ...EMPTY_SITE, structures };
+  return { ...job, property: { ...job.property, origin: null, parcel: null, site } };
 }
 
 /**
@@ -52,8 +46,15 @@ function removeParcel(job: Job): Job {
  */
 export function applyLookup(job: Job, outcome: LookupOutcome): Job {
   const { addressText, city, parcel, isLotRejected } = outcome;
-  const isSameAddress = addressText === job.addressText;
-  const updatedJob = { ...job, addressText, city: city ?? (isSameAddress ? job.city : null) };
+  const isSameAddress = addressText === job.property.addressText;
+  const updatedJob = {
+    ...job,
+    property: {
+      ...job.property,
+      addressText,
+      city: city ?? (isSameAddress ? job.property.city : null),
+    },
+  };
   if (parcel) return applyParcel(updatedJob, parcel);
   return isSameAddress && !isLotRejected ? updatedJob : removeParcel(updatedJob);
 }

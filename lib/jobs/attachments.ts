@@ -6,7 +6,7 @@ import type { FileService, PickedDocument } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import { updatePacket } from './documentEdits';
+import { updateJobPart } from './store';
 
 // A build holds every attached page in memory twice: parsed, and in the saved PDF.
 export const MAX_ATTACHMENT_COUNT = 10;
@@ -19,7 +19,7 @@ export async function addAttachment(
   files: FileService,
 ): Promise<void> {
   const { name } = document;
-  if (job.packet.attachments.length >= MAX_ATTACHMENT_COUNT) {
+  if (job.documents.attachments.length >= MAX_ATTACHMENT_COUNT) {
     throw new DocumentError(
       `The limit is ${MAX_ATTACHMENT_COUNT} PDFs. Remove one to attach another.`,
     );
@@ -28,7 +28,7 @@ export async function addAttachment(
   if (result.status === 'refused') throw new DocumentError(result.message);
   const { bytes, pageCount } = result;
   const totalBytes =
-    bytes.length + sumNumbers(job.packet.attachments.map(({ sizeBytes }) => sizeBytes));
+    bytes.length + sumNumbers(job.documents.attachments.map(({ sizeBytes }) => sizeBytes));
   if (totalBytes > MAX_TOTAL_MEGABYTES * BYTES_PER_MEGABYTE) {
     throw new DocumentError(
       `“${name}” would bring your attachments to ${formatFileSize(totalBytes)}. The limit is ${MAX_TOTAL_MEGABYTES} MB in all.`,
@@ -38,7 +38,7 @@ export async function addAttachment(
   const id = createId();
   const fileName = `attachment-${id}.pdf`;
   await files.writeBytes(getJobFilePath(job.id, fileName), bytes);
-  updatePacket(job.id, ({ attachments }) => ({
+  updateJobPart(job.id, 'documents', ({ attachments }) => ({
     attachments: [...attachments, { id, fileName, name, pageCount, sizeBytes: bytes.length }],
   }));
 }

@@ -8,21 +8,20 @@ import {
   readRememberedFiles,
   rememberForm,
 } from '@/lib/formFill/rememberedForm';
+import type { CityForm, FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { CityForm, FormEntry } from '@/lib/model/permit';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { readPickedPdf } from '@/lib/pdf/loadPdf';
 import type { FileService, PickedDocument } from '@/lib/services/types';
 import { flushWrites, useWriteStatus } from '@/lib/storage/writeQueue';
 import { createId } from '@/lib/utils/createId';
 
-import { getJob } from './store';
-import { updatePermit } from './updatePermit';
+import { getJob, updateJobPart } from './store';
 
 /** Saves the record before deleting the previous files, so the record never names missing ones. */
 async function replaceJobForm(job: Job, form: CityForm | null, files: FileService): Promise<void> {
-  const previous = job.permit.cityForm;
-  updatePermit(job.id, { cityForm: form, isCityFormSelected: form !== null });
+  const previous = job.documents.cityForm;
+  updateJobPart(job.id, 'documents', () => ({ cityForm: form, isCityFormSelected: form !== null }));
   await flushWrites();
   if (!previous || useWriteStatus.getState().hasFailed) return;
   await files.deleteDirectory(getJobFormDirectory(job.id, previous));
@@ -69,7 +68,8 @@ export async function copyRememberedForm(
  * job keeps the application page, and the Permit form screen offers the copy again.
  */
 export async function applyRememberedForm(job: Job, files: FileService): Promise<void> {
-  const form = job.city && !job.permit.cityForm && getRememberedForm(job.city.id);
+  const form =
+    job.property.city && !job.documents.cityForm && getRememberedForm(job.property.city.id);
   if (form) await copyRememberedForm(job, form, files).catch(() => undefined);
 }
 
@@ -81,10 +81,10 @@ export async function removeCityForm(job: Job, form: CityForm, files: FileServic
 }
 
 function editEntries(jobId: string, edit: (entries: FormEntry[]) => FormEntry[]): void {
-  const current = getJob(jobId)?.permit.cityForm;
+  const current = getJob(jobId)?.documents.cityForm;
   if (!current) return;
   const cityForm = { ...current, entries: edit(current.entries) };
-  updatePermit(jobId, { cityForm });
+  updateJobPart(jobId, 'documents', () => ({ cityForm }));
   if (isRemembered(cityForm)) rememberForm(cityForm);
 }
 

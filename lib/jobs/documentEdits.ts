@@ -1,21 +1,15 @@
-import type { PacketInputs, RecipientEdit, SectionId } from '@/lib/model/documents';
+import type { SectionId } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
+import type { RecipientEdit } from '@/lib/model/property';
 import type { FileService } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 
-import { updateJob } from './store';
+import { updateJobPart } from './store';
 
 export const MAX_PHOTO_COUNT = 20;
 
-export function updatePacket(
-  jobId: string,
-  getChanges: (packet: PacketInputs) => Partial<PacketInputs>,
-): void {
-  updateJob(jobId, ({ packet }) => ({ packet: { ...packet, ...getChanges(packet) } }));
-}
-
 export function setSectionEnabled(jobId: string, sectionId: SectionId, isEnabled: boolean): void {
-  updatePacket(jobId, ({ excludedSectionIds }) => {
+  updateJobPart(jobId, 'documents', ({ excludedSectionIds }) => {
     const otherIds = excludedSectionIds.filter((id) => id !== sectionId);
     return { excludedSectionIds: isEnabled ? otherIds : [...otherIds, sectionId] };
   });
@@ -24,7 +18,7 @@ export function setSectionEnabled(jobId: string, sectionId: SectionId, isEnabled
 export function saveRecipient(jobId: string, recipient: RecipientEdit): void {
   const { id, name, address, isIncluded } = recipient;
   const edit = { id, name, address, isIncluded };
-  updatePacket(jobId, ({ recipientEdits }) => ({
+  updateJobPart(jobId, 'property', ({ recipientEdits }) => ({
     recipientEdits: recipientEdits.some((other) => other.id === id)
       ? recipientEdits.map((other) => (other.id === id ? edit : other))
       : [...recipientEdits, edit],
@@ -32,7 +26,7 @@ export function saveRecipient(jobId: string, recipient: RecipientEdit): void {
 }
 
 export function removeRecipient(jobId: string, recipientId: string): void {
-  updatePacket(jobId, ({ recipientEdits }) => ({
+  updateJobPart(jobId, 'property', ({ recipientEdits }) => ({
     recipientEdits: recipientEdits.filter(({ id }) => id !== recipientId),
   }));
 }
@@ -46,11 +40,13 @@ export async function addPhoto(
   const id = createId();
   const fileName = `photo-${id}.jpg`;
   await files.writeBytes(getJobFilePath(jobId, fileName), bytes);
-  updatePacket(jobId, ({ photos }) => ({ photos: [...photos, { id, fileName, caption: '' }] }));
+  updateJobPart(jobId, 'documents', ({ photos }) => ({
+    photos: [...photos, { id, fileName, caption: '' }],
+  }));
 }
 
 export function setPhotoCaption(jobId: string, photoId: string, caption: string): void {
-  updatePacket(jobId, ({ photos }) => ({
+  updateJobPart(jobId, 'documents', ({ photos }) => ({
     photos: photos.map((photo) => (photo.id === photoId ? { ...photo, caption } : photo)),
   }));
 }
@@ -61,7 +57,7 @@ export function removePacketFile(
   fileName: string,
   files: FileService,
 ): Promise<void> {
-  updatePacket(jobId, ({ photos, attachments }) => ({
+  updateJobPart(jobId, 'documents', ({ photos, attachments }) => ({
     photos: photos.filter((photo) => photo.fileName !== fileName),
     attachments: attachments.filter((attachment) => attachment.fileName !== fileName),
   }));

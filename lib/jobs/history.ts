@@ -1,3 +1,4 @@
+import { getPlan, replacePlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 
 import { getJob, type PlanHistory, updateJob, useJobStore } from './store';
@@ -19,27 +20,27 @@ function setHistory(jobId: string, history: PlanHistory): void {
 export function editPlan(jobId: string, edit: (plan: Plan) => Plan): void {
   const job = getJob(jobId);
   if (!job) return;
-  const plan = edit(job.plan);
-  if (plan === job.plan) return;
-  const undoStack = [job.plan, ...getHistory(jobId).undoStack].slice(0, MAX_UNDO_COUNT);
+  const plan = edit(getPlan(job));
+  if (plan === getPlan(job)) return;
+  const undoStack = [getPlan(job), ...getHistory(jobId).undoStack].slice(0, MAX_UNDO_COUNT);
   setHistory(jobId, { undoStack, redoStack: [] });
-  updateJob(jobId, () => ({ plan }));
+  updateJob(jobId, () => replacePlan(job, plan));
 }
 
 export function undoPlanEdit(jobId: string): void {
   const { undoStack, redoStack } = getHistory(jobId);
   const job = getJob(jobId);
   if (!job || undoStack.length === 0) return;
-  setHistory(jobId, { undoStack: undoStack.slice(1), redoStack: [job.plan, ...redoStack] });
-  updateJob(jobId, () => ({ plan: undoStack[0] }));
+  setHistory(jobId, { undoStack: undoStack.slice(1), redoStack: [getPlan(job), ...redoStack] });
+  updateJob(jobId, () => replacePlan(job, undoStack[0]));
 }
 
 export function redoPlanEdit(jobId: string): void {
   const { undoStack, redoStack } = getHistory(jobId);
   const job = getJob(jobId);
   if (!job || redoStack.length === 0) return;
-  setHistory(jobId, { undoStack: [job.plan, ...undoStack], redoStack: redoStack.slice(1) });
-  updateJob(jobId, () => ({ plan: redoStack[0] }));
+  setHistory(jobId, { undoStack: [getPlan(job), ...undoStack], redoStack: redoStack.slice(1) });
+  updateJob(jobId, () => replacePlan(job, redoStack[0]));
 }
 
 /** Required when the job's origin changes, since earlier plans are in the previous plane. */

@@ -1,5 +1,5 @@
-import type { Job } from '@/lib/model/job';
-import { createJob, getJobDirectory, getJobTitle, JOBS_DIRECTORY } from '@/lib/model/jobFiles';
+import { createJob, getJobTitle, type Job } from '@/lib/model/job';
+import { getJobDirectory, JOBS_DIRECTORY } from '@/lib/model/jobFiles';
 import type { FileService } from '@/lib/services/types';
 
 import { listJobIds, readJob, RECENT_JOB_COUNT, removeJob } from './storage';
@@ -9,7 +9,7 @@ const LOAD_BATCH_SIZE = 50;
 
 async function loadBatch(jobIds: string[]): Promise<void> {
   const records = await Promise.all(jobIds.map(readJob));
-  const jobs = records.filter((record) => 'plan' in record);
+  const jobs = records.filter((record) => 'fence' in record);
   useJobStore.setState((state) => ({
     jobsById: new Map([...jobs.map((job) => [job.id, job] as const), ...state.jobsById]),
     unreadableJobs: [...state.unreadableJobs, ...records.filter((record) => 'reason' in record)],

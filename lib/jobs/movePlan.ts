@@ -8,7 +8,7 @@ import {
   TOLERANCE_FT,
 } from '@/lib/geometry/point';
 import { type Origin, projectToLatLon, projectToPlane } from '@/lib/geometry/projection';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Easement, Lot, Site, Structure } from '@/lib/model/site';
 import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
@@ -28,11 +28,9 @@ function isSameRing(a: Point[], b: Point[]): boolean {
 }
 
 /** A fence that already stands on the new lot keeps its position on the ground. Any other moves onto it. */
-function chooseTransform(
-  { origin: previousOrigin, plan }: Job,
-  origin: Origin,
-  lot: Lot,
-): Transform {
+function chooseTransform(job: Job, origin: Origin, lot: Lot): Transform {
+  const plan = getPlan(job);
+  const { origin: previousOrigin } = job.property;
   const posts = plan.runs.flatMap((run) => run.posts);
   if (previousOrigin && posts.length > 0) {
     const reprojectPoint: Transform = (point) =>
@@ -82,12 +80,12 @@ function refreshSite(site: Site, lot: Lot, buildings: Structure[]): Site {
 
 /** Puts the job's fence, and everything else that the user drew, on `parcel`. */
 export function movePlanToParcel(job: Job, parcel: Parcel): { origin: Origin; plan: Plan } {
-  const { plan } = job;
-  if (job.origin && plan.site.lot) {
-    const lot = projectLot(job.origin, parcel);
+  const plan = getPlan(job);
+  if (job.property.origin && plan.site.lot) {
+    const lot = projectLot(job.property.origin, parcel);
     if (isSameRing(lot.ring, plan.site.lot.ring)) {
-      const site = refreshSite(plan.site, lot, projectBuildings(job.origin, parcel));
-      return { origin: job.origin, plan: { ...plan, site } };
+      const site = refreshSite(plan.site, lot, projectBuildings(job.property.origin, parcel));
+      return { origin: job.property.origin, plan: { ...plan, site } };
     }
   }
 

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { type Job, jobSchema, SCHEMA_VERSION } from '@/lib/model/job';
+import type { Job } from '@/lib/model/job';
+import { migrateJob } from '@/lib/model/migrateJob';
 import { parseJson } from '@/lib/storage/json';
 import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
 import { enqueueWrite } from '@/lib/storage/writeQueue';
@@ -21,8 +22,6 @@ const RECENT_JOB_IDS: Preference<string[]> = {
   defaultValue: [],
 };
 
-const newerVersionSchema = z.object({ schemaVersion: z.number().gt(SCHEMA_VERSION) });
-
 /** The ids of all stored jobs, starting with the most recently saved. */
 export async function listJobIds(): Promise<string[]> {
   const keys = await AsyncStorage.getAllKeys();
@@ -35,10 +34,8 @@ export async function listJobIds(): Promise<string[]> {
 
 export async function readJob(id: string): Promise<Job | UnreadableJob> {
   const text = await AsyncStorage.getItem(KEY_PREFIX + id).catch(() => null);
-  const record = parseJson(text ?? '');
-  const result = jobSchema.safeParse(record);
-  if (result.success) return result.data;
-  return { id, reason: newerVersionSchema.safeParse(record).success ? 'newer_version' : 'corrupt' };
+  const result = migrateJob(parseJson(text ?? ''));
+  return 'job' in result ? result.job : { id, reason: result.status };
 }
 
 export function writeJob(job: Job): void {

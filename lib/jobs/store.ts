@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Job } from '@/lib/model/job';
+import type { Job, JobPartName } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 
 import { type UnreadableJob, writeJob } from './storage';
@@ -47,4 +47,13 @@ export function saveJob(job: Job): void {
 export function updateJob(jobId: string, getChanges: (job: Job) => Partial<Job>): void {
   const job = getJob(jobId);
   if (job) saveJob({ ...job, ...getChanges(job), updatedAt: new Date().toISOString() });
+}
+
+/** Saves the fields of one part that `getChanges` returns. */
+export function updateJobPart<Name extends JobPartName>(
+  jobId: string,
+  partName: Name,
+  getChanges: (part: Job[Name]) => Partial<Job[Name]>,
+): void {
+  updateJob(jobId, (job) => ({ [partName]: { ...job[partName], ...getChanges(job[partName]) } }));
 }

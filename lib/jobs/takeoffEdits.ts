@@ -1,14 +1,14 @@
 import { overrideQuantity, type TakeoffLine } from '@/lib/materials/takeoff';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 
-import { updateJob } from './store';
+import { updateJobPart } from './store';
 
 /** Saves the fields that `getChanges` returns. */
 export function updateTakeoffInputs(
   jobId: string,
   getChanges: (inputs: TakeoffInputs) => Partial<TakeoffInputs>,
 ): void {
-  updateJob(jobId, ({ takeoffInputs }) => ({
+  updateJobPart(jobId, 'fence', ({ takeoffInputs }) => ({
     takeoffInputs: { ...takeoffInputs, ...getChanges(takeoffInputs) },
   }));
 }

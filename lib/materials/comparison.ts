@@ -1,5 +1,5 @@
 import { type Material, MATERIALS, selectMaterial } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatCount } from '@/lib/text/format';
@@ -30,8 +30,8 @@ function describeInfill(material: Material, takeoff: Takeoff): string {
 /** The job's plan in every material, exactly as it would be after choosing that material. */
 export function compareMaterials(job: Job, prices: Prices): MaterialComparison[] {
   const variants = MATERIALS.map((material) => {
-    const plan = selectMaterial(job.plan, material.id);
-    return { material, plan, checks: evaluateRules({ ...job, plan }) };
+    const plan = selectMaterial(getPlan(job), material.id);
+    return { material, plan, checks: evaluateRules(replacePlan(job, plan)) };
   });
   const passableIds = new Set(
     variants
@@ -40,7 +40,7 @@ export function compareMaterials(job: Job, prices: Prices): MaterialComparison[]
       .map(({ id }) => id),
   );
   return variants.map(({ material, plan, checks }) => {
-    const takeoff = calculateTakeoff(plan, job.takeoffInputs);
+    const takeoff = calculateTakeoff(plan, job.fence.takeoffInputs);
     return {
       material,
       spacingFt: plan.postSpacingFt,

@@ -1,4 +1,4 @@
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import { computeLayout } from '@/lib/plan/layout';
@@ -50,14 +50,14 @@ function formatTotals(estimate: Estimate): string[] {
 
 /** The list as plain text for a message or an e-mail. */
 export function formatListText(job: Job, prices: Prices): string {
-  const takeoff = calculateTakeoff(job.plan, job.takeoffInputs);
+  const takeoff = calculateTakeoff(getPlan(job), job.fence.takeoffInputs);
   const estimate = priceTakeoff(takeoff, prices);
   const heading = [
-    `Materials for ${describeFence(job.plan)} fence`,
+    `Materials for ${describeFence(getPlan(job))} fence`,
     job.name.trim(),
-    job.addressText,
+    job.property.addressText,
     takeoff.summaryText,
-    describeOmittedGates(job.plan),
+    describeOmittedGates(getPlan(job)),
   ];
   const paragraphs = [
     heading.filter(Boolean),

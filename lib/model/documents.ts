@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { cityFormSchema } from './cityForm';
+
 /** In the order of the packet's pages. */
 export const SECTION_IDS = [
   'cover',
@@ -31,38 +33,34 @@ const editedLetterSchema = z.object({
   quotedFigures: z.record(z.string(), z.string()),
 });
 
-/** A neighbor that the user added, or a change to the proposed neighbor with the same id. */
-const recipientEditSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  address: z.string(),
-  isIncluded: z.boolean(),
-});
-
-export const packetInputsSchema = z.object({
+/** The part of a job that holds its texts, its files and the choice of sections. */
+export const documentsSchema = z.object({
   excludedSectionIds: z.array(z.enum(SECTION_IDS)),
   includesPrices: z.boolean(),
-  isFinishedSideOut: z.boolean(),
   /** Null while the letter follows the plan. */
   editedLetter: editedLetterSchema.nullable(),
-  recipientEdits: z.array(recipientEditSchema),
   photos: z.array(photoSchema),
   attachments: z.array(attachmentSchema),
+  /** Kept when the user switches back to the application page. */
+  cityForm: cityFormSchema.nullable(),
+  isCityFormSelected: z.boolean(),
+  /** As typed. */
+  workValue: z.string(),
 });
 
 export type SectionId = (typeof SECTION_IDS)[number];
 export type Photo = z.infer<typeof photoSchema>;
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type EditedLetter = z.infer<typeof editedLetterSchema>;
-export type RecipientEdit = z.infer<typeof recipientEditSchema>;
-export type PacketInputs = z.infer<typeof packetInputsSchema>;
+export type Documents = z.infer<typeof documentsSchema>;
 
-export const DEFAULT_PACKET_INPUTS: PacketInputs = {
+export const EMPTY_DOCUMENTS: Documents = {
   excludedSectionIds: [],
   includesPrices: false,
-  isFinishedSideOut: true,
   editedLetter: null,
-  recipientEdits: [],
   photos: [],
   attachments: [],
+  cityForm: null,
+  isCityFormSelected: false,
+  workValue: '',
 };

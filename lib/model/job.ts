@@ -1,46 +1,69 @@
 import { z } from 'zod';
 
-import { originSchema } from '@/lib/geometry/projection';
+import { getStreetLine } from '@/lib/text/address';
+import { createId } from '@/lib/utils/createId';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 
-import { citySchema } from './city';
-import { packetInputsSchema } from './documents';
-import { permitInputsSchema } from './permit';
-import { planSchema } from './plan';
-import { ruleInputsSchema } from './ruleInputs';
-import { takeoffInputsSchema } from './takeoffInputs';
+import { documentsSchema, EMPTY_DOCUMENTS } from './documents';
+import { EMPTY_FENCE, fenceSchema } from './fence';
+import { EMPTY_PEOPLE, peopleSchema } from './people';
+import type { FenceDesign, Plan } from './plan';
+import { EMPTY_PROPERTY, propertySchema } from './property';
+import type { Site } from './site';
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
-/** The provenance of the recorded lot in `plan.site.lot`. */
-const parcelRecordSchema = z.object({
-  parcelId: z.string().nullable(),
-  siteAddress: z.string().nullable(),
-  sourceOfficeId: z.string(),
-  sourceOfficeName: z.string(),
-  credit: z.string().nullable(),
-  buildingCredit: z.string().nullable(),
-  fetchedAt: z.iso.datetime(),
-});
-
+/** Each fact of a job belongs to exactly one of its four parts. */
 export const jobSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   id: z.string(),
-  /** May be empty; `getJobTitle` gives the name to display. */
+  /** Empty unless the user typed one; `getJobTitle` gives the name to display. */
   name: z.string(),
-  /** Empty for a job started without an address. */
-  addressText: z.string(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
-  /** Null outside coverage. */
-  city: citySchema.nullable(),
-  /** Null without a recorded lot, in which case there is no imagery and no known north. */
-  origin: originSchema.nullable(),
-  parcel: parcelRecordSchema.nullable(),
-  plan: planSchema,
-  ruleInputs: ruleInputsSchema,
-  takeoffInputs: takeoffInputsSchema,
-  packet: packetInputsSchema,
-  permit: permitInputsSchema,
+  property: propertySchema,
+  fence: fenceSchema,
+  people: peopleSchema,
+  documents: documentsSchema,
 });
 
 export type Job = z.infer<typeof jobSchema>;
+export type JobPartName = 'property' | 'fence' | 'people' | 'documents';
+
+export function createJob(): Job {
+  const now = new Date().toISOString();
+  return {
+    schemaVersion: SCHEMA_VERSION,
+    id: createId(),
+    name: '',
+    createdAt: now,
+    updatedAt: now,
+    property: EMPTY_PROPERTY,
+    fence: EMPTY_FENCE,
+    people: EMPTY_PEOPLE,
+    documents: EMPTY_DOCUMENTS,
+  };
+}
+
+/** The job's name, else its street address, else a generic title. */
+export function getJobTitle(job: Job): string {
+  return job.name.trim() || getStreetLine(job.property.addressText) || 'Fence plan';
+}
+
+const combinePlan = memoizeLatestCall((design: FenceDesign, site: Site): Plan => ({
+  ...design,
+  site,
+}));
+
+/** The job's fence on its site. The result keeps its identity until either changes. */
+export function getPlan({ fence, property }: Job): Plan {
+  return combinePlan(fence.design, property.site);
+}
+
+export function replacePlan(job: Job, { site, ...design }: Plan): Job {
+  return {
+    ...job,
+    property: site === job.property.site ? job.property : { ...job.property, site },
+    fence: { ...job.fence, design },
+  };
+}

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type Point, pointSchema } from '@/lib/geometry/point';
 
-import { EMPTY_SITE, siteSchema } from './site';
+import { EMPTY_SITE, type Site } from './site';
 import { materialIdSchema } from './takeoffInputs';
 
 const postSchema = z.object({
@@ -38,27 +38,28 @@ const gateSchema = z.object({
   lastCenter: pointSchema,
 });
 
-/** Everything that undo restores. Plans are immutable: an edit returns a new one. */
-export const planSchema = z.object({
+export const fenceDesignSchema = z.object({
   runs: z.array(runSchema),
   gates: z.array(gateSchema),
   heightFt: z.number().positive(),
   materialId: materialIdSchema,
   /** For panel materials this is the panel width. */
   postSpacingFt: z.number().positive(),
-  site: siteSchema,
 });
 
 export type Post = z.infer<typeof postSchema> & Point;
 export type Run = z.infer<typeof runSchema>;
 export type Gate = z.infer<typeof gateSchema>;
-export type Plan = z.infer<typeof planSchema>;
+export type FenceDesign = z.infer<typeof fenceDesignSchema>;
+/** A fence on its site: what the editor changes and undo restores. An edit returns a new one. */
+export type Plan = FenceDesign & { site: Site };
 
-export const EMPTY_PLAN: Plan = {
+export const EMPTY_FENCE_DESIGN: FenceDesign = {
   runs: [],
   gates: [],
   heightFt: 6,
   materialId: 'wood_privacy',
   postSpacingFt: 8,
-  site: EMPTY_SITE,
 };
+
+export const EMPTY_PLAN: Plan = { ...EMPTY_FENCE_DESIGN, site: EMPTY_SITE };

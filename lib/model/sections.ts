@@ -14,7 +14,8 @@ export const SECTION_TITLES: Record<SectionId, string> = {
 };
 
 /** The sections that apply to `job`, each of which has a toggle. */
-export function listAvailableSections({ city }: Job): SectionId[] {
+export function listAvailableSections(job: Job): SectionId[] {
+  const { city } = job.property;
   return SECTION_IDS.filter((id) => {
     if (id === 'permitForm') return Boolean(city?.formTemplate);
     return id !== 'ordinanceCheck' || city !== null;
@@ -22,13 +23,13 @@ export function listAvailableSections({ city }: Job): SectionId[] {
 }
 
 export function isSectionEnabled(job: Job, sectionId: SectionId): boolean {
-  return !job.packet.excludedSectionIds.includes(sectionId);
+  return !job.documents.excludedSectionIds.includes(sectionId);
 }
 
 /** The enabled sections that have at least one page. */
 export function listIncludedSections(job: Job): SectionId[] {
   return listAvailableSections(job).filter((id) => {
-    const isEmpty = (id === 'photos' || id === 'attachments') && job.packet[id].length === 0;
+    const isEmpty = (id === 'photos' || id === 'attachments') && job.documents[id].length === 0;
     return isSectionEnabled(job, id) && !isEmpty;
   });
 }

@@ -2,8 +2,8 @@ import type { PDFDocument } from '@cantoo/pdf-lib';
 
 import { buildCityFormPdf } from '@/lib/formFill/buildCityFormPdf';
 import type { Prices } from '@/lib/materials/pricing';
-import type { Job } from '@/lib/model/job';
-import { getJobFilePath, getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle, type Job } from '@/lib/model/job';
+import { getJobFilePath } from '@/lib/model/jobFiles';
 import { listIncludedSections } from '@/lib/model/sections';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { loadPdf } from '@/lib/pdf/loadPdf';
@@ -94,13 +94,13 @@ export async function buildPacket(
   const { bytes, pageCount } = await assemblePdf({
     title: `Fence packet: ${getJobTitle(job)}`,
     printedDocument,
-    photos: await Promise.all(job.packet.photos.map(readFile)),
+    photos: await Promise.all(job.documents.photos.map(readFile)),
     // The cover has a fixed size, so it is always exactly one page.
     cityForm: cityForm.document && {
       document: cityForm.document,
       pageIndex: sectionIds.includes('cover') ? 1 : 0,
     },
-    attachmentReaders: job.packet.attachments.map((attachment) => () => readFile(attachment)),
+    attachmentReaders: job.documents.attachments.map((attachment) => () => readFile(attachment)),
   });
 
   await onStep?.('saving');

@@ -1,6 +1,6 @@
 import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled, listIncludedSections } from '@/lib/model/sections';
 import { listMissingPermitItems, type MissingPermitItem } from '@/lib/permit/missingItems';
 import { computeLayout } from '@/lib/plan/layout';
@@ -29,7 +29,9 @@ export type ChecklistItem = {
   params?: Record<string, string>;
 };
 
-function listPlanItems({ plan, addressText }: Job): ChecklistItem[] {
+function listPlanItems(job: Job): ChecklistItem[] {
+  const plan = getPlan(job);
+  const { addressText } = job.property;
   const { site } = plan;
   const items: ChecklistItem[] = [];
   const addSiteItem = (message: string): void => {
@@ -63,7 +65,11 @@ function listDocumentItems(job: Job): ChecklistItem[] {
   if (sectionIds.includes('neighborLetter') && listStaleFigures(job).length > 0) {
     items.push({ message: 'Your letter is out of date', screenName: 'letter' });
   }
-  if (job.city && isSurveyRequested(job.city) && !sectionIds.includes('attachments')) {
+  if (
+    job.property.city &&
+    isSurveyRequested(job.property.city) &&
+    !sectionIds.includes('attachments')
+  ) {
     items.push({ message: 'Attach a survey, which the city lists', screenName: 'attachments' });
   }
   return items;
@@ -71,8 +77,11 @@ function listDocumentItems(job: Job): ChecklistItem[] {
 
 /** A price belongs to one size, so a change of height can turn a full total into a partial one. */
 function listPriceItems(job: Job, prices: Prices): ChecklistItem[] {
-  if (!job.packet.includesPrices || !isSectionEnabled(job, 'materials')) return [];
-  const { unpricedLineCount } = priceTakeoff(calculateTakeoff(job.plan, job.takeoffInputs), prices);
+  if (!job.documents.includesPrices || !isSectionEnabled(job, 'materials')) return [];
+  const { unpricedLineCount } = priceTakeoff(
+    calculateTakeoff(getPlan(job), job.fence.takeoffInputs),
+    prices,
+  );
   const message = `${formatCount(unpricedLineCount, 'material has', 'materials have')} no price`;
   return unpricedLineCount > 0 ? [{ message, screenName: 'materials' }] : [];
 }

@@ -24,8 +24,15 @@ export function omitMissingFiles(
       return false;
     });
   }
-  const { packet } = job;
-  const photos = filterStored('photos', packet.photos, (_, index) => `Photo ${index + 1}`);
-  const attachments = filterStored('attachments', packet.attachments, ({ name }) => `“${name}”`);
-  return { printableJob: { ...job, packet: { ...packet, photos, attachments } }, warnings };
+
+  const photos = filterStored('photos', job.documents.photos, (_, index) => `Photo ${index + 1}`);
+  const attachments = filterStored(
+    'attachments',
+    job.documents.attachments,
+    ({ name }) => `“${name}”`,
+  );
+  return {
+    printableJob: { ...job, documents: { ...job.documents, photos, attachments } },
+    warnings,
+  };
 }

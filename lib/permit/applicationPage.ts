@@ -84,10 +84,10 @@ function renderHeader(title: string, { name, permitOffice }: City): Html {
 
 /** Cornerpost's application page, from the template cached with `job`. Empty without a template. */
 export function renderApplicationPage(job: Job): Html {
-  if (!job.city?.formTemplate) return html``;
-  const { title, blocks } = job.city.formTemplate;
+  if (!job.property.city?.formTemplate) return html``;
+  const { title, blocks } = job.property.city.formTemplate;
   return html`<div>
-    ${APPLICATION_STYLE} ${renderHeader(title, job.city)}
+    ${APPLICATION_STYLE} ${renderHeader(title, job.property.city)}
     <div class="application-blocks">
       ${blocks.map((block, index) => renderBlock(block, index + 1, job))}
     </div>

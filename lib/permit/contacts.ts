@@ -1,6 +1,6 @@
-import { cleanText } from '@/lib/text/cleanText';
 import type { Job } from '@/lib/model/job';
-import { type Contractor, DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
+import { type Contractor, EMPTY_PEOPLE } from '@/lib/model/people';
+import { cleanText } from '@/lib/text/cleanText';
 
 import { parsePhone } from './phone';
 
@@ -18,25 +18,28 @@ function formatContact({ name, address, phone, email }: Contact): Contact {
   };
 }
 
-export function getOwner({ permit: { owner }, addressText }: Job): Contact {
+export function getOwner(job: Job): Contact {
+  const { owner } = job.people;
+  const { addressText } = job.property;
   return formatContact({ ...owner, address: owner.isAtSite ? addressText : owner.address });
 }
 
 /** Empty unless the tenant is the applicant. */
-export function getTenant({ permit, addressText }: Job): Contact {
-  return permit.applicantRole === 'tenant'
-    ? formatContact({ ...permit.tenant, address: addressText })
+export function getTenant(job: Job): Contact {
+  const { addressText } = job.property;
+  return job.people.applicantRole === 'tenant'
+    ? formatContact({ ...job.people.tenant, address: addressText })
     : EMPTY_CONTACT;
 }
 
 /** Whether the owner or tenant builds the fence. A contractor who applies always builds it. */
-export function isSelfBuilt({ permit }: Job): boolean {
-  return permit.isSelfBuilt && permit.applicantRole !== 'contractor';
+export function isSelfBuilt(job: Job): boolean {
+  return job.people.isSelfBuilt && job.people.applicantRole !== 'contractor';
 }
 
 /** Empty when the owner or tenant builds the fence. */
 export function getContractor(job: Job): Contractor {
-  const { contractor } = isSelfBuilt(job) ? DEFAULT_PERMIT_INPUTS : job.permit;
+  const { contractor } = isSelfBuilt(job) ? EMPTY_PEOPLE : job.people;
   return { ...contractor, ...formatContact(contractor) };
 }
 
@@ -44,10 +47,11 @@ const CONTACT_GETTERS = { owner: getOwner, tenant: getTenant, contractor: getCon
 
 /** The person who applies: the owner, unless the user has named another role. */
 export function getApplicant(job: Job): Contact {
-  return CONTACT_GETTERS[job.permit.applicantRole ?? 'owner'](job);
+  return CONTACT_GETTERS[job.people.applicantRole ?? 'owner'](job);
 }
 
 /** The recorded parcel number, else the one that the user typed. */
-export function getParcelNumber({ parcel, permit }: Job): string {
-  return parcel?.parcelId ?? cleanText(permit.parcelNumber);
+export function getParcelNumber(job: Job): string {
+  const { parcel } = job.property;
+  return parcel?.parcelId ?? cleanText(job.property.parcelNumber);
 }

@@ -17,7 +17,7 @@ function describeEmptyValues(role: string, valuesByLabel: Record<string, string>
 }
 
 function listContactMessages(job: Job, hasForm: boolean): string[] {
-  const { applicantRole } = job.permit;
+  const { applicantRole } = job.people;
   const contacts = { owner: getOwner(job), tenant: getTenant(job), contractor: getContractor(job) };
   return Object.entries(contacts).flatMap(([role, contact]) => {
     if (role !== 'owner' && role !== applicantRole && contact.name === '') return [];
@@ -37,24 +37,23 @@ function listRequestedKeys(job: Job): string[] {
   const entries = getSelectedCityForm(job)?.entries;
   if (entries)
     return entries.flatMap(({ content }) => ('valueKey' in content ? content.valueKey : []));
-  const fields = job.city?.formTemplate?.blocks.flatMap((block) => block.fields) ?? [];
+  const fields = job.property.city?.formTemplate?.blocks.flatMap((block) => block.fields) ?? [];
   return fields.flatMap(({ valueKey }) => valueKey ?? []);
 }
 
 function listAnswerMessages(job: Job): string[] {
-  const { permit } = job;
   const questions: [keyPattern: RegExp, isUnanswered: boolean, text: string][] = [
-    [/^applicant_/, permit.applicantRole === null, 'who is applying'],
+    [/^applicant_/, job.people.applicantRole === null, 'who is applying'],
     [/^(builder|contractor_)/, getBuilder(job) === null, 'who will build'],
-    [/^work_type/, permit.isReplacement === null, 'the type of work'],
-    [/^work_(value|amount)/, permit.workValue.trim() === '', 'the value of the work'],
-    [/^removing_fence/, permit.isRemovingFence === null, 'whether a fence is removed'],
+    [/^work_type/, job.property.isReplacement === null, 'the type of work'],
+    [/^work_(value|amount)/, job.documents.workValue.trim() === '', 'the value of the work'],
+    [/^removing_fence/, job.property.isRemovingFence === null, 'whether a fence is removed'],
     [
       /^fence_ownership/,
-      permit.isRemovingFence === true && permit.isFenceOwnershipKnown === null,
+      job.property.isRemovingFence === true && job.property.isFenceOwnershipKnown === null,
       'who owns the old fence',
     ],
-    [/^next_to_water/, permit.isNextToWater === null, 'whether the lot is next to water'],
+    [/^next_to_water/, job.property.isNextToWater === null, 'whether the lot is next to water'],
   ];
   const keys = listRequestedKeys(job);
   const texts = questions

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { applicantInputsSchema, contractorSchema } from '@/lib/model/permit';
+import { applicantInputsSchema } from '@/lib/model/applicantInputs';
+import { contractorSchema } from '@/lib/model/people';
+import { cleanText } from '@/lib/text/cleanText';
 import { parsePrice } from '@/lib/text/parsePrice';
 
-import { cleanText } from '@/lib/text/cleanText';
 import { isValidPhone } from './phone';
 
 const MAX_TEXT_LENGTH = 200;

@@ -1,5 +1,5 @@
 import type { City } from '@/lib/model/city';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { LotLineRole, Site } from '@/lib/model/site';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
@@ -44,8 +44,8 @@ const splitSegmentByZone = memoizeLatestCall((segment: PlanSegment, site: Site):
 );
 
 export function createRuleContext(job: Job, city: City): RuleContext {
-  const { site } = job.plan;
-  const segments = listNewSegments(job.plan);
+  const { site } = getPlan(job);
+  const segments = listNewSegments(getPlan(job));
   const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };
   const parts = segments.flatMap((segment) => splitSegmentByZone(segment, site));
   for (const part of parts) {

@@ -15,7 +15,7 @@ const VERDICT_ORDER: Verdict[] = ['fail', 'check', 'pass'];
 
 /** Checks the new fence against the city's rules. Fails come first, and passes last. */
 export const evaluateRules = memoizeByReference((job: Job): RuleCheck[] => {
-  const { city } = job;
+  const { city } = job.property;
   if (!city) return [];
   const context = createRuleContext(job, city);
   const listRules = (category: Rule['category']): Rule[] =>
@@ -38,5 +38,5 @@ export const evaluateRules = memoizeByReference((job: Job): RuleCheck[] => {
 /** The rules on file that have no row, because they do not apply to this lot or this fence. */
 export function listInapplicableRules(job: Job): Rule[] {
   const checkIds = new Set(evaluateRules(job).map((check) => check.id));
-  return job.city?.rules.filter((rule) => !checkIds.has(rule.id)) ?? [];
+  return job.property.city?.rules.filter((rule) => !checkIds.has(rule.id)) ?? [];
 }

@@ -22,10 +22,12 @@ export type Limit = {
 
 /** One limit for each rule on file in `category` and `zone`, or a single one without a rule. */
 export function listLimits(job: Job, category: Rule['category'], zone: Rule['zone']): Limit[] {
-  const key = `${job.city?.id}:${category}:${zone}`;
-  const rules = job.city?.rules.filter((rule) => rule.category === category && rule.zone === zone);
+  const key = `${job.property.city?.id}:${category}:${zone}`;
+  const rules = job.property.city?.rules.filter(
+    (rule) => rule.category === category && rule.zone === zone,
+  );
   const limitKey = rules?.some((rule) => rule.limitValue !== null) ? null : key;
-  const userValue = limitKey === null ? null : (job.ruleInputs.limits[limitKey] ?? null);
+  const userValue = limitKey === null ? null : (job.property.limits[limitKey] ?? null);
   return (rules?.length ? rules : [null]).map((rule) => ({
     id: rule?.id ?? key,
     category,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { RuleInputs } from '@/lib/model/ruleInputs';
+import type { EnteredLimits } from '@/lib/model/property';
 import { formatDollars, formatFeet } from '@/lib/text/format';
 import { parseLength } from '@/lib/text/parseLength';
 import { parsePrice } from '@/lib/text/parsePrice';
@@ -37,10 +37,10 @@ export function createLimitSchema(kind: LimitKind): z.ZodType<number, string> {
 
 /** A null `value` removes the limit. */
 export function setLimitValue(
-  limits: RuleInputs['limits'],
+  limits: EnteredLimits,
   limitKey: string,
   value: number | null,
-): RuleInputs['limits'] {
+): EnteredLimits {
   const { [limitKey]: previousValue, ...otherLimits } = limits;
   return value === null ? otherLimits : { ...otherLimits, [limitKey]: value };
 }

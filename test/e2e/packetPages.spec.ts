@@ -3,12 +3,13 @@ import { expect, test } from '@playwright/test';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { SECTION_IDS } from '@/lib/model/documents';
+import { getPlan } from '@/lib/model/job';
 import { SECTION_TITLES } from '@/lib/model/sections';
 import { buildPacket } from '@/lib/packet/buildPacket';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
-import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { attachPdf, createSurvey } from '@/test/fixtures/packetFiles';
 import { createCornerLotJob, selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
@@ -130,7 +131,7 @@ test('the larger CSS pixel of iOS adds no page', async ({ page }) => {
 });
 
 test('every page of a long ordinance check has its heading', async ({ page }) => {
-  const job = selectSections({ ...createCornerLotJob(), city: getCity('duluth-mn') }, [
+  const job = selectSections(changeJob(createCornerLotJob(), { city: getCity('duluth-mn') }), [
     'ordinanceCheck',
   ]);
   const bytes = await buildWithPixelRatio(page, job, createMemoryFiles(), IOS_PIXEL_RATIO);
@@ -167,7 +168,7 @@ test('very long names print whole on the fullest cover and in the title block', 
     isReplacement: true,
   });
   const job = selectSections(
-    { ...permitJob, name: name.slice(0, 100), city: getCity('raleigh-nc') },
+    changeJob(permitJob, { name: name.slice(0, 100), city: getCity('raleigh-nc') }),
     ['cover', 'plotPlan'],
   );
   const texts = await readPageTexts(
@@ -227,9 +228,9 @@ test('the ordinance page says FAIL in words and marks a limit that the user ente
     plan: createBackYardPlan({ heightFt: 8 }),
   });
   const { limitKey } = evaluateRules(job).find(({ category }) => category === 'height_side_rear')!;
-  const ruleInputs = { ...job.ruleInputs, limits: { [limitKey!]: 6 } };
+  const limits = { [limitKey!]: 6 };
   const [text] = await readPageTexts(
-    await buildPacketPdf(browser, selectSections({ ...job, ruleInputs }, ['ordinanceCheck'])),
+    await buildPacketPdf(browser, selectSections(changeJob(job, { limits }), ['ordinanceCheck'])),
   );
   expect(text).toMatch(
     /FAIL Side and rear height Up to 6 ft 8 ft The applicant entered this limit/,
@@ -238,8 +239,12 @@ test('the ordinance page says FAIL in words and marks a limit that the user ente
 
 test('the plot plan credits the sources of the lot and the buildings', async ({ browser }) => {
   const job = selectSections(createCoveredJob(), ['plotPlan']);
-  const parcel = { ...job.parcel!, credit: 'Sample GIS', buildingCredit: 'Sample Footprints' };
-  const [text] = await readPageTexts(await buildPacketPdf(browser, { ...job, parcel }));
+  const parcel = {
+    ...job.property.parcel!,
+    credit: 'Sample GIS',
+    buildingCredit: 'Sample Footprints',
+  };
+  const [text] = await readPageTexts(await buildPacketPdf(browser, changeJob(job, { parcel })));
   expect(text).toMatch(
     /Lot lines: Sample County parcel map. Sample GIS.*Buildings: Sample Footprints/,
   );
@@ -255,7 +260,9 @@ for (const includesPrices of [false, true]) {
     browser,
   }) => {
     const job = selectSections(createGridJob(), ['materials']);
-    const prices = { [calculateTakeoff(job.plan, job.takeoffInputs).lines[0].productId]: 12.5 };
+    const prices = {
+      [calculateTakeoff(getPlan(job), job.fence.takeoffInputs).lines[0].productId]: 12.5,
+    };
     const services = {
       files: createMemoryFiles(),
       fonts: diskFonts,

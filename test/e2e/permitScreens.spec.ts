@@ -2,10 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page, test } from '@playwright/test';
 
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { selectSections } from '@/test/fixtures/packetJobs';
 import { createSampleForm } from '@/test/fixtures/permitForms';
-import { createPermitJob } from '@/test/fixtures/permitJobs';
+import { createPermitJob, DEFAULT_PERMIT_INPUTS } from '@/test/fixtures/permitJobs';
 
 import { openApp, readStoredJobs, tapButton } from './support/app';
 import { beginTouch } from './support/canvas';
@@ -81,7 +80,7 @@ test('after a pinch, a value moves and resizes with the finger', async ({ page }
 
   const expectNear = (value: number) => expect.closeTo(value, -0.5);
   await expect
-    .poll(async () => (await readStoredJobs(page))[0].permit.cityForm?.entries.at(-1)?.box)
+    .poll(async () => (await readStoredJobs(page))[0].documents.cityForm?.entries.at(-1)?.box)
     .toEqual({
       x: expectNear(151),
       y: expectNear(384.5),

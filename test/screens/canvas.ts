@@ -4,7 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { OVERSCAN } from '@/components/plot/canvas/useCanvasGesture';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Services } from '@/lib/services/types';
 
 import { advanceTime, enterText, pressControl, readStoredJob, renderApp } from './renderApp';
@@ -21,7 +21,7 @@ export async function openPlot(job: Job, overrides?: Partial<Services>) {
   resizeWindow(390, 844);
   const url = `/jobs/${job.id}/plot`;
   const services = await renderApp({ url, jobs: [job], services: overrides });
-  return { services, readPlan: async () => (await readStoredJob(job.id)).plan };
+  return { services, readPlan: async () => getPlan(await readStoredJob(job.id)) };
 }
 
 /** The header as it is spoken: "Total 70.0 ft, 2 segments, 0 gates". */

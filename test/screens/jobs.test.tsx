@@ -12,7 +12,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Field } from '@/components/ui/Field';
 import { createMemoryFiles } from '@/dev/memoryFiles';
-import { DEFAULT_PACKET_INPUTS } from '@/lib/model/documents';
+import { EMPTY_DOCUMENTS } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import * as dates from '@/lib/text/dates';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
@@ -67,7 +67,7 @@ describe('the job list', () => {
 
   test('deleting a job with two photos removes its card and its files', async () => {
     const photos = ['a.jpg', 'b.jpg'].map((fileName) => ({ id: fileName, fileName, caption: '' }));
-    const job = createGridJob({ name: 'Dog run', packet: { ...DEFAULT_PACKET_INPUTS, photos } });
+    const job = createGridJob({ name: 'Dog run', ...EMPTY_DOCUMENTS, photos });
     const bytesByPath = new Map(
       photos.map(({ fileName }) => [getJobFilePath(job.id, fileName), new Uint8Array(1)]),
     );
@@ -122,7 +122,7 @@ describe('the job list', () => {
 
   test.each([
     ['corrupt', '{"schemaVersion":1,', 'A saved job can’t be opened'],
-    ['newer', '{"schemaVersion":2}', 'A saved job needs a newer Cornerpost'],
+    ['newer', '{"schemaVersion":3}', 'A saved job needs a newer Cornerpost'],
   ])('a %s job is reported beside the readable ones', async (_name, record, expectedTitle) => {
     await AsyncStorage.setItem('job:unreadable', record);
 

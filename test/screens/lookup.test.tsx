@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { REQUEST_TIMEOUT_MS } from '@/lib/api/client';
+import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { createErrorReply, createFakeApi, NO_REPLY } from '@/test/fakes/api';
 import { createFakeNetwork } from '@/test/fakes/services';
@@ -255,7 +256,7 @@ describe('a saved job', () => {
 
     await submitAddress();
 
-    const [{ plan }] = await readStoredJobs();
+    const [plan] = (await readStoredJobs()).map(getPlan);
     expect(plan.site.lot?.source).toBe('recorded');
     expect(computeTotals(plan).lengthFt).toBeCloseTo(70);
   });
@@ -314,7 +315,7 @@ describe('a saved job', () => {
 
     await pressControl('Refresh the city’s rules');
 
-    expect(await readStoredJobs()).toMatchObject([{ city: createCity(), plan: job.plan }]);
+    expect(await readStoredJobs()).toMatchObject([{ city: createCity(), plan: getPlan(job) }]);
   });
 
   test('a failed lookup of another address asks before it removes the saved lot', async () => {

@@ -103,7 +103,7 @@ describe('an override', () => {
     await saveConcreteField('Quantity', text);
     expect(screen.getByText(message)).toBeOnTheScreen();
     await pressControl('Close');
-    const { takeoffInputs } = await readStoredJob(job.id);
+    const { takeoffInputs } = (await readStoredJob(job.id)).fence;
     expect(Object.values(takeoffInputs.overrides)).toEqual([
       { quantity: 30, computedQuantity: 26 },
     ]);

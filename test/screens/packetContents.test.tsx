@@ -12,7 +12,8 @@ async function openScreen(screenName: string, job = createCoveredJob()) {
   return {
     pickers: jest.mocked(services.pickers),
     services,
-    readPacket: async () => (await readStoredJob(job.id)).packet,
+    readPacket: async () => (await readStoredJob(job.id)).documents,
+    readProperty: async () => (await readStoredJob(job.id)).property,
     listFileNames: () => services.files.listNames(`jobs/${job.id}`),
   };
 }
@@ -53,10 +54,10 @@ describe('the letter', () => {
   });
 
   test('adds a neighbor', async () => {
-    const { readPacket } = await openScreen('letter', createGridJob());
+    const { readProperty } = await openScreen('letter', createGridJob());
     await pressControl(/^Add a neighbor/);
     await enterText('Address', ' 9 Example Ave ');
-    expect((await readPacket()).recipientEdits).toMatchObject([
+    expect((await readProperty()).recipientEdits).toMatchObject([
       { address: '9 Example Ave', isIncluded: true },
     ]);
   });

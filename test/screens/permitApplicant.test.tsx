@@ -1,9 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { Job } from '@/lib/model/job';
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { createCoveredJob } from '@/test/fixtures/jobs';
-import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
+import {
+  COMPLETE_PERMIT_INPUTS,
+  createPermitJob,
+  DEFAULT_PERMIT_INPUTS,
+} from '@/test/fixtures/permitJobs';
 
 import {
   advanceTime,
@@ -23,7 +26,7 @@ test('an incomplete phone number is saved, and flagged once the user leaves it',
   await renderApp(getOptions(job));
   await enterText('Owner’s phone', '555-01');
   expect(screen.queryByText(/Enter all 10 digits/)).toBeNull();
-  expect((await readStoredJob(job.id)).permit.owner.phone).toBe('555-01');
+  expect((await readStoredJob(job.id)).people.owner.phone).toBe('555-01');
 
   fireEvent(screen.getByLabelText('Owner’s phone'), 'blur');
   await advanceTime(0);
@@ -81,7 +84,7 @@ test('the last contractor is offered for the next job', async () => {
   await restartApp(getOptions(nextJob));
   await pressControl('Use Sample Fence Co. again');
   expect(screen.getByLabelText('License number')).toHaveDisplayValue('2101');
-  expect((await readStoredJob(nextJob.id)).permit.contractor).toMatchObject({
+  expect((await readStoredJob(nextJob.id)).people.contractor).toMatchObject({
     name: 'Sample Fence Co.',
     licenseNumber: '2101',
   });

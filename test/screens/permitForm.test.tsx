@@ -45,13 +45,13 @@ function tapPage(x: number, y: number) {
 }
 
 async function readLastEntry(jobId: string) {
-  return (await readStoredJob(jobId)).permit.cityForm?.entries.at(-1);
+  return (await readStoredJob(jobId)).documents.cityForm?.entries.at(-1);
 }
 
 test('the city’s page opens in the browser', async () => {
   const { job, services } = await openPermitForm(null);
   await pressControl('Open the city’s page');
-  expect(services.openUrl).toHaveBeenCalledWith(job.city?.cityForm?.pageUrl);
+  expect(services.openUrl).toHaveBeenCalledWith(job.property.city?.cityForm?.pageUrl);
 });
 
 test('a damaged file is refused, and our page stays selected', async () => {
@@ -129,7 +129,7 @@ test('switching back to our page keeps the city’s form', async () => {
   const { job } = await openEditor();
   await pressControl('Done');
   await pressControl('Use our application page', 'radio');
-  expect((await readStoredJob(job.id)).permit).toMatchObject({
+  expect((await readStoredJob(job.id)).documents).toMatchObject({
     isCityFormSelected: false,
     cityForm: { displayName: 'Fence Permit.pdf' },
   });

@@ -1,7 +1,8 @@
 import { screen, within } from 'expo-router/testing-library';
 
+import { getPlan } from '@/lib/model/job';
 import { createFakeNetwork } from '@/test/fakes/services';
-import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createFenceJob, createHeightRule, createSetbackRule } from '@/test/lib/rules/ruleJobs';
 
 import { countDrawnPosts, dragPlan, openPlot } from './canvas';
@@ -95,7 +96,7 @@ test('one tap lowers the front-yard part, and Undo restores the plan', async () 
   expect(getVerdict('Front yard height')).toBe('Pass');
   await pressControl('Undo');
   expect(getVerdict('Front yard height')).toBe('Fail');
-  expect((await readStoredJob(job.id)).plan).toEqual(job.plan);
+  expect(getPlan(await readStoredJob(job.id))).toEqual(getPlan(job));
 });
 
 test('Show on plan opens Plot at the row’s check', async () => {
@@ -107,10 +108,10 @@ test('Show on plan opens Plot at the row’s check', async () => {
 
 test('confirming the letter passes the consent row and puts the letter in the packet', async () => {
   const job = createCoveredJob();
-  await openRules({ ...job, packet: { ...job.packet, excludedSectionIds: ['neighborLetter'] } });
+  await openRules(changeJob(job, { excludedSectionIds: ['neighborLetter'] }));
   await toggleSwitch('The neighbor letter is in my packet');
   expect(getVerdict('Neighbor consent')).toBe('Pass');
-  expect((await readStoredJob(job.id)).packet.excludedSectionIds).toEqual([]);
+  expect((await readStoredJob(job.id)).documents.excludedSectionIds).toEqual([]);
 });
 
 test('a job with no city says why it has no rules', async () => {

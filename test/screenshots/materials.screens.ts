@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { MATERIALS } from '@/lib/model/catalog';
+import { getPlan } from '@/lib/model/job';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
@@ -66,7 +67,7 @@ test('list, sheets and comparison', async ({ page }) => {
 
 test('every material', async ({ page }) => {
   const job = createCoveredJob();
-  job.plan.heightFt = 4;
+  getPlan(job).heightFt = 4;
   await openApp(page, `/jobs/${job.id}/materials`, [job]);
   for (const { id, name } of MATERIALS.slice(1)) {
     await tapTab(page, 'Compare');
@@ -78,10 +79,10 @@ test('every material', async ({ page }) => {
 
 test('mixed heights, a double gate and an invalid gate', async ({ page }) => {
   const job = createCoveredJob();
-  job.plan.materialId = 'vinyl';
-  job.plan.runs[0].posts[4].segmentHeightFt = 4;
+  getPlan(job).materialId = 'vinyl';
+  getPlan(job).runs[0].posts[4].segmentHeightFt = 4;
   const position = { startPostId: 'a4', endPostId: 'a5', offsetFt: 2, widthFt: 10 };
-  job.plan.gates.push(
+  getPlan(job).gates.push(
     createGate({ id: 'gate2', kind: 'double', ...position }),
     createGate({ id: 'gate3', offsetFt: 12 }),
   );

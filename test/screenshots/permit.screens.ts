@@ -1,11 +1,10 @@
 import { test } from '@playwright/test';
 
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { chooseCityForm, locateFormPoint, tapFormPoint } from '@/test/e2e/support/cityForm';
 import { createGridJob } from '@/test/fixtures/jobs';
 import { createSampleForm } from '@/test/fixtures/permitForms';
-import { createPermitJob } from '@/test/fixtures/permitJobs';
+import { createPermitJob, DEFAULT_PERMIT_INPUTS } from '@/test/fixtures/permitJobs';
 
 import { captureScreen } from './captureScreen';
 

@@ -6,7 +6,7 @@ import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
 import { CITIES } from '@/test/fixtures/cities';
-import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { changeJob, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import {
   createBackYardPlan,
   createGate,
@@ -29,7 +29,10 @@ async function leaveSheet(page: Page, buttonName = 'Close') {
 
 test('drawing on a recorded lot', async ({ page }) => {
   const job = createCoveredJob({ name: 'Back yard', plan: { ...EMPTY_PLAN, site: createSite() } });
-  await openPlot(page, { ...job, parcel: { ...job.parcel!, credit: 'Sample County GIS' } });
+  await openPlot(
+    page,
+    changeJob(job, { parcel: { ...job.property.parcel!, credit: 'Sample County GIS' } }),
+  );
   await captureScreen(page, 'plot-empty', 'Fence the back yard');
   await tapButton(page, 'Fence the back yard');
   await captureScreen(page, 'plot-imagery', 'Drag a post');
@@ -115,9 +118,13 @@ test('a corner lot with a long credit', async ({ page }) => {
   const job = createCoveredJob({ city, plan: createBackYardPlan({ site }) });
   const credit =
     'Copyright Sample County. All rights reserved. Use without permission is prohibited.';
-  const parcel = { ...job.parcel!, credit, buildingCredit: 'Sample Laboratory, CC BY 4.0' };
+  const parcel = {
+    ...job.property.parcel!,
+    credit,
+    buildingCredit: 'Sample Laboratory, CC BY 4.0',
+  };
   const check = evaluateRules(job).find(({ title }) => title === 'Street-side height')!;
-  await openPlot(page, { ...job, parcel }, `?checkId=${check.id}`);
+  await openPlot(page, changeJob(job, { parcel }), `?checkId=${check.id}`);
   await captureScreen(page, 'plot-corner-check', 'Street-side height');
   await tapButton(page, 'Dismiss');
   await tapButton(page, 'Fit to plan');

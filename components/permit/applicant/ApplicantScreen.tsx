@@ -25,7 +25,7 @@ const ROLES = [
 
 export function ApplicantScreen({ job }: { job: Job }): ReactElement {
   const form = useApplicantForm(job);
-  const hasPermitForm = Boolean(job.city?.formTemplate);
+  const hasPermitForm = Boolean(job.property.city?.formTemplate);
   const sectionProps = { job, form, hasPermitForm };
   return (
     <Screen
@@ -40,7 +40,7 @@ export function ApplicantScreen({ job }: { job: Job }): ReactElement {
       <Card>
         <ChoiceField form={form} name="applicantRole" label="Who is applying?" options={ROLES} />
       </Card>
-      {job.permit.applicantRole === 'tenant' && (
+      {job.people.applicantRole === 'tenant' && (
         <Section title="Tenant">
           <Card>
             <ContactFields form={form} role="tenant" />

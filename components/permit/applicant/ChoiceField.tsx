@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldPath, type FieldPathValue, useController } from 'react-hook-form';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import type { ApplicantInputs } from '@/lib/model/permit';
+import type { ApplicantInputs } from '@/lib/model/applicantInputs';
 
 import type { ApplicantForm } from './useApplicantForm';
 

@@ -43,7 +43,7 @@ function LicenseFields({ form }: { form: ApplicantForm }): ReactElement {
 
 export function ContractorSection({ job, form, hasPermitForm }: SectionProps): ReactElement {
   const [lastContractor] = useState(() => getPreference(LAST_CONTRACTOR));
-  const { applicantRole, contractor } = job.permit;
+  const { applicantRole, contractor } = job.people;
   const isEmpty = Object.values(contractor).every((text) => text.trim() === '');
   return (
     <Section title="Contractor">

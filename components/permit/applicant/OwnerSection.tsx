@@ -18,10 +18,10 @@ export function OwnerSection({ job, form, hasPermitForm }: SectionProps): ReactE
             form={form}
             name="owner.isAtSite"
             label="Same as the site address"
-            detail={job.addressText || 'This job has no address yet'}
+            detail={job.property.addressText || 'This job has no address yet'}
           />
         )}
-        {hasPermitForm && !job.permit.owner.isAtSite && <AddressField form={form} role="owner" />}
+        {hasPermitForm && !job.people.owner.isAtSite && <AddressField form={form} role="owner" />}
       </Card>
     </Section>
   );

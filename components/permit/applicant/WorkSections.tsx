@@ -20,7 +20,7 @@ const YES_OR_NO = [
 
 export function WorkSection({ job, form, hasPermitForm }: SectionProps): ReactElement {
   const sharedProps = { ...VERBATIM_INPUT, control: form.control };
-  const needsParcelNumber = hasPermitForm && !job.parcel?.parcelId;
+  const needsParcelNumber = hasPermitForm && !job.property.parcel?.parcelId;
   return (
     <Section title="The work">
       <Card>
@@ -57,7 +57,7 @@ export function ConditionsSection({ job, form }: SectionProps): ReactElement {
     <Section title="Existing conditions">
       <Card>
         <ChoiceField {...sharedProps} name="isRemovingFence" label="Will a fence be removed?" />
-        {job.permit.isRemovingFence && (
+        {job.property.isRemovingFence && (
           <ChoiceField
             {...sharedProps}
             name="isFenceOwnershipKnown"

@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { type FieldPath, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { updatePermit } from '@/lib/jobs/updatePermit';
-import type { Job } from '@/lib/model/job';
+import { updateJob } from '@/lib/jobs/store';
 import {
   type ApplicantInputs,
-  applicantInputsSchema,
-  type Contractor,
-  contractorSchema,
-} from '@/lib/model/permit';
+  getApplicantInputs,
+  replaceApplicantInputs,
+} from '@/lib/model/applicantInputs';
+import type { Job } from '@/lib/model/job';
+import { type Contractor, contractorSchema } from '@/lib/model/people';
 import { applicantFormSchema } from '@/lib/permit/validation';
 import { type Preference, setPreference } from '@/lib/storage/preferences';
 
@@ -25,9 +25,10 @@ export const LAST_CONTRACTOR: Preference<Contractor | null> = {
 };
 
 /** Saves every change to the job, valid or not, so that leaving the screen loses nothing. */
-export function useApplicantForm({ id: jobId, permit }: Job): ApplicantForm {
+export function useApplicantForm(job: Job): ApplicantForm {
+  const { id: jobId } = job;
   const form = useForm<ApplicantInputs>({
-    defaultValues: applicantInputsSchema.parse(permit),
+    defaultValues: getApplicantInputs(job),
     resolver: zodResolver(applicantFormSchema),
     mode: 'onTouched',
   });
@@ -38,11 +39,9 @@ export function useApplicantForm({ id: jobId, permit }: Job): ApplicantForm {
     return subscribe({
       formState: { values: true },
       callback: ({ values, name }) => {
-        // Parsing makes a copy; react-hook-form mutates `values` in place.
-        const inputs = applicantInputsSchema.parse(values);
-        updatePermit(jobId, inputs);
-        if (name?.startsWith('contractor') && inputs.contractor.name.trim() !== '') {
-          setPreference(LAST_CONTRACTOR, inputs.contractor);
+        updateJob(jobId, (savedJob) => replaceApplicantInputs(savedJob, values));
+        if (name?.startsWith('contractor') && values.contractor.name.trim() !== '') {
+          setPreference(LAST_CONTRACTOR, values.contractor);
         }
         // An error found on opening belongs to an untouched field, which `mode` does not recheck.
         const path = name as FieldPath<ApplicantInputs> | undefined;

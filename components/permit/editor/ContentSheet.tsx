@@ -12,7 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { describeMissingCharacter } from '@/lib/formFill/fill/entryProblems';
 import type { Slot } from '@/lib/formFill/slots';
-import type { EntryContent } from '@/lib/model/permit';
+import type { EntryContent } from '@/lib/model/cityForm';
 import { textSchema } from '@/lib/permit/validation';
 import {
   describeContent,

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import type { Size } from '@/lib/geometry/bounds';
 import { constrainBox, getCenter } from '@/lib/geometry/box';
-import type { FormEntry } from '@/lib/model/permit';
+import type { FormEntry } from '@/lib/model/cityForm';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';

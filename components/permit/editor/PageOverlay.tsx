@@ -8,8 +8,8 @@ import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
 import type { FormFont } from '@/lib/formFill/fill/formFont';
 import type { Slot } from '@/lib/formFill/slots';
 import type { Box } from '@/lib/geometry/box';
+import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { FormEntry } from '@/lib/model/permit';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 
 /**

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
 import { type Box, moveBox, resizeBox } from '@/lib/geometry/box';
-import type { FormEntry } from '@/lib/model/permit';
+import type { FormEntry } from '@/lib/model/cityForm';
 import { describeContent, getContentLabel, resolveContent } from '@/lib/permit/values';
 import { SPACING } from '@/lib/theme/tokens';
 

@@ -15,8 +15,8 @@ import {
 import { type Box, constrainBox } from '@/lib/geometry/box';
 import type { PagePoint } from '@/lib/geometry/point';
 import { removeEntry, saveEntry } from '@/lib/jobs/cityForms';
+import type { CityForm, EntryContent, FormEntry, FormPage } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { CityForm, EntryContent, FormEntry, FormPage } from '@/lib/model/permit';
 import { createId } from '@/lib/utils/createId';
 
 export type EditorSource = { job: Job; form: CityForm; pages: FormPage[]; font: FormFont };

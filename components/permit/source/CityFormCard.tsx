@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { FailureNotice } from '@/components/ui/useAction';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
 import type { City } from '@/lib/model/city';
+import type { CityForm } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { CityForm } from '@/lib/model/permit';
 import { getCityForm, getSelectedCityForm } from '@/lib/permit/formSelection';
 import { formatCount } from '@/lib/text/format';
 

@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
-import { updatePermit } from '@/lib/jobs/updatePermit';
+import { updateJobPart } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
 import { getContractor, getOwner, getTenant } from '@/lib/permit/contacts';
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
@@ -29,7 +29,7 @@ function summarizeContacts(job: Job): string {
 }
 
 export function PermitFormScreen({ job }: { job: Job }): ReactElement {
-  const { city } = job;
+  const { city } = job.property;
   const header = <ScreenHeader title="Permit form" />;
   if (!city?.formTemplate) {
     return (
@@ -68,7 +68,9 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
             description="Made by Cornerpost from your plan. It isn’t the city’s form, so the office may ask for its own as well."
             illustration={<FormIllustration kind="application" />}
             isSelected={getSelectedCityForm(job) === null}
-            onSelect={() => updatePermit(job.id, { isCityFormSelected: false })}
+            onSelect={() =>
+              updateJobPart(job.id, 'documents', () => ({ isCityFormSelected: false }))
+            }
           />
           <CityFormCard job={job} city={city} />
         </Column>

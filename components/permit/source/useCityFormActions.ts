@@ -4,9 +4,9 @@ import { getJobHref } from '@/components/navigation/routes';
 import { useAction } from '@/components/ui/useAction';
 import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
 import { addCityForm, copyRememberedForm, removeCityForm } from '@/lib/jobs/cityForms';
-import { updatePermit } from '@/lib/jobs/updatePermit';
+import { updateJobPart } from '@/lib/jobs/store';
+import type { CityForm } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { CityForm } from '@/lib/model/permit';
 import { getCityForm } from '@/lib/permit/formSelection';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
@@ -45,7 +45,7 @@ export function useCityFormActions(job: Job, cityId: string): CityFormActions {
     router.navigate(getJobHref(job.id, 'city-form'));
   };
   const selectForm = async (): Promise<void> => {
-    if (jobForm) updatePermit(job.id, { isCityFormSelected: true });
+    if (jobForm) updateJobPart(job.id, 'documents', () => ({ isCityFormSelected: true }));
     else if (rememberedForm) await copyRememberedForm(job, rememberedForm, files);
     else await pickForm();
   };

@@ -13,7 +13,7 @@ import { buildFenceGeometry, type SegmentGeometry } from '@/lib/drawing/fenceGeo
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
 import { expandBounds } from '@/lib/geometry/bounds';
 import { subtractPoints } from '@/lib/geometry/point';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Site } from '@/lib/model/site';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 
@@ -34,7 +34,7 @@ const SiteSvg = memo(function SiteSvg({
   bounds,
   ...layerProps
 }: SiteSvgProps): ReactElement {
-  const sightTriangles = computeSightTriangles({ ...job, plan: { ...job.plan, site } });
+  const sightTriangles = computeSightTriangles(replacePlan(job, { ...getPlan(job), site }));
   return (
     <CanvasSvg testID="site-drawing" bounds={bounds}>
       {!layerProps.palette.isOverImagery && <GridLayer bounds={bounds} {...layerProps} />}
@@ -93,7 +93,7 @@ export function PlotDrawing({ editor: { job, store }, layout, palette }: Props):
   const layerProps = { bounds, scale: viewport.scale, palette };
   const isEditable = state.tool !== 'site';
   // A drag keeps the number and the order of the segments.
-  const savedSegments = buildFenceGeometry(job.plan);
+  const savedSegments = buildFenceGeometry(getPlan(job));
   const segments = buildFenceGeometry(plan);
   const unmovedSegments = segments.filter((geometry, index) => geometry === savedSegments[index]);
   const movedSegments = segments.filter((geometry, index) => geometry !== savedSegments[index]);

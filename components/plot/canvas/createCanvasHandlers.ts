@@ -1,6 +1,7 @@
 import { findLabelAt } from '@/lib/drawing/canvasLabels';
 import { convertViewToPlan, createToCanvas } from '@/lib/drawing/viewport';
 import type { ViewPoint } from '@/lib/geometry/point';
+import { getPlan } from '@/lib/model/job';
 import { hitTestFence } from '@/lib/plan/hitTesting';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
@@ -43,7 +44,7 @@ export function createCanvasHandlers(
       const { point, scale } = getTouch(viewPoint);
       const { labels } = buildScene(job, store.getState(), layout, fontScale);
       // A label's touch target extends past its box only where it takes nothing from the fence.
-      const minSize = hitTestFence(job.plan, point, scale) ? 0 : MIN_TOUCH_SIZE;
+      const minSize = hitTestFence(getPlan(job), point, scale) ? 0 : MIN_TOUCH_SIZE;
       const label = findLabelAt(labels, createToCanvas(scale)(point), minSize);
       handleTap(editor, { point, scale, label });
     },

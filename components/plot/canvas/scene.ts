@@ -5,7 +5,7 @@ import { getCanvasBounds } from '@/lib/drawing/viewport';
 import type { Bounds } from '@/lib/geometry/bounds';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Plan, Post } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
@@ -46,8 +46,8 @@ export function buildScene(
   { viewport, size, insets }: CanvasLayout,
   fontScale: number,
 ): Scene {
-  const job = dragFrame ? { ...savedJob, plan: dragFrame.plan } : savedJob;
-  const { plan } = job;
+  const job = dragFrame ? replacePlan(savedJob, dragFrame.plan) : savedJob;
+  const plan = getPlan(job);
   const checks = evaluateRules(job);
   const shownCheck = checks.find((check) => check.id === checkId);
   const fails = (shownCheck ? [shownCheck] : checks).filter((check) => check.verdict === 'fail');
@@ -59,7 +59,7 @@ export function buildScene(
   const labels = layOutCanvasLabels(job, {
     scale: viewport.scale,
     bounds,
-    reservedBoxes: job.origin ? [getAttributionBox(bounds)] : [],
+    reservedBoxes: job.property.origin ? [getAttributionBox(bounds)] : [],
     fontScale,
     selectedSegmentIds: [...selectedEdges, ...changingSegments].map((segment) => segment.id),
     failingSegmentIds: fails.flatMap((check) => check.segmentIds),

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getPlan } from '@/lib/model/job';
 import { computeLayout } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { usePreference } from '@/lib/storage/preferences';
@@ -18,7 +19,7 @@ import { CheckCard } from './CheckCard';
 
 /** The first thing in the plan that needs the user's answer. */
 function createProblemActions(editor: Editor): ActionBarProps | undefined {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const { invalidGates } = computeLayout(plan);
   if (invalidGates.length > 0) {
     const openGate = (): void => openSheet(editor, { kind: 'gate', gate: invalidGates[0] });

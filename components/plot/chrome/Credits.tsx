@@ -7,7 +7,8 @@ import type { Job } from '@/lib/model/job';
 import { SPACING } from '@/lib/theme/tokens';
 
 /** The credits that the lot's data sources ask for; empty when there are none. */
-export function formatCredits({ parcel }: Job): string {
+export function formatCredits(job: Job): string {
+  const { parcel } = job.property;
   return [parcel?.credit, parcel?.buildingCredit].filter(Boolean).join(' · ');
 }
 
@@ -16,7 +17,7 @@ type Props = { job: Job; isOverImagery: boolean };
 /** The gap under the tool bar, with the lot's source. Licenses require a credit's whole text. */
 export function Credits({ job, isOverImagery }: Props): ReactElement {
   const palette = usePalette(isOverImagery);
-  const isTypedLot = job.plan.site.lot?.source === 'user';
+  const isTypedLot = job.property.site.lot?.source === 'user';
   const text = isTypedLot ? 'Lot size entered by you' : formatCredits(job);
   if (text === '') return <View style={styles.credits} />;
   const scrimStyle = {

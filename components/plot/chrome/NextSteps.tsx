@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Stack';
+import { getPlan } from '@/lib/model/job';
 import { listNewSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { formatCount } from '@/lib/text/format';
@@ -15,7 +16,7 @@ import type { EditorProps } from '../editor/store';
 /** The screen's main buttons: the proposal on an empty plan, then Rules, Materials and Packet. */
 export function NextSteps({ editor }: EditorProps): ReactElement {
   const { job } = editor;
-  if (listNewSegments(job.plan).length === 0) {
+  if (listNewSegments(getPlan(job)).length === 0) {
     return (
       <Button
         label="Fence the back yard"
@@ -27,7 +28,7 @@ export function NextSteps({ editor }: EditorProps): ReactElement {
   const failCount = evaluateRules(job).filter((check) => check.verdict === 'fail').length;
   return (
     <Row gap="sm" isWrapping>
-      {job.city && (
+      {job.property.city && (
         <Button
           label="Rules"
           accessibilityLabel={failCount > 0 ? `Rules, ${formatCount(failCount, 'fail')}` : 'Rules'}

@@ -17,6 +17,7 @@ import { navigateBack } from '@/components/ui/navigateBack';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { redoPlanEdit, undoPlanEdit, usePlanHistory } from '@/lib/jobs/history';
+import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { formatCount, formatNumber } from '@/lib/text/format';
 import { SPACING } from '@/lib/theme/tokens';
@@ -25,7 +26,7 @@ import { fitToPlan, setSelection } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
 function Totals({ editor }: EditorProps): ReactElement {
-  const plan = useStore(editor.store, (state) => state.dragFrame?.plan) ?? editor.job.plan;
+  const plan = useStore(editor.store, (state) => state.dragFrame?.plan) ?? getPlan(editor.job);
   const { lengthFt, segmentCount, gateCount } = computeTotals(plan);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const length = formatNumber(lengthFt, 1);

@@ -8,6 +8,7 @@ import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { centerViewport, convertViewToPlan, getInsetCenter } from '@/lib/drawing/viewport';
+import { getPlan } from '@/lib/model/job';
 import { findPost } from '@/lib/plan/segments';
 
 import type { Basemap } from '../canvas/useBasemap';
@@ -21,7 +22,8 @@ const ZOOM_FACTOR = 2;
 /** The one-finger alternative to a pinch. It centers the selected post or spot, if there is one. */
 function zoomIn({ job, store }: Editor, { viewport, size, insets }: CanvasLayout): void {
   const { selection } = store.getState();
-  const selectedPoint = selection && (selection.point ?? findPost(job.plan, selection.id)?.post);
+  const selectedPoint =
+    selection && (selection.point ?? findPost(getPlan(job), selection.id)?.post);
   const center = selectedPoint ?? convertViewToPlan(viewport, size, getInsetCenter(size, insets));
   const zoomed = centerViewport(center, viewport.scale * ZOOM_FACTOR, insets);
   store.setState({ view: { kind: 'zoomed', viewport: zoomed } });
@@ -34,7 +36,7 @@ export function ViewControls({ editor, layout, basemap }: Props): ReactElement {
   const { isImageryVisible, toggleImagery } = basemap;
   return (
     <Row gap="xs" isJustified style={styles.row}>
-      <Legend scale={layout.viewport.scale} headingDeg={editor.job.origin?.headingDeg} />
+      <Legend scale={layout.viewport.scale} headingDeg={editor.job.property.origin?.headingDeg} />
       <FloatingSurface>
         <IconButton
           icon={ZoomIn}

@@ -10,8 +10,7 @@ import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { Job } from '@/lib/model/job';
-import { getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatFeet } from '@/lib/text/format';
@@ -35,16 +34,16 @@ export function useHasDockedControls(): boolean {
 }
 
 function FenceSummary({ job }: { job: Job }): ReactElement {
-  const hasFence = listNewSegments(job.plan).length > 0;
+  const hasFence = listNewSegments(getPlan(job)).length > 0;
   const caption = hasFence
-    ? `Posts every ${formatFeet(job.plan.postSpacingFt)} · ${getJobTitle(job)}`
-    : `${job.city ? 'Rules, Materials' : 'Materials'} and Packet need 2 posts`;
+    ? `Posts every ${formatFeet(getPlan(job).postSpacingFt)} · ${getJobTitle(job)}`
+    : `${job.property.city ? 'Rules, Materials' : 'Materials'} and Packet need 2 posts`;
   return (
     <Row gap="md" isFlexible>
-      <MaterialSwatch materialId={job.plan.materialId} size={52} />
+      <MaterialSwatch materialId={getPlan(job).materialId} size={52} />
       <Column isFlexible>
         <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-          {describeFence(job.plan)}
+          {describeFence(getPlan(job))}
         </Text>
         <Text
           variant="caption"
@@ -71,7 +70,7 @@ export function BottomPanel({ editor }: EditorProps): ReactElement {
       <GestureDetector gesture={fling}>
         <View collapsable={false}>
           <Touchable
-            aria-label={`Fence settings, ${describeFence(editor.job.plan)}`}
+            aria-label={`Fence settings, ${describeFence(getPlan(editor.job))}`}
             onPress={openSettings}
           >
             <View style={styles.handle} />

@@ -5,6 +5,7 @@ import { showToast } from '@/components/ui/Toast';
 import { getBoundsCenter } from '@/lib/geometry/bounds';
 import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob } from '@/lib/jobs/store';
+import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Structure } from '@/lib/model/site';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
@@ -31,7 +32,7 @@ export function closeSheet({ store }: Editor): void {
   store.setState({ sheet: null });
 }
 
-export function fitToPlan({ store, job }: Editor, plan = job.plan): void {
+export function fitToPlan({ store, job }: Editor, plan = getPlan(job)): void {
   store.setState({ view: { kind: 'fitted', bounds: getFitBounds(plan) } });
 }
 
@@ -64,20 +65,21 @@ export function applyEdit(
 export function applyDeletion(editor: Editor, plan: Plan, message: string): void {
   const jobId = editor.job.id;
   applyEdit(editor, plan);
+  const editedDesign = getJob(jobId)?.fence.design;
   editor.store.setState({ selection: null, sheet: null });
   showToast(message, {
     label: 'Restore',
     onPress: () => {
-      if (getJob(jobId)?.plan === plan) undoPlanEdit(jobId);
+      if (getJob(jobId)?.fence.design === editedDesign) undoPlanEdit(jobId);
       else showToast('The plan has changed since. Use Undo to step back.');
     },
   });
 }
 
 export function placeStructure(editor: Editor, kind: Structure['kind']): void {
-  const center = getBoundsCenter(getFitBounds(editor.job.plan));
-  const structure = createStructure(editor.job.plan.site, kind, center);
-  const plan = addStructure(editor.job.plan, structure);
+  const center = getBoundsCenter(getFitBounds(getPlan(editor.job)));
+  const structure = createStructure(editor.job.property.site, kind, center);
+  const plan = addStructure(getPlan(editor.job), structure);
   applyEdit(editor, plan);
   const selection: Selection = { kind: 'structure', id: structure.id };
   editor.store.setState({ tool: 'site', selection, sheet: null });
@@ -85,7 +87,7 @@ export function placeStructure(editor: Editor, kind: Structure['kind']): void {
 }
 
 /** Draws the back yard fence on `plan`, or asks for what the proposal lacks. */
-export function fenceBackYard(editor: Editor, plan = editor.job.plan): void {
+export function fenceBackYard(editor: Editor, plan = getPlan(editor.job)): void {
   const result = proposeBackYardFence(plan, (role) => getClearOffset(editor.job, role));
   if (!isRefusal(result)) {
     applyEdit(editor, result);
@@ -102,5 +104,9 @@ export function fenceBackYard(editor: Editor, plan = editor.job.plan): void {
 }
 
 export function deleteStructure(editor: Editor, { id, kind }: Structure): void {
-  applyDeletion(editor, removeStructure(editor.job.plan, id), `${STRUCTURE_NAMES[kind]} removed`);
+  applyDeletion(
+    editor,
+    removeStructure(getPlan(editor.job), id),
+    `${STRUCTURE_NAMES[kind]} removed`,
+  );
 }

@@ -1,4 +1,5 @@
 import { type Point, subtractPoints } from '@/lib/geometry/point';
+import { getPlan } from '@/lib/model/job';
 
 import { dismissDrawingHint } from '../preferences';
 import { applyEdit } from './commands';
@@ -11,8 +12,8 @@ import type { Touch } from './taps';
 export function prepareDrag({ job, store }: Editor, touch: Touch): boolean {
   const state = store.getState();
   const drag =
-    findFenceDrag(job.plan, state, touch) ??
-    (state.tool === 'site' ? findSiteDrag(job.plan, state.selection, touch) : null);
+    findFenceDrag(getPlan(job), state, touch) ??
+    (state.tool === 'site' ? findSiteDrag(getPlan(job), state.selection, touch) : null);
   store.setState({ drag: drag && { ...drag, start: touch.point } });
   return drag !== null;
 }

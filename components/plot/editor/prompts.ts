@@ -1,5 +1,6 @@
 import ListIcon from 'lucide-react-native/icons/list';
 
+import { getPlan } from '@/lib/model/job';
 import { listSegments } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
 import { formatFeet } from '@/lib/text/format';
@@ -16,7 +17,8 @@ function createLotSizeAction(editor: Editor): Action {
 }
 
 function createPostToolActions(editor: Editor, hasHint: boolean): ActionBarProps {
-  const { plan, parcel } = editor.job;
+  const plan = getPlan(editor.job);
+  const { parcel } = editor.job.property;
   if (listSegments(plan).length === 0) {
     const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
     const action = parcel
@@ -33,7 +35,7 @@ function createPostToolActions(editor: Editor, hasHint: boolean): ActionBarProps
 }
 
 function createLotLineToolActions(editor: Editor, chosenOffsetFt: number | null): ActionBarProps {
-  if (!editor.job.plan.site.lot) {
+  if (!editor.job.property.site.lot) {
     return { message: 'No lot lines yet', actions: [createLotSizeAction(editor)] };
   }
   const offsetFt = chosenOffsetFt ?? getClearOffset(editor.job, 'side_rear');
@@ -46,7 +48,7 @@ function createLotLineToolActions(editor: Editor, chosenOffsetFt: number | null)
 
 function createSiteToolActions(editor: Editor): ActionBarProps {
   const openStructures = (): void => openSheet(editor, { kind: 'addStructure' });
-  if (!editor.job.plan.site.lot) {
+  if (!editor.job.property.site.lot) {
     return {
       actions: [createLotSizeAction(editor), { label: 'Add a building', onPress: openStructures }],
     };
@@ -67,7 +69,7 @@ export function createToolActions(editor: Editor, state: PromptState): ActionBar
     case 'post':
       return createPostToolActions(editor, state.hasHint);
     case 'gate':
-      return listSegments(editor.job.plan).length > 0
+      return listSegments(getPlan(editor.job)).length > 0
         ? { message: 'Tap the fence where the gate goes' }
         : { message: 'Draw a fence first, then add its gate' };
     case 'run':

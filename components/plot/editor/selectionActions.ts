@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 import type { Point } from '@/lib/geometry/point';
 import { getPointAtFraction } from '@/lib/geometry/segment';
+import { getPlan } from '@/lib/model/job';
 import type { Post, Run } from '@/lib/model/plan';
 import type { Structure } from '@/lib/model/site';
 import { createPost, deletePost, insertPost, isRunEnd } from '@/lib/plan/postEdits';
@@ -20,7 +21,7 @@ function createDeleteAction(label: string, onPress: () => void): Action {
 }
 
 function createPostActions(editor: Editor, run: Run, post: Post): ActionBarProps {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const isEnd = isRunEnd(plan, post.id);
   const closeAction: Action = {
     label: 'Close loop',
@@ -40,7 +41,7 @@ function createPostActions(editor: Editor, run: Run, post: Post): ActionBarProps
 }
 
 function splitSegment(editor: Editor, segment: PlanSegment, point: Point): void {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const post = createPost(snapToSegment(segment, point));
   if (applyEdit(editor, insertPost(plan, segment.id, post))) {
     setSelection(editor, { kind: 'post', id: post.id });
@@ -62,14 +63,14 @@ function createSegmentActions(
         onPress: () => setSelection(editor, { kind: 'run', id: segment.runId }),
       },
       createDeleteAction('Delete segment', () =>
-        applyDeletion(editor, deleteSegment(editor.job.plan, segmentId), 'Segment deleted'),
+        applyDeletion(editor, deleteSegment(getPlan(editor.job), segmentId), 'Segment deleted'),
       ),
     ],
   };
 }
 
 function createRunActions(editor: Editor, run: Run): ActionBarProps {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   return {
     message: 'Drag to move the run',
     actions: [
@@ -102,7 +103,7 @@ export function createSelectionActions(
   editor: Editor,
   selection: Selection,
 ): ActionBarProps | undefined {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   switch (selection.kind) {
     case 'post': {
       const location = findPost(plan, selection.id);

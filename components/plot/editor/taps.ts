@@ -1,6 +1,7 @@
 import { showToast } from '@/components/ui/Toast';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import type { Point } from '@/lib/geometry/point';
+import { getPlan } from '@/lib/model/job';
 import type { Plan, Post, Run } from '@/lib/model/plan';
 import { deleteGate, placeGate, proposeGate } from '@/lib/plan/gates';
 import {
@@ -24,7 +25,7 @@ import type { Editor, Selection, Tool } from './store';
 export type Touch = { point: Point; scale: number; label?: CanvasLabel };
 
 function addPost(editor: Editor, { point, scale }: Touch, fromPostId?: string): void {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const post = createPost(snapPoint(plan, point, { pointsPerFoot: scale, fromPostId }).point);
   const result = fromPostId ? extendRun(plan, fromPostId, post) : startRun(plan, post);
   if (!applyEdit(editor, result)) return;
@@ -44,7 +45,7 @@ function canConnect(plan: Plan, selection: Selection | null, run: Run, post: Pos
 }
 
 function handlePostToolTap(editor: Editor, touch: Touch): void {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const { selection } = editor.store.getState();
   const hit = hitTestFence(plan, touch.point, touch.scale);
   const activePost = getActivePost(plan, 'post', selection);
@@ -70,7 +71,7 @@ function handlePostToolTap(editor: Editor, touch: Touch): void {
 }
 
 function handleGateToolTap(editor: Editor, { point, scale, label }: Touch): void {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const { selection } = editor.store.getState();
   const movingGate = plan.gates.find((gate) => gate.id === selection?.id);
   const hit = hitTestFence(plan, point, scale);
@@ -91,16 +92,16 @@ function handleGateToolTap(editor: Editor, { point, scale, label }: Touch): void
 
 function handleLotLineToolTap(editor: Editor, { point, scale, label }: Touch): void {
   const { job, store } = editor;
-  const { lot } = job.plan.site;
-  const index = label?.lotLineIndex ?? hitTestLotLine(job.plan, point, scale);
+  const { lot } = job.property.site;
+  const index = label?.lotLineIndex ?? hitTestLotLine(getPlan(job), point, scale);
   if (!lot || index === null) return;
   const offsetFt =
     store.getState().lotLineOffsetFt ?? getClearOffset(job, lot.lotLines[index].role);
-  applyEdit(editor, addLotLineFence(job.plan, index, offsetFt));
+  applyEdit(editor, addLotLineFence(getPlan(job), index, offsetFt));
 }
 
 function handleSiteToolTap(editor: Editor, { point, scale }: Touch): void {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   // A fence often hides its lot line, which stays reachable through its label.
   const segment = hitTestSegment(plan, point, scale);
   const structure = hitTestStructure(plan, point, scale);
@@ -136,7 +137,7 @@ export function handleTap(editor: Editor, touch: Touch): void {
 /** Deletes the post or the gate under the touch. */
 export function handleLongPress(editor: Editor, { point, scale }: Touch): void {
   if (editor.store.getState().tool === 'site') return;
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const hit = hitTestFence(plan, point, scale);
   if (hit?.kind === 'post') applyDeletion(editor, deletePost(plan, hit.post.id), 'Post deleted');
   if (hit?.kind === 'gate') applyDeletion(editor, deleteGate(plan, hit.gate.id), 'Gate deleted');

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
+import { getPlan } from '@/lib/model/job';
 import { listSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
@@ -16,7 +17,7 @@ function showCheck(editor: Editor, checkId: string): void {
   const check = evaluateRules(editor.job).find(({ id }) => id === checkId);
   if (!check) return;
   editor.store.setState({ checkId });
-  const points = listSegments(editor.job.plan)
+  const points = listSegments(getPlan(editor.job))
     .filter((segment) => check.segmentIds.includes(segment.id))
     .flatMap(({ start, end }) => [start, end]);
   if (points.length === 0) return;

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Sheet } from '@/components/ui/Sheet';
+import { getPlan } from '@/lib/model/job';
 import { addSegment } from '@/lib/plan/directions';
 
 import { applyEdit, fitToPlan, openSheet } from '../editor/commands';
@@ -22,7 +23,7 @@ const START_OPTIONS = [
 ];
 
 export function AddSegmentSheet({ editor }: EditorProps): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const lastPost = getActivePost(plan, 'post', null);
   const [isContinuing, setIsContinuing] = useState(true);
   const [bearingDeg, setBearingDeg] = useState(0);

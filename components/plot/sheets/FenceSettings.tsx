@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { updateJob } from '@/lib/jobs/store';
 import { getMaterial, selectMaterial } from '@/lib/model/catalog';
+import { getPlan } from '@/lib/model/job';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet } from '@/lib/text/format';
@@ -16,7 +17,7 @@ import type { EditorProps } from '../editor/store';
 import { HEIGHT_PRESETS_FT, listFeetOptions } from './LengthField';
 
 function HeightChoice({ editor }: EditorProps): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const isPreset = HEIGHT_PRESETS_FT.includes(plan.heightFt);
   const overrideCount = listNewSegments(plan).filter(
     (segment) => segment.heightFt !== plan.heightFt,
@@ -48,7 +49,7 @@ function HeightChoice({ editor }: EditorProps): ReactElement {
 /** The fence's height, material and post spacing, and the job's name. Changes save at once. */
 export function FenceSettings({ editor }: EditorProps): ReactElement {
   const { job } = editor;
-  const { plan } = job;
+  const plan = getPlan(job);
   // A sheet renders through a portal, one commit late, so a controlled input would drop keys.
   const [initialName] = useState(job.name);
   const material = getMaterial(plan.materialId);

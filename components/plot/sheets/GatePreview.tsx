@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { findSwingObstacle } from '@/lib/drawing/gateSwing';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import { SPACING } from '@/lib/theme/tokens';
 
@@ -18,7 +18,10 @@ type Props = { job: Job; gate: Gate; onChangeHinge: (hingeEdge: Gate['hingeEdge'
 
 /** The unsaved `gate` on its part of the plan. */
 export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
-  const plan = { ...job.plan, gates: [...job.plan.gates.filter(({ id }) => id !== gate.id), gate] };
+  const plan = {
+    ...getPlan(job),
+    gates: [...getPlan(job).gates.filter(({ id }) => id !== gate.id), gate],
+  };
   const geometry = buildFenceGeometry(plan)
     .flatMap(({ gates }) => gates)
     .find((candidate) => candidate.gate.id === gate.id);
@@ -32,7 +35,7 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
       {' '}
       <View style={styles.preview}>
         <PlanView
-          job={{ ...job, plan }}
+          job={replacePlan(job, plan)}
           focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
           isCompact
         />

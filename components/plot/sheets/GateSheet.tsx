@@ -11,6 +11,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import { getPlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import {
   deleteGate,
@@ -41,7 +42,7 @@ type Props = EditorProps & { gate: Gate };
 type FormProps = Props & { segment: PlanSegment; isNew: boolean };
 
 function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const [choices, setChoices] = useState<Partial<Gate>>({});
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
@@ -100,7 +101,7 @@ function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
 }
 
 export function GateSheet({ editor, gate }: Props): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const segment = findGateSegment(plan, gate);
   const isNew = !plan.gates.some(({ id }) => id === gate.id);
   const problem = validateGate(plan, gate);

@@ -9,7 +9,7 @@ import { List } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle } from '@/lib/model/job';
 
 import { formatCredits } from '../chrome/Credits';
 import { closeSheet, fenceBackYard, openJobScreen, openSheet } from '../editor/commands';
@@ -44,10 +44,10 @@ export function MenuSheet({ editor }: EditorProps): ReactElement {
         <ListRow
           icon={MapPin}
           title="Address and lot"
-          detail={job.addressText || 'Add an address for lot lines and city rules'}
+          detail={job.property.addressText || 'Add an address for lot lines and city rules'}
           onPress={() => openJobScreen(editor, 'lookup')}
         />
-        {job.parcel && (
+        {job.property.parcel && (
           <ListRow
             icon={MapPinOff}
             title="Not my lot"
@@ -55,9 +55,9 @@ export function MenuSheet({ editor }: EditorProps): ReactElement {
           />
         )}
       </List>
-      {job.parcel && (
+      {job.property.parcel && (
         <Text variant="caption" color="textMuted">
-          Lot lines are from {job.parcel.sourceOfficeName} and may be several feet off.{' '}
+          Lot lines are from {job.property.parcel.sourceOfficeName} and may be several feet off.{' '}
           {formatCredits(job)}
         </Text>
       )}

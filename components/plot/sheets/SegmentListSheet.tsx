@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getPointAtFraction } from '@/lib/geometry/segment';
+import { getPlan } from '@/lib/model/job';
 import { describeBearing, getSegmentBearing } from '@/lib/plan/directions';
 import { proposeGate } from '@/lib/plan/gates';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
@@ -23,7 +24,7 @@ import { getSegmentTitle } from './SegmentSheet';
 function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment }): ReactElement {
   const title = getSegmentTitle(segment);
   const openNewGate = (): void => {
-    const gate = proposeGate(editor.job.plan, segment, getPointAtFraction(segment, 0.5));
+    const gate = proposeGate(getPlan(editor.job), segment, getPointAtFraction(segment, 0.5));
     openSheet(editor, { kind: 'gate', gate });
   };
   const direction = describeBearing(getSegmentBearing(segment));
@@ -53,7 +54,7 @@ type Props = EditorProps & { segmentId?: string };
 
 /** Everything on the canvas as a list, so that a fence can be drawn without touching the plan. */
 export function SegmentListSheet({ editor, segmentId }: Props): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const segments = listSegments(plan);
   const segmentIndex = segments.findIndex(({ id }) => id === segmentId);
   const segmentRows = segments.map((segment) => (

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import { getPlan } from '@/lib/model/job';
 import { getSegmentBearing, setSegmentBearing } from '@/lib/plan/directions';
 import { isRefusal } from '@/lib/plan/editResult';
 import { deleteSegment, setSegmentHeight, setSegmentLength } from '@/lib/plan/segmentEdits';
@@ -26,7 +27,7 @@ export function getSegmentTitle(segment: PlanSegment): string {
 }
 
 export function SegmentSheet({ editor, segment, isFromList }: Props): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const [bearingDeg, setBearingDeg] = useState<number | null>(null);
   const defaultValues = {
     lengthFt: formatLengthInput(segment.lengthFt),

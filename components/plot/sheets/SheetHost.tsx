@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { getPlan } from '@/lib/model/job';
 import { findSegment } from '@/lib/plan/segments';
 
 import type { EditorProps } from '../editor/store';
@@ -28,7 +29,7 @@ const PARAMETERLESS_SHEETS = {
 
 export function SheetHost({ editor }: EditorProps): ReactNode {
   const sheet = useStore(editor.store, (state) => state.sheet);
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   if (!sheet) return null;
   switch (sheet.kind) {
     case 'gate':

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { listPathEdges } from '@/lib/geometry/polygon';
+import { getPlan } from '@/lib/model/job';
 import type { Easement, LotLineRole, Site } from '@/lib/model/site';
 import { setEasement, setLotLineRole, setStreetName } from '@/lib/plan/siteEdits';
 import { formatFeet, formatLength } from '@/lib/text/format';
@@ -33,7 +34,7 @@ function findEasement(site: Site, lotLineIndex: number): Easement | undefined {
 }
 
 export function LotLineSheet({ editor, lotLineIndex }: Props): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const { lotLine, path, lengthFt } = buildSiteGeometry(plan.site).lotLines[lotLineIndex];
   const easement = findEasement(plan.site, lotLineIndex);
   const [typedStreetName, setTypedStreetName] = useState<string | null>(null);
@@ -77,7 +78,7 @@ export function LotLineSheet({ editor, lotLineIndex }: Props): ReactElement {
 }
 
 export function EasementSheet({ editor, lotLineIndex }: Props): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const easement = findEasement(plan.site, lotLineIndex);
   const saveWidth = (widthFt: number | null, showError?: (message: string) => void): void => {
     if (applyEdit(editor, setEasement(plan, lotLineIndex, widthFt), showError)) closeSheet(editor);

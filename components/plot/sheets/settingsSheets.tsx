@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
+import { getPlan } from '@/lib/model/job';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { getClearOffset } from '@/lib/rules/limits';
 import { useIsWide } from '@/lib/theme/hooks';
@@ -23,7 +24,7 @@ export function SettingsSheet({ editor }: EditorProps): ReactElement {
 }
 
 export function HeightSheet({ editor }: EditorProps): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const isWide = useIsWide();
   const returnToSettings = (): void =>
     isWide ? closeSheet(editor) : openSheet(editor, { kind: 'settings' });

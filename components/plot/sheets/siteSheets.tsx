@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { ROLE_NAMES } from '@/lib/drawing/canvasLabels/siteLabels';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import type { Point } from '@/lib/geometry/point';
+import { getPlan } from '@/lib/model/job';
 import { removeTypedLot, setFrontYardDepth, setTypedLot } from '@/lib/plan/siteEdits';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatLength } from '@/lib/text/format';
@@ -34,7 +35,7 @@ function describeSide({ x, y }: Point): string {
 
 /** The lot lines, the front yard line and the structures as a list. */
 export function SiteSheet({ editor }: EditorProps): ReactElement {
-  const { site } = editor.job.plan;
+  const { site } = editor.job.property;
   const { lotLines, structures } = buildSiteGeometry(site);
   const frontYard = computeYardZones(site).frontYards.at(0);
   return (
@@ -87,7 +88,7 @@ export function LotSizeSheet({
   editor,
   isForBackYard,
 }: EditorProps & { isForBackYard?: boolean }): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const { lotLines } = buildSiteGeometry(plan.site);
   return (
     <LengthsSheet
@@ -118,7 +119,7 @@ export function LotSizeSheet({
 }
 
 export function FrontYardSheet({ editor }: EditorProps): ReactElement {
-  const { plan } = editor.job;
+  const plan = getPlan(editor.job);
   const saveDepth = (depthFt: number | null, showError?: (message: string) => void): void => {
     if (applyEdit(editor, setFrontYardDepth(plan, depthFt), showError)) closeSheet(editor);
   };

@@ -11,6 +11,7 @@ import { List } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { getPlan } from '@/lib/model/job';
 import type { Structure } from '@/lib/model/site';
 import { setStructureSize } from '@/lib/plan/structureEdits';
 import { getStructureBox, STRUCTURE_NAMES } from '@/lib/site/structures';
@@ -70,7 +71,7 @@ export function StructureSheet({
         { label: 'Depth', valueFt: box.depthFt },
       ]}
       onSubmit={([widthFt, depthFt], showError) => {
-        const result = setStructureSize(editor.job.plan, structure.id, widthFt, depthFt);
+        const result = setStructureSize(getPlan(editor.job), structure.id, widthFt, depthFt);
         if (applyEdit(editor, result, showError)) closeSheet(editor);
       }}
       onClose={() => closeSheet(editor)}

@@ -9,7 +9,7 @@ import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { type CanvasPoint, getDistance } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Site } from '@/lib/model/site';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
@@ -126,7 +126,7 @@ function placeRequests(placer: LabelPlacer, requests: CanvasLabelRequest[]): Can
 
 /** Places the lengths, then the site's labels. No label covers the fence or another label. */
 export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel[] {
-  const { plan } = job;
+  const plan = getPlan(job);
   const { scale, bounds, reservedBoxes = [] } = options;
   const visibleSegments = listVisibleSegments(plan, options);
   const selectedIds = new Set(options.selectedSegmentIds);

@@ -1,7 +1,7 @@
 import { getBounds } from '@/lib/geometry/bounds';
 import { addPoints, type Point, subtractPoints, translatePoint } from '@/lib/geometry/point';
 import { getClosestPoint, getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { LotLineRole, Site } from '@/lib/model/site';
 import { getFrontHeightLimit, listLimits } from '@/lib/rules/limits';
 import { computeYardZones } from '@/lib/site/yardZones';
@@ -77,7 +77,7 @@ function requestOutsideLabel(
 
 /** Tappable labels: every lot line's with `hasLotLineLabels`, else only those of unknown role. */
 export function listLotLineLabels(job: Job, options: Options): CanvasLabelRequest[] {
-  return buildSiteGeometry(job.plan.site)
+  return buildSiteGeometry(job.property.site)
     .lotLines.filter(({ lotLine }) => options.hasLotLineLabels || lotLine.role === 'unknown')
     .map((geometry) => {
       const { role } = geometry.lotLine;
@@ -99,7 +99,7 @@ function requestCaption(
 }
 
 function listFrontYardCaptions(job: Job, options: Options): CanvasLabelRequest[] {
-  return computeYardZones(job.plan.site).frontYards.map(({ area, labelPoint }, index) => {
+  return computeYardZones(job.property.site).frontYards.map(({ area, labelPoint }, index) => {
     const text = describeFrontYard(job, area, options);
     const content = measureLabel(`front-yard-${index}`, 'zone', text, options.fontScale);
     return requestCaption(content, labelPoint, [content.height, -content.height], options.scale);
@@ -113,7 +113,7 @@ function listStreetSideCaptions(job: Job, { scale, fontScale }: Options): Canvas
   );
   if (limitsFt.length === 0) return [];
   const text = describeLimit(Math.min(...limitsFt));
-  return computeYardZones(job.plan.site).streetSideYards.flatMap((yard, index) => {
+  return computeYardZones(job.property.site).streetSideYards.flatMap((yard, index) => {
     const content = measureLabel(`street-side-${index}`, 'zone', text, fontScale);
     if (yard.area.length === 0 || yard.depthFt * scale < content.height) return [];
     const line = { start: yard.line[0], end: yard.line[yard.line.length - 1] };
@@ -159,7 +159,7 @@ function listStreetNames(site: Site, options: Options): CanvasLabelRequest[] {
 
 /** The names of yards, structures, easements and streets. */
 export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest[] {
-  const { site } = job.plan;
+  const { site } = getPlan(job);
   return [
     ...listFrontYardCaptions(job, options),
     ...listStructureCaptions(site, options),

@@ -1,7 +1,7 @@
 import type { PathShape, TextShape } from '@/lib/drawing/shapes';
-import type { Job } from '@/lib/model/job';
-import type { FormEntry } from '@/lib/model/permit';
 import type { Box } from '@/lib/geometry/box';
+import type { FormEntry } from '@/lib/model/cityForm';
+import type { Job } from '@/lib/model/job';
 import { getContentLabel, resolveContent } from '@/lib/permit/values';
 
 import { getInkBox, layOutValue } from './entryLayout';

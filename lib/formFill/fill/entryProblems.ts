@@ -1,5 +1,5 @@
+import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { FormEntry } from '@/lib/model/permit';
 import { resolveContent } from '@/lib/permit/values';
 
 import { layOutText } from './entryLayout';

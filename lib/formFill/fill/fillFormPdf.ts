@@ -1,12 +1,12 @@
 import { colorString } from '@cantoo/pdf-lib';
 
+import { INK_COLOR } from '@/lib/drawing/printColors';
+import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { FormEntry } from '@/lib/model/permit';
 import { loadPdf } from '@/lib/pdf/loadPdf';
 import { resolveContent } from '@/lib/permit/values';
 
 import { layOutValue } from './entryLayout';
-import { INK_COLOR } from '@/lib/drawing/printColors';
 import type { FormFont } from './formFont';
 
 type FillOptions = { job: Job; entries: FormEntry[]; font: FormFont };

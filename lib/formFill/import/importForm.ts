@@ -1,7 +1,7 @@
 import { PDFBool } from '@cantoo/pdf-lib';
 
 import { constrainBox } from '@/lib/geometry/box';
-import type { EntryContent, FormEntry } from '@/lib/model/permit';
+import type { EntryContent, FormEntry } from '@/lib/model/cityForm';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { loadPdf } from '@/lib/pdf/loadPdf';
 import { lookUp } from '@/lib/pdf/pdfObjects';

@@ -1,6 +1,6 @@
 import { getMaterial } from '@/lib/model/catalog';
 import type { EditedLetter } from '@/lib/model/documents';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { computeTotals } from '@/lib/plan/layout';
 import { getStreetLine } from '@/lib/text/address';
@@ -20,7 +20,9 @@ type StaleFigure = {
   isReplaceable: boolean;
 };
 
-function getFigures({ plan, addressText }: Job): Record<FigureId, string> {
+function getFigures(job: Job): Record<FigureId, string> {
+  const plan = getPlan(job);
+  const { addressText } = job.property;
   const { lengthFt, gateCount } = computeTotals(plan);
   return {
     height: formatHeights(listFenceHeights(plan)),
@@ -42,7 +44,7 @@ function composeLetter(job: Job): string {
 
 /** The body of the letter, without its salutation and signature. */
 export function getLetterText(job: Job): string {
-  return job.packet.editedLetter?.text ?? composeLetter(job);
+  return job.documents.editedLetter?.text ?? composeLetter(job);
 }
 
 /** The indices at which `text` has `figure` as whole words: "6 ft" is not in "16 ft" or "2.6 ft". */
@@ -58,7 +60,7 @@ function findFigureIndices(text: string, figure: string): number[] {
 
 /** The figures that an edited letter still quotes although the plan has changed them. */
 export function listStaleFigures(job: Job): StaleFigure[] {
-  const { editedLetter } = job.packet;
+  const { editedLetter } = job.documents;
   if (!editedLetter) return [];
   const figures = getFigures(job);
   return FIGURE_IDS.flatMap((id) => {

@@ -2,9 +2,9 @@ import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import type { RecipientEdit } from '@/lib/model/documents';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
+import type { RecipientEdit } from '@/lib/model/property';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getLotLinePath } from '@/lib/site/lotLines';
 import { memoizeByReference } from '@/lib/utils/memoize';
@@ -77,11 +77,12 @@ const listBorderedNeighbors = memoizeByReference((plan: Plan): Recipient[] => {
 });
 
 /** The lots that the fence borders, with the user's changes, then the user's other neighbors. */
-export function listRecipients({ plan, packet }: Job): Recipient[] {
+export function listRecipients(job: Job): Recipient[] {
+  const plan = getPlan(job);
   const recipientsById = new Map(
     listBorderedNeighbors(plan).map((neighbor) => [neighbor.id, neighbor]),
   );
-  for (const edit of packet.recipientEdits) {
+  for (const edit of job.property.recipientEdits) {
     recipientsById.set(edit.id, { ...edit, segments: recipientsById.get(edit.id)?.segments ?? [] });
   }
   return [...recipientsById.values()];

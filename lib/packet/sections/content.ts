@@ -1,7 +1,6 @@
 import type { Prices } from '@/lib/materials/pricing';
 import type { SectionId } from '@/lib/model/documents';
-import type { Job } from '@/lib/model/job';
-import { getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { getParcelNumber } from '@/lib/permit/contacts';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import type { Html } from '@/lib/text/html';
@@ -18,12 +17,13 @@ export type PacketSection = { id: SectionId; pages: Html[]; pageCount: number };
 
 /** Identifies the job in a page heading. */
 export function getSubtitle(job: Job): string {
-  return job.addressText || getJobTitle(job);
+  return job.property.addressText || getJobTitle(job);
 }
 
 /** "New 6 ft wood privacy fence". */
-export function describeWork({ plan, permit }: Job): string {
-  return `${permit.isReplacement ? 'Replacement' : 'New'} ${describeFence(plan)} fence`;
+export function describeWork(job: Job): string {
+  const plan = getPlan(job);
+  return `${job.property.isReplacement ? 'Replacement' : 'New'} ${describeFence(plan)} fence`;
 }
 
 /** "Parcel 00-000-00-0000"; empty when the number is unknown. */

@@ -1,7 +1,6 @@
 import type { City } from '@/lib/model/city';
 import type { SectionId } from '@/lib/model/documents';
-import type { Job } from '@/lib/model/job';
-import { getJobTitle } from '@/lib/model/jobFiles';
+import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
 import { listParties } from '@/lib/permit/parties';
 import { computeTotals } from '@/lib/plan/layout';
@@ -27,7 +26,7 @@ function fitFontSize(text: string, { fontSize, maxLength }: typeof TITLE_TEXT): 
 }
 
 function renderFacts(job: Job): Html[] {
-  const { lengthFt, segmentCount, gateCount } = computeTotals(job.plan);
+  const { lengthFt, segmentCount, gateCount } = computeTotals(getPlan(job));
   const gatesText = gateCount === 0 ? 'no gates' : formatCount(gateCount, 'gate');
   const facts = [
     ['Work', describeWork(job)],
@@ -51,8 +50,8 @@ function renderFacts(job: Job): Html[] {
 function renderContents(job: Job, sections: readonly PacketSection[]): Html {
   const countsBySection: Partial<Record<SectionId, string>> = {
     neighborLetter: formatCount(listLetterCopies(job).length, 'copy', 'copies'),
-    photos: String(job.packet.photos.length),
-    attachments: String(job.packet.attachments.length),
+    photos: String(job.documents.photos.length),
+    attachments: String(job.documents.attachments.length),
   };
   const entries = sections.map(({ id }, index) => {
     const pageNumber = 1 + sumNumbers(sections.slice(0, index).map(({ pageCount }) => pageCount));
@@ -85,7 +84,7 @@ function renderOffice(city: City | null): Html[] {
 
 function listItemsToBring(job: Job): string[] {
   const sectionIds = listIncludedSections(job);
-  const items = [...(job.city?.submittals ?? [])];
+  const items = [...(job.property.city?.submittals ?? [])];
   if (sectionIds.includes('permitForm')) items.push('Your signature on the permit form');
   if (sectionIds.includes('neighborLetter'))
     items.push('The signed neighbor letters, if the office asks for consent');
@@ -98,7 +97,7 @@ export function renderCover(
 ): Html {
   const title = getJobTitle(job);
   const fontSize = fitFontSize(title, TITLE_TEXT);
-  const addressText = listAddressLines(job.addressText)
+  const addressText = listAddressLines(job.property.addressText)
     .filter((part, index) => index > 0 || part !== title)
     .join(', ');
   return html`<section class="page cover">
@@ -110,14 +109,14 @@ export function renderCover(
         ${[addressText, describeParcel(job)].filter(Boolean).join(' · ')}
       </p>
       <div class="cover-summary">
-        <figure>${renderSmallPlan(job.plan, { width: 280, height: 280 })}</figure>
+        <figure>${renderSmallPlan(getPlan(job), { width: 280, height: 280 })}</figure>
         <dl>${renderFacts(job)}</dl>
       </div>
       <div class="columns">
         ${renderContents(job, sections)}
         <div style="font-size: 9pt">
           <h2>Permit office</h2>
-          ${renderOffice(job.city)}
+          ${renderOffice(job.property.city)}
         </div>
       </div>
       <h2>What to bring</h2>
@@ -130,7 +129,7 @@ export function renderCover(
           lines marked.
         </p>
         ${
-          (job.permit.isReplacement || job.permit.isRemovingFence) &&
+          (job.property.isReplacement || job.property.isRemovingFence) &&
           html`<p>
             <b>Ask the city before you remove the old fence.</b> Its place or height may not be
             allowed for a new one.

@@ -7,7 +7,7 @@ import type { Drawing } from '@/lib/drawing/shapes';
 import { describeConstruction } from '@/lib/materials/construction';
 import { getPostSpecification } from '@/lib/materials/posts';
 import { getMaterial } from '@/lib/model/catalog';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listNewSegments } from '@/lib/plan/segments';
@@ -78,15 +78,17 @@ function renderElevation(
   </div>`;
 }
 
-function describeFinishedSide({ plan, packet }: Job): string {
+function describeFinishedSide(job: Job): string {
+  const plan = getPlan(job);
   if (!getMaterial(plan.materialId).hasFinishedSide) return 'Both sides are alike';
-  return packet.isFinishedSideOut
+  return job.fence.isFinishedSideOut
     ? 'Faces out, toward the neighbors and the street'
     : 'Faces in, toward the yard';
 }
 
 function renderHeight(job: Job, heightFt: number): Html {
-  const { plan, takeoffInputs } = job;
+  const plan = getPlan(job);
+  const { takeoffInputs } = job.fence;
   const heightText = formatFeet(heightFt);
   const segments = listNewSegments(plan).filter(
     (segment) => formatFeet(segment.heightFt) === heightText,
@@ -108,7 +110,8 @@ function renderHeight(job: Job, heightFt: number): Html {
 }
 
 function renderGate(job: Job, { gate, label, segment, swingText }: GateSummary): Html {
-  const { plan, takeoffInputs } = job;
+  const plan = getPlan(job);
+  const { takeoffInputs } = job.fence;
   const { heightFt } = segment;
   const post = getPostSpecification(plan, takeoffInputs, heightFt, 'gate');
   return renderElevation(
@@ -128,8 +131,8 @@ function renderGate(job: Job, { gate, label, segment, swingText }: GateSummary):
 }
 
 export function renderElevations({ job }: PacketContent): Html[] {
-  const heights = listFenceHeights(job.plan).map((heightFt) => renderHeight(job, heightFt));
-  const gates = listGateSummaries(job.plan).map((summary) => renderGate(job, summary));
+  const heights = listFenceHeights(getPlan(job)).map((heightFt) => renderHeight(job, heightFt));
+  const gates = listGateSummaries(getPlan(job)).map((summary) => renderGate(job, summary));
   return splitIntoChunks([...heights, ...gates], ELEVATIONS_PER_PAGE).map((elevations) =>
     renderPage({
       title: 'Elevation summary',

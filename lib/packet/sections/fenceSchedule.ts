@@ -1,5 +1,5 @@
 import { describeGate } from '@/lib/drawing/plotPlan/sidebar';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
@@ -47,7 +47,7 @@ function createListBlock(title: string, items: string[]): Block[] {
 }
 
 function createTableBlock(job: Job, segments: PlanSegment[]): Block {
-  const { lengthFt, gateCount } = computeTotals(job.plan);
+  const { lengthFt, gateCount } = computeTotals(getPlan(job));
   const rowCount = Math.ceil(segments.length / COLUMN_COUNT);
   const totalText = `Total ${formatLength(lengthFt)}${gateCount > 0 ? ', gates included' : ''}.`;
   const body = html`<p style="margin-bottom: 6pt">${describeWork(job)}. <b>${totalText}</b></p>
@@ -59,8 +59,8 @@ function createTableBlock(job: Job, segments: PlanSegment[]): Block {
 
 /** The segments, gates and label `omissions` that are too many for the plot plan's sidebar. */
 export function renderFenceSchedule(job: Job, omissions: string[]): Html[] {
-  const tables = splitIntoChunks(listNewSegments(job.plan), COLUMN_COUNT * MAX_ROW_COUNT);
-  const gateItems = listGateSummaries(job.plan).map(
+  const tables = splitIntoChunks(listNewSegments(getPlan(job)), COLUMN_COUNT * MAX_ROW_COUNT);
+  const gateItems = listGateSummaries(getPlan(job)).map(
     (summary) => `${summary.label}: ${describeGate(summary)}, in segment ${summary.segment.label}`,
   );
   const blocks = [

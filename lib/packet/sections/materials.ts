@@ -5,6 +5,7 @@ import {
   priceTakeoff,
 } from '@/lib/materials/pricing';
 import { calculateTakeoff, describeOverride } from '@/lib/materials/takeoff';
+import { getPlan } from '@/lib/model/job';
 import { formatLength, formatNumber } from '@/lib/text/format';
 import { html, type Html } from '@/lib/text/html';
 
@@ -73,9 +74,9 @@ function renderTotals(estimate: Estimate): Html {
 }
 
 export function renderMaterials({ job, prices }: PacketContent): Html {
-  const takeoff = calculateTakeoff(job.plan, job.takeoffInputs);
+  const takeoff = calculateTakeoff(getPlan(job), job.fence.takeoffInputs);
   const estimate = priceTakeoff(takeoff, prices);
-  const showsPrices = job.packet.includesPrices && estimate.hasPrices;
+  const showsPrices = job.documents.includesPrices && estimate.hasPrices;
   const columnTitles = showsPrices ? ['Quantity', 'Each', 'Amount'] : ['Quantity'];
   const groups = takeoff.groups.map(({ title, lines }) => {
     const rows = lines.map((line) =>

@@ -1,4 +1,4 @@
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { getApplicant, getOwner } from '@/lib/permit/contacts';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import { formatLongDate } from '@/lib/text/dates';
@@ -63,18 +63,18 @@ function renderReply(job: Job, { name, address, segments }: Recipient): Html {
   const caption = highlightedSegmentIds
     ? 'The heavy line is the fence along your lot.'
     : 'The planned fence.';
-  const location = job.addressText && ` at ${job.addressText}`;
+  const location = job.property.addressText && ` at ${job.property.addressText}`;
   return html`<div class="letter-reply">
     <figure>
-      ${renderSmallPlan(job.plan, { ...PLAN_SIZE, highlightedSegmentIds })}
+      ${renderSmallPlan(getPlan(job), { ...PLAN_SIZE, highlightedSegmentIds })}
       <figcaption class="small muted">${caption}</figcaption>
     </figure>
     <div class="letter-consent">
       <div>
         <h2>Neighbor’s consent</h2>
         <p>
-          I have seen the plan for the ${describeFence(job.plan)} fence${location}, and I consent to
-          it as shown. Signing does not move a lot line or commit me to any cost.
+          I have seen the plan for the ${describeFence(getPlan(job))} fence${location}, and I
+          consent to it as shown. Signing does not move a lot line or commit me to any cost.
         </p>
       </div>
       ${renderBlank('Neighbor’s name', name)} ${renderBlank('Neighbor’s address', address)}
@@ -89,7 +89,7 @@ function renderReply(job: Job, { name, address, segments }: Recipient): Html {
 /** A neighbor knows the owner and not the contractor, so a contractor signs for the owner. */
 function renderSender(job: Job): Html[] {
   const { name, phone, email } = getApplicant(job);
-  const ownerName = job.permit.applicantRole === 'contractor' ? getOwner(job).name : '';
+  const ownerName = job.people.applicantRole === 'contractor' ? getOwner(job).name : '';
   return renderLines([
     name,
     ownerName && `Contractor for ${ownerName}`,

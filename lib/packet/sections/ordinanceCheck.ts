@@ -113,7 +113,7 @@ function createClosingBlock(urls: string[]): Block {
 }
 
 export function renderOrdinanceCheck({ job }: PacketContent): Html[] {
-  const { city } = job;
+  const { city } = job.property;
   const checks = evaluateRules(job);
   const linkUrls = [...checks.map(({ link }) => link?.url ?? ''), city?.codeUrl ?? ''];
   const urls = [...new Set(linkUrls.filter((url) => url.startsWith('http')))];

@@ -16,7 +16,7 @@ function formatSpacing(points: number): string {
 /** The headings and captions. The photos themselves never pass through the web view. */
 export function renderPhotos({ job }: PacketContent): Html[] {
   const { width, height, tops } = PHOTO_FRAMES;
-  const captions = job.packet.photos.map(({ caption }, index) => {
+  const captions = job.documents.photos.map(({ caption }, index) => {
     const margin = [tops[index % tops.length], 0, 0, width + CAPTION_GAP].map(formatSpacing);
     return html`<div style="position: absolute; top: 0; margin: ${margin.join(' ')}">
       <p><b>Photo ${index + 1}</b></p>

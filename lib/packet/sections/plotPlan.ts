@@ -1,7 +1,7 @@
 import { drawPlotPlan } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import type { TitleBlock } from '@/lib/drawing/plotPlan/titleBlock';
 import { projectToPlane } from '@/lib/geometry/projection';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { getOwner } from '@/lib/permit/contacts';
 import { listParties } from '@/lib/permit/parties';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
@@ -12,7 +12,9 @@ import { renderSvg } from '../svg';
 import { describeParcel, describeWork, getSubtitle, type PacketContent } from './content';
 import { renderFenceSchedule } from './fenceSchedule';
 
-function describeLotSource({ plan: { site }, parcel }: Job): string {
+function describeLotSource(job: Job): string {
+  const { site } = getPlan(job);
+  const { parcel } = job.property;
   if (!site.lot)
     return 'No lot lines are shown. The fence is drawn from the applicant’s measurements.';
   const source =
@@ -23,8 +25,8 @@ function describeLotSource({ plan: { site }, parcel }: Job): string {
 }
 
 function listNotes(job: Job): string[] {
-  const { parcel } = job;
-  const sources = job.plan.site.structures.map((structure) => structure.source);
+  const { parcel } = job.property;
+  const sources = job.property.site.structures.map((structure) => structure.source);
   const notes = [describeLotSource(job)];
   const hasRecordedBuilding = parcel !== null && sources.includes('recorded');
   if (hasRecordedBuilding) notes.push(`Buildings: ${parcel.buildingCredit ?? 'public map data.'}`);
@@ -53,7 +55,8 @@ function getTitleBlock(job: Job, date: Date): TitleBlock {
 }
 
 function drawJobPlotPlan(job: Job, date: Date): ReturnType<typeof drawPlotPlan> {
-  const { plan, origin } = job;
+  const plan = getPlan(job);
+  const { origin } = job.property;
   return drawPlotPlan({
     plan,
     north: origin && projectToPlane(origin, [origin.lat + 1, origin.lon]),

@@ -1,4 +1,5 @@
 import type { Job } from '@/lib/model/job';
+import { cleanText } from '@/lib/text/cleanText';
 import { type AddressParts, splitAddress } from '@/lib/text/splitAddress';
 
 import {
@@ -10,7 +11,6 @@ import {
   getParcelNumber,
   getTenant,
 } from '../contacts';
-import { cleanText } from '@/lib/text/cleanText';
 import { defineValues, type FormValue, type ValueDefinitions } from './formValue';
 
 function defineAddress(getAddress: (job: Job) => string): ValueDefinitions {
@@ -47,11 +47,11 @@ function qualifyValues(labelPrefix: string, values: FormValue[]): FormValue[] {
 
 /** With a contractor on the job, either could be the applicant until the user says who is. */
 function getKnownApplicant(job: Job): Contact {
-  const isAmbiguous = job.permit.applicantRole === null && getContractor(job).name !== '';
+  const isAmbiguous = job.people.applicantRole === null && getContractor(job).name !== '';
   return isAmbiguous ? EMPTY_CONTACT : getApplicant(job);
 }
 
-const SITE_DEFINITIONS = defineAddress((job) => cleanText(job.addressText));
+const SITE_DEFINITIONS = defineAddress((job) => cleanText(job.property.addressText));
 
 const CONTRACTOR_DEFINITIONS: ValueDefinitions = {
   ...defineContact(getContractor),

@@ -1,8 +1,7 @@
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
 import { getMaterial } from '@/lib/model/catalog';
-import { describeFence } from '@/lib/plan/fenceSummary';
-import { listFenceHeights } from '@/lib/plan/fenceSummary';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
+import { describeFence, listFenceHeights } from '@/lib/plan/fenceSummary';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
 import {
@@ -17,12 +16,14 @@ import { formatHeights, formatInches } from '@/lib/text/sizes';
 
 import { defineValues } from './formValue';
 
-function formatTotalLength({ plan }: Job): string {
+function formatTotalLength(job: Job): string {
+  const plan = getPlan(job);
   return formatLength(computeTotals(plan).lengthFt);
 }
 
 /** "1 gate: 4 ft single" or "3 gates: 4 ft single (2) and 10 ft double". */
-function describeGates({ plan }: Job): string {
+function describeGates(job: Job): string {
+  const plan = getPlan(job);
   const sizes = listGateSummaries(plan).map(
     ({ gate }) => `${formatFeet(gate.widthFt)} ${gate.kind}`,
   );
@@ -36,10 +37,9 @@ function describeGates({ plan }: Job): string {
 }
 
 /** Lists each distinct result of `formatPost` over the fence's heights and kinds of post. */
-function describePosts(
-  { plan, takeoffInputs }: Job,
-  formatPost: (post: PostSpecification) => string,
-): string {
+function describePosts(job: Job, formatPost: (post: PostSpecification) => string): string {
+  const plan = getPlan(job);
+  const { takeoffInputs } = job.fence;
   const roles = ['line', computeTotals(plan).gateCount > 0 ? 'gate' : 'end'] as const;
   const texts = listFenceHeights(plan).flatMap((heightFt) =>
     roles.map((role) => formatPost(getPostSpecification(plan, takeoffInputs, heightFt, role))),
@@ -48,25 +48,25 @@ function describePosts(
 }
 
 function describeProject(job: Job): string {
-  const noun = job.permit.isReplacement ? 'replacement fence' : 'fence';
-  return `${describeFence(job.plan)} ${noun}, ${formatTotalLength(job)} long`;
+  const noun = job.property.isReplacement ? 'replacement fence' : 'fence';
+  return `${describeFence(getPlan(job))} ${noun}, ${formatTotalLength(job)} long`;
 }
 
-function formatWorkValue({ permit }: Job): string {
-  const amount = parsePrice(permit.workValue);
-  return amount === null ? permit.workValue : formatDollars(amount);
+function formatWorkValue(job: Job): string {
+  const amount = parsePrice(job.documents.workValue);
+  return amount === null ? job.documents.workValue : formatDollars(amount);
 }
 
 export const FENCE_VALUES = defineValues('fence', {
   work_description: ['Description of the work', describeProject],
-  fence_material: ['Material', ({ plan }) => getMaterial(plan.materialId).name],
-  fence_height: ['Height', ({ plan }) => formatHeights(listFenceHeights(plan))],
+  fence_material: ['Material', (job) => getMaterial(getPlan(job).materialId).name],
+  fence_height: ['Height', (job) => formatHeights(listFenceHeights(getPlan(job)))],
   fence_length: ['Total length', formatTotalLength],
   gates: ['Gates', describeGates],
-  gate_count: ['Number of gates', ({ plan }) => String(computeTotals(plan).gateCount)],
+  gate_count: ['Number of gates', (job) => String(computeTotals(getPlan(job)).gateCount)],
   post_size: ['Post size', (job) => describePosts(job, (post) => post.sizeText)],
   post_depth: ['Post depth', (job) => describePosts(job, (post) => formatInches(post.depthIn))],
-  post_spacing: ['Post spacing', ({ plan }) => `Up to ${formatFeet(plan.postSpacingFt)}`],
+  post_spacing: ['Post spacing', (job) => `Up to ${formatFeet(getPlan(job).postSpacingFt)}`],
   work_value: ['Value of the work', formatWorkValue],
   work_amount: ['Value, without the $ sign', (job) => formatWorkValue(job).replace('$', '')],
 });

@@ -1,7 +1,7 @@
+import type { EntryContent } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { EntryContent } from '@/lib/model/permit';
-
 import { cleanText } from '@/lib/text/cleanText';
+
 import { CONTACT_VALUES } from './contactValues';
 import { FENCE_VALUES } from './fenceValues';
 import type { FormValue, ValueGroup } from './formValue';

@@ -1,5 +1,5 @@
+import { getPlan, type Job } from '@/lib/model/job';
 import { isCornerLot } from '@/lib/site/streetCorners';
-import type { Job } from '@/lib/model/job';
 
 import { getContractor, isSelfBuilt } from '../contacts';
 
@@ -30,24 +30,24 @@ function selectAnswer(fact: boolean | null, ifTrue: string, ifFalse: string): st
 }
 
 export function getBuilder(job: Job): string | null {
-  if (isSelfBuilt(job)) return job.permit.applicantRole ?? 'owner';
-  return job.permit.applicantRole === 'contractor' || getContractor(job).name ? 'contractor' : null;
+  if (isSelfBuilt(job)) return job.people.applicantRole ?? 'owner';
+  return job.people.applicantRole === 'contractor' || getContractor(job).name ? 'contractor' : null;
 }
 
 const QUESTIONS_BY_KEY: Record<string, Question> = {
   work_type: {
     label: 'Type of work',
     labelsByAnswer: { new: 'New', replacement: 'Replacement' },
-    getAnswer: ({ permit }) => selectAnswer(permit.isReplacement, 'replacement', 'new'),
+    getAnswer: (job) => selectAnswer(job.property.isReplacement, 'replacement', 'new'),
   },
   corner_lot: createYesNoQuestion(
     'Corner lot',
-    ({ plan: { site } }) => site.lot && isCornerLot(site.lot),
+    ({ property: { site } }) => site.lot && isCornerLot(site.lot),
   ),
   applicant_role: {
     label: 'Applicant',
     labelsByAnswer: ROLE_LABELS,
-    getAnswer: ({ permit }) => permit.applicantRole,
+    getAnswer: (job) => job.people.applicantRole,
   },
   builder: { label: 'Built by', labelsByAnswer: ROLE_LABELS, getAnswer: getBuilder },
   material: {
@@ -58,13 +58,13 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
       aluminum: 'Aluminum',
       chain_link: 'Chain link',
     },
-    getAnswer: ({ plan }) => plan.materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
+    getAnswer: (job) => getPlan(job).materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
   },
-  removing_fence: createYesNoQuestion('Removing a fence', ({ permit }) => permit.isRemovingFence),
-  fence_ownership: createYesNoQuestion('Its ownership is established', ({ permit }) =>
-    permit.isRemovingFence ? permit.isFenceOwnershipKnown : null,
+  removing_fence: createYesNoQuestion('Removing a fence', (job) => job.property.isRemovingFence),
+  fence_ownership: createYesNoQuestion('Its ownership is established', (job) =>
+    job.property.isRemovingFence ? job.property.isFenceOwnershipKnown : null,
   ),
-  next_to_water: createYesNoQuestion('Next to water', ({ permit }) => permit.isNextToWater),
+  next_to_water: createYesNoQuestion('Next to water', (job) => job.property.isNextToWater),
 };
 
 export const QUESTIONS = new Map(Object.entries(QUESTIONS_BY_KEY));

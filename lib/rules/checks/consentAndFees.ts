@@ -10,7 +10,7 @@ import { createCheck, type Finding, getRuleSubject } from './createCheck';
 
 /** The confirmation counts only while the packet still has the letter. */
 function isLetterIncluded(job: Job): boolean {
-  return job.ruleInputs.isLetterConfirmed && isSectionEnabled(job, 'neighborLetter');
+  return job.property.isLetterConfirmed && isSectionEnabled(job, 'neighborLetter');
 }
 
 export function checkConsent({ job, city }: RuleContext): RuleCheck[] {

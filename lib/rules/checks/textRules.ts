@@ -1,5 +1,6 @@
 import { getMaterial, MATERIALS } from '@/lib/model/catalog';
 import type { Rule } from '@/lib/model/city';
+import { getPlan } from '@/lib/model/job';
 
 import type { RuleContext, ZonedFencePart } from '../context';
 import type { RuleCheck } from '../types';
@@ -36,7 +37,7 @@ function findProhibitedMaterial(context: RuleContext, rule: Rule, materialName: 
 }
 
 function compareMaterial(context: RuleContext, rule: Rule): Finding {
-  const material = getMaterial(context.job.plan.materialId);
+  const material = getMaterial(getPlan(context.job).materialId);
   const prohibited = MATERIALS.filter(({ id }) => rule.prohibitedMaterials.includes(id));
   if (prohibited.length === 0) return { verdict: 'check' };
 

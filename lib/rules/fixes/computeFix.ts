@@ -2,7 +2,7 @@ import { TOLERANCE_FT } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import { getPointAtFraction, getSegmentLength } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { computeLayout } from '@/lib/plan/layout';
@@ -24,7 +24,7 @@ import { moveInside } from './moveInside';
 export type Fix = { label: string; message: string; plan: Plan };
 
 function editForRequest(job: Job, request: FixRequest): EditResult {
-  const { plan } = job;
+  const plan = getPlan(job);
   if (request.kind === 'lower') return lowerParts(plan, request.parts, request.heightFt);
   if (!plan.site.lot) return plan;
   // A post may stay near another zone's lot line, but must not move nearer to it.
@@ -68,7 +68,7 @@ function improvesVerdict(job: Job, check: RuleCheck, fixedPlan: Plan): boolean {
   const failingIds = evaluateRules(job).flatMap(({ id, verdict }) =>
     verdict === 'fail' ? id : [],
   );
-  return evaluateRules({ ...job, plan: fixedPlan }).every(({ id, category, verdict }) => {
+  return evaluateRules(replacePlan(job, fixedPlan)).every(({ id, category, verdict }) => {
     if (id === check.id) return VERDICT_SEVERITY[verdict] < VERDICT_SEVERITY[check.verdict];
     // Lowering moves nothing, though a new post can reassign an off-lot part to another setback row.
     if (category === 'setback' && check.fix?.kind === 'lower') return true;
@@ -83,7 +83,7 @@ function improvesVerdict(job: Job, check: RuleCheck, fixedPlan: Plan): boolean {
 export function computeFix(job: Job, check: RuleCheck): Fix | null {
   if (!check.fix) return null;
   const plan = editForRequest(job, check.fix);
-  if (isRefusal(plan) || !isBuildable(job.plan, plan) || !improvesVerdict(job, check, plan))
+  if (isRefusal(plan) || !isBuildable(getPlan(job), plan) || !improvesVerdict(job, check, plan))
     return null;
   return { ...describeRequest(check.fix), plan };
 }

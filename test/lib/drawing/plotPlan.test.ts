@@ -5,6 +5,7 @@ import { drawPlotPlan, type PlotPlanInput } from '@/lib/drawing/plotPlan/drawPlo
 import type { Drawing, TextShape } from '@/lib/drawing/shapes';
 import { doBoundsOverlap, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
+import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { listNewSegments } from '@/lib/plan/segments';
 import { createGridJob } from '@/test/fixtures/jobs';
@@ -66,7 +67,7 @@ test.each([
   'G2: 10 ft double, swings in',
   'Front 50.0 ft Left side 0.0 ft Right side 2.0 ft Rear 0.5 ft',
 ])('a corner lot’s sheet says "%s"', (expected) => {
-  expect(joinTexts(createCornerLotJob().plan)).toContain(expected);
+  expect(joinTexts(getPlan(createCornerLotJob()))).toContain(expected);
 });
 
 test('a fence across a lot line is marked with how far it is over', () => {
@@ -100,11 +101,11 @@ describe('with the front on the right of the plane', () => {
 });
 
 test('there is no north arrow when north is unknown', () => {
-  expect(listTexts(drawSheets(createGridJob().plan).sheets[0])).not.toContain('N');
+  expect(listTexts(drawSheets(getPlan(createGridJob())).sheets[0])).not.toContain('N');
 });
 
 test('a small fence on a large lot gets an enlarged second sheet', () => {
-  const { sheets } = drawSheets(createFiveAcreJob().plan);
+  const { sheets } = drawSheets(getPlan(createFiveAcreJob()));
   expect(sheets.flatMap(listTexts).filter((text) => text.startsWith('1 in'))).toEqual([
     '1 in = 100 ft',
     '1 in = 20 ft',
@@ -112,7 +113,7 @@ test('a small fence on a large lot gets an enlarged second sheet', () => {
 });
 
 test('each of 60 segments is tagged', () => {
-  const { plan } = createManySegmentJob();
+  const plan = getPlan(createManySegmentJob());
   expect(listTexts(drawSheets(plan).sheets[0])).toEqual(
     expect.arrayContaining(listNewSegments(plan).map(({ label }) => label)),
   );
@@ -122,7 +123,7 @@ test.each([
   [8, false],
   [60, true],
 ])('a schedule of %d segments needs its own page: %s', (segmentCount, expected) => {
-  expect(drawSheets(createManySegmentJob(segmentCount).plan).needsSchedulePage).toBe(expected);
+  expect(drawSheets(getPlan(createManySegmentJob(segmentCount))).needsSchedulePage).toBe(expected);
 });
 
 test('the length of a diagonal lot line is written along it', () => {
@@ -142,7 +143,7 @@ test.each([
   ['five acres', createFiveAcreJob],
   ['60 segments', createManySegmentJob],
 ])('every label finds room with %s', (_, createJob) => {
-  expect(drawSheets(createJob().plan).omissions).toEqual([]);
+  expect(drawSheets(getPlan(createJob())).omissions).toEqual([]);
 });
 
 test('a distance with no room on the plan is stated in the sidebar', () => {
@@ -165,7 +166,7 @@ test('a distance with no room on the plan is stated in the sidebar', () => {
 });
 
 test('each of 200 segments is either tagged or listed as omitted', () => {
-  const { plan } = createManySegmentJob(200);
+  const plan = getPlan(createManySegmentJob(200));
   const { sheets, omissions } = drawSheets(plan);
   expect([...listTexts(sheets[0]), ...omissions[0].split(/,? /)]).toEqual(
     expect.arrayContaining(listNewSegments(plan).map(({ label }) => label)),

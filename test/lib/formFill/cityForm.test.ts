@@ -7,12 +7,13 @@ import { getRememberedForm } from '@/lib/formFill/rememberedForm';
 import { addCityForm, applyRememberedForm, removeCityForm, saveEntry } from '@/lib/jobs/cityForms';
 import { deleteJob, duplicateJob } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
-import type { Job } from '@/lib/model/job';
-import type { EntryContent } from '@/lib/model/permit';
+import type { EntryContent } from '@/lib/model/cityForm';
+import { getPlan, type Job } from '@/lib/model/job';
 import { loadPreferences } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
+import { changeJob } from '@/test/fixtures/jobs';
 import { createFormPdf, createPickedForm } from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 import { resetJobStore } from '@/test/fixtures/resetJobStore';
@@ -68,10 +69,9 @@ async function readFilledValues(job: Job) {
 
 test('values follow the plan', async () => {
   const job = await createJobWithForm();
-  expect(await readFilledValues({ ...job, plan: { ...job.plan, heightFt: 4 } })).toEqual([
-    'Sample Nguyễn',
-    '4 ft',
-  ]);
+  expect(
+    await readFilledValues(changeJob(job, { plan: { ...getPlan(job), heightFt: 4 } })),
+  ).toEqual(['Sample Nguyễn', '4 ft']);
 });
 
 test('the next job gets the positions with its own values', async () => {
@@ -95,7 +95,7 @@ test('own text is remembered without its words, and a plain check mark not at al
 test('the next job keeps the application page when the remembered files are gone', async () => {
   await createJobWithForm();
   await files.deleteDirectory('city-forms');
-  expect((await createNextJob()).permit.isCityFormSelected).toBe(false);
+  expect((await createNextJob()).documents.isCityFormSelected).toBe(false);
 });
 
 test('the remembered form outlives the job that added it', async () => {
@@ -115,7 +115,7 @@ test('a duplicate keeps its form when the original is deleted', async () => {
 test('removing a form forgets it and leaves other jobs their copies', async () => {
   const job = await createJobWithForm();
   const nextJob = await createNextJob();
-  await removeCityForm(job, job.permit.cityForm!, files);
+  await removeCityForm(job, job.documents.cityForm!, files);
   expect(getRememberedForm(CITY_ID)).toBeNull();
   expect(await files.listNames('city-forms')).toEqual([]);
   expect(await readFilledValues(nextJob)).toContain('Second Owner');
@@ -126,7 +126,7 @@ test('a form whose removal cannot be stored keeps its files', async () => {
 
   await jest.mocked(AsyncStorage.setItem).withImplementation(
     () => Promise.reject(new Error('database or disk is full')),
-    () => removeCityForm(storedJob, storedJob.permit.cityForm!, files),
+    () => removeCityForm(storedJob, storedJob.documents.cityForm!, files),
   );
 
   expect(await readFilledValues(storedJob)).toContain('Sample Nguyễn');
@@ -136,11 +136,11 @@ test('editing an older edition does not replace the remembered one', async () =>
   const olderJob = await createJobWithForm();
   const newerJob = await createJobWithForm();
   placeContent(olderJob, { kind: 'value', valueKey: 'fence_length' });
-  expect(getRememberedForm(CITY_ID)).toEqual(newerJob.permit.cityForm);
+  expect(getRememberedForm(CITY_ID)).toEqual(newerJob.documents.cityForm);
 });
 
 test('a job that moves to another city does not use the first city’s form', async () => {
-  const job = { ...(await createJobWithForm()), city: getCity('gp-woods-mi') };
+  const job = changeJob(await createJobWithForm(), { city: getCity('gp-woods-mi') });
   expect(await buildCityFormPdf(job, { files, fonts: diskFonts })).toBeNull();
 });
 

@@ -2,7 +2,7 @@ import { AnnotationFlags, PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import * as fc from 'fast-check';
 
 import { importForm } from '@/lib/formFill/import/importForm';
-import { formPagesSchema } from '@/lib/model/permit';
+import { formPagesSchema } from '@/lib/model/cityForm';
 import { createFormDocument, createFormPdf, savePdf } from '@/test/fixtures/permitForms';
 
 async function readPrintedText(bytes: Uint8Array) {

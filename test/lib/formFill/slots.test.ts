@@ -1,5 +1,5 @@
 import { createFreeSlot, listSlots, narrowOverlappingEntries } from '@/lib/formFill/slots';
-import type { FormEntry, FormPage } from '@/lib/model/permit';
+import type { FormEntry, FormPage } from '@/lib/model/cityForm';
 
 const LINE = { x: 100, y: 100, width: 300, height: 13 };
 const SCAN: FormPage = { width: 612, height: 792, targets: [] };

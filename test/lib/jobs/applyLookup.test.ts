@@ -2,7 +2,7 @@ import { getBounds } from '@/lib/geometry/bounds';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { projectToLatLon } from '@/lib/geometry/projection';
 import { applyLookup } from '@/lib/jobs/applyLookup';
-import { createJob } from '@/lib/model/jobFiles';
+import { createJob, getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createParcel, SAMPLE_ADDRESS } from '@/test/fixtures/lookups';
@@ -11,12 +11,13 @@ import { createBackYardPlan, createLot, createPlan, createSite } from '@/test/fi
 const applyParcel = (job, parcel = createParcel()) =>
   applyLookup(job, { addressText: SAMPLE_ADDRESS, city: createCity(), parcel });
 
-function isFenceOnLot({ plan }) {
+function isFenceOnLot(job) {
+  const plan = getPlan(job);
   return plan.runs[0].posts.every((post) => isPointInRing(plan.site.lot.ring, post));
 }
 
 test('the plane is centered on the lot, with the front lot line at the bottom', () => {
-  const { ring } = applyParcel(createJob()).plan.site.lot!;
+  const { ring } = applyParcel(createJob()).property.site.lot!;
 
   expect(ring.slice(0, 2)).toEqual([
     { x: expect.closeTo(-30), y: expect.closeTo(-60) },
@@ -27,7 +28,7 @@ test('the plane is centered on the lot, with the front lot line at the bottom', 
 test('a lot with no known front has its longest side vertical', () => {
   const { lotLines } = createLot(['unknown', 'unknown', 'unknown', 'unknown']);
 
-  const { ring } = applyParcel(createJob(), { ...createParcel(), lotLines }).plan.site.lot!;
+  const { ring } = applyParcel(createJob(), { ...createParcel(), lotLines }).property.site.lot!;
 
   expect(getBounds(ring)).toMatchObject({ maxX: expect.closeTo(30), maxY: expect.closeTo(60) });
 });
@@ -47,7 +48,10 @@ test('a fence moves to another lot with its length and its gate', () => {
   const job = applyParcel(createCoveredJob(), createParcel(60));
 
   expect(isFenceOnLot(job)).toBe(true);
-  expect(computeTotals(job.plan)).toMatchObject({ lengthFt: expect.closeTo(212), gateCount: 1 });
+  expect(computeTotals(getPlan(job))).toMatchObject({
+    lengthFt: expect.closeTo(212),
+    gateCount: 1,
+  });
 });
 
 test('a fence that already stands on the new lot keeps its position on the ground', () => {
@@ -63,8 +67,8 @@ test('a fence that already stands on the new lot keeps its position on the groun
 
   const job = applyParcel(original, createParcel(60));
 
-  const [lat, lon] = projectToLatLon(original.origin!, original.plan.runs[0].posts[0]);
-  expect(projectToLatLon(job.origin!, job.plan.runs[0].posts[0])).toEqual([
+  const [lat, lon] = projectToLatLon(original.property.origin!, getPlan(original).runs[0].posts[0]);
+  expect(projectToLatLon(job.property.origin!, getPlan(job).runs[0].posts[0])).toEqual([
     expect.closeTo(lat, 8),
     expect.closeTo(lon, 8),
   ]);
@@ -77,7 +81,7 @@ test('repeating the lookup of an unchanged lot keeps the corrections to its site
   });
   const original = createCoveredJob({ plan: createBackYardPlan({ site }) });
 
-  expect(applyParcel(original).plan).toEqual(original.plan);
+  expect(getPlan(applyParcel(original))).toEqual(getPlan(original));
 });
 
 test('an easement stays on the rear of a lot whose sides are listed in another order', () => {
@@ -90,13 +94,15 @@ test('an easement stays on the rear of a lot whose sides are listed in another o
     lotLines: [...otherSides, front],
   });
 
-  expect(job.plan.site.easements).toEqual([{ lotLineIndex: 1, widthFt: 6 }]);
+  expect(job.property.site.easements).toEqual([{ lotLineIndex: 1, widthFt: 6 }]);
 });
 
 test('a failed lookup of the same address changes nothing', () => {
   const job = createCoveredJob();
 
-  expect(applyLookup(job, { addressText: job.addressText, city: null, parcel: null })).toEqual(job);
+  expect(
+    applyLookup(job, { addressText: job.property.addressText, city: null, parcel: null }),
+  ).toEqual(job);
 });
 
 test('another address without a lot removes the previous lot and city', () => {
@@ -106,18 +112,18 @@ test('another address without a lot removes the previous lot and city', () => {
     parcel: null,
   });
 
-  expect(job).toMatchObject({
+  expect(job.property).toMatchObject({
     city: null,
     parcel: null,
     origin: null,
-    plan: { site: { lot: null } },
+    site: { lot: null },
   });
 });
 
 test('a rejected lot is removed although the address is the same', () => {
   const original = createCoveredJob();
 
-  const job = applyLookup(original, { ...original, parcel: null, isLotRejected: true });
+  const job = applyLookup(original, { ...original.property, parcel: null, isLotRejected: true });
 
-  expect(job.plan.site.lot).toBeNull();
+  expect(job.property.site.lot).toBeNull();
 });

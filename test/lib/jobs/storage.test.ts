@@ -5,6 +5,7 @@ import { editPlan } from '@/lib/jobs/history';
 import { deleteJob, deleteOrphanedFiles, duplicateJob, loadJobs } from '@/lib/jobs/lifecycle';
 import { RECENT_JOB_COUNT } from '@/lib/jobs/storage';
 import { getJob, saveJob, updateJob, useJobStore } from '@/lib/jobs/store';
+import { getPlan } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import { loadPreferences } from '@/lib/storage/preferences';
 import { flushWrites, useWriteStatus } from '@/lib/storage/writeQueue';
@@ -48,7 +49,7 @@ describe('saving', () => {
     await new Promise(setImmediate);
     await reloadStore();
 
-    expect(getJob(job.id)?.plan).toEqual({ ...job.plan, heightFt: 4 });
+    expect(getPlan(getJob(job.id))).toEqual({ ...getPlan(job), heightFt: 4 });
   });
 
   test('a slow write does not overwrite a later one', async () => {
@@ -93,7 +94,7 @@ describe('loading', () => {
   test.each([
     ['truncated JSON', '{"schemaVersion":1,', 'corrupt'],
     ['a missing field', '{"schemaVersion":1}', 'corrupt'],
-    ['a newer schemaVersion', '{"schemaVersion":2}', 'newer_version'],
+    ['a newer schemaVersion', '{"schemaVersion":3}', 'newer_version'],
   ])('a record with %s is reported, kept, and blocks no other job', async (_name, text, reason) => {
     const { job } = await saveJobWithFile();
     await AsyncStorage.setItem('job:other', text);

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { readJob } from '@/lib/jobs/storage';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import { listRecipients } from '@/lib/packet/letter/recipients';
 import { resolveContent } from '@/lib/permit/values';
 import { computeTotals } from '@/lib/plan/layout';
@@ -22,11 +22,21 @@ beforeAll(async () => {
 });
 
 test('every stored field is read', () => {
-  expect(job).toEqual(record);
+  const { schemaVersion, plan, ruleInputs, packet, permit, ...otherFields } = record;
+  const { site, ...design } = plan;
+
+  expect({ ...job, ...job.property, ...job.fence, ...job.people, ...job.documents }).toMatchObject({
+    ...otherFields,
+    site,
+    design,
+    ...ruleInputs,
+    ...packet,
+    ...permit,
+  });
 });
 
 test('the fence has its length, segments and gates', () => {
-  expect(computeTotals(job.plan)).toEqual({
+  expect(computeTotals(getPlan(job))).toEqual({
     lengthFt: expect.closeTo(193.955),
     segmentCount: 5,
     gateCount: 2,
@@ -40,7 +50,7 @@ test('each entered limit still applies to a rule', () => {
 });
 
 test('the quantity override still applies to its line', () => {
-  const { lines } = calculateTakeoff(job.plan, job.takeoffInputs);
+  const { lines } = calculateTakeoff(getPlan(job), job.fence.takeoffInputs);
 
   expect(lines.filter(({ override }) => override)).toMatchObject([{ quantity: 99 }]);
 });
@@ -54,7 +64,7 @@ test('the neighbor name still applies to its adjoining lot', () => {
 });
 
 test('each entry on the city form still has a value', () => {
-  const { entries } = job.permit.cityForm!;
+  const { entries } = job.documents.cityForm!;
 
   expect(entries.filter(({ content }) => !resolveContent(content, job))).toEqual([]);
 });

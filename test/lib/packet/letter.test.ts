@@ -1,4 +1,4 @@
-import type { Job } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import {
   dismissStaleFigures,
   editLetter,
@@ -7,7 +7,7 @@ import {
   replaceStaleFigures,
 } from '@/lib/packet/letter/letterText';
 import { listLetterCopies } from '@/lib/packet/letter/recipients';
-import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { changeJob, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { setPacketInputs } from '@/test/fixtures/packetJobs';
 import {
   createBackYardPlan,
@@ -19,7 +19,8 @@ import {
 
 const writeLetter = (job: Job, text: string) =>
   setPacketInputs(job, { editedLetter: editLetter(job, text) });
-const setHeight = (job: Job, heightFt: number) => ({ ...job, plan: { ...job.plan, heightFt } });
+const setHeight = (job: Job, heightFt: number) =>
+  changeJob(job, { plan: { ...getPlan(job), heightFt } });
 const listAddresses = (job: Job) => listLetterCopies(job).map(({ address }) => address);
 
 describe('the letter text', () => {
@@ -72,7 +73,7 @@ describe('a stale figure', () => {
   test('is resolved by a replacement that contains it', () => {
     const plan = createBackYardPlan();
     plan.runs[0].posts[0].segmentHeightFt = 4;
-    const job = { ...writeLetter(createCoveredJob(), 'A 6 ft fence.'), plan };
+    const job = changeJob(writeLetter(createCoveredJob(), 'A 6 ft fence.'), { plan });
     expect(
       listStaleFigures(setPacketInputs(job, { editedLetter: replaceStaleFigures(job) })),
     ).toEqual([]);

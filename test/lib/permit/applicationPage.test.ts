@@ -1,10 +1,14 @@
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
+import { getPlan } from '@/lib/model/job';
 import { renderApplicationPage } from '@/lib/permit/applicationPage';
 import { findFormValue } from '@/lib/permit/values';
 import { QUESTIONS } from '@/lib/permit/values/questions';
 import { CITIES } from '@/test/fixtures/cities';
-import { createGridJob } from '@/test/fixtures/jobs';
-import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
+import { changeJob, createGridJob } from '@/test/fixtures/jobs';
+import {
+  COMPLETE_PERMIT_INPUTS,
+  createPermitJob,
+  DEFAULT_PERMIT_INPUTS,
+} from '@/test/fixtures/permitJobs';
 
 function listCheckedLabels(markup: string) {
   return [...markup.matchAll(/aria-checked="true".*?<\/svg>(\w+)/gs)].map((match) => match[1]);
@@ -28,7 +32,7 @@ test('each answered question has one box checked', () => {
 });
 
 test('unknown facts leave every box empty', () => {
-  const job = { ...createPermitJob(DEFAULT_PERMIT_INPUTS), plan: createGridJob().plan };
+  const job = changeJob(createPermitJob(DEFAULT_PERMIT_INPUTS), { plan: getPlan(createGridJob()) });
   expect(listCheckedLabels(renderApplicationPage(job).markup)).toEqual([]);
 });
 
@@ -47,7 +51,9 @@ test('the template decides the title, blocks and fields', () => {
     title: 'Other Title',
     blocks: [{ title: 'Only', notices: [], fields }],
   };
-  const { markup } = renderApplicationPage({ ...job, city: { ...job.city!, formTemplate } });
+  const { markup } = renderApplicationPage(
+    changeJob(job, { city: { ...job.property.city!, formTemplate } }),
+  );
   expect(markup).toMatch(/Other Title.*1\. Only.*Footage.*212\.0 ft/s);
   expect(markup).not.toContain('Nguyễn');
 });

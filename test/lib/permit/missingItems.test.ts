@@ -1,5 +1,5 @@
+import type { EntryContent } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
-import type { EntryContent } from '@/lib/model/permit';
 import { listMissingPermitItems } from '@/lib/permit/missingItems';
 import { createGridJob } from '@/test/fixtures/jobs';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';

@@ -1,9 +1,13 @@
 import type { Job } from '@/lib/model/job';
-import { DEFAULT_PERMIT_INPUTS } from '@/lib/model/permit';
 import { FORM_VALUES, resolveContent } from '@/lib/permit/values';
 import { QUESTIONS } from '@/lib/permit/values/questions';
 import { splitAddress } from '@/lib/text/splitAddress';
-import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
+import { changeJob } from '@/test/fixtures/jobs';
+import {
+  COMPLETE_PERMIT_INPUTS,
+  createPermitJob,
+  DEFAULT_PERMIT_INPUTS,
+} from '@/test/fixtures/permitJobs';
 import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
 
 const getValue = (valueKey: string, job: Job) => resolveContent({ kind: 'value', valueKey }, job);
@@ -30,7 +34,7 @@ test.each(['key', 'label'] as const)('every value has its own %s', (property) =>
 test('every height of the fence is listed', () => {
   const plan = createBackYardPlan();
   plan.runs[0].posts[1].segmentHeightFt = 4;
-  expect(getValue('fence_height', { ...createPermitJob(), plan })).toBe('4 and 6 ft');
+  expect(getValue('fence_height', changeJob(createPermitJob(), { plan }))).toBe('4 and 6 ft');
 });
 
 test('gates of one size are counted together', () => {
@@ -40,14 +44,14 @@ test('gates of one size are counted together', () => {
     createGate({ ...longSegment, id: 'b' }),
     createGate({ ...longSegment, id: 'c', offsetFt: 20, widthFt: 10, kind: 'double' }),
   ];
-  const job = { ...createPermitJob(), plan: createBackYardPlan({ gates }) };
+  const job = changeJob(createPermitJob(), { plan: createBackYardPlan({ gates }) });
   expect(getValue('gates', job)).toBe('3 gates: 4 ft single (2) and 10 ft double');
 });
 
 test('an owner at the site follows a change of the site address', () => {
-  expect(getValue('owner_address', { ...createPermitJob(), addressText: '7 Other St' })).toBe(
-    '7 Other St',
-  );
+  expect(
+    getValue('owner_address', changeJob(createPermitJob(), { addressText: '7 Other St' })),
+  ).toBe('7 Other St');
 });
 
 test('a self-built fence prints no contractor', () => {
@@ -70,7 +74,10 @@ test('the applicant is not guessed between an owner and a contractor', () => {
 
 test('a typed parcel number is used without a recorded lot', () => {
   expect(
-    getValue('parcel_number', { ...createPermitJob({ parcelNumber: ' 39-01 ' }), parcel: null }),
+    getValue(
+      'parcel_number',
+      changeJob(createPermitJob({ parcelNumber: ' 39-01 ' }), { parcel: null }),
+    ),
   ).toBe('39-01');
 });
 
@@ -87,7 +94,7 @@ test.each([
   [null, null],
 ] as const)('lot lines %j give the corner lot answer %j', (roles, expected) => {
   const plan = createBackYardPlan({ site: createSite({ lot: roles && createLot([...roles]) }) });
-  const job = { ...createPermitJob(DEFAULT_PERMIT_INPUTS), plan };
+  const job = changeJob(createPermitJob(DEFAULT_PERMIT_INPUTS), { plan });
   expect(QUESTIONS.get('corner_lot')?.getAnswer(job)).toBe(expected);
 });
 

@@ -4,7 +4,8 @@ import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { getDistance } from '@/lib/geometry/point';
 import { editPlan, redoPlanEdit, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob, saveJob } from '@/lib/jobs/store';
-import { planSchema } from '@/lib/model/plan';
+import { getPlan } from '@/lib/model/job';
+import { fenceDesignSchema } from '@/lib/model/plan';
 import { refreshGateCenters, validateGate } from '@/lib/plan/gates';
 import { computeLayout, computeTotals } from '@/lib/plan/layout';
 import { listPosts, listSegments } from '@/lib/plan/segments';
@@ -59,7 +60,7 @@ test('the total is the sum of the new fence’s segments', () => {
 });
 
 test('the plan matches its schema, which admits no NaN', () => {
-  assertAfterEachEdit((plan) => planSchema.safeParse(plan).success);
+  assertAfterEachEdit((plan) => fenceDesignSchema.safeParse(plan).success);
 });
 
 test('no segment is displayed as 0.0 ft', () => {
@@ -111,13 +112,13 @@ test('adding fence or inserting a post moves no valid gate', () => {
 test('undo and redo step through exactly the plans that the edits produced', () => {
   const property = fc.property(editSequences, (edits) => {
     const job = createGridJob({ plan: INITIAL_PLAN });
-    const serializePlan = () => JSON.stringify(getJob(job.id).plan);
+    const serializePlan = () => JSON.stringify(getPlan(getJob(job.id)));
     saveJob(job);
     const snapshots = [serializePlan()];
     for (const edit of edits) {
-      const previousPlan = getJob(job.id).plan;
+      const previousPlan = getPlan(getJob(job.id));
       editPlan(job.id, (plan) => applyEdit(plan, edit));
-      if (getJob(job.id).plan !== previousPlan) snapshots.push(serializePlan());
+      if (getPlan(getJob(job.id)) !== previousPlan) snapshots.push(serializePlan());
     }
 
     for (const expected of snapshots.slice(0, -1).reverse()) {

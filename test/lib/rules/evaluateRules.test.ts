@@ -2,7 +2,7 @@ import { EMPTY_SITE } from '@/lib/model/site';
 import { evaluateRules, listInapplicableRules } from '@/lib/rules/evaluateRules';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { getOfficePhoneUrl, isSurveyRequested } from '@/lib/rules/summary';
-import { createCity, createGridJob, createRule } from '@/test/fixtures/jobs';
+import { changeJob, createCity, createGridJob, createRule } from '@/test/fixtures/jobs';
 import { createRectangle, createRun, createSite } from '@/test/fixtures/plans';
 
 import {
@@ -87,10 +87,7 @@ describe('rows', () => {
 });
 
 describe('neighbor consent', () => {
-  const job = {
-    ...createFenceJob(REAR_FENCE),
-    ruleInputs: { limits: {}, isLetterConfirmed: true },
-  };
+  const job = changeJob(createFenceJob(REAR_FENCE), { limits: {}, isLetterConfirmed: true });
 
   test('passes once confirmed, and still asks for signatures', () => {
     expect(findCheck(job, 'Neighbor consent')).toMatchObject({
@@ -100,8 +97,8 @@ describe('neighbor consent', () => {
   });
 
   test('returns to check when the letter leaves the packet', () => {
-    const packet = { ...job.packet, excludedSectionIds: ['neighborLetter'] };
-    expect(findCheck({ ...job, packet }, 'Neighbor consent').verdict).toBe('check');
+    const changes = { excludedSectionIds: ['neighborLetter'] };
+    expect(findCheck(changeJob(job, changes), 'Neighbor consent').verdict).toBe('check');
   });
 });
 

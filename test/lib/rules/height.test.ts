@@ -1,4 +1,5 @@
 import { EMPTY_SITE } from '@/lib/model/site';
+import { changeJob } from '@/test/fixtures/jobs';
 import { createRun, createSite } from '@/test/fixtures/plans';
 
 import {
@@ -105,8 +106,8 @@ describe('open-fence conditions', () => {
   test('narrowing the picket gap removes the pass', () => {
     const job = createOpenFenceJob('wood_picket', 50);
     const picketLayouts = { wood_picket: { widthIn: 3.5, gapIn: 2 } };
-    const takeoffInputs = { ...job.takeoffInputs, picketLayouts };
-    expect(findCheck({ ...job, takeoffInputs }, FRONT).verdict).toBe('check');
+    const takeoffInputs = { ...job.fence.takeoffInputs, picketLayouts };
+    expect(findCheck(changeJob(job, { takeoffInputs }), FRONT).verdict).toBe('check');
   });
 });
 

@@ -3,7 +3,7 @@ import { EMPTY_PLAN } from '@/lib/model/plan';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import { getCity } from '@/test/fixtures/cities';
-import { createCoveredJob } from '@/test/fixtures/jobs';
+import { changeJob, createCoveredJob } from '@/test/fixtures/jobs';
 import { createSite } from '@/test/fixtures/plans';
 
 import {
@@ -99,7 +99,7 @@ describe('a front limit that holds for 30 ft from the lot line', () => {
   test('has a fix that makes the row pass', () => {
     const job = createFenceJob('5,26 5,100', { rules });
     const { plan } = computeFix(job, findCheck(job, FRONT));
-    expect(findCheck({ ...job, plan }, FRONT).verdict).toBe('pass');
+    expect(findCheck(changeJob(job, { plan }), FRONT).verdict).toBe('pass');
   });
 
   test('extends its open-fence condition to that depth', () => {

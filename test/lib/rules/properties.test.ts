@@ -4,6 +4,7 @@ import { addPoints, rotatePoint } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtFraction } from '@/lib/geometry/segment';
 import { MATERIALS } from '@/lib/model/catalog';
+import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { validateHeight, validateRuns } from '@/lib/plan/limits';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
@@ -11,7 +12,7 @@ import { computeFix } from '@/lib/rules/fixes/computeFix';
 import { VERDICT_SEVERITY } from '@/lib/rules/verdicts';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { CITIES } from '@/test/fixtures/cities';
-import { createCoveredJob } from '@/test/fixtures/jobs';
+import { changeJob, createCoveredJob } from '@/test/fixtures/jobs';
 import { createGate, createPlan, createSite } from '@/test/fixtures/plans';
 
 import { CORNER_SITE, createShapedLot, createSiteWithRoles, NOTCHED_SITE } from './ruleJobs';
@@ -79,7 +80,7 @@ function assertForAllCities(parameterArbitrary, assertProperty) {
   CITIES.forEach((city, seed) => {
     const job = createCoveredJob({ city });
     const property = fc.property(planArbitrary, parameterArbitrary, (plan, parameter) =>
-      assertProperty({ ...job, plan }, parameter),
+      assertProperty(changeJob(job, { plan }), parameter),
     );
     fc.assert(property, { seed, numRuns: RUNS_PER_CITY });
   });
@@ -90,7 +91,7 @@ function getVerdicts(job) {
 }
 
 function changePlan(job, changes) {
-  return { ...job, plan: { ...job.plan, ...changes } };
+  return changeJob(job, { plan: { ...getPlan(job), ...changes } });
 }
 
 function listNewPasses(job, changedJob) {
@@ -117,7 +118,7 @@ test('the properties cover all 57 cities', () => {
 
 test('raising a fence never improves a verdict', () => {
   assertForAllCities(fc.constantFrom(0.01, 0.5, 1, 4), (job, increaseFt) => {
-    const verdicts = getVerdicts(changePlan(job, { heightFt: job.plan.heightFt + increaseFt }));
+    const verdicts = getVerdicts(changePlan(job, { heightFt: getPlan(job).heightFt + increaseFt }));
     const improvedChecks = evaluateRules(job).filter(
       ({ id, verdict }) => !(VERDICT_SEVERITY[verdicts[id]] >= VERDICT_SEVERITY[verdict]),
     );
@@ -127,12 +128,14 @@ test('raising a fence never improves a verdict', () => {
 
 test('nulling a limit never turns a verdict into pass', () => {
   assertForAllCities(fc.nat(), (job, ruleNumber) => {
-    const rules = job.city.rules.map((rule, index, { length }) =>
+    const rules = job.property.city.rules.map((rule, index, { length }) =>
       index === ruleNumber % length
         ? { ...rule, limitValue: null, conditionalLimitValue: null }
         : rule,
     );
-    expect(listNewPasses(job, { ...job, city: { ...job.city, rules } })).toEqual([]);
+    expect(listNewPasses(job, changeJob(job, { city: { ...job.property.city, rules } }))).toEqual(
+      [],
+    );
   });
 });
 
@@ -141,9 +144,9 @@ test.each([
   ['the front yard line', { structures: [], frontYardDepthFt: null }],
 ])('nulling %s never turns a verdict into pass', (_, siteChanges) => {
   assertForAllCities(fc.constant(siteChanges), (job, changes) => {
-    expect(listNewPasses(job, changePlan(job, { site: { ...job.plan.site, ...changes } }))).toEqual(
-      [],
-    );
+    expect(
+      listNewPasses(job, changePlan(job, { site: { ...job.property.site, ...changes } })),
+    ).toEqual([]);
   });
 });
 
@@ -152,7 +155,7 @@ test('rotating and moving the whole site changes no verdict', () => {
   assertForAllCities(
     fc.tuple(coordinate, fc.record({ x: coordinate, y: coordinate })),
     (job, [angleRad, offset]) => {
-      const changes = transformPlan(job.plan, (point) =>
+      const changes = transformPlan(getPlan(job), (point) =>
         addPoints(rotatePoint(point, angleRad), offset),
       );
       expect(getVerdicts(changePlan(job, changes))).toEqual(getVerdicts(job));
@@ -168,7 +171,7 @@ test('a fence with a post off the lot always has a failing setback row', () => {
     { x: -40, y: -40 },
   );
   assertForAllCities(position, (job, point) => {
-    const runs = job.plan.runs.map((run) => ({
+    const runs = getPlan(job).runs.map((run) => ({
       ...run,
       posts: [...run.posts, { id: 'outside', ...point }],
     }));
@@ -181,15 +184,15 @@ test('a fence with a post off the lot always has a failing setback row', () => {
 test('every height over a buildable limit has a fix that ends the failure and keeps the gates', () => {
   assertForAllCities(fc.constantFrom(7, 10), (sampledJob, heightFt) => {
     const job = changePlan(sampledJob, { heightFt });
-    fc.pre(validateRuns(job.plan) === null);
+    fc.pre(validateRuns(getPlan(job)) === null);
     const checks = evaluateRules(job).filter(
       ({ verdict, fix }) =>
         verdict === 'fail' && fix?.kind === 'lower' && !validateHeight(fix.heightFt),
     );
     for (const check of checks) {
       const { plan } = computeFix(job, check);
-      expect(getVerdicts({ ...job, plan })[check.id]).not.toBe('fail');
-      expect(computeTotals(plan).gateCount).toBe(computeTotals(job.plan).gateCount);
+      expect(getVerdicts(changeJob(job, { plan }))[check.id]).not.toBe('fail');
+      expect(computeTotals(plan).gateCount).toBe(computeTotals(getPlan(job)).gateCount);
     }
   });
 });

@@ -1,5 +1,5 @@
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
+import { changeJob, createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
 import { createLot, createPlan, createSite } from '@/test/fixtures/plans';
 import { parseCoordinates, parsePoints } from '@/test/lib/plan/support';
 
@@ -47,6 +47,6 @@ export function findCheck(job, title: string) {
 }
 
 export function enterLimit(job, title: string, value: number) {
-  const limits = { ...job.ruleInputs.limits, [findCheck(job, title).limitKey]: value };
-  return { ...job, ruleInputs: { ...job.ruleInputs, limits } };
+  const limits = { ...job.property.limits, [findCheck(job, title).limitKey]: value };
+  return changeJob(job, { limits });
 }

@@ -1,6 +1,6 @@
 import { getFrontHeightLimit } from '@/lib/rules/limits';
 import { createLimitSchema } from '@/lib/rules/userLimits';
-import { createCity } from '@/test/fixtures/jobs';
+import { changeJob, createCity } from '@/test/fixtures/jobs';
 
 import { CORNER_SITE, createFenceJob, enterLimit, findCheck } from './ruleJobs';
 
@@ -30,7 +30,7 @@ test('an entered side and rear limit is marked as the user’s on the street-sid
 });
 
 test('a limit that comes on file replaces the user’s', () => {
-  const refreshedJob = { ...enterLimit(job, 'Front yard height', 8), city: createCity() };
+  const refreshedJob = changeJob(enterLimit(job, 'Front yard height', 8), { city: createCity() });
   expect(findCheck(refreshedJob, 'Front yard height')).toMatchObject({
     verdict: 'fail',
     isUserLimit: false,
@@ -42,7 +42,7 @@ test('a limit does not follow the job to another city', () => {
   const enteredJob = enterLimit(job, 'Front yard height', 8);
   expect(getFrontHeightLimit(enteredJob)).toBe(8);
   expect(
-    getFrontHeightLimit({ ...enteredJob, city: createCity({ id: 'other-mi', rules: [] }) }),
+    getFrontHeightLimit(changeJob(enteredJob, { city: createCity({ id: 'other-mi', rules: [] }) })),
   ).toBeNull();
 });
 

@@ -1,0 +1,16 @@
+import type { Documents } from '../documents';
+import type { Format1Job } from './format1Schema';
+
+export function migrateDocuments(job: Format1Job): Documents {
+  const { packet, permit } = job;
+  return {
+    excludedSectionIds: packet.excludedSectionIds,
+    includesPrices: packet.includesPrices,
+    editedLetter: packet.editedLetter,
+    photos: packet.photos,
+    attachments: packet.attachments,
+    cityForm: permit.cityForm,
+    isCityFormSelected: permit.isCityFormSelected,
+    workValue: permit.workValue,
+  };
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { originSchema } from '@/lib/geometry/projection';
+
+import { citySchema } from './city';
+import { EMPTY_SITE, siteSchema } from './site';
+
+/** The provenance of the recorded lot in `site.lot`. */
+const parcelRecordSchema = z.object({
+  parcelId: z.string().nullable(),
+  siteAddress: z.string().nullable(),
+  sourceOfficeId: z.string(),
+  sourceOfficeName: z.string(),
+  credit: z.string().nullable(),
+  buildingCredit: z.string().nullable(),
+  fetchedAt: z.iso.datetime(),
+});
+
+/** A neighbor that the user added, or a change to the proposed neighbor with the same id. */
+const recipientEditSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  address: z.string(),
+  isIncluded: z.boolean(),
+});
+
+/** Null until the user answers. */
+const answerSchema = z.boolean().nullable();
+
+/** Feet or dollars by `RuleCheck.limitKey`, which includes the city's id. */
+export const enteredLimitsSchema = z.record(z.string(), z.number().nonnegative());
+
+/** The part of a job that is true of one address only. */
+export const propertySchema = z.object({
+  /** Empty for a job started without an address. */
+  addressText: z.string(),
+  /** Null outside coverage. */
+  city: citySchema.nullable(),
+  /** Null without a county lot, in which case there is no imagery and no known north. */
+  origin: originSchema.nullable(),
+  parcel: parcelRecordSchema.nullable(),
+  /** Used when the lookup gave no parcel number. */
+  parcelNumber: z.string(),
+  site: siteSchema,
+  limits: enteredLimitsSchema,
+  recipientEdits: z.array(recipientEditSchema),
+  isLetterConfirmed: z.boolean(),
+  isReplacement: answerSchema,
+  isRemovingFence: answerSchema,
+  isFenceOwnershipKnown: answerSchema,
+  isNextToWater: answerSchema,
+});
+
+export type EnteredLimits = z.infer<typeof enteredLimitsSchema>;
+export type RecipientEdit = z.infer<typeof recipientEditSchema>;
+export type Property = z.infer<typeof propertySchema>;
+
+export const EMPTY_PROPERTY: Property = {
+  addressText: '',
+  city: null,
+  origin: null,
+  parcel: null,
+  parcelNumber: '',
+  site: EMPTY_SITE,
+  limits: {},
+  recipientEdits: [],
+  isLetterConfirmed: false,
+  isReplacement: null,
+  isRemovingFence: null,
+  isFenceOwnershipKnown: null,
+  isNextToWater: null,
+};
