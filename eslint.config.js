@@ -37,6 +37,7 @@ const LAYERS = {
     'jobs',
     'rules',
     'materials',
+    'lot',
     'plot',
     'permit',
     'packet',

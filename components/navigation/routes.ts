@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 /** The files in app/jobs/[jobId]/. */
 export type JobScreenName =
   | 'plot'
+  | 'lot'
   | 'lookup'
   | 'rules'
   | 'materials'

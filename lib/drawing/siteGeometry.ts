@@ -1,13 +1,16 @@
 import { getPathLength, getPathMidpoint } from '@/lib/geometry/path';
 import { type Point, translatePoint } from '@/lib/geometry/point';
 import { getInteriorPoint } from '@/lib/geometry/polygon';
-import type { Easement, Lot, LotLine, Site, Structure } from '@/lib/model/site';
+import type { Easement, Lot, LotLine, Note, Site, Structure, Tree } from '@/lib/model/site';
 import { getLotLinePath, getLotLineStrip } from '@/lib/site/lotLines';
+import { getLotLineName } from '@/lib/site/sideNames';
 import { STRUCTURE_NAMES } from '@/lib/site/structures';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 export type LotLineGeometry = {
   index: number;
+  /** "Front", "Left", "Rear 2". */
+  name: string;
   lotLine: LotLine;
   path: Point[];
   lengthFt: number;
@@ -21,10 +24,14 @@ type EasementGeometry = {
   labelPoint: Point;
 };
 type StructureGeometry = { structure: Structure; name: string; labelPoint: Point };
+/** `ring` is the scalloped edge of the canopy. */
+type TreeGeometry = { tree: Tree; ring: Point[] };
 type SiteGeometry = {
   lotLines: LotLineGeometry[];
   easements: EasementGeometry[];
   structures: StructureGeometry[];
+  trees: TreeGeometry[];
+  notes: Note[];
 };
 
 const buildLotLines = memoizeByReference((lot: Lot): LotLineGeometry[] =>
@@ -32,7 +39,8 @@ const buildLotLines = memoizeByReference((lot: Lot): LotLineGeometry[] =>
     const path = getLotLinePath(lot, lotLine);
     const { point: midpoint, leftNormal } = getPathMidpoint(path);
     const outwardNormal = { x: -leftNormal.x, y: -leftNormal.y };
-    return { index, lotLine, path, lengthFt: getPathLength(path), midpoint, outwardNormal };
+    const name = getLotLineName(lot, index);
+    return { index, name, lotLine, path, lengthFt: getPathLength(path), midpoint, outwardNormal };
   }),
 );
 
@@ -49,11 +57,26 @@ const buildStructure = memoizeByReference((structure: Structure): StructureGeome
   labelPoint: getInteriorPoint(structure.ring),
 }));
 
-/** The lot lines, easements and structures in feet, with the positions of their labels. */
+const CANOPY = { lobeCount: 9, vertexCount: 54, lobeDepthFraction: 0.12 };
+
+const buildTree = memoizeByReference((tree: Tree): TreeGeometry => {
+  const { lobeCount, vertexCount, lobeDepthFraction } = CANOPY;
+  const ring = Array.from({ length: vertexCount }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / vertexCount;
+    const fraction = 1 - lobeDepthFraction * (1 - Math.abs(Math.sin((angleRad * lobeCount) / 2)));
+    const direction = { x: Math.cos(angleRad), y: Math.sin(angleRad) };
+    return translatePoint(tree.point, direction, (fraction * tree.canopyWidthFt) / 2);
+  });
+  return { tree, ring };
+});
+
+/** Everything on the site in feet, with the positions of their labels. */
 export const buildSiteGeometry = memoizeByReference(
-  ({ lot, easements, structures }: Site): SiteGeometry => ({
+  ({ lot, easements, structures, trees, notes }: Site): SiteGeometry => ({
     lotLines: lot ? buildLotLines(lot) : [],
     easements: lot ? easements.map((easement) => buildEasement(easement, lot)) : [],
     structures: structures.map(buildStructure),
+    trees: trees.map(buildTree),
+    notes,
   }),
 );

@@ -12,6 +12,7 @@ import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Easement, Lot, Site, Structure } from '@/lib/model/site';
 import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
+import { transformSite } from '@/lib/site/transformSite';
 
 import { getParcelOrigin, projectBuildings, projectLot } from './parcelSite';
 
@@ -96,6 +97,7 @@ export function movePlanToParcel(job: Job, parcel: Parcel): { origin: Origin; pl
     .filter(({ source }) => source === 'user')
     .map((structure) => ({ ...structure, ring: structure.ring.map(transform) }));
   const site: Site = {
+    ...transformSite(plan.site, transform),
     lot,
     structures: mergeStructures(userStructures, projectBuildings(origin, parcel)),
     easements: moveEasements(plan.site, lot, transform),

@@ -39,7 +39,8 @@ export function getParcelOrigin({ polygon, lotLines }: Parcel): Origin {
 
 export function projectLot(origin: Origin, parcel: Parcel): Lot {
   return {
-    source: 'recorded',
+    source: 'county',
+    streets: [],
     ring: projectRing(origin, parcel.polygon),
     holes: parcel.holes.map((polygon) => projectRing(origin, polygon)),
     otherParts: parcel.otherParts.map((polygon) => projectRing(origin, polygon)),

@@ -17,13 +17,19 @@ export function updateSite(plan: Plan, changes: Partial<Site>): Plan {
   return { ...plan, site: { ...plan.site, ...changes } };
 }
 
+function changeRole({ formerStreetName, ...lotLine }: LotLine, role: LotLineRole): LotLine {
+  const streetName = lotLine.streetName ?? formerStreetName ?? null;
+  return isStreetRole(role) || streetName === null
+    ? { ...lotLine, role, streetName }
+    : { ...lotLine, role, streetName: null, formerStreetName: streetName };
+}
+
 /** A lot has one front, so choosing another makes the old one a street side. */
 export function setLotLineRole(plan: Plan, lotLineIndex: number, role: LotLineRole): Plan {
   const { lot } = plan.site;
   if (!lot || lot.lotLines[lotLineIndex].role === role) return plan;
   const lotLines = lot.lotLines.map((lotLine, index): LotLine => {
-    if (index === lotLineIndex)
-      return { ...lotLine, role, streetName: isStreetRole(role) ? lotLine.streetName : null };
+    if (index === lotLineIndex) return changeRole(lotLine, role);
     return role === 'front' && lotLine.role === 'front'
       ? { ...lotLine, role: 'street_side' }
       : lotLine;
@@ -87,25 +93,25 @@ function getCenteredCorner(plan: Plan, widthFt: number, depthFt: number): Point 
 /** Adds the user's rectangular lot with its front at the bottom, or resizes it. */
 export function setTypedLot(plan: Plan, widthFt: number, depthFt: number): EditResult {
   const oldLot = plan.site.lot;
-  if (oldLot?.source === 'recorded')
-    return { message: 'This plan already has recorded lot lines.' };
+  if (oldLot?.source === 'county') return { message: 'This plan already has recorded lot lines.' };
   const message =
     validateSize('a width', widthFt, LOT_SIZE_RANGE) ??
     validateSize('a depth', depthFt, LOT_SIZE_RANGE);
   if (message) return { message };
   const { x, y } = oldLot?.ring[0] ?? getCenteredCorner(plan, widthFt, depthFt);
   const lot: Lot = {
-    source: 'user',
+    source: 'applicant',
     ring: listBoundsCorners({ minX: x, minY: y, maxX: x + widthFt, maxY: y + depthFt }),
     holes: [],
     otherParts: [],
     lotLines: oldLot?.lotLines ?? RECTANGLE_LOT_LINES,
     neighbors: [],
+    streets: [],
   };
   return updateSite(plan, { lot });
 }
 
 export function removeTypedLot(plan: Plan): Plan {
-  if (plan.site.lot?.source !== 'user') return plan;
+  if (plan.site.lot?.source !== 'applicant') return plan;
   return updateSite(plan, { lot: null, easements: [], frontYardDepthFt: null });
 }

@@ -257,7 +257,7 @@ describe('a saved job', () => {
     await submitAddress();
 
     const [plan] = (await readStoredJobs()).map(getPlan);
-    expect(plan.site.lot?.source).toBe('recorded');
+    expect(plan.site.lot?.source).toBe('county');
     expect(computeTotals(plan).lengthFt).toBeCloseTo(70);
   });
 

@@ -17,7 +17,7 @@ type Props = { job: Job; isOverImagery: boolean };
 /** The gap under the tool bar, with the lot's source. Licenses require a credit's whole text. */
 export function Credits({ job, isOverImagery }: Props): ReactElement {
   const palette = usePalette(isOverImagery);
-  const isTypedLot = job.property.site.lot?.source === 'user';
+  const isTypedLot = job.property.site.lot?.source === 'applicant';
   const text = isTypedLot ? 'Lot size entered by you' : formatCredits(job);
   if (text === '') return <View style={styles.credits} />;
   const scrimStyle = {

@@ -41,7 +41,7 @@ export function SiteSheet({ editor }: EditorProps): ReactElement {
   return (
     <Sheet title="Lot and buildings" onClose={() => closeSheet(editor)}>
       <List>
-        {site.lot?.source !== 'recorded' && (
+        {site.lot?.source !== 'county' && (
           <ListRow
             icon={LandPlot}
             title="Lot size"

@@ -37,7 +37,7 @@ function drawGateSwatch({ x, y }: CanvasPoint): Shape[] {
 /** The symbols that the plan uses. */
 export function listLegendEntries(plan: Plan, hasSightTriangles: boolean): LegendEntry[] {
   const { site } = plan;
-  const lotLineName = site.lot?.source === 'user' ? 'Entered lot line' : 'Recorded lot line';
+  const lotLineName = site.lot?.source === 'applicant' ? 'Entered lot line' : 'Recorded lot line';
   const entries: [isUsed: boolean, name: string, drawSwatch: LegendEntry['drawSwatch']][] = [
     [true, 'Proposed fence', drawFenceSwatch],
     [computeTotals(plan).gateCount > 0, 'Gate and swing', drawGateSwatch],

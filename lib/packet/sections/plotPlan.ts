@@ -18,7 +18,7 @@ function describeLotSource(job: Job): string {
   if (!site.lot)
     return 'No lot lines are shown. The fence is drawn from the applicant’s measurements.';
   const source =
-    site.lot.source === 'recorded' && parcel
+    site.lot.source === 'county' && parcel
       ? [`${parcel.sourceOfficeName} parcel map`, parcel.credit].filter(Boolean).join('. ')
       : 'entered by the applicant';
   return `Lot lines: ${source.replace(/\.$/, '')}. They may be several feet off. Streets are not to scale.`;

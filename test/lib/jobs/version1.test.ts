@@ -27,7 +27,7 @@ test('every stored field is read', () => {
 
   expect({ ...job, ...job.property, ...job.fence, ...job.people, ...job.documents }).toMatchObject({
     ...otherFields,
-    site,
+    site: { ...site, lot: { ...site.lot, source: 'county' } },
     design,
     ...ruleInputs,
     ...packet,

@@ -46,6 +46,11 @@ describe('lot lines', () => {
     expect(setLotLineRole(plan, 0, 'side_rear').site.lot.lotLines[0].streetName).toBeNull();
   });
 
+  test('changing a role and back keeps the street name', () => {
+    const changedPlan = setLotLineRole(setLotLineRole(plan, 0, 'side_rear'), 0, 'alley');
+    expect(setLotLineRole(changedPlan, 0, 'front').site.lot).toEqual(plan.site.lot);
+  });
+
   test.each([
     ['  Example   Ave ', 'Example Ave'],
     [' ', null],
@@ -76,7 +81,7 @@ describe('a typed lot', () => {
   const typedPlan = unwrapPlan(setTypedLot(EMPTY_PLAN, 50, 100));
 
   test('belongs to the user', () => {
-    expect(typedPlan.site.lot.source).toBe('user');
+    expect(typedPlan.site.lot.source).toBe('applicant');
   });
 
   test('is centered on a fence that is already drawn', () => {
@@ -109,7 +114,7 @@ describe('structures', () => {
   test('a moved structure becomes the user’s', () => {
     const movedPlan = moveStructure(plan, 'house1', { x: 2, y: -1 });
     expect(formatHouse(movedPlan)).toBe('18,24 46,24 46,53 18,53');
-    expect(movedPlan.site.structures[0].source).toBe('user');
+    expect(movedPlan.site.structures[0].source).toBe('applicant');
   });
 
   test('a move by zero returns the same plan', () => {

@@ -1,0 +1,34 @@
+import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
+import { getLeftNormal } from '@/lib/geometry/segment';
+import type { Lot } from '@/lib/model/site';
+import { memoizeByReference } from '@/lib/utils/memoize';
+
+import { getFrontFrame } from './lotLines';
+
+export const LOT_SIDES = ['Front', 'Left', 'Right', 'Rear'] as const;
+export type LotSide = (typeof LOT_SIDES)[number];
+
+const listLotSides = memoizeByReference((lot: Lot): LotSide[] => {
+  const frontFrame = getFrontFrame(lot);
+  const frame = { ...PLANE_FRAME, xAxis: (frontFrame ?? PLANE_FRAME).xAxis };
+  return lot.lotLines.map(({ role, startIndex, endIndex }) => {
+    const chord = { start: lot.ring[startIndex], end: lot.ring[endIndex] };
+    const { x, y } = toFrame(frame, getLeftNormal(chord));
+    if (frontFrame ? role === 'front' : y > Math.abs(x)) return 'Front';
+    if (-y > Math.abs(x)) return 'Rear';
+    return x > 0 ? 'Left' : 'Right';
+  });
+});
+
+/** As seen from the street. With no front lot line, as seen on the plan. */
+export function getLotSide(lot: Lot, lotLineIndex: number): LotSide {
+  return listLotSides(lot)[lotLineIndex];
+}
+
+/** The side, numbered when several lot lines share it: "Front", "Rear 1", "Rear 2". */
+export function getLotLineName(lot: Lot, lotLineIndex: number): string {
+  const sides = listLotSides(lot);
+  const side = sides[lotLineIndex];
+  if (sides.indexOf(side) === sides.lastIndexOf(side)) return side;
+  return `${side} ${sides.slice(0, lotLineIndex + 1).filter((other) => other === side).length}`;
+}
