@@ -1,4 +1,4 @@
-/** `npm run dev [-- --offline]`: starts the API, Expo for a phone, and the browser preview. */
+/** `npm run dev [-- --offline] [--parcel-directory DIRECTORY]`: starts the API, Expo and the preview. */
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 
@@ -25,7 +25,9 @@ function getLanAddress(): string {
   );
 }
 
-const { offline: isOffline } = parseArgs({ options: { offline: { type: 'boolean' } } }).values;
+const { offline: isOffline, 'parcel-directory': parcelDirectory } = parseArgs({
+  options: { offline: { type: 'boolean' }, 'parcel-directory': { type: 'string' } },
+}).values;
 const host = isOffline ? LOOPBACK_ADDRESS : getLanAddress();
 const apiUrl = `http://${host}:${PORTS.api}`;
 
@@ -33,7 +35,8 @@ const COMMANDS = [
   {
     name: 'api',
     command: `"${PYTHON_PATH}" dev/api_server.py --port ${PORTS.api} ${isOffline ? '--offline' : ''}`,
-    env: SERVER_ENVIRONMENT,
+    // The path goes in the environment, so that it needs no shell quoting.
+    env: { ...SERVER_ENVIRONMENT, PARCEL_DIRECTORY: parcelDirectory },
   },
   { name: 'pdf', command: `tsx dev/pdfServer.ts ${PORTS.pdf}` },
   {
@@ -59,6 +62,11 @@ function printSummary(): void {
     `\nSample addresses (any other ${isOffline ? 'is not found' : 'goes to the live services'}):`,
   );
   runCommand(PYTHON_PATH, ['dev/api_server.py', '--list-samples']);
+  if (parcelDirectory) {
+    console.log(
+      `Any site address in ${parcelDirectory}, followed by a covered city, is found too.`,
+    );
+  }
   console.log(`
 Browser preview  http://localhost:${PORTS.preview}
 Phone            http://${host}:${PORTS.phone} (in a development build)
