@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetProvider } from '@/components/ui/SheetProvider';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/Toast';
 import { createQueryClient } from '@/lib/api/queryClient';
 import { useWriteStatus } from '@/lib/storage/writeQueue';
@@ -43,6 +44,7 @@ export function RootLayout(): ReactElement | null {
             </SafeAreaInsetsContext>
           </SheetProvider>
           <ToastHost />
+          <TapShield />
         </QueryClientProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,6 @@
-import { showToast } from '@/components/ui/Toast';
+import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { setSectionEnabled } from '@/lib/jobs/documentEdits';
-import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
-import { getJob, updateJobPart } from '@/lib/jobs/store';
+import { updateJobPart } from '@/lib/jobs/store';
 import { type EnteredLimits, enteredLimitsSchema } from '@/lib/model/property';
 import type { Fix } from '@/lib/rules/fixes/computeFix';
 import { setLimitValue } from '@/lib/rules/userLimits';
@@ -32,11 +31,5 @@ export function setLetterConfirmation(jobId: string, isLetterConfirmed: boolean)
 }
 
 export function applyFix(jobId: string, { plan, message }: Fix): void {
-  editPlan(jobId, () => plan);
-  const fixedDesign = getJob(jobId)?.fence.design;
-  const undoFix = (): void => {
-    // The toast outlives the screen, so a later edit may be on top of the undo stack.
-    if (getJob(jobId)?.fence.design === fixedDesign) undoPlanEdit(jobId);
-  };
-  showToast(message, { label: 'Undo', onPress: undoFix });
+  savePlanWithUndo(jobId, plan, message);
 }

@@ -5,7 +5,9 @@ import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
+import { guardPress } from './Touchable';
 
 type Props = {
   title: string;
@@ -40,7 +42,7 @@ export function Dialog({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={onCancel}
+          onPress={guardPress(onCancel)}
           style={StyleSheet.absoluteFill}
         />
         <ScrollView
@@ -63,6 +65,7 @@ export function Dialog({
           <Button label="Cancel" variant="plain" onPress={onCancel} />
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }

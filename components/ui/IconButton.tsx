@@ -14,6 +14,7 @@ type Props = {
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -23,6 +24,7 @@ export function IconButton({
   onPress,
   color = 'text',
   isDisabled,
+  isRepeatable,
   style,
 }: Props): ReactElement {
   const colors = useColors();
@@ -30,6 +32,7 @@ export function IconButton({
     <Touchable
       aria-label={accessibilityLabel}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

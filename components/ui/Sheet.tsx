@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/tokens';
 
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { SheetContext } from './SheetContext';
 import { useSheetRegistration } from './SheetProvider';
@@ -24,7 +25,17 @@ import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
 
-type Props = { title: string; onClose: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  /** Called by the X, a swipe, the backdrop and Back. It must discard the sheet's draft. */
+  onClose: () => void;
+  /** Adds the sheet's primary button, which is the only control that commits the draft. */
+  onSave?: () => void;
+  saveLabel?: string;
+  /** Secondary buttons under the primary one, such as Delete. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** Short, because the backdrop takes touches until a closing sheet has settled. */
 const SPRING_CONFIG = { mass: 1, stiffness: 700, damping: 44, overshootClamping: true };
@@ -51,9 +62,17 @@ function SheetHandle(props: BottomSheetHandleProps): ReactElement {
 
 /**
  * A modal bottom sheet, open while it is mounted. Its children render at the app's root,
- * so they get route data through props, not through route hooks.
+ * so they get route data through props, not through route hooks. Render it outside any branch on
+ * the window's size, so that its draft survives rotating and folding.
  */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  onSave,
+  saveLabel = 'Save',
+  footer,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -115,6 +134,12 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             <IconButton icon={X} color="textMuted" accessibilityLabel="Close" onPress={onClose} />
           </Row>
           <SheetContext value>{children}</SheetContext>
+          {onSave || footer ? (
+            <Column gap="xs">
+              {onSave && <Button label={saveLabel} onPress={onSave} />}
+              {footer}
+            </Column>
+          ) : null}
         </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -11,7 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-type ToastAction = { label: string; onPress: () => void };
+type ToastAction = { label: string; accessibilityLabel?: string; onPress: () => void };
 type Toast = { message: string; action?: ToastAction };
 
 const DURATION_MS = 5000;
@@ -56,7 +56,11 @@ export function ToastHost(): ReactElement | null {
           {message}
         </Text>
         {action && (
-          <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
+          <Touchable
+            aria-label={action.accessibilityLabel ?? action.label}
+            onPress={runAction}
+            style={styles.action}
+          >
             <Text variant="captionStrong" color="background" style={styles.actionLabel}>
               {action.label}
             </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -7,14 +8,42 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type Props = Omit<PressableProps, 'style'> & { 'aria-label': string; style?: StyleProp<ViewStyle> };
+import { isUnderTapShield, showTapShield } from './TapShield';
 
-/** The base of every control: a required label, a role, and pressed and disabled feedback. */
-export function Touchable({ style, ...pressableProps }: Props): ReactElement {
+type Props = Omit<PressableProps, 'style'> & {
+  'aria-label': string;
+  style?: StyleProp<ViewStyle>;
+  /** For a control that stays in place and is tapped in quick succession, such as Undo. */
+  isRepeatable?: boolean;
+};
+
+/** Wraps `onPress` so that the second tap of a double tap does nothing. */
+export function guardPress(
+  onPress: PressableProps['onPress'],
+): (event?: GestureResponderEvent) => void {
+  return (event) => {
+    // A press from a keyboard or a screen reader has no position.
+    if (event?.nativeEvent?.pageX !== undefined) {
+      const point = { x: event.nativeEvent.pageX, y: event.nativeEvent.pageY };
+      if (isUnderTapShield(point)) return;
+      showTapShield(point);
+    }
+    onPress?.(event as GestureResponderEvent);
+  };
+}
+
+/** The base of every control: a label, a role, pressed and disabled feedback, a double-tap guard. */
+export function Touchable({
+  style,
+  isRepeatable,
+  onPress,
+  ...pressableProps
+}: Props): ReactElement {
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={isRepeatable ? onPress : guardPress(onPress)}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -94,7 +94,7 @@ test('one tap lowers the front-yard part, and Undo restores the plan', async () 
   await openRules(job);
   await pressControl('Lower to 4 ft');
   expect(getVerdict('Front yard height')).toBe('Pass');
-  await pressControl('Undo');
+  await pressControl(/^Undo/);
   expect(getVerdict('Front yard height')).toBe('Fail');
   expect(getPlan(await readStoredJob(job.id))).toEqual(getPlan(job));
 });

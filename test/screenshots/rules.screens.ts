@@ -35,7 +35,7 @@ test('the city with the most rules', async ({ page }) => {
     .first()
     .tap();
   await captureScreen(page, 'rules-fixed', 'Undo');
-  await tapButton(page, 'Undo');
+  await tapButton(page, /^Undo/);
   await captureFromText(page, 'rules-setbacks', /^[\w -]*setback$/i);
   await captureFromText(page, 'rules-checks', 'Neighbor consent');
   await captureFromText(page, 'rules-unchecked', 'What Cornerpost doesn’t check');

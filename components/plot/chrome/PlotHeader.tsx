@@ -72,12 +72,14 @@ export const PlotHeader = memo(function PlotHeader({ editor }: EditorProps): Rea
       <IconButton
         icon={Undo}
         accessibilityLabel="Undo"
+        isRepeatable
         isDisabled={!canUndo}
         onPress={() => stepHistory(undoPlanEdit)}
       />
       <IconButton
         icon={Redo}
         accessibilityLabel="Redo"
+        isRepeatable
         isDisabled={!canRedo}
         onPress={() => stepHistory(redoPlanEdit)}
       />

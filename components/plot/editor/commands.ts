@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
 import { showToast } from '@/components/ui/Toast';
+import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { getBoundsCenter } from '@/lib/geometry/bounds';
-import { editPlan, undoPlanEdit } from '@/lib/jobs/history';
-import { getJob } from '@/lib/jobs/store';
+import { editPlan } from '@/lib/jobs/history';
 import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Structure } from '@/lib/model/site';
@@ -63,17 +63,8 @@ export function applyEdit(
 
 /** Saves `plan`, from which something was deleted, and offers to undo that deletion. */
 export function applyDeletion(editor: Editor, plan: Plan, message: string): void {
-  const jobId = editor.job.id;
-  applyEdit(editor, plan);
-  const editedDesign = getJob(jobId)?.fence.design;
+  savePlanWithUndo(editor.job.id, plan, message);
   editor.store.setState({ selection: null, sheet: null });
-  showToast(message, {
-    label: 'Restore',
-    onPress: () => {
-      if (getJob(jobId)?.fence.design === editedDesign) undoPlanEdit(jobId);
-      else showToast('The plan has changed since. Use Undo to step back.');
-    },
-  });
 }
 
 export function placeStructure(editor: Editor, kind: Structure['kind']): void {

@@ -13,7 +13,8 @@ export async function getCanvasProjection(page: Page) {
     const [svg, bar, length] = ['site-drawing', 'scale-bar', 'scale-length'].map((testId) =>
       document.querySelector<HTMLElement>(`[data-testid="${testId}"]`),
     );
-    if (!svg || !bar || !length) return null;
+    if (!svg || !bar || !length || document.querySelector('[data-testid="tap-shield"]'))
+      return null;
     const [minX, minY, width] = svg.getAttribute('viewBox')!.split(' ').map(Number);
     const box = svg.getBoundingClientRect();
     const view = svg.closest('[role="img"]')!.getBoundingClientRect();

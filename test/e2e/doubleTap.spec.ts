@@ -1,0 +1,66 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { createPlan, createSite } from '@/test/fixtures/plans';
+
+import { openApp, readStoredJobs, tapButton } from './support/app';
+import { tapPlan } from './support/canvas';
+
+const TAP_INTERVAL_MS = 120;
+
+/** Taps the button's center twice, whatever is there by the second tap. */
+async function doubleTapButton(page: Page, name: string) {
+  const button = page.getByRole('button', { name, exact: true });
+  await button.tap({ trial: true });
+  const { x, y, width, height } = (await button.boundingBox())!;
+  const tapCenter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await Promise.all([tapCenter(), page.waitForTimeout(TAP_INTERVAL_MS).then(tapCenter)]);
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+}
+
+test('a double tap on "Find my lot" does not cancel the lookup', async ({ page }) => {
+  let releaseResponse = () => {};
+  const responseGate = new Promise<void>((resolve) => (releaseResponse = resolve));
+  await page.route(/lookup/, (route) => responseGate.then(() => route.continue()));
+  await openApp(page, '/new-job');
+  await page.getByRole('textbox', { name: 'Address' }).fill('100 Sample St, Duluth, MN');
+
+  await doubleTapButton(page, 'Find my lot');
+  releaseResponse();
+
+  await expect(page.getByTestId('lot-outline')).toBeVisible();
+});
+
+test('a double tap on "Fence the back yard" does not open Materials', async ({ page }) => {
+  const job = createCoveredJob({ plan: createPlan([], { site: createSite() }) });
+  await openApp(page, `/jobs/${job.id}/plot`, [job]);
+
+  await doubleTapButton(page, 'Fence the back yard');
+
+  await expect(page).toHaveURL(/plot$/);
+});
+
+test('a double tap on "Delete job" does not open the job beneath', async ({ page }) => {
+  const jobs = Array.from({ length: 8 }, (_, index) => createGridJob({ name: `Job ${index}` }));
+  await openApp(page, '/', jobs);
+  await page
+    .getByRole('button', { name: /^Options for/ })
+    .first()
+    .tap();
+  await tapButton(page, 'Delete');
+
+  await doubleTapButton(page, 'Delete job');
+
+  await expect(page).toHaveURL('/');
+  await expect.poll(() => readStoredJobs(page)).toHaveLength(7);
+});
+
+test('a double tap on Undo undoes two edits', async ({ page }) => {
+  const job = createGridJob({ plan: createPlan([]) });
+  await openApp(page, `/jobs/${job.id}/plot`, [job]);
+  await tapPlan(page, [0, 0], [30, 0], [30, 40]);
+
+  await doubleTapButton(page, 'Undo');
+
+  await expect(page.getByLabel(/^Total 0\.0 ft/)).toBeVisible();
+});
