@@ -6,8 +6,8 @@ from pydantic import Field, field_validator
 
 from cornerpost.api.schemas import ApiModel
 from cornerpost.coverage.schemas import City
-from cornerpost.lookup.addresses import clean_address
-from cornerpost.lookup.lots import BuildingKind, LatLon, LotLineRole
+from cornerpost.lookup.addresses import LocalityDifferenceKind, clean_address
+from cornerpost.lookup.lots import BuildingKind, LatLon, LotLineRole, StreetKind
 
 # The Census geocoder's own limit.
 MAX_ADDRESS_LENGTH = 100
@@ -16,6 +16,7 @@ Ring = Annotated[
     list[LatLon],
     Field(description="[lat, lon] points, counterclockwise. The first point is not repeated."),
 ]
+SurroundingsKind = Literal["neighbors", "buildings", "streets"]
 LookupStatus = Literal[
     "matched", "choose_address", "choose_parcel", "parcel_unavailable", "no_parcel", "uncovered"
 ]
@@ -74,12 +75,32 @@ class Parcel(ApiModel):
     buildings: list[Building]
     building_credit: str | None
     neighbors: list[Neighbor]
+    missing_data: list[SurroundingsKind] = Field(
+        default=[], description="What did not load. Repeating the request can fetch it."
+    )
 
 
 class ParcelCandidate(ApiModel):
     candidate_id: str
     site_address: str | None
+    parcel_id: str | None
+    area_square_feet: int
     polygon: Ring
+
+
+class StreetCenterline(ApiModel):
+    name: str | None
+    kind: StreetKind
+    path: list[LatLon] = Field(description="Two or more [lat, lon] points. Can be 25 ft off.")
+
+
+class LocalityDifference(ApiModel):
+    kind: LocalityDifferenceKind = Field(
+        description="other_state, other_city: the match is not where the user typed, so ask. "
+        "postal_city: the mailing address names another city than the one that holds the lot."
+    )
+    typed_locality: str = Field(description="What was typed, or else the postal city.")
+    municipality: str | None = Field(description="Null: outside every incorporated place.")
 
 
 class AddressCandidate(ApiModel):
@@ -95,9 +116,14 @@ class LookupResponse(ApiModel):
         default=False,
         description="The geocoder changed the number, direction, street name or street type.",
     )
+    locality_difference: LocalityDifference | None = None
     lat: float | None = None
     lon: float | None = None
     city: City | None = None
     parcel: Parcel | None = None
     parcel_candidates: list[ParcelCandidate] = Field(default=[], description="Likeliest first.")
     address_candidates: list[AddressCandidate] = []
+    streets: list[StreetCenterline] = Field(
+        default=[], description="The centerlines around `parcel` or `parcelCandidates`."
+    )
+    street_credit: str | None = None

@@ -3,6 +3,7 @@
 from cornerpost.lookup.addresses.cleaning import clean_address
 from cornerpost.lookup.addresses.formatting import format_address, format_words
 from cornerpost.lookup.addresses.house_numbers import find_house_number
+from cornerpost.lookup.addresses.localities import LocalityDifferenceKind
 from cornerpost.lookup.addresses.matching import (
     find_best_matches,
     is_address_changed,
@@ -20,6 +21,7 @@ from cornerpost.lookup.addresses.streets import Street
 
 __all__ = [
     "Locality",
+    "LocalityDifferenceKind",
     "Street",
     "StreetAddress",
     "clean_address",

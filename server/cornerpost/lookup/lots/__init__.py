@@ -10,6 +10,7 @@ from cornerpost.lookup.lots.models import (
     LotLineRole,
     Neighbor,
     ParcelCandidate,
+    StreetKind,
 )
 from cornerpost.lookup.lots.projection import compute_parcel_envelope, compute_point_envelope
 from cornerpost.lookup.lots.selection import find_candidate, rank_candidates, select_parcel
@@ -25,6 +26,7 @@ __all__ = [
     "LotLineRole",
     "Neighbor",
     "ParcelCandidate",
+    "StreetKind",
     "compute_parcel_envelope",
     "compute_point_envelope",
     "describe_lot",

@@ -5,6 +5,7 @@ from typing import Literal
 
 LatLon = tuple[float, float]
 LotLineRole = Literal["front", "street_side", "side_rear", "alley", "unknown"]
+StreetKind = Literal["street", "alley"]
 BuildingKind = Literal["house", "garage", "shed"]
 
 
@@ -20,6 +21,8 @@ class GeocodedAddress:
 class ParcelCandidate:
     candidate_id: str
     site_address: str | None
+    parcel_id: str | None
+    area_square_feet: int
     polygon: list[LatLon]
 
 

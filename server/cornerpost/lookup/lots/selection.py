@@ -59,6 +59,8 @@ def rank_candidates(
             candidates[shape_key] = ParcelCandidate(
                 _compute_candidate_id(record),
                 format_site_address(record.site_address, locality),
+                record.parcel_id,
+                round(polygons[0].area),
                 unproject_outline(polygons[0], plane),
             )
     return list(candidates.values())
