@@ -7,9 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { editPlan } from '@/lib/jobs/history';
 import { compareMaterials } from '@/lib/materials/comparison';
 import type { Prices } from '@/lib/materials/pricing';
-import { MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import { MATERIALS } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
+import { selectMaterial } from '@/lib/plan/styleEdits';
 import { joinUnits } from '@/lib/text/joinUnits';
 import { formatHeights } from '@/lib/text/sizes';
 import { SPACING } from '@/lib/theme/tokens';
@@ -49,7 +51,7 @@ export function ComparisonList({ job, prices, summaryText, hasColumns }: Props):
             <ComparisonCard
               key={id}
               comparison={comparison}
-              isSelected={id === getPlan(job).materialId}
+              isSelected={id === getDefaultStyle(getPlan(job)).materialId}
               columnWidth={hasColumns ? columnWidth : undefined}
               onSelect={() => editPlan(job.id, (plan) => selectMaterial(plan, id))}
             />

@@ -16,6 +16,7 @@ import { formatListText } from '@/lib/materials/listText';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 import { useIsShort, useIsWide } from '@/lib/theme/hooks';
@@ -71,7 +72,7 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
         footer={
           view === 'compare' && (
             <Button
-              label={`Prices for ${getMaterial(plan.materialId).name.toLowerCase()}`}
+              label={`Prices for ${getMaterial(getDefaultStyle(plan).materialId).name.toLowerCase()}`}
               icon={Tag}
               variant="secondary"
               onPress={openPrices}

@@ -5,7 +5,9 @@ import { editPlan } from '@/lib/jobs/history';
 import { updateTakeoffInputs } from '@/lib/jobs/takeoffEdits';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { BAG_SIZES_LB } from '@/lib/model/takeoffInputs';
+import { setPostSpacing } from '@/lib/plan/styleEdits';
 import { formatFeet } from '@/lib/text/format';
 
 import { NumberFormSheet } from './NumberFormSheet';
@@ -18,17 +20,15 @@ const FOOTING_OPTIONS = [
 ];
 
 export function SettingsSheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
-  const material = getMaterial(getPlan(job).materialId);
+  const material = getMaterial(getDefaultStyle(getPlan(job)).materialId);
   const saveSpacing = (postSpacingFt: number): void =>
-    editPlan(job.id, (plan) =>
-      plan.postSpacingFt === postSpacingFt ? plan : { ...plan, postSpacingFt },
-    );
+    editPlan(job.id, (plan) => setPostSpacing(plan, postSpacingFt));
   return (
     <NumberFormSheet title="Settings" fields={listSettingsFields(job)} onClose={onClose}>
       <ChoiceGroup
         label={material.isPanel ? 'Panel width' : 'Post spacing'}
         options={material.spacingOptionsFt.map((value) => ({ label: formatFeet(value), value }))}
-        value={getPlan(job).postSpacingFt}
+        value={getDefaultStyle(getPlan(job)).postSpacingFt}
         onChange={saveSpacing}
       />
       <ChoiceGroup

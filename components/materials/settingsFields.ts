@@ -11,6 +11,7 @@ import { getPostSpecification } from '@/lib/materials/posts';
 import { countRailsPerBay } from '@/lib/materials/rails';
 import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS, type PicketLayout } from '@/lib/model/takeoffInputs';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 
@@ -21,7 +22,7 @@ function listFootingFields(job: Job): NumberField[] {
   const { id } = job;
   const { takeoffInputs } = job.fence;
   const heightFt = Math.max(...listFenceHeights(plan));
-  const defaultPost = getPostSpecification(plan, DEFAULT_TAKEOFF_INPUTS, heightFt);
+  const defaultPost = getPostSpecification(getDefaultStyle(plan), DEFAULT_TAKEOFF_INPUTS, heightFt);
   return [
     {
       props: {
@@ -52,7 +53,7 @@ function listPicketFields(job: Job): NumberField[] {
   const plan = getPlan(job);
   const { id } = job;
   const { takeoffInputs } = job.fence;
-  const { materialId } = plan;
+  const { materialId } = getDefaultStyle(plan);
   const layout = getPicketLayout(materialId, takeoffInputs);
   if (!layout) return [];
   const saveLayout = (changes: Partial<PicketLayout>): void =>
@@ -103,7 +104,7 @@ function listWasteFields(job: Job): NumberField<number>[] {
     schema: wasteFieldSchema,
     onSave: (concreteWastePercent) => updateTakeoffInputs(id, () => ({ concreteWastePercent })),
   };
-  return getMaterial(plan.materialId).hasRoutedPosts
+  return getMaterial(getDefaultStyle(plan).materialId).hasRoutedPosts
     ? [concreteField]
     : [partsField, concreteField];
 }

@@ -15,6 +15,7 @@ import { priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { isSectionEnabled } from '@/lib/model/sections';
 import { listParties } from '@/lib/permit/parties';
 import { usePreference } from '@/lib/storage/preferences';
@@ -34,7 +35,7 @@ export function PacketDetails({ job }: { job: Job }): ReactElement {
           detail={names.join(' · ') || 'For the cover, plot plan and letter'}
           onPress={() => router.navigate(getJobHref(job.id, 'applicant'))}
         />
-        {getMaterial(getPlan(job).materialId).hasFinishedSide &&
+        {getMaterial(getDefaultStyle(getPlan(job)).materialId).hasFinishedSide &&
           isSectionEnabled(job, 'elevations') && (
             <SwitchRow
               title="Finished side faces out"

@@ -8,8 +8,8 @@ import {
   formatSegmentsPath,
   type ToCanvas,
 } from '@/lib/drawing/paths';
-import type { CanvasPoint } from '@/lib/geometry/point';
 import { createToCanvas } from '@/lib/drawing/viewport';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { clampNumber, roundNumber } from '@/lib/utils/numbers';
 
 import type { LayerProps } from './palette';
@@ -102,7 +102,7 @@ export function FenceLayer({ segments, ...pathProps }: Props): ReactElement[] {
   return [true, false].map((isExisting) => (
     <FencePaths
       key={String(isExisting)}
-      segments={segments.filter(({ segment }) => segment.isExisting === isExisting)}
+      segments={segments.filter(({ segment }) => segment.isNew !== isExisting)}
       isExisting={isExisting}
       {...pathProps}
     />

@@ -94,11 +94,8 @@ function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): P
   const mutedPaint = { stroke: palette.textMuted, strokeWidth: 1.5 };
   const fencePaint = { stroke: palette.fence, strokeWidth: FENCE_WIDTH };
   return [
-    drawSegments(({ isExisting }) => isExisting, { ...mutedPaint, strokeDasharray: [0.5, 3] }),
-    drawSegments(
-      ({ isExisting }) => !isExisting,
-      highlightedSegmentIds.length > 0 ? mutedPaint : fencePaint,
-    ),
+    drawSegments(({ isNew }) => !isNew, { ...mutedPaint, strokeDasharray: [0.5, 3] }),
+    drawSegments(({ isNew }) => isNew, highlightedSegmentIds.length > 0 ? mutedPaint : fencePaint),
     drawSegments(({ id }) => highlightedSegmentIds.includes(id), {
       ...fencePaint,
       strokeWidth: 2 * FENCE_WIDTH,

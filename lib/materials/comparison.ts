@@ -1,5 +1,7 @@
-import { type Material, MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import { type Material, MATERIALS } from '@/lib/model/catalog';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
+import { selectMaterial } from '@/lib/plan/styleEdits';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatCount } from '@/lib/text/format';
@@ -43,7 +45,7 @@ export function compareMaterials(job: Job, prices: Prices): MaterialComparison[]
     const takeoff = calculateTakeoff(plan, job.fence.takeoffInputs);
     return {
       material,
-      spacingFt: plan.postSpacingFt,
+      spacingFt: getDefaultStyle(plan).postSpacingFt,
       postCount: sumQuantities(takeoff, 'post'),
       infillText: describeInfill(material, takeoff),
       bagCount: sumQuantities(takeoff, 'concrete'),

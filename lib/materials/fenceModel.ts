@@ -134,7 +134,7 @@ function groupSpansByHeight(layouts: SegmentLayout[]): HeightGroup[] {
 }
 
 export const buildFenceModel = memoizeByReference((plan: Plan): FenceModel => {
-  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => !segment.isExisting);
+  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => segment.isNew);
   const heightGroups = groupSpansByHeight(layouts);
   return {
     postSets: mergePostSets([

@@ -1,5 +1,5 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import type { Plan } from '@/lib/model/plan';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { MaterialId, TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatInches, roundUpToMultiple, selectStockLength } from '@/lib/text/sizes';
 import { roundUpCount } from '@/lib/utils/numbers';
@@ -80,7 +80,7 @@ function getHoleDiameter(materialId: MaterialId, inputs: TakeoffInputs, widthIn:
 }
 
 export function getPostSpecification(
-  { materialId }: Pick<Plan, 'materialId'>,
+  { materialId }: Pick<FenceStyle, 'materialId'>,
   inputs: TakeoffInputs,
   heightFt: number,
   role: PostRole = 'line',

@@ -1,5 +1,5 @@
 import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
-import type { Plan } from '@/lib/model/plan';
+import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 import type { MaterialId, QuantityOverride, TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatCount, formatLength, formatNumber } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
@@ -64,7 +64,7 @@ function summarizeFence(model: FenceModel): string {
 /** The list to order for the new fence of `plan`, with the overrides in `inputs` applied. */
 export function calculateTakeoff(plan: Plan, inputs: TakeoffInputs): Takeoff {
   const model = buildFenceModel(plan);
-  const context = { plan, inputs, model, material: getMaterial(plan.materialId) };
+  const context = { plan, inputs, model, material: getMaterial(getDefaultStyle(plan).materialId) };
   const infill = calculateInfill(context);
   const lines = [...listPostItems(context), ...listGateItems(context), ...infill.items]
     .filter(({ quantity }) => quantity > 0)
@@ -79,7 +79,7 @@ export function calculateTakeoff(plan: Plan, inputs: TakeoffInputs): Takeoff {
     .map(([title, kinds]) => ({ title, lines: lines.filter(({ kind }) => kinds.includes(kind)) }))
     .filter((group) => group.lines.length > 0);
   return {
-    materialId: plan.materialId,
+    materialId: getDefaultStyle(plan).materialId,
     model,
     groups,
     lines: groups.flatMap((group) => group.lines),

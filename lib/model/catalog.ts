@@ -1,5 +1,17 @@
-import type { Plan } from './plan';
+import type { ColorId, FenceStyle, VariantId } from './fenceStyle';
 import type { MaterialId, PicketLayout, TakeoffInputs } from './takeoffInputs';
+
+export type FenceColor = { id: ColorId; name: string; hex: string };
+
+export type Variant = {
+  id: VariantId;
+  /** Among its material's variants: "Picket". */
+  name: string;
+  /** With its material: "Vinyl picket". */
+  fullName: string;
+  /** Replaces the material's. */
+  openPercent?: number;
+};
 
 export type Material = {
   id: MaterialId;
@@ -18,12 +30,42 @@ export type Material = {
   picketLayout?: PicketLayout;
   /** The fence heights that stores carry. Absent when the parts are cut to any height. */
   stockHeightsFt?: number[];
+  /** The first is `standard`. */
+  variants: Variant[];
+  /** The first is drawn while a style has no color. */
+  colorIds: ColorId[];
 };
+
+const COLORS_BY_ID: Record<ColorId, FenceColor> = {
+  natural: { id: 'natural', name: 'Natural', hex: '#D2A56D' },
+  cedar: { id: 'cedar', name: 'Cedar-tone', hex: '#B9743F' },
+  brown: { id: 'brown', name: 'Brown', hex: '#6B4A32' },
+  white: { id: 'white', name: 'White', hex: '#F6F5F0' },
+  tan: { id: 'tan', name: 'Tan', hex: '#D9C7A3' },
+  gray: { id: 'gray', name: 'Gray', hex: '#9A9C9B' },
+  black: { id: 'black', name: 'Black', hex: '#24272A' },
+  bronze: { id: 'bronze', name: 'Bronze', hex: '#4E4034' },
+  green: { id: 'green', name: 'Green', hex: '#2F5140' },
+  galvanized: { id: 'galvanized', name: 'Galvanized', hex: '#A9B0B4' },
+};
+
+const WOOD_COLOR_IDS: ColorId[] = ['natural', 'cedar', 'brown', 'gray', 'white', 'black'];
+
+function createStandardVariant(fullName: string, name = 'Standard'): Variant {
+  return { id: 'standard', name, fullName };
+}
 
 const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   wood_privacy: {
     id: 'wood_privacy',
     name: 'Wood privacy',
+    variants: [
+      createStandardVariant('Wood privacy', 'Side by side'),
+      { id: 'board_on_board', name: 'Board-on-board', fullName: 'Board-on-board wood' },
+      { id: 'shadowbox', name: 'Shadowbox', fullName: 'Shadowbox wood' },
+      { id: 'horizontal', name: 'Horizontal', fullName: 'Horizontal wood' },
+    ],
+    colorIds: WOOD_COLOR_IDS,
     openPercent: 0,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -34,6 +76,8 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   wood_picket: {
     id: 'wood_picket',
     name: 'Wood picket',
+    variants: [createStandardVariant('Wood picket')],
+    colorIds: WOOD_COLOR_IDS,
     openPercent: 50,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -44,6 +88,8 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   wood_panel: {
     id: 'wood_panel',
     name: 'Wood panel',
+    variants: [createStandardVariant('Wood panel')],
+    colorIds: WOOD_COLOR_IDS,
     openPercent: 0,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -54,6 +100,11 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   vinyl: {
     id: 'vinyl',
     name: 'Vinyl',
+    variants: [
+      createStandardVariant('Vinyl', 'Privacy'),
+      { id: 'picket', name: 'Picket', fullName: 'Vinyl picket', openPercent: 50 },
+    ],
+    colorIds: ['white', 'tan', 'gray'],
     openPercent: 0,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -65,6 +116,8 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   aluminum: {
     id: 'aluminum',
     name: 'Aluminum',
+    variants: [createStandardVariant('Aluminum')],
+    colorIds: ['black', 'bronze', 'white'],
     openPercent: 80,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 6,
@@ -76,6 +129,8 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   chain_link: {
     id: 'chain_link',
     name: 'Chain link',
+    variants: [createStandardVariant('Chain link')],
+    colorIds: ['galvanized', 'black', 'green', 'brown'],
     openPercent: 85,
     spacingOptionsFt: [6, 8, 10],
     defaultSpacingFt: 10,
@@ -86,6 +141,8 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
   split_rail: {
     id: 'split_rail',
     name: 'Split rail',
+    variants: [createStandardVariant('Split rail')],
+    colorIds: ['natural'],
     openPercent: 70,
     spacingOptionsFt: [8, 10],
     defaultSpacingFt: 10,
@@ -110,15 +167,37 @@ export function getPicketLayout(
   return inputs.picketLayouts[materialId] ?? getMaterial(materialId).picketLayout;
 }
 
-/** The open share of the fence's face, from 0 to 100, rounded down. */
-export function getOpenPercent(materialId: MaterialId, inputs: TakeoffInputs): number {
-  const layout = inputs.picketLayouts[materialId];
-  if (!layout) return getMaterial(materialId).openPercent;
-  return Math.floor((100 * layout.gapIn) / (layout.widthIn + layout.gapIn));
+export function getVariant({
+  materialId,
+  variantId,
+}: Pick<FenceStyle, 'materialId' | 'variantId'>): Variant {
+  const { variants } = getMaterial(materialId);
+  return variants.find(({ id }) => id === variantId) ?? variants[0];
 }
 
-/** A change of material resets the spacing, so a comparison does not depend on earlier choices. */
-export function selectMaterial(plan: Plan, materialId: MaterialId): Plan {
-  if (materialId === plan.materialId) return plan;
-  return { ...plan, materialId, postSpacingFt: getMaterial(materialId).defaultSpacingFt };
+export function listColors(materialId: MaterialId): FenceColor[] {
+  return getMaterial(materialId).colorIds.map((colorId) => COLORS_BY_ID[colorId]);
+}
+
+/** The color to draw: the style's, or its material's usual one. */
+export function getStyleColor({
+  materialId,
+  colorId,
+}: Pick<FenceStyle, 'materialId' | 'colorId'>): FenceColor {
+  return COLORS_BY_ID[colorId ?? getMaterial(materialId).colorIds[0]];
+}
+
+/** "Wood privacy", "Black aluminum" or "White vinyl picket". */
+export function describeStyle(style: FenceStyle): string {
+  const { fullName } = getVariant(style);
+  return style.colorId ? `${getStyleColor(style).name} ${fullName.toLowerCase()}` : fullName;
+}
+
+/** The open share of the fence's face, from 0 to 100, rounded down. */
+export function getOpenPercent(style: FenceStyle, inputs: TakeoffInputs): number {
+  const { id, openPercent = getMaterial(style.materialId).openPercent } = getVariant(style);
+  const layout = inputs.picketLayouts[style.materialId];
+  // Board-on-board and shadowbox cover their gaps with a second layer of boards.
+  if (!layout || id === 'board_on_board' || id === 'shadowbox') return openPercent;
+  return Math.floor((100 * layout.gapIn) / (layout.widthIn + layout.gapIn));
 }

@@ -1,5 +1,5 @@
 import { getMaterial } from '@/lib/model/catalog';
-import type { Plan } from '@/lib/model/plan';
+import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 import { formatHeights, listDistinctSizes } from '@/lib/text/sizes';
 
 import { listNewSegments } from './segments';
@@ -12,6 +12,6 @@ export function listFenceHeights(plan: Plan): number[] {
 
 /** "6 ft wood privacy" or "4 and 6 ft vinyl". */
 export function describeFence(plan: Plan): string {
-  const materialName = getMaterial(plan.materialId).name.toLowerCase();
+  const materialName = getMaterial(getDefaultStyle(plan).materialId).name.toLowerCase();
   return `${formatHeights(listFenceHeights(plan))} ${materialName}`;
 }

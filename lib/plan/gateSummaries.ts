@@ -16,7 +16,7 @@ export type GateSummary = {
 /** The valid gates of the new fence. */
 export const listGateSummaries = memoizeByReference((plan: Plan): GateSummary[] =>
   computeLayout(plan)
-    .segmentLayouts.filter(({ segment, openings }) => !segment.isExisting && openings.length > 0)
+    .segmentLayouts.filter(({ segment, openings }) => segment.isNew && openings.length > 0)
     .flatMap(({ segment, openings }) => openings.map(({ gate }) => ({ gate, segment })))
     .map(({ gate, segment }, index) => ({
       gate,

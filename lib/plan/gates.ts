@@ -1,6 +1,7 @@
 import { isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getClosestFraction, getPointAtOffset } from '@/lib/geometry/segment';
-import type { Gate, Plan } from '@/lib/model/plan';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { findStyle, type Gate, type Plan } from '@/lib/model/plan';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -23,6 +24,10 @@ const MIN_SPAN_FT = 1;
 export function findGateSegment(plan: Plan, gate: Gate): PlanSegment | undefined {
   const segment = findSegment(plan, gate.startPostId);
   return segment && isGateOnSegment(gate, segment) ? segment : undefined;
+}
+
+export function getGateStyle(plan: Plan, gate: Gate, segment: PlanSegment): FenceStyle {
+  return findStyle(plan, gate.styleId) ?? segment.style;
 }
 
 function refreshGateCenter(gate: Gate, segment: PlanSegment | undefined): Gate {
@@ -95,6 +100,10 @@ export function proposeGate(
     kind: widthFt >= MIN_DOUBLE_GATE_WIDTH_FT ? 'double' : 'single',
     swingSide: getYardSide(plan, segment),
     hingeEdge: getClosestFraction(segment, point) <= 0.5 ? 'start' : 'end',
+    styleId: null,
+    isSelfClosing: false,
+    isSelfLatching: false,
+    isExisting: false,
     lastCenter: { x: point.x, y: point.y },
   };
   return placeGate(plan, gate, segment, point);

@@ -41,11 +41,11 @@ function getSegmentPart(segment: Segment, { startFt, endFt }: Interval): Segment
 
 function splitSegment(
   segment: PlanSegment,
-  postSpacingFt: number,
-  isPanel: boolean,
   junctionOffsetsFt: number[] | undefined,
   ...gates: Gate[]
 ): SegmentLayout {
+  const { materialId, postSpacingFt } = segment.style;
+  const { isPanel } = getMaterial(materialId);
   const spans: Span[] = [];
   const openings: GateOpening[] = [];
   const addSpans = (startFt: number, endFt: number): void => {
@@ -80,20 +80,13 @@ const getSegmentLayout = memoizeLatestCall(splitSegment);
 
 /** Splits each segment at its gates and junctions. Drawings and quantities start from this. */
 export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
-  const { isPanel } = getMaterial(plan.materialId);
   const junctions = findJunctions(plan);
   const gatedSegmentIds = new Set(plan.gates.map((gate) => gate.startPostId));
   const segmentLayouts = listSegments(plan).map((segment) => {
     const gates = gatedSegmentIds.has(segment.id)
       ? plan.gates.filter((gate) => isGateOnSegment(gate, segment))
       : [];
-    return getSegmentLayout(
-      segment,
-      plan.postSpacingFt,
-      isPanel,
-      junctions.get(segment.id),
-      ...gates,
-    );
+    return getSegmentLayout(segment, junctions.get(segment.id), ...gates);
   });
   const validGates = new Set(
     segmentLayouts.flatMap(({ openings }) => openings.map((opening) => opening.gate)),
@@ -103,7 +96,7 @@ export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
 
 /** Totals of the new fence. The length includes gates. */
 export function computeTotals(plan: Plan): PlanTotals {
-  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => !segment.isExisting);
+  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => segment.isNew);
   return {
     lengthFt: sumNumbers(layouts.map(({ segment }) => segment.lengthFt)),
     segmentCount: layouts.length,

@@ -1,3 +1,4 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { Plan } from '@/lib/model/plan';
 import { formatNumber } from '@/lib/text/format';
 import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
@@ -11,6 +12,9 @@ export const MAX_GATE_WIDTH_FT = 16;
 /** A shorter segment would be displayed as 0.0 ft. */
 export const MIN_SEGMENT_LENGTH_FT = 0.05;
 
+export const MAX_STYLE_COUNT = 6;
+const MAX_GROUND_GAP_IN = 12;
+const MAX_ELEVATION_CHANGE_FT = 100;
 const MAX_POST_COUNT = 500;
 const MAX_FENCE_LENGTH_FT = 20000;
 
@@ -26,6 +30,20 @@ export function validateSize(
 
 export function validateHeight(heightFt: number): string | null {
   return validateSize('a height', heightFt, { minFt: MIN_HEIGHT_FT, maxFt: MAX_HEIGHT_FT });
+}
+
+export function validatePostSpacing(postSpacingFt: number): string | null {
+  return validateSize('a spacing', postSpacingFt, { minFt: 2, maxFt: 12 });
+}
+
+export function validateGroundGap(gapFt: number): string | null {
+  const isInRange = gapFt >= 0 && gapFt * INCHES_PER_FOOT <= MAX_GROUND_GAP_IN;
+  return isInRange ? null : `Enter a gap from 0 to ${MAX_GROUND_GAP_IN} in.`;
+}
+
+export function validateElevationChange(elevationChangeFt: number): string | null {
+  const range = { minFt: 0, maxFt: MAX_ELEVATION_CHANGE_FT };
+  return validateSize('a drop', Math.abs(elevationChangeFt), range);
 }
 
 /** The message for a typed length that is too short, or null. */

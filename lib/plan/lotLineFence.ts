@@ -22,6 +22,7 @@ import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } f
 import { validateSize } from './limits';
 import { movePost } from './postEdits';
 import { listRunEnds } from './runJoining';
+import { isNewPost } from './segments';
 
 const OFFSET_RANGE = { minFt: 0, maxFt: 200 };
 /** The sine of 10 degrees. */
@@ -69,7 +70,11 @@ function findJoint(
   const joints = listRunEnds(plan).flatMap(({ run, index, post }): Joint[] => {
     const segment = { start: run.posts[index === 0 ? 1 : index - 1], end: post };
     const crossing = intersectLines(endEdge, segment);
-    if (run.isExisting || !crossing || Math.min(crossing.fractionA, crossing.fractionB) < 0.5)
+    if (
+      !isNewPost({ run, index, post }) ||
+      !crossing ||
+      Math.min(crossing.fractionA, crossing.fractionB) < 0.5
+    )
       return [];
     const parallelEdges = otherEdges.filter(
       (edge) =>

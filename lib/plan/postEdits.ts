@@ -9,8 +9,9 @@ import { isGateOnSegment } from './layout';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
 import { appendRun, closeRun } from './runEdits';
 import { isEndLocation, joinRunsAt, MIN_LOOP_POST_COUNT } from './runJoining';
-import { finishEdit, replaceRun, setHeightOverride } from './runUpdates';
+import { finishEdit, replaceRun } from './runUpdates';
 import { findPost, findSegment, type PlanSegment } from './segments';
+import { inheritSettings, replaceSettings, scaleSettings } from './segmentSettings';
 
 export function createPost({ x, y }: Point): Post {
   return { id: createId(), x, y };
@@ -38,7 +39,10 @@ export function extendRun(plan: Plan, endPostId: string, post: Post): EditResult
   const lastIndex = run.posts.length - 1;
   if (lastIndex > 0 && isSamePoint(post, run.posts[lastIndex - index]))
     return closeRun(plan, run.id);
-  const posts = index === lastIndex ? [...run.posts, post] : [post, ...run.posts];
+  const posts =
+    index === lastIndex
+      ? [...run.posts.slice(0, -1), inheritSettings(location.post, run.posts.at(-2)), post]
+      : [inheritSettings(post, location.post), ...run.posts];
   return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), post.id));
 }
 
@@ -50,14 +54,22 @@ function reassignSplitGate(gate: Gate, segment: PlanSegment, post: Post): Gate {
   return { ...gate, startPostId: post.id, offsetFt };
 }
 
-/** Splits a segment at `post`. Both halves keep its height, and the second one's id is `post.id`. */
+/** Splits a segment at `post`. Both halves keep its settings, and the second one's id is `post.id`. */
 export function insertPost(plan: Plan, segmentId: string, post: Post): EditResult {
   const segment = findSegment(plan, segmentId);
   const location = findPost(plan, segmentId);
   if (!segment || !location) return plan;
   const { run, index } = location;
   const posts = [...run.posts];
-  posts.splice(index + 1, 0, setHeightOverride(post, segment.start.segmentHeightFt));
+  const firstFt = getDistance(segment.start, post);
+  const fraction = firstFt / (firstFt + getDistance(post, segment.end));
+  const { segmentSettings } = segment.start;
+  posts.splice(
+    index,
+    1,
+    replaceSettings(segment.start, scaleSettings(segmentSettings, fraction)),
+    replaceSettings(post, scaleSettings(segmentSettings, 1 - fraction)),
+  );
   const gates = plan.gates.map((gate) =>
     isGateOnSegment(gate, segment) ? reassignSplitGate(gate, segment, post) : gate,
   );
@@ -86,6 +98,6 @@ export function deletePost(plan: Plan, postId: string): Plan {
     });
   if (posts.length === 0) return replaceRun(plan, run.id);
   const isClosed = run.isClosed && posts.length >= MIN_LOOP_POST_COUNT;
-  if (!isClosed) posts[posts.length - 1] = setHeightOverride(posts[posts.length - 1], undefined);
+  if (!isClosed) posts[posts.length - 1] = replaceSettings(posts[posts.length - 1], undefined);
   return refreshGateCenters(replaceRun(plan, run.id, { ...run, posts, isClosed }));
 }

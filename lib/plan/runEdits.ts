@@ -6,6 +6,7 @@ import type { EditResult } from './editResult';
 import { refreshGateCenters } from './gates';
 import { MIN_LOOP_POST_COUNT } from './runJoining';
 import { finishEdit, replaceRun } from './runUpdates';
+import { inheritSettings } from './segmentSettings';
 
 function findRun(plan: Plan, runId: string): Run | undefined {
   return plan.runs.find((run) => run.id === runId);
@@ -13,7 +14,7 @@ function findRun(plan: Plan, runId: string): Run | undefined {
 
 /** Appends an open run of new fence. It checks nothing; see `finishEdit`. */
 export function appendRun(plan: Plan, posts: Post[]): Plan {
-  const run = { id: createId(), posts, isClosed: false, isExisting: false };
+  const run = { id: createId(), posts, isClosed: false };
   return { ...plan, runs: [...plan.runs, run] };
 }
 
@@ -25,7 +26,9 @@ export function closeRun(plan: Plan, runId: string): EditResult {
   const run = findRun(plan, runId);
   if (!run || run.isClosed) return plan;
   if (!canCloseRun(run)) return { message: `A loop needs at least ${MIN_LOOP_POST_COUNT} posts.` };
-  return finishEdit(replaceRun(plan, runId, { ...run, isClosed: true }));
+  const [previous, last] = run.posts.slice(-2);
+  const posts = [...run.posts.slice(0, -1), inheritSettings(last, previous)];
+  return finishEdit(replaceRun(plan, runId, { ...run, posts, isClosed: true }));
 }
 
 export function moveRun(plan: Plan, runId: string, delta: Point): Plan {
@@ -44,10 +47,4 @@ export function deleteRun(plan: Plan, runId: string): Plan {
     (gate) => !postIds.has(gate.startPostId) && !postIds.has(gate.endPostId),
   );
   return { ...replaceRun(plan, runId), gates };
-}
-
-export function setRunExisting(plan: Plan, runId: string, isExisting: boolean): Plan {
-  const run = findRun(plan, runId);
-  if (!run || run.isExisting === isExisting) return plan;
-  return replaceRun(plan, runId, { ...run, isExisting });
 }

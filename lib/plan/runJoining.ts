@@ -2,8 +2,9 @@ import { isSamePoint } from '@/lib/geometry/point';
 import type { Gate, Plan, Post, Run } from '@/lib/model/plan';
 
 import { findGateSegment } from './gates';
-import { replaceRun, setHeightOverride } from './runUpdates';
-import { findPost, type PostLocation } from './segments';
+import { replaceRun } from './runUpdates';
+import { findPost, isNewPost, type PostLocation } from './segments';
+import { replaceSettings, reverseSettings } from './segmentSettings';
 
 export const MIN_LOOP_POST_COUNT = 3;
 
@@ -34,7 +35,9 @@ function reverseGate(gate: Gate, segmentLengthFt: number): Gate {
 /** An open run's posts in reverse order, and the plan's gates adjusted to stay as they are built. */
 function reverseRun(plan: Plan, run: Run): { posts: Post[]; gates: Gate[] } {
   const posts = run.posts
-    .map((post, index) => setHeightOverride(post, run.posts[index - 1]?.segmentHeightFt))
+    .map((post, index) =>
+      replaceSettings(post, reverseSettings(run.posts[index - 1]?.segmentSettings)),
+    )
     .reverse();
   const gates = plan.gates.map((gate) => {
     const segment = findGateSegment(plan, gate);
@@ -51,7 +54,7 @@ function reassignGates(gates: Gate[], removedPostId: string, keptPostId: string)
 }
 
 function mergeIntoLoop(plan: Plan, { run, post }: PostLocation, removed: Post): Plan {
-  const joint = setHeightOverride(post, run.posts[0].segmentHeightFt);
+  const joint = replaceSettings(post, run.posts[0].segmentSettings);
   const loop = { ...run, isClosed: true, posts: [joint, ...run.posts.slice(1, -1)] };
   return {
     ...replaceRun(plan, run.id, loop),
@@ -72,7 +75,7 @@ function joinRunsAtPosts(
   const [head, tail] = isPrepending ? [other.posts, run.posts] : [run.posts, other.posts];
   const posts = [
     ...head.slice(0, -1),
-    setHeightOverride(post, tail[0].segmentHeightFt),
+    replaceSettings(post, tail[0].segmentSettings),
     ...tail.slice(1),
   ];
   return {
@@ -89,8 +92,10 @@ export function joinRunsAt(plan: Plan, postId: string): Plan {
   const kept = findPost(plan, postId);
   if (!kept || !isEndLocation(kept)) return plan;
   const removed = listRunEnds(plan).find(
-    ({ run, post }) =>
-      post.id !== postId && run.isExisting === kept.run.isExisting && isSamePoint(post, kept.post),
+    (end) =>
+      end.post.id !== postId &&
+      isNewPost(end) === isNewPost(kept) &&
+      isSamePoint(end.post, kept.post),
   );
   if (!removed) return plan;
   if (removed.run !== kept.run) return joinRunsAtPosts(plan, kept, removed);

@@ -1,4 +1,4 @@
-import type { Plan, Post, Run } from '@/lib/model/plan';
+import type { Plan, Run } from '@/lib/model/plan';
 
 import type { EditResult } from './editResult';
 import { refreshGateCenters } from './gates';
@@ -13,9 +13,4 @@ export function replaceRun(plan: Plan, runId: string, ...replacements: Run[]): P
 export function finishEdit(plan: Plan): EditResult {
   const message = validateRuns(plan);
   return message ? { message } : refreshGateCenters(plan);
-}
-
-/** Sets the height override of the segment that starts at `post`; undefined removes it. */
-export function setHeightOverride({ id, x, y }: Post, segmentHeightFt: number | undefined): Post {
-  return segmentHeightFt === undefined ? { id, x, y } : { id, x, y, segmentHeightFt };
 }

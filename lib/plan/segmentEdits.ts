@@ -1,12 +1,19 @@
 import { TOLERANCE_FT } from '@/lib/geometry/point';
-import type { Plan } from '@/lib/model/plan';
+import {
+  type ConstructionStatus,
+  getDefaultStyle,
+  type Plan,
+  type SegmentSettings,
+} from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
 
 import type { EditResult } from './editResult';
-import { validateHeight, validateSegmentLength } from './limits';
-import { finishEdit, replaceRun, setHeightOverride } from './runUpdates';
+import { findGateSegment } from './gates';
+import { validateElevationChange, validateHeight, validateSegmentLength } from './limits';
+import { finishEdit, replaceRun } from './runUpdates';
 import { resizeSegment } from './segmentResizing';
-import { findPost, findSegment } from './segments';
+import { findPost, findSegment, listRunSegments, listSegments } from './segments';
+import { replaceSettings, updateSegmentSettings } from './segmentSettings';
 
 export function setSegmentLength(plan: Plan, segmentId: string, lengthFt: number): EditResult {
   const message = validateSegmentLength(lengthFt);
@@ -18,22 +25,64 @@ export function setSegmentLength(plan: Plan, segmentId: string, lengthFt: number
   return finishEdit(replaceRun(plan, run.id, { ...run, posts }));
 }
 
-/** With null, the segment follows the plan's height. */
+/** What the user sets on a segment, apart from its length. */
+export type SegmentChanges = Omit<SegmentSettings, 'fixedLengthFt'>;
+
+/** `changes` with each value that equals the plan's default as undefined, so that it follows it. */
+function omitDefaults(plan: Plan, changes: SegmentChanges): SegmentSettings {
+  const defaults: Required<SegmentChanges> = {
+    styleId: getDefaultStyle(plan).id,
+    heightFt: plan.heightFt,
+    constructionStatus: 'new',
+    elevationChangeFt: 0,
+    slopeMethod: 'follow_ground',
+  };
+  const keys = Object.keys(changes) as (keyof SegmentChanges)[];
+  return Object.fromEntries(
+    keys.map((key) => [key, changes[key] === defaults[key] ? undefined : changes[key]]),
+  );
+}
+
+/** A gate is marked as existing together with its segment. */
+function updateGateStatuses(oldPlan: Plan, plan: Plan): Plan {
+  const gates = plan.gates.map((gate) => {
+    const isNew = findGateSegment(plan, gate)?.isNew;
+    return isNew === findGateSegment(oldPlan, gate)?.isNew ? gate : { ...gate, isExisting: !isNew };
+  });
+  return gates.every((gate, index) => gate === plan.gates[index]) ? plan : { ...plan, gates };
+}
+
+/** Sets the fields of `changes` on each segment. An undefined field returns to its default. */
+export function changeSegments(
+  plan: Plan,
+  segmentIds: readonly string[],
+  changes: SegmentChanges,
+): EditResult {
+  const message =
+    validateHeight(changes.heightFt ?? plan.heightFt) ??
+    validateElevationChange(changes.elevationChangeFt ?? 0);
+  if (message) return { message };
+  const requestedIds = new Set(segmentIds);
+  const ids = listSegments(plan).flatMap(({ id }) => (requestedIds.has(id) ? id : []));
+  return updateGateStatuses(plan, updateSegmentSettings(plan, ids, omitDefaults(plan, changes)));
+}
+
+/** Null returns the segment to the plan's height. */
 export function setSegmentHeight(
   plan: Plan,
   segmentId: string,
   heightFt: number | null,
 ): EditResult {
-  const message = heightFt === null ? null : validateHeight(heightFt);
-  if (message) return { message };
-  const location = findPost(plan, segmentId);
-  const overrideFt = heightFt ?? undefined;
-  if (!location || location.post.segmentHeightFt === overrideFt) return plan;
-  const { run } = location;
-  const posts = run.posts.map((post) =>
-    post.id === segmentId ? setHeightOverride(post, overrideFt) : post,
-  );
-  return replaceRun(plan, run.id, { ...run, posts });
+  return changeSegments(plan, [segmentId], { heightFt: heightFt ?? undefined });
+}
+
+export function setRunStatus(
+  plan: Plan,
+  runId: string,
+  constructionStatus: ConstructionStatus,
+): EditResult {
+  const segmentIds = listRunSegments(plan, runId).map(({ id }) => id);
+  return changeSegments(plan, segmentIds, { constructionStatus });
 }
 
 /** Segments with their own height keep it. */
@@ -48,7 +97,7 @@ export function deleteSegment(plan: Plan, segmentId: string): Plan {
   const location = findPost(plan, segmentId);
   if (!location || !findSegment(plan, segmentId)) return plan;
   const { run, index, post } = location;
-  const before = [...run.posts.slice(0, index), setHeightOverride(post, undefined)];
+  const before = [...run.posts.slice(0, index), replaceSettings(post, undefined)];
   const after = run.posts.slice(index + 1);
   const runs = (run.isClosed ? [[...after, ...before]] : [before, after])
     .filter((posts) => posts.length > 1)

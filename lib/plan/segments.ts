@@ -1,18 +1,41 @@
-import { getDistance } from '@/lib/geometry/point';
-import type { Plan, Post, Run } from '@/lib/model/plan';
+import { getDistance, TOLERANCE_FT } from '@/lib/geometry/point';
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import { getMaterial } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import {
+  type ConstructionStatus,
+  findStyle,
+  getDefaultStyle,
+  type Plan,
+  type Post,
+  type Run,
+  type SlopeMethod,
+} from '@/lib/model/plan';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 export type PlanSegment = {
   /** The id of the start post. */
   id: string;
   runId: string;
-  /** "A", "B", … "AA". Empty for an existing fence. */
+  /** "A", "B", … "AA". Empty unless the segment is new. */
   label: string;
   start: Post;
   end: Post;
+  /** Horizontal, as on a survey. */
   lengthFt: number;
+  /** The user typed `lengthFt`. */
+  isLengthFixed: boolean;
+  style: FenceStyle;
+  constructionStatus: ConstructionStatus;
+  /** `constructionStatus` is `new`. */
+  isNew: boolean;
+  /** The height that the user chose. */
   heightFt: number;
-  isExisting: boolean;
+  /** From the ground to the highest point, which rules test. Steps and a raised panel add to it. */
+  testedHeightFt: number;
+  /** The ground at `end` minus the ground at `start`. */
+  elevationChangeFt: number;
+  slopeMethod: SlopeMethod;
 };
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -22,37 +45,69 @@ function formatSegmentLabel(index: number): string {
   return (prefixIndex < 0 ? '' : formatSegmentLabel(prefixIndex)) + LETTERS[index % LETTERS.length];
 }
 
-/** An unchanged segment keeps its identity across edits. `labelIndex` is null for existing fence. */
+export function getConstructionStatus(startPost: Post): ConstructionStatus {
+  return startPost.segmentSettings?.constructionStatus ?? 'new';
+}
+
+/** Boards are trimmed to leave the ground gap. A stock panel or fabric is raised by it. */
+function getRaisedHeight({ materialId, groundGapIn }: FenceStyle): number {
+  const isRaised = getMaterial(materialId).stockHeightsFt && materialId !== 'split_rail';
+  return isRaised ? groundGapIn / INCHES_PER_FOOT : 0;
+}
+
+/** An unchanged segment keeps its identity across edits. `labelIndex` is null unless it is new. */
 const createSegment = memoizeLatestCall(
   (
     start: Post,
     end: Post,
     runId: string,
     heightFt: number,
+    style: FenceStyle,
     labelIndex: number | null,
-  ): PlanSegment => ({
-    id: start.id,
-    runId,
-    label: labelIndex === null ? '' : formatSegmentLabel(labelIndex),
-    start,
-    end,
-    lengthFt: getDistance(start, end),
-    heightFt,
-    isExisting: labelIndex === null,
-  }),
+  ): PlanSegment => {
+    const {
+      elevationChangeFt = 0,
+      slopeMethod = 'follow_ground',
+      fixedLengthFt = Infinity,
+    } = start.segmentSettings ?? {};
+    const lengthFt = getDistance(start, end);
+    // A stepped bay is level, so its downhill end is taller by the drop across one full bay.
+    const stepFt =
+      slopeMethod === 'stepped'
+        ? Math.abs(elevationChangeFt) * Math.min(1, style.postSpacingFt / lengthFt)
+        : 0;
+    return {
+      id: start.id,
+      runId,
+      label: labelIndex === null ? '' : formatSegmentLabel(labelIndex),
+      start,
+      end,
+      lengthFt,
+      isLengthFixed: Math.abs(fixedLengthFt - lengthFt) <= TOLERANCE_FT,
+      style,
+      constructionStatus: getConstructionStatus(start),
+      isNew: labelIndex !== null,
+      heightFt,
+      testedHeightFt: heightFt + getRaisedHeight(style) + stepFt,
+      elevationChangeFt,
+      slopeMethod,
+    };
+  },
 );
 
 /** Every segment of every run, existing fence included. */
 export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
   const segments: PlanSegment[] = [];
   let labelIndex = 0;
-  for (const { id: runId, posts, isClosed, isExisting } of plan.runs) {
+  for (const { id: runId, posts, isClosed } of plan.runs) {
     const segmentCount = isClosed ? posts.length : posts.length - 1;
     for (let index = 0; index < segmentCount; index++) {
       const start = posts[index];
       const end = posts[(index + 1) % posts.length];
-      const heightFt = start.segmentHeightFt ?? plan.heightFt;
-      segments.push(createSegment(start, end, runId, heightFt, isExisting ? null : labelIndex++));
+      const heightFt = start.segmentSettings?.heightFt ?? plan.heightFt;
+      const style = findStyle(plan, start.segmentSettings?.styleId) ?? getDefaultStyle(plan);
+      const isNew = getConstructionStatus(start) === 'new';
+      segments.push(createSegment(start, end, runId, heightFt, style, isNew ? labelIndex++ : null));
     }
   }
   return segments;
@@ -60,8 +115,28 @@ export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
 
 /** The segments to be built. */
 export const listNewSegments = memoizeByReference((plan: Plan): PlanSegment[] =>
-  listSegments(plan).filter((segment) => !segment.isExisting),
+  listSegments(plan).filter((segment) => segment.isNew),
 );
+
+/** The styles of the new segments, in the plan's order. Gates may use others. */
+export function listNewStyles(plan: Plan): FenceStyle[] {
+  const styles = new Set(listNewSegments(plan).map(({ style }) => style));
+  return plan.styles.filter((style) => styles.has(style));
+}
+
+export function listRunSegments(plan: Plan, runId: string): PlanSegment[] {
+  return listSegments(plan).filter((segment) => segment.runId === runId);
+}
+
+/** True if the post starts or ends a new segment, or is the first post of a run being drawn. */
+export function isNewPost({ run, index, post }: PostLocation): boolean {
+  const { posts, isClosed } = run;
+  const previous = isClosed ? posts.at(index - 1) : posts[index - 1];
+  const hasSegment = isClosed || index < posts.length - 1 || posts.length === 1;
+  return [previous, hasSegment && post].some(
+    (start) => start && getConstructionStatus(start) === 'new',
+  );
+}
 
 export function findSegment(plan: Plan, segmentId: string): PlanSegment | undefined {
   return listSegments(plan).find((segment) => segment.id === segmentId);

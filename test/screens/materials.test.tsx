@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { editPlan } from '@/lib/jobs/history';
+import { DEFAULT_STYLE } from '@/lib/model/fenceStyle';
 import type { Plan } from '@/lib/model/plan';
 import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
@@ -86,7 +87,7 @@ describe('an override', () => {
   test('reports a change of the plan until the user keeps the quantity', async () => {
     const { job } = await openMaterials();
     await saveConcreteField('Quantity', '30');
-    await changePlan(job.id, { postSpacingFt: 6 });
+    await changePlan(job.id, { styles: [{ ...DEFAULT_STYLE, postSpacingFt: 6 }] });
     expect(screen.getByText('Changed from 26, but the plan now needs 34')).toBeOnTheScreen();
     await pressControl(/^Concrete/);
     await pressControl('Keep 30');

@@ -2,6 +2,7 @@ import { type Page, test } from '@playwright/test';
 
 import { MATERIALS } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
+import { createStyle } from '@/lib/plan/styleEdits';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
@@ -79,8 +80,8 @@ test('every material', async ({ page }) => {
 
 test('mixed heights, a double gate and an invalid gate', async ({ page }) => {
   const job = createCoveredJob();
-  getPlan(job).materialId = 'vinyl';
-  getPlan(job).runs[0].posts[4].segmentHeightFt = 4;
+  job.fence.design.styles = [createStyle('vinyl')];
+  getPlan(job).runs[0].posts[4].segmentSettings = { heightFt: 4 };
   const position = { startPostId: 'a4', endPostId: 'a5', offsetFt: 2, widthFt: 10 };
   getPlan(job).gates.push(
     createGate({ id: 'gate2', kind: 'double', ...position }),

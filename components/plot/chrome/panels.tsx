@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatFeet } from '@/lib/text/format';
@@ -36,11 +37,11 @@ export function useHasDockedControls(): boolean {
 function FenceSummary({ job }: { job: Job }): ReactElement {
   const hasFence = listNewSegments(getPlan(job)).length > 0;
   const caption = hasFence
-    ? `Posts every ${formatFeet(getPlan(job).postSpacingFt)} · ${getJobTitle(job)}`
+    ? `Posts every ${formatFeet(getDefaultStyle(getPlan(job)).postSpacingFt)} · ${getJobTitle(job)}`
     : `${job.property.city ? 'Rules, Materials' : 'Materials'} and Packet need 2 posts`;
   return (
     <Row gap="md" isFlexible>
-      <MaterialSwatch materialId={getPlan(job).materialId} size={52} />
+      <MaterialSwatch materialId={getDefaultStyle(getPlan(job)).materialId} size={52} />
       <Column isFlexible>
         <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
           {describeFence(getPlan(job))}

@@ -1,6 +1,6 @@
 import type { Plan, Post } from '@/lib/model/plan';
 import type { Structure } from '@/lib/model/site';
-import { findPost, listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { findPost, isNewPost, listSegments, type PlanSegment } from '@/lib/plan/segments';
 
 import type { Selection, Tool } from './store';
 
@@ -14,7 +14,10 @@ export function getActivePost(
   const selectedPost = selection && findPost(plan, selection.id)?.post;
   if (selectedPost) return selectedPost;
   const lastRun = plan.runs.at(-1);
-  return lastRun && !lastRun.isClosed && !lastRun.isExisting ? lastRun.posts.at(-1) : undefined;
+  if (!lastRun || lastRun.isClosed) return undefined;
+  const index = lastRun.posts.length - 1;
+  const post = lastRun.posts[index];
+  return isNewPost({ run: lastRun, index, post }) ? post : undefined;
 }
 
 export function listSelectedSegments(plan: Plan, selection: Selection | null): PlanSegment[] {

@@ -6,9 +6,9 @@ import { getPlan } from '@/lib/model/job';
 import type { Post, Run } from '@/lib/model/plan';
 import type { Structure } from '@/lib/model/site';
 import { createPost, deletePost, insertPost, isRunEnd } from '@/lib/plan/postEdits';
-import { canCloseRun, closeRun, deleteRun, setRunExisting } from '@/lib/plan/runEdits';
-import { deleteSegment } from '@/lib/plan/segmentEdits';
-import { findPost, findSegment, type PlanSegment } from '@/lib/plan/segments';
+import { canCloseRun, closeRun, deleteRun } from '@/lib/plan/runEdits';
+import { deleteSegment, setRunStatus } from '@/lib/plan/segmentEdits';
+import { findPost, findSegment, listRunSegments, type PlanSegment } from '@/lib/plan/segments';
 import { snapToSegment } from '@/lib/plan/snapping';
 
 import type { Action, ActionBarProps } from '../chrome/ActionBar';
@@ -71,12 +71,13 @@ function createSegmentActions(
 
 function createRunActions(editor: Editor, run: Run): ActionBarProps {
   const plan = getPlan(editor.job);
+  const isNew = listRunSegments(plan, run.id).some((segment) => segment.isNew);
   return {
     message: 'Drag to move the run',
     actions: [
       {
-        label: run.isExisting ? 'Mark as new' : 'Mark as existing',
-        onPress: () => applyEdit(editor, setRunExisting(plan, run.id, !run.isExisting)),
+        label: isNew ? 'Mark as existing' : 'Mark as new',
+        onPress: () => applyEdit(editor, setRunStatus(plan, run.id, isNew ? 'existing' : 'new')),
       },
       createDeleteAction('Delete run', () =>
         applyDeletion(editor, deleteRun(plan, run.id), 'Run deleted'),

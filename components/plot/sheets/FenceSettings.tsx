@@ -6,10 +6,12 @@ import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { updateJob } from '@/lib/jobs/store';
-import { getMaterial, selectMaterial } from '@/lib/model/catalog';
+import { getMaterial } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
+import { selectMaterial, setPostSpacing } from '@/lib/plan/styleEdits';
 import { formatCount, formatFeet } from '@/lib/text/format';
 
 import { applyEdit, openSheet } from '../editor/commands';
@@ -52,7 +54,7 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
   const plan = getPlan(job);
   // A sheet renders through a portal, one commit late, so a controlled input would drop keys.
   const [initialName] = useState(job.name);
-  const material = getMaterial(plan.materialId);
+  const material = getMaterial(getDefaultStyle(plan).materialId);
   return (
     <>
       <HeightChoice editor={editor} />
@@ -61,7 +63,7 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
           Material
         </Text>
         <MaterialPicker
-          value={plan.materialId}
+          value={getDefaultStyle(plan).materialId}
           onChange={(materialId) => applyEdit(editor, selectMaterial(plan, materialId))}
         />
       </Column>
@@ -71,10 +73,8 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
           label: `Every ${formatFeet(value)}`,
           value,
         }))}
-        value={plan.postSpacingFt}
-        onChange={(postSpacingFt) => {
-          if (postSpacingFt !== plan.postSpacingFt) applyEdit(editor, { ...plan, postSpacingFt });
-        }}
+        value={getDefaultStyle(plan).postSpacingFt}
+        onChange={(postSpacingFt) => applyEdit(editor, setPostSpacing(plan, postSpacingFt))}
       />
       <Field
         label="Job name"

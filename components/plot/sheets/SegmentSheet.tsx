@@ -23,7 +23,7 @@ const formSchema = z.object({ lengthFt: lengthSchema, heightFt: lengthSchema });
 type Props = EditorProps & { segment: PlanSegment; isFromList?: boolean };
 
 export function getSegmentTitle(segment: PlanSegment): string {
-  return segment.isExisting ? 'Existing fence' : `Segment ${segment.label}`;
+  return segment.isNew ? `Segment ${segment.label}` : 'Existing fence';
 }
 
 export function SegmentSheet({ editor, segment, isFromList }: Props): ReactElement {

@@ -76,7 +76,7 @@ function getLengthKind(segment: PlanSegment, options: LabelOptions): LabelKind {
   if (options.failingSegmentIds?.includes(segment.id)) return 'failingLength';
   if (options.selectedSegmentIds?.includes(segment.id)) return 'selectedLength';
   if (options.checkedSegmentIds?.includes(segment.id)) return 'checkedLength';
-  return segment.isExisting ? 'existingLength' : 'length';
+  return segment.isNew ? 'length' : 'existingLength';
 }
 
 function requestLengthLabel(
@@ -86,7 +86,7 @@ function requestLengthLabel(
 ): CanvasLabelRequest {
   const kind = getLengthKind(segment, options);
   const parts = [
-    segment.isExisting ? 'Existing' : options.hasSegmentLetters && segment.label,
+    segment.isNew ? options.hasSegmentLetters && segment.label : 'Existing',
     formatLength(segment.lengthFt),
     segment.heightFt !== plan.heightFt && `${formatFeet(segment.heightFt)} high`,
   ];

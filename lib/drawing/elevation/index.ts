@@ -1,7 +1,7 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { SizedGate } from '@/lib/materials/fenceModel';
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
-import type { Plan } from '@/lib/model/plan';
+import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatFeet } from '@/lib/text/format';
 import { formatInches } from '@/lib/text/sizes';
@@ -27,11 +27,12 @@ function getContentWidth({ width }: ElevationOptions): number {
 
 /** The style at the largest scale that fits `widthFt`, `heightFt` and the post depth. */
 function fitStyle(
-  { materialId }: Plan,
+  plan: Plan,
   inputs: TakeoffInputs,
   { widthFt, heightFt }: { widthFt: number; heightFt: number },
   options: ElevationOptions,
 ): ElevationStyle {
+  const { materialId } = getDefaultStyle(plan);
   const depthFt = getPostSpecification({ materialId }, inputs, heightFt).depthIn / INCHES_PER_FOOT;
   const contentHeight = options.maxHeight - SCENE_MARGINS.minY - SCENE_MARGINS.maxY;
   const scale = Math.min(getContentWidth(options) / widthFt, contentHeight / (heightFt + depthFt));
@@ -51,11 +52,11 @@ export function drawFenceElevation(
   heightFt: number,
   options: ElevationOptions,
 ): Drawing {
-  const spacingFt = plan.postSpacingFt;
+  const spacingFt = getDefaultStyle(plan).postSpacingFt;
   const style = fitStyle(plan, inputs, { widthFt: 2 * spacingFt, heightFt }, options);
   const bayCount = Math.max(2, Math.floor(getContentWidth(options) / style.scale / spacingFt));
-  const linePost = getPostSpecification(plan, inputs, heightFt);
-  const endPost = getPostSpecification(plan, inputs, heightFt, 'end');
+  const linePost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt);
+  const endPost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt, 'end');
   const isUniform =
     linePost.sizeText === endPost.sizeText && linePost.hasFooting === endPost.hasFooting;
   return drawScene({
@@ -78,8 +79,8 @@ export function drawGateElevation(
   { gate, heightFt }: SizedGate,
   options: ElevationOptions,
 ): Drawing {
-  const gatePost = getPostSpecification(plan, inputs, heightFt, 'gate');
-  const linePost = getPostSpecification(plan, inputs, heightFt);
+  const gatePost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt, 'gate');
+  const linePost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt);
   const widthFt = gate.widthFt + gatePost.widthIn / INCHES_PER_FOOT;
   const style = fitStyle(plan, inputs, { widthFt, heightFt }, options);
   const opening: Bay = {
@@ -89,7 +90,10 @@ export function drawGateElevation(
     draw: (box) => drawGate(style, gate, box),
   };
   const flank: Bay = {
-    widthFt: Math.min(plan.postSpacingFt, (getContentWidth(options) / style.scale - widthFt) / 2),
+    widthFt: Math.min(
+      getDefaultStyle(plan).postSpacingFt,
+      (getContentWidth(options) / style.scale - widthFt) / 2,
+    ),
     draw: (box) => drawInfill(style, box).map((shape) => ({ ...shape, opacity: 0.45 })),
   };
   const hasFlanks = flank.widthFt >= MIN_FLANK_WIDTH_FT;

@@ -68,7 +68,7 @@ export const listFenceClearances = memoizeByReference((plan: Plan): Clearance[][
   const { lot } = plan.site;
   if (!lot) return [];
   const edges = computeLayout(plan)
-    .segmentLayouts.filter(({ segment }) => !segment.isExisting)
+    .segmentLayouts.filter(({ segment }) => segment.isNew)
     .flatMap(({ segment, spans, openings }): Segment[] =>
       openings.length > 0 ? [...spans, ...openings] : [segment],
     );

@@ -102,7 +102,7 @@ export function labelSegments(
   annotator: Annotator,
   { showsFigures }: { showsFigures: boolean },
 ): PlanSegment[] {
-  const geometries = buildFenceGeometry(plan).filter(({ segment }) => !segment.isExisting);
+  const geometries = buildFenceGeometry(plan).filter(({ segment }) => segment.isNew);
   const isSparse = geometries.length <= MAX_SPARSE_SEGMENT_COUNT;
   const listYardAnchors = (
     segment: PlanSegment,

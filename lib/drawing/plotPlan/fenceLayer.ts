@@ -1,7 +1,7 @@
 import { createBox, listBoundsCorners } from '@/lib/geometry/bounds';
 import type { CanvasPoint } from '@/lib/geometry/point';
 import { getPointAtFraction, getSegmentLength, type Segment } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/model/plan';
+import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 
 import { buildFenceGeometry } from '../fenceGeometry';
 import { formatPath, formatSegmentsPath } from '../paths';
@@ -48,8 +48,8 @@ export function drawFence(
   annotator: Annotator,
 ): Shape[] {
   const geometries = buildFenceGeometry(plan);
-  const newGeometries = geometries.filter(({ segment }) => !segment.isExisting);
-  const hasRoomForPosts = plan.postSpacingFt * pointsPerFoot >= MIN_POST_PITCH;
+  const newGeometries = geometries.filter(({ segment }) => segment.isNew);
+  const hasRoomForPosts = getDefaultStyle(plan).postSpacingFt * pointsPerFoot >= MIN_POST_PITCH;
   const posts = (hasRoomForPosts ? newGeometries : [])
     .flatMap(({ segment, linePosts, gates }) => [
       ...linePosts,
@@ -66,7 +66,7 @@ export function drawFence(
   for (const post of posts) annotator.avoidBox(createBox(post, POST_SIZE, POST_SIZE));
 
   const existingSpans = geometries
-    .filter(({ segment }) => segment.isExisting)
+    .filter(({ segment }) => !segment.isNew)
     .flatMap(({ spans }) =>
       spans.map(({ start, end }) => ({ start: toCanvas(start), end: toCanvas(end) })),
     );

@@ -42,7 +42,7 @@ export function listLegendEntries(plan: Plan, hasSightTriangles: boolean): Legen
     [true, 'Proposed fence', drawFenceSwatch],
     [computeTotals(plan).gateCount > 0, 'Gate and swing', drawGateSwatch],
     [
-      listSegments(plan).some(({ isExisting }) => isExisting),
+      listSegments(plan).some(({ isNew }) => !isNew),
       'Existing fence',
       (start) => [drawExistingFence([{ start, end: { ...start, x: start.x + SWATCH_WIDTH } }])],
     ],

@@ -1,6 +1,6 @@
 import type { CanvasPoint } from '@/lib/geometry/point';
 import { getMaterial } from '@/lib/model/catalog';
-import type { Plan } from '@/lib/model/plan';
+import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
 import { listNewSegments } from '@/lib/plan/segments';
@@ -66,7 +66,7 @@ function listScheduleRows(plan: Plan, isItemized: boolean): Row[] {
     { height: 3, drawAt: () => [] },
     createParagraph(`Total ${formatLength(lengthFt)}`, TEXT.strong),
     createParagraph(
-      `${getMaterial(plan.materialId).name}${gateCount > 0 ? ', gates included' : ''}`,
+      `${getMaterial(getDefaultStyle(plan).materialId).name}${gateCount > 0 ? ', gates included' : ''}`,
       TEXT.note,
     ),
   ];

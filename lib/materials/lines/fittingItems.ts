@@ -1,3 +1,4 @@
+import { getDefaultStyle } from '@/lib/model/plan';
 import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
 
@@ -17,12 +18,12 @@ export function listFittingItems(
   fitting: Fitting,
 ): Item[] {
   const posts = model.postSets.map((set) => ({
-    ...getPostSpecification(plan, inputs, set.heightFt, set.role),
+    ...getPostSpecification(getDefaultStyle(plan), inputs, set.heightFt, set.role),
     fittingCount: set.count * fitting.countPerPost(set),
   }));
   return groupValues(posts, ({ sizeText }) => sizeText).map((group) => ({
     kind: fitting.kind,
-    productId: createProductId(plan.materialId, fitting.id, group[0].widthIn),
+    productId: createProductId(getDefaultStyle(plan).materialId, fitting.id, group[0].widthIn),
     name: `${fitting.name}, ${group[0].sizeText}`,
     detail: fitting.detail,
     quantity: sumNumbers(group.map(({ fittingCount }) => fittingCount)),

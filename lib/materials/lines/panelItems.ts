@@ -1,3 +1,4 @@
+import { getDefaultStyle } from '@/lib/model/plan';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber, roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
@@ -32,7 +33,7 @@ const GATE_POST_INSERT: Fitting = {
 
 function createPanelItem({ plan, material }: TakeoffContext, group: HeightGroup): Item {
   const { heightFt, lengthFt, spansBySegment } = group;
-  const widthFt = plan.postSpacingFt;
+  const widthFt = getDefaultStyle(plan).postSpacingFt;
   const quantity = sumNumbers(spansBySegment.map((spans) => cutPanels(spans, widthFt).length));
   const exactCount = roundNumber(lengthFt / widthFt, 2);
   const note = quantity > roundUpCount(exactCount) ? ' + offcuts' : '';

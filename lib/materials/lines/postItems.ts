@@ -1,3 +1,4 @@
+import { getDefaultStyle } from '@/lib/model/plan';
 import { formatCount, formatFeet } from '@/lib/text/format';
 import { formatHeights } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
@@ -120,7 +121,7 @@ export function listPostItems(context: TakeoffContext): Item[] {
   const { plan, inputs, model, material } = context;
   const posts = model.postSets.map((set) => ({
     ...set,
-    specification: getPostSpecification(plan, inputs, set.heightFt, set.role),
+    specification: getPostSpecification(getDefaultStyle(plan), inputs, set.heightFt, set.role),
   }));
   const listItems = material.hasRoutedPosts ? listRoutedPostItems : listPlainPostItems;
   return [...listItems(context, posts), createConcreteItem(context, posts)];

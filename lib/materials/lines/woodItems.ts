@@ -1,4 +1,5 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import { getDefaultStyle } from '@/lib/model/plan';
 import type { PicketLayout } from '@/lib/model/takeoffInputs';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { formatInches, selectStockLength } from '@/lib/text/sizes';
@@ -24,7 +25,7 @@ export function listRailItems(context: TakeoffContext): Item[] {
   const { plan, material, inputs, model } = context;
   const isSplitRail = material.id === 'split_rail';
   const { lengthFt, isSpecialOrder } = selectStockLength(
-    plan.postSpacingFt,
+    getDefaultStyle(plan).postSpacingFt,
     isSplitRail ? SPLIT_RAIL_LENGTHS_FT : RAIL_LENGTHS_FT,
   );
   return model.heightGroups.map(({ heightFt, bayCount }) => {

@@ -1,6 +1,7 @@
 import { getMaterial } from '@/lib/model/catalog';
 import type { EditedLetter } from '@/lib/model/documents';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { computeTotals } from '@/lib/plan/layout';
 import { getStreetLine } from '@/lib/text/address';
@@ -26,7 +27,7 @@ function getFigures(job: Job): Record<FigureId, string> {
   const { lengthFt, gateCount } = computeTotals(plan);
   return {
     height: formatHeights(listFenceHeights(plan)),
-    material: getMaterial(plan.materialId).name.toLowerCase(),
+    material: getMaterial(getDefaultStyle(plan).materialId).name.toLowerCase(),
     length: `${formatNumber(lengthFt, 0)} ft`,
     gates: gateCount === 0 ? 'no gates' : formatCount(gateCount, 'gate'),
     address: getStreetLine(addressText) || 'the property next to yours',

@@ -8,6 +8,7 @@ import { describeConstruction } from '@/lib/materials/construction';
 import { getPostSpecification } from '@/lib/materials/posts';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listNewSegments } from '@/lib/plan/segments';
@@ -80,7 +81,7 @@ function renderElevation(
 
 function describeFinishedSide(job: Job): string {
   const plan = getPlan(job);
-  if (!getMaterial(plan.materialId).hasFinishedSide) return 'Both sides are alike';
+  if (!getMaterial(getDefaultStyle(plan).materialId).hasFinishedSide) return 'Both sides are alike';
   return job.fence.isFinishedSideOut
     ? 'Faces out, toward the neighbors and the street'
     : 'Faces in, toward the yard';
@@ -99,7 +100,7 @@ function renderHeight(job: Job, heightFt: number): Html {
       : formatList(segments.map(({ label }) => label));
   const lengthText = formatLength(sumNumbers(segments.map(({ lengthFt }) => lengthFt)));
   return renderElevation(
-    `${heightText} ${getMaterial(plan.materialId).name.toLowerCase()} fence`,
+    `${heightText} ${getMaterial(getDefaultStyle(plan).materialId).name.toLowerCase()} fence`,
     drawFenceElevation(plan, takeoffInputs, heightFt, DRAWING_OPTIONS),
     [
       { label: 'On the plot plan', value: `${segmentsText}: ${lengthText}` },
@@ -113,7 +114,7 @@ function renderGate(job: Job, { gate, label, segment, swingText }: GateSummary):
   const plan = getPlan(job);
   const { takeoffInputs } = job.fence;
   const { heightFt } = segment;
-  const post = getPostSpecification(plan, takeoffInputs, heightFt, 'gate');
+  const post = getPostSpecification(getDefaultStyle(plan), takeoffInputs, heightFt, 'gate');
   return renderElevation(
     `Gate ${label}: ${formatFeet(gate.widthFt)} ${gate.kind}`,
     drawGateElevation(plan, takeoffInputs, { gate, heightFt }, DRAWING_OPTIONS),

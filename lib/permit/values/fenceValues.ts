@@ -1,6 +1,7 @@
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { describeFence, listFenceHeights } from '@/lib/plan/fenceSummary';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
@@ -42,7 +43,9 @@ function describePosts(job: Job, formatPost: (post: PostSpecification) => string
   const { takeoffInputs } = job.fence;
   const roles = ['line', computeTotals(plan).gateCount > 0 ? 'gate' : 'end'] as const;
   const texts = listFenceHeights(plan).flatMap((heightFt) =>
-    roles.map((role) => formatPost(getPostSpecification(plan, takeoffInputs, heightFt, role))),
+    roles.map((role) =>
+      formatPost(getPostSpecification(getDefaultStyle(plan), takeoffInputs, heightFt, role)),
+    ),
   );
   return formatList([...new Set(texts)]);
 }
@@ -59,14 +62,17 @@ function formatWorkValue(job: Job): string {
 
 export const FENCE_VALUES = defineValues('fence', {
   work_description: ['Description of the work', describeProject],
-  fence_material: ['Material', (job) => getMaterial(getPlan(job).materialId).name],
+  fence_material: ['Material', (job) => getMaterial(getDefaultStyle(getPlan(job)).materialId).name],
   fence_height: ['Height', (job) => formatHeights(listFenceHeights(getPlan(job)))],
   fence_length: ['Total length', formatTotalLength],
   gates: ['Gates', describeGates],
   gate_count: ['Number of gates', (job) => String(computeTotals(getPlan(job)).gateCount)],
   post_size: ['Post size', (job) => describePosts(job, (post) => post.sizeText)],
   post_depth: ['Post depth', (job) => describePosts(job, (post) => formatInches(post.depthIn))],
-  post_spacing: ['Post spacing', (job) => `Up to ${formatFeet(getPlan(job).postSpacingFt)}`],
+  post_spacing: [
+    'Post spacing',
+    (job) => `Up to ${formatFeet(getDefaultStyle(getPlan(job)).postSpacingFt)}`,
+  ],
   work_value: ['Value of the work', formatWorkValue],
   work_amount: ['Value, without the $ sign', (job) => formatWorkValue(job).replace('$', '')],
 });

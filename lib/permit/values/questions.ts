@@ -1,4 +1,5 @@
 import { getPlan, type Job } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { isCornerLot } from '@/lib/site/streetCorners';
 
 import { getContractor, isSelfBuilt } from '../contacts';
@@ -58,7 +59,8 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
       aluminum: 'Aluminum',
       chain_link: 'Chain link',
     },
-    getAnswer: (job) => getPlan(job).materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
+    getAnswer: (job) =>
+      getDefaultStyle(getPlan(job)).materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
   },
   removing_fence: createYesNoQuestion('Removing a fence', (job) => job.property.isRemovingFence),
   fence_ownership: createYesNoQuestion('Its ownership is established', (job) =>

@@ -1,6 +1,7 @@
 import { getDotProduct } from '@/lib/geometry/point';
 import { getMaterial, getOpenPercent } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { MAX_OPPOSITE_COSINE } from '@/lib/site/yards/frontages';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { type Zone, ZONES } from '@/lib/site/yardZones';
@@ -55,11 +56,11 @@ function hasRearStreet({ site }: RuleContext): boolean {
 
 function describeOpennessShortfall({ job }: RuleContext, { rule }: Limit): string | null {
   if (!rule?.requiresOpen) return null;
-  const openPercent = getOpenPercent(getPlan(job).materialId, job.fence.takeoffInputs);
+  const openPercent = getOpenPercent(getDefaultStyle(getPlan(job)), job.fence.takeoffInputs);
   if (openPercent >= (rule.minOpenPercent ?? DEFAULT_MIN_OPEN_PERCENT)) return null;
   const requirement = rule.minOpenPercent ? `at least ${rule.minOpenPercent}% open` : 'see-through';
   const actual = openPercent === 0 ? 'solid' : `about ${openPercent}% open`;
-  const materialName = getMaterial(getPlan(job).materialId).name.toLowerCase();
+  const materialName = getMaterial(getDefaultStyle(getPlan(job)).materialId).name.toLowerCase();
   return `This limit is for a fence that is ${requirement}, and your ${materialName} fence is ${actual}.`;
 }
 

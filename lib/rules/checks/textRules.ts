@@ -1,6 +1,7 @@
 import { getMaterial, MATERIALS } from '@/lib/model/catalog';
 import type { Rule } from '@/lib/model/city';
 import { getPlan } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
 
 import type { RuleContext, ZonedFencePart } from '../context';
 import type { RuleCheck } from '../types';
@@ -37,7 +38,7 @@ function findProhibitedMaterial(context: RuleContext, rule: Rule, materialName: 
 }
 
 function compareMaterial(context: RuleContext, rule: Rule): Finding {
-  const material = getMaterial(getPlan(context.job).materialId);
+  const material = getMaterial(getDefaultStyle(getPlan(context.job)).materialId);
   const prohibited = MATERIALS.filter(({ id }) => rule.prohibitedMaterials.includes(id));
   if (prohibited.length === 0) return { verdict: 'check' };
 

@@ -14,7 +14,7 @@ import type { Lot } from '@/lib/model/site';
 import type { EditResult } from '@/lib/plan/editResult';
 import { computeLayout } from '@/lib/plan/layout';
 import { finishEdit } from '@/lib/plan/runUpdates';
-import { listSegments } from '@/lib/plan/segments';
+import { isNewPost, listSegments } from '@/lib/plan/segments';
 import { isPointInLot } from '@/lib/site/lotLines';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
@@ -126,10 +126,11 @@ function refitGates(plan: Plan, movedPlan: Plan): Gate[] {
 
 /** Moves the new fence's posts into `lot`. A segment may still cut a corner that juts into it. */
 export function moveInside(plan: Plan, lot: Lot, getOffset: GetClearance): EditResult {
-  const runs = plan.runs.map((run) =>
-    run.isExisting
-      ? run
-      : { ...run, posts: run.posts.map((post) => movePostInside(lot, post, getOffset)) },
-  );
+  const runs = plan.runs.map((run) => ({
+    ...run,
+    posts: run.posts.map((post, index) =>
+      isNewPost({ run, index, post }) ? movePostInside(lot, post, getOffset) : post,
+    ),
+  }));
   return finishEdit({ ...plan, runs, gates: refitGates(plan, { ...plan, runs }) });
 }

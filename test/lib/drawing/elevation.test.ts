@@ -7,9 +7,10 @@ import { measureText } from '@/lib/drawing/measureText';
 import type { Drawing } from '@/lib/drawing/shapes';
 import { drawSwatch } from '@/lib/drawing/swatch';
 import { describeConstruction } from '@/lib/materials/construction';
-import { MATERIALS, selectMaterial } from '@/lib/model/catalog';
+import { MATERIALS } from '@/lib/model/catalog';
 import { EMPTY_PLAN } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
+import { selectMaterial } from '@/lib/plan/styleEdits';
 import { createGate } from '@/test/fixtures/plans';
 
 const OPTIONS = { width: 310, maxHeight: 200, palette: PRINT_ELEVATION_PALETTE };

@@ -23,7 +23,16 @@ beforeAll(async () => {
 
 test('every stored field is read', () => {
   const { schemaVersion, plan, ruleInputs, packet, permit, ...otherFields } = record;
-  const { site, ...design } = plan;
+  const { site, gates, heightFt, materialId, postSpacingFt } = plan;
+  const runs = plan.runs.map(({ isExisting, posts, ...run }) => ({
+    ...run,
+    posts: posts.map(({ segmentHeightFt, ...post }) => ({
+      ...post,
+      ...(segmentHeightFt && { segmentSettings: { heightFt: segmentHeightFt } }),
+      ...(isExisting && { segmentSettings: { constructionStatus: 'existing' } }),
+    })),
+  }));
+  const design = { runs, gates, heightFt, styles: [{ materialId, postSpacingFt }] };
 
   expect({ ...job, ...job.property, ...job.fence, ...job.people, ...job.documents }).toMatchObject({
     ...otherFields,

@@ -1,6 +1,6 @@
 import { countBays } from '@/lib/materials/fenceModel';
 import { sumQuantities } from '@/lib/materials/takeoff';
-import { selectMaterial } from '@/lib/model/catalog';
+import { selectMaterial } from '@/lib/plan/styleEdits';
 import { createGate } from '@/test/fixtures/plans';
 
 import {

@@ -50,12 +50,12 @@ test.each([
 
 test('a change of height in a straight fence takes a transition post', () => {
   const run = parseRun('0,0 8,0 16,0');
-  run.posts[0].segmentHeightFt = 4;
+  run.posts[0].segmentSettings = { heightFt: 4 };
   expect(countRunPosts(run)).toEqual({ transition: 1, end: 2 });
 });
 
 test('a new fence has its own end post where it meets an existing fence', () => {
-  const existingRun = parseRun('8,0 8,40', { id: 'b', isExisting: true });
+  const existingRun = parseRun('8,0 8,40', { id: 'b', constructionStatus: 'existing' });
   expect(countRunPosts(parseRun('0,0 8,0'), existingRun)).toEqual({ end: 2 });
 });
 

@@ -5,10 +5,11 @@ import { buildFenceModel, countBays } from '@/lib/materials/fenceModel';
 import { cutPanels } from '@/lib/materials/panelCutting';
 import { getPostSpecification } from '@/lib/materials/posts';
 import { sumQuantities } from '@/lib/materials/takeoff';
-import { getMaterial, MATERIALS, selectMaterial } from '@/lib/model/catalog';
-import { EMPTY_PLAN, type Plan } from '@/lib/model/plan';
+import { getMaterial, MATERIALS } from '@/lib/model/catalog';
+import { EMPTY_PLAN, getDefaultStyle, type Plan } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { listSegments } from '@/lib/plan/segments';
+import { selectMaterial } from '@/lib/plan/styleEdits';
 import { sumNumbers } from '@/lib/utils/numbers';
 import { createGate, createRun } from '@/test/fixtures/plans';
 
@@ -40,7 +41,7 @@ const plans = fc
     const run = createRun([[0, 0]]);
     records.forEach(({ dx, dy, heightFt }, index) => {
       const start = run.posts[index];
-      start.segmentHeightFt = heightFt;
+      start.segmentSettings = { heightFt: heightFt };
       run.posts.push({ id: `a${index + 1}`, x: start.x + dx, y: start.y + dy });
     });
     const plan = selectMaterial({ ...EMPTY_PLAN, runs: [run] }, materialId);
@@ -62,7 +63,10 @@ function reversePlan(plan: Plan): Plan {
   const segments = listSegments(plan);
   const [run] = plan.runs;
   const posts = run.posts
-    .map((post, index) => ({ ...post, segmentHeightFt: segments[index - 1]?.heightFt }))
+    .map((post, index) => ({
+      ...post,
+      segmentSettings: { heightFt: segments[index - 1]?.heightFt },
+    }))
     .reverse();
   const gates = plan.gates.map((gate) => ({
     ...gate,
@@ -75,7 +79,7 @@ function reversePlan(plan: Plan): Plan {
 }
 
 const calculateQuantities = (plan: Plan) =>
-  getQuantities(calculateForMaterial(plan, plan.materialId));
+  getQuantities(calculateForMaterial(plan, getDefaultStyle(plan).materialId));
 const listSpansBySegment = (plan: Plan) =>
   buildFenceModel(plan).heightGroups.flatMap(({ spansBySegment }) => spansBySegment);
 
@@ -83,22 +87,24 @@ test('no bay exceeds the spacing, and no span has a bay to spare', () => {
   fc.assert(
     fc.property(plans, (plan) => {
       for (const { lengthFt, bayCount } of listSpansBySegment(plan).flat()) {
-        expect(lengthFt / bayCount).toBeLessThanOrEqual(plan.postSpacingFt + TOLERANCE_FT);
-        expect(lengthFt).toBeGreaterThan((bayCount - 1) * plan.postSpacingFt);
+        expect(lengthFt / bayCount).toBeLessThanOrEqual(
+          getDefaultStyle(plan).postSpacingFt + TOLERANCE_FT,
+        );
+        expect(lengthFt).toBeGreaterThan((bayCount - 1) * getDefaultStyle(plan).postSpacingFt);
       }
     }),
   );
 });
 
 test('the panels listed can be cut to fill every span, with one piece per bay', () => {
-  const panelPlans = plans.filter(({ materialId }) => getMaterial(materialId).isPanel);
+  const panelPlans = plans.filter((plan) => getMaterial(getDefaultStyle(plan).materialId).isPanel);
   fc.assert(
     fc.property(panelPlans, (plan) => {
-      const widthFt = plan.postSpacingFt;
+      const widthFt = getDefaultStyle(plan).postSpacingFt;
       const panels = listSpansBySegment(plan).flatMap((spans) => cutPanels(spans, widthFt));
-      expect(sumQuantities(calculateForMaterial(plan, plan.materialId), 'panel')).toBe(
-        panels.length,
-      );
+      expect(
+        sumQuantities(calculateForMaterial(plan, getDefaultStyle(plan).materialId), 'panel'),
+      ).toBe(panels.length);
       expect(Math.max(...panels.map(sumNumbers))).toBeLessThanOrEqual(widthFt + 1e-4);
 
       const baysFt = listSpansBySegment(plan)
@@ -139,7 +145,7 @@ test('a segment with one gate takes its net length in panels, rounded up', () =>
 test('an open run has one more post than it has bays and gates', () => {
   fc.assert(
     fc.property(plans, (plan) => {
-      const takeoff = calculateForMaterial(plan, plan.materialId);
+      const takeoff = calculateForMaterial(plan, getDefaultStyle(plan).materialId);
       expect(sumQuantities(takeoff, 'post')).toBe(countBays(takeoff.model) + plan.gates.length + 1);
     }),
   );
@@ -193,7 +199,7 @@ test('the first post of a closed run changes no quantity', () => {
 test('line ids are unique, and a name identifies one product', () => {
   fc.assert(
     fc.property(plans, (plan) => {
-      const { lines } = calculateForMaterial(plan, plan.materialId);
+      const { lines } = calculateForMaterial(plan, getDefaultStyle(plan).materialId);
       const countDistinct = (key) => new Set(lines.map((line) => line[key])).size;
       expect(countDistinct('id')).toBe(lines.length);
       expect(countDistinct('name')).toBe(countDistinct('productId'));

@@ -1,15 +1,15 @@
 import { buildFenceModel, countPosts, POST_ROLES } from '@/lib/materials/fenceModel';
 import { calculateTakeoff, type Takeoff } from '@/lib/materials/takeoff';
-import { selectMaterial } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
 import {
   DEFAULT_TAKEOFF_INPUTS,
   type MaterialId,
   type TakeoffInputs,
 } from '@/lib/model/takeoffInputs';
-import { createGate, createPlan } from '@/test/fixtures/plans';
+import { selectMaterial } from '@/lib/plan/styleEdits';
+import { createGate, createPlan, type PlanOverrides } from '@/test/fixtures/plans';
 
-export function createStraightPlan(lengthFt: number, overrides: Partial<Plan> = {}) {
+export function createStraightPlan(lengthFt: number, overrides: PlanOverrides = {}) {
   return createPlan(
     [
       [0, 0],
@@ -20,7 +20,7 @@ export function createStraightPlan(lengthFt: number, overrides: Partial<Plan> = 
 }
 
 /** Segments of 30 and 40 ft at a right angle. */
-export function createCornerPlan(overrides: Partial<Plan> = {}) {
+export function createCornerPlan(overrides: PlanOverrides = {}) {
   return createPlan(
     [
       [0, 0],
@@ -34,7 +34,7 @@ export function createCornerPlan(overrides: Partial<Plan> = {}) {
 /** The corner plan with its 30 ft segment lowered to 4 ft. */
 export function createMixedHeightPlan() {
   const plan = createCornerPlan();
-  plan.runs[0].posts[0].segmentHeightFt = 4;
+  plan.runs[0].posts[0].segmentSettings = { heightFt: 4 };
   return plan;
 }
 

@@ -1,8 +1,9 @@
 import { describeOverride, overrideQuantity } from '@/lib/materials/takeoff';
-import { getOpenPercent, MATERIALS, selectMaterial } from '@/lib/model/catalog';
-import { EMPTY_PLAN } from '@/lib/model/plan';
+import { getOpenPercent, MATERIALS } from '@/lib/model/catalog';
+import { EMPTY_PLAN, getDefaultStyle } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { describeFence } from '@/lib/plan/fenceSummary';
+import { createStyle, selectMaterial } from '@/lib/plan/styleEdits';
 import { createGate } from '@/test/fixtures/plans';
 
 import {
@@ -189,7 +190,7 @@ describe('an override', () => {
 describe('the catalog', () => {
   test.each(MATERIALS)('selects a valid spacing for $id', ({ id, spacingOptionsFt }) => {
     const plan = selectMaterial(selectMaterial(EMPTY_PLAN, 'chain_link'), id);
-    expect(spacingOptionsFt).toContain(plan.postSpacingFt);
+    expect(spacingOptionsFt).toContain(getDefaultStyle(plan).postSpacingFt);
   });
 
   test('describes a fence with mixed heights', () => {
@@ -198,7 +199,9 @@ describe('the catalog', () => {
 
   test('derives openness from the picket layout', () => {
     const picketLayouts = { wood_picket: { widthIn: 3.5, gapIn: 1.5 } };
-    expect(getOpenPercent('wood_picket', { ...DEFAULT_TAKEOFF_INPUTS, picketLayouts })).toBe(30);
+    expect(
+      getOpenPercent(createStyle('wood_picket'), { ...DEFAULT_TAKEOFF_INPUTS, picketLayouts }),
+    ).toBe(30);
   });
 });
 

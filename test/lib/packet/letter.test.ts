@@ -72,7 +72,7 @@ describe('a stale figure', () => {
 
   test('is resolved by a replacement that contains it', () => {
     const plan = createBackYardPlan();
-    plan.runs[0].posts[0].segmentHeightFt = 4;
+    plan.runs[0].posts[0].segmentSettings = { heightFt: 4 };
     const job = changeJob(writeLetter(createCoveredJob(), 'A 6 ft fence.'), { plan });
     expect(
       listStaleFigures(setPacketInputs(job, { editedLetter: replaceStaleFigures(job) })),

@@ -33,7 +33,7 @@ test.each(['key', 'label'] as const)('every value has its own %s', (property) =>
 
 test('every height of the fence is listed', () => {
   const plan = createBackYardPlan();
-  plan.runs[0].posts[1].segmentHeightFt = 4;
+  plan.runs[0].posts[1].segmentSettings = { heightFt: 4 };
   expect(getValue('fence_height', changeJob(createPermitJob(), { plan }))).toBe('4 and 6 ft');
 });
 

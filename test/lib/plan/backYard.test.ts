@@ -85,7 +85,7 @@ test('keeps the larger of two offsets from a reflex corner', () => {
 });
 
 test('skips a side that has an existing fence', () => {
-  const runs = [createRun(parseCoordinates('2,118 58,118'), { isExisting: true })];
+  const runs = [createRun(parseCoordinates('2,118 58,118'), { constructionStatus: 'existing' })];
   expect(formatRuns(proposeFence({ ...createSitePlan(), runs })).sort()).toEqual([
     '16,54 2,54 2,118',
     '2,118 58,118',

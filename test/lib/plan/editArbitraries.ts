@@ -14,8 +14,13 @@ import {
   movePost,
   startRun,
 } from '@/lib/plan/postEdits';
-import { closeRun, deleteRun, moveRun, setRunExisting } from '@/lib/plan/runEdits';
-import { deleteSegment, setSegmentHeight, setSegmentLength } from '@/lib/plan/segmentEdits';
+import { closeRun, deleteRun, moveRun } from '@/lib/plan/runEdits';
+import {
+  deleteSegment,
+  setRunStatus,
+  setSegmentHeight,
+  setSegmentLength,
+} from '@/lib/plan/segmentEdits';
 import { listPosts, listSegments } from '@/lib/plan/segments';
 import { setLotLineRole } from '@/lib/plan/siteEdits';
 import { snapPoint, snapToSegment } from '@/lib/plan/snapping';
@@ -45,7 +50,13 @@ const EDITS = {
   closeRun: (plan, { run }) => run && closeRun(plan, run.id),
   moveRun: (plan, { run, point }) => run && moveRun(plan, run.id, point),
   deleteRun: (plan, { run }) => run && deleteRun(plan, run.id),
-  toggleExisting: (plan, { run }) => run && setRunExisting(plan, run.id, !run.isExisting),
+  toggleExisting: (plan, { run }) =>
+    run &&
+    setRunStatus(
+      plan,
+      run.id,
+      run.posts[0].segmentSettings?.constructionStatus ? 'new' : 'existing',
+    ),
   setLength: (plan, { segment, sizeFt }) =>
     segment && setSegmentLength(plan, segment.id, sizeFt * 4),
   setHeight: (plan, { segment, sizeFt }) => segment && setSegmentHeight(plan, segment.id, sizeFt),

@@ -42,11 +42,12 @@ function assertAfterEachEdit(predicate) {
 
 function measureNewFence({ runs }) {
   let totalFt = 0;
-  for (const { posts, isClosed } of runs.filter((run) => !run.isExisting)) {
-    const path = isClosed ? [...posts, posts[0]] : posts;
-    for (let index = 1; index < path.length; index++) {
-      totalFt += Math.hypot(path[index].x - path[index - 1].x, path[index].y - path[index - 1].y);
-    }
+  for (const { posts, isClosed } of runs) {
+    posts.forEach((start, index) => {
+      const end = posts[isClosed ? (index + 1) % posts.length : index + 1];
+      if (end && !start.segmentSettings?.constructionStatus)
+        totalFt += Math.hypot(end.x - start.x, end.y - start.y);
+    });
   }
   return totalFt;
 }

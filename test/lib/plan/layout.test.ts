@@ -12,7 +12,10 @@ const listSpanLengths = (plan) =>
 function createTwoRunPlan(secondPath: string, isExisting = false) {
   const runs = [
     createRun(parseCoordinates('0,0 30,0')),
-    createRun(parseCoordinates(secondPath), { id: 'b', isExisting }),
+    createRun(parseCoordinates(secondPath), {
+      id: 'b',
+      constructionStatus: isExisting ? 'existing' : undefined,
+    }),
   ];
   return { ...EMPTY_PLAN, runs };
 }

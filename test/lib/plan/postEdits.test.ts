@@ -9,8 +9,8 @@ import {
   movePost,
   startRun,
 } from '@/lib/plan/postEdits';
-import { closeRun, deleteRun, moveRun, setRunExisting } from '@/lib/plan/runEdits';
-import { setSegmentHeight } from '@/lib/plan/segmentEdits';
+import { closeRun, deleteRun, moveRun } from '@/lib/plan/runEdits';
+import { setRunStatus, setSegmentHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { createGate, createPlan, createRun } from '@/test/fixtures/plans';
 
@@ -147,7 +147,7 @@ describe('runs', () => {
   });
 
   test('an existing run has no new segments', () => {
-    expect(listNewSegments(setRunExisting(plan, 'a', true))).toEqual([]);
+    expect(listNewSegments(unwrapPlan(setRunStatus(plan, 'a', 'existing')))).toEqual([]);
   });
 
   test('refuses to close a run of two posts', () => {

@@ -4,7 +4,7 @@ import type { Structure } from '@/lib/model/site';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { listSegments } from '@/lib/plan/segments';
 import { roundNumber } from '@/lib/utils/numbers';
-import { createPlan, createRectangle } from '@/test/fixtures/plans';
+import { createPlan, createRectangle, type PlanOverrides } from '@/test/fixtures/plans';
 
 /** The plan of an edit that must succeed. */
 export function unwrapPlan(result: EditResult): Plan {
@@ -21,7 +21,7 @@ export function parsePoints(text: string) {
   return parseCoordinates(text).map(([x, y]) => ({ x, y }));
 }
 
-export function parsePlan(text: string, overrides: Partial<Plan> = {}) {
+export function parsePlan(text: string, overrides: PlanOverrides = {}) {
   return createPlan(parseCoordinates(text), overrides);
 }
 

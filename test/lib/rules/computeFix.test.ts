@@ -55,7 +55,7 @@ describe('lowering', () => {
   test('changes the plan’s height when the whole fence is lowered', () => {
     const plan = lowerFront('5,10 55,10');
     expect(plan.heightFt).toBe(4);
-    expect(plan.runs[0].posts[0].segmentHeightFt).toBeUndefined();
+    expect(plan.runs[0].posts[0].segmentSettings).toBeUndefined();
   });
 
   test('is not offered where no fence is allowed', () => {
@@ -103,7 +103,7 @@ describe('moving', () => {
   test('leaves an existing fence where it is', () => {
     const runs = [
       createRun(parseCoordinates('0,80 40,80')),
-      createRun(parseCoordinates('0,60 0,120'), { id: 'b', isExisting: true }),
+      createRun(parseCoordinates('0,60 0,120'), { id: 'b', constructionStatus: 'existing' }),
     ];
     expect(formatPosts(moveFence('0,0', { runs }), 1)).toBe('0,60 0,120');
   });

@@ -35,7 +35,10 @@ describe('rows', () => {
   });
 
   test('an existing fence is not checked', () => {
-    const existingRun = createRun(parseCoordinates('-5,5 70,5'), { id: 'b', isExisting: true });
+    const existingRun = createRun(parseCoordinates('-5,5 70,5'), {
+      id: 'b',
+      constructionStatus: 'existing',
+    });
     const runs = [createRun(parseCoordinates(REAR_FENCE)), existingRun];
     expect(evaluateRules(createFenceJob(REAR_FENCE, { runs }))).toEqual(
       evaluateRules(createFenceJob(REAR_FENCE)),

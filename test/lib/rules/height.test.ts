@@ -73,7 +73,7 @@ describe('height limits', () => {
 
   test('a segment with its own height is tested at that height', () => {
     const run = createRun(parseCoordinates('5,5 5,25 5,80'));
-    run.posts[0].segmentHeightFt = 4;
+    run.posts[0].segmentSettings = { heightFt: 4 };
     expect(findCheck(createFenceJob('0,0', { runs: [run] }), FRONT)).toMatchObject({
       verdict: 'pass',
       planText: '4 ft',
