@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { BUILD_STEPS, type BuildStep } from '@/lib/packet/buildPacket';
+import { BUILD_STEPS, type BuildStep } from '@/lib/packet/buildDocument';
 import { useColors } from '@/lib/theme/hooks';
 
 const STEP_LABELS: Record<BuildStep, string> = {

@@ -14,7 +14,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import type { BuiltPacket } from '@/lib/packet/buildPacket';
+import type { BuiltDocument } from '@/lib/packet/buildDocument';
 import { formatFileSize } from '@/lib/pdf/loadPdf';
 import { useServices } from '@/lib/services/context';
 import { formatCount } from '@/lib/text/format';
@@ -39,9 +39,9 @@ export function PacketViewer({
   packet,
 }: {
   jobId: string;
-  packet: BuiltPacket;
+  packet: BuiltDocument;
 }): ReactElement {
-  const { PdfViewer, files, printer, sharing } = useServices();
+  const { PdfViewer, cache, printer, sharing } = useServices();
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
   const { pendingName, failure, runAction } = useAction(FAILURES);
   const summary = `${formatCount(packet.pageCount, 'page')} · ${formatFileSize(packet.sizeBytes)}`;
@@ -102,7 +102,7 @@ export function PacketViewer({
         </ScrollView>
       ) : (
         <Column isFlexible>
-          <PdfViewer uri={files.getUri(packet.path)} onError={() => setHasViewerFailed(true)} />
+          <PdfViewer uri={cache.getUri(packet.path)} onError={() => setHasViewerFailed(true)} />
         </Column>
       )}
     </Screen>

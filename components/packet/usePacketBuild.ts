@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { PRICES } from '@/lib/jobs/prices';
 import type { Job } from '@/lib/model/job';
-import { buildPacket, type BuildStep, type BuiltPacket } from '@/lib/packet/buildPacket';
+import { buildDocument, type BuildStep, type BuiltDocument } from '@/lib/packet/buildDocument';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import { getPreference } from '@/lib/storage/preferences';
 
 type BuildState =
   | { status: 'building'; step: BuildStep }
-  | { status: 'built'; packet: BuiltPacket }
+  | { status: 'built'; packet: BuiltDocument }
   | { status: 'failed'; message: string; canRetry: boolean };
 
 const FRAME_DURATION_MS = 16;
@@ -42,7 +42,12 @@ export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () =>
       await new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS));
       if (isCancelled) throw new Error(`The build was cancelled before step "${step}".`);
     };
-    buildPacket(job, services, { prices: getPreference(PRICES), date: new Date(), onStep }).then(
+    buildDocument(job, services, {
+      request: { kind: 'everything' },
+      prices: getPreference(PRICES),
+      date: new Date(),
+      onStep,
+    }).then(
       (packet) => publishState({ status: 'built', packet }),
       (error: unknown) =>
         publishState(

@@ -15,8 +15,8 @@ const getObjectUrl = memoizeByReference((bytes: Uint8Array) =>
 );
 
 /** Files held in memory and mirrored to Cache Storage, so they survive a reload. */
-export async function loadPreviewFiles(): Promise<FileService> {
-  const cache = await caches.open('documents');
+export async function loadPreviewFiles(rootName: 'documents' | 'cache'): Promise<FileService> {
+  const cache = await caches.open(rootName);
   const bytesByPath = new Map<string, Uint8Array>();
   for (const request of await cache.keys()) {
     const response = await cache.match(request);

@@ -50,25 +50,27 @@ async function openUrl(url: string): Promise<void> {
 }
 
 export async function createPreviewServices(): Promise<Services> {
-  const files = await loadPreviewFiles();
+  const files = await loadPreviewFiles('documents');
+  const cache = await loadPreviewFiles('cache');
   return {
     apiBaseUrl: getApiBaseUrl(),
     fetch: (request) => fetch(request),
     MapView,
     PdfViewer,
     files,
+    cache,
     fonts: {
       readBytes: readFont,
       readBase64: async (weight) => encodeToBase64(await readFont(weight)),
     },
     printer: {
       renderPdf: (html, margins) => readBody(postToPdfServer('/print', addPageRule(html, margins))),
-      printFile: (path) => openUrl(files.getUri(path)),
+      printFile: (path) => openUrl(cache.getUri(path)),
     },
     sharing: {
       async sharePdf(path) {
         const download = path.split('/').pop();
-        Object.assign(document.createElement('a'), { href: files.getUri(path), download }).click();
+        Object.assign(document.createElement('a'), { href: cache.getUri(path), download }).click();
       },
       shareText: (text) => navigator.clipboard.writeText(text),
     },

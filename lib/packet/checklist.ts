@@ -11,7 +11,7 @@ import { findHouse } from '@/lib/site/structures';
 import { formatCount } from '@/lib/text/format';
 
 import { listStaleFigures } from './letter/letterText';
-import { omitMissingFiles } from './missingFiles';
+import { findStoredFiles } from './storedFiles';
 
 /** Something to do before filing, and the screen on which to do it. */
 export type ChecklistItem = {
@@ -94,6 +94,8 @@ export function listChecklistItems(job: Job, files: FileService, prices: Prices)
     ...listMissingPermitItems(job),
     ...listDocumentItems(job),
     ...listPriceItems(job, prices),
-    ...omitMissingFiles(job, files).warnings,
+    ...(['photos', 'attachments'] as const)
+      .filter((id) => isSectionEnabled(job, id))
+      .flatMap((id) => findStoredFiles(job, id, files).warnings),
   ];
 }

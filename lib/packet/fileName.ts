@@ -1,14 +1,18 @@
 import { getJobTitle, type Job } from '@/lib/model/job';
 
-const MAX_TITLE_LENGTH = 60;
+const MAX_TEXT_LENGTH = 60;
 
-/** "100-Sample-St-fence-packet.pdf". It is ASCII, so no file system, URI or mail app alters it. */
-export function getPacketFileName(job: Job): string {
+/** ASCII words, which no file system, URI or mail app alters. */
+function listAsciiWords(text: string): string[] {
+  const plainText = text.normalize('NFKD').replace(/[\u0300-\u036f'’]/g, '');
+  return plainText.slice(0, MAX_TEXT_LENGTH).match(/[a-z0-9]+/gi) ?? [];
+}
+
+/** "100-Sample-St-fence-packet.pdf" for the `documentTitle` "Fence packet". */
+export function getDocumentFileName(job: Job, documentTitle: string): string {
   const hasTitle = (job.name + job.property.addressText).trim() !== '';
-  const words = (hasTitle ? getJobTitle(job) : '')
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .slice(0, MAX_TITLE_LENGTH)
-    .match(/[a-z0-9]+/gi);
-  return words ? `${words.join('-')}-fence-packet.pdf` : 'Fence-packet.pdf';
+  const jobWords = listAsciiWords(hasTitle ? getJobTitle(job) : '');
+  const [firstWord, ...otherWords] = listAsciiWords(documentTitle);
+  const leadingWords = jobWords.length > 0 ? [...jobWords, firstWord.toLowerCase()] : [firstWord];
+  return `${[...leadingWords, ...otherWords].join('-')}.pdf`;
 }

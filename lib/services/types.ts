@@ -5,7 +5,7 @@ import type { MapViewProps } from './map';
 /** `canAskAgain` is false after a permanent denial, which only the system settings can undo. */
 export type PermissionDenial = { status: 'denied'; canAskAgain: boolean };
 
-/** Paths are relative to the document directory, whose absolute path changes between installs. */
+/** Paths are relative to a root directory, whose absolute path changes between installs. */
 export type FileService = {
   /** A URI for displaying the file. Never store it. */
   getUri(path: string): string;
@@ -26,11 +26,12 @@ export type PageMargins = { top: number; right: number; bottom: number; left: nu
 export type PrinterService = {
   /** Lays `html` out on US Letter. The printer applies `margins`; `html` has no `@page` rule. */
   renderPdf(html: string, margins: PageMargins): Promise<Uint8Array>;
-  /** Opens the system print dialog. Resolves when the user cancels it, too. */
+  /** Opens the system print dialog for `path` in the cache. Also resolves when it is canceled. */
   printFile(path: string): Promise<void>;
 };
 
 export type SharingService = {
+  /** `path` is in the cache. */
   sharePdf(path: string): Promise<void>;
   shareText(text: string): Promise<void>;
 };
@@ -74,7 +75,10 @@ export type Services = {
   /** Null when the build has no map key. */
   MapView: ComponentType<MapViewProps> | null;
   PdfViewer: ComponentType<PdfViewerProps>;
+  /** The document directory, which is backed up. */
   files: FileService;
+  /** The cache directory, for files that can be built again. The system may empty it. */
+  cache: FileService;
   fonts: FontService;
   printer: PrinterService;
   sharing: SharingService;

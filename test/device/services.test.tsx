@@ -245,7 +245,7 @@ describe('location', () => {
 test('a shared PDF has its file URI and type', async () => {
   await sharing.sharePdf('packet.pdf');
 
-  expect(Sharing.shareAsync).toHaveBeenCalledWith(files.getUri('packet.pdf'), {
+  expect(Sharing.shareAsync).toHaveBeenCalledWith(new File(Paths.cache, 'packet.pdf').uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
   });

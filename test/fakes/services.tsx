@@ -1,4 +1,3 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
 import { View } from 'react-native';
 
 import { createMemoryFiles } from '@/dev/memoryFiles';
@@ -6,12 +5,7 @@ import type { Services } from '@/lib/services/types';
 
 import { diskFonts } from './fonts';
 import { FakeMapView } from './MapView';
-
-async function createBlankPdf() {
-  const document = await PDFDocument.create();
-  document.addPage([612, 792]);
-  return document.save({ objectsPerTick: Infinity });
-}
+import { renderBlankPdf } from './printer';
 
 function FakePdfViewer(props) {
   return <View testID="pdf-viewer" {...props} />;
@@ -25,8 +19,9 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     MapView: FakeMapView,
     PdfViewer: FakePdfViewer,
     files: createMemoryFiles(),
+    cache: createMemoryFiles(),
     fonts: diskFonts,
-    printer: { renderPdf: jest.fn(createBlankPdf), printFile: jest.fn(async () => {}) },
+    printer: { renderPdf: jest.fn(renderBlankPdf), printFile: jest.fn(async () => {}) },
     sharing: { sharePdf: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     pickers: {
       pickPhotos: jest.fn(async () => ({ status: 'picked' as const, photos: [] })),

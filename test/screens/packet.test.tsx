@@ -56,9 +56,7 @@ test('a plan with a failed rule still builds, and is shared under its address', 
   const { sharing } = await openPacket(job);
   await buildPdf();
   await pressControl('Share');
-  expect(sharing.sharePdf).toHaveBeenCalledWith(
-    `jobs/${job.id}/packet/100-Sample-St-fence-packet.pdf`,
-  );
+  expect(sharing.sharePdf).toHaveBeenCalledWith(`jobs/${job.id}/100-Sample-St-fence-packet.pdf`);
 });
 
 test('turning off the last section explains why there is nothing to build', async () => {
@@ -78,16 +76,16 @@ test('a second build shows its progress, never the earlier PDF', async () => {
   expect(screen.queryByTestId('pdf-viewer')).toBeNull();
 });
 
-test('a build replaces the earlier PDF', async () => {
+test('a build goes to the cache, and not among the files that are backed up', async () => {
   const job = createGridJob();
-  const { files } = await openPacket(job);
-  await files.writeBytes(`jobs/${job.id}/packet/Earlier-name.pdf`, new Uint8Array(1));
+  const { files, cache } = await openPacket(job);
   await buildPdf();
-  expect(await files.listNames(`jobs/${job.id}/packet`)).toEqual(['Fence-packet.pdf']);
+  expect(await cache.listNames(`jobs/${job.id}`)).toEqual(['Fence-packet.pdf']);
+  expect(await files.listNames('jobs')).toEqual([]);
 });
 
 test('leaving during a build writes no file', async () => {
-  const { files, printer } = await openPacket();
+  const { cache, printer } = await openPacket();
   const renderPdf = jest.mocked(printer.renderPdf);
   renderPdf.mockImplementationOnce(
     (...args) => new Promise((resolve) => setTimeout(() => resolve(renderPdf(...args)), 5000)),
@@ -95,12 +93,12 @@ test('leaving during a build writes no file', async () => {
   await buildPdf();
   await pressControl('Back');
   await advanceTime(6000);
-  expect(await files.listNames('jobs')).toEqual([]);
+  expect(await cache.listNames('jobs')).toEqual([]);
 });
 
 test('a failed build names its cause and can be tried again', async () => {
-  const { files } = await openPacket();
-  jest.spyOn(files, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
+  const { cache } = await openPacket();
+  jest.spyOn(cache, 'writeBytes').mockRejectedValueOnce(new Error('ENOSPC'));
   await buildPdf();
   expect(screen.getByText(/Free some space/)).toBeVisible();
   await buildPdf('Try again');

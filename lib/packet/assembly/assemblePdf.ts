@@ -1,21 +1,15 @@
-import { PDFDocument, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
+import { type PDFDocument, type PDFFont, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 
 import { flattenEntries } from '@/lib/pdf/flattenAnnotations';
-import { loadPdf } from '@/lib/pdf/loadPdf';
 import { saveDocument } from '@/lib/pdf/saveDocument';
 
-import { drawPhotos } from './drawPhotos';
+import type { RenderedSection } from '../sections/section';
+import { PAGE_MARGINS } from '../styles/page';
 import { stampFooter } from './footer';
+import type { Printout } from './printSections';
 
-type PacketParts = {
-  title: string;
-  /** The pages printed from HTML; null when no included section has any. */
-  printedDocument: PDFDocument | null;
-  photos: Uint8Array[];
-  cityForm: { document: PDFDocument; pageIndex: number } | null;
-  /** Called in turn, so that only one source file is in memory at a time. */
-  attachmentReaders: (() => Promise<Uint8Array>)[];
-};
+/** In points. The heading sits in the top margin. */
+const CONTINUED_HEADING = { fontSize: 9, baselineFromTop: 26 };
 
 async function insertPdf(
   document: PDFDocument,
@@ -27,28 +21,46 @@ async function insertPdf(
   return pages.map((page, index) => document.insertPage(pageIndex + index, page));
 }
 
-/** Merges the parts, and stamps the footer and the page number on every page. */
+function stampContinuedHeading(page: PDFPage, title: string, font: PDFFont): void {
+  page.drawText(`${title}, continued`, {
+    font,
+    size: CONTINUED_HEADING.fontSize,
+    x: PAGE_MARGINS.left,
+    y: page.getHeight() - CONTINUED_HEADING.baselineFromTop,
+  });
+}
+
+/** Puts the inserted parts among the printed ones, and stamps the footer on every page. */
 export async function assemblePdf(
-  parts: PacketParts,
+  documentTitle: string,
+  sections: RenderedSection[],
+  { document, pageCounts }: Printout,
 ): Promise<{ bytes: Uint8Array; pageCount: number }> {
-  const { title, printedDocument, photos, cityForm, attachmentReaders } = parts;
-  const document = printedDocument ?? (await PDFDocument.create());
-  await drawPhotos(document, photos);
-  const insertedPages = cityForm
-    ? await insertPdf(document, cityForm.document, cityForm.pageIndex)
-    : [];
-  for (const readAttachment of attachmentReaders) {
-    const source = await loadPdf(await readAttachment());
-    insertedPages.push(...(await insertPdf(document, source, document.getPageCount())));
+  const font = document.embedStandardFont(StandardFonts.Helvetica);
+  const insertedPages = new Set<PDFPage>();
+  let pageIndex = 0;
+  for (const { title, parts } of sections) {
+    for (const part of parts) {
+      if ('loadDocument' in part) {
+        const pages = await insertPdf(document, await part.loadDocument(), pageIndex);
+        pages.forEach((page) => insertedPages.add(page));
+        pageIndex += pages.length;
+      } else {
+        const endIndex = pageIndex + (pageCounts.get(part) ?? 0);
+        const [firstPage, ...continuedPages] = document.getPages().slice(pageIndex, endIndex);
+        await part.decoratePage?.(firstPage);
+        continuedPages.forEach((page) => stampContinuedHeading(page, title, font));
+        pageIndex = endIndex;
+      }
+    }
   }
 
-  const font = document.embedStandardFont(StandardFonts.Helvetica);
   const pages = document.getPages();
   pages.forEach((page, index) => {
     const pageText = `Page ${index + 1} of ${pages.length}`;
-    stampFooter(page, { font, pageText, needsStrip: insertedPages.includes(page) });
+    stampFooter(page, { font, pageText, needsStrip: insertedPages.has(page) });
   });
-  document.setTitle(title);
+  document.setTitle(documentTitle);
   document.setCreator('Cornerpost');
   return { bytes: await saveDocument(document), pageCount: pages.length };
 }

@@ -1,9 +1,7 @@
 import type { Prices } from '@/lib/materials/pricing';
-import type { SectionId } from '@/lib/model/documents';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { getParcelNumber } from '@/lib/permit/contacts';
 import { describeFence } from '@/lib/plan/fenceSummary';
-import type { Html } from '@/lib/text/html';
 
 /** Everything that the sections print. */
 export type PacketContent = {
@@ -11,9 +9,6 @@ export type PacketContent = {
   date: Date;
   prices: Prices;
 };
-
-/** `pages` is empty for the cover, and for a section that is inserted as a PDF. */
-export type PacketSection = { id: SectionId; pages: Html[]; pageCount: number };
 
 /** Identifies the job in a page heading. */
 export function getSubtitle(job: Job): string {

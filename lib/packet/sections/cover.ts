@@ -1,7 +1,6 @@
 import type { City } from '@/lib/model/city';
-import type { SectionId } from '@/lib/model/documents';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
-import { listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
+import { listIncludedSections } from '@/lib/model/sections';
 import { listParties } from '@/lib/permit/parties';
 import { computeTotals } from '@/lib/plan/layout';
 import { describePermitRequirement } from '@/lib/rules/summary';
@@ -9,12 +8,11 @@ import { listAddressLines } from '@/lib/text/address';
 import { formatLongDate } from '@/lib/text/dates';
 import { formatCount, formatLength } from '@/lib/text/format';
 import { html, type Html } from '@/lib/text/html';
-import { sumNumbers } from '@/lib/utils/numbers';
 
-import { listLetterCopies } from '../letter/recipients';
 import { COVER_STYLE } from '../styles/coverStyle';
-import { describeParcel, describeWork, type PacketContent, type PacketSection } from './content';
+import { describeParcel, describeWork, type PacketContent } from './content';
 import { renderLines, renderSmallPlan, renderUrl } from './fragments';
+import type { ContentsEntry, PrintedPart } from './section';
 
 /** `maxLength` is the number of characters that fit at the full `fontSize`. */
 const TITLE_TEXT = { fontSize: 30, maxLength: 20 };
@@ -47,20 +45,11 @@ function renderFacts(job: Job): Html[] {
   });
 }
 
-function renderContents(job: Job, sections: readonly PacketSection[]): Html {
-  const countsBySection: Partial<Record<SectionId, string>> = {
-    neighborLetter: formatCount(listLetterCopies(job).length, 'copy', 'copies'),
-    photos: String(job.documents.photos.length),
-    attachments: String(job.documents.attachments.length),
-  };
-  const entries = sections.map(({ id }, index) => {
-    const pageNumber = 1 + sumNumbers(sections.slice(0, index).map(({ pageCount }) => pageCount));
-    return html`<p class="cover-entry">
-      ${SECTION_TITLES[id]}
-      ${countsBySection[id] && html`<span class="muted">(${countsBySection[id]})</span>`}
-      <span class="cover-leader"></span>${pageNumber}
-    </p>`;
-  });
+function renderContents(contents: ContentsEntry[]): Html {
+  const entries = contents.map(
+    ({ title, pageNumber }) =>
+      html`<p class="cover-entry">${title} <span class="cover-leader"></span>${pageNumber}</p>`,
+  );
   return html`<div>
     <h2>Contents</h2>
     ${entries.length > 1 ? entries.slice(1) : 'This page only'}
@@ -91,10 +80,7 @@ function listItemsToBring(job: Job): string[] {
   return [...items, 'Any other form, fee or copy: call the office first'];
 }
 
-export function renderCover(
-  { job, date }: PacketContent,
-  sections: readonly PacketSection[],
-): Html {
+function renderCoverPage({ job, date }: PacketContent, contents: ContentsEntry[]): Html {
   const title = getJobTitle(job);
   const fontSize = fitFontSize(title, TITLE_TEXT);
   const addressText = listAddressLines(job.property.addressText)
@@ -113,7 +99,7 @@ export function renderCover(
         <dl>${renderFacts(job)}</dl>
       </div>
       <div class="columns">
-        ${renderContents(job, sections)}
+        ${renderContents(contents)}
         <div style="font-size: 9pt">
           <h2>Permit office</h2>
           ${renderOffice(job.property.city)}
@@ -142,4 +128,8 @@ export function renderCover(
       </p>
     </div>
   </section>`;
+}
+
+export function renderCover(content: PacketContent): PrintedPart[] {
+  return [{ renderHtml: (contents) => renderCoverPage(content, contents) }];
 }

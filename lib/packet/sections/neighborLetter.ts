@@ -7,8 +7,9 @@ import { html, type Html } from '@/lib/text/html';
 import { getLetterText } from '../letter/letterText';
 import { listLetterCopies, type Recipient } from '../letter/recipients';
 import { renderPage } from '../styles/page';
-import { getSubtitle, type PacketContent } from './content';
+import { getSubtitle } from './content';
 import { renderLines, renderSmallPlan } from './fragments';
+import type { SectionContext } from './section';
 
 const PLAN_SIZE = { width: 200, height: 216 };
 
@@ -97,8 +98,10 @@ function renderSender(job: Job): Html[] {
   ]);
 }
 
-export function renderNeighborLetters({ job, date }: PacketContent): Html[] {
-  return listLetterCopies(job).map((recipient) => {
+export function renderNeighborLetters({ job, date, request }: SectionContext): Html[] {
+  const { recipientId } = request;
+  const copies = listLetterCopies(job).filter(({ id }) => !recipientId || id === recipientId);
+  return copies.map((recipient) => {
     const body = html`${STYLE}
       <div class="letter">
         <div class="columns">

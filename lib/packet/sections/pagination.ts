@@ -15,7 +15,7 @@ export function estimateTextHeight(
 
 /**
  * Groups `blocks` into pages, so that each page gets a heading and the page count is known before
- * printing. If an estimate is low, the text flows on and `printSections` corrects the contents.
+ * printing. If an estimate is low, the text flows on under a plain "continued" heading.
  */
 export function paginateBlocks(blocks: Block[], pageHeight: number): Html[][] {
   const pages: Html[][] = [];

@@ -55,11 +55,21 @@ export const PRINT_STYLE = html`<style>
   ol {
     padding-left: 14pt;
   }
-  .page {
+  .page,
+  .marked-page {
     position: relative;
+    min-height: 48pt;
   }
-  .page ~ .page {
+  .marked-page ~ .marked-page {
     break-before: page;
+  }
+  /* Clear of the top edge, so that it cannot be painted on the page before. */
+  .marker {
+    position: absolute;
+    top: 24pt;
+    z-index: -1;
+    width: 2pt;
+    height: 2pt;
   }
   .page-header {
     display: flex;

@@ -2,49 +2,54 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileService } from '../types';
 
-const getFile = (path: string): File => new File(Paths.document, path);
-const getDirectory = (path: string): Directory => new Directory(Paths.document, path);
+function createFileService(rootName: 'document' | 'cache'): FileService {
+  const getFile = (path: string): File => new File(Paths[rootName], path);
+  const getDirectory = (path: string): Directory => new Directory(Paths[rootName], path);
 
-export const files: FileService = {
-  getUri: (path) => getFile(path).uri,
-  hasFile: (path) => getFile(path).exists,
-  readBytes: (path) => getFile(path).bytes(),
+  return {
+    getUri: (path) => getFile(path).uri,
+    hasFile: (path) => getFile(path).exists,
+    readBytes: (path) => getFile(path).bytes(),
 
-  async writeBytes(path, bytes) {
-    const file = getFile(path);
-    file.create({ intermediates: true, overwrite: true });
-    try {
-      file.write(bytes);
-    } catch (error) {
-      // With storage full, `hasFile` must not report the partial file.
-      file.delete();
-      throw error;
-    }
-  },
+    async writeBytes(path, bytes) {
+      const file = getFile(path);
+      file.create({ intermediates: true, overwrite: true });
+      try {
+        file.write(bytes);
+      } catch (error) {
+        // With storage full, `hasFile` must not report the partial file.
+        file.delete();
+        throw error;
+      }
+    },
 
-  async deleteFile(path) {
-    const file = getFile(path);
-    if (file.exists) file.delete();
-  },
+    async deleteFile(path) {
+      const file = getFile(path);
+      if (file.exists) file.delete();
+    },
 
-  async deleteDirectory(path) {
-    const directory = getDirectory(path);
-    if (directory.exists) directory.delete();
-  },
+    async deleteDirectory(path) {
+      const directory = getDirectory(path);
+      if (directory.exists) directory.delete();
+    },
 
-  async copyDirectory(sourcePath, destinationPath) {
-    const source = getDirectory(sourcePath);
-    if (!source.exists) return;
-    const destination = getDirectory(destinationPath);
-    destination.create({ intermediates: true, idempotent: true });
-    for (const entry of source.list()) await entry.copy(destination);
-  },
+    async copyDirectory(sourcePath, destinationPath) {
+      const source = getDirectory(sourcePath);
+      if (!source.exists) return;
+      const destination = getDirectory(destinationPath);
+      destination.create({ intermediates: true, idempotent: true });
+      for (const entry of source.list()) await entry.copy(destination);
+    },
 
-  async listNames(directoryPath) {
-    const directory = getDirectory(directoryPath);
-    return directory.exists ? directory.list().map((entry) => entry.name) : [];
-  },
-};
+    async listNames(directoryPath) {
+      const directory = getDirectory(directoryPath);
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+  };
+}
+
+export const files = createFileService('document');
+export const cache = createFileService('cache');
 
 /** Reads a file that a native module wrote to the cache directory, and deletes it. */
 export async function consumeTemporaryFile(uri: string): Promise<Uint8Array> {

@@ -1,9 +1,9 @@
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 
-import type { Services } from '../types';
 import { getApiBaseUrl } from '../apiBaseUrl';
-import { files } from './files';
+import type { Services } from '../types';
+import { cache, files } from './files';
 import { fonts } from './fonts';
 import { getCurrentAddress } from './location';
 import { getMapView } from './map';
@@ -19,6 +19,7 @@ export const deviceServices: Services = {
   MapView: getMapView(),
   PdfViewer,
   files,
+  cache,
   fonts,
   printer,
   sharing,

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { addPageRule } from '../pageRule';
 import type { PrinterService } from '../types';
-import { consumeTemporaryFile, files } from './files';
+import { cache, consumeTemporaryFile } from './files';
 import { applyTimeout } from './timeout';
 
 /** expo-print never settles if iOS terminates the web view's process, as under memory pressure. */
@@ -25,7 +25,7 @@ export const printer: PrinterService = {
   },
 
   async printFile(path) {
-    await Print.printAsync({ uri: files.getUri(path) }).catch((error: { code?: string }) => {
+    await Print.printAsync({ uri: cache.getUri(path) }).catch((error: { code?: string }) => {
       if (error.code !== CANCELLATION_CODE) throw error;
     });
   },

@@ -2,11 +2,11 @@ import * as Sharing from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharingService } from '../types';
-import { files } from './files';
+import { cache } from './files';
 
 export const sharing: SharingService = {
   sharePdf: (path) =>
-    Sharing.shareAsync(files.getUri(path), { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
+    Sharing.shareAsync(cache.getUri(path), { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }),
 
   async shareText(text) {
     await Share.share({ message: text });

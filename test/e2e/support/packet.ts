@@ -6,12 +6,18 @@ import { printHtml } from '@/dev/chromium';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { PRINT_COLORS } from '@/lib/drawing/printColors';
 import type { Job } from '@/lib/model/job';
-import { buildPacket } from '@/lib/packet/buildPacket';
+import { MARKER_PIXELS } from '@/lib/packet/assembly/pageMarkers';
+import { buildDocument } from '@/lib/packet/buildDocument';
+import type { DocumentRequest } from '@/lib/packet/documentKinds';
 import { addPageRule } from '@/lib/services/pageRule';
 import type { PrinterService } from '@/lib/services/types';
 import { diskFonts } from '@/test/fakes/fonts';
 
-export const BUILD_OPTIONS = { prices: {}, date: new Date(2027, 0, 9) };
+export const BUILD_OPTIONS = {
+  request: { kind: 'everything' } as const,
+  prices: {},
+  date: new Date(2027, 0, 9),
+};
 
 export function createChromiumPrinter(browser: Browser): PrinterService {
   return {
@@ -21,9 +27,19 @@ export function createChromiumPrinter(browser: Browser): PrinterService {
 }
 
 /** Builds the packet of `job` in Node, with Chromium as the printer. */
-export async function buildPacketPdf(browser: Browser, job: Job, files = createMemoryFiles()) {
-  const services = { files, fonts: diskFonts, printer: createChromiumPrinter(browser) };
-  return files.readBytes((await buildPacket(job, services, BUILD_OPTIONS)).path);
+export async function buildPacketPdf(
+  browser: Browser,
+  job: Job,
+  files = createMemoryFiles(),
+  request: DocumentRequest = BUILD_OPTIONS.request,
+) {
+  const services = {
+    files,
+    cache: files,
+    fonts: diskFonts,
+    printer: createChromiumPrinter(browser),
+  };
+  return files.readBytes((await buildDocument(job, services, { ...BUILD_OPTIONS, request })).path);
 }
 
 export async function readPages(bytes: Uint8Array) {
@@ -48,11 +64,15 @@ export async function readPageTexts(bytes: Uint8Array) {
   );
 }
 
-export async function countPageImages(bytes: Uint8Array) {
+export async function countPagePhotos(bytes: Uint8Array) {
   const { OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const lists = await Promise.all((await readPages(bytes)).map((page) => page.getOperatorList()));
   return lists.map(
-    ({ fnArray }) => fnArray.filter((operator) => operator === OPS.paintImageXObject).length,
+    ({ fnArray, argsArray }) =>
+      fnArray.filter(
+        (operator, index) =>
+          operator === OPS.paintImageXObject && argsArray[index][2] !== MARKER_PIXELS.height,
+      ).length,
   );
 }
 

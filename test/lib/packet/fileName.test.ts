@@ -1,7 +1,9 @@
 import * as fc from 'fast-check';
 
-import { getPacketFileName } from '@/lib/packet/fileName';
+import { getDocumentFileName } from '@/lib/packet/fileName';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+
+const getPacketFileName = (job) => getDocumentFileName(job, 'Fence packet');
 
 test('an unnamed job is named for its street address', () => {
   expect(getPacketFileName(createCoveredJob())).toBe('100-Sample-St-fence-packet.pdf');

@@ -1,37 +1,58 @@
-import { printSections } from '@/lib/packet/printSections';
-import type { PacketSection } from '@/lib/packet/sections/content';
+import { printSections } from '@/lib/packet/assembly/printSections';
+import type { RenderedSection } from '@/lib/packet/sections/section';
 import { html } from '@/lib/text/html';
-import { sumNumbers } from '@/lib/utils/numbers';
+import { createMarkedDocument } from '@/test/fakes/printer';
 import { createSurvey } from '@/test/fixtures/packetFiles';
 
-const SECTIONS: PacketSection[] = [
-  { id: 'cover', pages: [], pageCount: 1 },
-  { id: 'permitForm', pages: [], pageCount: 4 },
-  { id: 'ordinanceCheck', pages: [html``], pageCount: 1 },
-  { id: 'materials', pages: [html``], pageCount: 1 },
-];
+const COVER: RenderedSection = {
+  title: 'Cover',
+  parts: [
+    { renderHtml: (contents) => html`[${contents.map((entry) => entry.pageNumber).join()}]` },
+  ],
+};
+const FORM = { title: 'Form', parts: [{ pageCount: 4, loadDocument: () => createSurvey(4) }] };
+const LETTER = { title: 'Letter', parts: [{ renderHtml: () => html`Letter` }] };
+const PHOTOS = { title: 'Photos', parts: [{ renderHtml: () => html`Photos` }] };
 
-function createPrinter(ordinancePageCount: number) {
-  const pageCounts = { cover: 1, permitForm: 0, ordinanceCheck: ordinancePageCount, materials: 1 };
-  return jest.fn((sections: readonly PacketSection[]) =>
-    createSurvey(sumNumbers(sections.map(({ id }) => pageCounts[id]))),
-  );
-}
+const createPrinter = (markerIndices) => jest.fn((_pages) => createMarkedDocument(markerIndices));
 
 test('a packet with no overflowing text is printed once', async () => {
-  const printPdf = createPrinter(1);
-  await printSections(SECTIONS, printPdf);
+  const printPdf = createPrinter([0, 1, 2, 3]);
+  await printSections([COVER, FORM, LETTER, PHOTOS], printPdf);
   expect(printPdf).toHaveBeenCalledTimes(1);
 });
 
-test('measuring stops once the extra pages are accounted for', async () => {
-  const printPdf = createPrinter(3);
-  await printSections(SECTIONS, printPdf);
-  expect(
-    printPdf.mock.calls.map(([sections]) => sections.map(({ pageCount }) => pageCount)),
-  ).toEqual([[1, 4, 1, 1], [expect.any(Number)], [1, 4, 3, 1]]);
+test('overflowing text is printed again, with the measured page numbers', async () => {
+  const printPdf = createPrinter([0, 1, null, null, 2, 3]);
+  await printSections([COVER, FORM, LETTER, PHOTOS], printPdf);
+  expect(printPdf.mock.calls.map(([[cover]]) => /\[.*\]/.exec(cover.markup)![0])).toEqual([
+    '[1,2,6,7]',
+    '[1,2,6,9]',
+  ]);
+});
+
+test('overflowing text is printed once when no page shows the contents', async () => {
+  const printPdf = createPrinter([0, null, 1, 2]);
+  await printSections([LETTER, PHOTOS], printPdf);
+  expect(printPdf).toHaveBeenCalledTimes(1);
+});
+
+test('blank pages that the printer adds at either end are removed', async () => {
+  const { document, pageCounts } = await printSections(
+    [LETTER, PHOTOS],
+    createPrinter([null, 0, null, 1, 2, null]),
+  );
+  expect([document.getPageCount(), ...pageCounts.values()]).toEqual([3, 2, 1]);
+});
+
+test('a printout that lacks a page is an error', async () => {
+  await expect(printSections([LETTER, PHOTOS], createPrinter([0, 2]))).rejects.toThrow(
+    'markerIndex 1',
+  );
 });
 
 test('a packet of inserted PDFs alone prints nothing', async () => {
-  expect(await printSections([SECTIONS[1]], createPrinter(1))).toBeNull();
+  const printPdf = createPrinter([]);
+  await printSections([FORM], printPdf);
+  expect(printPdf).not.toHaveBeenCalled();
 });

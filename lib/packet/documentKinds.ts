@@ -1,0 +1,84 @@
+import type { SectionId } from '@/lib/model/documents';
+import type { Job } from '@/lib/model/job';
+import { listAvailableSections, listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
+
+import { renderAttachments } from './sections/attachments';
+import { renderCover } from './sections/cover';
+import { renderElevations } from './sections/elevations';
+import { renderMaterials } from './sections/materials';
+import { renderNeighborLetters } from './sections/neighborLetter';
+import { renderOrdinanceCheck } from './sections/ordinanceCheck';
+import { renderPermitForm } from './sections/permitForm';
+import { renderPhotos } from './sections/photos';
+import { renderPlotPlan } from './sections/plotPlan';
+import type { Section, SectionRenderer } from './sections/section';
+
+export type DocumentKind = 'everything' | 'city' | 'neighbor';
+
+export type DocumentRequest = {
+  kind: DocumentKind;
+  /** Limits a packet to one section, for an office that takes an upload per document. */
+  sectionId?: SectionId;
+  /** Limits the letters to one recipient's. */
+  recipientId?: string;
+};
+
+type DocumentDefinition = {
+  /** The PDF's title, and the end of its file name. */
+  title: string;
+  listSections: (job: Job) => Section[];
+};
+
+/** A section with a toggle. `isForCity` is false for one that advises the applicant or has prices. */
+type PacketSection = { render: SectionRenderer; isForCity: (job: Job) => boolean };
+
+function isConsentFiled({ property }: Job): boolean {
+  const hasRule = property.city?.rules.some(({ category }) => category === 'neighbor_consent');
+  return hasRule || property.isLetterConfirmed;
+}
+
+const PACKET_SECTIONS: Record<SectionId, PacketSection> = {
+  cover: { render: renderCover, isForCity: () => false },
+  permitForm: { render: renderPermitForm, isForCity: () => true },
+  plotPlan: { render: renderPlotPlan, isForCity: () => true },
+  elevations: { render: renderElevations, isForCity: () => true },
+  ordinanceCheck: { render: renderOrdinanceCheck, isForCity: () => false },
+  materials: { render: renderMaterials, isForCity: () => false },
+  neighborLetter: { render: renderNeighborLetters, isForCity: isConsentFiled },
+  photos: { render: renderPhotos, isForCity: () => true },
+  attachments: { render: renderAttachments, isForCity: () => true },
+};
+
+function getPacketSection(id: SectionId): Section {
+  return { title: SECTION_TITLES[id], render: PACKET_SECTIONS[id].render };
+}
+
+/** The sections that the city's copy can have, whether or not they are on. */
+export function listAvailableCitySections(job: Job): SectionId[] {
+  return listAvailableSections(job).filter((id) => PACKET_SECTIONS[id].isForCity(job));
+}
+
+export function listIncludedCitySections(job: Job): SectionId[] {
+  return listIncludedSections(job).filter((id) => PACKET_SECTIONS[id].isForCity(job));
+}
+
+const DOCUMENTS: Record<DocumentKind, DocumentDefinition> = {
+  everything: {
+    title: 'Fence packet',
+    listSections: (job) => listIncludedSections(job).map(getPacketSection),
+  },
+  city: {
+    title: 'Fence permit application',
+    listSections: (job) => listIncludedCitySections(job).map(getPacketSection),
+  },
+  neighbor: { title: 'Neighbor letter', listSections: () => [getPacketSection('neighborLetter')] },
+};
+
+export function isDocumentKind(value: unknown): value is DocumentKind {
+  return Object.keys(DOCUMENTS).some((kind) => kind === value);
+}
+
+export function getDocumentDefinition({ kind, sectionId }: DocumentRequest): DocumentDefinition {
+  if (!sectionId) return DOCUMENTS[kind];
+  return { title: SECTION_TITLES[sectionId], listSections: () => [getPacketSection(sectionId)] };
+}
