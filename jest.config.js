@@ -12,7 +12,11 @@ const unitProject = {
   displayName: 'unit',
   roots: ['<rootDir>/test/lib'],
   transformIgnorePatterns,
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^@react-native-async-storage/async-storage$':
+      '@react-native-async-storage/async-storage/jest/async-storage-mock',
+  },
 };
 
 /** Screens and device services run on each platform's preset. */

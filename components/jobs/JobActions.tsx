@@ -21,7 +21,7 @@ type Props = { action: JobAction; onChange: (action: JobAction | null) => void }
 
 /** A job's menu, and the sheet or dialog that each item leads to. */
 export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactElement {
-  const { files } = useServices();
+  const services = useServices();
   const job = useJob(jobId);
   const closeActions = (): void => onChange(null);
 
@@ -29,7 +29,7 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
   if (!job || kind === 'delete') {
     const confirmDeletion = (): void => {
       closeActions();
-      deleteJob(jobId, files).catch(() =>
+      deleteJob(jobId, services).catch(() =>
         showToast('The job’s files will be removed the next time Cornerpost opens.'),
       );
     };
@@ -65,7 +65,7 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
 
   const copyJob = (): void => {
     closeActions();
-    duplicateJob(job, files).catch(() =>
+    duplicateJob(job, services.files).catch(() =>
       showToast('Couldn’t copy the job’s files. Storage may be full.'),
     );
   };

@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useCityRequest } from '@/lib/api/queries';
 import { applyLookup, type LookupOutcome } from '@/lib/jobs/applyLookup';
-import { clearPlanHistory } from '@/lib/jobs/history';
-import { updateJob, updateJobPart } from '@/lib/jobs/store';
+import { editJob } from '@/lib/jobs/history';
+import { updateJobPart } from '@/lib/jobs/store';
 import type { City } from '@/lib/model/city';
-import { getPlan, type Job } from '@/lib/model/job';
+import type { Job } from '@/lib/model/job';
 
 import { LookupFlow } from './LookupFlow';
 
@@ -58,8 +58,7 @@ export function JobLookupScreen({ job }: { job: Job }): ReactElement {
     router.dismissTo(getJobHref(job.id, 'plot'));
   };
   const commitJob = (updatedJob: Job): void => {
-    if (getPlan(updatedJob) !== getPlan(job)) clearPlanHistory(job.id);
-    updateJob(job.id, () => updatedJob);
+    editJob(job.id, () => updatedJob);
     returnToPlot();
   };
   const applyOutcome = (outcome: LookupOutcome): void => {

@@ -28,6 +28,11 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
     title: 'The lookup isn’t answering',
     message: 'It may be your connection, or the service may be down for a moment.',
   },
+  unreadable: {
+    icon: CircleAlert,
+    title: 'Couldn’t read the answer',
+    message: 'A newer Cornerpost may be needed. You can go on without the lookup.',
+  },
   refused: {
     icon: CircleAlert,
     title: 'Couldn’t look that up',

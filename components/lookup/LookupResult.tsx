@@ -110,6 +110,19 @@ export function LookupResult({
           <Button label="Use the grid, with city rules" onPress={acceptResult} />
         </LookupMessage>
       );
+    case 'unknown':
+      return (
+        <LookupMessage
+          icon={CloudOff}
+          title="Couldn’t read the answer"
+          message="A newer Cornerpost may be needed. You can go on without the lot."
+        >
+          <Button
+            label="Continue in grid mode"
+            onPress={() => onComplete({ addressText: address, city, parcel: null })}
+          />
+        </LookupMessage>
+      );
     case 'uncovered':
       return (
         <LookupMessage

@@ -8,30 +8,35 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { deleteOrphanedFiles, loadJobs } from '@/lib/jobs/lifecycle';
+import { showToast } from '@/components/ui/Toast';
+import { deleteUnusedFiles } from '@/lib/jobs/files';
+import { loadJobs } from '@/lib/jobs/lifecycle';
+import { useJobStore } from '@/lib/jobs/store';
+import { JOBS_DIRECTORY } from '@/lib/model/jobFiles';
 import { useServices } from '@/lib/services/context';
-import { loadPreferences } from '@/lib/storage/preferences';
+import { loadPreferences, readUnreadPreferences } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
 /** Loads fonts and saved data. Returns whether the first screen can render. */
 export function useStartup(): boolean {
-  const { files, subscribeToNetwork } = useServices();
+  const { files, cache, subscribeToNetwork } = useServices();
   const [hasFonts, fontError] = useFonts(FONTS);
   const [hasPreferences, setHasPreferences] = useState(false);
   const [storageError, setStorageError] = useState<unknown>(null);
 
   useEffect(() => {
     const loadSavedData = async (): Promise<void> => {
+      void cache.deleteDirectory(JOBS_DIRECTORY).catch(() => undefined);
       await loadPreferences();
       setHasPreferences(true);
       await loadJobs();
       // A failed cleanup is repeated at the next start.
-      await deleteOrphanedFiles(files).catch(() => undefined);
+      await deleteUnusedFiles(files).catch(() => undefined);
     };
     loadSavedData().catch(setStorageError);
-  }, [files]);
+  }, [files, cache]);
 
   useEffect(
     () => subscribeToNetwork((isOnline) => onlineManager.setOnline(isOnline)),
@@ -39,7 +44,10 @@ export function useStartup(): boolean {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', flushWrites);
+    const subscription = AppState.addEventListener('change', () => {
+      void flushWrites();
+      void readUnreadPreferences();
+    });
     return () => subscription.remove();
   }, []);
 
@@ -47,6 +55,15 @@ export function useStartup(): boolean {
   useEffect(() => {
     if (isReady) void SplashScreen.hideAsync();
   }, [isReady]);
+
+  useEffect(
+    () =>
+      useJobStore.subscribe((state, previousState) => {
+        if (state.refusedChangeCount > previousState.refusedChangeCount)
+          showToast('That change couldn’t be made. Your job is as it was.');
+      }),
+    [],
+  );
 
   if (storageError) throw storageError;
   return isReady;

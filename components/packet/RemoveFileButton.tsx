@@ -3,21 +3,17 @@ import { type ReactElement, useState } from 'react';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/components/ui/Toast';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { removePacketFile } from '@/lib/jobs/documentEdits';
-import { useServices } from '@/lib/services/context';
 
 type Props = { jobId: string; fileName: string; displayName: string; message: string };
 
 /** Removes a photo or an attachment after a confirmation that shows `message`. */
 export function RemoveFileButton({ jobId, fileName, displayName, message }: Props): ReactElement {
-  const { files } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
   const removeFile = (): void => {
     setIsConfirming(false);
-    removePacketFile(jobId, fileName, files).catch(() =>
-      showToast('Removed. Its file stays on this device until you delete the job.'),
-    );
+    changeJobWithUndo(jobId, `Removed ${displayName}`, () => removePacketFile(jobId, fileName));
   };
   return (
     <>

@@ -1,4 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
+import type { z } from 'zod';
 
 import type { Services } from '@/lib/services/types';
 
@@ -7,7 +8,7 @@ import type { ErrorResponse } from './types';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 
-export type FailureKind = 'not_found' | 'refused' | 'timeout' | 'unreachable';
+export type FailureKind = 'not_found' | 'refused' | 'timeout' | 'unreachable' | 'unreadable';
 
 export class ApiError extends Error {
   constructor(
@@ -29,15 +30,16 @@ const FAILURE_KINDS: Partial<Record<ErrorResponse['code'], FailureKind>> = {
   lookup_timeout: 'timeout',
 };
 
-type SendRequest<Data> = (
+type SendRequest = (
   client: Client<paths>,
   signal: AbortSignal,
-) => Promise<{ data?: Data; error?: ErrorResponse }>;
+) => Promise<{ data?: unknown; error?: ErrorResponse }>;
 
-/** Sends one request with the client timeout. Every failure is thrown as an `ApiError`. */
+/** Sends one request with the client timeout, and parses the response. Every failure is thrown as an `ApiError`. */
 export async function callApi<Data>(
   { apiBaseUrl, fetch }: Services,
-  sendRequest: SendRequest<Data>,
+  schema: z.ZodType<Data>,
+  sendRequest: SendRequest,
   cancellationSignal?: AbortSignal,
 ): Promise<Data> {
   const controller = new AbortController();
@@ -50,6 +52,10 @@ export async function callApi<Data>(
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable');
     })
     .finally(() => clearTimeout(timer));
-  if (data) return data;
-  throw new ApiError((error && FAILURE_KINDS[error.code]) || 'unreachable', error?.message);
+  if (!data) {
+    throw new ApiError((error && FAILURE_KINDS[error.code]) || 'unreachable', error?.message);
+  }
+  const result = schema.safeParse(data);
+  if (!result.success) throw new ApiError('unreadable');
+  return result.data;
 }

@@ -5,12 +5,13 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { City } from '@/lib/model/city';
+import { type City, citySchema } from '@/lib/model/city';
 import { useServices } from '@/lib/services/context';
 import { getPreference, setPreference } from '@/lib/storage/preferences';
 
 import { type ApiError, callApi } from './client';
 import { CACHED_COVERAGE } from './coverageCache';
+import { coverageSchema, lookupResponseSchema } from './responses';
 import type { Coverage, LookupRequest, LookupResponse } from './types';
 
 /** Runs once for each mount and `request`. Unmounting cancels it, and no result is cached. */
@@ -24,6 +25,7 @@ export function useLookupQuery(
     queryFn: (context) =>
       callApi(
         services,
+        lookupResponseSchema,
         (client, signal) => client.POST('/lookup', { body: request, signal }),
         context.signal,
       ),
@@ -39,7 +41,7 @@ export function useCoverageQuery(): UseQueryResult<Coverage, ApiError> {
   return useQuery({
     queryKey: ['coverage'],
     queryFn: async () => {
-      const coverage = await callApi(services, (client, signal) =>
+      const coverage = await callApi(services, coverageSchema, (client, signal) =>
         client.GET('/coverage', { signal }),
       );
       setPreference(CACHED_COVERAGE, coverage);
@@ -54,7 +56,7 @@ export function useCityRequest(): UseMutationResult<City, ApiError, string> {
   const services = useServices();
   return useMutation({
     mutationFn: (cityId) =>
-      callApi(services, (client, signal) =>
+      callApi(services, citySchema, (client, signal) =>
         client.GET('/cities/{cityId}', { params: { path: { cityId } }, signal }),
       ),
   });

@@ -1,12 +1,16 @@
+import type { z } from 'zod';
+
+import type { coverageSchema, lookupResponseSchema } from './responses';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
 
 export type LookupRequest = Schemas['LookupRequest'];
-export type LookupResponse = Schemas['LookupResponse'];
-export type Parcel = Schemas['Parcel'];
-export type ParcelCandidate = Schemas['ParcelCandidate'];
-export type Coverage = Schemas['Coverage'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+
+export type LookupResponse = z.infer<typeof lookupResponseSchema>;
+export type Parcel = NonNullable<LookupResponse['parcel']>;
+export type ParcelCandidate = LookupResponse['parcelCandidates'][number];
+export type Coverage = z.infer<typeof coverageSchema>;
 export type CitySummary = Coverage['cities'][number];
 export type SourceOffice = Coverage['sourceOffices'][number];
-export type ErrorResponse = Schemas['ErrorResponse'];

@@ -1,15 +1,28 @@
 import { type CityForm, cityFormSchema, type FormEntry } from '@/lib/model/cityForm';
 import { DocumentError } from '@/lib/pdf/documentError';
 import type { FileService } from '@/lib/services/types';
-import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+import {
+  getPreference,
+  isPreferenceStored,
+  listPreferenceNames,
+  type Preference,
+  setPreference,
+} from '@/lib/storage/preferences';
 
 import { type FormFiles, readBlankPdf, readFormPages } from './cityFormFiles';
 
 // The remembered form of a city has its own files, and each job has a copy. Deleting one job, or
 // replacing the form in it, therefore never affects another.
 
+export const REMEMBERED_FORMS_DIRECTORY = 'city-forms';
+const PREFERENCE_PREFIX = 'cityForm:';
+
 export function getRememberedFormPreference(cityId: string): Preference<CityForm | null> {
-  return { name: `cityForm:${cityId}`, schema: cityFormSchema.nullable(), defaultValue: null };
+  return {
+    name: PREFERENCE_PREFIX + cityId,
+    schema: cityFormSchema.nullable(),
+    defaultValue: null,
+  };
 }
 
 export function getRememberedForm(cityId: string): CityForm | null {
@@ -17,7 +30,16 @@ export function getRememberedForm(cityId: string): CityForm | null {
 }
 
 export function getRememberedDirectory({ directoryName }: CityForm): string {
-  return `city-forms/${directoryName}`;
+  return `${REMEMBERED_FORMS_DIRECTORY}/${directoryName}`;
+}
+
+/** The directory name of each remembered form, or null while any of them is not known. */
+export function listRememberedFormNames(): string[] | null {
+  const preferences = listPreferenceNames(PREFERENCE_PREFIX).map((name) =>
+    getRememberedFormPreference(name.slice(PREFERENCE_PREFIX.length)),
+  );
+  if (!preferences.every(isPreferenceStored)) return null;
+  return preferences.flatMap((preference) => getPreference(preference)?.directoryName ?? []);
 }
 
 export function isRemembered({ cityId, directoryName }: CityForm): boolean {

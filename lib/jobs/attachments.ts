@@ -6,6 +6,7 @@ import type { FileService, PickedDocument } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 import { sumNumbers } from '@/lib/utils/numbers';
 
+import { importFiles } from './files';
 import { updateJobPart } from './store';
 
 // A build holds every attached page in memory twice: parsed, and in the saved PDF.
@@ -37,8 +38,10 @@ export async function addAttachment(
 
   const id = createId();
   const fileName = `attachment-${id}.pdf`;
-  await files.writeBytes(getJobFilePath(job.id, fileName), bytes);
-  updateJobPart(job.id, 'documents', ({ attachments }) => ({
-    attachments: [...attachments, { id, fileName, name, pageCount, sizeBytes: bytes.length }],
-  }));
+  await importFiles(job.id, files, async () => {
+    await files.writeBytes(getJobFilePath(job.id, fileName), bytes);
+    updateJobPart(job.id, 'documents', ({ attachments }) => ({
+      attachments: [...attachments, { id, fileName, name, pageCount, sizeBytes: bytes.length }],
+    }));
+  });
 }

@@ -13,18 +13,13 @@ import type { Job } from '@/lib/model/job';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { readPickedPdf } from '@/lib/pdf/loadPdf';
 import type { FileService, PickedDocument } from '@/lib/services/types';
-import { flushWrites, useWriteStatus } from '@/lib/storage/writeQueue';
 import { createId } from '@/lib/utils/createId';
 
+import { importFiles } from './files';
 import { getJob, updateJobPart } from './store';
 
-/** Saves the record before deleting the previous files, so the record never names missing ones. */
-async function replaceJobForm(job: Job, form: CityForm | null, files: FileService): Promise<void> {
-  const previous = job.documents.cityForm;
+function replaceJobForm(job: Job, form: CityForm | null): void {
   updateJobPart(job.id, 'documents', () => ({ cityForm: form, isCityFormSelected: form !== null }));
-  await flushWrites();
-  if (!previous || useWriteStatus.getState().hasFailed) return;
-  await files.deleteDirectory(getJobFormDirectory(job.id, previous));
 }
 
 /** Imports `document` for the job and remembers it. Throws `DocumentError` for an unusable file. */
@@ -45,12 +40,12 @@ export async function addCityForm(
     displayName: document.name,
     entries: imported.entries,
   };
-  await writeFormFiles(files, getJobFormDirectory(job.id, form), imported);
-  await writeFormFiles(files, getRememberedDirectory(form), imported);
-  const previous = getRememberedForm(cityId);
-  rememberForm(form);
-  await replaceJobForm(job, form, files);
-  if (previous) await files.deleteDirectory(getRememberedDirectory(previous));
+  await importFiles(job.id, files, async () => {
+    await writeFormFiles(files, getJobFormDirectory(job.id, form), imported);
+    await writeFormFiles(files, getRememberedDirectory(form), imported);
+    rememberForm(form);
+    replaceJobForm(job, form);
+  });
 }
 
 export async function copyRememberedForm(
@@ -59,8 +54,10 @@ export async function copyRememberedForm(
   files: FileService,
 ): Promise<void> {
   const formFiles = await readRememberedFiles(form, files);
-  await writeFormFiles(files, getJobFormDirectory(job.id, form), formFiles);
-  await replaceJobForm(job, form, files);
+  await importFiles(job.id, files, async () => {
+    await writeFormFiles(files, getJobFormDirectory(job.id, form), formFiles);
+    replaceJobForm(job, form);
+  });
 }
 
 /**
@@ -74,10 +71,9 @@ export async function applyRememberedForm(job: Job, files: FileService): Promise
 }
 
 /** Removes `form` from the job and stops offering it for new jobs. */
-export async function removeCityForm(job: Job, form: CityForm, files: FileService): Promise<void> {
+export function removeCityForm(job: Job, form: CityForm): void {
   forgetForm(form);
-  await replaceJobForm(job, null, files);
-  await files.deleteDirectory(getRememberedDirectory(form));
+  replaceJobForm(job, null);
 }
 
 function editEntries(jobId: string, edit: (entries: FormEntry[]) => FormEntry[]): void {

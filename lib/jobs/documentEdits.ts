@@ -4,6 +4,7 @@ import type { RecipientEdit } from '@/lib/model/property';
 import type { FileService } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 
+import { importFiles } from './files';
 import { updateJobPart } from './store';
 
 export const MAX_PHOTO_COUNT = 20;
@@ -31,18 +32,15 @@ export function removeRecipient(jobId: string, recipientId: string): void {
   }));
 }
 
-/** Writes the file before the record, so a failed write leaves no photo without a file. */
-export async function addPhoto(
-  jobId: string,
-  bytes: Uint8Array,
-  files: FileService,
-): Promise<void> {
+export function addPhoto(jobId: string, bytes: Uint8Array, files: FileService): Promise<void> {
   const id = createId();
   const fileName = `photo-${id}.jpg`;
-  await files.writeBytes(getJobFilePath(jobId, fileName), bytes);
-  updateJobPart(jobId, 'documents', ({ photos }) => ({
-    photos: [...photos, { id, fileName, caption: '' }],
-  }));
+  return importFiles(jobId, files, async () => {
+    await files.writeBytes(getJobFilePath(jobId, fileName), bytes);
+    updateJobPart(jobId, 'documents', ({ photos }) => ({
+      photos: [...photos, { id, fileName, caption: '' }],
+    }));
+  });
 }
 
 export function setPhotoCaption(jobId: string, photoId: string, caption: string): void {
@@ -51,15 +49,10 @@ export function setPhotoCaption(jobId: string, photoId: string, caption: string)
   }));
 }
 
-/** Removes the photo or attachment that is stored as `fileName`, and then its file. */
-export function removePacketFile(
-  jobId: string,
-  fileName: string,
-  files: FileService,
-): Promise<void> {
+/** Removes the photo or attachment that is stored as `fileName`. */
+export function removePacketFile(jobId: string, fileName: string): void {
   updateJobPart(jobId, 'documents', ({ photos, attachments }) => ({
     photos: photos.filter((photo) => photo.fileName !== fileName),
     attachments: attachments.filter((attachment) => attachment.fileName !== fileName),
   }));
-  return files.deleteFile(getJobFilePath(jobId, fileName));
 }

@@ -1,7 +1,8 @@
-import { createJob, getJobTitle, type Job } from '@/lib/model/job';
-import { getJobDirectory, JOBS_DIRECTORY } from '@/lib/model/jobFiles';
-import type { FileService } from '@/lib/services/types';
+import { createJob, type Job } from '@/lib/model/job';
+import { getJobDirectory } from '@/lib/model/jobFiles';
+import type { FileService, Services } from '@/lib/services/types';
 
+import { copyJobFiles, importFiles } from './files';
 import { listJobIds, readJob, RECENT_JOB_COUNT, removeJob } from './storage';
 import { getJob, saveJob, useJobStore } from './store';
 
@@ -12,7 +13,10 @@ async function loadBatch(jobIds: string[]): Promise<void> {
   const jobs = records.filter((record) => 'fence' in record);
   useJobStore.setState((state) => ({
     jobsById: new Map([...jobs.map((job) => [job.id, job] as const), ...state.jobsById]),
-    unreadableJobs: [...state.unreadableJobs, ...records.filter((record) => 'reason' in record)],
+    unreadableJobs: [
+      ...state.unreadableJobs.filter(({ id }) => !jobIds.includes(id)),
+      ...records.filter((record) => 'reason' in record),
+    ],
   }));
 }
 
@@ -27,27 +31,31 @@ export async function loadJobs(): Promise<void> {
   useJobStore.setState({ isLoaded: true });
 }
 
+/** Reads an unreadable job again. Resolves to whether it opened. */
+export async function reloadJob(jobId: string): Promise<boolean> {
+  await loadBatch([jobId]);
+  return getJob(jobId) !== undefined;
+}
+
 /** Removes the record before the files, so an interruption never leaves a job without its files. */
-export async function deleteJob(jobId: string, files: FileService): Promise<void> {
+export async function deleteJob(
+  jobId: string,
+  { files, cache }: Pick<Services, 'files' | 'cache'>,
+): Promise<void> {
   useJobStore.setState((state) => ({
     jobsById: new Map([...state.jobsById].filter(([id]) => id !== jobId)),
     unreadableJobs: state.unreadableJobs.filter(({ id }) => id !== jobId),
   }));
-  if (await removeJob(jobId)) await files.deleteDirectory(getJobDirectory(jobId));
-}
-
-/** Deletes the directories that an interrupted deletion or duplication left without a record. */
-export async function deleteOrphanedFiles(files: FileService): Promise<void> {
-  const directoryNames = await files.listNames(JOBS_DIRECTORY);
-  const jobIds = new Set(await listJobIds());
-  for (const name of directoryNames) {
-    // A job whose first write is pending or has failed exists only in memory.
-    if (!jobIds.has(name) && !getJob(name)) await files.deleteDirectory(getJobDirectory(name));
-  }
+  if (!(await removeJob(jobId))) return;
+  await files.deleteDirectory(getJobDirectory(jobId));
+  await cache.deleteDirectory(getJobDirectory(jobId));
 }
 
 export async function duplicateJob(job: Job, files: FileService): Promise<void> {
   const { id, createdAt, updatedAt } = createJob();
-  await files.copyDirectory(getJobDirectory(job.id), getJobDirectory(id));
-  saveJob({ ...job, id, createdAt, updatedAt, name: `${getJobTitle(job)} copy` });
+  const copy = { ...job, id, createdAt, updatedAt };
+  await importFiles(id, files, async () => {
+    await copyJobFiles(job.id, copy, files);
+    saveJob(copy);
+  });
 }

@@ -1,5 +1,5 @@
 import { EMPTY_PRICES, type Prices, pricesSchema } from '@/lib/materials/pricing';
-import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+import { type Preference, updatePreference } from '@/lib/storage/preferences';
 
 export const PRICES: Preference<Prices> = {
   name: 'prices',
@@ -9,5 +9,5 @@ export const PRICES: Preference<Prices> = {
 
 /** A null `price` removes the stored one. */
 export function savePrice(productId: string, price: number | null): void {
-  setPreference(PRICES, { ...getPreference(PRICES), [productId]: price ?? undefined });
+  updatePreference(PRICES, (prices) => ({ ...prices, [productId]: price ?? undefined }));
 }

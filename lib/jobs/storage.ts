@@ -5,10 +5,10 @@ import type { Job } from '@/lib/model/job';
 import { migrateJob } from '@/lib/model/migrateJob';
 import { parseJson } from '@/lib/storage/json';
 import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
-import { enqueueWrite } from '@/lib/storage/writeQueue';
+import { enqueueWrite, hasPendingWrite } from '@/lib/storage/writeQueue';
 
 /** A stored record that this version cannot open. It stays in storage until the user deletes it. */
-export type UnreadableJob = { id: string; reason: 'corrupt' | 'newer_version' };
+export type UnreadableJob = { id: string; reason: 'read_failed' | 'corrupt' | 'newer_version' };
 
 const KEY_PREFIX = 'job:';
 
@@ -34,8 +34,21 @@ export async function listJobIds(): Promise<string[]> {
 
 export async function readJob(id: string): Promise<Job | UnreadableJob> {
   const text = await AsyncStorage.getItem(KEY_PREFIX + id).catch(() => null);
-  const result = migrateJob(parseJson(text ?? ''));
+  if (text === null) return { id, reason: 'read_failed' };
+  const result = migrateJob(parseJson(text));
   return 'job' in result ? result.job : { id, reason: result.status };
+}
+
+/** True only if storage answers that it has no record for `id`. */
+export function isJobRecordAbsent(id: string): Promise<boolean> {
+  return AsyncStorage.getItem(KEY_PREFIX + id).then(
+    (text) => text === null,
+    () => false,
+  );
+}
+
+export function isJobWritePending(id: string): boolean {
+  return hasPendingWrite(KEY_PREFIX + id);
 }
 
 export function writeJob(job: Job): void {

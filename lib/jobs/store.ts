@@ -1,11 +1,13 @@
 import { create } from 'zustand';
 
-import type { Job, JobPartName } from '@/lib/model/job';
-import type { Plan } from '@/lib/model/plan';
+import { type Job, type JobPartName, jobSchema } from '@/lib/model/job';
+import { findInvalidChange } from '@/lib/utils/findInvalidChange';
 
 import { type UnreadableJob, writeJob } from './storage';
 
-export type PlanHistory = { undoStack: Plan[]; redoStack: Plan[] };
+/** The fields that one undo or redo step restores. */
+export type JobPatch = { [Name in JobPartName]: Partial<Job[Name]> };
+export type JobHistory = { undoStack: JobPatch[]; redoStack: JobPatch[] };
 
 type JobState = {
   jobsById: ReadonlyMap<string, Job>;
@@ -13,7 +15,9 @@ type JobState = {
   /** False while stored jobs are still being read. */
   isLoaded: boolean;
   /** Kept in memory only. */
-  historyByJobId: Partial<Record<string, PlanHistory>>;
+  historyByJobId: Partial<Record<string, JobHistory>>;
+  /** Counts the changes that were refused because they would have made a job invalid. */
+  refusedChangeCount: number;
 };
 
 export const useJobStore = create<JobState>(() => ({
@@ -21,6 +25,7 @@ export const useJobStore = create<JobState>(() => ({
   unreadableJobs: [],
   isLoaded: false,
   historyByJobId: {},
+  refusedChangeCount: 0,
 }));
 
 /** All loaded jobs, most recently edited first. */
@@ -37,16 +42,24 @@ export function getJob(jobId: string): Job | undefined {
   return useJobStore.getState().jobsById.get(jobId);
 }
 
-/** Adds or replaces a job and writes it to storage. */
-export function saveJob(job: Job): void {
+/** Adds or replaces a job and writes it to storage. Returns false for an invalid one, which is dropped. */
+export function saveJob(job: Job): boolean {
+  const invalidPath = findInvalidChange(jobSchema, job, getJob(job.id));
+  if (invalidPath) {
+    console.error(`Job "${job.id}" was not saved: "${invalidPath.join('.')}" is invalid.`);
+    useJobStore.setState((state) => ({ refusedChangeCount: state.refusedChangeCount + 1 }));
+    return false;
+  }
   writeJob(job);
   useJobStore.setState(({ jobsById }) => ({ jobsById: new Map(jobsById).set(job.id, job) }));
+  return true;
 }
 
-/** Saves the fields that `getChanges` returns. For an undoable change to the plan use `editPlan`. */
-export function updateJob(jobId: string, getChanges: (job: Job) => Partial<Job>): void {
+/** Saves the fields that `getChanges` returns, with no undo step. Returns whether it did. */
+export function updateJob(jobId: string, getChanges: (job: Job) => Partial<Job>): boolean {
   const job = getJob(jobId);
-  if (job) saveJob({ ...job, ...getChanges(job), updatedAt: new Date().toISOString() });
+  if (!job) return false;
+  return saveJob({ ...job, ...getChanges(job), updatedAt: new Date().toISOString() });
 }
 
 /** Saves the fields of one part that `getChanges` returns. */

@@ -28,7 +28,9 @@ export const jobSchema = z.object({
 });
 
 export type Job = z.infer<typeof jobSchema>;
-export type JobPartName = 'property' | 'fence' | 'people' | 'documents';
+
+export const JOB_PART_NAMES = ['property', 'fence', 'people', 'documents'] as const;
+export type JobPartName = (typeof JOB_PART_NAMES)[number];
 
 export function createJob(): Job {
   const now = new Date().toISOString();

@@ -33,3 +33,8 @@ export async function enqueueWrite(key: string, value: string | null): Promise<b
   await flushWrites();
   return pendingValues.get(key) !== value;
 }
+
+/** Whether the latest value of `key` is still waiting to be stored. */
+export function hasPendingWrite(key: string): boolean {
+  return pendingValues.has(key);
+}

@@ -61,7 +61,7 @@ export function useCityFormActions(job: Job, cityId: string): CityFormActions {
       router.navigate(getJobHref(job.id, 'city-form'));
     }),
     removeForm: createHandler(async () => {
-      if (form) await removeCityForm(job, form, files);
+      if (form) removeCityForm(job, form);
     }),
   };
 }

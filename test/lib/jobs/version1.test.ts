@@ -10,10 +10,6 @@ import { computeTotals } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import record from '@/test/fixtures/jobVersion1.json';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
 let job: Job;
 
 beforeAll(async () => {

@@ -1,0 +1,51 @@
+import { editJob, editPlan, redoPlanEdit, undoPlanEdit } from '@/lib/jobs/history';
+import { getJob, saveJob, updateJobPart } from '@/lib/jobs/store';
+import { changeJob, createCoveredJob } from '@/test/fixtures/jobs';
+
+import { clearStorage } from './support';
+
+const job = createCoveredJob({ parcelNumber: '1' });
+const getProperty = () => getJob(job.id).property;
+const editParcelNumber = (parcelNumber) =>
+  editJob(job.id, (savedJob) => changeJob(savedJob, { parcelNumber }));
+const removeFence = () => editPlan(job.id, (plan) => ({ ...plan, runs: [] }));
+
+beforeEach(async () => {
+  await clearStorage();
+  saveJob(job);
+});
+
+test('undoing an edit keeps a later change to another field', () => {
+  const undoEdit = editParcelNumber('2');
+  updateJobPart(job.id, 'property', () => ({ addressText: '1 Other St' }));
+  undoEdit();
+
+  expect(getProperty()).toMatchObject({ parcelNumber: '1', addressText: '1 Other St' });
+});
+
+test('an edit whose field has changed again is not undone', () => {
+  const undoEdit = editParcelNumber('2');
+  editParcelNumber('3');
+
+  expect(undoEdit()).toBe(false);
+  expect(getProperty().parcelNumber).toBe('3');
+});
+
+test('the plan’s Undo skips an edit that the plan does not show', () => {
+  removeFence();
+  editParcelNumber('2');
+  undoPlanEdit(job.id);
+
+  expect(getJob(job.id).fence.design).toBe(job.fence.design);
+  expect(getProperty().parcelNumber).toBe('2');
+});
+
+test('undoing a change of address takes back what was entered for the new one, and redo restores it', () => {
+  editJob(job.id, (savedJob) => changeJob(savedJob, { addressText: '1 Other St' }));
+  updateJobPart(job.id, 'property', () => ({ parcelNumber: '2' }));
+
+  undoPlanEdit(job.id);
+  expect(getProperty()).toEqual(job.property);
+  redoPlanEdit(job.id);
+  expect(getProperty()).toMatchObject({ addressText: '1 Other St', parcelNumber: '2' });
+});
