@@ -2,7 +2,13 @@ import { type Bounds, getBounds } from '@/lib/geometry/bounds';
 import { getDistance, type Point, translatePoint } from '@/lib/geometry/point';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import { computeLayout, type GateOpening, type SegmentLayout, type Span } from '@/lib/plan/layout';
+import {
+  computeLayout,
+  type GateOpening,
+  listLinePosts,
+  type SegmentLayout,
+  type Span,
+} from '@/lib/plan/layout';
 import { listPosts, type PlanSegment } from '@/lib/plan/segments';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
@@ -52,12 +58,7 @@ function buildGateGeometry(opening: GateOpening): GateGeometry {
 
 const buildSegmentGeometry = memoizeByReference(
   ({ segment, spans, openings }: SegmentLayout): SegmentGeometry => {
-    const linePosts: Point[] = [];
-    for (const span of spans) {
-      for (let index = 1; index < span.bayCount; index++) {
-        linePosts.push(getPointAtFraction(span, (index * span.bayLengthFt) / span.lengthFt));
-      }
-    }
+    const linePosts = spans.flatMap(listLinePosts);
     return { segment, spans, linePosts, gates: openings.map(buildGateGeometry) };
   },
 );

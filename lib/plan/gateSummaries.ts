@@ -13,11 +13,12 @@ export type GateSummary = {
   swingText: 'swings in' | 'swings out';
 };
 
-/** The valid gates of the new fence. */
+/** The valid gates to build. The `segment` of one that is added to existing fence has no label. */
 export const listGateSummaries = memoizeByReference((plan: Plan): GateSummary[] =>
   computeLayout(plan)
-    .segmentLayouts.filter(({ segment, openings }) => segment.isNew && openings.length > 0)
-    .flatMap(({ segment, openings }) => openings.map(({ gate }) => ({ gate, segment })))
+    .segmentLayouts.flatMap(({ segment, newOpenings }) =>
+      newOpenings.map(({ gate }) => ({ gate, segment })),
+    )
     .map(({ gate, segment }, index) => ({
       gate,
       label: `G${index + 1}`,

@@ -1,22 +1,33 @@
-import { TOLERANCE_FT } from '@/lib/geometry/point';
-import { getPointAtOffset, type Segment } from '@/lib/geometry/segment';
+import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getPointAtFraction, getPointAtOffset, type Segment } from '@/lib/geometry/segment';
 import { getMaterial } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { Gate, Plan } from '@/lib/model/plan';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
-import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
+import { roundNumber, roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { findJunctions, type Interval, splitAtJunctions } from './junctions';
-import { listSegments, type PlanSegment } from './segments';
+import { MIN_SEGMENT_LENGTH_FT } from './limits';
+import { listNewSegments, listSegments, type PlanSegment } from './segments';
 
 /** A part of a segment between its posts and its gates. */
 export type Span = Segment & {
+  /** Horizontal, rounded as it is displayed. */
   lengthFt: number;
+  /** What the rails or panels cover: longer than `lengthFt` where they follow a slope. */
+  groundLengthFt: number;
   bayCount: number;
-  /** The length of every bay but the last, which is shorter where a panel is cut. */
-  bayLengthFt: number;
+  /** From the span's start. They add up to `groundLengthFt`, and none exceeds the post spacing. */
+  bayLengthsFt: number[];
 };
 export type GateOpening = Segment & { gate: Gate };
-export type SegmentLayout = { segment: PlanSegment; spans: Span[]; openings: GateOpening[] };
+export type SegmentLayout = {
+  segment: PlanSegment;
+  spans: Span[];
+  openings: GateOpening[];
+  /** The gates to build: all in new fence, and those added to existing fence. */
+  newOpenings: GateOpening[];
+};
 
 type PlanLayout = {
   /** Existing fence included. */
@@ -39,23 +50,68 @@ function getSegmentPart(segment: Segment, { startFt, endFt }: Interval): Segment
   return { start: getPointAtOffset(segment, startFt), end: getPointAtOffset(segment, endFt) };
 }
 
+function roundLength(lengthFt: number): number {
+  return roundNumber(lengthFt, 1);
+}
+
+/** A shorter piece of panel cannot be fastened between two posts. */
+const MIN_BAY_LENGTH_FT = 1;
+
+/** Panels are whole up to the last. The bays of any other fence are equal. */
+function divideIntoBays(lengthFt: number, { materialId, postSpacingFt }: FenceStyle): number[] {
+  const bayCount = Math.max(1, roundUpCount(lengthFt / postSpacingFt));
+  const bayLengthsFt = new Array<number>(bayCount);
+  if (bayCount === 1 || !getMaterial(materialId).isPanel)
+    return bayLengthsFt.fill(lengthFt / bayCount);
+  const lastBayFt = roundNumber(lengthFt - (bayCount - 1) * postSpacingFt, 6);
+  bayLengthsFt.fill(postSpacingFt);
+  return lastBayFt < MIN_BAY_LENGTH_FT
+    ? bayLengthsFt.fill((postSpacingFt + lastBayFt) / 2, -2)
+    : bayLengthsFt.fill(lastBayFt, -1);
+}
+
+/** The displayed length, unless rounding up would add a bay to a typed one: 3 × 72¾ in is 3 bays. */
+function roundSpanLength({ isLengthFixed, style }: PlanSegment, exactFt: number): number {
+  const roundedFt = roundLength(exactFt);
+  const countBays = (lengthFt: number): number => roundUpCount(lengthFt / style.postSpacingFt);
+  return isLengthFixed && countBays(exactFt) < countBays(roundedFt) ? exactFt : roundedFt;
+}
+
+function createSpan(segment: PlanSegment, interval: Interval): Span {
+  const exactFt = interval.endFt - interval.startFt;
+  const slope =
+    segment.slopeMethod === 'stepped' ? 0 : segment.elevationChangeFt / segment.lengthFt;
+  const groundLengthFt = roundSpanLength(segment, exactFt * Math.hypot(1, slope));
+  const bayLengthsFt = divideIntoBays(groundLengthFt, segment.style);
+  const { start, end } = getSegmentPart(segment, interval);
+  const lengthFt = roundSpanLength(segment, exactFt);
+  return { start, end, lengthFt, groundLengthFt, bayCount: bayLengthsFt.length, bayLengthsFt };
+}
+
+/** The posts between a span's bays. */
+export function listLinePosts(span: Span): Point[] {
+  let offsetFt = 0;
+  return span.bayLengthsFt.slice(0, -1).map((bayLengthFt) => {
+    offsetFt += bayLengthFt;
+    return getPointAtFraction(span, offsetFt / span.groundLengthFt);
+  });
+}
+
+export function isNewGate(gate: Gate, { isNew, constructionStatus }: PlanSegment): boolean {
+  return isNew || (!gate.isExisting && constructionStatus !== 'to_remove');
+}
+
 function splitSegment(
   segment: PlanSegment,
   junctionOffsetsFt: number[] | undefined,
   ...gates: Gate[]
 ): SegmentLayout {
-  const { materialId, postSpacingFt } = segment.style;
-  const { isPanel } = getMaterial(materialId);
   const spans: Span[] = [];
   const openings: GateOpening[] = [];
   const addSpans = (startFt: number, endFt: number): void => {
     for (const interval of splitAtJunctions({ startFt, endFt }, junctionOffsetsFt)) {
-      const lengthFt = interval.endFt - interval.startFt;
-      if (lengthFt <= TOLERANCE_FT) continue;
-      const bayCount = Math.max(1, roundUpCount((lengthFt - TOLERANCE_FT) / postSpacingFt));
-      const bayLengthFt = isPanel ? postSpacingFt : lengthFt / bayCount;
-      const { start, end } = getSegmentPart(segment, interval);
-      spans.push({ start, end, lengthFt, bayCount, bayLengthFt });
+      if (interval.endFt - interval.startFt >= MIN_SEGMENT_LENGTH_FT)
+        spans.push(createSpan(segment, interval));
     }
   };
 
@@ -72,7 +128,8 @@ function splitSegment(
     cursorFt = interval.endFt;
   }
   addSpans(cursorFt, segment.lengthFt);
-  return { segment, spans, openings };
+  const newOpenings = openings.filter(({ gate }) => isNewGate(gate, segment));
+  return { segment, spans, openings, newOpenings };
 }
 
 /** An unchanged segment keeps its layout's identity across edits. */
@@ -94,12 +151,18 @@ export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
   return { segmentLayouts, invalidGates: plan.gates.filter((gate) => !validGates.has(gate)) };
 });
 
-/** Totals of the new fence. The length includes gates. */
+/** The sum of the lengths as they are displayed, so that a list of them adds up to its total. */
+export function sumDisplayedLengths(segments: readonly { lengthFt: number }[]): number {
+  return roundLength(sumNumbers(segments.map(({ lengthFt }) => roundLength(lengthFt))));
+}
+
+/** Totals of what is to be built. The length includes the gates in new fence. */
 export function computeTotals(plan: Plan): PlanTotals {
-  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => segment.isNew);
+  const segments = listNewSegments(plan);
+  const { segmentLayouts } = computeLayout(plan);
   return {
-    lengthFt: sumNumbers(layouts.map(({ segment }) => segment.lengthFt)),
-    segmentCount: layouts.length,
-    gateCount: sumNumbers(layouts.map(({ openings }) => openings.length)),
+    lengthFt: sumDisplayedLengths(segments),
+    segmentCount: segments.length,
+    gateCount: sumNumbers(segmentLayouts.map(({ newOpenings }) => newOpenings.length)),
   };
 }

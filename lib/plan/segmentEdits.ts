@@ -20,9 +20,12 @@ export function setSegmentLength(plan: Plan, segmentId: string, lengthFt: number
   if (message) return { message };
   const segment = findSegment(plan, segmentId);
   const run = findPost(plan, segmentId)?.run;
-  if (!segment || !run || Math.abs(segment.lengthFt - lengthFt) < TOLERANCE_FT) return plan;
+  if (!segment || !run) return plan;
+  const fixLength = (resizedPlan: Plan): Plan =>
+    updateSegmentSettings(resizedPlan, [segmentId], { fixedLengthFt: lengthFt });
+  if (Math.abs(segment.lengthFt - lengthFt) < TOLERANCE_FT) return fixLength(plan);
   const posts = resizeSegment(plan, run, segment, lengthFt);
-  return finishEdit(replaceRun(plan, run.id, { ...run, posts }));
+  return finishEdit(fixLength(replaceRun(plan, run.id, { ...run, posts })));
 }
 
 /** What the user sets on a segment, apart from its length. */

@@ -1,4 +1,5 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import { roundNumber } from '@/lib/utils/numbers';
 
 const DECIMAL = String.raw`(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+`;
 const FRACTION = String.raw`(?:\d+[ -])?\d+/\d+`;
@@ -6,6 +7,12 @@ const QUANTITY = `(${FRACTION}|${DECIMAL})`;
 const FEET_UNIT = String.raw`(?:'|(?:feet|foot|ft)\.?)`;
 const INCH_UNIT = String.raw`(?:"|(?:inches|inch|in)\.?)`;
 
+const METERS_PER_FOOT = 0.3048;
+const METERS_PER_UNIT = { mm: 0.001, cm: 0.01, m: 1 };
+const METRIC_PATTERN = new RegExp(`^(${DECIMAL}) ?(mm|cm|m)(?:eters?|etres?)?\\.?$`);
+/** A builder's "58-6" or "58-6 1/2". */
+const DASHED_PATTERN = new RegExp(String.raw`^(\d+) ?- ?${QUANTITY} ?${INCH_UNIT}?$`);
+const NUMBER_PATTERN = new RegExp(`^${QUANTITY}$`);
 const FEET_PATTERN = new RegExp(`^${QUANTITY} ?${FEET_UNIT}?$`);
 const INCHES_PATTERN = new RegExp(`^${QUANTITY} ?${INCH_UNIT}$`);
 const FEET_AND_INCHES_PATTERN = new RegExp(
@@ -26,7 +33,7 @@ function normalizeText(text: string): string {
       .replace(/\s+/g, ' ')
       .replace(/ ?[/⁄] ?/g, '/')
       // A comma before one or two digits is a decimal comma, which some regions' keypads type.
-      .replace(/^( ?\d+),(\d{1,2})(?= ?(?:'|f|$))/i, '$1.$2')
+      .replace(/^( ?\d+),(\d{1,2})(?= ?(?:['"%a-z]|$))/i, '$1.$2')
       .trim()
       .toLowerCase()
   );
@@ -44,17 +51,52 @@ function parseNormalizedLength(text: string): number {
   if (feetMatch) return parseMixedNumber(feetMatch[1]);
   const inchesMatch = INCHES_PATTERN.exec(text);
   if (inchesMatch) return parseMixedNumber(inchesMatch[1]) / INCHES_PER_FOOT;
-  const match = FEET_AND_INCHES_PATTERN.exec(text);
+  const metricMatch = METRIC_PATTERN.exec(text);
+  if (metricMatch) {
+    const metersPerUnit = METERS_PER_UNIT[metricMatch[2] as keyof typeof METERS_PER_UNIT];
+    return (parseMixedNumber(metricMatch[1]) * metersPerUnit) / METERS_PER_FOOT;
+  }
+  const match = FEET_AND_INCHES_PATTERN.exec(text) ?? DASHED_PATTERN.exec(text);
   if (!match) return NaN;
   const [feet, inches] = match.slice(1).map(parseMixedNumber);
   return Number.isInteger(feet) && inches < INCHES_PER_FOOT ? feet + inches / INCHES_PER_FOOT : NaN;
 }
 
 /**
- * Parses a typed length into feet: 58, 58.5, 58 ft, 58' 6", 58 1/2, 58½, 6" or 1,200.
- * Returns null for text that is negative, in another unit or ambiguous, such as "58 6".
+ * Parses a typed length into feet: 58, 58.5, 58 ft, 58' 6", 58-6, 58 1/2, 58½, 6", 17.8 m or 1,200.
+ * Returns null for text that is negative, in an unknown unit or ambiguous, such as "58 6".
  */
 export function parseLength(text: string): number | null {
   const lengthFt = parseNormalizedLength(normalizeText(text));
   return Number.isFinite(lengthFt) ? lengthFt : null;
+}
+
+/** Like `parseLength`, in inches, which are also the unit of a bare number. */
+export function parseInches(text: string): number | null {
+  const lengthFt = parseLength(text);
+  return (
+    parseNumber(text) ?? (lengthFt === null ? null : roundNumber(lengthFt * INCHES_PER_FOOT, 4))
+  );
+}
+
+/** Parses a number without a sign or a unit: 7, 7.5, 7,5, 7½, 7 1/2 or 1,200. */
+export function parseNumber(text: string): number | null {
+  const normalizedText = normalizeText(text);
+  const value = NUMBER_PATTERN.test(normalizedText) ? parseMixedNumber(normalizedText) : NaN;
+  return Number.isFinite(value) ? value : null;
+}
+
+/** Why `parseLength` cannot read `text`, worded for the user. */
+export function explainLengthError(text: string): string {
+  const normalizedText = normalizeText(text);
+  if (/^[-−] ?[.\d]/.test(normalizedText)) return 'A length can’t be negative.';
+  const [, feet, inches] = /^(\d+)\D{1,8}?(\d+) ?(?:"|in\w*)?$/.exec(normalizedText) ?? [];
+  if (/^\d+ \d+$/.test(normalizedText) && Number(inches) < INCHES_PER_FOOT) {
+    return `For feet and inches, type ${feet}’ ${inches}” or ${feet}-${inches}.`;
+  }
+  if (/^\d+ ?['f-]/.test(normalizedText) && Number(inches) >= INCHES_PER_FOOT)
+    return 'The inches must be less than 12.';
+  const unit = /^[\d.,]+ ?(yards?|yds?|km|miles?|mi)\.?$/.exec(normalizedText)?.[1];
+  if (unit) return `Enter feet, inches or meters, not “${unit}”.`;
+  return 'Enter feet, such as 6, 6.5 or 6’ 6”.';
 }

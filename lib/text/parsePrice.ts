@@ -10,3 +10,8 @@ export function parsePrice(text: string): number | null {
   const price = Number(`0${dollars.replace(/,/g, '')}.${cents}0`);
   return price <= MAX_PRICE ? price : null;
 }
+
+/** True for "6,40", which is $6.40 on a comma keypad but more likely a mistyped large amount. */
+export function hasDecimalComma(text: string): boolean {
+  return /,\d{0,2}(?!\d)/.test(text.normalize('NFKC'));
+}

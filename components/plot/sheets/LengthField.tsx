@@ -8,14 +8,15 @@ import type { FieldProps } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { Column } from '@/components/ui/Stack';
 import { formatFeet } from '@/lib/text/format';
-import { parseLength } from '@/lib/text/parseLength';
+import { explainLengthError, parseLength } from '@/lib/text/parseLength';
 import { roundNumber } from '@/lib/utils/numbers';
 
 /** Parses the text of a `LengthField` to feet. */
-export const lengthSchema = z
-  .string()
-  .transform((text) => parseLength(text))
-  .pipe(z.number('Enter feet, such as 6, 6.5 or 6’ 6”.'));
+export const lengthSchema = z.string().transform((text, context) => {
+  const lengthFt = parseLength(text);
+  if (lengthFt === null) context.addIssue(explainLengthError(text));
+  return lengthFt ?? z.NEVER;
+});
 
 export const HEIGHT_PRESETS_FT = [3, 4, 5, 6, 8];
 

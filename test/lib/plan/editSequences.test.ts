@@ -46,7 +46,7 @@ function measureNewFence({ runs }) {
     posts.forEach((start, index) => {
       const end = posts[isClosed ? (index + 1) % posts.length : index + 1];
       if (end && !start.segmentSettings?.constructionStatus)
-        totalFt += Math.hypot(end.x - start.x, end.y - start.y);
+        totalFt += Math.round(Math.hypot(end.x - start.x, end.y - start.y) * 10 + 1e-6) / 10;
     });
   }
   return totalFt;
@@ -54,7 +54,7 @@ function measureNewFence({ runs }) {
 
 const listDrawnGates = (plan) => buildFenceGeometry(plan).flatMap(({ gates }) => gates);
 
-test('the total is the sum of the new fence’s segments', () => {
+test('the total is the sum of the new fence’s displayed lengths', () => {
   assertAfterEachEdit(
     (plan) => Math.abs(computeTotals(plan).lengthFt - measureNewFence(plan)) < 1e-6,
   );

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { formatLength } from '@/lib/text/format';
-import { parseLength } from '@/lib/text/parseLength';
+import { explainLengthError, parseInches, parseLength, parseNumber } from '@/lib/text/parseLength';
 
 const SEED = 4021;
 
@@ -52,12 +52,12 @@ test.each([
   'long',
   '-5',
   '58 6',
-  '58-6',
+  '58-12',
   '581/2',
   '1/0',
   '1.2.3',
   '1e3',
-  '12 m',
+  '12 yd',
   '4x6',
   '1,2000',
   '0,500',
@@ -106,4 +106,45 @@ test('returns null or a finite, non-negative number for any text', () => {
     }),
     { seed: SEED, numRuns: 2000 },
   );
+});
+
+test.each([
+  ['58-6', 58.5],
+  ['58 - 6½', 58.542],
+  ['58-1/2', 58.5],
+  ['17.8m', 58.399],
+  ['17,8 meters', 58.399],
+  ['180 cm', 5.906],
+])('reads %j as %d ft', (text, expectedFt) => {
+  expect(parseLength(text)).toBeCloseTo(expectedFt, 3);
+});
+
+test.each([
+  ['72¾', 72.75],
+  ['91 1/2 in', 91.5],
+  ['5,5', 5.5],
+  ['5,5 in', 5.5],
+  ['6 ft', 72],
+  ['deep', null],
+])('reads %j as %j in', (text, expectedIn) => {
+  expect(parseInches(text)).toBe(expectedIn);
+});
+
+test.each([
+  ['7½', 7.5],
+  ['7,5', 7.5],
+  ['7 ft', null],
+  ['-7', null],
+])('reads the number %j as %j', (text, expected) => {
+  expect(parseNumber(text)).toBe(expected);
+});
+
+test.each([
+  ['58 6', '58’ 6”'],
+  ["58' 14", 'less than 12'],
+  ['-5', 'negative'],
+  ['12 yd', '“yd”'],
+  ['long', 'Enter feet'],
+])('the message for %j contains %j', (text, expectedText) => {
+  expect(explainLengthError(text)).toContain(expectedText);
 });

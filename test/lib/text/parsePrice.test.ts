@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { formatDollars } from '@/lib/text/format';
-import { MAX_PRICE, parsePrice } from '@/lib/text/parsePrice';
+import { hasDecimalComma, MAX_PRICE, parsePrice } from '@/lib/text/parsePrice';
 
 fc.configureGlobal({ seed: 6, numRuns: 500 });
 
@@ -53,4 +53,13 @@ test('gives null or a price in range for any text', () => {
       expect(price >= 0 && price <= MAX_PRICE).toBe(true);
     }),
   );
+});
+
+test.each([
+  ['6,40', true],
+  ['6,4', true],
+  ['6,400', false],
+  ['$6,400.50', false],
+])('%j has a decimal comma: %s', (text, expected) => {
+  expect(hasDecimalComma(text)).toBe(expected);
 });
