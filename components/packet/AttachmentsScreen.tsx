@@ -16,8 +16,9 @@ import { addAttachment, MAX_ATTACHMENT_COUNT, MAX_TOTAL_MEGABYTES } from '@/lib/
 import type { Attachment } from '@/lib/model/documents';
 import type { Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
-import { formatFileSize, MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT } from '@/lib/pdf/loadPdf';
+import { MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT } from '@/lib/pdf/limits';
 import { useServices } from '@/lib/services/context';
+import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
 
 import { RemoveFileButton } from './RemoveFileButton';
@@ -61,13 +62,13 @@ function AttachmentRow({
 }
 
 export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
-  const { files, pickers } = useServices();
+  const services = useServices();
   const { pendingName, failure, runAction } = useAction(FAILURES);
   const { attachments } = job.documents;
 
   const attachPdf = async (): Promise<void> => {
-    const document = await pickers.pickPdf();
-    if (document) await addAttachment(job, document, files);
+    const document = await services.pickers.pickPdf();
+    if (document) await addAttachment(job, document, services);
   };
 
   const footer = (
@@ -101,8 +102,8 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
             ))}
           </ListCard>
           <Text variant="caption" color="textMuted">
-            Each page keeps its scale. The page number goes on a strip added below it. A packet
-            holds {MAX_ATTACHMENT_COUNT} PDFs, up to {MAX_TOTAL_MEGABYTES} MB in all.
+            Each page keeps its scale. A packet holds {MAX_ATTACHMENT_COUNT} PDFs, up to{' '}
+            {MAX_TOTAL_MEGABYTES} MB in all.
           </Text>
         </Section>
       )}

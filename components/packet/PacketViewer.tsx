@@ -15,8 +15,8 @@ import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { BuiltDocument } from '@/lib/packet/buildDocument';
-import { formatFileSize } from '@/lib/pdf/loadPdf';
 import { useServices } from '@/lib/services/context';
+import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
 import { SPACING } from '@/lib/theme/tokens';
 

@@ -16,6 +16,7 @@ import type { Job } from '@/lib/model/job';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import type { PermissionDenial, PhotoSource } from '@/lib/services/types';
+import { formatCount } from '@/lib/text/format';
 
 import { PhotoCard } from './PhotoCard';
 
@@ -61,6 +62,11 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
     if (result.status === 'denied') return setDenial({ ...result, source });
     for (const bytes of result.photos.slice(0, remainingCount))
       await addPhoto(job.id, bytes, files);
+    if (result.unreadableCount > 0) {
+      throw new DocumentError(
+        `${formatCount(result.unreadableCount, 'picture')} couldn’t be read.`,
+      );
+    }
     // Some Android pickers ignore the selection limit.
     if (result.photos.length > remainingCount) throw new DocumentError(LIMIT_MESSAGE);
   };

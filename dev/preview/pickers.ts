@@ -1,4 +1,9 @@
-import { getDownscaledSize, PHOTO_JPEG_QUALITY } from '@/lib/services/photoFormat';
+import {
+  encodePhotos,
+  getDownscaledSize,
+  PHOTO_FORMATS,
+  type PhotoPurpose,
+} from '@/lib/services/photoFormat';
 import type { PickerService } from '@/lib/services/types';
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
@@ -14,22 +19,23 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   });
 }
 
-async function encodePhoto(file: File): Promise<Uint8Array> {
+async function encodePhoto(file: File, purpose: PhotoPurpose): Promise<Uint8Array> {
+  const { maxEdgePixels, jpegQuality } = PHOTO_FORMATS[purpose];
   const bitmap = await createImageBitmap(file);
-  const { width, height } = getDownscaledSize(bitmap);
+  const { width, height } = getDownscaledSize(bitmap, maxEdgePixels);
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
-  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_JPEG_QUALITY });
+  const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: jpegQuality });
   return new Uint8Array(await blob.arrayBuffer());
 }
 
 export const pickers: PickerService = {
-  async pickPhotos(source, maxCount) {
+  async pickPhotos(source, maxCount, purpose = 'photo') {
     const files = await chooseFiles('image/*', source === 'library');
-    return {
-      status: 'picked',
-      photos: await Promise.all(files.slice(0, maxCount).map(encodePhoto)),
-    };
+    return encodePhotos(files.slice(0, maxCount), (file) => encodePhoto(file, purpose));
   },
 
   async pickPdf() {

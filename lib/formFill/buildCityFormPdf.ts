@@ -1,5 +1,6 @@
 import type { Job } from '@/lib/model/job';
 import { DocumentError } from '@/lib/pdf/documentError';
+import { loadFormFont } from '@/lib/pdf/formFont';
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { resolveContent } from '@/lib/permit/values';
 import type { Services } from '@/lib/services/types';
@@ -7,7 +8,6 @@ import type { Services } from '@/lib/services/types';
 import { getJobFormDirectory, readBlankPdf } from './cityFormFiles';
 import { describeMissingCharacter } from './fill/entryProblems';
 import { fillFormPdf } from './fill/fillFormPdf';
-import { loadFormFont } from './fill/formFont';
 
 /** The selected city form with the job's current values. Throws `DocumentError` if it cannot be filled. */
 export async function buildCityFormPdf(

@@ -1,8 +1,11 @@
 import type { Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import { DocumentError } from '@/lib/pdf/documentError';
-import { BYTES_PER_MEGABYTE, formatFileSize, readPickedPdf } from '@/lib/pdf/loadPdf';
-import type { FileService, PickedDocument } from '@/lib/services/types';
+import { createPhotoPdf } from '@/lib/pdf/photoPage';
+import { describePdfError, readPickedPdf } from '@/lib/pdf/pickedPdf';
+import { createPrintablePdf, getPrintablePath, type PdfServices } from '@/lib/pdf/printablePdf';
+import type { PickedDocument } from '@/lib/services/types';
+import { BYTES_PER_MEGABYTE, formatFileSize } from '@/lib/text/fileSize';
 import { createId } from '@/lib/utils/createId';
 import { sumNumbers } from '@/lib/utils/numbers';
 
@@ -17,12 +20,12 @@ export const MAX_TOTAL_MEGABYTES = 40;
 export async function addAttachment(
   job: Job,
   document: PickedDocument,
-  files: FileService,
+  { files, cache, fonts }: PdfServices,
 ): Promise<void> {
   const { name } = document;
   if (job.documents.attachments.length >= MAX_ATTACHMENT_COUNT) {
     throw new DocumentError(
-      `The limit is ${MAX_ATTACHMENT_COUNT} PDFs. Remove one to attach another.`,
+      `The limit is ${MAX_ATTACHMENT_COUNT} files. Remove one to attach another.`,
     );
   }
   const result = await readPickedPdf(document);
@@ -36,12 +39,38 @@ export async function addAttachment(
     );
   }
 
+  const printableBytes = await createPrintablePdf(result.document, fonts).catch(
+    (error: unknown) => {
+      throw new DocumentError(describePdfError(name, error));
+    },
+  );
+
   const id = createId();
   const fileName = `attachment-${id}.pdf`;
+  const path = getJobFilePath(job.id, fileName);
   await importFiles(job.id, files, async () => {
-    await files.writeBytes(getJobFilePath(job.id, fileName), bytes);
+    await files.writeBytes(path, bytes);
+    await cache.writeBytes(getPrintablePath(path), printableBytes);
     updateJobPart(job.id, 'documents', ({ attachments }) => ({
       attachments: [...attachments, { id, fileName, name, pageCount, sizeBytes: bytes.length }],
     }));
   });
+}
+
+/** Attaches the photo of a document as one full page. */
+export async function addPhotoAttachment(
+  job: Job,
+  jpeg: Uint8Array,
+  services: PdfServices,
+): Promise<void> {
+  const bytes = await createPhotoPdf(jpeg);
+  const names = new Set(job.documents.attachments.map(({ name }) => name));
+  let photoNumber = 1;
+  while (names.has(`Document photo ${photoNumber}.pdf`)) photoNumber++;
+  const name = `Document photo ${photoNumber}.pdf`;
+  await addAttachment(
+    job,
+    { name, sizeBytes: bytes.length, readBytes: async () => bytes },
+    services,
+  );
 }

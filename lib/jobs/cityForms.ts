@@ -11,7 +11,7 @@ import {
 import type { CityForm, FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
 import { DocumentError } from '@/lib/pdf/documentError';
-import { readPickedPdf } from '@/lib/pdf/loadPdf';
+import { readPickedPdf } from '@/lib/pdf/pickedPdf';
 import type { FileService, PickedDocument } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 

@@ -46,7 +46,7 @@ export async function buildDocument(
   const { title, listSections } = getDocumentDefinition(request);
   const warnings: ChecklistItem[] = [];
   const addWarning = (warning: ChecklistItem): void => void warnings.push(warning);
-  const context: SectionContext = { job, date, prices, request, files, fonts, addWarning };
+  const context: SectionContext = { job, date, prices, request, files, cache, fonts, addWarning };
   const sections: RenderedSection[] = [];
   for (const section of listSections(job)) {
     const renderedSection = await renderSection(section, context);

@@ -1,25 +1,42 @@
-import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
+import {
+  ParseSpeeds,
+  type PDFContext,
+  PDFDocument,
+  PDFName,
+  PDFObjectStreamParser,
+  PDFRawStream,
+  PDFXRefStreamParser,
+} from '@cantoo/pdf-lib';
 
-import type { PickedDocument } from '@/lib/services/types';
-import { formatNumber } from '@/lib/text/format';
+import { BYTES_PER_MEGABYTE } from '@/lib/text/fileSize';
 
+import { decodeStream } from './decodeStream';
 import { repairDecryptedStrings } from './decryptedStrings';
+import { PdfRefusal, TOO_COMPLEX_CAUSE } from './documentError';
+import { MAX_STRUCTURE_MEGABYTES } from './limits';
 
-const BYTES_PER_KILOBYTE = 1000;
-export const BYTES_PER_MEGABYTE = 1_000_000;
+/** What each file may still decode while it is parsed. Negative once it has exceeded the limit. */
+const remainingBytesByContext = new WeakMap<PDFContext, number>();
 
-export const MAX_PDF_MEGABYTES = 20;
-export const MAX_PDF_PAGE_COUNT = 50;
-
-type PickedPdfResult =
-  { status: 'read'; bytes: Uint8Array; pageCount: number } | { status: 'refused'; message: string };
-
-/** "240 KB" or "1.2 MB", rounded up so that a size over a limit never reads as the limit. */
-export function formatFileSize(sizeBytes: number): string {
-  return sizeBytes < BYTES_PER_MEGABYTE
-    ? `${Math.ceil(sizeBytes / BYTES_PER_KILOBYTE)} KB`
-    : `${formatNumber(Math.ceil((sizeBytes * 10) / BYTES_PER_MEGABYTE) / 10, 1)} MB`;
+function decodeWithinLimit(stream: PDFRawStream): PDFRawStream {
+  const { context } = stream.dict;
+  const remainingBytes =
+    remainingBytesByContext.get(context) ?? MAX_STRUCTURE_MEGABYTES * BYTES_PER_MEGABYTE;
+  const bytes = decodeStream(stream, remainingBytes);
+  remainingBytesByContext.set(context, bytes ? remainingBytes - bytes.length : -1);
+  if (!bytes) throw new PdfRefusal(TOO_COMPLEX_CAUSE);
+  const dictionary = stream.dict.clone();
+  dictionary.delete(PDFName.of('Filter'));
+  return PDFRawStream.of(dictionary, bytes);
 }
+
+// pdf-lib has no option that bounds the streams which it decodes while parsing, and it decrypts
+// them itself, so the limit is applied in its two public factories.
+const { forStream: createObjectStreamParser } = PDFObjectStreamParser;
+const { forStream: createXRefStreamParser } = PDFXRefStreamParser;
+PDFObjectStreamParser.forStream = (stream, shouldWaitForTick) =>
+  createObjectStreamParser(decodeWithinLimit(stream), shouldWaitForTick);
+PDFXRefStreamParser.forStream = (stream) => createXRefStreamParser(decodeWithinLimit(stream));
 
 /** The empty password opens a PDF that is encrypted only against editing. */
 export async function loadPdf(bytes: Uint8Array): Promise<PDFDocument> {
@@ -28,35 +45,9 @@ export async function loadPdf(bytes: Uint8Array): Promise<PDFDocument> {
     parseSpeed: ParseSpeeds.Fastest,
     updateMetadata: false,
   });
+  // The parser skips an object that throws, so an exceeded limit is reported here.
+  if ((remainingBytesByContext.get(document.context) ?? 0) < 0)
+    throw new PdfRefusal(TOO_COMPLEX_CAUSE);
   repairDecryptedStrings(document);
   return document;
-}
-
-/** Reads `document`, or refuses it with a message for the user that names the cause. */
-export async function readPickedPdf(document: PickedDocument): Promise<PickedPdfResult> {
-  const createRefusal = (cause: string): PickedPdfResult => ({
-    status: 'refused',
-    message: `“${document.name}” ${cause}`,
-  });
-  if (document.sizeBytes > MAX_PDF_MEGABYTES * BYTES_PER_MEGABYTE) {
-    const size = formatFileSize(document.sizeBytes);
-    return createRefusal(`is ${size}. The limit is ${MAX_PDF_MEGABYTES} MB.`);
-  }
-  try {
-    const bytes = await document.readBytes();
-    // getMediaBox throws for a page whose dictionary is damaged.
-    const pageCount = (await loadPdf(bytes)).getPages().map((page) => page.getMediaBox()).length;
-    if (pageCount === 0) return createRefusal('has no pages.');
-    if (pageCount > MAX_PDF_PAGE_COUNT) {
-      return createRefusal(`has ${pageCount} pages. The limit is ${MAX_PDF_PAGE_COUNT} pages.`);
-    }
-    return { status: 'read', bytes, pageCount };
-  } catch (error) {
-    // pdf-lib reports a missing or incorrect password only in the message of a plain Error.
-    return createRefusal(
-      /password/i.test(String(error))
-        ? 'is protected by a password. Save a copy without one, then choose that copy.'
-        : 'is damaged or isn’t a PDF. Download or scan it again.',
-    );
-  }
 }

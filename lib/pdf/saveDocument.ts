@@ -1,10 +1,4 @@
-import {
-  copyStringIntoBuffer,
-  type PDFDocument,
-  PDFName,
-  PDFRawStream,
-  PDFStream,
-} from '@cantoo/pdf-lib';
+import { copyStringIntoBuffer, type PDFDocument, PDFRawStream, PDFStream } from '@cantoo/pdf-lib';
 
 /** pdf-lib writes a stream one byte at a time, which is most of a build's time without a JIT. */
 class BulkCopiedStream extends PDFStream {
@@ -29,16 +23,17 @@ class BulkCopiedStream extends PDFStream {
   }
 }
 
-/** Serializes `document`, whose images cannot be read afterward. */
+/** Serializes `document`, whose streams cannot be read afterward. */
 export async function saveDocument(document: PDFDocument): Promise<Uint8Array> {
   // An embedded photo has no stream until the document is flushed.
   await document.flush();
   const { context } = document;
   for (const [reference, object] of context.enumerateIndirectObjects()) {
-    const isImage =
-      object instanceof PDFRawStream &&
-      object.dict.get(PDFName.of('Subtype')) === PDFName.of('Image');
-    if (isImage) context.assign(reference, new BulkCopiedStream(object));
+    if (object instanceof PDFRawStream) context.assign(reference, new BulkCopiedStream(object));
   }
-  return document.save({ useObjectStreams: false, objectsPerTick: Infinity });
+  return document.save({
+    useObjectStreams: false,
+    updateFieldAppearances: false,
+    objectsPerTick: Infinity,
+  });
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { MapViewProps } from './map';
+import type { PhotoPurpose } from './photoFormat';
 
 /** `canAskAgain` is false after a permanent denial, which only the system settings can undo. */
 export type PermissionDenial = { status: 'denied'; canAskAgain: boolean };
@@ -39,11 +40,14 @@ export type SharingService = {
 export type PhotoSource = 'camera' | 'library';
 
 export type PickerService = {
-  /** Each photo is an upright, downscaled JPEG without metadata. Cancelling gives an empty list. */
+  /** Each photo is an upright, downscaled JPEG on white, without metadata. Cancelling gives an empty list. */
   pickPhotos(
     source: PhotoSource,
     maxCount: number,
-  ): Promise<{ status: 'picked'; photos: Uint8Array[] } | PermissionDenial>;
+    purpose?: PhotoPurpose,
+  ): Promise<
+    { status: 'picked'; photos: Uint8Array[]; unreadableCount: number } | PermissionDenial
+  >;
   /** Resolves to null when the user cancels. */
   pickPdf(): Promise<PickedDocument | null>;
 };

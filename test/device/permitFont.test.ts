@@ -1,6 +1,6 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
-import { loadFormFont } from '@/lib/formFill/fill/formFont';
+import { loadFormFont } from '@/lib/pdf/formFont';
 import { diskFonts } from '@/test/fakes/fonts';
 
 test('Inter is embedded under Expo’s TextDecoder, which accepts only UTF-8', async () => {

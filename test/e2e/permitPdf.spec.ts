@@ -2,8 +2,8 @@ import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 
 import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
-import { loadFormFont } from '@/lib/formFill/fill/formFont';
 import { importForm } from '@/lib/formFill/import/importForm';
+import { loadFormFont } from '@/lib/pdf/formFont';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
 import { selectSections } from '@/test/fixtures/packetJobs';

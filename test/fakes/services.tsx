@@ -24,7 +24,11 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     printer: { renderPdf: jest.fn(renderBlankPdf), printFile: jest.fn(async () => {}) },
     sharing: { sharePdf: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     pickers: {
-      pickPhotos: jest.fn(async () => ({ status: 'picked' as const, photos: [] })),
+      pickPhotos: jest.fn(async () => ({
+        status: 'picked' as const,
+        photos: [],
+        unreadableCount: 0,
+      })),
       pickPdf: jest.fn(async () => null),
     },
     getCurrentAddress: jest.fn(async () => ({ status: 'unavailable' as const })),

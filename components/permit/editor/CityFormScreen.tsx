@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { getJobFormDirectory, readFormPages } from '@/lib/formFill/cityFormFiles';
-import { loadFormFont } from '@/lib/formFill/fill/formFont';
 import type { Job } from '@/lib/model/job';
+import { loadFormFont } from '@/lib/pdf/formFont';
 import { getCityForm } from '@/lib/permit/formSelection';
 import { useServices } from '@/lib/services/context';
 

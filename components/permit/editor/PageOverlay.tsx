@@ -5,11 +5,11 @@ import Svg from 'react-native-svg';
 import { ShapeList } from '@/components/ui/DrawingView';
 import { layOutPreview } from '@/lib/formFill/fill/entryPreview';
 import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
-import type { FormFont } from '@/lib/formFill/fill/formFont';
 import type { Slot } from '@/lib/formFill/slots';
 import type { Box } from '@/lib/geometry/box';
 import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
+import type { FormFont } from '@/lib/pdf/formFont';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 
 /**

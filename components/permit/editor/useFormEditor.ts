@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { showToast } from '@/components/ui/Toast';
 import { getJobFormDirectory } from '@/lib/formFill/cityFormFiles';
 import { layOutPreview } from '@/lib/formFill/fill/entryPreview';
-import type { FormFont } from '@/lib/formFill/fill/formFont';
 import {
   createFreeSlot,
   findNearest,
@@ -17,6 +16,7 @@ import type { PagePoint } from '@/lib/geometry/point';
 import { removeEntry, saveEntry } from '@/lib/jobs/cityForms';
 import type { CityForm, EntryContent, FormEntry, FormPage } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
+import type { FormFont } from '@/lib/pdf/formFont';
 import { createId } from '@/lib/utils/createId';
 
 export type EditorSource = { job: Job; form: CityForm; pages: FormPage[]; font: FormFont };

@@ -1,10 +1,8 @@
-import { wrapText } from '@/lib/text/wrapText';
 import { INK_COLOR } from '@/lib/drawing/printColors';
 import type { PathShape, TextShape } from '@/lib/drawing/shapes';
-import { getBottom, getCenter } from '@/lib/geometry/box';
-import type { Box } from '@/lib/geometry/box';
-
-import type { FormFont } from './formFont';
+import { type Box, getBottom, getCenter } from '@/lib/geometry/box';
+import type { FormFont } from '@/lib/pdf/formFont';
+import { wrapText } from '@/lib/text/wrapText';
 
 const MAX_FONT_SIZE = 10;
 const SHRINK_FACTOR = 0.96;

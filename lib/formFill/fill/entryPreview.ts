@@ -2,10 +2,10 @@ import type { PathShape, TextShape } from '@/lib/drawing/shapes';
 import type { Box } from '@/lib/geometry/box';
 import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
+import type { FormFont } from '@/lib/pdf/formFont';
 import { getContentLabel, resolveContent } from '@/lib/permit/values';
 
 import { getInkBox, layOutValue } from './entryLayout';
-import type { FormFont } from './formFont';
 
 type EntryPreview = { shapes: (TextShape | PathShape)[]; inkBox: Box; isPrinted: boolean };
 

@@ -1,9 +1,9 @@
 import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
+import type { FormFont } from '@/lib/pdf/formFont';
 import { resolveContent } from '@/lib/permit/values';
 
 import { layOutText } from './entryLayout';
-import type { FormFont } from './formFont';
 
 const MIN_LEGIBLE_FONT_SIZE = 5;
 

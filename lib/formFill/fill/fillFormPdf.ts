@@ -3,11 +3,11 @@ import { colorString } from '@cantoo/pdf-lib';
 import { INK_COLOR } from '@/lib/drawing/printColors';
 import type { FormEntry } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
+import type { FormFont } from '@/lib/pdf/formFont';
 import { loadPdf } from '@/lib/pdf/loadPdf';
 import { resolveContent } from '@/lib/permit/values';
 
 import { layOutValue } from './entryLayout';
-import type { FormFont } from './formFont';
 
 type FillOptions = { job: Job; entries: FormEntry[]; font: FormFont };
 

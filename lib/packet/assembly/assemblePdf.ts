@@ -1,6 +1,6 @@
-import { type PDFDocument, type PDFFont, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
+import { type PDFFont, type PDFPage, StandardFonts } from '@cantoo/pdf-lib';
 
-import { flattenEntries } from '@/lib/pdf/flattenAnnotations';
+import { insertPages } from '@/lib/pdf/insertPages';
 import { saveDocument } from '@/lib/pdf/saveDocument';
 
 import type { RenderedSection } from '../sections/section';
@@ -10,16 +10,6 @@ import type { Printout } from './printSections';
 
 /** In points. The heading sits in the top margin. */
 const CONTINUED_HEADING = { fontSize: 9, baselineFromTop: 26 };
-
-async function insertPdf(
-  document: PDFDocument,
-  source: PDFDocument,
-  pageIndex: number,
-): Promise<PDFPage[]> {
-  flattenEntries(source);
-  const pages = await document.copyPages(source, source.getPageIndices());
-  return pages.map((page, index) => document.insertPage(pageIndex + index, page));
-}
 
 function stampContinuedHeading(page: PDFPage, title: string, font: PDFFont): void {
   page.drawText(`${title}, continued`, {
@@ -42,7 +32,7 @@ export async function assemblePdf(
   for (const { title, parts } of sections) {
     for (const part of parts) {
       if ('loadDocument' in part) {
-        const pages = await insertPdf(document, await part.loadDocument(), pageIndex);
+        const pages = await insertPages(document, await part.loadDocument(), pageIndex);
         pages.forEach((page) => insertedPages.add(page));
         pageIndex += pages.length;
       } else {
@@ -58,7 +48,7 @@ export async function assemblePdf(
   const pages = document.getPages();
   pages.forEach((page, index) => {
     const pageText = `Page ${index + 1} of ${pages.length}`;
-    stampFooter(page, { font, pageText, needsStrip: insertedPages.has(page) });
+    stampFooter(page, { font, pageText, isAttached: insertedPages.has(page) });
   });
   document.setTitle(documentTitle);
   document.setCreator('Cornerpost');

@@ -1,14 +1,15 @@
 import { getJobFilePath } from '@/lib/model/jobFiles';
-import { loadPdf } from '@/lib/pdf/loadPdf';
+import { loadPrintablePdf } from '@/lib/pdf/printablePdf';
 
 import { findStoredFiles } from '../storedFiles';
 import type { InsertedPart, SectionContext } from './section';
 
-export function renderAttachments({ job, files, addWarning }: SectionContext): InsertedPart[] {
+export function renderAttachments(context: SectionContext): InsertedPart[] {
+  const { job, files, addWarning } = context;
   const { items, warnings } = findStoredFiles(job, 'attachments', files);
   warnings.forEach(addWarning);
-  return items.map(({ fileName, pageCount }) => ({
+  return items.map(({ fileName, name, pageCount }) => ({
     pageCount,
-    loadDocument: async () => loadPdf(await files.readBytes(getJobFilePath(job.id, fileName))),
+    loadDocument: () => loadPrintablePdf(context, getJobFilePath(job.id, fileName), name),
   }));
 }

@@ -8,7 +8,7 @@ import type { DocumentRequest } from '../documentKinds';
 import type { PacketContent } from './content';
 
 export type SectionContext = PacketContent &
-  Pick<Services, 'files' | 'fonts'> & {
+  Pick<Services, 'files' | 'cache' | 'fonts'> & {
     request: DocumentRequest;
     /** Reports something that had to be left out of the document. */
     addWarning: (warning: ChecklistItem) => void;

@@ -1,40 +1,52 @@
 import * as DocumentPicker from 'expo-document-picker';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import { getDownscaledSize, PHOTO_JPEG_QUALITY } from '../photoFormat';
+import { createId } from '@/lib/utils/createId';
+
+import { encodePhotos, getDownscaledSize, PHOTO_FORMATS, type PhotoPurpose } from '../photoFormat';
 import type { PickerService } from '../types';
 import { consumeTemporaryFile } from './files';
+import { compositeOnWhite, hasTransparency } from './transparency';
+
+/** Enough to find a transparent background without decoding the whole picture in JavaScript. */
+const PROBE_EDGE_PIXELS = 64;
 
 /** Decoding applies the EXIF orientation, and encoding writes none of the original metadata. */
-async function encodePhoto(uri: string): Promise<Uint8Array> {
+async function saveDownscaled(
+  uri: string,
+  maxEdgePixels: number,
+  options: SaveOptions,
+): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
-  const downscaled = await context.resize(getDownscaledSize(original)).renderAsync();
-  const result = await downscaled.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: PHOTO_JPEG_QUALITY,
-  });
+  const downscaled = await context.resize(getDownscaledSize(original, maxEdgePixels)).renderAsync();
+  const result = await downscaled.saveAsync(options);
   for (const nativeObject of [original, downscaled, context]) nativeObject.release();
   return consumeTemporaryFile(result.uri);
 }
 
-/** Encodes `assets`, then deletes the picker's cached copies, which may hold a location. */
-async function consumePickedPhotos(assets: ImagePicker.ImagePickerAsset[]): Promise<Uint8Array[]> {
-  try {
-    const photos: Uint8Array[] = [];
-    // One at a time, since a decoded camera image takes tens of megabytes.
-    for (const { uri } of assets) photos.push(await encodePhoto(uri));
-    return photos;
-  } finally {
-    // For a file of unknown type, Android returns the user's original as a content: URI.
-    for (const { uri } of assets) if (uri.startsWith('file:')) new File(uri).delete();
-  }
+async function encodePhoto(
+  { uri, mimeType }: ImagePicker.ImagePickerAsset,
+  purpose: PhotoPurpose,
+): Promise<Uint8Array> {
+  const { maxEdgePixels, jpegQuality } = PHOTO_FORMATS[purpose];
+  const saveJpeg = (sourceUri: string): Promise<Uint8Array> =>
+    saveDownscaled(sourceUri, maxEdgePixels, { format: SaveFormat.JPEG, compress: jpegQuality });
+  const savePng = (edgePixels: number): Promise<Uint8Array> =>
+    saveDownscaled(uri, edgePixels, { format: SaveFormat.PNG });
+  if (mimeType === 'image/jpeg' || !hasTransparency(await savePng(PROBE_EDGE_PIXELS)))
+    return saveJpeg(uri);
+
+  // Android encodes transparent pixels as black, and the manipulator has no background color.
+  const opaqueFile = new File(Paths.cache, `${createId()}.bmp`);
+  opaqueFile.write(compositeOnWhite(await savePng(maxEdgePixels)));
+  return saveJpeg(opaqueFile.uri).finally(() => opaqueFile.delete());
 }
 
 export const pickers: PickerService = {
-  async pickPhotos(source, maxCount) {
+  async pickPhotos(source, maxCount, purpose = 'photo') {
     // The system photo picker needs no permission.
     if (source === 'camera') {
       const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
@@ -47,7 +59,11 @@ export const pickers: PickerService = {
           allowsMultipleSelection: true,
           selectionLimit: maxCount,
         }));
-    return { status: 'picked', photos: await consumePickedPhotos(result.assets ?? []) };
+    const assets = result.assets ?? [];
+    const picked = await encodePhotos(assets, (asset) => encodePhoto(asset, purpose));
+    // The picker's cached copies may hold a location. A content: URI is the user's original.
+    for (const { uri } of assets) if (uri.startsWith('file:')) new File(uri).delete();
+    return picked;
   },
 
   async pickPdf() {

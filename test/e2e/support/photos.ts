@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
-import { getDownscaledSize, PHOTO_JPEG_QUALITY } from '@/lib/services/photoFormat';
+import { getDownscaledSize, PHOTO_FORMATS } from '@/lib/services/photoFormat';
 import type { FileService } from '@/lib/services/types';
 import { setPacketInputs } from '@/test/fixtures/packetJobs';
 
@@ -22,7 +22,7 @@ function drawYard(seed: number, width: number, height: number) {
 /** A JPEG as the photo picker stores it. Odd seeds give portrait photos. */
 export async function createPhoto(page: Page, seed: number) {
   const [width, height] = seed % 2 ? [3024, 4032] : [4032, 3024];
-  const size = getDownscaledSize({ width, height });
+  const size = getDownscaledSize({ width, height }, PHOTO_FORMATS.photo.maxEdgePixels);
   const dataUrl = await page.evaluate(
     async ({ svg, quality }) => {
       const image = new Image();
@@ -35,7 +35,7 @@ export async function createPhoto(page: Page, seed: number) {
       canvas.getContext('2d')!.drawImage(image, 0, 0);
       return canvas.toDataURL('image/jpeg', quality);
     },
-    { svg: drawYard(seed, size.width, size.height), quality: PHOTO_JPEG_QUALITY },
+    { svg: drawYard(seed, size.width, size.height), quality: PHOTO_FORMATS.photo.jpegQuality },
   );
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { layOutText } from '@/lib/formFill/fill/entryLayout';
 import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
-import { type FormFont, loadFormFont } from '@/lib/formFill/fill/formFont';
+import { type FormFont, loadFormFont } from '@/lib/pdf/formFont';
 import { diskFonts } from '@/test/fakes/fonts';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 

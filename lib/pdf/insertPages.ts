@@ -1,0 +1,56 @@
+import {
+  PDFArray,
+  PDFDict,
+  type PDFDocument,
+  PDFName,
+  type PDFObject,
+  PDFObjectCopier,
+  PDFPage,
+} from '@cantoo/pdf-lib';
+
+import { lookUp, readText } from './pdfObjects';
+
+function readList(dictionary: PDFDict | undefined, ...keys: string[]): PDFObject[] {
+  const list = lookUp(dictionary, ...keys);
+  return list instanceof PDFArray ? list.asArray() : [];
+}
+
+/** Adds the layers of `source` to `document`, each as visible as it was. An unlisted layer would show. */
+function mergeLayers(document: PDFDocument, source: PDFDocument, copier: PDFObjectCopier): void {
+  const layers = readList(source.catalog, 'OCProperties', 'OCGs');
+  if (layers.length === 0) return;
+  const readSetting = ({ catalog }: PDFDocument, key: string): PDFObject[] =>
+    readList(catalog, 'OCProperties', 'D', key);
+  const isOffByDefault =
+    readText(lookUp(source.catalog, 'OCProperties', 'D', 'BaseState')) === 'OFF';
+  const hiddenLayers = isOffByDefault
+    ? layers.filter((layer) => !readSetting(source, 'ON').includes(layer))
+    : readSetting(source, 'OFF');
+  const properties = document.context.obj({
+    OCGs: [...readList(document.catalog, 'OCProperties', 'OCGs'), ...layers.map(copier.copy)],
+    D: {
+      OFF: [...readSetting(document, 'OFF'), ...hiddenLayers.map(copier.copy)],
+      // The rules by which a layer shows only on screen or only in print.
+      AS: [...readSetting(document, 'AS'), ...readSetting(source, 'AS').map(copier.copy)],
+    },
+  });
+  document.catalog.set(PDFName.of('OCProperties'), properties);
+}
+
+/** Copies every page of `source` into `document`, from `pageIndex` on, and returns the copies. */
+export async function insertPages(
+  document: PDFDocument,
+  source: PDFDocument,
+  pageIndex = document.getPageCount(),
+): Promise<PDFPage[]> {
+  await source.flush();
+  const copier = PDFObjectCopier.for(source.context, document.context);
+  mergeLayers(document, source, copier);
+  return source.getPages().map(({ node }, index) => {
+    const copy = copier.copy(node);
+    return document.insertPage(
+      pageIndex + index,
+      PDFPage.of(copy, document.context.register(copy), document),
+    );
+  });
+}
