@@ -17,6 +17,11 @@ export function formatPath<S extends Space = 'plane'>(
   return `M${points.map((point) => formatPoint(toCanvas(point))).join('L')}${isClosed ? 'Z' : ''}`;
 }
 
+/** Like `formatPath`, for points that are already in the drawing's units. */
+export function formatCanvasPath(points: readonly CanvasPoint[], isClosed = false): string {
+  return formatPath(points, (point) => point, isClosed);
+}
+
 export function formatCircle({ x, y }: CanvasPoint, radius: number): string {
   const arc = `a${radius} ${radius} 0 1 0`;
   return `M${formatPoint({ x: x - radius, y })}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
