@@ -1,4 +1,4 @@
-import { toFrame } from '@/lib/geometry/frame';
+import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { offsetPath } from '@/lib/geometry/offset';
 import { type CanvasPoint, type Point, translatePoint } from '@/lib/geometry/point';
 import { getSignedArea, listRingEdges } from '@/lib/geometry/polygon';
@@ -7,7 +7,7 @@ import { getOpenPercent } from '@/lib/model/catalog';
 import type { Lot, LotLineRole, Site, Structure } from '@/lib/model/site';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { isBuilding } from '@/lib/site/structures';
-import { listFrontages } from '@/lib/site/yards/frontages';
+import { getChord, listFrontages } from '@/lib/site/yards/frontages';
 
 import { formatCanvasPath, formatPath, formatSegmentsPath, type ToCanvas } from '../paths';
 import type { PathShape } from '../shapes';
@@ -28,12 +28,6 @@ const STREET_OVERRUN_FT = 2000;
 const SHADOW_VECTOR = { x: -0.45, y: -0.1 };
 const MAX_SHADING_OPEN_PERCENT = 40;
 
-function extendEnds(path: Point[]): Point[] {
-  const extendStart = ([start, end]: Point[]): Point =>
-    getPointAtOffset({ start, end }, -STREET_OVERRUN_FT);
-  return [extendStart(path), ...path, extendStart([...path].reverse())];
-}
-
 /** Rings of one winding merge into one path without cancelling where they overlap. */
 function formatRings(rings: CanvasPoint[][]): string {
   return rings
@@ -41,12 +35,28 @@ function formatRings(rings: CanvasPoint[][]): string {
     .join('');
 }
 
+/** How far the street continues past `endEdge`. It stops where it would run into the lot. */
+function getOverrun(lot: Lot, endEdge: Segment, nearOffsetFt: number): number {
+  const frame = getSegmentFrame(endEdge);
+  return lot.ring.every((point) => toFrame(frame, point).y > -nearOffsetFt) ? STREET_OVERRUN_FT : 0;
+}
+
 function listStreetRings(lot: Lot): Point[][] {
   return listFrontages(lot).flatMap(({ role, path }) => {
-    const edges = PAVEMENT_OFFSETS_FT[role]?.map((offsetFt) =>
-      extendEnds(offsetPath(path, -offsetFt)),
+    const offsetsFt = PAVEMENT_OFFSETS_FT[role];
+    if (!offsetsFt) return [];
+    const [startOverrunFt, endOverrunFt] = [path.slice(0, 2), path.slice(-2)].map((ends) =>
+      getOverrun(lot, getChord(ends), offsetsFt[0]),
     );
-    return edges ? [[...edges[0], ...edges[1].reverse()]] : [];
+    const [nearEdge, farEdge] = offsetsFt.map((offsetFt) => {
+      const edge = offsetPath(path, -offsetFt);
+      return [
+        getPointAtOffset(getChord(edge.slice(0, 2)), -startOverrunFt),
+        ...edge,
+        getPointAtOffset(getChord(edge.slice(-2).reverse()), -endOverrunFt),
+      ];
+    });
+    return [[...nearEdge, ...farEdge.reverse()]];
   });
 }
 
