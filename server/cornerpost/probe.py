@@ -10,9 +10,9 @@ import httpx2
 from cornerpost.coverage.data_files import CoverageData
 from cornerpost.coverage.file_schemas import CityCenter, SourceDefinition
 from cornerpost.lookup.lots import compute_point_envelope
-from cornerpost.upstream.arcgis import Layer, query_layer
+from cornerpost.upstream.arcgis import Layer, query_layer, query_streets
 from cornerpost.upstream.census import GEOCODER_URL, geocode_address
-from cornerpost.upstream.client import UpstreamError, create_http_client, fetch_body
+from cornerpost.upstream.client import UpstreamError, create_http_client, open_response
 
 CONCURRENT_CHECK_COUNT = 6
 CHECK_TIMEOUT_SECONDS = 30
@@ -34,13 +34,24 @@ async def check_geocoder(client: httpx2.AsyncClient) -> None:
 
 
 async def check_layer(client: httpx2.AsyncClient, layer: Layer, center: CityCenter) -> None:
-    """Send both kinds of query that a lookup sends. `center` can lie in water, with no rows."""
+    """Send the queries that a lookup sends. `center` can lie in water, with no rows."""
     envelope = compute_point_envelope(center.lat, center.lon, QUERY_RADIUS_METERS)
+    if layer.street_name_field:
+        streets = (await query_streets(client, layer, envelope)).records
+        if len(streets) > 10 and not any(street.name for street in streets):
+            raise UpstreamError(f"none of {len(streets)} rows has a street name")
+        return
     records = (await query_layer(client, layer, envelope)).records
     if layer.site_address_fields:
-        await query_layer(client, layer, envelope, house_number=1)
+        if not layer.is_address_filter_slow:
+            await query_layer(client, layer, envelope, house_number=1)
         if len(records) > 10 and not any(record.site_address for record in records):
             raise UpstreamError(f"none of {len(records)} rows has a site address")
+
+
+async def check_link(client: httpx2.AsyncClient, url: str) -> None:
+    async with open_response(client, url):
+        pass
 
 
 def choose_query_center(data: CoverageData, source: SourceDefinition) -> CityCenter:
@@ -71,7 +82,7 @@ def list_checks(data: CoverageData) -> Iterator[Check]:
             run = partial(check_layer, layer=layer, center=center)
             yield Check(f"{source.id} layer", layer.url, run)
     for file_id, url in dict.fromkeys(list_links(data)):
-        yield Check(f"{file_id} link", url, partial(fetch_body, url=url))
+        yield Check(f"{file_id} link", url, partial(check_link, url=url))
 
 
 async def probe_sources(

@@ -1,5 +1,6 @@
 """Configuration, read from environment variables with the upper-case field names."""
 
+import math
 import re
 
 from pydantic import PositiveFloat, PositiveInt, field_validator
@@ -15,7 +16,7 @@ class Settings(BaseSettings):
     database_url: str
     database_timeout_seconds: PositiveFloat = 3
     lookup_deadline_seconds: PositiveFloat = 9
-    extras_timeout_seconds: PositiveFloat = 2.5
+    extras_timeout_seconds: PositiveFloat = math.inf
     lookups_per_minute: PositiveInt = 60
     cors_origin_regex: str | None = None
 

@@ -60,6 +60,7 @@ def test_every_layer_and_rule_link_is_requested(run_probe, upstream, coverage_da
         (GEOCODER, respond_with(json=build_geocoder_body([])), "geocoder: no match"),
         (WAYNE_FALLBACK, respond_with_arcgis_error(499, ""), "wayne-mi layer: ArcGIS error 499"),
         (WAYNE_PARCELS, replace_fixture_text('"Address"', '"Other"'), "wayne-mi layer: none of"),
+        ("MapServer/8/", replace_fixture_text("Polyline", "Point"), "census-streets layer: geom"),
         ("duluthmn.gov/csi", respond_with(404), "duluth-mn link: HTTP 404: https://duluthmn.gov"),
     ],
 )

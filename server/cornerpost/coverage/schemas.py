@@ -12,7 +12,7 @@ Identifier = Annotated[str, Field(pattern=IDENTIFIER_PATTERN)]
 StateCode = Annotated[str, Field(pattern=r"^[A-Z]{2}$")]
 WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$")]
 PartialDate = Annotated[str, Field(pattern=r"^\d{4}(-\d{2}){0,2}$")]
-DataKind = Literal["parcels", "buildings"]
+DataKind = Literal["parcels", "buildings", "streets"]
 RuleCategory = Literal[
     "height_front",
     "height_side_rear",

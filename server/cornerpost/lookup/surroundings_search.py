@@ -1,50 +1,84 @@
-"""The last step of a lookup: neighbors and buildings. Their failure never fails the lookup."""
+"""Queries for neighbors, buildings and streets. Each gives None on failure, and never raises."""
 
-from dataclasses import dataclass, field
+import asyncio
+from dataclasses import dataclass
+from functools import partial
+from typing import Generic, TypeVar
 
 import httpx2
 
 from cornerpost.coverage.file_schemas import DataSource
 from cornerpost.lookup import lots
-from cornerpost.upstream.arcgis import Layer, query_layer
+from cornerpost.upstream.arcgis import Layer, query_layer, query_streets
 from cornerpost.upstream.client import UpstreamError
-from cornerpost.upstream.fallback import query_with_fallback
-from cornerpost.upstream.models import ParcelRecord, Rings
+from cornerpost.upstream.concurrency import get_first_success, run_layer_query, start_tasks
+from cornerpost.upstream.models import Envelope, ParcelRecord, Rings, StreetRecord
+
+# A regional building source has garages and sheds that the nationwide one lacks, so it is
+# preferred if it answers within this time.
+BUILDING_PREFERENCE_SECONDS = 2.5
+
+Row = TypeVar("Row")
 
 
 @dataclass(frozen=True)
-class Footprints:
-    shapes: list[Rings] = field(default_factory=list)
-    credit: str | None = None
+class CreditedRows(Generic[Row]):
+    rows: list[Row]
+    credit: str | None
 
 
 async def fetch_neighbors(
     client: httpx2.AsyncClient, parcel_layer: Layer, parcel: ParcelRecord, deadline: float
-) -> list[ParcelRecord]:
-    """Return every parcel around `parcel`, or none: a missing neighbor looks like a street."""
+) -> list[ParcelRecord] | None:
+    """Return every parcel around `parcel`, or None: a missing neighbor looks like a street."""
     envelope = lots.compute_parcel_envelope(parcel, lots.NEIGHBOR_MARGIN_FEET)
     try:
-        _, result = await query_with_fallback(
-            [parcel_layer], lambda layer: query_layer(client, layer, envelope), deadline
-        )
+        query = query_layer(client, parcel_layer, envelope)
+        result = await run_layer_query(parcel_layer, query, deadline)
     except UpstreamError:
-        return []
-    return result.records if result.is_complete else []
+        return None
+    # A complete result holds at least `parcel` itself.
+    return result.records if result.is_complete and result.records else None
 
 
 async def fetch_footprints(
     client: httpx2.AsyncClient, sources: list[DataSource], parcel: ParcelRecord, deadline: float
-) -> Footprints:
-    """Return the footprints near `parcel` from the first building source that answers."""
-    building_sources = [source for source in sources if source.data_kind == "buildings"]
+) -> CreditedRows[Rings] | None:
+    """Query every building layer at once, and prefer the results in the order of `sources`."""
     envelope = lots.compute_parcel_envelope(parcel, 0)
-    try:
-        used_layer, result = await query_with_fallback(
-            [layer for source in building_sources for layer in source.layers],
-            lambda layer: query_layer(client, layer, envelope),
-            deadline,
-        )
-    except UpstreamError:
-        return Footprints()
-    credit = next(source.credit for source in building_sources if used_layer in source.layers)
-    return Footprints([record.rings for record in result.records], credit)
+
+    async def query_footprints(source: DataSource, layer: Layer) -> CreditedRows[Rings]:
+        result = await run_layer_query(layer, query_layer(client, layer, envelope), deadline)
+        return CreditedRows([record.rings for record in result.records], source.credit)
+
+    with start_tasks(
+        query_footprints(source, layer)
+        for source in sources
+        if source.data_kind == "buildings"
+        for layer in source.layers
+    ) as tasks:
+        attempts = [partial(asyncio.ensure_future, task) for task in tasks]
+        try:
+            return await get_first_success(attempts, BUILDING_PREFERENCE_SECONDS)
+        except UpstreamError:
+            return None
+
+
+async def fetch_streets(
+    client: httpx2.AsyncClient, sources: list[DataSource], envelope: Envelope, deadline: float
+) -> CreditedRows[StreetRecord] | None:
+    """Return every centerline in `envelope`, or None: a missing street looks like an alley."""
+    source = next((source for source in sources if source.data_kind == "streets"), None)
+    if source is None:
+        return None
+    with start_tasks(
+        run_layer_query(layer, query_streets(client, layer, envelope), deadline)
+        for layer in source.layers
+    ) as tasks:
+        try:
+            results = await asyncio.gather(*tasks)
+        except UpstreamError:
+            return None
+    if not all(result.is_complete for result in results):
+        return None
+    return CreditedRows([record for result in results for record in result.records], source.credit)

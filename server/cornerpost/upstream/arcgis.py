@@ -1,22 +1,30 @@
-"""Client for the `query` operation of ArcGIS REST polygon layers."""
+"""Client for the `query` operation of ArcGIS REST layers."""
 
 from dataclasses import dataclass
-from typing import Annotated
+from functools import partial
+from typing import Annotated, Generic, TypeVar
 
 import httpx2
 from pydantic import BaseModel, ConfigDict, Field
 
-from cornerpost.upstream.arcgis_response import Feature, parse_query_page
+from cornerpost.upstream.arcgis_response import Feature, GeometryType, parse_query_page
 from cornerpost.upstream.client import UpstreamError, fetch_parsed
-from cornerpost.upstream.models import Envelope, ParcelRecord
+from cornerpost.upstream.models import Envelope, ParcelRecord, StreetRecord
 
 MAX_PAGE_COUNT = 4
+# No further page is requested once the rows have this many vertices.
+MAX_PAGED_VERTEX_COUNT = 40_000
+# MAF/TIGER feature class codes.
+ALLEY_CLASS = "S1730"
+# Walkway, stairway, the Census Bureau's internal use, parking lot road, and three kinds of trail.
+NON_STREET_CLASSES = {"S1710", "S1720", "S1750", "S1780", "S1810", "S1820", "S1830"}
 
 FieldName = Annotated[str, Field(pattern=r"^[A-Za-z_][A-Za-z0-9_.]*$")]
+Record = TypeVar("Record")
 
 
 class Layer(BaseModel):
-    """A polygon layer. A building layer needs only `url`."""
+    """A layer of parcels, buildings or streets. A building layer needs only `url`."""
 
     model_config = ConfigDict(extra="forbid")
 
@@ -25,17 +33,24 @@ class Layer(BaseModel):
     # Joined in order with spaces. The first holds the house number.
     site_address_fields: list[FieldName] = []
     is_house_number_numeric: bool = False
+    # True: the layer is queried by envelope alone, with no condition on the house number.
+    is_address_filter_slow: bool = False
+    street_name_field: FieldName | None = None
+    # Holds a MAF/TIGER feature class code.
+    street_class_field: FieldName | None = None
     # A SQL condition that every query applies.
     where: str | None = None
 
     @property
     def field_names(self) -> list[str]:
-        return [name for name in (self.parcel_id_field, *self.site_address_fields) if name]
+        street_fields = (self.street_name_field, self.street_class_field)
+        names = (self.parcel_id_field, *self.site_address_fields, *street_fields)
+        return [name for name in names if name]
 
 
 @dataclass(frozen=True)
-class QueryResult:
-    records: list[ParcelRecord]
+class QueryResult(Generic[Record]):
+    records: list[Record]
     # False if the layer has more matching rows than `records`.
     is_complete: bool
 
@@ -75,29 +90,36 @@ def build_query_parameters(
 
 
 def create_record(layer: Layer, feature: Feature) -> ParcelRecord:
-    parcel_id = feature.get_text(layer.parcel_id_field) if layer.parcel_id_field else ""
+    parcel_id = feature.get_text(layer.parcel_id_field)
     site_address = " ".join(filter(None, map(feature.get_text, layer.site_address_fields)))
-    return ParcelRecord(parcel_id or None, site_address or None, feature.rings)
+    return ParcelRecord(parcel_id or None, site_address or None, feature.parts)
 
 
-async def query_layer(
-    client: httpx2.AsyncClient, layer: Layer, envelope: Envelope, house_number: int | None = None
-) -> QueryResult:
-    """Return the polygons of `layer` that intersect `envelope`, or raise UpstreamError.
+def count_vertices(features: list[Feature]) -> int:
+    return sum(len(part) for feature in features for part in feature.parts)
+
+
+async def fetch_features(
+    client: httpx2.AsyncClient,
+    layer: Layer,
+    parameters: dict[str, str],
+    geometry_type: GeometryType,
+) -> QueryResult[Feature]:
+    """Read the pages of a query, or raise UpstreamError.
 
     Some layers reject paging parameters, so resultOffset follows only a truncated page and
     resultRecordCount is never sent.
     """
     url = f"{layer.url}/query"
-    parameters = build_query_parameters(layer, envelope, house_number)
-    page = await fetch_parsed(client, url, parameters, parse_query_page)
+    parse_page = partial(parse_query_page, geometry_type=geometry_type)
+    page = await fetch_parsed(client, url, parameters, parse_page)
     features = list(page.features)
     for _ in range(MAX_PAGE_COUNT - 1):
-        if not page.is_truncated:
+        if not page.is_truncated or count_vertices(features) >= MAX_PAGED_VERTEX_COUNT:
             break
-        parameters["resultOffset"] = str(len(features))
+        page_parameters = {**parameters, "resultOffset": str(len(features))}
         try:
-            next_page = await fetch_parsed(client, url, parameters, parse_query_page)
+            next_page = await fetch_parsed(client, url, page_parameters, parse_page)
         except UpstreamError:
             break  # The layer rejects resultOffset.
         if next_page.features == page.features:
@@ -106,8 +128,41 @@ async def query_layer(
         features += page.features
     if page.is_truncated and not features:
         raise UpstreamError("truncated response has no rows")
-    records = [create_record(layer, feature) for feature in features if feature.rings]
-    if house_number is None and features and not records:
-        # A layer that withholds its shapes must not read as "no lot nearby".
+    return QueryResult(features, is_complete=not page.is_truncated)
+
+
+def require_geometry(features: list[Feature]) -> None:
+    """A layer that withholds its shapes must not read as "nothing nearby"."""
+    if features and not any(feature.parts for feature in features):
         raise UpstreamError("no row has a geometry")
-    return QueryResult(records, is_complete=not page.is_truncated)
+
+
+async def query_layer(
+    client: httpx2.AsyncClient, layer: Layer, envelope: Envelope, house_number: int | None = None
+) -> QueryResult[ParcelRecord]:
+    """Return the polygons of `layer` that intersect `envelope`, or raise UpstreamError."""
+    parameters = build_query_parameters(layer, envelope, house_number)
+    result = await fetch_features(client, layer, parameters, "esriGeometryPolygon")
+    if house_number is None:
+        require_geometry(result.records)
+    records = [create_record(layer, feature) for feature in result.records if feature.parts]
+    return QueryResult(records, result.is_complete)
+
+
+async def query_streets(
+    client: httpx2.AsyncClient, layer: Layer, envelope: Envelope
+) -> QueryResult[StreetRecord]:
+    """Return the streets and alleys of `layer` that cross `envelope`, or raise UpstreamError."""
+    parameters = build_query_parameters(layer, envelope, house_number=None)
+    result = await fetch_features(client, layer, parameters, "esriGeometryPolyline")
+    require_geometry(result.records)
+    records = [
+        StreetRecord(
+            feature.get_text(layer.street_name_field) or None,
+            street_class == ALLEY_CLASS,
+            feature.parts,
+        )
+        for feature in result.records
+        if (street_class := feature.get_text(layer.street_class_field)) not in NON_STREET_CLASSES
+    ]
+    return QueryResult(records, result.is_complete)

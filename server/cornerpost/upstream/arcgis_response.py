@@ -1,24 +1,42 @@
 """Parses the `f=json` body of an ArcGIS layer query."""
 
-from pydantic import AliasPath, BaseModel, Field, JsonValue, ValidationError, field_validator
+from typing import Annotated, Literal
+
+from pydantic import (
+    AliasChoices,
+    AliasPath,
+    BaseModel,
+    FailFast,
+    Field,
+    JsonValue,
+    ValidationError,
+    field_validator,
+)
 
 from cornerpost.upstream.client import TransientUpstreamError, UpstreamError
 
 # WGS84, as requested, and NAD83, which differs from it by about a meter.
 GEOGRAPHIC_WKIDS = {4326, 4269}
+MAX_TEXT_LENGTH = 200
 
 
-class PolygonGeometry(BaseModel):
-    rings: list[list[list[float]]]
+GeometryType = Literal["esriGeometryPolygon", "esriGeometryPolyline"]
+# FailFast keeps a body of invalid values from producing an error object for each.
+Position = Annotated[tuple[float, ...], FailFast()]
+Part = Annotated[list[Position], FailFast()]
+
+
+class Geometry(BaseModel):
+    parts: list[Part] = Field(validation_alias=AliasChoices("rings", "paths"), fail_fast=True)
 
 
 class Feature(BaseModel):
     attributes: dict[str, JsonValue] = Field(default_factory=dict)
-    geometry: PolygonGeometry | None = None
+    geometry: Geometry | None = None
 
     @property
-    def rings(self) -> list[list[list[float]]]:
-        return self.geometry.rings if self.geometry else []
+    def parts(self) -> list[Part]:
+        return self.geometry.parts if self.geometry else []
 
     @field_validator("attributes")
     @classmethod
@@ -26,12 +44,12 @@ class Feature(BaseModel):
         """A response's field names can differ in case from the layer's description."""
         return {name.lower(): value for name, value in attributes.items()}
 
-    def get_text(self, field_name: str) -> str:
+    def get_text(self, field_name: str | None) -> str:
         """Return the trimmed text of `field_name`, or "" if it is null or absent."""
-        value = self.attributes.get(field_name.lower())
+        value = self.attributes.get(field_name.lower()) if field_name else None
         if isinstance(value, float) and value.is_integer():
             return str(int(value))
-        return str(value).strip() if isinstance(value, str | int | float) else ""
+        return str(value).strip()[:MAX_TEXT_LENGTH] if isinstance(value, str | int | float) else ""
 
 
 class ErrorBody(BaseModel):
@@ -41,8 +59,8 @@ class ErrorBody(BaseModel):
 
 class QueryPage(BaseModel):
     error: ErrorBody | None = None
-    features: list[Feature] = Field(default_factory=list)
-    geometry_type: str = Field(default="esriGeometryPolygon", validation_alias="geometryType")
+    features: list[Feature] = Field(default_factory=list, fail_fast=True)
+    geometry_type: str | None = Field(default=None, validation_alias="geometryType")
     wkid: int | None = Field(default=None, validation_alias=AliasPath("spatialReference", "wkid"))
     is_truncated: bool = Field(default=False, validation_alias="exceededTransferLimit")
 
@@ -59,13 +77,13 @@ def has_geographic_coordinates(page: QueryPage) -> bool:
     return all(
         len(position) >= 2 and abs(position[0]) <= 180 and abs(position[1]) <= 90
         for feature in page.features
-        for ring in feature.rings
-        for position in ring
+        for part in feature.parts
+        for position in part
     )
 
 
-def parse_query_page(body: bytes) -> QueryPage:
-    """Return a page of polygons in longitude and latitude, or raise UpstreamError."""
+def parse_query_page(body: bytes, geometry_type: GeometryType) -> QueryPage:
+    """Return a page of `geometry_type` shapes in longitude and latitude, or raise UpstreamError."""
     try:
         page = QueryPage.model_validate_json(body)
     except ValidationError as error:
@@ -74,8 +92,8 @@ def parse_query_page(body: bytes) -> QueryPage:
         raise convert_error(page.error)
     if "features" not in page.model_fields_set:
         raise TransientUpstreamError("body has no features key")
-    if page.geometry_type != "esriGeometryPolygon":
-        raise UpstreamError("geometryType is not esriGeometryPolygon")
+    if page.geometry_type not in (None, geometry_type):
+        raise UpstreamError(f"geometryType is not {geometry_type}")
     if page.features and not has_geographic_coordinates(page):
         raise UpstreamError("coordinates are not longitude and latitude")
     return page

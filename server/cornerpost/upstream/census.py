@@ -8,6 +8,7 @@ from pydantic import AliasPath, BaseModel, Field, ValidationError
 from cornerpost.upstream.client import TransientUpstreamError, fetch_parsed
 
 GEOCODER_URL = "https://geocoding.geo.census.gov/geocoder/geographies/onelineaddress"
+MAX_MATCH_COUNT = 100
 GEOCODER_PARAMETERS = {
     "benchmark": "Public_AR_Current",
     "vintage": "Current_Current",
@@ -24,16 +25,18 @@ class AddressMatch:
     county_geoid: str
     # None outside every incorporated place.
     place_geoid: str | None
+    place_name: str | None = None
 
 
 class PlaceBody(BaseModel):
     # A failed layer has a row with no GEOID. Requiring it keeps an outage from reading as
     # "outside every place".
     geoid: str = Field(validation_alias="GEOID", pattern=r"^[0-9]{7}$")
+    name: str | None = Field(default=None, validation_alias="BASENAME", max_length=200)
 
 
 class MatchBody(BaseModel):
-    matched_address: str = Field(validation_alias="matchedAddress", min_length=1)
+    matched_address: str = Field(validation_alias="matchedAddress", min_length=1, max_length=300)
     lat: float = Field(validation_alias=AliasPath("coordinates", "y"), gt=-90, lt=90)
     lon: float = Field(validation_alias=AliasPath("coordinates", "x"), ge=-180, le=180)
     county_geoid: str = Field(
@@ -45,7 +48,9 @@ class MatchBody(BaseModel):
 
 
 class GeocoderBody(BaseModel):
-    matches: list[MatchBody] = Field(validation_alias=AliasPath("result", "addressMatches"))
+    matches: list[MatchBody] = Field(
+        validation_alias=AliasPath("result", "addressMatches"), fail_fast=True
+    )
 
 
 def parse_geocoder_body(body: bytes) -> list[AddressMatch]:
@@ -60,8 +65,9 @@ def parse_geocoder_body(body: bytes) -> list[AddressMatch]:
             lon=match.lon,
             county_geoid=match.county_geoid,
             place_geoid=match.places[0].geoid if match.places else None,
+            place_name=match.places[0].name if match.places else None,
         )
-        for match in matches
+        for match in matches[:MAX_MATCH_COUNT]
     ]
 
 

@@ -3,15 +3,25 @@
 import asyncio
 import logging
 import ssl
-from collections.abc import Callable, Mapping
+from collections.abc import AsyncIterator, Callable, Mapping
+from contextlib import aclosing, asynccontextmanager
 from typing import TypeVar
 
 import httpx2
 
 RETRY_DELAY_SECONDS = 0.1
 CONNECT_TIMEOUT_SECONDS = 3
-# The pool polls every idle socket on each request, so idle connections cost CPU time.
-CONNECTION_LIMITS = httpx2.Limits(max_connections=200, max_keepalive_connections=10)
+MAX_REDIRECT_COUNT = 5
+# Per host. A pool polls every idle socket on each request, so idle connections cost CPU time.
+CONNECTION_LIMITS = httpx2.Limits(
+    max_connections=150, max_keepalive_connections=12, keepalive_expiry=55
+)
+# After decompression. This holds about 80,000 vertices.
+MAX_BODY_BYTES = 2_000_000
+# Parsing costs time and memory per JSON value, and these delimiters bound the number of values.
+MAX_DELIMITER_COUNTS = {b"{": 20_000, b"[": 100_000, b",": 220_000}
+# A smaller body parses in about a millisecond, which is less than a thread handoff costs.
+MAX_INLINE_PARSE_BYTES = 50_000
 
 Parsed = TypeVar("Parsed")
 
@@ -28,8 +38,28 @@ class TransientUpstreamError(UpstreamError):
     """A failure that may not recur, such as a reset connection or an overloaded server."""
 
 
+class PerHostTransport(httpx2.AsyncBaseTransport):
+    """Keeps a connection pool per host, so that an unresponsive host cannot exhaust another's."""
+
+    def __init__(self) -> None:
+        self._ssl_context = httpx2.create_ssl_context()
+        self._transports_by_host: dict[str, httpx2.AsyncHTTPTransport] = {}
+
+    async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
+        host = request.url.host
+        if host not in self._transports_by_host:
+            self._transports_by_host[host] = httpx2.AsyncHTTPTransport(
+                verify=self._ssl_context, limits=CONNECTION_LIMITS
+            )
+        return await self._transports_by_host[host].handle_async_request(request)
+
+    async def aclose(self) -> None:
+        for transport in self._transports_by_host.values():
+            await transport.aclose()
+
+
 def create_live_transport() -> httpx2.AsyncBaseTransport:
-    return httpx2.AsyncHTTPTransport(limits=CONNECTION_LIMITS)
+    return PerHostTransport()
 
 
 def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClient:
@@ -41,23 +71,53 @@ def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClie
         transport=transport,
         headers={"User-Agent": "Cornerpost/1.0"},
         timeout=httpx2.Timeout(None, connect=CONNECT_TIMEOUT_SECONDS),
-        follow_redirects=True,
-        max_redirects=5,
     )
 
 
-async def fetch_body(
+async def send_request(client: httpx2.AsyncClient, request: httpx2.Request) -> httpx2.Response:
+    """Follow redirects without reading their bodies, which httpx2 would read with no limit."""
+    for _ in range(MAX_REDIRECT_COUNT + 1):
+        response = await client.send(request, stream=True)
+        if response.next_request is None:
+            return response
+        await response.aclose()
+        request = response.next_request
+    raise UpstreamError(f"more than {MAX_REDIRECT_COUNT} redirects")
+
+
+@asynccontextmanager
+async def open_response(
     client: httpx2.AsyncClient, url: str, parameters: Mapping[str, str] | None = None
-) -> bytes:
+) -> AsyncIterator[httpx2.Response]:
+    """Yield the successful, unread response to a GET request, or raise UpstreamError."""
+    request = client.build_request("GET", url, params=parameters)
     try:
-        response = await client.get(url, params=parameters)
+        async with aclosing(await send_request(client, request)) as response:
+            if not response.is_success:
+                error_type = TransientUpstreamError if response.is_server_error else UpstreamError
+                raise error_type(f"HTTP {response.status_code}")
+            yield response
     # httpx2 does not wrap a TLS error that occurs after the handshake.
     except (httpx2.HTTPError, ssl.SSLError) as error:
         raise TransientUpstreamError(type(error).__name__) from None
-    if not response.is_success:
-        error_type = TransientUpstreamError if response.is_server_error else UpstreamError
-        raise error_type(f"HTTP {response.status_code}")
-    return response.content
+
+
+async def read_json_body(response: httpx2.Response) -> bytes:
+    """Return the decoded body, or raise UpstreamError if it is HTML or exceeds a limit."""
+    body = bytearray()
+    async for chunk in response.aiter_bytes():
+        body += chunk
+        if len(body) > MAX_BODY_BYTES:
+            raise UpstreamError(f"body exceeds {MAX_BODY_BYTES} bytes")
+    if body.lstrip().startswith(b"<"):
+        raise TransientUpstreamError(
+            "HTML page inside HTTP 200: a firewall may be blocking this host. "
+            "Run `python -m cornerpost probe-sources` on it."
+        )
+    for delimiter, max_count in MAX_DELIMITER_COUNTS.items():
+        if body.count(delimiter) > max_count:
+            raise UpstreamError(f"body has more than {max_count} {delimiter.decode()} delimiters")
+    return bytes(body)
 
 
 async def fetch_parsed(
@@ -67,8 +127,16 @@ async def fetch_parsed(
     parse_body: Callable[[bytes], Parsed],
 ) -> Parsed:
     """GET `url` and apply `parse_body`, retrying once after a TransientUpstreamError."""
+
+    async def fetch_once() -> Parsed:
+        async with open_response(client, url, parameters) as response:
+            body = await read_json_body(response)
+        if len(body) <= MAX_INLINE_PARSE_BYTES:
+            return parse_body(body)
+        return await asyncio.to_thread(parse_body, body)
+
     try:
-        return parse_body(await fetch_body(client, url, parameters))
+        return await fetch_once()
     except TransientUpstreamError:
         await asyncio.sleep(RETRY_DELAY_SECONDS)
-    return parse_body(await fetch_body(client, url, parameters))
+    return await fetch_once()

@@ -16,6 +16,7 @@ layers:
   parcel_id_field: PARCEL_ID
   site_address_fields:
   - PHY_ADDR1
+  is_address_filter_slow: true
 last_available_date: '2026-09-20'
 maintainer_note: 'Slow: an 80 m search took 1.9 s median, 6.7 s worst. A small resultRecordCount makes
-  it fail after about 55 s.'
+  it fail after about 55 s. Others measured a LIKE filter at 40 s or more.'

@@ -9,6 +9,7 @@ from fixtures.layers import build_error_body
 from tests.support.upstream import (
     GEOCODER,
     SEMCOG_BUILDINGS,
+    STREETS,
     WAYNE_PARCELS,
     post_lookup,
     reset_connection,
@@ -44,7 +45,7 @@ def test_successful_lookup_logs_nothing(client, caplog):
     assert caplog.text == ""
 
 
-@pytest.mark.parametrize("url_part", [GEOCODER, WAYNE_PARCELS, SEMCOG_BUILDINGS])
+@pytest.mark.parametrize("url_part", [GEOCODER, WAYNE_PARCELS, SEMCOG_BUILDINGS, STREETS])
 @pytest.mark.parametrize(
     "handler",
     [

@@ -20,6 +20,7 @@ def test_address_resolves_to_its_city_lot_and_rules(client, city):
     body = post_lookup(client, f"100 Sample St, {city.name}, {city.state}").json()
 
     assert (body["status"], body["cityId"]) == ("matched", city.id)
+    assert body["localityDifference"] is None
     assert body["parcel"]["siteAddress"].startswith("100 Sample St")
     assert [(rule["text"], rule["limitValue"]) for rule in body["city"]["rules"]] == [
         (rule.text, rule.limit_value) for rule in city.rules

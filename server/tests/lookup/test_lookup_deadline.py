@@ -4,13 +4,16 @@ import asyncio
 
 import pytest
 
+from cornerpost.lookup import parcel_search, surroundings_search
 from tests.support.upstream import (
     FEMA_BUILDINGS,
     GEOCODER,
     SAMPLE_ADDRESS,
     SEMCOG_BUILDINGS,
+    STREETS,
     WAYNE_FALLBACK,
     WAYNE_PARCELS,
+    apply_to_filtered_queries,
     apply_to_unfiltered_queries,
     block_forever,
     post_lookup,
@@ -60,10 +63,51 @@ def test_unresponsive_layer_leaves_time_for_its_fallback(create_client, upstream
 def test_unresponsive_extras_still_return_the_lot(create_client, upstream, settings):
     upstream.handlers[WAYNE_PARCELS] = apply_to_unfiltered_queries(block_forever)
     upstream.handlers[SEMCOG_BUILDINGS] = upstream.handlers[FEMA_BUILDINGS] = block_forever
+    upstream.handlers[STREETS] = block_forever
 
     parcel = post_lookup(create_client(**settings)).json()["parcel"]
 
     assert (len(parcel["polygon"]), parcel["neighbors"], parcel["buildings"]) == (4, [], [])
+    assert parcel["missingData"] == ["neighbors", "buildings", "streets"]
+
+
+def test_unresponsive_address_filter_leaves_the_envelope_query(client, upstream, monkeypatch):
+    monkeypatch.setattr(parcel_search, "FILTER_HEDGE_DELAY_SECONDS", 0.01)
+    block_filter = apply_to_filtered_queries(block_forever)
+    upstream.handlers[WAYNE_PARCELS] = upstream.handlers[WAYNE_FALLBACK] = block_filter
+
+    assert post_lookup(client).json()["status"] == "matched"
+
+
+def test_layer_with_a_slow_filter_is_queried_by_envelope_alone(client, upstream):
+    body = post_lookup(client, "100 Sample St, Orlando, FL").json()
+
+    assert body["status"] == "matched"
+    assert not any("where" in query for query in upstream.list_parameters("Florida_Statewide"))
+
+
+def test_unresponsive_building_layer_leaves_its_alternative(client, upstream, monkeypatch):
+    monkeypatch.setattr(surroundings_search, "BUILDING_PREFERENCE_SECONDS", 0.01)
+    upstream.handlers[SEMCOG_BUILDINGS] = block_forever
+
+    assert post_lookup(client).json()["parcel"]["buildingCredit"].startswith("FEMA")
+
+
+def test_regional_building_layer_is_preferred_although_it_answers_last(client, upstream):
+    has_national_response = asyncio.Event()
+
+    async def respond_first(request, call_fixture):
+        has_national_response.set()
+        return await call_fixture()
+
+    async def respond_last(request, call_fixture):
+        await has_national_response.wait()
+        await asyncio.sleep(0.02)
+        return await call_fixture()
+
+    upstream.handlers.update({FEMA_BUILDINGS: respond_first, SEMCOG_BUILDINGS: respond_last})
+
+    assert "SEMCOG" in post_lookup(client).json()["parcel"]["buildingCredit"]
 
 
 class RoundTripCounter:

@@ -5,9 +5,11 @@ from tests.support.upstream import (
     FEMA_BUILDINGS,
     GEOCODER,
     SEMCOG_BUILDINGS,
+    STREETS,
     WAYNE_FALLBACK,
     WAYNE_PARCELS,
     apply_once,
+    apply_to_filtered_queries,
     apply_to_unfiltered_queries,
     edit_fixture_body,
     post_lookup,
@@ -88,7 +90,8 @@ def test_only_transient_layer_failures_are_retried(client, upstream, failure, at
 
     post_lookup(client)
 
-    assert len(upstream.list_parameters(WAYNE_PARCELS)) == attempt_count
+    queries = upstream.list_parameters(WAYNE_PARCELS)
+    assert sum("where" in query for query in queries) == attempt_count
 
 
 def test_failed_candidate_query_is_reported_as_an_outage(client):
@@ -104,12 +107,13 @@ def test_truncated_address_search_asks_instead_of_matching(client, upstream):
 
 
 @pytest.mark.parametrize("handler", [reset_connection, mark_truncated], ids=["failed", "truncated"])
-def test_incomplete_neighbors_leave_roles_unknown(client, upstream, handler):
+def test_incomplete_neighbors_leave_all_but_the_front_unknown(client, upstream, handler):
     upstream.handlers[WAYNE_PARCELS] = apply_to_unfiltered_queries(handler)
 
     parcel = post_lookup(client).json()["parcel"]
 
-    assert [lot_line["role"] for lot_line in parcel["lotLines"]] == ["unknown"] * 4
+    assert sorted(line["role"] for line in parcel["lotLines"]) == ["front", *["unknown"] * 3]
+    assert parcel["missingData"] == ["neighbors"]
 
 
 def test_failed_regional_building_layer_falls_back_to_the_national_one(client, upstream):
@@ -127,3 +131,40 @@ def test_failure_of_every_building_layer_still_returns_the_lot(client, upstream)
     parcel = post_lookup(client).json()["parcel"]
 
     assert (len(parcel["polygon"]), parcel["buildings"], parcel["buildingCredit"]) == (4, [], None)
+    assert parcel["missingData"] == ["buildings"]
+
+
+def test_lot_with_no_building_is_not_missing_data(client):
+    assert post_lookup(client, "98 Sample St").json()["parcel"]["missingData"] == []
+
+
+@pytest.mark.parametrize("handler", [*LAYER_FAILURES.values(), mark_truncated])
+def test_street_failure_leaves_the_roles_to_house_numbers(client, upstream, handler):
+    upstream.handlers[STREETS] = handler
+
+    body = post_lookup(client).json()
+
+    assert (body["parcel"]["missingData"], body["streets"]) == (["streets"], [])
+    assert {line["role"] for line in body["parcel"]["lotLines"]} == {"front", "side_rear"}
+
+
+def test_street_failure_still_offers_candidates(client, upstream):
+    upstream.handlers[STREETS] = reset_connection
+
+    assert post_lookup(client, "150 Sample St").json()["status"] == "choose_parcel"
+
+
+def test_refused_address_filter_falls_back_to_the_envelope(client, upstream):
+    expected_body = post_lookup(client).json()
+    refuse_filter = apply_to_filtered_queries(LAYER_FAILURES["unknown field"])
+    upstream.handlers[WAYNE_PARCELS] = upstream.handlers[WAYNE_FALLBACK] = refuse_filter
+
+    assert post_lookup(client).json() == expected_body
+
+
+def test_html_page_is_logged_as_a_firewall(client, upstream, caplog):
+    upstream.handlers[GEOCODER] = respond_with(html="\n<html>Request Rejected</html>")
+
+    post_lookup(client)
+
+    assert "HTML page inside HTTP 200: a firewall" in caplog.text

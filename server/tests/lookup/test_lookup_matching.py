@@ -167,3 +167,31 @@ def test_layer_that_withholds_shapes_is_an_outage(client, upstream):
     upstream.handlers.update({WAYNE_PARCELS: handler, WAYNE_FALLBACK: handler})
 
     assert post_lookup(client).json()["status"] == "parcel_unavailable"
+
+
+@pytest.mark.parametrize("address", [SAMPLE_ADDRESS, UNMATCHED_ADDRESS])
+def test_lot_and_candidates_come_with_credited_streets(client, address):
+    body = post_lookup(client, address).json()
+
+    assert {"Sample St", "Model Rd"} <= {street["name"] for street in body["streets"]}
+    assert body["streetCredit"] == "US Census Bureau, TIGER/Line"
+
+
+def test_lots_with_one_address_differ_in_parcel_id(client, upstream):
+    upstream.handlers[WAYNE_PARCELS] = replace_fixture_text("100 MODEL RD", "100 SAMPLE ST")
+
+    first, second, *_ = post_lookup(client).json()["parcelCandidates"]
+
+    assert first["siteAddress"] == second["siteAddress"]
+    assert first["parcelId"] != second["parcelId"]
+    assert first["areaSquareFeet"] == pytest.approx(7200, abs=5)
+
+
+def test_match_in_another_state_is_flagged(client):
+    body = post_lookup(client, "100 Sample St, Duluth, GA").json()
+
+    assert body["localityDifference"] == {
+        "kind": "other_state",
+        "typedLocality": "Duluth, GA",
+        "municipality": "Duluth",
+    }

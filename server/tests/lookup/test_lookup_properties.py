@@ -5,12 +5,17 @@ import pytest
 from hypothesis import given, settings
 
 from tests.support.strategies import draw_corruption
-from tests.support.upstream import GEOCODER, SEMCOG_BUILDINGS, WAYNE_PARCELS, post_lookup
+from tests.support.upstream import GEOCODER, SEMCOG_BUILDINGS, STREETS, WAYNE_PARCELS, post_lookup
 
 
 @pytest.mark.parametrize(
     ("url_part", "expected_status_codes"),
-    [(GEOCODER, {200, 404, 502}), (WAYNE_PARCELS, {200}), (SEMCOG_BUILDINGS, {200})],
+    [
+        (GEOCODER, {200, 404, 502}),
+        (WAYNE_PARCELS, {200}),
+        (SEMCOG_BUILDINGS, {200}),
+        (STREETS, {200}),
+    ],
 )
 @settings(max_examples=50)
 @given(corrupt_document=draw_corruption())

@@ -14,6 +14,7 @@ GEOCODER = "geocoding.geo.census.gov"
 WAYNE_PARCELS = "Parcels_AssessmentData"
 WAYNE_FALLBACK = "Wayne_County_Parcels"
 SEMCOG_BUILDINGS = "gis.semcog.org"
+STREETS = "tigerweb.geo.census.gov"
 FEMA_BUILDINGS = "USA_Structures_View"
 
 SAMPLE_ADDRESS = "100 Sample St, Grosse Pointe Park, MI"
@@ -77,6 +78,15 @@ def apply_once(handler):
     async def handle_request(request, call_fixture):
         if pending_handlers:
             return await pending_handlers.pop()(request, call_fixture)
+        return await call_fixture()
+
+    return handle_request
+
+
+def apply_to_filtered_queries(handler):
+    async def handle_request(request, call_fixture):
+        if "where" in request.url.params:
+            return await handler(request, call_fixture)
         return await call_fixture()
 
     return handle_request

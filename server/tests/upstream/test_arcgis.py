@@ -5,10 +5,12 @@ from hypothesis import strategies as st
 
 from cornerpost.upstream.arcgis import (
     MAX_PAGE_COUNT,
+    MAX_PAGED_VERTEX_COUNT,
     Layer,
     build_query_parameters,
     build_where_clause,
     query_layer,
+    query_streets,
 )
 from cornerpost.upstream.arcgis_response import parse_query_page
 from cornerpost.upstream.client import UpstreamError, create_http_client
@@ -153,4 +155,32 @@ async def test_paging_stops_at_the_page_limit():
 @given(st.binary(max_size=60))
 def test_arbitrary_bytes_raise_upstream_error(body):
     with pytest.raises(UpstreamError):
-        parse_query_page(body)
+        parse_query_page(body, "esriGeometryPolygon")
+
+
+async def test_street_classes_separate_streets_alleys_and_paths():
+    layer = Layer(url=LAYER.url, street_name_field="NAME", street_class_field="MTFCC")
+    features = [
+        {"attributes": {"NAME": name, "MTFCC": code}, "geometry": {"paths": [RING]}}
+        for name, code in [("Oak St", "S1400"), (None, "S1730"), ("River Walk", "S1710")]
+    ]
+    transport = httpx2.MockTransport(lambda _: httpx2.Response(200, json={"features": features}))
+
+    async with create_http_client(transport) as client:
+        records = (await query_streets(client, layer, ENVELOPE)).records
+
+    assert [(row.name, row.is_alley) for row in records] == [("Oak St", False), (None, True)]
+
+
+async def test_paging_stops_at_the_vertex_limit():
+    feature = {"geometry": {"rings": [RING * (MAX_PAGED_VERTEX_COUNT // len(RING))]}}
+
+    result = await run_query(
+        lambda offset: (
+            build_page("b", False)
+            if offset
+            else {"features": [feature], "exceededTransferLimit": True}
+        )
+    )
+
+    assert (len(result.records), result.is_complete) == (1, False)

@@ -3,7 +3,7 @@
 from cornerpost.lookup.addresses.cleaning import clean_address
 from cornerpost.lookup.addresses.formatting import format_address, format_words
 from cornerpost.lookup.addresses.house_numbers import find_house_number
-from cornerpost.lookup.addresses.localities import LocalityDifferenceKind
+from cornerpost.lookup.addresses.localities import LocalityDifferenceKind, compare_localities
 from cornerpost.lookup.addresses.matching import (
     find_best_matches,
     is_address_changed,
@@ -16,6 +16,7 @@ from cornerpost.lookup.addresses.parsing import (
     StreetAddress,
     parse_address,
     parse_locality,
+    parse_street_name,
 )
 from cornerpost.lookup.addresses.streets import Street
 
@@ -25,6 +26,7 @@ __all__ = [
     "Street",
     "StreetAddress",
     "clean_address",
+    "compare_localities",
     "find_best_matches",
     "find_house_number",
     "format_address",
@@ -34,5 +36,6 @@ __all__ = [
     "parse_address",
     "parse_locality",
     "parse_requested_address",
+    "parse_street_name",
     "restore_unit",
 ]

@@ -59,7 +59,7 @@ class StreetAddress:
 def parse_locality(matched_address: str) -> Locality:
     """Read the locality from the geocoder's "STREET, CITY, STATE, ZIP"."""
     _, city, state, *_ = [*matched_address.upper().split(","), "", ""]
-    return Locality([canonicalize_word(word) for word in _split_words(city)], state.strip()[:2])
+    return Locality([canonicalize_word(word) for word in split_words(city)], state.strip()[:2])
 
 
 def parse_address(text: str, locality: Locality) -> StreetAddress | None:
@@ -83,7 +83,13 @@ def parse_address(text: str, locality: Locality) -> StreetAddress | None:
     return StreetAddress(number, suffix, parse_street(street_words), unit_words, street_line)
 
 
-def _split_words(text: str) -> list[str]:
+def parse_street_name(text: str) -> Street | None:
+    """Parse a street without a house number, such as the name of a centerline."""
+    words = split_words(text.upper())
+    return parse_street(words) if words else None
+
+
+def split_words(text: str) -> list[str]:
     # Periods join initials (N.W.) and otherwise separate words (ST.CLAIR).
     if "." in text:
         text = re.sub(r"\b([A-Z])\.([A-Z])\b", r"\1\2", text)
@@ -102,7 +108,7 @@ def _starts_with_number_suffix(words: list[str]) -> bool:
 
 def _extract_street_line(text: str, locality: Locality) -> list[str]:
     """Return the words of the street and unit in `text`, without city, state and ZIP code."""
-    segments = [words for part in _SEGMENT_SEPARATOR.split(text) if (words := _split_words(part))]
+    segments = [words for part in _SEGMENT_SEPARATOR.split(text) if (words := split_words(part))]
     words, following_words = (segments + [[], []])[:2]
     if starts_with_unit(following_words):
         words = words + following_words

@@ -1,5 +1,6 @@
 """Selection and description of a lot from parcel layer rows. No I/O."""
 
+from cornerpost.lookup.lots.centerlines import clip_centerlines
 from cornerpost.lookup.lots.description import describe_lot
 from cornerpost.lookup.lots.models import (
     Building,
@@ -10,6 +11,7 @@ from cornerpost.lookup.lots.models import (
     LotLineRole,
     Neighbor,
     ParcelCandidate,
+    StreetCenterline,
     StreetKind,
 )
 from cornerpost.lookup.lots.projection import compute_parcel_envelope, compute_point_envelope
@@ -26,7 +28,9 @@ __all__ = [
     "LotLineRole",
     "Neighbor",
     "ParcelCandidate",
+    "StreetCenterline",
     "StreetKind",
+    "clip_centerlines",
     "compute_parcel_envelope",
     "compute_point_envelope",
     "describe_lot",

@@ -14,6 +14,7 @@ from cornerpost.lookup.addresses import (
     parse_locality,
 )
 from cornerpost.lookup.lots.buildings import select_buildings
+from cornerpost.lookup.lots.centerlines import build_roads, clip_centerlines
 from cornerpost.lookup.lots.grouping import group_segments
 from cornerpost.lookup.lots.models import GeocodedAddress, Lot, LotLine, Neighbor
 from cornerpost.lookup.lots.projection import LocalPlane
@@ -21,8 +22,9 @@ from cornerpost.lookup.lots.roles import SideRole, assign_roles
 from cornerpost.lookup.lots.shapes import build_polygons, extract_vertices, unproject_outline
 from cornerpost.lookup.lots.sides import Side, measure_segments
 from cornerpost.lookup.lots.site_addresses import format_site_address
+from cornerpost.lookup.lots.street_roles import assign_street_roles
 from cornerpost.lookup.lots.surroundings import Surroundings
-from cornerpost.upstream.models import ParcelRecord, Rings
+from cornerpost.upstream.models import ParcelRecord, Rings, StreetRecord
 
 _MAX_NEIGHBOR_COUNT = 24
 
@@ -32,11 +34,12 @@ def describe_lot(
     address: GeocodedAddress,
     nearby_records: Sequence[ParcelRecord],
     footprints: Sequence[Rings],
+    street_records: Sequence[StreetRecord] | None,
 ) -> Lot:
     """Describe a `parcel` that `select_parcel` or `find_candidate` returned.
 
     `nearby_records` must be every parcel within NEIGHBOR_MARGIN_FEET, or empty: a missing
-    parcel is indistinguishable from a street.
+    parcel is indistinguishable from a street. `street_records` is None if streets did not load.
     """
     plane = LocalPlane(address.lat, address.lon)
     locality = parse_locality(address.matched_address)
@@ -48,14 +51,22 @@ def describe_lot(
     other_rings = [[(lon, lat) for lat, lon in part] for part in other_parts]
     records = [*nearby_records, ParcelRecord(parcel.parcel_id, parcel.site_address, other_rings)]
     lot_point = shapely.get_coordinates(main_part.representative_point())[0]
-    surroundings = Surroundings(records if nearby_records else [], plane, lot_point, locality)
+    polygon = plane.unproject_points(vertices)
+    streets = clip_centerlines(street_records or [], [polygon])
+    roads = build_roads(streets, plane)
+    surroundings = Surroundings(
+        records if nearby_records else [], plane, lot_point, locality, roads
+    )
 
     sides = group_segments(measure_segments(vertices, surroundings))
-    roles = assign_roles(sides, surroundings, _choose_front_address(parcel, address, locality))
+    front_address = _choose_front_address(parcel, address, locality)
+    roles = assign_street_roles(
+        sides, roads, surroundings, front_address.street if front_address else None
+    ) or assign_roles(sides, surroundings, front_address)
     side_roles = list(zip(sides, roles, strict=True))
     front = next((side for side, (role, _) in side_roles if role == "front"), None)
     return Lot(
-        polygon=plane.unproject_points(vertices),
+        polygon=polygon,
         holes=[plane.unproject_points(extract_vertices(ring)) for ring in main_part.interiors],
         other_parts=other_parts,
         parcel_id=parcel.parcel_id,
@@ -63,6 +74,7 @@ def describe_lot(
         lot_lines=[_build_lot_line(side, role, surroundings) for side, role in side_roles],
         buildings=select_buildings(footprints, main_part, front, plane),
         neighbors=_build_neighbors(sides, surroundings, plane),
+        streets=streets,
     )
 
 

@@ -1,7 +1,10 @@
 """Grouping of a ring's straight segments into the sides that a person would name."""
 
 from bisect import bisect_right
-from itertools import accumulate, pairwise
+from itertools import accumulate, groupby, pairwise
+
+import numpy as np
+import shapely
 
 from cornerpost.lookup.lots.sides import Side, join_sides, measure_turn
 
@@ -12,16 +15,43 @@ _MAX_ROUNDED_CORNER_FEET = 70.0
 _MIN_SIDE_FEET = 6.0
 _MAX_CHAMFER_FEET = 30.0
 _MAX_CHAMFER_DEGREES = 70.0
+# A run of short segments that changes between left and right turns this often is a natural
+# boundary, such as a shoreline. A segment is short relative to the lot's convex perimeter.
+_MIN_IRREGULAR_REVERSAL_COUNT = 8
+_MAX_IRREGULAR_SEGMENT_SHARE = 0.06
 
 
 def group_segments(segments: list[Side]) -> list[Side]:
     """Return at least two sides that cover `segments` once, ordered by start index."""
+    segments = _join_irregular_runs(segments)
     groups = [part for group in _split_at_corners(segments) for part in _split_curve(group)]
     if len(groups) == 1:
         middle = len(segments) // 2
         groups = [segments[:middle], segments[middle:]]
     sides = _merge_minor_sides([join_sides(group) for group in groups])
     return sorted(sides, key=lambda side: side.start_index)
+
+
+def _join_irregular_runs(segments: list[Side]) -> list[Side]:
+    """Join each irregular run of `segments` into one side. At least two sides remain."""
+    hull = shapely.multipoints(np.array([segment.start for segment in segments])).convex_hull
+    max_length = hull.length * _MAX_IRREGULAR_SEGMENT_SHARE
+    first = next((index for index, side in enumerate(segments) if side.length > max_length), 0)
+    joined: list[Side] = []
+    rotated = segments[first:] + segments[:first]
+    for is_short, group in groupby(rotated, lambda segment: segment.length <= max_length):
+        run = list(group)
+        is_left_turn = [measure_turn(*pair) > 0 for pair in pairwise(run)]
+        reversal_count = sum(
+            previous != following for previous, following in pairwise(is_left_turn)
+        )
+        if not is_short or reversal_count < _MIN_IRREGULAR_REVERSAL_COUNT:
+            joined += run
+        elif len(run) < len(segments):
+            joined.append(join_sides(run))
+        else:
+            joined += [join_sides(run[: len(run) // 2]), join_sides(run[len(run) // 2 :])]
+    return joined
 
 
 def _split_at_corners(segments: list[Side]) -> list[list[Side]]:

@@ -50,6 +50,13 @@ class Neighbor:
 
 
 @dataclass(frozen=True)
+class StreetCenterline:
+    name: str | None
+    kind: StreetKind
+    path: list[LatLon]
+
+
+@dataclass(frozen=True)
 class Lot:
     polygon: list[LatLon]
     holes: list[list[LatLon]]
@@ -59,3 +66,4 @@ class Lot:
     lot_lines: list[LotLine]
     buildings: list[Building]
     neighbors: list[Neighbor]
+    streets: list[StreetCenterline]

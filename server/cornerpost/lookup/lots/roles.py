@@ -1,4 +1,4 @@
-"""Assignment of a role and a street to each side of a lot."""
+"""Assignment of lot line roles from gaps and house numbers, when centerlines show no front."""
 
 import math
 from typing import NamedTuple
@@ -13,10 +13,14 @@ from cornerpost.lookup.lots.frontage import (
     score_frontage,
 )
 from cornerpost.lookup.lots.models import LotLineRole
-from cornerpost.lookup.lots.sides import MAX_ALLEY_WIDTH_FEET, Side, measure_turn
+from cornerpost.lookup.lots.sides import (
+    MAX_ALLEY_WIDTH_FEET,
+    MIN_ALLEY_WIDTH_FEET,
+    Side,
+    measure_turn,
+)
 from cornerpost.lookup.lots.surroundings import NEIGHBOR_MARGIN_FEET, Surroundings
 
-_MIN_ALLEY_WIDTH_FEET = 8.0
 _STREET_CENTERLINE_OFFSET_FEET = 30.0
 # The geocoded point costs a side one point of score at this distance from its street, or more.
 _MAX_GEOCODE_DISTANCE_FEET = 60.0
@@ -92,11 +96,10 @@ def _continues_front(
 def _classify_side(
     side: Side, front: Side, surroundings: Surroundings, front_street: Street
 ) -> SideRole:
-    if side.gap < _MIN_ALLEY_WIDTH_FEET:
+    if side.gap < MIN_ALLEY_WIDTH_FEET:
         return SideRole("side_rear")
-    if side.gap_kind == "narrow":
-        return SideRole("alley")
-    if _is_gap_enclosed(side, surroundings):
+    # A narrow gap can be an alley or a street.
+    if side.gap_kind == "narrow" or is_gap_enclosed(side, surroundings):
         return SideRole("unknown")
     street = identify_street(side, surroundings, front_street)
     is_rear = abs(measure_turn(front, side)) > 180 - _MAX_PARALLEL_DEGREES
@@ -106,7 +109,7 @@ def _classify_side(
     return SideRole("street_side", street)
 
 
-def _is_gap_enclosed(side: Side, surroundings: Surroundings) -> bool:
+def is_gap_enclosed(side: Side, surroundings: Surroundings) -> bool:
     """Return whether parcels close both ends of the gap, as they do around a missing lot."""
     origin = side.midpoint + side.normal * min(side.gap / 2, _STREET_CENTERLINE_OFFSET_FEET)
     distances, _ = surroundings.cast_rays(

@@ -1,5 +1,9 @@
 """Conversion between ArcGIS rings and valid polygons in a local plane."""
 
+import heapq
+from collections.abc import Sequence
+
+import numpy as np
 import shapely
 from shapely import Geometry, LinearRing, Polygon
 
@@ -11,14 +15,65 @@ _MIN_AREA_SQUARE_FEET = 1.0
 # Rounding coordinates to 7 decimals opens gaps of up to 0.05 ft between touching parts.
 _TOUCH_TOLERANCE_FEET = 0.1
 _OUTLINE_TOLERANCE_FEET = 0.25
+# A ring is simplified at the first of these tolerances that leaves it few enough vertices.
+_RING_TOLERANCES_FEET = (0.1, 0.25, 0.5, 1.0, 2.0)
+_PREFERRED_RING_VERTEX_COUNT = 150
+# Repair and overlay take time and memory in proportion to these counts, or to their square.
+MAX_RING_COUNT = 20
+MAX_SOURCE_VERTEX_COUNT = 20_000
+MAX_VERTEX_COUNT = 1_000
+MAX_CROSSING_COUNT = 100
 
 
 def build_polygons(rings: Rings, plane: LocalPlane) -> list[Polygon]:
-    """Return the valid parts of `rings`, largest first. Degenerate rings give no part."""
-    outlines = [shapely.polygons(plane.project_positions(ring)) for ring in rings if len(ring) > 2]
+    """Return the valid, simplified parts of `rings`, largest first.
+
+    Degenerate rings give no part, and neither does a shape that exceeds a limit.
+    """
+    selected = _select_rings(rings, plane)
+    if sum(map(len, selected)) > MAX_SOURCE_VERTEX_COUNT:
+        return []
+    outlines = [outline for outline in map(_simplify_ring, selected) if not outline.is_empty]
+    if not outlines or shapely.get_num_coordinates(outlines).sum() > MAX_VERTEX_COUNT:
+        return []
+    if len(outlines) == 1 and outlines[0].is_valid:
+        return list_polygons(outlines[0])
+    if _count_crossings(outlines) > MAX_CROSSING_COUNT:
+        return []
     if len(outlines) == 1:
         return list_polygons(_repair_polygon(outlines[0]))
     return list_polygons(_combine_outlines(outlines))
+
+
+def _select_rings(rings: Rings, plane: LocalPlane) -> list[FloatArray]:
+    """Project the MAX_RING_COUNT rings with the largest bounding boxes."""
+
+    def measure_extent(ring: Sequence[Sequence[float]]) -> float:
+        longitudes, latitudes, *_ = zip(*ring, strict=False)
+        return float((max(longitudes) - min(longitudes)) * (max(latitudes) - min(latitudes)))
+
+    selected = [ring for ring in rings if len(ring) > 2]
+    if len(selected) > MAX_RING_COUNT:
+        selected = heapq.nlargest(MAX_RING_COUNT, selected, key=measure_extent)
+    return [plane.project_positions(ring) for ring in selected]
+
+
+def _simplify_ring(vertices: FloatArray) -> Polygon:
+    """Return the polygon of `vertices`, which can be invalid, without redundant vertices."""
+    for tolerance in _RING_TOLERANCES_FEET:
+        ring = shapely.simplify(shapely.linearrings(vertices), tolerance, preserve_topology=False)
+        simplified = shapely.get_coordinates(ring)
+        if len(simplified) <= _PREFERRED_RING_VERTEX_COUNT:
+            break
+    return shapely.polygons(simplified) if len(simplified) > 3 else Polygon()
+
+
+def _count_crossings(outlines: list[Polygon]) -> int:
+    rings = [shapely.get_coordinates(outline) for outline in outlines]
+    edges = shapely.linestrings(
+        np.concatenate([np.stack([ring[:-1], ring[1:]], axis=1) for ring in rings])
+    )
+    return len(shapely.STRtree(edges).query(edges, "crosses")[0]) // 2
 
 
 def list_polygons(geometry: Geometry) -> list[Polygon]:

@@ -14,6 +14,7 @@ from cornerpost.lookup.lots.surroundings import NEIGHBOR_MARGIN_FEET, Surroundin
 
 GapKind = Literal["shared", "narrow", "wide"]
 
+MIN_ALLEY_WIDTH_FEET = 8.0
 MAX_ALLEY_WIDTH_FEET = 33.0
 _MAX_SHARED_GAP_FEET = 3.0
 _STRAIGHTNESS_TOLERANCE_FEET = 0.5
@@ -36,6 +37,9 @@ class Side:
     start: FloatArray
     end: FloatArray
     length: float
+    # The origin and the direction of each ray.
+    points: FloatArray
+    normals: FloatArray
     gaps: list[float]
     # For each of `gaps`, the index of the record beyond it, or -1.
     record_indexes: list[int]
@@ -91,6 +95,8 @@ def join_sides(sides: list[Side]) -> Side:
         first.start,
         last.end,
         length,
+        np.concatenate([side.points for side in sides]),
+        np.concatenate([side.normals for side in sides]),
         [gap for side in sides for gap in side.gaps],
         [index for side in sides for index in side.record_indexes],
     )
@@ -121,6 +127,8 @@ def measure_segments(vertices: FloatArray, surroundings: Surroundings) -> list[S
             starts[index],
             ends[index],
             float(lengths[index]),
+            points[rays],
+            normals[segments[rays]],
             gaps[rays].tolist(),
             record_indexes[rays].tolist(),
         )

@@ -4,9 +4,11 @@ from collections.abc import Sequence
 from functools import cached_property
 
 import numpy as np
+import shapely
 from numpy.typing import NDArray
 
 from cornerpost.lookup.addresses import Locality, StreetAddress, find_house_number, parse_address
+from cornerpost.lookup.lots.centerlines import Road
 from cornerpost.lookup.lots.projection import FloatArray, IndexArray, LocalPlane
 from cornerpost.lookup.lots.shapes import build_polygons
 from cornerpost.upstream.models import ParcelRecord
@@ -17,13 +19,15 @@ NEIGHBOR_MARGIN_FEET = 130.0
 _MAX_RAY_EDGE_PAIRS = 100_000
 # Perimeter squared over area. A rectangle reaches this at seven times as long as wide.
 _MIN_STREET_ELONGATION = 36.0
+_MIN_CENTERLINE_FEET = 100.0
+_MAX_STREET_PARCEL_COUNT = 12
 
 
 class Surroundings:
     """The edges of `records`, in a `plane` whose origin is the geocoded point.
 
     Rays ignore parcels that contain `lot_point` (the lot itself and rows stacked on it), and a
-    street drawn as a parcel around the geocoded point.
+    street drawn as a parcel around the geocoded point or along one of `roads`.
     """
 
     def __init__(
@@ -32,6 +36,7 @@ class Surroundings:
         plane: LocalPlane,
         lot_point: FloatArray,
         locality: Locality,
+        roads: Sequence[Road],
     ) -> None:
         self.records = [record for record in records if any(record.rings)]
         self._locality = locality
@@ -46,9 +51,17 @@ class Surroundings:
         self._first_edge_indexes = sizes.cumsum() - sizes
         self._record_indexes = np.repeat(np.arange(len(sizes)), sizes)
         self._is_ignored = self._test_containment(lot_point)
-        for index in np.flatnonzero(self._test_containment(np.zeros(2))):
-            if _resembles_street(self.records[index], plane):
-                self._is_ignored[index] = True
+        unnumbered_indexes = [
+            index
+            for index, record in enumerate(self.records)
+            if find_house_number(record.site_address or "") is None
+        ]
+        perimeters = np.bincount(
+            self._record_indexes, np.linalg.norm(self._ends - self._starts, axis=1)
+        )
+        unnumbered_indexes.sort(key=lambda index: -perimeters[index])
+        for index in unnumbered_indexes[:_MAX_STREET_PARCEL_COUNT]:
+            self._is_ignored[index] |= _resembles_street(self.records[index], plane, roads)
 
     @cached_property
     def addresses(self) -> list[StreetAddress | None]:
@@ -87,6 +100,9 @@ class Surroundings:
             np.maximum.reduceat(coordinates, self._first_edge_indexes),
         )
 
+    def is_on_parcel(self, point: FloatArray) -> bool:
+        return bool(self._test_containment(point).any())
+
     def _test_containment(self, point: FloatArray) -> NDArray[np.bool_]:
         """Return whether each record contains `point`, by the even-odd rule."""
         _, records, _ = self._find_crossings(point[np.newaxis], np.array([[1.0, 0.0]]))
@@ -109,8 +125,10 @@ class Surroundings:
         return rays[is_ahead], self._record_indexes[edges[is_ahead]], distances[is_ahead]
 
 
-def _resembles_street(record: ParcelRecord, plane: LocalPlane) -> bool:
-    return find_house_number(record.site_address or "") is None and any(
-        part.length**2 >= part.area * _MIN_STREET_ELONGATION
+def _resembles_street(record: ParcelRecord, plane: LocalPlane, roads: Sequence[Road]) -> bool:
+    return any(
+        shapely.contains_xy(part, 0, 0)
+        or any(part.intersection(road.lines).length >= _MIN_CENTERLINE_FEET for road in roads)
         for part in build_polygons(record.rings, plane)
+        if part.length**2 >= part.area * _MIN_STREET_ELONGATION
     )

@@ -6,7 +6,7 @@ from shapely import box
 
 from cornerpost.lookup.lots import GeocodedAddress, describe_lot
 from cornerpost.lookup.lots.projection import LocalPlane
-from cornerpost.upstream.models import ParcelRecord
+from cornerpost.upstream.models import ParcelRecord, StreetRecord
 
 PLANE = LocalPlane(42.38, -82.93)
 LOT = box(0, 0, 50, 120)
@@ -24,6 +24,11 @@ def create_record(site_address, shape, parcel_id="1"):
     return ParcelRecord(parcel_id, site_address, create_rings(shape))
 
 
+def create_street(name, *points, is_alley=False):
+    path = [[lon, lat] for lat, lon in PLANE.unproject_points(np.array(points))]
+    return StreetRecord(name, is_alley, [path])
+
+
 def create_address(point=(25, -30)):
     [(lat, lon)] = PLANE.unproject_points(np.array([point]))
     return GeocodedAddress("100 Main St", "100 MAIN ST, DETROIT, MI, 48216", lat, lon)
@@ -37,11 +42,12 @@ def create_row(street, first_number, x, y, count):
     }
 
 
-def describe_shape(shape, neighbors, footprints=(), point=(25, -30)):
+def describe_shape(shape, neighbors, footprints=(), point=(25, -30), streets=None):
     """Describe `shape` as 100 Main St, among `neighbors` keyed by site address."""
     parcel = create_record("100 MAIN", shape)
     records = [create_record(*entry) for entry in {**neighbors, "100 MAIN": shape}.items()]
-    return describe_lot(parcel, create_address(point), records, list(map(create_rings, footprints)))
+    footprint_rings = list(map(create_rings, footprints))
+    return describe_lot(parcel, create_address(point), records, footprint_rings, streets)
 
 
 def project_polygon(polygon):

@@ -9,11 +9,13 @@ from tests.lookup.lots.blocks import (
     LOT,
     create_address,
     create_record,
+    create_street,
     describe_shape,
     find_lot_line,
     project_polygon,
 )
 
+STREETS = [create_street("Main St", (-300, -30), (300, -30))]
 NEARBY_RECORDS = [create_record(*entry) for entry in CORNER_BLOCK.items()]
 
 positions = st.builds(
@@ -26,7 +28,7 @@ def test_any_selected_rings_give_lot_lines_that_cover_each_edge_once(rings):
     parcel = select_parcel([ParcelRecord("1", "100 MAIN", rings)], create_address())
     if parcel is None:
         return
-    lot = describe_lot(parcel, create_address(), NEARBY_RECORDS, [rings])
+    lot = describe_lot(parcel, create_address(), NEARBY_RECORDS, [rings], STREETS)
     starts = [line.start_index for line in lot.lot_lines]
     assert len(starts) > 1
     assert starts == sorted(set(starts))

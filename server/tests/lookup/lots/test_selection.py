@@ -64,7 +64,7 @@ def test_stacked_units_give_no_other_unit_id_or_address():
 
 def test_touching_rows_with_one_id_are_merged():
     parcel = select_parcel([PARCEL, create_record("100 MAIN", ADJOINING_SHAPE)], ADDRESS)
-    polygon = project_polygon(describe_lot(parcel, ADDRESS, [], []).polygon)
+    polygon = project_polygon(describe_lot(parcel, ADDRESS, [], [], None).polygon)
     assert polygon.area == pytest.approx(LOT.area + ADJOINING_SHAPE.area, rel=0.002)
 
 

@@ -1,9 +1,10 @@
+import numpy as np
 import pytest
 from shapely import MultiPolygon, Polygon, box
 
 from cornerpost.lookup.lots import compute_parcel_envelope, compute_point_envelope
 from cornerpost.lookup.lots.projection import LocalPlane
-from cornerpost.lookup.lots.shapes import build_polygons
+from cornerpost.lookup.lots.shapes import MAX_RING_COUNT, MAX_SOURCE_VERTEX_COUNT, build_polygons
 from tests.lookup.lots.blocks import (
     LOT,
     PLANE,
@@ -75,3 +76,32 @@ def test_parcel_envelope_extends_by_its_margin():
     envelope = compute_parcel_envelope(create_record(None, LOT), 10)
     corners = PLANE.project_positions([envelope[:2], envelope[2:]])
     assert corners.ravel() == pytest.approx([-10, -10, 60, 130], abs=0.05)
+
+
+def create_shoreline_lot(vertex_count):
+    x = np.linspace(200, 0, vertex_count)
+    y = 300 + 12 * np.sin(x / 5) + 4 * np.sin(x * 0.9)
+    return Polygon([(0, 0), (200, 0), *zip(x, y, strict=True)])
+
+
+def test_shoreline_is_one_lot_line():
+    assert len(describe_shape(create_shoreline_lot(1500), {}).lot_lines) == 4
+
+
+def test_long_outline_is_simplified_within_the_tolerance():
+    shape = create_shoreline_lot(1500)
+    [polygon] = build_polygons(create_rings(shape), PLANE)
+    assert len(polygon.exterior.coords) <= 150
+    assert polygon.hausdorff_distance(shape) <= 2
+
+
+def test_only_the_largest_rings_are_kept():
+    islands = [box(100 + 10 * index, 0, 105 + 10 * index, 5) for index in range(1000)]
+    areas = list_areas(create_rings(MultiPolygon([*islands, LOT])))
+    assert (len(areas), areas[0]) == (MAX_RING_COUNT, 6000)
+
+
+@pytest.mark.parametrize("vertex_count", [100, 2000, MAX_SOURCE_VERTEX_COUNT + 1])
+def test_shape_past_a_limit_has_no_polygon(vertex_count):
+    points = np.random.default_rng(1).uniform(0, 500, (vertex_count, 2))
+    assert list_areas(create_rings(Polygon(points))) == []

@@ -1,0 +1,115 @@
+"""Street centerlines around a lot: clipping for display, and the streets that a side faces."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import numpy as np
+import shapely
+
+from cornerpost.lookup.addresses import Street, format_words, parse_street_name
+from cornerpost.lookup.lots.models import LatLon, StreetCenterline
+from cornerpost.lookup.lots.projection import FloatArray, LocalPlane
+from cornerpost.upstream.models import StreetRecord
+
+# The distance by which a centerline can be out of register with the parcels.
+POSITION_ERROR_FEET = 25.0
+
+_CLIP_MARGIN_FEET = 200.0
+_PATH_TOLERANCE_FEET = 1.0
+_MAX_CENTERLINE_COUNT = 60
+_MAX_PATH_VERTEX_COUNT = 100
+_MAX_PARALLEL_SINE = math.sin(math.radians(40))
+# Edges are extended at both ends, which closes the gaps at bends and between displaced pieces.
+_EDGE_EXTENSION_FEET = 12.0
+
+
+def clip_centerlines(
+    records: Sequence[StreetRecord], outlines: Sequence[Sequence[LatLon]]
+) -> list[StreetCenterline]:
+    """Return the simplified parts of `records` around `outlines`, nearest first."""
+    plane = LocalPlane(*outlines[0][0])
+    points = plane.project_positions((lon, lat) for outline in outlines for lat, lon in outline)
+    bounds = [*points.min(axis=0) - _CLIP_MARGIN_FEET, *points.max(axis=0) + _CLIP_MARGIN_FEET]
+    paths_by_street: dict[tuple[str | None, bool], list[shapely.LineString]] = {}
+    for record in records:
+        paths_by_street.setdefault((record.name, record.is_alley), []).extend(
+            shapely.linestrings(plane.project_positions(path))
+            for path in record.paths
+            if len(path) > 1
+        )
+    parts = [
+        (name, is_alley, part)
+        for (name, is_alley), paths in paths_by_street.items()
+        if not (clipped := shapely.clip_by_rect(shapely.MultiLineString(paths), *bounds)).is_empty
+        for part in shapely.get_parts(shapely.line_merge(clipped))
+    ]
+    area = shapely.multipoints(points).convex_hull
+    parts.sort(key=lambda entry: area.distance(entry[2]))
+    return [
+        StreetCenterline(
+            format_words(name) if name else None,
+            "alley" if is_alley else "street",
+            plane.unproject_points(_simplify_path(part)),
+        )
+        for name, is_alley, part in parts[:_MAX_CENTERLINE_COUNT]
+    ]
+
+
+def _simplify_path(path: shapely.LineString) -> FloatArray:
+    vertices: FloatArray = shapely.get_coordinates(
+        shapely.simplify(path, _PATH_TOLERANCE_FEET, preserve_topology=False)
+    )
+    vertex_count = min(len(vertices), _MAX_PATH_VERTEX_COUNT)
+    return vertices[np.linspace(0, len(vertices) - 1, vertex_count).round().astype(np.intp)]
+
+
+@dataclass(frozen=True)
+class Road:
+    """All the centerlines of one name and kind, in a local plane."""
+
+    street: Street | None
+    is_alley: bool
+    lines: shapely.MultiLineString
+    # The start and the end of each edge, as an (n, 2, 2) array.
+    edges: FloatArray
+
+    def measure_offsets(self, points: FloatArray, normals: FloatArray) -> FloatArray:
+        """Return the distance along each normal to the first edge that runs across it.
+
+        The distance is negative behind the point, down to -POSITION_ERROR_FEET, and infinite
+        if there is no such edge.
+        """
+        vectors = self.edges[:, 1] - self.edges[:, 0]
+        lengths = np.maximum(np.linalg.norm(vectors, axis=1), 1e-9)
+        directions = vectors / lengths[:, np.newaxis]
+        tangents = normals[:, ::-1] * (-1, 1)
+        sines, cosines = normals @ directions.T, tangents @ directions.T
+        is_parallel = (abs(sines) <= _MAX_PARALLEL_SINE) & (cosines != 0)
+        to_starts = self.edges[np.newaxis, :, 0] - points[:, np.newaxis]
+        sideways = np.einsum("ped,pd->pe", to_starts, tangents)
+        along_edges = -sideways / np.where(is_parallel, cosines, 1)
+        offsets = np.einsum("ped,pd->pe", to_starts, normals) + along_edges * sines
+        is_hit = (
+            is_parallel
+            & (abs(along_edges - lengths / 2) <= lengths / 2 + _EDGE_EXTENSION_FEET)
+            & (offsets >= -POSITION_ERROR_FEET)
+        )
+        first_offsets: FloatArray = np.where(is_hit, offsets, np.inf).min(axis=1)
+        return first_offsets
+
+
+def build_roads(centerlines: Sequence[StreetCenterline], plane: LocalPlane) -> list[Road]:
+    paths_by_street: dict[tuple[str | None, bool], list[FloatArray]] = {}
+    for centerline in centerlines:
+        path = plane.project_positions((lon, lat) for lat, lon in centerline.path)
+        paths_by_street.setdefault((centerline.name, centerline.kind == "alley"), []).append(path)
+    return [
+        Road(
+            parse_street_name(name or ""),
+            is_alley,
+            shapely.MultiLineString(paths),
+            np.concatenate([np.stack([path[:-1], path[1:]], axis=1) for path in paths]),
+        )
+        for (name, is_alley), paths in paths_by_street.items()
+    ]

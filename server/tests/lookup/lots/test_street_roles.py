@@ -1,0 +1,121 @@
+import pytest
+from shapely import MultiPolygon, affinity, box
+
+from tests.lookup.lots.blocks import (
+    CORNER_BLOCK,
+    INTERIOR_BLOCK,
+    LOT,
+    MAIN_STREET,
+    OPPOSITE_ROW,
+    create_row,
+    create_street,
+    describe_shape,
+    find_lot_line,
+    list_roles,
+    project_polygon,
+)
+
+INTERIOR_ROLES = ["front", "side_rear", "side_rear", "side_rear"]
+ALLEY_ROLES = ["front", "side_rear", "alley", "side_rear"]
+MAIN = create_street("Main St", (-900, -30), (900, -30))
+# A gap of 20 ft runs behind the lot, from y = 120 to y = 140.
+NARROW_GAP_BLOCK = MAIN_STREET | create_row("ELM", 95, -150, 140, 7)
+
+
+def describe_line(neighbors, streets, x, y):
+    line = find_lot_line(describe_shape(LOT, neighbors, streets=streets), x, y)
+    return line.role, line.street_name
+
+
+def test_interior_lot_has_one_front():
+    assert list_roles(describe_shape(LOT, INTERIOR_BLOCK, streets=[MAIN])) == INTERIOR_ROLES
+
+
+@pytest.mark.parametrize("x", [60, 80, 100])
+def test_side_street_is_named_by_its_centerline(x):
+    streets = [MAIN, create_street("OAK AVE", (x, -300), (x, 300))]
+    assert describe_line(CORNER_BLOCK, streets, 50, 60) == ("street_side", "Oak Ave")
+
+
+@pytest.mark.parametrize("y", [110, 130, 150])
+def test_narrow_gap_with_a_named_street_is_a_street_side(y):
+    streets = [MAIN, create_street("Elm Pl", (-300, y), (300, y))]
+    assert describe_line(NARROW_GAP_BLOCK, streets, 25, 120) == ("street_side", "Elm Pl")
+
+
+@pytest.mark.parametrize(
+    "streets",
+    [
+        [],
+        [create_street(None, (-300, 130), (300, 130))],
+        [create_street("Cat Aly", (-300, 130), (300, 130), is_alley=True)],
+    ],
+    ids=["no centerline", "unnamed centerline", "named alley"],
+)
+def test_narrow_gap_without_a_named_street_is_an_alley(streets):
+    assert describe_line(NARROW_GAP_BLOCK, [MAIN, *streets], 25, 120) == ("alley", None)
+
+
+def test_rear_that_faces_an_alley_junction_is_an_alley():
+    rear_lots = create_row("ELM", 95, -140, 140, 3) | create_row("ELM", 101, 40, 140, 3)
+    assert list_roles(describe_shape(LOT, MAIN_STREET | rear_lots, streets=[MAIN])) == ALLEY_ROLES
+
+
+def test_lot_part_across_an_alley_bounds_the_alley():
+    shape = MultiPolygon([LOT, box(0, 140, 50, 200)])
+    assert list_roles(describe_shape(shape, MAIN_STREET, streets=[MAIN])) == ALLEY_ROLES
+
+
+def test_street_beyond_a_narrow_neighbor_is_not_a_street_side():
+    neighbors = CORNER_BLOCK | {"102 MAIN": box(50, 0, 70, 120)}
+    streets = [MAIN, create_street("Oak Ave", (70, -300), (70, 300))]
+    assert describe_line(neighbors, streets, 50, 60) == ("side_rear", None)
+
+
+def test_lots_that_extend_to_the_centerline_have_a_front():
+    touching_row = {key: affinity.translate(shape, 0, 60) for key, shape in OPPOSITE_ROW.items()}
+    streets = [create_street("Main St", (-300, 8), (300, 8))]
+    lot = describe_shape(LOT, INTERIOR_BLOCK | touching_row, streets=streets)
+    assert list_roles(lot) == INTERIOR_ROLES
+
+
+def test_side_street_drawn_as_a_parcel_is_a_street_side():
+    neighbors = CORNER_BLOCK | {"RIGHT OF WAY": box(50, -400, 110, 400)}
+    streets = [MAIN, create_street("Oak Ave", (80, -300), (80, 300))]
+    assert describe_line(neighbors, streets, 50, 60) == ("street_side", "Oak Ave")
+
+
+def test_street_that_ends_at_the_lot_gives_its_front():
+    streets = [create_street("Main St", (25, -300), (25, -40))]
+    assert list_roles(describe_shape(LOT, INTERIOR_BLOCK, streets=streets)) == INTERIOR_ROLES
+
+
+def test_only_street_is_the_front_whatever_its_name():
+    streets = [create_street("State Hwy 9", (-300, -30), (300, -30))]
+    assert describe_line(INTERIOR_BLOCK, streets, 25, 0) == ("front", "State Hwy 9")
+
+
+def test_name_of_nearby_addresses_is_preferred_to_a_route_number():
+    names = ["State Hwy 9", "Elm St"]
+    streets = [MAIN, *(create_street(name, (-300, 130), (300, 130)) for name in names)]
+    assert describe_line(NARROW_GAP_BLOCK, streets, 25, 120) == ("street_side", "Elm St")
+
+
+def test_open_land_with_no_street_is_a_rear():
+    assert describe_line(MAIN_STREET, [MAIN], 25, 120) == ("side_rear", None)
+
+
+def test_street_wide_gap_with_no_centerline_is_unknown():
+    assert describe_line(CORNER_BLOCK, [MAIN], 50, 60) == ("unknown", None)
+
+
+def test_unnamed_street_in_a_wide_gap_is_a_street_side():
+    streets = [MAIN, create_street(None, (80, -300), (80, 300))]
+    assert describe_line(CORNER_BLOCK, streets, 50, 60) == ("street_side", None)
+
+
+def test_centerlines_are_clipped_around_the_lot():
+    distant_street = create_street("Far St", (-900, 800), (900, 800))
+    [street] = describe_shape(LOT, INTERIOR_BLOCK, streets=[MAIN, distant_street]).streets
+    bounds = project_polygon(street.path * 2).bounds
+    assert bounds == pytest.approx((-200, -30, 250, -30), abs=0.1)

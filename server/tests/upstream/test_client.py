@@ -1,0 +1,76 @@
+import gzip
+import json
+
+import httpx2
+import pytest
+
+from cornerpost.upstream.client import (
+    MAX_BODY_BYTES,
+    UpstreamError,
+    create_http_client,
+    create_live_transport,
+    fetch_parsed,
+)
+
+pytestmark = pytest.mark.anyio
+
+URL = "https://gis.test/query"
+
+
+async def fetch_json(handle_request):
+    async with create_http_client(httpx2.MockTransport(handle_request)) as client:
+        return await fetch_parsed(client, URL, {}, json.loads)
+
+
+async def generate_endless_body():
+    while True:
+        yield b" " * 65536
+
+
+async def test_endless_body_is_refused():
+    with pytest.raises(UpstreamError, match="exceeds"):
+        await fetch_json(lambda _: httpx2.Response(200, content=generate_endless_body()))
+
+
+async def test_body_limit_applies_after_decompression():
+    stream = httpx2.ByteStream(gzip.compress(b" " * MAX_BODY_BYTES + b"1"))
+    response = httpx2.Response(200, headers={"Content-Encoding": "gzip"}, stream=stream)
+
+    with pytest.raises(UpstreamError, match="exceeds"):
+        await fetch_json(lambda _: response)
+
+
+@pytest.mark.parametrize("body", [[{}] * 30_000, [[]] * 110_000, [0] * 300_000], ids=len)
+async def test_body_with_too_many_values_is_refused(body):
+    with pytest.raises(UpstreamError, match="delimiters"):
+        await fetch_json(lambda _: httpx2.Response(200, json=body))
+
+
+async def test_redirect_is_followed_without_reading_its_body():
+    def handle_request(request):
+        if request.url.path == "/moved":
+            return httpx2.Response(200, json=1)
+        return httpx2.Response(302, headers={"Location": "/moved"}, content=generate_endless_body())
+
+    assert await fetch_json(handle_request) == 1
+
+
+async def test_redirect_loop_is_refused():
+    with pytest.raises(UpstreamError, match="redirects"):
+        await fetch_json(lambda _: httpx2.Response(302, headers={"Location": URL}))
+
+
+async def test_each_host_has_one_connection_pool(monkeypatch):
+    pools = []
+
+    def create_pool(**options):
+        pools.append(httpx2.MockTransport(lambda _: httpx2.Response(200)))
+        return pools[-1]
+
+    monkeypatch.setattr(httpx2, "AsyncHTTPTransport", create_pool)
+
+    async with create_http_client(create_live_transport()) as client:
+        for url in [URL, "https://other.test/", URL]:
+            await client.get(url)
+
+    assert len(pools) == 2
