@@ -14,6 +14,7 @@ export type JobScreenName =
   | 'applicant'
   | 'permit-form'
   | 'city-form'
+  | 'files'
   | 'preview';
 
 export function getJobHref(

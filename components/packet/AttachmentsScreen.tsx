@@ -1,18 +1,28 @@
+import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
+import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
-import { addAttachment, MAX_ATTACHMENT_COUNT, MAX_TOTAL_MEGABYTES } from '@/lib/jobs/attachments';
+import {
+  addAttachment,
+  addPhotoAttachment,
+  MAX_ATTACHMENT_COUNT,
+  MAX_TOTAL_MEGABYTES,
+} from '@/lib/jobs/attachments';
 import type { Attachment } from '@/lib/model/documents';
 import type { Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
@@ -22,13 +32,27 @@ import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
 
 import { RemoveFileButton } from './RemoveFileButton';
+import { usePhotoPicker } from './usePhotoPicker';
+import { waitForPaint } from './waitForPaint';
+
+const PHOTO_FAILURE = {
+  title: 'Couldn’t attach the photo',
+  message: 'The picture couldn’t be taken or read, or this device is out of space.',
+};
 
 const FAILURES = {
-  attach: {
+  pdf: {
     title: 'Couldn’t attach the PDF',
     message: 'The file couldn’t be opened, or this device is out of space.',
   },
+  camera: PHOTO_FAILURE,
+  library: PHOTO_FAILURE,
 };
+
+const PHOTO_BUTTONS = [
+  { source: 'camera', label: 'Take a photo', icon: Camera },
+  { source: 'library', label: 'Choose a photo', icon: Images },
+] as const;
 
 function AttachmentRow({
   jobId,
@@ -66,23 +90,59 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
   const { pendingName, failure, runAction } = useAction(FAILURES);
   const { attachments } = job.documents;
 
+  const { pickPhotos, denialNotice } = usePhotoPicker();
+  const [isReading, setIsReading] = useState(false);
+
+  const readFile = async (attach: () => Promise<void>): Promise<void> => {
+    setIsReading(true);
+    await waitForPaint();
+    await attach().finally(() => setIsReading(false));
+  };
   const attachPdf = async (): Promise<void> => {
     const document = await services.pickers.pickPdf();
-    if (document) await addAttachment(job, document, services);
+    if (document) await readFile(() => addAttachment(job, document, services));
   };
+  const attachPhoto = async ([jpeg]: Uint8Array[]): Promise<void> => {
+    if (jpeg) await readFile(() => addPhotoAttachment(job, jpeg, services));
+  };
+  const getActionState = (
+    name: keyof typeof FAILURES,
+  ): { isBusy: boolean; isDisabled: boolean } => ({
+    isBusy: pendingName === name,
+    isDisabled: (pendingName ?? name) !== name,
+  });
 
   const footer = (
     <>
       <FailureNotice failure={failure} />
+      {denialNotice}
+      {isReading && (
+        <Notice
+          tone="primary"
+          title="Reading the file…"
+          message="A large or locked PDF can take a minute."
+          isAnnounced
+        />
+      )}
+      <Row gap="sm" isWrapping>
+        {PHOTO_BUTTONS.map(({ source, ...buttonProps }) => (
+          <Button
+            key={source}
+            {...buttonProps}
+            {...getActionState(source)}
+            variant="secondary"
+            isCompact
+            onPress={() => runAction(source, () => pickPhotos(attachPhoto, source, 1, 'document'))}
+            style={styles.action}
+          />
+        ))}
+      </Row>
       <Button
         label="Attach a PDF"
         icon={Paperclip}
-        isBusy={pendingName === 'attach'}
-        onPress={() => runAction('attach', attachPdf)}
+        {...getActionState('pdf')}
+        onPress={() => runAction('pdf', attachPdf)}
       />
-      <Text variant="caption" color="textMuted" isCentered>
-        Up to {MAX_PDF_MEGABYTES} MB and {MAX_PDF_PAGE_COUNT} pages each
-      </Text>
     </>
   );
 
@@ -92,7 +152,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon={Paperclip}
           title="No attachments yet"
-          message="Add your survey, a product sheet or a letter from your homeowners’ association."
+          message="Add your survey, a product sheet or a letter from your homeowners’ association, as a PDF or a photo."
         />
       ) : (
         <Section title="At the end of the packet">
@@ -102,11 +162,14 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
             ))}
           </ListCard>
           <Text variant="caption" color="textMuted">
-            Each page keeps its scale. A packet holds {MAX_ATTACHMENT_COUNT} PDFs, up to{' '}
-            {MAX_TOTAL_MEGABYTES} MB in all.
+            Each page keeps its scale, and a photo fills a page. Up to {MAX_ATTACHMENT_COUNT} files
+            and {MAX_TOTAL_MEGABYTES} MB in all; {MAX_PDF_MEGABYTES} MB and {MAX_PDF_PAGE_COUNT}{' '}
+            pages each.
           </Text>
         </Section>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -24,7 +24,7 @@ export function BuildProgress({ step }: { step: BuildStep }): ReactElement {
   const colors = useColors();
   const currentIndex = BUILD_STEPS.indexOf(step);
   return (
-    <EmptyState icon={FileText} title="Building your packet" message="This takes a few seconds.">
+    <EmptyState icon={FileText} title="Building your PDF" message="This takes a few seconds.">
       <Card
         accessible
         role="progressbar"

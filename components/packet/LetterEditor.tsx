@@ -7,12 +7,17 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { updateJobPart } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
-import { editLetter, getLetterText, MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
+import {
+  editLetterMessage,
+  getLetterMessage,
+  MAX_MESSAGE_LENGTH,
+} from '@/lib/packet/letter/message';
 import { formatCount, formatNumber } from '@/lib/text/format';
 
-const LIMIT_TEXT = formatCount(MAX_LETTER_LENGTH, 'character');
+const LIMIT_TEXT = formatCount(MAX_MESSAGE_LENGTH, 'character');
 
 type Props = {
   job: Job;
@@ -24,59 +29,49 @@ type Props = {
 export function LetterEditor({ job, overlongText, setOverlongText }: Props): ReactElement {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-  const text = overlongText ?? getLetterText(job);
+  const text = overlongText ?? getLetterMessage(job);
   const isOverlong = overlongText !== undefined;
   usePreventRemove(isOverlong, ({ data }) => setBlockedAction(data.action));
 
   const changeText = (nextText: string): void => {
-    const isWithinLimit = nextText.length <= MAX_LETTER_LENGTH;
+    const isWithinLimit = nextText.length <= MAX_MESSAGE_LENGTH;
     setOverlongText(isWithinLimit ? undefined : nextText);
     if (isWithinLimit)
-      updateJobPart(job.id, 'documents', () => ({ editedLetter: editLetter(job, nextText) }));
+      updateJobPart(job.id, 'documents', () => ({
+        editedLetter: editLetterMessage(job, nextText),
+      }));
   };
   const resetLetter = (): void => {
-    setIsConfirmingReset(false);
     setOverlongText(undefined);
-    updateJobPart(job.id, 'documents', () => ({ editedLetter: null }));
+    changeJobWithUndo(job.id, 'Your message was replaced', () =>
+      updateJobPart(job.id, 'documents', () => ({ editedLetter: null })),
+    );
   };
 
-  const excessCount = formatNumber(text.length - MAX_LETTER_LENGTH, 0);
+  const excessCount = formatNumber(text.length - MAX_MESSAGE_LENGTH, 0);
   const isEdited = isOverlong || job.documents.editedLetter !== null;
   return (
     <Section
-      title="Your letter"
-      action={
-        isEdited && <TextLink label="Start over" onPress={() => setIsConfirmingReset(true)} />
-      }
+      title="Your message"
+      action={isEdited && <TextLink label="Start over" onPress={resetLetter} />}
     >
       <Field
-        label="Letter text"
+        label="Message"
         isLabelHidden
         multiline
         scrollEnabled={false}
         value={text}
         onChangeText={changeText}
-        hint="Each copy adds a greeting, your name, a small plan and a place to sign."
+        hint="Leave out lengths and heights. Each letter adds them from your plan, with a drawing and a place to sign."
         error={
           isOverlong ? `The limit is ${LIMIT_TEXT}. Remove ${excessCount} to save.` : undefined
         }
         style={styles.input}
       />
-      {isConfirmingReset && (
-        <Dialog
-          title="Start the letter over?"
-          message="Your wording is replaced by a letter written from the plan."
-          confirmLabel="Replace my wording"
-          isDestructive
-          onConfirm={resetLetter}
-          onCancel={() => setIsConfirmingReset(false)}
-        />
-      )}
       {blockedAction && (
         <Dialog
           title="Leave without your last changes?"
-          message={`The letter is over ${LIMIT_TEXT}. If you leave, it goes back to the last version that fit.`}
+          message={`The message is over ${LIMIT_TEXT}. If you leave, it goes back to the last version that fit.`}
           confirmLabel="Leave"
           isDestructive
           onConfirm={() => navigation.dispatch(blockedAction)}
@@ -87,4 +82,4 @@ export function LetterEditor({ job, overlongText, setOverlongText }: Props): Rea
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 400, lineHeight: 23 } });
+const styles = StyleSheet.create({ input: { minHeight: 240, lineHeight: 23 } });

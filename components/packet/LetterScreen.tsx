@@ -7,12 +7,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/model/job';
-import { MAX_LETTER_LENGTH } from '@/lib/packet/letter/letterText';
+import { MAX_MESSAGE_LENGTH } from '@/lib/packet/letter/message';
 import { formatCount, formatNumber } from '@/lib/text/format';
 
 import { LetterEditor } from './LetterEditor';
 import { RecipientList } from './RecipientList';
-import { StaleFiguresNotice } from './StaleFiguresNotice';
+import { UncheckedFiguresNotice } from './UncheckedFiguresNotice';
 
 export function LetterScreen({ job }: { job: Job }): ReactElement {
   const [overlongText, setOverlongText] = useState<string>();
@@ -22,7 +22,7 @@ export function LetterScreen({ job }: { job: Job }): ReactElement {
       {overlongText !== undefined && (
         <Text variant="captionStrong" color="fail" isCentered>
           Not saved: {formatNumber(overlongText.length, 0)} of{' '}
-          {formatCount(MAX_LETTER_LENGTH, 'character')}
+          {formatCount(MAX_MESSAGE_LENGTH, 'character')}
         </Text>
       )}
       <Button label="Done" accessibilityLabel="Done with the letter" onPress={navigateBack} />
@@ -34,7 +34,7 @@ export function LetterScreen({ job }: { job: Job }): ReactElement {
       aside={<PlanView job={job} />}
       footer={footer}
     >
-      <StaleFiguresNotice job={job} />
+      <UncheckedFiguresNotice job={job} />
       <RecipientList job={job} />
       <LetterEditor job={job} overlongText={overlongText} setOverlongText={setOverlongText} />
     </Screen>

@@ -1,72 +1,91 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactElement } from 'react';
+import Files from 'lucide-react-native/icons/files';
+import { type ReactElement, useState } from 'react';
 
 import { getJobHref } from '@/components/navigation/routes';
 import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Section } from '@/components/ui/Section';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { PRICES } from '@/lib/jobs/prices';
 import type { Job } from '@/lib/model/job';
-import { listAvailableSections, listIncludedSections } from '@/lib/model/sections';
-import { type ChecklistItem, listChecklistItems } from '@/lib/packet/checklist';
-import { useServices } from '@/lib/services/context';
-import { usePreference } from '@/lib/storage/preferences';
+import { listAvailableSections } from '@/lib/model/sections';
+import { getDocumentDefinition, listAvailableCitySections } from '@/lib/packet/documentKinds';
+import { listLetterCopies } from '@/lib/packet/letter/recipients';
 
 import { Checklist } from './Checklist';
+import { LetterTiles } from './LetterTiles';
 import { PacketDetails } from './PacketDetails';
-import { SectionRow } from './SectionRow';
+import { SectionTiles } from './SectionTiles';
+import { useOpenItems } from './useOpenItems';
+
+const KIND_OPTIONS = [
+  { label: 'Everything', value: 'everything' },
+  { label: 'For the city', value: 'city' },
+  { label: 'Neighbors', value: 'neighbor' },
+] as const;
+
+type PacketKind = (typeof KIND_OPTIONS)[number]['value'];
 
 export function PacketScreen({ job }: { job: Job }): ReactElement {
-  const checklistItems = listChecklistItems(job, useServices().files, usePreference(PRICES));
-  const isEmpty = listIncludedSections(job).length === 0;
-  const openItem = ({ screenName, params }: ChecklistItem): void => {
-    const href = getJobHref(job.id, screenName, params);
-    // The plot screen is already on the stack, below this one.
-    if (screenName === 'plot') router.dismissTo(href);
-    else router.navigate(href);
-  };
+  const [kind, setKind] = useState<PacketKind>('everything');
+  const [chosenRecipientId, setChosenRecipientId] = useState<string>();
+  const openItems = useOpenItems(job, kind);
+  const copies = listLetterCopies(job);
+  const recipientId = (copies.find(({ id }) => id === chosenRecipientId) ?? copies[0]).id;
+  const isEmpty = getDocumentDefinition({ kind }).listSections(job).length === 0;
+
+  const openPreview = (): void =>
+    router.navigate(
+      getJobHref(job.id, 'preview', kind === 'neighbor' ? { kind, recipientId } : { kind }),
+    );
   const footer = (
     <>
-      <Button
-        label="Build PDF"
-        icon={FileText}
-        isDisabled={isEmpty}
-        onPress={() => router.navigate(getJobHref(job.id, 'preview'))}
-      />
-      <Text variant="caption" color={isEmpty ? 'fail' : 'textMuted'} isCentered>
-        {isEmpty
-          ? 'The packet has no pages. Turn on a section.'
-          : 'Nothing is submitted for you. You take it to\u00a0the\u00a0city.'}
-      </Text>
+      {isEmpty && (
+        <Text variant="caption" color="fail" isCentered>
+          The packet has no pages. Turn on a section.
+        </Text>
+      )}
+      <Button label="Build PDF" icon={FileText} isDisabled={isEmpty} onPress={openPreview} />
     </>
   );
   return (
     <Screen header={<ScreenHeader title="Packet" />} aside={<PlanView job={job} />} footer={footer}>
-      {checklistItems.length > 0 ? (
-        <Checklist title="Before you file" items={checklistItems} onOpen={openItem} />
+      <SegmentedControl
+        label="Who it is for"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={setKind}
+      />
+      {openItems.items.length > 0 && <Checklist jobId={job.id} {...openItems} />}
+      {openItems.items.length === 0 && kind !== 'neighbor' && (
+        <Notice tone="pass" icon={CircleCheck} title="Nothing missing that we can see" />
+      )}
+      {kind === 'neighbor' ? (
+        <LetterTiles job={job} selectedId={recipientId} onSelect={setChosenRecipientId} />
       ) : (
-        <Notice
-          tone="pass"
-          icon={CircleCheck}
-          title="Nothing missing that we can see"
-          message="The permit office may still ask for more."
+        <SectionTiles
+          job={job}
+          sectionIds={kind === 'city' ? listAvailableCitySections(job) : listAvailableSections(job)}
         />
       )}
-      <Section title="In this packet">
+      {kind === 'city' && (
         <ListCard>
-          {listAvailableSections(job).map((sectionId) => (
-            <SectionRow key={sectionId} job={job} sectionId={sectionId} />
-          ))}
+          <ListRow
+            title="Separate files"
+            detail="For an office that takes one upload per document"
+            icon={Files}
+            onPress={() => router.navigate(getJobHref(job.id, 'files'))}
+          />
         </ListCard>
-      </Section>
-      <PacketDetails job={job} />
+      )}
+      <PacketDetails job={job} showsPriceSwitch={kind === 'everything'} />
     </Screen>
   );
 }

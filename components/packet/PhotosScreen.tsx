@@ -1,11 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Row } from '@/components/ui/Stack';
@@ -15,10 +14,9 @@ import { addPhoto, MAX_PHOTO_COUNT } from '@/lib/jobs/documentEdits';
 import type { Job } from '@/lib/model/job';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
-import type { PermissionDenial, PhotoSource } from '@/lib/services/types';
-import { formatCount } from '@/lib/text/format';
 
 import { PhotoCard } from './PhotoCard';
+import { usePhotoPicker } from './usePhotoPicker';
 
 const LIMIT_MESSAGE = `A job holds ${MAX_PHOTO_COUNT} photos. Remove one to add another.`;
 
@@ -38,43 +36,23 @@ const FAILURES = {
   },
 };
 
-const DENIALS = {
-  camera: {
-    title: 'Camera access is off',
-    message: 'Allow it to take a photo, or choose one from your library.',
-  },
-  library: {
-    title: 'Photo access is off',
-    message: 'Allow it to choose a photo, or take one with the camera.',
-  },
-};
-
 export function PhotosScreen({ job }: { job: Job }): ReactElement {
-  const { files, pickers } = useServices();
+  const { files } = useServices();
   const { pendingName, failure, runAction } = useAction(FAILURES);
-  const [denial, setDenial] = useState<PermissionDenial & { source: PhotoSource }>();
+  const { pickPhotos, denialNotice } = usePhotoPicker();
   const { photos } = job.documents;
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
 
-  const pickPhotos = async (source: PhotoSource): Promise<void> => {
-    setDenial(undefined);
-    const result = await pickers.pickPhotos(source, remainingCount);
-    if (result.status === 'denied') return setDenial({ ...result, source });
-    for (const bytes of result.photos.slice(0, remainingCount))
-      await addPhoto(job.id, bytes, files);
-    if (result.unreadableCount > 0) {
-      throw new DocumentError(
-        `${formatCount(result.unreadableCount, 'picture')} couldn’t be read.`,
-      );
-    }
+  const addPhotos = async (jpegs: Uint8Array[]): Promise<void> => {
+    for (const jpeg of jpegs.slice(0, remainingCount)) await addPhoto(job.id, jpeg, files);
     // Some Android pickers ignore the selection limit.
-    if (result.photos.length > remainingCount) throw new DocumentError(LIMIT_MESSAGE);
+    if (jpegs.length > remainingCount) throw new DocumentError(LIMIT_MESSAGE);
   };
 
   const footer = (
     <>
       <FailureNotice failure={failure} />
-      {denial && <PermissionNotice {...DENIALS[denial.source]} canAskAgain={denial.canAskAgain} />}
+      {denialNotice}
       <Row gap="sm" isWrapping>
         {SOURCE_BUTTONS.map(({ source, ...buttonProps }) => (
           <Button
@@ -82,7 +60,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
             {...buttonProps}
             isBusy={pendingName === source}
             isDisabled={remainingCount <= 0 || (pendingName ?? source) !== source}
-            onPress={() => runAction(source, () => pickPhotos(source))}
+            onPress={() => runAction(source, () => pickPhotos(addPhotos, source, remainingCount))}
             style={styles.action}
           />
         ))}
@@ -101,7 +79,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon={Camera}
           title="No photos yet"
-          message="Show where the fence will go, the fence it replaces, or the style you have in mind."
+          message="Show where the fence will go, the fence it replaces, or the style you have in mind. A survey or other paper goes under Attachments, at full page."
         />
       ) : (
         <Row gap="md" isWrapping isJustified style={styles.grid}>

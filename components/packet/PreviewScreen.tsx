@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
@@ -7,15 +8,22 @@ import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Job } from '@/lib/model/job';
+import { isDocumentKind } from '@/lib/packet/documentKinds';
 
 import { BuildProgress } from './BuildProgress';
-import { PacketViewer } from './PacketViewer';
-import { usePacketBuild } from './usePacketBuild';
+import { DocumentViewer } from './DocumentViewer';
+import { useDocumentBuild } from './useDocumentBuild';
 
 /** Builds on every visit, so the PDF that it shows is never older than the job. */
 export function PreviewScreen({ job }: { job: Job }): ReactElement {
-  const { build, retryBuild } = usePacketBuild(job);
-  if (build.status === 'built') return <PacketViewer jobId={job.id} packet={build.packet} />;
+  const { kind: kindParam, recipientId } = useLocalSearchParams<{
+    kind?: string;
+    recipientId?: string;
+  }>();
+  const kind = isDocumentKind(kindParam) ? kindParam : 'everything';
+  const { build, retryBuild } = useDocumentBuild(job, { kind, recipientId });
+  if (build.status === 'built')
+    return <DocumentViewer job={job} kind={kind} document={build.document} />;
   return (
     <Screen header={<ScreenHeader title="Preview" />}>
       {build.status === 'building' ? (
@@ -24,7 +32,7 @@ export function PreviewScreen({ job }: { job: Job }): ReactElement {
         <EmptyState icon={FileX} title="Couldn’t build the PDF" message={build.message}>
           {build.canRetry && <Button label="Try again" onPress={retryBuild} />}
           <Button
-            label="Back to the packet"
+            label="Go back"
             variant={build.canRetry ? 'plain' : 'primary'}
             onPress={navigateBack}
           />

@@ -6,41 +6,54 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { saveRecipient } from '@/lib/jobs/documentEdits';
+import { showToast } from '@/components/ui/Toast';
+import { setRecipientIncluded } from '@/lib/jobs/documentEdits';
 import type { Job } from '@/lib/model/job';
-import { BLANK_RECIPIENT, listRecipients, type Recipient } from '@/lib/packet/letter/recipients';
-import { formatCount, formatList } from '@/lib/text/format';
+import {
+  BLANK_RECIPIENT,
+  getRecipientTitle,
+  listRecipients,
+  MAX_RECIPIENT_COUNT,
+  type Recipient,
+} from '@/lib/packet/letter/recipients';
+import { sumDisplayedLengths } from '@/lib/plan/layout';
+import { formatLength } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 
 import { RecipientSheet } from './RecipientSheet';
 
-const MAX_LISTED_SEGMENT_COUNT = 3;
+function describeBorder({ source, lot }: Recipient): string {
+  if (source === 'added' && !lot) return 'Added by you';
+  if (!lot?.stretches.length) return 'No fence along this lot';
+  const lengthFt = sumDisplayedLengths(lot.stretches.filter(({ segment }) => segment.isNew));
+  return lengthFt > 0 ? `${formatLength(lengthFt)} of fence` : 'Old fence comes out';
+}
 
-function describeRecipient({ name, address, segments }: Recipient): string {
-  if (name && address) return address;
-  if (segments.length === 0) return 'Added by you';
-  if (segments.length > MAX_LISTED_SEGMENT_COUNT)
-    return `Along ${formatCount(segments.length, 'segment')}`;
-  const labels = formatList(segments.map((segment) => segment.label));
-  return `Along ${segments.length === 1 ? 'segment' : 'segments'} ${labels}`;
+function describeRecipient(recipient: Recipient): string {
+  const { name, address } = recipient;
+  return [name && address, describeBorder(recipient)].filter(Boolean).join(' · ');
 }
 
 export function RecipientList({ job }: { job: Job }): ReactElement {
   const [editedRecipient, setEditedRecipient] = useState<Recipient>();
   const recipients = listRecipients(job);
   const hasRecipient = recipients.some((recipient) => recipient.isIncluded);
+  const addRecipient = (): void =>
+    recipients.length < MAX_RECIPIENT_COUNT
+      ? setEditedRecipient({ ...BLANK_RECIPIENT, id: createId() })
+      : showToast(`A job holds ${MAX_RECIPIENT_COUNT} neighbors.`);
   return (
-    <Section title="One copy for each neighbor">
+    <Section title="Who gets one">
       <ListCard>
         {recipients.map((recipient) => (
           <SwitchRow
             key={recipient.id}
-            title={recipient.name || recipient.address}
+            title={getRecipientTitle(recipient)}
             icon={House}
             detail={describeRecipient(recipient)}
             action={{ label: 'Edit', onPress: () => setEditedRecipient(recipient) }}
             value={recipient.isIncluded}
-            onChange={(isIncluded) => saveRecipient(job.id, { ...recipient, isIncluded })}
+            onChange={(isIncluded) => setRecipientIncluded(job.id, recipient, isIncluded)}
           />
         ))}
         <ListRow
@@ -48,12 +61,12 @@ export function RecipientList({ job }: { job: Job }): ReactElement {
           icon={Plus}
           detail={hasRecipient ? undefined : 'With none, you get one copy to address by hand.'}
           trailing={null}
-          onPress={() => setEditedRecipient({ ...BLANK_RECIPIENT, id: createId() })}
+          onPress={addRecipient}
         />
       </ListCard>
       {editedRecipient && (
         <RecipientSheet
-          jobId={job.id}
+          job={job}
           recipient={editedRecipient}
           onClose={() => setEditedRecipient(undefined)}
         />

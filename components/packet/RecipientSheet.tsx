@@ -1,54 +1,62 @@
-import { type ReactElement, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
+import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { removeRecipient, saveRecipient } from '@/lib/jobs/documentEdits';
-import type { Recipient } from '@/lib/packet/letter/recipients';
+import type { Job } from '@/lib/model/job';
+import { createRecipientFormSchema } from '@/lib/packet/letter/recipientForm';
+import { getRecipientTitle, type Recipient } from '@/lib/packet/letter/recipients';
 
-type Props = { jobId: string; recipient: Recipient; onClose: () => void };
+type Props = { job: Job; recipient: Recipient; onClose: () => void };
 
-/** Saves each keystroke, so dismissing the sheet loses nothing. A blank neighbor is not kept. */
-export function RecipientSheet({ jobId, recipient, onClose }: Props): ReactElement {
-  const [draft, setDraft] = useState(recipient);
-  const isNew = recipient.name + recipient.address === '';
-  const updateDraft = (changes: Partial<Recipient>): void => {
-    const nextDraft = { ...draft, ...changes };
-    setDraft(nextDraft);
-    const name = nextDraft.name.trim();
-    const address = nextDraft.address.trim();
-    if (name || address) saveRecipient(jobId, { ...nextDraft, name, address });
-    else removeRecipient(jobId, recipient.id);
-  };
+export function RecipientSheet({ job, recipient, onClose }: Props): ReactElement {
+  const { name, address, source } = recipient;
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name, address },
+    resolver: zodResolver(createRecipientFormSchema(job, recipient.id)),
+  });
+  const isNew = name + address === '';
+  const saveAndClose = handleSubmit((values) => {
+    saveRecipient(job.id, { ...recipient, ...values });
+    onClose();
+  });
   const removeAndClose = (): void => {
-    removeRecipient(jobId, recipient.id);
+    changeJobWithUndo(job.id, `Removed ${getRecipientTitle(recipient)}`, () =>
+      removeRecipient(job.id, recipient.id),
+    );
     onClose();
   };
   return (
-    <Sheet title={isNew ? 'Add a neighbor' : 'Edit neighbor'} onClose={onClose}>
-      <Field
+    <Sheet
+      title={isNew ? 'Add a neighbor' : 'Edit neighbor'}
+      onClose={onClose}
+      onSave={saveAndClose}
+      footer={
+        !isNew &&
+        source !== 'proposed' && (
+          <Button label="Remove neighbor" variant="destructive" onPress={removeAndClose} />
+        )
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
         label="Name"
         hint="Leave it empty for “Dear neighbor”."
-        value={draft.name}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        onChangeText={(name) => updateDraft({ name })}
       />
-      <Field
+      <FormField
+        control={control}
+        name="address"
         label="Address"
-        value={draft.address}
         autoCapitalize="words"
         autoCorrect={false}
-        onChangeText={(address) => updateDraft({ address })}
       />
-      <Column gap="sm">
-        <Button label="Done" onPress={onClose} />
-        {!isNew && recipient.segments.length === 0 && (
-          <Button label="Remove neighbor" variant="destructive" onPress={removeAndClose} />
-        )}
-      </Column>
     </Sheet>
   );
 }

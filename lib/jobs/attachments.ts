@@ -9,6 +9,7 @@ import { BYTES_PER_MEGABYTE, formatFileSize } from '@/lib/text/fileSize';
 import { createId } from '@/lib/utils/createId';
 import { sumNumbers } from '@/lib/utils/numbers';
 
+import { setSectionEnabled } from './documentEdits';
 import { importFiles } from './files';
 import { updateJobPart } from './store';
 
@@ -54,6 +55,7 @@ export async function addAttachment(
     updateJobPart(job.id, 'documents', ({ attachments }) => ({
       attachments: [...attachments, { id, fileName, name, pageCount, sizeBytes: bytes.length }],
     }));
+    setSectionEnabled(job.id, 'attachments', true);
   });
 }
 

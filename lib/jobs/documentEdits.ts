@@ -1,6 +1,7 @@
 import type { SectionId } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import type { RecipientEdit } from '@/lib/model/property';
+import type { Recipient } from '@/lib/packet/letter/recipients';
 import type { FileService } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 
@@ -16,6 +17,12 @@ export function setSectionEnabled(jobId: string, sectionId: SectionId, isEnabled
   });
 }
 
+export function checkOffItem(jobId: string, message: string): void {
+  updateJobPart(jobId, 'property', ({ checkedItemMessages }) => ({
+    checkedItemMessages: [...checkedItemMessages, message],
+  }));
+}
+
 export function saveRecipient(jobId: string, recipient: RecipientEdit): void {
   const { id, name, address, isIncluded } = recipient;
   const edit = { id, name, address, isIncluded };
@@ -24,6 +31,17 @@ export function saveRecipient(jobId: string, recipient: RecipientEdit): void {
       ? recipientEdits.map((other) => (other.id === id ? edit : other))
       : [...recipientEdits, edit],
   }));
+}
+
+/** Turning on a lapsed neighbor makes them one that the user added, whatever the fence does next. */
+export function setRecipientIncluded(
+  jobId: string,
+  recipient: Recipient,
+  isIncluded: boolean,
+): void {
+  const isLapsed = recipient.source === 'lapsed';
+  if (isLapsed) removeRecipient(jobId, recipient.id);
+  saveRecipient(jobId, { ...recipient, id: isLapsed ? createId() : recipient.id, isIncluded });
 }
 
 export function removeRecipient(jobId: string, recipientId: string): void {
@@ -40,6 +58,7 @@ export function addPhoto(jobId: string, bytes: Uint8Array, files: FileService): 
     updateJobPart(jobId, 'documents', ({ photos }) => ({
       photos: [...photos, { id, fileName, caption: '' }],
     }));
+    setSectionEnabled(jobId, 'photos', true);
   });
 }
 

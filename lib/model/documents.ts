@@ -29,15 +29,15 @@ const attachmentSchema = jobFileSchema.extend({
 
 const editedLetterSchema = z.object({
   text: z.string(),
-  /** The plan's figures as `text` quotes them, by figure id. */
-  quotedFigures: z.record(z.string(), z.string()),
+  /** The text dates from format 1, whose letters quoted the plan, and is not yet reviewed. */
+  hasUncheckedFigures: z.boolean(),
 });
 
 /** The part of a job that holds its texts, its files and the choice of sections. */
 export const documentsSchema = z.object({
   excludedSectionIds: z.array(z.enum(SECTION_IDS)),
   includesPrices: z.boolean(),
-  /** Null while the letter follows the plan. */
+  /** The message to neighbors. Null while it is the standard one. */
   editedLetter: editedLetterSchema.nullable(),
   photos: z.array(photoSchema),
   attachments: z.array(attachmentSchema),

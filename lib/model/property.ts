@@ -45,6 +45,8 @@ export const propertySchema = z.object({
   limits: enteredLimitsSchema,
   recipientEdits: z.array(recipientEditSchema),
   isLetterConfirmed: z.boolean(),
+  /** The “Before you file” items that the user checked off. One that is reworded shows again. */
+  checkedItemMessages: z.array(z.string()),
   isReplacement: answerSchema,
   isRemovingFence: answerSchema,
   isFenceOwnershipKnown: answerSchema,
@@ -65,6 +67,7 @@ export const EMPTY_PROPERTY: Property = {
   limits: {},
   recipientEdits: [],
   isLetterConfirmed: false,
+  checkedItemMessages: [],
   isReplacement: null,
   isRemovingFence: null,
   isFenceOwnershipKnown: null,

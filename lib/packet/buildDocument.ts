@@ -8,7 +8,7 @@ import type { Services } from '@/lib/services/types';
 import { assemblePdf } from './assembly/assemblePdf';
 import { printSections } from './assembly/printSections';
 import type { ChecklistItem } from './checklist';
-import { type DocumentRequest, getDocumentDefinition } from './documentKinds';
+import { type DocumentRequest, getDocumentDefinition, getDocumentTitle } from './documentKinds';
 import { getDocumentFileName } from './fileName';
 import { type RenderedSection, renderSection, type SectionContext } from './sections/section';
 import { PAGE_MARGINS, renderDocument } from './styles/page';
@@ -43,12 +43,12 @@ export async function buildDocument(
   { request, prices, date, onStep }: BuildOptions,
 ): Promise<BuiltDocument> {
   await onStep?.('drawing');
-  const { title, listSections } = getDocumentDefinition(request);
+  const title = getDocumentTitle(job, request);
   const warnings: ChecklistItem[] = [];
   const addWarning = (warning: ChecklistItem): void => void warnings.push(warning);
   const context: SectionContext = { job, date, prices, request, files, cache, fonts, addWarning };
   const sections: RenderedSection[] = [];
-  for (const section of listSections(job)) {
+  for (const section of getDocumentDefinition(request).listSections(job)) {
     const renderedSection = await renderSection(section, context);
     if (renderedSection.parts.length > 0) sections.push(renderedSection);
   }

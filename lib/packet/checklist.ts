@@ -1,17 +1,24 @@
 import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
+import type { SectionId } from '@/lib/model/documents';
 import { getPlan, type Job } from '@/lib/model/job';
-import { isSectionEnabled, listIncludedSections } from '@/lib/model/sections';
+import {
+  isSectionEnabled,
+  listAvailableSections,
+  listIncludedSections,
+  SECTION_TITLES,
+} from '@/lib/model/sections';
+import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { listMissingPermitItems, type MissingPermitItem } from '@/lib/permit/missingItems';
 import { computeLayout } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { isSurveyRequested } from '@/lib/rules/summary';
 import type { FileService } from '@/lib/services/types';
 import { findHouse } from '@/lib/site/structures';
 import { formatCount } from '@/lib/text/format';
 
-import { listStaleFigures } from './letter/letterText';
+import { isConsentFiled } from './letter/recipients';
 import { findStoredFiles } from './storedFiles';
+import { listOpenSubmittals } from './submittals';
 
 /** Something to do before filing, and the screen on which to do it. */
 export type ChecklistItem = {
@@ -19,60 +26,89 @@ export type ChecklistItem = {
   screenName:
     | MissingPermitItem['screenName']
     | 'plot'
+    | 'lot'
     | 'lookup'
     | 'rules'
     | 'materials'
+    | 'packet'
     | 'permit-form'
     | 'letter'
     | 'photos'
     | 'attachments';
   params?: Record<string, string>;
+  /** The item is resolved by turning this section on. */
+  disabledSectionId?: SectionId;
+  /** The app cannot see whether it is done, so the user can check it off. */
+  isCheckable?: boolean;
 };
 
 function listPlanItems(job: Job): ChecklistItem[] {
   const plan = getPlan(job);
-  const { addressText } = job.property;
   const { site } = plan;
   const items: ChecklistItem[] = [];
-  const addSiteItem = (message: string): void => {
-    items.push({ message, screenName: 'plot', params: { tool: 'site' } });
+  const addLotItem = (message: string, params: Record<string, string>): void => {
+    items.push({ message, screenName: 'lot', params });
   };
   const invalidGateCount = computeLayout(plan).invalidGates.length;
   if (invalidGateCount > 0) {
     const message = formatCount(invalidGateCount, 'gate no longer fits', 'gates no longer fit');
     items.push({ message, screenName: 'plot' });
   }
-  if (!addressText) items.push({ message: 'Add the address', screenName: 'lookup' });
-  if (!site.lot) addSiteItem('Add your lot lines to the plan');
-  if (site.lot?.lotLines.some(({ role }) => role === 'unknown'))
-    addSiteItem('Say which lot lines face a street');
-  if (!findHouse(site)) addSiteItem('Add your house to the plan');
+  if (!job.property.addressText) items.push({ message: 'Add the address', screenName: 'lookup' });
+  if (!site.lot) addLotItem('Add your lot lines to the plan', { action: 'enterLot' });
+  const unknownIndex = site.lot?.lotLines.findIndex(({ role }) => role === 'unknown') ?? -1;
+  if (unknownIndex >= 0)
+    addLotItem('Say which lot lines face a street', { lotLineIndex: String(unknownIndex) });
+  if (!findHouse(site)) addLotItem('Add your house to the plan', { action: 'addHouse' });
   return items;
 }
 
 function listRuleItems(job: Job): ChecklistItem[] {
-  return evaluateRules(job)
+  const titles = evaluateRules(job)
     .filter((check) => check.verdict === 'fail')
-    .map(({ title }) => ({
-      message: `The ${title.toLowerCase()} rule fails`,
-      screenName: 'rules',
+    .map(({ title }) => title.toLowerCase());
+  return [...new Set(titles)].map((title) => ({
+    message: `The ${title} rule fails`,
+    screenName: 'rules',
+  }));
+}
+
+function listSubmittalItems(job: Job): ChecklistItem[] {
+  const { city } = job.property;
+  if (!city) {
+    const message = 'Ask your city for its fence rules and its form';
+    return [{ message, screenName: 'attachments', isCheckable: true }];
+  }
+  return listOpenSubmittals(job).map(({ text, kind }) => ({
+    message: `The city asks for: ${text}`,
+    screenName: kind === 'form' && city.formTemplate ? 'permit-form' : 'attachments',
+    isCheckable: true,
+  }));
+}
+
+/** Whether leaving the section out loses something that the user added or the city expects. */
+function isSectionNeeded(job: Job, id: SectionId): boolean {
+  if (id === 'photos' || id === 'attachments') return job.documents[id].length > 0;
+  if (id === 'permitForm') return getSelectedCityForm(job) !== null;
+  if (id === 'neighborLetter') return isConsentFiled(job);
+  return id === 'plotPlan';
+}
+
+function listDisabledSectionItems(job: Job): ChecklistItem[] {
+  return listAvailableSections(job)
+    .filter((id) => !isSectionEnabled(job, id) && isSectionNeeded(job, id))
+    .map((id) => ({
+      message: `Turn on ${SECTION_TITLES[id]}, which the packet leaves out`,
+      screenName: 'packet',
+      disabledSectionId: id,
+      isCheckable: true,
     }));
 }
 
-function listDocumentItems(job: Job): ChecklistItem[] {
-  const sectionIds = listIncludedSections(job);
-  const items: ChecklistItem[] = [];
-  if (sectionIds.includes('neighborLetter') && listStaleFigures(job).length > 0) {
-    items.push({ message: 'Your letter is out of date', screenName: 'letter' });
-  }
-  if (
-    job.property.city &&
-    isSurveyRequested(job.property.city) &&
-    !sectionIds.includes('attachments')
-  ) {
-    items.push({ message: 'Attach a survey, which the city lists', screenName: 'attachments' });
-  }
-  return items;
+export function listLetterItems(job: Job): ChecklistItem[] {
+  return job.documents.editedLetter?.hasUncheckedFigures
+    ? [{ message: 'Check the figures in your message to neighbors', screenName: 'letter' }]
+    : [];
 }
 
 /** A price belongs to one size, so a change of height can turn a full total into a partial one. */
@@ -86,16 +122,19 @@ function listPriceItems(job: Job, prices: Prices): ChecklistItem[] {
   return unpricedLineCount > 0 ? [{ message, screenName: 'materials' }] : [];
 }
 
-/** What is missing before filing. None of it blocks a build. */
+/** What is open before filing. None of it blocks a build. */
 export function listChecklistItems(job: Job, files: FileService, prices: Prices): ChecklistItem[] {
+  const sectionIds = listIncludedSections(job);
   return [
     ...listRuleItems(job),
     ...listPlanItems(job),
     ...listMissingPermitItems(job),
-    ...listDocumentItems(job),
+    ...listSubmittalItems(job),
+    ...listDisabledSectionItems(job),
+    ...(sectionIds.includes('neighborLetter') ? listLetterItems(job) : []),
     ...listPriceItems(job, prices),
     ...(['photos', 'attachments'] as const)
-      .filter((id) => isSectionEnabled(job, id))
+      .filter((id) => sectionIds.includes(id))
       .flatMap((id) => findStoredFiles(job, id, files).warnings),
-  ];
+  ].filter(({ message }) => !job.property.checkedItemMessages.includes(message));
 }

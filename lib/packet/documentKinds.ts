@@ -2,6 +2,7 @@ import type { SectionId } from '@/lib/model/documents';
 import type { Job } from '@/lib/model/job';
 import { listAvailableSections, listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
 
+import { isConsentFiled, listLetterCopies } from './letter/recipients';
 import { renderAttachments } from './sections/attachments';
 import { renderCover } from './sections/cover';
 import { renderElevations } from './sections/elevations';
@@ -31,11 +32,6 @@ type DocumentDefinition = {
 
 /** A section with a toggle. `isForCity` is false for one that advises the applicant or has prices. */
 type PacketSection = { render: SectionRenderer; isForCity: (job: Job) => boolean };
-
-function isConsentFiled({ property }: Job): boolean {
-  const hasRule = property.city?.rules.some(({ category }) => category === 'neighbor_consent');
-  return hasRule || property.isLetterConfirmed;
-}
 
 const PACKET_SECTIONS: Record<SectionId, PacketSection> = {
   cover: { render: renderCover, isForCity: () => false },
@@ -81,4 +77,12 @@ export function isDocumentKind(value: unknown): value is DocumentKind {
 export function getDocumentDefinition({ kind, sectionId }: DocumentRequest): DocumentDefinition {
   if (!sectionId) return DOCUMENTS[kind];
   return { title: SECTION_TITLES[sectionId], listSections: () => [getPacketSection(sectionId)] };
+}
+
+/** Names the recipient too, so that two letters never share a file name. */
+export function getDocumentTitle(job: Job, request: DocumentRequest): string {
+  const { title } = getDocumentDefinition(request);
+  const recipient =
+    request.recipientId && listLetterCopies(job).find(({ id }) => id === request.recipientId);
+  return recipient ? `${title} to ${recipient.address || recipient.name}` : title;
 }

@@ -16,3 +16,9 @@ export function getDocumentFileName(job: Job, documentTitle: string): string {
   const leadingWords = jobWords.length > 0 ? [...jobWords, firstWord.toLowerCase()] : [firstWord];
   return `${[...leadingWords, ...otherWords].join('-')}.pdf`;
 }
+
+/** The picked file's `name` in ASCII, as a PDF. */
+export function getAttachmentFileName(name: string): string {
+  const stem = listAsciiWords(name.replace(/\.\w{2,4}$/, '')).join('-') || 'Attachment';
+  return `${stem}.pdf`;
+}

@@ -21,7 +21,7 @@ export function describePermitRequirement({ permitRequired, permitNote }: City):
   return permitNote ? 'Expect to need a permit.' : 'You need a permit.';
 }
 
-function isSurveySubmittal(submittal: string): boolean {
+export function isSurveySubmittal(submittal: string): boolean {
   return SURVEY_PATTERN.test(submittal) && !NO_SURVEY_PATTERN.test(submittal);
 }
 

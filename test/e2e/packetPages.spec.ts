@@ -81,7 +81,7 @@ for (const sentenceCount of [1, 600]) {
   }) => {
     const files = createMemoryFiles();
     const job = setPacketInputs(await createFullJob(page, files), {
-      editedLetter: { text: 'A long letter. '.repeat(sentenceCount), quotedFigures: {} },
+      editedLetter: { text: 'A long letter. '.repeat(sentenceCount), hasUncheckedFigures: false },
     });
     const [coverText, ...texts] = await readPageTexts(await buildPacketPdf(browser, job, files));
     for (const id of SECTION_IDS.slice(1)) {
@@ -187,7 +187,7 @@ test('very long names print whole on the fullest cover and in the title block', 
 test('a 10,000-character letter flows over pages and keeps every word', async ({ browser }) => {
   const words = Array.from({ length: 1000 }, (_, index) => `word${10000 + index}`);
   const job = setPacketInputs(createGridJob(), {
-    editedLetter: { text: `${words.join(' ')}.`, quotedFigures: {} },
+    editedLetter: { text: `${words.join(' ')}.`, hasUncheckedFigures: false },
   });
   const texts = await readPageTexts(
     await buildPacketPdf(browser, selectSections(job, ['neighborLetter'])),

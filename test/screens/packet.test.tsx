@@ -6,7 +6,7 @@ import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 import { createBackYardPlan } from '@/test/fixtures/plans';
 
-import { advanceTime, pressControl, renderApp, toggleSwitch } from './renderApp';
+import { advanceTime, pressControl, renderApp } from './renderApp';
 
 const openPacket = (job = createCoveredJob()) =>
   renderApp({ url: `/jobs/${job.id}/packet`, jobs: [job] });
@@ -40,6 +40,7 @@ test('a grid job prints no ordinance check, permit form or north arrow', async (
 test('a failed rule links to the rules', async () => {
   const job = createFailingJob();
   await openPacket(job);
+  await pressControl(/before you file/);
   await pressControl('The side and rear height rule fails');
   expect(screen).toHavePathname(`/jobs/${job.id}/rules`);
 });
@@ -47,6 +48,7 @@ test('a failed rule links to the rules', async () => {
 test('with prices on, unpriced materials link to the materials list', async () => {
   const job = setPacketInputs(createGridJob(), { includesPrices: true });
   await openPacket(job);
+  await pressControl(/before you file/);
   await pressControl(/materials have no price/);
   expect(screen).toHavePathname(`/jobs/${job.id}/materials`);
 });
@@ -61,7 +63,7 @@ test('a plan with a failed rule still builds, and is shared under its address', 
 
 test('turning off the last section explains why there is nothing to build', async () => {
   await openPacket(selectSections(createGridJob(), ['cover']));
-  await toggleSwitch('Cover');
+  await pressControl('Cover', 'switch');
   expect(screen.getByText('The packet has no pages. Turn on a section.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Build PDF' })).toBeDisabled();
 });
@@ -149,4 +151,49 @@ test('a PDF that the viewer cannot show can still be shared', async () => {
   fireEvent(screen.getByTestId('pdf-viewer'), 'error');
   expect(screen.getByText('Couldn’t show the pages')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
+});
+
+test('the preview repeats what is open', async () => {
+  const job = createFailingJob();
+  await renderApp({ url: `/jobs/${job.id}/preview`, jobs: [job] });
+  await advanceTime(100);
+  await pressControl(/before you file/);
+  expect(screen.getByText('The side and rear height rule fails')).toBeVisible();
+});
+
+test('sharing the city’s copy is followed by what to do next', async () => {
+  const { sharing } = await openPacket(createPermitJob());
+  await pressControl('For the city', 'tab');
+  await buildPdf();
+  await pressControl('Share');
+  expect(sharing.sharePdf).toHaveBeenCalledWith(expect.stringContaining('permit-application'));
+  expect(screen.getByText('Sign the permit form.')).toBeOnTheScreen();
+});
+
+test('the chosen neighbor’s letter prints by itself', async () => {
+  const { printer } = await openPacket();
+  await pressControl('Neighbors', 'tab');
+  await pressControl('104 Sample St', 'radio');
+  await buildPdf();
+  await pressControl('Print');
+  expect(printer.printFile).toHaveBeenCalledWith(
+    expect.stringContaining('letter-to-104-Sample-St'),
+  );
+});
+
+test('a separate file is built and shared from its row', async () => {
+  const { sharing } = await openPacket();
+  await pressControl('For the city', 'tab');
+  await pressControl(/^Separate files/);
+  await buildPdf('Share Plot plan');
+  expect(sharing.sharePdf).toHaveBeenCalledWith(expect.stringContaining('St-plot-plan.pdf'));
+});
+
+test('a checked-off item leaves the list, and Undo brings it back', async () => {
+  await openPacket(createGridJob());
+  await pressControl(/before you file/);
+  await pressControl(/^Check off: Ask your city/, 'checkbox');
+  expect(screen.queryByText(/^Ask your city/)).toBeNull();
+  await pressControl(/^Undo: /);
+  expect(screen.getByText(/^Ask your city/)).toBeVisible();
 });

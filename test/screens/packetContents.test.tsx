@@ -2,10 +2,17 @@ import { screen } from 'expo-router/testing-library';
 
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createSurvey } from '@/test/fixtures/packetFiles';
-import { setPacketInputs } from '@/test/fixtures/packetJobs';
+import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
 import { createPickedForm, savePdf } from '@/test/fixtures/permitForms';
 
-import { enterText, pressControl, readStoredJob, renderApp } from './renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  readStoredJob,
+  renderApp,
+  toggleSwitch,
+} from './renderApp';
 
 async function openScreen(screenName: string, job = createCoveredJob()) {
   const services = await renderApp({ url: `/jobs/${job.id}/${screenName}`, jobs: [job] });
@@ -23,40 +30,72 @@ const createPickedPhotos = (count: number) => ({
   photos: Array(count).fill(new Uint8Array(1)),
 });
 
+async function attachFile(buttonName: string) {
+  await pressControl(buttonName);
+  await advanceTime(100);
+}
+
 describe('the letter', () => {
   test('saves 10,000 characters', async () => {
     const { readPacket } = await openScreen('letter');
-    await enterText('Letter text', 'a'.repeat(10_000));
+    await enterText('Message', 'a'.repeat(10_000));
     expect((await readPacket()).editedLetter?.text).toHaveLength(10_000);
   });
 
   test('refuses 10,001 characters and keeps them in the field', async () => {
     const { readPacket } = await openScreen('letter');
-    await enterText('Letter text', 'a'.repeat(10_001));
+    await enterText('Message', 'a'.repeat(10_001));
     expect(screen.getByText('The limit is 10,000 characters. Remove 1 to save.')).toBeVisible();
-    expect(screen.getByLabelText('Letter text')).toHaveDisplayValue('a'.repeat(10_001));
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(10_001));
     expect((await readPacket()).editedLetter).toBeNull();
   });
 
   test('asks before leaving with unsaved text', async () => {
     await openScreen('packet');
     await pressControl(/^Edit Neighbor letter/);
-    await enterText('Letter text', 'a'.repeat(10_001));
+    await enterText('Message', 'a'.repeat(10_001));
     await pressControl('Back');
     expect(screen.getByText('Leave without your last changes?')).toBeVisible();
   });
 
-  test('updates a stale figure on request', async () => {
-    const editedLetter = { text: 'A 4 ft fence.', quotedFigures: { height: '4 ft' } };
-    await openScreen('letter', setPacketInputs(createCoveredJob(), { editedLetter }));
-    await pressControl('Update it');
-    expect(screen.getByLabelText('Letter text')).toHaveDisplayValue('A 6 ft fence.');
+  test('from format 1 asks once for its figures to be checked, and keeps its text', async () => {
+    const editedLetter = { text: 'A 4 ft fence.', hasUncheckedFigures: true };
+    const { readPacket } = await openScreen('letter', createCoveredJob({ editedLetter }));
+    await pressControl('I’ve checked it');
+    expect((await readPacket()).editedLetter).toEqual({
+      ...editedLetter,
+      hasUncheckedFigures: false,
+    });
+  });
+
+  test('gets its wording back when starting over is undone', async () => {
+    const editedLetter = { text: 'Hello.', hasUncheckedFigures: false };
+    await openScreen('letter', createCoveredJob({ editedLetter }));
+    await pressControl('Start over');
+    await pressControl(/^Undo: /);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello.');
+  });
+
+  test('changes no neighbor when the sheet is closed', async () => {
+    const { readProperty } = await openScreen('letter');
+    await pressControl(/^Edit 102 Sample St/);
+    await enterText('Name', 'Sample Neighbor');
+    await pressControl('Close');
+    expect((await readProperty()).recipientEdits).toEqual([]);
+  });
+
+  test('keeps a neighbor whose side is no longer fenced, on request', async () => {
+    const edit = { id: 'lot:9 Example Ave', name: '', address: '9 Example Ave', isIncluded: true };
+    await openScreen('letter', createCoveredJob({ recipientEdits: [edit] }));
+    await toggleSwitch('9 Example Ave');
+    expect(screen.getByRole('switch', { name: '9 Example Ave' })).toBeChecked();
   });
 
   test('adds a neighbor', async () => {
     const { readProperty } = await openScreen('letter', createGridJob());
     await pressControl(/^Add a neighbor/);
     await enterText('Address', ' 9 Example Ave ');
+    await pressControl('Save');
     expect((await readProperty()).recipientEdits).toMatchObject([
       { address: '9 Example Ave', isIncluded: true },
     ]);
@@ -119,11 +158,26 @@ describe('photos', () => {
 });
 
 describe('attachments', () => {
+  test('the photo of a document is attached, and turns its section on', async () => {
+    const { pickers, readPacket } = await openScreen(
+      'attachments',
+      selectSections(createGridJob(), []),
+    );
+    // The start of a 1280 × 960 JPEG, which is all that pdf-lib parses.
+    const jpeg = new Uint8Array(Buffer.from('ffd8ffc000110803c0050003', 'hex'));
+    pickers.pickPhotos.mockResolvedValue({ ...createPickedPhotos(0), photos: [jpeg] });
+    await attachFile('Take a photo');
+    expect(await readPacket()).toMatchObject({
+      attachments: [{ pageCount: 1 }],
+      excludedSectionIds: expect.not.arrayContaining(['attachments']),
+    });
+  });
+
   test('a PDF is stored with its name and page count', async () => {
     const document = createPickedForm(await savePdf(await createSurvey(2)));
     const { pickers, readPacket, listFileNames } = await openScreen('attachments');
     pickers.pickPdf.mockResolvedValue(document);
-    await pressControl('Attach a PDF');
+    await attachFile('Attach a PDF');
     const [fileName] = await listFileNames();
     expect((await readPacket()).attachments).toMatchObject([
       { fileName, name: document.name, pageCount: 2 },
@@ -145,7 +199,7 @@ describe('attachments', () => {
     const document = createPickedForm(await savePdf(await createSurvey()));
     const { pickers, listFileNames } = await openScreen('attachments', job);
     pickers.pickPdf.mockResolvedValue(document);
-    await pressControl('Attach a PDF');
+    await attachFile('Attach a PDF');
     expect(screen.getByText(expectedMessage)).toBeVisible();
     expect(await listFileNames()).toEqual([]);
   });
@@ -153,7 +207,7 @@ describe('attachments', () => {
   test('a damaged PDF is refused with its cause', async () => {
     const { pickers, listFileNames } = await openScreen('attachments');
     pickers.pickPdf.mockResolvedValue(createPickedForm(new Uint8Array(9)));
-    await pressControl('Attach a PDF');
+    await attachFile('Attach a PDF');
     expect(screen.getByText(/is damaged/)).toBeVisible();
     expect(await listFileNames()).toEqual([]);
   });

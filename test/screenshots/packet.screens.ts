@@ -21,18 +21,22 @@ async function chooseFile(page, buttonName: string, name: string, bytes: Uint8Ar
 test('a complete packet', async ({ page }) => {
   const job = createPermitJob();
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
-  await captureScreen(page, 'packet-complete', 'Nothing missing');
-  await page.getByText('None entered').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'packet-complete', 'before you file');
+  await page.getByText('Show prices').scrollIntoViewIfNeeded();
   await captureScreen(page, 'packet-details', 'Show prices');
+  await page.getByRole('tab', { name: 'Neighbors' }).tap();
+  await captureScreen(page, 'packet-neighbors', 'Each letter is its own');
+  await page.getByRole('tab', { name: 'For the city' }).tap();
+  await captureScreen(page, 'packet-city', 'Plot plan');
 
   await tapButton(page, /^Edit Neighbor letter/);
-  await captureScreen(page, 'letter', 'One copy for each neighbor');
+  await captureScreen(page, 'letter', 'Who gets one');
   await tapButton(page, /^Edit 102 Sample St/);
   await captureScreen(page, 'letter-neighbor', 'Edit neighbor');
-  await tapButton(page, 'Done');
+  await tapButton(page, 'Close');
   await tapButton(page, 'Back');
 
-  await tapButton(page, /^Add Photos/);
+  await tapButton(page, 'Add photos');
   await captureScreen(page, 'photos-empty', 'No photos yet');
   await chooseFile(page, 'Library', 'yard.jpg', await createPhoto(page, 0));
   await page.getByLabel('Caption for photo 1').fill('The old fence along the back');
@@ -40,7 +44,7 @@ test('a complete packet', async ({ page }) => {
   await captureScreen(page, 'photos', '2 of 20 photos');
   await tapButton(page, 'Back');
 
-  await tapButton(page, /^Add Attachments/);
+  await tapButton(page, 'Attach a file');
   await captureScreen(page, 'attachments-empty', 'No attachments yet');
   await chooseFile(
     page,
@@ -58,24 +62,31 @@ test('a complete packet', async ({ page }) => {
   await captureScreen(page, 'attachments-refused', 'protected by a password');
   await tapButton(page, 'Back');
 
+  await tapButton(page, /^Separate files/);
+  await captureScreen(page, 'separate-files', 'Your original');
+  await tapButton(page, 'Back');
+
   await tapButton(page, 'Build PDF');
   await page.getByAltText('Page 1', { exact: true }).waitFor();
-  await captureScreen(page, 'preview', '12 pages');
+  await captureScreen(page, 'preview', 'Print single-sided');
+  await tapButton(page, 'Share');
+  await captureScreen(page, 'preview-next-steps', 'What’s next');
 });
 
 test('a packet with problems', async ({ page }) => {
   const job = setPacketInputs(createCoveredJob({ plan: createBackYardPlan({ heightFt: 8 }) }), {
     editedLetter: {
       text: 'We are putting up a 6 ft fence this spring.',
-      quotedFigures: { height: '6 ft' },
+      hasUncheckedFigures: true,
     },
     photos: [{ id: 'lost', fileName: 'lost.jpg', caption: 'Back corner' }],
   });
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
-  await captureScreen(page, 'packet', 'Before you file');
-  await tapButton(page, 'Your letter is out of date');
-  await captureScreen(page, 'letter-stale', 'The plan now has');
-  await page.getByLabel('Letter text').fill('A long letter. '.repeat(700));
+  await tapButton(page, /before you file/);
+  await captureScreen(page, 'packet', 'rule fails');
+  await tapButton(page, /^Check the figures/);
+  await captureScreen(page, 'letter-unchecked', 'Each letter now states');
+  await page.getByRole('textbox', { name: 'Message' }).fill('A long letter. '.repeat(700));
   await tapButton(page, 'Back');
   await captureScreen(page, 'letter-too-long', 'Leave without');
   await tapButton(page, 'Leave');
@@ -85,7 +96,7 @@ test('a packet with problems', async ({ page }) => {
   );
   await tapButton(page, 'Build PDF');
   const route = await printRequest;
-  await captureScreen(page, 'preview-building', 'Building your packet');
+  await captureScreen(page, 'preview-building', 'Building your PDF');
   await route.abort();
   await captureScreen(page, 'preview-failed', 'Couldn’t build the PDF');
   await tapButton(page, 'Try again');

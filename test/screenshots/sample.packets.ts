@@ -8,6 +8,7 @@ import {
   createCornerLotJob,
   createFiveAcreJob,
   createManySegmentJob,
+  createMixedYardJob,
 } from '@/test/fixtures/packetJobs';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 
@@ -16,6 +17,7 @@ const OUTPUT_DIRECTORY = '.artifacts/packets';
 const JOBS = {
   'grosse-pointe': createPermitJob(),
   'raleigh-corner-lot': createCornerLotJob(),
+  'mixed-yard': createMixedYardJob(),
   'five-acres': createFiveAcreJob(),
   '60-segments': createManySegmentJob(),
   grid: createGridJob(),

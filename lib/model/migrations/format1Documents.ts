@@ -6,7 +6,10 @@ export function migrateDocuments(job: Format1Job): Documents {
   return {
     excludedSectionIds: packet.excludedSectionIds,
     includesPrices: packet.includesPrices,
-    editedLetter: packet.editedLetter,
+    editedLetter: packet.editedLetter && {
+      text: packet.editedLetter.text,
+      hasUncheckedFigures: true,
+    },
     photos: packet.photos,
     attachments: packet.attachments,
     cityForm: permit.cityForm,

@@ -17,6 +17,7 @@ export function migrateProperty(job: Format1Job): Property {
     site: migrateSite(plan.site),
     limits: ruleInputs.limits,
     isLetterConfirmed: ruleInputs.isLetterConfirmed,
+    checkedItemMessages: [],
     recipientEdits: packet.recipientEdits,
     parcelNumber: permit.parcelNumber,
     isReplacement: permit.isReplacement,

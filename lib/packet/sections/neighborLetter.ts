@@ -1,56 +1,21 @@
 import { getPlan, type Job } from '@/lib/model/job';
 import { getApplicant, getOwner } from '@/lib/permit/contacts';
-import { describeFence } from '@/lib/plan/fenceSummary';
+import { describeLotSource } from '@/lib/site/lotSource';
 import { formatLongDate } from '@/lib/text/dates';
 import { html, type Html } from '@/lib/text/html';
 
-import { getLetterText } from '../letter/letterText';
+import { listFenceFacts } from '../letter/fenceFacts';
+import { drawLetterPlan } from '../letter/letterPlan';
+import { getLetterMessage } from '../letter/message';
 import { listLetterCopies, type Recipient } from '../letter/recipients';
+import { LETTER_STYLE } from '../styles/letterStyle';
 import { renderPage } from '../styles/page';
+import { renderSvg } from '../svg';
 import { getSubtitle } from './content';
-import { renderLines, renderSmallPlan } from './fragments';
+import { renderLines } from './fragments';
 import type { SectionContext } from './section';
 
-const PLAN_SIZE = { width: 200, height: 216 };
-
-const STYLE = html`<style>
-  .letter {
-    font-size: 10.5pt;
-    line-height: 1.45;
-  }
-  .letter > div {
-    margin-bottom: 12pt;
-  }
-  .letter-reply {
-    display: flex;
-    border: 1pt solid var(--ink);
-    break-inside: avoid;
-  }
-  .letter-reply figure {
-    flex: none;
-    width: 40%;
-    padding: 8pt;
-    border-right: 0.5pt solid var(--ink);
-    text-align: center;
-  }
-  .letter-consent {
-    display: flex;
-    flex: 1;
-    flex-direction: column;
-    justify-content: space-between;
-    padding: 12pt 14pt;
-  }
-  .letter-consent h2 {
-    margin-top: 0;
-  }
-  .letter-blank {
-    display: flex;
-    align-items: flex-end;
-    min-height: 26pt;
-    margin-bottom: 2pt;
-    border-bottom: 0.5pt solid var(--ink);
-  }
-</style>`;
+const FIGURE_SIZE = { width: 270, height: 176 };
 
 function renderBlank(label: string, value = ''): Html {
   return html`<div>
@@ -59,30 +24,40 @@ function renderBlank(label: string, value = ''): Html {
   </div>`;
 }
 
-function renderReply(job: Job, { name, address, segments }: Recipient): Html {
-  const highlightedSegmentIds = segments.length > 0 ? segments.map(({ id }) => id) : undefined;
-  const caption = highlightedSegmentIds
-    ? 'The heavy line is the fence along your lot.'
-    : 'The planned fence.';
+function renderFigures(job: Job, { lot }: Recipient): Html {
+  const plan = getPlan(job);
+  const captions = [
+    lot?.stretches.some(({ segment }) => segment.isNew) && 'Heavy line: the fence along your lot.',
+    plan.site.lot && `Lot lines: ${describeLotSource(plan.site.lot)}.`,
+  ];
+  return html`<figure>
+    ${renderSvg(drawLetterPlan(plan, lot, FIGURE_SIZE))}
+    <figcaption>${captions.filter(Boolean).join(' ') || 'The planned fence.'}</figcaption>
+  </figure>`;
+}
+
+function renderFacts(job: Job, { lot }: Recipient): Html[] {
+  return listFenceFacts(job, lot).map(
+    ({ label, lines }, index) =>
+      html`<dt class="label">${label}</dt>
+        <dd style="font-weight: ${index === 0 ? 700 : 400}">${renderLines(lines)}</dd>`,
+  );
+}
+
+function renderConsent(job: Job, { name, address }: Recipient): Html {
   const location = job.property.addressText && ` at ${job.property.addressText}`;
-  return html`<div class="letter-reply">
-    <figure>
-      ${renderSmallPlan(getPlan(job), { ...PLAN_SIZE, highlightedSegmentIds })}
-      <figcaption class="small muted">${caption}</figcaption>
-    </figure>
-    <div class="letter-consent">
-      <div>
-        <h2>Neighbor’s consent</h2>
-        <p>
-          I have seen the plan for the ${describeFence(getPlan(job))} fence${location}, and I
-          consent to it as shown. Signing does not move a lot line or commit me to any cost.
-        </p>
-      </div>
-      ${renderBlank('Neighbor’s name', name)} ${renderBlank('Neighbor’s address', address)}
-      <div class="columns">
-        <div style="flex: 2">${renderBlank('Signature')}</div>
-        ${renderBlank('Date')}
-      </div>
+  return html`<div class="letter-consent">
+    <div>
+      <h2>Neighbor’s consent</h2>
+      <p class="small">
+        I have seen the plan for the fence${location}, and I consent to it as described here.
+        Signing does not move a lot line or commit me to any cost.
+      </p>
+    </div>
+    ${renderBlank('Neighbor’s name', name)} ${renderBlank('Neighbor’s address', address)}
+    <div class="columns">
+      <div style="flex: 2">${renderBlank('Signature')}</div>
+      ${renderBlank('Date')}
     </div>
   </div>`;
 }
@@ -92,32 +67,38 @@ function renderSender(job: Job): Html[] {
   const { name, phone, email } = getApplicant(job);
   const ownerName = job.people.applicantRole === 'contractor' ? getOwner(job).name : '';
   return renderLines([
-    name,
-    ownerName && `Contractor for ${ownerName}`,
+    [name, ownerName && `contractor for ${ownerName}`].filter(Boolean).join(', '),
     [phone, email].filter(Boolean).join(' · '),
   ]);
 }
 
-export function renderNeighborLetters({ job, date, request }: SectionContext): Html[] {
-  const { recipientId } = request;
-  const copies = listLetterCopies(job).filter(({ id }) => !recipientId || id === recipientId);
-  return copies.map((recipient) => {
-    const body = html`${STYLE}
-      <div class="letter">
-        <div class="columns">
-          <div>
-            ${renderLines([recipient.name || (recipient.address && 'Owner or resident'), recipient.address])}
-          </div>
-          <p style="flex: none">${formatLongDate(date)}</p>
-        </div>
-        <div>Dear ${recipient.name || 'neighbor'},</div>
-        <div><span class="verbatim">${getLetterText(job).trim()}</span></div>
-        <div class="unbroken">
-          <p style="margin-bottom: 20pt">Thank you,</p>
-          ${renderSender(job)}
-        </div>
+function renderLetter(job: Job, date: Date, recipient: Recipient): Html {
+  const { name, address } = recipient;
+  const body = html`${LETTER_STYLE}
+    <div class="letter">
+      <div class="columns">
+        <div>${renderLines([name || (address && 'Owner or resident'), address])}</div>
+        <p style="flex: none">${formatLongDate(date)}</p>
       </div>
-      ${renderReply(job, recipient)}`;
-    return renderPage({ title: 'Neighbor letter', subtitle: getSubtitle(job), body });
-  });
+      <div>Dear ${name || 'neighbor'},</div>
+      <div><span class="verbatim">${getLetterMessage(job).trim()}</span></div>
+      <div class="unbroken">
+        <p style="margin-bottom: 16pt">Thank you,</p>
+        ${renderSender(job)}
+      </div>
+    </div>
+    <div class="letter-reply">
+      <div class="letter-row">${renderFigures(job, recipient)}</div>
+      <div class="letter-row">
+        <dl>${renderFacts(job, recipient)}</dl>
+        ${renderConsent(job, recipient)}
+      </div>
+    </div>`;
+  return renderPage({ title: 'Neighbor letter', subtitle: getSubtitle(job), body });
+}
+
+export function renderNeighborLetters({ job, date, request }: SectionContext): Html[] {
+  return listLetterCopies(job)
+    .filter(({ id }) => !request.recipientId || id === request.recipientId)
+    .map((recipient) => renderLetter(job, date, recipient));
 }

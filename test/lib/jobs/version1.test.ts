@@ -36,6 +36,7 @@ test('every stored field is read', () => {
     design,
     ...ruleInputs,
     ...packet,
+    editedLetter: { text: packet.editedLetter.text, hasUncheckedFigures: true },
     ...permit,
   });
 });

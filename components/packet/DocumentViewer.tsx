@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,13 +12,18 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { Job } from '@/lib/model/job';
 import type { BuiltDocument } from '@/lib/packet/buildDocument';
+import type { DocumentKind } from '@/lib/packet/documentKinds';
+import { listNextSteps } from '@/lib/packet/nextSteps';
 import { useServices } from '@/lib/services/context';
 import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { Checklist } from './Checklist';
+import { NextStepsSheet } from './NextStepsSheet';
+import { useOpenItems } from './useOpenItems';
 
 const FAILURES = {
   print: {
@@ -34,18 +37,23 @@ const FAILURES = {
   },
 };
 
-export function PacketViewer({
-  jobId,
-  packet,
-}: {
-  jobId: string;
-  packet: BuiltDocument;
-}): ReactElement {
+type Props = { job: Job; kind: DocumentKind; document: BuiltDocument };
+
+export function DocumentViewer({ job, kind, document }: Props): ReactElement {
   const { PdfViewer, cache, printer, sharing } = useServices();
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
   const { pendingName, failure, runAction } = useAction(FAILURES);
-  const summary = `${formatCount(packet.pageCount, 'page')} · ${formatFileSize(packet.sizeBytes)}`;
-  useAnnouncement(`Your packet is ready. ${summary}`);
+  const [showsNextSteps, setShowsNextSteps] = useState(false);
+  const openItems = useOpenItems(job, kind);
+  const nextSteps = listNextSteps(job, kind);
+  const { path, warnings } = document;
+  const sendDocument = (name: keyof typeof FAILURES): Promise<void> =>
+    runAction(name, async () => {
+      await (name === 'print' ? printer.printFile(path) : sharing.sharePdf(path));
+      setShowsNextSteps(nextSteps.length > 0);
+    });
+  const summary = `${formatCount(document.pageCount, 'page')} · ${formatFileSize(document.sizeBytes)}`;
+  useAnnouncement(`Your PDF is ready. ${summary}`);
 
   const footer = (
     <>
@@ -56,19 +64,19 @@ export function PacketViewer({
           icon={Printer}
           isBusy={pendingName === 'print'}
           variant="secondary"
-          onPress={() => runAction('print', () => printer.printFile(packet.path))}
+          onPress={() => sendDocument('print')}
           style={styles.action}
         />
         <Button
           label="Share"
           icon={Share}
           isBusy={pendingName === 'share'}
-          onPress={() => runAction('share', () => sharing.sharePdf(packet.path))}
+          onPress={() => sendDocument('share')}
           style={styles.action}
         />
       </Row>
       <Text variant="caption" color="textMuted" isCentered>
-        Print at 100% to keep the plan to scale.
+        Print single-sided, at 100% scale.
       </Text>
     </>
   );
@@ -77,19 +85,26 @@ export function PacketViewer({
     <Screen header={<ScreenHeader title="Preview" />} footer={footer} isScrollable={false}>
       <Row isJustified isWrapping style={styles.inset}>
         <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
-          {packet.fileName}
+          {document.fileName}
         </Text>
         <Text variant="caption" color="textMuted">
           {summary}
         </Text>
       </Row>
-      {packet.warnings.length > 0 && (
-        <ScrollView style={styles.warnings} contentContainerStyle={styles.inset}>
-          <Checklist
-            title="Left out of this PDF"
-            items={packet.warnings}
-            onOpen={({ screenName }) => router.replace(getJobHref(jobId, screenName))}
-          />
+      {(warnings.length > 0 || openItems.items.length > 0) && (
+        <ScrollView style={styles.checklists} contentContainerStyle={styles.inset}>
+          <Column gap="sm">
+            {warnings.length > 0 && (
+              <Checklist
+                jobId={job.id}
+                title="Left out of this PDF"
+                items={warnings}
+                isInPreview
+                isInitiallyExpanded
+              />
+            )}
+            {openItems.items.length > 0 && <Checklist jobId={job.id} {...openItems} isInPreview />}
+          </Column>
         </ScrollView>
       )}
       {hasViewerFailed ? (
@@ -102,8 +117,15 @@ export function PacketViewer({
         </ScrollView>
       ) : (
         <Column isFlexible>
-          <PdfViewer uri={cache.getUri(packet.path)} onError={() => setHasViewerFailed(true)} />
+          <PdfViewer uri={cache.getUri(path)} onError={() => setHasViewerFailed(true)} />
         </Column>
+      )}
+      {showsNextSteps && (
+        <NextStepsSheet
+          steps={nextSteps}
+          city={kind === 'neighbor' ? null : job.property.city}
+          onClose={() => setShowsNextSteps(false)}
+        />
       )}
     </Screen>
   );
@@ -111,6 +133,6 @@ export function PacketViewer({
 
 const styles = StyleSheet.create({
   inset: { columnGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  warnings: { flexGrow: 0, maxHeight: '35%' },
+  checklists: { flexGrow: 0, maxHeight: '45%' },
   action: { flexGrow: 1 },
 });

@@ -3,28 +3,33 @@ import { useEffect, useState } from 'react';
 import { PRICES } from '@/lib/jobs/prices';
 import type { Job } from '@/lib/model/job';
 import { buildDocument, type BuildStep, type BuiltDocument } from '@/lib/packet/buildDocument';
+import type { DocumentRequest } from '@/lib/packet/documentKinds';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import { getPreference } from '@/lib/storage/preferences';
 
+import { waitForPaint } from './waitForPaint';
+
 type BuildState =
   | { status: 'building'; step: BuildStep }
-  | { status: 'built'; packet: BuiltDocument }
+  | { status: 'built'; document: BuiltDocument }
   | { status: 'failed'; message: string; canRetry: boolean };
 
-const FRAME_DURATION_MS = 16;
 const INITIAL_STATE: BuildState = { status: 'building', step: 'drawing' };
 
 const FAILURE_MESSAGES: Record<BuildStep, string> = {
-  drawing: 'Part of the packet couldn’t be drawn. Your plan is saved.',
+  drawing: 'Part of the PDF couldn’t be drawn. Your plan is saved.',
   printing: 'This device couldn’t lay out the pages. Your plan is saved.',
   assembling:
     'The pages couldn’t be joined into one PDF. If you added a photo or a file, try without it.',
   saving: 'The PDF couldn’t be saved. Free some space on this device, then try again.',
 };
 
-/** Builds the PDF of `job`, and again whenever `job` changes. Unmounting cancels the build. */
-export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () => void } {
+/** Builds the requested PDF of `job`, and again whenever `job` changes. Unmounting cancels the build. */
+export function useDocumentBuild(
+  job: Job,
+  { kind, recipientId }: DocumentRequest,
+): { build: BuildState; retryBuild: () => void } {
   const services = useServices();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [latest, setLatest] = useState({ job, attemptIndex, state: INITIAL_STATE });
@@ -38,17 +43,16 @@ export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () =>
     const onStep = async (step: BuildStep): Promise<void> => {
       currentStep = step;
       publishState({ status: 'building', step });
-      // A timer of 0 ms can fire before React renders, and the step would then block its own display.
-      await new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS));
+      await waitForPaint();
       if (isCancelled) throw new Error(`The build was cancelled before step "${step}".`);
     };
     buildDocument(job, services, {
-      request: { kind: 'everything' },
+      request: { kind, recipientId },
       prices: getPreference(PRICES),
       date: new Date(),
       onStep,
     }).then(
-      (packet) => publishState({ status: 'built', packet }),
+      (document) => publishState({ status: 'built', document }),
       (error: unknown) =>
         publishState(
           error instanceof DocumentError
@@ -59,7 +63,7 @@ export function usePacketBuild(job: Job): { build: BuildState; retryBuild: () =>
     return () => {
       isCancelled = true;
     };
-  }, [job, attemptIndex, services]);
+  }, [job, kind, recipientId, attemptIndex, services]);
 
   const isCurrent = latest.job === job && latest.attemptIndex === attemptIndex;
   return {

@@ -1,0 +1,26 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { updateJobPart } from '@/lib/jobs/store';
+import type { Job } from '@/lib/model/job';
+
+export function UncheckedFiguresNotice({ job }: { job: Job }): ReactElement | null {
+  const { editedLetter } = job.documents;
+  if (!editedLetter?.hasUncheckedFigures) return null;
+  const confirmFigures = (): void =>
+    updateJobPart(job.id, 'documents', () => ({
+      editedLetter: { ...editedLetter, hasUncheckedFigures: false },
+    }));
+  return (
+    <Notice
+      tone="check"
+      icon={TriangleAlert}
+      title="Check the figures in your message"
+      message="Each letter now states the length, height and style along that neighbor’s lot. Take them out of your own text, where they don’t follow the plan."
+    >
+      <Button label="I’ve checked it" isCompact onPress={confirmFigures} />
+    </Notice>
+  );
+}

@@ -1,0 +1,138 @@
+import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
+import { simplifyPath } from '@/lib/geometry/path';
+import type { Point } from '@/lib/geometry/point';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
+import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import type { Plan } from '@/lib/model/plan';
+import type { Lot } from '@/lib/model/site';
+import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { getLotLinePath } from '@/lib/site/lotLines';
+import { groupValues } from '@/lib/utils/groupValues';
+import { memoizeByReference } from '@/lib/utils/memoize';
+
+import { getHouseKey } from './addressKeys';
+
+/** The part of `segment` that runs along one neighbor's lot. */
+export type Stretch = Segment & { segment: PlanSegment; lengthFt: number };
+
+type SharedBoundary = {
+  /** One for each parcel of the house. */
+  addresses: string[];
+  /** Empty when the parcel map gave no outline. */
+  rings: Point[][];
+  /** The parts of the lot lines that the two lots share, with the user's lot on the left. */
+  sharedEdges: Segment[];
+};
+
+/** `stretches` are of the fence that is new or to be removed. */
+export type AdjoiningLot = SharedBoundary & { stretches: Stretch[] };
+
+/** A fence farther than this from a lot line does not run along it. */
+const MAX_FENCE_DISTANCE_FT = 15;
+/** Between a neighbor's outline and the lot line, which the user may have corrected. */
+const MAX_PARCEL_GAP_FT = 10;
+/** The cosine of the widest angle at which two lines still run along each other. */
+const MIN_ALIGNMENT = 0.7;
+/** Anything shorter is the end of a fence that belongs to the next neighbor. */
+const MIN_STRETCH_FT = 2;
+const STRAIGHTNESS_TOLERANCE_FT = 0.5;
+
+type Interval = { minFt: number; maxFt: number };
+
+/** Offsets along the base edge and along the line, of the part in which they face each other. */
+type Overlap = { onBase: Interval; onLine: Interval; distanceFt: number };
+
+function findOverlap(base: Segment, line: Segment, maxDistanceFt: number): Overlap | null {
+  const frame = getSegmentFrame(base);
+  const [start, end] = [toFrame(frame, line.start), toFrame(frame, line.end)];
+  const lengthFt = getSegmentLength(line);
+  const minFt = Math.max(0, Math.min(start.x, end.x));
+  const maxFt = Math.min(getSegmentLength(base), Math.max(start.x, end.x));
+  if (maxFt <= minFt || Math.abs(end.x - start.x) < MIN_ALIGNMENT * lengthFt) return null;
+  const fractions = [minFt, maxFt].map((x) => (x - start.x) / (end.x - start.x));
+  const distanceFt = Math.min(
+    ...fractions.map((fraction) => Math.abs(start.y + fraction * (end.y - start.y))),
+  );
+  if (distanceFt > maxDistanceFt) return null;
+  const offsetsFt = fractions.map((fraction) => fraction * lengthFt);
+  const onLine = { minFt: Math.min(...offsetsFt), maxFt: Math.max(...offsetsFt) };
+  return { onBase: { minFt, maxFt }, onLine, distanceFt };
+}
+
+/** The part of `line` from the first of `intervals` to the last. */
+function getCoveredPart(line: Segment, intervals: Interval[]): Segment {
+  return {
+    start: getPointAtOffset(line, Math.min(...intervals.map(({ minFt }) => minFt))),
+    end: getPointAtOffset(line, Math.max(...intervals.map(({ maxFt }) => maxFt))),
+  };
+}
+
+function clipToRings(edge: Segment, rings: Point[][]): Segment[] {
+  if (rings.length === 0) return [edge];
+  const intervals = rings
+    .flatMap((ring) => listRingEdges(ring))
+    .flatMap((ringEdge) => findOverlap(edge, ringEdge, MAX_PARCEL_GAP_FT)?.onBase ?? []);
+  return intervals.length > 0 ? [getCoveredPart(edge, intervals)] : [];
+}
+
+const listSharedBoundaries = memoizeByReference((lot: Lot): SharedBoundary[] => {
+  const allAddresses = new Set(lot.lotLines.flatMap((lotLine) => lotLine.adjoiningAddresses));
+  return groupValues([...allAddresses], getHouseKey).map((addresses) => {
+    const rings = lot.neighbors
+      .filter(({ siteAddress }) => siteAddress && addresses.includes(siteAddress))
+      .map(({ ring }) => ring);
+    const sharedEdges = lot.lotLines
+      .filter(({ adjoiningAddresses }) =>
+        addresses.some((address) => adjoiningAddresses.includes(address)),
+      )
+      .map((lotLine) => simplifyPath(getLotLinePath(lot, lotLine), STRAIGHTNESS_TOLERANCE_FT))
+      .flatMap((path) => listPathEdges(path))
+      .flatMap((edge) => clipToRings(edge, rings));
+    return { addresses, rings, sharedEdges };
+  });
+});
+
+/** The overlaps of `segments` with `edge`, except where a nearer segment stands in front. */
+function listFacingParts(
+  edge: Segment,
+  segments: PlanSegment[],
+): (Overlap & { segment: PlanSegment })[] {
+  const overlaps = segments.flatMap((segment) => {
+    const overlap = findOverlap(edge, segment, MAX_FENCE_DISTANCE_FT);
+    return overlap ? { ...overlap, segment } : [];
+  });
+  return overlaps.filter(({ onBase, distanceFt }) => {
+    const middleFt = (onBase.minFt + onBase.maxFt) / 2;
+    return !overlaps.some(
+      (other) =>
+        other.distanceFt < distanceFt &&
+        other.onBase.minFt < middleFt &&
+        middleFt < other.onBase.maxFt,
+    );
+  });
+}
+
+function listStretches(sharedEdges: Segment[], segments: PlanSegment[]): Stretch[] {
+  const parts = sharedEdges.flatMap((edge) => listFacingParts(edge, segments));
+  return groupValues(parts, ({ segment }) => segment.id)
+    .map((segmentParts) => {
+      const [{ segment }] = segmentParts;
+      const intervals = segmentParts.map(({ onLine }) => onLine);
+      const part = getCoveredPart(segment, intervals);
+      return { ...part, segment, lengthFt: getSegmentLength(part) };
+    })
+    .filter(({ segment, lengthFt }) => lengthFt >= Math.min(MIN_STRETCH_FT, segment.lengthFt / 2));
+}
+
+/** One entry for each house that shares a lot line, whether or not any fence runs along it. */
+export const listAdjoiningLots = memoizeByReference((plan: Plan): AdjoiningLot[] => {
+  const { lot } = plan.site;
+  if (!lot) return [];
+  const segmentGroups = (['new', 'to_remove'] as const).map((status) =>
+    listSegments(plan).filter(({ constructionStatus }) => constructionStatus === status),
+  );
+  return listSharedBoundaries(lot).map((boundary) => ({
+    ...boundary,
+    stretches: segmentGroups.flatMap((segments) => listStretches(boundary.sharedEdges, segments)),
+  }));
+});

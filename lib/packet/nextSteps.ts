@@ -1,0 +1,39 @@
+import type { Job } from '@/lib/model/job';
+import { listIncludedSections } from '@/lib/model/sections';
+import { formatCount } from '@/lib/text/format';
+
+import type { DocumentKind } from './documentKinds';
+import { isConsentFiled, listLetterCopies } from './letter/recipients';
+
+function listFilingSteps(job: Job): string[] {
+  const { city } = job.property;
+  if (!city) return ['Ask your city or county whether you need a permit, and how to apply.'];
+  if (city.permitRequired === false)
+    return [`${city.name} needs no permit for an ordinary fence. Keep this for your records.`];
+  const officeName = city.permitOffice.name ?? `the ${city.name} permit office`;
+  return [
+    `File it with ${officeName}. Cornerpost submits nothing.`,
+    'Wait for the city’s answer before you build.',
+  ];
+}
+
+/** What to do, in order, after a document has been shared or printed. */
+export function listNextSteps(job: Job, kind: DocumentKind): string[] {
+  if (kind === 'neighbor') {
+    return [
+      'Ask your neighbor to sign and return it.',
+      isConsentFiled(job)
+        ? 'File the signed letter with your application.'
+        : 'Keep the signed letter for your records.',
+    ];
+  }
+  if (kind !== 'everything' && kind !== 'city') return [];
+  const hasForm = listIncludedSections(job).includes('permitForm');
+  const letterText = formatCount(listLetterCopies(job).length, 'neighbor letter');
+  return [
+    ...(hasForm ? ['Sign the permit form.'] : []),
+    ...(isConsentFiled(job) ? [`Get ${letterText} signed.`] : []),
+    ...listFilingSteps(job),
+    'Call 811 a few working days before you dig.',
+  ];
+}
