@@ -73,14 +73,7 @@ function AttachmentRow({
           ? 'Missing from this device. Remove it and attach it again.'
           : `${formatCount(pageCount, 'page')} · ${formatFileSize(sizeBytes)}`
       }
-      trailing={
-        <RemoveFileButton
-          jobId={jobId}
-          fileName={fileName}
-          displayName={`“${name}”`}
-          message="It leaves this job. Your original file isn’t changed."
-        />
-      }
+      trailing={<RemoveFileButton jobId={jobId} fileName={fileName} displayName={`“${name}”`} />}
     />
   );
 }

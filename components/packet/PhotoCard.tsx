@@ -66,7 +66,6 @@ export const PhotoCard = memo(function PhotoCard({
           jobId={jobId}
           fileName={photo.fileName}
           displayName={`photo ${photoNumber}`}
-          message="The photo and its caption leave this job. Your photo library isn’t changed."
         />
       </Row>
     </Card>
