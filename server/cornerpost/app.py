@@ -1,5 +1,7 @@
 """The application factory."""
 
+import gc
+import sys
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -17,12 +19,24 @@ from cornerpost.routes import coverage, health, lookup
 from cornerpost.settings import Settings
 from cornerpost.upstream.client import create_http_client, create_live_transport
 
+# The event loop releases the GIL at every socket call, and waits up to this long to get it back
+# from a thread that parses or does geometry. Python's default is 5 ms.
+GIL_SWITCH_INTERVAL_SECONDS = 0.0005
+
+
+def tune_interpreter() -> None:
+    """Shorten the pauses that one large upstream response causes for other requests."""
+    sys.setswitchinterval(GIL_SWITCH_INTERVAL_SECONDS)
+    # Full collections then skip the objects that imports created.
+    gc.freeze()
+
 
 def create_app(settings: Settings, transport: httpx2.AsyncBaseTransport) -> FastAPI:
     """Build the API. Every request to the geocoder and the map layers goes through `transport`."""
 
     @asynccontextmanager
     async def open_resources(_app: FastAPI) -> AsyncIterator[dict[str, Resources]]:
+        tune_interpreter()
         repository = CoverageRepository(settings)
         rate_limiter = RateLimiter(settings.lookups_per_minute)
         async with create_http_client(transport) as http_client:

@@ -7,6 +7,7 @@ import httpx2
 
 from cornerpost.coverage.file_schemas import DataSource
 from cornerpost.lookup import lots
+from cornerpost.lookup.geometry_executor import run_geometry
 from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate, StreetCenterline
 from cornerpost.lookup.parcel_search import ADDRESS_RADIUS_METERS, search_layers
 from cornerpost.lookup.schemas import LookupRequest, LookupStatus, Parcel, SurroundingsKind
@@ -83,7 +84,7 @@ class ParcelResolver:
         if streets is None:
             return ParcelOutcome("choose_parcel", candidates=candidates)
         outlines = [candidate.polygon for candidate in candidates]
-        centerlines = await asyncio.to_thread(lots.clip_centerlines, streets.rows, outlines)
+        centerlines = await run_geometry(lots.clip_centerlines, streets.rows, outlines)
         return ParcelOutcome("choose_parcel", None, candidates, centerlines, streets.credit)
 
     async def _fetch_parcel_streets(
@@ -105,7 +106,7 @@ class ParcelResolver:
             fetch_footprints(self._client, self._sources, record, deadline),
             self._fetch_parcel_streets(record, streets_task, deadline),
         )
-        lot = await asyncio.to_thread(
+        lot = await run_geometry(
             lots.describe_lot,
             record,
             self._address,

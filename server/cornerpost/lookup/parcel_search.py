@@ -7,6 +7,7 @@ import httpx2
 
 from cornerpost.lookup import lots
 from cornerpost.lookup.addresses import find_house_number
+from cornerpost.lookup.geometry_executor import run_geometry
 from cornerpost.lookup.lots import GeocodedAddress, ParcelCandidate
 from cornerpost.lookup.schemas import LookupRequest
 from cornerpost.upstream.arcgis import Layer, QueryResult, query_layer
@@ -55,11 +56,11 @@ async def search_by_address(
     result = await query_address_area(client, layer, address)
     # The rows missing from an incomplete result could hold a second lot with this address.
     if result.is_complete and (
-        parcel := await asyncio.to_thread(lots.select_parcel, result.records, address)
+        parcel := await run_geometry(lots.select_parcel, result.records, address)
     ):
         return parcel
     records = result.records + (await query_nearby(client, layer, address)).records
-    return await asyncio.to_thread(lots.rank_candidates, records, address, MAX_PARCEL_CANDIDATES)
+    return await run_geometry(lots.rank_candidates, records, address, MAX_PARCEL_CANDIDATES)
 
 
 async def search_candidates(
@@ -69,11 +70,9 @@ async def search_candidates(
     queries = [query_address_area(client, layer, address), query_nearby(client, layer, address)]
     with start_tasks(queries) as tasks:
         records = [record for task in tasks for record in (await task).records]
-    if candidate_id and (
-        parcel := await asyncio.to_thread(lots.find_candidate, records, candidate_id)
-    ):
+    if candidate_id and (parcel := await run_geometry(lots.find_candidate, records, candidate_id)):
         return parcel
-    return await asyncio.to_thread(lots.rank_candidates, records, address, MAX_PARCEL_CANDIDATES)
+    return await run_geometry(lots.rank_candidates, records, address, MAX_PARCEL_CANDIDATES)
 
 
 async def search_layers(

@@ -13,7 +13,7 @@ from cornerpost.upstream.models import Envelope, ParcelRecord, StreetRecord
 
 MAX_PAGE_COUNT = 4
 # No further page is requested once the rows have this many vertices.
-MAX_PAGED_VERTEX_COUNT = 40_000
+MAX_PAGED_VERTEX_COUNT = 20_000
 # MAF/TIGER feature class codes.
 ALLEY_CLASS = "S1730"
 # Walkway, stairway, the Census Bureau's internal use, parking lot road, and three kinds of trail.

@@ -18,6 +18,9 @@ from cornerpost.upstream.client import TransientUpstreamError, UpstreamError
 # WGS84, as requested, and NAD83, which differs from it by about a meter.
 GEOGRAPHIC_WKIDS = {4326, 4269}
 MAX_TEXT_LENGTH = 200
+# The largest maxRecordCount among the layers in server/data/sources.
+MAX_ROW_COUNT = 5_000
+MAX_PART_COUNT = 2_000
 
 
 GeometryType = Literal["esriGeometryPolygon", "esriGeometryPolyline"]
@@ -27,7 +30,9 @@ Part = Annotated[list[Position], FailFast()]
 
 
 class Geometry(BaseModel):
-    parts: list[Part] = Field(validation_alias=AliasChoices("rings", "paths"), fail_fast=True)
+    parts: list[Part] = Field(
+        validation_alias=AliasChoices("rings", "paths"), max_length=MAX_PART_COUNT, fail_fast=True
+    )
 
 
 class Feature(BaseModel):
@@ -59,7 +64,7 @@ class ErrorBody(BaseModel):
 
 class QueryPage(BaseModel):
     error: ErrorBody | None = None
-    features: list[Feature] = Field(default_factory=list, fail_fast=True)
+    features: list[Feature] = Field(default_factory=list, max_length=MAX_ROW_COUNT, fail_fast=True)
     geometry_type: str | None = Field(default=None, validation_alias="geometryType")
     wkid: int | None = Field(default=None, validation_alias=AliasPath("spatialReference", "wkid"))
     is_truncated: bool = Field(default=False, validation_alias="exceededTransferLimit")
@@ -87,7 +92,9 @@ def parse_query_page(body: bytes, geometry_type: GeometryType) -> QueryPage:
     try:
         page = QueryPage.model_validate_json(body)
     except ValidationError as error:
-        raise TransientUpstreamError(f"invalid body ({error.errors()[0]['type']})") from None
+        reason = error.errors()[0]["type"]
+        error_type = UpstreamError if reason == "too_long" else TransientUpstreamError
+        raise error_type(f"invalid body ({reason})") from None
     if page.error:
         raise convert_error(page.error)
     if "features" not in page.model_fields_set:

@@ -4,6 +4,7 @@ import asyncio
 import logging
 import ssl
 from collections.abc import AsyncIterator, Callable, Mapping
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, asynccontextmanager
 from typing import TypeVar
 
@@ -16,12 +17,14 @@ MAX_REDIRECT_COUNT = 5
 CONNECTION_LIMITS = httpx2.Limits(
     max_connections=150, max_keepalive_connections=12, keepalive_expiry=55
 )
-# After decompression. This holds about 80,000 vertices.
+# After decompression.
 MAX_BODY_BYTES = 2_000_000
 # Parsing costs time and memory per JSON value, and these delimiters bound the number of values.
-MAX_DELIMITER_COUNTS = {b"{": 20_000, b"[": 100_000, b",": 220_000}
-# A smaller body parses in about a millisecond, which is less than a thread handoff costs.
-MAX_INLINE_PARSE_BYTES = 50_000
+MAX_DELIMITER_COUNTS = {b"{": 16_000, b"[": 45_000, b",": 130_000}
+# A larger body is parsed off the event loop. One thread parses them all, which bounds both the
+# parser's memory and the event loop's wait for the GIL.
+MAX_INLINE_PARSE_BYTES = 200_000
+PARSE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 Parsed = TypeVar("Parsed")
 
@@ -133,7 +136,7 @@ async def fetch_parsed(
             body = await read_json_body(response)
         if len(body) <= MAX_INLINE_PARSE_BYTES:
             return parse_body(body)
-        return await asyncio.to_thread(parse_body, body)
+        return await asyncio.get_running_loop().run_in_executor(PARSE_EXECUTOR, parse_body, body)
 
     try:
         return await fetch_once()

@@ -12,6 +12,9 @@ from cornerpost.lookup.lots.sides import Side
 from cornerpost.upstream.models import Rings
 
 _MAX_BUILDING_COUNT = 8
+# Clipping can take time and memory in proportion to the square of a footprint's vertex count.
+_MAX_FOOTPRINT_VERTEX_COUNT = 200
+_MAX_FOOTPRINT_COUNT = 500
 _MIN_SHED_SQUARE_FEET = 30.0
 _MIN_GARAGE_SQUARE_FEET = 200.0
 _MIN_HOUSE_SQUARE_FEET = 450.0
@@ -28,8 +31,9 @@ def select_buildings(
     """Return the buildings on `lot`: the house first, then the others by decreasing area."""
     on_lot = [
         part
-        for rings in footprints
+        for rings in footprints[:_MAX_FOOTPRINT_COUNT]
         for footprint in build_polygons(rings, plane)
+        if shapely.get_num_coordinates(footprint) <= _MAX_FOOTPRINT_VERTEX_COUNT
         for part in _clip_footprint(footprint, lot)
         if part.area >= _MIN_SHED_SQUARE_FEET
     ]

@@ -10,6 +10,7 @@ import shapely
 from cornerpost.lookup.addresses import Street, format_words, parse_street_name
 from cornerpost.lookup.lots.models import LatLon, StreetCenterline
 from cornerpost.lookup.lots.projection import FloatArray, LocalPlane
+from cornerpost.lookup.lots.shapes import list_edges
 from cornerpost.upstream.models import StreetRecord
 
 # The distance by which a centerline can be out of register with the parcels.
@@ -19,6 +20,7 @@ _CLIP_MARGIN_FEET = 200.0
 _PATH_TOLERANCE_FEET = 1.0
 _MAX_CENTERLINE_COUNT = 60
 _MAX_PATH_VERTEX_COUNT = 100
+_MAX_ROAD_EDGE_COUNT = 100
 _MAX_PARALLEL_SINE = math.sin(math.radians(40))
 # Edges are extended at both ends, which closes the gaps at bends and between displaced pieces.
 _EDGE_EXTENSION_FEET = 12.0
@@ -99,17 +101,20 @@ class Road:
         return first_offsets
 
 
-def build_roads(centerlines: Sequence[StreetCenterline], plane: LocalPlane) -> list[Road]:
-    paths_by_street: dict[tuple[str | None, bool], list[FloatArray]] = {}
+def build_roads(
+    centerlines: Sequence[StreetCenterline], plane: LocalPlane, lot_point: FloatArray
+) -> list[Road]:
+    """Group `centerlines` into roads, each with only its edges nearest to `lot_point`."""
+    edges_by_street: dict[tuple[str | None, bool], list[FloatArray]] = {}
     for centerline in centerlines:
         path = plane.project_positions((lon, lat) for lat, lon in centerline.path)
-        paths_by_street.setdefault((centerline.name, centerline.kind == "alley"), []).append(path)
-    return [
-        Road(
-            parse_street_name(name or ""),
-            is_alley,
-            shapely.MultiLineString(paths),
-            np.concatenate([np.stack([path[:-1], path[1:]], axis=1) for path in paths]),
-        )
-        for (name, is_alley), paths in paths_by_street.items()
-    ]
+        key = (centerline.name, centerline.kind == "alley")
+        edges_by_street.setdefault(key, []).append(list_edges(path))
+    roads = []
+    for (name, is_alley), edge_arrays in edges_by_street.items():
+        edges = np.concatenate(edge_arrays)
+        distances = np.linalg.norm(edges.mean(axis=1) - lot_point, axis=1)
+        edges = edges[distances.argsort()[:_MAX_ROAD_EDGE_COUNT]]
+        lines = shapely.multilinestrings(edges)
+        roads.append(Road(parse_street_name(name or ""), is_alley, lines, edges))
+    return roads

@@ -53,16 +53,18 @@ def describe_lot(
     lot_point = shapely.get_coordinates(main_part.representative_point())[0]
     polygon = plane.unproject_points(vertices)
     streets = clip_centerlines(street_records or [], [polygon])
-    roads = build_roads(streets, plane)
+    roads = build_roads(streets, plane, lot_point)
     surroundings = Surroundings(
         records if nearby_records else [], plane, lot_point, locality, roads
     )
 
     sides = group_segments(measure_segments(vertices, surroundings))
     front_address = _choose_front_address(parcel, address, locality)
-    roles = assign_street_roles(
-        sides, roads, surroundings, front_address.street if front_address else None
-    ) or assign_roles(sides, surroundings, front_address)
+    roles = (
+        assign_roles(sides, surroundings, front_address)
+        if street_records is None
+        else assign_street_roles(sides, roads, surroundings, front_address)
+    )
     side_roles = list(zip(sides, roles, strict=True))
     front = next((side for side, (role, _) in side_roles if role == "front"), None)
     return Lot(

@@ -115,4 +115,10 @@ def _is_minor(sides: list[Side], index: int) -> bool:
         and 0 < measure_turn(previous, side) < _MAX_CHAMFER_DEGREES
         and 0 < measure_turn(side, following) < _MAX_CHAMFER_DEGREES
     )
-    return side.length < _MIN_SIDE_FEET or is_chamfer
+    is_flag_lot_front = (
+        side.gap_kind == "wide"
+        and previous.gap_kind == following.gap_kind == "shared"
+        and measure_turn(previous, side) > 0
+        and measure_turn(side, following) > 0
+    )
+    return (side.length < _MIN_SIDE_FEET and not is_flag_lot_front) or is_chamfer

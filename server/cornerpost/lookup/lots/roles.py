@@ -1,4 +1,4 @@
-"""Assignment of lot line roles from gaps and house numbers, when centerlines show no front."""
+"""Assignment of lot line roles from gaps and house numbers, without street centerlines."""
 
 import math
 from typing import NamedTuple

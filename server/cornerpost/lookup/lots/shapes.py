@@ -2,6 +2,7 @@
 
 import heapq
 from collections.abc import Sequence
+from itertools import accumulate
 
 import numpy as np
 import shapely
@@ -38,7 +39,7 @@ def build_polygons(rings: Rings, plane: LocalPlane) -> list[Polygon]:
         return []
     if len(outlines) == 1 and outlines[0].is_valid:
         return list_polygons(outlines[0])
-    if _count_crossings(outlines) > MAX_CROSSING_COUNT:
+    if _has_too_many_crossings(outlines):
         return []
     if len(outlines) == 1:
         return list_polygons(_repair_polygon(outlines[0]))
@@ -68,12 +69,18 @@ def _simplify_ring(vertices: FloatArray) -> Polygon:
     return shapely.polygons(simplified) if len(simplified) > 3 else Polygon()
 
 
-def _count_crossings(outlines: list[Polygon]) -> int:
+def _has_too_many_crossings(outlines: list[Polygon]) -> bool:
     rings = [shapely.get_coordinates(outline) for outline in outlines]
-    edges = shapely.linestrings(
-        np.concatenate([np.stack([ring[:-1], ring[1:]], axis=1) for ring in rings])
-    )
-    return len(shapely.STRtree(edges).query(edges, "crosses")[0]) // 2
+    edges = shapely.linestrings(np.concatenate(list(map(list_edges, rings))))
+    tree = shapely.STRtree(edges)
+    # Each crossing is counted for both of its edges.
+    counts = accumulate(len(tree.query(edge, "crosses")) for edge in edges)
+    return any(count > 2 * MAX_CROSSING_COUNT for count in counts)
+
+
+def list_edges(path: FloatArray) -> FloatArray:
+    """Return the start and the end of each edge of `path`, as an (n, 2, 2) array."""
+    return np.stack([path[:-1], path[1:]], axis=1)
 
 
 def list_polygons(geometry: Geometry) -> list[Polygon]:

@@ -5,10 +5,12 @@ from dataclasses import dataclass
 
 import numpy as np
 import shapely
+from numpy.typing import NDArray
 
-from cornerpost.lookup.addresses import Street, is_same_street
+from cornerpost.lookup.addresses import Street, StreetAddress, is_same_street
 from cornerpost.lookup.lots.centerlines import POSITION_ERROR_FEET, Road
-from cornerpost.lookup.lots.roles import SideRole, is_gap_enclosed
+from cornerpost.lookup.lots.projection import FloatArray
+from cornerpost.lookup.lots.roles import SideRole, assign_roles, is_gap_enclosed
 from cornerpost.lookup.lots.sides import MIN_ALLEY_WIDTH_FEET, Side
 from cornerpost.lookup.lots.surroundings import Surroundings
 
@@ -29,22 +31,34 @@ class _Frontage:
 
 
 def assign_street_roles(
-    sides: list[Side], roads: list[Road], surroundings: Surroundings, street: Street | None
-) -> list[SideRole] | None:
-    """Return the role of each of `sides`, or None if `roads` show no front.
-
-    `street` is that of the lot's address.
-    """
+    sides: list[Side], roads: list[Road], surroundings: Surroundings, address: StreetAddress | None
+) -> list[SideRole]:
+    """Return the role of each of `sides`. `roads` are all those around the lot."""
     frontages = _find_frontages(sides, roads, surroundings)
-    front_streets = _find_front_streets(sides, frontages, roads, street)
-    if not front_streets:
-        return None
-    return [
+    street = address.street if address else None
+    own_roads = [
+        road for road in roads if street and road.street and is_same_street(road.street, street)
+    ]
+    front_streets = _find_front_streets(sides, frontages, own_roads, street) or {
+        index: role.street
+        for index, role in enumerate(assign_roles(sides, surroundings, address))
+        if role.role == "front"
+    }
+    roles = [
         SideRole("front", front_streets[index])
         if index in front_streets
         else _classify_side(side, frontages[index], surroundings)
         for index, side in enumerate(sides)
     ]
+    if front_streets:
+        return roles
+    if not own_roads:
+        return [SideRole("unknown")] * len(sides)
+    # A landlocked lot's front is the city's decision. The side toward its street is the likeliest.
+    lines = shapely.geometrycollections([road.lines for road in own_roads])
+    distances = [shapely.distance(shapely.points(side.points), lines).mean() for side in sides]
+    roles[int(np.argmin(distances))] = SideRole("unknown")
+    return roles
 
 
 def _find_frontages(
@@ -74,7 +88,7 @@ def _find_frontages(
 
 
 def _is_road_on_parcels(
-    side: Side, offsets: np.ndarray, is_facing: np.ndarray, surroundings: Surroundings
+    side: Side, offsets: FloatArray, is_facing: NDArray[np.bool_], surroundings: Surroundings
 ) -> bool:
     """Return whether a centerline near a shared `side` has no open strip to run in.
 
@@ -98,12 +112,12 @@ def _is_road_on_parcels(
 
 
 def _find_front_streets(
-    sides: list[Side], frontages: list[list[_Frontage]], roads: list[Road], street: Street | None
+    sides: list[Side],
+    frontages: list[list[_Frontage]],
+    own_roads: list[Road],
+    street: Street | None,
 ) -> dict[int, Street | None]:
     """Return the street of each front side, by the index of the side."""
-    own_roads = [
-        road for road in roads if street and road.street and is_same_street(road.street, street)
-    ]
     front_indexes = [
         index
         for index, side_frontages in enumerate(frontages)

@@ -119,3 +119,21 @@ def test_centerlines_are_clipped_around_the_lot():
     [street] = describe_shape(LOT, INTERIOR_BLOCK, streets=[MAIN, distant_street]).streets
     bounds = project_polygon(street.path * 2).bounds
     assert bounds == pytest.approx((-200, -30, 250, -30), abs=0.1)
+
+
+def test_landlocked_lot_leaves_the_side_toward_its_street_unknown():
+    shape, neighbors = box(0, 70, 50, 120), INTERIOR_BLOCK | {"100A MAIN": box(0, 0, 50, 70)}
+    assert list_roles(describe_shape(shape, neighbors, streets=[MAIN])) == [
+        "unknown",
+        *["side_rear"] * 3,
+    ]
+
+
+def test_narrow_strip_to_the_street_is_the_whole_front():
+    front_lot = box(4, 0, 50, 60)
+    lot = describe_shape(LOT - front_lot, INTERIOR_BLOCK | {"100A MAIN": front_lot}, streets=[MAIN])
+    assert (find_lot_line(lot, 2, 0).role, find_lot_line(lot, 0, 60).role) == ("front", "side_rear")
+
+
+def test_house_numbers_give_the_front_when_its_street_is_not_mapped():
+    assert list_roles(describe_shape(LOT, NARROW_GAP_BLOCK, streets=[])) == ALLEY_ROLES
