@@ -51,6 +51,15 @@ const PURE_PACKAGES = ['cheap-ruler', 'nanoid', 'zod'];
 const PURITY_MESSAGE =
   'Pure code imports no React, Expo or storage: only PURE_DIRECTORIES and PURE_PACKAGES.';
 
+const NON_TEXT_PARENT = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])';
+const STRING = ':matches(Literal[value=type(string)], TemplateLiteral)';
+const BARE_TEXT_SELECTORS = [
+  // JSX drops whitespace only if it includes a line break.
+  `${NON_TEXT_PARENT} > JSXText[value=/\\S|^ +$/]`,
+  `${NON_TEXT_PARENT} > JSXExpressionContainer > ${STRING}`,
+  `${NON_TEXT_PARENT} > JSXExpressionContainer > :matches(LogicalExpression, ConditionalExpression) > ${STRING}`,
+];
+
 function listLayerZones(root) {
   const layers = LAYERS[root];
   const unlistedNames = readdirSync(join(__dirname, root), { withFileTypes: true })
@@ -95,6 +104,19 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['{app,components,dev,lib}/**/*.tsx'],
+    rules: {
+      // React Native throws on a string that is not inside Text. The browser preview accepts it.
+      'no-restricted-syntax': [
+        'error',
+        ...BARE_TEXT_SELECTORS.map((selector) => ({
+          selector,
+          message: 'Put text inside <Text>.',
+        })),
+      ],
     },
   },
   {

@@ -1,40 +1,29 @@
 import type { ReactElement } from 'react';
 
-import type { SegmentGeometry } from '@/lib/drawing/fenceGeometry';
-import {
-  formatCircle,
-  formatPath,
-  formatPoint,
-  formatSegmentsPath,
-  type ToCanvas,
-} from '@/lib/drawing/paths';
+import { getHandleRadii, type SegmentGeometry } from '@/lib/drawing/fenceGeometry';
+import { drawFenceLines } from '@/lib/drawing/fenceStrokes';
+import { formatCircle, formatPath, type ToCanvas } from '@/lib/drawing/paths';
 import { createToCanvas } from '@/lib/drawing/viewport';
-import type { CanvasPoint } from '@/lib/geometry/point';
-import { clampNumber, roundNumber } from '@/lib/utils/numbers';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { clampNumber } from '@/lib/utils/numbers';
 
 import type { LayerProps } from './palette';
 import { Stroke } from './primitives';
 
-export const POST_RADIUS = 7;
-const MIN_POST_RADIUS = 3.5;
-/** The fence's stroke width adds to this. */
-const LINE_POST_SIZE = 3;
-const LINE_POST_OUTLINE = `h${LINE_POST_SIZE}v${LINE_POST_SIZE}h${-LINE_POST_SIZE}Z`;
-/** Below this scale, in points per foot, line posts would merge. */
-const MIN_LINE_POST_SCALE = 1.5;
-const EXISTING_DASHES = [7, 4];
-
-function formatLinePost({ x, y }: CanvasPoint): string {
-  const corner = { x: x - LINE_POST_SIZE / 2, y: y - LINE_POST_SIZE / 2 };
-  return `M${formatPoint(corner)}${LINE_POST_OUTLINE}`;
-}
+export const POST_RADIUS = 6;
+const MIN_POST_RADIUS = 3;
+const LINE_POST_RADIUS = 3.75;
+/** Below this scale, in points per foot, line posts would obscure the fence's pattern. */
+const MIN_LINE_POST_SCALE = 8;
 
 function formatLinePosts(segments: SegmentGeometry[], toCanvas: ToCanvas): string {
-  const gatePosts = segments
-    .flatMap(({ gates }) => gates)
-    .flatMap(({ start, end }) => [start, end]);
-  return [...segments.flatMap(({ linePosts }) => linePosts), ...gatePosts]
-    .map((post) => formatLinePost(toCanvas(post)))
+  return segments
+    .filter(({ segment }) => segment.isNew)
+    .flatMap(({ linePosts, gates }) => [
+      ...linePosts,
+      ...gates.flatMap(({ start, end }) => [start, end]),
+    ])
+    .map((post) => formatCircle(toCanvas(post), LINE_POST_RADIUS))
     .join('');
 }
 
@@ -47,64 +36,71 @@ function formatGateSwings(segments: SegmentGeometry[], toCanvas: ToCanvas): stri
     .join('');
 }
 
-function formatEndPosts(segments: SegmentGeometry[], toCanvas: ToCanvas, radius: number): string {
-  const posts = new Set(segments.flatMap(({ segment }) => [segment.start, segment.end]));
-  return Array.from(posts, (post) => formatCircle(toCanvas(post), radius)).join('');
-}
+type Props = LayerProps & {
+  segments: SegmentGeometry[];
+  /** The plan's styles. */
+  styles: FenceStyle[];
+  isEditable?: boolean;
+};
 
-type Props = LayerProps & { segments: SegmentGeometry[]; isEditable?: boolean };
-
-function FencePaths({
-  segments,
-  isEditable,
-  isExisting,
-  scale,
-  palette,
-}: Props & { isExisting: boolean }): ReactElement {
+/** Segments that look alike share a path, because every path is a native view. */
+export function FenceLayer({ segments, styles, isEditable, scale, palette }: Props): ReactElement {
   const toCanvas = createToCanvas(scale);
-  const color = isExisting ? palette.textMuted : palette.fence;
-  const hasLinePosts = !isExisting && scale >= MIN_LINE_POST_SCALE;
-  const radiusFt = isEditable ? 5 : 1.2;
-  const radius = clampNumber(roundNumber(radiusFt * scale, 1), MIN_POST_RADIUS, POST_RADIUS);
-  const spansPath = formatSegmentsPath(
-    segments.flatMap(({ spans }) => spans),
-    toCanvas,
+  const lineShapes = drawFenceLines(
+    segments.map(({ segment, spans }) => ({
+      segment,
+      lines: spans.map(({ start, end }) => ({ start: toCanvas(start), end: toCanvas(end) })),
+    })),
+    { styles, colors: { ink: palette.fence, muted: palette.textMuted, paper: palette.postFill } },
   );
+  const maxRadius = clampNumber((isEditable ? 5 : 1.2) * scale, MIN_POST_RADIUS, POST_RADIUS);
+  const handles = [...getHandleRadii(segments)];
+  const formatHandles = (isNew: boolean): string =>
+    handles
+      .filter(([, handle]) => handle.isNew === isNew)
+      .map(([post, { radiusFt }]) =>
+        formatCircle(toCanvas(post), clampNumber(radiusFt * scale, MIN_POST_RADIUS, maxRadius)),
+      )
+      .join('');
   return (
     <>
+      {lineShapes.map(({ d, stroke = '', strokeWidth = 0, strokeDasharray }, index) => (
+        <Stroke
+          key={index}
+          d={d}
+          color={stroke}
+          width={strokeWidth}
+          dashes={strokeDasharray}
+          hasOutline={index === 0 || d !== lineShapes[index - 1].d}
+          palette={palette}
+        />
+      ))}
+      {scale >= MIN_LINE_POST_SCALE && (
+        <Stroke
+          d={formatLinePosts(segments, toCanvas)}
+          color={palette.fence}
+          fill={palette.fence}
+          width={1}
+          palette={palette}
+        />
+      )}
+      {[false, true].map((isNew) => (
+        <Stroke
+          key={String(isNew)}
+          testID="posts"
+          d={formatHandles(isNew)}
+          color={isNew ? palette.fence : palette.textMuted}
+          fill={palette.postFill}
+          width={maxRadius < POST_RADIUS ? 2 : 2.5}
+          palette={palette}
+        />
+      ))}
       <Stroke
         d={formatGateSwings(segments, toCanvas)}
-        color={isExisting ? color : palette.gate}
+        color={palette.gate}
         width={2}
-        palette={palette}
-      />
-      <Stroke
-        d={spansPath + (hasLinePosts ? formatLinePosts(segments, toCanvas) : '')}
-        color={color}
-        width={isExisting ? 2.5 : 3.5}
-        dashes={isExisting ? EXISTING_DASHES : undefined}
-        palette={palette}
-      />
-      <Stroke
-        testID="posts"
-        d={formatEndPosts(segments, toCanvas, radius)}
-        color={color}
-        fill={palette.postFill}
-        width={radius < POST_RADIUS ? 2.25 : 3}
         palette={palette}
       />
     </>
   );
-}
-
-/** Segments of one style share a path, because every path is a native view. */
-export function FenceLayer({ segments, ...pathProps }: Props): ReactElement[] {
-  return [true, false].map((isExisting) => (
-    <FencePaths
-      key={String(isExisting)}
-      segments={segments.filter(({ segment }) => segment.isNew !== isExisting)}
-      isExisting={isExisting}
-      {...pathProps}
-    />
-  ));
 }

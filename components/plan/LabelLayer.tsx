@@ -34,35 +34,33 @@ const Label = memo(function Label({
   y,
   width,
   height,
-  isVertical,
+  rotationRad,
   palette,
 }: CanvasLabel & { palette: Palette }): ReactElement {
   const colors = LABEL_COLORS[kind];
   const metrics = LABEL_METRICS[kind];
-  const fontScale = (isVertical ? width : height) / metrics.height;
+  const fontScale = height / metrics.height;
   const fill = colors.fill ?? (palette.isOverImagery ? 'scrim' : undefined);
   const boxStyle = {
     left: x - width / 2,
     top: y - height / 2,
     width,
     height,
+    transform: [{ rotate: `${rotationRad}rad` }],
     backgroundColor: fill && palette[fill],
     borderWidth: colors.border ? 1 : 0,
     borderColor: colors.border && palette[colors.border],
   };
   const textStyle = {
     // Wider than the box, so that a platform's own measurement never truncates the text.
-    width: (isVertical ? height : width) * 2,
+    width: width * 2,
     color: palette[colors.text],
     fontSize: metrics.fontSize * fontScale,
     letterSpacing: metrics.letterSpacing * fontScale,
   };
   return (
     <View testID={`label-${text}`} style={[styles.box, boxStyle]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.text, textStyle, isVertical && styles.vertical]}
-      >
+      <Text allowFontScaling={false} style={[styles.text, textStyle]}>
         {text}
       </Text>
     </View>
@@ -92,5 +90,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   text: { fontFamily: FONT_FAMILY.semibold, textAlign: 'center', includeFontPadding: false },
-  vertical: { transform: [{ rotate: '-90deg' }] },
 });

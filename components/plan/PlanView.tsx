@@ -20,7 +20,7 @@ import { usePalette } from './palette';
 import { CanvasSvg, Highlight } from './primitives';
 import { SiteLayer } from './SiteLayer';
 
-const LABELED_INSETS = { top: 48, right: 104, bottom: 48, left: 104 };
+const LABELED_INSETS = { top: 48, right: 48, bottom: 48, left: 48 };
 const COMPACT_INSETS = { top: 14, right: 14, bottom: 14, left: 14 };
 
 type Props = {
@@ -47,9 +47,7 @@ function PlanDrawing({
   const viewport = fitViewport(focusBounds, size, isCompact ? COMPACT_INSETS : LABELED_INSETS);
   const { scale } = viewport;
   const bounds = getCanvasBounds(viewport, size);
-  const labels = isCompact
-    ? []
-    : layOutCanvasLabels(job, { scale, bounds, fontScale, hasSegmentLetters: true });
+  const labels = isCompact ? [] : layOutCanvasLabels(job, { scale, bounds, fontScale });
   return (
     <>
       <CanvasSvg bounds={bounds}>
@@ -62,7 +60,12 @@ function PlanDrawing({
         />
         <Highlight edges={highlights} color={palette.fail} scale={scale} palette={palette} />
         <Highlight edges={selectedEdges} color={palette.primary} scale={scale} palette={palette} />
-        <FenceLayer segments={buildFenceGeometry(getPlan(job))} scale={scale} palette={palette} />
+        <FenceLayer
+          segments={buildFenceGeometry(getPlan(job))}
+          styles={getPlan(job).styles}
+          scale={scale}
+          palette={palette}
+        />
       </CanvasSvg>
       <DetachedParts plan={getPlan(job)} bounds={bounds} scale={scale} palette={palette} />
       <LabelLayer labels={labels} bounds={bounds} palette={palette} />

@@ -17,16 +17,27 @@ import { RADIUS, SPACING } from '@/lib/theme/tokens';
 /** Keeps the fence clear of the turn buttons and the caption. */
 const CONTROLS_HEIGHT = 76;
 
+type Props = {
+  job: Job;
+  /** The height of the view's bottom that something else covers. */
+  coveredHeight?: number;
+};
+
 /** The finished yard in three dimensions. It fills its parent, and turns in steps. */
-export function YardView({ job }: { job: Job }): ReactElement {
+export function YardView({ job, coveredHeight = 0 }: Props): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [size, handleLayout] = useViewSize({ width: 0, height: 0 });
   const [directionIndex, setDirectionIndex] = useState(() => getDefaultDirectionIndex(job));
   const drawing = useMemo(
     () =>
       size.width > 0 &&
-      drawYardView(job, { ...size, scheme, directionIndex, bottomInset: CONTROLS_HEIGHT }),
-    [job, size, scheme, directionIndex],
+      drawYardView(job, {
+        ...size,
+        scheme,
+        directionIndex,
+        bottomInset: CONTROLS_HEIGHT + coveredHeight,
+      }),
+    [job, size, scheme, directionIndex, coveredHeight],
   );
   const turnView = (step: number): void =>
     setDirectionIndex((index) => (index + step + DIRECTION_COUNT) % DIRECTION_COUNT);
@@ -34,7 +45,7 @@ export function YardView({ job }: { job: Job }): ReactElement {
   return (
     <View testID="yard-view" onLayout={handleLayout} style={styles.view}>
       {drawing && <DrawingView drawing={drawing} accessibilityLabel={describeYardView(plan)} />}
-      <View pointerEvents="box-none" style={styles.controls}>
+      <View pointerEvents="box-none" style={[styles.controls, { marginBottom: coveredHeight }]}>
         <FloatingSurface style={styles.buttons}>
           <IconButton
             icon={RotateCcw}

@@ -72,6 +72,8 @@ type StrokeProps = {
   palette: Palette;
   dashes?: number[];
   fill?: string;
+  /** False for a stroke that is painted onto another. */
+  hasOutline?: boolean;
   testID?: string;
 };
 
@@ -83,12 +85,13 @@ export function Stroke({
   palette,
   dashes,
   fill = 'none',
+  hasOutline = true,
   testID,
 }: StrokeProps): ReactElement | null {
   if (d === '') return null;
   return (
     <>
-      {palette.isOverImagery && (
+      {palette.isOverImagery && hasOutline && (
         <Path
           d={d}
           fill="none"

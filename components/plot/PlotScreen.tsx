@@ -7,22 +7,24 @@ import { useBackHandler } from '@/components/ui/useBackHandler';
 import { getPlan, type Job } from '@/lib/model/job';
 import { useIsWide } from '@/lib/theme/hooks';
 
-import { BottomPanel, SidePanel } from './chrome/panels';
+import { BottomDock, SideDock } from './chrome/Dock';
+import { TopBar } from './chrome/TopBar';
 import { selectTool, setSelection } from './editor/commands';
 import { createEditorStore, type EditorProps } from './editor/store';
 import { useRouteRequests } from './editor/useRouteRequests';
+import { PlanWorkspace } from './PlanWorkspace';
 import { SheetHost } from './sheets/SheetHost';
-import { Workspace } from './Workspace';
+import { YardWorkspace } from './YardWorkspace';
 
 /** The iOS back swipe would compete with panning and dragging on the canvas. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
-/** Android's back action clears the selection, then the tool, before it leaves the screen. */
+/** Android's back action clears the selection, then the tool or view, before it leaves the screen. */
 function EditorBackHandler({ editor }: EditorProps): null {
   const hasSelection = useStore(editor.store, (state) => state.selection !== null);
   const hasMode = useStore(
     editor.store,
-    (state) => state.tool !== 'post' || state.checkId !== null,
+    (state) => state.tool !== 'post' || state.checkId !== null || state.viewMode !== 'plan',
   );
   useBackHandler(hasSelection || hasMode, () =>
     hasSelection ? setSelection(editor, null) : selectTool(editor, 'post'),
@@ -34,13 +36,18 @@ function PlotEditor({ job }: { job: Job }): ReactElement {
   const isWide = useIsWide();
   const [store] = useState(() => createEditorStore(getPlan(job)));
   const editor = useMemo(() => ({ job, store }), [job, store]);
+  const Workspace =
+    useStore(store, (state) => state.viewMode) === 'plan' ? PlanWorkspace : YardWorkspace;
   useRouteRequests(editor);
   return (
-    <View style={[styles.screen, isWide && styles.twoPanes]}>
+    <View style={styles.screen}>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <EditorBackHandler editor={editor} />
-      <Workspace editor={editor} />
-      {isWide ? <SidePanel editor={editor} /> : <BottomPanel editor={editor} />}
+      <TopBar editor={editor} />
+      <View style={[styles.screen, isWide && styles.twoPanes]}>
+        <Workspace editor={editor} />
+        {isWide ? <SideDock editor={editor} /> : <BottomDock editor={editor} />}
+      </View>
       <SheetHost editor={editor} />
     </View>
   );

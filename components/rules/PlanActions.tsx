@@ -53,7 +53,7 @@ export function PlanActions({ job, check }: { job: Job; check: RuleCheck }): Rea
           <Button
             {...BUTTON_PROPS}
             {...SITE_INPUT_BUTTONS[check.missingSiteInput]}
-            onPress={() => openPlot({ tool: 'site' })}
+            onPress={() => router.navigate(getJobHref(job.id, 'lot'))}
           />
         )}
         {hasHighlights && (

@@ -28,6 +28,8 @@ type Props = {
   /** Shown after the label, such as a count. */
   badge?: ReactNode;
   isCompact?: boolean;
+  /** Limits the label's growth with the system's text size. */
+  maxFontScale?: number;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
@@ -42,6 +44,7 @@ export function Button({
   icon: Icon,
   badge,
   isCompact,
+  maxFontScale = 2,
   isDisabled,
   isBusy,
   style,
@@ -63,7 +66,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[foreground]} />}
       {Icon && !isBusy && <Icon size={isCompact ? 18 : 20} color={colors[foreground]} />}
-      <Text variant="label" color={foreground} isCentered style={isCompact && styles.compactLabel}>
+      <Text
+        variant="label"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale}
+        style={isCompact && styles.compactLabel}
+      >
         {label}
       </Text>
       {badge}

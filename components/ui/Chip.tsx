@@ -9,15 +9,15 @@ import { RADIUS } from '@/lib/theme/tokens';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-type Props = { label: string; tone: Tone; icon?: LucideIcon };
+type Props = { label: string; tone: Tone; icon?: LucideIcon; maxFontScale?: number };
 
-export function Chip({ label, tone, icon: Icon }: Props): ReactElement {
+export function Chip({ label, tone, icon: Icon, maxFontScale = 2 }: Props): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: colors[background] }]}>
       {Icon && <Icon size={14} color={colors[foreground]} />}
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
     </Row>

@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useContext, useState } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -21,6 +21,8 @@ export type FieldProps = TextInputProps & {
   icon?: LucideIcon;
   /** A unit shown after the text, such as "ft". */
   suffix?: string;
+  /** Buttons at the end of the frame. */
+  trailing?: ReactNode;
 };
 
 const NEXT_KEY_PROPS: TextInputProps = {
@@ -36,6 +38,7 @@ export function Field({
   hint,
   icon: Icon,
   suffix,
+  trailing,
   style,
   ...inputProps
 }: FieldProps): ReactElement {
@@ -76,6 +79,7 @@ export function Field({
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
         />
         {suffix !== undefined && <Text color="textMuted">{suffix}</Text>}
+        {trailing}
       </Row>
       {note !== undefined && (
         <Text variant="caption" color={error === undefined ? 'textMuted' : 'fail'}>

@@ -8,10 +8,6 @@ import { Row } from './Stack';
 /** Controls over the canvas grow less than other text, so that the plan stays visible. */
 export const OVERLAY_FONT_SCALE = 1.3;
 
-/** Below this width, captions over the canvas use `NARROW_TEXT_STYLE` to stay on one line. */
-export const NARROW_WIDTH = 360;
-export const NARROW_TEXT_STYLE = { fontSize: 11, letterSpacing: -0.1 };
-
 /** A row of controls that floats over the canvas. */
 export function FloatingSurface({ style, ...rowProps }: ComponentProps<typeof Row>): ReactElement {
   const styles = useStyles();

@@ -1,7 +1,12 @@
 import { type Bounds, getBounds } from '@/lib/geometry/bounds';
 import { getDistance, type Point, translatePoint } from '@/lib/geometry/point';
-import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/model/plan';
+import {
+  getDistanceToSegment,
+  getLeftNormal,
+  getPointAtFraction,
+  type Segment,
+} from '@/lib/geometry/segment';
+import type { Plan, Post } from '@/lib/model/plan';
 import {
   computeLayout,
   type GateOpening,
@@ -67,6 +72,24 @@ const buildSegmentGeometry = memoizeByReference(
 export const buildFenceGeometry = memoizeByReference((plan: Plan): SegmentGeometry[] =>
   computeLayout(plan).segmentLayouts.map(buildSegmentGeometry),
 );
+
+type Handle = { radiusFt: number; isNew: boolean };
+
+/** For each end post, the largest radius at which its handle hides neither a gate nor a neighbor. */
+export function getHandleRadii(segments: readonly SegmentGeometry[]): Map<Post, Handle> {
+  const handles = new Map<Post, Handle>();
+  for (const { segment, gates } of segments) {
+    for (const post of [segment.start, segment.end]) {
+      const { radiusFt = Infinity, isNew = false } = handles.get(post) ?? {};
+      const gateDistancesFt = gates.map((gate) => getDistanceToSegment(gate, post));
+      handles.set(post, {
+        radiusFt: Math.min(radiusFt, segment.lengthFt / 3, ...gateDistancesFt),
+        isNew: isNew || segment.isNew,
+      });
+    }
+  }
+  return handles;
+}
 
 /** The extent of the fence, its gates, the lot and the structures; null for an empty plan. */
 export function getPlanBounds(plan: Plan): Bounds | null {

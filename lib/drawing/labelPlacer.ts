@@ -21,16 +21,15 @@ export type LabelPlacement = {
   lines?: Segment<'canvas'>[];
 };
 
-/** How far a box may reach beyond the tilted text that it covers, in points. */
-const MAX_BOX_EXCESS = 1.5;
+const DEFAULT_MAX_BOX_EXCESS = 1.5;
 
 /** Upright boxes that cover the label: one, or a staircase along a diagonal label. */
-function listCoveringBoxes({ label, center }: LabelPlacement): Bounds[] {
+function listCoveringBoxes({ label, center }: LabelPlacement, maxBoxExcess: number): Bounds[] {
   const { width, height, rotationRad = 0 } = label;
   if (rotationRad === 0) return [createBox(center, width, height)];
   const direction = { x: Math.cos(rotationRad), y: Math.sin(rotationRad) };
   const [cos, sin] = [Math.abs(direction.x), Math.abs(direction.y)];
-  const boxCount = Math.max(1, Math.ceil((width * cos * sin) / MAX_BOX_EXCESS));
+  const boxCount = Math.max(1, Math.ceil((width * cos * sin) / maxBoxExcess));
   const step = width / boxCount;
   // A side that runs across the text is only as long as the text is thick.
   const boxWidth = step * cos + height * sin ** 2;
@@ -56,10 +55,13 @@ function containsBox(outer: Bounds, inner: Bounds): boolean {
 /** Places labels one at a time inside `bounds`, clear of the obstacles and of each other. */
 export class LabelPlacer {
   private readonly bounds: Bounds;
+  private readonly maxBoxExcess: number;
   private readonly grid: ObstacleGrid;
   private readonly labelBoxes: Bounds[] = [];
 
-  constructor(bounds: Bounds) {
+  /** `maxBoxExcess` is how far a box may reach beyond the tilted text that it covers, in points. */
+  constructor(bounds: Bounds, maxBoxExcess = DEFAULT_MAX_BOX_EXCESS) {
+    this.maxBoxExcess = maxBoxExcess;
     this.bounds = bounds;
     this.grid = new ObstacleGrid(bounds);
   }
@@ -86,7 +88,7 @@ export class LabelPlacer {
   ): Placement | undefined {
     const placement = placements.find((candidate) => this.isFree(candidate));
     if (!placement) return undefined;
-    for (const box of listCoveringBoxes(placement)) {
+    for (const box of listCoveringBoxes(placement, this.maxBoxExcess)) {
       this.avoidBox(box);
       this.labelBoxes.push(box);
     }
@@ -105,7 +107,7 @@ export class LabelPlacer {
 
   private isFree(placement: LabelPlacement): boolean {
     return (
-      listCoveringBoxes(placement).every(
+      listCoveringBoxes(placement, this.maxBoxExcess).every(
         (box) => containsBox(this.bounds, box) && !this.grid.isObstructed(box),
       ) && !placement.lines?.some((line) => this.crossesLabel(line))
     );

@@ -23,7 +23,7 @@ type EasementGeometry = {
   innerPath: Point[];
   labelPoint: Point;
 };
-type StructureGeometry = { structure: Structure; name: string; labelPoint: Point };
+export type StructureGeometry = { structure: Structure; name: string; labelPoint: Point };
 /** `ring` is the scalloped edge of the canopy. */
 type TreeGeometry = { tree: Tree; ring: Point[] };
 type SiteGeometry = {

@@ -1,13 +1,13 @@
 import type { Bounds } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import type { PlanSegment } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
 
 import { buildFenceGeometry, getPlanBounds, type SegmentGeometry } from './fenceGeometry';
+import { drawFenceLines } from './fenceStrokes';
 import { createCenteredToCanvas, getFitScale } from './fit';
-import { formatPath, formatSegmentsPath, type ToCanvas } from './paths';
-import type { Drawing, Paint, PathShape } from './shapes';
+import { formatPath, type ToCanvas } from './paths';
+import type { Drawing, PathShape } from './shapes';
 
 /** The theme's colors satisfy this type. Without `gridMinor` no grid is drawn. */
 type ThumbnailPalette = {
@@ -29,7 +29,9 @@ type ThumbnailOptions = {
 const PADDING_FRACTIONS = { withLot: 0.1, withoutLot: 0.2 };
 const MIN_EXTENT_FT = 20;
 const GRID_CELL_COUNT = 8;
-const FENCE_WIDTH = 2.5;
+const FENCE_WEIGHT = 0.6;
+const MUTED_WEIGHT = 0.4;
+const HIGHLIGHT_WEIGHT = 1.25;
 
 function fitToCanvas(
   bounds: Bounds,
@@ -76,30 +78,28 @@ function listLines({ spans, gates }: SegmentGeometry): Segment[] {
 }
 
 function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): PathShape[] {
-  const { palette, highlightedSegmentIds = [] } = options;
-  const drawSegments = (
-    isIncluded: (segment: PlanSegment) => boolean,
-    paint: Paint,
-  ): PathShape => ({
-    kind: 'path',
-    d: formatSegmentsPath(
-      buildFenceGeometry(plan)
-        .filter(({ segment }) => isIncluded(segment))
-        .flatMap(listLines),
-      toCanvas,
-    ),
-    strokeLinecap: 'round',
-    ...paint,
-  });
-  const mutedPaint = { stroke: palette.textMuted, strokeWidth: 1.5 };
-  const fencePaint = { stroke: palette.fence, strokeWidth: FENCE_WIDTH };
+  const { palette, highlightedSegmentIds } = options;
+  const parts = buildFenceGeometry(plan).map((geometry) => ({
+    segment: geometry.segment,
+    lines: listLines(geometry).map(({ start, end }) => ({
+      start: toCanvas(start),
+      end: toCanvas(end),
+    })),
+  }));
+  const drawParts = (drawnParts: typeof parts, ink: string, weight: number): PathShape[] =>
+    drawFenceLines(drawnParts, {
+      styles: plan.styles,
+      colors: { ink, muted: palette.textMuted, paper: palette.lotFill },
+      weight,
+    });
+  if (!highlightedSegmentIds?.length) return drawParts(parts, palette.fence, FENCE_WEIGHT);
+  const highlightedParts = parts.filter(({ segment }) =>
+    highlightedSegmentIds.includes(segment.id),
+  );
+  const otherParts = parts.filter((part) => !highlightedParts.includes(part));
   return [
-    drawSegments(({ isNew }) => !isNew, { ...mutedPaint, strokeDasharray: [0.5, 3] }),
-    drawSegments(({ isNew }) => isNew, highlightedSegmentIds.length > 0 ? mutedPaint : fencePaint),
-    drawSegments(({ id }) => highlightedSegmentIds.includes(id), {
-      ...fencePaint,
-      strokeWidth: 2 * FENCE_WIDTH,
-    }),
+    ...drawParts(otherParts, palette.textMuted, MUTED_WEIGHT),
+    ...drawParts(highlightedParts, palette.fence, HIGHLIGHT_WEIGHT),
   ];
 }
 

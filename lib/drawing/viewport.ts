@@ -83,10 +83,15 @@ export function centerViewport(center: Point, scale: number, insets: Insets): Vi
 }
 
 /** The viewport that centers `bounds` in the part of the view inside `insets`. */
-export function fitViewport(bounds: Bounds, size: Size, insets: Insets): Viewport {
+export function fitViewport(
+  bounds: Bounds,
+  size: Size,
+  insets: Insets,
+  maxScale = Infinity,
+): Viewport {
   const width = Math.max(size.width - insets.left - insets.right, size.width / 4);
   const height = Math.max(size.height - insets.top - insets.bottom, size.height / 4);
-  const scale = Math.min(getFitScale(bounds, { width, height }), MAX_FIT_SCALE);
+  const scale = Math.min(getFitScale(bounds, { width, height }), MAX_FIT_SCALE, maxScale);
   return centerViewport(getBoundsCenter(bounds), scale, insets);
 }
 

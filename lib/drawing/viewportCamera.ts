@@ -27,29 +27,9 @@ export function getMapScale(origin: Origin, zoom: number): number {
   return POINTS_PER_DEGREE_AT_ZOOM_0 * 2 ** zoom * Math.sqrt(eastScale * northScale);
 }
 
-/**
- * The camera that aligns a map with `viewport`. Past `maxZoom` the camera stays at that level,
- * and the map's view must be scaled by `magnification`.
- */
-export function getMapCamera(
-  origin: Origin,
-  viewport: Viewport,
-  maxZoom: number,
-): { camera: MapCamera; magnification: number } {
-  const requiredZoom = Math.log2(viewport.scale / getMapScale(origin, 0));
-  const zoom = Math.min(requiredZoom, maxZoom);
+/** The camera that aligns a map with `viewport`. Past `maxZoom` the camera stays at that level. */
+export function getMapCamera(origin: Origin, viewport: Viewport, maxZoom: number): MapCamera {
+  const zoom = Math.min(Math.log2(viewport.scale / getMapScale(origin, 0)), maxZoom);
   const center = projectToLatLon(origin, { x: viewport.centerX, y: viewport.centerY });
-  return {
-    camera: { center, zoom, headingDeg: origin.headingDeg },
-    magnification: 2 ** (requiredZoom - zoom),
-  };
-}
-
-/**
- * The padding, on both ends of an axis of `mapLength` points, that keeps the attribution `inset`
- * points from the map's layout edge after the map is magnified about its center.
- */
-export function getMapPadding(mapLength: number, inset: number, magnification: number): number {
-  const distanceFromCenter = Math.max(mapLength / 2 - inset, 2);
-  return Math.ceil(mapLength / 2 - distanceFromCenter / magnification);
+  return { center, zoom, headingDeg: origin.headingDeg };
 }

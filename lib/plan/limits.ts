@@ -32,6 +32,10 @@ export function validateHeight(heightFt: number): string | null {
   return validateSize('a height', heightFt, { minFt: MIN_HEIGHT_FT, maxFt: MAX_HEIGHT_FT });
 }
 
+export function validateLotLineOffset(offsetFt: number): string | null {
+  return validateSize('a distance', offsetFt, { minFt: 0, maxFt: 200 });
+}
+
 export function validatePostSpacing(postSpacingFt: number): string | null {
   return validateSize('a spacing', postSpacingFt, { minFt: 2, maxFt: 12 });
 }

@@ -19,12 +19,11 @@ import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { type EditResult, isRefusal } from './editResult';
 import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } from './fencePaths';
-import { validateSize } from './limits';
+import { validateLotLineOffset } from './limits';
 import { movePost } from './postEdits';
 import { listRunEnds } from './runJoining';
 import { isNewPost } from './segments';
 
-const OFFSET_RANGE = { minFt: 0, maxFt: 200 };
 /** The sine of 10 degrees. */
 const MAX_PARALLEL_SINE = 0.174;
 const MAX_JOINT_SHIFT_FT = 35;
@@ -111,7 +110,7 @@ function moveEndToJoint(plan: Plan, { post, segment, point }: Joint): Plan {
 export function addLotLineFence(plan: Plan, lotLineIndex: number, offsetFt: number): EditResult {
   const { lot, structures } = plan.site;
   if (!lot) return { message: 'Add your lot first, so the fence can follow its lines.' };
-  const message = validateSize('a distance', offsetFt, OFFSET_RANGE);
+  const message = validateLotLineOffset(offsetFt);
   if (message) return { message };
 
   const side = { lot, lotLineIndex, offsetFt };

@@ -25,6 +25,7 @@ export const TEXT_STYLES = {
   body: { fontFamily: FONT_FAMILY.regular, fontSize: 16, lineHeight: 23 },
   caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONT_FAMILY.semibold, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: FONT_FAMILY.regular, fontSize: 11, lineHeight: 14 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { OVERSCAN } from '@/components/plot/canvas/useCanvasGesture';
+import { OVERSCAN } from '@/components/plan/canvas/useCanvasLayout';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Services } from '@/lib/services/types';
 
@@ -41,15 +41,15 @@ export function countDrawnPosts() {
   return screen.getAllByTestId('posts').flatMap(({ props }) => props.d.match(/M/g)).length;
 }
 
-function getViewPoint([x, y]: Position) {
+export function getViewPoint([x, y]: Position) {
   const scale = getCanvasScale();
   const { minX, minY } = screen.getByTestId('site-drawing').props;
   return { x: x * scale - minX - OVERSCAN, y: -y * scale - minY - OVERSCAN };
 }
 
 /** Unlike fireGestureHandler, this can leave a gesture unfinished. */
-async function emitDragEvent(event) {
-  const { handlerTag } = getByGestureTestId('canvas-drag');
+async function emitDragEvent(event, gestureId = 'canvas-drag') {
+  const { handlerTag } = getByGestureTestId(gestureId);
   const name = 'oldState' in event ? 'onGestureHandlerStateChange' : 'onGestureHandlerEvent';
   act(() => DeviceEventEmitter.emit(name, { handlerTag, numberOfPointers: 1, ...event }));
   await advanceTime(0);
@@ -72,12 +72,21 @@ export function longPressPlan(position: Position) {
   return pressViewPoint('canvas-long-press', getViewPoint(position));
 }
 
-/** Taps the first label on the canvas that reads `text`. */
+/** Taps the first label on the canvas that contains `text`. */
 export function tapLabel(text: string) {
-  const [label] = screen.getAllByTestId(`label-${text}`);
+  const [label] = screen.getAllByTestId(new RegExp(`^label-.*${text}`));
   const { left, top, width, height } = StyleSheet.flatten(label.props.style);
   const center = { x: left + width / 2 - OVERSCAN, y: top + height / 2 - OVERSCAN };
   return pressViewPoint('canvas-tap', center);
+}
+
+/** Rests a finger on `position` until the long press starts. */
+export async function beginHold(position: Position) {
+  const emitHoldEvent = (oldState, state) =>
+    emitDragEvent({ ...getViewPoint(position), oldState, state }, 'canvas-long-press');
+  await emitHoldEvent(State.UNDETERMINED, State.BEGAN);
+  await emitHoldEvent(State.BEGAN, State.ACTIVE);
+  return { release: () => emitHoldEvent(State.ACTIVE, State.END) };
 }
 
 /** Puts a finger down at `start` and leaves it there. */

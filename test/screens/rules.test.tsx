@@ -43,8 +43,8 @@ test('raising the fence to 6 ft on Plot fails a 4 ft side and rear limit', async
     createFenceJob('10,70 10,100', { rules: [createHeightRule('side_rear', 4)], heightFt: 4 }),
   );
   await pressControl(/^Fence settings/);
-  await pressControl('6 ft', 'radio');
-  await pressControl('Done');
+  await enterText('Height in feet', '6');
+  await pressControl('Save');
   await pressControl('Rules, 1 fail');
   expect(getVerdict(SIDE_REAR)).toBe('Fail');
 });

@@ -1,104 +1,92 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type ReactElement, useMemo } from 'react';
+import { useStore } from 'zustand';
 
+import { DragReadout } from '@/components/plan/canvas/DragReadout';
+import { PlanCanvas } from '@/components/plan/canvas/PlanCanvas';
+import type { CanvasHandlers, CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
+import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { useLabelFontScale } from '@/components/plan/LabelLayer';
 import { usePalette } from '@/components/plan/palette';
-import { getViewTransform, REFERENCE_VIEWPORT } from '@/lib/drawing/viewport';
-import { getMapPadding } from '@/lib/drawing/viewportCamera';
+import { getPlan } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
 import { openSheet } from '../editor/commands';
+import { beginDrag, beginHold, endDrag, endHold, updateDrag } from '../editor/drags';
+import { listFenceDragTargets } from '../editor/fenceDrags';
 import type { EditorProps } from '../editor/store';
-import { createCanvasHandlers } from './createCanvasHandlers';
+import { handleTap } from '../editor/taps';
+import { ATTRIBUTION_HEIGHT, MapLayer } from './MapLayer';
 import { PlotDrawing } from './PlotDrawing';
-import type { Basemap, MapState } from './useBasemap';
-import { OVERSCAN, useCanvasGesture } from './useCanvasGesture';
-import type { CanvasLayout } from './useCanvasLayout';
+import { buildScene, type SceneLayout } from './scene';
+import type { Basemap } from './useImagery';
 
-const FIT_DURATION_MS = 260;
-
-function MapLayer({ map, layout }: { map: MapState; layout: CanvasLayout }): ReactElement {
-  const { MapView } = useServices();
-  const { magnification, retryCount, ...mapProps } = map;
-  const { settledViewport, size, insets } = layout;
-  const mapViewport = { ...settledViewport, scale: settledViewport.scale / magnification };
-  const getPadding = (viewLength: number, inset: number): number =>
-    getMapPadding(viewLength + 2 * OVERSCAN, inset + OVERSCAN, magnification);
-  const padding = {
-    horizontal: getPadding(size.width, insets.left),
-    vertical: getPadding(size.height, insets.bottom),
-  };
-  return (
-    <View style={[styles.layer, { transform: getViewTransform(mapViewport, REFERENCE_VIEWPORT) }]}>
-      {MapView && <MapView key={retryCount} {...mapProps} padding={padding} />}
-    </View>
-  );
+function EditorReadout({
+  editor,
+  layout,
+}: EditorProps & { layout: CanvasLayout }): ReactElement | null {
+  const readout = useStore(editor.store, (state) => state.dragFrame ?? state.heldItem);
+  return readout && <DragReadout {...readout} layout={layout} />;
 }
 
-type Props = EditorProps & { layout: CanvasLayout; basemap: Basemap };
+type Props = EditorProps & {
+  layout: SceneLayout;
+  basemap: Basemap;
+  /** The part of the view's bottom and sides that the map keeps its attribution out of. */
+  mapPadding: { horizontal: number; vertical: number };
+};
 
-/**
- * Each layer is transformed from the viewport that it was rendered for to a fixed reference, and
- * their container from that reference to the live viewport. A layer's content and its transform
- * change in one React commit, so a redraw never races with the UI thread's animation.
- */
-export function PlotCanvas({ editor, layout, basemap }: Props): ReactElement {
+/** The fence editor's canvas. */
+export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): ReactElement {
   const { playSnapHaptic } = useServices();
-  const palette = usePalette(basemap.isImageryVisible);
+  const { map, isImageryVisible } = basemap;
+  const palette = usePalette(isImageryVisible);
   const fontScale = useLabelFontScale();
-  const { viewport, isAnimated } = layout;
+  const selection = useStore(editor.store, (state) => state.selection);
 
-  const liveViewport = useSharedValue(viewport);
-  useEffect(() => {
-    if (isAnimated) liveViewport.set(withTiming(viewport, { duration: FIT_DURATION_MS }));
-  }, [isAnimated, viewport, liveViewport]);
-  const liveStyle = useAnimatedStyle(() => ({
-    transform: getViewTransform(REFERENCE_VIEWPORT, liveViewport.get()),
-  }));
-
-  const handlers = useMemo(
-    () => createCanvasHandlers(editor, layout, fontScale, playSnapHaptic),
-    [editor, layout, fontScale, playSnapHaptic],
-  );
-  const gesture = useCanvasGesture(handlers, liveViewport, layout.size);
-  const drawingStyle = {
-    transform: getViewTransform(viewport, REFERENCE_VIEWPORT),
-    backgroundColor: palette.isOverImagery ? undefined : palette.background,
-  };
+  const handlers = useMemo((): CanvasHandlers => {
+    const { job, store } = editor;
+    const onTap = (touch: CanvasTouch): boolean => {
+      handleTap(editor, touch, buildScene(job, store.getState(), layout, fontScale).labels);
+      return store.getState().sheet !== null;
+    };
+    return {
+      onViewChange: (view) => store.setState({ view }),
+      onTap,
+      dragTargets: listFenceDragTargets(getPlan(job), selection, layout.viewport.scale),
+      onDragBegin: (touch) => beginDrag(editor, touch),
+      onDrag: (point) => updateDrag(editor, point, playSnapHaptic),
+      onDragEnd: (isCompleted) => endDrag(editor, isCompleted),
+      onHold: (touch) => beginHold(editor, touch, playSnapHaptic),
+      onHoldEnd: (isCompleted) => endHold(editor, isCompleted),
+    };
+  }, [editor, selection, layout, fontScale, playSnapHaptic]);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        accessible
-        role="img"
-        aria-label="Fence drawing"
-        accessibilityHint="Opens the list of segments and gates"
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => openSheet(editor, { kind: 'segments' })}
-        onAccessibilityTap={() => openSheet(editor, { kind: 'segments' })}
-        style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}
+    <>
+      <PlanCanvas
+        layout={layout}
+        handlers={handlers}
+        palette={palette}
+        accessibility={{
+          label: 'Fence drawing',
+          hint: 'Opens the list of segments and gates',
+          onActivate: () => openSheet(editor, { kind: 'segments' }),
+        }}
+        renderBasemap={(liveViewport) =>
+          map && (
+            <MapLayer
+              map={map}
+              padding={mapPadding}
+              initialViewport={layout.viewport}
+              liveViewport={liveViewport}
+            />
+          )
+        }
+        clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, styles.passive, liveStyle]}>
-          {basemap.map && <MapLayer map={basemap.map} layout={layout} />}
-          <View style={[styles.layer, drawingStyle]}>
-            <PlotDrawing editor={editor} layout={layout} palette={palette} />
-          </View>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+        <PlotDrawing editor={editor} layout={layout} palette={palette} />
+      </PlanCanvas>
+      <EditorReadout editor={editor} layout={layout} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  passive: { pointerEvents: 'none' },
-  layer: {
-    position: 'absolute',
-    top: -OVERSCAN,
-    right: -OVERSCAN,
-    bottom: -OVERSCAN,
-    left: -OVERSCAN,
-  },
-});

@@ -1,56 +1,51 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { FenceLayer } from '@/components/plan/FenceLayer';
 import { GridLayer } from '@/components/plan/GridLayer';
 import { LabelLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
-import { DetachedParts, SiteHandles, SnapGuides } from '@/components/plan/markers';
+import { DetachedParts, SnapGuides } from '@/components/plan/markers';
 import type { Palette, SvgLayerProps } from '@/components/plan/palette';
 import { CanvasSvg, CroppedSvg } from '@/components/plan/primitives';
 import { SiteLayer } from '@/components/plan/SiteLayer';
 import { buildFenceGeometry, type SegmentGeometry } from '@/lib/drawing/fenceGeometry';
-import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
-import { expandBounds } from '@/lib/geometry/bounds';
+import { createToCanvas } from '@/lib/drawing/viewport';
 import { subtractPoints } from '@/lib/geometry/point';
-import { getPlan, type Job, replacePlan } from '@/lib/model/job';
-import type { Site } from '@/lib/model/site';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { getPlan, type Job } from '@/lib/model/job';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 
-import { getSelectedStructure } from '../editor/selection';
 import type { EditorProps } from '../editor/store';
 import { ActivePostMarker } from './ActivePostMarker';
 import { Highlights } from './Highlights';
-import { buildScene } from './scene';
-import { OVERSCAN } from './useCanvasGesture';
-import type { CanvasLayout } from './useCanvasLayout';
+import { buildScene, type SceneLayout } from './scene';
 
-type SiteSvgProps = SvgLayerProps & { job: Job; site: Site };
-
-/** `job` is the saved job, and `site` differs from its site only during a drag with the Site tool. */
 const SiteSvg = memo(function SiteSvg({
   job,
-  site,
   bounds,
   ...layerProps
-}: SiteSvgProps): ReactElement {
-  const sightTriangles = computeSightTriangles(replacePlan(job, { ...getPlan(job), site }));
+}: SvgLayerProps & { job: Job }): ReactElement {
   return (
     <CanvasSvg testID="site-drawing" bounds={bounds}>
       {!layerProps.palette.isOverImagery && <GridLayer bounds={bounds} {...layerProps} />}
-      <SiteLayer site={site} sightTriangles={sightTriangles} {...layerProps} />
+      <SiteLayer
+        site={job.property.site}
+        sightTriangles={computeSightTriangles(job)}
+        {...layerProps}
+      />
     </CanvasSvg>
   );
 });
 
-type FenceSvgProps = SvgLayerProps & { segments: SegmentGeometry[]; isEditable: boolean };
+type FenceSvgProps = SvgLayerProps & { segments: SegmentGeometry[]; styles: FenceStyle[] };
 
 /** Compares `segments` by its elements. A change of `scale` also changes `bounds`. */
 function areFencePropsEqual(previous: FenceSvgProps, next: FenceSvgProps): boolean {
   return (
     previous.bounds === next.bounds &&
     previous.palette === next.palette &&
-    previous.isEditable === next.isEditable &&
+    previous.styles === next.styles &&
     previous.segments.length === next.segments.length &&
     previous.segments.every((geometry, index) => geometry === next.segments[index])
   );
@@ -64,12 +59,12 @@ const FenceSvg = memo(function FenceSvg({ bounds, ...layerProps }: FenceSvgProps
   ]);
   return (
     <CroppedSvg points={points} scale={layerProps.scale} bounds={bounds}>
-      <FenceLayer {...layerProps} />
+      <FenceLayer isEditable {...layerProps} />
     </CroppedSvg>
   );
 }, areFencePropsEqual);
 
-type Props = EditorProps & { layout: CanvasLayout; palette: Palette };
+type Props = EditorProps & { layout: SceneLayout; palette: Palette };
 
 /** A change repaints the whole of its SVG, so the segments that a drag moves get their own. */
 export function PlotDrawing({ editor: { job, store }, layout, palette }: Props): ReactElement {
@@ -84,14 +79,9 @@ export function PlotDrawing({ editor: { job, store }, layout, palette }: Props):
   );
   const scene = buildScene(job, state, layout, useLabelFontScale());
   const { plan, activePost } = scene;
-  const { viewport, size } = layout;
-  const bounds = useMemo(
-    () => expandBounds(getCanvasBounds(viewport, size), OVERSCAN),
-    [viewport, size],
-  );
+  const { viewport, drawingBounds: bounds } = layout;
   const toCanvas = createToCanvas(viewport.scale);
   const layerProps = { bounds, scale: viewport.scale, palette };
-  const isEditable = state.tool !== 'site';
   // A drag keeps the number and the order of the segments.
   const savedSegments = buildFenceGeometry(getPlan(job));
   const segments = buildFenceGeometry(plan);
@@ -100,19 +90,12 @@ export function PlotDrawing({ editor: { job, store }, layout, palette }: Props):
 
   return (
     <>
-      <SiteSvg job={job} site={plan.site} {...layerProps} />
+      <SiteSvg job={job} {...layerProps} />
       <Highlights scene={scene} {...layerProps} />
       <SnapGuides guides={state.dragFrame?.guides ?? []} {...layerProps} />
-      <FenceSvg segments={unmovedSegments} isEditable={isEditable} {...layerProps} />
-      <FenceSvg segments={movedSegments} isEditable={isEditable} {...layerProps} />
+      <FenceSvg segments={unmovedSegments} styles={plan.styles} {...layerProps} />
+      <FenceSvg segments={movedSegments} styles={plan.styles} {...layerProps} />
       <DetachedParts plan={plan} {...layerProps} />
-      {state.tool === 'site' && (
-        <SiteHandles
-          site={plan.site}
-          structure={getSelectedStructure(plan, state.selection)}
-          {...layerProps}
-        />
-      )}
       {activePost && (
         <ActivePostMarker
           key={activePost.id}

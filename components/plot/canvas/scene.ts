@@ -1,8 +1,9 @@
+import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
-import type { Bounds } from '@/lib/geometry/bounds';
+import type { Bounds, Size } from '@/lib/geometry/bounds';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
@@ -11,7 +12,6 @@ import { evaluateRules } from '@/lib/rules/evaluateRules';
 
 import { getActivePost, listSegmentsAtPost, listSelectedSegments } from '../editor/selection';
 import type { EditorState } from '../editor/store';
-import type { CanvasLayout } from './useCanvasLayout';
 
 type SceneState = Pick<EditorState, 'tool' | 'selection' | 'checkId' | 'dragFrame'>;
 
@@ -26,11 +26,11 @@ export type Scene = {
   checkedEdges: Segment[];
 };
 
-const ATTRIBUTION_SIZE = { width: 96, height: 30 };
+/** `cornerSize` is the top right part of the view that the view switch covers. */
+export type SceneLayout = CanvasLayout & { cornerSize: Size };
 
-/** The map draws its attribution in the bottom left corner of `bounds`. */
-function getAttributionBox({ minX, maxY }: Bounds): Bounds {
-  return { minX, minY: maxY - ATTRIBUTION_SIZE.height, maxX: minX + ATTRIBUTION_SIZE.width, maxY };
+function getCornerBox({ maxX, minY }: Bounds, { width, height }: Size): Bounds {
+  return { minX: maxX - width, minY, maxX, maxY: minY + height };
 }
 
 function listUnknownEdges({ site }: Plan): Segment[] {
@@ -43,7 +43,7 @@ function listUnknownEdges({ site }: Plan): Segment[] {
 export function buildScene(
   savedJob: Job,
   { tool, selection, checkId, dragFrame }: SceneState,
-  { viewport, size, insets }: CanvasLayout,
+  { viewport, size, insets, cornerSize }: SceneLayout,
   fontScale: number,
 ): Scene {
   const job = dragFrame ? replacePlan(savedJob, dragFrame.plan) : savedJob;
@@ -59,13 +59,12 @@ export function buildScene(
   const labels = layOutCanvasLabels(job, {
     scale: viewport.scale,
     bounds,
-    reservedBoxes: job.property.origin ? [getAttributionBox(bounds)] : [],
+    reservedBoxes: [getCornerBox(bounds, cornerSize)],
     fontScale,
     selectedSegmentIds: [...selectedEdges, ...changingSegments].map((segment) => segment.id),
     failingSegmentIds: fails.flatMap((check) => check.segmentIds),
     checkedSegmentIds: uncertainCheck?.segmentIds,
-    hasLotLineLabels: tool === 'site' || tool === 'lotLine',
-    hasSegmentLetters: shownCheck !== undefined,
+    hasLotLineLabels: tool === 'lotLine',
   });
   return {
     plan,

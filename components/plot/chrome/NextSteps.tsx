@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Row } from '@/components/ui/Stack';
 import { getPlan } from '@/lib/model/job';
 import { listNewSegments } from '@/lib/plan/segments';
@@ -13,15 +14,19 @@ import { formatCount } from '@/lib/text/format';
 import { fenceBackYard, openJobScreen } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
+export const NEXT_STEPS_HEIGHT = 48;
+
 /** The screen's main buttons: the proposal on an empty plan, then Rules, Materials and Packet. */
 export function NextSteps({ editor }: EditorProps): ReactElement {
   const { job } = editor;
   if (listNewSegments(getPlan(job)).length === 0) {
     return (
       <Button
+        maxFontScale={OVERLAY_FONT_SCALE}
         label="Fence the back yard"
         icon={WandSparkles}
         onPress={() => fenceBackYard(editor)}
+        style={styles.button}
       />
     );
   }
@@ -30,21 +35,28 @@ export function NextSteps({ editor }: EditorProps): ReactElement {
     <Row gap="sm" isWrapping>
       {job.property.city && (
         <Button
+          maxFontScale={OVERLAY_FONT_SCALE}
           label="Rules"
           accessibilityLabel={failCount > 0 ? `Rules, ${formatCount(failCount, 'fail')}` : 'Rules'}
           variant="secondary"
-          badge={failCount > 0 && <Chip label={String(failCount)} tone="fail" />}
+          badge={
+            failCount > 0 && (
+              <Chip label={String(failCount)} tone="fail" maxFontScale={OVERLAY_FONT_SCALE} />
+            )
+          }
           onPress={() => openJobScreen(editor, 'rules')}
           style={styles.button}
         />
       )}
       <Button
+        maxFontScale={OVERLAY_FONT_SCALE}
         label="Materials"
         variant="secondary"
         onPress={() => openJobScreen(editor, 'materials')}
         style={styles.button}
       />
       <Button
+        maxFontScale={OVERLAY_FONT_SCALE}
         label="Packet"
         onPress={() => openJobScreen(editor, 'packet')}
         style={styles.button}
@@ -54,5 +66,5 @@ export function NextSteps({ editor }: EditorProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '29%', paddingHorizontal: 8 },
+  button: { flexGrow: 1, minWidth: '29%', minHeight: NEXT_STEPS_HEIGHT, paddingHorizontal: 6 },
 });

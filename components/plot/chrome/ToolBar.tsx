@@ -1,27 +1,30 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import DoorOpen from 'lucide-react-native/icons/door-open';
+import Fence from 'lucide-react-native/icons/fence';
 import House from 'lucide-react-native/icons/house';
 import Spline from 'lucide-react-native/icons/spline';
-import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { FloatingSurface } from '@/components/ui/FloatingSurface';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
-import { RADIUS, SPACING } from '@/lib/theme/tokens';
+import { RADIUS } from '@/lib/theme/tokens';
 
-import { selectTool } from '../editor/commands';
+import { openJobScreen, selectTool } from '../editor/commands';
 import type { EditorProps, Tool } from '../editor/store';
 
-const TOOLS: { tool: Tool; label: string; icon: LucideIcon }[] = [
-  { tool: 'post', label: 'Post', icon: CircleDot },
-  { tool: 'gate', label: 'Gate', icon: DoorOpen },
-  { tool: 'run', label: 'New run', icon: Spline },
-  { tool: 'lotLine', label: 'Lot line', icon: SquareDashed },
-  { tool: 'site', label: 'Site', icon: House },
+export const TOOL_BAR_HEIGHT = 50;
+
+/** A button is active for each of its `tools`, and selects the first. Lot has its own screen. */
+const BUTTONS: { label: string; icon: LucideIcon; tools: Tool[] }[] = [
+  { label: 'Post', icon: CircleDot, tools: ['post'] },
+  { label: 'Gate', icon: DoorOpen, tools: ['gate'] },
+  { label: 'New run', icon: Spline, tools: ['run', 'lotLine'] },
+  { label: 'Lot', icon: House, tools: [] },
+  { label: 'Style', icon: Fence, tools: ['style'] },
 ];
 
 export const ToolBar = memo(function ToolBar({ editor }: EditorProps): ReactElement {
@@ -29,16 +32,18 @@ export const ToolBar = memo(function ToolBar({ editor }: EditorProps): ReactElem
   const colors = useColors();
   const activeTool = useStore(editor.store, (state) => state.tool);
   return (
-    <FloatingSurface role="toolbar" style={styles.bar}>
-      {TOOLS.map(({ tool, label, icon: Icon }) => {
-        const isActive = tool === activeTool;
+    <Row role="toolbar">
+      {BUTTONS.map(({ label, icon: Icon, tools }) => {
+        const isActive = tools.includes(activeTool);
         const color = isActive ? 'onPrimary' : 'textMuted';
         return (
           <Touchable
-            key={tool}
+            key={label}
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => selectTool(editor, tool)}
+            onPress={() =>
+              tools.length > 0 ? selectTool(editor, tools[0]) : openJobScreen(editor, 'lot')
+            }
             style={[styles.tool, isActive && styles.activeTool]}
           >
             <Icon size={20} color={colors[color]} />
@@ -54,20 +59,19 @@ export const ToolBar = memo(function ToolBar({ editor }: EditorProps): ReactElem
           </Touchable>
         );
       })}
-    </FloatingSurface>
+    </Row>
   );
 });
 
 const useStyles = createStylesHook((colors) => ({
-  bar: { width: 332, marginTop: SPACING.sm, padding: SPACING.xs },
   tool: {
     flex: 1,
-    minHeight: 50,
+    minHeight: TOOL_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     borderRadius: RADIUS.control,
   },
   activeTool: { backgroundColor: colors.primary },
-  label: { fontSize: 11.5, lineHeight: 15 },
+  label: { fontSize: 12, lineHeight: 15 },
 }));

@@ -3,21 +3,30 @@ import { router } from 'expo-router';
 import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
 import { showToast } from '@/components/ui/Toast';
 import { savePlanWithUndo } from '@/components/ui/undoToast';
-import { getBoundsCenter } from '@/lib/geometry/bounds';
 import { editPlan } from '@/lib/jobs/history';
 import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
-import type { Structure } from '@/lib/model/site';
 import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
-import { addStructure, removeStructure } from '@/lib/plan/structureEdits';
+import { findPost } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
-import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
 
-import { type Editor, getFitBounds, type Selection, type SheetRequest, type Tool } from './store';
+import {
+  type Editor,
+  getFitBounds,
+  type Selection,
+  type SheetRequest,
+  type Tool,
+  type ViewMode,
+} from './store';
 
+/** Tools work on the plan, so this also leaves the yard view. */
 export function selectTool({ store }: Editor, tool: Tool): void {
-  store.setState({ tool, selection: null, checkId: null });
+  store.setState({ tool, viewMode: 'plan', selection: null, checkId: null });
+}
+
+export function selectViewMode({ store }: Editor, viewMode: ViewMode): void {
+  store.setState({ tool: 'post', viewMode, selection: null, checkId: null });
 }
 
 export function setSelection({ store }: Editor, selection: Selection | null): void {
@@ -42,9 +51,23 @@ export function openJobScreen(
   screenName: JobScreenName,
   params?: Record<string, string>,
 ): void {
-  selectTool(editor, 'post');
-  closeSheet(editor);
+  editor.store.setState({ tool: 'post', selection: null, checkId: null, sheet: null });
   router.navigate(getJobHref(editor.job.id, screenName, params));
+}
+
+export function openLotLine(editor: Editor, lotLineIndex: number): void {
+  openJobScreen(editor, 'lot', { lotLineIndex: String(lotLineIndex) });
+}
+
+/** The one-finger alternative to a pinch. It centers the selected post or spot, if there is one. */
+export function zoomIn({ job, store }: Editor): void {
+  const { selection, view } = store.getState();
+  const center = selection?.point ?? (selection && findPost(getPlan(job), selection.id)?.post);
+  store.setState({
+    view: { kind: 'zoomed', base: view, center: center ?? undefined },
+    viewMode: 'plan',
+    sheet: null,
+  });
 }
 
 /** Saves `result` as one undo step, or passes its message to `onRefusal`. */
@@ -67,16 +90,6 @@ export function applyDeletion(editor: Editor, plan: Plan, message: string): void
   editor.store.setState({ selection: null, sheet: null });
 }
 
-export function placeStructure(editor: Editor, kind: Structure['kind']): void {
-  const center = getBoundsCenter(getFitBounds(getPlan(editor.job)));
-  const structure = createStructure(editor.job.property.site, kind, center);
-  const plan = addStructure(getPlan(editor.job), structure);
-  applyEdit(editor, plan);
-  const selection: Selection = { kind: 'structure', id: structure.id };
-  editor.store.setState({ tool: 'site', selection, sheet: null });
-  fitToPlan(editor, plan);
-}
-
 /** Draws the back yard fence on `plan`, or asks for what the proposal lacks. */
 export function fenceBackYard(editor: Editor, plan = getPlan(editor.job)): void {
   const result = proposeBackYardFence(plan, (role) => getClearOffset(editor.job, role));
@@ -85,19 +98,11 @@ export function fenceBackYard(editor: Editor, plan = getPlan(editor.job)): void 
     selectTool(editor, 'post');
     fitToPlan(editor, result);
   } else if (result.reason === 'no_lot') {
-    openSheet(editor, { kind: 'lotSize', isForBackYard: true });
+    openJobScreen(editor, 'lot', { action: 'enterLot' });
   } else if (result.reason === 'no_house') {
-    openSheet(editor, { kind: 'addHouse' });
+    openJobScreen(editor, 'lot', { action: 'addHouse' });
   } else {
-    if (result.reason === 'no_front') selectTool(editor, 'site');
+    if (result.reason === 'no_front') openJobScreen(editor, 'lot');
     showToast(result.message);
   }
-}
-
-export function deleteStructure(editor: Editor, { id, kind }: Structure): void {
-  applyDeletion(
-    editor,
-    removeStructure(getPlan(editor.job), id),
-    `${STRUCTURE_NAMES[kind]} removed`,
-  );
 }

@@ -1,21 +1,24 @@
+import type { CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
+import type { DragTarget } from '@/lib/drawing/dragTargets';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { addPoints, getDotProduct, type Point, translatePoint } from '@/lib/geometry/point';
-import { getClosestPoint, getLeftNormal } from '@/lib/geometry/segment';
+import { getClosestPoint, getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Gate, Plan, Post } from '@/lib/model/plan';
 import { isRefusal } from '@/lib/plan/editResult';
 import { findGateSegment, moveGate } from '@/lib/plan/gates';
 import { hitTestFence } from '@/lib/plan/hitTesting';
+import { computeLayout } from '@/lib/plan/layout';
 import { movePost } from '@/lib/plan/postEdits';
 import { moveRun } from '@/lib/plan/runEdits';
-import type { PlanSegment } from '@/lib/plan/segments';
+import { listPosts, type PlanSegment } from '@/lib/plan/segments';
 import { snapDelta, snapPoint } from '@/lib/plan/snapping';
 import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
 import { formatFeet, formatLength } from '@/lib/text/format';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import { listSegmentsAtPost } from './selection';
-import type { Drag, EditorState } from './store';
-import type { Touch } from './taps';
+import { listSegmentsAtPost, listSelectedSegments } from './selection';
+import type { Drag, Selection } from './store';
 
 const SNAP_NAMES: Record<ReturnType<typeof snapPoint>['kind'], string | undefined> = {
   post: 'On a post',
@@ -36,7 +39,7 @@ function describeLotDistance({ site: { lot } }: Plan, point: Point): string | un
   return `${formatLength(distanceFt)} ${side} the lot line`;
 }
 
-export function describeMove(delta: Point): string {
+function describeMove(delta: Point): string {
   return `Moved ${formatLength(Math.hypot(delta.x, delta.y))}`;
 }
 
@@ -117,23 +120,41 @@ function createRunDrag(plan: Plan, runId: string, touchPoint: Point): Drag {
 }
 
 /** Posts and gates always drag. A segment or a run drags only when selected, and otherwise pans. */
+export function listFenceDragTargets(
+  plan: Plan,
+  selection: Selection | null,
+  scale: number,
+): DragTarget[] {
+  const radiusFt = MIN_TOUCH_SIZE / 2 / scale;
+  const paths = [
+    ...listPosts(plan).map((post) => [post]),
+    ...computeLayout(plan).segmentLayouts.flatMap(({ openings }) =>
+      openings.map((opening) => {
+        // A wide gate's target reaches its posts, and no farther.
+        const reach = Math.max(0, 0.5 - radiusFt / opening.gate.widthFt);
+        return [0.5 - reach, 0.5 + reach].map((fraction) => getPointAtFraction(opening, fraction));
+      }),
+    ),
+    ...listSelectedSegments(plan, selection).map(({ start, end }) => [start, end]),
+  ];
+  return paths.map((path) => ({ path, radiusFt }));
+}
+
+/** What a touch on one of `listFenceDragTargets` moves. */
 export function findFenceDrag(
   plan: Plan,
-  { tool, selection }: EditorState,
-  { point, scale }: Touch,
+  selection: Selection | null,
+  { point, scale }: CanvasTouch,
 ): Drag | null {
   const hit = hitTestFence(plan, point, scale);
-  if (!hit) return null;
-  if (hit.kind !== 'gate' && selection?.kind === 'run') {
-    const runId = hit.kind === 'post' ? hit.run.id : hit.segment.runId;
-    if (runId === selection.id) return createRunDrag(plan, runId, point);
-  }
-  if (tool === 'site') return null;
-  if (hit.kind === 'post') return createPostDrag(plan, hit.post, scale);
-  if (hit.kind === 'gate') {
+  if (hit?.kind === 'gate') {
     const segment = findGateSegment(plan, hit.gate);
     return segment ? createGateDrag(plan, hit.gate, segment) : null;
   }
-  const isSelected = selection?.kind === 'segment' && selection.id === hit.segment.id;
-  return isSelected ? createSegmentDrag(plan, hit.segment, point) : null;
+  if (hit?.kind === 'post' && hit.run.id !== selection?.id) {
+    return createPostDrag(plan, hit.post, scale);
+  }
+  if (selection?.kind === 'run') return createRunDrag(plan, selection.id, point);
+  const [segment] = listSelectedSegments(plan, selection);
+  return segment ? createSegmentDrag(plan, segment, point) : null;
 }

@@ -1,43 +1,63 @@
-import ListIcon from 'lucide-react-native/icons/list';
-
+import type { ActionBarProps } from '@/components/ui/ActionBar';
 import { getPlan } from '@/lib/model/job';
+import { computeLayout } from '@/lib/plan/layout';
 import { listSegments } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
-import { formatFeet } from '@/lib/text/format';
+import { getLotLineName } from '@/lib/site/sideNames';
+import { formatCount, formatFeet } from '@/lib/text/format';
 
-import type { Action, ActionBarProps } from '../chrome/ActionBar';
 import { dismissDrawingHint } from '../preferences';
-import { openJobScreen, openSheet } from './commands';
+import { openJobScreen, openLotLine, openSheet, selectTool } from './commands';
+import { createSelectionActions } from './selectionActions';
 import type { Editor, EditorState } from './store';
 
-type PromptState = Pick<EditorState, 'tool' | 'lotLineOffsetFt'> & { hasHint: boolean };
+type PromptState = Pick<EditorState, 'tool' | 'selection' | 'lotLineOffsetFt'> & {
+  hasHint: boolean;
+};
 
-function createLotSizeAction(editor: Editor): Action {
-  return { label: 'Type lot size', onPress: () => openSheet(editor, { kind: 'lotSize' }) };
+/** The first thing in the plan that needs the user's answer. */
+function createProblemPrompt(editor: Editor): ActionBarProps | undefined {
+  const plan = getPlan(editor.job);
+  const { invalidGates } = computeLayout(plan);
+  if (invalidGates.length > 0) {
+    const openGate = (): void => openSheet(editor, { kind: 'gate', gate: invalidGates[0] });
+    return {
+      tone: 'fail',
+      message: formatCount(invalidGates.length, 'gate no longer fits', 'gates no longer fit'),
+      actions: [{ label: 'Fix', onPress: openGate }],
+    };
+  }
+  const { lot } = plan.site;
+  const lotLineIndex = lot?.lotLines.findIndex(({ role }) => role === 'unknown') ?? -1;
+  if (!lot || lotLineIndex < 0) return undefined;
+  return {
+    tone: 'check',
+    message: `Is the ${getLotLineName(lot, lotLineIndex).toLowerCase()} side on a street?`,
+    actions: [{ label: 'Answer', onPress: () => openLotLine(editor, lotLineIndex) }],
+  };
 }
 
-function createPostToolActions(editor: Editor, hasHint: boolean): ActionBarProps {
-  const plan = getPlan(editor.job);
-  const { parcel } = editor.job.property;
-  if (listSegments(plan).length === 0) {
+function createPostToolPrompt(editor: Editor, hasHint: boolean): ActionBarProps | undefined {
+  if (listSegments(getPlan(editor.job)).length === 0) {
     const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
-    const action = parcel
+    const action = editor.job.property.parcel
       ? { label: 'Not my lot', onPress: chooseLot }
       : { label: 'Type a side', onPress: () => openSheet(editor, { kind: 'addSegment' }) };
     return { message: 'Tap the plan to place a post', actions: [action] };
   }
-  if (!hasHint) return { message: 'Tap to add a post or edit the fence' };
+  if (!hasHint) return undefined;
   return {
     message: 'Drag a post, or hold to delete it.\nTap a length to type it.',
-    tone: 'primary',
     onDismiss: dismissDrawingHint,
   };
 }
 
-function createLotLineToolActions(editor: Editor, chosenOffsetFt: number | null): ActionBarProps {
-  if (!editor.job.property.site.lot) {
-    return { message: 'No lot lines yet', actions: [createLotSizeAction(editor)] };
-  }
+function createRunToolPrompt(editor: Editor): ActionBarProps {
+  const action = { label: 'Along a lot line', onPress: () => selectTool(editor, 'lotLine') };
+  return { message: 'Tap where it starts', actions: editor.job.property.site.lot ? [action] : [] };
+}
+
+function createLotLineToolPrompt(editor: Editor, chosenOffsetFt: number | null): ActionBarProps {
   const offsetFt = chosenOffsetFt ?? getClearOffset(editor.job, 'side_rear');
   const label = offsetFt === 0 ? 'On the line' : `${formatFeet(offsetFt)} inside`;
   return {
@@ -46,37 +66,29 @@ function createLotLineToolActions(editor: Editor, chosenOffsetFt: number | null)
   };
 }
 
-function createSiteToolActions(editor: Editor): ActionBarProps {
-  const openStructures = (): void => openSheet(editor, { kind: 'addStructure' });
-  if (!editor.job.property.site.lot) {
-    return {
-      actions: [createLotSizeAction(editor), { label: 'Add a building', onPress: openStructures }],
-    };
-  }
-  const openList = (): void => openSheet(editor, { kind: 'site' });
+function createStyleToolPrompt(editor: Editor): ActionBarProps {
   return {
-    message: 'Tap a lot line or a building',
-    actions: [
-      { label: 'Add', onPress: openStructures },
-      { label: 'Lot and buildings', icon: ListIcon, onPress: openList },
-    ],
+    message: 'Tap a side to change it',
+    actions: [{ label: 'Whole fence', onPress: () => openSheet(editor, { kind: 'settings' }) }],
   };
 }
 
-/** What the active tool does, shown while nothing is selected. */
-export function createToolActions(editor: Editor, state: PromptState): ActionBarProps {
+/** The one prompt to show: the selection's, else the tool's. The default tool yields to a problem. */
+export function createPrompt(editor: Editor, state: PromptState): ActionBarProps | undefined {
+  const selectionPrompt = state.selection && createSelectionActions(editor, state.selection);
+  if (selectionPrompt) return selectionPrompt;
   switch (state.tool) {
     case 'post':
-      return createPostToolActions(editor, state.hasHint);
+      return createProblemPrompt(editor) ?? createPostToolPrompt(editor, state.hasHint);
     case 'gate':
       return listSegments(getPlan(editor.job)).length > 0
         ? { message: 'Tap the fence where the gate goes' }
         : { message: 'Draw a fence first, then add its gate' };
     case 'run':
-      return { message: 'Tap where the new run starts' };
+      return createRunToolPrompt(editor);
     case 'lotLine':
-      return createLotLineToolActions(editor, state.lotLineOffsetFt);
-    case 'site':
-      return createSiteToolActions(editor);
+      return createLotLineToolPrompt(editor, state.lotLineOffsetFt);
+    case 'style':
+      return createStyleToolPrompt(editor);
   }
 }

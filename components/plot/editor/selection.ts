@@ -1,10 +1,22 @@
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { listRingEdges } from '@/lib/geometry/polygon';
 import type { Plan, Post } from '@/lib/model/plan';
-import type { Structure } from '@/lib/model/site';
 import { findPost, isNewPost, listSegments, type PlanSegment } from '@/lib/plan/segments';
 
 import type { Selection, Tool } from './store';
 
-/** The selected post or, with no selection, the end that the next tap continues from. */
+const TIE_IN_DISTANCE_FT = 0.5;
+
+/** Whether the end `post` meets a structure or other fence, which finishes its run. */
+function isTiedIn(plan: Plan, post: Post): boolean {
+  const edges = [
+    ...plan.site.structures.flatMap(({ ring }) => listRingEdges(ring)),
+    ...listSegments(plan).filter(({ start, end }) => start !== post && end !== post),
+  ];
+  return Boolean(getClosestPathPoint(edges, post, TIE_IN_DISTANCE_FT));
+}
+
+/** The selected post or, with no selection, the loose end that the next tap continues from. */
 export function getActivePost(
   plan: Plan,
   tool: Tool,
@@ -17,7 +29,8 @@ export function getActivePost(
   if (!lastRun || lastRun.isClosed) return undefined;
   const index = lastRun.posts.length - 1;
   const post = lastRun.posts[index];
-  return isNewPost({ run: lastRun, index, post }) ? post : undefined;
+  const isLoose = index === 0 || !isTiedIn(plan, post);
+  return isLoose && isNewPost({ run: lastRun, index, post }) ? post : undefined;
 }
 
 export function listSelectedSegments(plan: Plan, selection: Selection | null): PlanSegment[] {
@@ -28,12 +41,4 @@ export function listSelectedSegments(plan: Plan, selection: Selection | null): P
 
 export function listSegmentsAtPost(plan: Plan, postId: string): PlanSegment[] {
   return listSegments(plan).filter(({ start, end }) => start.id === postId || end.id === postId);
-}
-
-export function getSelectedStructure(
-  plan: Plan,
-  selection: Selection | null,
-): Structure | undefined {
-  if (selection?.kind !== 'structure') return undefined;
-  return plan.site.structures.find((structure) => structure.id === selection.id);
 }

@@ -1,19 +1,23 @@
 import Trash from 'lucide-react-native/icons/trash';
 
+import type { Action, ActionBarProps } from '@/components/ui/ActionBar';
 import type { Point } from '@/lib/geometry/point';
 import { getPointAtFraction } from '@/lib/geometry/segment';
 import { getPlan } from '@/lib/model/job';
 import type { Post, Run } from '@/lib/model/plan';
-import type { Structure } from '@/lib/model/site';
 import { createPost, deletePost, insertPost, isRunEnd } from '@/lib/plan/postEdits';
 import { canCloseRun, closeRun, deleteRun } from '@/lib/plan/runEdits';
 import { deleteSegment, setRunStatus } from '@/lib/plan/segmentEdits';
-import { findPost, findSegment, listRunSegments, type PlanSegment } from '@/lib/plan/segments';
+import {
+  findPost,
+  findSegment,
+  listNewSegments,
+  listRunSegments,
+  type PlanSegment,
+} from '@/lib/plan/segments';
 import { snapToSegment } from '@/lib/plan/snapping';
 
-import type { Action, ActionBarProps } from '../chrome/ActionBar';
-import { applyDeletion, applyEdit, deleteStructure, openSheet, setSelection } from './commands';
-import { getSelectedStructure } from './selection';
+import { applyDeletion, applyEdit, openSheet, setSelection } from './commands';
 import type { Editor, Selection } from './store';
 
 function createDeleteAction(label: string, onPress: () => void): Action {
@@ -29,8 +33,12 @@ function createPostActions(editor: Editor, run: Run, post: Post): ActionBarProps
       if (applyEdit(editor, closeRun(plan, run.id))) setSelection(editor, null);
     },
   };
+  const endMessage =
+    listNewSegments(plan).length === 0 && run.posts.length === 1
+      ? 'A fence needs 2 posts. Tap to add the next.'
+      : 'Tap to add the next post';
   return {
-    message: isEnd ? 'Tap to add the next post' : 'Drag to move this post',
+    message: isEnd ? endMessage : 'Drag to move this post',
     actions: [
       ...(isEnd && canCloseRun(run) ? [closeAction] : []),
       createDeleteAction('Delete post', () =>
@@ -86,19 +94,6 @@ function createRunActions(editor: Editor, run: Run): ActionBarProps {
   };
 }
 
-function createStructureActions(editor: Editor, structure: Structure): ActionBarProps {
-  return {
-    message: 'Drag it, or drag a corner',
-    actions: [
-      {
-        label: 'Type size',
-        onPress: () => openSheet(editor, { kind: 'structure', structureId: structure.id }),
-      },
-      createDeleteAction(`Remove ${structure.kind}`, () => deleteStructure(editor, structure)),
-    ],
-  };
-}
-
 /** The prompt and the actions for `selection`; undefined if its item is gone. */
 export function createSelectionActions(
   editor: Editor,
@@ -117,10 +112,6 @@ export function createSelectionActions(
     case 'run': {
       const run = plan.runs.find(({ id }) => id === selection.id);
       return run && createRunActions(editor, run);
-    }
-    case 'structure': {
-      const structure = getSelectedStructure(plan, selection);
-      return structure && createStructureActions(editor, structure);
     }
     case 'gate':
       return {

@@ -1,17 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Readout } from '@/components/plan/canvas/DragReadout';
+import type { CanvasView } from '@/components/plan/canvas/useCanvasLayout';
 import { getPlanBounds } from '@/lib/drawing/fenceGeometry';
-import type { Viewport } from '@/lib/drawing/viewport';
 import type { Bounds } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/model/job';
 import type { Gate, Plan } from '@/lib/model/plan';
 
-export type Tool = 'post' | 'gate' | 'run' | 'lotLine' | 'site';
+export type Tool = 'post' | 'gate' | 'run' | 'lotLine' | 'style';
+
+export type ViewMode = 'plan' | 'yard';
 
 export type Selection = {
-  kind: 'post' | 'segment' | 'run' | 'gate' | 'structure';
+  kind: 'post' | 'segment' | 'run' | 'gate';
   /** An edit can remove the selected item, so this may match nothing. */
   id: string;
   /** Where a segment was tapped, which is where an inserted post goes. */
@@ -19,22 +22,14 @@ export type Selection = {
 };
 
 export type SheetRequest =
-  | { kind: 'menu' | 'settings' | 'height' | 'addSegment' | 'offset' }
-  | { kind: 'site' | 'addStructure' | 'addHouse' | 'frontYard' }
-  | { kind: 'lotSize'; isForBackYard?: boolean }
+  | { kind: 'menu' | 'settings' | 'addSegment' | 'offset' }
   | { kind: 'segments'; segmentId?: string }
   | { kind: 'segment'; segmentId: string; isFromList?: boolean }
-  | { kind: 'gate'; gate: Gate }
-  | { kind: 'lotLine' | 'easement'; lotLineIndex: number }
-  | { kind: 'structure'; structureId: string };
+  | { kind: 'gate'; gate: Gate };
 
 /** One frame of a drag. Its `plan` is a draft, saved when the drag ends. */
-type DragFrame = {
+type DragFrame = Readout & {
   plan: Plan;
-  /** The position that the readout refers to. */
-  anchor: Point;
-  readout: string;
-  readoutDetail?: string;
   guides?: Segment[];
   /** A change of this value plays the snap haptic. */
   snapKey?: string;
@@ -43,13 +38,8 @@ type DragFrame = {
 /** `getFrame` returns null for a refused position, which keeps the previous frame. */
 export type Drag = { selection: Selection | null; getFrame: (delta: Point) => DragFrame | null };
 
-/** A fitted view follows layout changes until the canvas is touched. */
-type ViewState =
-  | { kind: 'fitted'; bounds: Bounds }
-  | { kind: 'zoomed'; viewport: Viewport }
-  | { kind: 'manual'; viewport: Viewport; settledViewport: Viewport };
-
 export type EditorState = {
+  viewMode: ViewMode;
   tool: Tool;
   selection: Selection | null;
   sheet: SheetRequest | null;
@@ -60,7 +50,9 @@ export type EditorState = {
   /** What the current touch would move, and where that touch began. */
   drag: (Drag & { start: Point }) | null;
   dragFrame: DragFrame | null;
-  view: ViewState;
+  /** The post or gate under a resting finger, which is deleted when the finger lifts. */
+  heldItem: (Readout & { kind: 'post' | 'gate'; id: string }) | null;
+  view: CanvasView;
 };
 
 /** The saved job, and the state of its Plot screen, which is not saved. */
@@ -75,6 +67,7 @@ export function getFitBounds(plan: Plan): Bounds {
 
 export function createEditorStore(plan: Plan): StoreApi<EditorState> {
   return createStore<EditorState>(() => ({
+    viewMode: 'plan',
     tool: 'post',
     selection: null,
     sheet: null,
@@ -82,6 +75,7 @@ export function createEditorStore(plan: Plan): StoreApi<EditorState> {
     lotLineOffsetFt: null,
     drag: null,
     dragFrame: null,
+    heldItem: null,
     view: { kind: 'fitted', bounds: getFitBounds(plan) },
   }));
 }

@@ -1,28 +1,30 @@
+import type { CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
 import { showToast } from '@/components/ui/Toast';
+import { findLabelAt } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
-import type { Point } from '@/lib/geometry/point';
+import { createToCanvas } from '@/lib/drawing/viewport';
+import { getDistance } from '@/lib/geometry/point';
 import { getPlan } from '@/lib/model/job';
 import type { Plan, Post, Run } from '@/lib/model/plan';
-import { deleteGate, placeGate, proposeGate } from '@/lib/plan/gates';
-import {
-  hitTestFence,
-  hitTestLotLine,
-  hitTestSegment,
-  hitTestStructure,
-} from '@/lib/plan/hitTesting';
+import { placeGate, proposeGate } from '@/lib/plan/gates';
+import { hitTestFence, hitTestLotLine, hitTestSegment } from '@/lib/plan/hitTesting';
 import { addLotLineFence } from '@/lib/plan/lotLineFence';
-import { createPost, deletePost, extendRun, isRunEnd, startRun } from '@/lib/plan/postEdits';
+import { createPost, extendRun, isRunEnd, startRun } from '@/lib/plan/postEdits';
 import { canCloseRun } from '@/lib/plan/runEdits';
-import { findPost, findSegment } from '@/lib/plan/segments';
+import { findPost, findSegment, listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { snapPoint } from '@/lib/plan/snapping';
 import { getClearOffset } from '@/lib/rules/limits';
+import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
-import { applyDeletion, applyEdit, openSheet, setSelection } from './commands';
+import { applyEdit, openLotLine, openSheet, setSelection } from './commands';
 import { getActivePost } from './selection';
 import type { Editor, Selection, Tool } from './store';
 
-/** A touch in plan coordinates. `scale` is in points per foot; `label` is the one under it. */
-export type Touch = { point: Point; scale: number; label?: CanvasLabel };
+/** `label` is the one under the touch. */
+type Touch = CanvasTouch & { label?: CanvasLabel };
+
+/** Around the post that is being drawn from, targets shrink by this factor, to about their marks. */
+const DRAWING_PRECISION = 2.2;
 
 function addPost(editor: Editor, { point, scale }: Touch, fromPostId?: string): void {
   const plan = getPlan(editor.job);
@@ -47,8 +49,11 @@ function canConnect(plan: Plan, selection: Selection | null, run: Run, post: Pos
 function handlePostToolTap(editor: Editor, touch: Touch): void {
   const plan = getPlan(editor.job);
   const { selection } = editor.store.getState();
-  const hit = hitTestFence(plan, touch.point, touch.scale);
+  const { point, scale } = touch;
   const activePost = getActivePost(plan, 'post', selection);
+  const endPost = activePost && isRunEnd(plan, activePost.id) ? activePost : undefined;
+  const isNearEnd = endPost && getDistance(endPost, point) * scale < MIN_TOUCH_SIZE;
+  const hit = hitTestFence(plan, point, isNearEnd ? scale * DRAWING_PRECISION : scale);
   if (touch.label?.segmentId) {
     setSelection(editor, { kind: 'segment', id: touch.label.segmentId });
     openSheet(editor, { kind: 'segment', segmentId: touch.label.segmentId });
@@ -60,30 +65,36 @@ function handlePostToolTap(editor: Editor, touch: Touch): void {
   } else if (hit?.kind === 'gate') {
     openSheet(editor, { kind: 'gate', gate: hit.gate });
   } else if (hit?.kind === 'segment') {
-    setSelection(editor, { kind: 'segment', id: hit.segment.id, point: touch.point });
-  } else if (activePost && isRunEnd(plan, activePost.id)) {
-    addPost(editor, touch, activePost.id);
+    setSelection(editor, { kind: 'segment', id: hit.segment.id, point });
+  } else if (endPost) {
+    addPost(editor, touch, endPost.id);
   } else if (selection) {
     setSelection(editor, null);
-  } else {
+  } else if (listNewSegments(plan).length === 0) {
     addPost(editor, touch);
+  } else {
+    showToast('To add fence, tap an end post or New run.');
   }
 }
 
-function handleGateToolTap(editor: Editor, { point, scale, label }: Touch): void {
+function findTappedSegment(plan: Plan, { point, scale, label }: Touch): PlanSegment | null {
+  return (
+    (label?.segmentId && findSegment(plan, label.segmentId)) || hitTestSegment(plan, point, scale)
+  );
+}
+
+function handleGateToolTap(editor: Editor, touch: Touch): void {
   const plan = getPlan(editor.job);
   const { selection } = editor.store.getState();
   const movingGate = plan.gates.find((gate) => gate.id === selection?.id);
-  const hit = hitTestFence(plan, point, scale);
-  const segment = label?.segmentId
-    ? findSegment(plan, label.segmentId)
-    : hitTestSegment(plan, point, scale);
+  const hit = hitTestFence(plan, touch.point, touch.scale);
+  const segment = findTappedSegment(plan, touch);
   if (hit?.kind === 'gate' && !movingGate) {
     openSheet(editor, { kind: 'gate', gate: hit.gate });
   } else if (segment) {
     const gate = movingGate
-      ? placeGate(plan, movingGate, segment, point)
-      : proposeGate(plan, segment, point);
+      ? placeGate(plan, movingGate, segment, touch.point)
+      : proposeGate(plan, segment, touch.point);
     editor.store.setState({ sheet: { kind: 'gate', gate }, selection: null });
   } else {
     showToast('A gate goes on the fence. Tap an orange line.');
@@ -100,45 +111,28 @@ function handleLotLineToolTap(editor: Editor, { point, scale, label }: Touch): v
   applyEdit(editor, addLotLineFence(getPlan(job), index, offsetFt));
 }
 
-function handleSiteToolTap(editor: Editor, { point, scale }: Touch): void {
-  const plan = getPlan(editor.job);
-  // A fence often hides its lot line, which stays reachable through its label.
-  const segment = hitTestSegment(plan, point, scale);
-  const structure = hitTestStructure(plan, point, scale);
-  const lotLineIndex = hitTestLotLine(plan, point, scale);
-  if (structure) {
-    setSelection(editor, { kind: 'structure', id: structure.id });
-  } else if (segment) {
-    setSelection(editor, { kind: 'run', id: segment.runId });
-  } else {
-    setSelection(editor, null);
-    if (lotLineIndex !== null) openSheet(editor, { kind: 'lotLine', lotLineIndex });
-  }
+function handleStyleToolTap(editor: Editor, touch: Touch): void {
+  const segment = findTappedSegment(getPlan(editor.job), touch);
+  if (segment) openSheet(editor, { kind: 'segment', segmentId: segment.id });
 }
 
 const TAP_HANDLERS: Record<Tool, (editor: Editor, touch: Touch) => void> = {
   post: handlePostToolTap,
   gate: handleGateToolTap,
-  run: addPost,
+  run: (editor, touch) => addPost(editor, touch),
   lotLine: handleLotLineToolTap,
-  site: handleSiteToolTap,
+  style: handleStyleToolTap,
 };
 
-export function handleTap(editor: Editor, touch: Touch): void {
-  const { tool } = editor.store.getState();
-  const lotLineIndex = touch.label?.lotLineIndex;
-  if (lotLineIndex !== undefined && tool !== 'lotLine') {
-    openSheet(editor, { kind: 'lotLine', lotLineIndex });
+export function handleTap(editor: Editor, touch: CanvasTouch, labels: CanvasLabel[]): void {
+  const { tool, selection } = editor.store.getState();
+  const { point, scale } = touch;
+  // A label's target extends past its box only where it takes no tap from the fence or a new post.
+  const isExact = selection?.kind === 'post' || hitTestFence(getPlan(editor.job), point, scale);
+  const label = findLabelAt(labels, createToCanvas(scale)(point), isExact ? 0 : MIN_TOUCH_SIZE);
+  if (label?.lotLineIndex !== undefined && tool !== 'lotLine') {
+    openLotLine(editor, label.lotLineIndex);
   } else {
-    TAP_HANDLERS[tool](editor, touch);
+    TAP_HANDLERS[tool](editor, { ...touch, label });
   }
-}
-
-/** Deletes the post or the gate under the touch. */
-export function handleLongPress(editor: Editor, { point, scale }: Touch): void {
-  if (editor.store.getState().tool === 'site') return;
-  const plan = getPlan(editor.job);
-  const hit = hitTestFence(plan, point, scale);
-  if (hit?.kind === 'post') applyDeletion(editor, deletePost(plan, hit.post.id), 'Post deleted');
-  if (hit?.kind === 'gate') applyDeletion(editor, deleteGate(plan, hit.gate.id), 'Gate deleted');
 }

@@ -9,7 +9,7 @@ import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { fitToPlan, selectTool } from './commands';
 import type { Editor } from './store';
 
-type RouteParams = { checkId?: string; tool?: string };
+type RouteParams = { checkId?: string };
 
 const CHECK_MARGIN_FT = 10;
 
@@ -25,17 +25,17 @@ function showCheck(editor: Editor, checkId: string): void {
   editor.store.setState({ view: { kind: 'fitted', bounds } });
 }
 
-/** Applies the route's `checkId` or `tool`, then clears it so that the same request can recur. */
+/** Applies the route's `checkId`, then clears it so that the same request can recur. */
 export function useRouteRequests(editor: Editor): void {
   const navigation = useNavigation<{ setParams: (params: RouteParams) => void }>();
-  const { checkId, tool } = useLocalSearchParams<RouteParams>();
+  const { checkId } = useLocalSearchParams<RouteParams>();
   const applyRequest = useEffectEvent(() => {
-    selectTool(editor, tool === 'site' ? 'site' : 'post');
+    selectTool(editor, 'post');
     fitToPlan(editor);
     if (checkId) showCheck(editor, checkId);
-    navigation.setParams({ checkId: undefined, tool: undefined });
+    navigation.setParams({ checkId: undefined });
   });
   useEffect(() => {
-    if (checkId || tool) applyRequest();
-  }, [checkId, tool]);
+    if (checkId) applyRequest();
+  }, [checkId]);
 }

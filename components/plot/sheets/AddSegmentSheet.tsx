@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { LengthField, lengthSchema } from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
 import { getPlan } from '@/lib/model/job';
 import { addSegment } from '@/lib/plan/directions';
@@ -13,7 +14,6 @@ import { applyEdit, fitToPlan, openSheet } from '../editor/commands';
 import { getActivePost } from '../editor/selection';
 import type { EditorProps } from '../editor/store';
 import { DirectionChoice } from './DirectionChoice';
-import { LengthField, lengthSchema } from './LengthField';
 
 const formSchema = z.object({ lengthFt: lengthSchema });
 

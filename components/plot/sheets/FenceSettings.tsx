@@ -1,14 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { MaterialPicker } from '@/components/materials/MaterialPicker';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { updateJob } from '@/lib/jobs/store';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
-import { getDefaultStyle } from '@/lib/model/plan';
+import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { selectMaterial, setPostSpacing } from '@/lib/plan/styleEdits';
@@ -16,55 +14,30 @@ import { formatCount, formatFeet } from '@/lib/text/format';
 
 import { applyEdit, openSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { HEIGHT_PRESETS_FT, listFeetOptions } from './LengthField';
 
-function HeightChoice({ editor }: EditorProps): ReactElement {
-  const plan = getPlan(editor.job);
-  const isPreset = HEIGHT_PRESETS_FT.includes(plan.heightFt);
-  const overrideCount = listNewSegments(plan).filter(
-    (segment) => segment.heightFt !== plan.heightFt,
-  ).length;
-  return (
-    <Column gap="xs">
-      <ChoiceGroup<number | 'other'>
-        label="Height"
-        options={[
-          ...listFeetOptions(HEIGHT_PRESETS_FT),
-          { label: isPreset ? 'Other' : formatFeet(plan.heightFt), value: 'other' },
-        ]}
-        value={isPreset ? plan.heightFt : 'other'}
-        onChange={(value) =>
-          value === 'other'
-            ? openSheet(editor, { kind: 'height' })
-            : applyEdit(editor, setPlanHeight(plan, value))
-        }
-      />
-      {overrideCount > 0 && (
-        <Text variant="caption" color="textMuted">
-          {formatCount(overrideCount, 'segment keeps its', 'segments keep their')} own height.
-        </Text>
-      )}
-    </Column>
-  );
+export const HEIGHT_PRESETS_FT = [3, 4, 5, 6, 8];
+
+export function describeHeightOverrides(plan: Plan): string | undefined {
+  const count = listNewSegments(plan).filter(({ heightFt }) => heightFt !== plan.heightFt).length;
+  if (count === 0) return undefined;
+  return `${formatCount(count, 'segment keeps its', 'segments keep their')} own height.`;
 }
 
-/** The fence's height, material and post spacing, and the job's name. Changes save at once. */
-export function FenceSettings({ editor }: EditorProps): ReactElement {
-  const { job } = editor;
-  const plan = getPlan(job);
-  // A sheet renders through a portal, one commit late, so a controlled input would drop keys.
-  const [initialName] = useState(job.name);
-  const material = getMaterial(getDefaultStyle(plan).materialId);
+type StyleProps = { plan: Plan; onChange: (plan: Plan) => void };
+
+/** The material and the post spacing of the plan's default style. */
+export function DefaultStyleChoices({ plan, onChange }: StyleProps): ReactElement {
+  const { materialId, postSpacingFt } = getDefaultStyle(plan);
+  const material = getMaterial(materialId);
   return (
     <>
-      <HeightChoice editor={editor} />
       <Column gap="xs">
         <Text variant="captionStrong" color="textMuted">
           Material
         </Text>
         <MaterialPicker
-          value={getDefaultStyle(plan).materialId}
-          onChange={(materialId) => applyEdit(editor, selectMaterial(plan, materialId))}
+          value={materialId}
+          onChange={(value) => onChange(selectMaterial(plan, value))}
         />
       </Column>
       <ChoiceGroup
@@ -73,16 +46,41 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
           label: `Every ${formatFeet(value)}`,
           value,
         }))}
-        value={getDefaultStyle(plan).postSpacingFt}
-        onChange={(postSpacingFt) => applyEdit(editor, setPostSpacing(plan, postSpacingFt))}
+        value={postSpacingFt}
+        onChange={(value) => onChange(setPostSpacing(plan, value))}
       />
-      <Field
-        label="Job name"
-        placeholder="Optional, such as Back yard"
-        defaultValue={initialName}
-        returnKeyType="done"
-        onChangeText={(name) => updateJob(job.id, () => ({ name }))}
-      />
+    </>
+  );
+}
+
+/** The side dock's choices, which save at once. Typing happens in a sheet, which outlives the dock. */
+export function FenceSettings({ editor }: EditorProps): ReactElement {
+  const plan = getPlan(editor.job);
+  const isPreset = HEIGHT_PRESETS_FT.includes(plan.heightFt);
+  const overrideNote = describeHeightOverrides(plan);
+  return (
+    <>
+      <Column gap="xs">
+        <ChoiceGroup<number | 'other'>
+          label="Height"
+          options={[
+            ...HEIGHT_PRESETS_FT.map((value) => ({ label: formatFeet(value), value })),
+            { label: isPreset ? 'Other' : formatFeet(plan.heightFt), value: 'other' },
+          ]}
+          value={isPreset ? plan.heightFt : 'other'}
+          onChange={(value) =>
+            value === 'other'
+              ? openSheet(editor, { kind: 'settings' })
+              : applyEdit(editor, setPlanHeight(plan, value))
+          }
+        />
+        {overrideNote !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {overrideNote}
+          </Text>
+        )}
+      </Column>
+      <DefaultStyleChoices plan={plan} onChange={(result) => applyEdit(editor, result)} />
     </>
   );
 }

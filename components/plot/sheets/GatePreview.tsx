@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanView } from '@/components/plan/PlanView';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { Notice } from '@/components/ui/Notice';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { findSwingObstacle } from '@/lib/drawing/gateSwing';
@@ -9,8 +10,6 @@ import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import { SPACING } from '@/lib/theme/tokens';
-
-import { ActionBar } from '../chrome/ActionBar';
 
 const MARGIN_FT = 2;
 
@@ -32,7 +31,6 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
   const obstacle = geometry && findSwingObstacle(plan.site, geometry.arcs);
   return (
     <>
-      {' '}
       <View style={styles.preview}>
         <PlanView
           job={replacePlan(job, plan)}

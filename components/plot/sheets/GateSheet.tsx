@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
@@ -28,9 +29,8 @@ import { parseLength } from '@/lib/text/parseLength';
 import { applyDeletion, applyEdit, closeSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { GatePreview } from './GatePreview';
-import { formatLengthInput, LengthField, lengthSchema } from './LengthField';
 
-const WIDTH_PRESETS_FT = [3, 4, 5, 10, 12];
+const WIDTH_PRESETS_FT = [3, 3.5, 4, 5, 6, 8, 10, 12, 16];
 const formSchema = z.object({ widthFt: lengthSchema });
 
 const KIND_OPTIONS = [

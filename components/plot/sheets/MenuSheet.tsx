@@ -1,53 +1,69 @@
-import LandPlot from 'lucide-react-native/icons/land-plot';
+import Fence from 'lucide-react-native/icons/fence';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import type { ReactElement } from 'react';
 
 import { List } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getJobTitle } from '@/lib/model/job';
+import { getJobTitle, getPlan } from '@/lib/model/job';
+import { describeFence } from '@/lib/plan/fenceSummary';
 
-import { formatCredits } from '../chrome/Credits';
-import { closeSheet, fenceBackYard, openJobScreen, openSheet } from '../editor/commands';
+import {
+  closeSheet,
+  fenceBackYard,
+  openJobScreen,
+  openSheet,
+  selectTool,
+  zoomIn,
+} from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
 export function MenuSheet({ editor }: EditorProps): ReactElement {
   const { job } = editor;
+  const { parcel, site, addressText } = job.property;
+  const fenceLotLine = (): void => {
+    closeSheet(editor);
+    selectTool(editor, 'lotLine');
+  };
   return (
     <Sheet title={getJobTitle(job)} onClose={() => closeSheet(editor)}>
       <List>
         <ListRow
+          icon={Fence}
+          title="Height and material"
+          detail={describeFence(getPlan(job))}
+          onPress={() => openSheet(editor, { kind: 'settings' })}
+        />
+        <ListRow
           icon={WandSparkles}
           title="Fence the back yard"
-          detail="From the house around the side and rear lot lines"
           onPress={() => {
             closeSheet(editor);
             fenceBackYard(editor);
           }}
         />
+        {site.lot && (
+          <ListRow icon={SquareDashed} title="Fence a lot line" onPress={fenceLotLine} />
+        )}
         <ListRow
           icon={ListIcon}
           title="Segments and gates"
-          detail="Add and edit by length and direction"
           onPress={() => openSheet(editor, { kind: 'segments' })}
         />
-        <ListRow
-          icon={LandPlot}
-          title="Lot and buildings"
-          detail="Streets, easements and the front yard"
-          onPress={() => openSheet(editor, { kind: 'site' })}
-        />
+        <ListRow icon={ZoomIn} title="Zoom in" trailing={null} onPress={() => zoomIn(editor)} />
         <ListRow
           icon={MapPin}
           title="Address and lot"
-          detail={job.property.addressText || 'Add an address for lot lines and city rules'}
+          detail={addressText ? undefined : 'Add one for lot lines and city rules'}
           onPress={() => openJobScreen(editor, 'lookup')}
         />
-        {job.property.parcel && (
+        {parcel && (
           <ListRow
             icon={MapPinOff}
             title="Not my lot"
@@ -55,10 +71,9 @@ export function MenuSheet({ editor }: EditorProps): ReactElement {
           />
         )}
       </List>
-      {job.property.parcel && (
+      {parcel && site.lot?.source === 'county' && (
         <Text variant="caption" color="textMuted">
-          Lot lines are from {job.property.parcel.sourceOfficeName} and may be several feet off.{' '}
-          {formatCredits(job)}
+          Lot lines are from {parcel.sourceOfficeName} and may be several feet off.
         </Text>
       )}
     </Sheet>

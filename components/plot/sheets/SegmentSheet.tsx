@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { getPlan } from '@/lib/model/job';
@@ -16,7 +17,7 @@ import { applyDeletion, applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { dismissDrawingHint } from '../preferences';
 import { DirectionChoice } from './DirectionChoice';
-import { formatLengthInput, HEIGHT_PRESETS_FT, LengthField, lengthSchema } from './LengthField';
+import { HEIGHT_PRESETS_FT } from './FenceSettings';
 
 const formSchema = z.object({ lengthFt: lengthSchema, heightFt: lengthSchema });
 

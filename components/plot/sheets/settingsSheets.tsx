@@ -1,42 +1,63 @@
-import type { ReactElement } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
+import { LengthsSheet } from '@/components/ui/LengthsSheet';
 import { Sheet } from '@/components/ui/Sheet';
+import { updateJob } from '@/lib/jobs/store';
 import { getPlan } from '@/lib/model/job';
+import { validateLotLineOffset } from '@/lib/plan/limits';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { getClearOffset } from '@/lib/rules/limits';
-import { useIsWide } from '@/lib/theme/hooks';
 
-import { applyEdit, closeSheet, openSheet } from '../editor/commands';
+import { applyEdit, closeSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { FenceSettings } from './FenceSettings';
-import { LengthsSheet } from './LengthsSheet';
+import { DefaultStyleChoices, describeHeightOverrides, HEIGHT_PRESETS_FT } from './FenceSettings';
 
-const OFFSET_PRESETS_FT = [0, 0.5, 1, 2, 5];
+const MAX_JOB_NAME_LENGTH = 100;
+const OFFSET_PRESETS_FT = [0, 0.5, 1, 2, 3, 5, 10];
+const settingsSchema = z.object({ heightFt: lengthSchema, name: z.string().trim() });
 
+/** The fence's height, material and post spacing, and the job's name. */
 export function SettingsSheet({ editor }: EditorProps): ReactElement {
+  const { job } = editor;
+  const [draft, setDraft] = useState(getPlan(job));
+  const initialHeightText = formatLengthInput(draft.heightFt);
+  const { control, handleSubmit, setError, getValues } = useForm({
+    resolver: zodResolver(settingsSchema),
+    defaultValues: { heightFt: initialHeightText, name: job.name },
+  });
+  const submitForm = handleSubmit(({ heightFt, name }) => {
+    // The initial text is rounded, so saving it unedited would change the height.
+    const isHeightEdited = getValues('heightFt') !== initialHeightText;
+    const result = isHeightEdited ? setPlanHeight(draft, heightFt) : draft;
+    if (!applyEdit(editor, result, (message) => setError('heightFt', { message }))) return;
+    if (name !== job.name) updateJob(job.id, () => ({ name }));
+    closeSheet(editor);
+  });
   return (
-    <Sheet title="Your fence" onClose={() => closeSheet(editor)}>
-      <FenceSettings editor={editor} />
-      <Button label="Done" onPress={() => closeSheet(editor)} />
+    <Sheet title="Your fence" onClose={() => closeSheet(editor)} onSave={submitForm}>
+      <LengthField
+        control={control}
+        name="heightFt"
+        label="Height"
+        hint={describeHeightOverrides(draft)}
+        presetsFt={HEIGHT_PRESETS_FT}
+      />
+      <DefaultStyleChoices plan={draft} onChange={setDraft} />
+      <FormField
+        control={control}
+        name="name"
+        label="Job name"
+        placeholder="Optional, such as Back yard"
+        maxLength={MAX_JOB_NAME_LENGTH}
+        returnKeyType="done"
+      />
     </Sheet>
-  );
-}
-
-export function HeightSheet({ editor }: EditorProps): ReactElement {
-  const plan = getPlan(editor.job);
-  const isWide = useIsWide();
-  const returnToSettings = (): void =>
-    isWide ? closeSheet(editor) : openSheet(editor, { kind: 'settings' });
-  return (
-    <LengthsSheet
-      title="Fence height"
-      fields={[{ label: 'Height in feet', valueFt: plan.heightFt }]}
-      onSubmit={([heightFt], showError) => {
-        if (applyEdit(editor, setPlanHeight(plan, heightFt), showError)) returnToSettings();
-      }}
-      onClose={returnToSettings}
-    />
   );
 }
 
@@ -47,9 +68,15 @@ export function OffsetSheet({ editor }: EditorProps): ReactElement {
     store.setState({ lotLineOffsetFt, sheet: null });
   return (
     <LengthsSheet
-      title="Distance from the lot line"
-      message="The next sides you tap get a fence this far inside your lot."
-      fields={[{ label: 'Distance', valueFt, presetsFt: OFFSET_PRESETS_FT }]}
+      title="Distance inside the lot line"
+      fields={[
+        {
+          label: 'Distance',
+          valueFt,
+          presetsFt: OFFSET_PRESETS_FT,
+          validate: validateLotLineOffset,
+        },
+      ]}
       onSubmit={([offsetFt]) => saveOffset(offsetFt)}
       onClose={() => closeSheet(editor)}
     >

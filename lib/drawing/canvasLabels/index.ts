@@ -6,51 +6,37 @@ import {
   listBoundsCorners,
 } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { type CanvasPoint, getDistance } from '@/lib/geometry/point';
+import { type CanvasPoint, getDistance, rotatePoint, subtractPoints } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Site } from '@/lib/model/site';
-import { listSegments, type PlanSegment } from '@/lib/plan/segments';
-import { getYardSide } from '@/lib/plan/yardSide';
+import { listPosts, listSegments } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
-import { formatFeet, formatLength } from '@/lib/text/format';
 
 import { buildFenceGeometry } from '../fenceGeometry';
 import { LabelPlacer } from '../labelPlacer';
 import { createToCanvas } from '../viewport';
-import {
-  type CanvasLabel,
-  type CanvasLabelRequest,
-  type LabelKind,
-  listCandidatesAlong,
-  measureLabel,
-} from './label';
-import { listLotLineLabels, listSiteCaptions } from './siteLabels';
+import type { CanvasLabel, LabelRequest } from './label';
+import { type LengthLabelOptions, requestLengthLabel, type VisibleSegment } from './lengthLabels';
+import { listLotLineLabels, listSiteCaptions, type SiteLabelOptions } from './siteLabels';
 
-type LabelOptions = {
-  /** In points per foot. */
-  scale: number;
-  /** The part of canvas space that labels may occupy. */
-  bounds: Bounds;
-  fontScale: number;
-  selectedSegmentIds?: readonly string[];
-  failingSegmentIds?: readonly string[];
-  checkedSegmentIds?: readonly string[];
-  /** Parts of `bounds` that labels must not cover. */
-  reservedBoxes?: readonly Bounds[];
-  hasLotLineLabels?: boolean;
-  hasSegmentLetters?: boolean;
-};
-
-/** `line` is the part of `segment` inside the bounds, in canvas space. */
-type VisibleSegment = { segment: PlanSegment; line: Segment<'canvas'>; length: number };
+type LabelOptions = LengthLabelOptions &
+  SiteLabelOptions & {
+    /** The part of canvas space that labels may occupy. */
+    bounds: Bounds;
+    /** Parts of `bounds` that labels must not cover. */
+    reservedBoxes?: readonly Bounds[];
+  };
 
 const MIN_LABELED_LENGTH = 8;
 const MAX_LENGTH_LABEL_COUNT = 24;
-const POST_BOX_SIZE = 18;
-const LENGTH_GAP = 13;
+const HANDLE_BOX_SIZE = 15;
+/** The least room between a label and anything else. */
+const LABEL_MARGIN = 1;
+/** A coarse cover of a diagonal label keeps a drag frame fast. */
+const MAX_BOX_EXCESS = 5;
 
 function containsPoint({ minX, minY, maxX, maxY }: Bounds, { x, y }: CanvasPoint): boolean {
   return x >= minX && x <= maxX && y >= minY && y <= maxY;
@@ -72,43 +58,18 @@ function listVisibleSegments(plan: Plan, { scale, bounds }: LabelOptions): Visib
   return visibleSegments;
 }
 
-function getLengthKind(segment: PlanSegment, options: LabelOptions): LabelKind {
-  if (options.failingSegmentIds?.includes(segment.id)) return 'failingLength';
-  if (options.selectedSegmentIds?.includes(segment.id)) return 'selectedLength';
-  if (options.checkedSegmentIds?.includes(segment.id)) return 'checkedLength';
-  return segment.isNew ? 'length' : 'existingLength';
-}
-
-function requestLengthLabel(
-  plan: Plan,
-  { segment, line }: VisibleSegment,
-  options: LabelOptions,
-): CanvasLabelRequest {
-  const kind = getLengthKind(segment, options);
-  const parts = [
-    segment.isNew ? options.hasSegmentLetters && segment.label : 'Existing',
-    formatLength(segment.lengthFt),
-    segment.heightFt !== plan.heightFt && `${formatFeet(segment.heightFt)} high`,
-  ];
-  // The mark keeps a fail from being shown by color alone.
-  const text = (kind === 'failingLength' ? '! ' : '') + parts.filter(Boolean).join(' · ');
-  const content = measureLabel(segment.id, kind, text, options.fontScale);
-  // Canvas space mirrors the plane, so a positive gap is on the segment's right side.
-  const outsideGap = getYardSide(plan, segment) === 'left' ? LENGTH_GAP : -LENGTH_GAP;
-  const candidates = listCandidatesAlong(line, content, [outsideGap, -outsideGap]);
-  return { ...content, segmentId: segment.id, candidates };
-}
-
-/** The boxes of the gates, and of the posts of `labeledSegments`. */
-function listFenceBoxes(plan: Plan, labeledSegments: VisibleSegment[], scale: number): Bounds[] {
+/** The boxes of the gates and the handles. */
+function listFenceBoxes(plan: Plan, scale: number): Bounds[] {
   const toCanvas = createToCanvas(scale);
   const gateBoxes = buildFenceGeometry(plan)
     .flatMap((geometry) => geometry.gates)
-    .map(({ start, end, leaves }) => getBounds([start, end, leaves[0].end].map(toCanvas)));
-  const postBoxes = labeledSegments
-    .flatMap(({ segment }) => [segment.start, segment.end])
-    .map((post) => createBox(toCanvas(post), POST_BOX_SIZE, POST_BOX_SIZE));
-  return [...gateBoxes, ...postBoxes];
+    .map(({ start, end, leaves }) =>
+      getBounds([start, end, ...leaves.map((leaf) => leaf.end)].map(toCanvas)),
+    );
+  const handleBoxes = listPosts(plan).map((post) =>
+    createBox(toCanvas(post), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE),
+  );
+  return [...gateBoxes, ...handleBoxes];
 }
 
 function listSiteEdges({ lot, structures }: Site, scale: number): Segment<'canvas'>[] {
@@ -116,15 +77,28 @@ function listSiteEdges({ lot, structures }: Site, scale: number): Segment<'canva
   return outlines.flatMap(({ ring }) => listRingEdges(ring.map(createToCanvas(scale))));
 }
 
-/** Omits each request that has no free position. */
-function placeRequests(placer: LabelPlacer, requests: CanvasLabelRequest[]): CanvasLabel[] {
-  return requests.flatMap(({ candidates, ...label }) => {
-    const placement = placer.reservePlacement(candidates.map((center) => ({ label, center })));
-    return placement ? [{ ...label, x: placement.center.x, y: placement.center.y }] : [];
-  });
+function placeRequest(placer: LabelPlacer, request: LabelRequest): CanvasLabel | undefined {
+  for (const { content, centers } of request) {
+    const { width, height, rotationRad } = content;
+    // The placer's cover of a diagonal label is thinner than the label, most of all at 45 degrees.
+    const thickening = 1 + 0.4 * Math.abs(Math.sin(2 * rotationRad));
+    const label = {
+      width: width + 2 * LABEL_MARGIN,
+      height: height * thickening + 2 * LABEL_MARGIN,
+      rotationRad,
+    };
+    const placement = placer.reservePlacement(centers.map((center) => ({ label, center })));
+    if (placement) return { ...content, x: placement.center.x, y: placement.center.y };
+  }
+  return undefined;
 }
 
-/** Places the lengths, then the site's labels. No label covers the fence or another label. */
+/** Omits each request that has no free position. */
+function placeRequests(placer: LabelPlacer, requests: LabelRequest[]): CanvasLabel[] {
+  return requests.flatMap((request) => placeRequest(placer, request) ?? []);
+}
+
+/** Places the lengths, then the site's labels. No label covers the fence, a handle or another label. */
 export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel[] {
   const plan = getPlan(job);
   const { scale, bounds, reservedBoxes = [] } = options;
@@ -138,9 +112,8 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
       .sort((a, b) => b.length - a.length),
   ].slice(0, MAX_LENGTH_LABEL_COUNT);
 
-  const placer = new LabelPlacer(bounds);
-  for (const box of [...reservedBoxes, ...listFenceBoxes(plan, labeledSegments, scale)])
-    placer.avoidBox(box);
+  const placer = new LabelPlacer(bounds, MAX_BOX_EXCESS);
+  for (const box of [...reservedBoxes, ...listFenceBoxes(plan, scale)]) placer.avoidBox(box);
   for (const { line } of visibleSegments) placer.avoidLine(line);
   const lengthLabels = placeRequests(
     placer,
@@ -148,7 +121,7 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
   );
   for (const edge of listSiteEdges(plan.site, scale)) placer.avoidLine(edge);
   const siteLabels = placeRequests(placer, [
-    ...listLotLineLabels(job, options),
+    ...listLotLineLabels(plan.site, options),
     ...listSiteCaptions(job, options),
   ]);
   return [...lengthLabels, ...siteLabels];
@@ -163,10 +136,11 @@ export function findLabelAt(
   return labels
     .filter((label) => label.segmentId !== undefined || label.lotLineIndex !== undefined)
     .sort((a, b) => getDistance(a, point) - getDistance(b, point))
-    .find((label) =>
-      containsPoint(
-        createBox(label, Math.max(label.width, minSize), Math.max(label.height, minSize)),
-        point,
-      ),
-    );
+    .find((label) => {
+      const { x, y } = rotatePoint(subtractPoints(point, label), -label.rotationRad);
+      return (
+        Math.abs(x) <= Math.max(label.width, minSize) / 2 &&
+        Math.abs(y) <= Math.max(label.height, minSize) / 2
+      );
+    });
 }

@@ -1,11 +1,11 @@
 import type { Size } from '@/lib/geometry/bounds';
-import { addPoints, type CanvasPoint, type Point, translatePoint } from '@/lib/geometry/point';
+import { type CanvasPoint, translatePoint } from '@/lib/geometry/point';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 
 import { measureText } from '../measureText';
 
 const PILL = { fontSize: 12, height: 22, paddingX: 8, letterSpacing: 0 };
-const CAPTION = { fontSize: 11.5, height: 18, paddingX: 5, letterSpacing: 0 };
+const CAPTION = { fontSize: 11.5, height: 17, paddingX: 4, letterSpacing: 0 };
 
 export const LABEL_METRICS = {
   length: PILL,
@@ -17,72 +17,71 @@ export const LABEL_METRICS = {
   question: PILL,
   note: CAPTION,
   zone: CAPTION,
-  street: { ...CAPTION, fontSize: 11, letterSpacing: 1.2 },
+  street: { ...CAPTION, fontSize: 11, letterSpacing: 0.9 },
 };
 
 export type LabelKind = keyof typeof LABEL_METRICS;
 
-/** `segmentId` or `lotLineIndex` names what a tap on the label edits. */
+/** The size is measured before the rotation. `segmentId` or `lotLineIndex` is what a tap edits. */
 export type LabelContent = Size & {
   id: string;
   kind: LabelKind;
   text: string;
-  /** The text reads upward; `width` and `height` are those of the rotated box. */
-  isVertical?: boolean;
+  /** Clockwise, from -π/2 (reading upward) to less than π/2. */
+  rotationRad: number;
   segmentId?: string;
   lotLineIndex?: number;
 };
 
-/** `candidates` are centers of the label's box, best first. */
-export type CanvasLabelRequest = LabelContent & { candidates: readonly CanvasPoint[] };
+/** One way to show a label: its content, and the centers to try for it, best first. */
+export type LabelOption = { content: LabelContent; centers: readonly CanvasPoint[] };
+
+/** The ways to show one label, best first. Lazy, since the first usually fits. */
+export type LabelRequest = Iterable<LabelOption>;
 
 /** A label whose center is (`x`, `y`) in canvas space. */
 export type CanvasLabel = LabelContent & CanvasPoint;
 
 export function measureLabel(
-  id: string,
-  kind: LabelKind,
+  identity: Pick<LabelContent, 'id' | 'kind' | 'segmentId' | 'lotLineIndex'>,
   text: string,
   fontScale: number,
+  rotationRad = 0,
 ): LabelContent {
-  const { fontSize, height, paddingX, letterSpacing } = LABEL_METRICS[kind];
+  const { fontSize, height, paddingX, letterSpacing } = LABEL_METRICS[identity.kind];
   const width = measureText(text, fontSize, true) + text.length * letterSpacing + 2 * paddingX;
-  return { id, kind, text, width: Math.ceil(width * fontScale), height: height * fontScale };
+  return {
+    ...identity,
+    text,
+    rotationRad,
+    width: Math.ceil(width * fontScale),
+    height: height * fontScale,
+  };
 }
 
-/** A line whose normal is within 30 degrees of horizontal gets a vertical label. */
-const MIN_VERTICAL_NORMAL_X = 0.87;
+/** Text within this angle of an axis is set on the axis, where it is sharper. */
+const AXIS_TOLERANCE_RAD = 0.035;
+/** Text within this angle of vertical reads upward, whichever way its line leans. */
+const UPWARD_TOLERANCE_RAD = 0.26;
 
-export function alignLabel(content: LabelContent, lineNormal: Point): LabelContent {
-  if (Math.abs(lineNormal.x) < MIN_VERTICAL_NORMAL_X) return content;
-  return { ...content, width: content.height, height: content.width, isVertical: true };
+/** The rotation that lays text along the canvas-space `direction`, and keeps it readable. */
+export function getTextRotation(direction: CanvasPoint): number {
+  const slopeRad = Math.atan(direction.y / direction.x) || 0;
+  const angleRad = slopeRad > Math.PI / 2 - UPWARD_TOLERANCE_RAD ? slopeRad - Math.PI : slopeRad;
+  const axisRad = [0, -Math.PI / 2].find((axis) => Math.abs(angleRad - axis) < AXIS_TOLERANCE_RAD);
+  return axisRad ?? angleRad;
 }
 
-/** The center of a box of `size` whose nearest corner is `gap` from `anchor` along `normal`. */
-export function offsetBox(
-  anchor: CanvasPoint,
-  normal: CanvasPoint,
-  size: Size,
-  gap: number,
-): CanvasPoint {
-  const extent = (Math.abs(normal.x) * size.width + Math.abs(normal.y) * size.height) / 2;
-  return translatePoint(anchor, normal, Math.sign(gap) * extent + gap);
-}
-
-const CANDIDATE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
-
-/** Positions beside the canvas-space `line`, from its middle outward. A gap's sign picks the side. */
-export function listCandidatesAlong(
+/** Centers for a label that lies along `line`, `gap` points from it. The gap's sign picks the side. */
+export function listCentersAlong(
   line: Segment<'canvas'>,
-  size: Size,
-  gaps: number[],
+  { height }: Size,
+  gap: number,
+  fractions: readonly number[],
 ): CanvasPoint[] {
   const normal = getLeftNormal(line);
-  const offsets = gaps.map((gap) => offsetBox({ x: 0, y: 0 }, normal, size, gap));
-  const candidates: CanvasPoint[] = [];
-  for (const fraction of CANDIDATE_FRACTIONS) {
-    const anchor = getPointAtFraction(line, fraction);
-    for (const offset of offsets) candidates.push(addPoints(anchor, offset));
-  }
-  return candidates;
+  const offset = gap + (Math.sign(gap) * height) / 2;
+  return fractions.map((fraction) =>
+    translatePoint(getPointAtFraction(line, fraction), normal, offset),
+  );
 }

@@ -1,24 +1,38 @@
 import { getBounds } from '@/lib/geometry/bounds';
-import { addPoints, type Point, subtractPoints, translatePoint } from '@/lib/geometry/point';
-import { getClosestPoint, getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
-import { getPlan, type Job } from '@/lib/model/job';
+import {
+  addPoints,
+  type CanvasPoint,
+  type Point,
+  rotatePoint,
+  subtractPoints,
+  translatePoint,
+} from '@/lib/geometry/point';
+import { isPointInRing } from '@/lib/geometry/polygon';
+import { getClosestPoint, getDirection, getPointAtFraction } from '@/lib/geometry/segment';
+import type { Job } from '@/lib/model/job';
 import type { LotLineRole, Site } from '@/lib/model/site';
 import { getFrontHeightLimit, listLimits } from '@/lib/rules/limits';
+import { isPointInLot } from '@/lib/site/lotLines';
+import { getStructureBox, isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
-import { formatFeet } from '@/lib/text/format';
+import { formatFeet, formatLength } from '@/lib/text/format';
 
-import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
+import { buildSiteGeometry, type LotLineGeometry, type StructureGeometry } from '../siteGeometry';
 import { createToCanvas } from '../viewport';
 import {
-  alignLabel,
-  type CanvasLabelRequest,
+  getTextRotation,
   type LabelContent,
-  type LabelKind,
+  type LabelRequest,
+  listCentersAlong,
   measureLabel,
-  offsetBox,
 } from './label';
 
-type Options = { scale: number; fontScale: number; hasLotLineLabels?: boolean };
+export type SiteLabelOptions = {
+  scale: number;
+  fontScale: number;
+  /** Labels every lot line with its name and length, in place of the street names. */
+  hasLotLineLabels?: boolean;
+};
 
 export const ROLE_NAMES: Record<LotLineRole, string> = {
   front: 'Front',
@@ -30,139 +44,174 @@ export const ROLE_NAMES: Record<LotLineRole, string> = {
 
 /** Room for a fence along each side of the yard. */
 const FRONT_YARD_CAPTION_MARGIN = 16;
-/** A structure narrower than this share of its name is not labeled. */
+/** A building narrower than this share of its name is not labeled. */
 const MIN_STRUCTURE_WIDTH_RATIO = 0.4;
-const YARD_FRACTIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.15, 0.85];
+const FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
+/** The last gap clears a fence's label. */
 const OUTER_GAPS = [6, 13, 38];
 const INNER_GAPS = [14, 40];
+
+/** Canvas space mirrors the plane's y axis. */
+function getPlaneTextRotation({ x, y }: Point): number {
+  return getTextRotation({ x, y: -y });
+}
 
 function describeLimit(limitFt: number): string {
   return limitFt === 0 ? 'No fence' : `Up to ${formatFeet(limitFt)}`;
 }
 
-/** The caption of the front yard `area`; only its limit if the whole caption is too wide. */
-function describeFrontYard(job: Job, area: Point[], { scale, fontScale }: Options): string {
-  const limitFt = getFrontHeightLimit(job);
-  if (limitFt === null) return 'Front yard';
-  const limitText = describeLimit(limitFt);
-  const caption = `Front yard · ${limitText.toLowerCase()}`;
-  const { minX, maxX } = getBounds(area);
-  const { width } = measureLabel('', 'zone', caption, fontScale);
-  return width + FRONT_YARD_CAPTION_MARGIN <= (maxX - minX) * scale ? caption : limitText;
-}
-
-function requestOutsideLabel(
+/** Of `texts`, only the last may be longer than the lot line. */
+function* requestLotLineLabel(
   { index, midpoint, outwardNormal, lengthFt }: LotLineGeometry,
-  kind: LabelKind,
-  text: string,
-  { scale, fontScale }: Options,
-): CanvasLabelRequest {
-  const content = alignLabel(
-    measureLabel(`${kind}-${index}`, kind, text, fontScale),
-    outwardNormal,
+  identity: Pick<LabelContent, 'kind' | 'lotLineIndex'>,
+  texts: string[],
+  { scale, fontScale }: SiteLabelOptions,
+): LabelRequest {
+  // A positive gap from this tangent is outside the lot.
+  const direction = rotatePoint(outwardNormal, Math.PI / 2);
+  const [start, end] = [-0.5, 0.5].map((share) =>
+    createToCanvas(scale)(translatePoint(midpoint, direction, share * lengthFt)),
   );
-  const normal = { x: outwardNormal.x, y: -outwardNormal.y };
-  const tangent = { x: -normal.y, y: normal.x };
-  const center = createToCanvas(scale)(midpoint);
-  const candidates = [0, 0.33, -0.33].flatMap((fraction) => {
-    const anchor = translatePoint(center, tangent, fraction * lengthFt * scale);
-    return OUTER_GAPS.map((gap) => offsetBox(anchor, normal, content, gap));
-  });
-  // A lot line's own label may also go inside the lot, where a street's name would mislead.
-  if (kind !== 'street') {
-    candidates.push(...INNER_GAPS.map((gap) => offsetBox(center, normal, content, -gap)));
+  // Inside the lot, a street's name would mislead.
+  const innerGaps = identity.kind === 'street' ? [] : INNER_GAPS.map((gap) => -gap);
+  const id = `${identity.kind}-${index}`;
+  for (const text of texts) {
+    const rotationRad = getPlaneTextRotation(direction);
+    const content = measureLabel({ ...identity, id }, text, fontScale, rotationRad);
+    if (content.width > lengthFt * scale && text !== texts.at(-1)) continue;
+    for (const gap of [...OUTER_GAPS, ...innerGaps]) {
+      yield { content, centers: listCentersAlong({ start, end }, content, gap, FRACTIONS) };
+    }
   }
-  return { ...content, candidates };
 }
 
 /** Tappable labels: every lot line's with `hasLotLineLabels`, else only those of unknown role. */
-export function listLotLineLabels(job: Job, options: Options): CanvasLabelRequest[] {
-  return buildSiteGeometry(job.property.site)
+export function listLotLineLabels(site: Site, options: SiteLabelOptions): LabelRequest[] {
+  return buildSiteGeometry(site)
     .lotLines.filter(({ lotLine }) => options.hasLotLineLabels || lotLine.role === 'unknown')
     .map((geometry) => {
-      const { role } = geometry.lotLine;
-      const kind = role === 'unknown' ? 'question' : 'lotLine';
-      const request = requestOutsideLabel(geometry, kind, ROLE_NAMES[role], options);
-      return { ...request, lotLineIndex: geometry.index };
+      const { index: lotLineIndex, name, lengthFt, lotLine } = geometry;
+      const isUnknown = lotLine.role === 'unknown';
+      const texts = isUnknown
+        ? [`${name} · street?`, `${name}?`]
+        : [`${name} ${formatLength(lengthFt)}`, name];
+      const identity = { kind: isUnknown ? 'question' : 'lotLine', lotLineIndex } as const;
+      return requestLotLineLabel(geometry, identity, texts, options);
     });
 }
 
-/** A request centered on `anchor`, which is in feet, or else moved down by one of `offsets`. */
-function requestCaption(
-  content: LabelContent,
-  anchor: Point,
-  offsets: number[],
-  scale: number,
-): CanvasLabelRequest {
-  const { x, y } = createToCanvas(scale)(anchor);
-  return { ...content, candidates: [0, ...offsets].map((offset) => ({ x, y: y + offset })) };
+function listStreetNames(site: Site, options: SiteLabelOptions): LabelRequest[] {
+  return buildSiteGeometry(site).lotLines.flatMap((geometry) => {
+    const { role, streetName } = geometry.lotLine;
+    if (role === 'side_rear' || role === 'unknown') return [];
+    const name = (role === 'alley' ? 'Alley' : (streetName ?? 'Street')).toUpperCase();
+    const texts = [`${name} · ${formatLength(geometry.lengthFt)}`, name];
+    return [requestLotLineLabel(geometry, { kind: 'street' }, texts, options)];
+  });
 }
 
-function listFrontYardCaptions(job: Job, options: Options): CanvasLabelRequest[] {
+/** `center`, and the positions one label height below and above it. */
+function listStackedCenters(center: CanvasPoint, { height }: LabelContent): CanvasPoint[] {
+  return [0, height, -height].map((offset) => ({ x: center.x, y: center.y + offset }));
+}
+
+function listFrontYardCaptions(job: Job, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
+  const limitFt = getFrontHeightLimit(job);
+  const limitText = limitFt === null ? undefined : describeLimit(limitFt);
+  const texts = limitText ? [`Front yard · ${limitText.toLowerCase()}`, limitText] : ['Front yard'];
   return computeYardZones(job.property.site).frontYards.map(({ area, labelPoint }, index) => {
-    const text = describeFrontYard(job, area, options);
-    const content = measureLabel(`front-yard-${index}`, 'zone', text, options.fontScale);
-    return requestCaption(content, labelPoint, [content.height, -content.height], options.scale);
+    const { minX, maxX } = getBounds(area);
+    const maxWidth = (maxX - minX) * scale - FRONT_YARD_CAPTION_MARGIN;
+    const toCanvas = createToCanvas(scale);
+    const ring = area.map(toCanvas);
+    return texts
+      .map((text) => measureLabel({ id: `front-yard-${index}`, kind: 'zone' }, text, fontScale))
+      .filter((content) => content.width <= maxWidth || content.text === texts.at(-1))
+      .map((content) => ({
+        content,
+        centers: listStackedCenters(toCanvas(labelPoint), content).filter((center) =>
+          isPointInRing(ring, center),
+        ),
+      }));
   });
 }
 
 /** The height limit of each street-side yard, on the yard's center line. */
-function listStreetSideCaptions(job: Job, { scale, fontScale }: Options): CanvasLabelRequest[] {
+function listStreetSideCaptions(job: Job, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
   const limitsFt = listLimits(job, 'height_street_side', 'street_side').flatMap(
     ({ value }) => value ?? [],
   );
   if (limitsFt.length === 0) return [];
   const text = describeLimit(Math.min(...limitsFt));
-  return computeYardZones(job.property.site).streetSideYards.flatMap((yard, index) => {
-    const content = measureLabel(`street-side-${index}`, 'zone', text, fontScale);
-    if (yard.area.length === 0 || yard.depthFt * scale < content.height) return [];
+  return computeYardZones(job.property.site).streetSideYards.map((yard, index) => {
+    if (yard.area.length === 0) return [];
     const line = { start: yard.line[0], end: yard.line[yard.line.length - 1] };
+    const rotationRad = getPlaneTextRotation(getDirection(line));
+    const identity = { id: `street-side-${index}`, kind: 'zone' } as const;
+    const content = measureLabel(identity, text, fontScale, rotationRad);
+    if (yard.depthFt * scale < content.height) return [];
     const offset = subtractPoints(yard.labelPoint, getClosestPoint(line, yard.labelPoint));
-    const candidates = YARD_FRACTIONS.map((fraction) =>
+    const centers = FRACTIONS.map((fraction) =>
       createToCanvas(scale)(addPoints(getPointAtFraction(line, fraction), offset)),
     );
-    return { ...alignLabel(content, getLeftNormal(line)), candidates };
+    return [{ content, centers }];
   });
 }
 
-/** A name goes inside its structure, or else just above or below it. */
-function listStructureCaptions(site: Site, { scale, fontScale }: Options): CanvasLabelRequest[] {
-  return buildSiteGeometry(site).structures.flatMap(({ structure, name, labelPoint }) => {
-    const content = measureLabel(structure.id, 'note', name, fontScale);
-    const { width, height } = content;
-    const { minX, minY, maxX, maxY } = getBounds(structure.ring);
-    if ((maxX - minX) * scale < width * MIN_STRUCTURE_WIDTH_RATIO) return [];
-    const aboveOffset = (labelPoint.y - maxY) * scale - height * 0.7;
-    const belowOffset = (labelPoint.y - minY) * scale + height * 0.7;
-    return requestCaption(content, labelPoint, [height, -height, aboveOffset, belowOffset], scale);
-  });
+/** A name goes on its structure, level or lengthwise. A small building's goes beside it, in the lot. */
+function* requestStructureCaption(
+  { lot }: Site,
+  { structure, name, labelPoint }: StructureGeometry,
+  { scale, fontScale }: SiteLabelOptions,
+): LabelRequest {
+  const toCanvas = createToCanvas(scale);
+  const level = measureLabel({ id: structure.id, kind: 'note' }, name, fontScale);
+  const { frame, widthFt, depthFt } = getStructureBox(structure);
+  const longAxis = widthFt >= depthFt ? frame.xAxis : rotatePoint(frame.xAxis, Math.PI / 2);
+  const lengthFt = Math.max(widthFt, depthFt);
+  const isOnStructure = (point: Point): boolean => isPointInRing(structure.ring, point);
+  const anchors = FRACTIONS.map((fraction) =>
+    translatePoint(labelPoint, longAxis, (fraction - 0.5) * lengthFt),
+  );
+  const halfWidthFt = level.width / 2 / scale;
+  for (const axis of [{ x: 1, y: 0 }, longAxis]) {
+    const fittingAnchors = anchors.filter((anchor) =>
+      [-1, 1].every((sign) => isOnStructure(translatePoint(anchor, axis, sign * halfWidthFt))),
+    );
+    const content = { ...level, rotationRad: getPlaneTextRotation(axis) };
+    yield { content, centers: fittingAnchors.map(toCanvas) };
+  }
+  if (!isBuilding(structure) || lengthFt * scale < level.width * MIN_STRUCTURE_WIDTH_RATIO) return;
+  const { minY, maxY } = getBounds(structure.ring);
+  const marginFt = (level.height * 0.7) / scale;
+  const outerAnchors = [minY - marginFt, maxY + marginFt]
+    .map((y) => ({ x: labelPoint.x, y }))
+    .filter((anchor) => !lot || isPointInLot(lot, anchor));
+  yield { content: level, centers: outerAnchors.map(toCanvas) };
 }
 
-function listEasementCaptions(site: Site, { scale, fontScale }: Options): CanvasLabelRequest[] {
+function listEasementCaptions(site: Site, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
   const { easements, lotLines } = buildSiteGeometry(site);
   return easements.map(({ easement, labelPoint }) => {
     const { index, outwardNormal } = lotLines[easement.lotLineIndex];
-    const text = `${formatFeet(easement.widthFt)} easement`;
-    const content = measureLabel(`easement-${index}`, 'note', text, fontScale);
-    return requestCaption(alignLabel(content, outwardNormal), labelPoint, [], scale);
+    const content = measureLabel(
+      { id: `easement-${index}`, kind: 'note' },
+      `${formatFeet(easement.widthFt)} easement`,
+      fontScale,
+      getPlaneTextRotation(rotatePoint(outwardNormal, Math.PI / 2)),
+    );
+    return [{ content, centers: [createToCanvas(scale)(labelPoint)] }];
   });
 }
 
-function listStreetNames(site: Site, options: Options): CanvasLabelRequest[] {
-  return buildSiteGeometry(site).lotLines.flatMap((geometry) => {
-    const { role, streetName } = geometry.lotLine;
-    if (role === 'side_rear' || role === 'unknown') return [];
-    const name = role === 'alley' ? 'Alley' : (streetName ?? 'Street');
-    return requestOutsideLabel(geometry, 'street', name.toUpperCase(), options);
-  });
-}
-
-/** The names of yards, structures, easements and streets. */
-export function listSiteCaptions(job: Job, options: Options): CanvasLabelRequest[] {
-  const { site } = getPlan(job);
+/** The names of structures, yards, easements and streets. */
+export function listSiteCaptions(job: Job, options: SiteLabelOptions): LabelRequest[] {
+  const { site } = job.property;
   return [
+    ...buildSiteGeometry(site).structures.map((geometry) =>
+      requestStructureCaption(site, geometry, options),
+    ),
     ...listFrontYardCaptions(job, options),
-    ...listStructureCaptions(site, options),
     ...listEasementCaptions(site, options),
     ...listStreetSideCaptions(job, options),
     ...(options.hasLotLineLabels ? [] : listStreetNames(site, options)),

@@ -23,8 +23,10 @@ function SatelliteMapView({
     () => ({ center: { latitude, longitude }, zoom, heading: headingDeg, pitch: 0 }),
     [latitude, longitude, zoom, headingDeg],
   );
+  const requestedCameraRef = useRef(nativeCamera);
   // iOS ignores the `camera` prop until the previous move is idle. The command always applies.
   useEffect(() => {
+    requestedCameraRef.current = nativeCamera;
     if (isReady) mapRef.current?.setCamera(nativeCamera);
   }, [isReady, nativeCamera]);
 
@@ -37,7 +39,8 @@ function SatelliteMapView({
   const detectZoomClamp = async (): Promise<void> => {
     // getCamera rejects once the native view is detached.
     const actual = await mapRef.current?.getCamera().catch(() => undefined);
-    if (actual?.zoom === undefined) return;
+    // During a gesture the camera changes on every frame, so `actual` may be a later one.
+    if (actual?.zoom === undefined || requestedCameraRef.current !== nativeCamera) return;
     // A different center means that the result describes an earlier camera.
     const isCurrent =
       Math.abs(actual.center.latitude - latitude) < CENTER_TOLERANCE_DEG &&

@@ -42,11 +42,14 @@ export async function tapPlan(page: Page, ...positions: Position[]) {
   }
 }
 
-/** Taps the first label on the canvas that reads `text`. */
+/** Taps the first label on the canvas that contains `text`. */
 export async function tapLabel(page: Page, text: string) {
   await getCanvasProjection(page);
   // Labels take no touches themselves; the canvas under them does.
-  await page.getByTestId(`label-${text}`).first().tap({ force: true });
+  await page
+    .getByTestId(new RegExp(`^label-.*${text}`))
+    .first()
+    .tap({ force: true });
 }
 
 /** Puts one finger down at each of `startPoints`. */

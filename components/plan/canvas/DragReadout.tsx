@@ -1,29 +1,33 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Text } from '@/components/ui/Text';
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
+import type { Point } from '@/lib/geometry/point';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { clampNumber } from '@/lib/utils/numbers';
 
-import type { EditorProps } from '../editor/store';
 import type { CanvasLayout } from './useCanvasLayout';
 
 const FRAME = { width: 240, height: 88 };
 /** The distance from the dragged point to the bottom of the readout. */
 const FINGER_CLEARANCE = 64;
 
+export type Readout = {
+  /** The position that the text refers to. */
+  anchor: Point;
+  readout: string;
+  readoutDetail?: string;
+};
+
 /** The measurements of a drag, shown above the finger. */
 export function DragReadout({
-  editor,
   layout: { viewport, size },
-}: EditorProps & { layout: CanvasLayout }): ReactElement | null {
+  ...frame
+}: Readout & { layout: CanvasLayout }): ReactElement {
   const styles = useStyles();
-  const frame = useStore(editor.store, (state) => state.dragFrame);
-  if (!frame) return null;
   const { minX, minY } = getCanvasBounds(viewport, size);
   const anchor = createToCanvas(viewport.scale)(frame.anchor);
   const position = {

@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { showToast } from '@/components/ui/Toast';
-import type { Viewport } from '@/lib/drawing/viewport';
-import { getMapCamera } from '@/lib/drawing/viewportCamera';
+import { getMapScale } from '@/lib/drawing/viewportCamera';
 import type { Origin } from '@/lib/geometry/projection';
 import { useServices } from '@/lib/services/context';
 import type { MapViewProps } from '@/lib/services/map';
@@ -14,11 +13,10 @@ import { PREFERS_IMAGERY } from '../preferences';
 const TILE_TIMEOUT_MS = 10_000;
 /** Google's highest level. The map reports a lower limit where its imagery has less detail. */
 const MAX_MAP_ZOOM = 21;
-/** Magnifying the map also magnifies its attribution, which must fit the view. */
-const MAX_MAGNIFICATION = 3;
 
-export type MapState = Omit<MapViewProps, 'padding'> & {
-  magnification: number;
+export type MapState = Pick<MapViewProps, 'onTilesLoaded' | 'onZoomClamped'> & {
+  origin: Origin;
+  maxZoom: number;
   /** A change remounts the map, which requests its tiles again. */
   retryCount: number;
 };
@@ -33,7 +31,13 @@ export type Basemap = {
   toggleImagery?: () => void;
 };
 
-export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
+type Imagery = {
+  /** The largest scale that the map can show, in points per foot; undefined without a map. */
+  maxScale?: number;
+  getBasemap: (scale: number) => Basemap;
+};
+
+export function useImagery(origin: Origin | null): Imagery {
   const { MapView } = useServices();
   const isOnline = useIsOnline();
   const prefersImagery = usePreference(PREFERS_IMAGERY);
@@ -50,11 +54,10 @@ export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
     return () => clearTimeout(timer);
   }, [isRequested, tileStatus]);
 
-  if (!origin || !MapView) return { map: null, isImageryVisible: false };
-  const { camera, magnification } = getMapCamera(origin, viewport, maxZoom);
-  const isTooClose = magnification > MAX_MAGNIFICATION;
+  if (!origin || !MapView) return { getBasemap: () => ({ map: null, isImageryVisible: false }) };
+  const maxScale = getMapScale(origin, maxZoom);
 
-  const getFallbackNote = (): string | undefined => {
+  const getFallbackNote = (isTooClose: boolean): string | undefined => {
     if (!prefersImagery) return undefined;
     if (!isOnline) return 'Offline';
     if (tileStatus === 'timedOut') return 'Imagery didn’t load';
@@ -65,19 +68,23 @@ export function useBasemap(origin: Origin | null, viewport: Viewport): Basemap {
     setTileStatus('loading');
     setRetryCount(retryCount + 1);
   };
-  const toggleImagery = (): void => {
+  const toggleImagery = (isTooClose: boolean): void => {
     if (!isOnline) showToast('Satellite imagery needs a connection.');
     else if (tileStatus === 'timedOut') retryTiles();
     else if (prefersImagery && isTooClose) showToast('Zoom out to see the imagery.');
     else setPreference(PREFERS_IMAGERY, !prefersImagery);
   };
-
-  return {
-    map: isRequested
-      ? { retryCount, camera, magnification, onTilesLoaded, onZoomClamped: setMaxZoom }
-      : null,
-    isImageryVisible: isRequested && tileStatus === 'loaded' && !isTooClose,
-    fallbackNote: getFallbackNote(),
-    toggleImagery,
+  const getBasemap = (scale: number): Basemap => {
+    // The map is never magnified, because that would also magnify Google's logo.
+    const isTooClose = scale > maxScale;
+    return {
+      map: isRequested
+        ? { origin, maxZoom, retryCount, onTilesLoaded, onZoomClamped: setMaxZoom }
+        : null,
+      isImageryVisible: isRequested && tileStatus === 'loaded' && !isTooClose,
+      fallbackNote: getFallbackNote(isTooClose),
+      toggleImagery: () => toggleImagery(isTooClose),
+    };
   };
+  return { maxScale: isRequested && tileStatus !== 'timedOut' ? maxScale : undefined, getBasemap };
 }

@@ -3,15 +3,16 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FloatingSurface, OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
-import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { type Tone, TONES } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
+
+import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export type Action = {
   label: string;
@@ -42,7 +43,7 @@ function ActionButton({ label, onPress, icon, isDestructive }: Action): ReactEle
   );
 }
 
-/** One line over the tool bar: a prompt, actions, or both. */
+/** One line over a canvas: a prompt, actions, or both. */
 export function ActionBar({ message, actions, tone, onDismiss }: ActionBarProps): ReactElement {
   const colors = useColors();
   useAnnouncement(message);

@@ -3,25 +3,43 @@ import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-
 import { formatLengthInput, LengthField, lengthSchema } from './LengthField';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
-const formSchema = z.object({ lengths: z.array(lengthSchema) });
+type LengthFieldSpec = {
+  label: string;
+  valueFt?: number;
+  presetsFt?: number[];
+  /** Returns the message for a length that this field refuses, or null. */
+  validate?: (lengthFt: number) => string | null;
+};
 
 type Props = {
   title: string;
   message?: string;
-  fields: { label: string; valueFt?: number; presetsFt?: number[] }[];
-  /** `showError` displays a refusal under the last field. */
-  onSubmit: (lengthsFt: number[], showError: (message: string) => void) => void;
+  fields: LengthFieldSpec[];
+  /** `showError` displays a refusal of the lengths together, under the last field by default. */
+  onSubmit: (
+    lengthsFt: number[],
+    showError: (message: string, fieldIndex?: number) => void,
+  ) => void;
   onClose: () => void;
   /** Secondary actions, shown under Save. */
   children?: ReactNode;
 };
+
+function createFormSchema(
+  fields: LengthFieldSpec[],
+): z.ZodType<{ lengths: number[] }, { lengths: string[] }> {
+  const lengths = z.array(lengthSchema).superRefine((lengthsFt, context) => {
+    fields.forEach(({ validate }, index) => {
+      const message = validate?.(lengthsFt[index]);
+      if (message) context.addIssue({ code: 'custom', message, path: [index] });
+    });
+  });
+  return z.object({ lengths });
+}
 
 /** A sheet whose form consists of lengths only. */
 export function LengthsSheet({
@@ -33,15 +51,17 @@ export function LengthsSheet({
   children,
 }: Props): ReactElement {
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(createFormSchema(fields)),
     defaultValues: { lengths: fields.map((field) => formatLengthInput(field.valueFt)) },
   });
   const lastIndex = fields.length - 1;
   const submitForm = handleSubmit(({ lengths }) =>
-    onSubmit(lengths, (error) => setError(`lengths.${lastIndex}`, { message: error })),
+    onSubmit(lengths, (error, index = lastIndex) =>
+      setError(`lengths.${index}`, { message: error }),
+    ),
   );
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} onSave={submitForm} footer={children}>
       {message !== undefined && <Text color="textMuted">{message}</Text>}
       {fields.map(({ label, presetsFt }, index) => (
         <LengthField
@@ -53,10 +73,6 @@ export function LengthsSheet({
           {...(index === lastIndex && { onSubmitEditing: () => submitForm() })}
         />
       ))}
-      <Column gap="sm">
-        <Button label="Save" onPress={submitForm} />
-        {children}
-      </Column>
     </Sheet>
   );
 }
