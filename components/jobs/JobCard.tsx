@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
-import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -12,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { describeCoverage, getJobSubtitle } from '@/lib/jobs/listing';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
@@ -24,20 +23,31 @@ import { RADIUS, SPACING } from '@/lib/theme/tokens';
 const MIN_REGULAR_WIDTH = 350;
 const MAX_INLINE_DATE_FONT_SCALE = 1.3;
 
-export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void }): ReactElement {
+type Props = {
+  job: Job;
+  /** Tells apart the jobs with one title and address. */
+  optionNumber?: number;
+  /** The timestamp at which the current day began. */
+  today: number;
+  onOpenMenu: () => void;
+};
+
+export function JobCard({ job, optionNumber, today, onOpenMenu }: Props): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const title = getJobTitle(job);
-  const address = job.property.addressText || 'No address';
-  const date = formatShortDate(new Date(job.updatedAt), new Date());
+  const subtitle = [optionNumber && `Option ${optionNumber}`, getJobSubtitle(job)]
+    .filter(Boolean)
+    .join(' · ');
+  const date = formatShortDate(new Date(job.updatedAt), new Date(today));
   const { lengthFt } = computeTotals(getPlan(job));
-  const coverageLabel = job.property.city ? 'Covered' : 'Grid';
+  const coverageLabel = describeCoverage(job);
   const failCount = evaluateRules(job).filter(({ verdict }) => verdict === 'fail').length;
   const failLabel = failCount > 0 ? formatCount(failCount, 'fail') : null;
   return (
     <View style={styles.card}>
       <Touchable
-        aria-label={[title, address, formatLength(lengthFt), coverageLabel, failLabel, date]
+        aria-label={[title, subtitle, formatLength(lengthFt), coverageLabel, failLabel, date]
           .filter(Boolean)
           .join(', ')}
         onPress={() => router.navigate(getJobHref(job.id, 'plot'))}
@@ -59,7 +69,7 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
               </Text>
             </Row>
             <Text variant="caption" color="textMuted" numberOfLines={Math.ceil(fontScale)}>
-              {address}
+              {subtitle}
             </Text>
           </Column>
           <Row gap="xs" isWrapping isJustified>
@@ -70,11 +80,7 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
               </Text>
             </Text>
             <Row gap="xs" isWrapping style={styles.chips}>
-              <Chip
-                label={coverageLabel}
-                tone={job.property.city ? 'primary' : 'neutral'}
-                icon={job.property.city ? MapPin : Grid3x3}
-              />
+              <Chip label={coverageLabel} tone={job.property.city ? 'primary' : 'neutral'} />
               {failLabel !== null && <Chip label={failLabel} tone="fail" />}
             </Row>
           </Row>
@@ -83,7 +89,7 @@ export function JobCard({ job, onOpenMenu }: { job: Job; onOpenMenu: () => void 
       <IconButton
         icon={Ellipsis}
         color="textMuted"
-        accessibilityLabel={`Options for ${title}`}
+        accessibilityLabel={`Options for ${title}${optionNumber ? `, option ${optionNumber}` : ''}`}
         onPress={onOpenMenu}
         style={styles.menuButton}
       />

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
+import { numberOptions } from '@/lib/jobs/listing';
 import { useJobStore, useSortedJobs } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
 import { matchesSearch } from '@/lib/text/search';
@@ -14,17 +15,35 @@ import { type JobAction, JobActions } from './JobActions';
 import { JobCard } from './JobCard';
 import { SwipeToDelete } from './SwipeToDelete';
 import { UnreadableJobNotice } from './UnreadableJobNotice';
+import { useToday } from './useToday';
 
 const MIN_SEARCHABLE_COUNT = 7;
 const MIN_COLUMN_WIDTH = TWO_PANE_MIN_WIDTH / 2;
 
-type CellProps = { job: Job; columnCount: number; onAction: (action: JobAction) => void };
+type CellProps = {
+  job: Job;
+  optionNumber?: number;
+  today: number;
+  columnCount: number;
+  onAction: (action: JobAction) => void;
+};
 
-const JobCell = memo(function JobCell({ job, columnCount, onAction }: CellProps) {
+const JobCell = memo(function JobCell({
+  job,
+  optionNumber,
+  today,
+  columnCount,
+  onAction,
+}: CellProps) {
   return (
     <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
       <SwipeToDelete onDelete={() => onAction({ jobId: job.id, kind: 'delete' })}>
-        <JobCard job={job} onOpenMenu={() => onAction({ jobId: job.id, kind: 'menu' })} />
+        <JobCard
+          job={job}
+          optionNumber={optionNumber}
+          today={today}
+          onOpenMenu={() => onAction({ jobId: job.id, kind: 'menu' })}
+        />
       </SwipeToDelete>
     </View>
   );
@@ -37,10 +56,18 @@ export function JobList(): ReactElement {
   const [query, setQuery] = useState('');
   const [action, setAction] = useState<JobAction | null>(null);
 
+  const today = useToday();
+  const optionNumbers = numberOptions(jobs);
+
   const hasQuery = query !== '';
   const matches = hasQuery
     ? jobs.filter((job) =>
-        matchesSearch(query, [job.name, job.property.addressText, job.people.owner.name]),
+        matchesSearch(query, [
+          job.name,
+          job.property.addressText,
+          job.people.owner.name,
+          job.people.tenant.name,
+        ]),
       )
     : jobs;
 
@@ -56,7 +83,7 @@ export function JobList(): ReactElement {
     <EmptyState
       icon={SearchX}
       title="No jobs match"
-      message="Search by job name, address or owner."
+      message="Search by job name, address or client."
     >
       <Button label="Show all jobs" variant="secondary" onPress={() => setQuery('')} />
     </EmptyState>
@@ -74,7 +101,13 @@ export function JobList(): ReactElement {
         numColumns={columnCount}
         data={matches}
         renderItem={({ item }) => (
-          <JobCell job={item} columnCount={columnCount} onAction={setAction} />
+          <JobCell
+            job={item}
+            optionNumber={optionNumbers.get(item.id)}
+            today={today}
+            columnCount={columnCount}
+            onAction={setAction}
+          />
         )}
         initialNumToRender={6}
         windowSize={5}

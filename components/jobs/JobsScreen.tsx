@@ -27,7 +27,7 @@ function JobsContent(): ReactElement {
       <EmptyState
         icon={PencilRuler}
         title="No fence plans yet"
-        message="Type an address, draw your fence on the lot, check the city’s rules, and leave with a permit packet."
+        message="Type an address, draw your fence, and leave with a permit packet."
       />
     </ScrollView>
   );

@@ -32,7 +32,7 @@ export function AddressChooser({ candidates, onChoose }: Props): ReactElement {
           <ListRow
             key={matchedAddress}
             title={matchedAddress}
-            detail={cityName ? `Covered: ${cityName}` : 'Outside coverage'}
+            detail={cityName ? `Lot lines and rules of ${cityName}` : 'No lot lines or rules'}
             onPress={() => onChoose(matchedAddress)}
           />
         ))}

@@ -59,7 +59,6 @@ export function AddressForm({
       header={<ScreenHeader title={screenTitle} />}
       footer={<Button label="Find my lot" icon={Search} onPress={submitForm} />}
     >
-      {!isShort && <BlockIllustration />}
       <Column gap="xs">
         <Text role="heading" variant="figure">
           Where is the fence going?
@@ -77,6 +76,7 @@ export function AddressForm({
             : undefined
         }
         icon={MapPin}
+        autoFocus={initialAddress === ''}
         autoComplete="street-address"
         textContentType="fullStreetAddress"
         autoCapitalize="words"
@@ -108,6 +108,7 @@ export function AddressForm({
         />
       )}
       {children}
+      {!isShort && <BlockIllustration />}
     </Screen>
   );
 }

@@ -1,112 +1,111 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { type ReactElement, useState } from 'react';
 
 import { getJobHref } from '@/components/navigation/routes';
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { useCityRequest } from '@/lib/api/queries';
-import { applyLookup, type LookupOutcome } from '@/lib/jobs/applyLookup';
-import { editJob } from '@/lib/jobs/history';
-import { updateJobPart } from '@/lib/jobs/store';
-import type { City } from '@/lib/model/city';
+import { navigateBack } from '@/components/ui/navigateBack';
+import { Notice } from '@/components/ui/Notice';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
+import type { LookupRequest } from '@/lib/api/types';
+import { applyLookup, isSameProperty, type LookupChange } from '@/lib/jobs/applyLookup';
+import { applyRememberedForm } from '@/lib/jobs/cityForms';
+import {
+  describeLookupChange,
+  describeMissingData,
+  getRepeatRequest,
+} from '@/lib/jobs/lookupNotices';
+import type { LookupOutcome } from '@/lib/jobs/lookupOutcome';
+import { updateJob } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
+import { useServices } from '@/lib/services/context';
 
+import { ChangeReview } from './ChangeReview';
 import { LookupFlow } from './LookupFlow';
+import type { CompletionOptions } from './LookupStep';
+import { PlaceFenceScreen } from './PlaceFenceScreen';
 
-function RefreshRulesButton({ jobId, city }: { jobId: string; city: City }): ReactElement {
-  const cityRequest = useCityRequest();
-  const refreshRules = (): void =>
-    cityRequest.mutate(city.id, {
-      onSuccess: (currentCity) => {
-        updateJobPart(jobId, 'property', () => ({ city: currentCity }));
-        showToast(`Loaded the latest rules on file for ${city.name}`);
-      },
-      onError: () => showToast('Couldn’t refresh the rules. The saved ones are kept.'),
-    });
-  return (
-    <Button
-      label="Refresh the city’s rules"
-      variant="secondary"
-      icon={RefreshCw}
-      isBusy={cityRequest.isPending}
-      onPress={refreshRules}
-    />
-  );
+type Step =
+  | { kind: 'review'; outcome: LookupOutcome; options: CompletionOptions }
+  | { kind: 'place'; changedJob: Job; options: CompletionOptions };
+
+function getInitialRequest({ property }: Job, action?: string): LookupRequest | undefined {
+  const request = getRepeatRequest(property);
+  if (action === 'choose-lot') return { address: request.address, listCandidates: true };
+  return action === 'repeat' ? request : undefined;
 }
 
-/** True when `outcome` would silently drop saved data, or undo the user's choice of lot. */
-function needsConfirmation(job: Job, updatedJob: Job, outcome: LookupOutcome): boolean {
-  if (job.property.city && !updatedJob.property.city) return true;
-  if (!job.property.parcel) return false;
-  if (!updatedJob.property.parcel) return true;
-  const isSameAddress = updatedJob.property.addressText === job.property.addressText;
-  return (
-    isSameAddress && updatedJob.property.origin !== job.property.origin && !outcome.isLotChosen
-  );
+/** Whether the user must agree before `outcome`, which gives `changedJob`, is applied. */
+function needsReview(job: Job, outcome: LookupOutcome, { property }: Job): boolean {
+  if (!isSameProperty(job, outcome)) return true;
+  if (job.property.city && job.property.city.id !== property.city?.id) return true;
+  return job.property.parcel !== null && job.property.origin !== property.origin;
 }
 
-/** Adds or changes a saved job's address, repeats its lookup, or picks another lot. */
+/**
+ * Adds or changes a saved job's address. With the route's `action`, it repeats the lookup
+ * (`repeat`) or lists the nearby lots (`choose-lot`). Nothing is saved before the last step.
+ */
 export function JobLookupScreen({ job }: { job: Job }): ReactElement {
+  const { files } = useServices();
   const { action } = useLocalSearchParams<{ action?: string }>();
-  const [unconfirmedJob, setUnconfirmedJob] = useState<Job | null>(null);
+  const [step, setStep] = useState<Step | null>(null);
 
-  const returnToPlot = (): void => {
-    setUnconfirmedJob(null);
+  const saveChange = (changedJob: Job, { note, entersLot }: CompletionOptions): void => {
+    const message = [describeLookupChange(job, changedJob), note].filter(Boolean).join(' ');
+    changeJobWithUndo(job.id, message, () => updateJob(job.id, () => changedJob));
+    if (changedJob.property.city?.id !== job.property.city?.id)
+      void applyRememberedForm(changedJob, files);
     router.dismissTo(getJobHref(job.id, 'plot'));
+    if (entersLot) router.push(getJobHref(job.id, 'lot', { action: 'enterLot' }));
   };
-  const commitJob = (updatedJob: Job): void => {
-    editJob(job.id, () => updatedJob);
-    returnToPlot();
-  };
-  const applyOutcome = (outcome: LookupOutcome): void => {
-    const updatedJob = applyLookup(job, outcome);
-    if (needsConfirmation(job, updatedJob, outcome)) setUnconfirmedJob(updatedJob);
-    else commitJob(updatedJob);
+  const acceptChange = (change: LookupChange, options: CompletionOptions): void =>
+    change.needsPlacement
+      ? setStep({ kind: 'place', changedJob: change.job, options })
+      : saveChange(change.job, options);
+  const completeLookup = (outcome: LookupOutcome, options: CompletionOptions = {}): void => {
+    const change = applyLookup(job, outcome);
+    if (needsReview(job, outcome, change.job)) setStep({ kind: 'review', outcome, options });
+    else acceptChange(change, options);
   };
 
+  if (step?.kind === 'review') {
+    return (
+      <ChangeReview
+        job={job}
+        outcome={step.outcome}
+        onAccept={(change) => acceptChange(change, step.options)}
+        onCancel={navigateBack}
+      />
+    );
+  }
+  if (step?.kind === 'place') {
+    return (
+      <PlaceFenceScreen
+        job={step.changedJob}
+        onSave={(placedJob) => saveChange(placedJob, step.options)}
+        onCancel={navigateBack}
+      />
+    );
+  }
+  const { addressText, site, parcel } = job.property;
+  const missingText = describeMissingData(job.property);
   return (
-    <>
-      <LookupFlow
-        screenTitle="Address and lot"
-        initialAddress={job.property.addressText}
-        initialRequest={
-          action === 'choose-lot'
-            ? { address: job.property.addressText, listCandidates: true }
-            : undefined
-        }
-        onComplete={applyOutcome}
-      >
-        {job.property.city && <RefreshRulesButton jobId={job.id} city={job.property.city} />}
-        <Text variant="caption" color="textMuted" isCentered>
-          The fence you drew is always kept.
-        </Text>
-      </LookupFlow>
-      {unconfirmedJob?.property.parcel && (
-        <Dialog
-          title="Replace the saved lot?"
-          message="This address leads to different lot lines from the ones in your plan. Your fence would move to the new lot."
-          confirmLabel="Use the new lot"
-          onConfirm={() => commitJob(unconfirmedJob)}
-          onCancel={returnToPlot}
+    <LookupFlow
+      screenTitle="Address and lot"
+      initialAddress={addressText}
+      initialRequest={getInitialRequest(job, action)}
+      repeatRequest={getRepeatRequest(job.property)}
+      hasLot={site.lot !== null && parcel === null}
+      onComplete={completeLookup}
+    >
+      {missingText !== null && (
+        <Notice
+          tone="check"
+          icon={CloudOff}
+          title={missingText}
+          message="“Find my lot” tries again."
         />
       )}
-      {unconfirmedJob && !unconfirmedJob.property.parcel && (
-        <Dialog
-          title={
-            unconfirmedJob.property.city
-              ? 'Remove the saved lot lines?'
-              : 'Remove the saved lot and rules?'
-          }
-          message="Your fence stays on the grid. You can look the address up again later."
-          confirmLabel="Remove and use the grid"
-          isDestructive
-          onConfirm={() => commitJob(unconfirmedJob)}
-          onCancel={() => setUnconfirmedJob(null)}
-        />
-      )}
-    </>
+    </LookupFlow>
   );
 }

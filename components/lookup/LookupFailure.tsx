@@ -21,12 +21,12 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
   timeout: {
     icon: Hourglass,
     title: 'The lookup is taking too long',
-    message: 'The public address service is slow at times. A second try often works.',
+    message: 'A second try often works.',
   },
   unreachable: {
     icon: CloudOff,
     title: 'The lookup isn’t answering',
-    message: 'It may be your connection, or the service may be down for a moment.',
+    message: 'Check your connection, or try again in a moment.',
   },
   unreadable: {
     icon: CircleAlert,
@@ -40,9 +40,14 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
   },
 };
 
-type Props = { error: ApiError; onRetry: () => void; onContinue: (city: City | null) => void };
+type Props = {
+  error: ApiError;
+  knownCity: City | null;
+  onRetry: () => void;
+  onContinue: (city: City | null) => void;
+};
 
-export function LookupFailure({ error, onRetry, onContinue }: Props): ReactElement {
+export function LookupFailure({ error, knownCity, onRetry, onContinue }: Props): ReactElement {
   const { onEditAddress } = useLookupFrame();
   const [isChoosingCity, setIsChoosingCity] = useState(false);
   if (isChoosingCity)
@@ -61,8 +66,14 @@ export function LookupFailure({ error, onRetry, onContinue }: Props): ReactEleme
       ) : (
         <Button label="Retry" onPress={onRetry} />
       )}
-      <Button label="Choose my city" variant="secondary" onPress={() => setIsChoosingCity(true)} />
-      <Button label="Continue in grid mode" variant="plain" onPress={() => onContinue(null)} />
+      {!knownCity && (
+        <Button
+          label="Choose my city"
+          variant="secondary"
+          onPress={() => setIsChoosingCity(true)}
+        />
+      )}
+      <Button label="Continue in grid mode" variant="plain" onPress={() => onContinue(knownCity)} />
     </LookupMessage>
   );
 }

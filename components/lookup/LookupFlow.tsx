@@ -4,18 +4,21 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { useBackHandler } from '@/components/ui/useBackHandler';
 import type { LookupRequest } from '@/lib/api/types';
-import type { LookupOutcome } from '@/lib/jobs/applyLookup';
+import type { LookupLocation } from '@/lib/jobs/lookupOutcome';
 
 import { AddressForm } from './AddressForm';
 import { LookupProgress } from './LookupProgress';
-import { LookupFrameContext } from './LookupStep';
+import { type CompleteLookup, LookupFrameContext } from './LookupStep';
 
 type Props = {
   screenTitle: string;
   initialAddress?: string;
   /** Skips the address form. */
   initialRequest?: LookupRequest;
-  onComplete: (outcome: LookupOutcome) => void;
+  /** Sent when `initialAddress` is submitted unchanged. */
+  repeatRequest?: LookupRequest;
+  hasLot?: boolean;
+  onComplete: CompleteLookup;
   /** Shown under the address form. */
   children: ReactNode;
 };
@@ -25,11 +28,18 @@ export function LookupFlow({
   screenTitle,
   initialAddress = '',
   initialRequest,
+  repeatRequest,
+  hasLot = false,
   onComplete,
   children,
 }: Props): ReactElement {
   const [typedAddress, setTypedAddress] = useState(initialAddress);
   const [request, setRequest] = useState(initialRequest);
+  const [knownLocation, setKnownLocation] = useState<LookupLocation>();
+  const sendRequest = (nextRequest: LookupRequest, location?: LookupLocation): void => {
+    setRequest(nextRequest);
+    setKnownLocation(location);
+  };
   const [hasShownForm, setHasShownForm] = useState(!initialRequest);
   const editAddress = (): void => {
     setRequest(undefined);
@@ -37,7 +47,7 @@ export function LookupFlow({
   };
   const submitAddress = (address: string): void => {
     setTypedAddress(address);
-    setRequest({ address });
+    sendRequest((address === initialAddress && repeatRequest) || { address });
   };
   const canReturnToForm = hasShownForm && request !== undefined;
   useBackHandler(canReturnToForm, editAddress);
@@ -53,13 +63,15 @@ export function LookupFlow({
             address: request.address,
             onEditAddress: editAddress,
             onBack: canReturnToForm ? editAddress : navigateBack,
+            onComplete,
+            hasLot,
           }}
         >
           <LookupProgress
             key={JSON.stringify(request)}
             request={request}
-            onRequest={setRequest}
-            onComplete={onComplete}
+            knownLocation={knownLocation}
+            onRequest={sendRequest}
           />
         </LookupFrameContext>
       ) : (

@@ -5,28 +5,31 @@ import { Button } from '@/components/ui/Button';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { useLookupQuery } from '@/lib/api/queries';
 import type { LookupRequest } from '@/lib/api/types';
-import type { LookupOutcome } from '@/lib/jobs/applyLookup';
+import type { LookupLocation } from '@/lib/jobs/lookupOutcome';
 import type { City } from '@/lib/model/city';
 import { useIsOnline } from '@/lib/services/useIsOnline';
 
 import { LookupFailure } from './LookupFailure';
-import { LookupResult, UNAVAILABLE_TITLE } from './LookupResult';
+import { getLocation, LookupResult, UNAVAILABLE_TITLE } from './LookupResult';
 import { LookupMessage, LookupStep, useLookupFrame } from './LookupStep';
 
 type Props = {
   request: LookupRequest;
-  onRequest: (request: LookupRequest) => void;
-  onComplete: (outcome: LookupOutcome) => void;
+  /** What an earlier request of this lookup found. */
+  knownLocation?: LookupLocation;
+  onRequest: (request: LookupRequest, location?: LookupLocation) => void;
 };
 
 /** Sends `request` and shows its progress, failure or result. */
-export function LookupProgress({ request, onRequest, onComplete }: Props): ReactElement {
-  const { onEditAddress } = useLookupFrame();
+export function LookupProgress({ request, knownLocation, onRequest }: Props): ReactElement {
+  const { onEditAddress, onComplete } = useLookupFrame();
   const isOnline = useIsOnline();
   const { data, error, isFetching, refetch } = useLookupQuery(request, isOnline);
   const retryLookup = (): void => void refetch();
+  const location = (data && getLocation(request, data)) ??
+    knownLocation ?? { typedAddress: request.address, addressText: request.address, city: null };
   const continueOnGrid = (city: City | null): void =>
-    onComplete({ addressText: request.address, city, parcel: null });
+    onComplete({ ...location, city, status: error?.kind === 'not_found' ? 'no_lot' : 'failed' });
 
   if (isFetching) {
     return (
@@ -36,25 +39,26 @@ export function LookupProgress({ request, onRequest, onComplete }: Props): React
     );
   }
   if (error && isOnline)
-    return <LookupFailure error={error} onRetry={retryLookup} onContinue={continueOnGrid} />;
+    return (
+      <LookupFailure
+        error={error}
+        knownCity={location.city}
+        onRetry={retryLookup}
+        onContinue={continueOnGrid}
+      />
+    );
   if (data) {
     return (
-      <LookupResult
-        request={request}
-        response={data}
-        onRequest={onRequest}
-        onRetry={retryLookup}
-        onComplete={onComplete}
-      />
+      <LookupResult request={request} response={data} onRequest={onRequest} onRetry={retryLookup} />
     );
   }
   return (
     <LookupMessage
       icon={WifiOff}
       title={UNAVAILABLE_TITLE}
-      message="You’re offline. Draw on the grid now, and look the address up later. Your fence will be kept."
+      message="You’re offline. Draw now, and load the lot later."
     >
-      <Button label="Continue in grid mode" onPress={() => continueOnGrid(null)} />
+      <Button label="Continue in grid mode" onPress={() => continueOnGrid(location.city)} />
       <Button label="Retry" variant="plain" onPress={retryLookup} />
     </LookupMessage>
   );

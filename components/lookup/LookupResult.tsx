@@ -2,15 +2,15 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Signpost from 'lucide-react-native/icons/signpost';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { LoadingState } from '@/components/ui/EmptyState';
 import type { LookupRequest, LookupResponse } from '@/lib/api/types';
-import type { LookupOutcome } from '@/lib/jobs/applyLookup';
+import type { LookupLocation } from '@/lib/jobs/lookupOutcome';
 
 import { AddressChooser } from './AddressChooser';
-import { LookupMessage, LookupStep, useLookupFrame } from './LookupStep';
+import { FoundLot } from './FoundLot';
+import { LookupMessage, useLookupFrame } from './LookupStep';
 import { LotChooser } from './LotChooser';
 
 export const UNAVAILABLE_TITLE = 'Lot lines and city rules aren’t available here';
@@ -18,120 +18,131 @@ export const UNAVAILABLE_TITLE = 'Lot lines and city rules aren’t available he
 type Props = {
   request: LookupRequest;
   response: LookupResponse;
-  onRequest: (request: LookupRequest) => void;
+  /** `location` is what is already known if `request` fails. */
+  onRequest: (request: LookupRequest, location?: LookupLocation) => void;
   onRetry: () => void;
-  onComplete: (outcome: LookupOutcome) => void;
 };
 
-function MatchedLot({ onOpen }: { onOpen: () => void }): ReactElement {
-  const openLot = useEffectEvent(onOpen);
-  useEffect(() => openLot(), []);
-  return (
-    <LookupStep>
-      <LoadingState message="Opening the lot…" />
-    </LookupStep>
-  );
+export function getLocation({ address }: LookupRequest, response: LookupResponse): LookupLocation {
+  const { city, matchedAddress } = response;
+  return { typedAddress: address, addressText: (city && matchedAddress) || address, city };
 }
 
-export function LookupResult({
-  request,
-  response,
-  onRequest,
-  onRetry,
-  onComplete,
-}: Props): ReactElement {
-  const { onEditAddress } = useLookupFrame();
-  const { status, city, parcel, matchedAddress, addressChanged } = response;
-  const { address } = request;
-  const isLotChosen = Boolean(request.candidateId);
-  // A lot is chosen only after the changed address has been confirmed.
-  const [isAddressConfirmed, setIsAddressConfirmed] = useState(isLotChosen);
-  const outcome = { addressText: city && matchedAddress ? matchedAddress : address, city, parcel };
-  const acceptResult = (): void => onComplete({ ...outcome, isLotChosen });
+/** Why the match may not be the address that was typed, or null if there is no doubt. */
+function describeDoubt({
+  city,
+  addressChanged,
+  localityDifference,
+}: LookupResponse): string | null {
+  if (localityDifference && localityDifference.kind !== 'postal_city') {
+    return `That’s not in ${localityDifference.typedLocality}, and each city has its own rules.`;
+  }
+  return city && addressChanged ? 'Its number or street isn’t what you typed.' : null;
+}
 
-  if (city && addressChanged && !isAddressConfirmed) {
+/** Explains a mailing address that names another city than the one that holds the lot. */
+function describePostalCity({ localityDifference }: LookupResponse): string | undefined {
+  if (localityDifference?.kind !== 'postal_city') return undefined;
+  const { typedLocality, municipality } = localityDifference;
+  return municipality
+    ? `Your mail says ${typedLocality}, but the lot is in ${municipality}.`
+    : `Your mail says ${typedLocality}, but the lot is outside its city limits.`;
+}
+
+export function LookupResult({ request, response, onRequest, onRetry }: Props): ReactElement {
+  const { onEditAddress, onComplete, hasLot } = useLookupFrame();
+  const { status, city, parcel, matchedAddress, localityDifference } = response;
+  const { address } = request;
+  // A lot is chosen only after its address has been confirmed.
+  const [isConfirmed, setIsConfirmed] = useState(
+    Boolean(request.candidateId || request.listCandidates),
+  );
+  const location = getLocation(request, response);
+  const note = describePostalCity(response);
+  const doubt = describeDoubt(response);
+
+  if (doubt && matchedAddress && !isConfirmed) {
+    const isOtherCity = localityDifference && localityDifference.kind !== 'postal_city';
+    const typedLocation = { ...location, addressText: address, city: isOtherCity ? null : city };
     return (
-      <LookupMessage
-        icon={Signpost}
-        title={`Did you mean ${matchedAddress}?`}
-        message="That’s the closest match, but its number or street isn’t what you typed. It could be another house."
-      >
-        <Button label="Yes, that’s the address" onPress={() => setIsAddressConfirmed(true)} />
+      <LookupMessage icon={Signpost} title={`Did you mean ${matchedAddress}?`} message={doubt}>
+        <Button label="Yes, that’s the address" onPress={() => setIsConfirmed(true)} />
         <Button label="No, fix the address" variant="secondary" onPress={onEditAddress} />
         <Button
           label="Keep mine and use the grid"
           variant="plain"
-          onPress={() => onComplete({ addressText: address, city, parcel: null })}
+          onPress={() => onComplete({ ...typedLocation, status: 'no_lot' })}
         />
       </LookupMessage>
     );
   }
 
-  switch (status) {
-    case 'matched':
-      return <MatchedLot onOpen={acceptResult} />;
-    case 'choose_address':
-      return (
-        <AddressChooser
-          candidates={response.addressCandidates}
-          onChoose={(chosenAddress) => onRequest({ address: chosenAddress })}
-        />
-      );
-    case 'choose_parcel':
-      return (
-        <LotChooser
-          candidates={response.parcelCandidates}
-          onChoose={(candidateId) => onRequest({ address, candidateId })}
-          onSkip={() => onComplete({ ...outcome, isLotRejected: true })}
-        />
-      );
-    case 'parcel_unavailable':
-      return (
-        <LookupMessage
-          icon={CloudOff}
-          title="The lot map isn’t answering"
-          message={`${city?.name} is covered, but the office that keeps its lot lines can’t be reached right now.`}
-        >
-          <Button label="Retry" onPress={onRetry} />
-          <Button
-            label="Use the grid, with city rules"
-            variant="secondary"
-            onPress={acceptResult}
-          />
-        </LookupMessage>
-      );
-    case 'no_parcel':
-      return (
-        <LookupMessage
-          icon={MapPinOff}
-          title="No lot lines on file here"
-          message={`You still get the rules on file for ${city?.name}, and you can type the lot’s width and depth.`}
-        >
-          <Button label="Use the grid, with city rules" onPress={acceptResult} />
-        </LookupMessage>
-      );
-    case 'unknown':
-      return (
-        <LookupMessage
-          icon={CloudOff}
-          title="Couldn’t read the answer"
-          message="A newer Cornerpost may be needed. You can go on without the lot."
-        >
-          <Button
-            label="Continue in grid mode"
-            onPress={() => onComplete({ addressText: address, city, parcel: null })}
-          />
-        </LookupMessage>
-      );
-    case 'uncovered':
-      return (
-        <LookupMessage
-          icon={Grid3x3}
-          title={UNAVAILABLE_TITLE}
-          message="You can still draw to scale on the grid, get a materials list and build a packet."
-        >
-          <Button label="Continue in grid mode" onPress={acceptResult} />
-        </LookupMessage>
-      );
+  if (status === 'matched' && parcel) {
+    const { streets, streetCredit } = response;
+    const chosenLotRequest = request.candidateId
+      ? { address, candidateId: request.candidateId }
+      : null;
+    return (
+      <FoundLot
+        outcome={{ ...location, status: 'found', parcel, streets, streetCredit, chosenLotRequest }}
+        note={note}
+      />
+    );
   }
+  if (status === 'choose_address') {
+    return (
+      <AddressChooser
+        candidates={response.addressCandidates}
+        onChoose={(chosenAddress) => onRequest({ address: chosenAddress })}
+      />
+    );
+  }
+  if (status === 'choose_parcel' && response.parcelCandidates.length > 0) {
+    return (
+      <LotChooser
+        candidates={response.parcelCandidates}
+        streets={response.streets}
+        onChoose={(candidateId) => onRequest({ address, candidateId }, location)}
+        onSkip={() => onComplete({ ...location, status: 'rejected' }, { note })}
+      />
+    );
+  }
+  if (status === 'no_parcel' || status === 'uncovered') {
+    const outcome = { ...location, status: status === 'uncovered' ? status : 'no_lot' } as const;
+    const message = city
+      ? `You still get the rules of ${city.name}.`
+      : 'You still get a plan to scale, a materials list and a packet.';
+    return (
+      <LookupMessage
+        icon={city ? MapPinOff : Grid3x3}
+        title={city ? 'No lot lines on file here' : UNAVAILABLE_TITLE}
+        message={note ? `${note} ${message}` : message}
+      >
+        {!hasLot && (
+          <Button label="Enter my lot" onPress={() => onComplete(outcome, { entersLot: true })} />
+        )}
+        <Button
+          label="Continue in grid mode"
+          variant={hasLot ? 'primary' : 'plain'}
+          onPress={() => onComplete(outcome)}
+        />
+      </LookupMessage>
+    );
+  }
+  return (
+    <LookupMessage
+      icon={CloudOff}
+      title={
+        status === 'parcel_unavailable' ? 'The lot map isn’t answering' : 'Couldn’t load the lot'
+      }
+      message={`${city ? `You still get the rules of ${city.name}. ` : ''}Draw now, and load the lot later.`}
+    >
+      <Button label="Retry" onPress={onRetry} />
+      <Button
+        label="Continue in grid mode"
+        variant="secondary"
+        onPress={() => onComplete({ ...location, status: 'failed' }, { note })}
+      />
+    </LookupMessage>
+  );
 }

@@ -9,13 +9,26 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { TextLink } from '@/components/ui/TextLink';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { LookupOutcome } from '@/lib/jobs/lookupOutcome';
 import { useIsShort } from '@/lib/theme/hooks';
+
+export type CompletionOptions = {
+  /** A sentence to show over the plan. */
+  note?: string;
+  /** Goes on to the screen where the user enters the lot. */
+  entersLot?: boolean;
+};
+
+export type CompleteLookup = (outcome: LookupOutcome, options?: CompletionOptions) => void;
 
 type LookupFrame = {
   screenTitle: string;
   address: string;
   onEditAddress: () => void;
   onBack: () => void;
+  onComplete: CompleteLookup;
+  /** The user has already entered the job's lot. */
+  hasLot: boolean;
 };
 
 /** What every step of one lookup shows around its own content. */

@@ -10,22 +10,26 @@ import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import type { ParcelCandidate } from '@/lib/api/types';
+import type { LookupResponse, ParcelCandidate } from '@/lib/api/types';
 
 import { CandidateMap } from './CandidateMap';
+import { getCandidateName } from './candidateNames';
 import { LookupStep } from './LookupStep';
 
 const TITLE = 'Which lot is yours?';
 
 type Props = {
   candidates: ParcelCandidate[];
+  streets: LookupResponse['streets'];
   onChoose: (candidateId: string) => void;
   onSkip: () => void;
 };
 
-export function LotChooser({ candidates, onChoose, onSkip }: Props): ReactElement {
+export function LotChooser({ candidates, streets, onChoose, onSkip }: Props): ReactElement {
   const [selection, setSelection] = useState<ParcelCandidate | null>(null);
-  const selectionName = selection?.siteAddress ?? 'this lot';
+  const selectionName = selection?.siteAddress
+    ? getCandidateName(selection, candidates).title
+    : 'this lot';
   useAnnouncement(selection ? `Selected ${selectionName}` : TITLE);
   const footer = (
     <Row gap="sm" isWrapping>
@@ -49,16 +53,22 @@ export function LotChooser({ candidates, onChoose, onSkip }: Props): ReactElemen
         <Text role="heading" variant="title">
           {TITLE}
         </Text>
-        <Text color="textMuted">Tap it on the map or in the list. North is up.</Text>
+        <Text color="textMuted">North is up.</Text>
       </Column>
-      <CandidateMap candidates={candidates} selection={selection} onSelect={setSelection} />
+      <CandidateMap
+        candidates={candidates}
+        streets={streets}
+        selection={selection}
+        onSelect={setSelection}
+      />
       <Section title="Nearby lots">
         <ListCard>
           {candidates.map((candidate) => (
             <ListRow
               key={candidate.candidateId}
               icon={candidate === selection ? CircleCheck : Circle}
-              title={candidate.siteAddress ?? 'No address on file'}
+              title={getCandidateName(candidate, candidates).title}
+              detail={getCandidateName(candidate, candidates).detail}
               trailing={null}
               isSelected={candidate === selection}
               onPress={() => setSelection(candidate)}

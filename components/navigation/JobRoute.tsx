@@ -12,6 +12,7 @@ import { listNewSegments } from '@/lib/plan/segments';
 
 import { NotFoundScreen } from './NotFoundScreen';
 import { getJobHref } from './routes';
+import { useCityRefresh } from './useCityRefresh';
 
 type Props = { screen: ComponentType<{ job: Job }>; requiresFence?: boolean };
 
@@ -20,6 +21,7 @@ export function JobRoute({ screen: JobScreen, requiresFence }: Props): ReactElem
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const job = useJob(jobId);
   const isLoaded = useJobStore((state) => state.isLoaded);
+  useCityRefresh(job);
 
   if (!job && isLoaded) {
     return (

@@ -15,6 +15,8 @@ import { type FormFiles, readBlankPdf, readFormPages } from './cityFormFiles';
 // replacing the form in it, therefore never affects another.
 
 export const REMEMBERED_FORMS_DIRECTORY = 'city-forms';
+/** The picked file's own name may be a client's. */
+const REMEMBERED_DISPLAY_NAME = 'Your saved form';
 const PREFERENCE_PREFIX = 'cityForm:';
 
 export function getRememberedFormPreference(cityId: string): Preference<CityForm | null> {
@@ -53,7 +55,11 @@ export function rememberForm(form: CityForm): void {
     .map((entry): FormEntry =>
       entry.content.kind === 'text' ? { ...entry, content: { kind: 'text', text: '' } } : entry,
     );
-  setPreference(getRememberedFormPreference(form.cityId), { ...form, entries });
+  setPreference(getRememberedFormPreference(form.cityId), {
+    ...form,
+    displayName: REMEMBERED_DISPLAY_NAME,
+    entries,
+  });
 }
 
 export function forgetForm(form: CityForm): void {

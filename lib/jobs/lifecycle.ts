@@ -1,4 +1,4 @@
-import { createJob, type Job } from '@/lib/model/job';
+import type { Job } from '@/lib/model/job';
 import { getJobDirectory } from '@/lib/model/jobFiles';
 import type { FileService, Services } from '@/lib/services/types';
 
@@ -51,11 +51,10 @@ export async function deleteJob(
   await cache.deleteDirectory(getJobDirectory(jobId));
 }
 
-export async function duplicateJob(job: Job, files: FileService): Promise<void> {
-  const { id, createdAt, updatedAt } = createJob();
-  const copy = { ...job, id, createdAt, updatedAt };
-  await importFiles(id, files, async () => {
-    await copyJobFiles(job.id, copy, files);
+/** Saves `copy` with its own copy of each file that it shares with the job `sourceJobId`. */
+export function saveCopy(sourceJobId: string, copy: Job, files: FileService): Promise<void> {
+  return importFiles(copy.id, files, async () => {
+    await copyJobFiles(sourceJobId, copy, files);
     saveJob(copy);
   });
 }

@@ -3,9 +3,13 @@ import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import { type Origin, projectToPlane, RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getDirection } from '@/lib/geometry/segment';
-import type { Lot, Structure } from '@/lib/model/site';
+import type { Lot, LotLine, Structure } from '@/lib/model/site';
+import { getStreetLine, isSameAddress } from '@/lib/text/address';
 import { createId } from '@/lib/utils/createId';
 import { roundNumber } from '@/lib/utils/numbers';
+
+import type { CountySite } from './countyLot';
+import type { FoundOutcome } from './lookupOutcome';
 
 type Polygon = Parcel['polygon'];
 
@@ -37,26 +41,35 @@ export function getParcelOrigin({ polygon, lotLines }: Parcel): Origin {
   return { ...northUpOrigin, headingDeg: (targetAngleDeg - angleDeg + 360) % 360 };
 }
 
-export function projectLot(origin: Origin, parcel: Parcel): Lot {
-  return {
+/** No side adjoins the job's own address, even where the user has moved it to the lot next door. */
+function listLotLines({ parcel, addressText }: FoundOutcome): LotLine[] {
+  return parcel.lotLines.map((lotLine) => ({
+    ...lotLine,
+    adjoiningAddresses: lotLine.adjoiningAddresses.filter(
+      (address) => !isSameAddress(address, getStreetLine(addressText)),
+    ),
+  }));
+}
+
+export function projectCountySite(origin: Origin, outcome: FoundOutcome): CountySite {
+  const { parcel, streets } = outcome;
+  const lot: Lot = {
     source: 'county',
-    streets: [],
     ring: projectRing(origin, parcel.polygon),
     holes: parcel.holes.map((polygon) => projectRing(origin, polygon)),
     otherParts: parcel.otherParts.map((polygon) => projectRing(origin, polygon)),
-    lotLines: parcel.lotLines,
+    lotLines: listLotLines(outcome),
     neighbors: parcel.neighbors.map(({ siteAddress, polygon }) => ({
       siteAddress,
       ring: projectRing(origin, polygon),
     })),
+    streets: streets.map(({ name, path }) => ({ name, path: projectRing(origin, path) })),
   };
-}
-
-export function projectBuildings(origin: Origin, parcel: Parcel): Structure[] {
-  return parcel.buildings.map(({ kind, polygon }) => ({
+  const buildings = parcel.buildings.map(({ kind, polygon }): Structure => ({
     id: createId(),
     kind,
     source: 'recorded',
     ring: projectRing(origin, polygon),
   }));
+  return { origin, lot, buildings };
 }

@@ -12,6 +12,8 @@ import { EMPTY_PROPERTY, propertySchema } from './property';
 import type { Site } from './site';
 
 export const SCHEMA_VERSION = 2;
+/** For a name being typed. A longer one from format 1 stays valid. */
+export const MAX_JOB_NAME_LENGTH = 100;
 
 /** Each fact of a job belongs to exactly one of its four parts. */
 export const jobSchema = z.object({

@@ -5,6 +5,8 @@ import { originSchema } from '@/lib/geometry/projection';
 import { citySchema } from './city';
 import { EMPTY_SITE, siteSchema } from './site';
 
+export const MISSING_DATA_KINDS = ['lot', 'buildings', 'neighbors', 'streets'] as const;
+
 /** The provenance of the recorded lot in `site.lot`. */
 const parcelRecordSchema = z.object({
   parcelId: z.string().nullable(),
@@ -13,6 +15,11 @@ const parcelRecordSchema = z.object({
   sourceOfficeName: z.string(),
   credit: z.string().nullable(),
   buildingCredit: z.string().nullable(),
+  streetCredit: z.string().nullable(),
+  /** A lookup has given the lot's buildings, whatever the user has done with them since. */
+  hasBuildings: z.boolean(),
+  /** Gives this lot again, if the user picked it from the nearby ones. */
+  chosenLotRequest: z.object({ address: z.string(), candidateId: z.string() }).nullable(),
   fetchedAt: z.iso.datetime(),
 });
 
@@ -39,6 +46,8 @@ export const propertySchema = z.object({
   /** Null without a county lot, in which case there is no imagery and no known north. */
   origin: originSchema.nullable(),
   parcel: parcelRecordSchema.nullable(),
+  /** What the last lookup failed to load. Repeating it can fetch that. */
+  missingData: z.array(z.enum(MISSING_DATA_KINDS)),
   /** Used when the lookup gave no parcel number. */
   parcelNumber: z.string(),
   site: siteSchema,
@@ -62,6 +71,7 @@ export const EMPTY_PROPERTY: Property = {
   city: null,
   origin: null,
   parcel: null,
+  missingData: [],
   parcelNumber: '',
   site: EMPTY_SITE,
   limits: {},

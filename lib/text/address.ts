@@ -28,3 +28,66 @@ export function listAddressLines(address: string): string[] {
 export function getStreetLine(address: string): string {
   return listAddressLines(address).at(0) ?? '';
 }
+
+const STREET_TYPES = {
+  street: 'st',
+  avenue: 'ave',
+  road: 'rd',
+  drive: 'dr',
+  lane: 'ln',
+  court: 'ct',
+  boulevard: 'blvd',
+  place: 'pl',
+  circle: 'cir',
+  terrace: 'ter',
+  trail: 'trl',
+  parkway: 'pkwy',
+  highway: 'hwy',
+  square: 'sq',
+  way: 'way',
+};
+const DIRECTIONS = {
+  north: 'n',
+  south: 's',
+  east: 'e',
+  west: 'w',
+  northeast: 'ne',
+  northwest: 'nw',
+  southeast: 'se',
+  southwest: 'sw',
+};
+
+/** The postal abbreviation of each word that has one, in lower case. */
+export const ABBREVIATIONS: ReadonlyMap<string, string> = new Map(
+  Object.entries({ ...STREET_TYPES, ...DIRECTIONS, saint: 'st', mount: 'mt', fort: 'ft' }),
+);
+
+/** The words of `text` in lower case, without accents or punctuation. */
+export function listPlainWords(text: string): string[] {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’.]/g, '')
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean);
+}
+
+function listAddressWords(address: string): string[] {
+  return listPlainWords(address).map((word) => ABBREVIATIONS.get(word) ?? word);
+}
+
+/** Whether the two spell one address. One may stop short of the other's city, state or ZIP code. */
+export function isSameAddress(a: string, b: string): boolean {
+  const [shorter, longer] = [a, b].map(listAddressWords).sort((x, y) => x.length - y.length);
+  const streetWordCounts = [a, b].map((address) => listAddressWords(getStreetLine(address)).length);
+  const hasCommas = a.includes(',') && b.includes(',');
+  if (hasCommas && streetWordCounts[0] !== streetWordCounts[1]) return false;
+  return shorter.length > 1 && shorter.every((word, index) => word === longer[index]);
+}
+
+/** Whether `text` is only a number and a street, such as "100 Sample St" or "8 Elm Avenue NW". */
+export function isStreetAddress(text: string): boolean {
+  const words = listAddressWords(text);
+  if (Object.values(DIRECTIONS).includes(words.at(-1) ?? '')) words.pop();
+  return /^\d/.test(text) && Object.values(STREET_TYPES).includes(words.at(-1) ?? '');
+}

@@ -1,15 +1,19 @@
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.,]/g, '')
-    .toLowerCase();
+import { ABBREVIATIONS, listPlainWords } from './address';
+
+/** `word`, its postal abbreviation, and every word that has the same one. */
+function listSpellings(word: string): string[] {
+  const abbreviation = ABBREVIATIONS.get(word) ?? word;
+  const fullWords = [...ABBREVIATIONS.keys()].filter(
+    (key) => ABBREVIATIONS.get(key) === abbreviation,
+  );
+  return [word, abbreviation, ...fullWords];
 }
 
-/** Whether every word of `query` occurs in `fields`, ignoring case, accents and punctuation. */
+/**
+ * Whether every word of `query` occurs in `fields`, ignoring case, accents and punctuation.
+ * A word and its postal abbreviation, such as "Street" and "St", find each other.
+ */
 export function matchesSearch(query: string, fields: string[]): boolean {
-  // "St" and "Saint" find each other.
-  const text = normalizeText(fields.join(' ')).replace(/\b(st|saint) /g, 'st saint ');
-  return normalizeText(query)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+  const text = listPlainWords(fields.join(' ')).flatMap(listSpellings).join(' ');
+  return listPlainWords(query).every((word) => text.includes(word));
 }

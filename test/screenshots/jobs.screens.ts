@@ -1,10 +1,13 @@
 import { test } from '@playwright/test';
 
+import { EMPTY_PEOPLE } from '@/lib/model/people';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createPlan, createSite } from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';
+
+const OWNER = { ...EMPTY_PEOPLE.owner, name: 'Sample Owner' };
 
 const getPastDate = (dayCount: number) =>
   new Date(Date.now() - dayCount * 86_400_000).toISOString();
@@ -25,6 +28,7 @@ const createSampleJobs = () => [
       { site: createSite() },
     ),
   }),
+  createCoveredJob({ owner: OWNER, updatedAt: getPastDate(4) }),
   createGridJob({ name: 'Dog run', updatedAt: getPastDate(7) }),
 ];
 
@@ -42,6 +46,10 @@ test('list and menu', async ({ page }) => {
   await captureScreen(page, 'jobs', 'Back yard');
   await tapButton(page, 'Options for Back yard');
   await captureScreen(page, 'jobs-menu', 'Duplicate');
+  await tapButton(page, 'Duplicate');
+  await captureScreen(page, 'jobs-duplicate', 'Same fence, new client');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Options for Back yard');
   await tapButton(page, 'Delete');
   await captureScreen(page, 'jobs-delete', 'Delete job');
   await tapButton(page, 'Cancel');
@@ -54,7 +62,7 @@ test('list and menu', async ({ page }) => {
     };
   });
   await page.getByRole('textbox', { name: 'Job name' }).fill('Garden');
-  await tapButton(page, 'Done');
+  await tapButton(page, 'Save');
   await captureScreen(page, 'jobs-save-failed', 'aren’t saved yet');
 });
 

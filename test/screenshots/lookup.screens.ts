@@ -1,8 +1,10 @@
 import { test } from '@playwright/test';
 
+import { EMPTY_PEOPLE } from '@/lib/model/people';
 import { openApp, tapButton } from '@/test/e2e/support/app';
+import { beginTouch } from '@/test/e2e/support/canvas';
 import { submitAddress } from '@/test/e2e/support/lookup';
-import { createCoveredJob } from '@/test/fixtures/jobs';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 
 import { captureScreen } from './captureScreen';
 
@@ -39,6 +41,8 @@ test('lookup results', async ({ page }) => {
     .tap();
   await page.getByRole('button', { name: 'Edit the address' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'lookup-choose-lot', 'Which lot is yours?');
+  await tapButton(page, /^Use \d/);
+  await captureScreen(page, 'lookup-print-address', 'Which address goes on the packet?');
 });
 
 test('lookup failures', async ({ page }) => {
@@ -53,13 +57,28 @@ test('lookup failures', async ({ page }) => {
   await captureScreen(page, 'lookup-choose-city', 'Arizona');
 });
 
-test('a saved job', async ({ page }) => {
-  const job = createCoveredJob();
+test('a saved job at another address', async ({ page }) => {
+  const owner = { ...EMPTY_PEOPLE.owner, name: 'Sample Owner' };
+  const job = createCoveredJob({ owner, missingData: ['neighbors'] });
   await openApp(page, `/jobs/${job.id}/lookup`, [job]);
-  await captureScreen(page, 'lookup-saved-job', 'Address and lot');
+  await captureScreen(page, 'lookup-saved-job', 'didn’t load');
   await submitAddress(page, '1 Uncovered Rd');
   await tapButton(page, 'Continue in grid mode');
-  await captureScreen(page, 'lookup-remove-lot', 'Remove the saved lot');
+  await page.getByRole('radio', { name: 'Another property' }).tap();
+  await page.getByRole('radio', { name: 'New client' }).tap();
+  await captureScreen(page, 'lookup-review', 'Goes');
+});
+
+test('a fence drawn offline', async ({ page }) => {
+  const job = createGridJob({ addressText: '100 Sample St, Duluth, MN', missingData: ['lot'] });
+  await openApp(page, `/jobs/${job.id}/lookup?action=repeat`, [job]);
+  await captureScreen(page, 'lookup-place', 'in a building');
+  const touch = await beginTouch(page, { x: 160, y: 360 });
+  await touch.moveTo({ x: 130, y: 250 });
+  await touch.release();
+  await captureScreen(page, 'lookup-place-moved', 'Place it here');
+  await tapButton(page, 'Place it here');
+  await captureScreen(page, 'lookup-placed', 'Your fence is now on the lot');
 });
 
 test('Sources', async ({ page }) => {

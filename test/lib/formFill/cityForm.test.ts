@@ -5,7 +5,8 @@ import { createMemoryFiles } from '@/dev/memoryFiles';
 import { buildCityFormPdf } from '@/lib/formFill/buildCityFormPdf';
 import { getRememberedForm } from '@/lib/formFill/rememberedForm';
 import { addCityForm, applyRememberedForm, removeCityForm, saveEntry } from '@/lib/jobs/cityForms';
-import { deleteJob, duplicateJob } from '@/lib/jobs/lifecycle';
+import { createOptionCopy } from '@/lib/jobs/copies';
+import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
 import type { EntryContent } from '@/lib/model/cityForm';
 import { getPlan, type Job } from '@/lib/model/job';
@@ -105,7 +106,7 @@ test('the remembered form outlives the job that added it', async () => {
 
 test('a duplicate keeps its form when the original is deleted', async () => {
   const job = await createJobWithForm();
-  await duplicateJob(job, files);
+  await saveCopy(job.id, createOptionCopy(job), files);
   await deleteJob(job.id, { files, cache: createMemoryFiles() });
   expect(await readFilledValues([...useJobStore.getState().jobsById.values()][0])).toContain(
     'Sample Nguyễn',
@@ -124,7 +125,7 @@ test('editing an older edition does not replace the remembered one', async () =>
   const olderJob = await createJobWithForm();
   const newerJob = await createJobWithForm();
   placeContent(olderJob, { kind: 'value', valueKey: 'fence_length' });
-  expect(getRememberedForm(CITY_ID)).toEqual(newerJob.documents.cityForm);
+  expect(getRememberedForm(CITY_ID).entries).toEqual(newerJob.documents.cityForm.entries);
 });
 
 test('a job that moves to another city does not use the first city’s form', async () => {

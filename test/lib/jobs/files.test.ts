@@ -1,8 +1,9 @@
 import { createMemoryFiles } from '@/dev/memoryFiles';
+import { createOptionCopy } from '@/lib/jobs/copies';
 import { addPhoto, removePacketFile } from '@/lib/jobs/documentEdits';
 import { deleteUnusedFiles, importFiles } from '@/lib/jobs/files';
 import { recordEdit } from '@/lib/jobs/history';
-import { deleteJob, duplicateJob } from '@/lib/jobs/lifecycle';
+import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob, updateJobPart, useJobStore } from '@/lib/jobs/store';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import { flushWrites } from '@/lib/storage/writeQueue';
@@ -123,7 +124,7 @@ test('a job whose record cannot be removed keeps its files', async () => {
 });
 
 test('a duplicate keeps its files when the original is deleted', async () => {
-  await duplicateJob(getJob(jobId), files);
+  await saveCopy(jobId, createOptionCopy(getJob(jobId)), files);
   await deleteJob(jobId, { files, cache: createMemoryFiles() });
 
   const [duplicateId] = useJobStore.getState().jobsById.keys();

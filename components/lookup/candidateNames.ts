@@ -1,0 +1,30 @@
+import type { ParcelCandidate } from '@/lib/api/types';
+import { formatNumber } from '@/lib/text/format';
+
+export type CandidateName = { title: string; detail?: string; mapLabel: string };
+
+function getHouseNumber({ siteAddress }: ParcelCandidate): string {
+  return siteAddress?.match(/^\d+/)?.[0] ?? '';
+}
+
+/** Lots that share a house number are numbered, and show their parcel number and area. */
+export function getCandidateName(
+  candidate: ParcelCandidate,
+  candidates: ParcelCandidate[],
+): CandidateName {
+  const { siteAddress, parcelId, areaSquareFeet } = candidate;
+  const houseNumber = getHouseNumber(candidate);
+  const title = siteAddress ?? 'No address on file';
+  const namesakes = candidates.filter((other) => getHouseNumber(other) === houseNumber);
+  if (namesakes.length === 1) return { title, mapLabel: houseNumber };
+  const suffix = `(${namesakes.indexOf(candidate) + 1})`;
+  const facts = [
+    parcelId && `Parcel ${parcelId}`,
+    areaSquareFeet && `${formatNumber(areaSquareFeet, 0)} sq ft`,
+  ];
+  return {
+    title: `${title} ${suffix}`,
+    detail: facts.filter(Boolean).join(' · ') || undefined,
+    mapLabel: `${houseNumber} ${suffix}`.trim(),
+  };
+}
