@@ -1,6 +1,7 @@
 import { findMinimum } from '@/lib/utils/findMinimum';
 
-import { getCrossProduct, getDistance, getDotProduct, type Point } from './point';
+import { expandBounds, getBounds } from './bounds';
+import { getCrossProduct, getDistance, getDotProduct, type Point, TOLERANCE_FT } from './point';
 import {
   getDirection,
   getDistanceToSegment,
@@ -10,10 +11,22 @@ import {
 } from './segment';
 
 /** The part of `edge` that lies on a face's boundary. */
-type FaceEdge<Edge> = Segment & { edge: Edge };
+export type FaceEdge<Edge> = Segment & { edge: Edge };
 
 const CONTACT_TOLERANCE_FT = 1e-5;
 const ANGLE_TOLERANCE_RAD = 1e-6;
+
+/** The edges whose bounds touch those of `edge`. It runs for every edge of a face, on scalars. */
+function listNearbyEdges<Edge extends Segment>(edges: readonly Edge[], edge: Segment): Edge[] {
+  const { minX, minY, maxX, maxY } = expandBounds(getBounds([edge.start, edge.end]), TOLERANCE_FT);
+  return edges.filter(
+    ({ start, end }) =>
+      (start.x >= minX || end.x >= minX) &&
+      (start.x <= maxX || end.x <= maxX) &&
+      (start.y >= minY || end.y >= minY) &&
+      (start.y <= maxY || end.y <= maxY),
+  );
+}
 
 /** The nearest point after `start` at which `edge` meets another edge or ends. */
 function findNextVertex(edges: readonly Segment[], edge: Segment, start: Point): Point {
@@ -71,9 +84,10 @@ export function traceFace<Edge extends Segment>(
       (part) => part.edge === edge && getDistance(part.start, start) <= CONTACT_TOLERANCE_FT,
     );
     if (repeatedIndex >= 0) return repeatedIndex === 0 ? boundary : null;
-    const end = findNextVertex(edges, edge, start);
+    const nearbyEdges: Edge[] = listNearbyEdges(edges, edge);
+    const end = findNextVertex(nearbyEdges, edge, start);
     boundary.push({ start, end, edge });
-    edge = findLeftmostEdge(edges, edge, end);
+    edge = findLeftmostEdge(nearbyEdges, edge, end);
     start = end;
   }
   return null;

@@ -1,24 +1,45 @@
-import { getBounds } from '@/lib/geometry/bounds';
-import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { traceFace } from '@/lib/geometry/faceTracing';
-import { type Frame, toFrame } from '@/lib/geometry/frame';
-import { getPathLength } from '@/lib/geometry/path';
-import { getDotProduct, type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
-import { getSignedArea, isPointInRing } from '@/lib/geometry/polygon';
-import {
-  getDirection,
-  getLeftNormal,
-  getPointAtFraction,
-  type Segment,
-} from '@/lib/geometry/segment';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import { getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import type { Lot, Site, Structure } from '@/lib/model/site';
-import { type GetLotLineOffset, isClearOfLotLines, listInsetEdges } from '@/lib/site/lotInset';
+import type { GetLotLineOffset } from '@/lib/site/lotInset';
 import { getFrontFrame } from '@/lib/site/lotLines';
-import { findHouse, getStructureBox, isBuilding, listWalls } from '@/lib/site/structures';
+import { findHouse, getStructureBox } from '@/lib/site/structures';
+import { findMinimum } from '@/lib/utils/findMinimum';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import { isRefusal, type Refusal } from './editResult';
-import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } from './fencePaths';
+import { addFencePaths } from './fencePaths';
+import { isGateOnSegment, sumDisplayedLengths } from './layout';
+import { findOverlap, listUnfencedParts, SAME_LINE_DISTANCE_FT } from './overlaps';
+import { addYardGates, MIN_WALK_GATE_WIDTH_FT } from './proposal/gates';
+import { createGround, type Ground } from './proposal/ground';
+import { applyHeightLimits, type GetMaxHeight } from './proposal/heights';
+import { buildYardPaths, MIN_PROPOSED_LENGTH_FT } from './proposal/paths';
+import {
+  type House,
+  listFrontReturns,
+  listRearReturns,
+  type ReturnPoints,
+  traceYardsBehind,
+} from './proposal/returns';
+import { listYardEdges, traceYards, type Yard, type YardEdge } from './proposal/yards';
+import { deleteSegment } from './segmentEdits';
+import {
+  findSegmentBetween,
+  listNewSegments,
+  listStandingSegments,
+  type PlanSegment,
+} from './segments';
+
+export type ProposalLimits = { getOffset: GetLotLineOffset; getMaxHeight: GetMaxHeight };
+
+export type YardProposal = {
+  kind: 'rear_corners' | 'front_corners' | 'whole_lot';
+  /** The whole plan with the proposed fence and its gates. */
+  plan: Plan;
+  /** The new fence of the given plan that this one does without. */
+  replacedLengthFt: number;
+};
 
 const MESSAGES = {
   no_lot: 'Add your lot first, so the fence can follow its lines.',
@@ -26,123 +47,185 @@ const MESSAGES = {
   no_front: 'Mark which side of the lot is the front first, so we know where the back yard is.',
   no_room:
     'There isn’t room for a fence behind the house. Check where the house sits, or tap to place posts yourself.',
+  pool_in_way: 'The pool is in the way of the fence. Check that it’s inside the lot lines.',
   already_fenced: 'The back yard is already fenced.',
 };
 
-type BackYardRefusal = Refusal & { reason: keyof typeof MESSAGES | 'limit' };
+type ProposalRefusal = Refusal & { reason: keyof typeof MESSAGES | 'limit' };
+type Outline = { kind: YardProposal['kind']; yards: Yard[] };
 
-/** Directed with the yard on its left. */
-type YardEdge = Segment & { isWall?: boolean };
-type Yard = { fence: Segment[]; areaSqFt: number };
-type YardInput = {
-  site: Site;
-  lot: Lot;
-  house: Structure;
-  frame: Frame;
-  getOffset: GetLotLineOffset;
-};
+/** A yard this wide needs no search for a better one. */
+const GOOD_YARD_WIDTH_FT = 10;
+/** A second, separate yard is fenced too if it has this share of the first one's area. */
+const MIN_SECOND_YARD_SHARE = 0.4;
+/** New fence along this share of a proposal is an earlier version of it, which it replaces. */
+const MIN_REPLACED_SHARE = 1 / 3;
+const MAX_REPLACED_DISTANCE_FT = 12;
 
-const MIN_YARD_AREA_SQ_FT = 50;
-
-function createRefusal(reason: keyof typeof MESSAGES): BackYardRefusal {
+function createRefusal(reason: keyof typeof MESSAGES): ProposalRefusal {
   return { reason, message: MESSAGES[reason] };
 }
 
-/** The two lines that run sideways from the house's rear corners, past the lot lines. */
-function listReturnEdges({ lot, house, frame }: YardInput): YardEdge[] {
-  const findRearCorner = (side: number): Point => {
-    const scores = house.ring.map((point) => toFrame(frame, point)).map(({ x, y }) => y + side * x);
-    return house.ring[scores.indexOf(Math.max(...scores))];
-  };
-  const [left, right] = [findRearCorner(-1), findRearCorner(1)];
-  const lengthFt = getPathLength(lot.ring);
-  return [
-    { start: translatePoint(left, frame.xAxis, -lengthFt), end: left },
-    { start: right, end: translatePoint(right, frame.xAxis, lengthFt) },
-  ];
+function sumLengths(segments: Segment[]): number {
+  return sumNumbers(segments.map(getSegmentLength));
 }
 
-/** Whether a fence can stand on `segment`: clear of the lot lines, and through no hole or pool. */
-function isBuildable({ site, lot, getOffset }: YardInput, segment: Segment): boolean {
-  const pools = site.structures.filter(({ kind }) => kind === 'pool').map(({ ring }) => ring);
-  const points = [
-    segment.start,
-    segment.end,
-    ...listSamplePoints(segment),
-    ...splitSegmentByRing(segment, lot.ring).outside.map((part) => getPointAtFraction(part, 0.5)),
-  ];
-  return (
-    points.every((point) => isClearOfLotLines(lot, point, getOffset)) &&
-    [...lot.holes, ...pools].every((ring) => splitSegmentByRing(segment, ring).inside.length === 0)
-  );
-}
-
-/** A point of `wall` that faces open, usable ground behind the returns. */
-function findYardPoint(
-  { site, lot, frame, getOffset }: YardInput,
-  returns: Segment[],
-  wall: Segment,
-): Point | undefined {
-  const buildings = site.structures.filter(isBuilding);
-  const corners = getBounds(
-    [returns[0].end, returns[1].start].map((corner) => toFrame(frame, corner)),
-  );
-  const isRearWall = getDotProduct(getDirection(wall), frame.xAxis) > Math.SQRT1_2;
-  return listSamplePoints(wall).find((point) => {
-    const ground = translatePoint(point, getLeftNormal(wall), TOLERANCE_FT);
-    const { x, y } = toFrame(frame, ground);
-    const isBetweenCorners = isRearWall && x > corners.minX && x < corners.maxX;
-    return (
-      y > (isBetweenCorners ? corners.minY : corners.maxY) &&
-      isClearOfLotLines(lot, point, getOffset) &&
-      !buildings.some(({ ring }) => isPointInRing(ring, ground))
-    );
-  });
-}
-
-/** The largest area behind the house that the returns, the walls and the inset lot lines enclose. */
-function findYard(input: YardInput): Yard | null {
-  const { site, lot, getOffset } = input;
-  // Walls come first, so that a wall replaces a fence that would run along it.
-  const walls = listWalls(site).map(({ start, end }) => ({ start: end, end: start, isWall: true }));
-  const returns = listReturnEdges(input);
-  const edges: YardEdge[] = [...walls, ...returns, ...listInsetEdges(lot, getOffset)];
-  let largestYard: Yard | null = null;
-  for (const wall of walls) {
-    const firstPoint = findYardPoint(input, returns, wall);
-    const boundary = firstPoint && traceFace(edges, wall, firstPoint);
-    if (!boundary) continue;
-    const areaSqFt = getSignedArea(boundary.map(({ start }) => start));
-    const fence = boundary.filter(({ edge }) => !edge.isWall);
-    const isLargest = areaSqFt > (largestYard?.areaSqFt ?? MIN_YARD_AREA_SQ_FT) + 1;
-    if (isLargest && fence.every((segment) => isBuildable(input, segment)))
-      largestYard = { fence, areaSqFt };
+/** The yards behind the best of `options`: wide, with no short segment and with room for a gate. */
+function selectYards(
+  ground: Ground,
+  edges: YardEdge[],
+  house: House,
+  options: ReturnPoints[],
+): Yard[] {
+  const results: { yards: Yard[]; score: number }[] = [];
+  for (const returnPoints of options) {
+    const tracedYards = traceYardsBehind(ground, edges, house, returnPoints);
+    if (tracedYards.length === 0) continue;
+    const [{ areaSqFt, widthFt, returnLengthFt }] = tracedYards;
+    const yards = tracedYards.filter((yard) => yard.areaSqFt >= MIN_SECOND_YARD_SHARE * areaSqFt);
+    const hasShortSegment = yards
+      .flatMap(({ fence }) =>
+        buildYardPaths(ground, fence, []).flatMap((path) => listPathEdges(path)),
+      )
+      .some((segment) => getSegmentLength(segment) < MIN_PROPOSED_LENGTH_FT);
+    const score =
+      Math.min(1, widthFt / GOOD_YARD_WIDTH_FT) *
+      (hasShortSegment ? 0.5 : 1) *
+      (returnLengthFt < MIN_WALK_GATE_WIDTH_FT ? 0.8 : 1);
+    if (score === 1) return yards;
+    results.push({ yards, score });
   }
-  return largestYard;
+  return findMinimum(results, ({ score }) => -score)?.yards ?? [];
+}
+
+function listOutlines(ground: Ground, house: House): Outline[] {
+  const edges = listYardEdges(ground, { x: -house.frame.xAxis.y, y: house.frame.xAxis.x });
+  const lotLineEdges = edges.filter(({ kind }) => kind === 'lot_line');
+  const wholeLot: Outline = { kind: 'whole_lot', yards: traceYards(ground, edges, lotLineEdges) };
+  const outlines: Outline[] = !getFrontFrame(ground.lot)
+    ? [wholeLot]
+    : [
+        {
+          kind: 'rear_corners',
+          yards: selectYards(ground, edges, house, listRearReturns(ground, house)),
+        },
+        {
+          kind: 'front_corners',
+          yards: selectYards(ground, edges, house, listFrontReturns(house)),
+        },
+        wholeLot,
+      ];
+  return outlines.filter(({ yards }) => yards.length > 0);
+}
+
+/** The new segments of the runs that are an earlier version of `boundary`. */
+function listReplacedSegments(plan: Plan, boundary: Segment[]): PlanSegment[] {
+  const segments = listNewSegments(plan);
+  const openParts = boundary.flatMap((edge) =>
+    listUnfencedParts(edge, segments, () => MAX_REPLACED_DISTANCE_FT),
+  );
+  if (1 - sumLengths(openParts) / sumLengths(boundary) < MIN_REPLACED_SHARE) return [];
+  const runIds = new Set(
+    segments
+      .filter((segment) =>
+        boundary.some((edge) => findOverlap(edge, segment, MAX_REPLACED_DISTANCE_FT)),
+      )
+      .map(({ runId }) => runId),
+  );
+  return segments.filter(({ runId }) => runIds.has(runId));
+}
+
+function removeSegments(plan: Plan, segments: PlanSegment[]): Plan {
+  const gates = plan.gates.filter(
+    (gate) => !segments.some((segment) => isGateOnSegment(gate, segment)),
+  );
+  return segments.reduce((nextPlan, { id }) => deleteSegment(nextPlan, id), { ...plan, gates });
+}
+
+/** True if `other` has fence along all the new fence of `plan`. */
+function isFenceWithin(plan: Plan, other: Plan): boolean {
+  const fences = listStandingSegments(other);
+  const openParts = listNewSegments(plan).flatMap((segment) =>
+    listUnfencedParts(segment, fences, () => SAME_LINE_DISTANCE_FT),
+  );
+  return sumLengths(openParts) < MIN_PROPOSED_LENGTH_FT;
+}
+
+/** Null where the city allows no fence, except for the back yard itself, which the rules explain. */
+function buildProposal(
+  oldPlan: Plan,
+  ground: Ground,
+  house: House,
+  { kind, yards }: Outline,
+  getMaxHeight: GetMaxHeight,
+): YardProposal | Refusal | null {
+  const replacedSegments = listReplacedSegments(
+    oldPlan,
+    yards.flatMap(({ fence }) => fence),
+  );
+  let plan = removeSegments(oldPlan, replacedSegments);
+  for (const { fence } of yards) {
+    const limitedPaths = buildYardPaths(ground, fence, listStandingSegments(plan)).map((path) =>
+      applyHeightLimits(plan, path, getMaxHeight),
+    );
+    if (kind !== 'rear_corners' && limitedPaths.some(({ isAllowed }) => !isAllowed)) return null;
+    const paths = limitedPaths.map(({ path }) => path);
+    const result = addFencePaths(plan, paths);
+    if (isRefusal(result)) return result;
+    const segments = paths
+      .flatMap((path) => listPathEdges(path))
+      .flatMap(({ start, end }) => findSegmentBetween(result, start, end) ?? []);
+    plan = addYardGates(ground, house, result, segments);
+  }
+  return { kind, plan, replacedLengthFt: sumDisplayedLengths(replacedSegments) };
 }
 
 /**
- * Adds a fence from the house's rear corners around the side and rear lot lines, `getOffset` inside
- * each. It stops at any building in its way, and skips sides that already have a fence.
+ * The ways to fence the yard: from the house's rear corners, from its front corners, and around the
+ * whole lot. Each keeps its offsets, ties into buildings and fence that stays, and has its gates.
+ * One that is already built, or that repeats an earlier one, is left out. A lot with no front has
+ * only the last.
  */
-export function proposeBackYardFence(
+export function listYardProposals(
   plan: Plan,
-  getOffset: GetLotLineOffset,
-): Plan | BackYardRefusal {
+  { getOffset, getMaxHeight }: ProposalLimits,
+): YardProposal[] | ProposalRefusal {
   const { site } = plan;
   const { lot } = site;
   if (!lot) return createRefusal('no_lot');
-  const house = findHouse(site);
-  if (!house) return createRefusal('no_house');
+  const structure = findHouse(site);
+  if (!structure) return createRefusal('no_house');
   const frontFrame = getFrontFrame(lot);
+
+  const house = {
+    ring: structure.ring,
+    frame: getStructureBox(structure, frontFrame?.xAxis).frame,
+  };
+  const ground = createGround(site, lot, getOffset);
+  const outlines = listOutlines(ground, house);
+  const results = outlines.flatMap(
+    (outline) => buildProposal(plan, ground, house, outline, getMaxHeight) ?? [],
+  );
+  const proposals: YardProposal[] = [];
+  for (const result of results) {
+    if ('message' in result) continue;
+    const isRepeat = (other: Plan): boolean =>
+      isFenceWithin(result.plan, other) && isFenceWithin(other, result.plan);
+    if (![plan, ...proposals.map((proposal) => proposal.plan)].some(isRepeat))
+      proposals.push(result);
+  }
+  if (proposals.length > 0) return proposals;
   if (!frontFrame) return createRefusal('no_front');
 
-  const { frame } = getStructureBox(house, frontFrame.xAxis);
-  const yard = findYard({ site, lot, house, frame, getOffset });
-  if (!yard) return createRefusal('no_room');
-  const paths = buildFencePaths(yard.fence.flatMap((segment) => listUnfencedParts(plan, segment)));
-  if (paths.length === 0) return createRefusal('already_fenced');
-  // Clockwise, so that the segment letters run from left to right as seen from the street.
-  const result = addFencePaths(plan, paths.map((path) => path.reverse()).reverse());
-  return isRefusal(result) ? { ...result, reason: 'limit' } : result;
+  const [firstResult] = results;
+  if (firstResult)
+    return 'message' in firstResult
+      ? { ...firstResult, reason: 'limit' }
+      : createRefusal('already_fenced');
+  const structures = site.structures.filter(({ kind }) => kind !== 'pool');
+  const isPoolInWay =
+    structures.length < site.structures.length &&
+    listOutlines(createGround({ ...site, structures }, lot, getOffset), house).length >
+      outlines.length;
+  return createRefusal(isPoolInWay ? 'pool_in_way' : 'no_room');
 }

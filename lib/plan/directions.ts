@@ -8,12 +8,13 @@ import { findHouse } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import type { EditResult } from './editResult';
+import { type EditResult, isRefusal } from './editResult';
 import { validateSegmentLength } from './limits';
 import { createPost, extendRun } from './postEdits';
 import { appendRun } from './runEdits';
 import { finishEdit, replaceRun } from './runUpdates';
-import { findPost, findSegment, listPosts } from './segments';
+import { findPost, findSegment, findSegmentBetween, listPosts } from './segments';
+import { updateSegmentSettings } from './segmentSettings';
 
 const DIRECTION_STEP_DEG = 45;
 const NEW_RUN_GAP_FT = 10;
@@ -71,7 +72,12 @@ export function addSegment(
   const fromPost = fromPostId === null ? undefined : findPost(plan, fromPostId)?.post;
   const start = fromPost ?? createPost(getNewRunStart(plan));
   const end = createPost(getDestination(start, lengthFt, bearingDeg));
-  return fromPost ? extendRun(plan, fromPost.id, end) : finishEdit(appendRun(plan, [start, end]));
+  const result = fromPost
+    ? extendRun(plan, fromPost.id, end)
+    : finishEdit(appendRun(plan, [start, end]), plan);
+  if (isRefusal(result)) return result;
+  const added = findSegmentBetween(result, start, end);
+  return added ? updateSegmentSettings(result, [added.id], { fixedLengthFt: lengthFt }) : result;
 }
 
 /** Turns a segment about its start. In an open run, the following posts move with its end. */
@@ -88,5 +94,5 @@ export function setSegmentBearing(plan: Plan, segmentId: string, bearingDeg: num
     const isMoved = run.isClosed ? post === segment.end : index > startIndex;
     return isMoved ? { ...post, ...addPoints(post, delta) } : post;
   });
-  return finishEdit(replaceRun(plan, run.id, { ...run, posts }));
+  return finishEdit(replaceRun(plan, run.id, { ...run, posts }), plan);
 }

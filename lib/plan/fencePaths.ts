@@ -1,14 +1,7 @@
-import { getBounds } from '@/lib/geometry/bounds';
-import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { simplifyPath } from '@/lib/geometry/path';
 import { getDistance, isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import {
-  getPointAtFraction,
-  getPointAtOffset,
-  getSegmentLength,
-  type Segment,
-} from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/model/plan';
+import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import type { Plan, Post } from '@/lib/model/plan';
 
 import type { EditResult } from './editResult';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
@@ -16,11 +9,13 @@ import { createPost } from './postEdits';
 import { appendRun } from './runEdits';
 import { joinRunsAt } from './runJoining';
 import { finishEdit } from './runUpdates';
-import { listSegments } from './segments';
+import { replaceSettings } from './segmentSettings';
+
+/** `segmentSettings` are those of the segment that starts at the point. */
+export type PathPoint = Point & Pick<Post, 'segmentSettings'>;
 
 /** A post's own width fills a shorter gap at the end of a run. */
 const MIN_END_SEGMENT_FT = 0.5;
-const COVERED_DISTANCE_FT = 0.5;
 const SAMPLE_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
 
 /** Points spread along the interior of `segment`, from the middle outward. */
@@ -28,32 +23,8 @@ export function listSamplePoints(segment: Segment): Point[] {
   return SAMPLE_FRACTIONS.map((fraction) => getPointAtFraction(segment, fraction));
 }
 
-/** The parts of `segment` along which the plan has no fence, new or existing. */
-export function listUnfencedParts(plan: Plan, segment: Segment): Segment[] {
-  const frame = getSegmentFrame(segment);
-  const lengthFt = getSegmentLength(segment);
-  const fencedIntervals = listSegments(plan)
-    .map(({ start, end }) => getBounds([toFrame(frame, start), toFrame(frame, end)]))
-    .filter(
-      ({ minX, minY, maxY }) => minX < lengthFt && Math.max(-minY, maxY) < COVERED_DISTANCE_FT,
-    )
-    .sort((a, b) => a.minX - b.minX);
-  const parts: Segment[] = [];
-  let cursorFt = 0;
-  for (const { minX, maxX } of [...fencedIntervals, { minX: lengthFt, maxX: lengthFt }]) {
-    if (minX > cursorFt + TOLERANCE_FT) {
-      parts.push({
-        start: getPointAtOffset(segment, cursorFt),
-        end: getPointAtOffset(segment, minX),
-      });
-    }
-    cursorFt = Math.max(cursorFt, maxX);
-  }
-  return parts;
-}
-
 /** Connects consecutive `segments` that touch. They are cyclic: the last may lead into the first. */
-function chainSegments(segments: Segment[]): Point[][] {
+export function chainSegments(segments: Segment[]): Point[][] {
   const paths: Point[][] = [];
   segments.forEach(({ start, end }, index) => {
     if (index > 0 && isSamePoint(segments[index - 1].end, start)) paths[paths.length - 1].push(end);
@@ -84,12 +55,12 @@ export function buildFencePaths(segments: Segment[]): Point[][] {
 }
 
 /** Adds a run for each path, joined to the runs that end where it does. */
-export function addFencePaths(plan: Plan, paths: Point[][]): EditResult {
+export function addFencePaths(plan: Plan, paths: PathPoint[][]): EditResult {
   let nextPlan = plan;
   for (const path of paths) {
-    const posts = path.map(createPost);
+    const posts = path.map((point) => replaceSettings(createPost(point), point.segmentSettings));
     nextPlan = joinRunsAt(appendRun(nextPlan, posts), posts[0].id);
     nextPlan = joinRunsAt(nextPlan, posts[posts.length - 1].id);
   }
-  return finishEdit(nextPlan);
+  return finishEdit(nextPlan, plan);
 }

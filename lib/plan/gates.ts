@@ -1,4 +1,7 @@
+import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
+import { getClosestPathPoint } from '@/lib/geometry/path';
 import { isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { getClosestFraction, getPointAtOffset } from '@/lib/geometry/segment';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { findStyle, type Gate, type Plan } from '@/lib/model/plan';
@@ -8,15 +11,17 @@ import { findMinimum } from '@/lib/utils/findMinimum';
 import { clampNumber } from '@/lib/utils/numbers';
 
 import type { EditResult } from './editResult';
-import { findJunctions, type Interval, splitAtJunctions } from './junctions';
+import { findJunctions, splitAtJunctions } from './junctions';
 import { computeLayout, getGateInterval, isGateOnSegment } from './layout';
 import { MAX_GATE_WIDTH_FT, MIN_GATE_WIDTH_FT } from './limits';
-import { findSegment, type PlanSegment } from './segments';
-import { getYardSide } from './yardSide';
+import type { Interval } from './overlaps';
+import { findPost, findSegment, type PlanSegment } from './segments';
+import { getOppositeSide, getYardSide } from './yardSide';
 
 const DEFAULT_GATE_WIDTH_FT = 4;
 
 const MIN_DOUBLE_GATE_WIDTH_FT = 8;
+const POOL_DISTANCE_FT = 100;
 const OFFSET_STEP_FT = 0.5;
 /** A gate closer than this to a post or another gate shares that post. */
 const MIN_SPAN_FT = 1;
@@ -35,6 +40,10 @@ function refreshGateCenter(gate: Gate, segment: PlanSegment | undefined): Gate {
   const centerFt = clampNumber(gate.offsetFt + gate.widthFt / 2, 0, segment.lengthFt);
   const lastCenter = getPointAtOffset(segment, centerFt);
   return isSamePoint(lastCenter, gate.lastCenter) ? gate : { ...gate, lastCenter };
+}
+
+export function getGateCenter(plan: Plan, gate: Gate): Point {
+  return refreshGateCenter(gate, findGateSegment(plan, gate)).lastCenter;
 }
 
 /** Updates `lastCenter` of each gate whose segment exists. */
@@ -84,13 +93,29 @@ export function placeGate(plan: Plan, gate: Gate, segment: PlanSegment, point: P
   );
 }
 
-/** A new gate near `point` that swings into the yard. It joins the plan through `saveGate`. */
+/** The side of `segment` on which a pool within `POOL_DISTANCE_FT` of `point` lies, or null. */
+function findPoolSide(plan: Plan, segment: PlanSegment, point: Point): Gate['swingSide'] | null {
+  const pools = plan.site.structures.filter(({ kind }) => kind === 'pool');
+  const edges = pools.flatMap(({ ring }) => listRingEdges(ring));
+  const poolPoint = getClosestPathPoint(edges, point, POOL_DISTANCE_FT)?.point;
+  if (!poolPoint) return null;
+  // Around a corner of the fence, an enclosed pool can be on either side of the segment's line.
+  const posts = findPost(plan, segment.id)?.run.posts ?? [];
+  if (posts.length > 2 && isPointInRing(posts, poolPoint)) return getYardSide(plan, segment);
+  return toFrame(getSegmentFrame(segment), poolPoint).y > 0 ? 'left' : 'right';
+}
+
+/**
+ * A new gate near `point`, which joins the plan through `saveGate`. It swings into the yard or,
+ * near a pool, away from the pool, and then closes and latches itself.
+ */
 export function proposeGate(
   plan: Plan,
   segment: PlanSegment,
   point: Point,
   widthFt = DEFAULT_GATE_WIDTH_FT,
 ): Gate {
+  const poolSide = findPoolSide(plan, segment, point);
   const gate: Gate = {
     id: createId(),
     startPostId: segment.start.id,
@@ -98,11 +123,11 @@ export function proposeGate(
     offsetFt: 0,
     widthFt,
     kind: widthFt >= MIN_DOUBLE_GATE_WIDTH_FT ? 'double' : 'single',
-    swingSide: getYardSide(plan, segment),
+    swingSide: poolSide ? getOppositeSide(poolSide) : getYardSide(plan, segment),
     hingeEdge: getClosestFraction(segment, point) <= 0.5 ? 'start' : 'end',
     styleId: null,
-    isSelfClosing: false,
-    isSelfLatching: false,
+    isSelfClosing: poolSide !== null,
+    isSelfLatching: poolSide !== null,
     isExisting: false,
     lastCenter: { x: point.x, y: point.y },
   };

@@ -8,7 +8,8 @@ import { listLotEdges } from '@/lib/site/lotLines';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { computeLayout, type GateOpening } from './layout';
-import { listSegments, type PlanSegment } from './segments';
+import { SAME_LINE_DISTANCE_FT } from './overlaps';
+import { isNewPost, listNewSegments, listSegments, type PlanSegment } from './segments';
 
 type FenceHit =
   | { kind: 'post'; post: Post; run: Run }
@@ -23,9 +24,11 @@ export function hitTestSegment(
   point: Point,
   pointsPerFoot: number,
 ): PlanSegment | null {
-  return (
-    getClosestPathPoint(listSegments(plan), point, HIT_RADIUS_POINTS / pointsPerFoot)?.edge ?? null
-  );
+  const hit = getClosestPathPoint(listSegments(plan), point, HIT_RADIUS_POINTS / pointsPerFoot);
+  if (hit?.edge.constructionStatus !== 'to_remove') return hit?.edge ?? null;
+  // New fence hides the old fence that it replaces.
+  const maxDistanceFt = hit.distanceFt + SAME_LINE_DISTANCE_FT;
+  return (getClosestPathPoint(listNewSegments(plan), point, maxDistanceFt) ?? hit).edge;
 }
 
 /** An invalid gate is a zero-length opening at its marker. */
@@ -40,7 +43,11 @@ function listGateTargets(plan: Plan): GateOpening[] {
 /** The nearer of a post and a gate under `point`, else the segment. */
 export function hitTestFence(plan: Plan, point: Point, pointsPerFoot: number): FenceHit | null {
   const radiusFt = HIT_RADIUS_POINTS / pointsPerFoot;
-  const posts = plan.runs.flatMap((run) => run.posts.map((post) => ({ post, run })));
+  const locations = plan.runs.flatMap((run) =>
+    run.posts.map((post, index) => ({ post, run, index })),
+  );
+  // Of two posts at one position, the first wins.
+  const posts = [...locations.filter(isNewPost), ...locations];
   const postHit = findMinimum(posts, ({ post }) => getDistance(post, point), radiusFt);
 
   const getCenterDistance = (opening: GateOpening): number =>
@@ -56,7 +63,7 @@ export function hitTestFence(plan: Plan, point: Point, pointsPerFoot: number): F
     postHit && getDistance(postHit.post, point),
   );
   if (gateHit) return { kind: 'gate', gate: gateHit.gate };
-  if (postHit) return { kind: 'post', ...postHit };
+  if (postHit) return { kind: 'post', post: postHit.post, run: postHit.run };
   const segment = hitTestSegment(plan, point, pointsPerFoot);
   return segment && { kind: 'segment', segment };
 }

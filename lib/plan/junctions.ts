@@ -5,9 +5,11 @@ import {
   getPointAtFraction,
   intersectSegments,
 } from '@/lib/geometry/segment';
-import type { Plan } from '@/lib/model/plan';
+import type { Plan, Run } from '@/lib/model/plan';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
+import { MIN_SEGMENT_LENGTH_FT } from './limits';
+import { findOverlap, type Interval, SAME_LINE_DISTANCE_FT } from './overlaps';
 import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
@@ -17,26 +19,29 @@ const getSweepEntry = memoizeByReference((segment: PlanSegment) => ({
   box: getBounds([segment.start, segment.end]),
 }));
 
-/** Sweeps along x for the pairs whose bounding boxes touch. Consecutive segments are left out. */
+/** Sweeps along x for the pairs whose bounding boxes are near. */
 function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
   const entries = segments.map(getSweepEntry).sort((a, b) => a.box.minX - b.box.minX);
   const pairs: SegmentPair[] = [];
   entries.forEach(({ segment, box }, index) => {
     for (let otherIndex = index + 1; otherIndex < entries.length; otherIndex++) {
       const { segment: other, box: otherBox } = entries[otherIndex];
-      if (otherBox.minX > box.maxX + TOLERANCE_FT) break;
+      if (otherBox.minX > box.maxX + SAME_LINE_DISTANCE_FT) break;
       const isNear =
-        otherBox.minY <= box.maxY + TOLERANCE_FT && otherBox.maxY >= box.minY - TOLERANCE_FT;
-      if (isNear && segment.end !== other.start && other.end !== segment.start) {
-        pairs.push([segment, other]);
-      }
+        otherBox.minY <= box.maxY + SAME_LINE_DISTANCE_FT &&
+        otherBox.maxY >= box.minY - SAME_LINE_DISTANCE_FT;
+      if (isNear) pairs.push([segment, other]);
     }
   });
   return pairs;
 }
 
-/** The posts of either segment that stand on the other, or else the point where the two cross. */
+/**
+ * The posts of either segment that stand on the other, or else the point where the two cross.
+ * Consecutive segments have none.
+ */
 function listContacts([a, b]: SegmentPair): Point[] {
+  if (a.end === b.start || b.end === a.start) return [];
   const listPostsOn = (segment: PlanSegment, { start, end }: PlanSegment): Point[] =>
     [start, end].filter((post) => getDistanceToSegment(segment, post) < TOLERANCE_FT);
   const posts = [...listPostsOn(a, b), ...listPostsOn(b, a)];
@@ -45,24 +50,48 @@ function listContacts([a, b]: SegmentPair): Point[] {
   return crossing ? [getPointAtFraction(a, crossing.fractionA)] : [];
 }
 
-/** By segment id, the ascending offsets at which other new fence touches or crosses the segment. */
-export const findJunctions = memoizeByReference((plan: Plan): Map<string, number[]> => {
-  const offsetsBySegmentId = new Map<string, number[]>();
-  for (const pair of listNearbyPairs(listNewSegments(plan))) {
+type Contacts = { junctions: Map<string, number[]>; doubledLengthFt: number };
+
+function computeContacts(segments: readonly PlanSegment[]): Contacts {
+  const junctions = new Map<string, number[]>();
+  let doubledLengthFt = 0;
+  for (const pair of listNearbyPairs(segments)) {
+    const overlap = findOverlap(pair[0], pair[1], SAME_LINE_DISTANCE_FT);
+    if (overlap) doubledLengthFt += overlap.endFt - overlap.startFt;
     for (const contact of listContacts(pair)) {
       for (const { id, start } of pair) {
-        const offsetsFt = offsetsBySegmentId.get(id) ?? [];
+        const offsetsFt = junctions.get(id) ?? [];
         offsetsFt.push(getDistance(start, contact));
-        offsetsBySegmentId.set(id, offsetsFt);
+        junctions.set(id, offsetsFt);
       }
     }
   }
-  offsetsBySegmentId.forEach((offsetsFt) => offsetsFt.sort((a, b) => a - b));
-  return offsetsBySegmentId;
-});
+  junctions.forEach((offsetsFt) => offsetsFt.sort((a, b) => a - b));
+  return { junctions, doubledLengthFt };
+}
 
-/** Offsets along a segment, from its start. */
-export type Interval = { startFt: number; endFt: number };
+/** Keyed by the runs, so plans that differ only in styles or gates share the result. */
+const contactsByRuns = new WeakMap<Run[], Contacts>();
+
+function getContacts(plan: Plan): Contacts {
+  const contacts = contactsByRuns.get(plan.runs) ?? computeContacts(listNewSegments(plan));
+  contactsByRuns.set(plan.runs, contacts);
+  return contacts;
+}
+
+/** By segment id, the ascending offsets at which other new fence touches or crosses the segment. */
+export function findJunctions(plan: Plan): Map<string, number[]> {
+  return getContacts(plan).junctions;
+}
+
+/** True if more new fence lies on other new fence in `plan` than in `oldPlan`. */
+export function isDoublingFence(oldPlan: Plan, plan: Plan): boolean {
+  const { doubledLengthFt } = getContacts(plan);
+  return (
+    doubledLengthFt > 0 &&
+    doubledLengthFt > getContacts(oldPlan).doubledLengthFt + MIN_SEGMENT_LENGTH_FT
+  );
+}
 
 /** Splits `interval` at each of the ascending `junctionOffsetsFt` that is strictly inside it. */
 export function splitAtJunctions(

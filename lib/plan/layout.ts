@@ -1,17 +1,17 @@
 import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import { getPointAtFraction, getPointAtOffset, type Segment } from '@/lib/geometry/segment';
+import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import { getMaterial } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { Gate, Plan } from '@/lib/model/plan';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 import { roundNumber, roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
-import { findJunctions, type Interval, splitAtJunctions } from './junctions';
+import { findJunctions, splitAtJunctions } from './junctions';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
+import { getSegmentPart, type Interval } from './overlaps';
 import { listNewSegments, listSegments, type PlanSegment } from './segments';
 
-/** A part of a segment between its posts and its gates. */
-export type Span = Segment & {
+export type SpanSize = {
   /** Horizontal, rounded as it is displayed. */
   lengthFt: number;
   /** What the rails or panels cover: longer than `lengthFt` where they follow a slope. */
@@ -20,6 +20,8 @@ export type Span = Segment & {
   /** From the span's start. They add up to `groundLengthFt`, and none exceeds the post spacing. */
   bayLengthsFt: number[];
 };
+/** A part of a segment between its posts and its gates. */
+export type Span = Segment & SpanSize;
 export type GateOpening = Segment & { gate: Gate };
 export type SegmentLayout = {
   segment: PlanSegment;
@@ -44,10 +46,6 @@ export function isGateOnSegment(gate: Gate, segment: PlanSegment): boolean {
 
 export function getGateInterval({ offsetFt, widthFt }: Gate): Interval {
   return { startFt: offsetFt, endFt: offsetFt + widthFt };
-}
-
-function getSegmentPart(segment: Segment, { startFt, endFt }: Interval): Segment {
-  return { start: getPointAtOffset(segment, startFt), end: getPointAtOffset(segment, endFt) };
 }
 
 function roundLength(lengthFt: number): number {
@@ -77,15 +75,14 @@ function roundSpanLength({ isLengthFixed, style }: PlanSegment, exactFt: number)
   return isLengthFixed && countBays(exactFt) < countBays(roundedFt) ? exactFt : roundedFt;
 }
 
-function createSpan(segment: PlanSegment, interval: Interval): Span {
-  const exactFt = interval.endFt - interval.startFt;
+/** The bays of a span of `segment` whose unrounded horizontal length is `exactFt`. */
+export function measureSpan(segment: PlanSegment, exactFt: number): SpanSize {
   const slope =
     segment.slopeMethod === 'stepped' ? 0 : segment.elevationChangeFt / segment.lengthFt;
   const groundLengthFt = roundSpanLength(segment, exactFt * Math.hypot(1, slope));
   const bayLengthsFt = divideIntoBays(groundLengthFt, segment.style);
-  const { start, end } = getSegmentPart(segment, interval);
   const lengthFt = roundSpanLength(segment, exactFt);
-  return { start, end, lengthFt, groundLengthFt, bayCount: bayLengthsFt.length, bayLengthsFt };
+  return { lengthFt, groundLengthFt, bayCount: bayLengthsFt.length, bayLengthsFt };
 }
 
 /** The posts between a span's bays. */
@@ -110,8 +107,9 @@ function splitSegment(
   const openings: GateOpening[] = [];
   const addSpans = (startFt: number, endFt: number): void => {
     for (const interval of splitAtJunctions({ startFt, endFt }, junctionOffsetsFt)) {
-      if (interval.endFt - interval.startFt >= MIN_SEGMENT_LENGTH_FT)
-        spans.push(createSpan(segment, interval));
+      const exactFt = interval.endFt - interval.startFt;
+      if (exactFt < MIN_SEGMENT_LENGTH_FT) continue;
+      spans.push({ ...getSegmentPart(segment, interval), ...measureSpan(segment, exactFt) });
     }
   };
 

@@ -5,7 +5,7 @@ import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
 
 import { listPosts, listSegments } from './segments';
 
-const MIN_HEIGHT_FT = 2;
+export const MIN_HEIGHT_FT = 2;
 const MAX_HEIGHT_FT = 12;
 export const MIN_GATE_WIDTH_FT = 2;
 export const MAX_GATE_WIDTH_FT = 16;

@@ -1,10 +1,9 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { traceFace } from '@/lib/geometry/faceTracing';
-import { getClosestPathPoint } from '@/lib/geometry/path';
-import { getCrossProduct, getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getClosestPathPoint, getPathLength } from '@/lib/geometry/path';
+import { getDistance, isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
 import {
-  getDirection,
   getPointAtFraction,
   getSegmentLength,
   intersectLines,
@@ -18,22 +17,25 @@ import { isBuilding, listWalls } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { type EditResult, isRefusal } from './editResult';
-import { addFencePaths, buildFencePaths, listSamplePoints, listUnfencedParts } from './fencePaths';
+import { addFencePaths, buildFencePaths, listSamplePoints } from './fencePaths';
 import { validateLotLineOffset } from './limits';
-import { movePost } from './postEdits';
+import { moveSideFence } from './lotLineMoves';
+import { areParallel, listUnfencedParts, SAME_LINE_DISTANCE_FT } from './overlaps';
+import { isRunEnd, movePosts } from './postEdits';
 import { listRunEnds } from './runJoining';
-import { isNewPost } from './segments';
+import { isNewPost, listPosts, listStandingSegments, type PlanSegment } from './segments';
 
-/** The sine of 10 degrees. */
-const MAX_PARALLEL_SINE = 0.174;
+/** Chords of a curved side can be this far from the same side's earlier chords. */
+const MAX_CHORD_GAP_FT = 3;
+const MAX_STUB_FT = 12;
 const MAX_JOINT_SHIFT_FT = 35;
 /** A straight run's distance from a slightly bent lot line varies by about this much. */
 const OFFSET_VARIATION_FT = 1;
 
 type Side = { lot: Lot; lotLineIndex: number; offsetFt: number };
 
-/** Where the run that ends at `post` meets the new fence. `segment` ends at `post`. */
-type Joint = { post: Post; segment: Segment; point: Point };
+/** Where the run that ends at `post` meets the new fence. */
+type Joint = { post: Post; point: Point };
 
 /** One side of the lot's inset, which ends `offsetFt` from the adjoining sides too. */
 function traceSide({ lot, lotLineIndex, offsetFt }: Side): Segment[] {
@@ -75,10 +77,7 @@ function findJoint(
       Math.min(crossing.fractionA, crossing.fractionB) < 0.5
     )
       return [];
-    const parallelEdges = otherEdges.filter(
-      (edge) =>
-        Math.abs(getCrossProduct(getDirection(edge), getDirection(segment))) < MAX_PARALLEL_SINE,
-    );
+    const parallelEdges = otherEdges.filter((edge) => areParallel(edge, segment));
     const runOffsetFt = getClosestPathPoint(parallelEdges, post)?.distanceFt;
     if (runOffsetFt === undefined) return [];
     const point = getPointAtFraction(endEdge, crossing.fractionA);
@@ -91,35 +90,55 @@ function findJoint(
     const isClear =
       isClearOfLotLines(lot, point, () => Math.min(offsetFt, runOffsetFt - OFFSET_VARIATION_FT)) &&
       !isTouchingWall(plan, { start: post, end: point });
-    return isCorner && isClear ? [{ post, segment, point }] : [];
+    return isCorner && isClear ? [{ post, point }] : [];
   });
   return findMinimum(joints, ({ point }) => getDistance(point, endEdge.end));
 }
 
-/** Moves a run's end post to the joint. Gates measured from that post keep their positions. */
-function moveEndToJoint(plan: Plan, { post, segment, point }: Joint): Plan {
-  const growthFt = getDistance(segment.start, point) - getSegmentLength(segment);
-  const gates = plan.gates.map((gate) =>
-    gate.startPostId === post.id ? { ...gate, offsetFt: gate.offsetFt + growthFt } : gate,
+/** True for a short `path` from a corner post of new fence toward the adjoining lot line. */
+function isStubBeyondCorner(plan: Plan, path: Point[]): boolean {
+  return (
+    getPathLength(path) <= MAX_STUB_FT &&
+    listPosts(plan).some(
+      (post) =>
+        !isRunEnd(plan, post.id) &&
+        [path[0], path[path.length - 1]].some((end) => isSamePoint(end, post)),
+    )
   );
-  const result = movePost({ ...plan, gates }, post.id, point);
+}
+
+/** Moves a run's end post to the joint. Gates measured from that post keep their positions. */
+function moveEndToJoint(plan: Plan, { post, point }: Joint): Plan {
+  const result = movePosts(plan, new Map([[post.id, point]]));
   return isRefusal(result) ? plan : result;
 }
 
-/** Adds a fence `offsetFt` inside one side. It joins fences on adjoining sides and skips buildings. */
-export function addLotLineFence(plan: Plan, lotLineIndex: number, offsetFt: number): EditResult {
-  const { lot, structures } = plan.site;
+/**
+ * Fences one side, `offsetFt` inside it. New fence that is already along the side moves there, and
+ * the rest is added: joined to fences on adjoining sides, and skipping buildings.
+ */
+export function addLotLineFence(oldPlan: Plan, lotLineIndex: number, offsetFt: number): EditResult {
+  const { lot, structures } = oldPlan.site;
   if (!lot) return { message: 'Add your lot first, so the fence can follow its lines.' };
   const message = validateLotLineOffset(offsetFt);
   if (message) return { message };
 
   const side = { lot, lotLineIndex, offsetFt };
   let segments = traceSide(side);
+  const otherSides = listLotEdges(lot).filter((edge) => edge.lotLineIndex !== lotLineIndex);
+  const plan = moveSideFence(oldPlan, segments, otherSides);
+  if (isRefusal(plan)) return plan;
   for (const { ring } of structures.filter(isBuilding)) {
     segments = segments.flatMap((segment) => splitSegmentByRing(segment, ring).outside);
   }
-  const paths = buildFencePaths(segments.flatMap((segment) => listUnfencedParts(plan, segment)));
+  const fences = listStandingSegments(plan);
+  const getMaxDistance = ({ isNew }: PlanSegment): number =>
+    isNew ? MAX_CHORD_GAP_FT : SAME_LINE_DISTANCE_FT;
+  const paths = buildFencePaths(
+    segments.flatMap((segment) => listUnfencedParts(segment, fences, getMaxDistance)),
+  ).filter((path) => !isStubBeyondCorner(plan, path));
   if (paths.length === 0) {
+    if (plan !== oldPlan) return plan;
     return buildFencePaths(segments).length > 0
       ? { message: 'There’s already a fence along this side.' }
       : { message: 'There isn’t room for a fence that far inside this lot line.' };

@@ -1,15 +1,19 @@
 import { getDistance, isSamePoint, type Point } from '@/lib/geometry/point';
 import { getClosestPoint } from '@/lib/geometry/segment';
-import type { Gate, Plan, Post } from '@/lib/model/plan';
+import type { Gate, Plan, Post, Run } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { EditResult } from './editResult';
-import { refreshGateCenters } from './gates';
+import { projectGate, refitGates } from './gateRefitting';
+import { findGateSegment, getGateCenter } from './gates';
+import { isDoublingFence } from './junctions';
 import { isGateOnSegment } from './layout';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
 import { appendRun, closeRun } from './runEdits';
 import { isEndLocation, joinRunsAt, MIN_LOOP_POST_COUNT } from './runJoining';
 import { finishEdit, replaceRun } from './runUpdates';
+import { deleteSegment } from './segmentEdits';
 import { findPost, findSegment, type PlanSegment } from './segments';
 import { inheritSettings, replaceSettings, scaleSettings } from './segmentSettings';
 
@@ -18,7 +22,7 @@ export function createPost({ x, y }: Point): Post {
 }
 
 export function startRun(plan: Plan, post: Post): EditResult {
-  return finishEdit(appendRun(plan, [post]));
+  return finishEdit(appendRun(plan, [post]), plan);
 }
 
 /** Whether a run can be continued from the post. */
@@ -43,7 +47,7 @@ export function extendRun(plan: Plan, endPostId: string, post: Post): EditResult
     index === lastIndex
       ? [...run.posts.slice(0, -1), inheritSettings(location.post, run.posts.at(-2)), post]
       : [inheritSettings(post, location.post), ...run.posts];
-  return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), post.id));
+  return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), post.id), plan);
 }
 
 /** Assigns `gate` to the half that holds its center, at the same distance from that half's old post. */
@@ -73,7 +77,7 @@ export function insertPost(plan: Plan, segmentId: string, post: Post): EditResul
   const gates = plan.gates.map((gate) =>
     isGateOnSegment(gate, segment) ? reassignSplitGate(gate, segment, post) : gate,
   );
-  return finishEdit({ ...replaceRun(plan, run.id, { ...run, posts }), gates });
+  return finishEdit({ ...replaceRun(plan, run.id, { ...run, posts }), gates }, plan);
 }
 
 /** An end post moved onto another end closes the loop or joins the two runs. */
@@ -82,22 +86,69 @@ export function movePost(plan: Plan, postId: string, { x, y }: Point): EditResul
   if (!location || (location.post.x === x && location.post.y === y)) return plan;
   const { run } = location;
   const posts = run.posts.map((post) => (post.id === postId ? { ...post, x, y } : post));
-  return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), postId));
+  return finishEdit(joinRunsAt(replaceRun(plan, run.id, { ...run, posts }), postId), plan);
 }
 
-/** Connects the post's neighbors, merging them if they coincide. Its gates become invalid. */
+/** The run's posts without the one at `index`. The joined segment continues the longer of the two. */
+function removePost({ posts, isClosed }: Run, index: number): Post[] {
+  const post = posts[index];
+  const previous = isClosed ? posts.at(index - 1) : posts[index - 1];
+  const next = posts[isClosed ? (index + 1) % posts.length : index + 1];
+  const remainingPosts = posts.filter((other) => other !== post);
+  if (!previous || !next) return remainingPosts;
+  const longer = getDistance(previous, post) >= getDistance(post, next) ? previous : post;
+  const elevationChangeFt = sumNumbers(
+    [previous, post].map(({ segmentSettings }) => segmentSettings?.elevationChangeFt ?? 0),
+  );
+  const joinedStart = replaceSettings(previous, {
+    ...longer.segmentSettings,
+    elevationChangeFt: elevationChangeFt || undefined,
+    fixedLengthFt: undefined,
+  });
+  return remainingPosts.map((other) => (other === previous ? joinedStart : other));
+}
+
+/** Connects the post's neighbors, merging them if they coincide. Gates move to the joined segment. */
 export function deletePost(plan: Plan, postId: string): Plan {
   const location = findPost(plan, postId);
   if (!location) return plan;
-  const { run } = location;
-  const posts = run.posts
-    .filter((post) => post.id !== postId)
-    .filter((post, index, remainingPosts) => {
-      const next = remainingPosts[run.isClosed ? (index + 1) % remainingPosts.length : index + 1];
-      return !next || getDistance(post, next) >= MIN_SEGMENT_LENGTH_FT;
-    });
+  const { run, index } = location;
+  const posts = removePost(run, index).filter((post, postIndex, remainingPosts) => {
+    const next =
+      remainingPosts[run.isClosed ? (postIndex + 1) % remainingPosts.length : postIndex + 1];
+    return !next || getDistance(post, next) >= MIN_SEGMENT_LENGTH_FT;
+  });
   if (posts.length === 0) return replaceRun(plan, run.id);
   const isClosed = run.isClosed && posts.length >= MIN_LOOP_POST_COUNT;
   if (!isClosed) posts[posts.length - 1] = replaceSettings(posts[posts.length - 1], undefined);
-  return refreshGateCenters(replaceRun(plan, run.id, { ...run, posts, isClosed }));
+  const nextPlan = replaceRun(plan, run.id, { ...run, posts, isClosed });
+
+  const [previous, next] = [-1, 1].map((step) => run.posts.at((index + step) % run.posts.length));
+  const joined =
+    previous && !isEndLocation(location) ? findSegment(nextPlan, previous.id) : undefined;
+  if (!joined || joined.end.id !== next?.id) return refitGates(plan, nextPlan);
+  if (isDoublingFence(plan, nextPlan)) return deleteSegment(nextPlan, joined.id);
+  const gates = plan.gates.map((gate) =>
+    [gate.startPostId, gate.endPostId].includes(postId) && findGateSegment(plan, gate)
+      ? projectGate(gate, joined, getGateCenter(plan, gate))
+      : gate,
+  );
+  return refitGates(plan, { ...nextPlan, gates });
+}
+
+/** Moves several posts as one edit. A gate keeps its position along its segment's line. */
+export function movePosts(plan: Plan, pointsByPostId: ReadonlyMap<string, Point>): EditResult {
+  const runs = plan.runs.map((run) => ({
+    ...run,
+    posts: run.posts.map((post) => {
+      const point = pointsByPostId.get(post.id);
+      return point ? { ...post, x: point.x, y: point.y } : post;
+    }),
+  }));
+  const gates = plan.gates.map((gate) => {
+    const segment =
+      pointsByPostId.has(gate.startPostId) && findGateSegment({ ...plan, runs }, gate);
+    return segment ? projectGate(gate, segment, getGateCenter(plan, gate)) : gate;
+  });
+  return finishEdit({ ...plan, runs, gates }, plan);
 }

@@ -3,7 +3,6 @@ import type { Plan, Post, Run } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
 
 import type { EditResult } from './editResult';
-import { refreshGateCenters } from './gates';
 import { MIN_LOOP_POST_COUNT } from './runJoining';
 import { finishEdit, replaceRun } from './runUpdates';
 import { inheritSettings } from './segmentSettings';
@@ -28,14 +27,14 @@ export function closeRun(plan: Plan, runId: string): EditResult {
   if (!canCloseRun(run)) return { message: `A loop needs at least ${MIN_LOOP_POST_COUNT} posts.` };
   const [previous, last] = run.posts.slice(-2);
   const posts = [...run.posts.slice(0, -1), inheritSettings(last, previous)];
-  return finishEdit(replaceRun(plan, runId, { ...run, posts, isClosed: true }));
+  return finishEdit(replaceRun(plan, runId, { ...run, posts, isClosed: true }), plan);
 }
 
-export function moveRun(plan: Plan, runId: string, delta: Point): Plan {
+export function moveRun(plan: Plan, runId: string, delta: Point): EditResult {
   const run = findRun(plan, runId);
   if (!run || (delta.x === 0 && delta.y === 0)) return plan;
   const posts = run.posts.map((post) => ({ ...post, ...addPoints(post, delta) }));
-  return refreshGateCenters(replaceRun(plan, runId, { ...run, posts }));
+  return finishEdit(replaceRun(plan, runId, { ...run, posts }), plan);
 }
 
 /** Deletes the run together with the gates that refer to its posts. */

@@ -5,6 +5,7 @@ import { findGateSegment } from './gates';
 import { replaceRun } from './runUpdates';
 import { findPost, isNewPost, type PostLocation } from './segments';
 import { replaceSettings, reverseSettings } from './segmentSettings';
+import { getOppositeSide } from './yardSide';
 
 export const MIN_LOOP_POST_COUNT = 3;
 
@@ -27,7 +28,7 @@ function reverseGate(gate: Gate, segmentLengthFt: number): Gate {
     startPostId: gate.endPostId,
     endPostId: gate.startPostId,
     offsetFt: segmentLengthFt - gate.offsetFt - gate.widthFt,
-    swingSide: gate.swingSide === 'left' ? 'right' : 'left',
+    swingSide: getOppositeSide(gate.swingSide),
     hingeEdge: gate.hingeEdge === 'start' ? 'end' : 'start',
   };
 }

@@ -15,6 +15,7 @@ import { resizeSegment } from './segmentResizing';
 import { findPost, findSegment, listRunSegments, listSegments } from './segments';
 import { replaceSettings, updateSegmentSettings } from './segmentSettings';
 
+/** Fixes the length. Other typed lengths are kept where possible; see `describeChangedLengths`. */
 export function setSegmentLength(plan: Plan, segmentId: string, lengthFt: number): EditResult {
   const message = validateSegmentLength(lengthFt);
   if (message) return { message };
@@ -25,7 +26,7 @@ export function setSegmentLength(plan: Plan, segmentId: string, lengthFt: number
     updateSegmentSettings(resizedPlan, [segmentId], { fixedLengthFt: lengthFt });
   if (Math.abs(segment.lengthFt - lengthFt) < TOLERANCE_FT) return fixLength(plan);
   const posts = resizeSegment(plan, run, segment, lengthFt);
-  return finishEdit(fixLength(replaceRun(plan, run.id, { ...run, posts })));
+  return finishEdit(fixLength(replaceRun(plan, run.id, { ...run, posts })), plan);
 }
 
 /** What the user sets on a segment, apart from its length. */
@@ -67,7 +68,8 @@ export function changeSegments(
   if (message) return { message };
   const requestedIds = new Set(segmentIds);
   const ids = listSegments(plan).flatMap(({ id }) => (requestedIds.has(id) ? id : []));
-  return updateGateStatuses(plan, updateSegmentSettings(plan, ids, omitDefaults(plan, changes)));
+  const nextPlan = updateSegmentSettings(plan, ids, omitDefaults(plan, changes));
+  return nextPlan === plan ? plan : finishEdit(updateGateStatuses(plan, nextPlan), plan);
 }
 
 /** Null returns the segment to the plan's height. */

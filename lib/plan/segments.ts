@@ -1,4 +1,4 @@
-import { getDistance, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getDistance, isSamePoint, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { getMaterial } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
@@ -50,7 +50,7 @@ export function getConstructionStatus(startPost: Post): ConstructionStatus {
 }
 
 /** Boards are trimmed to leave the ground gap. A stock panel or fabric is raised by it. */
-function getRaisedHeight({ materialId, groundGapIn }: FenceStyle): number {
+export function getRaisedHeight({ materialId, groundGapIn }: FenceStyle): number {
   const isRaised = getMaterial(materialId).stockHeightsFt && materialId !== 'split_rail';
   return isRaised ? groundGapIn / INCHES_PER_FOOT : 0;
 }
@@ -140,6 +140,19 @@ export function isNewPost({ run, index, post }: PostLocation): boolean {
 
 export function findSegment(plan: Plan, segmentId: string): PlanSegment | undefined {
   return listSegments(plan).find((segment) => segment.id === segmentId);
+}
+
+/** The segment whose ends are at `a` and `b`, in either order. New fence comes before old. */
+export function findSegmentBetween(plan: Plan, a: Point, b: Point): PlanSegment | undefined {
+  const isBetween = ({ start, end }: PlanSegment): boolean =>
+    (isSamePoint(start, a) && isSamePoint(end, b)) ||
+    (isSamePoint(start, b) && isSamePoint(end, a));
+  return listNewSegments(plan).find(isBetween) ?? listSegments(plan).find(isBetween);
+}
+
+/** Every segment but those to be removed. */
+export function listStandingSegments(plan: Plan): PlanSegment[] {
+  return listSegments(plan).filter(({ constructionStatus }) => constructionStatus !== 'to_remove');
 }
 
 export type PostLocation = { run: Run; index: number; post: Post };

@@ -44,3 +44,7 @@ export function getYardSide(plan: Plan, segment: PlanSegment): Side {
   const center = getYardCenter(plan.site) ?? getFenceCenter(plan);
   return toFrame(getSegmentFrame(segment), center).y > -TOLERANCE_FT ? 'left' : 'right';
 }
+
+export function getOppositeSide(side: Side): Side {
+  return side === 'left' ? 'right' : 'left';
+}

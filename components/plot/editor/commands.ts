@@ -6,7 +6,7 @@ import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { editPlan } from '@/lib/jobs/history';
 import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
-import { proposeBackYardFence } from '@/lib/plan/backYard';
+import { listYardProposals } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { findPost } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
@@ -92,11 +92,14 @@ export function applyDeletion(editor: Editor, plan: Plan, message: string): void
 
 /** Draws the back yard fence on `plan`, or asks for what the proposal lacks. */
 export function fenceBackYard(editor: Editor, plan = getPlan(editor.job)): void {
-  const result = proposeBackYardFence(plan, (role) => getClearOffset(editor.job, role));
-  if (!isRefusal(result)) {
-    applyEdit(editor, result);
+  const result = listYardProposals(plan, {
+    getOffset: (role) => getClearOffset(editor.job, role),
+    getMaxHeight: () => null,
+  });
+  if (Array.isArray(result)) {
+    applyEdit(editor, result[0].plan);
     selectTool(editor, 'post');
-    fitToPlan(editor, result);
+    fitToPlan(editor, result[0].plan);
   } else if (result.reason === 'no_lot') {
     openJobScreen(editor, 'lot', { action: 'enterLot' });
   } else if (result.reason === 'no_house') {

@@ -114,7 +114,8 @@ function createRunDrag(plan: Plan, runId: string, touchPoint: Point): Drag {
     getFrame(rawDelta) {
       const delta = snapDelta(rawDelta);
       const anchor = addPoints(touchPoint, delta);
-      return { plan: moveRun(plan, runId, delta), anchor, readout: describeMove(delta) };
+      const result = moveRun(plan, runId, delta);
+      return isRefusal(result) ? null : { plan: result, anchor, readout: describeMove(delta) };
     },
   };
 }

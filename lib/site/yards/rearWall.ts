@@ -15,7 +15,7 @@ export const listRearWallLines = memoizeByReference((site: Site): YardLine[] => 
   const mainFrame = site.lot && getFrontFrame(site.lot);
   if (!house || !mainFrame) return [];
   const frontYards = listStreetYards(site).filter(({ role }) => role === 'front');
-  // `proposeBackYardFence` aligns its fence with `mainFrame`, which differs on a bent frontage.
+  // `listYardProposals` aligns its fence with `mainFrame`, which differs on a bent frontage.
   const frontFrames =
     frontYards.length > 1 ? frontYards.map(({ street }) => street.frame) : [mainFrame];
   return frontFrames.map(({ xAxis }) => {

@@ -5,22 +5,25 @@ import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
 import { intersectSegments } from '@/lib/geometry/segment';
 import { EMPTY_PLAN } from '@/lib/model/plan';
-import { proposeBackYardFence } from '@/lib/plan/backYard';
+import { listYardProposals } from '@/lib/plan/backYard';
+import { computeTotals, sumDisplayedLengths } from '@/lib/plan/layout';
 import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
 import { createLot, createRectangle, createRun, createSite } from '@/test/fixtures/plans';
 
 import {
   createRectangularStructure,
+  formatPoints,
   formatRuns,
   parseCoordinates,
   parsePoints,
+  proposeYard,
   unwrapPlan,
 } from './support';
 
 const OFFSET_FT = 2;
 const createSitePlan = (overrides = {}) => ({ ...EMPTY_PLAN, site: createSite(overrides) });
-const proposeFence = (plan) => proposeBackYardFence(plan, () => OFFSET_FT);
+const proposeFence = (plan) => proposeYard(plan, { getOffset: () => OFFSET_FT });
 const createHouse = (ring) => ({ id: 'house', kind: 'house', source: 'recorded', ring });
 
 test('runs from the rear corners of the house around the lot lines', () => {
@@ -32,7 +35,7 @@ test('runs from the rear corners of the house around the lot lines', () => {
 test('uses the offset of each role', () => {
   const lot = createLot(['front', 'street_side', 'alley', 'side_rear']);
   const offsets = { front: 20, street_side: 11, alley: 4, side_rear: 0 };
-  const result = proposeBackYardFence(createSitePlan({ lot }), (role) => offsets[role]);
+  const result = proposeYard(createSitePlan({ lot }), { getOffset: (role) => offsets[role] });
   expect(formatRuns(result)).toEqual(['16,54 0,54 0,116 49,116 49,54 44,54']);
 });
 
@@ -78,9 +81,9 @@ test('keeps the larger of two offsets from a reflex corner', () => {
     ['front', 'side_rear', 'alley', 'side_rear', 'side_rear', 'side_rear'],
     parsePoints('0,0 60,0 60,100 40,100 40,120 0,120'),
   );
-  const result = proposeBackYardFence(createSitePlan({ lot }), (role) =>
-    role === 'alley' ? 4 : 1,
-  );
+  const result = proposeYard(createSitePlan({ lot }), {
+    getOffset: (role) => (role === 'alley' ? 4 : 1),
+  });
   expect(formatRuns(result)).toEqual(['16,54 1,54 1,119 36,119 36,96 59,96 59,54 44,54']);
 });
 
@@ -96,11 +99,132 @@ test('skips a side that has an existing fence', () => {
 test.each([
   ['no_lot', createSitePlan({ lot: null })],
   ['no_house', createSitePlan({ structures: [] })],
-  ['no_front', createSitePlan({ lot: createLot(['unknown', 'unknown', 'unknown', 'unknown']) })],
-  ['no_room', createSitePlan({ structures: [createHouse(createRectangle(16, 90, 44, 119))] })],
-  ['already_fenced', unwrapPlan(proposeFence(createSitePlan()))],
+  ['no_room', createSitePlan({ structures: [createHouse(createRectangle(1, 1, 59, 119))] })],
+  [
+    'pool_in_way',
+    addStructure(
+      createSitePlan({ structures: [createHouse(createRectangle(0, 0, 60, 54))] }),
+      createRectangularStructure('pool', 45, 70, 65, 100),
+    ),
+  ],
 ])('declines with the reason %s', (reason, plan) => {
   expect(proposeFence(plan)).toEqual({ reason, message: expect.any(String) });
+});
+
+const listKinds = (plan, getMaxHeight = () => null) =>
+  listYardProposals(plan, { getOffset: () => OFFSET_FT, getMaxHeight }).map(({ kind }) => kind);
+const listGates = (result) =>
+  unwrapPlan(result).gates.map(
+    ({ widthFt, lastCenter }) => `${widthFt} ft at ${formatPoints([lastCenter])}`,
+  );
+
+test('offers the front corners of the house', () => {
+  expect(formatRuns(proposeYard(createSitePlan(), {}, 'front_corners'))).toEqual([
+    '16,25 2,25 2,118 58,118 58,25 44,25',
+  ]);
+});
+
+test('lowers the whole lot’s fence in the front yard', () => {
+  const result = proposeYard(
+    createSitePlan(),
+    { getMaxHeight: (zone) => (zone === 'front' ? 4 : 6) },
+    'whole_lot',
+  );
+  const lowSegments = listSegments(unwrapPlan(result)).filter(({ heightFt }) => heightFt === 4);
+  expect(sumDisplayedLengths(lowSegments)).toBeCloseTo(23 + 56 + 23, 0);
+});
+
+test('omits the whole lot where no front fence is allowed', () => {
+  expect(listKinds(createSitePlan(), (zone) => (zone === 'front' ? 0 : 6))).toEqual([
+    'rear_corners',
+    'front_corners',
+  ]);
+});
+
+test('offers only the whole lot when no side is the front', () => {
+  const lot = createLot(['unknown', 'unknown', 'unknown', 'unknown']);
+  expect(listKinds(createSitePlan({ lot }))).toEqual(['whole_lot']);
+});
+
+test('puts a walk gate in a return', () => {
+  expect(listGates(proposeFence(createSitePlan()))).toEqual(['4 ft at 9,54']);
+});
+
+test('puts a drive gate across a driveway', () => {
+  const plan = addStructure(
+    createSitePlan(),
+    createRectangularStructure('driveway', 46, 0, 56, 90),
+  );
+  expect(listGates(proposeFence(plan))).toEqual(['10 ft at 51,54', '4 ft at 9,54']);
+});
+
+test('ties into a garage that leaves no passage along the lot line', () => {
+  const plan = addStructure(
+    createSitePlan(),
+    createRectangularStructure('garage', 35.5, 75, 55.5, 95),
+  );
+  expect(formatRuns(proposeFence(plan)).sort()).toEqual([
+    '16,54 2,54 2,118 58,118 58,95 55.5,95',
+    '55.5,75 58,75 58,54 44,54',
+  ]);
+});
+
+test('meets the corner of a garage instead of adding a 1 ft tie', () => {
+  const plan = addStructure(createSitePlan(), createRectangularStructure('garage', 37, 75, 57, 95));
+  expect(formatRuns(proposeFence(plan)).sort()).toEqual([
+    '16,54 2,54 2,118 58,118 57,95',
+    '57,75 58,54 44,54',
+  ]);
+});
+
+test('fences the yard beside a rear wing, not the strip behind it', () => {
+  const structures = [createHouse(parsePoints('1,25 40,25 40,70 25,70 25,114 1,114'))];
+  expect(formatRuns(proposeFence(createSitePlan({ structures })))).toEqual([
+    '25,114 25,118 58,118 58,70 40,70',
+  ]);
+});
+
+test('encloses a pool beside the house', () => {
+  const plan = addStructure(createSitePlan(), createRectangularStructure('pool', 47, 45, 55, 70));
+  expect(formatRuns(proposeFence(plan))).toEqual(['16,54 2,54 2,118 58,118 58,41 44,41']);
+});
+
+test('passes between the lot line and a pool near it', () => {
+  const plan = addStructure(
+    createSitePlan(),
+    createRectangularStructure('pool', 40, 70, 58.5, 100),
+  );
+  expect(formatRuns(proposeFence(plan))).toEqual(['16,54 2,54 2,118 59,118 59,54 44,54']);
+});
+
+test('ties into a neighbor’s fence on the lot line', () => {
+  const runs = [createRun(parseCoordinates('60,0 60,120'), { constructionStatus: 'neighbor' })];
+  expect(
+    formatRuns(proposeFence({ ...createSitePlan(), runs }))
+      .slice(1)
+      .sort(),
+  ).toEqual(['16,54 2,54 2,118 60,118', '60,54 44,54']);
+});
+
+test('lies on fence that is to be removed', () => {
+  const runs = [createRun(parseCoordinates('2,118 58,118'), { constructionStatus: 'to_remove' })];
+  expect(computeTotals(unwrapPlan(proposeFence({ ...createSitePlan(), runs }))).lengthFt).toBe(212);
+});
+
+test('does not offer the fence that is already drawn', () => {
+  expect(listKinds(unwrapPlan(proposeFence(createSitePlan())))).toEqual([
+    'front_corners',
+    'whole_lot',
+  ]);
+});
+
+test('replaces an earlier proposal instead of doubling it', () => {
+  const [proposal] = listYardProposals(unwrapPlan(proposeFence(createSitePlan())), {
+    getOffset: () => 0,
+    getMaxHeight: () => null,
+  });
+  expect(proposal.replacedLengthFt).toBe(212);
+  expect(formatRuns(proposal.plan)).toEqual(['16,54 0,54 0,120 60,120 60,54 44,54']);
 });
 
 describe('on irregular lots at any rotation', () => {

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import type { Plan } from '@/lib/model/plan';
-import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { addSegment, setSegmentBearing } from '@/lib/plan/directions';
 import { isRefusal } from '@/lib/plan/editResult';
 import { deleteGate, moveGate, proposeGate, resizeGate, saveGate } from '@/lib/plan/gates';
@@ -14,6 +13,7 @@ import {
   movePost,
   startRun,
 } from '@/lib/plan/postEdits';
+import { setReplacedFence } from '@/lib/plan/replacedFence';
 import { closeRun, deleteRun, moveRun } from '@/lib/plan/runEdits';
 import {
   deleteSegment,
@@ -25,6 +25,8 @@ import { listPosts, listSegments } from '@/lib/plan/segments';
 import { setLotLineRole } from '@/lib/plan/siteEdits';
 import { snapPoint, snapToSegment } from '@/lib/plan/snapping';
 import { dragStructureCorner } from '@/lib/plan/structureEdits';
+
+import { proposeYard } from './support';
 
 /** Each edit returns undefined when the plan has nothing for it to act on. */
 const EDITS = {
@@ -59,18 +61,27 @@ const EDITS = {
     ),
   setLength: (plan, { segment, sizeFt }) =>
     segment && setSegmentLength(plan, segment.id, sizeFt * 4),
+  replaceFence: (plan, { segment }) => segment && setReplacedFence(plan, segment, 'chain_link'),
   setHeight: (plan, { segment, sizeFt }) => segment && setSegmentHeight(plan, segment.id, sizeFt),
   setBearing: (plan, { segment, index }) =>
     segment && setSegmentBearing(plan, segment.id, (index % 8) * 45),
   addSegment: (plan, { end, sizeFt, index }) =>
-    addSegment(plan, end?.id ?? null, { lengthFt: sizeFt, bearingDeg: index }),
+    addSegment(plan, end?.id ?? null, {
+      lengthFt: sizeFt,
+      bearingDeg: index % 2 ? index : (index % 8) * 45,
+    }),
   deleteSegment: (plan, { segment }) => segment && deleteSegment(plan, segment.id),
   addGate: (plan, { segment, point, sizeFt }) =>
     segment && saveGate(plan, proposeGate(plan, segment, point, sizeFt)),
   moveGate: (plan, { gate, point }) => gate && moveGate(plan, gate.id, point),
   resizeGate: (plan, { gate, sizeFt }) => gate && saveGate(plan, resizeGate(plan, gate, sizeFt)),
   deleteGate: (plan, { gate }) => gate && deleteGate(plan, gate.id),
-  fenceBackYard: (plan, { index }) => proposeBackYardFence(plan, () => index % 3),
+  fenceBackYard: (plan, { index }) =>
+    proposeYard(
+      plan,
+      { getOffset: () => index % 3 },
+      ['rear_corners', 'front_corners', 'whole_lot'][(index % 5) % 3],
+    ),
   fenceLotLine: (plan, { index }) => addLotLineFence(plan, index % 4, index % 3),
   setFront: (plan, { index }) => setLotLineRole(plan, index % 4, 'front'),
   resizeHouse: (plan, { index, point }) => dragStructureCorner(plan, 'house1', index % 4, point),

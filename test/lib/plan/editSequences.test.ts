@@ -2,17 +2,28 @@ import * as fc from 'fast-check';
 
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { getDistance } from '@/lib/geometry/point';
+import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
+import { getDistanceToSegment, getPointAtFraction } from '@/lib/geometry/segment';
 import { editPlan, redoPlanEdit, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { getPlan } from '@/lib/model/job';
 import { fenceDesignSchema } from '@/lib/model/plan';
-import { refreshGateCenters, validateGate } from '@/lib/plan/gates';
+import { describeChangedLengths } from '@/lib/plan/fixedLengths';
+import { findGateSegment, refreshGateCenters, validateGate } from '@/lib/plan/gates';
 import { computeLayout, computeTotals } from '@/lib/plan/layout';
-import { listPosts, listSegments } from '@/lib/plan/segments';
+import { setSegmentLength } from '@/lib/plan/segmentEdits';
+import {
+  findPost,
+  findSegmentBetween,
+  listNewSegments,
+  listPosts,
+  listSegments,
+} from '@/lib/plan/segments';
 import { createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createGate } from '@/test/fixtures/plans';
 
 import { applyEdit, editSequences } from './editArbitraries';
+import { unwrapPlan } from './support';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -54,6 +65,67 @@ function measureNewFence({ runs }) {
 
 const listDrawnGates = (plan) => buildFenceGeometry(plan).flatMap(({ gates }) => gates);
 
+/** Whether a segment that the edit added or changed meets `opening`. */
+const isTouchedByNewFence = (plan, previousPlan, opening) =>
+  listSegments(plan).some(
+    (segment) =>
+      !findSegmentBetween(previousPlan, segment.start, segment.end) &&
+      getDistanceBetweenSegments(segment, opening) < 0.02,
+  );
+
+test('no new fence lies on other new fence', () => {
+  assertAfterEachEdit((plan) =>
+    listNewSegments(plan).every((segment, index, segments) => {
+      const points = [0.1, 0.3, 0.5, 0.7, 0.9].map((fraction) =>
+        getPointAtFraction(segment, fraction),
+      );
+      const isCovering = (other) =>
+        points.filter((point) => getDistanceToSegment(other, point) < 0.02).length > 1;
+      return (
+        segment.lengthFt < 2 ||
+        !segments.some((other, otherIndex) => otherIndex !== index && isCovering(other))
+      );
+    }),
+  );
+});
+
+test('a typed length changes only with a message, or by typing it again', () => {
+  const property = fc.property(editSequences, (edits) => {
+    let plan = listSegments(INITIAL_PLAN).reduce(
+      (typedPlan, { id, lengthFt }) => unwrapPlan(setSegmentLength(typedPlan, id, lengthFt)),
+      INITIAL_PLAN,
+    );
+    for (const edit of edits) {
+      const previousPlan = plan;
+      plan = applyEdit(plan, edit);
+      const changedCount = listSegments(previousPlan).filter(
+        ({ isLengthFixed, start, end, lengthFt }) => {
+          const [a, b] = [start, end].map(({ id }) => findPost(plan, id)?.post);
+          const segment = a && b && findSegmentBetween(plan, a, b);
+          return isLengthFixed && segment && Math.abs(segment.lengthFt - lengthFt) > 0.01;
+        },
+      ).length;
+      const retypedCount = edit.name === 'setLength' ? 1 : 0;
+      if (changedCount > retypedCount)
+        expect(describeChangedLengths(previousPlan, plan)).not.toBeNull();
+    }
+  });
+  fc.assert(property, PARAMETERS);
+});
+
+test('a gate is lost only where its segment has no room for it', () => {
+  assertAfterEachEdit((plan, previousPlan) =>
+    computeLayout(plan).invalidGates.every((gate) => {
+      const segment = findGateSegment(plan, gate);
+      const wasValid = listDrawnGates(previousPlan).some((drawn) => drawn.gate.id === gate.id);
+      const spans =
+        computeLayout(plan).segmentLayouts.find((layout) => layout.segment === segment)?.spans ??
+        [];
+      return !wasValid || spans.every(({ lengthFt }) => lengthFt < gate.widthFt + 0.1);
+    }),
+  );
+});
+
 test('the total is the sum of the new fence’s displayed lengths', () => {
   assertAfterEachEdit(
     (plan) => Math.abs(computeTotals(plan).lengthFt - measureNewFence(plan)) < 1e-6,
@@ -74,10 +146,10 @@ test('post ids are unique', () => {
   );
 });
 
-test('a gate is removed only by deleting it or its run', () => {
+test('a gate is removed only by deleting it, or by deleting or replacing its run', () => {
   assertAfterEachEdit(
     (plan, previousPlan, editName) =>
-      ['deleteGate', 'deleteRun'].includes(editName) ||
+      ['deleteGate', 'deleteRun', 'fenceBackYard'].includes(editName) ||
       previousPlan.gates.every((gate) => plan.gates.some(({ id }) => id === gate.id)),
   );
 });
@@ -97,15 +169,17 @@ test('the last center of a valid gate is its drawn center', () => {
   );
 });
 
-test('adding fence or inserting a post moves no valid gate', () => {
+test('adding fence or inserting a post moves only a gate that it runs into', () => {
   assertAfterEachEdit(
     (plan, previousPlan, editName) =>
-      !['insertPost', 'extendRun', 'addSegment', 'fenceBackYard', 'fenceLotLine'].includes(
-        editName,
-      ) ||
+      !['insertPost', 'extendRun', 'addSegment', 'fenceBackYard'].includes(editName) ||
       listDrawnGates(plan).every(({ gate, center }) => {
         const previous = listDrawnGates(previousPlan).find((drawn) => drawn.gate.id === gate.id);
-        return !previous || getDistance(previous.center, center) < 0.02;
+        return (
+          !previous ||
+          getDistance(previous.center, center) < 0.02 ||
+          isTouchedByNewFence(plan, previousPlan, previous)
+        );
       }),
   );
 });

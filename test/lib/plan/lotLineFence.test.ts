@@ -6,7 +6,7 @@ import { computeTotals } from '@/lib/plan/layout';
 import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
-import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
 
 import { createRectangularStructure, formatRuns, parsePoints, unwrapPlan } from './support';
 
@@ -100,4 +100,37 @@ test.each([
   expect(addLotLineFence(plan, 1, offsetFt)).toEqual({
     message: expect.stringContaining(expectedText),
   });
+});
+
+test.each([
+  [0, '16,54 2,54 2,120 58,120 58,54 44,54'],
+  [10, '16,54 2,54 2,110 58,110 58,54 44,54'],
+])('a fenced rear side moves to %d ft', (offsetFt, expected) => {
+  expect(formatRuns(addLotLineFence(createBackYardPlan(), 2, offsetFt))).toEqual([expected]);
+});
+
+test('a gate keeps its position when the side beside it moves', () => {
+  const plan = createBackYardPlan({ gates: [createGate({ startPostId: 'a4', endPostId: 'a5' })] });
+  expect(unwrapPlan(addLotLineFence(plan, 1, 0)).gates[0].lastCenter.x).toBeCloseTo(51);
+});
+
+test('fencing the front leaves the returns at the house', () => {
+  expect(formatRuns(addLotLineFence(createBackYardPlan(), 0, 2))).toEqual([
+    ...formatRuns(createBackYardPlan()),
+    '2,2 58,2',
+  ]);
+});
+
+test.each([0.9, -0.9])('the offset is true along a side that bends by %d ft', (bendFt) => {
+  const ring = parsePoints(`0,0 60,0 ${60 + bendFt},60 60,120 0,120`);
+  const [front, right, rear, left] = createLot().lotLines;
+  const lotLines = [
+    front,
+    { ...right, endIndex: 3 },
+    { ...rear, startIndex: 3, endIndex: 4 },
+    { ...left, startIndex: 4 },
+  ];
+  const site = createSite({ lot: { ...createLot(), ring, lotLines } });
+  const [, bend] = unwrapPlan(addLotLineFence({ ...EMPTY_PLAN, site }, 1, 2)).runs[0].posts;
+  expect(bend.x).toBeCloseTo(58 + bendFt, 2);
 });

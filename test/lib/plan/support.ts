@@ -1,6 +1,7 @@
 import type { Point } from '@/lib/geometry/point';
 import type { Plan } from '@/lib/model/plan';
 import type { Structure } from '@/lib/model/site';
+import { listYardProposals, type ProposalLimits } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { listSegments } from '@/lib/plan/segments';
 import { roundNumber } from '@/lib/utils/numbers';
@@ -43,4 +44,21 @@ export function createRectangularStructure(
   ...bounds: Parameters<typeof createRectangle>
 ): Structure {
   return { id: kind, kind, source: 'recorded', ring: createRectangle(...bounds) };
+}
+
+/** The proposal of `kind`, or the refusal. */
+export function proposeYard(
+  plan: Plan,
+  limits: Partial<ProposalLimits> = {},
+  kind = 'rear_corners',
+): EditResult {
+  const result = listYardProposals(plan, {
+    getOffset: () => 2,
+    getMaxHeight: () => null,
+    ...limits,
+  });
+  if (!Array.isArray(result)) return result;
+  return (
+    result.find((proposal) => proposal.kind === kind)?.plan ?? { message: `No ${kind} proposal.` }
+  );
 }

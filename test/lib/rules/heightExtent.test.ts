@@ -1,10 +1,10 @@
 import { rotatePoint } from '@/lib/geometry/point';
 import { EMPTY_PLAN } from '@/lib/model/plan';
-import { proposeBackYardFence } from '@/lib/plan/backYard';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createCoveredJob } from '@/test/fixtures/jobs';
 import { createSite } from '@/test/fixtures/plans';
+import { proposeYard } from '@/test/lib/plan/support';
 
 import {
   createFenceJob,
@@ -61,7 +61,7 @@ describe('a limit stated for the rear yard only', () => {
     const [house] = createSite().structures;
     const ring = house.ring.map((point) => rotatePoint(point, 0.1));
     const site = createSite({ structures: [{ ...house, ring }] });
-    const plan = proposeBackYardFence({ ...EMPTY_PLAN, site }, () => 1);
+    const plan = proposeYard({ ...EMPTY_PLAN, site }, { getOffset: () => 1 });
     const job = createCoveredJob({ city: getCity('irving-tx'), plan });
     expect(findCheck(job, SIDE_REAR).verdict).toBe('pass');
   });

@@ -1,0 +1,123 @@
+import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
+import { getInteriorPoint, listRingEdges } from '@/lib/geometry/polygon';
+import {
+  getClosestPoint,
+  getDistanceToSegment,
+  getLeftNormal,
+  getPointAtFraction,
+  getPointAtOffset,
+  getSegmentLength,
+} from '@/lib/geometry/segment';
+import type { Gate, Plan } from '@/lib/model/plan';
+import { listLotEdges } from '@/lib/site/lotLines';
+import { isBuilding } from '@/lib/site/structures';
+
+import { isRefusal } from '../editResult';
+import { proposeGate, saveGate } from '../gates';
+import { MAX_GATE_WIDTH_FT } from '../limits';
+import { areParallel } from '../overlaps';
+import type { PlanSegment } from '../segments';
+import { getOppositeSide } from '../yardSide';
+import type { Ground } from './ground';
+import type { House } from './returns';
+
+export const MIN_WALK_GATE_WIDTH_FT = 3;
+const WALK_GATE_WIDTHS_FT = [4, MIN_WALK_GATE_WIDTH_FT];
+const MIN_DRIVE_GATE_FT = 6;
+/** A fence that is on a driveway for longer than this runs along it. */
+const MAX_DRIVEWAY_WIDTH_FT = 30;
+/** A gate needs this much of the user's own land outside it. */
+const MIN_APPROACH_FT = 6;
+
+/** What a gate in `segment` would open onto. */
+function classifyOutside(
+  { lot }: Ground,
+  segment: PlanSegment,
+): 'own_land' | 'front' | 'street' | 'neighbor' {
+  const edges = listLotEdges(lot).filter((edge) => areParallel(edge, segment));
+  const nearest = getClosestPathPoint(edges, getPointAtFraction(segment, 0.5), MIN_APPROACH_FT);
+  if (!nearest) return 'own_land';
+  const { role } = lot.lotLines[nearest.edge.lotLineIndex];
+  if (role === 'front') return 'front';
+  return role === 'side_rear' ? 'neighbor' : 'street';
+}
+
+function isSwingClear({ site }: Plan, segment: PlanSegment, gate: Gate): boolean {
+  const reachFt =
+    (gate.kind === 'double' ? gate.widthFt / 2 : gate.widthFt) *
+    (gate.swingSide === 'left' ? 1 : -1);
+  return [0.1, 0.5, 0.9].every((fraction) => {
+    const start = getPointAtOffset(segment, gate.offsetFt + fraction * gate.widthFt);
+    const leaf = { start, end: translatePoint(start, getLeftNormal(segment), reachFt) };
+    return site.structures
+      .filter(isBuilding)
+      .every(({ ring }) => splitSegmentByRing(leaf, ring).inside.length === 0);
+  });
+}
+
+/** `plan` with `gate`, swinging the other way if only that misses the buildings; null with no room. */
+function addGate(plan: Plan, segment: PlanSegment, gate: Gate): Plan | null {
+  const flipped = { ...gate, swingSide: getOppositeSide(gate.swingSide) };
+  // A pool's gate must keep its outward swing.
+  const options = gate.isSelfClosing ? [gate] : [gate, flipped];
+  const result = saveGate(
+    plan,
+    options.find((option) => isSwingClear(plan, segment, option)) ?? gate,
+  );
+  return isRefusal(result) ? null : result;
+}
+
+function addDriveGates(ground: Ground, firstPlan: Plan, segments: PlanSegment[]): Plan {
+  const driveways = ground.site.structures.filter(({ kind }) => kind === 'driveway');
+  let plan = firstPlan;
+  for (const segment of segments) {
+    const crossings = driveways.flatMap(({ ring }) => splitSegmentByRing(segment, ring).inside);
+    if (crossings.length === 0 || classifyOutside(ground, segment) === 'neighbor') continue;
+    for (const crossing of crossings) {
+      const lengthFt = getSegmentLength(crossing);
+      if (lengthFt < MIN_DRIVE_GATE_FT || lengthFt > MAX_DRIVEWAY_WIDTH_FT) continue;
+      const widthFt = Math.min(
+        Math.round(lengthFt),
+        Math.floor(segment.lengthFt + TOLERANCE_FT),
+        MAX_GATE_WIDTH_FT,
+      );
+      const gate = proposeGate(plan, segment, getPointAtFraction(crossing, 0.5), widthFt);
+      plan = addGate(plan, segment, { ...gate, kind: 'double' }) ?? plan;
+    }
+  }
+  return plan;
+}
+
+/** Tries the front, the returns, other own land, a street or alley, and last a neighbor's side. */
+function addWalkGate(ground: Ground, house: House, plan: Plan, segments: PlanSegment[]): Plan {
+  const walls = listRingEdges(house.ring);
+  const center = getInteriorPoint(house.ring);
+  const isAtHouse = (post: Point): boolean => getClosestPathPoint(walls, post, 0.1) !== null;
+  const options = segments.map((segment) => {
+    const outside = classifyOutside(ground, segment);
+    const isReturn = outside === 'own_land' && (isAtHouse(segment.start) || isAtHouse(segment.end));
+    const rank = isReturn ? 1 : { front: 0, own_land: 2, street: 3, neighbor: 4 }[outside];
+    const order = isReturn ? -segment.lengthFt : getDistanceToSegment(segment, center);
+    const point = isReturn ? getPointAtFraction(segment, 0.5) : getClosestPoint(segment, center);
+    return { segment, rank, order, point };
+  });
+  for (const { segment, point } of options.sort((a, b) => a.rank - b.rank || a.order - b.order)) {
+    for (const widthFt of WALK_GATE_WIDTHS_FT) {
+      const nextPlan = addGate(plan, segment, proposeGate(plan, segment, point, widthFt));
+      if (nextPlan) return nextPlan;
+    }
+  }
+  return plan;
+}
+
+/** Adds a drive gate wherever one yard's `segments` cross a driveway, and one walk gate. */
+export function addYardGates(
+  ground: Ground,
+  house: House,
+  plan: Plan,
+  segments: PlanSegment[],
+): Plan {
+  return addWalkGate(ground, house, addDriveGates(ground, plan, segments), segments);
+}

@@ -1,0 +1,59 @@
+import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { buildEdgeTree, getDistanceToEdges } from '@/lib/geometry/edgeTree';
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { type Point, TOLERANCE_FT } from '@/lib/geometry/point';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
+import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import type { Lot, Site } from '@/lib/model/site';
+import { type GetLotLineOffset, listInsetEdges } from '@/lib/site/lotInset';
+import { getLotLinePath, type LotEdge } from '@/lib/site/lotLines';
+import { isBuilding } from '@/lib/site/structures';
+
+/** Where a proposed fence can stand on one site. */
+export type Ground = {
+  site: Site;
+  lot: Lot;
+  /** The lot lines, each moved inward by its offset. */
+  insetEdges: LotEdge[];
+  /** Inside the lot, and through no building, pool or hole. */
+  isUnobstructed: (segment: Segment) => boolean;
+  /** At least its offset from every lot line. */
+  isClear: (segment: Segment) => boolean;
+};
+
+const CONTACT_DISTANCE_FT = 2 * TOLERANCE_FT;
+const POOL_CLEARANCE_FT = 0.5;
+
+/** True if one of `parts` does more than run along the boundary of `ring`. */
+function isOffBoundary(parts: Segment[], ring: Point[]): boolean {
+  return parts.some(
+    (part) =>
+      !getClosestPathPoint(listRingEdges(ring), getPointAtFraction(part, 0.5), CONTACT_DISTANCE_FT),
+  );
+}
+
+export function createGround(site: Site, lot: Lot, getOffset: GetLotLineOffset): Ground {
+  const pools = site.structures.filter(({ kind }) => kind === 'pool');
+  const poolEdges = pools.flatMap(({ ring }) => listRingEdges(ring));
+  const obstacles = [...site.structures.filter(isBuilding), ...pools].map(({ ring }) => ring);
+  const sides = lot.lotLines.map((lotLine, index) => {
+    const tree = buildEdgeTree(listPathEdges(getLotLinePath(lot, lotLine)));
+    // A pool within the offset pushes the fence toward the lot line, and the rules report that.
+    const roomsFt = poolEdges.map((edge) => getDistanceToEdges(tree, edge) - POOL_CLEARANCE_FT);
+    return { tree, offsetFt: Math.max(0, Math.min(getOffset(lotLine.role, index), ...roomsFt)) };
+  });
+  return {
+    site,
+    lot,
+    insetEdges: listInsetEdges(lot, (_, index) => sides[index].offsetFt),
+    isUnobstructed: (segment) =>
+      [...obstacles, ...lot.holes].every(
+        (ring) => !isOffBoundary(splitSegmentByRing(segment, ring).inside, ring),
+      ) && !isOffBoundary(splitSegmentByRing(segment, lot.ring).outside, lot.ring),
+    isClear: (segment) =>
+      sides.every(
+        ({ tree, offsetFt }) =>
+          getDistanceToEdges(tree, segment, offsetFt) >= offsetFt - CONTACT_DISTANCE_FT,
+      ),
+  };
+}
