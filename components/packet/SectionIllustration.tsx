@@ -1,10 +1,11 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image, useColorScheme, View } from 'react-native';
 
 import { DrawingView } from '@/components/ui/DrawingView';
 import { drawSwatch } from '@/lib/drawing/swatch';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
+import { drawYardView } from '@/lib/drawing/yardView';
 import type { SectionId } from '@/lib/model/documents';
 import { getPlan, type Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
@@ -14,6 +15,7 @@ import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 const LINE_WIDTHS = ['70%', '100%', '84%', '94%', '62%', '100%', '78%', '90%', '56%'] as const;
+const YARD_VIEW_SIZE = { width: 90, height: 72 };
 const PLAN_SIZE = { width: 90, height: 112 };
 const MAX_SWATCH_COUNT = 2;
 
@@ -36,6 +38,7 @@ export function TextLines({ count, marker }: LineProps): ReactElement[] {
 export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { files } = useServices();
   const plan = getPlan(job);
   switch (id) {
@@ -43,9 +46,7 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
       return (
         <>
           <TextLines count={1} />
-          <DrawingView
-            drawing={drawPlanThumbnail(plan, { width: 90, height: 64, palette: colors })}
-          />
+          <DrawingView drawing={drawYardView(job, { ...YARD_VIEW_SIZE, scheme })} />
           <TextLines count={2} />
         </>
       );

@@ -167,7 +167,7 @@ test('sharing the city’s copy is followed by what to do next', async () => {
   await buildPdf();
   await pressControl('Share');
   expect(sharing.sharePdf).toHaveBeenCalledWith(expect.stringContaining('permit-application'));
-  expect(screen.getByText('Sign the permit form.')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign the permit form.')).toBeOnTheScreen();
 });
 
 test('the chosen neighbor’s letter prints by itself', async () => {

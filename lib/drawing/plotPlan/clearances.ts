@@ -1,19 +1,16 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
-import { listPathEdges } from '@/lib/geometry/polygon';
-import {
-  getPointAtFraction,
-  getSegmentLength,
-  intersectSegments,
-  type Segment,
-} from '@/lib/geometry/segment';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
+import { getPointAtFraction, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import type { Lot } from '@/lib/model/site';
+import type { Lot, Site } from '@/lib/model/site';
 import { computeLayout } from '@/lib/plan/layout';
-import { getFrontFrame, isPointInLot, listLotEdges } from '@/lib/site/lotLines';
+import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
+import { getLotSide, LOT_SIDES, type LotSide } from '@/lib/site/sideNames';
+import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
+import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference } from '@/lib/utils/memoize';
 import { roundNumber } from '@/lib/utils/numbers';
 
@@ -22,85 +19,95 @@ import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 /** From a point of a fence or wall, `start`, to a lot line. `distanceFt` is negative outside the lot. */
 export type Clearance = Segment & { distanceFt: number };
 
+/** The places that are closest to `lotLine` or farthest over it, best first. All tie. */
+export type LineClearance = { lotLine: LotLineGeometry; clearances: Clearance[] };
+
 /** The middle comes late, because a segment's own label goes there. */
 const SAMPLE_FRACTIONS = [0.78, 0.22, 0.66, 0.34, 0.9, 0.1, 0.5];
 /** Edges beyond this many of the longest are measured only at their ends. */
 const MAX_SAMPLED_EDGE_COUNT = 40;
 
-/** The places at which `edges` are closest to one lot line or farthest over it, best first. */
-export function listClearances(
-  edges: readonly Segment[],
-  lot: Lot,
-  { index, path }: LotLineGeometry,
-): Clearance[] {
-  const lineEdges = listPathEdges(path);
+function listSamples(edges: Segment[]): Point[] {
   const longestEdges = [...edges]
     .sort((a, b) => getSegmentLength(b) - getSegmentLength(a))
     .slice(0, MAX_SAMPLED_EDGE_COUNT);
-  const crossingEdges = edges.filter((edge) =>
-    lineEdges.some((lineEdge) => intersectSegments(edge, lineEdge)),
-  );
-  const samples: Point[] = [
+  return [
     ...longestEdges.flatMap((edge) =>
       SAMPLE_FRACTIONS.map((fraction) => getPointAtFraction(edge, fraction)),
     ),
     ...edges.flatMap(({ start, end }) => [start, end]),
-    ...path.flatMap((vertex) => getClosestPathPoint(edges, vertex)?.point ?? []),
-    ...crossingEdges
-      .flatMap((edge) => splitSegmentByRing(edge, lot.ring).outside)
-      .flatMap((part) => [part.start, getPointAtFraction(part, 0.5), part.end]),
   ];
-  const clearances = samples.flatMap((start) => {
-    const closest = getClosestPathPoint(lineEdges, start);
-    if (!closest) return [];
-    const isOver =
-      !isPointInLot(lot, start) &&
-      getClosestPathPoint(listLotEdges(lot), start)?.edge.lotLineIndex === index;
-    const distanceFt = roundNumber(closest.distanceFt, 1);
-    return [{ start, end: closest.point, distanceFt: isOver ? -distanceFt : distanceFt }];
-  });
-  const minDistanceFt = Math.min(...clearances.map(({ distanceFt }) => distanceFt));
-  return clearances.filter(({ distanceFt }) => distanceFt === minDistanceFt);
 }
 
-/** The clearances of the new fence, by lot line index. */
-export const listFenceClearances = memoizeByReference((plan: Plan): Clearance[][] => {
-  const { lot } = plan.site;
-  if (!lot) return [];
+/** Points of `edges` outside the lot, each measured to the lot line that is nearest to it. */
+function listOverhangs(edges: Segment[], lot: Lot): (Clearance & { lotLineIndex: number })[] {
+  const outsideParts = edges.flatMap((edge) => splitSegmentByRing(edge, lot.ring).outside);
+  return listSamples(outsideParts).flatMap((start) => {
+    const closest = !isPointInLot(lot, start) && getClosestPathPoint(listLotEdges(lot), start);
+    if (!closest) return [];
+    const { point, distanceFt, edge } = closest;
+    const { lotLineIndex } = edge;
+    return { start, end: point, distanceFt: 0 - roundNumber(distanceFt, 1), lotLineIndex };
+  });
+}
+
+function listLineClearances(edges: Segment[], site: Site): LineClearance[] {
+  if (!site.lot || edges.length === 0) return [];
+  const samples = listSamples(edges);
+  const overhangs = listOverhangs(edges, site.lot);
+  return buildSiteGeometry(site).lotLines.map((lotLine) => {
+    const lineEdges = listPathEdges(lotLine.path);
+    // The shrinking bound lets each search skip most edges. It is loose, so that ties are kept.
+    let boundFt = Infinity;
+    const clearances: Clearance[] = [];
+    const addClearance = (start: Point, end: Point, distanceFt: number): void => {
+      boundFt = Math.min(boundFt, distanceFt + 0.1);
+      clearances.push({ start, end, distanceFt: roundNumber(distanceFt, 1) });
+    };
+    for (const sample of samples) {
+      const closest = getClosestPathPoint(lineEdges, sample, boundFt);
+      if (closest) addClearance(sample, closest.point, closest.distanceFt);
+    }
+    for (const vertex of lotLine.path) {
+      const closest = getClosestPathPoint(edges, vertex, boundFt);
+      if (closest) addClearance(closest.point, vertex, closest.distanceFt);
+    }
+    clearances.push(...overhangs.filter(({ lotLineIndex }) => lotLineIndex === lotLine.index));
+    const minFt = Math.min(...clearances.map(({ distanceFt }) => distanceFt));
+    return { lotLine, clearances: clearances.filter(({ distanceFt }) => distanceFt === minFt) };
+  });
+}
+
+export const listFenceClearances = memoizeByReference((plan: Plan): LineClearance[] => {
   const edges = computeLayout(plan)
     .segmentLayouts.filter(({ segment }) => segment.isNew)
     .flatMap(({ segment, spans, openings }): Segment[] =>
       openings.length > 0 ? [...spans, ...openings] : [segment],
     );
-  return buildSiteGeometry(plan.site).lotLines.map((lotLine) =>
-    listClearances(edges, lot, lotLine),
-  );
+  return listLineClearances(edges, plan.site);
 });
 
-const SIDE_NAMES = ['Front', 'Left side', 'Right side', 'Rear'];
+export const listHouseClearances = memoizeByReference((site: Site): LineClearance[] =>
+  listLineClearances(listRingEdges(findHouse(site)?.ring ?? []), site),
+);
 
-/** As seen on the sheet, from the street. */
-function getSideName(lot: Lot, { lotLine, outwardNormal }: LotLineGeometry): string {
-  const frame = getFrontFrame(lot);
-  const { x, y } = toFrame({ ...PLANE_FRAME, xAxis: (frame ?? PLANE_FRAME).xAxis }, outwardNormal);
-  if (frame ? lotLine.role === 'front' : -y > Math.abs(x)) return 'Front';
-  if (y > Math.abs(x)) return 'Rear';
-  return x < 0 ? 'Left side' : 'Right side';
+/** The least of `lineClearances` on each side of the lot. */
+export function getNearestBySide(
+  lot: Lot,
+  lineClearances: LineClearance[],
+): Map<LotSide, LineClearance> {
+  return new Map(
+    LOT_SIDES.flatMap((side) => {
+      const nearest = findMinimum(
+        lineClearances.filter(({ lotLine }) => getLotSide(lot, lotLine.index) === side),
+        ({ clearances }) => clearances[0].distanceFt,
+      );
+      return nearest ? [[side, nearest]] : [];
+    }),
+  );
 }
 
 /** "60.0 ft rear lot line". */
-export function describeLotLine(lot: Lot, lotLine: LotLineGeometry): string {
-  return `${formatLength(lotLine.lengthFt)} ${getSideName(lot, lotLine).toLowerCase()} lot line`;
-}
-
-/** The new fence's least distance to each side of the lot, negative where it is over the line. */
-export function listSideDistances(plan: Plan): { name: string; distanceFt: number }[] {
-  const { lot } = plan.site;
-  if (!lot) return [];
-  return SIDE_NAMES.flatMap((name) => {
-    const distancesFt = buildSiteGeometry(plan.site)
-      .lotLines.filter((lotLine) => getSideName(lot, lotLine) === name)
-      .map((lotLine) => listFenceClearances(plan)[lotLine.index][0].distanceFt);
-    return distancesFt.length > 0 ? [{ name, distanceFt: Math.min(...distancesFt) }] : [];
-  });
+export function describeLotLine(lot: Lot, { lengthFt, index }: LotLineGeometry): string {
+  return `${formatLength(lengthFt)} ${getLotSide(lot, index).toLowerCase()} lot line`;
 }

@@ -1,16 +1,22 @@
 import { getDistance, translatePoint } from '@/lib/geometry/point';
-import { listRingEdges } from '@/lib/geometry/polygon';
 import { getDirection, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import type { Site } from '@/lib/model/site';
-import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 
 import type { ToCanvas } from '../paths';
-import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
+import type { LotLineGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Placement } from './annotator';
-import { type Clearance, describeLotLine, listClearances, listFenceClearances } from './clearances';
+import {
+  type Clearance,
+  describeLotLine,
+  getNearestBySide,
+  type LineClearance,
+  listFenceClearances,
+  listHouseClearances,
+} from './clearances';
 import { type DimensionRoute, listDimensionRoutes } from './dimensionRoutes';
+import { hasManyLotLines } from './mainLotLines';
 import {
   addFlippedAnchors,
   createAlignedLabel,
@@ -27,17 +33,22 @@ import type { View } from './view';
 
 /** A gap shorter than this many points is called out with a leader, not with a dimension line. */
 const MIN_DIMENSION_LENGTH = 30;
+/** Beside a wall there is no fence for a dimension's ticks to run into. */
+const MIN_HOUSE_DIMENSION_LENGTH = 24;
 const MAX_CANDIDATE_COUNT = 20;
 /** Later anchors are near corners, where an arrow could mean either lot line. */
 const PREFERRED_ANCHOR_COUNT = 4;
 
 const CORNER_TOLERANCE_FT = 0.01;
 
-function describeClearance({ distanceFt }: Clearance): TextLine[] {
-  if (distanceFt === 0) return [['On lot line', TEXT.body]];
+type Subject = 'fence' | 'house';
+
+function describeClearance(subject: Subject, { distanceFt }: Clearance): TextLine[] {
+  if (distanceFt === 0)
+    return [[subject === 'fence' ? 'Fence on lot line' : 'House on lot line', TEXT.body]];
   return [
     [formatLength(Math.abs(distanceFt)), TEXT.body],
-    distanceFt > 0 ? ['to lot line', TEXT.note] : ['OVER lot line', TEXT.strong],
+    distanceFt > 0 ? [`${subject} to line`, TEXT.note] : [`${subject} OVER line`, TEXT.strong],
   ];
 }
 
@@ -60,6 +71,7 @@ function listDimensionPlacements(route: DimensionRoute, toCanvas: ToCanvas): Pla
 
 /** All of `clearances` have the same distance. */
 function listCalloutPlacements(
+  subject: Subject,
   clearances: Clearance[],
   { outwardNormal }: LotLineGeometry,
   toCanvas: ToCanvas,
@@ -72,10 +84,11 @@ function listCalloutPlacements(
       end: toCanvas(translatePoint(clearance.end, outwardNormal, 1)),
     }),
   }));
-  const lines = describeClearance(clearances[0]);
+  const lines = describeClearance(subject, clearances[0]);
   const label = createTextLabel(lines);
   // One line of text fits between the lot and a street.
-  const narrowLabel = isOver ? label : createAlignedLabel(lines.slice(0, 1), anchors[0]);
+  const narrowLabel =
+    isOver || subject === 'house' ? label : createAlignedLabel(lines.slice(0, 1), anchors[0]);
   return [
     ...listLeaderPlacements(label, anchors.slice(0, PREFERRED_ANCHOR_COUNT), SHORT_LEADER_LENGTHS),
     ...listLeaderPlacements(narrowLabel, anchors, SHORT_LEADER_LENGTHS),
@@ -84,8 +97,8 @@ function listCalloutPlacements(
 }
 
 function labelDistance(
-  allClearances: Clearance[],
-  lotLine: LotLineGeometry,
+  subject: Subject,
+  { lotLine, clearances: allClearances }: LineClearance,
   {
     site,
     view: { toCanvas, pointsPerFoot },
@@ -95,8 +108,9 @@ function labelDistance(
   const clearances = allClearances
     .filter(({ start, end }) => [start, end].map(toCanvas).every(isInViewport))
     .slice(0, MAX_CANDIDATE_COUNT);
-  if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < MIN_DIMENSION_LENGTH)) {
-    return annotator.placeLabel(listCalloutPlacements(clearances, lotLine, toCanvas));
+  const minLength = subject === 'house' ? MIN_HOUSE_DIMENSION_LENGTH : MIN_DIMENSION_LENGTH;
+  if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < minLength)) {
+    return annotator.placeLabel(listCalloutPlacements(subject, clearances, lotLine, toCanvas));
   }
   return listDimensionRoutes(clearances, site, lotLine, pointsPerFoot)
     .filter(
@@ -107,7 +121,7 @@ function labelDistance(
 }
 
 /** The fence is nearest to a corner of this side line, so the next lot line is at least as near. */
-function isRedundant(clearances: Clearance[], { lotLine, path }: LotLineGeometry): boolean {
+function isRedundant({ clearances, lotLine: { lotLine, path } }: LineClearance): boolean {
   const corners = [path[0], path[path.length - 1]];
   return (
     lotLine.role === 'side_rear' &&
@@ -118,29 +132,27 @@ function isRedundant(clearances: Clearance[], { lotLine, path }: LotLineGeometry
   );
 }
 
-/**
- * Writes the fence's least distance to each lot line, and that of the house to the front one.
- * Returns a description of each distance that found no room.
- */
-export function labelDistances(plan: Plan, view: View, annotator: Annotator): string[] {
+/** Writes the fence's least distance to each lot line. Describes each that found no room. */
+export function labelFenceDistances(plan: Plan, view: View, annotator: Annotator): string[] {
   const { site } = plan;
   const { lot } = site;
   if (!lot) return [];
-  const house = findHouse(site);
-  return buildSiteGeometry(site).lotLines.flatMap((lotLine) => {
-    const subjects = [{ name: 'Fence', clearances: listFenceClearances(plan)[lotLine.index] }];
-    if (house && lotLine.lotLine.role === 'front') {
-      subjects.push({
-        name: 'House',
-        clearances: listClearances(listRingEdges(house.ring), lot, lotLine),
-      });
-    }
-    return subjects.flatMap(({ name, clearances }) => {
-      if (isRedundant(clearances, lotLine)) return [];
-      if (labelDistance(clearances, lotLine, { site, view, annotator })) return [];
-      const [{ distanceFt }] = clearances;
+  const nearest = [...getNearestBySide(lot, listFenceClearances(plan)).values()];
+  const omitted = (hasManyLotLines(site) ? nearest : listFenceClearances(plan))
+    .filter((lineClearance) => !isRedundant(lineClearance))
+    .filter((lineClearance) => !labelDistance('fence', lineClearance, { site, view, annotator }));
+  // The sidebar's table has the nearest distance on each side.
+  return omitted
+    .filter((lineClearance) => !nearest.includes(lineClearance))
+    .map(({ lotLine, clearances: [{ distanceFt }] }) => {
       const distanceText = `${formatLength(Math.abs(distanceFt))} ${distanceFt < 0 ? 'OVER' : 'from'}`;
-      return `${name} ${distanceText} the ${describeLotLine(lot, lotLine)}`;
+      return `Fence ${distanceText} the ${describeLotLine(lot, lotLine)}`;
     });
-  });
+}
+
+/** Writes the house's distance to each side of the lot where there is room. The sidebar has all. */
+export function labelHouseDistances(site: Site, view: View, annotator: Annotator): void {
+  if (!site.lot) return;
+  for (const lineClearance of getNearestBySide(site.lot, listHouseClearances(site)).values())
+    labelDistance('house', lineClearance, { site, view, annotator });
 }

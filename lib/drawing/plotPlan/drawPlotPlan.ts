@@ -6,7 +6,7 @@ import type { Drawing } from '../shapes';
 import { drawViewport, type SheetKind } from './drawViewport';
 import { SHEET } from './sheetLayout';
 import { drawSidebar } from './sidebar';
-import { drawScaleBar } from './symbols';
+import { drawNorthArrow, drawScaleBar } from './symbols';
 import { drawFrame, drawTitleBlock, type TitleBlock } from './titleBlock';
 import { chooseViews, type View } from './view';
 
@@ -27,7 +27,6 @@ function drawSheet(input: PlotPlanInput, view: View, kind: SheetKind): Sheet {
   const { toCanvas, feetPerInch } = view;
   const { shapes: siteShapes, omissions } = drawViewport({ plan, sightTriangles, view, kind });
   const { shapes: sidebarShapes, isItemized } = drawSidebar(plan, {
-    north: north && getDirection({ start: toCanvas({ x: 0, y: 0 }), end: toCanvas(north) }),
     hasSightTriangles: sightTriangles.length > 0,
     omissions,
     notes,
@@ -36,6 +35,9 @@ function drawSheet(input: PlotPlanInput, view: View, kind: SheetKind): Sheet {
     ...siteShapes,
     ...drawFrame(),
     ...drawScaleBar(feetPerInch),
+    ...(north
+      ? drawNorthArrow(getDirection({ start: toCanvas({ x: 0, y: 0 }), end: toCanvas(north) }))
+      : []),
     ...sidebarShapes,
     ...drawTitleBlock(
       kind === 'detail' ? 'Plot plan detail' : 'Plot plan',

@@ -5,10 +5,18 @@ import { formatList } from '@/lib/text/format';
 
 import type { Shape } from '../shapes';
 import { Annotator } from './annotator';
-import { labelDistances } from './dimensions';
-import { labelDetailReference, labelGates, labelSegments } from './fenceLabels';
+import { labelFenceDistances, labelHouseDistances } from './dimensions';
+import { labelDetailReference, labelGates, labelOldFence, labelSegments } from './fenceLabels';
 import { drawFence } from './fenceLayer';
-import { labelEasements, labelLotLines, labelStructures, labelSurroundings } from './siteLabels';
+import { hasManyLotLines } from './mainLotLines';
+import {
+  labelAdjoiningLots,
+  labelEasements,
+  labelLotLines,
+  labelNotes,
+  labelStructures,
+  labelYards,
+} from './siteLabels';
 import { drawSite } from './siteLayer';
 import { drawStreets } from './streets';
 import type { View } from './view';
@@ -56,12 +64,17 @@ function drawLayout(
   const untaggedSegments: PlanSegment[] = [];
   for (const group of layout.order) {
     if (group === 'lotLines') siteOmissions.push(...labelLotLines(site, toCanvas, annotator));
-    else if (group === 'distances') siteOmissions.push(...labelDistances(plan, view, annotator));
+    else if (group === 'distances')
+      siteOmissions.push(...labelFenceDistances(plan, view, annotator));
     else if (kind === 'overview') labelDetailReference(plan, view, annotator);
     else untaggedSegments.push(...labelSegments(plan, view, annotator, layout));
   }
   siteOmissions.push(...labelEasements(site, toCanvas, annotator));
-  labelSurroundings(site, toCanvas, annotator);
+  siteOmissions.push(...labelNotes(site, toCanvas, annotator));
+  if (kind !== 'overview') labelOldFence(plan, view, annotator);
+  labelAdjoiningLots(site, toCanvas, annotator);
+  labelHouseDistances(site, view, annotator);
+  labelYards(site, toCanvas, annotator);
 
   const omissions = kind === 'detail' ? gateOmissions : [...gateOmissions, ...siteOmissions];
   return {
@@ -75,6 +88,7 @@ function drawLayout(
 export function drawViewport(input: ViewportInput): ViewportContent {
   const isDense = listNewSegments(input.plan).length >= MIN_DENSE_SEGMENT_COUNT;
   const [firstLayout, ...otherLayouts] = isDense ? [DENSE_LAYOUT] : LAYOUTS;
+  if (hasManyLotLines(input.plan.site)) return drawLayout(input, firstLayout);
   let bestContent = drawLayout(input, firstLayout);
   for (const layout of otherLayouts) {
     if (bestContent.omittedLabelCount === 0) break;

@@ -1,14 +1,22 @@
 import { rotatePoint, translatePoint } from '@/lib/geometry/point';
 import { getSegmentLength, intersectSegments, type Segment } from '@/lib/geometry/segment';
+import { getVariant } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
-import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
+import {
+  listNewSegments,
+  listNewStyles,
+  listSegments,
+  type PlanSegment,
+} from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
 import { formatFeet, formatLength } from '@/lib/text/format';
+import { groupValues } from '@/lib/utils/groupValues';
 
 import { buildFenceGeometry, type SegmentGeometry } from '../fenceGeometry';
 import { PRINT_COLORS } from '../printColors';
 import type { Annotator, Label, Placement } from './annotator';
+import { describeSegmentType, listOldFenceStatuses, OLD_FENCE_NAMES } from './fenceText';
 import {
   addFlippedAnchors,
   type Anchor,
@@ -18,6 +26,7 @@ import {
   listAnchors,
   listLeaderPlacements,
   SHORT_LEADER_LENGTHS,
+  type TextLine,
 } from './placements';
 import { drawText, TEXT } from './text';
 import type { View } from './view';
@@ -60,10 +69,12 @@ function createTag({ label }: PlanSegment, size: number): Label {
   };
 }
 
-function createTagWithFigures(segment: PlanSegment): Label {
+function createTagWithFigures(plan: Plan, segment: PlanSegment): Label {
+  const isMixed = listNewStyles(plan).length > 1;
+  const suffix = isMixed ? getVariant(segment.style).fullName.toLowerCase() : 'high';
   const figures = createTextLabel([
     [formatLength(segment.lengthFt), TEXT.strong],
-    [`${formatFeet(segment.heightFt)} high`, TEXT.note],
+    [`${formatFeet(segment.heightFt)} ${suffix}`, TEXT.note],
   ]);
   return {
     width: figures.width,
@@ -120,7 +131,7 @@ export function labelSegments(
     );
   const placeFigures = ({ segment, spans }: SegmentGeometry): boolean => {
     if (!isSparse && segment.lengthFt * view.pointsPerFoot < MIN_LONG_SEGMENT_LENGTH) return false;
-    const label = createTagWithFigures(segment);
+    const label = createTagWithFigures(plan, segment);
     // An arrow into a gate's opening would seem to give the gate's width.
     const targets: Segment[] = spans.length > 0 ? spans : [segment];
     const leaderAnchors = targets.flatMap((target) =>
@@ -176,8 +187,29 @@ export function labelGates(
         getPlacementBeside(label, flipAnchor(anchor), FENCE_GAP),
         ...listLeaderPlacements(label, addFlippedAnchors([swingAnchor])),
       ]);
-      return isPlaced ? [] : `Gate ${summary.label}, in segment ${summary.segment.label}`;
+      return isPlaced ? [] : `Gate ${summary.label}`;
     });
+}
+
+/** Points at each kind of old fence once, where there is room. The legend has them all. */
+export function labelOldFence(plan: Plan, { toCanvas }: View, annotator: Annotator): void {
+  for (const status of listOldFenceStatuses(plan)) {
+    const segments = listSegments(plan)
+      .filter(({ constructionStatus }) => constructionStatus === status)
+      .sort((a, b) => b.lengthFt - a.lengthFt)
+      .slice(0, MAX_SPARSE_SEGMENT_COUNT);
+    for (const group of groupValues(segments, describeSegmentType)) {
+      const lines: TextLine[] = [
+        [OLD_FENCE_NAMES[status], TEXT.body],
+        [describeSegmentType(group[0]), TEXT.note],
+      ];
+      const label = createTextLabel(lines.filter(([text]) => text !== ''));
+      const anchors = group.flatMap(({ start, end }) =>
+        listAnchors([start, end].map(toCanvas), [0.3, 0.7, 0.5, 0.15, 0.85]),
+      );
+      annotator.placeLabel(listLeaderPlacements(label, addFlippedAnchors(anchors)));
+    }
+  }
 }
 
 /** Refers from the whole site to the sheet on which the fence is enlarged. */

@@ -1,68 +1,83 @@
 import type { CanvasPoint } from '@/lib/geometry/point';
+import type { Segment } from '@/lib/geometry/segment';
+import { describeStyle } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
-import { computeTotals } from '@/lib/plan/layout';
-import { listSegments } from '@/lib/plan/segments';
+import { listGateSummaries } from '@/lib/plan/gateSummaries';
+import { listNewStyles } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
-import { computeYardZones } from '@/lib/site/yardZones';
 
+import { buildFenceGeometry } from '../fenceGeometry';
 import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
-import { drawExistingFence, drawPosts } from './fenceLayer';
+import { drawNewFence, drawOldFence, drawPosts } from './fenceSymbols';
+import { listOldFenceStatuses, OLD_FENCE_NAMES } from './fenceText';
 import { PAINTS } from './paints';
+import { listYards } from './siteLayer';
 
-export const SWATCH_WIDTH = 30;
+export const SWATCH_WIDTH = 28;
 
-/** `drawSwatch` takes the middle of the swatch's left edge. */
-type LegendEntry = { name: string; drawSwatch: (origin: CanvasPoint) => Shape[] };
+/** Takes the middle of the swatch's left edge. */
+type DrawSwatch = (origin: CanvasPoint) => Shape[];
+type LegendEntry = { name: string; drawSwatch: DrawSwatch };
 
-function createLineSwatch(paint: Paint): LegendEntry['drawSwatch'] {
+function getSwatchLine(start: CanvasPoint): Segment<'canvas'> {
+  return { start, end: { x: start.x + SWATCH_WIDTH, y: start.y } };
+}
+
+function createLineSwatch(paint: Paint): DrawSwatch {
   return ({ x, y }) => [{ kind: 'path', d: `M${x} ${y}h${SWATCH_WIDTH}`, ...paint }];
 }
 
-function createAreaSwatch(paint: Paint): LegendEntry['drawSwatch'] {
+function createAreaSwatch(paint: Paint): DrawSwatch {
   return ({ x, y }) => [{ kind: 'rect', x, y: y - 4, width: SWATCH_WIDTH, height: 8, ...paint }];
 }
 
-function drawFenceSwatch({ x, y }: CanvasPoint): Shape[] {
-  return [...createLineSwatch(PAINTS.fence)({ x, y }), drawPosts([{ x: x + SWATCH_WIDTH / 2, y }])];
+function createGateSwatch(paint: Paint, fencePaint: Paint): DrawSwatch {
+  return ({ x, y }) => [
+    { kind: 'path', d: `M${x} ${y + 4}h10m8 0h10`, ...fencePaint },
+    { kind: 'path', d: `M${x + 10} ${y + 4}v-8a8 8 0 0 1 8 8`, ...paint },
+  ];
 }
 
-function drawGateSwatch({ x, y }: CanvasPoint): Shape[] {
+function drawTreeSwatch({ x, y }: CanvasPoint): Shape[] {
+  const center = { kind: 'circle', cx: x + SWATCH_WIDTH / 2, cy: y } as const;
   return [
-    { kind: 'path', d: `M${x} ${y + 4}h11m8 0h11`, ...PAINTS.fence },
-    { kind: 'path', d: `M${x + 11} ${y + 4}v-8a8 8 0 0 1 8 8`, ...PAINTS.gate },
+    { ...center, r: 4.5, ...PAINTS.canopy },
+    { ...center, r: 1.2, ...PAINTS.trunk },
   ];
+}
+
+function listFenceEntries(plan: Plan): LegendEntry[] {
+  const newEntries = listNewStyles(plan).map((style, index): LegendEntry => ({
+    name: `Proposed ${describeStyle(style).toLowerCase()}`,
+    drawSwatch: (origin) => [...drawNewFence([getSwatchLine(origin)], index), drawPosts([origin])],
+  }));
+  const oldEntries = listOldFenceStatuses(plan).map((status): LegendEntry => ({
+    name: OLD_FENCE_NAMES[status],
+    drawSwatch: (origin) => drawOldFence([getSwatchLine(origin)], status),
+  }));
+  return [...newEntries, ...oldEntries];
 }
 
 /** The symbols that the plan uses. */
 export function listLegendEntries(plan: Plan, hasSightTriangles: boolean): LegendEntry[] {
   const { site } = plan;
-  const lotLineName = site.lot?.source === 'applicant' ? 'Entered lot line' : 'Recorded lot line';
-  const entries: [isUsed: boolean, name: string, drawSwatch: LegendEntry['drawSwatch']][] = [
-    [true, 'Proposed fence', drawFenceSwatch],
-    [computeTotals(plan).gateCount > 0, 'Gate and swing', drawGateSwatch],
-    [
-      listSegments(plan).some(({ isNew }) => !isNew),
-      'Existing fence',
-      (start) => [drawExistingFence([{ start, end: { ...start, x: start.x + SWATCH_WIDTH } }])],
-    ],
-    [
-      site.lot !== null,
-      lotLineName,
-      createLineSwatch({ ...PAINTS.lotLine, strokeDasharray: [9.5, 2.5, 2, 2, 2, 2.5] }),
-    ],
+  const newGateCount = listGateSummaries(plan).length;
+  const gateCount = buildFenceGeometry(plan).flatMap(({ gates }) => gates).length;
+  const lotLinePaint = { ...PAINTS.lotLine, strokeDasharray: [8.5, 2.5, 2, 2, 2, 2.5] };
+  const easementPaint = { ...PAINTS.easement, fill: PRINT_COLORS.easement };
+  const entries: [isUsed: boolean, name: string, drawSwatch: DrawSwatch][] = [
+    [newGateCount > 0, 'Proposed gate', createGateSwatch(PAINTS.gate, PAINTS.fence)],
+    [gateCount > newGateCount, 'Existing gate', createGateSwatch(PAINTS.oldGate, PAINTS.oldFence)],
+    [site.lot !== null, 'Lot line', createLineSwatch(lotLinePaint)],
     [site.structures.some(isBuilding), 'Building', createAreaSwatch(PAINTS.building)],
-    [
-      site.easements.length > 0,
-      'Easement',
-      createAreaSwatch({ ...PAINTS.easement, fill: PRINT_COLORS.easement }),
-    ],
-    [
-      computeYardZones(site).frontYards.length > 0,
-      'Front yard line',
-      createLineSwatch(PAINTS.yardLine),
-    ],
+    [site.easements.length > 0, 'Easement', createAreaSwatch(easementPaint)],
+    [listYards(site).length > 0, 'Yard line', createLineSwatch(PAINTS.yardLine)],
     [hasSightTriangles, 'Corner visibility', createAreaSwatch(PAINTS.sightTriangle)],
+    [site.trees.length > 0, 'Tree', drawTreeSwatch],
   ];
-  return entries.filter(([isUsed]) => isUsed).map(([, name, drawSwatch]) => ({ name, drawSwatch }));
+  return [
+    ...listFenceEntries(plan),
+    ...entries.filter(([isUsed]) => isUsed).map(([, name, drawSwatch]) => ({ name, drawSwatch })),
+  ];
 }

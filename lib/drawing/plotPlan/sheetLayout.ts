@@ -8,10 +8,10 @@ export const SIDEBAR_LEFT = 394;
 export const TITLE_BLOCK_TOP = 616;
 export const CELL_PADDING = 12;
 
-/** The part of the sheet that shows the site. The scale bar is below it. */
+/** The part of the sheet that shows the site. The scale bar and the north arrow are below it. */
 export const VIEWPORT: Bounds = {
   minX: 6,
   minY: 6,
   maxX: SIDEBAR_LEFT - 6,
-  maxY: TITLE_BLOCK_TOP - 36,
+  maxY: TITLE_BLOCK_TOP - 44,
 };

@@ -1,103 +1,132 @@
-import type { CanvasPoint } from '@/lib/geometry/point';
-import { getMaterial } from '@/lib/model/catalog';
-import { getDefaultStyle, type Plan } from '@/lib/model/plan';
-import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
-import { computeTotals } from '@/lib/plan/layout';
-import { listNewSegments } from '@/lib/plan/segments';
+import { describeStyle } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
+import { listGateSummaries } from '@/lib/plan/gateSummaries';
+import { computeTotals, sumDisplayedLengths } from '@/lib/plan/layout';
+import { listNewSegments, listNewStyles, listSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
-import { listSideDistances } from './clearances';
+import {
+  getNearestBySide,
+  type LineClearance,
+  listFenceClearances,
+  listHouseClearances,
+} from './clearances';
+import { describeHighestPoint, describeScheduledGate } from './fenceText';
 import { listLegendEntries, SWATCH_WIDTH } from './legend';
-import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
-import { drawNorthArrow } from './symbols';
+import { SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawLines, drawText, LINE_SPACING, TEXT, type TextStyle, wrapStyledText } from './text';
 
 type Row = { height: number; drawAt: (top: number) => Shape[] };
 
-const LEFT = SIDEBAR_LEFT + CELL_PADDING;
-const RIGHT = SHEET.width - CELL_PADDING;
-const LENGTH_COLUMN_RIGHT = LEFT + 76;
-const BOTTOM = TITLE_BLOCK_TOP - CELL_PADDING;
-
-/** "4 ft single, swings in". */
-export function describeGate({ gate, swingText }: GateSummary): string {
-  return `${formatFeet(gate.widthFt)} ${gate.kind}, ${swingText}`;
-}
+const PADDING = 9;
+const LEFT = SIDEBAR_LEFT + PADDING;
+const RIGHT = SHEET.width - PADDING;
+const MIDDLE_COLUMN_RIGHT = LEFT + 78;
+const BOTTOM = TITLE_BLOCK_TOP - PADDING;
+const ROW_HEIGHT = 12.5;
+const LEGEND_TEXT = { ...TEXT.body, fontSize: 7.2 };
 
 function createHeading(text: string): Row {
-  return { height: 28, drawAt: (top) => [drawText(text, { x: LEFT, y: top + 23 }, TEXT.strong)] };
+  return { height: 22, drawAt: (top) => [drawText(text, { x: LEFT, y: top + 19 }, TEXT.strong)] };
 }
 
-function createParagraph(text: string, style: TextStyle): Row {
-  const lines = wrapStyledText(text, RIGHT - LEFT, style);
+function createParagraph(text: string, style: TextStyle, x = LEFT): Row {
+  const lines = wrapStyledText(text, RIGHT - x, style);
   return {
     height: lines.length * style.fontSize * LINE_SPACING + 3,
-    drawAt: (top) => drawLines(lines, { x: LEFT, y: top + 3 }, style),
+    drawAt: (top) => drawLines(lines, { x, y: top + 3 }, style),
   };
 }
 
 function createTableRow(
-  [name, length, height]: string[],
-  nameStyle: TextStyle,
-  style: TextStyle,
+  [left, middle, right]: string[],
+  leftStyle: TextStyle,
+  style = leftStyle,
 ): Row {
+  const numberStyle: TextStyle = { ...style, textAnchor: 'end' };
+  const rulePaint = { stroke: PRINT_COLORS.rule, strokeWidth: 0.5 };
   return {
-    height: 14,
+    height: ROW_HEIGHT,
     drawAt: (top) => [
-      drawText(name, { x: LEFT, y: top + 10 }, nameStyle),
-      drawText(length, { x: LENGTH_COLUMN_RIGHT, y: top + 10 }, { ...style, textAnchor: 'end' }),
-      drawText(height, { x: RIGHT, y: top + 10 }, { ...style, textAnchor: 'end' }),
-      {
-        kind: 'path',
-        d: `M${LEFT} ${top + 14}H${RIGHT}`,
-        stroke: PRINT_COLORS.rule,
-        strokeWidth: 0.5,
-      },
+      drawText(left, { x: LEFT, y: top + 9.2 }, leftStyle),
+      drawText(middle, { x: MIDDLE_COLUMN_RIGHT, y: top + 9.2 }, numberStyle),
+      drawText(right, { x: RIGHT, y: top + 9.2 }, numberStyle),
+      { kind: 'path', d: `M${LEFT} ${top + ROW_HEIGHT}H${RIGHT}`, ...rulePaint },
     ],
   };
 }
 
-function listScheduleRows(plan: Plan, isItemized: boolean): Row[] {
-  const { lengthFt, segmentCount, gateCount } = computeTotals(plan);
-  const totalRows = [
-    { height: 3, drawAt: () => [] },
-    createParagraph(`Total ${formatLength(lengthFt)}`, TEXT.strong),
-    createParagraph(
-      `${getMaterial(getDefaultStyle(plan).materialId).name}${gateCount > 0 ? ', gates included' : ''}`,
-      TEXT.note,
-    ),
+function listSegmentRows(plan: Plan): Row[] {
+  return listNewStyles(plan).flatMap((style) => [
+    createParagraph(describeStyle(style), TEXT.strong),
+    ...listNewSegments(plan)
+      .filter((segment) => segment.style === style)
+      .flatMap((segment) => {
+        const cells = [segment.label, formatLength(segment.lengthFt), formatFeet(segment.heightFt)];
+        const row = createTableRow(cells, TEXT.strong, TEXT.body);
+        const highestText = describeHighestPoint(segment);
+        return highestText
+          ? [row, createParagraph(`${segment.label} is ${highestText}`, TEXT.note)]
+          : row;
+      }),
+  ]);
+}
+
+function listTotalRows(plan: Plan): Row[] {
+  const hasGate = listGateSummaries(plan).some(({ segment }) => segment.isNew);
+  const removedFt = sumDisplayedLengths(
+    listSegments(plan).filter(({ constructionStatus }) => constructionStatus === 'to_remove'),
+  );
+  const totalText = `Total ${formatLength(computeTotals(plan).lengthFt)}`;
+  return [
+    createParagraph(hasGate ? `${totalText}, gates included` : totalText, TEXT.strong),
+    ...(removedFt > 0
+      ? [createParagraph(`To be removed: ${formatLength(removedFt)}`, TEXT.body)]
+      : []),
   ];
+}
+
+function listScheduleRows(plan: Plan, isItemized: boolean): Row[] {
   if (!isItemized) {
-    const reference = `See the fence schedule page for the ${formatCount(segmentCount, 'segment')} and any gates.`;
-    return [...totalRows, createParagraph(reference, TEXT.body)];
+    const countText = formatCount(computeTotals(plan).segmentCount, 'segment');
+    const reference = `See the fence schedule page for the ${countText} and any gates.`;
+    return [...listTotalRows(plan), createParagraph(reference, TEXT.body)];
   }
   const gateRows = listGateSummaries(plan).map((summary) =>
-    createParagraph(`${summary.label}: ${describeGate(summary)}`, TEXT.body),
+    createParagraph(describeScheduledGate(plan, summary), TEXT.body),
   );
   return [
-    createTableRow(['', 'LENGTH', 'HEIGHT'], TEXT.note, TEXT.note),
-    ...listNewSegments(plan).map((segment) =>
-      createTableRow(
-        [segment.label, formatLength(segment.lengthFt), formatFeet(segment.heightFt)],
-        TEXT.strong,
-        TEXT.body,
-      ),
-    ),
-    ...totalRows,
+    createTableRow(['', 'LENGTH', 'HEIGHT'], TEXT.note),
+    ...listSegmentRows(plan),
+    ...listTotalRows(plan),
     ...(gateRows.length > 0 ? [createHeading('GATES'), ...gateRows] : []),
   ];
 }
 
+function formatClearance(lineClearance: LineClearance | undefined): string {
+  if (!lineClearance) return '';
+  const [{ distanceFt }] = lineClearance.clearances;
+  return `${formatLength(Math.abs(distanceFt))}${distanceFt < 0 ? ' over' : ''}`;
+}
+
 function listDistanceRows(plan: Plan): Row[] {
-  const rows = listSideDistances(plan).map(({ name, distanceFt }) =>
-    distanceFt < 0
-      ? createTableRow([name, '', `${formatLength(-distanceFt)} OVER`], TEXT.body, TEXT.strong)
-      : createTableRow([name, '', formatLength(distanceFt)], TEXT.body, TEXT.body),
+  const { site } = plan;
+  if (!site.lot) return [];
+  const houseBySide = getNearestBySide(site.lot, listHouseClearances(site));
+  const rows = [...getNearestBySide(site.lot, listFenceClearances(plan))].map(([side, fence]) =>
+    createTableRow(
+      [side, formatClearance(fence), formatClearance(houseBySide.get(side))],
+      TEXT.body,
+    ),
   );
-  return rows.length > 0 ? [createHeading('FENCE TO LOT LINES'), ...rows] : [];
+  return [
+    createHeading('DISTANCE TO LOT LINES'),
+    createTableRow(['', 'FENCE', houseBySide.size > 0 ? 'HOUSE' : ''], TEXT.note),
+    ...rows,
+  ];
 }
 
 function listOmissionRows(omissions: string[], isItemized: boolean): Row[] {
@@ -105,8 +134,16 @@ function listOmissionRows(omissions: string[], isItemized: boolean): Row[] {
   const texts = isItemized ? omissions : ['See the fence schedule page.'];
   return [
     createHeading('NO ROOM TO LABEL'),
-    ...texts.map((text) => createParagraph(text, TEXT.body)),
+    ...texts.map((text) => createParagraph(text, LEGEND_TEXT)),
   ];
+}
+
+function listLegendRows(plan: Plan, hasSightTriangles: boolean): Row[] {
+  const rows = listLegendEntries(plan, hasSightTriangles).map(({ name, drawSwatch }): Row => {
+    const { height, drawAt } = createParagraph(name, LEGEND_TEXT, LEFT + SWATCH_WIDTH + 6);
+    return { height, drawAt: (top) => [...drawSwatch({ x: LEFT, y: top + 7.6 }), ...drawAt(top)] };
+  });
+  return [createHeading('LEGEND'), ...rows];
 }
 
 function getTotalHeight(rows: Row[]): number {
@@ -117,49 +154,29 @@ function drawRows(rows: Row[], top: number): Shape[] {
   return rows.flatMap((row, index) => row.drawAt(top + getTotalHeight(rows.slice(0, index))));
 }
 
-type SidebarOptions = {
-  north: CanvasPoint | null;
-  hasSightTriangles: boolean;
-  omissions: string[];
-  notes: string[];
-};
+type SidebarOptions = { hasSightTriangles: boolean; omissions: string[]; notes: string[] };
 
 /** `isItemized` is false when the schedule's rows do not fit, and so need a page of their own. */
 export function drawSidebar(
   plan: Plan,
-  { north, hasSightTriangles, omissions, notes }: SidebarOptions,
+  { hasSightTriangles, omissions, notes }: SidebarOptions,
 ): { shapes: Shape[]; isItemized: boolean } {
-  const northRows: Row[] = north
-    ? [
-        {
-          height: 74,
-          drawAt: (top) => drawNorthArrow({ x: (LEFT + RIGHT) / 2, y: top + 48 }, north),
-        },
-      ]
-    : [];
-  const legendRows = listLegendEntries(plan, hasSightTriangles).map(
-    ({ name, drawSwatch }): Row => ({
-      height: 15,
-      drawAt: (top) => [
-        ...drawSwatch({ x: LEFT, y: top + 8 }),
-        drawText(name, { x: LEFT + SWATCH_WIDTH + 8, y: top + 11 }, TEXT.body),
-      ],
-    }),
-  );
   const listRows = (isItemized: boolean): Row[] => [
-    ...northRows,
     createHeading('FENCE SCHEDULE'),
     ...listScheduleRows(plan, isItemized),
     ...listDistanceRows(plan),
     ...listOmissionRows(omissions, isItemized),
-    createHeading('LEGEND'),
-    ...legendRows,
+    ...listLegendRows(plan, hasSightTriangles),
   ];
   const noteRows = notes.map((note) => createParagraph(note, TEXT.note));
   const notesTop = BOTTOM - getTotalHeight(noteRows);
-  const isItemized = getTotalHeight(listRows(true)) + CELL_PADDING <= notesTop;
+  const itemizedRows = listRows(true);
+  const isItemized = getTotalHeight(itemizedRows) + PADDING <= notesTop;
   return {
-    shapes: [...drawRows(listRows(isItemized), 0), ...drawRows(noteRows, notesTop)],
+    shapes: [
+      ...drawRows(isItemized ? itemizedRows : listRows(false), 0),
+      ...drawRows(noteRows, notesTop),
+    ],
     isItemized,
   };
 }

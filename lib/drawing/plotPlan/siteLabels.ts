@@ -1,16 +1,17 @@
 import { createBox, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
+import { simplifyPath } from '@/lib/geometry/path';
 import { addPoints, type CanvasPoint, rotatePoint } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import type { Site } from '@/lib/model/site';
 import { isBuilding } from '@/lib/site/structures';
-import { computeYardZones } from '@/lib/site/yardZones';
-import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
-import { clampNumber } from '@/lib/utils/numbers';
+import { formatCount, formatFeet, formatLength, formatNumber } from '@/lib/text/format';
+import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
 
 import type { ToCanvas } from '../paths';
 import { buildSiteGeometry } from '../siteGeometry';
 import { type Annotator, isInViewport, type Label, type Placement } from './annotator';
 import { describeLotLine } from './clearances';
+import { rankLotLines } from './mainLotLines';
 import {
   addFlippedAnchors,
   createTextLabel,
@@ -20,10 +21,20 @@ import {
   type TextLine,
 } from './placements';
 import { VIEWPORT } from './sheetLayout';
-import { TEXT } from './text';
+import { listYards } from './siteLayer';
+import { TEXT, wrapStyledText } from './text';
 
+/** In points. */
+const OUTLINE_TOLERANCE = 1;
 const SHIFTS = [0, -8, 8, -18, 18, -32, 32, -50, 50];
 const AREA_OFFSETS = SHIFTS.flatMap((y) => SHIFTS.map((x) => ({ x, y })));
+const MAX_NOTE_WIDTH = 84;
+const NOTE_NORMALS = [
+  { x: 1, y: 0 },
+  { x: -1, y: 0 },
+  { x: 0, y: -1 },
+  { x: 0, y: 1 },
+];
 const MAX_LISTED_ADDRESS_COUNT = 2;
 
 /** Positions near `center` at which `label` lies inside `ring`. */
@@ -31,9 +42,10 @@ function listPlacementsInside(label: Label, center: CanvasPoint, ring: CanvasPoi
   const corners = listBoundsCorners(createBox({ x: 0, y: 0 }, label.width, label.height)).map(
     (corner) => rotatePoint(corner, label.rotationRad ?? 0),
   );
+  const outline = simplifyPath(ring, OUTLINE_TOLERANCE);
   return AREA_OFFSETS.map((offset) => ({ label, center: addPoints(center, offset) })).filter(
     (placement) =>
-      corners.every((corner) => isPointInRing(ring, addPoints(placement.center, corner))),
+      corners.every((corner) => isPointInRing(outline, addPoints(placement.center, corner))),
   );
 }
 
@@ -77,20 +89,25 @@ export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annot
 export function labelLotLines(site: Site, toCanvas: ToCanvas, annotator: Annotator): string[] {
   const { lot } = site;
   if (!lot) return [];
-  const longestFirst = [...buildSiteGeometry(site).lotLines].sort(
-    (a, b) => b.lengthFt - a.lengthFt,
-  );
-  return longestFirst.flatMap((lotLine) => {
+  const { main, minor } = rankLotLines(site);
+  const omitted = main.filter((lotLine) => {
     const outerAnchors = listAnchors(lotLine.path.map(toCanvas));
     const anchors = addFlippedAnchors(outerAnchors);
-    const lengthText = formatLength(lotLine.lengthFt);
+    const { radiusFt } = lotLine.lotLine;
+    const lengthText = radiusFt
+      ? `R=${formatNumber(radiusFt, 1)} L=${formatLength(lotLine.lengthFt)}`
+      : formatLength(lotLine.lengthFt);
     const fullText: TextLine[] = [[`${lengthText} lot line`, TEXT.body]];
     const isPlaced =
       annotator.placeLabel(listPlacementsAlong(fullText, outerAnchors, [4])) ||
       annotator.placeLabel(listPlacementsAlong([[lengthText, TEXT.body]], outerAnchors, [4, 9])) ||
       annotator.placeLabel(listLeaderPlacements(createTextLabel(fullText), anchors));
-    return isPlaced ? [] : describeLotLine(lot, lotLine);
+    return !isPlaced;
   });
+  if (minor.length === 0) return omitted.map((lotLine) => describeLotLine(lot, lotLine));
+  const unlabeled = [...omitted, ...minor];
+  const totalFt = sumNumbers(unlabeled.map(({ lengthFt }) => lengthFt));
+  return [`${formatCount(unlabeled.length, 'lot line')}, ${formatLength(totalFt)} in all`];
 }
 
 /** Returns a description of each easement whose width found no room. */
@@ -112,16 +129,34 @@ export function labelEasements(site: Site, toCanvas: ToCanvas, annotator: Annota
   });
 }
 
-/** Names the front yard and the adjoining lots, where there is room left. */
-export function labelSurroundings(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
-  const yardLabel = createTextLabel([['FRONT YARD', TEXT.note]]);
-  const paddedLabel = { ...yardLabel, width: yardLabel.width + 6 };
-  for (const { area, labelPoint } of computeYardZones(site).frontYards) {
+/** Returns the text of each note that found no room. */
+export function labelNotes({ notes }: Site, toCanvas: ToCanvas, annotator: Annotator): string[] {
+  return notes.flatMap(({ point, text }) => {
+    const lines = wrapStyledText(text, MAX_NOTE_WIDTH, TEXT.body);
+    const label = createTextLabel(lines.map((line) => [line, TEXT.body]));
+    const anchors = NOTE_NORMALS.map((normal) => ({ point: toCanvas(point), normal }));
+    const isPlaced =
+      isInViewport(toCanvas(point)) && annotator.placeLabel(listLeaderPlacements(label, anchors));
+    return isPlaced ? [] : `Note: ${text}`;
+  });
+}
+
+/** Names the front and street-side yards, where there is room left. */
+export function labelYards(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
+  for (const { name, area, labelPoint } of listYards(site)) {
+    const labels = [0, -90].map((angleDeg) => createTextLabel([[name, TEXT.note]], angleDeg));
+    const ring = area.map(toCanvas);
     annotator.placeLabel(
-      listPlacementsInside(paddedLabel, toCanvas(labelPoint), area.map(toCanvas)),
+      labels.flatMap((label) =>
+        listPlacementsInside({ ...label, width: label.width + 6 }, toCanvas(labelPoint), ring),
+      ),
     );
   }
-  for (const { lotLine, path } of buildSiteGeometry(site).lotLines) {
+}
+
+/** Names the adjoining lots, where there is room left. */
+export function labelAdjoiningLots(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
+  for (const { lotLine, path } of rankLotLines(site).main) {
     const addresses = lotLine.adjoiningAddresses;
     if (addresses.length === 0) continue;
     const text =

@@ -12,9 +12,11 @@ import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
 import { buildSiteGeometry } from '../siteGeometry';
 import type { Annotator } from './annotator';
+import { hasManyLotLines } from './mainLotLines';
 import { PAINTS, STRUCTURE_PAINTS } from './paints';
 import type { View } from './view';
 
+const TRUNK_RADIUS = 1.6;
 const STUB_LENGTH = 20;
 const MAX_CONTACT_GAP_FT = 1;
 
@@ -31,6 +33,19 @@ function listAdjoiningStubs(lot: Lot, lengthFt: number): Segment[] {
       end: getPointAtOffset(edge, Math.min(lengthFt, getSegmentLength(edge))),
     }))
     .filter(({ end }) => !isOnBoundary(end));
+}
+
+type NamedYard = { name: string; area: Point[]; line: Point[]; labelPoint: Point };
+
+export function listYards(site: Site): NamedYard[] {
+  const { frontYards, streetSideYards } = computeYardZones(site);
+  return [
+    ...frontYards.map((yard) => ({ ...yard, name: 'FRONT YARD' })),
+    ...(hasManyLotLines(site) ? [] : streetSideYards).map((yard) => ({
+      ...yard,
+      name: 'STREET-SIDE YARD',
+    })),
+  ].filter(({ area }) => area.length > 0);
 }
 
 /** Draws the lot and what stands on it, and makes each line an obstacle for labels. */
@@ -56,15 +71,22 @@ export function drawSite(
   const { lot } = site;
   const lotRings = lot ? [lot.ring, ...lot.holes, ...lot.otherParts] : [];
   const stubs = lot ? listAdjoiningStubs(lot, STUB_LENGTH / pointsPerFoot) : [];
-  const { easements } = buildSiteGeometry(site);
+  const { easements, trees } = buildSiteGeometry(site);
   return [
     ...stubs.map(({ start, end }) => drawPath([start, end], PAINTS.context)),
     ...lotRings.map((ring) => drawRing(ring, { fill: PRINT_COLORS.paper })),
     ...easements.map(({ ring }) => drawRing(ring, { fill: PRINT_COLORS.easement })),
     ...drawStructures(false),
     ...easements.map(({ innerPath }) => drawPath(innerPath, PAINTS.easement)),
-    ...computeYardZones(site).frontYards.map(({ line }) => drawPath(line, PAINTS.yardLine)),
+    ...listYards(site).map(({ line }) => drawPath(line, PAINTS.yardLine)),
     ...sightTriangles.map((ring) => drawRing(ring, PAINTS.sightTriangle)),
+    ...trees.flatMap(({ tree, ring }): Shape[] => {
+      const { x, y } = toCanvas(tree.point);
+      return [
+        drawRing(ring, PAINTS.canopy),
+        { kind: 'circle', cx: x, cy: y, r: TRUNK_RADIUS, ...PAINTS.trunk },
+      ];
+    }),
     ...drawStructures(true),
     ...lotRings.map((ring) => drawRing(ring, PAINTS.lotLine)),
   ];

@@ -4,12 +4,14 @@ import type { CanvasPoint } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { getPointAtOffset, getSegmentLength } from '@/lib/geometry/segment';
 import type { LotLine, LotLineRole, Site } from '@/lib/model/site';
+import { groupValues } from '@/lib/utils/groupValues';
 
 import { formatPath, type ToCanvas } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
-import { buildSiteGeometry } from '../siteGeometry';
+import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
 import type { Annotator } from './annotator';
+import { hasManyLotLines, rankLotLines } from './mainLotLines';
 import { createTextLabel, getTextRotation, listAnchors } from './placements';
 import { TEXT, type TextStyle } from './text';
 
@@ -79,13 +81,23 @@ function labelStreet({ centerline, name, text }: Street, annotator: Annotator): 
   return annotator.placeLabel(placements);
 }
 
+/** On a lot with many lot lines, each street is drawn once, along its longest. */
+function listStreetLines(site: Site): LotLineGeometry[] {
+  if (!hasManyLotLines(site)) return buildSiteGeometry(site).lotLines;
+  const { main, minor } = rankLotLines(site);
+  const streetLines = [...main, ...minor].filter(({ lotLine }) => STYLES[lotLine.role]);
+  return groupValues(streetLines, ({ lotLine }) => lotLine.streetName ?? lotLine.role).map(
+    ([longest]) => longest,
+  );
+}
+
 /** Draws and names the street or alley along each lot line that has one. `omissions` found no room. */
 export function drawStreets(
   site: Site,
   toCanvas: ToCanvas,
   annotator: Annotator,
 ): { shapes: Shape[]; omissions: string[] } {
-  const streets = buildSiteGeometry(site).lotLines.flatMap(({ lotLine, path }): Street[] => {
+  const streets = listStreetLines(site).flatMap(({ lotLine, path }): Street[] => {
     const style = STYLES[lotLine.role];
     if (!style) return [];
     return [

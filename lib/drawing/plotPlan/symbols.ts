@@ -5,7 +5,7 @@ import { formatNumber } from '@/lib/text/format';
 import { formatPath } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
-import { POINTS_PER_INCH, TITLE_BLOCK_TOP } from './sheetLayout';
+import { POINTS_PER_INCH, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawText, TEXT } from './text';
 
 const { ink, paper, faint } = PRINT_COLORS;
@@ -43,10 +43,17 @@ export function drawScaleBar(feetPerInch: number): Shape[] {
   return [{ kind: 'rect', ...backdrop, fill: paper }, ...marks];
 }
 
-const COMPASS_RADIUS = 19;
+const COMPASS_RADIUS = 11;
+/** With the letter, which can be on any side. */
+const COMPASS_EXTENT = 21;
+const COMPASS_CENTER = {
+  x: SIDEBAR_LEFT - COMPASS_EXTENT - 4,
+  y: TITLE_BLOCK_TOP - COMPASS_EXTENT - 2,
+};
 
 /** `north` is a unit vector on the sheet. */
-export function drawNorthArrow(center: CanvasPoint, north: CanvasPoint): Shape[] {
+export function drawNorthArrow(north: CanvasPoint): Shape[] {
+  const center: CanvasPoint = COMPASS_CENTER;
   const toSheet = (point: CanvasPoint): CanvasPoint =>
     fromFrame({ origin: center, xAxis: north }, point);
   const drawHalf = (y: number, fill: string): Shape => ({
@@ -54,8 +61,8 @@ export function drawNorthArrow(center: CanvasPoint, north: CanvasPoint): Shape[]
     d: formatPath(
       [
         { x: COMPASS_RADIUS, y: 0 },
-        { x: -14, y },
-        { x: -7, y: 0 },
+        { x: -8, y },
+        { x: -4, y: 0 },
       ],
       toSheet,
       true,
@@ -65,8 +72,9 @@ export function drawNorthArrow(center: CanvasPoint, north: CanvasPoint): Shape[]
     strokeWidth: 0.7,
     strokeLinejoin: 'round',
   });
-  const { x, y } = toSheet({ x: COMPASS_RADIUS + 9, y: 0 });
+  const { x, y } = toSheet({ x: COMPASS_RADIUS + 5.5, y: 0 });
   return [
+    { kind: 'circle', cx: center.x, cy: center.y, r: COMPASS_EXTENT, fill: paper },
     {
       kind: 'circle',
       cx: center.x,
@@ -75,8 +83,8 @@ export function drawNorthArrow(center: CanvasPoint, north: CanvasPoint): Shape[]
       stroke: faint,
       strokeWidth: 0.5,
     },
-    drawHalf(8.5, ink),
-    drawHalf(-8.5, paper),
-    drawText('N', { x, y: y + 3.6 }, { ...TEXT.strong, fontSize: 10, textAnchor: 'middle' }),
+    drawHalf(5, ink),
+    drawHalf(-5, paper),
+    drawText('N', { x, y: y + 2.9 }, { ...TEXT.strong, textAnchor: 'middle' }),
   ];
 }

@@ -8,8 +8,9 @@ type TitleField = { label: string; value: string };
 export type TitleBlock = {
   address: string;
   parcelText: string;
-  /** The people and the work. At most three fit. */
+  /** The people. At most three fit. */
   fields: TitleField[];
+  workText: string;
   dateText: string;
 };
 
@@ -56,6 +57,7 @@ function drawFields(fields: TitleField[], left: number, right: number): Shape[] 
 
 export function drawTitleBlock(title: string, feetPerInch: number, block: TitleBlock): Shape[] {
   const column = { x: CELL_PADDING, width: FIELDS_LEFT - 1.5 * CELL_PADDING };
+  const firstFields = block.fields.slice(0, 2);
   const sheetFields = [
     { label: 'Scale at 100% on Letter', value: `1 in = ${feetPerInch} ft` },
     { label: 'Date', value: block.dateText },
@@ -72,7 +74,15 @@ export function drawTitleBlock(title: string, feetPerInch: number, block: TitleB
       { ...column, y: TITLE_BLOCK_TOP + 62, height: 16 },
       { ...TEXT.note, fontSize: 8.5 },
     ),
-    ...drawFields(block.fields, FIELDS_LEFT, SIDEBAR_LEFT),
-    ...drawFields(sheetFields, SIDEBAR_LEFT, SHEET.width),
+    ...drawFields(
+      [...firstFields, { label: 'Work', value: block.workText }],
+      FIELDS_LEFT,
+      SIDEBAR_LEFT,
+    ),
+    ...drawFields(
+      [...block.fields.slice(firstFields.length), ...sheetFields],
+      SIDEBAR_LEFT,
+      SHEET.width,
+    ),
   ];
 }

@@ -68,12 +68,15 @@ export function chooseViews(plan: Plan): { siteView: View; detailView: View | nu
     ...fencePoints,
     ...listPosts(plan),
     ...site.structures.flatMap((structure) => structure.ring),
+    ...[...site.trees, ...site.notes].map(({ point }) => point),
     ...(site.lot?.ring ?? []),
-    ...buildSiteGeometry(site).lotLines.flatMap(({ lotLine, path, outwardNormal }) =>
-      path.map((point) =>
-        translatePoint(point, outwardNormal, getStreetExtent(lotLine) / pointsPerFoot),
+    ...buildSiteGeometry(site)
+      .lotLines.filter(({ lotLine }) => getStreetExtent(lotLine) > 0)
+      .flatMap(({ lotLine, path, outwardNormal }) =>
+        path.map((point) =>
+          translatePoint(point, outwardNormal, getStreetExtent(lotLine) / pointsPerFoot),
+        ),
       ),
-    ),
   ]);
   const detailView = fitView(plan, (pointsPerFoot) =>
     fencePoints.flatMap((point) =>

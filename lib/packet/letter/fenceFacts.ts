@@ -1,6 +1,7 @@
+import { describeHighestPoint, describeSegmentType } from '@/lib/drawing/plotPlan/fenceText';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistanceToSegment, getPointAtFraction } from '@/lib/geometry/segment';
-import { describeStyle, getMaterial } from '@/lib/model/catalog';
+import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Lot } from '@/lib/model/site';
 import { computeLayout, sumDisplayedLengths } from '@/lib/plan/layout';
@@ -16,20 +17,15 @@ export type FenceFact = { label: string; lines: string[] };
 
 const MAX_GATE_OFFSET_FT = 0.01;
 
-function describeType({ segment }: Stretch): string {
-  return `${formatFeet(segment.heightFt)} ${describeStyle(segment.style).toLowerCase()}`;
-}
-
 /** "64.0 ft of 6 ft white vinyl", for each height and style. */
 function describeStretches(stretches: Stretch[]): string[] {
-  return groupValues(stretches, describeType).map((group) => {
-    const highestFt = roundNumber(
-      Math.max(...group.map(({ segment }) => segment.testedHeightFt)),
-      1,
-    );
-    const isRaised = highestFt > roundNumber(group[0].segment.heightFt, 1);
-    const highestText = isRaised ? `, ${formatFeet(highestFt)} at its highest` : '';
-    return `${formatLength(sumDisplayedLengths(group))} of ${describeType(group[0])}${highestText}`;
+  return groupValues(stretches, ({ segment }) => describeSegmentType(segment)).map((group) => {
+    const [highest] = group
+      .map(({ segment }) => segment)
+      .sort((a, b) => b.testedHeightFt - a.testedHeightFt);
+    const lengthText = formatLength(sumDisplayedLengths(group));
+    const text = `${lengthText} of ${describeSegmentType(highest) || 'fence'}`;
+    return [text, highest.isNew && describeHighestPoint(highest)].filter(Boolean).join(', ');
   });
 }
 

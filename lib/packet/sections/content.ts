@@ -15,10 +15,12 @@ export function getSubtitle(job: Job): string {
   return job.property.addressText || getJobTitle(job);
 }
 
-/** "New 6 ft wood privacy fence". */
+/** "New 6 ft wood privacy fence". It says neither new nor replacement until the user has. */
 export function describeWork(job: Job): string {
-  const plan = getPlan(job);
-  return `${job.property.isReplacement ? 'Replacement' : 'New'} ${describeFence(plan)} fence`;
+  const { isReplacement } = job.property;
+  const fenceText = `${describeFence(getPlan(job))} fence`;
+  if (isReplacement === null) return fenceText;
+  return `${isReplacement ? 'Replacement' : 'New'} ${fenceText}`;
 }
 
 /** "Parcel 00-000-00-0000"; empty when the number is unknown. */

@@ -1,3 +1,6 @@
+import { listOldFenceStatuses } from '@/lib/drawing/plotPlan/fenceText';
+import { drawYardView } from '@/lib/drawing/yardView';
+import { getYardViewCaption } from '@/lib/drawing/yardView/description';
 import type { City } from '@/lib/model/city';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { listIncludedSections } from '@/lib/model/sections';
@@ -9,14 +12,20 @@ import { formatLongDate } from '@/lib/text/dates';
 import { formatCount, formatLength } from '@/lib/text/format';
 import { html, type Html } from '@/lib/text/html';
 
+import { listChecklistItems } from '../checklist';
+import { isConsentFiled } from '../letter/recipients';
 import { COVER_STYLE } from '../styles/coverStyle';
-import { describeParcel, describeWork, type PacketContent } from './content';
-import { renderLines, renderSmallPlan, renderUrl } from './fragments';
-import type { ContentsEntry, PrintedPart } from './section';
+import { listSubmittals } from '../submittals';
+import { renderSvg } from '../svg';
+import { describeParcel, describeWork } from './content';
+import { renderLines, renderUrl } from './fragments';
+import type { ContentsEntry, PrintedPart, SectionContext } from './section';
 
 /** `maxLength` is the number of characters that fit at the full `fontSize`. */
 const TITLE_TEXT = { fontSize: 30, maxLength: 20 };
-const FACT_TEXT = { fontSize: 12, maxLength: 52 };
+const YARD_VIEW_SIZE = { width: 540, height: 260 };
+const MAX_OPEN_ITEM_COUNT = 8;
+const FACT_TEXT = { fontSize: 11, maxLength: 70 };
 
 /** Shrinks long text so that its area stays constant and the rest of the page keeps its room. */
 function fitFontSize(text: string, { fontSize, maxLength }: typeof TITLE_TEXT): number {
@@ -37,11 +46,13 @@ function renderFacts(job: Job): Html[] {
   ];
   return facts.map(([label, value, detail]) => {
     const fontSize = fitFontSize(value, FACT_TEXT);
-    return html`<dt class="label">${label}</dt>
+    return html`<div>
+      <dt class="label">${label}</dt>
       <dd style="font-size: ${fontSize}pt">
         <b>${value}</b>
         <p class="small">${detail}</p>
-      </dd>`;
+      </dd>
+    </div>`;
   });
 }
 
@@ -71,16 +82,37 @@ function renderOffice(city: City | null): Html[] {
   ]);
 }
 
-function listItemsToBring(job: Job): string[] {
-  const sectionIds = listIncludedSections(job);
-  const items = [...(job.property.city?.submittals ?? [])];
-  if (sectionIds.includes('permitForm')) items.push('Your signature on the permit form');
-  if (sectionIds.includes('neighborLetter'))
-    items.push('The signed neighbor letters, if the office asks for consent');
-  return [...items, 'Any other form, fee or copy: call the office first'];
+/** What is still open in the app, then what only the applicant can do. */
+function listTasks({ job, files, prices }: SectionContext): string[] {
+  const messages = listChecklistItems(job, files, prices).map(({ message }) => message);
+  const hiddenCount = messages.length - MAX_OPEN_ITEM_COUNT;
+  const submittals = job.property.city ? listSubmittals(job.property.city) : [];
+  const isListed = (text: string): boolean => messages.some((message) => message.endsWith(text));
+  return [
+    ...messages.slice(0, MAX_OPEN_ITEM_COUNT),
+    ...(hiddenCount > 0 ? [`${formatCount(hiddenCount, 'more item')} on the Packet screen`] : []),
+    ...submittals.filter(({ text }) => !isListed(text)).map(({ text }) => `Bring: ${text}`),
+    ...(listIncludedSections(job).includes('permitForm') ? ['Sign the permit form'] : []),
+    ...(isConsentFiled(job) ? ['Get the neighbor letters signed'] : []),
+    'Ask the office about any other form, fee or copy',
+  ];
 }
 
-function renderCoverPage({ job, date }: PacketContent, contents: ContentsEntry[]): Html {
+/** The drawing's own backdrop fills whatever part of the figure the drawing does not. */
+function renderYardView(job: Job): Html {
+  const drawing = drawYardView(job, { ...YARD_VIEW_SIZE, scheme: 'print' });
+  return html`<figure style="background: ${drawing.shapes[0].fill}">
+    ${renderSvg(drawing)}
+    <figcaption>${getYardViewCaption(getPlan(job))}</figcaption>
+  </figure>`;
+}
+
+function renderCoverPage(context: SectionContext, contents: ContentsEntry[]): Html {
+  const { job, date } = context;
+  const isRemovingFence =
+    job.property.isReplacement ||
+    job.property.isRemovingFence ||
+    listOldFenceStatuses(getPlan(job)).includes('to_remove');
   const title = getJobTitle(job);
   const fontSize = fitFontSize(title, TITLE_TEXT);
   const addressText = listAddressLines(job.property.addressText)
@@ -95,7 +127,7 @@ function renderCoverPage({ job, date }: PacketContent, contents: ContentsEntry[]
         ${[addressText, describeParcel(job)].filter(Boolean).join(' · ')}
       </p>
       <div class="cover-summary">
-        <figure>${renderSmallPlan(getPlan(job), { width: 280, height: 280 })}</figure>
+        ${renderYardView(job)}
         <dl>${renderFacts(job)}</dl>
       </div>
       <div class="columns">
@@ -105,9 +137,9 @@ function renderCoverPage({ job, date }: PacketContent, contents: ContentsEntry[]
           ${renderOffice(job.property.city)}
         </div>
       </div>
-      <h2>What to bring</h2>
+      <h2>Before you file</h2>
       <ul class="cover-checklist small">
-        ${listItemsToBring(job).map((item) => html`<li>${item}</li>`)}
+        ${listTasks(context).map((item) => html`<li>${item}</li>`)}
       </ul>
       <div class="note">
         <p>
@@ -115,7 +147,7 @@ function renderCoverPage({ job, date }: PacketContent, contents: ContentsEntry[]
           lines marked.
         </p>
         ${
-          (job.property.isReplacement || job.property.isRemovingFence) &&
+          isRemovingFence &&
           html`<p>
             <b>Ask the city before you remove the old fence.</b> Its place or height may not be
             allowed for a new one.
@@ -130,6 +162,6 @@ function renderCoverPage({ job, date }: PacketContent, contents: ContentsEntry[]
   </section>`;
 }
 
-export function renderCover(content: PacketContent): PrintedPart[] {
-  return [{ renderHtml: (contents) => renderCoverPage(content, contents) }];
+export function renderCover(context: SectionContext): PrintedPart[] {
+  return [{ renderHtml: (contents) => renderCoverPage(context, contents) }];
 }

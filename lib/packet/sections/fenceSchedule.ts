@@ -1,4 +1,4 @@
-import { describeGate } from '@/lib/drawing/plotPlan/sidebar';
+import { describeScheduledGate } from '@/lib/drawing/plotPlan/fenceText';
 import { getPlan, type Job } from '@/lib/model/job';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
@@ -60,8 +60,8 @@ function createTableBlock(job: Job, segments: PlanSegment[]): Block {
 /** The segments, gates and label `omissions` that are too many for the plot plan's sidebar. */
 export function renderFenceSchedule(job: Job, omissions: string[]): Html[] {
   const tables = splitIntoChunks(listNewSegments(getPlan(job)), COLUMN_COUNT * MAX_ROW_COUNT);
-  const gateItems = listGateSummaries(getPlan(job)).map(
-    (summary) => `${summary.label}: ${describeGate(summary)}, in segment ${summary.segment.label}`,
+  const gateItems = listGateSummaries(getPlan(job)).map((summary) =>
+    describeScheduledGate(getPlan(job), summary),
   );
   const blocks = [
     ...tables.map((segments) => createTableBlock(job, segments)),

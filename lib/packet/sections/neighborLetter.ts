@@ -1,3 +1,6 @@
+import { drawYardView, getDirectionIndexFrom } from '@/lib/drawing/yardView';
+import { getYardViewCaption } from '@/lib/drawing/yardView/description';
+import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import { getPlan, type Job } from '@/lib/model/job';
 import { getApplicant, getOwner } from '@/lib/permit/contacts';
 import { describeLotSource } from '@/lib/site/lotSource';
@@ -15,7 +18,7 @@ import { getSubtitle } from './content';
 import { renderLines } from './fragments';
 import type { SectionContext } from './section';
 
-const FIGURE_SIZE = { width: 270, height: 176 };
+const FIGURE_SIZE = { width: 270, height: 200 };
 
 function renderBlank(label: string, value = ''): Html {
   return html`<div>
@@ -24,10 +27,23 @@ function renderBlank(label: string, value = ''): Html {
   </div>`;
 }
 
-function renderFigures(job: Job, { lot }: Recipient): Html {
+function renderYardView(job: Job, lot: Recipient['lot']): Html {
+  const sharedPoints = lot?.sharedEdges.flatMap(({ start, end }) => [start, end]) ?? [];
+  const directionIndex =
+    sharedPoints.length > 0
+      ? getDirectionIndexFrom(job, getBoundsCenter(getBounds(sharedPoints)))
+      : undefined;
+  const caption = directionIndex === undefined ? 'The finished fence.' : 'Seen from your side.';
+  return html`<figure>
+    ${renderSvg(drawYardView(job, { ...FIGURE_SIZE, scheme: 'print', directionIndex }))}
+    <figcaption>${caption} ${getYardViewCaption(getPlan(job))}</figcaption>
+  </figure>`;
+}
+
+function renderPlan(job: Job, lot: Recipient['lot']): Html {
   const plan = getPlan(job);
   const captions = [
-    lot?.stretches.some(({ segment }) => segment.isNew) && 'Heavy line: the fence along your lot.',
+    lot?.stretches.some(({ segment }) => segment.isNew) && 'Heavy line: along your lot.',
     plan.site.lot && `Lot lines: ${describeLotSource(plan.site.lot)}.`,
   ];
   return html`<figure>
@@ -88,7 +104,9 @@ function renderLetter(job: Job, date: Date, recipient: Recipient): Html {
       </div>
     </div>
     <div class="letter-reply">
-      <div class="letter-row">${renderFigures(job, recipient)}</div>
+      <div class="letter-row">
+        ${renderYardView(job, recipient.lot)} ${renderPlan(job, recipient.lot)}
+      </div>
       <div class="letter-row">
         <dl>${renderFacts(job, recipient)}</dl>
         ${renderConsent(job, recipient)}

@@ -1,10 +1,10 @@
 import { drawPlotPlan } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import type { TitleBlock } from '@/lib/drawing/plotPlan/titleBlock';
-import { projectToPlane } from '@/lib/geometry/projection';
 import { getPlan, type Job } from '@/lib/model/job';
 import { getOwner } from '@/lib/permit/contacts';
 import { listParties } from '@/lib/permit/parties';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
+import { describeLotSource, getNorthDirection } from '@/lib/site/lotSource';
 import { formatLongDate } from '@/lib/text/dates';
 import { html, type Html } from '@/lib/text/html';
 
@@ -12,22 +12,25 @@ import { renderSvg } from '../svg';
 import { describeParcel, describeWork, getSubtitle, type PacketContent } from './content';
 import { renderFenceSchedule } from './fenceSchedule';
 
-function describeLotSource(job: Job): string {
-  const { site } = getPlan(job);
-  const { parcel } = job.property;
-  if (!site.lot)
-    return 'No lot lines are shown. The fence is drawn from the applicant’s measurements.';
-  const source =
-    site.lot.source === 'county' && parcel
-      ? [`${parcel.sourceOfficeName} parcel map`, parcel.credit].filter(Boolean).join('. ')
-      : 'entered by the applicant';
-  return `Lot lines: ${source.replace(/\.$/, '')}. They may be several feet off. Streets are not to scale.`;
+function describeLotLines({ property: { site, parcel } }: Job): string {
+  const { lot } = site;
+  if (!lot) return 'No lot lines are shown. The fence is drawn from the applicant’s measurements.';
+  const isCountyOutline = lot.source === 'county' && parcel !== null;
+  const credit =
+    isCountyOutline && [parcel.sourceOfficeName, parcel.credit].filter(Boolean).join('. ');
+  return [
+    `Lot lines: ${describeLotSource(lot)}${credit ? ` (${credit.replace(/\.$/, '')})` : ''}.`,
+    isCountyOutline && 'They may be several feet off.',
+    'Streets are not to scale.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function listNotes(job: Job): string[] {
   const { parcel } = job.property;
   const sources = job.property.site.structures.map((structure) => structure.source);
-  const notes = [describeLotSource(job)];
+  const notes = [describeLotLines(job)];
   const hasRecordedBuilding = parcel !== null && sources.includes('recorded');
   if (hasRecordedBuilding) notes.push(`Buildings: ${parcel.buildingCredit ?? 'public map data.'}`);
   if (sources.includes('user')) {
@@ -41,25 +44,24 @@ function listNotes(job: Job): string[] {
 function getTitleBlock(job: Job, date: Date): TitleBlock {
   const otherFields = listParties(job)
     .filter(({ role }) => role !== 'Owner')
-    .map(({ role, contact }) => ({ label: role, value: contact.name }));
+    .map(({ role, contact }) => ({
+      label: role === 'Tenant' ? 'Applicant (tenant)' : role,
+      value: contact.name,
+    }));
   return {
     address: getSubtitle(job),
     parcelText: describeParcel(job),
-    fields: [
-      { label: 'Owner', value: getOwner(job).name },
-      ...otherFields.slice(-1),
-      { label: 'Work', value: describeWork(job) },
-    ],
+    fields: [{ label: 'Owner', value: getOwner(job).name }, ...otherFields],
+    workText: describeWork(job),
     dateText: formatLongDate(date),
   };
 }
 
 function drawJobPlotPlan(job: Job, date: Date): ReturnType<typeof drawPlotPlan> {
   const plan = getPlan(job);
-  const { origin } = job.property;
   return drawPlotPlan({
     plan,
-    north: origin && projectToPlane(origin, [origin.lat + 1, origin.lon]),
+    north: getNorthDirection(job.property),
     sightTriangles: computeSightTriangles(job),
     titleBlock: getTitleBlock(job, date),
     notes: listNotes(job),

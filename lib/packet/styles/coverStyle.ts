@@ -1,6 +1,6 @@
 import { html } from '@/lib/text/html';
 
-/** The cover has a fixed size, and its plan takes whatever height the text leaves. */
+/** The cover has a fixed size, and its picture takes whatever height the text leaves. */
 export const COVER_STYLE = html`<style>
   .cover {
     padding-top: 129.5%;
@@ -25,25 +25,31 @@ export const COVER_STYLE = html`<style>
   .cover-summary {
     display: flex;
     flex: 1 0 auto;
+    flex-direction: column;
     margin-top: 14pt;
     border: 0.5pt solid var(--rule);
   }
   .cover-summary figure {
     position: relative;
-    flex: 1 0 25%;
-    background: var(--tint);
+    flex: 1;
+  }
+  .cover-summary figcaption {
+    position: absolute;
+    bottom: 3pt;
+    left: 6pt;
+    color: var(--muted);
+    font-size: 7pt;
   }
   .cover-summary svg {
     position: absolute;
     height: 100%;
   }
   .cover-summary dl {
-    min-width: 40%;
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6pt 22pt;
+    padding: 8pt 12pt;
     line-height: 1.25;
-    padding: 4pt 14pt 10pt;
-  }
-  .cover-summary dt {
-    margin-top: 9pt;
   }
   .cover-entry {
     display: flex;

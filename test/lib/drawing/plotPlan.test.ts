@@ -24,7 +24,7 @@ import {
 } from '@/test/fixtures/plans';
 
 function drawSheets(plan: Plan, north: PlotPlanInput['north'] = null) {
-  const titleBlock = { address: '', parcelText: '', fields: [], dateText: '' };
+  const titleBlock = { address: '', parcelText: '', fields: [], workText: '', dateText: '' };
   return drawPlotPlan({ plan, north, sightTriangles: [], titleBlock, notes: [] });
 }
 

@@ -1,0 +1,76 @@
+import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
+import { describeStyle } from '@/lib/model/catalog';
+import type { Plan } from '@/lib/model/plan';
+import { getGateStyle } from '@/lib/plan/gates';
+import type { GateSummary } from '@/lib/plan/gateSummaries';
+import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { getFrontFrame } from '@/lib/site/lotLines';
+import { formatFeet, formatLength } from '@/lib/text/format';
+import { roundNumber } from '@/lib/utils/numbers';
+
+import type { OldFenceStatus } from './fenceSymbols';
+
+export const OLD_FENCE_NAMES: Record<OldFenceStatus, string> = {
+  existing: 'Existing fence, stays',
+  neighbor: 'Neighbor’s fence',
+  to_remove: 'Fence to be removed',
+};
+
+/** The statuses that `plan` uses, other than new. */
+export function listOldFenceStatuses(plan: Plan): OldFenceStatus[] {
+  const statuses = new Set(listSegments(plan).map(({ constructionStatus }) => constructionStatus));
+  return (['existing', 'neighbor', 'to_remove'] as const).filter((status) => statuses.has(status));
+}
+
+/**
+ * "6 ft white vinyl". Old fence inherits the new fence's height and style until the user sets its
+ * own, so an inherited value is left out, and the result may be empty.
+ */
+export function describeSegmentType({ isNew, start, heightFt, style }: PlanSegment): string {
+  const { segmentSettings } = start;
+  return [
+    (isNew || segmentSettings?.heightFt !== undefined) && formatFeet(heightFt),
+    (isNew || segmentSettings?.styleId !== undefined) && describeStyle(style).toLowerCase(),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "6.5 ft at its highest" when steps or a gap below raise the fence; otherwise empty. */
+export function describeHighestPoint({ heightFt, testedHeightFt }: PlanSegment): string {
+  const highestFt = roundNumber(testedHeightFt, 1);
+  return highestFt > roundNumber(heightFt, 1) ? `${formatFeet(highestFt)} at its highest` : '';
+}
+
+/** "4 ft single, swings in". */
+function describeGate({ gate, swingText }: GateSummary): string {
+  return `${formatFeet(gate.widthFt)} ${gate.kind}, ${swingText}`;
+}
+
+/** "3.0 ft from the left end of A": the nearer end, named as seen from the street. */
+function describeGatePosition({ site }: Plan, { gate, segment }: GateSummary): string {
+  const endOffsetFt = segment.lengthFt - gate.offsetFt - gate.widthFt;
+  const [nearEnd, farEnd] =
+    gate.offsetFt <= endOffsetFt ? [segment.start, segment.end] : [segment.end, segment.start];
+  const { xAxis } = (site.lot && getFrontFrame(site.lot)) ?? PLANE_FRAME;
+  const { x, y } = toFrame({ origin: farEnd, xAxis }, nearEnd);
+  const [sideways, lengthways] = [x < 0 ? 'left' : 'right', y < 0 ? 'front' : 'rear'];
+  const endName = Math.abs(x) > Math.abs(y) ? sideways : lengthways;
+  const offsetFt = roundNumber(Math.min(gate.offsetFt, endOffsetFt), 1);
+  const distanceText = offsetFt > 0 ? `${formatLength(offsetFt)} from` : 'at';
+  return `${distanceText} the ${endName} end of ${segment.label || 'the existing fence'}`;
+}
+
+/** "G1: 4 ft single, swings in, self-closing, 3.0 ft from the left end of A". */
+export function describeScheduledGate(plan: Plan, summary: GateSummary): string {
+  const { gate, label, segment } = summary;
+  const style = getGateStyle(plan, gate, segment);
+  const details = [
+    describeGate(summary),
+    (style !== segment.style || !segment.isNew) && describeStyle(style).toLowerCase(),
+    gate.isSelfClosing && 'self-closing',
+    gate.isSelfLatching && 'self-latching',
+    describeGatePosition(plan, summary),
+  ];
+  return `${label}: ${details.filter(Boolean).join(', ')}`;
+}
