@@ -19,7 +19,7 @@ async function chooseFile(page, buttonName: string, name: string, bytes: Uint8Ar
 }
 
 test('a complete packet', async ({ page }) => {
-  const job = createPermitJob();
+  const job = createPermitJob({ isLetterConfirmed: true });
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
   await captureScreen(page, 'packet-complete', 'before you file');
   await page.getByText('Show prices').scrollIntoViewIfNeeded();

@@ -1,7 +1,6 @@
 import { getDistance, translatePoint } from '@/lib/geometry/point';
 import { getDirection, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import type { Site } from '@/lib/model/site';
 import { formatLength } from '@/lib/text/format';
 
 import type { ToCanvas } from '../paths';
@@ -34,7 +33,7 @@ import type { View } from './view';
 /** A gap shorter than this many points is called out with a leader, not with a dimension line. */
 const MIN_DIMENSION_LENGTH = 30;
 /** Beside a wall there is no fence for a dimension's ticks to run into. */
-const MIN_HOUSE_DIMENSION_LENGTH = 24;
+const MIN_HOUSE_DIMENSION_LENGTH = 14;
 const MAX_CANDIDATE_COUNT = 20;
 /** Later anchors are near corners, where an arrow could mean either lot line. */
 const PREFERRED_ANCHOR_COUNT = 4;
@@ -44,11 +43,10 @@ const CORNER_TOLERANCE_FT = 0.01;
 type Subject = 'fence' | 'house';
 
 function describeClearance(subject: Subject, { distanceFt }: Clearance): TextLine[] {
-  if (distanceFt === 0)
-    return [[subject === 'fence' ? 'Fence on lot line' : 'House on lot line', TEXT.body]];
+  if (distanceFt === 0) return [['On lot line', TEXT.body]];
   return [
     [formatLength(Math.abs(distanceFt)), TEXT.body],
-    distanceFt > 0 ? [`${subject} to line`, TEXT.note] : [`${subject} OVER line`, TEXT.strong],
+    distanceFt > 0 ? [`${subject} to line`, TEXT.note] : ['OVER lot line', TEXT.strong],
   ];
 }
 
@@ -100,19 +98,20 @@ function labelDistance(
   subject: Subject,
   { lotLine, clearances: allClearances }: LineClearance,
   {
-    site,
+    plan,
     view: { toCanvas, pointsPerFoot },
     annotator,
-  }: { site: Site; view: View; annotator: Annotator },
+  }: { plan: Plan; view: View; annotator: Annotator },
 ): boolean {
   const clearances = allClearances
     .filter(({ start, end }) => [start, end].map(toCanvas).every(isInViewport))
     .slice(0, MAX_CANDIDATE_COUNT);
+  if (clearances.length === 0) return false;
   const minLength = subject === 'house' ? MIN_HOUSE_DIMENSION_LENGTH : MIN_DIMENSION_LENGTH;
   if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < minLength)) {
     return annotator.placeLabel(listCalloutPlacements(subject, clearances, lotLine, toCanvas));
   }
-  return listDimensionRoutes(clearances, site, lotLine, pointsPerFoot)
+  return listDimensionRoutes(clearances, plan, lotLine, pointsPerFoot)
     .filter(
       ({ start, end }) => !annotator.crossesLabel({ start: toCanvas(start), end: toCanvas(end) }),
     )
@@ -140,7 +139,7 @@ export function labelFenceDistances(plan: Plan, view: View, annotator: Annotator
   const nearest = [...getNearestBySide(lot, listFenceClearances(plan)).values()];
   const omitted = (hasManyLotLines(site) ? nearest : listFenceClearances(plan))
     .filter((lineClearance) => !isRedundant(lineClearance))
-    .filter((lineClearance) => !labelDistance('fence', lineClearance, { site, view, annotator }));
+    .filter((lineClearance) => !labelDistance('fence', lineClearance, { plan, view, annotator }));
   // The sidebar's table has the nearest distance on each side.
   return omitted
     .filter((lineClearance) => !nearest.includes(lineClearance))
@@ -151,8 +150,11 @@ export function labelFenceDistances(plan: Plan, view: View, annotator: Annotator
 }
 
 /** Writes the house's distance to each side of the lot where there is room. The sidebar has all. */
-export function labelHouseDistances(site: Site, view: View, annotator: Annotator): void {
+export function labelHouseDistances(plan: Plan, view: View, annotator: Annotator): void {
+  const { site } = plan;
   if (!site.lot) return;
-  for (const lineClearance of getNearestBySide(site.lot, listHouseClearances(site)).values())
-    labelDistance('house', lineClearance, { site, view, annotator });
+  for (const lineClearance of getNearestBySide(site.lot, listHouseClearances(site)).values()) {
+    if (lineClearance.clearances[0].distanceFt > 0)
+      labelDistance('house', lineClearance, { plan, view, annotator });
+  }
 }

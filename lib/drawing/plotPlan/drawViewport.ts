@@ -73,7 +73,7 @@ function drawLayout(
   siteOmissions.push(...labelNotes(site, toCanvas, annotator));
   if (kind !== 'overview') labelOldFence(plan, view, annotator);
   labelAdjoiningLots(site, toCanvas, annotator);
-  labelHouseDistances(site, view, annotator);
+  if (kind !== 'overview') labelHouseDistances(plan, view, annotator);
   labelYards(site, toCanvas, annotator);
 
   const omissions = kind === 'detail' ? gateOmissions : [...gateOmissions, ...siteOmissions];

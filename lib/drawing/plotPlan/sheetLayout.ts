@@ -13,5 +13,5 @@ export const VIEWPORT: Bounds = {
   minX: 6,
   minY: 6,
   maxX: SIDEBAR_LEFT - 6,
-  maxY: TITLE_BLOCK_TOP - 44,
+  maxY: TITLE_BLOCK_TOP - 36,
 };

@@ -1,5 +1,6 @@
 import { describeStyle } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
+import type { Lot } from '@/lib/model/site';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals, sumDisplayedLengths } from '@/lib/plan/layout';
 import { listNewSegments, listNewStyles, listSegments } from '@/lib/plan/segments';
@@ -26,6 +27,7 @@ const LEFT = SIDEBAR_LEFT + PADDING;
 const RIGHT = SHEET.width - PADDING;
 const MIDDLE_COLUMN_RIGHT = LEFT + 78;
 const BOTTOM = TITLE_BLOCK_TOP - PADDING;
+const MAX_MAP_ERROR_FT = 3;
 const ROW_HEIGHT = 12.5;
 const LEGEND_TEXT = { ...TEXT.body, fontSize: 7.2 };
 
@@ -112,13 +114,21 @@ function formatClearance(lineClearance: LineClearance | undefined): string {
   return `${formatLength(Math.abs(distanceFt))}${distanceFt < 0 ? ' over' : ''}`;
 }
 
+/** A house that a county map puts just over its line more likely stands at it. */
+function formatHouseClearance(lot: Lot, lineClearance: LineClearance | undefined): string {
+  const distanceFt = lineClearance?.clearances[0].distanceFt ?? Infinity;
+  const isAtLine = lot.source === 'county' && distanceFt <= 0 && distanceFt >= -MAX_MAP_ERROR_FT;
+  return isAtLine ? 'at line' : formatClearance(lineClearance);
+}
+
 function listDistanceRows(plan: Plan): Row[] {
   const { site } = plan;
-  if (!site.lot) return [];
-  const houseBySide = getNearestBySide(site.lot, listHouseClearances(site));
-  const rows = [...getNearestBySide(site.lot, listFenceClearances(plan))].map(([side, fence]) =>
+  const { lot } = site;
+  if (!lot) return [];
+  const houseBySide = getNearestBySide(lot, listHouseClearances(site));
+  const rows = [...getNearestBySide(lot, listFenceClearances(plan))].map(([side, fence]) =>
     createTableRow(
-      [side, formatClearance(fence), formatClearance(houseBySide.get(side))],
+      [side, formatClearance(fence), formatHouseClearance(lot, houseBySide.get(side))],
       TEXT.body,
     ),
   );

@@ -101,7 +101,8 @@ export function labelLotLines(site: Site, toCanvas: ToCanvas, annotator: Annotat
     const isPlaced =
       annotator.placeLabel(listPlacementsAlong(fullText, outerAnchors, [4])) ||
       annotator.placeLabel(listPlacementsAlong([[lengthText, TEXT.body]], outerAnchors, [4, 9])) ||
-      annotator.placeLabel(listLeaderPlacements(createTextLabel(fullText), anchors));
+      (minor.length === 0 &&
+        annotator.placeLabel(listLeaderPlacements(createTextLabel(fullText), anchors)));
     return !isPlaced;
   });
   if (minor.length === 0) return omitted.map((lotLine) => describeLotLine(lot, lotLine));

@@ -1,4 +1,4 @@
-import { getClosestPathPoint } from '@/lib/geometry/path';
+import { buildEdgeTree, getDistanceToEdges } from '@/lib/geometry/edgeTree';
 import type { Point } from '@/lib/geometry/point';
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
@@ -12,18 +12,22 @@ import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
 import { buildSiteGeometry } from '../siteGeometry';
 import type { Annotator } from './annotator';
-import { hasManyLotLines } from './mainLotLines';
 import { PAINTS, STRUCTURE_PAINTS } from './paints';
 import type { View } from './view';
 
 const TRUNK_RADIUS = 1.6;
+const STREET_ROLES = ['front', 'street_side'];
+/** More yard lines than this cross each other and explain nothing. */
+const MAX_YARD_COUNT = 8;
 const STUB_LENGTH = 20;
 const MAX_CONTACT_GAP_FT = 1;
 
 /** The first `lengthFt` of each neighbor's lot line that leads away from `lot`. */
 function listAdjoiningStubs(lot: Lot, lengthFt: number): Segment[] {
+  const boundary = buildEdgeTree(listLotEdges(lot));
   const isOnBoundary = (point: Point): boolean =>
-    getClosestPathPoint(listLotEdges(lot), point, MAX_CONTACT_GAP_FT) !== null;
+    getDistanceToEdges(boundary, { start: point, end: point }, MAX_CONTACT_GAP_FT) <
+    MAX_CONTACT_GAP_FT;
   return lot.neighbors
     .flatMap(({ ring }) => listRingEdges(ring))
     .flatMap((edge) => [edge, { start: edge.end, end: edge.start }])
@@ -38,10 +42,12 @@ function listAdjoiningStubs(lot: Lot, lengthFt: number): Segment[] {
 type NamedYard = { name: string; area: Point[]; line: Point[]; labelPoint: Point };
 
 export function listYards(site: Site): NamedYard[] {
+  const streetLines = site.lot?.lotLines.filter(({ role }) => STREET_ROLES.includes(role)) ?? [];
+  if (streetLines.length > MAX_YARD_COUNT) return [];
   const { frontYards, streetSideYards } = computeYardZones(site);
   return [
     ...frontYards.map((yard) => ({ ...yard, name: 'FRONT YARD' })),
-    ...(hasManyLotLines(site) ? [] : streetSideYards).map((yard) => ({
+    ...streetSideYards.map((yard) => ({
       ...yard,
       name: 'STREET-SIDE YARD',
     })),

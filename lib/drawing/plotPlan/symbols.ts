@@ -43,12 +43,12 @@ export function drawScaleBar(feetPerInch: number): Shape[] {
   return [{ kind: 'rect', ...backdrop, fill: paper }, ...marks];
 }
 
-const COMPASS_RADIUS = 11;
+const COMPASS_RADIUS = 10;
 /** With the letter, which can be on any side. */
-const COMPASS_EXTENT = 21;
+const COMPASS_EXTENT = 17.5;
 const COMPASS_CENTER = {
-  x: SIDEBAR_LEFT - COMPASS_EXTENT - 4,
-  y: TITLE_BLOCK_TOP - COMPASS_EXTENT - 2,
+  x: SIDEBAR_LEFT - COMPASS_EXTENT - 8,
+  y: TITLE_BLOCK_TOP - COMPASS_EXTENT - 1,
 };
 
 /** `north` is a unit vector on the sheet. */
@@ -72,7 +72,7 @@ export function drawNorthArrow(north: CanvasPoint): Shape[] {
     strokeWidth: 0.7,
     strokeLinejoin: 'round',
   });
-  const { x, y } = toSheet({ x: COMPASS_RADIUS + 5.5, y: 0 });
+  const { x, y } = toSheet({ x: COMPASS_RADIUS + 4.2, y: 0 });
   return [
     { kind: 'circle', cx: center.x, cy: center.y, r: COMPASS_EXTENT, fill: paper },
     {

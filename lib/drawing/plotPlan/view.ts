@@ -14,10 +14,10 @@ import { getStreetExtent } from './streets';
 
 export type View = { feetPerInch: number; pointsPerFoot: number; toCanvas: ToCanvas };
 
-/** The faces of an engineer's scale, each of which also serves at any power of ten. */
-const SCALE_FACES = [1, 2, 3, 4, 5, 6];
+/** The faces of an engineer's scale, at any power of ten. 15 is read on the 30 face. */
+const SCALE_FACES = [1, 1.5, 2, 3, 4, 5, 6];
 /** The index of 1 in = 5 ft. */
-const FIRST_SCALE_INDEX = 4;
+const FIRST_SCALE_INDEX = 5;
 /** Room for labels around the drawn features, in points. */
 const LABEL_MARGIN = 30;
 /** Further room on the detail sheet for what stands around the fence. */
