@@ -20,13 +20,23 @@ export function areParallel(a: Segment, b: Segment): boolean {
   return crossProduct ** 2 < MAX_PARALLEL_SINE ** 2 * (ax * ax + ay * ay) * (bx * bx + by * by);
 }
 
+function isLeftOf(a: Segment, b: Segment, gapFt: number): boolean {
+  const minX = (b.start.x < b.end.x ? b.start.x : b.end.x) - gapFt;
+  return a.start.x < minX && a.end.x < minX;
+}
+
 /** The part of `segment` that `other` runs beside, all of it within `maxDistanceFt`; or null. */
 export function findOverlap(
   segment: Segment,
   other: Segment,
   maxDistanceFt: number,
 ): Interval | null {
-  if (!areParallel(segment, other)) return null;
+  if (
+    isLeftOf(segment, other, maxDistanceFt) ||
+    isLeftOf(other, segment, maxDistanceFt) ||
+    !areParallel(segment, other)
+  )
+    return null;
   const frame = getSegmentFrame(segment);
   const a = toFrame(frame, other.start);
   const b = toFrame(frame, other.end);

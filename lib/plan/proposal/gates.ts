@@ -11,13 +11,12 @@ import {
   getSegmentLength,
 } from '@/lib/geometry/segment';
 import type { Gate, Plan } from '@/lib/model/plan';
-import { listLotEdges } from '@/lib/site/lotLines';
 import { isBuilding } from '@/lib/site/structures';
 
 import { isRefusal } from '../editResult';
 import { proposeGate, saveGate } from '../gates';
 import { MAX_GATE_WIDTH_FT } from '../limits';
-import { areParallel } from '../overlaps';
+import { findOverlap } from '../overlaps';
 import type { PlanSegment } from '../segments';
 import { getOppositeSide } from '../yardSide';
 import type { Ground } from './ground';
@@ -29,17 +28,16 @@ const MIN_DRIVE_GATE_FT = 6;
 /** A fence that is on a driveway for longer than this runs along it. */
 const MAX_DRIVEWAY_WIDTH_FT = 30;
 /** A gate needs this much of the user's own land outside it. */
-const MIN_APPROACH_FT = 6;
+const MIN_APPROACH_FT = 4;
 
 /** What a gate in `segment` would open onto. */
 function classifyOutside(
-  { lot }: Ground,
+  { lot, insetEdges }: Ground,
   segment: PlanSegment,
 ): 'own_land' | 'front' | 'street' | 'neighbor' {
-  const edges = listLotEdges(lot).filter((edge) => areParallel(edge, segment));
-  const nearest = getClosestPathPoint(edges, getPointAtFraction(segment, 0.5), MIN_APPROACH_FT);
-  if (!nearest) return 'own_land';
-  const { role } = lot.lotLines[nearest.edge.lotLineIndex];
+  const lotEdge = insetEdges.find((edge) => findOverlap(segment, edge, MIN_APPROACH_FT));
+  if (!lotEdge) return 'own_land';
+  const { role } = lot.lotLines[lotEdge.lotLineIndex];
   if (role === 'front') return 'front';
   return role === 'side_rear' ? 'neighbor' : 'street';
 }

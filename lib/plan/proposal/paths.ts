@@ -78,17 +78,22 @@ function listShortcuts(path: Point[], index: number): Point[][] {
     : shortcuts;
 }
 
-/** Replaces each short segment by the buildable shortcut that changes the yard's area least. */
-function removeShortSegments(ground: Ground, firstPath: Point[]): Point[] {
+/**
+ * Replaces each segment that is short, or too near a ragged lot line, by the buildable shortcut
+ * that changes the yard's area least.
+ */
+function removeFaultySegments(ground: Ground, firstPath: Point[]): Point[] {
   let path = firstPath;
   for (let index = 0; index < path.length - 1; index++) {
-    if (getDistance(path[index], path[index + 1]) >= MIN_PROPOSED_LENGTH_FT) continue;
+    const segment = { start: path[index], end: path[index + 1] };
+    const isShort = getSegmentLength(segment) < MIN_PROPOSED_LENGTH_FT;
+    if (!isShort && ground.isClear(segment)) continue;
     const listEdges = (points: Point[], lastIndex: number): Segment[] =>
       listPathEdges(points.slice(Math.max(0, index - 1), lastIndex + 1));
     // A tie to a fence on the lot line is already within the offset.
-    const wasClear = listEdges(path, index + 2).every(ground.isClear);
+    const mustBeClear = !isShort || listEdges(path, index + 2).every(ground.isClear);
     const isBuildable = (edge: Segment): boolean =>
-      (!wasClear || ground.isClear(edge)) && ground.isUnobstructed(edge);
+      (!mustBeClear || ground.isClear(edge)) && ground.isUnobstructed(edge);
     const areaSqFt = getSignedArea(path);
     const shortcut = findMinimum(
       listShortcuts(path, index).filter((points) =>
@@ -116,6 +121,6 @@ export function buildYardPaths(
     .map((path) => simplifyPath(rotateLoop(path), TOLERANCE_FT))
     .filter((path) => getPathLength(path) >= MIN_PATH_LENGTH_FT)
     .map((path) => tieEnd(ground, fences, [...tieEnd(ground, fences, path)].reverse()))
-    .map((path) => removeShortSegments(ground, path))
+    .map((path) => removeFaultySegments(ground, path))
     .reverse();
 }

@@ -131,7 +131,7 @@ export function traceYards(ground: Ground, edges: YardEdge[], seedEdges: YardEdg
       ({ fence, areaSqFt, widthFt }) =>
         areaSqFt >= MIN_YARD_AREA_SQ_FT &&
         widthFt >= MIN_YARD_WIDTH_FT &&
-        fence.every((segment) => ground.isClear(segment) && ground.isUnobstructed(segment)),
+        fence.every(ground.isUnobstructed),
     )
     .sort((a, b) => b.areaSqFt - a.areaSqFt);
 }
