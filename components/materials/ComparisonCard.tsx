@@ -9,9 +9,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { VerdictChip } from '@/components/ui/VerdictChip';
 import type { MaterialComparison } from '@/lib/materials/comparison';
 import { describeEstimate } from '@/lib/materials/pricing';
+import { describeStyle } from '@/lib/model/catalog';
 import type { RuleCheck } from '@/lib/rules/types';
 import { VERDICT_LABELS } from '@/lib/rules/verdicts';
-import { formatCount, formatDollars, formatFeet, formatNumber } from '@/lib/text/format';
+import { formatCents, formatCount, formatNumber } from '@/lib/text/format';
+import { formatSpacing } from '@/lib/text/sizes';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
@@ -36,43 +38,45 @@ function listFigures({ postCount, infillText, bagCount }: MaterialComparison): F
   ];
 }
 
-function describeComparison(comparison: MaterialComparison): string {
-  const { material, estimate, ruleChecks } = comparison;
-  const totalText = `${describeEstimate(estimate).label}: ${formatDollars(estimate.totalAmount)}`;
-  return [
-    material.name,
-    ...listFigures(comparison).map(({ label, value }) => `${label}: ${value}`),
-    ...(estimate.hasPrices ? [totalText] : []),
-    ...ruleChecks.map(({ verdict, title }) => `${VERDICT_LABELS[verdict]}: ${title}`),
-  ].join('. ');
+/** Null while the material lacks a price, so that no part of a cost passes for the whole. */
+function formatMaterialsCost({ estimate }: MaterialComparison): string | null {
+  return estimate.materialsCents === null ? null : formatCents(estimate.materialsCents);
 }
 
-function Total({ estimate }: Pick<MaterialComparison, 'estimate'>): ReactElement {
+/** Labor is stated apart, since it may be known for some materials only. */
+function describeCost({ estimate }: MaterialComparison): string {
+  const { materialsCents, totalCents, laborCosts } = estimate;
+  if (materialsCents === null) return describeEstimate(estimate);
+  const hasLabor = totalCents !== null && laborCosts.length > 0;
+  return hasLabor ? `${formatCents(totalCents)} with labor` : 'Before labor and tax';
+}
+
+function describeComparison(comparison: MaterialComparison): string {
+  const { style, estimate, ruleChecks } = comparison;
+  return [
+    describeStyle(style),
+    ...listFigures(comparison).map(({ label, value }) => `${label}: ${value}`),
+    ...(estimate.hasPrices ? [formatMaterialsCost(comparison), describeCost(comparison)] : []),
+    ...ruleChecks.map(({ verdict, title }) => `${VERDICT_LABELS[verdict]}: ${title}`),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+function Cost({ comparison }: { comparison: MaterialComparison }): ReactElement {
   const styles = useStyles();
-  const { label, note } = describeEstimate(estimate);
-  const isPartial = estimate.unpricedLineCount > 0;
+  const costText = formatMaterialsCost(comparison);
   return (
-    <Column style={styles.divided}>
-      <Row isJustified isWrapping style={styles.total}>
-        <Text
-          variant="captionStrong"
-          color={isPartial ? 'check' : 'text'}
-          style={styles.totalLabel}
-        >
-          {label}
+    <Row isJustified isWrapping style={[styles.divided, styles.cost]}>
+      {costText !== null && (
+        <Text variant="heading" isTabular>
+          {costText}
         </Text>
-        <Text
-          variant={isPartial ? 'item' : 'heading'}
-          color={isPartial ? 'textMuted' : 'text'}
-          isTabular
-        >
-          {formatDollars(estimate.totalAmount)}
-        </Text>
-      </Row>
+      )}
       <Text variant="caption" color="textMuted">
-        {note}
+        {describeCost(comparison)}
       </Text>
-    </Column>
+    </Row>
   );
 }
 
@@ -101,14 +105,14 @@ export function ComparisonCard({
   const styles = useStyles();
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const { material, spacingFt, hasOverrides, estimate, ruleChecks } = comparison;
+  const { style, hasOverrides, estimate, ruleChecks } = comparison;
   const isColumn = columnWidth !== undefined;
   const RadioIcon = isSelected ? CircleCheck : Circle;
   const heading = (
     <Column isFlexible={!isColumn}>
-      <Text variant="heading">{material.name}</Text>
+      <Text variant="heading">{describeStyle(style)}</Text>
       <Text variant="caption" color="textMuted">
-        {formatFeet(spacingFt)} sections
+        {formatSpacing(style.postSpacingFt)} sections
       </Text>
     </Column>
   );
@@ -126,7 +130,7 @@ export function ComparisonCard({
       ]}
     >
       <Row gap="md" isJustified style={isColumn && styles.columnHeader}>
-        <MaterialSwatch materialId={material.id} size={isColumn ? 80 : 48} />
+        <MaterialSwatch {...style} size={isColumn ? 80 : 48} />
         {!isColumn && heading}
         <RadioIcon size={24} color={isSelected ? colors.primary : colors.outline} />
       </Row>
@@ -150,7 +154,7 @@ export function ComparisonCard({
           </Column>
         ))}
       </Row>
-      {estimate.hasPrices && <Total estimate={estimate} />}
+      {estimate.hasPrices && <Cost comparison={comparison} />}
       {hasOverrides && (
         <Text variant="caption" color="primary">
           With your quantities
@@ -182,8 +186,6 @@ const useStyles = createStylesHook((colors) => ({
   columnHeader: { alignItems: 'flex-start' },
   columnFigure: { width: '100%' },
   figure: { flexGrow: 1 },
-  total: { columnGap: SPACING.xs },
-  // In a narrow column, every amount wraps below its label, so the amounts line up.
-  totalLabel: { minWidth: 100 },
+  cost: { columnGap: SPACING.sm },
   divided: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -6,19 +6,27 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { editPlan } from '@/lib/jobs/history';
 import { compareMaterials } from '@/lib/materials/comparison';
+import { describeComparedFence } from '@/lib/materials/listText';
 import type { Prices } from '@/lib/materials/pricing';
+import type { StyleTakeoff } from '@/lib/materials/takeoff';
 import { MATERIALS } from '@/lib/model/catalog';
-import { getPlan, type Job } from '@/lib/model/job';
-import { getDefaultStyle } from '@/lib/model/plan';
-import { listFenceHeights } from '@/lib/plan/fenceSummary';
+import type { Job } from '@/lib/model/job';
 import { selectMaterial } from '@/lib/plan/styleEdits';
 import { joinUnits } from '@/lib/text/joinUnits';
-import { formatHeights } from '@/lib/text/sizes';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonCard } from './ComparisonCard';
+import { PillTabs } from './PillTabs';
 
-type Props = { job: Job; prices: Prices; summaryText: string; hasColumns: boolean };
+type Props = {
+  job: Job;
+  prices: Prices;
+  styleTakeoffs: StyleTakeoff[];
+  /** The one of `styleTakeoffs` whose material is being chosen. */
+  compared: StyleTakeoff;
+  hasColumns: boolean;
+  onSelectStyle: (styleId: string) => void;
+};
 
 const MIN_COLUMN_WIDTH = 144;
 
@@ -32,34 +40,51 @@ function useColumnWidth(): number {
   return Math.floor(rowWidth / Math.ceil(MATERIALS.length / rowCount)) - SPACING.sm;
 }
 
-export function ComparisonList({ job, prices, summaryText, hasColumns }: Props): ReactElement {
+export function ComparisonList({
+  job,
+  prices,
+  styleTakeoffs,
+  compared,
+  hasColumns,
+  onSelectStyle,
+}: Props): ReactElement {
   const columnWidth = useColumnWidth();
-  const comparisons = useMemo(() => compareMaterials(job, prices), [job, prices]);
-  const rulesText = job.property.city
-    ? `Materials that fail a rule on file for ${job.property.city.name} are marked. See Rules for what’s left to check.`
-    : 'This job has no city rules to check against.';
+  const { id: styleId, materialId } = compared.style;
+  const comparisons = useMemo(() => compareMaterials(job, prices, styleId), [job, prices, styleId]);
+  const isMixed = styleTakeoffs.length > 1;
+  const hasCosts = comparisons.some(({ estimate }) => estimate.materialsCents !== null);
   return (
     <>
+      {isMixed && (
+        <PillTabs
+          label="Part of the fence"
+          tabs={styleTakeoffs.map(({ style, title }) => ({ id: style.id, label: title }))}
+          selectedId={styleId}
+          onSelect={onSelectStyle}
+        />
+      )}
       <Text variant="caption" color="textMuted" isCentered>
-        {summaryText}, {joinUnits(formatHeights(listFenceHeights(getPlan(job))))} high. Tap to
-        choose.
+        {joinUnits(describeComparedFence(compared))}. Tap to choose.
+        {isMixed && hasCosts ? ' Costs are for the whole job.' : ''}
       </Text>
       <Column role="radiogroup" aria-label="Material" gap="sm" style={hasColumns && styles.columns}>
         {comparisons.map((comparison) => {
-          const { id } = comparison.material;
+          const id = comparison.style.materialId;
           return (
             <ComparisonCard
               key={id}
               comparison={comparison}
-              isSelected={id === getDefaultStyle(getPlan(job)).materialId}
+              isSelected={id === materialId}
               columnWidth={hasColumns ? columnWidth : undefined}
-              onSelect={() => editPlan(job.id, (plan) => selectMaterial(plan, id))}
+              onSelect={() => editPlan(job.id, (plan) => selectMaterial(plan, id, styleId))}
             />
           );
         })}
       </Column>
       <Text variant="caption" color="textMuted" isCentered>
-        {rulesText}
+        {job.property.city
+          ? `Marked where a ${job.property.city.name} rule on file objects. See Rules for the rest.`
+          : 'Not checked against city rules.'}
       </Text>
     </>
   );

@@ -3,55 +3,57 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { TextLink } from '@/components/ui/TextLink';
+import { savePrices } from '@/lib/jobs/prices';
 import { saveQuantity } from '@/lib/jobs/takeoffEdits';
 import { quantityFieldSchema } from '@/lib/materials/fieldSchemas';
+import { describeOverride, isOverrideStale } from '@/lib/materials/overrides';
 import type { Prices } from '@/lib/materials/pricing';
-import { describeOverride, isOverrideStale, type TakeoffLine } from '@/lib/materials/takeoff';
+import type { TakeoffLine } from '@/lib/materials/takeoff';
 import { formatNumber } from '@/lib/text/format';
+import { joinUnits } from '@/lib/text/joinUnits';
 
-import { createPriceField, type NumberField } from './numberField';
 import { NumberFormSheet } from './NumberFormSheet';
+import { createPriceField } from './PricesSheet';
 
 type Props = { jobId: string; line: TakeoffLine; prices: Prices; onClose: () => void };
+type Values = { quantity: number; unitCents: number | null };
 
 export function LineSheet({ jobId, line, prices, onClose }: Props): ReactElement {
-  const computedText = formatNumber(line.computedQuantity, 0);
-  const quantityField: NumberField<number> = {
-    props: { label: 'Quantity', hint: `The plan needs ${computedText}`, inputMode: 'numeric' },
-    initialText: String(line.quantity),
-    schema: quantityFieldSchema,
-    onSave: (quantity) => saveQuantity(jobId, line, quantity),
+  const isStale = isOverrideStale(line);
+  const saveLine = ({ quantity, unitCents }: Partial<Values>): void => {
+    if (quantity !== undefined || isStale) saveQuantity(jobId, line, quantity ?? line.quantity);
+    if (unitCents !== undefined) savePrices({ [line.productId]: unitCents });
   };
-  const priceField = createPriceField(line.productId, prices, {
-    label: 'Price each',
-    hint: 'Kept for all your jobs',
-  });
-  const resetAction = {
-    label: `Reset to ${computedText}`,
-    onPress: () => saveQuantity(jobId, line, line.computedQuantity),
-  };
+  const hint = `The plan needs ${formatNumber(line.computedQuantity, 0)}`;
   return (
-    <NumberFormSheet
-      title={line.name}
-      fields={[quantityField, priceField].map((field) => ({ ...field, isHalfWidth: true }))}
+    <NumberFormSheet<Values>
+      title={joinUnits(line.name)}
+      fields={{
+        quantity: {
+          props: { label: 'Quantity', hint, inputMode: 'numeric' },
+          initialText: String(line.quantity),
+          schema: quantityFieldSchema,
+        },
+        unitCents: createPriceField(prices[line.productId], {
+          label: 'Price each',
+          hint: 'Kept for all your jobs',
+        }),
+      }}
+      onSave={saveLine}
       onClose={onClose}
-      secondaryAction={line.override ? resetAction : undefined}
-    >
-      <Text color="textMuted">{line.detail}</Text>
-      {isOverrideStale(line) && (
-        <Notice
-          tone="check"
-          icon={TriangleAlert}
-          title="The plan has changed"
-          message={`${describeOverride(line)}.`}
-        >
-          <TextLink
-            label={`Keep ${formatNumber(line.quantity, 0)}`}
-            onPress={() => saveQuantity(jobId, line, line.quantity)}
-          />
-        </Notice>
-      )}
-    </NumberFormSheet>
+      header={
+        <>
+          <Text color="textMuted">{line.detail}</Text>
+          {isStale && (
+            <Notice
+              tone="check"
+              icon={TriangleAlert}
+              title="The plan has changed"
+              message={`${describeOverride(line)}. Save to keep your number.`}
+            />
+          )}
+        </>
+      }
+    />
   );
 }

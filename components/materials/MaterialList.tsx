@@ -1,79 +1,78 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import Tag from 'lucide-react-native/icons/tag';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import Shovel from 'lucide-react-native/icons/shovel';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
-import { Row } from '@/components/ui/Stack';
+import { Card, ListCard } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { saveQuantity } from '@/lib/jobs/takeoffEdits';
+import { describeDepthSource, getPostDepth } from '@/lib/materials/postDepth';
 import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
-import type { Takeoff } from '@/lib/materials/takeoff';
+import { getTallestHeight, type Takeoff } from '@/lib/materials/takeoff';
 import type { Job } from '@/lib/model/job';
+import { formatLength } from '@/lib/text/format';
+import { formatInches } from '@/lib/text/sizes';
 
-import { ElevationCard } from './ElevationCard';
-import { EstimateSection } from './EstimateSection';
-import { LineRow } from './LineRow';
-import { LineSheet } from './LineSheet';
-import { SettingsSheet } from './SettingsSheet';
+import { ElevationViewer } from './ElevationViewer';
+import { ShallowPostsNotice } from './notices';
+import type { OpenSheet } from './SheetHost';
+import { StyleList } from './StyleList';
+import { TotalRow } from './TotalRow';
 
-type Props = { job: Job; takeoff: Takeoff; prices: Prices; onEditPrices: () => void };
-type OpenSheet = { kind: 'settings' } | { kind: 'line'; lineId: string };
+type Props = {
+  job: Job;
+  takeoff: Takeoff;
+  prices: Prices;
+  onOpenSheet: (sheet: OpenSheet) => void;
+};
 
-export function MaterialList({ job, takeoff, prices, onEditPrices }: Props): ReactElement {
-  const [sheet, setSheet] = useState<OpenSheet>();
-  const closeSheet = (): void => setSheet(undefined);
+export function MaterialList({ job, takeoff, prices, onOpenSheet }: Props): ReactElement {
+  const { settings, styles, tearOutFt } = takeoff;
   const estimate = priceTakeoff(takeoff, prices);
-  const editedLine = sheet?.kind === 'line' && takeoff.lines.find(({ id }) => id === sheet.lineId);
+  const heightFt = getTallestHeight(takeoff);
   return (
     <>
-      <ElevationCard job={job} summaryText={takeoff.summaryText} />
-      <Row gap="sm" isWrapping>
-        <Button
-          label="Settings"
-          icon={SlidersHorizontal}
-          variant="secondary"
-          isCompact
-          onPress={() => setSheet({ kind: 'settings' })}
-          style={styles.button}
+      <Card>
+        <ElevationViewer job={job} />
+        <TotalRow
+          takeoff={takeoff}
+          estimate={estimate}
+          onPress={() => onOpenSheet({ kind: 'prices' })}
         />
-        <Button
-          label="Prices"
-          icon={Tag}
-          variant="secondary"
-          isCompact
-          onPress={onEditPrices}
-          style={styles.button}
+      </Card>
+      <ShallowPostsNotice jobId={job.id} takeoff={takeoff} />
+      {styles.map((styleTakeoff) => (
+        <StyleList
+          key={styleTakeoff.style.id}
+          jobId={job.id}
+          takeoff={styleTakeoff}
+          inputs={settings}
+          estimate={estimate}
+          onOpenSizes={() => onOpenSheet({ kind: 'sizes', styleId: styleTakeoff.style.id })}
+          onOpenLine={(lineId) => onOpenSheet({ kind: 'line', lineId })}
         />
-      </Row>
-      {takeoff.groups.map(({ title, lines }) => (
-        <Section key={title} title={title}>
-          <ListCard>
-            {lines.map((line) => (
-              <LineRow
-                key={line.id}
-                line={line}
-                cost={estimate.costByLineId[line.id]}
-                onEdit={() => setSheet({ kind: 'line', lineId: line.id })}
-                onReset={() => saveQuantity(job.id, line, line.computedQuantity)}
-              />
-            ))}
-          </ListCard>
-        </Section>
       ))}
-      <EstimateSection estimate={estimate} onEditPrices={onEditPrices} />
+      <ListCard>
+        <ListRow
+          title={`Post holes, ${formatInches(getPostDepth(settings, heightFt))} deep`}
+          detail={describeDepthSource(settings, heightFt) ?? undefined}
+          icon={Shovel}
+          onPress={() => onOpenSheet({ kind: 'postHoles' })}
+        />
+        {tearOutFt > 0 && (
+          <ListRow
+            title="Old fence to take out"
+            icon={Trash2}
+            trailing={
+              <Text variant="heading" isTabular>
+                {formatLength(tearOutFt)}
+              </Text>
+            }
+          />
+        )}
+      </ListCard>
       <Text variant="caption" color="textMuted" isCentered>
-        Assumes level ground. Measure before you order.
+        Tap a line to see its math. Measure before you order.
       </Text>
-
-      {sheet?.kind === 'settings' && <SettingsSheet job={job} onClose={closeSheet} />}
-      {editedLine && (
-        <LineSheet jobId={job.id} line={editedLine} prices={prices} onClose={closeSheet} />
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

@@ -2,17 +2,19 @@ import { memo, type ReactElement } from 'react';
 
 import { DrawingView } from '@/components/ui/DrawingView';
 import { drawSwatch } from '@/lib/drawing/swatch';
-import type { MaterialId } from '@/lib/model/takeoffInputs';
+import { DEFAULT_STYLE, type FenceStyle } from '@/lib/model/fenceStyle';
 
-type Props = { materialId: MaterialId; size: number };
+type Props = Pick<FenceStyle, 'materialId'> &
+  Partial<Pick<FenceStyle, 'variantId' | 'colorId'>> & { size: number };
 
+/** Spread a `FenceStyle` into it to show that style's variant and color. */
 export const MaterialSwatch = memo(function MaterialSwatch({
-  materialId,
   size,
+  ...style
 }: Props): ReactElement {
   return (
     <DrawingView
-      drawing={drawSwatch(materialId)}
+      drawing={drawSwatch({ ...DEFAULT_STYLE, ...style })}
       style={{ width: size, height: size, borderRadius: size / 5, overflow: 'hidden' }}
     />
   );

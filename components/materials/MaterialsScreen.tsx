@@ -12,11 +12,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { showToast } from '@/components/ui/Toast';
 import { WideContent } from '@/components/ui/WideContent';
 import { PRICES } from '@/lib/jobs/prices';
-import { formatListText } from '@/lib/materials/listText';
+import { formatComparisonText, formatListText } from '@/lib/materials/listText';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { getMaterial } from '@/lib/model/catalog';
-import { getPlan, type Job } from '@/lib/model/job';
-import { getDefaultStyle } from '@/lib/model/plan';
+import type { Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 import { usePreference } from '@/lib/storage/preferences';
 import { useIsShort, useIsWide } from '@/lib/theme/hooks';
@@ -24,32 +23,35 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonList } from './ComparisonList';
 import { MaterialList } from './MaterialList';
-import { OmittedGatesNotice } from './OmittedGatesNotice';
-import { PricesSheet } from './PricesSheet';
+import { OmittedGatesNotice } from './notices';
+import { type OpenSheet, SheetHost } from './SheetHost';
 
 const VIEWS = [
   { label: 'List', value: 'list' },
   { label: 'Compare', value: 'compare' },
 ] as const;
 
+/** `job` has new fence. */
 export function MaterialsScreen({ job }: { job: Job }): ReactElement {
-  const plan = getPlan(job);
-  const { takeoffInputs } = job.fence;
   const { sharing } = useServices();
   const prices = usePreference(PRICES);
   const [view, setView] = useState<'list' | 'compare'>('list');
-  const [isEditingPrices, setIsEditingPrices] = useState(false);
-  const takeoff = useMemo(() => calculateTakeoff(plan, takeoffInputs), [plan, takeoffInputs]);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const [comparedStyleId, setComparedStyleId] = useState<string>();
+  const takeoff = useMemo(() => calculateTakeoff(job), [job]);
+  const compared =
+    takeoff.styles.find(({ style }) => style.id === comparedStyleId) ?? takeoff.styles[0];
+  const isComparing = view === 'compare';
   const isShort = useIsShort();
   const isLargeWindow = useIsWide() && !isShort;
-  const hasColumns = isLargeWindow && view === 'compare';
+  const hasColumns = isLargeWindow && isComparing;
   const Content = hasColumns ? WideContent : Fragment;
 
-  const openPrices = (): void => setIsEditingPrices(true);
-  const shareList = (): void => {
+  const subject = isComparing ? 'comparison' : 'list';
+  const shareText = (): void => {
     sharing
-      .shareText(formatListText(job, prices))
-      .catch(() => showToast('Couldn’t share the list. Try again.'));
+      .shareText(isComparing ? formatComparisonText(job, compared) : formatListText(job))
+      .catch(() => showToast(`Couldn’t share the ${subject}. Try again.`));
   };
 
   const viewControl = (
@@ -63,19 +65,23 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
             <ScreenHeader
               title="Materials"
               actions={
-                <IconButton icon={Share} accessibilityLabel="Share list" onPress={shareList} />
+                <IconButton
+                  icon={Share}
+                  accessibilityLabel={`Share ${subject}`}
+                  onPress={shareText}
+                />
               }
             />
             {isLargeWindow && <View style={styles.headerControl}>{viewControl}</View>}
           </>
         }
         footer={
-          view === 'compare' && (
+          isComparing && (
             <Button
-              label={`Prices for ${getMaterial(getDefaultStyle(plan).materialId).name.toLowerCase()}`}
+              label={`Prices for ${getMaterial(compared.style.materialId).name.toLowerCase()}`}
               icon={Tag}
               variant="secondary"
-              onPress={openPrices}
+              onPress={() => setSheet({ kind: 'prices' })}
             />
           )
         }
@@ -85,21 +91,29 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
         <Content>
           {!isLargeWindow && viewControl}
           <OmittedGatesNotice job={job} />
-          {view === 'list' ? (
-            <MaterialList job={job} takeoff={takeoff} prices={prices} onEditPrices={openPrices} />
-          ) : (
+          {isComparing ? (
             <ComparisonList
               job={job}
               prices={prices}
-              summaryText={takeoff.summaryText}
+              styleTakeoffs={takeoff.styles}
+              compared={compared}
               hasColumns={hasColumns}
+              onSelectStyle={setComparedStyleId}
             />
+          ) : (
+            <MaterialList job={job} takeoff={takeoff} prices={prices} onOpenSheet={setSheet} />
           )}
         </Content>
       </Screen>
       {/* Outside Screen, whose children remount when a resize changes `isScrollable`. */}
-      {isEditingPrices && (
-        <PricesSheet takeoff={takeoff} prices={prices} onClose={() => setIsEditingPrices(false)} />
+      {sheet && (
+        <SheetHost
+          sheet={sheet}
+          jobId={job.id}
+          takeoff={takeoff}
+          prices={prices}
+          onClose={() => setSheet(undefined)}
+        />
       )}
     </>
   );

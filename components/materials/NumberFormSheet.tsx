@@ -4,110 +4,124 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
+import type { FieldProps } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
+import type { FieldSchema } from '@/lib/materials/fieldSchemas';
+import { joinUnits } from '@/lib/text/joinUnits';
 
-import type { NumberField } from './numberField';
+export type NumberField<Value = number | null> = {
+  props: FieldProps;
+  initialText: string;
+  schema: FieldSchema<Value>;
+};
 
-type Props = {
+type Props<Values> = {
   title: string;
-  fields: NumberField[];
-  /** Shown above the fields. */
-  children?: ReactNode;
-  /** A second button. Its `onPress` runs after the valid fields are saved. */
-  secondaryAction?: { label: string; onPress: () => void };
+  fields: { [Key in keyof Values]: NumberField<Values[Key]> };
+  /** `grid` pairs the fields when there is room. `list` puts each beside its label. */
+  layout?: 'grid' | 'list';
+  /** Checks the fields against each other, once each is valid. */
+  validate?: (values: Values) => { key: keyof Values; message: string } | null;
+  /** Gets the values of the fields whose text was changed. */
+  onSave: (changes: Partial<Values>) => void;
   onClose: () => void;
+  /** Shown above the fields. */
+  header?: ReactNode;
+  /** Shown below the fields. */
+  children?: ReactNode;
 };
 
 const MIN_FIELD_WIDTH = 130;
 /** In a longer form an invalid field can be off screen, so it is named beside Save. */
 const MAX_SHORT_FORM_FIELD_COUNT = 2;
 
-function getFieldName(index: number): string {
-  return `field${index}`;
-}
-
-function mapFields<Value>(
-  fields: NumberField[],
-  getValue: (field: NumberField) => Value,
-): Record<string, Value> {
-  return Object.fromEntries(fields.map((field, index) => [getFieldName(index), getValue(field)]));
-}
-
-/** Save requires every field to be valid. Dismissing the sheet saves the fields that are. */
-export function NumberFormSheet({
+export function NumberFormSheet<Values extends Record<string, number | null | undefined>>({
   title,
   fields,
-  children,
-  secondaryAction,
+  layout = 'grid',
+  validate,
+  onSave,
   onClose,
-}: Props): ReactElement {
-  const halfWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
-  const { control, formState, getValues, handleSubmit } = useForm({
-    defaultValues: mapFields(fields, ({ initialText }) => initialText),
-    resolver: zodResolver(z.object(mapFields(fields, ({ schema }) => schema))),
-  });
-  const invalidField = fields.find((_, index) => getFieldName(index) in formState.errors);
-
-  const saveAndClose = (): void => {
-    fields.forEach((field, index) => {
-      const text = getValues(getFieldName(index));
-      if (text === field.initialText) return;
-      const result = field.schema.safeParse(text);
-      if (result.success) field.onSave(result.data);
-      else showToast(`“${field.props.label}” wasn’t changed. ${result.error.issues[0].message}`);
+  header,
+  children,
+}: Props<Values>): ReactElement {
+  const width = MIN_FIELD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  // A key can hold dots, which react-hook-form would read as a path.
+  const entries = Object.entries(fields as Record<string, NumberField>).map(
+    ([key, field], index) => ({ ...field, key, name: `field${index}` }),
+  );
+  const toValues = (source: Record<string, unknown>, included = entries): Values =>
+    Object.fromEntries(included.map(({ key, name }) => [key, source[name]])) as Values;
+  const formSchema = z
+    .object(Object.fromEntries(entries.map(({ name, schema }) => [name, schema])))
+    .superRefine((parsed, context) => {
+      const issue = validate?.(toValues(parsed));
+      const name = entries.find(({ key }) => key === issue?.key)?.name;
+      if (issue && name) context.addIssue({ code: 'custom', message: issue.message, path: [name] });
     });
+  const { control, formState, getValues, handleSubmit } = useForm({
+    defaultValues: Object.fromEntries(entries.map(({ name, initialText }) => [name, initialText])),
+    resolver: zodResolver(formSchema),
+  });
+  const invalidEntry = entries.find(({ name }) => name in formState.errors);
+  const submitForm = handleSubmit((parsed) => {
+    const changed = entries.filter(({ name, initialText }) => getValues(name) !== initialText);
+    onSave(toValues(parsed, changed));
     onClose();
-  };
-  const submitForm = handleSubmit(saveAndClose);
+  });
   const lastFieldProps = { returnKeyType: 'done', onSubmitEditing: () => submitForm() } as const;
 
+  const inputs = entries.map(({ name, props }, index) => (
+    <FormField
+      key={name}
+      control={control}
+      name={name}
+      inputMode="decimal"
+      maxLength={20}
+      returnKeyType="next"
+      selectTextOnFocus
+      isLabelHidden={layout === 'list'}
+      {...(index === entries.length - 1 && lastFieldProps)}
+      {...props}
+    />
+  ));
   return (
-    <Sheet title={title} onClose={saveAndClose}>
-      {children}
-      <Row gap="md" isWrapping style={styles.fields}>
-        {fields.map(({ props, isHalfWidth }, index) => (
-          <View key={index} style={[styles.field, { width: isHalfWidth ? halfWidth : '100%' }]}>
-            <FormField
-              control={control}
-              name={getFieldName(index)}
-              inputMode="decimal"
-              maxLength={20}
-              returnKeyType="next"
-              selectTextOnFocus
-              {...(index === fields.length - 1 && lastFieldProps)}
-              {...props}
-            />
-          </View>
-        ))}
+    <Sheet title={title} onClose={onClose} onSave={submitForm}>
+      {header}
+      <Row gap={layout === 'grid' ? 'md' : 'sm'} isWrapping style={styles.fields}>
+        {entries.map(({ name, props }, index) =>
+          layout === 'grid' ? (
+            <View key={name} style={[styles.gridField, { width }]}>
+              {inputs[index]}
+            </View>
+          ) : (
+            <Row key={name} gap="sm" isWrapping style={styles.listRow}>
+              <Text aria-hidden style={[styles.listLabel, { flexBasis: width }]}>
+                {joinUnits(props.label)}
+              </Text>
+              <View style={name in formState.errors ? styles.listRow : { width }}>
+                {inputs[index]}
+              </View>
+            </Row>
+          ),
+        )}
       </Row>
-      {invalidField && fields.length > MAX_SHORT_FORM_FIELD_COUNT && (
+      {children}
+      {invalidEntry && entries.length > MAX_SHORT_FORM_FIELD_COUNT && (
         <Text variant="captionStrong" color="fail" isCentered>
-          Check “{invalidField.props.label}” above.
+          Check “{invalidEntry.props.label}” above.
         </Text>
       )}
-      <Column gap="xs">
-        <Button label="Save" onPress={submitForm} />
-        {secondaryAction && (
-          <Button
-            label={secondaryAction.label}
-            variant="plain"
-            onPress={() => {
-              saveAndClose();
-              secondaryAction.onPress();
-            }}
-          />
-        )}
-      </Column>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
-  field: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  gridField: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+  listRow: { width: '100%' },
+  listLabel: { flexGrow: 1 },
 });

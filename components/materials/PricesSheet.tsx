@@ -1,35 +1,39 @@
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import type { ReactElement } from 'react';
 
+import type { FieldProps } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { getLaborProductId, type Prices } from '@/lib/materials/pricing';
+import { savePrices } from '@/lib/jobs/prices';
+import { priceFieldSchema } from '@/lib/materials/fieldSchemas';
+import { listPriceEntries, type Prices } from '@/lib/materials/pricing';
 import type { Takeoff } from '@/lib/materials/takeoff';
-import { getMaterial } from '@/lib/model/catalog';
+import { formatCents } from '@/lib/text/format';
 
-import { createPriceField } from './numberField';
-import { NumberFormSheet } from './NumberFormSheet';
+import { type NumberField, NumberFormSheet } from './NumberFormSheet';
+
+export function createPriceField(unitCents: number | undefined, props: FieldProps): NumberField {
+  return {
+    props: { icon: DollarSign, ...props },
+    initialText: unitCents === undefined ? '' : formatCents(unitCents).replace('$', ''),
+    schema: priceFieldSchema,
+  };
+}
 
 type Props = { takeoff: Takeoff; prices: Prices; onClose: () => void };
 
 export function PricesSheet({ takeoff, prices, onClose }: Props): ReactElement {
-  const namesByProductId = new Map(takeoff.lines.map(({ productId, name }) => [productId, name]));
-  const fields = [
-    createPriceField(getLaborProductId(takeoff.materialId), prices, {
-      label: 'Labor',
-      suffix: 'per foot',
-    }),
-    ...[...namesByProductId].map(([productId, label]) =>
-      createPriceField(productId, prices, { label, suffix: 'each' }),
-    ),
-  ];
+  const fields = listPriceEntries(takeoff).map(({ productId, label, isOptional }) => [
+    productId,
+    createPriceField(prices[productId], { label, placeholder: isOptional ? 'Optional' : 'Each' }),
+  ]);
   return (
-    <NumberFormSheet
-      title={`${getMaterial(takeoff.materialId).name} prices`}
-      fields={fields}
+    <NumberFormSheet<Record<string, number | null>>
+      title="Prices"
+      layout="list"
+      fields={Object.fromEntries(fields)}
+      onSave={savePrices}
       onClose={onClose}
-    >
-      <Text color="textMuted">
-        Fill in the ones you know. They stay on this device and apply to all your jobs.
-      </Text>
-    </NumberFormSheet>
+      header={<Text color="textMuted">Biggest costs first. Kept for all your jobs.</Text>}
+    />
   );
 }

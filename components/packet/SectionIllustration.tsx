@@ -66,7 +66,7 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
         <>
           {fenceStyles.map((style) => (
             <View key={style.id} style={styles.picture}>
-              <DrawingView drawing={drawSwatch(style.materialId)} />
+              <DrawingView drawing={drawSwatch(style)} />
             </View>
           ))}
           {fenceStyles.length < MAX_SWATCH_COUNT && <TextLines count={2} />}

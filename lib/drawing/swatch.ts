@@ -1,8 +1,9 @@
-import { getPostSpecification } from '@/lib/materials/posts';
-import { DEFAULT_TAKEOFF_INPUTS, type MaterialId } from '@/lib/model/takeoffInputs';
+import { getPostWidth } from '@/lib/materials/posts';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 
 import { drawInfill } from './elevation/infill';
-import { getMaterialColors } from './elevation/palette';
+import { getStyleColors } from './elevation/palette';
 import { drawPost } from './elevation/post';
 import { type ElevationStyle, scaleInches } from './elevation/primitives';
 import type { Drawing, Shape } from './shapes';
@@ -22,13 +23,21 @@ const BACKDROP: Shape[] = [
 ];
 
 /** A square picture of one short bay, the same in both color schemes. */
-export function drawSwatch(materialId: MaterialId): Drawing {
+export function drawSwatch(fenceStyle: FenceStyle): Drawing {
+  const { materialId, variantId } = fenceStyle;
   const inputs = DEFAULT_TAKEOFF_INPUTS;
-  const colors = getMaterialColors(materialId, 'light');
-  const style: ElevationStyle = { materialId, inputs, heightFt: HEIGHT_FT, scale: SCALE, colors };
-  const { widthIn } = getPostSpecification({ materialId }, inputs, HEIGHT_FT, 'end');
-  const halfWidth = scaleInches(style, widthIn) / 2;
-  const minY = materialId === 'wood_picket' || materialId === 'split_rail' ? 19 : 14;
+  const colors = getStyleColors(fenceStyle, 'light');
+  const style: ElevationStyle = {
+    ...fenceStyle,
+    inputs,
+    heightFt: HEIGHT_FT,
+    scale: SCALE,
+    colors,
+  };
+  const halfWidth = scaleInches(style, getPostWidth(style, HEIGHT_FT)) / 2;
+  const isLow =
+    materialId === 'wood_picket' || materialId === 'split_rail' || variantId === 'picket';
+  const minY = isLow ? 19 : 14;
   const posts = POST_CENTERS_X.map((x) => ({
     minX: x - halfWidth,
     maxX: x + halfWidth,

@@ -3,8 +3,8 @@ import type { Fence } from '@/lib/model/fence';
 import { createJob, getPlan, type Job } from '@/lib/model/job';
 import { EMPTY_PEOPLE } from '@/lib/model/people';
 import type { Plan, Post } from '@/lib/model/plan';
-import { deleteSegment } from '@/lib/plan/segmentEdits';
 import { findGateSegment } from '@/lib/plan/gates';
+import { deleteSegment } from '@/lib/plan/segmentEdits';
 import { listSegments } from '@/lib/plan/segments';
 
 /** Removes everything about the client. Only the contractor and the choice of sections stay. */
@@ -37,7 +37,7 @@ function getReusableFence(job: Job): Fence {
       runs: plan.runs.map((run) => ({ ...run, posts: run.posts.map(levelPost) })),
       gates: plan.gates.filter((gate) => findGateSegment(plan, gate)),
     },
-    takeoffInputs: { ...job.fence.takeoffInputs, overrides: {} },
+    takeoffInputs: { ...job.fence.takeoffInputs, overrides: {}, usesLocalPostDepth: true },
   };
 }
 

@@ -1,17 +1,18 @@
-import { type Material, MATERIALS } from '@/lib/model/catalog';
+import { getMaterial, MATERIALS } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
-import { getDefaultStyle } from '@/lib/model/plan';
 import { selectMaterial } from '@/lib/plan/styleEdits';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatCount } from '@/lib/text/format';
 
+import { measureFence } from './fenceMeasures';
 import { type Estimate, type Prices, priceTakeoff } from './pricing';
-import { calculateTakeoff, sumQuantities, type Takeoff } from './takeoff';
+import { calculateTakeoff, type StyleTakeoff, sumQuantities } from './takeoff';
 
+/** The counts are the compared style's. The estimate and the rules are the whole job's. */
 export type MaterialComparison = {
-  material: Material;
-  spacingFt: number;
+  style: FenceStyle;
   postCount: number;
   /** "477 pickets" or "5 rolls". */
   infillText: string;
@@ -22,18 +23,28 @@ export type MaterialComparison = {
   ruleChecks: RuleCheck[];
 };
 
-function describeInfill(material: Material, takeoff: Takeoff): string {
-  if (material.picketLayout) return formatCount(sumQuantities(takeoff, 'picket'), 'picket');
-  if (material.isPanel) return formatCount(sumQuantities(takeoff, 'panel'), 'panel');
-  if (material.id === 'split_rail') return formatCount(sumQuantities(takeoff, 'rail'), 'rail');
+function describeInfill(takeoff: StyleTakeoff): string {
+  const { style, model } = takeoff;
+  const { id, picketLayout, isPanel } = getMaterial(style.materialId);
+  if (model.heightGroups.length === 0) return formatCount(sumQuantities(takeoff, 'gate'), 'gate');
+  if (picketLayout) {
+    const noun = style.variantId === 'horizontal' ? 'board' : 'picket';
+    return formatCount(sumQuantities(takeoff, 'picket'), noun);
+  }
+  if (isPanel) return formatCount(sumQuantities(takeoff, 'panel'), 'panel');
+  if (id === 'split_rail') return formatCount(sumQuantities(takeoff, 'rail'), 'rail');
   return formatCount(sumQuantities(takeoff, 'fabric'), 'roll');
 }
 
-/** The job's plan in every material, exactly as it would be after choosing that material. */
-export function compareMaterials(job: Job, prices: Prices): MaterialComparison[] {
-  const variants = MATERIALS.map((material) => {
-    const plan = selectMaterial(getPlan(job), material.id);
-    return { material, plan, checks: evaluateRules(replacePlan(job, plan)) };
+/**
+ * The job with the style `styleId` in every material, exactly as it would be after choosing that
+ * material. Empty if the new fence does not use the style.
+ */
+export function compareMaterials(job: Job, prices: Prices, styleId: string): MaterialComparison[] {
+  const measures = measureFence(getPlan(job));
+  const variants = MATERIALS.map(({ id }) => {
+    const variantJob = replacePlan(job, selectMaterial(getPlan(job), id, styleId));
+    return { takeoff: calculateTakeoff(variantJob, measures), checks: evaluateRules(variantJob) };
   });
   const passableIds = new Set(
     variants
@@ -41,19 +52,19 @@ export function compareMaterials(job: Job, prices: Prices): MaterialComparison[]
       .filter(({ verdict }) => verdict === 'pass')
       .map(({ id }) => id),
   );
-  return variants.map(({ material, plan, checks }) => {
-    const takeoff = calculateTakeoff(plan, job.fence.takeoffInputs);
-    return {
-      material,
-      spacingFt: getDefaultStyle(plan).postSpacingFt,
-      postCount: sumQuantities(takeoff, 'post'),
-      infillText: describeInfill(material, takeoff),
-      bagCount: sumQuantities(takeoff, 'concrete'),
-      hasOverrides: takeoff.lines.some(({ override }) => override !== null),
-      estimate: priceTakeoff(takeoff, prices),
-      ruleChecks: checks.filter(
-        ({ id, verdict }) => verdict === 'fail' || (verdict === 'check' && passableIds.has(id)),
-      ),
-    };
-  });
+  return variants.flatMap(({ takeoff, checks }) =>
+    takeoff.styles
+      .filter(({ style }) => style.id === styleId)
+      .map((styleTakeoff) => ({
+        style: styleTakeoff.style,
+        postCount: sumQuantities(styleTakeoff, 'post'),
+        infillText: describeInfill(styleTakeoff),
+        bagCount: sumQuantities(styleTakeoff, 'concrete'),
+        hasOverrides: styleTakeoff.lines.some(({ override }) => override !== null),
+        estimate: priceTakeoff(takeoff, prices),
+        ruleChecks: checks.filter(
+          ({ id, verdict }) => verdict === 'fail' || (verdict === 'check' && passableIds.has(id)),
+        ),
+      })),
+  );
 }

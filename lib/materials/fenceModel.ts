@@ -1,163 +1,117 @@
-import { getDotProduct, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
-import { getDirection, type Segment } from '@/lib/geometry/segment';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { Gate, Plan } from '@/lib/model/plan';
-import { computeLayout, type SegmentLayout, type Span } from '@/lib/plan/layout';
+import { getGateStyle } from '@/lib/plan/gates';
+import { measureSpan, type SpanSize } from '@/lib/plan/layout';
+import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { listDistinctSizes } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
-import { memoizeByReference } from '@/lib/utils/memoize';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-/** Three or more spans meet at a `junction`. A straight fence changes height at a `transition`. */
-export const POST_ROLES = ['line', 'corner', 'junction', 'transition', 'end', 'gate'] as const;
-export type PostRole = (typeof POST_ROLES)[number];
+import { type FenceMeasures, measureFence } from './fenceMeasures';
+import { createInteriorPosts, listJointPosts, mergePostSets, type PostSet } from './postSets';
 
-/** `count` identical posts. */
-export type PostSet = {
-  role: PostRole;
-  count: number;
-  /** The height of the tallest span or gate on the post. */
-  heightFt: number;
-  /** One entry for each span on the post, ascending. */
-  spanHeightsFt: number[];
-};
+/** A segment without its gates, and the sums over its spans. */
+export type Side = Omit<SpanSize, 'bayLengthsFt'> & { segment: PlanSegment; spans: SpanSize[] };
 
-/** All spans of one height. */
+/** All spans of one style and height. */
 export type HeightGroup = {
   heightFt: number;
-  spansBySegment: Span[][];
+  sides: Side[];
+  /** Horizontal. */
   lengthFt: number;
+  /** Along the rails, which are longer where they follow a slope. */
+  groundLengthFt: number;
   bayCount: number;
 };
 
-export type SizedGate = { gate: Gate; heightFt: number };
+export type SizedGate = { gate: Gate; style: FenceStyle; segment: PlanSegment };
 
-/** The new fence as countable parts, independent of any product. */
-export type FenceModel = { postSets: PostSet[]; heightGroups: HeightGroup[]; gates: SizedGate[] };
+/** The new fence of one style as countable parts, independent of any product. */
+export type StyleModel = {
+  style: FenceStyle;
+  postSets: PostSet[];
+  /** Tallest first. */
+  heightGroups: HeightGroup[];
+  gates: SizedGate[];
+  /** The span ends of this style that are fixed to another style's post. */
+  mountedEnds: { heightFt: number; count: number }[];
+};
 
-/** One end of a span or gate. `direction` points away from the post. */
-type PostConnection = { position: Point; direction: Point; heightFt: number; isGate: boolean };
-
-/** A line post takes a bend of up to 10°. The margin keeps rounding from deciding that case. */
-const MIN_STRAIGHT_COSINE = Math.cos(10.001 * RADIANS_PER_DEGREE);
-/** Either of two gates at one post can stop up to `TOLERANCE_FT` short of it. */
-const MERGE_DISTANCE_FT = 2.5 * TOLERANCE_FT;
-
-function listAttachments({
-  segment: { heightFt },
-  spans,
-  openings,
-}: SegmentLayout): PostConnection[] {
-  const listEnds = ({ start, end }: Segment, isGate: boolean): PostConnection[] => [
-    { position: start, direction: getDirection({ start, end }), heightFt, isGate },
-    { position: end, direction: getDirection({ start: end, end: start }), heightFt, isGate },
-  ];
-  return [
-    ...spans.flatMap((span) => listEnds(span, false)),
-    ...openings.flatMap((opening) => listEnds(opening, true)),
-  ];
-}
-
-/** Splits `connections` at every gap along `axis` that exceeds `MERGE_DISTANCE_FT`. */
-function splitAtGaps(connections: PostConnection[], axis: 'x' | 'y'): PostConnection[][] {
-  const groups: PostConnection[][] = [];
-  let previousCoordinate = -Infinity;
-  for (const connection of [...connections].sort((a, b) => a.position[axis] - b.position[axis])) {
-    const coordinate = connection.position[axis];
-    if (coordinate - previousCoordinate > MERGE_DISTANCE_FT) groups.push([]);
-    groups[groups.length - 1].push(connection);
-    previousCoordinate = coordinate;
+function measureSide(segment: PlanSegment, spanLengthsFt: number[]): Side {
+  const side: Side = { segment, spans: [], lengthFt: 0, groundLengthFt: 0, bayCount: 0 };
+  for (const exactFt of spanLengthsFt) {
+    const span = measureSpan(segment, exactFt);
+    side.spans.push(span);
+    side.lengthFt += span.lengthFt;
+    side.groundLengthFt += span.groundLengthFt;
+    side.bayCount += span.bayCount;
   }
-  return groups;
+  return side;
 }
 
-/** Groups the connections that share a post. */
-function groupByPosition(connections: PostConnection[]): PostConnection[][] {
-  return splitAtGaps(connections, 'x').flatMap((column) => splitAtGaps(column, 'y'));
+function groupSidesByHeight(sides: Side[]): HeightGroup[] {
+  return groupValues(sides, ({ segment }) => String(segment.heightFt))
+    .map((group) => ({
+      heightFt: group[0].segment.heightFt,
+      sides: group,
+      lengthFt: sumNumbers(group.map(({ lengthFt }) => lengthFt)),
+      groundLengthFt: sumNumbers(group.map(({ groundLengthFt }) => groundLengthFt)),
+      bayCount: sumNumbers(group.map(({ bayCount }) => bayCount)),
+    }))
+    .sort((a, b) => b.heightFt - a.heightFt);
 }
 
-function classifyPost(connections: PostConnection[]): PostRole {
-  if (connections.some(({ isGate }) => isGate)) return 'gate';
-  if (connections.length === 1) return 'end';
-  if (connections.length > 2) return 'junction';
-  const [first, second] = connections;
-  if (-getDotProduct(first.direction, second.direction) < MIN_STRAIGHT_COSINE) return 'corner';
-  return first.heightFt === second.heightFt ? 'line' : 'transition';
+/**
+ * One model for each style that the new fence or its gates use, in the plan's order.
+ * `measures` may come from a plan that differs from `plan` only in its styles' settings.
+ */
+export function buildStyleModels(
+  plan: Plan,
+  measures: FenceMeasures = measureFence(plan),
+): StyleModel[] {
+  const segmentsById = new Map(listSegments(plan).map((segment) => [segment.id, segment]));
+  const getSegment = (segmentId: string): PlanSegment => segmentsById.get(segmentId)!;
+  const sides: Side[] = [];
+  const gates: SizedGate[] = [];
+  for (const { segmentId, spanLengthsFt, gates: segmentGates } of measures.segments) {
+    const segment = getSegment(segmentId);
+    if (spanLengthsFt.length > 0) sides.push(measureSide(segment, spanLengthsFt));
+    for (const gate of segmentGates) {
+      gates.push({ gate, style: getGateStyle(plan, gate, segment), segment });
+    }
+  }
+  const jointPosts = listJointPosts(plan, measures.joints, getSegment);
+  const postSets = [
+    ...sides.map((side) => createInteriorPosts(side.segment, side.bayCount - side.spans.length)),
+    ...jointPosts,
+  ].filter(({ count }) => count > 0);
+  const mountedEnds = jointPosts.flatMap(({ mountedSpans, count }) =>
+    mountedSpans.map(({ style, heightFt }) => ({ style, heightFt, count })),
+  );
+
+  return plan.styles
+    .map((style) => ({
+      style,
+      postSets: mergePostSets(postSets.filter((set) => set.style === style)),
+      heightGroups: groupSidesByHeight(sides.filter(({ segment }) => segment.style === style)),
+      gates: gates.filter((gate) => gate.style === style),
+      mountedEnds: mountedEnds.filter((end) => end.style === style),
+    }))
+    .filter((model) => model.heightGroups.length > 0 || model.gates.length > 0);
 }
 
-function createSpanEndPost(connections: PostConnection[]): PostSet {
-  return {
-    role: classifyPost(connections),
-    count: 1,
-    heightFt: Math.max(...connections.map(({ heightFt }) => heightFt)),
-    spanHeightsFt: connections
-      .filter(({ isGate }) => !isGate)
-      .map(({ heightFt }) => heightFt)
-      .sort((a, b) => a - b),
-  };
-}
-
-function createInteriorPosts({ heightFt, spansBySegment, bayCount }: HeightGroup): PostSet {
-  const count = bayCount - spansBySegment.flat().length;
-  return { role: 'line', count, heightFt, spanHeightsFt: [heightFt, heightFt] };
-}
-
-/** Merges identical posts. The tallest come first, in the order of `POST_ROLES`. */
-function mergePostSets(postSets: PostSet[]): PostSet[] {
-  return groupValues(postSets, (set) => `${set.role}:${set.heightFt}:${set.spanHeightsFt.join()}`)
-    .map((sets) => ({ ...sets[0], count: countPosts(sets) }))
-    .filter(({ count }) => count > 0)
-    .sort(
-      (a, b) =>
-        b.heightFt - a.heightFt ||
-        POST_ROLES.indexOf(a.role) - POST_ROLES.indexOf(b.role) ||
-        sumNumbers(b.spanHeightsFt) - sumNumbers(a.spanHeightsFt),
-    );
-}
-
-/** Tallest first. */
-function groupSpansByHeight(layouts: SegmentLayout[]): HeightGroup[] {
-  const fencedLayouts = layouts.filter(({ spans }) => spans.length > 0);
-  const heightsFt = listDistinctSizes(fencedLayouts.map(({ segment }) => segment.heightFt));
-  return heightsFt.reverse().map((heightFt) => {
-    const spansBySegment = fencedLayouts
-      .filter(({ segment }) => segment.heightFt === heightFt)
-      .map(({ spans }) => spans);
-    const spans = spansBySegment.flat();
-    return {
-      heightFt,
-      spansBySegment,
-      lengthFt: sumNumbers(spans.map((span) => span.lengthFt)),
-      bayCount: sumNumbers(spans.map((span) => span.bayCount)),
-    };
-  });
-}
-
-export const buildFenceModel = memoizeByReference((plan: Plan): FenceModel => {
-  const layouts = computeLayout(plan).segmentLayouts.filter(({ segment }) => segment.isNew);
-  const heightGroups = groupSpansByHeight(layouts);
-  return {
-    postSets: mergePostSets([
-      ...heightGroups.map(createInteriorPosts),
-      ...groupByPosition(layouts.flatMap(listAttachments)).map(createSpanEndPost),
-    ]),
-    heightGroups,
-    gates: layouts.flatMap(({ segment: { heightFt }, openings }) =>
-      openings.map(({ gate }) => ({ gate, heightFt })),
-    ),
-  };
-});
-
-/** The number of posts with `role`, or of all posts. */
-export function countPosts(postSets: readonly PostSet[], role?: PostRole): number {
-  return sumNumbers(postSets.filter((set) => !role || set.role === role).map(({ count }) => count));
-}
-
-export function countBays({ heightGroups }: FenceModel): number {
+export function countBays({ heightGroups }: StyleModel): number {
   return sumNumbers(heightGroups.map(({ bayCount }) => bayCount));
 }
 
-/** The length of the new fence without its gates. */
-export function getNetLength({ heightGroups }: FenceModel): number {
+/** The horizontal length without gates. */
+export function getNetLength({ heightGroups }: StyleModel): number {
   return sumNumbers(heightGroups.map(({ lengthFt }) => lengthFt));
+}
+
+/** The heights of the style's spans and gates, ascending. */
+export function listModelHeights({ heightGroups, gates }: StyleModel): number[] {
+  return listDistinctSizes(
+    [...heightGroups, ...gates.map(({ segment }) => segment)].map(({ heightFt }) => heightFt),
+  );
 }

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import type { PicketLayout } from '@/lib/model/takeoffInputs';
+import { validatePostSpacing } from '@/lib/plan/limits';
 import { formatDollars, formatNumber } from '@/lib/text/format';
-import { parseLength } from '@/lib/text/parseLength';
+import { explainLengthError, parseInches, parseLength, parseNumber } from '@/lib/text/parseLength';
 import { MAX_PRICE, parsePrice } from '@/lib/text/parsePrice';
 import { MAX_QUANTITY, parseQuantity, type QuantityError } from '@/lib/text/parseQuantity';
 import { roundNumber } from '@/lib/utils/numbers';
@@ -18,6 +20,7 @@ const QUANTITY_MESSAGES: Record<QuantityError, string> = {
   too_large: `Enter ${formatNumber(MAX_QUANTITY, 0)} or fewer.`,
 };
 
+const MIN_BARE_SPACING_IN = 24;
 const MAX_WASTE_PERCENT = 50;
 const RAIL_COUNT_RANGE = { minimum: 2, maximum: 6 };
 
@@ -33,12 +36,12 @@ function createFieldSchema<Value extends number | null>(
   });
 }
 
-/** A number without a unit is in inches. */
-function parseInches(text: string, minIn: number, maxIn: number): number | string {
-  const hasUnit = /[a-z'"‘’“”′″]/i.test(text);
-  const lengthFt = parseLength(hasUnit ? text : `${text.replace(',', '.')} in`);
-  const sizeIn = roundNumber((lengthFt ?? NaN) * INCHES_PER_FOOT, 4);
-  return sizeIn >= minIn && sizeIn <= maxIn ? sizeIn : `Enter ${minIn} to ${maxIn} inches.`;
+function parseInchesInRange(text: string, minIn: number, maxIn: number): number | string {
+  const sizeIn = parseInches(text);
+  if (sizeIn === null && text !== '') return 'Enter inches in digits, like 5½ or 36.';
+  return sizeIn !== null && sizeIn >= minIn && sizeIn <= maxIn
+    ? sizeIn
+    : `Enter ${minIn} to ${maxIn} inches.`;
 }
 
 export const quantityFieldSchema = createFieldSchema<number>((text) => {
@@ -46,16 +49,27 @@ export const quantityFieldSchema = createFieldSchema<number>((text) => {
   return typeof result === 'number' ? result : QUANTITY_MESSAGES[result];
 });
 
-/** Empty text gives null, for no price. */
+/** Gives cents. Empty text gives null, for no price. */
 export const priceFieldSchema = createFieldSchema<number | null>((text) => {
   if (text === '') return null;
-  return parsePrice(text) ?? `Enter a price like 12.50, from $0 to ${formatDollars(MAX_PRICE)}.`;
+  const dollars = parsePrice(text);
+  if (dollars === null) return `Enter a price like 12.50, from $0 to ${formatDollars(MAX_PRICE)}.`;
+  return roundNumber(dollars * 100, 0);
 });
 
 export const wasteFieldSchema = createFieldSchema<number>((text) => {
-  const digits = /^(\d+(?:[.,]\d+)?) *%?$/.exec(text.normalize('NFKC'))?.[1];
-  const percent = Number(digits?.replace(',', '.'));
+  const percent = parseNumber(text.replace(/ *(?:[%％]|percent)$/i, ''));
+  if (percent === null) return 'Enter a percent in digits, like 5 or 7½.';
   return percent <= MAX_WASTE_PERCENT ? percent : `Enter 0 to ${MAX_WASTE_PERCENT} percent.`;
+});
+
+/** Gives feet. A bare number above any spacing in feet is in inches, as makers state panels. */
+export const postSpacingFieldSchema = createFieldSchema<number>((text) => {
+  const lengthFt = parseLength(text);
+  if (lengthFt === null) return explainLengthError(text);
+  const isInches = parseNumber(text) !== null && lengthFt >= MIN_BARE_SPACING_IN;
+  const spacingFt = isInches ? lengthFt / INCHES_PER_FOOT : lengthFt;
+  return validatePostSpacing(spacingFt) ?? spacingFt;
 });
 
 /** Empty text gives null, for the derived count. */
@@ -70,11 +84,23 @@ export const railCountFieldSchema = createFieldSchema<number | null>((text) => {
 /** Empty text gives null, for the derived size. */
 function createOptionalInchesSchema(minIn: number, maxIn: number): FieldSchema<number | null> {
   return createFieldSchema<number | null>((text) =>
-    text === '' ? null : parseInches(text, minIn, maxIn),
+    text === '' ? null : parseInchesInRange(text, minIn, maxIn),
   );
 }
 
 export const postDepthFieldSchema = createOptionalInchesSchema(12, 72);
 export const holeDiameterFieldSchema = createOptionalInchesSchema(4, 36);
-export const picketWidthFieldSchema = createFieldSchema<number>((text) => parseInches(text, 1, 12));
-export const picketGapFieldSchema = createFieldSchema<number>((text) => parseInches(text, 0, 12));
+export const picketWidthFieldSchema = createFieldSchema<number>((text) =>
+  parseInchesInRange(text, 1, 12),
+);
+export const picketGapFieldSchema = createFieldSchema<number>((text) =>
+  parseInchesInRange(text, 0, 12),
+);
+
+/** Gives the overlap as a negative gap. */
+export const picketOverlapFieldSchema = picketGapFieldSchema.transform((sizeIn) => 0 - sizeIn);
+
+/** The message for boards that cannot overlap so far, or null. */
+export function validatePicketLayout({ widthIn, gapIn }: PicketLayout): string | null {
+  return gapIn >= 0 || -2 * gapIn < widthIn ? null : 'Overlap less than half a board.';
+}

@@ -1,27 +1,18 @@
+import { describeStyle } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
-import { describeFence } from '@/lib/plan/fenceSummary';
 import { computeLayout } from '@/lib/plan/layout';
-import { formatCount, formatDollars, formatLength, formatNumber } from '@/lib/text/format';
+import { VERDICT_LABELS } from '@/lib/rules/verdicts';
+import { formatCount, formatLength, formatNumber } from '@/lib/text/format';
+import { formatHeights, formatSpacing } from '@/lib/text/sizes';
 
-import {
-  describeEstimate,
-  type Estimate,
-  type LineCost,
-  type Prices,
-  priceTakeoff,
-} from './pricing';
-import { calculateTakeoff, describeOverride, type TakeoffLine } from './takeoff';
+import { compareMaterials } from './comparison';
+import { listModelHeights } from './fenceModel';
+import { listStyleNotes } from './notes';
+import { EMPTY_PRICES } from './pricing';
+import { calculateTakeoff, type StyleTakeoff } from './takeoff';
 
-/** "$12.50 each = $362.50". */
-export function describeLineCost({ unitPrice, amount }: LineCost): string {
-  return `${formatDollars(unitPrice)} each = ${formatDollars(amount)}`;
-}
-
-/** "212.0 ft × $15". */
-export function describeLabor({ lengthFt, pricePerFt }: NonNullable<Estimate['labor']>): string {
-  return `${formatLength(lengthFt)} × ${formatDollars(pricePerFt)}`;
-}
+type Paragraph = (string | null | false)[];
 
 /** Null when every gate of `plan` is valid. */
 export function describeOmittedGates(plan: Plan): string | null {
@@ -29,47 +20,49 @@ export function describeOmittedGates(plan: Plan): string | null {
   return gateCount > 0 ? `${formatCount(gateCount, 'gate isn’t', 'gates aren’t')} counted` : null;
 }
 
-function formatLine(line: TakeoffLine, cost: LineCost | undefined): string {
-  const notes = [line.detail, describeOverride(line), cost && describeLineCost(cost)];
-  return [`${line.name}: ${formatNumber(line.quantity, 0)}`, ...notes.filter(Boolean)].join(
-    '\n    ',
-  );
-}
-
-function formatTotals(estimate: Estimate): string[] {
-  if (!estimate.hasPrices) return [];
-  const { labor } = estimate;
-  const { label, note } = describeEstimate(estimate);
+function formatMessage(job: Job, title: string, paragraphs: Paragraph[]): string {
   return [
-    `Materials: ${formatDollars(estimate.materialsAmount)}`,
-    ...(labor ? [`Labor: ${formatDollars(labor.amount)} (${describeLabor(labor)})`] : []),
-    `${label}: ${formatDollars(estimate.totalAmount)}`,
-    `${note}.`,
-  ];
+    [title, job.name.trim(), job.property.addressText, describeOmittedGates(getPlan(job))],
+    ...paragraphs,
+    ['Planned with Cornerpost. Approximate: measure on site before you order.'],
+  ]
+    .map((rows) => rows.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
 }
 
-/** The list as plain text for a message or an e-mail. */
-export function formatListText(job: Job, prices: Prices): string {
-  const takeoff = calculateTakeoff(getPlan(job), job.fence.takeoffInputs);
-  const estimate = priceTakeoff(takeoff, prices);
-  const heading = [
-    `Materials for ${describeFence(getPlan(job))} fence`,
-    job.name.trim(),
-    job.property.addressText,
-    takeoff.summaryText,
-    describeOmittedGates(getPlan(job)),
-  ];
-  const paragraphs = [
-    heading.filter(Boolean),
-    ...takeoff.groups.map(({ title, lines }) => [
-      title.toUpperCase(),
-      ...lines.map((line) => formatLine(line, estimate.costByLineId[line.id])),
+/** The list as plain text for a supplier. It holds no price. */
+export function formatListText(job: Job): string {
+  const { styles, settings, tearOutFt } = calculateTakeoff(job);
+  return formatMessage(job, 'Fence materials', [
+    ...styles.flatMap(({ title, summaryText, lines, model }) => [
+      [
+        title.toUpperCase(),
+        summaryText,
+        ...lines
+          .filter(({ quantity }) => quantity > 0)
+          .map(({ name, quantity }) => `• ${name}: ${formatNumber(quantity, 0)}`),
+      ],
+      listStyleNotes(model, settings),
     ]),
-    formatTotals(estimate),
-    ['Planned with Cornerpost. Approximate: measure on site before you order.'],
-  ];
-  return paragraphs
-    .filter((rows) => rows.length > 0)
-    .map((rows) => rows.join('\n'))
-    .join('\n\n');
+    [tearOutFt > 0 && `Old fence to take out: ${formatLength(tearOutFt)}`],
+  ]);
+}
+
+/** "208.0 ft of fence + 1 gate, 6 ft high". */
+export function describeComparedFence({ summaryText, model }: StyleTakeoff): string {
+  return `${summaryText}, ${formatHeights(listModelHeights(model))} high`;
+}
+
+/** Every material of a comparison as plain text. It holds no price. */
+export function formatComparisonText(job: Job, styleTakeoff: StyleTakeoff): string {
+  const comparisons = compareMaterials(job, EMPTY_PRICES, styleTakeoff.style.id);
+  return formatMessage(job, 'Fence materials compared', [
+    [describeComparedFence(styleTakeoff)],
+    ...comparisons.map(({ style, postCount, infillText, bagCount, ruleChecks }) => [
+      `${describeStyle(style).toUpperCase()}, ${formatSpacing(style.postSpacingFt)} sections`,
+      `${formatCount(postCount, 'post')}, ${infillText}, ${formatCount(bagCount, 'bag')} of concrete`,
+      ...ruleChecks.map(({ verdict, title }) => `${VERDICT_LABELS[verdict]}: ${title}`),
+    ]),
+  ]);
 }

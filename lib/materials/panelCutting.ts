@@ -1,25 +1,25 @@
-import type { Span } from '@/lib/plan/layout';
-import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
+import type { SpanSize } from '@/lib/plan/layout';
+
+const FIT_TOLERANCE_FT = 1e-6;
 
 /**
- * Cuts the panels for the `spans` of one segment and returns the piece lengths from each panel.
- * A span takes full panels and one shorter piece. The shorter pieces share panels by
- * first-fit decreasing, and no bay is filled with two pieces.
+ * The panels to buy for the `spans` of one segment. Each bay takes one piece, and cut pieces
+ * share panels by first-fit decreasing.
  */
-export function cutPanels(spans: readonly Span[], panelWidthFt: number): number[][] {
-  const lastPiecesFt = spans
-    .map(({ lengthFt, bayCount }) =>
-      Math.min(panelWidthFt, lengthFt - (bayCount - 1) * panelWidthFt),
-    )
-    .sort((a, b) => b - a);
-  const sharedPanels: number[][] = [];
-  for (const pieceFt of lastPiecesFt) {
-    const panel = sharedPanels.find(
-      (piecesFt) => roundUpCount((sumNumbers(piecesFt) + pieceFt) / panelWidthFt) <= 1,
-    );
-    if (panel) panel.push(pieceFt);
-    else sharedPanels.push([pieceFt]);
+export function countPanels(spans: readonly SpanSize[], panelWidthFt: number): number {
+  let wholeCount = 0;
+  const piecesFt: number[] = [];
+  for (const { bayLengthsFt } of spans) {
+    for (const bayLengthFt of bayLengthsFt) {
+      if (bayLengthFt < panelWidthFt) piecesFt.push(bayLengthFt);
+      else wholeCount++;
+    }
   }
-  const fullPanelCount = sumNumbers(spans.map(({ bayCount }) => bayCount - 1));
-  return [...Array.from({ length: fullPanelCount }, () => [panelWidthFt]), ...sharedPanels];
+  const remaindersFt: number[] = [];
+  for (const pieceFt of Float64Array.from(piecesFt).sort().reverse()) {
+    let index = 0;
+    while (index < remaindersFt.length && remaindersFt[index] + FIT_TOLERANCE_FT < pieceFt) index++;
+    remaindersFt[index] = (remaindersFt[index] ?? panelWidthFt) - pieceFt;
+  }
+  return wholeCount + remaindersFt.length;
 }

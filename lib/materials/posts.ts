@@ -4,7 +4,21 @@ import type { MaterialId, TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatInches, roundUpToMultiple, selectStockLength } from '@/lib/text/sizes';
 import { roundUpCount } from '@/lib/utils/numbers';
 
-import type { PostRole } from './fenceModel';
+import { getPostDepth, type TakeoffSettings } from './postDepth';
+
+/** Three or more spans meet at a `junction`. A straight fence changes height at a `transition`. */
+export const POST_ROLES = ['line', 'corner', 'junction', 'transition', 'end', 'gate'] as const;
+export type PostRole = (typeof POST_ROLES)[number];
+
+/** What decides the size of a post. */
+export type PostSite = {
+  style: FenceStyle;
+  role: PostRole;
+  /** The height of the tallest span or gate on the post. */
+  heightFt: number;
+  /** The part above the ground: `heightFt`, plus any step and any gap that raises the fence. */
+  exposedFt: number;
+};
 
 type PostProfile = {
   sizeText: string;
@@ -26,8 +40,6 @@ const EXTRUSION_LENGTHS_FT = [5, 6, 7, 8, 9, 10, 12];
 const PIPE_LENGTHS_FT = [5, 6, 7, 8, 9, 10.5, 12, 21];
 const SPLIT_RAIL_LENGTHS_FT = [5, 6, 7, 8];
 
-const MIN_DEPTH_IN = 24;
-const DEPTH_STEP_IN = 6;
 const AUGER_STEP_IN = 2;
 const VINYL_HOLE_DIAMETER_IN = 12;
 const BAG_YIELD_CU_FT = { 50: 0.375, 60: 0.45, 80: 0.6 };
@@ -79,21 +91,31 @@ function getHoleDiameter(materialId: MaterialId, inputs: TakeoffInputs, widthIn:
   return roundUpToMultiple(3 * widthIn, AUGER_STEP_IN);
 }
 
+/** The width in inches of an end post. */
+export function getPostWidth({ materialId }: FenceStyle, heightFt: number): number {
+  return getPostProfile(materialId, heightFt, 'end').widthIn;
+}
+
 export function getPostSpecification(
-  { materialId }: Pick<FenceStyle, 'materialId'>,
-  inputs: TakeoffInputs,
-  heightFt: number,
-  role: PostRole = 'line',
+  { style: { materialId }, role, heightFt, exposedFt }: PostSite,
+  settings: TakeoffSettings,
 ): PostSpecification {
-  const { stockLengthsFt, ...profile } = getPostProfile(materialId, heightFt, role);
-  const thirdOfHeightIn = roundUpToMultiple((heightFt * INCHES_PER_FOOT) / 3, DEPTH_STEP_IN);
-  const depthIn = inputs.postDepthIn ?? Math.max(MIN_DEPTH_IN, thirdOfHeightIn);
+  const { sizeText, widthIn, areaSqIn, stockLengthsFt } = getPostProfile(
+    materialId,
+    heightFt,
+    role,
+  );
+  const depthIn = getPostDepth(settings, heightFt);
+  const stock = selectStockLength(exposedFt + depthIn / INCHES_PER_FOOT, stockLengthsFt);
   return {
-    ...profile,
-    ...selectStockLength(heightFt + depthIn / INCHES_PER_FOOT, stockLengthsFt),
+    sizeText,
+    widthIn,
+    areaSqIn,
+    lengthFt: stock.lengthFt,
+    isSpecialOrder: stock.isSpecialOrder,
     depthIn,
-    holeDiameterIn: getHoleDiameter(materialId, inputs, profile.widthIn),
-    hasFooting: materialId !== 'split_rail' || role !== 'line' || inputs.hasSplitRailFootings,
+    holeDiameterIn: getHoleDiameter(materialId, settings, widthIn),
+    hasFooting: materialId !== 'split_rail' || role !== 'line' || settings.hasSplitRailFootings,
   };
 }
 

@@ -1,29 +1,49 @@
-import { z } from 'zod';
-
+import { describeStyle, getMaterial } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { MaterialId } from '@/lib/model/takeoffInputs';
 import { formatCount } from '@/lib/text/format';
+import { groupValues } from '@/lib/utils/groupValues';
 import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
 
-import { getNetLength } from './fenceModel';
-import type { Takeoff } from './takeoff';
+import type { ItemKind } from './lines/item';
+import type { Takeoff, TakeoffLine } from './takeoff';
 
-/** Dollars per unit, by product id. Every price is typed by the user. */
-export const pricesSchema = z.record(z.string(), z.number().nonnegative());
-export type Prices = Partial<z.infer<typeof pricesSchema>>;
+/** Integer cents per unit, by product id. Every price is typed by the user. */
+export type Prices = Partial<Record<string, number>>;
 
 export const EMPTY_PRICES: Prices = {};
 
-export type LineCost = { unitPrice: number; amount: number };
+export type LineCost = { unitCents: number; amountCents: number };
 
+/** `unitCents` is per foot, and `lengthFt` includes the style's gates. */
+export type LaborCost = LineCost & { style: FenceStyle; lengthFt: number };
+
+/** A sum is null while any of its prices is missing, since a part of it would look like a bargain. */
 export type Estimate = {
   costByLineId: Partial<Record<string, LineCost>>;
-  materialsAmount: number;
-  /** `lengthFt` includes gates. Null without a labor rate. */
-  labor: { pricePerFt: number; lengthFt: number; amount: number } | null;
-  totalAmount: number;
-  /** Lines with a quantity and no price. */
-  unpricedLineCount: number;
+  materialsCents: number | null;
+  /** One for each style that has a labor rate. */
+  laborCosts: LaborCost[];
+  totalCents: number | null;
+  /** The prices that the total still needs. Labor is needed once any style has a rate. */
+  missingPriceCount: number;
   hasPrices: boolean;
+};
+
+/** A price that the user can enter. */
+export type PriceEntry = { productId: string; label: string; isOptional: boolean };
+
+/** The rough cost of one unit relative to the other kinds. It only orders the price list. */
+const RELATIVE_UNIT_COSTS: Record<ItemKind, number> = {
+  gate: 80,
+  fabric: 45,
+  panel: 35,
+  post: 9,
+  hardware: 3,
+  rail: 2.5,
+  concrete: 2,
+  post_fitting: 1.5,
+  picket: 1,
 };
 
 /** The key in `Prices` of a material's labor rate per foot. */
@@ -31,43 +51,66 @@ export function getLaborProductId(materialId: MaterialId): string {
   return `${materialId}:labor`;
 }
 
-function priceLabor({ materialId, model }: Takeoff, prices: Prices): Estimate['labor'] {
-  const pricePerFt = prices[getLaborProductId(materialId)];
-  if (pricePerFt === undefined) return null;
-  const gatesFt = sumNumbers(model.gates.map(({ gate }) => gate.widthFt));
-  const lengthFt = roundNumber(getNetLength(model) + gatesFt, 1);
-  return { pricePerFt, lengthFt, amount: roundNumber(pricePerFt * lengthFt, 2) };
+function sumAmounts(costs: LineCost[]): number {
+  return sumNumbers(costs.map(({ amountCents }) => amountCents));
 }
 
-export function priceTakeoff(takeoff: Takeoff, prices: Prices): Estimate {
+export function priceTakeoff({ lines, styles }: Takeoff, prices: Prices): Estimate {
   const costByLineId: Record<string, LineCost> = {};
-  let unpricedLineCount = 0;
-  for (const { id, productId, quantity } of takeoff.lines) {
-    const unitPrice = prices[productId];
-    if (unitPrice !== undefined) {
-      costByLineId[id] = { unitPrice, amount: roundNumber(unitPrice * quantity, 2) };
-    } else if (quantity > 0) {
-      unpricedLineCount++;
-    }
+  const unpricedIds = new Set<string>();
+  for (const { id, productId, quantity } of lines) {
+    const unitCents = prices[productId];
+    if (unitCents !== undefined)
+      costByLineId[id] = { unitCents, amountCents: unitCents * quantity };
+    else if (quantity > 0) unpricedIds.add(productId);
   }
-  const amounts = Object.values(costByLineId).map(({ amount }) => amount);
-  const materialsAmount = roundNumber(sumNumbers(amounts), 2);
-  const labor = priceLabor(takeoff, prices);
+  const lineCosts = Object.values(costByLineId);
+  const materialsCents = unpricedIds.size === 0 ? sumAmounts(lineCosts) : null;
+
+  const laborIds = styles.map(({ style }) => getLaborProductId(style.materialId));
+  const laborCosts = styles.flatMap(({ style, lengthFt }, index): LaborCost[] => {
+    const unitCents = prices[laborIds[index]];
+    if (unitCents === undefined) return [];
+    return [{ style, lengthFt, unitCents, amountCents: roundNumber(unitCents * lengthFt, 0) }];
+  });
+  if (laborCosts.length > 0) {
+    for (const id of laborIds) if (prices[id] === undefined) unpricedIds.add(id);
+  }
+  const hasPrices = lineCosts.length + laborCosts.length > 0;
   return {
     costByLineId,
-    materialsAmount,
-    labor,
-    totalAmount: roundNumber(materialsAmount + (labor?.amount ?? 0), 2),
-    unpricedLineCount,
-    hasPrices: amounts.length > 0 || labor !== null,
+    materialsCents,
+    laborCosts,
+    totalCents:
+      hasPrices && unpricedIds.size === 0 ? sumAmounts([...lineCosts, ...laborCosts]) : null,
+    missingPriceCount: unpricedIds.size,
+    hasPrices,
   };
 }
 
-/** The label for an estimate's total, and a note on what it leaves out. */
-export function describeEstimate(estimate: Estimate): { label: string; note: string } {
-  const { unpricedLineCount, labor } = estimate;
-  const scopeText = labor ? 'With labor, before tax' : 'Before labor and tax';
-  if (unpricedLineCount === 0) return { label: 'Total', note: scopeText };
-  const countText = formatCount(unpricedLineCount, 'item has', 'items have');
-  return { label: 'Partial total', note: `${countText} no price. ${scopeText}` };
+/** What the total covers, or what it still needs. */
+export function describeEstimate({ totalCents, laborCosts, missingPriceCount }: Estimate): string {
+  if (totalCents === null) return `${formatCount(missingPriceCount, 'price')} to go`;
+  return laborCosts.length > 0 ? 'With labor, before tax' : 'Before labor and tax';
+}
+
+/** Each product once, those with the largest likely share of the total first, and then labor. */
+export function listPriceEntries({ lines, styles }: Takeoff): PriceEntry[] {
+  const createLabel = (name: string, users: { style: FenceStyle }[]): string =>
+    styles.length > 1 && users.length === 1 ? `${describeStyle(users[0].style)}: ${name}` : name;
+  const getWeight = (productLines: TakeoffLine[]): number =>
+    sumNumbers(productLines.map(({ kind, quantity }) => quantity * RELATIVE_UNIT_COSTS[kind]));
+  const products = groupValues(lines, ({ productId }) => productId)
+    .sort((a, b) => getWeight(b) - getWeight(a))
+    .map((productLines): PriceEntry => ({
+      productId: productLines[0].productId,
+      label: createLabel(productLines[0].name, productLines),
+      isOptional: false,
+    }));
+  const labor = groupValues(styles, ({ style }) => style.materialId).map((users): PriceEntry => {
+    const { id, name } = getMaterial(users[0].style.materialId);
+    const label = styles.length > 1 ? `${name}: Labor per foot` : 'Labor per foot';
+    return { productId: getLaborProductId(id), label, isOptional: true };
+  });
+  return [...products, ...labor];
 }

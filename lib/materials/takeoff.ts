@@ -1,116 +1,171 @@
-import { getMaterial, getPicketLayout } from '@/lib/model/catalog';
-import { getDefaultStyle, type Plan } from '@/lib/model/plan';
-import type { MaterialId, QuantityOverride, TakeoffInputs } from '@/lib/model/takeoffInputs';
-import { formatCount, formatLength, formatNumber } from '@/lib/text/format';
-import { sumNumbers } from '@/lib/utils/numbers';
+import { describeStyle, getMaterial, getPicketLayout } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { getPlan, type Job } from '@/lib/model/job';
+import { getLineId, type QuantityOverride } from '@/lib/model/takeoffInputs';
+import { sumDisplayedLengths } from '@/lib/plan/layout';
+import { listSegments } from '@/lib/plan/segments';
+import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
+import { formatHeights } from '@/lib/text/sizes';
+import { groupValues } from '@/lib/utils/groupValues';
+import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
 
-import { buildFenceModel, type FenceModel, getNetLength } from './fenceModel';
+import type { FenceMeasures } from './fenceMeasures';
+import { buildStyleModels, getNetLength, listModelHeights, type StyleModel } from './fenceModel';
 import { listChainLinkItems } from './lines/chainLinkItems';
+import { listMountItems } from './lines/fittingItems';
 import { listGateItems } from './lines/gateItems';
 import type { Item, ItemKind, TakeoffContext } from './lines/item';
 import { listPanelFenceItems } from './lines/panelItems';
 import { listPostItems } from './lines/postItems';
-import { listPicketFenceItems, listRailItems } from './lines/woodItems';
+import { listHorizontalFenceItems, listPicketFenceItems, listRailItems } from './lines/woodItems';
+import { resolveOverride } from './overrides';
+import { getTakeoffSettings, type TakeoffSettings } from './postDepth';
+import { getPostSpecification } from './posts';
 
+/** One product of one style. */
 export type TakeoffLine = Pick<Item, 'kind' | 'productId' | 'name' | 'detail'> & {
-  /** Includes the material id, so an override never applies to another material. */
   id: string;
+  style: FenceStyle;
   /** The quantity to order: the override's, if there is one. */
   quantity: number;
   computedQuantity: number;
   override: QuantityOverride | null;
 };
 
-export type Takeoff = {
-  materialId: MaterialId;
-  model: FenceModel;
-  groups: { title: string; lines: TakeoffLine[] }[];
+export type LineGroup = { title: string; lines: TakeoffLine[] };
+
+export type StyleTakeoff = {
+  style: FenceStyle;
+  model: StyleModel;
+  /** "6 ft white vinyl". */
+  title: string;
+  /** "208.0 ft of fence + 1 gate". */
+  summaryText: string;
+  /** Horizontal, with the style's gates. */
+  lengthFt: number;
+  groups: LineGroup[];
   /** The lines of all groups, in order. */
   lines: TakeoffLine[];
-  /** "208.0 ft of fence + 1 gate". */
+};
+
+export type Takeoff = {
+  settings: TakeoffSettings;
+  styles: StyleTakeoff[];
+  /** The lines of all styles, in order. */
+  lines: TakeoffLine[];
+  /** The length of the fence that is to be removed. */
+  tearOutFt: number;
   summaryText: string;
 };
 
 function calculateInfill(context: TakeoffContext): { title: string; items: Item[] } {
-  const { material, inputs } = context;
-  const layout = getPicketLayout(material.id, inputs);
+  const { style, material, settings } = context;
+  const layout = getPicketLayout(style, settings);
+  if (layout && style.variantId === 'horizontal') {
+    return { title: 'Boards', items: listHorizontalFenceItems(context, layout) };
+  }
   if (layout) return { title: 'Rails and pickets', items: listPicketFenceItems(context, layout) };
   if (material.isPanel) return { title: 'Panels', items: listPanelFenceItems(context) };
   if (material.id === 'split_rail') return { title: 'Rails', items: listRailItems(context) };
   return { title: 'Fabric and rails', items: listChainLinkItems(context) };
 }
 
-function createLine({ material, inputs }: TakeoffContext, item: Item): TakeoffLine {
-  const { kind, productId, heightFt, name, detail, quantity, isSpecialOrder } = item;
-  const id = [material.id, productId, heightFt].filter((part) => part !== undefined).join('/');
-  const override = inputs.overrides[id] ?? null;
+/** `items` are of one product, one for each fence height that uses it. */
+function createLine({ style, settings }: TakeoffContext, items: Item[]): TakeoffLine {
+  const [{ kind, productId, name, detail, isSpecialOrder }] = items;
+  const id = getLineId(style.id, style.materialId, productId);
+  const computedQuantity = sumNumbers(items.map(({ quantity }) => quantity));
+  const override = resolveOverride(settings.overrides[id], items);
+  const describeItem = (item: Item): string =>
+    item.heightFt ? `${formatFeet(item.heightFt)} fence: ${item.detail}` : item.detail;
   return {
     id,
+    style,
     kind,
     productId,
     name: isSpecialOrder ? `${name} (special order)` : name,
-    detail,
-    quantity: override?.quantity ?? quantity,
-    computedQuantity: quantity,
+    detail: items.length === 1 ? detail : items.map(describeItem).join('; '),
+    quantity: override?.quantity ?? computedQuantity,
+    computedQuantity,
     override,
   };
 }
 
-function summarizeFence(model: FenceModel): string {
-  const gatesText = model.gates.length > 0 ? ` + ${formatCount(model.gates.length, 'gate')}` : '';
-  return `${formatLength(getNetLength(model))} of fence${gatesText}`;
+function summarizeFence(models: StyleModel[]): string {
+  const lengthFt = sumNumbers(models.map(getNetLength));
+  const gateCount = sumNumbers(models.map(({ gates }) => gates.length));
+  const gatesText = formatCount(gateCount, 'gate');
+  if (gateCount === 0) return `${formatLength(lengthFt)} of fence`;
+  return lengthFt > 0 ? `${formatLength(lengthFt)} of fence + ${gatesText}` : gatesText;
 }
 
-/** The list to order for the new fence of `plan`, with the overrides in `inputs` applied. */
-export function calculateTakeoff(plan: Plan, inputs: TakeoffInputs): Takeoff {
-  const model = buildFenceModel(plan);
-  const context = { plan, inputs, model, material: getMaterial(getDefaultStyle(plan).materialId) };
+function calculateStyle(model: StyleModel, settings: TakeoffSettings): StyleTakeoff {
+  const { style, postSets, gates } = model;
+  const posts = postSets.map((set) => ({
+    ...set,
+    specification: getPostSpecification(set, settings),
+  }));
+  const context = { style, material: getMaterial(style.materialId), settings, model, posts };
   const infill = calculateInfill(context);
-  const lines = [...listPostItems(context), ...listGateItems(context), ...infill.items]
-    .filter(({ quantity }) => quantity > 0)
-    .map((item) => createLine(context, item));
+  const items = [
+    ...listPostItems(context),
+    ...listGateItems(context),
+    ...infill.items,
+    ...listMountItems(context),
+  ].filter(({ quantity }) => quantity > 0);
+  const lines = groupValues(items, ({ productId }) => productId).map((productItems) =>
+    createLine(context, productItems),
+  );
 
   const kindsByTitle: [string, ItemKind[]][] = [
     ['Posts and concrete', ['post', 'concrete', 'post_fitting']],
     [infill.title, ['rail', 'picket', 'panel', 'fabric']],
-    [model.gates.length > 0 ? 'Gates and hardware' : 'Hardware', ['gate', 'hardware']],
+    [gates.length > 0 ? 'Gates and hardware' : 'Hardware', ['gate', 'hardware']],
   ];
   const groups = kindsByTitle
     .map(([title, kinds]) => ({ title, lines: lines.filter(({ kind }) => kinds.includes(kind)) }))
     .filter((group) => group.lines.length > 0);
   return {
-    materialId: getDefaultStyle(plan).materialId,
+    style,
     model,
+    title: `${formatHeights(listModelHeights(model))} ${describeStyle(style).toLowerCase()}`,
+    summaryText: summarizeFence([model]),
+    lengthFt: roundNumber(
+      getNetLength(model) + sumNumbers(gates.map(({ gate }) => gate.widthFt)),
+      1,
+    ),
     groups,
     lines: groups.flatMap((group) => group.lines),
-    summaryText: summarizeFence(model),
   };
 }
 
-export function sumQuantities({ lines }: Takeoff, kind: ItemKind): number {
+/** The list to order for the job's new fence, with its overrides. See `buildStyleModels` for `measures`. */
+export function calculateTakeoff(job: Job, measures?: FenceMeasures): Takeoff {
+  const plan = getPlan(job);
+  const settings = getTakeoffSettings(job);
+  const models = buildStyleModels(plan, measures);
+  const styles = models.map((model) => calculateStyle(model, settings));
+  const removedSegments = listSegments(plan).filter(
+    ({ constructionStatus }) => constructionStatus === 'to_remove',
+  );
+  return {
+    settings,
+    styles,
+    lines: styles.flatMap(({ lines }) => lines),
+    tearOutFt: sumDisplayedLengths(removedSegments),
+    summaryText: summarizeFence(models),
+  };
+}
+
+export function sumQuantities({ lines }: { lines: TakeoffLine[] }, kind: ItemKind): number {
   return sumNumbers(lines.filter((line) => line.kind === kind).map(({ quantity }) => quantity));
 }
 
-/** Whether the computed quantity has changed since the override was saved. */
-export function isOverrideStale({ override, computedQuantity }: TakeoffLine): boolean {
-  return override !== null && override.computedQuantity !== computedQuantity;
+export function listTakeoffHeights({ styles }: Takeoff): number[] {
+  return styles.flatMap(({ model }) => listModelHeights(model));
 }
 
-/** Null for a line without an override. */
-export function describeOverride(line: TakeoffLine): string | null {
-  if (!line.override) return null;
-  const originalText = `Changed from ${formatNumber(line.override.computedQuantity, 0)}`;
-  if (!isOverrideStale(line)) return originalText;
-  return `${originalText}, but the plan now needs ${formatNumber(line.computedQuantity, 0)}`;
-}
-
-/** Sets the quantity of `line`. Its computed quantity removes the override. */
-export function overrideQuantity(
-  inputs: TakeoffInputs,
-  { id, computedQuantity }: TakeoffLine,
-  quantity: number,
-): TakeoffInputs {
-  const overrides = { ...inputs.overrides, [id]: { quantity, computedQuantity } };
-  if (quantity === computedQuantity) delete overrides[id];
-  return { ...inputs, overrides };
+/** The height whose posts are set deepest. */
+export function getTallestHeight(takeoff: Takeoff): number {
+  return Math.max(0, ...listTakeoffHeights(takeoff));
 }

@@ -3,15 +3,14 @@ import type { MaterialId, PicketLayout, TakeoffInputs } from './takeoffInputs';
 
 export type FenceColor = { id: ColorId; name: string; hex: string };
 
+/** Its optional fields replace the material's. */
 export type Variant = {
   id: VariantId;
   /** Among its material's variants: "Picket". */
   name: string;
   /** With its material: "Vinyl picket". */
   fullName: string;
-  /** Replaces the material's. */
-  openPercent?: number;
-};
+} & Partial<Pick<Material, 'openPercent' | 'hasFinishedSide' | 'picketLayout'>>;
 
 export type Material = {
   id: MaterialId;
@@ -32,6 +31,10 @@ export type Material = {
   stockHeightsFt?: number[];
   /** The first is `standard`. */
   variants: Variant[];
+  /** The rails of one panel, where they slot into the posts. */
+  panelRailCount?: number;
+  /** Its color is a stain or paint, so every color is the same product. */
+  isColoredOnSite?: boolean;
   /** The first is drawn while a style has no color. */
   colorIds: ColorId[];
 };
@@ -61,11 +64,28 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     name: 'Wood privacy',
     variants: [
       createStandardVariant('Wood privacy', 'Side by side'),
-      { id: 'board_on_board', name: 'Board-on-board', fullName: 'Board-on-board wood' },
-      { id: 'shadowbox', name: 'Shadowbox', fullName: 'Shadowbox wood' },
-      { id: 'horizontal', name: 'Horizontal', fullName: 'Horizontal wood' },
+      {
+        id: 'board_on_board',
+        name: 'Board-on-board',
+        fullName: 'Board-on-board wood',
+        picketLayout: { widthIn: 5.5, gapIn: -1 },
+      },
+      {
+        id: 'shadowbox',
+        name: 'Shadowbox',
+        fullName: 'Shadowbox wood',
+        hasFinishedSide: false,
+        picketLayout: { widthIn: 5.5, gapIn: 3.5 },
+      },
+      {
+        id: 'horizontal',
+        name: 'Horizontal',
+        fullName: 'Horizontal wood',
+        picketLayout: { widthIn: 5.5, gapIn: 0.25 },
+      },
     ],
     colorIds: WOOD_COLOR_IDS,
+    isColoredOnSite: true,
     openPercent: 0,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -78,6 +98,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     name: 'Wood picket',
     variants: [createStandardVariant('Wood picket')],
     colorIds: WOOD_COLOR_IDS,
+    isColoredOnSite: true,
     openPercent: 50,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -90,6 +111,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     name: 'Wood panel',
     variants: [createStandardVariant('Wood panel')],
     colorIds: WOOD_COLOR_IDS,
+    isColoredOnSite: true,
     openPercent: 0,
     spacingOptionsFt: [6, 8],
     defaultSpacingFt: 8,
@@ -111,6 +133,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     isPanel: true,
     hasFinishedSide: false,
     hasRoutedPosts: true,
+    panelRailCount: 2,
     stockHeightsFt: [3, 4, 5, 6],
   },
   aluminum: {
@@ -124,6 +147,7 @@ const MATERIALS_BY_ID: Record<MaterialId, Material> = {
     isPanel: true,
     hasFinishedSide: false,
     hasRoutedPosts: true,
+    panelRailCount: 3,
     stockHeightsFt: [3, 4, 4.5, 5, 6],
   },
   chain_link: {
@@ -159,14 +183,6 @@ export function getMaterial(materialId: MaterialId): Material {
   return MATERIALS_BY_ID[materialId];
 }
 
-/** Undefined for a material that is not built picket by picket. */
-export function getPicketLayout(
-  materialId: MaterialId,
-  inputs: TakeoffInputs,
-): PicketLayout | undefined {
-  return inputs.picketLayouts[materialId] ?? getMaterial(materialId).picketLayout;
-}
-
 export function getVariant({
   materialId,
   variantId,
@@ -193,11 +209,30 @@ export function describeStyle(style: FenceStyle): string {
   return style.colorId ? `${getStyleColor(style).name} ${fullName.toLowerCase()}` : fullName;
 }
 
-/** The open share of the fence's face, from 0 to 100, rounded down. */
+export function getPicketLayoutKey({ materialId, variantId }: FenceStyle): string {
+  return variantId === 'standard' ? materialId : variantId;
+}
+
+/** Undefined for a material that is not built board by board. */
+export function getPicketLayout(
+  style: FenceStyle,
+  inputs: TakeoffInputs,
+): PicketLayout | undefined {
+  const { picketLayout = getMaterial(style.materialId).picketLayout } = getVariant(style);
+  return picketLayout && (inputs.picketLayouts[getPicketLayoutKey(style)] ?? picketLayout);
+}
+
+/** Whether one face shows the rails. */
+export function hasFinishedSide(style: FenceStyle): boolean {
+  return getVariant(style).hasFinishedSide ?? getMaterial(style.materialId).hasFinishedSide;
+}
+
+/** The open share of the fence's face, seen straight on, from 0 to 100, rounded down. */
 export function getOpenPercent(style: FenceStyle, inputs: TakeoffInputs): number {
-  const { id, openPercent = getMaterial(style.materialId).openPercent } = getVariant(style);
-  const layout = inputs.picketLayouts[style.materialId];
-  // Board-on-board and shadowbox cover their gaps with a second layer of boards.
-  if (!layout || id === 'board_on_board' || id === 'shadowbox') return openPercent;
-  return Math.floor((100 * layout.gapIn) / (layout.widthIn + layout.gapIn));
+  const layout = getPicketLayout(style, inputs);
+  if (!layout) return getVariant(style).openPercent ?? getMaterial(style.materialId).openPercent;
+  const { widthIn, gapIn } = layout;
+  // The far side of a shadowbox has a board behind each gap.
+  const openIn = style.variantId === 'shadowbox' ? gapIn - widthIn : gapIn;
+  return Math.floor((100 * Math.max(0, openIn)) / (widthIn + gapIn));
 }

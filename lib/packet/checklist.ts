@@ -111,15 +111,12 @@ export function listLetterItems(job: Job): ChecklistItem[] {
     : [];
 }
 
-/** A price belongs to one size, so a change of height can turn a full total into a partial one. */
+/** A price belongs to one size, so a change of height can leave the list without a total. */
 function listPriceItems(job: Job, prices: Prices): ChecklistItem[] {
   if (!job.documents.includesPrices || !isSectionEnabled(job, 'materials')) return [];
-  const { unpricedLineCount } = priceTakeoff(
-    calculateTakeoff(getPlan(job), job.fence.takeoffInputs),
-    prices,
-  );
-  const message = `${formatCount(unpricedLineCount, 'material has', 'materials have')} no price`;
-  return unpricedLineCount > 0 ? [{ message, screenName: 'materials' }] : [];
+  const { missingPriceCount } = priceTakeoff(calculateTakeoff(job), prices);
+  const message = `${formatCount(missingPriceCount, 'price is', 'prices are')} missing`;
+  return missingPriceCount > 0 ? [{ message, screenName: 'materials' }] : [];
 }
 
 /** What is open before filing. None of it blocks a build. */

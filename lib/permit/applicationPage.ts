@@ -7,7 +7,7 @@ import { clampNumber, roundNumber } from '@/lib/utils/numbers';
 
 import { APPLICATION_STYLE } from './applicationStyle';
 import { resolveContent } from './values';
-import { createYesNoQuestion, QUESTIONS } from './values/questions';
+import { createYesNoQuestion, hasAnswer, QUESTIONS } from './values/questions';
 
 type Block = FormTemplate['blocks'][number];
 type Field = Block['fields'][number];
@@ -37,9 +37,9 @@ function renderCheckbox(label: string, isChecked: boolean): Html {
 }
 
 function renderOptions({ valueKey }: Field, job: Job): Html {
-  const { labelsByAnswer, getAnswer } = QUESTIONS.get(valueKey ?? '') ?? UNANSWERED_QUESTION;
-  const checkboxes = Object.entries(labelsByAnswer).map(([answer, label]) =>
-    renderCheckbox(label, answer === getAnswer(job)),
+  const question = QUESTIONS.get(valueKey ?? '') ?? UNANSWERED_QUESTION;
+  const checkboxes = Object.entries(question.labelsByAnswer).map(([answer, label]) =>
+    renderCheckbox(label, hasAnswer(question, job, answer)),
   );
   return html`<p class="application-options">${checkboxes}</p>`;
 }

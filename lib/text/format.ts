@@ -23,6 +23,11 @@ export function formatDollars(amount: number): string {
   return `$${formatNumber(amount, Number.isInteger(roundNumber(amount, 2)) ? 0 : 2)}`;
 }
 
+/** "$45.00". Always with cents, so that a column of amounts lines up. */
+export function formatCents(amountCents: number): string {
+  return `$${formatNumber(amountCents / 100, 2)}`;
+}
+
 /** "1 gate", "2 gates". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count, 0)} ${count === 1 ? singular : plural}`;

@@ -1,6 +1,7 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { roundNumber, roundUpCount } from '@/lib/utils/numbers';
 
-import { formatList } from './format';
+import { formatFeet, formatList } from './format';
 
 const EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
@@ -9,6 +10,12 @@ export function formatInches(sizeIn: number): string {
   const fraction: string | undefined = EIGHTHS[(sizeIn % 1) * EIGHTHS.length];
   if (!fraction) return `${roundNumber(sizeIn, 2)} in`;
   return `${Math.floor(sizeIn) || ''}${fraction} in`;
+}
+
+/** A post spacing or panel width as makers state it: "8 ft", "7.5 ft" or "72¾ in". */
+export function formatSpacing(spacingFt: number): string {
+  const spacingIn = roundNumber(spacingFt * INCHES_PER_FOOT, 3);
+  return spacingIn % 6 === 0 ? formatFeet(spacingFt) : formatInches(spacingIn);
 }
 
 /** Ascending, without duplicates. */

@@ -56,6 +56,21 @@ export function getStateName(postalCode: string): string {
   return STATE_NAMES[postalCode] ?? postalCode;
 }
 
+/** The postal code of the state with which `address` ends, before any ZIP code and country. */
+export function findStateCode(address: string): string | undefined {
+  const text = ` ${address.toUpperCase().replace(/[^A-Z0-9]+/g, ' ')} `.replace(
+    /( \d{5}( \d{4})?)?( USA?| UNITED STATES)? +$/,
+    '',
+  );
+  // "12 Oak Ct" ends in a street suffix: a state follows a comma or precedes a ZIP code.
+  if (!/,|\d{5}\s*$/.test(address)) return undefined;
+  return Object.entries(STATE_NAMES)
+    .sort(([, a = ''], [, b = '']) => b.length - a.length)
+    .find(
+      ([code, name]) => text.endsWith(` ${code}`) || text.endsWith(` ${name?.toUpperCase()}`),
+    )?.[0];
+}
+
 const NATIONWIDE = 'Nationwide';
 
 /** Groups `items` alphabetically by state name. Items with no state come last. */

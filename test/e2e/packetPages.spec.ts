@@ -3,7 +3,6 @@ import { expect, test } from '@playwright/test';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { SECTION_IDS } from '@/lib/model/documents';
-import { getPlan } from '@/lib/model/job';
 import { SECTION_TITLES } from '@/lib/model/sections';
 import { buildDocument } from '@/lib/packet/buildDocument';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
@@ -266,7 +265,7 @@ for (const includesPrices of [false, true]) {
   }) => {
     const job = selectSections(createGridJob(), ['materials']);
     const prices = {
-      [calculateTakeoff(getPlan(job), job.fence.takeoffInputs).lines[0].productId]: 12.5,
+      [calculateTakeoff(job).lines[0].productId]: 1250,
     };
     const services = {
       files: createMemoryFiles(),

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { editPlan } from '@/lib/jobs/history';
+import { PRICES } from '@/lib/jobs/prices';
 import { DEFAULT_STYLE } from '@/lib/model/fenceStyle';
 import type { Plan } from '@/lib/model/plan';
+import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
+import { getPreference } from '@/lib/storage/preferences';
+import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
 import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
-import { createCornerPlan } from '@/test/lib/materials/support';
+import { changeStyle, createCornerPlan } from '@/test/lib/materials/support';
 
 import { addGate, openPlot, resizeWindow } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
@@ -50,20 +54,18 @@ describe('a gate in 70 ft of fence', () => {
   test.each([
     [4, '66.0 ft ÷ 8 ft = 8.25 needed', 9],
     [8, '62.0 ft ÷ 8 ft = 7.75 needed', 8],
-  ])('of %d ft shows "%s" and buys %d panels', async (widthFt, detail, panelCount) => {
-    const plan = createCornerPlan({ materialId: 'wood_panel' });
-    await openPlot(createGridJob({ plan }));
+  ])('of %d ft shows "%s" on a tap and buys %d panels', async (widthFt, detail, panelCount) => {
+    await openPlot(createGridJob({ plan: createCornerPlan({ materialId: 'wood_panel' }) }));
+    await addGate(`${widthFt}`);
     await pressControl('Materials');
-    expect(screen.getByText('70.0 ft ÷ 8 ft = 8.75 needed')).toBeOnTheScreen();
-    await addGateOnPlot(widthFt);
+    await pressControl(`Panels, 6 ft high × 8 ft: ${panelCount}`);
     expect(screen.getByText(detail)).toBeOnTheScreen();
-    expectQuantity('Panels, 6 ft high × 8 ft', panelCount);
   });
 
   test('has its own drawing', async () => {
     await openMaterials(createGridJob({ plan: createCornerPlan({ gates: [createGate()] }) }));
     await pressControl('4 ft gate', 'tab');
-    expect(screen.getByLabelText(/^Drawing of the 4 ft gate/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Drawing of the 4 ft wood privacy gate/)).toBeOnTheScreen();
   });
 
   test('is reported when it no longer fits', async () => {
@@ -90,8 +92,8 @@ describe('an override', () => {
     await changePlan(job.id, { styles: [{ ...DEFAULT_STYLE, postSpacingFt: 6 }] });
     expect(screen.getByText('Changed from 26, but the plan now needs 34')).toBeOnTheScreen();
     await pressControl(/^Concrete/);
-    await pressControl('Keep 30');
-    expect(screen.getByText('Changed from 34', { includeHiddenElements: true })).toBeTruthy();
+    await pressControl('Save');
+    expect(screen.getByText('Changed from 34')).toBeOnTheScreen();
   });
 
   test.each([
@@ -112,52 +114,96 @@ describe('an override', () => {
 });
 
 describe('a price', () => {
-  test('of "$1,250.50" gives a partial total, in another job too', async () => {
+  test('of "$1,250.50" applies in another job too, without a partial total', async () => {
     await openMaterials();
     await saveConcreteField('Price each', '$1,250.50');
     const otherJob = createGridJob();
     await restartApp({ url: `/jobs/${otherJob.id}/materials`, jobs: [otherJob] });
-    expect(screen.getByText('$1,250.50 each = $32,513')).toBeOnTheScreen();
-    expect(screen.getByText('Partial total')).toBeOnTheScreen();
+    expect(screen.getByText('$32,513.00 at $1,250.50 each')).toBeOnTheScreen();
+    expect(screen.getByText('5 prices to go')).toBeOnTheScreen();
   });
 
   test('is removed by clearing its field', async () => {
     await openMaterials();
     await saveConcreteField('Price each', '6');
     await saveConcreteField('Price each', '');
-    expect(screen.getByText('Add your prices')).toBeOnTheScreen();
+    expect(screen.getByText('Add prices for a total')).toBeOnTheScreen();
   });
 
-  test('is kept when its sheet is closed without Save', async () => {
-    await openMaterials();
+  test('for every line gives a total, which the shared list leaves out', async () => {
+    const plan = createCornerPlan({ materialId: 'wood_panel' });
+    const { services } = await openMaterials(createGridJob({ plan }));
     await pressControl('Prices');
-    await enterText('Labor', '15');
-    await pressControl('Close');
-    expect(screen.getByText('70.0 ft × $15')).toBeOnTheScreen();
+    for (const field of screen.getAllByPlaceholderText(/^(Each|Optional)$/)) {
+      await enterText(field.props['aria-label'] ?? field.props.accessibilityLabel, '1');
+    }
+    await pressControl('Save');
+    // 10 posts, 26 bags, 9 panels, 36 brackets, 2 packs of screws and 70 ft of labor.
+    expect(screen.getByText('$153.00')).toBeOnTheScreen();
+    await pressControl('Share list');
+    expect(services.sharing.shareText).toHaveBeenCalledWith(expect.not.stringContaining('$'));
   });
 });
 
-test('settings change the list', async () => {
+test.each([
+  [/^Concrete/, ['Quantity', 'Price each'], []],
+  ['Prices', ['Labor per foot'], []],
+  [/^Post holes/, ['Depth'], ['60 lb']],
+  [/Change sizes$/, ['Post spacing', 'Board width'], []],
+])('closing the sheet of %s changes nothing', async (name, fieldLabels, choices) => {
+  const { job } = await openMaterials();
+  await pressControl(name);
+  for (const label of fieldLabels) await enterText(label, '12');
+  for (const choice of choices) await pressControl(choice, 'radio');
+  await pressControl('Close');
+  expect([await readStoredJob(job.id), getPreference(PRICES)]).toEqual([job, {}]);
+});
+
+test('the post hole settings change the list', async () => {
   await openMaterials();
-  await pressControl('Settings');
-  await enterText('Post depth', '42');
-  await enterText('Picket width', '3.5');
-  await enterText('Picket gap', '0.5');
-  await enterText('Spare parts', '0');
-  await pressControl('6 ft', 'radio');
+  await pressControl(/^Post holes/);
+  await enterText('Depth', '42');
   await pressControl('60 lb', 'radio');
   await pressControl('Save');
-  expectQuantity('4×4 posts, 10 ft', 13);
-  expectQuantity('Pickets, 3½ in × 6 ft', 210);
-  expectQuantity('Concrete, 60 lb bags', 78);
+  expectQuantity('4×4 posts, 10 ft', 10);
+  expectQuantity('Concrete, 60 lb bags', 60);
 });
 
-test('the rail setting changes the rail count', async () => {
+test('the sizes change the list', async () => {
   await openMaterials();
-  await pressControl('Settings');
+  await pressControl(/Change sizes$/);
+  await enterText('Post spacing', '6');
   await enterText('Rails per section', '2');
+  await enterText('Board width', '3½');
+  await enterText('Gap between', '0.5');
+  await enterText('Spare parts', '0');
   await pressControl('Save');
-  expectQuantity('2×4 rails, 8 ft', 18);
+  expectQuantity('2×4 rails, 6 ft', 24);
+  expectQuantity('Pickets, 3½ in × 6 ft', 210);
+});
+
+test('an overlap of half a board is refused', async () => {
+  await openMaterials(
+    createGridJob({ plan: changeStyle(createCornerPlan(), { variantId: 'board_on_board' }) }),
+  );
+  await pressControl(/Change sizes$/);
+  await enterText('Overlap', '2¾');
+  await pressControl('Save');
+  expect(screen.getByText('Overlap less than half a board.')).toBeOnTheScreen();
+});
+
+test('a style’s posts are one row, which opens to their kinds', async () => {
+  await openMaterials(createCoveredJob({ plan: createCornerYardPlan() }));
+  expect(screen.queryByLabelText(/^Line posts/)).toBeNull();
+  await pressControl('Posts: 12');
+  expectQuantity('Line posts, 5×5, 10 ft', 6);
+});
+
+test('a saved depth above the frost line is replaced in one tap', async () => {
+  const takeoffInputs = { ...DEFAULT_TAKEOFF_INPUTS, usesLocalPostDepth: false };
+  await openMaterials(createCoveredJob({ takeoffInputs }));
+  await pressControl('Use that depth');
+  expect(screen.getByLabelText(/^Post holes, 42 in deep, Estimated for frost/)).toBeOnTheScreen();
 });
 
 test('the return key of a sheet’s last field saves the form', async () => {
@@ -181,14 +227,26 @@ describe('Compare', () => {
     expectQuantity('Panels, 6 ft high × 6 ft', 12);
   });
 
-  test('prices the chosen material', async () => {
-    await openMaterials();
+  test('changes only the chosen style of two', async () => {
+    const { job } = await openMaterials(createCoveredJob({ plan: createCornerYardPlan() }));
     await pressControl('Compare', 'tab');
-    await pressControl(/^Vinyl/, 'radio');
-    await pressControl('Prices for vinyl');
-    await enterText('Panels, 6 ft high × 8 ft', '100');
-    await pressControl('Save');
-    expect(screen.getByLabelText(/^Vinyl.*Partial total: \$900$/)).toBeOnTheScreen();
+    await pressControl('4 ft black aluminum', 'tab');
+    await pressControl(/^Wood picket/, 'radio');
+    const { styles } = (await readStoredJob(job.id)).fence.design;
+    expect(styles.map(({ materialId }) => materialId)).toEqual([
+      'vinyl',
+      'wood_picket',
+      'chain_link',
+    ]);
+  });
+
+  test('shares every material', async () => {
+    const { services } = await openMaterials();
+    await pressControl('Compare', 'tab');
+    await pressControl('Share comparison');
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/VINYL[^]*SPLIT RAIL/),
+    );
   });
 
   test('keeps a typed price when a foldable is unfolded', async () => {
@@ -196,9 +254,9 @@ describe('Compare', () => {
     await openMaterials();
     await pressControl('Compare', 'tab');
     await pressControl('Prices for wood privacy');
-    await enterText('Labor', '15');
+    await enterText('Labor per foot', '15');
     await act(async () => resizeWindow(840, 844));
-    expect(screen.getByLabelText('Labor')).toHaveDisplayValue('15');
+    expect(screen.getByLabelText('Labor per foot')).toHaveDisplayValue('15');
   });
 
   test('names the rule that a material would fail', async () => {

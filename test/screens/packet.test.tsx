@@ -49,7 +49,7 @@ test('with prices on, unpriced materials link to the materials list', async () =
   const job = setPacketInputs(createGridJob(), { includesPrices: true });
   await openPacket(job);
   await pressControl(/before you file/);
-  await pressControl(/materials have no price/);
+  await pressControl(/prices are missing/);
   expect(screen).toHavePathname(`/jobs/${job.id}/materials`);
 });
 

@@ -4,6 +4,7 @@ import { MATERIALS } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
 import { createStyle } from '@/lib/plan/styleEdits';
 import { openApp, tapButton } from '@/test/e2e/support/app';
+import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
 import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
 
@@ -30,8 +31,8 @@ test('list, sheets and comparison', async ({ page }) => {
     city: createCity({ rules: [...createCity().rules, materialRule] }),
   });
   await openApp(page, `/jobs/${job.id}/materials`, [job]);
-  await captureScreen(page, 'materials-list', 'Posts and concrete');
-  await captureSection(page, 'materials-list-end', 'Cost');
+  await captureScreen(page, 'materials-list', 'Add prices');
+  await captureSection(page, 'materials-list-end', 'Estimated for frost in Michigan');
   await tapTab(page, 'Compare');
   await captureScreen(page, 'materials-compare', 'Wood picket');
   await captureSection(page, 'materials-compare-end', 'Split rail');
@@ -46,24 +47,42 @@ test('list, sheets and comparison', async ({ page }) => {
   await tapButton(page, 'Save');
   await captureScreen(page, 'materials-override', 'Changed from');
 
-  await tapButton(page, 'Settings');
-  await captureScreen(page, 'materials-settings', 'Post depth');
-  await fillField(page, 'Post depth', '36');
+  await tapButton(page, /Change sizes$/);
+  await captureScreen(page, 'materials-sizes', 'Board width');
+  await tapButton(page, 'Close');
+  await tapButton(page, /^Post holes/);
+  await captureScreen(page, 'materials-post-holes', 'Bag size');
+  await fillField(page, 'Depth', '36');
   await tapButton(page, 'Save');
+  await captureSection(page, 'materials-shallow-posts', 'Use that depth');
   await tapButton(page, /^Concrete/);
   await captureScreen(page, 'materials-line-stale', 'The plan has changed');
   await tapButton(page, 'Close');
 
   await tapButton(page, 'Prices');
-  await captureScreen(page, 'materials-prices', 'Fill in the ones you know');
-  await fillField(page, 'Labor', '14');
   await fillField(page, /^4×4/, '18.48');
-  await fillField(page, /^Concrete/, '6.35');
+  await captureScreen(page, 'materials-prices', 'Biggest costs first');
+  for (const field of await page.getByPlaceholder('Each').all()) await field.fill('6.35');
+  await fillField(page, /^Labor/, '14');
   await tapButton(page, 'Save');
-  await captureSection(page, 'materials-priced', 'Rails and pickets');
-  await captureSection(page, 'materials-total', 'Cost');
+  await captureScreen(page, 'materials-total', 'labor, before tax');
   await tapTab(page, 'Compare');
   await captureScreen(page, 'materials-compare-priced', 'Wood picket');
+});
+
+test('a corner yard with two styles and a slope', async ({ page }) => {
+  const plan = createCornerYardPlan();
+  plan.runs[0].posts[2].segmentSettings = { elevationChangeFt: -4, slopeMethod: 'stepped' };
+  const job = createCoveredJob({ plan });
+  await openApp(page, `/jobs/${job.id}/materials`, [job]);
+  await tapTab(page, /stepped/);
+  await captureScreen(page, 'materials-styles', 'Add prices');
+  await tapButton(page, 'Posts: 14');
+  await captureSection(page, 'materials-styles-posts', 'Drop rods');
+  await captureSection(page, 'materials-styles-end', 'Old fence to take out');
+  await tapTab(page, 'Compare');
+  await tapTab(page, /aluminum/);
+  await captureScreen(page, 'materials-styles-compare', 'Wood picket');
 });
 
 test('every material', async ({ page }) => {
@@ -74,7 +93,7 @@ test('every material', async ({ page }) => {
     await tapTab(page, 'Compare');
     await page.getByRole('radio', { name }).tap();
     await tapTab(page, 'List');
-    await captureScreen(page, `materials-in-${id.replace('_', '-')}`, 'Posts and concrete');
+    await captureScreen(page, `materials-in-${id.replace('_', '-')}`, 'Add prices');
   }
 });
 

@@ -60,6 +60,8 @@ function formatFrame(style: ElevationStyle, leaf: Leaf): string[] {
   const formatRails = (positions: readonly number[]): string[] =>
     positions.map((y) => formatRail(box, y, thickness));
   const stiles = formatStiles(box, thickness);
+  if (style.variantId === 'picket')
+    return [formatBrace(leaf, ...hingePositions, thickness), ...stiles];
   switch (style.materialId) {
     case 'aluminum':
     case 'chain_link':

@@ -1,107 +1,127 @@
-import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import type { SizedGate } from '@/lib/materials/fenceModel';
-import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
-import { getDefaultStyle, type Plan } from '@/lib/model/plan';
-import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
-import { formatFeet } from '@/lib/text/format';
-import { formatInches } from '@/lib/text/sizes';
+import { type Detail, listFenceDetails, listGateDetails } from '@/lib/materials/construction';
+import { getTakeoffSettings } from '@/lib/materials/postDepth';
+import { getGrade, isStepped } from '@/lib/materials/slope';
+import { describeStyle } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { getPlan, type Job } from '@/lib/model/job';
+import { getGateStyle } from '@/lib/plan/gates';
+import { type GateSummary, listGateSummaries } from '@/lib/plan/gateSummaries';
+import { sumDisplayedLengths } from '@/lib/plan/layout';
+import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
+import { formatCount, formatFeet, formatLength, formatList } from '@/lib/text/format';
+import { findMinimum } from '@/lib/utils/findMinimum';
+import { groupValues } from '@/lib/utils/groupValues';
 
 import type { Drawing } from '../shapes';
-import { drawGate } from './gate';
-import { drawInfill } from './infill';
-import { type ElevationPalette, getMaterialColors } from './palette';
-import { type ElevationStyle, listIndexes } from './primitives';
-import { type Bay, drawScene, SCENE_MARGINS } from './scene';
+import { drawFenceElevation, drawGateElevation, type ElevationOptions } from './draw';
 
+export type { ElevationOptions } from './draw';
 export { type ElevationPalette, PRINT_ELEVATION_PALETTE } from './palette';
 
-/** In drawing units, in which text is 11 high. The caption needs a `width` of 280 or more. */
-export type ElevationOptions = { width: number; maxHeight: number; palette: ElevationPalette };
+/** One distinct kind of fence or gate in a job. */
+export type Elevation = {
+  id: string;
+  /** "6 ft white vinyl fence, stepped" or "4 ft black aluminum gate". */
+  title: string;
+  /** As short as the job allows: "6 ft fence" or "4 ft gate". */
+  label: string;
+  style: FenceStyle;
+  /** Where the plot plan shows it: "A and B: 70.0 ft". */
+  locationText: string;
+  details: Detail[];
+  draw(options: ElevationOptions): Drawing;
+};
 
-/** The fence beside a gate is left out when less than this would show. */
-const MIN_FLANK_WIDTH_FT = 2;
+const MAX_LISTED_LABEL_COUNT = 12;
 
-function getContentWidth({ width }: ElevationOptions): number {
-  return width - SCENE_MARGINS.minX - SCENE_MARGINS.maxX;
+function formatLabels(labels: string[], noun: string): string {
+  return labels.length > MAX_LISTED_LABEL_COUNT
+    ? formatCount(labels.length, noun)
+    : formatList(labels);
 }
 
-/** The style at the largest scale that fits `widthFt`, `heightFt` and the post depth. */
-function fitStyle(
-  plan: Plan,
-  inputs: TakeoffInputs,
-  { widthFt, heightFt }: { widthFt: number; heightFt: number },
-  options: ElevationOptions,
-): ElevationStyle {
-  const { materialId } = getDefaultStyle(plan);
-  const depthFt = getPostSpecification({ materialId }, inputs, heightFt).depthIn / INCHES_PER_FOOT;
-  const contentHeight = options.maxHeight - SCENE_MARGINS.minY - SCENE_MARGINS.maxY;
-  const scale = Math.min(getContentWidth(options) / widthFt, contentHeight / (heightFt + depthFt));
-  const colors = getMaterialColors(materialId, options.palette.background);
-  return { materialId, inputs, heightFt, scale, colors };
+function describeSlopeKind(segment: PlanSegment): string {
+  if (segment.elevationChangeFt === 0) return '';
+  return isStepped(segment) ? ', stepped' : ', on a slope';
 }
 
-function describePosts(post: PostSpecification, noun: string): string {
-  const holeText = post.hasFooting ? 'concrete footings' : 'tamped holes';
-  return `${post.sizeText} ${noun} in ${formatInches(post.holeDiameterIn)} ${holeText}`;
+/** `segments` share a style, a height and a kind of slope. The tallest or steepest is drawn. */
+function createFenceElevation(job: Job, segments: PlanSegment[], isMixed: boolean): Elevation {
+  const settings = getTakeoffSettings(job);
+  const getSeverity = (other: PlanSegment): number =>
+    isStepped(other) ? other.testedHeightFt : getGrade(other);
+  const segment = findMinimum(segments, (other) => -getSeverity(other)) ?? segments[0];
+  const heightText = formatFeet(segment.heightFt);
+  const styleText = describeStyle(segment.style).toLowerCase();
+  const labelsText = formatLabels(
+    segments.map(({ label }) => label),
+    'segment',
+  );
+  return {
+    id: segments[0].id,
+    title: `${heightText} ${styleText} fence${describeSlopeKind(segment)}`,
+    label: `${heightText} ${isMixed ? styleText : 'fence'}${describeSlopeKind(segment)}`,
+    style: segment.style,
+    locationText: `${labelsText}: ${formatLength(sumDisplayedLengths(segments))}`,
+    details: listFenceDetails(segment, settings),
+    draw: (options) => drawFenceElevation(segment, settings, options),
+  };
 }
 
-/** Typical bays of the fence at `heightFt`, seen from the finished side. */
-export function drawFenceElevation(
-  plan: Plan,
-  inputs: TakeoffInputs,
-  heightFt: number,
-  options: ElevationOptions,
-): Drawing {
-  const spacingFt = getDefaultStyle(plan).postSpacingFt;
-  const style = fitStyle(plan, inputs, { widthFt: 2 * spacingFt, heightFt }, options);
-  const bayCount = Math.max(2, Math.floor(getContentWidth(options) / style.scale / spacingFt));
-  const linePost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt);
-  const endPost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt, 'end');
-  const isUniform =
-    linePost.sizeText === endPost.sizeText && linePost.hasFooting === endPost.hasFooting;
-  return drawScene({
-    ...options,
-    style,
-    bays: listIndexes(bayCount).map((index) => ({
-      widthFt: spacingFt,
-      label: index === 0 ? `${formatFeet(spacingFt)} max` : undefined,
-      draw: (box) => drawInfill(style, box),
-    })),
-    posts: [endPost, ...listIndexes(bayCount - 1).map(() => linePost), endPost],
-    caption: describePosts(linePost, isUniform ? 'posts' : 'line posts'),
+function describeGateLocation({ label, segment, swingText }: GateSummary): string {
+  return `${label} in ${segment.isNew ? segment.label : 'existing fence'}, ${swingText}`;
+}
+
+function listGateElevations(job: Job): Elevation[] {
+  const plan = getPlan(job);
+  const settings = getTakeoffSettings(job);
+  const gates = listGateSummaries(plan).map((summary) => {
+    const { gate, segment } = summary;
+    const sizedGate = { gate, segment, style: getGateStyle(plan, gate, segment) };
+    return { summary, sizedGate, details: listGateDetails(sizedGate, settings) };
+  });
+  const groups = groupValues(gates, ({ sizedGate: { gate, style, segment }, details }) =>
+    JSON.stringify([gate.kind, style.id, segment.style.id, details]),
+  );
+  return groups.map((group): Elevation => {
+    const [{ summary, sizedGate, details }] = group;
+    const { gate, style } = sizedGate;
+    const noun = gate.kind === 'double' ? 'double gate' : 'gate';
+    const widthText = formatFeet(gate.widthFt);
+    const summaries = group.map((member) => member.summary);
+    return {
+      id: gate.id,
+      title: `${widthText} ${describeStyle(style).toLowerCase()} ${noun}`,
+      label: `${widthText} ${noun}${groups.length > 1 ? ` (${summary.label})` : ''}`,
+      style,
+      locationText:
+        group.length <= 2
+          ? summaries.map(describeGateLocation).join('; ')
+          : formatLabels(
+              summaries.map(({ label }) => label),
+              'gate',
+            ),
+      details,
+      draw: (options) => drawGateElevation(sizedGate, settings, options),
+    };
   });
 }
 
-/** A gate between its posts, with as much of the adjoining fence as fits. */
-export function drawGateElevation(
-  plan: Plan,
-  inputs: TakeoffInputs,
-  { gate, heightFt }: SizedGate,
-  options: ElevationOptions,
-): Drawing {
-  const gatePost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt, 'gate');
-  const linePost = getPostSpecification(getDefaultStyle(plan), inputs, heightFt);
-  const widthFt = gate.widthFt + gatePost.widthIn / INCHES_PER_FOOT;
-  const style = fitStyle(plan, inputs, { widthFt, heightFt }, options);
-  const opening: Bay = {
-    widthFt,
-    label: `${formatFeet(gate.widthFt)} opening`,
-    isOpening: true,
-    draw: (box) => drawGate(style, gate, box),
-  };
-  const flank: Bay = {
-    widthFt: Math.min(
-      getDefaultStyle(plan).postSpacingFt,
-      (getContentWidth(options) / style.scale - widthFt) / 2,
-    ),
-    draw: (box) => drawInfill(style, box).map((shape) => ({ ...shape, opacity: 0.45 })),
-  };
-  const hasFlanks = flank.widthFt >= MIN_FLANK_WIDTH_FT;
-  return drawScene({
-    ...options,
-    style,
-    bays: hasFlanks ? [flank, opening, flank] : [opening],
-    posts: hasFlanks ? [linePost, gatePost, gatePost, linePost] : [gatePost, gatePost],
-    caption: describePosts(gatePost, 'gate posts'),
-  });
+/** One elevation for each style, height and kind of slope, then one for each distinct gate. */
+export function listElevations(job: Job): Elevation[] {
+  const plan = getPlan(job);
+  const groups = groupValues(
+    listNewSegments(plan),
+    (segment) => `${segment.style.id}:${segment.heightFt}:${describeSlopeKind(segment)}`,
+  ).sort(
+    ([a], [b]) =>
+      plan.styles.indexOf(a.style) - plan.styles.indexOf(b.style) ||
+      b.heightFt - a.heightFt ||
+      getGrade(a) - getGrade(b),
+  );
+  const isMixed = groups.some(([{ style }]) => style !== groups[0][0].style);
+  return [
+    ...groups.map((segments) => createFenceElevation(job, segments, isMixed)),
+    ...listGateElevations(job),
+  ];
 }

@@ -1,9 +1,10 @@
 import type { Bounds } from '@/lib/geometry/bounds';
-import { countRailsPerBay } from '@/lib/materials/rails';
+import { countBoardRows, countRailsPerBay } from '@/lib/materials/rails';
 import { getPicketLayout } from '@/lib/model/catalog';
 import type { PicketLayout } from '@/lib/model/takeoffInputs';
 
 import type { Shape } from '../shapes';
+import { shadeColor } from './palette';
 import {
   distributeEvenly,
   drawBoards,
@@ -23,6 +24,8 @@ import {
 /** Below these pitches, in drawing units, a pattern blurs into a flat tone. */
 const MIN_BOARD_PITCH = 3.5;
 const MIN_MESH_PITCH = 6;
+/** How much darker the boards behind others are. */
+const REAR_SHADE = -0.2;
 
 /** Divides `box` into a whole number of boards with about the pitch of `layout`. */
 function layOutBoards(
@@ -45,30 +48,77 @@ function layOutBoards(
 /** The centerline of each wooden rail, from the top. */
 export function listRailPositions(style: ElevationStyle, { minY, maxY }: Bounds): number[] {
   const inset = Math.min(scaleInches(style, 10), (maxY - minY) * 0.24);
-  const railCount = countRailsPerBay(style.materialId, style.inputs, style.heightFt);
+  const railCount = countRailsPerBay(style, style.inputs, style.heightFt);
   const topInset = style.materialId === 'split_rail' ? scaleInches(style, 4) : inset;
   return distributeEvenly(minY + topInset, maxY - inset, railCount);
 }
 
+function formatPointedPicket(board: Bounds): string {
+  const width = board.maxX - board.minX;
+  return formatChamferedBox(board, width / 2, width * 0.8);
+}
+
+function formatDogEarPicket(board: Bounds): string {
+  const width = board.maxX - board.minX;
+  return formatChamferedBox(board, width / 4, width / 4);
+}
+
+/** The boards behind the gaps between `frontBoards`, cut off at the ends of `box`. */
+function drawRearBoards(style: ElevationStyle, box: Bounds, frontBoards: Bounds[]): Shape {
+  const pitch = (box.maxX - box.minX) / frontBoards.length;
+  const halfWidth = (frontBoards[0].maxX - frontBoards[0].minX) / 2;
+  const boards = listIndexes(frontBoards.length + 1).map((index) =>
+    formatBox({
+      ...box,
+      minX: Math.max(box.minX, box.minX + index * pitch - halfWidth),
+      maxX: Math.min(box.maxX, box.minX + index * pitch + halfWidth),
+      minY: box.minY + halfWidth / 2,
+    }),
+  );
+  return drawSolid(style, shadeColor(style.colors.boards[0], REAR_SHADE), ...boards);
+}
+
 function drawPickets(style: ElevationStyle, box: Bounds, layout: PicketLayout): Shape[] {
-  const isPointed = style.materialId === 'wood_picket';
+  const { materialId, variantId, colors } = style;
+  const isOverlapped = variantId === 'board_on_board';
+  // Every second board of an overlapped fence is in front.
+  const gapIn = isOverlapped ? layout.widthIn + 2 * layout.gapIn : layout.gapIn;
+  const boards = layOutBoards(style, box, { ...layout, gapIn });
   const railPositions = listRailPositions(style, box);
-  const boards = layOutBoards(style, box, layout);
-  const rails = railPositions.map((y) => formatRail(box, y, scaleInches(style, 3.5)));
-  const pickets = boards.map((board) => {
-    const width = board.maxX - board.minX;
-    return isPointed
-      ? formatChamferedBox(board, width / 2, width * 0.8)
-      : formatChamferedBox(board, width / 4, width / 4);
-  });
+  const rails = drawSolid(
+    style,
+    colors.rail,
+    ...railPositions.map((y) => formatRail(box, y, scaleInches(style, 3.5))),
+  );
   const screwHeads = boards
     .map(getCenterX)
     .flatMap((x) => railPositions.map((y) => formatPolyline([x, y - 0.1], [x, y + 0.1])));
+  const formatPicket = materialId === 'wood_picket' ? formatPointedPicket : formatDogEarPicket;
   return [
-    drawSolid(style, style.colors.rail, ...rails),
-    ...drawBoards(style, pickets),
-    drawLines(style.colors.edge, 0.9, ...screwHeads),
+    ...(isOverlapped || variantId === 'shadowbox' ? [drawRearBoards(style, box, boards)] : []),
+    ...(isOverlapped ? [] : [rails]),
+    ...drawBoards(style, boards.map(formatPicket)),
+    drawLines(colors.edge, 0.9, ...screwHeads),
   ];
+}
+
+function drawHorizontalBoards(style: ElevationStyle, box: Bounds, layout: PicketLayout): Shape[] {
+  const rowCount = countBoardRows(style, layout, style.heightFt);
+  const pitch = (box.maxY - box.minY) / rowCount;
+  const boardHeight = (pitch * layout.widthIn) / (layout.widthIn + layout.gapIn);
+  const boards = listIndexes(rowCount).map((index) =>
+    formatRail(box, box.minY + index * pitch + boardHeight / 2, boardHeight),
+  );
+  return drawBoards(style, boards);
+}
+
+function drawVinylPickets(style: ElevationStyle, box: Bounds): Shape[] {
+  const inset = Math.min(scaleInches(style, 9), (box.maxY - box.minY) * 0.24);
+  const rails = [box.minY + inset, box.maxY - inset].map((y) =>
+    formatRail(box, y, scaleInches(style, 3.5)),
+  );
+  const pickets = layOutBoards(style, box, { widthIn: 3, gapIn: 3 }).map(formatPointedPicket);
+  return [drawSolid(style, style.colors.rail, ...rails), ...drawBoards(style, pickets)];
 }
 
 /** Boards between a top and a bottom rail. A wood panel also shows a middle rail. */
@@ -154,8 +204,10 @@ function drawSplitRails(style: ElevationStyle, box: Bounds): Shape[] {
 
 /** Fills `box`, the space between two posts, with the material of `style`. */
 export function drawInfill(style: ElevationStyle, box: Bounds): Shape[] {
-  const layout = getPicketLayout(style.materialId, style.inputs);
+  const layout = getPicketLayout(style, style.inputs);
+  if (layout && style.variantId === 'horizontal') return drawHorizontalBoards(style, box, layout);
   if (layout) return drawPickets(style, box, layout);
+  if (style.variantId === 'picket') return drawVinylPickets(style, box);
   if (style.materialId === 'aluminum') return drawAluminumPanel(style, box);
   if (style.materialId === 'chain_link') return drawChainLink(style, box);
   if (style.materialId === 'split_rail') return drawSplitRails(style, box);

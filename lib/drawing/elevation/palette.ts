@@ -1,4 +1,7 @@
+import { getMaterial, getStyleColor } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { MaterialId } from '@/lib/model/takeoffInputs';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 export type ElevationPalette = {
   text: string;
@@ -30,6 +33,7 @@ export type MaterialColors = {
 const BLACK_STEEL = '#24282A';
 const GALVANIZED_STEEL = '#6C777C';
 
+/** Each material in its usual color. */
 const MATERIAL_COLORS: Record<MaterialId, MaterialColors> = {
   wood_privacy: {
     boards: ['#CF9A62', '#C48C53', '#D6A56F'],
@@ -82,19 +86,46 @@ const MATERIAL_COLORS: Record<MaterialId, MaterialColors> = {
   },
 };
 
-const ALUMINUM_ON_DARK: MaterialColors = {
-  boards: ['#7C868B'],
-  rail: '#8A949A',
-  post: '#8A949A',
-  edge: '#8A949A',
-  hardware: '#D5DBDE',
-};
+/** Below this mean channel value, a fence is lost on a dark page. */
+const MAX_DARK_BRIGHTNESS = 90;
 
-export function getMaterialColors(
-  materialId: MaterialId,
+function listChannels(hex: string): number[] {
+  return [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16));
+}
+
+/** Mixes `hex` with white for a positive `amount`, and with black for a negative one, up to 1. */
+export function shadeColor(hex: string, amount: number): string {
+  const channels = listChannels(hex).map((channel) =>
+    Math.round(channel + ((amount > 0 ? 255 : 0) - channel) * Math.abs(amount)),
+  );
+  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
+}
+
+function isDarkColor(hex: string): boolean {
+  return sumNumbers(listChannels(hex)) / 3 < MAX_DARK_BRIGHTNESS;
+}
+
+function deriveColors(hex: string): MaterialColors {
+  const isDark = isDarkColor(hex);
+  return {
+    boards: [hex, shadeColor(hex, -0.05), shadeColor(hex, 0.05)],
+    rail: shadeColor(hex, isDark ? -0.15 : -0.06),
+    post: shadeColor(hex, isDark ? -0.25 : -0.1),
+    edge: shadeColor(hex, -0.38),
+    hardware: isDark ? '#8F999E' : BLACK_STEEL,
+  };
+}
+
+export function getStyleColors(
+  style: Pick<FenceStyle, 'materialId' | 'colorId'>,
   background: ElevationPalette['background'],
 ): MaterialColors {
-  const colors = MATERIAL_COLORS[materialId];
-  if (background === 'print') return { ...colors, edge: BLACK_STEEL };
-  return background === 'dark' && materialId === 'aluminum' ? ALUMINUM_ON_DARK : colors;
+  const { id, hex } = getStyleColor(style);
+  if (background === 'dark' && isDarkColor(hex)) {
+    const outline = shadeColor(hex, 0.45);
+    return { ...deriveColors(shadeColor(hex, 0.25)), edge: outline, hardware: '#D5DBDE' };
+  }
+  const isUsualColor = id === getMaterial(style.materialId).colorIds[0];
+  const colors = isUsualColor ? MATERIAL_COLORS[style.materialId] : deriveColors(hex);
+  return background === 'print' ? { ...colors, edge: BLACK_STEEL } : colors;
 }

@@ -1,15 +1,16 @@
 import type { Bounds } from '@/lib/geometry/bounds';
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import type { MaterialId, TakeoffInputs } from '@/lib/model/takeoffInputs';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import type { PathShape } from '../shapes';
+import type { PathShape, Shape } from '../shapes';
 import type { MaterialColors } from './palette';
 
 export type Vertex = [x: number, y: number];
 
-export type ElevationStyle = {
-  materialId: MaterialId;
+/** A fence style at one height and scale, with its colors. */
+export type ElevationStyle = FenceStyle & {
   inputs: TakeoffInputs;
   heightFt: number;
   /** Drawing units per foot. */
@@ -60,6 +61,17 @@ export function formatChamferedBox(box: Bounds, cutWidth: number, cutHeight: num
     [maxX, minY + cutHeight],
     [maxX, maxY],
   );
+}
+
+/** Slides the vertices of a path down by `grade` for each unit right of `originX`. */
+export function shearShape(shape: Shape, originX: number, grade: number): Shape {
+  if (shape.kind !== 'path' || grade === 0) return shape;
+  const d = shape.d.replace(
+    /([-\d.]+) ([-\d.]+)/g,
+    (_, x: string, y: string) =>
+      `${x} ${roundNumber(Number(y) + (Number(x) - originX) * grade, 2)}`,
+  );
+  return { ...shape, d };
 }
 
 /** A horizontal member across `box`, centered on `centerY`. */

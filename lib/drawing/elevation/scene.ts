@@ -1,5 +1,7 @@
 import type { Bounds } from '@/lib/geometry/bounds';
 import type { PostSpecification } from '@/lib/materials/posts';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { getRaisedHeight } from '@/lib/plan/segments';
 import { formatFeet } from '@/lib/text/format';
 import { formatInches } from '@/lib/text/sizes';
 import { sumNumbers } from '@/lib/utils/numbers';
@@ -12,9 +14,12 @@ import {
   drawLines,
   type ElevationStyle,
   formatBox,
+  formatPolygon,
   formatPolyline,
   getCenterX,
   scaleInches,
+  shearShape,
+  type Vertex,
 } from './primitives';
 
 /** The space between two posts. A `label` dimensions it. */
@@ -26,85 +31,131 @@ export type Bay = {
   draw(box: Bounds): Shape[];
 };
 
+export type ScenePost = { style: ElevationStyle; specification: PostSpecification };
+
+/** The ground drops by `grade` for each unit to the right. */
+export type Slope = { grade: number; isStepped: boolean };
+
 /** `posts` has one more entry than `bays`. All posts have the same depth. */
 type Scene = {
   width: number;
   palette: ElevationPalette;
+  /** The subject's, which sets the scale, the height and the gap below. */
   style: ElevationStyle;
+  slope: Slope;
   bays: Bay[];
-  posts: PostSpecification[];
+  posts: ScenePost[];
   caption: string;
 };
 
+/** `box` runs from the post's top to its foot, and the ground crosses it at `gradeY`. */
+type PlacedPost = ScenePost & { box: Bounds; gradeY: number };
+
 /** Room around the centers of the outer posts for footings, dimensions and the caption. */
-export const SCENE_MARGINS = { minY: 30, maxX: 66, maxY: 26, minX: 18 };
+export const SCENE_MARGINS = { minY: 30, maxX: 70, maxY: 26, minX: 18 };
 
 const GROUND_PADDING = 7;
-const GROUND_CLEARANCE_IN = 2;
+/** Without a gap, a bay is still drawn clear of the grade line. */
+const MIN_DRAWN_GAP_IN = 1;
 
-function drawHole({ palette, style }: Scene, post: PostSpecification, box: Bounds): Shape {
-  const centerX = getCenterX(box);
-  // An unusually wide hole is drawn narrower, so that it stays inside the ground.
-  const radius = Math.min(scaleInches(style, post.holeDiameterIn) / 2, SCENE_MARGINS.minX - 2);
-  return {
-    kind: 'path',
-    d: formatBox({ ...box, minX: centerX - radius, maxX: centerX + radius }),
-    stroke: palette.line,
-    strokeWidth: 0.4,
-    ...(post.hasFooting ? { fill: palette.footing } : { strokeDasharray: [2, 2] }),
-  };
+/** From the ground to the top of a bay, at its uphill end. */
+export function getBayHeight(style: FenceStyle & { heightFt: number }): number {
+  return style.heightFt + getRaisedHeight(style);
 }
 
-function layOutPosts({ width, style, bays, posts }: Scene, minY: number, maxY: number): Bounds[] {
+function placePosts({ width, style, slope, bays, posts }: Scene): PlacedPost[] {
   const bayWidths = bays.map(({ widthFt }) => widthFt * style.scale);
   const firstX = (width + SCENE_MARGINS.minX - SCENE_MARGINS.maxX - sumNumbers(bayWidths)) / 2;
+  const bayHeight = getBayHeight(style) * style.scale;
   return posts.map((post, index) => {
-    const centerX = firstX + sumNumbers(bayWidths.slice(0, index));
-    const halfWidth = scaleInches(style, post.widthIn, 2) / 2;
-    return { minX: centerX - halfWidth, maxX: centerX + halfWidth, minY, maxY };
+    const offset = sumNumbers(bayWidths.slice(0, index));
+    const gradeY = SCENE_MARGINS.minY + bayHeight + offset * slope.grade;
+    const step = slope.isStepped && index > 0 ? bayWidths[index - 1] * slope.grade : 0;
+    const halfWidth = scaleInches(style, post.specification.widthIn, 2) / 2;
+    const box = {
+      minX: firstX + offset - halfWidth,
+      maxX: firstX + offset + halfWidth,
+      minY: gradeY - bayHeight - step,
+      maxY: gradeY + scaleInches(style, post.specification.depthIn),
+    };
+    return { ...post, box, gradeY };
   });
 }
 
-function drawBay(scene: Scene, bay: Bay, [start, end]: Bounds[], gradeY: number): Shape[] {
-  const maxY = gradeY - scaleInches(scene.style, GROUND_CLEARANCE_IN);
-  const box = { minX: start.maxX, maxX: end.minX, minY: start.minY, maxY };
-  if (bay.label === undefined) return bay.draw(box);
-  const centers = { minX: getCenterX(start), maxX: getCenterX(end) };
-  const line = { ...(bay.isOpening ? box : centers), y: box.minY - 12 };
-  return [...bay.draw(box), ...drawHorizontalDimension(scene.palette, bay.label, line)];
+function drawHole({ palette, style }: Scene, { specification, box, gradeY }: PlacedPost): Shape {
+  const centerX = getCenterX(box);
+  // An unusually wide hole is drawn narrower, so that it stays inside the ground.
+  const radius = Math.min(
+    scaleInches(style, specification.holeDiameterIn) / 2,
+    SCENE_MARGINS.minX - 2,
+  );
+  return {
+    kind: 'path',
+    d: formatBox({ minX: centerX - radius, maxX: centerX + radius, minY: gradeY, maxY: box.maxY }),
+    stroke: palette.line,
+    strokeWidth: 0.4,
+    ...(specification.hasFooting ? { fill: palette.footing } : { strokeDasharray: [2, 2] }),
+  };
 }
 
-/** Draws bays and posts in a section of the ground, with height and depth dimensions. */
+function drawBay({ palette, style, slope }: Scene, bay: Bay, [start, end]: PlacedPost[]): Shape[] {
+  const box = {
+    minX: start.box.maxX,
+    maxX: end.box.minX,
+    minY: start.gradeY - getBayHeight(style) * style.scale,
+    maxY: start.gradeY - scaleInches(style, Math.max(style.groundGapIn, MIN_DRAWN_GAP_IN)),
+  };
+  const centers = { minX: getCenterX(start.box), maxX: getCenterX(end.box) };
+  const grade = slope.isStepped ? 0 : slope.grade;
+  const shapes = bay.draw(box).map((shape) => shearShape(shape, centers.minX, grade));
+  if (bay.label === undefined) return shapes;
+  const line = { ...(bay.isOpening ? box : centers), y: box.minY - 12 };
+  return [...shapes, ...drawHorizontalDimension(palette, bay.label, line)];
+}
+
+/** The ground in `bounds`. It slopes between the outer posts, and is level beyond them. */
+function drawGround(palette: ElevationPalette, posts: PlacedPost[], bounds: Bounds): Shape[] {
+  const { minX, maxX, minY, maxY } = bounds;
+  const [first, last] = [posts[0], posts[posts.length - 1]];
+  const surface: Vertex[] = [
+    [minX, first.gradeY],
+    [getCenterX(first.box), first.gradeY],
+    [getCenterX(last.box), last.gradeY],
+    [maxX, last.gradeY],
+  ];
+  const fill = palette.ground;
+  const lowerY = minY + GROUND_PADDING;
+  return [
+    { kind: 'rect', x: minX, y: minY, width: maxX - minX, height: maxY - minY, rx: 6, fill },
+    { kind: 'path', d: formatPolygon(...surface, [maxX, lowerY], [minX, lowerY]), fill },
+    drawLines(palette.line, 0.75, formatPolyline(...surface)),
+  ];
+}
+
+/** Draws bays and posts in a section of the ground, and dimensions the last post. */
 export function drawScene(scene: Scene): Drawing {
-  const { width, palette, style, bays, posts, caption } = scene;
-  const { depthIn } = posts[0];
-  const { minY } = SCENE_MARGINS;
-  const gradeY = minY + style.heightFt * style.scale;
-  const maxY = gradeY + scaleInches(style, depthIn);
-  const postBoxes = layOutPosts(scene, minY, maxY);
-  const minX = getCenterX(postBoxes[0]) - SCENE_MARGINS.minX;
-  const maxX = width - minX - SCENE_MARGINS.maxX + SCENE_MARGINS.minX;
+  const { width, palette, style, bays, caption } = scene;
+  const posts = placePosts(scene);
+  const { box, gradeY, specification } = posts[posts.length - 1];
+  const minX = getCenterX(posts[0].box) - SCENE_MARGINS.minX;
+  const maxX = getCenterX(box) + SCENE_MARGINS.minX;
   const x = maxX + 7;
   const drawBays = (isOpening: boolean): Shape[] =>
     bays.flatMap((bay, index) =>
-      Boolean(bay.isOpening) === isOpening
-        ? drawBay(scene, bay, postBoxes.slice(index), gradeY)
-        : [],
+      Boolean(bay.isOpening) === isOpening ? drawBay(scene, bay, posts.slice(index)) : [],
     );
 
-  const groundHeight = maxY - gradeY + GROUND_PADDING;
-  const ground = { x: minX, y: gradeY, width: maxX - minX, height: groundHeight };
-  const height = maxY + SCENE_MARGINS.maxY;
+  const heightText = formatFeet((gradeY - box.minY) / style.scale);
+  const depthText = formatInches(specification.depthIn);
+  const height = box.maxY + SCENE_MARGINS.maxY;
   const shapes: Shape[] = [
-    { kind: 'rect', ...ground, rx: 6, fill: palette.ground },
-    { kind: 'rect', ...ground, height: GROUND_PADDING, fill: palette.ground },
-    ...posts.map((post, index) => drawHole(scene, post, { ...postBoxes[index], minY: gradeY })),
-    drawLines(palette.line, 0.75, formatPolyline([minX, gradeY], [maxX, gradeY])),
+    ...drawGround(palette, posts, { minX, maxX, minY: gradeY, maxY: box.maxY + GROUND_PADDING }),
+    ...posts.map((post) => drawHole(scene, post)),
     ...drawBays(false),
-    ...postBoxes.flatMap((box) => drawPost(style, box)),
+    ...posts.flatMap((post) => drawPost(post.style, post.box)),
     ...drawBays(true),
-    ...drawVerticalDimension(palette, formatFeet(style.heightFt), { minY, maxY: gradeY, x }),
-    ...drawVerticalDimension(palette, formatInches(depthIn), { minY: gradeY, maxY, x }),
+    ...drawVerticalDimension(palette, heightText, { minY: box.minY, maxY: gradeY, x }),
+    ...drawVerticalDimension(palette, depthText, { minY: gradeY, maxY: box.maxY, x }),
     drawLabel(palette, caption, [(minX + maxX) / 2, height - 4], { isBold: false }),
   ];
   return { width, height, shapes };

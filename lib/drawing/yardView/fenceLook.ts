@@ -47,7 +47,7 @@ const RECESSED_BOARDS: Partial<Record<FenceStyle['variantId'], Partial<Construct
 
 function getConstruction(style: FenceStyle, inputs: TakeoffInputs): Construction {
   const { materialId, variantId } = style;
-  const { widthIn, gapIn } = getPicketLayout(materialId, inputs) ?? { widthIn: 5.5, gapIn: 0 };
+  const { widthIn, gapIn } = getPicketLayout(style, inputs) ?? { widthIn: 5.5, gapIn: 0 };
   const wood = { postWidthIn: 4, railWidthIn: 3.5, pitchIn: widthIn + Math.max(gapIn, 0) };
   const vinyl = { postWidthIn: 5, railWidthIn: 4, pitchIn: 7 };
   switch (materialId) {

@@ -2,11 +2,12 @@ import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
-import { countPosts, getNetLength, type HeightGroup, type PostSet } from '../fenceModel';
+import type { HeightGroup, StyleModel } from '../fenceModel';
+import { countPosts, type PostSet } from '../postSets';
 import { type Fitting, listFittingItems } from './fittingItems';
 import {
+  createColoredProductId,
   createFastenerItem,
-  createProductId,
   isStockHeight,
   type Item,
   type TakeoffContext,
@@ -23,7 +24,7 @@ function listFabricEnds({ role, spanHeightsFt }: PostSet): number[] {
 }
 
 /** The number of fabric ends of `heightFt`, or of all heights. */
-function countFabricEnds(postSets: readonly PostSet[], heightFt?: number): number {
+function countFabricEnds({ postSets }: StyleModel, heightFt?: number): number {
   const isCounted = (endHeightFt: number): boolean =>
     heightFt === undefined || endHeightFt === heightFt;
   return sumNumbers(
@@ -65,13 +66,13 @@ const CAPS: Fitting[] = [
   },
 ];
 
-function listFabricItems({ material, model }: TakeoffContext, group: HeightGroup): Item[] {
-  const { heightFt, lengthFt } = group;
+function listFabricItems({ style, material, model }: TakeoffContext, group: HeightGroup): Item[] {
+  const { heightFt, groundLengthFt: lengthFt } = group;
   const isSpecialOrder = !isStockHeight(material, heightFt);
   return [
     {
       kind: 'fabric',
-      productId: createProductId('fabric', heightFt),
+      productId: createColoredProductId(style, 'fabric', heightFt),
       name: `Fabric, ${formatFeet(heightFt)} × ${ROLL_LENGTH_FT} ft rolls`,
       detail: `${formatLength(lengthFt)} ÷ ${ROLL_LENGTH_FT} ft`,
       quantity: roundUpCount(lengthFt / ROLL_LENGTH_FT),
@@ -79,44 +80,45 @@ function listFabricItems({ material, model }: TakeoffContext, group: HeightGroup
     },
     {
       kind: 'hardware',
-      productId: createProductId('tension_bar', heightFt),
+      productId: createColoredProductId(style, 'tension_bar', heightFt),
       name: `Tension bars, ${formatFeet(heightFt)}`,
       detail: '1 for each fabric end; a corner has 2',
-      quantity: countFabricEnds(model.postSets, heightFt),
+      quantity: countFabricEnds(model, heightFt),
       isSpecialOrder,
     },
   ];
 }
 
-function countTies({ model }: TakeoffContext): number {
+function countTies({ model }: TakeoffContext, railLengthFt: number): number {
   const postTieCounts = model.postSets.map(
     (set) =>
       countPosts([set], 'line') *
       roundUpCount((set.heightFt * INCHES_PER_FOOT) / POST_TIE_INTERVAL_IN),
   );
-  const railTieCount = roundUpCount((getNetLength(model) * INCHES_PER_FOOT) / RAIL_TIE_INTERVAL_IN);
+  const railTieCount = roundUpCount((railLengthFt * INCHES_PER_FOOT) / RAIL_TIE_INTERVAL_IN);
   return railTieCount + sumNumbers(postTieCounts);
 }
 
 export function listChainLinkItems(context: TakeoffContext): Item[] {
-  const { model, inputs } = context;
+  const { style, model, settings } = context;
+  const railLengthFt = sumNumbers(model.heightGroups.map((group) => group.groundLengthFt));
   const bandItems = BANDS.flatMap((band) => listFittingItems(context, band));
   const bandCount = sumNumbers(bandItems.map(({ quantity }) => quantity));
   const ties = {
     id: 'tie_wire',
     name: 'Tie wires',
     packSize: 100,
-    count: countTies(context),
+    count: countTies(context, railLengthFt),
     rate: `Every ${RAIL_TIE_INTERVAL_IN} in on rails, ${POST_TIE_INTERVAL_IN} in on posts`,
   };
   return [
     ...model.heightGroups.flatMap((group) => listFabricItems(context, group)),
     {
       kind: 'rail',
-      productId: 'top_rail',
+      productId: createColoredProductId(style, 'top_rail'),
       name: `Top rails, 1⅜ in × ${TOP_RAIL_LENGTH_FT} ft`,
-      detail: `${formatLength(getNetLength(model))} ÷ ${TOP_RAIL_LENGTH_FT} ft`,
-      quantity: roundUpCount(getNetLength(model) / TOP_RAIL_LENGTH_FT),
+      detail: `${formatLength(railLengthFt)} ÷ ${TOP_RAIL_LENGTH_FT} ft`,
+      quantity: roundUpCount(railLengthFt / TOP_RAIL_LENGTH_FT),
     },
     ...bandItems,
     {
@@ -128,12 +130,12 @@ export function listChainLinkItems(context: TakeoffContext): Item[] {
     },
     {
       kind: 'hardware',
-      productId: 'rail_end',
+      productId: createColoredProductId(style, 'rail_end'),
       name: 'Rail ends, 1⅜ in',
       detail: '1 for each fabric end',
-      quantity: countFabricEnds(model.postSets),
+      quantity: countFabricEnds(model),
     },
     ...CAPS.flatMap((cap) => listFittingItems(context, cap)),
-    createFastenerItem(ties, inputs),
+    createFastenerItem(ties, settings),
   ];
 }

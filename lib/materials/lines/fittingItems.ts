@@ -1,10 +1,9 @@
-import { getDefaultStyle } from '@/lib/model/plan';
 import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import type { PostSet } from '../fenceModel';
-import { getPostSpecification } from '../posts';
-import { createProductId, type Item, type TakeoffContext } from './item';
+import type { PostSet } from '../postSets';
+import { countRailsPerBay } from '../rails';
+import { createColoredProductId, type Item, type TakeoffContext } from './item';
 
 /** A part that is sold by the size of its post. */
 export type Fitting = Pick<Item, 'kind' | 'name' | 'detail'> & {
@@ -13,19 +12,33 @@ export type Fitting = Pick<Item, 'kind' | 'name' | 'detail'> & {
 };
 
 /** One line of `fitting` for each post size. */
-export function listFittingItems(
-  { plan, inputs, model }: TakeoffContext,
-  fitting: Fitting,
-): Item[] {
-  const posts = model.postSets.map((set) => ({
-    ...getPostSpecification(getDefaultStyle(plan), inputs, set.heightFt, set.role),
-    fittingCount: set.count * fitting.countPerPost(set),
-  }));
-  return groupValues(posts, ({ sizeText }) => sizeText).map((group) => ({
-    kind: fitting.kind,
-    productId: createProductId(getDefaultStyle(plan).materialId, fitting.id, group[0].widthIn),
-    name: `${fitting.name}, ${group[0].sizeText}`,
-    detail: fitting.detail,
-    quantity: sumNumbers(group.map(({ fittingCount }) => fittingCount)),
-  }));
+export function listFittingItems({ style, posts }: TakeoffContext, fitting: Fitting): Item[] {
+  return groupValues(posts, ({ specification }) => specification.sizeText).map((sets) => {
+    const { widthIn, sizeText } = sets[0].specification;
+    return {
+      kind: fitting.kind,
+      productId: createColoredProductId(style, style.materialId, fitting.id, widthIn),
+      name: `${fitting.name}, ${sizeText}`,
+      detail: fitting.detail,
+      quantity: sumNumbers(sets.map((set) => set.count * fitting.countPerPost(set))),
+    };
+  });
+}
+
+/** Another style's post has no holes for this style's rails, so each rail takes a bracket. */
+export function listMountItems({ style, material, settings, model }: TakeoffContext): Item[] {
+  if (!material.hasRoutedPosts) return [];
+  const counts = model.mountedEnds.map(
+    ({ heightFt, count }) =>
+      count * (material.panelRailCount ?? countRailsPerBay(style, settings, heightFt)),
+  );
+  return [
+    {
+      kind: 'hardware',
+      productId: createColoredProductId(style, material.id, 'rail_mount'),
+      name: 'Rail mounting brackets',
+      detail: '1 for each rail that ends on another style’s post',
+      quantity: sumNumbers(counts),
+    },
+  ];
 }

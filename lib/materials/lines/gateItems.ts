@@ -1,22 +1,67 @@
+import type { Gate } from '@/lib/model/plan';
 import { formatFeet } from '@/lib/text/format';
 import { groupValues } from '@/lib/utils/groupValues';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { SizedGate } from '../fenceModel';
-import { createProductId, isStockHeight, type Item, type TakeoffContext } from './item';
+import {
+  createProductId,
+  createVariantProductId,
+  isStockHeight,
+  type Item,
+  type TakeoffContext,
+} from './item';
 
 const MAX_STOCK_LEAF_WIDTH_FT = 6;
 const MAX_STOCK_GATE_HEIGHT_FT = 8;
 
-function listLeafItems({ material, model }: TakeoffContext): Item[] {
-  const getProductId = ({ gate, heightFt }: SizedGate): string =>
-    createProductId(material.id, 'gate', gate.kind, gate.widthFt, heightFt);
+function countLeaves({ kind }: Gate): number {
+  return kind === 'double' ? 2 : 1;
+}
+
+const HARDWARE: { id: string; name: string; detail: string; countPerGate(gate: Gate): number }[] = [
+  {
+    id: 'hinge',
+    name: 'Hinges',
+    detail: '2 for each gate leaf',
+    countPerGate: (gate) => (gate.isSelfClosing ? 0 : 2 * countLeaves(gate)),
+  },
+  {
+    id: 'self_closing_hinge',
+    name: 'Self-closing hinges',
+    detail: '2 for each self-closing leaf',
+    countPerGate: (gate) => (gate.isSelfClosing ? 2 * countLeaves(gate) : 0),
+  },
+  {
+    id: 'latch',
+    name: 'Latches',
+    detail: '1 for each gate',
+    countPerGate: (gate) => (gate.isSelfLatching ? 0 : 1),
+  },
+  {
+    id: 'self_latching_latch',
+    name: 'Self-latching latches',
+    detail: '1 for each self-latching gate',
+    countPerGate: (gate) => (gate.isSelfLatching ? 1 : 0),
+  },
+  {
+    id: 'drop_rod',
+    name: 'Drop rods',
+    detail: '1 for each double gate',
+    countPerGate: (gate) => countLeaves(gate) - 1,
+  },
+];
+
+function listLeafItems({ style, material, model }: TakeoffContext): Item[] {
+  const getProductId = ({ gate, segment }: SizedGate): string =>
+    createVariantProductId(style, material.id, 'gate', gate.kind, gate.widthFt, segment.heightFt);
   const gates = [...model.gates].sort(
-    (a, b) => a.gate.widthFt - b.gate.widthFt || b.heightFt - a.heightFt,
+    (a, b) => a.gate.widthFt - b.gate.widthFt || b.segment.heightFt - a.segment.heightFt,
   );
   return groupValues(gates, getProductId).map((group) => {
-    const [{ gate, heightFt }] = group;
+    const { gate } = group[0];
+    const { heightFt } = group[0].segment;
     const isDouble = gate.kind === 'double';
-    const leafWidthFt = isDouble ? gate.widthFt / 2 : gate.widthFt;
     const widthText = formatFeet(gate.widthFt);
     return {
       kind: 'gate',
@@ -25,7 +70,7 @@ function listLeafItems({ material, model }: TakeoffContext): Item[] {
       detail: `${isDouble ? '2 leaves' : '1 leaf'}, for ${widthText} between the posts`,
       quantity: group.length,
       isSpecialOrder:
-        leafWidthFt > MAX_STOCK_LEAF_WIDTH_FT ||
+        gate.widthFt / countLeaves(gate) > MAX_STOCK_LEAF_WIDTH_FT ||
         heightFt > MAX_STOCK_GATE_HEIGHT_FT ||
         !isStockHeight(material, heightFt),
     };
@@ -33,20 +78,16 @@ function listLeafItems({ material, model }: TakeoffContext): Item[] {
 }
 
 export function listGateItems(context: TakeoffContext): Item[] {
-  const { gates } = context.model;
-  const doubleCount = gates.filter(({ gate }) => gate.kind === 'double').length;
-  const leafCount = gates.length + doubleCount;
-  const hardware = [
-    { id: 'hinge', name: 'Hinges', detail: '2 for each gate leaf', quantity: 2 * leafCount },
-    { id: 'latch', name: 'Latches', detail: '1 for each gate', quantity: gates.length },
-    { id: 'drop_rod', name: 'Drop rods', detail: '1 for each double gate', quantity: doubleCount },
-  ];
+  const { material, model } = context;
+  if (model.gates.length === 0) return [];
   return [
     ...listLeafItems(context),
-    ...hardware.map(({ id, ...item }): Item => ({
-      ...item,
+    ...HARDWARE.map(({ id, name, detail, countPerGate }): Item => ({
       kind: 'hardware',
-      productId: createProductId(context.material.id, id),
+      productId: createProductId(material.id, id),
+      name,
+      detail,
+      quantity: sumNumbers(model.gates.map(({ gate }) => countPerGate(gate))),
     })),
   ];
 }

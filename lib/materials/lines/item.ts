@@ -1,10 +1,13 @@
-import type { Material } from '@/lib/model/catalog';
-import type { Plan } from '@/lib/model/plan';
+import { getMaterial, getStyleColor, type Material } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
-import { formatFeet, formatNumber } from '@/lib/text/format';
+import { formatNumber } from '@/lib/text/format';
 import { roundNumber, roundUpCount } from '@/lib/utils/numbers';
 
-import type { FenceModel } from '../fenceModel';
+import type { StyleModel } from '../fenceModel';
+import type { TakeoffSettings } from '../postDepth';
+import type { PostSpecification } from '../posts';
+import type { PostSet } from '../postSets';
 
 export type ItemKind =
   | 'post'
@@ -17,12 +20,12 @@ export type ItemKind =
   | 'gate'
   | 'hardware';
 
-/** One computed line of the list. */
+/** A computed quantity of one product. The items of one product and style form one line. */
 export type Item = {
   kind: ItemKind;
-  /** Identifies what the store sells. Materials that use the same product share its price. */
+  /** Identifies what the store sells. Styles that use the same product share its price. */
   productId: string;
-  /** Set when one product can have a line for each fence height. */
+  /** Set when one product can have an item for each fence height. */
   heightFt?: number;
   name: string;
   /** The arithmetic behind `quantity`. */
@@ -31,15 +34,33 @@ export type Item = {
   isSpecialOrder?: boolean;
 };
 
+export type SpecifiedPosts = PostSet & { specification: PostSpecification };
+
+/** What the items of one style are computed from. */
 export type TakeoffContext = {
-  plan: Plan;
+  style: FenceStyle;
   material: Material;
-  inputs: TakeoffInputs;
-  model: FenceModel;
+  settings: TakeoffSettings;
+  model: StyleModel;
+  posts: SpecifiedPosts[];
 };
 
 export function createProductId(...parts: (string | number)[]): string {
   return parts.map((part) => (typeof part === 'number' ? roundNumber(part, 3) : part)).join(':');
+}
+
+/** The id of a product that is sold in the style's color. The usual color adds nothing to it. */
+export function createColoredProductId(style: FenceStyle, ...parts: (string | number)[]): string {
+  const { colorIds, isColoredOnSite } = getMaterial(style.materialId);
+  const colorId = getStyleColor(style).id;
+  const isUsualColor = isColoredOnSite || colorId === colorIds[0];
+  return isUsualColor ? createProductId(...parts) : createProductId(...parts, colorId);
+}
+
+/** The id of a product that is made for the style's variant and color. */
+export function createVariantProductId(style: FenceStyle, ...parts: (string | number)[]): string {
+  const variantParts = style.variantId === 'standard' ? [] : [style.variantId];
+  return createColoredProductId(style, ...parts, ...variantParts);
 }
 
 export function isStockHeight({ stockHeightsFt }: Material, heightFt: number): boolean {
@@ -52,11 +73,6 @@ export function addWaste(count: number, { wastePercent }: TakeoffInputs): number
 
 export function describeWaste({ wastePercent }: TakeoffInputs): string {
   return wastePercent > 0 ? ` + ${wastePercent}% spare` : '';
-}
-
-/** Prefixes `detail` with `heightFt` when the fence has more than one height. */
-export function prefixHeight({ model }: TakeoffContext, heightFt: number, detail: string): string {
-  return model.heightGroups.length > 1 ? `${formatFeet(heightFt)} fence: ${detail}` : detail;
 }
 
 type Fastener = { id: string; name: string; packSize: number; count: number; rate: string };

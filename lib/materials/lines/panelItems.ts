@@ -1,13 +1,13 @@
-import { getDefaultStyle } from '@/lib/model/plan';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
+import { formatSpacing } from '@/lib/text/sizes';
 import { roundNumber, roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import { countBays, type HeightGroup } from '../fenceModel';
-import { cutPanels } from '../panelCutting';
+import { countPanels } from '../panelCutting';
 import { type Fitting, listFittingItems } from './fittingItems';
 import {
   createFastenerItem,
-  createProductId,
+  createVariantProductId,
   isStockHeight,
   type Item,
   type TakeoffContext,
@@ -31,23 +31,23 @@ const GATE_POST_INSERT: Fitting = {
   countPerPost: ({ role }) => (role === 'gate' ? 1 : 0),
 };
 
-function createPanelItem({ plan, material }: TakeoffContext, group: HeightGroup): Item {
-  const { heightFt, lengthFt, spansBySegment } = group;
-  const widthFt = getDefaultStyle(plan).postSpacingFt;
-  const quantity = sumNumbers(spansBySegment.map((spans) => cutPanels(spans, widthFt).length));
+function createPanelItem({ style, material }: TakeoffContext, group: HeightGroup): Item {
+  const { heightFt, groundLengthFt: lengthFt, sides } = group;
+  const widthFt = style.postSpacingFt;
+  const quantity = sumNumbers(sides.map(({ spans }) => countPanels(spans, widthFt)));
   const exactCount = roundNumber(lengthFt / widthFt, 2);
   const note = quantity > roundUpCount(exactCount) ? ' + offcuts' : '';
   return {
     kind: 'panel',
-    productId: createProductId(material.id, 'panel', heightFt, widthFt),
-    name: `Panels, ${formatFeet(heightFt)} high × ${formatFeet(widthFt)}`,
-    detail: `${formatLength(lengthFt)} ÷ ${formatFeet(widthFt)} = ${exactCount} needed${note}`,
+    productId: createVariantProductId(style, material.id, 'panel', heightFt, widthFt),
+    name: `Panels, ${formatFeet(heightFt)} high × ${formatSpacing(widthFt)}`,
+    detail: `${formatLength(lengthFt)} ÷ ${formatSpacing(widthFt)} = ${exactCount} needed${note}`,
     quantity,
     isSpecialOrder: !isStockHeight(material, heightFt),
   };
 }
 
-function listBracketItems({ model, inputs }: TakeoffContext): Item[] {
+function listBracketItems({ model, settings }: TakeoffContext): Item[] {
   const bracketCount = BRACKETS_PER_BAY * countBays(model);
   const screws = {
     id: 'bracket_screw',
@@ -64,7 +64,7 @@ function listBracketItems({ model, inputs }: TakeoffContext): Item[] {
       detail: `${formatCount(countBays(model), 'section')} × ${BRACKETS_PER_BAY}`,
       quantity: bracketCount,
     },
-    createFastenerItem(screws, inputs),
+    createFastenerItem(screws, settings),
   ];
 }
 

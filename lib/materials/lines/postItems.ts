@@ -1,21 +1,20 @@
-import { getDefaultStyle } from '@/lib/model/plan';
 import { formatCount, formatFeet } from '@/lib/text/format';
 import { formatHeights } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
-import { countPosts, POST_ROLES, type PostRole, type PostSet } from '../fenceModel';
-import { calculateBagsPerPost, getPostSpecification, type PostSpecification } from '../posts';
+import { calculateBagsPerPost, POST_ROLES, type PostRole } from '../posts';
+import { countPosts, type PostSet } from '../postSets';
 import { countRailsPerBay } from '../rails';
 import {
+  createColoredProductId,
   createProductId,
+  createVariantProductId,
   isStockHeight,
   type Item,
-  prefixHeight,
+  type SpecifiedPosts,
   type TakeoffContext,
 } from './item';
-
-type SpecifiedPosts = PostSet & { specification: PostSpecification };
 
 const ROLE_LABELS: Record<PostRole, string> = {
   line: 'Line',
@@ -35,53 +34,69 @@ const ROLE_RATES: Record<PostRole, string> = {
   gate: '1 at each side of a gate',
 };
 
+/** "21 line · 4 corner · 2 end". */
 function describeRoles(postSets: PostSet[]): string {
-  return POST_ROLES.filter((role) => countPosts(postSets, role) > 0)
+  return POST_ROLES.filter((role) => postSets.some((set) => set.role === role))
     .map((role) => `${countPosts(postSets, role)} ${ROLE_LABELS[role].toLowerCase()}`)
     .join(' · ');
 }
 
 /** Lumber and pipe: one product serves every role that uses its size. */
-function listPlainPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): Item[] {
-  const isChainLink = context.material.id === 'chain_link';
-  return groupValues(posts, (set) => `${set.heightFt}:${set.specification.widthIn}`).map((sets) => {
+function listPlainPostItems({ style, posts }: TakeoffContext): Item[] {
+  const isChainLink = style.materialId === 'chain_link';
+  const getKey = ({ heightFt, specification }: SpecifiedPosts): string =>
+    `${heightFt}:${specification.widthIn}:${specification.lengthFt}`;
+  return groupValues(posts, getKey).map((sets) => {
     const [{ role, heightFt, specification }] = sets;
     const { sizeText, widthIn, lengthFt, isSpecialOrder } = specification;
-    const detail = isChainLink && role === 'line' ? ROLE_RATES.line : describeRoles(sets);
     const pipeName = `${role === 'line' ? 'Line' : 'Terminal'} posts, ${sizeText} ×`;
+    const productName = isChainLink ? 'pipe_post' : 'wood_post';
     return {
       kind: 'post',
-      productId: createProductId(isChainLink ? 'pipe_post' : 'wood_post', widthIn, lengthFt),
+      productId: createColoredProductId(style, productName, widthIn, lengthFt),
       heightFt,
       name: `${isChainLink ? pipeName : `${sizeText} posts,`} ${formatFeet(lengthFt)}`,
-      detail: prefixHeight(context, heightFt, detail),
+      detail: isChainLink && role === 'line' ? ROLE_RATES.line : describeRoles(sets),
       quantity: countPosts(sets),
       isSpecialOrder,
     };
   });
 }
 
-/** Says how a post is routed when its role and the fence's height leave that open. */
-function describeRouting({ model }: TakeoffContext, { role, spanHeightsFt }: PostSet): string {
+/** Says how a post is routed when its role and the style's height leave that open. */
+function describeRouting({ model }: TakeoffContext, set: PostSet): string {
+  const { role, spanHeightsFt, isStepped } = set;
   const sideCount = spanHeightsFt.length;
   if (sideCount === 0) return ', blank';
   const hasExtraSides = role === 'junction' || (role === 'gate' && sideCount > 1);
-  const sidesText = hasExtraSides ? `, ${sideCount}-way` : '';
-  if (model.heightGroups.length === 1) return sidesText;
+  const holesText = `${hasExtraSides ? `, ${sideCount}-way` : ''}${isStepped ? ', stepped' : ''}`;
+  if (model.heightGroups.length === 1) return holesText;
   const heightsFt = new Set(spanHeightsFt).size > 1 ? spanHeightsFt : [spanHeightsFt[0]];
-  return `${sidesText}, for ${formatHeights(heightsFt)} fence`;
+  return `${holesText}, for ${formatHeights(heightsFt)} fence`;
 }
 
 /** Posts with factory-made rail holes: each role and pattern of holes is its own product. */
-function listRoutedPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): Item[] {
-  const { material, inputs } = context;
-  const getProductId = ({ role, spanHeightsFt, specification }: SpecifiedPosts): string =>
-    createProductId(`${material.id}_post`, role, specification.lengthFt, ...spanHeightsFt);
+function listRoutedPostItems(context: TakeoffContext): Item[] {
+  const { style, material, settings, posts } = context;
+  const getProductId = ({
+    role,
+    spanHeightsFt,
+    isStepped,
+    specification,
+  }: SpecifiedPosts): string =>
+    createVariantProductId(
+      style,
+      `${material.id}_post`,
+      role,
+      specification.lengthFt,
+      ...spanHeightsFt,
+      ...(isStepped ? ['stepped'] : []),
+    );
   return groupValues(posts, getProductId).map((sets) => {
     const [{ role, spanHeightsFt, specification }] = sets;
     const sizeText =
       material.id === 'split_rail' && spanHeightsFt.length > 0
-        ? `${countRailsPerBay(material.id, inputs, Math.max(...spanHeightsFt))}-rail`
+        ? `${countRailsPerBay(style, settings, Math.max(...spanHeightsFt))}-rail`
         : specification.sizeText;
     const isHeavy = material.id === 'aluminum' && role === 'gate';
     const roleLabel = isHeavy ? 'Heavy gate' : ROLE_LABELS[role];
@@ -99,30 +114,28 @@ function listRoutedPostItems(context: TakeoffContext, posts: SpecifiedPosts[]): 
   });
 }
 
-function createConcreteItem({ inputs }: TakeoffContext, posts: SpecifiedPosts[]): Item {
-  const footings = posts
-    .filter(({ specification }) => specification.hasFooting)
-    .map((set) => ({ ...set, bagsPerPost: calculateBagsPerPost(set.specification, inputs) }));
-  const terms = groupValues(footings, (set) => String(set.bagsPerPost)).map(
-    (sets) => `${formatCount(countPosts(sets), 'post')} × ${sets[0].bagsPerPost}`,
-  );
-  const note = footings.length < posts.length ? '; line posts are tamped' : '';
+function createConcreteItem({ settings, posts }: TakeoffContext): Item {
+  const footings = posts.filter(({ specification }) => specification.hasFooting);
+  const getBags = (set: SpecifiedPosts): number =>
+    calculateBagsPerPost(set.specification, settings);
+  const terms = groupValues(footings, (set) => String(getBags(set))).map((sets) => ({
+    postCount: countPosts(sets),
+    bagsPerPost: getBags(sets[0]),
+  }));
+  const termsText = terms
+    .map(({ postCount, bagsPerPost }) => `${formatCount(postCount, 'post')} × ${bagsPerPost}`)
+    .join(' + ');
   return {
     kind: 'concrete',
-    productId: createProductId('concrete', inputs.bagSizeLb),
-    name: `Concrete, ${inputs.bagSizeLb} lb bags`,
-    detail: `${terms.join(' + ')} bags${note}`,
-    quantity: roundUpCount(sumNumbers(footings.map((set) => set.count * set.bagsPerPost))),
+    productId: createProductId('concrete', settings.bagSizeLb),
+    name: `Concrete, ${settings.bagSizeLb} lb bags`,
+    detail: `${termsText} bags${footings.length < posts.length ? '; line posts are tamped' : ''}`,
+    quantity: roundUpCount(sumNumbers(terms.map((term) => term.postCount * term.bagsPerPost))),
   };
 }
 
 /** Posts by role and stock length, then the concrete for their footings. */
 export function listPostItems(context: TakeoffContext): Item[] {
-  const { plan, inputs, model, material } = context;
-  const posts = model.postSets.map((set) => ({
-    ...set,
-    specification: getPostSpecification(getDefaultStyle(plan), inputs, set.heightFt, set.role),
-  }));
-  const listItems = material.hasRoutedPosts ? listRoutedPostItems : listPlainPostItems;
-  return [...listItems(context, posts), createConcreteItem(context, posts)];
+  const listItems = context.material.hasRoutedPosts ? listRoutedPostItems : listPlainPostItems;
+  return [...listItems(context), createConcreteItem(context)];
 }

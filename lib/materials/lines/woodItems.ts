@@ -1,93 +1,112 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import { getDefaultStyle } from '@/lib/model/plan';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { PicketLayout } from '@/lib/model/takeoffInputs';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { formatInches, selectStockLength } from '@/lib/text/sizes';
 import { roundUpCount, sumNumbers } from '@/lib/utils/numbers';
 
 import type { HeightGroup } from '../fenceModel';
-import { countRailsPerBay } from '../rails';
+import { countBoardRows, countRailsPerBay, getBoardedHeight, hasStiffeners } from '../rails';
 import {
   addWaste,
   createFastenerItem,
   createProductId,
   describeWaste,
   type Item,
-  prefixHeight,
   type TakeoffContext,
 } from './item';
 
-const RAIL_LENGTHS_FT = [6, 8, 10, 12, 16];
+const LUMBER_LENGTHS_FT = [6, 8, 10, 12, 16];
 const SPLIT_RAIL_LENGTHS_FT = [8, 10, 11];
 const PICKET_LENGTHS_FT = [3, 3.5, 4, 6, 8];
+const PICKET_SCREWS = { id: 'picket_screw', name: 'Picket screws', packSize: 500 };
 
-export function listRailItems(context: TakeoffContext): Item[] {
-  const { plan, material, inputs, model } = context;
-  const isSplitRail = material.id === 'split_rail';
+export function selectPicketLength(
+  style: FenceStyle,
+  heightFt: number,
+): ReturnType<typeof selectStockLength> {
+  return selectStockLength(getBoardedHeight(style, heightFt), PICKET_LENGTHS_FT);
+}
+
+export function listRailItems({ style, settings, model }: TakeoffContext): Item[] {
+  const isSplitRail = style.materialId === 'split_rail';
   const { lengthFt, isSpecialOrder } = selectStockLength(
-    getDefaultStyle(plan).postSpacingFt,
-    isSplitRail ? SPLIT_RAIL_LENGTHS_FT : RAIL_LENGTHS_FT,
+    style.postSpacingFt,
+    isSplitRail ? SPLIT_RAIL_LENGTHS_FT : LUMBER_LENGTHS_FT,
   );
   return model.heightGroups.map(({ heightFt, bayCount }) => {
-    const railsPerBay = countRailsPerBay(material.id, inputs, heightFt);
-    const detail = `${formatCount(bayCount, 'section')} × ${railsPerBay} rails`;
+    const railsPerBay = countRailsPerBay(style, settings, heightFt);
     return {
       kind: 'rail',
       productId: createProductId(isSplitRail ? 'split_rail' : 'wood_rail', lengthFt),
       heightFt,
       name: `${isSplitRail ? 'Split' : '2×4'} rails, ${formatFeet(lengthFt)}`,
-      detail: prefixHeight(context, heightFt, detail),
+      detail: `${formatCount(bayCount, 'section')} × ${railsPerBay} rails`,
       quantity: bayCount * railsPerBay,
       isSpecialOrder,
     };
   });
 }
 
-/** Not rounded. */
-function countPickets(lengthFt: number, { widthIn, gapIn }: PicketLayout): number {
-  return (lengthFt * INCHES_PER_FOOT) / (widthIn + gapIn);
+function countFaces({ variantId }: FenceStyle): number {
+  return variantId === 'shadowbox' ? 2 : 1;
 }
 
 /** The pickets installed: the offcut of a span's last picket is not reused. */
-function countInstalledPickets({ spansBySegment }: HeightGroup, layout: PicketLayout): number {
-  return sumNumbers(
-    spansBySegment.flat().map(({ lengthFt }) => roundUpCount(countPickets(lengthFt, layout))),
-  );
+function countInstalledPickets(
+  style: FenceStyle,
+  layout: PicketLayout,
+  group: HeightGroup,
+): number {
+  const picketsPerFt = INCHES_PER_FOOT / (layout.widthIn + layout.gapIn);
+  let count = 0;
+  for (const { spans } of group.sides) {
+    for (const { lengthFt } of spans) count += roundUpCount(lengthFt * picketsPerFt);
+  }
+  return count * countFaces(style);
 }
 
-function createPicketItem(context: TakeoffContext, layout: PicketLayout, group: HeightGroup): Item {
+function createPicketItem(
+  { style, settings }: TakeoffContext,
+  layout: PicketLayout,
+  group: HeightGroup,
+  installedCount: number,
+): Item {
   const { heightFt } = group;
-  const { lengthFt, isSpecialOrder } = selectStockLength(heightFt, PICKET_LENGTHS_FT);
-  const countWithWaste = addWaste(countPickets(group.lengthFt, layout), context.inputs);
-  const quantity = Math.max(countWithWaste, countInstalledPickets(group, layout));
-  const divisionText = `${formatLength(group.lengthFt)} ÷ ${formatInches(layout.widthIn + layout.gapIn)}`;
+  const { lengthFt, isSpecialOrder } = selectPicketLength(style, heightFt);
+  const pitchIn = layout.widthIn + layout.gapIn;
+  const faceCount = countFaces(style);
+  const countWithWaste = addWaste(
+    (faceCount * group.lengthFt * INCHES_PER_FOOT) / pitchIn,
+    settings,
+  );
+  const facesText = faceCount > 1 ? ` × ${faceCount} sides` : '';
   const marginText =
-    quantity > countWithWaste ? ', rounded up for each stretch' : describeWaste(context.inputs);
+    installedCount > countWithWaste ? ', rounded up for each stretch' : describeWaste(settings);
   return {
     kind: 'picket',
-    productId: createProductId(context.material.id, 'picket', layout.widthIn, lengthFt),
+    productId: createProductId(style.materialId, 'picket', layout.widthIn, lengthFt),
     heightFt,
     name: `Pickets, ${formatInches(layout.widthIn)} × ${formatFeet(lengthFt)}`,
-    detail: prefixHeight(context, heightFt, divisionText + marginText),
-    quantity,
+    detail: `${formatLength(group.lengthFt)} ÷ ${formatInches(pitchIn)}${facesText}${marginText}`,
+    quantity: Math.max(countWithWaste, installedCount),
     isSpecialOrder,
   };
 }
 
-/** Rails, pickets and screws of a fence that is built picket by picket. */
+/** Rails, pickets and screws of a fence with upright boards. */
 export function listPicketFenceItems(context: TakeoffContext, layout: PicketLayout): Item[] {
-  const { material, inputs, model } = context;
+  const { style, settings, model } = context;
   const railItems = listRailItems(context);
-  const crossingCounts = model.heightGroups.map(
-    (group) =>
-      countInstalledPickets(group, layout) * countRailsPerBay(material.id, inputs, group.heightFt),
-  );
+  const groups = model.heightGroups.map((group) => ({
+    group,
+    picketCount: countInstalledPickets(style, layout, group),
+    railCount: countRailsPerBay(style, settings, group.heightFt),
+  }));
   const screws = [
     {
-      id: 'picket_screw',
-      name: 'Picket screws',
-      packSize: 500,
-      count: 2 * sumNumbers(crossingCounts),
+      ...PICKET_SCREWS,
+      count: 2 * sumNumbers(groups.map(({ picketCount, railCount }) => picketCount * railCount)),
       rate: '2 per picket per rail',
     },
     {
@@ -100,7 +119,51 @@ export function listPicketFenceItems(context: TakeoffContext, layout: PicketLayo
   ];
   return [
     ...railItems,
-    ...model.heightGroups.map((group) => createPicketItem(context, layout, group)),
-    ...screws.map((screw) => createFastenerItem(screw, inputs)),
+    ...groups.map(({ group, picketCount }) =>
+      createPicketItem(context, layout, group, picketCount),
+    ),
+    ...screws.map((screw) => createFastenerItem(screw, settings)),
+  ];
+}
+
+function createStiffenerItem(style: FenceStyle, { heightFt, bayCount }: HeightGroup): Item {
+  const stock = selectStockLength(getBoardedHeight(style, heightFt), LUMBER_LENGTHS_FT);
+  return {
+    kind: 'rail',
+    productId: createProductId('wood_stiffener', stock.lengthFt),
+    heightFt,
+    name: `2×4 uprights, ${formatFeet(stock.lengthFt)}`,
+    detail: `1 behind the middle of each of ${formatCount(bayCount, 'section')}`,
+    quantity: hasStiffeners(style) ? bayCount : 0,
+  };
+}
+
+/** Boards, stiffeners and screws of a fence whose boards run from post to post. */
+export function listHorizontalFenceItems(context: TakeoffContext, layout: PicketLayout): Item[] {
+  const { style, settings, model } = context;
+  const { lengthFt, isSpecialOrder } = selectStockLength(style.postSpacingFt, LUMBER_LENGTHS_FT);
+  const groups = model.heightGroups.map((group) => ({
+    ...group,
+    rowCount: countBoardRows(style, layout, group.heightFt),
+  }));
+  const boardItems = groups.map(({ heightFt, bayCount, rowCount }): Item => ({
+    kind: 'picket',
+    productId: createProductId('wood_board', layout.widthIn, lengthFt),
+    heightFt,
+    name: `Boards, ${formatInches(layout.widthIn)} × ${formatFeet(lengthFt)}`,
+    detail: `${formatCount(bayCount, 'section')} × ${rowCount} rows${describeWaste(settings)}`,
+    quantity: addWaste(bayCount * rowCount, settings),
+    isSpecialOrder,
+  }));
+  const screwsPerBoard = hasStiffeners(style) ? 6 : 4;
+  const screws = {
+    ...PICKET_SCREWS,
+    count: screwsPerBoard * sumNumbers(groups.map((group) => group.bayCount * group.rowCount)),
+    rate: `${screwsPerBoard} per board`,
+  };
+  return [
+    ...boardItems,
+    ...groups.map((group) => createStiffenerItem(style, group)),
+    createFastenerItem(screws, settings),
   ];
 }

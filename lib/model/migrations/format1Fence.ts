@@ -2,6 +2,7 @@ import type { Fence } from '../fence';
 import { DEFAULT_STYLE } from '../fenceStyle';
 import type { Gate, Post, Run } from '../plan';
 import type { Format1Job } from './format1Schema';
+import { migrateTakeoffInputs } from './format1Takeoff';
 
 type Format1Plan = Format1Job['plan'];
 
@@ -27,7 +28,8 @@ function migrateGate(gate: Format1Plan['gates'][number], { runs }: Format1Plan):
   return { ...gate, styleId: null, isSelfClosing: false, isSelfLatching: false, isExisting };
 }
 
-export function migrateFence({ plan, takeoffInputs, packet }: Format1Job): Fence {
+export function migrateFence(job: Format1Job): Fence {
+  const { plan, packet } = job;
   const { heightFt, materialId, postSpacingFt } = plan;
   return {
     design: {
@@ -36,7 +38,7 @@ export function migrateFence({ plan, takeoffInputs, packet }: Format1Job): Fence
       heightFt,
       styles: [{ ...DEFAULT_STYLE, materialId, postSpacingFt }],
     },
-    takeoffInputs,
+    takeoffInputs: migrateTakeoffInputs(job),
     isFinishedSideOut: packet.isFinishedSideOut,
   };
 }

@@ -1,10 +1,13 @@
+import { describeHeight } from '@/lib/materials/construction';
+import { buildStyleModels } from '@/lib/materials/fenceModel';
+import { getTakeoffSettings } from '@/lib/materials/postDepth';
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
-import { getMaterial } from '@/lib/model/catalog';
+import { describeStyle } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
-import { getDefaultStyle } from '@/lib/model/plan';
 import { describeFence, listFenceHeights } from '@/lib/plan/fenceSummary';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
+import { listNewSegments, listNewStyles } from '@/lib/plan/segments';
 import {
   formatCount,
   formatDollars,
@@ -13,7 +16,7 @@ import {
   formatList,
 } from '@/lib/text/format';
 import { parsePrice } from '@/lib/text/parsePrice';
-import { formatHeights, formatInches } from '@/lib/text/sizes';
+import { formatInches, formatSpacing } from '@/lib/text/sizes';
 
 import { defineValues } from './formValue';
 
@@ -37,17 +40,31 @@ function describeGates(job: Job): string {
     : `${formatCount(sizes.length, 'gate')}: ${formatList(groups)}`;
 }
 
-/** Lists each distinct result of `formatPost` over the fence's heights and kinds of post. */
+/** Lists each distinct result of `formatPost` over the posts that the job needs. */
 function describePosts(job: Job, formatPost: (post: PostSpecification) => string): string {
-  const plan = getPlan(job);
-  const { takeoffInputs } = job.fence;
-  const roles = ['line', computeTotals(plan).gateCount > 0 ? 'gate' : 'end'] as const;
-  const texts = listFenceHeights(plan).flatMap((heightFt) =>
-    roles.map((role) =>
-      formatPost(getPostSpecification(getDefaultStyle(plan), takeoffInputs, heightFt, role)),
-    ),
-  );
+  const settings = getTakeoffSettings(job);
+  const texts = buildStyleModels(getPlan(job))
+    .flatMap(({ postSets }) => postSets)
+    .map((post) => formatPost(getPostSpecification(post, settings)));
   return formatList([...new Set(texts)]);
+}
+
+/** "Vinyl", or "White vinyl and black aluminum". Gates of their own style count too. */
+function describeMaterials(job: Job): string {
+  const names = new Set(buildStyleModels(getPlan(job)).map(({ style }) => describeStyle(style)));
+  return formatList([...names].map((name, index) => (index === 0 ? name : name.toLowerCase())));
+}
+
+function describeHeights(job: Job): string {
+  const plan = getPlan(job);
+  const heightsFt = listFenceHeights(plan);
+  const highestFt = Math.max(...listNewSegments(plan).map(({ testedHeightFt }) => testedHeightFt));
+  return describeHeight(heightsFt, highestFt);
+}
+
+function describeSpacing(job: Job): string {
+  const spacingsFt = listNewStyles(getPlan(job)).map(({ postSpacingFt }) => postSpacingFt);
+  return spacingsFt.length > 0 ? `Up to ${formatSpacing(Math.max(...spacingsFt))}` : '';
 }
 
 function describeProject(job: Job): string {
@@ -62,17 +79,14 @@ function formatWorkValue(job: Job): string {
 
 export const FENCE_VALUES = defineValues('fence', {
   work_description: ['Description of the work', describeProject],
-  fence_material: ['Material', (job) => getMaterial(getDefaultStyle(getPlan(job)).materialId).name],
-  fence_height: ['Height', (job) => formatHeights(listFenceHeights(getPlan(job)))],
+  fence_material: ['Material', describeMaterials],
+  fence_height: ['Height', describeHeights],
   fence_length: ['Total length', formatTotalLength],
   gates: ['Gates', describeGates],
   gate_count: ['Number of gates', (job) => String(computeTotals(getPlan(job)).gateCount)],
   post_size: ['Post size', (job) => describePosts(job, (post) => post.sizeText)],
   post_depth: ['Post depth', (job) => describePosts(job, (post) => formatInches(post.depthIn))],
-  post_spacing: [
-    'Post spacing',
-    (job) => `Up to ${formatFeet(getDefaultStyle(getPlan(job)).postSpacingFt)}`,
-  ],
+  post_spacing: ['Post spacing', describeSpacing],
   work_value: ['Value of the work', formatWorkValue],
   work_amount: ['Value, without the $ sign', (job) => formatWorkValue(job).replace('$', '')],
 });

@@ -5,17 +5,17 @@ import { cleanText } from '@/lib/text/cleanText';
 import { CONTACT_VALUES } from './contactValues';
 import { FENCE_VALUES } from './fenceValues';
 import type { FormValue, ValueGroup } from './formValue';
-import { QUESTIONS } from './questions';
+import { hasAnswer, QUESTIONS } from './questions';
 
 /** For a box such as "Fence". Unlike a plain check mark, it is remembered for the next job. */
 export const ALWAYS_CHECKED_KEY = 'always_checked';
 
-const ANSWER_VALUES = [...QUESTIONS].flatMap(([key, { label, labelsByAnswer, getAnswer }]) =>
-  Object.entries(labelsByAnswer).map(([answer, answerLabel]): FormValue => ({
+const ANSWER_VALUES = [...QUESTIONS].flatMap(([key, question]) =>
+  Object.entries(question.labelsByAnswer).map(([answer, answerLabel]): FormValue => ({
     key: `${key}_${answer}`,
-    label: `${label}: ${answerLabel}`,
+    label: `${question.label}: ${answerLabel}`,
     group: 'check',
-    getValue: (job) => getAnswer(job) === answer,
+    getValue: (job) => hasAnswer(question, job, answer),
   })),
 );
 

@@ -1,5 +1,5 @@
+import { buildStyleModels } from '@/lib/materials/fenceModel';
 import { getPlan, type Job } from '@/lib/model/job';
-import { getDefaultStyle } from '@/lib/model/plan';
 import { isCornerLot } from '@/lib/site/streetCorners';
 
 import { getContractor, isSelfBuilt } from '../contacts';
@@ -8,8 +8,8 @@ import { getContractor, isSelfBuilt } from '../contacts';
 type Question = {
   label: string;
   labelsByAnswer: Record<string, string>;
-  /** Null when the job does not know, which leaves every box empty. */
-  getAnswer: (job: Job) => string | null;
+  /** Null when the job does not know, which leaves every box empty. A list checks several. */
+  getAnswer: (job: Job) => string | string[] | null;
 };
 
 const ROLE_LABELS = { owner: 'Owner', tenant: 'Tenant', contractor: 'Contractor' };
@@ -23,6 +23,10 @@ export function createYesNoQuestion(
     labelsByAnswer: { yes: 'Yes', no: 'No' },
     getAnswer: (job) => selectAnswer(getFact(job), 'yes', 'no'),
   };
+}
+
+export function hasAnswer({ getAnswer }: Question, job: Job, answer: string): boolean {
+  return [getAnswer(job)].flat().includes(answer);
 }
 
 function selectAnswer(fact: boolean | null, ifTrue: string, ifFalse: string): string | null {
@@ -60,7 +64,9 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
       chain_link: 'Chain link',
     },
     getAnswer: (job) =>
-      getDefaultStyle(getPlan(job)).materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
+      buildStyleModels(getPlan(job)).map(({ style }) =>
+        style.materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
+      ),
   },
   removing_fence: createYesNoQuestion('Removing a fence', (job) => job.property.isRemovingFence),
   fence_ownership: createYesNoQuestion('Its ownership is established', (job) =>

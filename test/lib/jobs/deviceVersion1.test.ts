@@ -8,7 +8,7 @@ import { deleteUnusedFiles } from '@/lib/jobs/files';
 import { PRICES } from '@/lib/jobs/prices';
 import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
 import { priceTakeoff } from '@/lib/materials/pricing';
-import { calculateTakeoff } from '@/lib/materials/takeoff';
+import { calculateTakeoff, type TakeoffLine } from '@/lib/materials/takeoff';
 import { getJobTitle, getPlan } from '@/lib/model/job';
 import { migrateJob } from '@/lib/model/migrateJob';
 import { listRecipients } from '@/lib/packet/letter/recipients';
@@ -18,6 +18,8 @@ import { listNewSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { getPreference } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
+import { groupValues } from '@/lib/utils/groupValues';
+import { sumNumbers } from '@/lib/utils/numbers';
 import device from '@/test/fixtures/deviceVersion1.json';
 import { createCoveredJob } from '@/test/fixtures/jobs';
 
@@ -59,10 +61,15 @@ test('only the built packets are deleted at the first start', () => {
 });
 
 describe.each(Object.entries(device.shown))('%s', (name, shown) => {
-  const getTakeoff = () =>
-    calculateTakeoff(getPlan(getShownJob(name)), getShownJob(name).fence.takeoffInputs);
+  const getTakeoff = () => calculateTakeoff(getShownJob(name));
+  // Version 1.0.0 had a line for each fence height of one product.
   const listQuantities = (lines) =>
-    lines.map(({ quantity, computedQuantity }) => `${quantity} for ${computedQuantity}`).sort();
+    groupValues<TakeoffLine>(lines, (line) => line.name)
+      .map((group) => {
+        const sumField = (field) => sumNumbers(group.map((line) => line[field]));
+        return `${group[0].name}: ${sumField('quantity')} for ${sumField('computedQuantity')}`;
+      })
+      .sort();
 
   test('the fence has its length, heights and gates', () => {
     const plan = getPlan(getShownJob(name));
@@ -84,8 +91,13 @@ describe.each(Object.entries(device.shown))('%s', (name, shown) => {
     expect(listQuantities(overriddenLines)).toEqual(listQuantities(expectedLines));
   });
 
-  test('the saved prices give the same total', () => {
-    expect(priceTakeoff(getTakeoff(), getPreference(PRICES)).totalAmount).toBe(shown.totalAmount);
+  test('the saved prices give the same amounts', () => {
+    const { costByLineId, laborCosts } = priceTakeoff(getTakeoff(), getPreference(PRICES));
+    const amountsCents = [...Object.values(costByLineId), ...laborCosts].map(
+      (cost) => cost!.amountCents,
+    );
+
+    expect(sumNumbers(amountsCents)).toBe(Math.round(shown.totalAmount * 100));
   });
 
   test('each entered limit applies', () => {

@@ -34,6 +34,7 @@ test('every stored field is read', () => {
     ...otherFields,
     site: { ...site, lot: { ...site.lot, source: 'county' } },
     design,
+    takeoffInputs: { ...record.takeoffInputs, overrides: {} },
     ...ruleInputs,
     ...packet,
     editedLetter: { text: packet.editedLetter.text, hasUncheckedFigures: true },
@@ -56,7 +57,7 @@ test('each entered limit still applies to a rule', () => {
 });
 
 test('the quantity override still applies to its line', () => {
-  const { lines } = calculateTakeoff(getPlan(job), job.fence.takeoffInputs);
+  const { lines } = calculateTakeoff(job);
 
   expect(lines.filter(({ override }) => override)).toMatchObject([{ quantity: 99 }]);
 });

@@ -1,10 +1,12 @@
-import { countBays } from '@/lib/materials/fenceModel';
 import { sumQuantities } from '@/lib/materials/takeoff';
 import { selectMaterial } from '@/lib/plan/styleEdits';
 import { createGate } from '@/test/fixtures/plans';
 
 import {
   calculateForMaterial,
+  calculateForPlan,
+  changeStyle,
+  countAllBays,
   countPostsByRole,
   createCornerPlan,
   createStraightPlan,
@@ -35,7 +37,7 @@ describe('published examples', () => {
 
   test('Hoover Fence: 75 ft at 8 ft has 10 bays and 9 line posts', () => {
     const takeoff = calculateForMaterial(createStraightPlan(75), 'vinyl');
-    expect(countBays(takeoff.model)).toBe(10);
+    expect(countAllBays(takeoff)).toBe(10);
     expect(findLine(takeoff, 'Line posts').quantity).toBe(9);
   });
 
@@ -44,7 +46,7 @@ describe('published examples', () => {
       wastePercent: 0,
       picketLayouts: { wood_privacy: { widthIn: 3.5, gapIn: 0 } },
     });
-    expect(countBays(takeoff.model)).toBe(13);
+    expect(countAllBays(takeoff)).toBe(13);
     expect(getQuantities(takeoff)).toMatchObject({
       '4×4 posts, 8 ft': 14,
       '2×4 rails, 8 ft': 39,
@@ -59,6 +61,18 @@ describe('published examples', () => {
     expect(findLine(takeoff, '2×4 rails').quantity).toBe(26);
   });
 
+  test('calculatorlib.com: 100 ft of 5½ in boards at a 1 in overlap is 267 boards', () => {
+    const plan = changeStyle(createStraightPlan(100), { variantId: 'board_on_board' });
+    expect(findLine(calculateForPlan(plan, { wastePercent: 0 }), 'Pickets').quantity).toBe(267);
+  });
+
+  test('calculatorsir.com: 100 ft of shadowbox with 3 in gaps is 284 pickets', () => {
+    const plan = changeStyle(createStraightPlan(100), { variantId: 'shadowbox' });
+    const picketLayouts = { shadowbox: { widthIn: 5.5, gapIn: 3 } };
+    const takeoff = calculateForPlan(plan, { wastePercent: 0, picketLayouts });
+    expect(findLine(takeoff, 'Pickets').quantity).toBe(284);
+  });
+
   test('homesteady.com: 84 ft of chain link has 8 line posts', () => {
     const takeoff = calculateForMaterial(createStraightPlan(84), 'chain_link');
     expect(findLine(takeoff, 'Line posts').quantity).toBe(8);
@@ -68,7 +82,7 @@ describe('published examples', () => {
 describe('a yard with two gates', () => {
   test('has 28 bays and 31 posts at 8 ft', () => {
     const takeoff = calculateForMaterial(createYardPlan(), 'wood_privacy');
-    expect(countBays(takeoff.model)).toBe(28);
+    expect(countAllBays(takeoff)).toBe(28);
     expect(findLine(takeoff, '4×4 posts')).toMatchObject({
       quantity: 31,
       detail: '21 line · 4 corner · 2 end · 4 gate',

@@ -1,9 +1,14 @@
-import { buildFenceModel, countBays } from '@/lib/materials/fenceModel';
 import { EMPTY_PLAN, type Run } from '@/lib/model/plan';
 import { createGate, createRun } from '@/test/fixtures/plans';
 import { parseCoordinates } from '@/test/lib/plan/support';
 
-import { countPostsByRole, createCornerPlan, createStraightPlan } from './support';
+import {
+  calculateForPlan,
+  countAllBays,
+  countPostsByRole,
+  createCornerPlan,
+  createStraightPlan,
+} from './support';
 
 function parseRun(path: string, overrides: Partial<Run> = {}) {
   return createRun(parseCoordinates(path), overrides);
@@ -14,7 +19,9 @@ function countRunPosts(...runs: Run[]) {
 }
 
 test('a length of 32.2 − 8.2 ft is three 8 ft bays', () => {
-  expect(countBays(buildFenceModel({ ...EMPTY_PLAN, runs: [parseRun('8.2,0 32.2,0')] }))).toBe(3);
+  expect(countAllBays(calculateForPlan({ ...EMPTY_PLAN, runs: [parseRun('8.2,0 32.2,0')] }))).toBe(
+    3,
+  );
 });
 
 test('a closed run has no end post', () => {

@@ -1,5 +1,8 @@
-import { buildFenceModel, countPosts, POST_ROLES } from '@/lib/materials/fenceModel';
+import { buildStyleModels, countBays } from '@/lib/materials/fenceModel';
+import { POST_ROLES } from '@/lib/materials/posts';
+import { countPosts } from '@/lib/materials/postSets';
 import { calculateTakeoff, type Takeoff } from '@/lib/materials/takeoff';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { Plan } from '@/lib/model/plan';
 import {
   DEFAULT_TAKEOFF_INPUTS,
@@ -7,6 +10,7 @@ import {
   type TakeoffInputs,
 } from '@/lib/model/takeoffInputs';
 import { selectMaterial } from '@/lib/plan/styleEdits';
+import { createGridJob } from '@/test/fixtures/jobs';
 import { createGate, createPlan, type PlanOverrides } from '@/test/fixtures/plans';
 
 export function createStraightPlan(lengthFt: number, overrides: PlanOverrides = {}) {
@@ -54,25 +58,38 @@ export function createYardPlan() {
   );
 }
 
+export function calculateForPlan(plan: Plan, inputs: Partial<TakeoffInputs> = {}) {
+  return calculateTakeoff(
+    createGridJob({ plan, takeoffInputs: { ...DEFAULT_TAKEOFF_INPUTS, ...inputs } }),
+  );
+}
+
 export function calculateForMaterial(
   plan: Plan,
   materialId: MaterialId,
   inputs: Partial<TakeoffInputs> = {},
 ) {
-  return calculateTakeoff(selectMaterial(plan, materialId), {
-    ...DEFAULT_TAKEOFF_INPUTS,
-    ...inputs,
-  });
+  return calculateForPlan(selectMaterial(plan, materialId), inputs);
+}
+
+/** Changes the default style. */
+export function changeStyle(plan: Plan, changes: Partial<FenceStyle>): Plan {
+  const [style, ...otherStyles] = plan.styles;
+  return { ...plan, styles: [{ ...style, ...changes }, ...otherStyles] };
+}
+
+export function countAllBays({ styles }: Takeoff) {
+  return styles.reduce((total, { model }) => total + countBays(model), 0);
 }
 
 /** Quantity by line name. Lines of one product are added up. */
-export function getQuantities({ lines }: Takeoff) {
+export function getQuantities({ lines }: Pick<Takeoff, 'lines'>) {
   const quantities: Record<string, number> = {};
   for (const { name, quantity } of lines) quantities[name] = (quantities[name] ?? 0) + quantity;
   return quantities;
 }
 
-export function findLine({ lines }: Takeoff, namePrefix: string) {
+export function findLine({ lines }: Pick<Takeoff, 'lines'>, namePrefix: string) {
   const line = lines.find(({ name }) => name.startsWith(namePrefix));
   if (!line) throw new Error(`No line has the namePrefix "${namePrefix}"`);
   return line;
@@ -80,7 +97,7 @@ export function findLine({ lines }: Takeoff, namePrefix: string) {
 
 /** Leaves out roles without a post. */
 export function countPostsByRole(plan: Plan) {
-  const { postSets } = buildFenceModel(plan);
+  const postSets = buildStyleModels(plan).flatMap((model) => model.postSets);
   const entries = POST_ROLES.map((role) => [role, countPosts(postSets, role)] as const);
   return Object.fromEntries(entries.filter(([, count]) => count > 0));
 }

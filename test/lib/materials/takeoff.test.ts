@@ -1,4 +1,4 @@
-import { describeOverride, overrideQuantity } from '@/lib/materials/takeoff';
+import { describeOverride, overrideQuantity } from '@/lib/materials/overrides';
 import { getOpenPercent, MATERIALS } from '@/lib/model/catalog';
 import { EMPTY_PLAN, getDefaultStyle } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
@@ -66,13 +66,13 @@ describe('the parts of a yard with two gates', () => {
 });
 
 test.each(MATERIALS)('an empty plan has no lines in $id', ({ id }) => {
-  expect(calculateForMaterial(EMPTY_PLAN, id).groups).toEqual([]);
+  expect(calculateForMaterial(EMPTY_PLAN, id).lines).toEqual([]);
 });
 
 test('a gate without a fence has no infill', () => {
   const plan = createStraightPlan(4, { gates: [createGate({ offsetFt: 0 })] });
   const takeoff = calculateForMaterial(plan, 'vinyl');
-  expect(takeoff.groups.map(({ title }) => title)).not.toContain('Panels');
+  expect(takeoff.styles[0].groups.map(({ title }) => title)).not.toContain('Panels');
   expect(getQuantities(takeoff)).toMatchObject({ 'Gate posts, 5×5, 8 ft, blank': 2 });
 });
 
@@ -94,7 +94,7 @@ test('two 1 ft spans beside a gate take three pickets each', () => {
 });
 
 describe('heights', () => {
-  test('each has its own lines, and the shared post is the taller one', () => {
+  test('each has its own sizes, and the shared post is the taller one', () => {
     const takeoff = calculateForMaterial(createMixedHeightPlan(), 'wood_privacy');
     expect(getQuantities(takeoff)).toMatchObject({
       '4×4 posts, 8 ft': 6,
@@ -103,8 +103,10 @@ describe('heights', () => {
       'Pickets, 5½ in × 4 ft': 69,
     });
     expect(takeoff.lines.filter(({ kind }) => kind === 'rail')).toMatchObject([
-      { detail: '6 ft fence: 5 sections × 3 rails' },
-      { detail: '4 ft fence: 4 sections × 2 rails' },
+      {
+        quantity: 23,
+        detail: '6 ft fence: 5 sections × 3 rails; 4 ft fence: 4 sections × 2 rails',
+      },
     ]);
   });
 
@@ -167,6 +169,20 @@ describe('an override', () => {
     const line = getConcreteLine(createStraightPlan(100), 'wood_privacy', inputs);
     expect(describeOverride(line)).toBe('Changed from 26, but the plan now needs 36');
   });
+
+  test.each(['4×4 posts', '2×4 rails', 'Pickets'])(
+    'of %s survives a change from 6 to 5 ft',
+    (name) => {
+      const line = findLine(calculateForMaterial(createCornerPlan(), 'wood_privacy'), name);
+      const lineInputs = overrideQuantity(DEFAULT_TAKEOFF_INPUTS, line, 500);
+      const takeoff = calculateForMaterial(
+        createCornerPlan({ heightFt: 5 }),
+        'wood_privacy',
+        lineInputs,
+      );
+      expect(findLine(takeoff, name).quantity).toBe(500);
+    },
+  );
 
   test('does not apply to the same product in another material', () => {
     expect(getConcreteLine(createCornerPlan(), 'wood_picket', inputs).override).toBeNull();

@@ -20,7 +20,7 @@ test.each([
   ['work_description', '6 ft wood privacy fence, 212.0 ft long'],
   ['gates', '1 gate: 4 ft single'],
   ['post_size', '4×4'],
-  ['post_depth', '24 in'],
+  ['post_depth', '42 in'],
   ['work_value', '$6,400'],
   ['a_key_from_a_newer_template', ''],
 ])('%s is %j', (valueKey, expected) => {

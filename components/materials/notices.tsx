@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { getJobHref } from '@/components/navigation/routes';
+import { Notice } from '@/components/ui/Notice';
+import { TextLink } from '@/components/ui/TextLink';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
+import { updateTakeoffInputs } from '@/lib/jobs/takeoffEdits';
+import { describeOmittedGates } from '@/lib/materials/listText';
+import { describeDepthShortfall, getPostDepth } from '@/lib/materials/postDepth';
+import { listTakeoffHeights, type Takeoff } from '@/lib/materials/takeoff';
+import { getPlan, type Job } from '@/lib/model/job';
+import { formatInches } from '@/lib/text/sizes';
+
+export function OmittedGatesNotice({ job }: { job: Job }): ReactElement | null {
+  const title = describeOmittedGates(getPlan(job));
+  if (title === null) return null;
+  return (
+    <Notice
+      tone="check"
+      icon={TriangleAlert}
+      title={title}
+      message="Move or delete what no longer fits the fence."
+    >
+      <TextLink
+        label="Open the plan"
+        onPress={() => router.dismissTo(getJobHref(job.id, 'plot'))}
+      />
+    </Notice>
+  );
+}
+
+type DepthProps = { jobId: string; takeoff: Takeoff };
+
+/** Shown when a typed or saved depth is less than the place calls for. */
+export function ShallowPostsNotice({ jobId, takeoff }: DepthProps): ReactElement | null {
+  const heightFt = Math.min(...listTakeoffHeights(takeoff));
+  const message = describeDepthShortfall(takeoff.settings, heightFt);
+  if (message === null) return null;
+  const depthText = formatInches(getPostDepth(takeoff.settings, heightFt));
+  const applyLocalDepth = (): void =>
+    changeJobWithUndo(jobId, `The ${depthText} depth was replaced`, () =>
+      updateTakeoffInputs(jobId, () => ({ postDepthIn: null, usesLocalPostDepth: true })),
+    );
+  return (
+    <Notice
+      tone="check"
+      icon={TriangleAlert}
+      title={`Posts are ${depthText} deep`}
+      message={`${message}.`}
+    >
+      <TextLink label="Use that depth" onPress={applyLocalDepth} />
+    </Notice>
+  );
+}
