@@ -7,9 +7,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { Section } from '@/components/ui/Section';
-import type { CitySummary } from '@/lib/api/types';
-import { matchesSearch } from '@/lib/text/search';
-import { getStateName, groupByState } from '@/lib/text/states';
+import type { CitySummary, SourceOffice } from '@/lib/api/types';
+import { matchesCitySearch } from '@/lib/text/search';
+import { groupByState } from '@/lib/text/states';
 
 function describeDataOnFile({ onFile }: CitySummary): string {
   const items = [
@@ -17,18 +17,32 @@ function describeDataOnFile({ onFile }: CitySummary): string {
     onFile.setback && 'Setback',
     onFile.fee && 'Fee',
     onFile.neighborConsent && 'Neighbor consent',
-    onFile.permitForm && 'Permit form',
+    onFile.cityForm && 'Link to the city’s form',
+    onFile.permitForm && 'Cornerpost application page',
   ];
   return items.filter(Boolean).join(' · ');
 }
 
-type Props = { cities: CitySummary[]; onChoose?: (cityId: string) => void };
+function describeCity(city: CitySummary, offices: SourceOffice[]): string {
+  const officeNames = offices
+    .filter(({ id }) => city.parcelOfficeIds.includes(id))
+    .map(({ officeName }) => officeName);
+  const dataOnFile = describeDataOnFile(city);
+  return officeNames.length > 0
+    ? `${dataOnFile}\nLot lines: ${officeNames.join('; ')}`
+    : dataOnFile;
+}
 
-export function CityList({ cities, onChoose }: Props): ReactElement {
+type Props = {
+  cities: CitySummary[];
+  /** With these, each city names its parcel offices. */
+  offices?: SourceOffice[];
+  onChoose?: (cityId: string) => void;
+};
+
+export function CityList({ cities, offices = [], onChoose }: Props): ReactElement {
   const [query, setQuery] = useState('');
-  const matches = cities.filter(({ name, state }) =>
-    matchesSearch(query, [name, state, getStateName(state)]),
-  );
+  const matches = cities.filter((city) => matchesCitySearch(query, city));
   return (
     <>
       <SearchField label="Search cities" value={query} onChange={setQuery} />
@@ -39,7 +53,7 @@ export function CityList({ cities, onChoose }: Props): ReactElement {
               <ListRow
                 key={city.id}
                 title={city.name}
-                detail={describeDataOnFile(city)}
+                detail={describeCity(city, offices)}
                 onPress={onChoose && (() => onChoose(city.id))}
               />
             ))}

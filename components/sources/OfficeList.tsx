@@ -12,15 +12,21 @@ import type { SourceOffice } from '@/lib/api/types';
 import { groupByState } from '@/lib/text/states';
 import { SPACING } from '@/lib/theme/tokens';
 
+const DATA_NAMES: Record<SourceOffice['dataKind'], string> = {
+  parcels: 'Lot lines',
+  buildings: 'Buildings',
+  streets: 'Streets',
+  other: 'Map data',
+};
+
 function OfficeRow({ office }: { office: SourceOffice }): ReactElement {
   const openUrl = useOpenUrl();
   const { officeName, area, dataKind, url, credit, termsUrl } = office;
-  const dataName = dataKind === 'parcels' ? 'Lot lines' : 'Buildings';
   return (
     <View>
       <ListRow
         title={officeName}
-        detail={`${dataName} · ${area}`}
+        detail={`${DATA_NAMES[dataKind]} · ${area}`}
         isExternal
         onPress={() => openUrl(url)}
       />
@@ -49,8 +55,8 @@ export function OfficeList({ offices }: { offices: SourceOffice[] }): ReactEleme
   return (
     <>
       <Text color="textMuted">
-        Lot lines and buildings come from these offices’ public maps. They may be several feet off,
-        and are not a survey.
+        Lot lines, buildings and streets come from these offices’ public maps. They may be several
+        feet off, and are not a survey.
       </Text>
       {groupByState(offices).map(({ stateName, items }) => (
         <Section key={stateName} title={stateName}>

@@ -27,7 +27,7 @@ export function SourcesScreen(): ReactElement {
               onChange={(value) => router.setParams({ view: value })}
             />
             {view === 'cities' ? (
-              <CityList cities={cities} />
+              <CityList cities={cities} offices={sourceOffices} />
             ) : (
               <OfficeList offices={sourceOffices} />
             )}

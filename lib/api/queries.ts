@@ -10,11 +10,11 @@ import {
 import { type City, citySchema } from '@/lib/model/city';
 import { useServices } from '@/lib/services/context';
 import type { Services } from '@/lib/services/types';
-import { getPreference, setPreference } from '@/lib/storage/preferences';
+import { getPreference } from '@/lib/storage/preferences';
 
-import { type ApiError, callApi } from './client';
-import { CACHED_COVERAGE } from './coverageCache';
-import { coverageSchema, lookupResponseSchema } from './responses';
+import type { ApiError } from './client';
+import { CACHED_COVERAGE, callApiAndCacheCoverage, fetchCoverage } from './coverageCache';
+import { lookupResponseSchema } from './responses';
 import type { Coverage, LookupRequest, LookupResponse } from './types';
 
 const CITY_STALE_TIME_MS = 60 * 60 * 1000;
@@ -32,7 +32,7 @@ export function useLookupQuery(
   return useQuery({
     queryKey: ['lookup', request],
     queryFn: async (context) => {
-      const response = await callApi(
+      const response = await callApiAndCacheCoverage(
         services,
         lookupResponseSchema,
         (client, signal) => client.POST('/lookup', { body: request, signal }),
@@ -53,19 +53,13 @@ export function useCoverageQuery(): UseQueryResult<Coverage, ApiError> {
   const services = useServices();
   return useQuery({
     queryKey: ['coverage'],
-    queryFn: async () => {
-      const coverage = await callApi(services, coverageSchema, (client, signal) =>
-        client.GET('/coverage', { signal }),
-      );
-      setPreference(CACHED_COVERAGE, coverage);
-      return coverage;
-    },
+    queryFn: () => fetchCoverage(services),
     initialData: () => getPreference(CACHED_COVERAGE),
   });
 }
 
 function fetchCity(services: Services, cityId: string): Promise<City> {
-  return callApi(services, citySchema, (client, signal) =>
+  return callApiAndCacheCoverage(services, citySchema, (client, signal) =>
     client.GET('/cities/{cityId}', { params: { path: { cityId } }, signal }),
   );
 }

@@ -92,8 +92,11 @@ const citySummarySchema = z.object({
     setback: z.boolean(),
     fee: z.boolean(),
     neighborConsent: z.boolean(),
+    /** The app's own application page. */
     permitForm: z.boolean(),
+    cityForm: z.boolean().default(false),
   }),
+  parcelOfficeIds: z.array(z.string()).default([]),
 });
 
 const sourceOfficeSchema = z.object({

@@ -25,6 +25,16 @@ describe('Sources', () => {
     expect(screen.queryByText('Sampleton')).toBeNull();
   });
 
+  test('a city names its parcel office, and tells our page from the city’s form', async () => {
+    await renderSources('/sources?view=cities');
+
+    expect(
+      await screen.findByText(
+        'Height limits · Setback · Cornerpost application page\nLot lines: Sample County GIS',
+      ),
+    ).toBeOnTheScreen();
+  });
+
   test('once loaded, the list works offline after a restart', async () => {
     await renderSources();
     await screen.findByText('Sample County GIS');
