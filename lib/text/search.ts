@@ -28,6 +28,7 @@ export function matchesSearch(query: string, fields: string[]): boolean {
 export function matchesCitySearch(query: string, city: { name: string; state: string }): boolean {
   const cityQuery = query
     .trim()
+    .replace(/(\w\w)\./g, '$1 ')
     .replace(MUNICIPAL_PREFIX, '')
     .replace(COUNTRY, '')
     .replace(ZIP_CODE, '$1');
