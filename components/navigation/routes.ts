@@ -4,6 +4,9 @@ import type { Href } from 'expo-router';
 export type JobScreenName =
   | 'plot'
   | 'lot'
+  | 'plat'
+  | 'survey'
+  | 'trace'
   | 'lookup'
   | 'rules'
   | 'materials'

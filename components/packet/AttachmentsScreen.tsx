@@ -17,6 +17,8 @@ import { Section } from '@/components/ui/Section';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
+import { usePhotoPicker } from '@/components/ui/usePhotoPicker';
+import { waitForPaint } from '@/components/ui/waitForPaint';
 import {
   addAttachment,
   addPhotoAttachment,
@@ -32,8 +34,6 @@ import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
 
 import { RemoveFileButton } from './RemoveFileButton';
-import { usePhotoPicker } from './usePhotoPicker';
-import { waitForPaint } from './waitForPaint';
 
 const PHOTO_FAILURE = {
   title: 'Couldn’t attach the photo',

@@ -10,13 +10,13 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
+import { usePhotoPicker } from '@/components/ui/usePhotoPicker';
 import { addPhoto, MAX_PHOTO_COUNT } from '@/lib/jobs/documentEdits';
 import type { Job } from '@/lib/model/job';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 
 import { PhotoCard } from './PhotoCard';
-import { usePhotoPicker } from './usePhotoPicker';
 
 const LIMIT_MESSAGE = `A job holds ${MAX_PHOTO_COUNT} photos. Remove one to add another.`;
 

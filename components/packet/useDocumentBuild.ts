@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { waitForPaint } from '@/components/ui/waitForPaint';
 import { PRICES } from '@/lib/jobs/prices';
 import type { Job } from '@/lib/model/job';
 import { buildDocument, type BuildStep, type BuiltDocument } from '@/lib/packet/buildDocument';
@@ -7,8 +8,6 @@ import type { DocumentRequest } from '@/lib/packet/documentKinds';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import { getPreference } from '@/lib/storage/preferences';
-
-import { waitForPaint } from './waitForPaint';
 
 type BuildState =
   | { status: 'building'; step: BuildStep }

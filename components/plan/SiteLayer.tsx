@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-import { formatPath } from '@/lib/drawing/paths';
+import { formatCircle, formatPath } from '@/lib/drawing/paths';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { createToCanvas } from '@/lib/drawing/viewport';
 import type { Point } from '@/lib/geometry/point';
@@ -10,7 +10,7 @@ import { isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 import type { ColorName } from '@/lib/theme/colors';
 
-import type { LayerProps } from './palette';
+import { hasBasemap, type LayerProps } from './palette';
 import { Stroke } from './primitives';
 
 const STRUCTURE_FILLS: Record<Structure['kind'], ColorName> = {
@@ -21,6 +21,7 @@ const STRUCTURE_FILLS: Record<Structure['kind'], ColorName> = {
   pool: 'waterFill',
 };
 const LOT_LINE_DASHES = [11, 3, 2, 3];
+const DOT_RADIUS = 2.5;
 const ZONE_DASHES = [3, 4];
 
 type Props = LayerProps & { site: Site; sightTriangles: Point[][] };
@@ -43,7 +44,7 @@ function LotGround({ lot, scale, palette }: LayerProps & { lot: Lot }): ReactEle
         stroke={palette.textMuted}
         strokeOpacity={0.3}
       />
-      {!palette.isOverImagery && (
+      {!hasBasemap(palette) && (
         <Path
           d={formatLot(lot, scale)}
           fill={palette.lotFill}
@@ -59,7 +60,7 @@ function Zones({ site, sightTriangles, scale, palette }: Props): ReactElement {
   const { frontYards, streetSideYards } = computeYardZones(site);
   const { easements } = buildSiteGeometry(site);
   const tint = palette.isOverImagery ? palette.check : palette.checkContainer;
-  const tintOpacity = palette.isOverImagery ? 0.22 : 0.9;
+  const tintOpacity = hasBasemap(palette) ? 0.22 : 0.9;
   const areas = [
     { rings: frontYards.map((yard) => yard.area), fill: tint, opacity: tintOpacity },
     { rings: streetSideYards.map((yard) => yard.area), fill: tint, opacity: tintOpacity / 2 },
@@ -91,7 +92,32 @@ function Zones({ site, sightTriangles, scale, palette }: Props): ReactElement {
   );
 }
 
-/** The lot, its yards and its structures. */
+/** The canopy and trunk of each tree, and a dot for each note. */
+function Markers({ site, scale, palette }: Props): ReactElement {
+  const { trees, notes } = buildSiteGeometry(site);
+  const canopies = formatPaths(
+    trees.map(({ ring }) => ring),
+    scale,
+    true,
+  );
+  const dots = [...site.trees, ...notes].map(({ point }) =>
+    formatCircle(createToCanvas(scale)(point), DOT_RADIUS),
+  );
+  return (
+    <>
+      <Path
+        d={canopies}
+        fill={palette.pass}
+        fillOpacity={0.12}
+        stroke={palette.pass}
+        strokeOpacity={0.6}
+      />
+      <Path d={dots.join('')} fill={palette.textMuted} />
+    </>
+  );
+}
+
+/** The lot, its yards, its structures, trees and notes. */
 export function SiteLayer(props: Props): ReactElement {
   const { site, scale, palette } = props;
   const structures = [...site.structures].sort(
@@ -108,19 +134,20 @@ export function SiteLayer(props: Props): ReactElement {
             <Path
               d={d}
               fill={palette[STRUCTURE_FILLS[kind]]}
-              fillOpacity={palette.isOverImagery ? 0.3 : 1}
+              fillOpacity={hasBasemap(palette) ? 0.3 : 1}
             />
             <Stroke d={d} color={palette.textMuted} width={1} palette={palette} />
           </Fragment>
         );
       })}
+      {site.trees.length + site.notes.length > 0 && <Markers {...props} />}
       {site.lot && (
         <Stroke
           testID="lot-outline"
           d={formatLot(site.lot, scale)}
           color={palette.lotLine}
-          width={palette.isOverImagery ? 2 : 1.5}
-          dashes={palette.isOverImagery ? undefined : LOT_LINE_DASHES}
+          width={hasBasemap(palette) ? 2 : 1.5}
+          dashes={hasBasemap(palette) ? undefined : LOT_LINE_DASHES}
           palette={palette}
         />
       )}

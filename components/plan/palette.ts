@@ -5,6 +5,7 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 
 export type Palette = Colors & {
   isOverImagery: boolean;
+  isOverSurvey?: boolean;
   lotLine: string;
   gate: string;
   failHighlight: string;
@@ -39,7 +40,20 @@ const getGridPalette = memoizeByReference((colors: Colors): Palette => ({
   postFill: colors.surface,
 }));
 
-export function usePalette(isOverImagery = false): Palette {
+/** A survey is black on white in either color scheme, so the lot line takes another color. */
+const SURVEY_PALETTE: Palette = {
+  ...getGridPalette(LIGHT_COLORS),
+  isOverSurvey: true,
+  lotLine: LIGHT_COLORS.pass,
+};
+
+export function usePalette(isOverImagery = false, isOverSurvey = false): Palette {
   const colors = useColors();
+  if (isOverSurvey) return SURVEY_PALETTE;
   return isOverImagery ? getImageryPalette(colors) : getGridPalette(colors);
+}
+
+/** Over imagery or a survey there is no grid, and fills are translucent. */
+export function hasBasemap({ isOverImagery, isOverSurvey = false }: Palette): boolean {
+  return isOverImagery || isOverSurvey;
 }

@@ -21,6 +21,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { ATTRIBUTION_HEIGHT } from './canvas/MapLayer';
 import { PlotCanvas } from './canvas/PlotCanvas';
+import { useSurveyBasemap } from '@/components/plan/useSurveyBasemap';
 import { useImagery } from './canvas/useImagery';
 import { CanvasFooter, FOOTER_HEIGHT } from './chrome/CanvasFooter';
 import { BOTTOM_DOCK_HEIGHT, DOCK_OVERLAP, SIDE_DOCK_WIDTH, useDockPadding } from './chrome/Dock';
@@ -59,7 +60,8 @@ export function PlanWorkspace({ editor }: EditorProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWide();
   const view = useStore(editor.store, (state) => state.view);
-  const imagery = useImagery(editor.job.property.origin);
+  const surveyBasemap = useSurveyBasemap(editor.job);
+  const imagery = useImagery(surveyBasemap.surveyUri ? null : editor.job.property.origin);
   const prompt = usePrompt(editor);
   const [size, handleLayout] = useViewSize(useEstimatedSize());
   const [promptSize, handlePromptLayout] = useViewSize({ width: 0, height: PROMPT_HEIGHT });
@@ -86,7 +88,7 @@ export function PlanWorkspace({ editor }: EditorProps): ReactElement {
     };
     return { ...canvasLayout, cornerSize };
   }, [canvasLayout, switchSize.height]);
-  const basemap = imagery.getBasemap(layout.viewport.scale);
+  const basemap = { ...imagery.getBasemap(layout.viewport.scale), ...surveyBasemap };
   const left = layout.insets.left + EDGE_MARGIN;
   const right = layout.insets.right + EDGE_MARGIN;
 

@@ -25,6 +25,14 @@ export const lengthSchema = z.string().transform((text, context) => {
 /** The decimal pad has no foot or inch mark. These keyboards show the digits and have both. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password';
 
+/** For a `Field` that takes a length. */
+export const LENGTH_INPUT_PROPS = {
+  suffix: 'ft',
+  keyboardType: KEYBOARD_TYPE,
+  autoCorrect: false,
+  selectTextOnFocus: true,
+} as const;
+
 export function formatLengthInput(lengthFt: number | undefined): string {
   return lengthFt === undefined ? '' : String(roundNumber(lengthFt, 2));
 }
@@ -81,11 +89,8 @@ export function LengthField<Values extends FieldValues, Output>({
   const { value, onChange } = useController({ control, name }).field;
   return (
     <FormField
-      suffix="ft"
-      keyboardType={KEYBOARD_TYPE}
+      {...LENGTH_INPUT_PROPS}
       returnKeyType={fieldProps.onSubmitEditing ? 'done' : 'next'}
-      autoCorrect={false}
-      selectTextOnFocus
       aria-label={presetsFt ? `${label} in feet` : label}
       trailing={
         presetsFt && (

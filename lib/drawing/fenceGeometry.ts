@@ -100,6 +100,7 @@ export function getPlanBounds(plan: Plan): Bounds | null {
     ...computeLayout(plan).invalidGates.map((gate) => gate.lastCenter),
     ...(plan.site.lot?.ring ?? []),
     ...plan.site.structures.flatMap((structure) => structure.ring),
+    ...[...plan.site.trees, ...plan.site.notes].map(({ point }) => point),
   ];
   return points.length > 0 ? getBounds(points) : null;
 }

@@ -7,6 +7,7 @@ export const SECTION_IDS = [
   'cover',
   'permitForm',
   'plotPlan',
+  'markedSurvey',
   'elevations',
   'ordinanceCheck',
   'materials',

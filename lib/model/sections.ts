@@ -5,6 +5,7 @@ export const SECTION_TITLES: Record<SectionId, string> = {
   cover: 'Cover',
   permitForm: 'Permit form',
   plotPlan: 'Plot plan',
+  markedSurvey: 'Marked survey',
   elevations: 'Elevation summary',
   ordinanceCheck: 'Ordinance check',
   materials: 'Materials list',
@@ -18,6 +19,7 @@ export function listAvailableSections(job: Job): SectionId[] {
   const { city } = job.property;
   return SECTION_IDS.filter((id) => {
     if (id === 'permitForm') return Boolean(city?.formTemplate);
+    if (id === 'markedSurvey') return job.property.site.survey !== null;
     return id !== 'ordinanceCheck' || city !== null;
   });
 }

@@ -32,12 +32,21 @@ const centerlineSchema = z.object({
   path: z.array(pointSchema).min(2),
 });
 
+/** The calls of a plat or a deed, as typed. */
+const platSchema = z.object({
+  /** `bow` is whether a curve bulges into the lot or out of it. */
+  rows: z.array(z.object({ text: z.string(), bow: z.enum(['in', 'out']).nullable() })),
+  /** Which of the lots that the calls describe equally well was chosen. */
+  variantIndex: z.int().nonnegative(),
+});
+
 const lotSchema = outlineSchema.extend({
   source: z.enum(['county', 'survey', 'applicant']),
   /** The county's outline, once the user has corrected or replaced it. */
   countyOutline: outlineSchema.optional(),
   /** The compass bearing of the plane's +y axis, when a plat's bearings gave it. */
   headingDeg: z.number().optional(),
+  plat: platSchema.optional(),
   neighbors: z.array(z.object({ siteAddress: z.string().nullable(), ring: ringSchema })),
   /** The centerlines of nearby streets. */
   streets: z.array(centerlineSchema),
@@ -91,6 +100,7 @@ export const siteSchema = z.object({
 export type LotLine = z.infer<typeof lotLineSchema>;
 export type LotLineRole = LotLine['role'];
 export type LotOutline = z.infer<typeof outlineSchema>;
+export type Plat = z.infer<typeof platSchema>;
 export type Lot = z.infer<typeof lotSchema>;
 export type Structure = z.infer<typeof structureSchema>;
 export type Easement = z.infer<typeof easementSchema>;

@@ -6,6 +6,7 @@ import { isConsentFiled, listLetterCopies } from './letter/recipients';
 import { renderAttachments } from './sections/attachments';
 import { renderCover } from './sections/cover';
 import { renderElevations } from './sections/elevations';
+import { renderMarkedSurvey } from './sections/markedSurvey';
 import { renderMaterials } from './sections/materials';
 import { renderNeighborLetters } from './sections/neighborLetter';
 import { renderOrdinanceCheck } from './sections/ordinanceCheck';
@@ -37,6 +38,7 @@ const PACKET_SECTIONS: Record<SectionId, PacketSection> = {
   cover: { render: renderCover, isForCity: () => false },
   permitForm: { render: renderPermitForm, isForCity: () => true },
   plotPlan: { render: renderPlotPlan, isForCity: () => true },
+  markedSurvey: { render: renderMarkedSurvey, isForCity: () => true },
   elevations: { render: renderElevations, isForCity: () => true },
   ordinanceCheck: { render: renderOrdinanceCheck, isForCity: () => false },
   materials: { render: renderMaterials, isForCity: () => false },

@@ -37,17 +37,18 @@ function mergeLayers(document: PDFDocument, source: PDFDocument, copier: PDFObje
   document.catalog.set(PDFName.of('OCProperties'), properties);
 }
 
-/** Copies every page of `source` into `document`, from `pageIndex` on, and returns the copies. */
+/** Copies the pages of `source` into `document`, from `pageIndex` on, and returns the copies. */
 export async function insertPages(
   document: PDFDocument,
   source: PDFDocument,
   pageIndex = document.getPageCount(),
+  sourceIndexes = source.getPageIndices(),
 ): Promise<PDFPage[]> {
   await source.flush();
   const copier = PDFObjectCopier.for(source.context, document.context);
   mergeLayers(document, source, copier);
-  return source.getPages().map(({ node }, index) => {
-    const copy = copier.copy(node);
+  return sourceIndexes.map((sourceIndex, index) => {
+    const copy = copier.copy(source.getPage(sourceIndex).node);
     return document.insertPage(
       pageIndex + index,
       PDFPage.of(copy, document.context.register(copy), document),

@@ -14,7 +14,13 @@ import {
   isPointInRing,
   listRingEdges,
 } from '@/lib/geometry/polygon';
-import { getDirection, getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import {
+  getDirection,
+  getPointAtFraction,
+  getSegmentLength,
+  type Segment,
+} from '@/lib/geometry/segment';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import type { Site, Structure } from '@/lib/model/site';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -78,6 +84,17 @@ export function getStructureBox({ ring }: Structure, widthAxis = PLANE_FRAME.xAx
     widthFt: bounds.maxX - bounds.minX,
     depthFt: bounds.maxY - bounds.minY,
   };
+}
+
+/** How far the walls are turned clockwise from the plan's axes, from -45 to 45 degrees. */
+export function getStructureAngle(structure: Structure): number {
+  const { x, y } = getStructureBox(structure).frame.xAxis;
+  return -Math.atan2(y, x) / RADIANS_PER_DEGREE;
+}
+
+export function getStructureCenter(structure: Structure): Point {
+  const { corners } = getStructureBox(structure);
+  return getPointAtFraction({ start: corners[0], end: corners[2] }, 0.5);
 }
 
 /** `position` is the fraction of the lot's free width and depth, seen from the street. */

@@ -20,7 +20,7 @@ const FEET_AND_INCHES_PATTERN = new RegExp(
 );
 
 /** Reduces smart punctuation, fraction characters, full-width digits and spacing to plain ASCII. */
-function normalizeText(text: string): string {
+export function normalizeMeasurement(text: string): string {
   return (
     text
       .replace(/[‘’′´`ʼ]/g, "'")
@@ -67,7 +67,7 @@ function parseNormalizedLength(text: string): number {
  * Returns null for text that is negative, in an unknown unit or ambiguous, such as "58 6".
  */
 export function parseLength(text: string): number | null {
-  const lengthFt = parseNormalizedLength(normalizeText(text));
+  const lengthFt = parseNormalizedLength(normalizeMeasurement(text));
   return Number.isFinite(lengthFt) ? lengthFt : null;
 }
 
@@ -81,14 +81,14 @@ export function parseInches(text: string): number | null {
 
 /** Parses a number without a sign or a unit: 7, 7.5, 7,5, 7½, 7 1/2 or 1,200. */
 export function parseNumber(text: string): number | null {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeMeasurement(text);
   const value = NUMBER_PATTERN.test(normalizedText) ? parseMixedNumber(normalizedText) : NaN;
   return Number.isFinite(value) ? value : null;
 }
 
 /** Why `parseLength` cannot read `text`, worded for the user. */
 export function explainLengthError(text: string): string {
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeMeasurement(text);
   if (/^[-−] ?[.\d]/.test(normalizedText)) return 'A length can’t be negative.';
   const [, feet, inches] = /^(\d+)\D{1,8}?(\d+) ?(?:"|in\w*)?$/.exec(normalizedText) ?? [];
   if (/^\d+ \d+$/.test(normalizedText) && Number(inches) < INCHES_PER_FOOT) {

@@ -7,6 +7,7 @@ import type { CanvasHandlers, CanvasTouch } from '@/components/plan/canvas/useCa
 import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { useLabelFontScale } from '@/components/plan/LabelLayer';
 import { usePalette } from '@/components/plan/palette';
+import { SurveyLayer } from '@/components/plan/SurveyLayer';
 import { getPlan } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
@@ -38,8 +39,9 @@ type Props = EditorProps & {
 /** The fence editor's canvas. */
 export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): ReactElement {
   const { playSnapHaptic } = useServices();
-  const { map, isImageryVisible } = basemap;
-  const palette = usePalette(isImageryVisible);
+  const { map, isImageryVisible, surveyUri } = basemap;
+  const palette = usePalette(isImageryVisible, Boolean(surveyUri));
+  const { survey } = editor.job.property.site;
   const fontScale = useLabelFontScale();
   const selection = useStore(editor.store, (state) => state.selection);
 
@@ -84,6 +86,7 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
         }
         clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
       >
+        {survey && surveyUri && (<SurveyLayer survey={survey} uri={surveyUri} bounds={layout.drawingBounds} scale={layout.viewport.scale} />)}
         <PlotDrawing editor={editor} layout={layout} palette={palette} />
       </PlanCanvas>
       <EditorReadout editor={editor} layout={layout} />

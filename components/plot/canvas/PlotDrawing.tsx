@@ -6,7 +6,7 @@ import { FenceLayer } from '@/components/plan/FenceLayer';
 import { GridLayer } from '@/components/plan/GridLayer';
 import { LabelLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
 import { DetachedParts, SnapGuides } from '@/components/plan/markers';
-import type { Palette, SvgLayerProps } from '@/components/plan/palette';
+import { hasBasemap, type Palette, type SvgLayerProps } from '@/components/plan/palette';
 import { CanvasSvg, CroppedSvg } from '@/components/plan/primitives';
 import { SiteLayer } from '@/components/plan/SiteLayer';
 import { buildFenceGeometry, type SegmentGeometry } from '@/lib/drawing/fenceGeometry';
@@ -28,7 +28,7 @@ const SiteSvg = memo(function SiteSvg({
 }: SvgLayerProps & { job: Job }): ReactElement {
   return (
     <CanvasSvg testID="site-drawing" bounds={bounds}>
-      {!layerProps.palette.isOverImagery && <GridLayer bounds={bounds} {...layerProps} />}
+      {!hasBasemap(layerProps.palette) && <GridLayer bounds={bounds} {...layerProps} />}
       <SiteLayer
         site={job.property.site}
         sightTriangles={computeSightTriangles(job)}

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import type { SurveyBasemap } from '@/components/plan/useSurveyBasemap';
 import { showToast } from '@/components/ui/Toast';
 import { getMapScale } from '@/lib/drawing/viewportCamera';
 import type { Origin } from '@/lib/geometry/projection';
@@ -21,7 +22,7 @@ export type MapState = Pick<MapViewProps, 'onTilesLoaded' | 'onZoomClamped'> & {
   retryCount: number;
 };
 
-export type Basemap = {
+export type Basemap = Partial<SurveyBasemap> & {
   /** Null while no map is mounted. The grid covers a mounted map until its tiles load. */
   map: MapState | null;
   isImageryVisible: boolean;

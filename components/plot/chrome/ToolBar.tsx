@@ -8,15 +8,12 @@ import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { createStylesHook, useColors } from '@/lib/theme/hooks';
-import { RADIUS } from '@/lib/theme/tokens';
+import { TOOL_BUTTON_HEIGHT, ToolButton } from '@/components/ui/ToolButton';
 
 import { openJobScreen, selectTool } from '../editor/commands';
 import type { EditorProps, Tool } from '../editor/store';
 
-export const TOOL_BAR_HEIGHT = 50;
+export const TOOL_BAR_HEIGHT = TOOL_BUTTON_HEIGHT;
 
 /** A button is active for each of its `tools`, and selects the first. Lot has its own screen. */
 const BUTTONS: { label: string; icon: LucideIcon; tools: Tool[] }[] = [
@@ -28,50 +25,20 @@ const BUTTONS: { label: string; icon: LucideIcon; tools: Tool[] }[] = [
 ];
 
 export const ToolBar = memo(function ToolBar({ editor }: EditorProps): ReactElement {
-  const styles = useStyles();
-  const colors = useColors();
   const activeTool = useStore(editor.store, (state) => state.tool);
   return (
     <Row role="toolbar">
-      {BUTTONS.map(({ label, icon: Icon, tools }) => {
-        const isActive = tools.includes(activeTool);
-        const color = isActive ? 'onPrimary' : 'textMuted';
-        return (
-          <Touchable
-            key={label}
-            aria-label={label}
-            aria-selected={isActive}
-            onPress={() =>
-              tools.length > 0 ? selectTool(editor, tools[0]) : openJobScreen(editor, 'lot')
-            }
-            style={[styles.tool, isActive && styles.activeTool]}
-          >
-            <Icon size={20} color={colors[color]} />
-            <Text
-              variant="captionStrong"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {BUTTONS.map(({ label, icon, tools }) => (
+        <ToolButton
+          key={label}
+          label={label}
+          icon={icon}
+          isActive={tools.includes(activeTool)}
+          onPress={() =>
+            tools.length > 0 ? selectTool(editor, tools[0]) : openJobScreen(editor, 'lot')
+          }
+        />
+      ))}
     </Row>
   );
 });
-
-const useStyles = createStylesHook((colors) => ({
-  tool: {
-    flex: 1,
-    minHeight: TOOL_BAR_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    borderRadius: RADIUS.control,
-  },
-  activeTool: { backgroundColor: colors.primary },
-  label: { fontSize: 12, lineHeight: 15 },
-}));

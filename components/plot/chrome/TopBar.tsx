@@ -1,19 +1,17 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Redo from 'lucide-react-native/icons/redo-2';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { HistoryButtons } from '@/components/plan/HistoryButtons';
 import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { measureText } from '@/lib/drawing/measureText';
-import { redoPlanEdit, undoPlanEdit, usePlanHistory } from '@/lib/jobs/history';
 import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { formatCount, formatNumber } from '@/lib/text/format';
@@ -68,11 +66,6 @@ function Totals({ editor }: EditorProps): ReactElement {
 export const TopBar = memo(function TopBar({ editor }: EditorProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
-  const { canUndo, canRedo } = usePlanHistory(editor.job.id);
-  const stepHistory = (step: (jobId: string) => void): void => {
-    setSelection(editor, null);
-    step(editor.job.id);
-  };
   const safeArea = {
     minHeight: top + TOP_BAR_HEIGHT,
     paddingTop: top,
@@ -83,20 +76,7 @@ export const TopBar = memo(function TopBar({ editor }: EditorProps): ReactElemen
     <Row style={[styles.bar, safeArea]}>
       <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigateBack} />
       <Totals editor={editor} />
-      <IconButton
-        icon={Undo}
-        accessibilityLabel="Undo"
-        isRepeatable
-        isDisabled={!canUndo}
-        onPress={() => stepHistory(undoPlanEdit)}
-      />
-      <IconButton
-        icon={Redo}
-        accessibilityLabel="Redo"
-        isRepeatable
-        isDisabled={!canRedo}
-        onPress={() => stepHistory(redoPlanEdit)}
-      />
+      <HistoryButtons jobId={editor.job.id} onStep={() => setSelection(editor, null)} />
       <IconButton
         icon={Ellipsis}
         accessibilityLabel="More"

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Box from 'lucide-react-native/icons/box';
+import FileImage from 'lucide-react-native/icons/file-image';
 import Grid from 'lucide-react-native/icons/grid-3x3';
 import MapIcon from 'lucide-react-native/icons/map';
 import Satellite from 'lucide-react-native/icons/satellite';
@@ -43,9 +44,15 @@ export function ViewSwitch({ editor, basemap }: EditorProps & { basemap?: Basema
           <Icon size={22} color={mode === viewMode ? colors.primary : colors.text} />
         </Touchable>
       ))}
+      {(basemap?.toggleImagery || basemap?.toggleSurvey) && <View style={styles.divider} />}
+      {basemap?.toggleSurvey && (
+        <IconButton
+          icon={basemap.surveyUri ? Grid : FileImage}
+          accessibilityLabel={basemap.surveyUri ? 'Hide the survey' : 'Show the survey'}
+          onPress={basemap.toggleSurvey}
+        />
+      )}
       {basemap?.toggleImagery && (
-        <>
-          <View style={styles.divider} />
           <IconButton
             icon={basemap.isImageryVisible ? Grid : Satellite}
             accessibilityLabel={
@@ -53,7 +60,6 @@ export function ViewSwitch({ editor, basemap }: EditorProps & { basemap?: Basema
             }
             onPress={basemap.toggleImagery}
           />
-        </>
       )}
     </FloatingSurface>
   );

@@ -127,6 +127,19 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
   return [...lengthLabels, ...siteLabels];
 }
 
+/** Places the lot lines' lengths, then the site's captions. The fence gets no labels. */
+export function layOutLotLabels(job: Job, labelOptions: LabelOptions): CanvasLabel[] {
+  const { site } = job.property;
+  const options = { ...labelOptions, hasLotLineLabels: true };
+  const placer = new LabelPlacer(options.bounds, MAX_BOX_EXCESS);
+  for (const box of options.reservedBoxes ?? []) placer.avoidBox(box);
+  for (const edge of listSiteEdges(site, options.scale)) placer.avoidLine(edge);
+  return placeRequests(placer, [
+    ...listLotLineLabels(site, options),
+    ...listSiteCaptions(job, options),
+  ]);
+}
+
 /** The tappable label whose box, at least `minSize` points each way, contains `point`. */
 export function findLabelAt(
   labels: readonly CanvasLabel[],

@@ -10,12 +10,12 @@ import {
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { getClosestPoint, getDirection, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/model/job';
-import type { LotLineRole, Site } from '@/lib/model/site';
+import type { LotLineRole, Note, Site } from '@/lib/model/site';
 import { getFrontHeightLimit, listLimits } from '@/lib/rules/limits';
 import { isPointInLot } from '@/lib/site/lotLines';
 import { getStructureBox, isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
-import { formatFeet, formatLength } from '@/lib/text/format';
+import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
 
 import { buildSiteGeometry, type LotLineGeometry, type StructureGeometry } from '../siteGeometry';
 import { createToCanvas } from '../viewport';
@@ -30,7 +30,7 @@ import {
 export type SiteLabelOptions = {
   scale: number;
   fontScale: number;
-  /** Labels every lot line with its name and length, in place of the street names. */
+  /** Labels every lot line with its name and length. */
   hasLotLineLabels?: boolean;
 };
 
@@ -49,6 +49,8 @@ const MIN_STRUCTURE_WIDTH_RATIO = 0.4;
 const FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 /** The last gap clears a fence's label. */
 const OUTER_GAPS = [6, 13, 38];
+const NOTE_GAP = 3;
+const SHORT_NOTE_LENGTH = 12;
 const INNER_GAPS = [14, 40];
 
 /** Canvas space mirrors the plane's y axis. */
@@ -93,8 +95,12 @@ export function listLotLineLabels(site: Site, options: SiteLabelOptions): LabelR
       const { index: lotLineIndex, name, lengthFt, lotLine } = geometry;
       const isUnknown = lotLine.role === 'unknown';
       const texts = isUnknown
-        ? [`${name} · street?`, `${name}?`]
-        : [`${name} ${formatLength(lengthFt)}`, name];
+        ? [
+            ...(options.hasLotLineLabels ? [`${name} ${formatLength(lengthFt)} · street?`] : []),
+            `${name} · street?`,
+            `${name}?`,
+          ]
+        : [`${name} ${formatLength(lengthFt)}`, formatNumber(lengthFt, 1)];
       const identity = { kind: isUnknown ? 'question' : 'lotLine', lotLineIndex } as const;
       return requestLotLineLabel(geometry, identity, texts, options);
     });
@@ -105,7 +111,9 @@ function listStreetNames(site: Site, options: SiteLabelOptions): LabelRequest[] 
     const { role, streetName } = geometry.lotLine;
     if (role === 'side_rear' || role === 'unknown') return [];
     const name = (role === 'alley' ? 'Alley' : (streetName ?? 'Street')).toUpperCase();
-    const texts = [`${name} · ${formatLength(geometry.lengthFt)}`, name];
+    const texts = options.hasLotLineLabels
+      ? [name]
+      : [`${name} · ${formatLength(geometry.lengthFt)}`, name];
     return [requestLotLineLabel(geometry, { kind: 'street' }, texts, options)];
   });
 }
@@ -204,16 +212,37 @@ function listEasementCaptions(site: Site, { scale, fontScale }: SiteLabelOptions
   });
 }
 
-/** The names of structures, yards, easements and streets. */
+/** A note's text goes beside its dot, and is shortened where the whole has no room. */
+function requestNoteCaption({ id, point, text }: Note, options: SiteLabelOptions): LabelRequest {
+  const { x, y } = createToCanvas(options.scale)(point);
+  const shortText =
+    text.length > SHORT_NOTE_LENGTH ? [`${[...text].slice(0, SHORT_NOTE_LENGTH).join('')}…`] : [];
+  return [text, ...shortText].map((caption) => {
+    const content = measureLabel({ id, kind: 'note' }, caption, options.fontScale);
+    const [dx, dy] = [content.width / 2 + NOTE_GAP, content.height / 2 + NOTE_GAP];
+    return {
+      content,
+      centers: [
+        { x: x + dx, y },
+        { x: x - dx, y },
+        { x, y: y - dy },
+        { x, y: y + dy },
+      ],
+    };
+  });
+}
+
+/** The notes, and the names of structures, yards, easements and streets. */
 export function listSiteCaptions(job: Job, options: SiteLabelOptions): LabelRequest[] {
   const { site } = job.property;
   return [
     ...buildSiteGeometry(site).structures.map((geometry) =>
       requestStructureCaption(site, geometry, options),
     ),
+    ...site.notes.map((note) => requestNoteCaption(note, options)),
     ...listFrontYardCaptions(job, options),
     ...listEasementCaptions(site, options),
     ...listStreetSideCaptions(job, options),
-    ...(options.hasLotLineLabels ? [] : listStreetNames(site, options)),
+    ...listStreetNames(site, options),
   ];
 }

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { PermissionNotice } from '@/components/ui/PermissionNotice';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { useServices } from '@/lib/services/context';
 import type { PermissionDenial, PhotoSource, PickerService } from '@/lib/services/types';
 import { formatCount } from '@/lib/text/format';
+
+import { PermissionNotice } from './PermissionNotice';
 
 const DENIALS = {
   camera: {

@@ -1,0 +1,141 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { G } from 'react-native-svg';
+import { useStore } from 'zustand';
+
+import { DragReadout } from '@/components/plan/canvas/DragReadout';
+import { PlanCanvas } from '@/components/plan/canvas/PlanCanvas';
+import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
+import { FenceLayer } from '@/components/plan/FenceLayer';
+import { GridLayer } from '@/components/plan/GridLayer';
+import { LabelLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
+import { type Palette, type SvgLayerProps, usePalette } from '@/components/plan/palette';
+import { CanvasSvg, Highlight, Stroke } from '@/components/plan/primitives';
+import { SiteLayer } from '@/components/plan/SiteLayer';
+import { SurveyLayer } from '@/components/plan/SurveyLayer';
+import { layOutLotLabels } from '@/lib/drawing/canvasLabels';
+import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
+import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
+import { formatPath } from '@/lib/drawing/paths';
+import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
+import { createBox } from '@/lib/geometry/bounds';
+import { getPlan, type Job, replacePlan } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
+import { isRefusal } from '@/lib/plan/editResult';
+import { listOutsideSegments } from '@/lib/rules/outsideLot';
+
+import { createCanvasHandlers } from './editor/canvasHandlers';
+import { openSheet } from './editor/commands';
+import { type Handle, listHandles } from './editor/handles';
+import type { LotEditorProps, Selection } from './editor/store';
+import { HandleLayer } from './HandleLayer';
+
+const HANDLE_BOX_SIZE = 22;
+const NO_TRIANGLES: never[] = [];
+
+function buildScene(
+  job: Job,
+  selection: Selection | null,
+  { viewport, size, insets }: CanvasLayout,
+  fontScale: number,
+): { handles: Handle[]; labels: CanvasLabel[] } {
+  const { scale } = viewport;
+  const handles = listHandles({ plan: getPlan(job), scale }, selection);
+  const reservedBoxes = handles
+    .filter(({ kind }) => kind !== 'marker')
+    .map(({ point }) => createBox(createToCanvas(scale)(point), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE));
+  const bounds = getCanvasBounds(viewport, size, insets);
+  return { handles, labels: layOutLotLabels(job, { scale, fontScale, bounds, reservedBoxes }) };
+}
+
+const GridSvg = memo(function GridSvg(props: SvgLayerProps): ReactElement {
+  return (
+    <CanvasSvg bounds={props.bounds}>
+      <GridLayer {...props} />
+    </CanvasSvg>
+  );
+});
+
+/** The site, with the county's outline once it has been corrected, and the fence subdued. */
+function SiteSvg({ plan, bounds, ...layerProps }: SvgLayerProps & { plan: Plan }): ReactElement {
+  const { scale, palette } = layerProps;
+  const countyRing = plan.site.lot?.countyOutline?.ring ?? [];
+  return (
+    <CanvasSvg testID="site-drawing" bounds={bounds}>
+      <SiteLayer site={plan.site} sightTriangles={NO_TRIANGLES} {...layerProps} />
+      <Stroke
+        d={formatPath(countyRing, createToCanvas(scale), true)}
+        color={palette.outline}
+        width={1}
+        dashes={[2, 4]}
+        palette={palette}
+      />
+      <Highlight edges={listOutsideSegments(plan)} color={palette.fail} {...layerProps} />
+      <G opacity={0.55}>
+        <FenceLayer segments={buildFenceGeometry(plan)} styles={plan.styles} {...layerProps} />
+      </G>
+    </CanvasSvg>
+  );
+}
+
+type Props = LotEditorProps & { layout: CanvasLayout; surveyUri: string | null };
+
+function LotDrawing({
+  editor,
+  layout,
+  surveyUri,
+  palette,
+}: Props & { palette: Palette }): ReactElement {
+  const selection = useStore(editor.store, (state) => state.selection);
+  const draft = useStore(editor.store, (state) => state.dragFrame?.result);
+  const job = draft && !isRefusal(draft) ? replacePlan(editor.job, draft) : editor.job;
+  const plan = getPlan(job);
+  const { survey } = plan.site;
+  const { handles, labels } = buildScene(job, selection, layout, useLabelFontScale());
+  const layerProps = { bounds: layout.drawingBounds, scale: layout.viewport.scale, palette };
+  return (
+    <>
+      {survey && surveyUri ? (
+        <SurveyLayer survey={survey} uri={surveyUri} {...layerProps} />
+      ) : (
+        <GridSvg {...layerProps} />
+      )}
+      <SiteSvg plan={plan} {...layerProps} />
+      <HandleLayer plan={plan} selection={selection} handles={handles} {...layerProps} />
+      <LabelLayer labels={labels} bounds={layerProps.bounds} palette={palette} />
+    </>
+  );
+}
+
+function LotReadout({ editor, layout }: Omit<Props, 'surveyUri'>): ReactElement | null {
+  const frame = useStore(editor.store, (state) => state.dragFrame);
+  return frame && <DragReadout anchor={frame.anchor} readout={frame.readout} layout={layout} />;
+}
+
+/** Its basemap is the grid or the user's survey. Google's terms forbid tracing from imagery. */
+export function LotCanvas(props: Props): ReactElement {
+  const { editor, layout, surveyUri } = props;
+  const palette = usePalette(false, surveyUri !== null);
+  const fontScale = useLabelFontScale();
+  const selection = useStore(editor.store, (state) => state.selection);
+  const handlers = useMemo(
+    () => createCanvasHandlers(editor, buildScene(editor.job, selection, layout, fontScale)),
+    [editor, selection, layout, fontScale],
+  );
+  return (
+    <>
+      <PlanCanvas
+        layout={layout}
+        handlers={handlers}
+        palette={palette}
+        accessibility={{
+          label: 'Lot drawing',
+          hint: 'Opens the list of lot lines and structures',
+          onActivate: () => openSheet(editor, { kind: 'list' }),
+        }}
+      >
+        <LotDrawing {...props} palette={palette} />
+      </PlanCanvas>
+      <LotReadout editor={editor} layout={layout} />
+    </>
+  );
+}

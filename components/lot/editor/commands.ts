@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+
+import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
+import { showToast } from '@/components/ui/Toast';
+import { savePlanWithUndo } from '@/components/ui/undoToast';
+import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import type { Point } from '@/lib/geometry/point';
+import { editPlan } from '@/lib/jobs/history';
+import { getPlan } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
+import type { Site, Structure } from '@/lib/model/site';
+import { addCornerAfter, type CornerReference, removeCorner } from '@/lib/plan/cornerEdits';
+import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import { getDrawingCenter } from '@/lib/plan/lotReplacement';
+import { removeSiteItem } from '@/lib/plan/markerEdits';
+import { addStructure } from '@/lib/plan/structureEdits';
+import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
+
+import { getFittedView, type LotEditor, type Selection, type SheetRequest } from './store';
+
+export function openSheet({ store }: LotEditor, sheet: SheetRequest): void {
+  store.setState({ sheet });
+}
+
+export function closeSheet({ store }: LotEditor): void {
+  store.setState({ sheet: null });
+}
+
+export function setSelection({ store }: LotEditor, selection: Selection | null): void {
+  store.setState({ selection, sheet: null });
+}
+
+export function fitToPlan({ job, store }: LotEditor, plan = getPlan(job)): void {
+  store.setState({ view: getFittedView(plan) });
+}
+
+export function openJobScreen(
+  editor: LotEditor,
+  screenName: JobScreenName,
+  params?: Record<string, string>,
+): void {
+  setSelection(editor, null);
+  router.navigate(getJobHref(editor.job.id, screenName, params));
+}
+
+/** Saves `result` as one undo step and closes the sheet, or passes its message to `onRefusal`. */
+export function applyEdit(
+  editor: LotEditor,
+  result: EditResult,
+  onRefusal: (message: string) => void = showToast,
+): result is Plan {
+  if (isRefusal(result)) {
+    onRefusal(result.message);
+    return false;
+  }
+  closeSheet(editor);
+  editPlan(editor.job.id, () => result);
+  return true;
+}
+
+/** Saves `result`, which removes or replaces something, and says so with an offer to undo. */
+export function applyReplacement(editor: LotEditor, result: EditResult, message: string): void {
+  if (isRefusal(result)) return showToast(result.message);
+  setSelection(editor, null);
+  savePlanWithUndo(editor.job.id, result, message);
+}
+
+/** Saves a new outline for the lot. Replacing one offers to undo. */
+export function saveLot(jobId: string, previousPlan: Plan, plan: Plan): void {
+  if (previousPlan.site.lot) savePlanWithUndo(jobId, plan, 'Lot lines replaced');
+  else editPlan(jobId, () => plan);
+}
+
+export function addCorner(editor: LotEditor, corner: CornerReference, point?: Point): void {
+  if (applyEdit(editor, addCornerAfter(getPlan(editor.job), corner, point))) {
+    setSelection(editor, { kind: 'corner', structureId: corner.structureId, index: corner.index + 1 });
+  }
+}
+
+export function deleteCorner(editor: LotEditor, corner: CornerReference): void {
+  applyReplacement(editor, removeCorner(getPlan(editor.job), corner), 'Corner removed');
+  if (corner.structureId) setSelection(editor, { kind: 'outline', id: corner.structureId });
+}
+
+/** The structure, tree or note with `itemId`: its name, and the sheet that edits it. */
+export function findItem(site: Site, itemId: string): { name: string; sheet: SheetRequest } | null {
+  const hasId = ({ id }: { id: string }): boolean => id === itemId;
+  const [structure, tree, note] = [
+    site.structures.find(hasId),
+    site.trees.find(hasId),
+    site.notes.find(hasId),
+  ];
+  if (tree) return { name: 'Tree', sheet: { kind: 'tree', tree } };
+  if (note) return { name: 'Note', sheet: { kind: 'note', note } };
+  if (!structure) return null;
+  return { name: STRUCTURE_NAMES[structure.kind], sheet: { kind: 'structure', structureId: itemId } };
+}
+
+export function deleteItem(editor: LotEditor, itemId: string): void {
+  const plan = getPlan(editor.job);
+  const name = findItem(plan.site, itemId)?.name;
+  applyReplacement(editor, removeSiteItem(plan, itemId), `${name} removed`);
+}
+
+export function placeStructure(editor: LotEditor, kind: Structure['kind']): void {
+  const plan = getPlan(editor.job);
+  const structure = createStructure(plan.site, kind, getDrawingCenter(plan));
+  const result = addStructure(plan, structure);
+  closeSheet(editor);
+  if (!applyEdit(editor, result)) return;
+  setSelection(editor, { kind: 'item', id: structure.id });
+  fitToPlan(editor, result);
+}
+
+const MARKER_CLEARANCE_FT = 6;
+
+/** Where a new tree or note starts: in the back yard, clear of the others. */
+export function findFreePoint(plan: Plan): Point {
+  const { structures, trees, notes } = plan.site;
+  const markers = [...trees, ...notes].map(({ id, point: { x, y } }): Structure => {
+    const ring = [-1, 1].map((sign) => ({
+      x: x + sign * MARKER_CLEARANCE_FT,
+      y: y + sign * MARKER_CLEARANCE_FT,
+    }));
+    return { id, kind: 'shed', source: 'user', ring };
+  });
+  const site = { ...plan.site, structures: [...structures, ...markers] };
+  return getBoundsCenter(getBounds(createStructure(site, 'pool', getDrawingCenter(plan)).ring));
+}

@@ -1,0 +1,82 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+
+import type { ActionBarProps } from '@/components/ui/ActionBar';
+import { getPlan } from '@/lib/model/job';
+import { describeOutsideItems } from '@/lib/rules/outsideLot';
+import { findHouse } from '@/lib/site/structures';
+
+import {
+  addCorner,
+  deleteCorner,
+  deleteItem,
+  findItem,
+  openJobScreen,
+  openSheet,
+  placeStructure,
+  setSelection,
+} from './commands';
+import type { LotEditor, Selection } from './store';
+
+function getSelectionPrompt(editor: LotEditor, selection: Selection): ActionBarProps | null {
+  switch (selection.kind) {
+    case 'lotLine': {
+      const { lotLineIndex, point } = selection;
+      return {
+        actions: [
+          { label: 'Length and street', onPress: () => openSheet(editor, { kind: 'lotLine', lotLineIndex }) },
+          { label: 'Add a corner', onPress: () => addCorner(editor, { index: lotLineIndex }, point) },
+        ],
+      };
+    }
+    case 'corner':
+      return {
+        actions: [
+          { label: 'Move by a distance', onPress: () => openSheet(editor, { kind: 'corner', corner: selection }) },
+          { label: 'Remove corner', icon: Trash, isDestructive: true, onPress: () => deleteCorner(editor, selection) },
+        ],
+      };
+    case 'outline':
+      return {
+        message: 'Drag a corner. Tap a wall to add one.',
+        actions: [{ label: 'List', onPress: () => openSheet(editor, { kind: 'corners', structureId: selection.id }) }],
+        onDismiss: () => setSelection(editor, null),
+      };
+    case 'item': {
+      const { id } = selection;
+      const item = findItem(editor.job.property.site, id);
+      if (!item) return null;
+      const isStructure = item.sheet.kind === 'structure';
+      const outlineAction = { label: 'Outline', onPress: () => setSelection(editor, { kind: 'outline', id }) };
+      return {
+        actions: [
+          { label: isStructure ? 'Size and position' : `Edit ${item.name.toLowerCase()}`, onPress: () => openSheet(editor, item.sheet) },
+          ...(isStructure ? [outlineAction] : []),
+          { label: `Remove ${item.name.toLowerCase()}`, icon: Trash, isDestructive: true, onPress: () => deleteItem(editor, id) },
+        ],
+      };
+    }
+  }
+}
+
+/** The one prompt over the canvas: the selection's actions, a problem, or the next step. */
+export function getPrompt(editor: LotEditor, selection: Selection | null): ActionBarProps | null {
+  if (selection) return getSelectionPrompt(editor, selection);
+  const plan = getPlan(editor.job);
+  const { lot, survey } = plan.site;
+  if (!lot) {
+    const traceAction = { label: 'Trace', onPress: () => openJobScreen(editor, 'trace') };
+    return survey && { message: 'Next, trace your lot.', actions: [traceAction] };
+  }
+  const outsideMessage = describeOutsideItems(plan);
+  if (outsideMessage) return { message: outsideMessage, tone: 'fail' };
+  if (!lot.lotLines.some(({ role }) => role === 'front')) {
+    return { message: 'Tap the label of the side on your street.', tone: 'check' };
+  }
+  if (findHouse(plan.site)) return { message: 'Drag a corner, or tap a length to type it.' };
+  const addHouse = (): void =>
+    survey ? openJobScreen(editor, 'trace', { kind: 'house' }) : placeStructure(editor, 'house');
+  return {
+    message: 'Next, the house.',
+    actions: [{ label: survey ? 'Trace the house' : 'Add the house', onPress: addHouse }],
+  };
+}

@@ -1,0 +1,160 @@
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { Field } from '@/components/ui/Field';
+import { navigateBack } from '@/components/ui/navigateBack';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { getPlan, type Job } from '@/lib/model/job';
+import type { Plat } from '@/lib/model/site';
+import { setPlatLot } from '@/lib/plan/lotReplacement';
+import { MAX_SIDE_COUNT } from '@/lib/site/outline';
+import { formatCall } from '@/lib/site/plat/parseCall';
+import { describeStreetDirection, type PlatSolution, solvePlat } from '@/lib/site/plat/solvePlat';
+import { useIsShort, useIsWide } from '@/lib/theme/hooks';
+import { SPACING } from '@/lib/theme/tokens';
+
+import { saveLot } from '../editor/commands';
+import { BOW_OPTIONS } from '../sheets/fields';
+import { PlatDrawing } from './PlatDrawing';
+import { BLANK_ROW, usePlatDraft } from './usePlatDraft';
+
+type Row = Plat['rows'][number];
+
+type RowProps = {
+  index: number;
+  row: Row;
+  call: PlatSolution['calls'][number];
+  isFocused: boolean;
+  /** The lot was refused because of this side. */
+  isFaulty: boolean;
+  onChange: (row: Row) => void;
+  onFocusChange: (isFocused: boolean) => void;
+};
+
+const DRAWING_HEIGHT = { regular: 208, short: 140 };
+
+function CallRow({ index, row, call, isFocused, isFaulty, onChange, onFocusChange }: RowProps): ReactElement {
+  const readCall = call && 'lengthFt' in call ? call : null;
+  const message = call && 'message' in call ? call.message : undefined;
+  const reading = readCall ? formatCall(readCall) : undefined;
+  // An unfinished call is no error until the user leaves it.
+  const error = isFocused && !isFaulty ? undefined : (message ?? (isFaulty ? reading : undefined));
+  return (
+    <Column gap="sm">
+      <Field
+        label={index === 0 ? 'Side 1, on the street' : `Side ${index + 1}`}
+        value={row.text}
+        placeholder={index === 0 ? 'N 42 15 30 E 118.40' : undefined}
+        hint={reading}
+        error={error}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="next"
+        onChangeText={(text) => onChange({ ...row, text })}
+        onFocus={() => onFocusChange(true)}
+        onBlur={() => onFocusChange(false)}
+      />
+      {readCall?.radiusFt ? (
+        <ChoiceGroup
+          label={`Side ${index + 1} bows`}
+          options={BOW_OPTIONS}
+          value={row.bow}
+          onChange={(bow) => onChange({ ...row, bow })}
+        />
+      ) : null}
+    </Column>
+  );
+}
+
+/** Enters the lot by the bearings and distances of a plat or a deed. */
+export function PlatScreen({ job }: { job: Job }): ReactElement {
+  const isWide = useIsWide();
+  const drawingHeight = DRAWING_HEIGHT[useIsShort() ? 'short' : 'regular'];
+  const [plat, setPlat] = usePlatDraft(job);
+  const [focusedIndex, setFocusedIndex] = useState<number | null>(null);
+  const [refusedPlat, setRefusedPlat] = useState<Plat | null>(null);
+  const solution = useMemo(() => solvePlat(plat), [plat]);
+  const problem = refusedPlat === plat ? solution.problem : null;
+  const faultyIndexes = problem?.rowIndexes ?? [];
+
+  const handleSave = (): void => {
+    Keyboard.dismiss();
+    if (!solution.sides) return setRefusedPlat(plat);
+    saveLot(job.id, getPlan(job), setPlatLot(getPlan(job), solution.sides, plat));
+    setPlat(undefined);
+    navigateBack();
+  };
+  const changeRow = (index: number, row: Row): void =>
+    setPlat({ ...plat, rows: plat.rows.map((other, otherIndex) => (otherIndex === index ? row : other)) });
+
+  const drawing = <PlatDrawing solution={solution} focusedIndex={focusedIndex} faultyIndexes={faultyIndexes} />;
+  return (
+    <Screen
+      header={
+        <>
+          <ScreenHeader title="Lot from a plat" />
+          {!isWide && <View style={[styles.drawing, { height: drawingHeight }]}>{drawing}</View>}
+        </>
+      }
+      aside={drawing}
+      footer={
+        <>
+          {problem && <Notice tone="fail" icon={TriangleAlert} title={problem.message} isAnnounced />}
+          {solution.sides && solution.variantCount > 1 && (
+            <Button
+              label={`Street to the ${describeStreetDirection(solution.sides)}. Flip?`}
+              variant="plain"
+              icon={RefreshCw}
+              isCompact
+              onPress={() => setPlat({ ...plat, variantIndex: plat.variantIndex + 1 })}
+            />
+          )}
+          <Button label="Save" onPress={handleSave} />
+        </>
+      }
+    >
+      <Text variant="caption" color="textMuted">
+        Start at the street and go clockwise, typing each bearing and distance as printed. For a
+        curve, type its radius and length: R&nbsp;50&nbsp;L&nbsp;48.2.
+      </Text>
+      {plat.rows.map((row, index) => (
+        <CallRow
+          key={index}
+          index={index}
+          row={row}
+          call={solution.calls[index]}
+          isFocused={index === focusedIndex}
+          isFaulty={faultyIndexes.includes(index)}
+          onChange={(changedRow) => changeRow(index, changedRow)}
+          onFocusChange={(isFocused) => setFocusedIndex(isFocused ? index : null)}
+        />
+      ))}
+      {plat.rows.length < MAX_SIDE_COUNT ? (
+        <Button
+          label="Add a side"
+          variant="secondary"
+          icon={Plus}
+          onPress={() => setPlat({ ...plat, rows: [...plat.rows, BLANK_ROW] })}
+        />
+      ) : (
+        <Text variant="caption" color="textMuted">
+          A lot can have up to {MAX_SIDE_COUNT} sides.
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

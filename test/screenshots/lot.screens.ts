@@ -1,0 +1,100 @@
+import { type Page, test } from '@playwright/test';
+
+import { EMPTY_PLAN } from '@/lib/model/plan';
+import { openApp, tapButton } from '@/test/e2e/support/app';
+import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
+import { aimAtPixel, choosePlat, markPixels } from '@/test/e2e/support/survey';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { PIE_CALLS, PIE_PICTURE } from '@/test/fixtures/plats';
+
+import { captureScreen } from './captureScreen';
+
+const fillField = (page: Page, name: string | RegExp, text: string) =>
+  page.getByRole('textbox', { name, exact: true }).fill(text);
+
+test('correcting a county lot', async ({ page }) => {
+  const job = createCoveredJob();
+  await openApp(page, `/jobs/${job.id}/lot`, [job]);
+  await captureScreen(page, 'lot', 'County parcel map');
+  const touch = await holdDrag(page, [60, 120], [48, 120]);
+  await captureScreen(page, 'lot-drag', /ft · .* ft$/);
+  await touch.release();
+  await captureScreen(page, 'lot-outside', 'Over the lot line');
+  await tapLabel(page, 'Front \\d');
+  await captureScreen(page, 'lot-line', 'Front lot line');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Lot lines');
+  await captureScreen(page, 'lot-replace', 'Replace the lot lines');
+});
+
+test('structures, trees and notes', async ({ page }) => {
+  const job = createCoveredJob();
+  await openApp(page, `/jobs/${job.id}/lot`, [job]);
+  await tapButton(page, 'Add');
+  await tapButton(page, 'Tree');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Add');
+  await tapButton(page, 'Note');
+  await fillField(page, 'Text', 'Gas meter');
+  await captureScreen(page, 'lot-note', 'It prints');
+  await tapButton(page, 'Save');
+  await tapPlan(page, [30, 40]);
+  await captureScreen(page, 'lot-structure', 'Size and position');
+  await tapButton(page, 'Size and position');
+  await fillField(page, 'Width', '1');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'lot-structure-sheet', 'Enter a width');
+  await tapButton(page, 'Change its outline');
+  await captureScreen(page, 'lot-outline', 'Tap a wall');
+});
+
+test('entering a lot by lengths or from a plat', async ({ page }) => {
+  const job = createGridJob({ plan: EMPTY_PLAN });
+  await openApp(page, `/jobs/${job.id}/lot`, [job]);
+  await captureScreen(page, 'lot-empty', 'No lot lines yet');
+  await tapButton(page, 'Enter your lot');
+  await tapButton(page, /^Pie or wedge/);
+  await captureScreen(page, 'lot-pie', 'The street curves');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Enter your lot');
+  await tapButton(page, /^From a plat/);
+  await captureScreen(page, 'plat-empty', 'Your lot appears here');
+  for (const [index, call] of PIE_CALLS.entries()) {
+    await fillField(page, new RegExp(`^Side ${index + 1}`), call.replace('L=52', 'L=42'));
+  }
+  await page.getByRole('radio', { name: 'Into the lot' }).tap();
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'plat-refused', 'misses closing');
+  await fillField(page, /^Side 1/, PIE_CALLS[0]);
+  await captureScreen(page, 'plat-closed', 'sq ft');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'lot-from-plat', 'Entered from a survey');
+});
+
+test('tracing a survey', async ({ page }) => {
+  const { frontLeft, frontMiddle, frontRight, rearRight, rearLeft } = PIE_PICTURE;
+  const job = createGridJob({ plan: EMPTY_PLAN });
+  await openApp(page, `/jobs/${job.id}/lot`, [job]);
+  await tapButton(page, 'Survey');
+  await captureScreen(page, 'survey-source', 'Put your survey');
+  await choosePlat(page, 'photo');
+  await captureScreen(page, 'survey-match', 'Tap a corner');
+  await markPixels(page, [rearLeft, rearRight]);
+  await aimAtPixel(page, frontRight);
+  await captureScreen(page, 'survey-crosshair', 'Slide the page');
+  await tapButton(page, 'Mark corner');
+  await fillField(page, 'First side', '165.23');
+  await fillField(page, 'Second side', '123');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'survey-mismatch', 'The third corner is');
+  await tapButton(page, 'Check the lengths');
+  await fillField(page, 'Second side', '120');
+  await tapButton(page, 'Save');
+  await page.getByText('Trace the lot').waitFor();
+  await markPixels(page, [frontLeft]);
+  await markPixels(page, [frontMiddle], 'Mark curve');
+  await markPixels(page, [frontRight, rearRight, rearLeft]);
+  await captureScreen(page, 'survey-trace', 'or finish');
+  await tapButton(page, 'Finish');
+  await captureScreen(page, 'lot-over-survey', 'Entered from a survey');
+});
