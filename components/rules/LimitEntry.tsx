@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Stack';
 import { TextLink } from '@/components/ui/TextLink';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
+import { getEnteredNumber } from '@/lib/rules/ruleLimits';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatLimitValue, getLimitKind } from '@/lib/rules/userLimits';
 import { usePreference } from '@/lib/storage/preferences';
@@ -19,7 +20,7 @@ type Props = { job: Job; city: City; check: RuleCheck; limitKey: string };
 /** Enters, reuses, changes or removes a limit that is not on file. */
 export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
-  const rememberedValue: number | undefined = usePreference(REMEMBERED_LIMITS)[limitKey];
+  const rememberedValue = usePreference(REMEMBERED_LIMITS)[limitKey];
   const hasEntry = limitKey in job.property.limits;
   const kind = getLimitKind(check);
   const noun = kind === 'fee' ? 'fee' : 'limit';
@@ -40,7 +41,7 @@ export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement 
           <OfficeLink city={city} topic={check.title} />
         </Row>
       </Row>
-      {!hasEntry && rememberedValue !== undefined && (
+      {!hasEntry && typeof rememberedValue === 'number' && (
         <Button
           label={`Use ${formatLimitValue(kind, rememberedValue)}, as you entered before`}
           variant="secondary"
@@ -54,7 +55,7 @@ export function LimitEntry({ job, city, check, limitKey }: Props): ReactElement 
           title={check.title}
           kind={kind}
           cityName={city.name}
-          value={job.property.limits[limitKey]}
+          value={getEnteredNumber(job, limitKey) ?? undefined}
           onSave={saveValue}
           onClose={() => setIsEditing(false)}
         />

@@ -21,6 +21,7 @@ const FIELD_PROPS: Record<LimitKind, { label: string; hint: string; suffix: stri
     hint: 'Enter 0 if you can build up to the line.',
     suffix: 'ft',
   },
+  distance: { label: 'Distance', hint: 'Your survey or the city can tell you.', suffix: 'ft' },
   fee: { label: 'Fee', hint: 'Enter 0 if the permit is free.', suffix: 'dollars' },
 };
 

@@ -23,8 +23,8 @@ export function MissingLimitsNotice({ job, city, checks }: Props): ReactElement 
   );
   const offers = incompleteChecks.flatMap((check) => {
     const { limitKey, title } = check;
-    if (limitKey === null || !(limitKey in rememberedLimits)) return [];
-    const value = rememberedLimits[limitKey];
+    const value = limitKey === null ? undefined : rememberedLimits[limitKey];
+    if (limitKey === null || typeof value !== 'number') return [];
     return [{ limitKey, value, text: `${title}: ${formatLimitValue(getLimitKind(check), value)}` }];
   });
 

@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 import {
   describePermitRequirement,
   getOfficePhoneUrl,
@@ -37,7 +38,7 @@ function OfficeContacts({ city }: Props): ReactElement | null {
 }
 
 /** Whether a permit is needed, what the office asks for, and how to reach it. */
-export function PermitCard({ city }: Props): ReactElement {
+export function PermitCard({ job, city }: Props & { job: Job }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { permitOffice, permitNote, submittals } = city;
@@ -55,7 +56,7 @@ export function PermitCard({ city }: Props): ReactElement {
             <Stamp size={20} color={colors.primary} />
           </View>
           <Text role="heading" variant="label">
-            {describePermitRequirement(city)}
+            {describePermitRequirement(job)}
           </Text>
         </Row>
         {permitNote !== null && (

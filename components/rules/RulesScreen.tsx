@@ -63,7 +63,7 @@ function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
       aside={<PlanView job={job} highlights={highlights} />}
     >
       <CityHeading city={city} summary={summarizeVerdicts(checks)} />
-      <PermitCard city={city} />
+      <PermitCard job={job} city={city} />
       <MissingLimitsNotice job={job} city={city} checks={checks} />
       {checks.map((check) => (
         <RuleCard key={check.id} job={job} city={city} check={check} />

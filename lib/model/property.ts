@@ -34,8 +34,10 @@ const recipientEditSchema = z.object({
 /** Null until the user answers. */
 const answerSchema = z.boolean().nullable();
 
-/** Feet or dollars by `RuleCheck.limitKey`, which includes the city's id. */
-export const enteredLimitsSchema = z.record(z.string(), z.number().nonnegative());
+const enteredValueSchema = z.union([z.number().nonnegative(), z.boolean()]);
+
+/** What the city told the user, by `LimitEntry.key`, which includes the city's id. */
+export const enteredLimitsSchema = z.record(z.string(), enteredValueSchema);
 
 /** The part of a job that is true of one address only. */
 export const propertySchema = z.object({
@@ -52,6 +54,8 @@ export const propertySchema = z.object({
   parcelNumber: z.string(),
   site: siteSchema,
   limits: enteredLimitsSchema,
+  /** To the city's questions about the lot, by `RuleQuestion.key`. Null is "Not sure". */
+  answers: z.record(z.string(), enteredValueSchema.nullable()),
   recipientEdits: z.array(recipientEditSchema),
   isLetterConfirmed: z.boolean(),
   /** The “Before you file” items that the user checked off. One that is reworded shows again. */
@@ -75,6 +79,7 @@ export const EMPTY_PROPERTY: Property = {
   parcelNumber: '',
   site: EMPTY_SITE,
   limits: {},
+  answers: {},
   recipientEdits: [],
   isLetterConfirmed: false,
   checkedItemMessages: [],

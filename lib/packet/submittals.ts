@@ -1,6 +1,7 @@
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
+import { getPermitRequirement } from '@/lib/rules/permit';
 import { isSurveySubmittal } from '@/lib/rules/summary';
 
 export type SubmittalKind = 'form' | 'survey' | 'drawing' | 'fee' | 'other';
@@ -32,7 +33,7 @@ export function listSubmittals(city: City): Submittal[] {
 /** The papers that the office lists and that the packet is not known to hold. */
 export function listOpenSubmittals(job: Job): Submittal[] {
   const { city } = job.property;
-  if (!city || city.permitRequired === false) return [];
+  if (!city || getPermitRequirement(job)?.status === 'not_required') return [];
   const isSupplied: Record<SubmittalKind, boolean> = {
     form: getSelectedCityForm(job) !== null,
     survey: job.property.site.survey !== null,

@@ -1,25 +1,44 @@
+import { getClosestPoint, getSegmentLength } from '@/lib/geometry/segment';
 import type { City } from '@/lib/model/city';
 import { getPlan, type Job } from '@/lib/model/job';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
+import type { Property } from '@/lib/model/property';
 import type { LotLineRole, Site } from '@/lib/model/site';
+import { getGateStyle } from '@/lib/plan/gates';
+import { computeLayout, type GateOpening } from '@/lib/plan/layout';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitByZone, type Zone, type ZonePart } from '@/lib/site/yardZones';
-import { memoizeLatestCall } from '@/lib/utils/memoize';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 import type { FencePart, SiteInput } from './types';
 
-export type ZonedFencePart = FencePart & ZonePart & { heightFt: number };
+export const FRONT_SETBACK_QUESTION_ID = 'front_setback';
+
+/** By question id. An unanswered question has no entry. Distances are in feet. */
+export type Answers = Readonly<Record<string, boolean | number>>;
+
+/** A part of the new fence. For a gate in a style of its own, `segment` has the gate's style. */
+export type TestedPart = FencePart &
+  ZonePart & {
+    segment: Pick<PlanSegment, 'style' | 'heightFt' | 'testedHeightFt'>;
+    isGate?: boolean;
+  };
 
 /** What every check reads. It covers the new fence only. */
 export type RuleContext = {
   job: Job;
   city: City;
+  /** The job's site, with the front yard that the city's rules mean. */
   site: Site;
+  answers: Answers;
+  /** Keeps its identity while nothing but the fence's posts, gates and styles changes. */
+  facts: object;
   segments: PlanSegment[];
   /** The segments split at every yard line, in order. */
-  parts: ZonedFencePart[];
+  parts: TestedPart[];
   /** The parts of the fence that are, or may be, in each zone. */
-  partsByZone: Record<Zone, ZonedFencePart[]>;
+  partsByZone: Record<Zone, TestedPart[]>;
   missingSiteInput: SiteInput | null;
 };
 
@@ -27,30 +46,122 @@ export function hasLotLine({ lot }: Site, role: LotLineRole): boolean {
   return lot !== null && lot.lotLines.some((lotLine) => lotLine.role === role);
 }
 
+/** The key in `property.answers`. It includes the city, whose wording defines the question. */
+export function getAnswerKey(city: City, questionId: string): string {
+  return `${city.id}:${questionId}`;
+}
+
+/** A front yard line that the user has set is the required front setback, unless one is entered. */
+const readAnswers = memoizeLatestCall(
+  (stored: Property['answers'], city: City, frontYardDepthFt: number | null): Answers => {
+    const entries = city.questions.flatMap(({ id, kind }) => {
+      const fallback = id === FRONT_SETBACK_QUESTION_ID ? frontYardDepthFt : null;
+      const answer = stored[getAnswerKey(city, id)] ?? fallback;
+      return typeof answer === (kind === 'yes_no' ? 'boolean' : 'number') ? [[id, answer]] : [];
+    });
+    return Object.fromEntries(entries);
+  },
+);
+
+/** The front yard reaches the house, or the user's line or the required setback if farther. */
+const extendFrontYard = memoizeLatestCall((site: Site, setbackFt: number): Site => {
+  const houseDepthFt = listStreetYards(site).find(({ role }) => role === 'front')?.street
+    .houseDepthFt;
+  const currentDepthFt = site.frontYardDepthFt ?? houseDepthFt ?? null;
+  if (currentDepthFt === null) return site;
+  const depthFt = Math.max(currentDepthFt, houseDepthFt ?? 0, setbackFt);
+  return depthFt === currentDepthFt ? site : { ...site, frontYardDepthFt: depthFt };
+});
+
 function findMissingSiteInput(site: Site): SiteInput | null {
   if (!site.lot) return 'lot';
   if (hasLotLine(site, 'unknown') || !hasLotLine(site, 'front')) return 'lotLineRoles';
   return listStreetYards(site).some(({ yardLine }) => !yardLine) ? 'house' : null;
 }
 
-const splitSegmentByZone = memoizeLatestCall((segment: PlanSegment, site: Site): ZonedFencePart[] =>
+const getFacts = memoizeLatestCall((_site: Site, ..._otherFacts: unknown[]): object => ({}));
+
+const splitSegmentByZone = memoizeLatestCall((segment: PlanSegment, site: Site): TestedPart[] =>
   splitByZone(site, segment).map(({ start, end, zones }) => ({
     start,
     end,
     zones,
     segmentId: segment.id,
-    heightFt: segment.heightFt,
+    segment,
   })),
 );
 
+function createGateParts(
+  site: Site,
+  opening: GateOpening,
+  segment: PlanSegment,
+  style: FenceStyle,
+): TestedPart[] {
+  return splitByZone(site, opening).map((part) => ({
+    ...part,
+    segmentId: segment.id,
+    segment: { ...segment, style },
+    isGate: true,
+  }));
+}
+
+/** The gates whose style differs from their segment's, which rules on style test separately. */
+function listStyledGateParts(job: Job, site: Site): TestedPart[] {
+  const plan = getPlan(job);
+  if (plan.gates.every(({ styleId }) => styleId === null)) return [];
+  return computeLayout(plan).segmentLayouts.flatMap(({ segment, openings }) =>
+    openings.flatMap((opening) => {
+      const style = getGateStyle(plan, opening.gate, segment);
+      if (!segment.isNew || style === segment.style) return [];
+      return createGateParts(site, opening, segment, style);
+    }),
+  );
+}
+
 export function createRuleContext(job: Job, city: City): RuleContext {
-  const { site } = getPlan(job);
+  const { property, fence } = job;
+  const answers = readAnswers(property.answers, city, property.site.frontYardDepthFt);
+  const site = city.frontYardReachesHouse
+    ? extendFrontYard(property.site, Number(answers[FRONT_SETBACK_QUESTION_ID] ?? 0))
+    : property.site;
   const segments = listNewSegments(getPlan(job));
   const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };
-  const parts = segments.flatMap((segment) => splitSegmentByZone(segment, site));
+  const parts = segments
+    .flatMap((segment) => splitSegmentByZone(segment, site))
+    .concat(listStyledGateParts(job, site));
   for (const part of parts) {
     for (const zone of part.zones) partsByZone[zone].push(part);
   }
-  const missingSiteInput = findMissingSiteInput(site);
-  return { job, city, site, segments, parts, partsByZone, missingSiteInput };
+  return {
+    job,
+    city,
+    site,
+    answers,
+    facts: getFacts(site, city, answers, fence.isFinishedSideOut, fence.takeoffInputs),
+    segments,
+    parts,
+    partsByZone,
+    missingSiteInput: findMissingSiteInput(site),
+  };
+}
+
+const groupOpenings = memoizeByReference(
+  ({ job }: RuleContext): Map<string, GateOpening[]> =>
+    new Map(
+      computeLayout(getPlan(job)).segmentLayouts.map(({ segment, openings }) => [
+        segment.id,
+        openings,
+      ]),
+    ),
+);
+
+/** The gate openings of `part`'s segment, cut to `part`. */
+export function listGateOpenings(context: RuleContext, part: TestedPart): GateOpening[] {
+  return (groupOpenings(context).get(part.segmentId) ?? [])
+    .map(({ gate, start, end }) => ({
+      gate,
+      start: getClosestPoint(part, start),
+      end: getClosestPoint(part, end),
+    }))
+    .filter((opening) => getSegmentLength(opening) > 0);
 }

@@ -3,11 +3,10 @@ import type { Job } from '@/lib/model/job';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { checkConsent, checkFees } from './checks/consentAndFees';
-import { checkCornerVisibility } from './checks/cornerVisibility';
 import { checkHeights } from './checks/height';
+import { checkOutcomeRules } from './checks/outcomeRules';
 import { checkSetbacks } from './checks/setback';
 import { checkEasements, checkPool } from './checks/siteFeatures';
-import { checkMaterial, checkTextRule } from './checks/textRules';
 import { createRuleContext } from './context';
 import type { RuleCheck, Verdict } from './types';
 
@@ -18,19 +17,14 @@ export const evaluateRules = memoizeByReference((job: Job): RuleCheck[] => {
   const { city } = job.property;
   if (!city) return [];
   const context = createRuleContext(job, city);
-  const listRules = (category: Rule['category']): Rule[] =>
-    city.rules.filter((rule) => rule.category === category);
   const checks = [
     ...checkHeights(context),
     ...checkSetbacks(context),
     ...checkConsent(context),
     ...checkFees(context),
-    ...listRules('corner_visibility').map((rule) => checkCornerVisibility(context, rule)),
     checkEasements(context),
     checkPool(context),
-    ...listRules('material').map((rule) => checkMaterial(context, rule)),
-    ...listRules('finished_side').map((rule) => checkTextRule(context, rule)),
-    ...listRules('other').map((rule) => checkTextRule(context, rule)),
+    ...checkOutcomeRules(context),
   ].filter((check) => check !== null);
   return VERDICT_ORDER.flatMap((verdict) => checks.filter((check) => check.verdict === verdict));
 });

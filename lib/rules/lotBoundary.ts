@@ -11,16 +11,25 @@ import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { Lot, LotLineRole } from '@/lib/model/site';
 import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
-import { type Zone, ZONES } from '@/lib/site/yardZones';
+import type { Zone } from '@/lib/site/yardZones';
+import { getLotSide } from '@/lib/site/sideNames';
+import { groupValues } from '@/lib/utils/groupValues';
+import type { LotLineKind } from '@/lib/model/clause';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
-export type BoundaryZone = Zone | 'unknown';
+/** All of a lot's edges of one kind. The lot is on the left of each edge. */
+export type Boundary = {
+  role: LotLineRole;
+  /** Several when the plan does not tell which of them it is. */
+  kinds: readonly LotLineKind[];
+  /** Into `lot.lotLines`. Empty for a hole or a detached part. */
+  lotLineIndexes: number[];
+  edges: Segment[];
+  tree: EdgeTree;
+};
 
-/** All of a lot's edges in one zone. The lot is on the left of each edge. */
-type Boundary = { zone: BoundaryZone; edges: Segment[]; tree: EdgeTree };
-
-/** The distance from a point to the nearest lot line, and that line's zone. */
-type Depth = { zone: BoundaryZone; depthFt: number };
+/** The distance from a point to the nearest lot line, and that line's role. */
+type Depth = { role: LotLineRole; depthFt: number };
 
 /** A part outside the lot, with the greatest depth among its ends and its midpoint. */
 export type OutsidePart = Segment & Depth;
@@ -34,51 +43,91 @@ type Clearance = {
   outsideParts: OutsidePart[];
 };
 
+/** Mapped lot lines are inexact, so a distance passes only when it clears a limit by this much. */
+export const LOT_LINE_MARGIN_FT = 1;
+
 /** Covers usual setbacks. A farther lot line is measured only on demand. */
 const CLEARANCE_RANGE_FT = 15;
 const DEPTH_SAMPLE_FRACTIONS = [0, 0.5, 1];
-/** Distances that differ by less are equal, so a tie at a lot corner goes to the earlier zone. */
+/** Distances that differ by less are equal, so a tie at a lot corner goes to the earlier role. */
 const TIE_TOLERANCE_FT = 1e-6;
 
-export function getBoundaryZone(role: LotLineRole): BoundaryZone {
-  return role === 'alley' ? 'side_rear' : role;
+const NEIGHBOR_KINDS: LotLineKind[] = ['left', 'right', 'rear'];
+
+export const ZONE_LINE_KINDS: Record<Zone | 'any', readonly LotLineKind[]> = {
+  front: ['front'],
+  street_side: ['street_side', 'rear_street'],
+  side_rear: ['alley', ...NEIGHBOR_KINDS],
+  any: ['front', 'street_side', 'rear_street', 'alley', ...NEIGHBOR_KINDS],
+};
+
+const ROLE_KINDS: Record<LotLineRole, readonly LotLineKind[]> = {
+  front: ZONE_LINE_KINDS.front,
+  street_side: ZONE_LINE_KINDS.street_side,
+  alley: ['alley'],
+  side_rear: NEIGHBOR_KINDS,
+  unknown: ZONE_LINE_KINDS.any,
+};
+
+const ROLE_ORDER = Object.keys(ROLE_KINDS);
+
+/** Every kind that the lot line may be. Until a front is marked, any line may be the front. */
+export function listLotLineKinds(lot: Lot, lotLineIndex: number): readonly LotLineKind[] {
+  const { role } = lot.lotLines[lotLineIndex];
+  if (role === 'unknown' || role === 'front') return ROLE_KINDS[role];
+  if (!lot.lotLines.some((line) => line.role === 'front')) return ['front', ...ROLE_KINDS[role]];
+  if (role === 'alley') return ROLE_KINDS.alley;
+  const side = getLotSide(lot, lotLineIndex);
+  if (role === 'street_side') return [side === 'Rear' ? 'rear_street' : 'street_side'];
+  return [side === 'Rear' ? 'rear' : side === 'Left' ? 'left' : 'right'];
 }
 
-function listZoneEdges(lot: Lot, zone: BoundaryZone): Segment[] {
-  const edges = lot.lotLines
-    .filter(({ role }) => getBoundaryZone(role) === zone)
-    .flatMap((lotLine) => listPathEdges(getLotLinePath(lot, lotLine)));
-  if (zone === 'side_rear') {
-    return edges.concat(lot.holes.flatMap((ring) => listRingEdges([...ring].reverse())));
-  }
-  return zone === 'unknown' ? edges.concat(lot.otherParts.flatMap(listRingEdges)) : edges;
-}
-
-/** A hole's edges count as side and rear. A detached part's edges have no known role. */
-export const listBoundaries = memoizeByReference((lot: Lot): Boundary[] =>
-  [...ZONES, 'unknown' as const].flatMap((zone) => {
-    const edges = listZoneEdges(lot, zone);
-    return edges.length > 0 ? [{ zone, edges, tree: buildEdgeTree(edges) }] : [];
-  }),
-);
+/** A hole's edges count as a neighbor's. A detached part's edges have no known role. */
+export const listBoundaries = memoizeByReference((lot: Lot): Boundary[] => {
+  const lines = [
+    ...lot.lotLines.map((lotLine, index) => ({
+      role: lotLine.role,
+      kinds: listLotLineKinds(lot, index),
+      lotLineIndexes: [index],
+      edges: listPathEdges(getLotLinePath(lot, lotLine)),
+    })),
+    ...lot.holes.map((ring) => ({
+      role: 'side_rear' as const,
+      kinds: NEIGHBOR_KINDS,
+      lotLineIndexes: [],
+      edges: listRingEdges([...ring].reverse()),
+    })),
+    ...lot.otherParts.map((ring) => ({
+      role: 'unknown' as const,
+      kinds: ROLE_KINDS.unknown,
+      lotLineIndexes: [],
+      edges: listRingEdges(ring),
+    })),
+  ].sort((a, b) => ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role));
+  return groupValues(lines, ({ kinds }) => kinds.join()).map((group) => {
+    const edges = group.flatMap((line) => line.edges);
+    const lotLineIndexes = group.flatMap((line) => line.lotLineIndexes);
+    return { ...group[0], lotLineIndexes, edges, tree: buildEdgeTree(edges) };
+  });
+});
 
 function findNearestBoundary(boundaries: readonly Boundary[], point: Point): Depth {
   const probe = { start: point, end: point };
-  let nearest: Depth = { zone: 'unknown', depthFt: Infinity };
-  for (const { zone, tree } of boundaries) {
+  let nearest: Depth = { role: 'unknown', depthFt: Infinity };
+  for (const { role, tree } of boundaries) {
     const depthFt = getDistanceToEdges(tree, probe, nearest.depthFt);
-    if (depthFt < nearest.depthFt - TIE_TOLERANCE_FT) nearest = { zone, depthFt };
+    if (depthFt < nearest.depthFt - TIE_TOLERANCE_FT) nearest = { role, depthFt };
   }
   return nearest;
 }
 
 function measureOutsidePart(boundaries: readonly Boundary[], part: Segment): OutsidePart {
-  const { zone, depthFt } = DEPTH_SAMPLE_FRACTIONS.map((fraction) =>
+  const { role, depthFt } = DEPTH_SAMPLE_FRACTIONS.map((fraction) =>
     findNearestBoundary(boundaries, getPointAtFraction(part, fraction)),
   ).reduce((deepest, sample) =>
     sample.depthFt > deepest.depthFt + TIE_TOLERANCE_FT ? sample : deepest,
   );
-  return { start: part.start, end: part.end, zone, depthFt };
+  return { start: part.start, end: part.end, role, depthFt };
 }
 
 function measureCappedDistance(
@@ -122,4 +171,8 @@ export function measureBoundaryDistance(
   const boundary = listBoundaries(lot)[boundaryIndex];
   distances[boundaryIndex] = measureCappedDistance(boundary, segment, upperBoundFt);
   return distances[boundaryIndex].distanceFt;
+}
+
+export function measurePartDistance({ tree }: Boundary, part: Segment): number {
+  return getDistanceToEdges(tree, part);
 }

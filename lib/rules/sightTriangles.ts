@@ -1,19 +1,15 @@
-import { type Point, translatePoint } from '@/lib/geometry/point';
-import { getPlan, type Job } from '@/lib/model/job';
+import type { Point } from '@/lib/geometry/point';
+import type { Job } from '@/lib/model/job';
 import { listStreetCorners } from '@/lib/site/streetCorners';
 
+import { getSightTriangle } from './clauses/regions';
+
 /** One triangle for each street corner, where the city's size for it is on file. */
-export function computeSightTriangles(job: Job): Point[][] {
-  const plan = getPlan(job);
-  const { city } = job.property;
-  const { lot } = plan.site;
+export function computeSightTriangles({ property: { city, site } }: Job): Point[][] {
+  const { lot } = site;
   if (!city || !lot) return [];
   return city.rules.flatMap(({ category, limitValue }) => {
     if (category !== 'corner_visibility' || !limitValue) return [];
-    return listStreetCorners(lot).map(({ point, incoming, outgoing }) => [
-      translatePoint(point, incoming, -limitValue),
-      point,
-      translatePoint(point, outgoing, limitValue),
-    ]);
+    return listStreetCorners(lot).map((corner) => getSightTriangle(corner, limitValue));
   });
 }

@@ -1,11 +1,13 @@
 import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
 
+import { getPermitRequirement, type PermitStatus } from './permit';
 import type { RuleCheck, RuleLink, Verdict } from './types';
 
 export const UNCHECKED_ITEMS = [
   'HOA rules and deed restrictions',
   'Easements that aren’t marked on your plan, recorded or not',
-  'Slope and retaining walls, which change how height is measured',
+  'Retaining walls, and slopes that you haven’t entered',
   'A required front yard that reaches past the front of your house',
   'Historic districts, floodplains, waterfronts and special zoning',
   'Where your lot lines really are: only a survey shows that',
@@ -15,10 +17,14 @@ export const UNCHECKED_ITEMS = [
 const SURVEY_PATTERN = /survey/i;
 const NO_SURVEY_PATTERN = /\b(no|without a) survey|survey is not/i;
 
-export function describePermitRequirement({ permitRequired, permitNote }: City): string {
-  if (permitRequired === null) return 'Ask whether you need a permit.';
-  if (!permitRequired) return 'An ordinary fence needs no permit.';
-  return permitNote ? 'Expect to need a permit.' : 'You need a permit.';
+const PERMIT_TEXTS: Record<PermitStatus, string> = {
+  required: 'This fence needs a permit.',
+  not_required: 'This fence needs no permit.',
+  unknown: 'Ask whether this fence needs a permit.',
+};
+
+export function describePermitRequirement(job: Job): string {
+  return PERMIT_TEXTS[getPermitRequirement(job)?.status ?? 'unknown'];
 }
 
 export function isSurveySubmittal(submittal: string): boolean {

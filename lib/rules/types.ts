@@ -1,6 +1,6 @@
 import type { Segment } from '@/lib/geometry/segment';
 import type { Rule } from '@/lib/model/city';
-import type { Zone } from '@/lib/site/yardZones';
+import type { Clause } from '@/lib/model/clause';
 
 export type Verdict = 'pass' | 'check' | 'fail';
 
@@ -14,7 +14,7 @@ export type FencePart = Segment & { segmentId: string };
 
 /** Describes an edit without computing it. `computeFix` computes and verifies it. */
 export type FixRequest =
-  | { kind: 'lower'; zone: Zone; heightFt: number; parts: FencePart[] }
+  | { kind: 'lower'; zone: Rule['zone']; heightFt: number; parts: FencePart[] }
   | { kind: 'move'; zone: Rule['zone'] };
 
 export type RuleCheck = {
@@ -24,8 +24,18 @@ export type RuleCheck = {
   verdict: Verdict;
   /** Empty for a rule that states nothing to compare. */
   limitText: string;
+  /** The limit's alternative while the deciding fact is unknown: "4 ft on a lakeshore lot". */
+  alternativeText: string;
   /** Empty for a rule that states nothing to compare. */
   planText: string;
+  /** "Segment D": the fence that `planText` describes. Empty when it describes no one part. */
+  segmentText: string;
+  /** The clause that decided the row. Null when none holds, or it is unknown whether one does. */
+  clause: Clause | null;
+  /** The ids of the unanswered questions whose answers can change the verdict. */
+  questionIds: string[];
+  /** The verdict takes the first 10 ft to be inside the unknown required front setback. */
+  isSetbackAssumed: boolean;
   /** Explains the verdict. Empty when the values or `ruleText` already do. */
   reason: string;
   ruleText: string | null;
@@ -35,7 +45,7 @@ export type RuleCheck = {
   link: RuleLink | null;
   /** `limitText` comes from the user: from this row's entry, or a substituted one. */
   isUserLimit: boolean;
-  /** The key in `ruleInputs.limits`. Null unless the user can enter this row's limit. */
+  /** The key in `property.limits`. Null unless the user can enter this row's number. */
   limitKey: string | null;
   missingSiteInput: SiteInput | null;
   segmentIds: string[];

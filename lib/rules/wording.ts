@@ -1,7 +1,11 @@
+import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import type { Rule } from '@/lib/model/city';
+import { findHouseOnLot } from '@/lib/site/structures';
+import { roundNumber } from '@/lib/utils/numbers';
 import { formatFeet, formatList } from '@/lib/text/format';
 import type { Zone } from '@/lib/site/yardZones';
 
-import type { RuleContext, ZonedFencePart } from './context';
+import type { RuleContext } from './context';
 import type { FencePart, SiteInput } from './types';
 
 export const NOT_ON_FILE = 'Not on file';
@@ -28,17 +32,59 @@ export const SITE_INPUT_REASONS: Record<SiteInput, string> = {
 
 const MAX_NAMED_SEGMENT_COUNT = 4;
 
-/** "Segment A is", "Segments A and C are" or "7 segments are". */
-export function formatSegmentsSubject(context: RuleContext, parts: readonly FencePart[]): string {
+/** "Segment A", "Segments A and C" or "7 segments". */
+export function formatSegments(context: RuleContext, parts: readonly FencePart[]): string {
   const segmentIds = new Set(parts.map((part) => part.segmentId));
-  if (segmentIds.size > MAX_NAMED_SEGMENT_COUNT) return `${segmentIds.size} segments are`;
+  if (segmentIds.size > MAX_NAMED_SEGMENT_COUNT) return `${segmentIds.size} segments`;
   const labels = context.segments.filter(({ id }) => segmentIds.has(id)).map(({ label }) => label);
-  return labels.length === 1 ? `Segment ${labels[0]} is` : `Segments ${formatList(labels)} are`;
+  return `${labels.length === 1 ? 'Segment' : 'Segments'} ${formatList(labels)}`;
 }
 
-export function formatTallestHeight(parts: readonly ZonedFencePart[]): string {
-  if (parts.length === 0) return 'No fence here';
-  return formatFeet(Math.max(...parts.map((part) => part.heightFt)));
+/** "Segment A is", "Segments A and C are" or "7 segments are". */
+export function formatSegmentsSubject(context: RuleContext, parts: readonly FencePart[]): string {
+  const isSingular = parts.every(({ segmentId }) => segmentId === parts[0].segmentId);
+  return `${formatSegments(context, parts)} ${isSingular ? 'is' : 'are'}`;
+}
+
+/** Codes give a size under this in inches alone, and a greater one in feet and inches. */
+const MIN_FEET_AND_INCHES_FT = 5;
+
+/** A height or a setback as the city states it: "4.5 ft", "42 in" or "6 ft 4 in". */
+export function formatStatedSize(sizeFt: number, rule: Rule | null): string {
+  const inches = roundNumber(sizeFt * INCHES_PER_FOOT, 1);
+  if (!rule?.isStatedInInches || inches === 0) return formatFeet(sizeFt);
+  if (sizeFt < MIN_FEET_AND_INCHES_FT) return `${inches} in`;
+  const feetText = formatFeet(Math.floor(inches / INCHES_PER_FOOT));
+  const remainderIn = roundNumber(inches % INCHES_PER_FOOT, 1);
+  return remainderIn === 0 ? feetText : `${feetText} ${remainderIn} in`;
+}
+
+/** "Up to 42 in", or "No fence" for a limit of 0. */
+export function formatHeightLimit(limitFt: number, rule: Rule | null): string {
+  return limitFt === 0 ? 'No fence' : `Up to ${formatStatedSize(limitFt, rule)}`;
+}
+
+/** For a clause whose outcome the plan cannot decide. */
+export function describeReview(context: RuleContext, parts: readonly FencePart[], label: string): string {
+  return `${formatSegments(context, parts)}: confirm the rule that applies ${label}.`;
+}
+
+/** Why it is unknown whether the clause named by `label` holds for `parts`. */
+export function describeUndecided(
+  context: RuleContext,
+  parts: readonly FencePart[],
+  { label, questionIds }: { label: string; questionIds: readonly string[] },
+): { reason: string; missingSiteInput: SiteInput | null } {
+  const rule = `The rule changes ${label}.`;
+  if (questionIds.length > 0) {
+    return { reason: `${rule} Your answer decides it.`, missingSiteInput: null };
+  }
+  const missingSiteInput =
+    context.missingSiteInput ?? (findHouseOnLot(context.site) ? null : 'house');
+  const cause = missingSiteInput
+    ? SITE_INPUT_REASONS[missingSiteInput]
+    : `${formatSegmentsSubject(context, parts)} too close to call from the plan, so measure on site.`;
+  return { reason: `${rule} ${cause}`, missingSiteInput };
 }
 
 export function describeUnknownZone({ missingSiteInput }: RuleContext, zone: Zone): string {

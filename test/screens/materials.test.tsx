@@ -7,7 +7,12 @@ import type { Plan } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { getPreference } from '@/lib/storage/preferences';
 import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
-import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/fixtures/jobs';
+import {
+  createChainLinkBan,
+  createCity,
+  createCoveredJob,
+  createGridJob,
+} from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
 import { changeStyle, createCornerPlan } from '@/test/lib/materials/support';
 
@@ -260,7 +265,7 @@ describe('Compare', () => {
   });
 
   test('names the rule that a material would fail', async () => {
-    const rules = [createRule({ category: 'material', prohibitedMaterials: ['chain_link'] })];
+    const rules = [createChainLinkBan()];
     await openMaterials(createCoveredJob({ city: createCity({ rules }) }));
     await pressControl('Compare', 'tab');
     expect(screen.getByLabelText(/Fail: /)).toHaveTextContent(/^Chain link.*FailMaterial/);

@@ -5,7 +5,7 @@ import { getPlan } from '@/lib/model/job';
 import { createStyle } from '@/lib/plan/styleEdits';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
-import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
+import { createChainLinkBan, createCity, createCoveredJob } from '@/test/fixtures/jobs';
 import { createGate } from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';
@@ -26,7 +26,7 @@ async function captureSection(page: Page, name: string, heading: string) {
 }
 
 test('list, sheets and comparison', async ({ page }) => {
-  const materialRule = createRule({ category: 'material', prohibitedMaterials: ['chain_link'] });
+  const materialRule = createChainLinkBan();
   const job = createCoveredJob({
     city: createCity({ rules: [...createCity().rules, materialRule] }),
   });

@@ -1,5 +1,6 @@
 import type { Property } from '../property';
 import { EMPTY_SITE, type Site } from '../site';
+import { migrateCity } from './format1City';
 import type { Format1Job } from './format1Schema';
 
 function migrateSite({ lot, ...site }: Format1Job['plan']['site']): Site {
@@ -38,13 +39,14 @@ export function migrateProperty(job: Format1Job): Property {
   const hasStaleNeighbors = recipientEdits.length < packet.recipientEdits.length;
   return {
     addressText: job.addressText,
-    city: job.city,
+    city: job.city && migrateCity(job.city),
     origin: job.origin,
     parcel: migrateParcel(job),
     missingData: listMissingData(job),
     site: migrateSite(plan.site),
     limits: ruleInputs.limits,
     isLetterConfirmed: ruleInputs.isLetterConfirmed && !hasStaleNeighbors,
+    answers: {},
     checkedItemMessages: [],
     recipientEdits,
     parcelNumber: permit.parcelNumber,

@@ -1,7 +1,6 @@
 import { listOldFenceStatuses } from '@/lib/drawing/plotPlan/fenceText';
 import { drawYardView } from '@/lib/drawing/yardView';
 import { getYardViewCaption } from '@/lib/drawing/yardView/description';
-import type { City } from '@/lib/model/city';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { listIncludedSections } from '@/lib/model/sections';
 import { listParties } from '@/lib/permit/parties';
@@ -67,7 +66,8 @@ function renderContents(contents: ContentsEntry[]): Html {
   </div>`;
 }
 
-function renderOffice(city: City | null): Html[] {
+function renderOffice(job: Job): Html[] {
+  const { city } = job.property;
   if (!city)
     return renderLines([
       'Ask your city or county whether you need a permit, and what its fence rules are. They were not checked for this plan.',
@@ -78,7 +78,7 @@ function renderOffice(city: City | null): Html[] {
     address,
     phone,
     url && html`<span class="small muted">${renderUrl(url)}</span>`,
-    city.permitNote ?? describePermitRequirement(city),
+    describePermitRequirement(job),
   ]);
 }
 
@@ -134,7 +134,7 @@ function renderCoverPage(context: SectionContext, contents: ContentsEntry[]): Ht
         ${renderContents(contents)}
         <div style="font-size: 9pt">
           <h2>Permit office</h2>
-          ${renderOffice(job.property.city)}
+          ${renderOffice(job)}
         </div>
       </div>
       <h2>Before you file</h2>

@@ -1,17 +1,30 @@
 import type { Rule } from '@/lib/model/city';
 
-import { isUserLimit, type Limit } from '../limits';
+import type { Limit } from '../ruleLimits';
 import type { FencePart, RuleCheck, RuleLink } from '../types';
+
+type FindingDetail =
+  | 'limitText'
+  | 'alternativeText'
+  | 'planText'
+  | 'segmentText'
+  | 'clause'
+  | 'questionIds'
+  | 'isSetbackAssumed'
+  | 'reason'
+  | 'missingSiteInput'
+  | 'fix';
 
 /** The outcome of comparing the plan with one rule. `parts` are the parts that cause it. */
 export type Finding = Pick<RuleCheck, 'verdict'> &
-  Partial<Pick<RuleCheck, 'limitText' | 'planText' | 'reason' | 'missingSiteInput' | 'fix'>> & {
-    parts?: readonly FencePart[];
-  };
+  Partial<Pick<RuleCheck, FindingDetail>> & { parts?: readonly FencePart[] };
 
 /** What a row is about. A `Limit` is one. */
 type Subject = Pick<RuleCheck, 'id' | 'category'> &
-  Partial<Pick<Limit, 'rule' | 'value' | 'limitKey'>>;
+  Partial<Pick<Limit, 'rule' | 'limitKey' | 'isEntered'>>;
+
+const INCOMPLETE_RULE_REASON =
+  'This copy of the rule may lack some of its conditions. Read it, and open the job online in the latest Cornerpost.';
 
 // Intl date formatting is too slow to run for every rule on every drag frame.
 const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
@@ -32,26 +45,28 @@ export function getRuleLink(rule: Rule, isLimitMissing = false): RuleLink {
   return { label: labels[rule.sourceKind], url: rule.codeSectionUrl };
 }
 
-export function getRuleSubject(rule: Rule): Subject {
-  return { id: rule.id, category: rule.category, rule };
-}
-
 export function createCheck(subject: Subject, title: string, finding: Finding): RuleCheck {
-  const { id, category, rule, value = null, limitKey = null } = subject;
+  const { id, category, rule, limitKey = null, isEntered = false } = subject;
   const { parts = [] } = finding;
+  const isCapped = finding.verdict === 'pass' && rule?.isIncomplete;
   return {
     id,
     category,
     title,
-    verdict: finding.verdict,
+    verdict: isCapped ? 'check' : finding.verdict,
     limitText: finding.limitText ?? '',
+    alternativeText: finding.alternativeText ?? '',
     planText: finding.planText ?? '',
-    reason: finding.reason ?? '',
+    segmentText: finding.segmentText ?? '',
+    clause: finding.clause ?? null,
+    questionIds: finding.questionIds ?? [],
+    isSetbackAssumed: finding.isSetbackAssumed ?? false,
+    reason: isCapped ? INCOMPLETE_RULE_REASON : (finding.reason ?? ''),
     ruleText: rule?.text ?? null,
     section: rule?.section ?? null,
     sourceDate: rule?.sourceDate ? formatSourceDate(rule.sourceDate) : null,
     link: rule ? getRuleLink(rule, limitKey !== null) : null,
-    isUserLimit: isUserLimit({ limitKey, value }),
+    isUserLimit: isEntered,
     limitKey,
     missingSiteInput: finding.missingSiteInput ?? null,
     segmentIds: [...new Set(parts.map((part) => part.segmentId))],

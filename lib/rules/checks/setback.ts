@@ -1,24 +1,45 @@
 import { listNearbyEdges } from '@/lib/geometry/edgeTree';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import type { Rule } from '@/lib/model/city';
+import type { Clause } from '@/lib/model/clause';
+import type { Job } from '@/lib/model/job';
 import type { Lot } from '@/lib/model/site';
+import type { PlanSegment } from '@/lib/plan/segments';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { ZONES } from '@/lib/site/yardZones';
 import { formatFeet, formatLength } from '@/lib/text/format';
+import { findMinimum } from '@/lib/utils/findMinimum';
+import { memoizeByReference } from '@/lib/utils/memoize';
 import { roundNumber } from '@/lib/utils/numbers';
 
-import { hasLotLine, type RuleContext } from '../context';
-import { type Limit, listLimits, LOT_LINE_MARGIN_FT } from '../limits';
+import { testMembership } from '../clauses/coverage';
+import { decideClauses } from '../clauses/decideClauses';
 import {
-  type BoundaryZone,
+  createJudgment,
+  isUndecided,
+  type Judgment,
+  type Resolution,
+  resolveAnswers,
+} from '../clauses/resolveAnswers';
+import { type Answers, hasLotLine, type RuleContext, type TestedPart } from '../context';
+import {
+  type Boundary,
   listBoundaries,
+  LOT_LINE_MARGIN_FT,
   measureBoundaryDistance,
   measureClearance,
+  measurePartDistance,
   type OutsidePart,
+  ZONE_LINE_KINDS,
 } from '../lotBoundary';
-import type { FencePart, RuleCheck } from '../types';
+import { getTerms, type Limit, listLimits } from '../ruleLimits';
+import type { FencePart, RuleCheck, Verdict } from '../types';
 import {
+  describeReview,
+  describeUndecided,
+  formatSegments,
   formatSegmentsSubject,
+  formatStatedSize,
   NOT_KNOWN,
   NOT_ON_FILE,
   SITE_INPUT_REASONS,
@@ -26,7 +47,9 @@ import {
 } from '../wording';
 import { createCheck, type Finding } from './createCheck';
 
-type LotContext = RuleContext & { lot: Lot };
+/** A segment and a lot line near it. `isInZone` is false when the line only may be the rule's. */
+type Pair = { part: TestedPart; boundary: Boundary; distanceFt: number; isInZone: boolean };
+type SetbackJudgment = Judgment & Omit<Pair, 'part'>;
 
 const LOT_LINE_NAMES: Record<Rule['zone'], string> = {
   any: 'the lot line',
@@ -35,32 +58,82 @@ const LOT_LINE_NAMES: Record<Rule['zone'], string> = {
   side_rear: 'a side or rear lot line',
 };
 
-const ALL_BOUNDARY_ZONES: BoundaryZone[] = [...ZONES, 'unknown'];
+/** A setback ignores the yards, so its part is the whole segment. */
+export const getWholePart = memoizeByReference((segment: PlanSegment): TestedPart => ({
+  start: segment.start,
+  end: segment.end,
+  zones: ZONES,
+  segmentId: segment.id,
+  segment,
+}));
 
-/** The fence's distance to the lot lines in `zones`, as displayed. Infinity if there are none. */
-function measureDistance({ lot, segments }: LotContext, zones: BoundaryZone[]): number {
-  let distanceFt = Infinity;
-  listBoundaries(lot).forEach(({ zone }, index) => {
-    if (!zones.includes(zone)) return;
-    for (const segment of segments) {
-      distanceFt = measureBoundaryDistance(lot, index, segment, distanceFt);
-    }
-  });
-  return roundNumber(distanceFt, 1);
+/** The distance from a lot line at which no limit and no clause of the rule can matter. */
+function getReach({ value, outcome, clauses }: Limit): number {
+  if (outcome) return Infinity;
+  const distancesFt = clauses.map(({ limitValue, when }) =>
+    Math.max(limitValue ?? Infinity, when.within?.distanceFt ?? 0),
+  );
+  return Math.max(value ?? 0, ...distancesFt) + LOT_LINE_MARGIN_FT;
 }
 
-/** The parts whose displayed distance to the lot lines in `zones` is under `limitFt`. */
-function listCloseParts(context: LotContext, zones: BoundaryZone[], limitFt: number): FencePart[] {
-  const { lot, segments } = context;
-  const reachFt = limitFt + BOUNDARY_TOLERANCE_FT;
-  return listBoundaries(lot).flatMap(({ zone, tree }, index) =>
-    (zones.includes(zone) ? segments : []).flatMap((segment) => {
-      if (roundNumber(measureBoundaryDistance(lot, index, segment, reachFt), 1) >= limitFt)
-        return [];
-      const { near } = splitByProximity(segment, listNearbyEdges(tree, segment, reachFt), reachFt);
-      return near.map((part) => ({ ...part, segmentId: segment.id }));
-    }),
-  );
+/** The pairs within the rule's reach, and the nearest pair that is certainly in its zone. */
+function listPairs(context: RuleContext, lot: Lot, limit: Limit): Pair[] {
+  const reachFt = getReach(limit);
+  const pairs: Pair[] = [];
+  let nearest: Pair | null = null;
+  for (const [index, boundary] of listBoundaries(lot).entries()) {
+    const truth = testMembership(boundary.kinds, ZONE_LINE_KINDS[limit.zone]);
+    if (truth === false) continue;
+    const isInZone = truth === true;
+    for (const segment of context.segments) {
+      const boundFt = Math.max(reachFt, isInZone ? (nearest?.distanceFt ?? Infinity) : 0);
+      const distanceFt = measureBoundaryDistance(lot, index, segment, boundFt);
+      if (distanceFt >= boundFt) continue;
+      const pair = { part: getWholePart(segment), boundary, distanceFt, isInZone };
+      if (distanceFt < reachFt) pairs.push(pair);
+      if (isInZone && distanceFt < (nearest?.distanceFt ?? Infinity)) nearest = pair;
+    }
+  }
+  return nearest && !pairs.includes(nearest) ? [...pairs, nearest] : pairs;
+}
+
+function judgeDistance(limit: Limit, clause: Clause | null, distanceFt: number): Verdict {
+  const { value, outcome } = getTerms(limit, clause);
+  if (outcome === 'prohibited' || (value !== null && distanceFt < value)) return 'fail';
+  if (outcome === 'allowed') return 'pass';
+  if (outcome === 'requires_review' || value === null) return 'check';
+  return distanceFt < roundNumber(value + LOT_LINE_MARGIN_FT, 2) ? 'check' : 'pass';
+}
+
+function judgePair(
+  context: RuleContext,
+  limit: Limit,
+  { part, boundary, distanceFt: pairDistanceFt, isInZone }: Pair,
+  answers: Answers,
+): SetbackJudgment[] {
+  const subject = { context, part, answers, lineKinds: boundary.kinds };
+  const reachFt = getReach(limit);
+  return decideClauses(limit.clauses, subject).map((decision) => {
+    const distanceFt = roundNumber(
+      decision.part === part ? pairDistanceFt : measurePartDistance(boundary, decision.part),
+      1,
+    );
+    const verdicts = decision.candidates.map((clause) => {
+      const verdict = distanceFt < reachFt ? judgeDistance(limit, clause, distanceFt) : 'pass';
+      return verdict === 'fail' && !isInZone ? 'check' : verdict;
+    });
+    return { ...createJudgment(decision, verdicts), boundary, distanceFt, isInZone };
+  });
+}
+
+/** The stretch of the judged part that is nearer to its lot line than the verdict allows. */
+function listCloseParts(limit: Limit, judgment: SetbackJudgment): FencePart[] {
+  const { part, boundary, candidates, verdict } = judgment;
+  const valueFt = Math.max(...candidates.map((clause) => getTerms(limit, clause).value ?? 0));
+  const marginFt = verdict === 'fail' ? 0 : LOT_LINE_MARGIN_FT;
+  const reachFt = Math.max(valueFt + marginFt, judgment.distanceFt) + BOUNDARY_TOLERANCE_FT;
+  const { near } = splitByProximity(part, listNearbyEdges(boundary.tree, part, reachFt), reachFt);
+  return near.map(({ start, end }) => ({ start, end, segmentId: part.segmentId }));
 }
 
 /** A part beyond a lot line of unknown role belongs to the side and rear row. */
@@ -70,81 +143,103 @@ function listOutsideParts(context: RuleContext, zone: Rule['zone']): (OutsidePar
   const parts: (OutsidePart & FencePart)[] = [];
   for (const segment of context.segments) {
     for (const part of measureClearance(segment, lot).outsideParts) {
-      const rowZone = part.zone === 'unknown' ? 'side_rear' : part.zone;
+      const rowZone = part.role === 'unknown' || part.role === 'alley' ? 'side_rear' : part.role;
       if (zone === 'any' || zone === rowZone) parts.push({ ...part, segmentId: segment.id });
     }
   }
   return parts;
 }
 
-function findEncroachment(context: LotContext, { zone }: Limit): Finding | null {
-  const parts = listOutsideParts(context, zone);
+function formatSetbackLimit(limit: Limit, clause: Clause | null): string {
+  const { value } = getTerms(limit, clause);
+  if (value === null) return clause ? 'Ask the city' : NOT_ON_FILE;
+  return value === 0 ? 'Up to the line' : `At least ${formatStatedSize(value, limit.rule)}`;
+}
+
+function findEncroachment(context: RuleContext, limit: Limit): Finding | null {
+  const parts = listOutsideParts(context, limit.zone);
   if (parts.length === 0) return null;
   return {
     verdict: 'fail',
     planText: `${formatLength(Math.max(...parts.map((part) => part.depthFt)))} outside`,
+    segmentText: formatSegments(context, parts),
     reason: `${formatSegmentsSubject(context, parts)} over the lot line. A fence has to stay on your own land.`,
     parts,
-    fix: { kind: 'move', zone },
+    fix: { kind: 'move', zone: limit.zone },
   };
 }
 
-/** A lot line of unknown role may be one that this limit applies to. */
-function findUnknownLotLine(
-  context: LotContext,
-  zone: Rule['zone'],
-  clearFt: number,
-): Finding | null {
-  const isFrontUnmarked = zone === 'front' && !hasLotLine(context.site, 'front');
-  const parts = listCloseParts(
-    context,
-    isFrontUnmarked ? ALL_BOUNDARY_ZONES : ['unknown'],
-    clearFt,
-  );
-  if (parts.length === 0) return null;
-  const isRoleMissing = context.missingSiteInput === 'lotLineRoles';
-  const cause = isRoleMissing ? SITE_INPUT_REASONS.lotLineRoles : 'Ask the city.';
-  return {
-    verdict: 'check',
-    planText: NOT_KNOWN,
-    reason: `${formatSegmentsSubject(context, parts)} near a lot line that this rule may apply to. ${cause}`,
-    parts,
-    missingSiteInput: isRoleMissing ? 'lotLineRoles' : null,
-  };
-}
-
-function compareDistance(context: LotContext, { zone, rule, value }: Limit): Finding {
-  const zones = zone === 'any' ? ALL_BOUNDARY_ZONES : [zone];
-  const distanceFt = measureDistance(context, zones);
-  const isMeasured = Number.isFinite(distanceFt);
-  if (value === null) {
-    const reason = rule ? '' : `Ask the city how far from ${LOT_LINE_NAMES[zone]} to build.`;
+/** `parts` are those of the causes that the lead's clause decides. */
+function explainVerdict(
+  context: RuleContext,
+  limit: Limit,
+  lead: SetbackJudgment,
+  { parts, questionIds }: { parts: FencePart[]; questionIds: string[] },
+): Partial<Finding> {
+  const subject = formatSegmentsSubject(context, parts);
+  if (!lead.isInZone) {
+    const isRoleMissing = context.missingSiteInput === 'lotLineRoles';
+    const cause = isRoleMissing ? SITE_INPUT_REASONS.lotLineRoles : 'Ask the city.';
     return {
-      verdict: 'check',
-      planText: isMeasured ? formatLength(distanceFt) : NOT_KNOWN,
-      reason,
+      planText: NOT_KNOWN,
+      reason: `${subject} near a lot line that this rule may apply to. ${cause}`,
+      missingSiteInput: isRoleMissing ? 'lotLineRoles' : null,
+      fix: null,
     };
   }
-
-  const planText = isMeasured ? formatLength(distanceFt) : 'Clear';
-  const clearFt = roundNumber(value + LOT_LINE_MARGIN_FT, 2);
-  if (distanceFt >= clearFt) {
-    return findUnknownLotLine(context, zone, clearFt) ?? { verdict: 'pass', planText };
+  const [first] = lead.candidates;
+  if (first && isUndecided(lead)) {
+    const alternativeText = `${formatSetbackLimit(limit, first).toLowerCase()} ${first.label}`;
+    const explanation = describeUndecided(context, parts, { label: first.label, questionIds });
+    return { ...explanation, alternativeText, clause: null };
   }
-
-  const parts = listCloseParts(context, zones, distanceFt < value ? value : clearFt);
-  const subject = formatSegmentsSubject(context, parts);
-  const finding = { planText, parts, fix: { kind: 'move', zone } as const };
-  if (distanceFt >= value) {
-    const reference = value === 0 ? LOT_LINE_NAMES[zone] : 'the limit';
-    const reason = `${subject} within ${formatFeet(LOT_LINE_MARGIN_FT)} of ${reference}. Mapped lot lines can be off, so measure from your property pins.`;
-    return { ...finding, verdict: 'check', reason };
+  const clause = lead.candidates[lead.candidates.length - 1];
+  const { value, outcome } = getTerms(limit, clause);
+  const lineName = LOT_LINE_NAMES[limit.zone];
+  if (lead.verdict === 'fail') {
+    const scope = clause ? `, the limit ${clause.label}` : '';
+    return {
+      reason: `${subject} closer than ${formatStatedSize(value ?? 0, limit.rule)} to ${lineName}${scope}.`,
+    };
   }
-  const reason = `${subject} closer than ${formatFeet(value)} to ${LOT_LINE_NAMES[zone]}.`;
-  if (distanceFt < (rule?.conditionalLimitValue ?? value))
-    return { ...finding, verdict: 'fail', reason };
-  const condition = 'That is allowed only if you meet the rule’s condition.';
-  return { ...finding, verdict: 'check', reason: `${reason} ${condition}` };
+  if (outcome) {
+    return { reason: clause ? describeReview(context, parts, clause.label) : '', fix: null };
+  }
+  return {
+    reason: `${subject} within ${formatFeet(LOT_LINE_MARGIN_FT)} of ${value ? 'the limit' : lineName}. Mapped lot lines can be off, so measure from your property pins.`,
+  };
+}
+
+function describeResolution(
+  context: RuleContext,
+  limit: Limit,
+  { verdict, causes, questionIds }: Resolution<SetbackJudgment>,
+): Finding {
+  const getClause = ({ candidates }: Judgment): Clause | null => candidates[candidates.length - 1];
+  const leads = [
+    questionIds.length > 0 ? causes.filter(isUndecided) : [],
+    causes.filter(({ isInZone }) => isInZone),
+    verdict === 'pass' ? [] : causes,
+  ].find(({ length }) => length > 0);
+  const lead = findMinimum(leads ?? [], ({ distanceFt }) => distanceFt);
+  if (!lead) return { verdict, planText: limit.value === null ? NOT_KNOWN : 'Clear' };
+  const clause = getClause(lead);
+  const finding = {
+    verdict,
+    clause,
+    questionIds,
+    limitText: formatSetbackLimit(limit, clause),
+    planText: formatLength(lead.distanceFt),
+    segmentText: formatSegments(context, [lead.part]),
+  };
+  if (verdict === 'pass' || (lead.candidates[0] === null && limit.value === null)) return finding;
+  const leadParts = causes.filter((cause) => getClause(cause) === clause).map(({ part }) => part);
+  return {
+    ...finding,
+    parts: causes.flatMap((cause) => listCloseParts(limit, cause)),
+    fix: { kind: 'move', zone: limit.zone },
+    ...explainVerdict(context, limit, lead, { parts: leadParts, questionIds }),
+  };
 }
 
 function evaluateSetback(context: RuleContext, limit: Limit): Finding {
@@ -153,39 +248,46 @@ function evaluateSetback(context: RuleContext, limit: Limit): Finding {
     const reason = SITE_INPUT_REASONS.lot;
     return { verdict: 'check', planText: NOT_KNOWN, reason, missingSiteInput: 'lot' };
   }
-  const lotContext = { ...context, lot };
-  return findEncroachment(lotContext, limit) ?? compareDistance(lotContext, limit);
+  const encroachment = findEncroachment(context, limit);
+  if (encroachment) return encroachment;
+  const resolution = resolveAnswers(context, listPairs(context, lot, limit), (pair, answers) =>
+    judgePair(context, limit, pair, answers),
+  );
+  const finding = describeResolution(context, limit, resolution);
+  if (limit.value !== null || finding.verdict === 'fail') return finding;
+  const question = `Ask the city how far from ${LOT_LINE_NAMES[limit.zone]} to build.`;
+  return { ...finding, verdict: 'check', reason: limit.rule ? finding.reason : question };
 }
 
-function formatSetbackLimit(limitFt: number | null): string {
-  if (limitFt === null) return NOT_ON_FILE;
-  return limitFt === 0 ? 'Up to the line' : `At least ${formatFeet(limitFt)}`;
-}
-
-function isApplicable(context: RuleContext, { zone, rule }: Limit): boolean {
+function isApplicable(context: RuleContext, { zone, rule, isEntered }: Limit): boolean {
   const { site, partsByZone } = context;
   if (zone === 'any' || zone === 'side_rear') return true;
-  if (rule && (zone === 'front' || hasLotLine(site, zone) || hasLotLine(site, 'unknown')))
-    return true;
+  const mayHaveLine = zone === 'front' || hasLotLine(site, zone) || hasLotLine(site, 'unknown');
+  if ((rule || isEntered) && mayHaveLine) return true;
   if (!rule && !site.lot) return false;
   return partsByZone[zone].length > 0 || listOutsideParts(context, zone).length > 0;
 }
 
-/** Where the rules on file cover only some zones, each other zone that is fenced gets a row. */
-function listSetbackLimits(context: RuleContext): Limit[] {
-  const generalLimits = listLimits(context.job, 'setback', 'any');
-  const zoneLimits = ZONES.flatMap((zone) => listLimits(context.job, 'setback', zone));
-  const zoneLimitsOnFile = zoneLimits.filter(({ rule }) => rule);
-  const hasGeneralRow = generalLimits[0].rule !== null || zoneLimitsOnFile.length === 0;
-  const limits = hasGeneralRow ? [...generalLimits, ...zoneLimitsOnFile] : zoneLimits;
-  return limits.filter((limit) => isApplicable(context, limit));
+/**
+ * A general rule, with any zone's own beside it. With no general rule on file, one zone's rule or
+ * entry gives each zone a limit of its own, which defaults to the general entry.
+ */
+export function listSetbackLimits(job: Job): Limit[] {
+  const generalLimits = listLimits(job, 'setback', 'any');
+  const zoneLimits = ZONES.flatMap((zone) => listLimits(job, 'setback', zone));
+  const knownZoneLimits = zoneLimits.filter(({ rule, isEntered }) => rule || isEntered);
+  const [{ rule, value, isEntered }] = generalLimits;
+  if (rule || knownZoneLimits.length === 0) return [...generalLimits, ...knownZoneLimits];
+  return zoneLimits.map((limit) => (limit.value === null ? { ...limit, value, isEntered } : limit));
 }
 
 export function checkSetbacks(context: RuleContext): RuleCheck[] {
-  return listSetbackLimits(context).map((limit) =>
-    createCheck(limit, limit.zone === 'any' ? 'Setback' : `${ZONE_TITLES[limit.zone]} setback`, {
-      ...evaluateSetback(context, limit),
-      limitText: formatSetbackLimit(limit.value),
-    }),
-  );
+  return listSetbackLimits(context.job)
+    .filter((limit) => isApplicable(context, limit))
+    .map((limit) =>
+      createCheck(limit, limit.zone === 'any' ? 'Setback' : `${ZONE_TITLES[limit.zone]} setback`, {
+        limitText: formatSetbackLimit(limit, null),
+        ...evaluateSetback(context, limit),
+      }),
+    );
 }

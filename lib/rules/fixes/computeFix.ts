@@ -13,7 +13,8 @@ import { formatFeet } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import { evaluateRules } from '../evaluateRules';
-import { getClearOffset } from '../limits';
+import { getLotLineOffset } from '../limits';
+import { LOT_LINE_MARGIN_FT, ZONE_LINE_KINDS } from '../lotBoundary';
 import type { FixRequest, RuleCheck } from '../types';
 import { VERDICT_SEVERITY } from '../verdicts';
 import { YARD_NAMES } from '../wording';
@@ -28,9 +29,10 @@ function editForRequest(job: Job, request: FixRequest): EditResult {
   if (request.kind === 'lower') return lowerParts(plan, request.parts, request.heightFt);
   if (!plan.site.lot) return plan;
   // A post may stay near another zone's lot line, but must not move nearer to it.
-  return moveInside(plan, plan.site.lot, (zone, distanceFt) => {
-    const offsetFt = getClearOffset(job, zone);
-    return request.zone === 'any' || request.zone === zone
+  return moveInside(plan, plan.site.lot, ({ kinds, lotLineIndexes }, distanceFt) => {
+    const offsetsFt = lotLineIndexes.map((index) => getLotLineOffset(job, index));
+    const offsetFt = Math.max(LOT_LINE_MARGIN_FT, ...offsetsFt);
+    return kinds.every((kind) => ZONE_LINE_KINDS[request.zone].includes(kind))
       ? offsetFt
       : Math.min(offsetFt, distanceFt);
   });
@@ -43,7 +45,7 @@ function describeRequest(request: FixRequest): Omit<Fix, 'plan'> {
   const heightText = formatFeet(request.heightFt);
   return {
     label: `Lower to ${heightText}`,
-    message: `Lowered to ${heightText} in the ${YARD_NAMES[request.zone]}`,
+    message: `Lowered to ${heightText}${request.zone === 'any' ? '' : ` in the ${YARD_NAMES[request.zone]}`}`,
   };
 }
 

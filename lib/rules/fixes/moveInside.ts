@@ -19,21 +19,21 @@ import { isPointInLot } from '@/lib/site/lotLines';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
 
-import { type BoundaryZone, listBoundaries } from '../lotBoundary';
+import { type Boundary, listBoundaries } from '../lotBoundary';
 
-/** The distance that a post must keep from the lot lines of `zone`, given its present distance. */
-type GetClearance = (zone: BoundaryZone, distanceFt: number) => number;
+/** The distance that a post must keep from `boundary`, given its present distance. */
+type GetClearance = (boundary: Boundary, distanceFt: number) => number;
 
-type BoundaryContact = { zone: BoundaryZone; edge: Segment; point: Point; distanceFt: number };
+type BoundaryContact = { boundary: Boundary; edge: Segment; point: Point; distanceFt: number };
 
 /** In an acute corner a post converges on its position by alternating between the two lot lines. */
 const MAX_STEP_COUNT = 60;
 
 /** The closest point on each of `listBoundaries(lot)`. */
 function listContacts(lot: Lot, point: Point): BoundaryContact[] {
-  return listBoundaries(lot).flatMap(({ zone, edges }) => {
-    const closest = getClosestPathPoint(edges, point);
-    return closest ? [{ ...closest, zone }] : [];
+  return listBoundaries(lot).flatMap((boundary) => {
+    const closest = getClosestPathPoint(boundary.edges, point);
+    return closest ? [{ ...closest, boundary }] : [];
   });
 }
 
@@ -94,8 +94,8 @@ function clearEdgeExtensions(lot: Lot, start: Point, offsetsFt: readonly number[
 }
 
 function movePostInside(lot: Lot, post: Post, getOffset: GetClearance): Post {
-  const offsetsFt = listContacts(lot, post).map(({ zone, distanceFt }) =>
-    getOffset(zone, distanceFt),
+  const offsetsFt = listContacts(lot, post).map(({ boundary, distanceFt }) =>
+    getOffset(boundary, distanceFt),
   );
   const start = clearEdgeExtensions(lot, post, offsetsFt);
   return { ...post, ...iteratePosition(start, (position) => stepInward(lot, position, offsetsFt)) };

@@ -4,10 +4,12 @@ from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
-from typing import TypeVar
+from typing import Any, TypeVar
 
 import yaml
 from pydantic import ValidationError
+from pydantic.alias_generators import to_snake
+from pydantic_core import ErrorDetails
 
 from cornerpost.coverage.file_schemas import CityDefinition, SourceDefinition
 from cornerpost.coverage.schemas import FormTemplate
@@ -28,11 +30,38 @@ class CoverageData:
     form_templates: list[FormTemplate]
 
 
+class StrictLoader(yaml.CSafeLoader):  # type: ignore[misc]
+    """Refuses what YAML allows but would lose data: a repeated key, and a NUL character."""
+
+    def construct_mapping(self, node: Any, deep: bool = False) -> Any:
+        seen_keys = set()
+        for key_node, _ in node.value:
+            key = str(key_node.value)
+            if key in seen_keys:
+                raise yaml.MarkedYAMLError(None, None, f"repeated key {key}", key_node.start_mark)
+            seen_keys.add(key)
+        return super().construct_mapping(node, deep)
+
+    def construct_scalar(self, node: Any) -> Any:
+        if "\0" in node.value:
+            raise yaml.MarkedYAMLError(None, None, "NUL character", node.start_mark)
+        return super().construct_scalar(node)
+
+
+def describe_error(error: ErrorDetails) -> str:
+    location = ".".join(to_snake(str(part)) for part in error["loc"]) or "file"
+    is_scalar = not isinstance(error["input"], dict | list)
+    return f"{location}: {error['msg']}" + (f" (found {error['input']!r})" if is_scalar else "")
+
+
 def read_definition(path: Path, model: type[Definition]) -> Definition:
     try:
-        content = yaml.load(path.read_bytes(), yaml.CSafeLoader)
-        definition = model.model_validate(content)
-    except (yaml.YAMLError, ValidationError) as error:
+        definition = model.model_validate(yaml.load(path.read_bytes(), StrictLoader))
+    except ValidationError as error:
+        lines = [f"{path}: {describe_error(detail)}" for detail in error.errors()]
+        raise DataFileError("\n".join(lines)) from error
+    # ValueError is a scalar that YAML cannot convert, such as the date 2023-02-30.
+    except (yaml.YAMLError, OSError, ValueError) as error:
         raise DataFileError(f"{path}: {error}") from error
     if definition.id != path.stem:
         raise DataFileError(f"{path}: id {definition.id} differs from the file name")
@@ -40,11 +69,21 @@ def read_definition(path: Path, model: type[Definition]) -> Definition:
 
 
 def read_definitions(directory: Path, model: type[Definition]) -> list[Definition]:
+    """Read every file in `directory`, and report the mistakes of all of them together."""
     # Every visible file is read, so a misspelled extension cannot drop a city unnoticed.
     paths = sorted(directory.glob("[!.]*"))
     if not paths:
         raise DataFileError(f"{directory} contains no data files")
-    return [read_definition(path, model) for path in paths]
+    definitions, messages = [], []
+    for path in paths:
+        try:
+            definitions.append(read_definition(path, model))
+        except DataFileError as error:
+            messages.append(str(error))
+    if messages:
+        raise DataFileError("\n".join(messages))
+    check_unique(f"{directory}: id", (definition.id for definition in definitions))
+    return definitions
 
 
 def check_unique(description: str, values: Iterable[str]) -> None:

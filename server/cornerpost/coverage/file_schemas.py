@@ -1,17 +1,52 @@
-"""The format of the YAML files in server/data."""
+"""The format of the YAML files in server/data. A field that sets `exclude` has no column."""
 
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
 from cornerpost.api.schemas import ApiModel
+from cornerpost.coverage.clauses import Amount, Conditions, MaterialId, QuestionId, VariantId
 from cornerpost.coverage.schemas import CityContent, PartialDate, RuleContent, SourceOffice
 from cornerpost.upstream.arcgis import Layer
 
 CountyGeoid = Annotated[str, Field(pattern=r"^\d{5}$")]
 
 
+LIMIT_CATEGORIES = {"height_front", "height_side_rear", "height_street_side", "setback", "fee"}
+
+
+class Example(ApiModel):
+    """A fence on a site of test/fixtures/exampleSites.ts. The app's tests run every example."""
+
+    site: str = "interior"
+    fence: str = Field(
+        pattern=r"^-?[\d.]+,-?[\d.]+( -?[\d.]+,-?[\d.]+)+$", description="Posts as x,y in feet."
+    )
+    height_ft: Amount = 6
+    last_height_ft: Amount | None = Field(default=None, description="Of the last segment only.")
+    material: MaterialId = "wood_privacy"
+    variant: VariantId = "standard"
+    picket_gap_in: Amount | None = None
+    ground_gap_in: Amount = 0
+    gate_width_ft: Amount | None = Field(default=None, description="Centered on the first segment.")
+    is_finished_side_in: bool = False
+    answers: dict[QuestionId, bool | Amount] = {}
+    entered_limit: Amount | None = None
+    asks: list[QuestionId] = Field(default=[], description="The questions expected to be open.")
+
+
+class RuleExample(Example):
+    verdict: Literal["pass", "check", "fail"]
+    limit_text: str | None = None
+
+
+class PermitExample(Example):
+    permit: Literal["required", "not_required", "unknown"]
+
+
 class RuleDefinition(RuleContent):
+    examples: list[RuleExample] = Field(default=[], exclude=True)
+
     @model_validator(mode="after")
     def check_unit(self) -> Self:
         expected_unit = "usd" if self.category == "fee" else "ft"
@@ -26,23 +61,28 @@ class RuleDefinition(RuleContent):
         return self
 
     @model_validator(mode="after")
-    def check_zone_extent(self) -> Self:
-        if self.rear_yard_only and self.category != "height_side_rear":
-            raise ValueError("rear_yard_only requires category height_side_rear")
-        if self.front_depth_ft is not None and self.category != "height_front":
-            raise ValueError("front_depth_ft requires category height_front")
+    def check_category_fields(self) -> Self:
+        if self.outcome not in {None, "requires_review"} and self.category in LIMIT_CATEGORIES:
+            raise ValueError(f"a {self.category} rule's only outcome is requires_review")
+        if self.fee_steps and (self.category != "fee" or self.limit_value is None):
+            raise ValueError("fee_steps requires category fee and a limit_value")
+        if self.clauses and self.category == "fee":
+            raise ValueError("a fee rule has no clauses")
         return self
 
     @model_validator(mode="after")
-    def check_conditional_limit(self) -> Self:
-        if self.conditional_limit_value is None:
-            return self
-        if self.limit_value is None:
-            raise ValueError("conditional_limit_value requires limit_value")
-        increase = self.conditional_limit_value - self.limit_value
-        is_less_strict = increase < 0 if self.category == "setback" else increase > 0
-        if not is_less_strict:
-            raise ValueError("conditional_limit_value must be less strict than limit_value")
+    def check_clauses(self) -> Self:
+        for index, clause in enumerate(self.clauses):
+            if clause.limit_value is None and clause.outcome is None:
+                raise ValueError(f"clauses.{index} requires a limit_value or an outcome")
+            if clause.when == Conditions():
+                raise ValueError(f"clauses.{index} requires a condition")
+            if clause.when.lot_lines and self.category != "setback":
+                raise ValueError(f"clauses.{index}: lot_lines requires category setback")
+            if clause.when.yards and self.category == "setback":
+                raise ValueError(f"clauses.{index}: a setback rule uses lot_lines, not yards")
+        if self.clauses and not self.examples:
+            raise ValueError("a rule with clauses requires examples")
         return self
 
 
@@ -54,9 +94,23 @@ class CityCenter(ApiModel):
 class CityDefinition(CityContent):
     place_geoid: str = Field(pattern=r"^\d{7}$")
     county_geoids: list[CountyGeoid] = Field(min_length=1)
-    center: CityCenter
+    center: CityCenter = Field(exclude=True)
     rules: list[RuleDefinition]
-    maintainer_note: str | None = None
+    permit_examples: list[PermitExample] = Field(default=[], exclude=True)
+    maintainer_note: str | None = Field(default=None, exclude=True)
+
+    @model_validator(mode="after")
+    def check_questions(self) -> Self:
+        conditions = [clause.when for rule in self.rules for clause in rule.clauses]
+        conditions += [clause.when for clause in self.permit_clauses]
+        used = {item for when in conditions for item in when.list_questions().items()}
+        defined = [(question.id, question.kind) for question in self.questions]
+        for question_id, kind in sorted(used.difference(defined)):
+            raise ValueError(f"a clause reads the {kind} question {question_id}, which is missing")
+        for question_id, kind in defined:
+            if (question_id, kind) not in used or defined.count((question_id, kind)) > 1:
+                raise ValueError(f"question {question_id} is repeated, or no clause reads it")
+        return self
 
 
 class DataSource(SourceOffice):
@@ -67,9 +121,9 @@ class DataSource(SourceOffice):
 
 
 class SourceDefinition(DataSource):
-    last_available_date: PartialDate | None = None
-    license_terms: str | None = None
-    maintainer_note: str | None = None
+    last_available_date: PartialDate | None = Field(default=None, exclude=True)
+    license_terms: str | None = Field(default=None, exclude=True)
+    maintainer_note: str | None = Field(default=None, exclude=True)
 
     @model_validator(mode="after")
     def check_area(self) -> Self:

@@ -23,9 +23,8 @@ Row = TypeVar("Row", bound=Base)
 
 
 def create_row(row_type: type[Row], definition: BaseModel, **extra_values: object) -> Row:
-    """Build a row from those fields of `definition` that have a column in `row_type`."""
-    column_names = set(row_type.__table__.columns.keys())
-    return row_type(**definition.model_dump(include=column_names), **extra_values)
+    """Build a row from `definition`. A field with no column raises, unless it sets `exclude`."""
+    return row_type(**{**definition.model_dump(), **extra_values})
 
 
 def create_rule_rows(city: CityDefinition) -> Iterator[RuleRow]:

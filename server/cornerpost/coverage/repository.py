@@ -20,14 +20,16 @@ logger = logging.getLogger(__name__)
 
 async def read_tables(connection: AsyncConnection, version: UUID) -> CoverageSnapshot:
     async with AsyncSession(connection) as session:
-        cities = await session.scalars(select(CityRow).order_by(CityRow.name, CityRow.state))
+        result = await session.scalars(select(CityRow).order_by(CityRow.name, CityRow.state))
+        cities = result.unique().all()
         sources = await session.scalars(
             select(DataSourceRow).order_by(DataSourceRow.state, DataSourceRow.area)
         )
         return CoverageSnapshot(
             version,
-            {row.place_geoid: City.model_validate(row) for row in cities.unique()},
+            {row.place_geoid: City.model_validate(row) for row in cities},
             [DataSource.model_validate(row) for row in sources],
+            {row.id: row.county_geoids for row in cities},
         )
 
 

@@ -2,9 +2,10 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field, NonNegativeFloat
+from pydantic import Field
 
 from cornerpost.api.schemas import ApiModel
+from cornerpost.coverage.clauses import Amount, Clause, FeeSteps, Outcome, PermitClause, Question
 
 IDENTIFIER_PATTERN = r"^[a-z0-9-]+$"
 
@@ -30,23 +31,20 @@ RuleCategory = Literal[
 class RuleContent(ApiModel):
     category: RuleCategory
     zone: Literal["front", "street_side", "side_rear", "any"]
-    limit_value: NonNegativeFloat | None = Field(description="Null: no number is on file.")
+    title: str | None = Field(default=None, description="Names a rule of category `other`.")
+    limit_value: Amount | None = Field(
+        description="The limit where no clause holds. Null: no number is on file."
+    )
     unit: Literal["ft", "usd"] | None = None
-    conditional_limit_value: NonNegativeFloat | None = Field(
+    is_stated_in_inches: bool = Field(
+        default=False, description="The city states the sizes in inches. Values are still in feet."
+    )
+    outcome: Outcome | None = Field(
         default=None,
-        description="A greater height or smaller setback, allowed under the condition in `text`.",
+        description="Where no clause holds. With neither this nor a limit, the rule is check.",
     )
-    requires_open: bool = False
-    min_open_percent: float | None = Field(default=None, gt=0, le=100)
-    rear_yard_only: bool = Field(
-        default=False, description="The city states this side and rear limit for the rear only."
-    )
-    front_depth_ft: float | None = Field(
-        default=None,
-        gt=0,
-        description="The distance from the front lot line within which this front limit holds.",
-    )
-    prohibited_materials: list[str] = []
+    clauses: list[Clause] = []
+    fee_steps: FeeSteps | None = None
     section: str | None = None
     code_section_url: WebUrl
     source_kind: Literal["code", "city_page", "secondary"]
@@ -99,10 +97,18 @@ class CityContent(ApiModel):
     state: StateCode
     code_url: WebUrl
     code_url_kind: Literal["code", "city_page", "home_page"]
-    permit_required: bool | None = Field(description="Null: the source is silent.")
+    permit_required: bool | None = Field(
+        description="Where no permit clause holds. Null: the source is silent."
+    )
+    permit_clauses: list[PermitClause] = []
     permit_note: str | None
     permit_office: PermitOffice
     submittals: list[str]
+    post_depth_in: float | None = Field(default=None, gt=0, le=120)
+    front_yard_reaches_house: bool = Field(
+        default=False, description="The front rules hold for all land ahead of the house."
+    )
+    questions: list[Question] = []
     form_template_id: Identifier | None = None
     city_form: CityForm | None = None
 
@@ -119,7 +125,8 @@ class OnFile(ApiModel):
     setback: bool
     fee: bool
     neighbor_consent: bool
-    permit_form: bool
+    permit_form: bool = Field(description="The app prepares an application page for this city.")
+    city_form: bool = Field(description="The page that leads to the city's own form is on file.")
 
 
 class CitySummary(ApiModel):
@@ -127,6 +134,7 @@ class CitySummary(ApiModel):
     name: str
     state: StateCode
     on_file: OnFile
+    parcel_office_ids: list[Identifier]
 
 
 class SourceOffice(ApiModel):

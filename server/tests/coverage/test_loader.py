@@ -5,7 +5,9 @@ from alembic import command
 from sqlalchemy import NullPool, create_engine, inspect
 from sqlalchemy.exc import IntegrityError
 
-from cornerpost.coverage.loader import create_rule_rows, load_coverage_data
+from cornerpost.coverage.loader import create_row, create_rule_rows, load_coverage_data
+from cornerpost.coverage.models import FormTemplateRow
+from cornerpost.coverage.schemas import FormTemplate
 from tests.support.database import run_alembic
 from tests.support.upstream import post_lookup
 
@@ -64,6 +66,33 @@ def test_rule_ids_survive_removal_of_another_kind_of_rule(coverage_data):
     edited_ids = [row.id for row in create_rule_rows(edited_city)]
 
     assert edited_ids == [row.id for row in create_rule_rows(city)][1:]
+
+
+def test_field_without_a_column_is_an_error():
+    class ExtendedTemplate(FormTemplate):
+        subtitle: str
+
+    template = ExtendedTemplate(id="a", title="A", blocks=[], subtitle="B")
+
+    with pytest.raises(TypeError, match="subtitle"):
+        create_row(FormTemplateRow, template)
+
+
+def test_every_city_is_served_as_its_file_defines_it(client, coverage_data):
+    for city in coverage_data.cities:
+        body = client.get(f"/cities/{city.id}").json()
+        for rule in body["rules"]:
+            del rule["id"]
+        del body["formTemplate"]
+
+        assert body == city.model_dump(by_alias=True, exclude={"place_geoid", "county_geoids"})
+
+
+def test_upgrade_serves_no_rule_without_its_clauses(client, writable_database_url):
+    run_alembic(writable_database_url, command.downgrade, "0001")
+    run_alembic(writable_database_url, command.upgrade, "head")
+
+    assert client.get("/cities/duluth-mn").status_code == 503
 
 
 def test_unloaded_database_is_an_outage_not_missing_coverage(client, writable_database_url):

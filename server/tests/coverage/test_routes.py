@@ -21,14 +21,28 @@ def test_coverage_lists_every_city_and_source(client, coverage_data):
     [
         ("duluth-mn", {"heightLimits", "setback"}),
         # These two have height and fee rules without a number.
-        ("gp-woods-mi", {"permitForm"}),
-        ("gp-park-mi", {"permitForm"}),
+        ("gp-woods-mi", {"permitForm", "cityForm"}),
+        ("gp-park-mi", {"permitForm", "cityForm"}),
     ],
 )
 def test_coverage_says_what_is_on_file(client, city_id, expected_keys):
     on_file = index_by_id(client.get("/coverage").json()["cities"])[city_id]["onFile"]
 
     assert {key for key, is_on_file in on_file.items() if is_on_file} == expected_keys
+
+
+def test_city_names_its_parcel_offices(client):
+    cities = index_by_id(client.get("/coverage").json()["cities"])
+
+    assert cities["gp-shores-mi"]["parcelOfficeIds"] == ["macomb-mi", "wayne-mi"]
+
+
+def test_clause_lists_only_its_own_conditions(client):
+    rules = index_by_id(client.get("/cities/duluth-mn").json()["rules"])
+
+    [clause] = rules["duluth-mn:setback:side_rear:1"]["clauses"]
+
+    assert clause["when"] == {"lotLines": ["left", "right", "rear"]}
 
 
 def test_source_office_has_its_credit_and_terms(client):

@@ -28,10 +28,17 @@ test('every stored field is read', () => {
       ...(isExisting && { segmentSettings: { constructionStatus: 'existing' } }),
     })),
   }));
+  const rules = record.city.rules.map(({ id, category, limitValue, text }) => ({
+    id,
+    category,
+    limitValue,
+    text,
+  }));
   const design = { runs, gates, heightFt, styles: [{ materialId, postSpacingFt }] };
 
   expect({ ...job, ...job.property, ...job.fence, ...job.people, ...job.documents }).toMatchObject({
     ...otherFields,
+    city: { ...record.city, rules },
     site: { ...site, lot: { ...site.lot, source: 'county' } },
     design,
     takeoffInputs: { ...record.takeoffInputs, overrides: {} },

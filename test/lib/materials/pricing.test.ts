@@ -13,7 +13,14 @@ import { DEFAULT_STYLE } from '@/lib/model/fenceStyle';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { selectMaterial } from '@/lib/plan/styleEdits';
 import { BLACK_ALUMINUM, createCornerYardPlan } from '@/test/fixtures/cornerYard';
-import { createCity, createCoveredJob, createGridJob, createRule } from '@/test/fixtures/jobs';
+import {
+  createChainLinkBan,
+  createCity,
+  createClause,
+  createCoveredJob,
+  createGridJob,
+  createRule,
+} from '@/test/fixtures/jobs';
 import { createPlan, createSite } from '@/test/fixtures/plans';
 
 import {
@@ -139,14 +146,21 @@ describe('compareMaterials', () => {
   });
 
   test('fails only the prohibited material', () => {
-    const rules = [createRule({ category: 'material', prohibitedMaterials: ['chain_link'] })];
+    const rules = [createChainLinkBan()];
     const job = createCoveredJob({ city: createCity({ rules }) });
     expect(listMaterialIdsWithVerdict(job, 'fail')).toEqual(['chain_link']);
   });
 
   test('flags the solid materials where the front yard requires an open fence', () => {
     const rules = [
-      createRule({ category: 'height_front', zone: 'front', limitValue: 4, requiresOpen: true }),
+      createRule({
+        category: 'height_front',
+        zone: 'front',
+        limitValue: 4,
+        clauses: [
+          createClause({ openPercentBelow: 50 }, { limitValue: 4, outcome: 'requires_review' }),
+        ],
+      }),
     ];
     const plan = createPlan(
       [

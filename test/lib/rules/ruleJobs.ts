@@ -1,5 +1,11 @@
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { changeJob, createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
+import {
+  changeJob,
+  createCity,
+  createClause,
+  createCoveredJob,
+  createRule,
+} from '@/test/fixtures/jobs';
 import { createLot, createPlan, createSite } from '@/test/fixtures/plans';
 import { parseCoordinates, parsePoints } from '@/test/lib/plan/support';
 
@@ -31,6 +37,17 @@ export function createHeightRule(zone, limitValue, overrides = {}) {
 
 export function createSetbackRule(zone, limitValue, overrides = {}) {
   return createRule({ category: 'setback', zone, limitValue, ...overrides });
+}
+
+export function createSightTriangleRule(distanceFt) {
+  const inSightTriangle = { features: ['street_corner' as const], distanceFt };
+  const clauses = [createClause({ inSightTriangle }, { outcome: 'prohibited' })];
+  return createRule({
+    category: 'corner_visibility',
+    limitValue: distanceFt,
+    outcome: 'allowed',
+    clauses,
+  });
 }
 
 /** A 6 ft privacy fence through `postsText`, on the default site and in the default city. */

@@ -1,5 +1,6 @@
 import { EMPTY_SITE } from '@/lib/model/site';
 import { getClearOffset } from '@/lib/rules/limits';
+import { createClause } from '@/test/fixtures/jobs';
 import { createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 
 import {
@@ -33,8 +34,10 @@ describe('distance to the lot line', () => {
   test.each([
     [0.9, 'fail'],
     [1, 'check'],
-  ])('%s ft against a 4 ft limit, or 1 ft on a condition, is %s', (x, expected) => {
-    const rules = [createSetbackRule('any', 4, { conditionalLimitValue: 1 })];
+    [2, 'pass'],
+  ])('%s ft against a 4 ft limit, or 1 ft from the left line, is %s', (x, expected) => {
+    const clauses = [createClause({ lotLines: ['left'] }, { limitValue: 1 })];
+    const rules = [createSetbackRule('any', 4, { clauses })];
     expect(checkLeftFence(x, rules).verdict).toBe(expected);
   });
 
@@ -74,7 +77,7 @@ describe('a fence outside the lot', () => {
   test.each([
     ['a zero setback', ZERO_SETBACK],
     ['no setback on file', []],
-    ['a conditional setback', [createSetbackRule('any', 4, { conditionalLimitValue: 0 })]],
+    ['a setback under review', [createSetbackRule('any', 0, { outcome: 'requires_review' })]],
   ])('a post 3 ft into the neighbor’s yard fails with %s', (_, rules) => {
     expect(findCheck(createFenceJob('10,80 -3,80', { rules }), 'Setback')).toMatchObject({
       verdict: 'fail',

@@ -1,9 +1,8 @@
-import { createRule } from '@/test/fixtures/jobs';
 import { createSite } from '@/test/fixtures/plans';
 
-import { createFenceJob, createShapedLot, findCheck } from './ruleJobs';
+import { createFenceJob, createShapedLot, createSightTriangleRule, findCheck } from './ruleJobs';
 
-const rules = [createRule({ category: 'corner_visibility', limitValue: 25 })];
+const rules = [createSightTriangleRule(25)];
 
 test.each([
   ['25,8 40,8', 'check'],

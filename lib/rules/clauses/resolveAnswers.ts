@@ -1,0 +1,130 @@
+import type { Question } from '@/lib/model/clause';
+import { memoizeByReference } from '@/lib/utils/memoize';
+
+import { type Answers, FRONT_SETBACK_QUESTION_ID, type RuleContext } from '../context';
+import type { Verdict } from '../types';
+import { getWorstVerdict } from '../verdicts';
+import { listQuestionIds } from './conditions';
+import type { Decision } from './decideClauses';
+
+/** `verdicts` has one entry for each candidate. `verdict` is theirs if they agree, or check. */
+export type Judgment = Decision & { verdicts: Verdict[]; verdict: Verdict };
+
+export type Resolution<J extends Judgment> = {
+  verdict: Verdict;
+  /** With the answers that the user gave. */
+  judgments: J[];
+  /** Those that have the row's verdict. For a fail, with the most lenient answers. */
+  causes: J[];
+  questionIds: string[];
+  isSetbackAssumed: boolean;
+};
+
+/** With the required front setback unknown, this much of the front yard is taken to be inside it. */
+export const ASSUMED_FRONT_SETBACK_FT = 10;
+/** The greatest answer to a distance question. */
+export const MAX_ANSWER_FT = 200;
+
+export function createJudgment(decision: Decision, verdicts: Verdict[]): Judgment {
+  const verdict = verdicts.every((other) => other === verdicts[0]) ? verdicts[0] : 'check';
+  return { part: decision.part, candidates: decision.candidates, verdicts, verdict };
+}
+
+export function isUndecided({ verdicts }: Judgment): boolean {
+  return verdicts.some((verdict) => verdict !== verdicts[0]);
+}
+
+/** A distance moves a threshold one way, so its extremes give the best and the worst verdict. */
+function listSampleAnswers({ id, kind }: Question): (boolean | number)[] {
+  if (kind === 'yes_no') return [false, true];
+  return id === FRONT_SETBACK_QUESTION_ID
+    ? [0, ASSUMED_FRONT_SETBACK_FT, MAX_ANSWER_FT]
+    : [0, MAX_ANSWER_FT];
+}
+
+const getCompletionCache = memoizeByReference((_answers: Answers) => new Map<string, Answers[]>());
+
+/** `answers` with every combination of answers to `questions`. Each keeps its identity. */
+function listCompletions(answers: Answers, questions: readonly Question[]): Answers[] {
+  const cache = getCompletionCache(answers);
+  const key = questions.map(({ id }) => id).join();
+  const completions =
+    cache.get(key) ??
+    questions.reduce(
+      (partials, question) =>
+        partials.flatMap((partial) =>
+          listSampleAnswers(question).map((answer) => ({ ...partial, [question.id]: answer })),
+        ),
+      [answers],
+    );
+  cache.set(key, completions);
+  return completions;
+}
+
+function listUnansweredQuestions(context: RuleContext, judgments: Judgment[]): Question[] {
+  const ids = new Set<string>();
+  for (const { candidates } of judgments.filter(isUndecided)) {
+    for (const clause of candidates) {
+      if (clause) listQuestionIds(clause.when).forEach((id) => ids.add(id));
+    }
+  }
+  return context.city.questions.filter(({ id }) => ids.has(id) && !(id in context.answers));
+}
+
+function getRowVerdict(judgments: readonly Judgment[]): Verdict {
+  return getWorstVerdict(judgments.map(({ verdict }) => verdict));
+}
+
+/**
+ * Judges `items` with the user's answers. While a question is unanswered, the row has the verdict
+ * on which all of its answers agree, and is otherwise check.
+ */
+export function resolveAnswers<Item, J extends Judgment>(
+  context: RuleContext,
+  items: readonly Item[],
+  judgeItem: (item: Item, answers: Answers) => J[],
+): Resolution<J> {
+  const judgmentsByItem = items.map((item) => judgeItem(item, context.answers));
+  const judgments = judgmentsByItem.flat();
+  const createResolution = (verdict: Verdict, sources = judgments): Resolution<J> => ({
+    verdict,
+    judgments,
+    causes: sources.filter((judgment) => judgment.verdict === verdict),
+    questionIds: [],
+    isSetbackAssumed: false,
+  });
+  const verdict = getRowVerdict(judgments);
+  const questions = verdict === 'check' ? listUnansweredQuestions(context, judgments) : [];
+  if (questions.length === 0) return createResolution(verdict);
+
+  const trials = listCompletions(context.answers, questions).map((answers) => {
+    const trialJudgments = judgmentsByItem.flatMap((itemJudgments, index) =>
+      itemJudgments.some(isUndecided) ? judgeItem(items[index], answers) : itemJudgments,
+    );
+    return { answers, judgments: trialJudgments, verdict: getRowVerdict(trialJudgments) };
+  });
+  const isDecisive = ({ id }: Question): boolean =>
+    trials.some((a) =>
+      trials.some(
+        (b) =>
+          a.verdict !== b.verdict &&
+          questions.every((other) => other.id === id || a.answers[other.id] === b.answers[other.id]),
+      ),
+    );
+  const questionIds = questions.filter(isDecisive).map(({ id }) => id);
+  if (trials.every((trial) => trial.verdict === 'pass')) {
+    return createResolution('pass', trials[0].judgments);
+  }
+  const isSetbackOpen = questionIds.includes(FRONT_SETBACK_QUESTION_ID);
+  const assumedTrials = trials.filter(
+    ({ answers }) => !isSetbackOpen || answers[FRONT_SETBACK_QUESTION_ID] !== 0,
+  );
+  if (assumedTrials.some((trial) => trial.verdict !== 'fail')) {
+    return { ...createResolution('check'), questionIds };
+  }
+  return {
+    ...createResolution('fail', assumedTrials[0].judgments),
+    questionIds: isSetbackOpen ? [FRONT_SETBACK_QUESTION_ID] : [],
+    isSetbackAssumed: isSetbackOpen,
+  };
+}
