@@ -1,13 +1,12 @@
 import {
   type Bounds,
-  createBox,
   doBoundsOverlap,
   getBounds,
   listBoundsCorners,
   type Size,
 } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { type CanvasPoint, translatePoint } from '@/lib/geometry/point';
+import type { CanvasPoint } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 
@@ -23,24 +22,38 @@ export type LabelPlacement = {
 
 const DEFAULT_MAX_BOX_EXCESS = 1.5;
 
-/** Upright boxes that cover the label: one, or a staircase along a diagonal label. */
-function listCoveringBoxes({ label, center }: LabelPlacement, maxBoxExcess: number): Bounds[] {
+/**
+ * Calls `visit` with the upright boxes that cover the label: one, or a staircase along a diagonal
+ * label. Stops at the first call that returns false, and returns whether none did.
+ */
+function visitCoveringBoxes(
+  { label, center }: LabelPlacement,
+  maxBoxExcess: number,
+  visit: (box: Bounds) => boolean,
+): boolean {
   const { width, height, rotationRad = 0 } = label;
-  if (rotationRad === 0) return [createBox(center, width, height)];
-  const direction = { x: Math.cos(rotationRad), y: Math.sin(rotationRad) };
-  const [cos, sin] = [Math.abs(direction.x), Math.abs(direction.y)];
+  const directionX = Math.cos(rotationRad);
+  const directionY = Math.sin(rotationRad);
+  const cos = Math.abs(directionX);
+  const sin = Math.abs(directionY);
   const boxCount = Math.max(1, Math.ceil((width * cos * sin) / maxBoxExcess));
   const step = width / boxCount;
   // A side that runs across the text is only as long as the text is thick.
-  const boxWidth = step * cos + height * sin ** 2;
-  const boxHeight = step * sin + height * cos ** 2;
-  return Array.from({ length: boxCount }, (_, index) =>
-    createBox(
-      translatePoint(center, direction, (index + 0.5) * step - width / 2),
-      boxWidth,
-      boxHeight,
-    ),
-  );
+  const halfWidth = (step * cos + height * sin * sin) / 2;
+  const halfHeight = (step * sin + height * cos * cos) / 2;
+  for (let index = 0; index < boxCount; index++) {
+    const offset = (index + 0.5) * step - width / 2;
+    const x = center.x + offset * directionX;
+    const y = center.y + offset * directionY;
+    const box = {
+      minX: x - halfWidth,
+      minY: y - halfHeight,
+      maxX: x + halfWidth,
+      maxY: y + halfHeight,
+    };
+    if (!visit(box)) return false;
+  }
+  return true;
 }
 
 function containsBox(outer: Bounds, inner: Bounds): boolean {
@@ -88,10 +101,11 @@ export class LabelPlacer {
   ): Placement | undefined {
     const placement = placements.find((candidate) => this.isFree(candidate));
     if (!placement) return undefined;
-    for (const box of listCoveringBoxes(placement, this.maxBoxExcess)) {
+    visitCoveringBoxes(placement, this.maxBoxExcess, (box) => {
       this.avoidBox(box);
       this.labelBoxes.push(box);
-    }
+      return true;
+    });
     for (const line of placement.lines ?? []) this.avoidLine(line);
     return placement;
   }
@@ -107,7 +121,9 @@ export class LabelPlacer {
 
   private isFree(placement: LabelPlacement): boolean {
     return (
-      listCoveringBoxes(placement, this.maxBoxExcess).every(
+      visitCoveringBoxes(
+        placement,
+        this.maxBoxExcess,
         (box) => containsBox(this.bounds, box) && !this.grid.isObstructed(box),
       ) && !placement.lines?.some((line) => this.crossesLabel(line))
     );

@@ -43,32 +43,33 @@ export class ObstacleGrid {
   }
 
   isObstructed(box: Bounds): boolean {
-    for (const cell of this.listCells(box)) {
-      for (const { box: obstacleBox, line } of cell) {
+    return this.visitCells(box, (cell) => {
+      for (let index = 0; index < cell.length; index++) {
+        const { box: obstacleBox, line } = cell[index];
         if (doBoundsOverlap(obstacleBox, box) && (!line || doesLineCrossBox(line, box)))
           return true;
       }
-    }
-    return false;
+      return false;
+    });
   }
 
   private addObstacle(obstacle: Obstacle): void {
     if (!doBoundsOverlap(obstacle.box, this.bounds)) return;
-    for (const cell of this.listCells(obstacle.box)) cell.push(obstacle);
+    this.visitCells(obstacle.box, (cell) => void cell.push(obstacle));
   }
 
-  private listCells(box: Bounds): Obstacle[][] {
+  /** Calls `visit` with each cell that `box` touches, until it returns true. Returns whether it did. */
+  private visitCells(box: Bounds, visit: (cell: Obstacle[]) => boolean | undefined): boolean {
     const { bounds, cellSize } = this;
     const firstColumn = Math.max(0, Math.floor((box.minX - bounds.minX) / cellSize));
     const firstRow = Math.max(0, Math.floor((box.minY - bounds.minY) / cellSize));
     const lastColumn = Math.min(CELLS_PER_SIDE, (box.maxX - bounds.minX) / cellSize);
     const lastRow = Math.min(CELLS_PER_SIDE, (box.maxY - bounds.minY) / cellSize);
-    const cells: Obstacle[][] = [];
     for (let row = firstRow; row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
-        cells.push((this.cells[row * (CELLS_PER_SIDE + 1) + column] ??= []));
+        if (visit((this.cells[row * (CELLS_PER_SIDE + 1) + column] ??= []))) return true;
       }
     }
-    return cells;
+    return false;
   }
 }

@@ -8,6 +8,7 @@ import {
   beginTouch,
   dragPlan,
   getCanvasProjection,
+  getPagePoint,
   longPressPlan,
   tapPlan,
 } from './support/canvas';
@@ -75,3 +76,32 @@ test('a pinch zooms, and Fit to plan returns', async ({ page }) => {
   await tapButton(page, 'Fit to plan');
   await expect.poll(getScale).toBeCloseTo(scale, 1);
 });
+
+test('resting on a post and then dragging moves it', async ({ page }) => {
+  await openPlot(page);
+  const target = await getPagePoint(page, [30, 20]);
+  const touch = await beginTouch(page, await getPagePoint(page, [30, 40]));
+  await page.getByText('Let go to delete').waitFor();
+
+  await touch.moveTo(target);
+  await touch.release();
+
+  await expectTotal(page, '50.0');
+});
+
+for (const { width, height, minShare } of [
+  { width: 390, height: 844, minShare: 0.65 },
+  { width: 320, height: 640, minShare: 0.55 },
+]) {
+  test(`the canvas keeps its share of a ${width} × ${height} screen`, async ({ page }) => {
+    // The preview has no status bar or home indicator.
+    const systemBarsHeight = 80;
+    await page.setViewportSize({ width, height });
+    await openPlot(page);
+
+    const canvasTop = (await page.getByTestId('workspace').boundingBox())!.y;
+    const dockTop = (await page.getByTestId('dock').boundingBox())!.y;
+
+    expect((dockTop - canvasTop - systemBarsHeight) / height).toBeGreaterThanOrEqual(minShare);
+  });
+}

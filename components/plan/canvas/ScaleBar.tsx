@@ -1,4 +1,4 @@
-import NorthArrow from 'lucide-react-native/icons/navigation-2';
+import NorthArrow from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -38,7 +38,7 @@ export function ScaleBar({ scale, north, color }: Props): ReactElement {
       {northDeg !== null && (
         <Row style={styles.compass}>
           <View testID="north-arrow" style={{ transform: [{ rotate: `${northDeg}deg` }] }}>
-            <NorthArrow size={12} color={color} fill={color} />
+            <NorthArrow size={13} color={color} strokeWidth={2.5} />
           </View>
           <Text {...textProps} style={textStyle}>
             N

@@ -61,6 +61,7 @@ export function buildScene(
     bounds,
     reservedBoxes: [getCornerBox(bounds, cornerSize)],
     fontScale,
+    movingRunId: dragFrame && selection?.kind === 'run' ? selection.id : undefined,
     selectedSegmentIds: [...selectedEdges, ...changingSegments].map((segment) => segment.id),
     failingSegmentIds: fails.flatMap((check) => check.segmentIds),
     checkedSegmentIds: uncertainCheck?.segmentIds,

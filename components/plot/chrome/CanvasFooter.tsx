@@ -23,7 +23,8 @@ const HIT_SLOP = (MIN_TOUCH_SIZE - FOOTER_HEIGHT) / 2;
 /** The credits that the data sources ask for, then where the lot lines came from. */
 function listCredits({ property: { parcel, site } }: Job): string[] {
   const lotSource = site.lot && `Lot lines: ${describeLotSource(site.lot)}`;
-  return [parcel?.credit, parcel?.buildingCredit, lotSource].flatMap((credit) => credit || []);
+  const credits = [parcel?.credit, parcel?.buildingCredit, parcel?.streetCredit, lotSource];
+  return [...new Set(credits.flatMap((credit) => credit || []))];
 }
 
 type Props = { job: Job; scale: number; basemap: Basemap };

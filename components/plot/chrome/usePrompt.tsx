@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ActionBar } from '@/components/ui/ActionBar';
+import { describeMissingData } from '@/lib/jobs/lookupNotices';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { useIsOnline } from '@/lib/services/useIsOnline';
 import { usePreference } from '@/lib/storage/preferences';
 
+import { openJobScreen } from '../editor/commands';
 import { createPrompt } from '../editor/prompts';
 import type { Editor } from '../editor/store';
 import { IS_DRAWING_HINT_DISMISSED } from '../preferences';
@@ -24,10 +27,25 @@ export function usePrompt(editor: Editor): ReactElement | null {
     })),
   );
   const hasHint = !usePreference(IS_DRAWING_HINT_DISMISSED);
+  const isOnline = useIsOnline();
+  const [isLookupDeclined, setIsLookupDeclined] = useState(false);
   const check = checkId === null ? undefined : evaluateRules(job).find(({ id }) => id === checkId);
   // Dragging a post selects it, and the check's verdict stays in view meanwhile.
   if (check && (state.selection?.kind ?? 'post') === 'post') {
     return <CheckCard check={check} onDismiss={() => store.setState({ checkId: null })} />;
+  }
+  const missingDataMessage = describeMissingData(job.property);
+  const isIdle = state.tool === 'post' && state.selection === null;
+  if (missingDataMessage !== null && isIdle && isOnline && !isLookupDeclined) {
+    const repeatLookup = (): void => openJobScreen(editor, 'lookup', { action: 'repeat' });
+    return (
+      <ActionBar
+        tone="check"
+        message={missingDataMessage}
+        actions={[{ label: 'Load', onPress: repeatLookup }]}
+        onDismiss={() => setIsLookupDeclined(true)}
+      />
+    );
   }
   const prompt = createPrompt(editor, { ...state, hasHint });
   return prompt ? <ActionBar {...prompt} /> : null;

@@ -9,7 +9,7 @@ import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/Le
 import { LengthsSheet } from '@/components/ui/LengthsSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { updateJob } from '@/lib/jobs/store';
-import { getPlan } from '@/lib/model/job';
+import { getPlan, MAX_JOB_NAME_LENGTH } from '@/lib/model/job';
 import { validateLotLineOffset } from '@/lib/plan/limits';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { getClearOffset } from '@/lib/rules/limits';
@@ -18,7 +18,6 @@ import { applyEdit, closeSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { DefaultStyleChoices, describeHeightOverrides, HEIGHT_PRESETS_FT } from './FenceSettings';
 
-const MAX_JOB_NAME_LENGTH = 100;
 const OFFSET_PRESETS_FT = [0, 0.5, 1, 2, 3, 5, 10];
 const settingsSchema = z.object({ heightFt: lengthSchema, name: z.string().trim() });
 

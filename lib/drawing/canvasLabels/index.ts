@@ -28,6 +28,8 @@ type LabelOptions = LengthLabelOptions &
     bounds: Bounds;
     /** Parts of `bounds` that labels must not cover. */
     reservedBoxes?: readonly Bounds[];
+    /** A run that is being moved whole. Its lengths cannot change, so it has no labels meanwhile. */
+    movingRunId?: string;
   };
 
 const MIN_LABELED_LENGTH = 8;
@@ -110,7 +112,9 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
     ...visibleSegments
       .filter((visible) => visible.length >= MIN_LABELED_LENGTH && !isSelected(visible))
       .sort((a, b) => b.length - a.length),
-  ].slice(0, MAX_LENGTH_LABEL_COUNT);
+  ]
+    .filter(({ segment }) => segment.runId !== options.movingRunId)
+    .slice(0, MAX_LENGTH_LABEL_COUNT);
 
   const placer = new LabelPlacer(bounds, MAX_BOX_EXCESS);
   for (const box of [...reservedBoxes, ...listFenceBoxes(plan, scale)]) placer.avoidBox(box);

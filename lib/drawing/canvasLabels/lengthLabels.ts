@@ -1,4 +1,5 @@
-import { translatePoint } from '@/lib/geometry/point';
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { getCrossProduct, translatePoint } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import {
   getDirection,
@@ -8,11 +9,14 @@ import {
 } from '@/lib/geometry/segment';
 import { describeStyle } from '@/lib/model/catalog';
 import type { ConstructionStatus, Plan } from '@/lib/model/plan';
+import type { Site } from '@/lib/model/site';
+import { isGateOnSegment } from '@/lib/plan/layout';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
+import { listLotEdges } from '@/lib/site/lotLines';
 import { isBuilding } from '@/lib/site/structures';
 import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
-import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 import {
   getTextRotation,
@@ -38,9 +42,15 @@ export type LengthLabelOptions = {
 const GAP = 12;
 /** A label that fits its segment leaves this much of it free. */
 const END_MARGIN = 10;
+/** A label goes beyond a parallel lot line that is within this distance of the fence. */
+const MAX_LOT_LINE_GAP = 32;
+const LOT_LINE_MARGIN = 5;
+const MAX_PARALLEL_SINE = 0.3;
 /** The distance at which a label clears the swing of a walk gate, in feet. */
 const GATE_CLEARANCE_FT = 4;
-const FRACTIONS = [0.5, 0.38, 0.62, 0.25, 0.75];
+/** Rules out a long text before it is measured. */
+const MIN_CHARACTER_WIDTH = 5;
+const FRACTIONS = [0.5, 0.35, 0.65];
 const SHORT_SEGMENT_FRACTIONS = [0.5, 0.2, 0.8, -0.1, 1.1];
 
 const STATUS_NAMES: Record<Exclude<ConstructionStatus, 'new'>, string> = {
@@ -81,16 +91,35 @@ function getKind(segment: PlanSegment, options: LengthLabelOptions): LabelKind {
   return segment.isNew ? 'length' : 'existingLength';
 }
 
-/** Whether a label of `widthFt` would reach a building, `offsetFt` to the left of the segment. */
-function reachesBuilding(plan: Plan, segment: Segment, offsetFt: number, widthFt: number): boolean {
+/** Whether a label would reach a building, with its center `offsetFt` to the left of `segment`. */
+function reachesBuilding(
+  { structures }: Site,
+  segment: Segment,
+  offsetFt: number,
+  widthFt: number,
+): boolean {
   const center = translatePoint(getPointAtFraction(segment, 0.5), getLeftNormal(segment), offsetFt);
   const direction = getDirection(segment);
-  const points = [-0.5, 0, 0.5].map((share) => translatePoint(center, direction, share * widthFt));
-  return plan.site.structures.some(
+  return structures.some(
     (structure) =>
-      isBuilding(structure) && points.some((point) => isPointInRing(structure.ring, point)),
+      isBuilding(structure) &&
+      [-0.5, 0, 0.5].some((share) =>
+        isPointInRing(structure.ring, translatePoint(center, direction, share * widthFt)),
+      ),
   );
 }
+
+/** The gap that puts a label beyond a lot line that runs beside `segment`, not on it. */
+const getOuterGap = memoizeLatestCall(
+  (segment: PlanSegment, { lot }: Site, scale: number): number => {
+    const middle = getPointAtFraction(segment, 0.5);
+    const closest = lot && getClosestPathPoint(listLotEdges(lot), middle, MAX_LOT_LINE_GAP / scale);
+    if (!closest) return GAP;
+    const sine = getCrossProduct(getDirection(closest.edge), getDirection(segment));
+    if (Math.abs(sine) > MAX_PARALLEL_SINE) return GAP;
+    return Math.max(GAP, closest.distanceFt * scale + LOT_LINE_MARGIN);
+  },
+);
 
 /** A label along its segment: outside the yard if it is free there, and shortened to fit. */
 export function* requestLengthLabel(
@@ -105,21 +134,25 @@ export function* requestLengthLabel(
   const rotationRad = getTextRotation(getDirection(line));
   // Canvas space mirrors the plane, so a positive gap is on the segment's right side.
   const outsideSign = getYardSide(plan, segment) === 'left' ? 1 : -1;
+  const hasGate = plan.gates.some((gate) => isGateOnSegment(gate, segment));
+  const outerGap = getOuterGap(segment, plan.site, scale);
   const texts = listTexts(plan, segment);
   for (const [index, text] of texts.entries()) {
-    const content = measureLabel(identity, mark + text, fontScale, rotationRad);
-    const isOverhanging = content.width > length - END_MARGIN;
     // Only the two shortest texts may be longer than their segment.
-    if (isOverhanging && index < texts.length - (segment.isNew ? 2 : 1)) continue;
+    const canOverhang = index >= texts.length - (segment.isNew ? 2 : 1);
+    if (!canOverhang && text.length * MIN_CHARACTER_WIDTH > length) continue;
+    const isLetter = text === segment.label;
+    const content = measureLabel(identity, mark + text, fontScale, isLetter ? 0 : rotationRad);
+    const isOverhanging = content.width > length - END_MARGIN;
+    if (isOverhanging && !canOverhang) continue;
     const offsetFt = (-outsideSign * (GAP + content.height / 2)) / scale;
-    const isOutsideCovered = reachesBuilding(plan, segment, offsetFt, content.width / scale);
-    const firstSign = isOutsideCovered ? -outsideSign : outsideSign;
+    const isOutsideCovered = reachesBuilding(plan.site, segment, offsetFt, content.width / scale);
+    const outsideGaps = [...new Set([outerGap, GAP])].map((gap) => outsideSign * gap);
+    const gaps = isOutsideCovered
+      ? [-outsideSign * GAP, ...outsideGaps]
+      : [...outsideGaps, -outsideSign * GAP];
+    if (hasGate) gaps.push(Math.sign(gaps[0]) * (GATE_CLEARANCE_FT * scale + GAP / 2));
     const fractions = isOverhanging ? SHORT_SEGMENT_FRACTIONS : FRACTIONS;
-    const gaps = [firstSign * GAP, -firstSign * GAP];
-    const hasGate = plan.gates.some((gate) =>
-      [gate.startPostId, gate.endPostId].includes(segment.id),
-    );
-    if (hasGate) gaps.push(firstSign * (GATE_CLEARANCE_FT * scale + 3));
     for (const gap of gaps) {
       yield { content, centers: listCentersAlong(line, content, gap, fractions) };
     }

@@ -235,12 +235,16 @@ function requestNoteCaption({ id, point, text }: Note, options: SiteLabelOptions
 /** The notes, and the names of structures, yards, easements and streets. */
 export function listSiteCaptions(job: Job, options: SiteLabelOptions): LabelRequest[] {
   const { site } = job.property;
+  const listStructureCaptions = (areBuildings: boolean): LabelRequest[] =>
+    buildSiteGeometry(site)
+      .structures.filter(({ structure }) => isBuilding(structure) === areBuildings)
+      .map((geometry) => requestStructureCaption(site, geometry, options));
   return [
-    ...buildSiteGeometry(site).structures.map((geometry) =>
-      requestStructureCaption(site, geometry, options),
-    ),
+    // A driveway crosses the front yard, and its name has fewer positions than the yard's.
+    ...listStructureCaptions(false),
     ...site.notes.map((note) => requestNoteCaption(note, options)),
     ...listFrontYardCaptions(job, options),
+    ...listStructureCaptions(true),
     ...listEasementCaptions(site, options),
     ...listStreetSideCaptions(job, options),
     ...listStreetNames(site, options),

@@ -2,9 +2,10 @@ import * as fc from 'fast-check';
 
 import { findLabelAt, layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import { getCanvasBounds } from '@/lib/drawing/viewport';
-import { createBox, doBoundsOverlap } from '@/lib/geometry/bounds';
+import { getDistanceToSegment, intersectSegments } from '@/lib/geometry/segment';
 import { CITIES } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';
+import { createMixedPlan } from '@/test/fixtures/mixedPlan';
 import {
   createBackYardPlan,
   createLot,
@@ -22,17 +23,18 @@ function layOutLabels(plan, viewport = FITTED_VIEWPORT, { reservedBoxes, ...jobF
 }
 
 const listTexts = (labels) => labels.map((label) => label.text).sort();
+const findLabel = (labels, prefix) => labels.find(({ text }) => text.startsWith(prefix));
 
 test('a fitted back yard has every length, the house, the front yard and the street', () => {
   expect(listTexts(layOutLabels(createBackYardPlan()))).toEqual([
-    '14.0 ft',
-    '14.0 ft',
-    '56.0 ft',
-    '64.0 ft',
-    '64.0 ft',
+    'A 14.0',
+    'B 64.0 ft · 6 ft wood privacy',
+    'C 56.0 ft',
+    'D 64.0 ft',
+    'E 14.0',
     'Front yard · up to 4 ft',
     'House',
-    'SAMPLE ST',
+    'SAMPLE ST · 60.0 ft',
   ]);
 });
 
@@ -45,7 +47,7 @@ test('a narrow front yard keeps its limit', () => {
 test('a segment whose middle is out of view is labeled on its visible part', () => {
   const labels = layOutLabels(createBackYardPlan(), { centerX: 58, centerY: 118, scale: 30 });
 
-  expect(listTexts(labels)).toEqual(['56.0 ft', '64.0 ft']);
+  expect(listTexts(labels)).toEqual(['C 56.0 ft', 'D 64.0 ft']);
 });
 
 test('the name of a side street is vertical', () => {
@@ -53,7 +55,7 @@ test('the name of a side street is vertical', () => {
 
   const labels = layOutLabels(createBackYardPlan({ site: createSite({ lot }) }));
 
-  expect(labels.find((label) => label.text === 'EXAMPLE AVE')).toMatchObject({ isVertical: true });
+  expect(findLabel(labels, 'EXAMPLE AVE').rotationRad).toBe(-Math.PI / 2);
 });
 
 test('a street-side yard shows its height limit', () => {
@@ -66,7 +68,7 @@ test('a street-side yard shows its height limit', () => {
 });
 
 test('a structure that is narrower than its name is labeled outside', () => {
-  const structures = [{ id: 'garage', kind: 'garage', ring: createRectangle(20, 80, 32, 100) }];
+  const structures = [{ id: 'garage', kind: 'garage', ring: createRectangle(20, 80, 30, 90) }];
 
   const labels = layOutLabels(createBackYardPlan({ site: createSite({ structures }) }));
 
@@ -74,7 +76,7 @@ test('a structure that is narrower than its name is labeled outside', () => {
 });
 
 test('a street name moves off a reserved box', () => {
-  const reservedBox = { minX: 0, minY: 0, maxX: 96, maxY: 50 };
+  const reservedBox = { minX: 0, minY: 0, maxX: 60, maxY: 50 };
 
   const labels = layOutLabels(createBackYardPlan(), FITTED_VIEWPORT, {
     reservedBoxes: [reservedBox],
@@ -86,23 +88,76 @@ test('a street name moves off a reserved box', () => {
 
 test('a length has a touch target 44 points high', () => {
   const labels = layOutLabels(createBackYardPlan());
-  const label = labels.find(({ text }) => text === '56.0 ft');
+  const label = findLabel(labels, 'C ');
 
   expect(findLabelAt(labels, { x: label.x, y: label.y - 21 }, 44)).toBe(label);
   expect(findLabelAt(labels, { x: label.x, y: label.y - 23 }, 44)).toBeUndefined();
 });
 
-test('no two labels overlap', () => {
+test('a side’s label lies along it, beyond the lot line', () => {
+  const label = findLabel(layOutLabels(createBackYardPlan()), 'D ');
+
+  expect(label.rotationRad).toBe(-Math.PI / 2);
+  expect(label.x - label.height / 2 - 60 * FITTED_VIEWPORT.scale).toBeCloseTo(5.4);
+});
+
+test('a rotated label is hit along its length', () => {
+  const labels = layOutLabels(createBackYardPlan());
+  const label = findLabel(labels, 'B ');
+
+  expect(findLabelAt(labels, { x: label.x, y: label.y + 60 }, 0)).toBe(label);
+  expect(findLabelAt(labels, { x: label.x + 60, y: label.y }, 0)).toBeUndefined();
+});
+
+test('a narrow driveway’s name lies along it', () => {
+  const label = findLabel(layOutLabels(createMixedPlan()), 'Driveway');
+
+  expect(label.rotationRad).toBe(-Math.PI / 2);
+  expect(label.x / FITTED_VIEWPORT.scale).toBeCloseTo(52);
+});
+
+test('fence that is not new is labeled with its status', () => {
+  expect(listTexts(layOutLabels(createMixedPlan()))).toEqual(
+    expect.arrayContaining(['Neighbor’s 64.0 ft', 'To remove 42.0 ft']),
+  );
+});
+
+/** A label is a capsule: every point within half its height of this line. */
+function getSpine({ x, y, width, height, rotationRad }) {
+  const reach = Math.max(0, width - height) / 2;
+  const [dx, dy] = [reach * Math.cos(rotationRad), reach * Math.sin(rotationRad)];
+  return { start: { x: x - dx, y: y - dy }, end: { x: x + dx, y: y + dy } };
+}
+
+function getClearance(label, point) {
+  return getDistanceToSegment(getSpine(label), point) - label.height / 2;
+}
+
+function checkRandomPlans(predicate) {
   const position = fc.tuple(fc.integer({ min: -10, max: 70 }), fc.integer({ min: -10, max: 130 }));
   const positions = fc.uniqueArray(position, { minLength: 2, maxLength: 20, selector: String });
   fc.assert(
     fc.property(positions, fc.integer({ min: 1, max: 12 }), (coordinates, scale) => {
       const plan = createPlan(coordinates, { site: createSite() });
-      const boxes = layOutLabels(plan, { centerX: 30, centerY: 60, scale }).map((label) =>
-        createBox(label, label.width, label.height),
-      );
-      return boxes.every((a) => boxes.every((b) => a === b || !doBoundsOverlap(a, b)));
+      const handles = coordinates.map(([x, y]) => ({ x: x * scale, y: -y * scale }));
+      return predicate(layOutLabels(plan, { centerX: 30, centerY: 60, scale }), handles);
     }),
     { seed: 4, numRuns: 100 },
+  );
+}
+
+test('no two labels overlap', () => {
+  const isClear = (a, b) =>
+    !intersectSegments(getSpine(a), getSpine(b)) &&
+    Object.values(getSpine(b)).every((point) => getClearance(a, point) >= b.height / 2);
+
+  checkRandomPlans((labels) => labels.every((a) => labels.every((b) => a === b || isClear(a, b))));
+});
+
+test('no label covers a handle', () => {
+  const handleRadius = 7.25;
+
+  checkRandomPlans((labels, handles) =>
+    labels.every((label) => handles.every((point) => getClearance(label, point) >= handleRadius)),
   );
 });
