@@ -21,7 +21,7 @@ import { clearClient } from '@/lib/jobs/copies';
 import { listClientData, listPropertyLosses } from '@/lib/jobs/lookupNotices';
 import type { LookupOutcome } from '@/lib/jobs/lookupOutcome';
 import type { Job } from '@/lib/model/job';
-import { getStreetLine } from '@/lib/text/address';
+import { getStreetLine, listAddressLines } from '@/lib/text/address';
 import { formatList } from '@/lib/text/format';
 
 const PROPERTY_OPTIONS = [
@@ -47,6 +47,9 @@ function getWording(job: Job, outcome: LookupOutcome): { title: string; confirmL
       confirmLabel: 'Change the address',
     };
   }
+  if (outcome.city && outcome.city.id !== job.property.city?.id) {
+    return { title: `This address is in ${outcome.city.name}`, confirmLabel: 'Use its rules' };
+  }
   if (outcome.status === 'found')
     return { title: 'Replace the saved lot?', confirmLabel: 'Use the new lot' };
   return {
@@ -68,6 +71,9 @@ export function ChangeReview({ job, outcome, onAccept, onCancel }: Props): React
   const { title, confirmLabel } = getWording(job, outcome);
   useAnnouncement(title);
 
+  const locality = knownAnswer
+    ? outcome.addressText
+    : listAddressLines(outcome.addressText).slice(1).join(', ');
   const clientData = listClientData(job);
   const asksClient = isSame === false && clientData.length > 0;
   const clearsClient = asksClient && isSameClient === false;
@@ -96,7 +102,7 @@ export function ChangeReview({ job, outcome, onAccept, onCancel }: Props): React
         <Text role="heading" variant="title">
           {title}
         </Text>
-        <Text color="textMuted">{outcome.addressText}</Text>
+        {locality !== '' && <Text color="textMuted">{locality}</Text>}
       </Column>
       {(knownAnswer === null || asksClient) && (
         <Card>
@@ -111,7 +117,7 @@ export function ChangeReview({ job, outcome, onAccept, onCancel }: Props): React
             )}
             {asksClient && (
               <ChoiceGroup
-                label={`Is it for the same client? This job has ${formatList(clientData)}.`}
+                label="Is it for the same client?"
                 options={CLIENT_OPTIONS}
                 value={isSameClient}
                 onChange={setIsSameClient}

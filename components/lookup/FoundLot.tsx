@@ -16,8 +16,8 @@ export function FoundLot({
   outcome: FoundOutcome;
   note?: string;
 }): ReactElement {
-  const { onComplete } = useLookupFrame();
-  const lotAddress = findOtherLotAddress(outcome);
+  const { onComplete, isRepeat } = useLookupFrame();
+  const lotAddress = isRepeat ? null : findOtherLotAddress(outcome);
   const openLot = (addressText: string): void => onComplete({ ...outcome, addressText }, { note });
   const openUnambiguousLot = useEffectEvent(() => lotAddress || openLot(outcome.addressText));
   useEffect(() => void openUnambiguousLot(), []);
@@ -38,7 +38,7 @@ export function FoundLot({
       {[lotAddress, outcome.addressText].map((address) => (
         <Button
           key={address}
-          label={`Print ${getStreetLine(address)}`}
+          label={getStreetLine(address)}
           variant="secondary"
           onPress={() => openLot(address)}
         />

@@ -39,6 +39,7 @@ export function LookupFlow({
   const sendRequest = (nextRequest: LookupRequest, location?: LookupLocation): void => {
     setRequest(nextRequest);
     setKnownLocation(location);
+    if (!location) setTypedAddress(nextRequest.address);
   };
   const [hasShownForm, setHasShownForm] = useState(!initialRequest);
   const editAddress = (): void => {
@@ -46,8 +47,8 @@ export function LookupFlow({
     setHasShownForm(true);
   };
   const submitAddress = (address: string): void => {
-    setTypedAddress(address);
     sendRequest((address === initialAddress && repeatRequest) || { address });
+    setTypedAddress(address);
   };
   const canReturnToForm = hasShownForm && request !== undefined;
   useBackHandler(canReturnToForm, editAddress);
@@ -60,7 +61,10 @@ export function LookupFlow({
         <LookupFrameContext
           value={{
             screenTitle,
-            address: request.address,
+            address: typedAddress,
+            isRepeat:
+              request.candidateId !== undefined &&
+              request.candidateId === repeatRequest?.candidateId,
             onEditAddress: editAddress,
             onBack: canReturnToForm ? editAddress : navigateBack,
             onComplete,

@@ -22,12 +22,12 @@ type Props = {
 
 /** Sends `request` and shows its progress, failure or result. */
 export function LookupProgress({ request, knownLocation, onRequest }: Props): ReactElement {
-  const { onEditAddress, onComplete } = useLookupFrame();
+  const { address, onEditAddress, onComplete } = useLookupFrame();
   const isOnline = useIsOnline();
   const { data, error, isFetching, refetch } = useLookupQuery(request, isOnline);
   const retryLookup = (): void => void refetch();
-  const location = (data && getLocation(request, data)) ??
-    knownLocation ?? { typedAddress: request.address, addressText: request.address, city: null };
+  const location = (data && getLocation(address, request, data)) ??
+    knownLocation ?? { typedAddress: address, addressText: address, city: null };
   const continueOnGrid = (city: City | null): void =>
     onComplete({ ...location, city, status: error?.kind === 'not_found' ? 'no_lot' : 'failed' });
 

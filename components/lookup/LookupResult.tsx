@@ -23,9 +23,14 @@ type Props = {
   onRetry: () => void;
 };
 
-export function getLocation({ address }: LookupRequest, response: LookupResponse): LookupLocation {
+export function getLocation(
+  typedAddress: string,
+  request: LookupRequest,
+  response: LookupResponse,
+): LookupLocation {
   const { city, matchedAddress } = response;
-  return { typedAddress: address, addressText: (city && matchedAddress) || address, city };
+  const isMatchPrinted = city && matchedAddress && request.address === typedAddress;
+  return { typedAddress, addressText: isMatchPrinted ? matchedAddress : typedAddress, city };
 }
 
 /** Why the match may not be the address that was typed, or null if there is no doubt. */
@@ -50,20 +55,24 @@ function describePostalCity({ localityDifference }: LookupResponse): string | un
 }
 
 export function LookupResult({ request, response, onRequest, onRetry }: Props): ReactElement {
-  const { onEditAddress, onComplete, hasLot } = useLookupFrame();
+  const { address: typedAddress, onEditAddress, onComplete, hasLot } = useLookupFrame();
   const { status, city, parcel, matchedAddress, localityDifference } = response;
   const { address } = request;
   // A lot is chosen only after its address has been confirmed.
   const [isConfirmed, setIsConfirmed] = useState(
     Boolean(request.candidateId || request.listCandidates),
   );
-  const location = getLocation(request, response);
+  const location = getLocation(typedAddress, request, response);
   const note = describePostalCity(response);
   const doubt = describeDoubt(response);
 
   if (doubt && matchedAddress && !isConfirmed) {
     const isOtherCity = localityDifference && localityDifference.kind !== 'postal_city';
-    const typedLocation = { ...location, addressText: address, city: isOtherCity ? null : city };
+    const typedLocation = {
+      ...location,
+      addressText: typedAddress,
+      city: isOtherCity ? null : city,
+    };
     return (
       <LookupMessage icon={Signpost} title={`Did you mean ${matchedAddress}?`} message={doubt}>
         <Button label="Yes, that’s the address" onPress={() => setIsConfirmed(true)} />

@@ -23,7 +23,10 @@ export type CompleteLookup = (outcome: LookupOutcome, options?: CompletionOption
 
 type LookupFrame = {
   screenTitle: string;
+  /** What the user typed, which a repeated request for a chosen lot need not carry. */
   address: string;
+  /** The request is the one that gave the job its lot. */
+  isRepeat: boolean;
   onEditAddress: () => void;
   onBack: () => void;
   onComplete: CompleteLookup;

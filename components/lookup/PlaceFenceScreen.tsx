@@ -21,6 +21,7 @@ import { Row } from '@/components/ui/Stack';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { addPoints } from '@/lib/geometry/point';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
+import { finishPlacement } from '@/lib/jobs/countyLot';
 import {
   createPlacement,
   getCenter,
@@ -78,7 +79,10 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
           />
         ))}
       </Row>
-      <Button label="Place it here" onPress={() => onSave(replacePlan(job, plan))} />
+      <Button
+        label="Place it here"
+        onPress={() => onSave(replacePlan(job, finishPlacement(plan)))}
+      />
     </>
   );
   return (

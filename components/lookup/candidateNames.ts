@@ -1,4 +1,5 @@
 import type { ParcelCandidate } from '@/lib/api/types';
+import { listPlainWords } from '@/lib/text/address';
 import { formatNumber } from '@/lib/text/format';
 
 export type CandidateName = { title: string; detail?: string; mapLabel: string };
@@ -7,7 +8,14 @@ function getHouseNumber({ siteAddress }: ParcelCandidate): string {
   return siteAddress?.match(/^\d+/)?.[0] ?? '';
 }
 
-/** Lots that share a house number are numbered, and show their parcel number and area. */
+/** The house number and the first word of the street. */
+function getAddressKey({ siteAddress }: ParcelCandidate): string {
+  return listPlainWords(siteAddress ?? '')
+    .slice(0, 2)
+    .join(' ');
+}
+
+/** Lots that share a house number on one street are numbered, and show their parcel number and area. */
 export function getCandidateName(
   candidate: ParcelCandidate,
   candidates: ParcelCandidate[],
@@ -15,7 +23,7 @@ export function getCandidateName(
   const { siteAddress, parcelId, areaSquareFeet } = candidate;
   const houseNumber = getHouseNumber(candidate);
   const title = siteAddress ?? 'No address on file';
-  const namesakes = candidates.filter((other) => getHouseNumber(other) === houseNumber);
+  const namesakes = candidates.filter((other) => getAddressKey(other) === getAddressKey(candidate));
   if (namesakes.length === 1) return { title, mapLabel: houseNumber };
   const suffix = `(${namesakes.indexOf(candidate) + 1})`;
   const facts = [

@@ -10,6 +10,7 @@ import { findMinimum } from '@/lib/utils/findMinimum';
 import {
   completeSite,
   type CountySite,
+  finishPlacement,
   getCountyOnlySite,
   getGroundPlacement,
   isSameCountyLot,
@@ -112,7 +113,7 @@ function applyCountyLot(job: Job, outcome: FoundOutcome): LookupChange {
     missingData: listMissingData(outcome),
   };
   return {
-    job: replacePlan({ ...job, property }, plan),
+    job: replacePlan({ ...job, property }, isCertain ? finishPlacement(plan) : plan),
     needsPlacement: !isCertain && listDrawnPoints(plan).length > 0,
   };
 }

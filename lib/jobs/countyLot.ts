@@ -59,7 +59,7 @@ function moveEasements(site: Site, lot: Lot, placement: Frame): Easement[] {
 }
 
 /** Fills in what the sides of `outline` lack from the matching sides of `countyLot`. */
-function completeLotLines(outline: LotOutline, countyLot: Lot): LotLine[] {
+function completeLotLines(outline: LotOutline, countyLot: LotOutline): LotLine[] {
   return outline.lotLines.map((lotLine) => {
     const center = getCenter(getLotLinePath(outline, lotLine));
     const { index, distanceFt } = findNearestSide(countyLot, center);
@@ -91,17 +91,20 @@ function addBuildings(structures: Structure[], buildings: Structure[]): Structur
 /** For a repeated lookup: keeps the user's corrections, and adds what the earlier one lacked. */
 export function completeSite(site: Site, lot: Lot, county: CountySite): Site {
   const structures = addBuildings(site.structures, county.buildings);
+  const surroundings = {
+    neighbors: chooseLoaded(county.lot.neighbors, lot.neighbors),
+    streets: chooseLoaded(county.lot.streets, lot.streets),
+  };
   if (lot.source === 'county' && lot.lotLines.every(({ role }) => role === 'unknown')) {
     // Without roles, the earlier lookup could not tell where one side ends and the next begins.
     const easements = moveEasements(site, county.lot, PLANE_FRAME);
-    return { ...site, structures, lot: county.lot, easements };
+    return { ...site, structures, lot: { ...county.lot, ...surroundings }, easements };
   }
   const { countyOutline } = lot;
   const completedLot: Lot = {
     ...lot,
     lotLines: completeLotLines(lot, county.lot),
-    neighbors: chooseLoaded(county.lot.neighbors, lot.neighbors),
-    streets: chooseLoaded(county.lot.streets, lot.streets),
+    ...surroundings,
     ...(countyOutline && {
       countyOutline: { ...countyOutline, lotLines: completeLotLines(countyOutline, county.lot) },
     }),
@@ -141,13 +144,7 @@ export function movePlanToCountyLot(plan: Plan, county: CountySite, placement: F
     const countyOutline = { ring, holes, otherParts, lotLines };
     const site = {
       ...moved.site,
-      lot: {
-        ...lot,
-        lotLines: completeLotLines(lot, county.lot),
-        countyOutline,
-        neighbors,
-        streets,
-      },
+      lot: { ...lot, headingDeg: undefined, countyOutline, neighbors, streets },
       structures: structures.some(isBuilding) ? structures : [...structures, ...county.buildings],
     };
     return { ...moved, site };
@@ -159,6 +156,14 @@ export function movePlanToCountyLot(plan: Plan, county: CountySite, placement: F
     easements: moveEasements(plan.site, county.lot, placement),
   };
   return { ...moved, site };
+}
+
+/** The last step of a placement: a surveyed lot learns its streets and neighbors from the county's. */
+export function finishPlacement(plan: Plan): Plan {
+  const { lot } = plan.site;
+  if (!lot?.countyOutline) return plan;
+  const lotLines = completeLotLines(lot, lot.countyOutline);
+  return { ...plan, site: { ...plan.site, lot: { ...lot, lotLines } } };
 }
 
 export function getCountyOnlySite({ lot, buildings }: CountySite): Site {

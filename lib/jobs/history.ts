@@ -51,13 +51,14 @@ function applyPatch(job: Job, patch: JobPatch): Job {
     name,
     { ...job[name], ...patch[name] },
   ]);
-  return { ...job, ...Object.fromEntries(parts) };
+  return { ...job, ...Object.fromEntries(parts), name: patch.name ?? job.name };
 }
 
 /** Saves `job` with `patch` applied, and returns the patch that reverts it. */
 function savePatch(job: Job, patch: JobPatch): JobPatch {
   updateJob(job.id, () => applyPatch(job, patch));
-  return createPatch(job, (partName, name) => name in patch[partName]);
+  const inversePatch = createPatch(job, (partName, name) => name in patch[partName]);
+  return 'name' in patch ? { ...inversePatch, name: job.name } : inversePatch;
 }
 
 function isPlanPatch({ fence, property }: JobPatch): boolean {
@@ -92,6 +93,7 @@ export function recordEdit(jobId: string, mutate: () => void): UndoEdit {
       (isNewAddress && partName === 'property') ||
       getFields(job, partName)[name] !== getFields(editedJob, partName)[name],
   );
+  if (editedJob.name !== job.name) patch.name = job.name;
   setHistory(jobId, {
     undoStack: [patch, ...undoStack].slice(0, MAX_UNDO_COUNT),
     redoStack: isPlanPatch(patch) ? [] : redoStack,

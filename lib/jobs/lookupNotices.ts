@@ -54,8 +54,9 @@ export function listClientData(job: Job): string[] {
   const { name, people, documents } = job;
   const cleared = clearClient(job);
   const names = [
-    people.owner.name.trim(),
-    people.tenant.name.trim(),
+    ...[people.owner, people.tenant].map(
+      (person) => person.name.trim() && `${person.name.trim()}’s details`,
+    ),
     name.trim() && `the name “${name.trim()}”`,
     documents.editedLetter && 'your letter',
     countLost(documents.photos, [], 'photo'),

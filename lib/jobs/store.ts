@@ -1,12 +1,11 @@
 import { create } from 'zustand';
 
 import { type Job, type JobPartName, jobSchema } from '@/lib/model/job';
-import { findInvalidChange } from '@/lib/utils/findInvalidChange';
 
 import { type UnreadableJob, writeJob } from './storage';
 
 /** The fields that one undo or redo step restores. */
-export type JobPatch = { [Name in JobPartName]: Partial<Job[Name]> };
+export type JobPatch = { [Name in JobPartName]: Partial<Job[Name]> } & { name?: string };
 export type JobHistory = { undoStack: JobPatch[]; redoStack: JobPatch[] };
 
 type JobState = {
@@ -44,7 +43,7 @@ export function getJob(jobId: string): Job | undefined {
 
 /** Adds or replaces a job and writes it to storage. Returns false for an invalid one, which is dropped. */
 export function saveJob(job: Job): boolean {
-  const invalidPath = findInvalidChange(jobSchema, job, getJob(job.id));
+  const invalidPath = jobSchema.safeParse(job).error?.issues[0].path;
   if (invalidPath) {
     console.error(`Job "${job.id}" was not saved: "${invalidPath.join('.')}" is invalid.`);
     useJobStore.setState((state) => ({ refusedChangeCount: state.refusedChangeCount + 1 }));

@@ -10,12 +10,17 @@ import {
 } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { LAST_CONTRACTOR } from '@/components/permit/applicant/useApplicantForm';
+import { IS_DRAWING_HINT_DISMISSED, PREFERS_IMAGERY } from '@/components/plot/preferences';
+import { REMEMBERED_LIMITS } from '@/components/rules/ruleActions';
 import { Field } from '@/components/ui/Field';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { useJobStore } from '@/lib/jobs/store';
 import { EMPTY_DOCUMENTS } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
+import { getPreference } from '@/lib/storage/preferences';
 import * as dates from '@/lib/text/dates';
+import device from '@/test/fixtures/deviceVersion1.json';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 
 import { tapPlan } from './canvas';
@@ -185,6 +190,21 @@ describe('the job list', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     expect(screen.getByText('Dog run')).toBeOnTheScreen();
   });
+});
+
+test('the screens’ preferences from version 1.0.0 are read', async () => {
+  const preferences = [
+    LAST_CONTRACTOR,
+    REMEMBERED_LIMITS,
+    PREFERS_IMAGERY,
+    IS_DRAWING_HINT_DISMISSED,
+  ];
+  const keys = preferences.map(({ name }) => `preference:${name}`);
+  await AsyncStorage.multiSet(keys.map((key) => [key, JSON.stringify(device.storage[key])]));
+
+  await renderApp();
+
+  expect(preferences.map(getPreference)).toMatchObject(keys.map((key) => device.storage[key]));
 });
 
 describe('full storage', () => {

@@ -355,12 +355,28 @@ describe('a saved job', () => {
     await pressControl('102 Sample St');
     await pressControl('Use 102 Sample St');
 
-    await pressControl('Print 102 Sample St');
+    await pressControl('102 Sample St');
     await pressControl('Use the new lot');
 
     expect(await readStoredProperties()).toMatchObject([
       { addressText: '102 Sample St, Sampleton, MI 48230', parcel: { parcelId: 'lot-60' } },
     ]);
+  });
+
+  test('repeating the lookup of a chosen lot asks nothing and keeps its address', async () => {
+    const chosenLotRequest = { address: '98 Sample St', candidateId: 'second' };
+    const job = createCoveredJob({
+      parcel: { ...createCoveredJob().property.parcel, chosenLotRequest },
+    });
+
+    await openLookup(
+      job,
+      '?action=repeat',
+      createLookupResponse({ matchedAddress: '98 Sample St' }),
+    );
+
+    expect(await screen.findByText('The lot is up to date.')).toBeOnTheScreen();
+    expect(await readStoredProperties()).toMatchObject([{ addressText: SAMPLE_ADDRESS }]);
   });
 
   test('Back from "Not my lot" leaves the screen without showing the address form', async () => {

@@ -177,6 +177,21 @@ test('the cached coverage is kept', () => {
   expect(getPreference(CACHED_COVERAGE)?.cities).toHaveLength(57);
 });
 
+test('a job that saved a newer server’s category, role and building kind opens', () => {
+  const record = structuredClone(getRecord('cornerLot'));
+  record.city.rules[0].category = 'gate_width';
+  record.plan.site.lot.lotLines[0].role = 'railway';
+  record.plan.site.structures[0].kind = 'barn';
+
+  const { city, site } = migrateJob(record).job.property;
+
+  expect([city.rules[0].category, site.lot.lotLines[0].role, site.structures[0].kind]).toEqual([
+    'other',
+    'unknown',
+    'shed',
+  ]);
+});
+
 describe('a duplicate that was given another address', () => {
   const migrateDuplicate = (changes) => migrateJob({ ...getRecord('duplicate'), ...changes }).job;
 

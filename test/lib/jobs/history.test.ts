@@ -49,3 +49,9 @@ test('undoing a change of address takes back what was entered for the new one, a
   redoPlanEdit(job.id);
   expect(getProperty()).toMatchObject({ addressText: '1 Other St', parcelNumber: '2' });
 });
+
+test('undo restores the job’s name', () => {
+  editJob(job.id, (savedJob) => ({ ...savedJob, name: 'Garden' }))();
+
+  expect(getJob(job.id).name).toBe(job.name);
+});
