@@ -167,6 +167,21 @@ describe('a new job', () => {
     expect(api.lookupRequests[1]).toMatchObject({ candidateId: 'second' });
   });
 
+  test('two lots with one address are told apart', async () => {
+    const parcelCandidates = CHOOSE_PARCEL_RESPONSE.parcelCandidates.map((candidate, index) => ({
+      ...candidate,
+      siteAddress: '100 Sample St',
+      parcelId: `7-${index}`,
+      areaSquareFeet: 7200,
+    }));
+
+    await startLookup({ ...CHOOSE_PARCEL_RESPONSE, parcelCandidates });
+
+    expect(
+      await screen.findByRole('button', { name: '100 Sample St (2), Parcel 7-1 · 7,200 sq ft' }),
+    ).toBeOnTheScreen();
+  });
+
   test('after "Address not found", choosing a city gives its rules without a lot', async () => {
     await startLookup(createErrorReply(404, 'address_not_found'));
     await screen.findByText('Address not found');
