@@ -14,7 +14,7 @@ import { buildStyleModels, getNetLength, listModelHeights, type StyleModel } fro
 import { listChainLinkItems } from './lines/chainLinkItems';
 import { listMountItems } from './lines/fittingItems';
 import { listGateItems } from './lines/gateItems';
-import type { Item, ItemKind, TakeoffContext } from './lines/item';
+import { type Item, ITEM_KINDS, type ItemKind, type TakeoffContext } from './lines/item';
 import { listPanelFenceItems } from './lines/panelItems';
 import { listPostItems } from './lines/postItems';
 import { listHorizontalFenceItems, listPicketFenceItems, listRailItems } from './lines/woodItems';
@@ -32,8 +32,6 @@ export type TakeoffLine = Pick<Item, 'kind' | 'productId' | 'name' | 'detail'> &
   override: QuantityOverride | null;
 };
 
-export type LineGroup = { title: string; lines: TakeoffLine[] };
-
 export type StyleTakeoff = {
   style: FenceStyle;
   model: StyleModel;
@@ -43,8 +41,7 @@ export type StyleTakeoff = {
   summaryText: string;
   /** Horizontal, with the style's gates. */
   lengthFt: number;
-  groups: LineGroup[];
-  /** The lines of all groups, in order. */
+  /** In the order of `ITEM_KINDS`. */
   lines: TakeoffLine[];
 };
 
@@ -58,16 +55,13 @@ export type Takeoff = {
   summaryText: string;
 };
 
-function calculateInfill(context: TakeoffContext): { title: string; items: Item[] } {
+function listInfillItems(context: TakeoffContext): Item[] {
   const { style, material, settings } = context;
   const layout = getPicketLayout(style, settings);
-  if (layout && style.variantId === 'horizontal') {
-    return { title: 'Boards', items: listHorizontalFenceItems(context, layout) };
-  }
-  if (layout) return { title: 'Rails and pickets', items: listPicketFenceItems(context, layout) };
-  if (material.isPanel) return { title: 'Panels', items: listPanelFenceItems(context) };
-  if (material.id === 'split_rail') return { title: 'Rails', items: listRailItems(context) };
-  return { title: 'Fabric and rails', items: listChainLinkItems(context) };
+  if (layout && style.variantId === 'horizontal') return listHorizontalFenceItems(context, layout);
+  if (layout) return listPicketFenceItems(context, layout);
+  if (material.isPanel) return listPanelFenceItems(context);
+  return material.id === 'split_rail' ? listRailItems(context) : listChainLinkItems(context);
 }
 
 /** `items` are of one product, one for each fence height that uses it. */
@@ -106,25 +100,17 @@ function calculateStyle(model: StyleModel, settings: TakeoffSettings): StyleTake
     specification: getPostSpecification(set, settings),
   }));
   const context = { style, material: getMaterial(style.materialId), settings, model, posts };
-  const infill = calculateInfill(context);
   const items = [
     ...listPostItems(context),
     ...listGateItems(context),
-    ...infill.items,
+    ...listInfillItems(context),
     ...listMountItems(context),
-  ].filter(({ quantity }) => quantity > 0);
+  ]
+    .filter(({ quantity }) => quantity > 0)
+    .sort((a, b) => ITEM_KINDS.indexOf(a.kind) - ITEM_KINDS.indexOf(b.kind));
   const lines = groupValues(items, ({ productId }) => productId).map((productItems) =>
     createLine(context, productItems),
   );
-
-  const kindsByTitle: [string, ItemKind[]][] = [
-    ['Posts and concrete', ['post', 'concrete', 'post_fitting']],
-    [infill.title, ['rail', 'picket', 'panel', 'fabric']],
-    [gates.length > 0 ? 'Gates and hardware' : 'Hardware', ['gate', 'hardware']],
-  ];
-  const groups = kindsByTitle
-    .map(([title, kinds]) => ({ title, lines: lines.filter(({ kind }) => kinds.includes(kind)) }))
-    .filter((group) => group.lines.length > 0);
   return {
     style,
     model,
@@ -134,8 +120,7 @@ function calculateStyle(model: StyleModel, settings: TakeoffSettings): StyleTake
       getNetLength(model) + sumNumbers(gates.map(({ gate }) => gate.widthFt)),
       1,
     ),
-    groups,
-    lines: groups.flatMap((group) => group.lines),
+    lines,
   };
 }
 

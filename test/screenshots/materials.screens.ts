@@ -6,7 +6,7 @@ import { createStyle } from '@/lib/plan/styleEdits';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
 import { createChainLinkBan, createCity, createCoveredJob } from '@/test/fixtures/jobs';
-import { createGate } from '@/test/fixtures/plans';
+import { createBackYardPlan, createGate } from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';
 
@@ -86,8 +86,7 @@ test('a corner yard with two styles and a slope', async ({ page }) => {
 });
 
 test('every material', async ({ page }) => {
-  const job = createCoveredJob();
-  getPlan(job).heightFt = 4;
+  const job = createCoveredJob({ plan: createBackYardPlan({ heightFt: 4 }) });
   await openApp(page, `/jobs/${job.id}/materials`, [job]);
   for (const { id, name } of MATERIALS.slice(1)) {
     await tapTab(page, 'Compare');

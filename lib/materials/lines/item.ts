@@ -9,16 +9,19 @@ import type { TakeoffSettings } from '../postDepth';
 import type { PostSpecification } from '../posts';
 import type { PostSet } from '../postSets';
 
-export type ItemKind =
-  | 'post'
-  | 'concrete'
-  | 'post_fitting'
-  | 'rail'
-  | 'picket'
-  | 'panel'
-  | 'fabric'
-  | 'gate'
-  | 'hardware';
+/** In the order of the list. */
+export const ITEM_KINDS = [
+  'post',
+  'panel',
+  'fabric',
+  'picket',
+  'rail',
+  'gate',
+  'concrete',
+  'post_fitting',
+  'hardware',
+] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
 
 /** A computed quantity of one product. The items of one product and style form one line. */
 export type Item = {

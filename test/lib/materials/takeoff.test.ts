@@ -72,7 +72,7 @@ test.each(MATERIALS)('an empty plan has no lines in $id', ({ id }) => {
 test('a gate without a fence has no infill', () => {
   const plan = createStraightPlan(4, { gates: [createGate({ offsetFt: 0 })] });
   const takeoff = calculateForMaterial(plan, 'vinyl');
-  expect(takeoff.styles[0].groups.map(({ title }) => title)).not.toContain('Panels');
+  expect(takeoff.lines.map(({ kind }) => kind)).not.toContain('panel');
   expect(getQuantities(takeoff)).toMatchObject({ 'Gate posts, 5×5, 8 ft, blank': 2 });
 });
 
