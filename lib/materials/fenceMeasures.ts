@@ -1,10 +1,17 @@
-import { getDistance, getDotProduct, type Point } from '@/lib/geometry/point';
+import { getDotProduct, type Point } from '@/lib/geometry/point';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getDirection } from '@/lib/geometry/segment';
 import type { Gate, Plan } from '@/lib/model/plan';
-import { computeLayout, type SegmentLayout } from '@/lib/plan/layout';
+import {
+  computeLayout,
+  getGateInterval,
+  getSpanSizeKey,
+  listSpanIntervals,
+} from '@/lib/plan/layout';
 import { MIN_SEGMENT_LENGTH_FT } from '@/lib/plan/limits';
+import type { Interval } from '@/lib/plan/overlaps';
 import type { PlanSegment } from '@/lib/plan/segments';
+import { groupValues } from '@/lib/utils/groupValues';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { isStepped } from './slope';
@@ -28,135 +35,172 @@ export type Joint = {
   count: number;
 };
 
+/** `count` spans of one segment that have the same size. `exactFt` is the first one's length. */
+export type SpanLength = { exactFt: number; count: number };
+
 /** What a takeoff needs of the new fence's geometry. It holds for any material and spacing. */
 export type FenceMeasures = {
-  /** `spanLengthsFt` are not rounded. A segment that is not new has only its new gates. */
-  segments: { segmentId: string; spanLengthsFt: number[]; gates: Gate[] }[];
+  /** A segment that is not new has only its new gates. */
+  segments: { segmentId: string; spanLengths: SpanLength[]; gates: Gate[] }[];
   joints: Joint[];
 };
 
-/** `direction` points away from the post. */
-type Endpoint = Point & { direction: Point; connection: Connection };
+/** A connection, and its direction away from the post. The spans of a segment share two. */
+type Arm = { connection: Connection; direction: Point };
+
+/** The position of one post, and what meets there. */
+type PostNode = Point & { arms: Arm[] };
 
 /** A line post takes a bend of up to 10°. The margin keeps rounding from deciding that case. */
 const MIN_STRAIGHT_COSINE = Math.cos(10.001 * RADIANS_PER_DEGREE);
 /** The layout leaves out a shorter span, so its two ends are one post. */
 const MERGE_DISTANCE_FT = MIN_SEGMENT_LENGTH_FT;
+const CELLS_PER_FT = 2;
 /** Makes one key of a cell's column and row. Distant cells may share a key. */
-const CELL_KEY_FACTOR = 32_768;
+const CELL_KEY_FACTOR = 16_384;
 
-function listEndpoints(layouts: SegmentLayout[]): Endpoint[] {
+/** Returns a function that gives the same object for ends that need the same post. */
+function createConnectionCache(): (
+  segment: PlanSegment,
+  gate: Gate | null,
+  isLower: boolean,
+) => Connection {
   const connectionsByKey = new Map<string, Connection>();
-  const getConnection = (segment: PlanSegment, gate: Gate | null, isLower: boolean): Connection => {
+  return (segment, gate, isLower) => {
     const { id: segmentId, style, heightFt } = segment;
-    const isUnique = gate !== null || isStepped(segment);
-    const key = isUnique ? `${segmentId}:${gate?.id}:${isLower}` : `${style.id}:${heightFt}`;
+    const isLevel = gate !== null || isStepped(segment);
+    const key = isLevel ? `${segmentId}:${gate?.id}:${isLower}` : `${style.id}:${heightFt}`;
     const connection = connectionsByKey.get(key) ?? {
       index: connectionsByKey.size,
       segmentId,
       styleId: style.id,
       gate,
-      isDownhill: isUnique && isLower,
+      isDownhill: isLevel && isLower,
     };
     connectionsByKey.set(key, connection);
     return connection;
   };
+}
 
-  const endpoints: Endpoint[] = [];
-  for (const { segment, spans, newOpenings } of layouts) {
-    const forward = getDirection(segment);
-    const backward = { x: -forward.x, y: -forward.y };
-    const addEndpoints = (parts: { start: Point; end: Point }[], gate: Gate | null): void => {
-      const first = getConnection(segment, gate, segment.elevationChangeFt > 0);
-      const last = getConnection(segment, gate, segment.elevationChangeFt < 0);
-      for (const { start, end } of parts) {
-        endpoints.push(
-          { x: start.x, y: start.y, direction: forward, connection: first },
-          { x: end.x, y: end.y, direction: backward, connection: last },
-        );
+/** `getNode` finds or adds the node at a position. It runs for every span, so it takes scalars. */
+function createNodeGrid(): { nodes: PostNode[]; getNode(x: number, y: number): PostNode } {
+  const nodes: PostNode[] = [];
+  const nodesByCell = new Map<number, PostNode[]>();
+  const reach = MERGE_DISTANCE_FT * CELLS_PER_FT;
+  const getNode = (x: number, y: number): PostNode => {
+    const cellX = x * CELLS_PER_FT;
+    const cellY = y * CELLS_PER_FT;
+    const candidates = nodesByCell.get(Math.floor(cellX) * CELL_KEY_FACTOR + Math.floor(cellY));
+    for (let index = 0; candidates && index < candidates.length; index++) {
+      const dx = candidates[index].x - x;
+      const dy = candidates[index].y - y;
+      if (dx * dx + dy * dy < MERGE_DISTANCE_FT * MERGE_DISTANCE_FT) return candidates[index];
+    }
+    const node: PostNode = { x, y, arms: [] };
+    nodes.push(node);
+    // The node is listed in every cell that holds a point within reach of it.
+    for (let column = Math.floor(cellX - reach); column <= cellX + reach; column++) {
+      for (let row = Math.floor(cellY - reach); row <= cellY + reach; row++) {
+        const cellNodes = nodesByCell.get(column * CELL_KEY_FACTOR + row);
+        if (cellNodes) cellNodes.push(node);
+        else nodesByCell.set(column * CELL_KEY_FACTOR + row, [node]);
+      }
+    }
+    return node;
+  };
+  return { nodes, getNode };
+}
+
+type SegmentParts = { segment: PlanSegment; spanIntervals: Interval[]; gates: Gate[] };
+
+function listNodes(segmentParts: SegmentParts[]): PostNode[] {
+  const getConnection = createConnectionCache();
+  const { nodes, getNode } = createNodeGrid();
+  for (const { segment, spanIntervals, gates } of segmentParts) {
+    const { start, elevationChangeFt } = segment;
+    const { x, y } = getDirection(segment);
+    const addArms = (intervals: Interval[], gate: Gate | null): void => {
+      const forward = {
+        connection: getConnection(segment, gate, elevationChangeFt > 0),
+        direction: { x, y },
+      };
+      const backward = {
+        connection: getConnection(segment, gate, elevationChangeFt < 0),
+        direction: { x: -x, y: -y },
+      };
+      let node: PostNode | undefined;
+      let nodeOffsetFt = NaN;
+      for (const { startFt, endFt } of intervals) {
+        if (!node || startFt !== nodeOffsetFt)
+          node = getNode(start.x + x * startFt, start.y + y * startFt);
+        node.arms.push(forward);
+        node = getNode(start.x + x * endFt, start.y + y * endFt);
+        node.arms.push(backward);
+        nodeOffsetFt = endFt;
       }
     };
-    if (segment.isNew) addEndpoints(spans, null);
-    for (const opening of newOpenings) addEndpoints([opening], opening.gate);
+    addArms(spanIntervals, null);
+    for (const gate of gates) addArms([getGateInterval(gate)], gate);
   }
-  return endpoints;
+  return nodes;
 }
 
-/** Groups the endpoints that share a post, through a grid of 1 ft cells. */
-function groupByPosition(endpoints: Endpoint[]): Endpoint[][] {
-  const groups: Endpoint[][] = [];
-  const groupsByCell = new Map<number, Endpoint[][]>();
-  const addGroup = (endpoint: Endpoint): void => {
-    const { x, y } = endpoint;
-    const group = [endpoint];
-    groups.push(group);
-    // The group is listed in every cell that holds a point within reach of it.
-    for (
-      let column = Math.floor(x - MERGE_DISTANCE_FT);
-      column <= x + MERGE_DISTANCE_FT;
-      column++
-    ) {
-      for (let row = Math.floor(y - MERGE_DISTANCE_FT); row <= y + MERGE_DISTANCE_FT; row++) {
-        const key = column * CELL_KEY_FACTOR + row;
-        const cellGroups = groupsByCell.get(key);
-        if (cellGroups) cellGroups.push(group);
-        else groupsByCell.set(key, [group]);
-      }
-    }
-  };
-  for (const endpoint of endpoints) {
-    const { x, y } = endpoint;
-    const group = groupsByCell
-      .get(Math.floor(x) * CELL_KEY_FACTOR + Math.floor(y))
-      ?.find((other) => (other[0].x - x) ** 2 + (other[0].y - y) ** 2 < MERGE_DISTANCE_FT ** 2);
-    if (group) group.push(endpoint);
-    else addGroup(endpoint);
-  }
-  return groups;
+function listStraightStyleIds(arms: Arm[]): string[] {
+  const spanArms = arms.filter(({ connection }) => connection.gate === null);
+  return groupValues(spanArms, ({ connection }) => connection.styleId)
+    .filter(
+      (group) =>
+        group.length === 2 &&
+        -getDotProduct(group[0].direction, group[1].direction) >= MIN_STRAIGHT_COSINE,
+    )
+    .map((group) => group[0].connection.styleId);
 }
 
-function listStraightStyleIds(endpoints: Endpoint[]): string[] {
-  const spanEnds = endpoints.filter(({ connection }) => connection.gate === null);
-  const styleIds: string[] = [];
-  for (let index = 0; index < spanEnds.length - 1; index++) {
-    const { styleId } = spanEnds[index].connection;
-    const pair = spanEnds.filter(({ connection }) => connection.styleId === styleId);
-    if (pair.length === spanEnds.length && pair.length !== 2) break;
-    if (pair.length !== 2 || pair[0] !== spanEnds[index]) continue;
-    if (-getDotProduct(pair[0].direction, pair[1].direction) >= MIN_STRAIGHT_COSINE) {
-      styleIds.push(styleId);
-    }
-  }
-  return styleIds;
-}
-
-function listJoints(layouts: SegmentLayout[]): Joint[] {
+function listJoints(nodes: PostNode[]): Joint[] {
   const jointsByKey = new Map<string, Joint>();
-  for (const endpoints of groupByPosition(listEndpoints(layouts))) {
-    const straightStyleIds = listStraightStyleIds(endpoints);
-    let key = straightStyleIds.join();
-    for (const { connection } of endpoints) key += `:${connection.index}`;
+  for (const { arms } of nodes) {
+    let key = '';
+    let isUniform = true;
+    for (const { connection } of arms) {
+      key += `${connection.index}:`;
+      isUniform &&= connection === arms[0].connection;
+    }
+    const straightStyleIds = isUniform && arms.length !== 2 ? [] : listStraightStyleIds(arms);
+    if (straightStyleIds.length > 0) key += straightStyleIds.join();
     const joint = jointsByKey.get(key);
     if (joint) {
       joint.count++;
     } else {
-      const connections = endpoints.map(({ connection }) => connection);
+      const connections = arms.map(({ connection }) => connection);
       jointsByKey.set(key, { connections, straightStyleIds, count: 1 });
     }
   }
   return [...jointsByKey.values()];
 }
 
+function countSpanLengths({ segment, spanIntervals }: SegmentParts): SpanLength[] {
+  const lengthsByKey = new Map<number, SpanLength>();
+  for (const { startFt, endFt } of spanIntervals) {
+    const key = getSpanSizeKey(segment, endFt - startFt);
+    const spanLength = lengthsByKey.get(key);
+    if (spanLength) spanLength.count++;
+    else lengthsByKey.set(key, { exactFt: endFt - startFt, count: 1 });
+  }
+  return [...lengthsByKey.values()];
+}
+
 export const measureFence = memoizeByReference((plan: Plan): FenceMeasures => {
-  const layouts = computeLayout(plan).segmentLayouts.filter(
-    ({ segment, newOpenings }) => segment.isNew || newOpenings.length > 0,
-  );
+  const segmentParts = computeLayout(plan).segmentLayouts.map((layout) => ({
+    segment: layout.segment,
+    spanIntervals: layout.segment.isNew ? listSpanIntervals(layout) : [],
+    gates: layout.newOpenings.map(({ gate }) => gate),
+  }));
   return {
-    segments: layouts.map(({ segment, spans, newOpenings }) => ({
-      segmentId: segment.id,
-      spanLengthsFt: segment.isNew ? spans.map(({ start, end }) => getDistance(start, end)) : [],
-      gates: newOpenings.map(({ gate }) => gate),
+    segments: segmentParts.map((parts) => ({
+      segmentId: parts.segment.id,
+      spanLengths: countSpanLengths(parts),
+      gates: parts.gates,
     })),
-    joints: listJoints(layouts),
+    joints: listJoints(listNodes(segmentParts)),
   };
 });

@@ -7,11 +7,18 @@ import { listDistinctSizes } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
 
-import { type FenceMeasures, measureFence } from './fenceMeasures';
+import { type FenceMeasures, measureFence, type SpanLength } from './fenceMeasures';
 import { createInteriorPosts, listJointPosts, mergePostSets, type PostSet } from './postSets';
 
+/** `count` spans of one size. */
+export type SpanSet = { size: SpanSize; count: number };
+
 /** A segment without its gates, and the sums over its spans. */
-export type Side = Omit<SpanSize, 'bayLengthsFt'> & { segment: PlanSegment; spans: SpanSize[] };
+export type Side = Omit<SpanSize, 'bayLengthsFt'> & {
+  segment: PlanSegment;
+  spanSets: SpanSet[];
+  spanCount: number;
+};
 
 /** All spans of one style and height. */
 export type HeightGroup = {
@@ -37,14 +44,22 @@ export type StyleModel = {
   mountedEnds: { heightFt: number; count: number }[];
 };
 
-function measureSide(segment: PlanSegment, spanLengthsFt: number[]): Side {
-  const side: Side = { segment, spans: [], lengthFt: 0, groundLengthFt: 0, bayCount: 0 };
-  for (const exactFt of spanLengthsFt) {
-    const span = measureSpan(segment, exactFt);
-    side.spans.push(span);
-    side.lengthFt += span.lengthFt;
-    side.groundLengthFt += span.groundLengthFt;
-    side.bayCount += span.bayCount;
+function measureSide(segment: PlanSegment, spanLengths: SpanLength[]): Side {
+  const side: Side = {
+    segment,
+    spanSets: [],
+    spanCount: 0,
+    lengthFt: 0,
+    groundLengthFt: 0,
+    bayCount: 0,
+  };
+  for (const { exactFt, count } of spanLengths) {
+    const size = measureSpan(segment, exactFt);
+    side.spanSets.push({ size, count });
+    side.spanCount += count;
+    side.lengthFt += count * size.lengthFt;
+    side.groundLengthFt += count * size.groundLengthFt;
+    side.bayCount += count * size.bayCount;
   }
   return side;
 }
@@ -73,16 +88,16 @@ export function buildStyleModels(
   const getSegment = (segmentId: string): PlanSegment => segmentsById.get(segmentId)!;
   const sides: Side[] = [];
   const gates: SizedGate[] = [];
-  for (const { segmentId, spanLengthsFt, gates: segmentGates } of measures.segments) {
+  for (const { segmentId, spanLengths, gates: segmentGates } of measures.segments) {
     const segment = getSegment(segmentId);
-    if (spanLengthsFt.length > 0) sides.push(measureSide(segment, spanLengthsFt));
+    if (spanLengths.length > 0) sides.push(measureSide(segment, spanLengths));
     for (const gate of segmentGates) {
       gates.push({ gate, style: getGateStyle(plan, gate, segment), segment });
     }
   }
   const jointPosts = listJointPosts(plan, measures.joints, getSegment);
   const postSets = [
-    ...sides.map((side) => createInteriorPosts(side.segment, side.bayCount - side.spans.length)),
+    ...sides.map((side) => createInteriorPosts(side.segment, side.bayCount - side.spanCount)),
     ...jointPosts,
   ].filter(({ count }) => count > 0);
   const mountedEnds = jointPosts.flatMap(({ mountedSpans, count }) =>

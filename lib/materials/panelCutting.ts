@@ -1,25 +1,28 @@
-import type { SpanSize } from '@/lib/plan/layout';
+import type { SpanSet } from './fenceModel';
 
 const FIT_TOLERANCE_FT = 1e-6;
 
 /**
- * The panels to buy for the `spans` of one segment. Each bay takes one piece, and cut pieces
+ * The panels to buy for the spans of one segment. Each bay takes one piece, and cut pieces
  * share panels by first-fit decreasing.
  */
-export function countPanels(spans: readonly SpanSize[], panelWidthFt: number): number {
+export function countPanels(spanSets: readonly SpanSet[], panelWidthFt: number): number {
   let wholeCount = 0;
-  const piecesFt: number[] = [];
-  for (const { bayLengthsFt } of spans) {
-    for (const bayLengthFt of bayLengthsFt) {
-      if (bayLengthFt < panelWidthFt) piecesFt.push(bayLengthFt);
-      else wholeCount++;
+  const pieces: { pieceFt: number; count: number }[] = [];
+  for (const { size, count } of spanSets) {
+    for (const pieceFt of size.bayLengthsFt) {
+      if (pieceFt < panelWidthFt) pieces.push({ pieceFt, count });
+      else wholeCount += count;
     }
   }
   const remaindersFt: number[] = [];
-  for (const pieceFt of Float64Array.from(piecesFt).sort().reverse()) {
-    let index = 0;
-    while (index < remaindersFt.length && remaindersFt[index] + FIT_TOLERANCE_FT < pieceFt) index++;
-    remaindersFt[index] = (remaindersFt[index] ?? panelWidthFt) - pieceFt;
+  for (const { pieceFt, count } of pieces.sort((a, b) => b.pieceFt - a.pieceFt)) {
+    for (let index = 0, uncutCount = count; uncutCount > 0; index++) {
+      const remainderFt = remaindersFt[index] ?? panelWidthFt;
+      const cutCount = Math.min(uncutCount, Math.floor((remainderFt + FIT_TOLERANCE_FT) / pieceFt));
+      remaindersFt[index] = remainderFt - cutCount * pieceFt;
+      uncutCount -= cutCount;
+    }
   }
   return wholeCount + remaindersFt.length;
 }

@@ -3,13 +3,14 @@ import { getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import {
   getDistanceToSegment,
   getPointAtFraction,
+  intersectLines,
   intersectSegments,
 } from '@/lib/geometry/segment';
 import type { Plan, Run } from '@/lib/model/plan';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
-import { findOverlap, type Interval, SAME_LINE_DISTANCE_FT } from './overlaps';
+import { areParallel, findOverlap, type Interval, SAME_LINE_DISTANCE_FT } from './overlaps';
 import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
@@ -52,18 +53,40 @@ function listContacts([a, b]: SegmentPair): Point[] {
 
 type Contacts = { junctions: Map<string, number[]>; doubledLengthFt: number };
 
+/** Beyond this distance from a crossing of more than 10°, a post cannot touch the other segment. */
+const CLEAR_CROSSING_MARGIN_FT = 10 * TOLERANCE_FT;
+
+function isClearOfPosts(fraction: number, { lengthFt }: PlanSegment): boolean {
+  const offsetFt = fraction * lengthFt;
+  return offsetFt > CLEAR_CROSSING_MARGIN_FT && offsetFt < lengthFt - CLEAR_CROSSING_MARGIN_FT;
+}
+
 function computeContacts(segments: readonly PlanSegment[]): Contacts {
   const junctions = new Map<string, number[]>();
+  const addJunction = (segmentId: string, offsetFt: number): void => {
+    const offsetsFt = junctions.get(segmentId);
+    if (offsetsFt) offsetsFt.push(offsetFt);
+    else junctions.set(segmentId, [offsetFt]);
+  };
   let doubledLengthFt = 0;
   for (const pair of listNearbyPairs(segments)) {
-    const overlap = findOverlap(pair[0], pair[1], SAME_LINE_DISTANCE_FT);
+    const a = pair[0];
+    const b = pair[1];
+    // Nearly all pairs of a tangled plan cross plainly, which needs no test for touching.
+    const crossing = areParallel(a, b) ? null : intersectLines(a, b);
+    if (
+      crossing &&
+      isClearOfPosts(crossing.fractionA, a) &&
+      isClearOfPosts(crossing.fractionB, b)
+    ) {
+      addJunction(a.id, crossing.fractionA * a.lengthFt);
+      addJunction(b.id, crossing.fractionB * b.lengthFt);
+      continue;
+    }
+    const overlap = crossing ? null : findOverlap(a, b, SAME_LINE_DISTANCE_FT);
     if (overlap) doubledLengthFt += overlap.endFt - overlap.startFt;
     for (const contact of listContacts(pair)) {
-      for (const { id, start } of pair) {
-        const offsetsFt = junctions.get(id) ?? [];
-        offsetsFt.push(getDistance(start, contact));
-        junctions.set(id, offsetsFt);
-      }
+      for (const { id, start } of pair) addJunction(id, getDistance(start, contact));
     }
   }
   junctions.forEach((offsetsFt) => offsetsFt.sort((a, b) => a - b));
@@ -105,5 +128,6 @@ export function splitAtJunctions(
     intervals.push({ startFt: cursorFt, endFt: offsetFt });
     cursorFt = offsetFt;
   }
-  return [...intervals, { startFt: cursorFt, endFt }];
+  intervals.push({ startFt: cursorFt, endFt });
+  return intervals;
 }

@@ -25,7 +25,11 @@ export type Span = Segment & SpanSize;
 export type GateOpening = Segment & { gate: Gate };
 export type SegmentLayout = {
   segment: PlanSegment;
-  spans: Span[];
+  /** The fence between the gates, not yet split at `junctionOffsetsFt`. */
+  fencedIntervals: Interval[];
+  junctionOffsetsFt: number[] | undefined;
+  /** Computed on first use, since a tangled plan has tens of thousands. */
+  readonly spans: Span[];
   openings: GateOpening[];
   /** The gates to build: all in new fence, and those added to existing fence. */
   newOpenings: GateOpening[];
@@ -85,6 +89,11 @@ export function measureSpan(segment: PlanSegment, exactFt: number): SpanSize {
   return { lengthFt, groundLengthFt, bayCount: bayLengthsFt.length, bayLengthsFt };
 }
 
+/** Spans of `segment` with equal keys have the same size, in any style. */
+export function getSpanSizeKey(segment: PlanSegment, exactFt: number): number {
+  return segment.isLengthFixed || segment.elevationChangeFt !== 0 ? exactFt : roundLength(exactFt);
+}
+
 /** The posts between a span's bays. */
 export function listLinePosts(span: Span): Point[] {
   let offsetFt = 0;
@@ -98,21 +107,29 @@ export function isNewGate(gate: Gate, { isNew, constructionStatus }: PlanSegment
   return isNew || (!gate.isExisting && constructionStatus !== 'to_remove');
 }
 
+export function listSpanIntervals({
+  fencedIntervals,
+  junctionOffsetsFt,
+}: SegmentLayout): Interval[] {
+  return fencedIntervals
+    .flatMap((interval) => splitAtJunctions(interval, junctionOffsetsFt))
+    .filter(({ startFt, endFt }) => endFt - startFt >= MIN_SEGMENT_LENGTH_FT);
+}
+
+const listSpans = memoizeByReference((layout: SegmentLayout): Span[] =>
+  listSpanIntervals(layout).map((interval) => ({
+    ...getSegmentPart(layout.segment, interval),
+    ...measureSpan(layout.segment, interval.endFt - interval.startFt),
+  })),
+);
+
 function splitSegment(
   segment: PlanSegment,
   junctionOffsetsFt: number[] | undefined,
   ...gates: Gate[]
 ): SegmentLayout {
-  const spans: Span[] = [];
+  const fencedIntervals: Interval[] = [];
   const openings: GateOpening[] = [];
-  const addSpans = (startFt: number, endFt: number): void => {
-    for (const interval of splitAtJunctions({ startFt, endFt }, junctionOffsetsFt)) {
-      const exactFt = interval.endFt - interval.startFt;
-      if (exactFt < MIN_SEGMENT_LENGTH_FT) continue;
-      spans.push({ ...getSegmentPart(segment, interval), ...measureSpan(segment, exactFt) });
-    }
-  };
-
   let cursorFt = 0;
   for (const gate of gates.sort((a, b) => a.offsetFt - b.offsetFt)) {
     const interval = getGateInterval(gate);
@@ -121,13 +138,22 @@ function splitSegment(
       interval.endFt <= segment.lengthFt + TOLERANCE_FT &&
       splitAtJunctions(interval, junctionOffsetsFt).length === 1;
     if (!hasRoom) continue;
-    addSpans(cursorFt, interval.startFt);
+    fencedIntervals.push({ startFt: cursorFt, endFt: interval.startFt });
     openings.push({ ...getSegmentPart(segment, interval), gate });
     cursorFt = interval.endFt;
   }
-  addSpans(cursorFt, segment.lengthFt);
+  fencedIntervals.push({ startFt: cursorFt, endFt: segment.lengthFt });
   const newOpenings = openings.filter(({ gate }) => isNewGate(gate, segment));
-  return { segment, spans, openings, newOpenings };
+  return {
+    segment,
+    fencedIntervals,
+    junctionOffsetsFt,
+    openings,
+    newOpenings,
+    get spans() {
+      return listSpans(this);
+    },
+  };
 }
 
 /** An unchanged segment keeps its layout's identity across edits. */

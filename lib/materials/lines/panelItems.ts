@@ -34,7 +34,7 @@ const GATE_POST_INSERT: Fitting = {
 function createPanelItem({ style, material }: TakeoffContext, group: HeightGroup): Item {
   const { heightFt, groundLengthFt: lengthFt, sides } = group;
   const widthFt = style.postSpacingFt;
-  const quantity = sumNumbers(sides.map(({ spans }) => countPanels(spans, widthFt)));
+  const quantity = sumNumbers(sides.map(({ spanSets }) => countPanels(spanSets, widthFt)));
   const exactCount = roundNumber(lengthFt / widthFt, 2);
   const note = quantity > roundUpCount(exactCount) ? ' + offcuts' : '';
   return {

@@ -60,8 +60,8 @@ function countInstalledPickets(
 ): number {
   const picketsPerFt = INCHES_PER_FOOT / (layout.widthIn + layout.gapIn);
   let count = 0;
-  for (const { spans } of group.sides) {
-    for (const { lengthFt } of spans) count += roundUpCount(lengthFt * picketsPerFt);
+  for (const { spanSets } of group.sides) {
+    for (const set of spanSets) count += set.count * roundUpCount(set.size.lengthFt * picketsPerFt);
   }
   return count * countFaces(style);
 }
