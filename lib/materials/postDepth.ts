@@ -1,7 +1,7 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { Job } from '@/lib/model/job';
-import type { Property } from '@/lib/model/property';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
+import { getRequiredPostDepthIn } from '@/lib/rules/ruleLimits';
 import { formatInches, roundUpToMultiple } from '@/lib/text/sizes';
 import { findStateCode, getStateName } from '@/lib/text/states';
 
@@ -20,8 +20,9 @@ const FROST_REGIONS = [
   { depthIn: 36, states: 'CO DC DE ID IN KS MD MO NJ OH PA UT WV'.split(' ') },
 ];
 
-function getLocalPostDepth({ city, addressText }: Property): LocalPostDepth | null {
-  const cityDepthIn = null as number | null; // CITY
+function getLocalPostDepth(job: Job): LocalPostDepth | null {
+  const { city, addressText } = job.property;
+  const cityDepthIn = getRequiredPostDepthIn(job);
   if (city && cityDepthIn) return { depthIn: cityDepthIn, source: 'city', placeName: city.name };
   const state = city?.state ?? findStateCode(addressText);
   const region = FROST_REGIONS.find(({ states }) => states.includes(state ?? ''));
@@ -29,8 +30,8 @@ function getLocalPostDepth({ city, addressText }: Property): LocalPostDepth | nu
   return { depthIn: region.depthIn, source: 'frost', placeName: getStateName(state) };
 }
 
-export function getTakeoffSettings({ fence, property }: Job): TakeoffSettings {
-  return { ...fence.takeoffInputs, localPostDepth: getLocalPostDepth(property) };
+export function getTakeoffSettings(job: Job): TakeoffSettings {
+  return { ...job.fence.takeoffInputs, localPostDepth: getLocalPostDepth(job) };
 }
 
 /** The typed depth. Else a third of `heightFt`, and at least the local depth or 24 in. */

@@ -5,7 +5,8 @@ import {
   getTakeoffSettings,
 } from '@/lib/materials/postDepth';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
-import { createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { getLimitKey } from '@/lib/rules/ruleLimits';
+import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 
 function describeDepth(job, heightFt = 6) {
   const settings = getTakeoffSettings(job);
@@ -30,6 +31,17 @@ test.each([
   ['', 24],
 ])('the uncovered address %j gives %d in', (addressText, expectedIn) => {
   expect(describeDepth(createGridJob({ addressText }))[0]).toBe(expectedIn);
+});
+
+test('a city’s stated depth replaces the estimate for frost', () => {
+  const job = createCoveredJob({ city: createCity({ postDepthIn: 30 }) });
+  expect(describeDepth(job)).toEqual([30, 'Required by Sampleton']);
+});
+
+test('a depth that the user got from the city counts as stated', () => {
+  const job = createCoveredJob();
+  const limits = { [getLimitKey(job, 'post_depth', 'any')]: 48 };
+  expect(describeDepth(changeJob(job, { limits }))).toEqual([48, 'Required by Sampleton']);
 });
 
 test('a third of a tall fence outweighs frost', () => {
