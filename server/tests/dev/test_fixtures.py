@@ -1,11 +1,15 @@
+import json
+
 import httpx2
 import pytest
 from fastapi.testclient import TestClient
+from shapely import LineString, box
 
 from cornerpost.app import create_app
 from cornerpost.settings import Settings
 from fixtures.geocoder import build_city_match, build_geocoder_body
 from fixtures.layers import build_query_body
+from fixtures.neighborhood import read_parcel_directory
 from fixtures.transport import FixtureTransport
 from tests.support.upstream import GEOCODER, post_lookup
 
@@ -69,3 +73,29 @@ def test_other_address_uses_only_the_second_transport(database_url, coverage_dat
         responses = [post_lookup(client, address) for address in ("12 Oak St", "100 Sample St")]
 
     assert [response.json()["status"] for response in responses] == ["no_parcel", "matched"]
+
+
+def write_feature(path, shape, **properties):
+    feature = {"geometry": shape.__geo_interface__, "properties": properties}
+    path.write_text(json.dumps({"features": [feature]}))
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_city_id"),
+    [("12 Oak St, Duluth, MN", "duluth-mn"), ("12 oak st orlando fl", "orlando-fl")],
+)
+def test_parcel_directory_is_served_in_the_typed_city(
+    database_url, coverage_data, tmp_path, address, expected_city_id
+):
+    lot = box(-71.0002, 42.0001, -71, 42.0004)
+    write_feature(tmp_path / "parcels.geojson", lot, parcel_id="7", site_address="12 Oak St")
+    write_feature(
+        tmp_path / "streets.geojson", LineString([(-71.01, 42), (-70.99, 42)]), name="Oak St"
+    )
+    transport = FixtureTransport(coverage_data, neighborhood=read_parcel_directory(tmp_path))
+
+    with TestClient(create_app(Settings(database_url=database_url), transport)) as client:
+        body = post_lookup(client, address).json()
+
+    assert (body["cityId"], body["parcel"]["parcelId"]) == (expected_city_id, "7")
+    assert [street["name"] for street in body["streets"]] == ["Oak St"]
