@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import Eye from 'lucide-react-native/icons/eye';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
@@ -13,12 +14,13 @@ import { updateJobPart } from '@/lib/jobs/store';
 import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled } from '@/lib/model/sections';
+import type { DocumentKind } from '@/lib/packet/documentKinds';
 import { listParties } from '@/lib/permit/parties';
 import { listNewStyles } from '@/lib/plan/segments';
 
-type Props = { job: Job; showsPriceSwitch: boolean };
+type Props = { job: Job; kind: DocumentKind };
 
-export function PacketDetails({ job, showsPriceSwitch }: Props): ReactElement {
+export function PacketDetails({ job, kind }: Props): ReactElement {
   const hasFinishedSide = listNewStyles(getPlan(job)).some(
     ({ materialId }) => getMaterial(materialId).hasFinishedSide,
   );
@@ -32,6 +34,13 @@ export function PacketDetails({ job, showsPriceSwitch }: Props): ReactElement {
           detail={names.join(' · ') || 'For the cover, plot plan and letter'}
           onPress={() => router.navigate(getJobHref(job.id, 'applicant'))}
         />
+        {kind !== 'neighbor' && job.documents.attachments.length === 0 && (
+          <ListRow
+            title="Attach a file"
+            icon={Paperclip}
+            onPress={() => router.navigate(getJobHref(job.id, 'attachments'))}
+          />
+        )}
         {hasFinishedSide && (
           <SwitchRow
             title="Finished side faces out"
@@ -43,7 +52,7 @@ export function PacketDetails({ job, showsPriceSwitch }: Props): ReactElement {
             }
           />
         )}
-        {showsPriceSwitch && isSectionEnabled(job, 'materials') && (
+        {kind === 'everything' && isSectionEnabled(job, 'materials') && (
           <SwitchRow
             title="Show prices"
             icon={DollarSign}

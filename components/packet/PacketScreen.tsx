@@ -79,13 +79,13 @@ export function PacketScreen({ job }: { job: Job }): ReactElement {
         <ListCard>
           <ListRow
             title="Separate files"
-            detail="For an office that takes one upload per document"
+            detail="For one upload per document"
             icon={Files}
             onPress={() => router.navigate(getJobHref(job.id, 'files'))}
           />
         </ListCard>
       )}
-      <PacketDetails job={job} showsPriceSwitch={kind === 'everything'} />
+      <PacketDetails job={job} kind={kind} />
     </Screen>
   );
 }

@@ -83,9 +83,6 @@ export function SectionTiles({
       {isEmpty('photos') && (
         <AddTile label="Add photos" icon={Camera} onPress={() => openScreen('photos')} />
       )}
-      {isEmpty('attachments') && (
-        <AddTile label="Attach a file" icon={Paperclip} onPress={() => openScreen('attachments')} />
-      )}
     </TileGrid>
   );
 }

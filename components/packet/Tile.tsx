@@ -59,6 +59,7 @@ type TileProps = {
 
 export function Tile(props: TileProps): ReactElement {
   const { role, title, label, isChecked, onPress, onEdit, children } = props;
+  const isOff = role === 'switch' && !isChecked;
   const styles = useStyles();
   const colors = useColors();
   return (
@@ -70,7 +71,7 @@ export function Tile(props: TileProps): ReactElement {
         onPress={onPress}
         style={[styles.page, isChecked && styles.checkedPage]}
       >
-        <View style={[styles.illustration, !isChecked && styles.faded]}>{children}</View>
+        <View style={[styles.illustration, isOff && styles.faded]}>{children}</View>
         <View style={[styles.badge, isChecked && styles.checkedBadge]}>
           {isChecked && <Check size={14} strokeWidth={3} color={colors.onPrimary} />}
         </View>
@@ -83,7 +84,7 @@ export function Tile(props: TileProps): ReactElement {
           <Pencil size={14} color={colors.primary} style={styles.pencil} />
         </Touchable>
       ) : (
-        <TileLabel label={label} isMuted={!isChecked} />
+        <TileLabel label={label} isMuted={isOff} />
       )}
     </>
   );

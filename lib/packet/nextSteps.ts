@@ -10,9 +10,9 @@ function listFilingSteps(job: Job): string[] {
   if (!city) return ['Ask your city or county whether you need a permit, and how to apply.'];
   if (city.permitRequired === false)
     return [`${city.name} needs no permit for an ordinary fence. Keep this for your records.`];
-  const officeName = city.permitOffice.name ?? `the ${city.name} permit office`;
+  const officeName = city.permitOffice.name ?? 'permit office';
   return [
-    `File it with ${officeName}. Cornerpost submits nothing.`,
+    `File it with the ${officeName}. Cornerpost submits nothing.`,
     'Wait for the city’s answer before you build.',
   ];
 }

@@ -72,7 +72,7 @@ export function listPlainWords(text: string): string[] {
     .filter(Boolean);
 }
 
-function listAddressWords(address: string): string[] {
+export function listAddressWords(address: string): string[] {
   return listPlainWords(address).map((word) => ABBREVIATIONS.get(word) ?? word);
 }
 

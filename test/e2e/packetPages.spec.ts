@@ -5,6 +5,7 @@ import { calculateTakeoff } from '@/lib/materials/takeoff';
 import { SECTION_IDS } from '@/lib/model/documents';
 import { SECTION_TITLES } from '@/lib/model/sections';
 import { buildDocument } from '@/lib/packet/buildDocument';
+import { loadPdf } from '@/lib/pdf/loadPdf';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
@@ -250,8 +251,35 @@ test('the plot plan credits the sources of the lot and the buildings', async ({ 
   };
   const [text] = await readPageTexts(await buildPacketPdf(browser, changeJob(job, { parcel })));
   expect(text).toMatch(
-    /Lot lines: Sample County parcel map. Sample GIS.*Buildings: Sample Footprints/,
+    /Lot lines: county parcel map \(Sample County. Sample GIS.*Buildings: Sample Footprints/,
   );
+});
+
+test('a blank page that the printer adds moves no photo from its caption', async ({
+  browser,
+  page,
+}) => {
+  const files = createMemoryFiles();
+  const job = await addPhotos(
+    page,
+    selectSections(createGridJob(), ['photos']),
+    files,
+    Array(3).fill('Yard'),
+  );
+  const printer = createChromiumPrinter(browser);
+  const renderPdf = async (html, margins) => {
+    const document = await loadPdf(await printer.renderPdf(html, margins));
+    document.addPage();
+    return document.save();
+  };
+  const services = { files, cache: files, fonts: diskFonts, printer: { ...printer, renderPdf } };
+  const { path } = await buildDocument(job, services, BUILD_OPTIONS);
+  expect(await countPagePhotos(await files.readBytes(path))).toEqual([2, 1]);
+});
+
+test('the city’s copy says neither “recorded” nor, unasked, “New”', async ({ browser }) => {
+  const bytes = await buildPacketPdf(browser, createCoveredJob(), undefined, { kind: 'city' });
+  expect((await readPageTexts(bytes)).join()).not.toMatch(/[Rr]ecorded|New \d/);
 });
 
 test('no page says approved or compliant', async ({ browser }) => {

@@ -1,4 +1,7 @@
+import { getBounds } from '@/lib/geometry/bounds';
+import { splitSegmentByRing } from '@/lib/geometry/clip';
 import type { CanvasPoint } from '@/lib/geometry/point';
+import type { Segment } from '@/lib/geometry/segment';
 
 import { type LabelPlacement, LabelPlacer } from '../labelPlacer';
 import { formatSegmentsPath } from '../paths';
@@ -16,6 +19,8 @@ export type Label = {
 
 export type Placement = LabelPlacement & { label: Label };
 
+const AREA_LINE_PITCH = 7;
+
 export function isInViewport({ x, y }: CanvasPoint): boolean {
   return x >= VIEWPORT.minX && x <= VIEWPORT.maxX && y >= VIEWPORT.minY && y <= VIEWPORT.maxY;
 }
@@ -26,6 +31,16 @@ export class Annotator extends LabelPlacer {
 
   constructor() {
     super(VIEWPORT);
+  }
+
+  /** Keeps labels out of `ring` with lines too close together for one to fit between them. */
+  avoidArea(ring: CanvasPoint[]): void {
+    const { minX, minY, maxX, maxY } = getBounds(ring);
+    const lastY = Math.min(maxY, VIEWPORT.maxY);
+    for (let y = Math.max(minY, VIEWPORT.minY); y < lastY; y += AREA_LINE_PITCH) {
+      const scanline: Segment<'canvas'> = { start: { x: minX, y }, end: { x: maxX, y } };
+      for (const line of splitSegmentByRing(scanline, ring).inside) this.avoidLine(line);
+    }
   }
 
   /** Draws the first free placement. Returns false, and draws nothing, if there is none. */

@@ -50,7 +50,11 @@ function describeClearance(subject: Subject, { distanceFt }: Clearance): TextLin
   ];
 }
 
-function listDimensionPlacements(route: DimensionRoute, toCanvas: ToCanvas): Placement[] {
+function listDimensionPlacements(
+  route: DimensionRoute,
+  toCanvas: ToCanvas,
+  hasLeader: boolean,
+): Placement[] {
   const [measuredPoint, start, end] = [route.measuredPoint, route.start, route.end].map(toCanvas);
   const line = { start, end };
   const lines = [
@@ -61,10 +65,13 @@ function listDimensionPlacements(route: DimensionRoute, toCanvas: ToCanvas): Pla
   ];
   const text: TextLine[] = [[formatLength(route.distanceFt), TEXT.body]];
   const anchors = addFlippedAnchors(listAnchors([start, end]));
-  return [
-    ...listPlacementsAlong(text, anchors, [1]),
-    ...listLeaderPlacements(createTextLabel(text), anchors),
-  ].map((placement) => ({ ...placement, lines: [...lines, ...(placement.lines ?? [])] }));
+  const placements = hasLeader
+    ? listLeaderPlacements(createTextLabel(text), anchors, SHORT_LEADER_LENGTHS)
+    : listPlacementsAlong(text, anchors, [1]);
+  return placements.map((placement) => ({
+    ...placement,
+    lines: [...lines, ...(placement.lines ?? [])],
+  }));
 }
 
 /** All of `clearances` have the same distance. */
@@ -111,12 +118,16 @@ function labelDistance(
   if (clearances.some(({ distanceFt }) => distanceFt * pointsPerFoot < minLength)) {
     return annotator.placeLabel(listCalloutPlacements(subject, clearances, lotLine, toCanvas));
   }
-  return listDimensionRoutes(clearances, plan, lotLine, pointsPerFoot)
+  const routes = listDimensionRoutes(clearances, plan, lotLine, pointsPerFoot)
     .filter(
       ({ start, end }) => !annotator.crossesLabel({ start: toCanvas(start), end: toCanvas(end) }),
     )
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .some((route) => annotator.placeLabel(listDimensionPlacements(route, toCanvas)));
+    .slice(0, MAX_CANDIDATE_COUNT);
+  return [false, true].some((hasLeader) =>
+    routes.some((route) =>
+      annotator.placeLabel(listDimensionPlacements(route, toCanvas, hasLeader)),
+    ),
+  );
 }
 
 /** The fence is nearest to a corner of this side line, so the next lot line is at least as near. */

@@ -59,6 +59,7 @@ function drawLayout(
   const siteShapes = drawSite(site, sightTriangles, view, annotator);
   const fenceShapes = drawFence(plan, view, annotator);
   const streets = drawStreets(site, toCanvas, annotator);
+  if (kind === 'overview') labelDetailReference(plan, view, annotator);
   const siteOmissions = [...streets.omissions, ...labelStructures(site, toCanvas, annotator)];
   const gateOmissions = kind === 'overview' ? [] : labelGates(plan, view, annotator);
   const untaggedSegments: PlanSegment[] = [];
@@ -66,13 +67,13 @@ function drawLayout(
     if (group === 'lotLines') siteOmissions.push(...labelLotLines(site, toCanvas, annotator));
     else if (group === 'distances')
       siteOmissions.push(...labelFenceDistances(plan, view, annotator));
-    else if (kind === 'overview') labelDetailReference(plan, view, annotator);
-    else untaggedSegments.push(...labelSegments(plan, view, annotator, layout));
+    else if (kind !== 'overview')
+      untaggedSegments.push(...labelSegments(plan, view, annotator, layout));
   }
   siteOmissions.push(...labelEasements(site, toCanvas, annotator));
   siteOmissions.push(...labelNotes(site, toCanvas, annotator));
   if (kind !== 'overview') labelOldFence(plan, view, annotator);
-  labelAdjoiningLots(site, toCanvas, annotator);
+  siteOmissions.push(...labelAdjoiningLots(site, toCanvas, annotator));
   if (kind !== 'overview') labelHouseDistances(plan, view, annotator);
   labelYards(site, toCanvas, annotator);
 

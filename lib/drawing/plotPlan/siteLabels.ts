@@ -28,8 +28,9 @@ import { TEXT, wrapStyledText } from './text';
 const OUTLINE_TOLERANCE = 1;
 const SHIFTS = [0, -8, 8, -18, 18, -32, 32, -50, 50];
 const AREA_OFFSETS = SHIFTS.flatMap((y) => SHIFTS.map((x) => ({ x, y })));
+const ADDRESS_GAPS = [17, 28, 40];
 const MAX_NOTE_WIDTH = 84;
-const NOTE_NORMALS = [
+const LEADER_NORMALS = [
   { x: 1, y: 0 },
   { x: -1, y: 0 },
   { x: 0, y: -1 },
@@ -81,7 +82,7 @@ export function labelStructures(site: Site, toCanvas: ToCanvas, annotator: Annot
     if (!isPlaced) omissions.push(name);
   }
   for (const { ring } of site.structures.filter(isBuilding))
-    annotator.avoidBox(getBounds(ring.map(toCanvas)));
+    annotator.avoidArea(ring.map(toCanvas));
   return omissions;
 }
 
@@ -135,7 +136,7 @@ export function labelNotes({ notes }: Site, toCanvas: ToCanvas, annotator: Annot
   return notes.flatMap(({ point, text }) => {
     const lines = wrapStyledText(text, MAX_NOTE_WIDTH, TEXT.body);
     const label = createTextLabel(lines.map((line) => [line, TEXT.body]));
-    const anchors = NOTE_NORMALS.map((normal) => ({ point: toCanvas(point), normal }));
+    const anchors = LEADER_NORMALS.map((normal) => ({ point: toCanvas(point), normal }));
     const isPlaced =
       isInViewport(toCanvas(point)) && annotator.placeLabel(listLeaderPlacements(label, anchors));
     return isPlaced ? [] : `Note: ${text}`;
@@ -147,16 +148,21 @@ export function labelYards(site: Site, toCanvas: ToCanvas, annotator: Annotator)
   for (const { name, area, labelPoint } of listYards(site)) {
     const labels = [0, -90].map((angleDeg) => createTextLabel([[name, TEXT.note]], angleDeg));
     const ring = area.map(toCanvas);
-    annotator.placeLabel(
-      labels.flatMap((label) =>
-        listPlacementsInside({ ...label, width: label.width + 6 }, toCanvas(labelPoint), ring),
+    const center = toCanvas(labelPoint);
+    const anchors = LEADER_NORMALS.map((normal) => ({ point: center, normal }));
+    annotator.placeLabel([
+      ...labels.flatMap((label) =>
+        listPlacementsInside({ ...label, width: label.width + 6 }, center, ring),
       ),
-    );
+      ...(isInViewport(center) ? listLeaderPlacements(labels[0], anchors) : []),
+    ]);
   }
 }
 
-/** Names the adjoining lots, where there is room left. */
-export function labelAdjoiningLots(site: Site, toCanvas: ToCanvas, annotator: Annotator): void {
+/** Names the adjoining lots. Returns a description of those that found no room. */
+export function labelAdjoiningLots(site: Site, toCanvas: ToCanvas, annotator: Annotator): string[] {
+  const labeledTexts = new Set<string>();
+  const omittedTexts: string[] = [];
   for (const { lotLine, path } of rankLotLines(site).main) {
     const addresses = lotLine.adjoiningAddresses;
     if (addresses.length === 0) continue;
@@ -164,8 +170,14 @@ export function labelAdjoiningLots(site: Site, toCanvas: ToCanvas, annotator: An
       addresses.length > MAX_LISTED_ADDRESS_COUNT
         ? formatCount(addresses.length, 'adjoining lot')
         : addresses.join(' and ');
-    annotator.placeLabel(
-      listPlacementsAlong([[text, TEXT.note]], listAnchors(path.map(toCanvas)), [17, 28]),
-    );
+    const lines: TextLine[] = [[text, TEXT.note]];
+    const anchors = listAnchors(path.map(toCanvas));
+    const isPlaced =
+      annotator.placeLabel(listPlacementsAlong(lines, anchors, ADDRESS_GAPS)) ||
+      (!labeledTexts.has(text) &&
+        annotator.placeLabel(listLeaderPlacements(createTextLabel(lines), anchors)));
+    if (isPlaced) labeledTexts.add(text);
+    else omittedTexts.push(text);
   }
+  return omittedTexts.filter((text) => !labeledTexts.has(text)).map((text) => `Next door: ${text}`);
 }

@@ -81,11 +81,15 @@ function labelStreet({ centerline, name, text }: Street, annotator: Annotator): 
   return annotator.placeLabel(placements);
 }
 
-/** On a lot with many lot lines, each street is drawn once, along its longest. */
-function listStreetLines(site: Site): LotLineGeometry[] {
+/** On a lot with many lot lines, a street is drawn once, and only if it is the front or long. */
+function listStreetLines(site: Site, toCanvas: ToCanvas): LotLineGeometry[] {
   if (!hasManyLotLines(site)) return buildSiteGeometry(site).lotLines;
   const { main, minor } = rankLotLines(site);
-  const streetLines = [...main, ...minor].filter(({ lotLine }) => STYLES[lotLine.role]);
+  const streetLines = [...main, ...minor].filter(
+    ({ lotLine, path }) =>
+      lotLine.role === 'front' ||
+      (STYLES[lotLine.role] && getPathLength(path.map(toCanvas)) >= STREET.overrun),
+  );
   return groupValues(streetLines, ({ lotLine }) => lotLine.streetName ?? lotLine.role).map(
     ([longest]) => longest,
   );
@@ -97,7 +101,7 @@ export function drawStreets(
   toCanvas: ToCanvas,
   annotator: Annotator,
 ): { shapes: Shape[]; omissions: string[] } {
-  const streets = listStreetLines(site).flatMap(({ lotLine, path }): Street[] => {
+  const streets = listStreetLines(site, toCanvas).flatMap(({ lotLine, path }): Street[] => {
     const style = STYLES[lotLine.role];
     if (!style) return [];
     return [

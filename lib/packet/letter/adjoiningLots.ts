@@ -9,6 +9,7 @@ import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getLotLinePath } from '@/lib/site/lotLines';
 import { groupValues } from '@/lib/utils/groupValues';
 import { memoizeByReference } from '@/lib/utils/memoize';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import { getHouseKey } from './addressKeys';
 
@@ -40,7 +41,7 @@ const STRAIGHTNESS_TOLERANCE_FT = 0.5;
 type Interval = { minFt: number; maxFt: number };
 
 /** Offsets along the base edge and along the line, of the part in which they face each other. */
-type Overlap = { onBase: Interval; onLine: Interval; distanceFt: number };
+type Overlap = { onBase: Interval; onLine: Interval; meanDistanceFt: number };
 
 function findOverlap(base: Segment, line: Segment, maxDistanceFt: number): Overlap | null {
   const frame = getSegmentFrame(base);
@@ -50,13 +51,11 @@ function findOverlap(base: Segment, line: Segment, maxDistanceFt: number): Overl
   const maxFt = Math.min(getSegmentLength(base), Math.max(start.x, end.x));
   if (maxFt <= minFt || Math.abs(end.x - start.x) < MIN_ALIGNMENT * lengthFt) return null;
   const fractions = [minFt, maxFt].map((x) => (x - start.x) / (end.x - start.x));
-  const distanceFt = Math.min(
-    ...fractions.map((fraction) => Math.abs(start.y + fraction * (end.y - start.y))),
-  );
-  if (distanceFt > maxDistanceFt) return null;
+  const distancesFt = fractions.map((fraction) => Math.abs(start.y + fraction * (end.y - start.y)));
+  if (Math.min(...distancesFt) > maxDistanceFt) return null;
   const offsetsFt = fractions.map((fraction) => fraction * lengthFt);
   const onLine = { minFt: Math.min(...offsetsFt), maxFt: Math.max(...offsetsFt) };
-  return { onBase: { minFt, maxFt }, onLine, distanceFt };
+  return { onBase: { minFt, maxFt }, onLine, meanDistanceFt: sumNumbers(distancesFt) / 2 };
 }
 
 /** The part of `line` from the first of `intervals` to the last. */
@@ -101,11 +100,11 @@ function listFacingParts(
     const overlap = findOverlap(edge, segment, MAX_FENCE_DISTANCE_FT);
     return overlap ? { ...overlap, segment } : [];
   });
-  return overlaps.filter(({ onBase, distanceFt }) => {
+  return overlaps.filter(({ onBase, meanDistanceFt }) => {
     const middleFt = (onBase.minFt + onBase.maxFt) / 2;
     return !overlaps.some(
       (other) =>
-        other.distanceFt < distanceFt &&
+        other.meanDistanceFt < meanDistanceFt &&
         other.onBase.minFt < middleFt &&
         middleFt < other.onBase.maxFt,
     );

@@ -19,6 +19,7 @@ import {
 } from '@/test/fixtures/packetJobs';
 import {
   createBackYardPlan,
+  createGate,
   createLot,
   createPlan,
   createPoints,
@@ -98,6 +99,29 @@ test('each style and status has its own symbol without color', () => {
   expect(new Set(symbols.map((shapes) => JSON.stringify(shapes).replace(/#\w+/g, ''))).size).toBe(
     9,
   );
+});
+
+test('a gate in the courtyard of a U-shaped house is labeled', () => {
+  const [house] = createSite().structures;
+  const ring = createPoints([
+    [2, 20],
+    [58, 20],
+    [58, 118],
+    [48, 118],
+    [48, 40],
+    [12, 40],
+    [12, 118],
+    [2, 118],
+  ]);
+  const site = createSite({ structures: [{ ...house, ring }] });
+  const plan = createPlan(
+    [
+      [12, 70],
+      [48, 70],
+    ],
+    { site, gates: [createGate({ offsetFt: 16 })] },
+  );
+  expect(listTexts(drawSheets(plan).sheets[0])).toContain('G1');
 });
 
 test('a curved lot line has its radius and length', () => {
