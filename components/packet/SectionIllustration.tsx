@@ -60,6 +60,15 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
       );
     case 'plotPlan':
       return <DrawingView drawing={drawPlanThumbnail(plan, { ...PLAN_SIZE, palette: colors })} />;
+    case 'markedSurvey': {
+      const palette = {
+        ...colors,
+        fence: colors.fail,
+        lotFill: colors.surface,
+        gridMinor: undefined,
+      };
+      return <DrawingView drawing={drawPlanThumbnail(plan, { ...PLAN_SIZE, palette })} />;
+    }
     case 'elevations': {
       const fenceStyles = listNewStyles(plan).slice(0, MAX_SWATCH_COUNT);
       return (
@@ -93,7 +102,7 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
         </>
       );
     }
-    default:
+    case 'attachments':
       return (
         <>
           <Paperclip size={22} color={colors.textMuted} />

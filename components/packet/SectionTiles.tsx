@@ -24,6 +24,8 @@ function summarizeSection(job: Job, id: SectionId): { label: string; screenName?
         label: getSelectedCityForm(job) ? 'City’s form' : 'Permit form',
         screenName: 'permit-form',
       };
+    case 'markedSurvey':
+      return { label: 'Survey' };
     case 'elevations':
       return { label: 'Elevations' };
     case 'materials':

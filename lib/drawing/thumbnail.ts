@@ -22,16 +22,12 @@ type ThumbnailOptions = {
   width: number;
   height: number;
   palette: ThumbnailPalette;
-  /** These segments are drawn heavier, and the rest of the new fence is muted. */
-  highlightedSegmentIds?: readonly string[];
 };
 
 const PADDING_FRACTIONS = { withLot: 0.1, withoutLot: 0.2 };
 const MIN_EXTENT_FT = 20;
 const GRID_CELL_COUNT = 8;
 const FENCE_WEIGHT = 0.6;
-const MUTED_WEIGHT = 0.4;
-const HIGHLIGHT_WEIGHT = 1.25;
 
 function fitToCanvas(
   bounds: Bounds,
@@ -78,7 +74,7 @@ function listLines({ spans, gates }: SegmentGeometry): Segment[] {
 }
 
 function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): PathShape[] {
-  const { palette, highlightedSegmentIds } = options;
+  const { palette } = options;
   const parts = buildFenceGeometry(plan).map((geometry) => ({
     segment: geometry.segment,
     lines: listLines(geometry).map(({ start, end }) => ({
@@ -86,21 +82,11 @@ function drawFence(plan: Plan, toCanvas: ToCanvas, options: ThumbnailOptions): P
       end: toCanvas(end),
     })),
   }));
-  const drawParts = (drawnParts: typeof parts, ink: string, weight: number): PathShape[] =>
-    drawFenceLines(drawnParts, {
-      styles: plan.styles,
-      colors: { ink, muted: palette.textMuted, paper: palette.lotFill },
-      weight,
-    });
-  if (!highlightedSegmentIds?.length) return drawParts(parts, palette.fence, FENCE_WEIGHT);
-  const highlightedParts = parts.filter(({ segment }) =>
-    highlightedSegmentIds.includes(segment.id),
-  );
-  const otherParts = parts.filter((part) => !highlightedParts.includes(part));
-  return [
-    ...drawParts(otherParts, palette.textMuted, MUTED_WEIGHT),
-    ...drawParts(highlightedParts, palette.fence, HIGHLIGHT_WEIGHT),
-  ];
+  return drawFenceLines(parts, {
+    styles: plan.styles,
+    colors: { ink: palette.fence, muted: palette.textMuted, paper: palette.lotFill },
+    weight: FENCE_WEIGHT,
+  });
 }
 
 /** A small unlabeled plan: the lot, its buildings and the fence. */

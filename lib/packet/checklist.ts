@@ -91,7 +91,7 @@ function isSectionNeeded(job: Job, id: SectionId): boolean {
   if (id === 'photos' || id === 'attachments') return job.documents[id].length > 0;
   if (id === 'permitForm') return getSelectedCityForm(job) !== null;
   if (id === 'neighborLetter') return isConsentFiled(job);
-  return id === 'plotPlan';
+  return id === 'plotPlan' || id === 'markedSurvey';
 }
 
 function listDisabledSectionItems(job: Job): ChecklistItem[] {

@@ -1,5 +1,6 @@
 import type { Job } from '@/lib/model/job';
 import { listIncludedSections } from '@/lib/model/sections';
+import { getPermitRequirement } from '@/lib/rules/permit';
 import { formatCount } from '@/lib/text/format';
 
 import type { DocumentKind } from './documentKinds';
@@ -8,11 +9,14 @@ import { isConsentFiled, listLetterCopies } from './letter/recipients';
 function listFilingSteps(job: Job): string[] {
   const { city } = job.property;
   if (!city) return ['Ask your city or county whether you need a permit, and how to apply.'];
-  if (city.permitRequired === false)
-    return [`${city.name} needs no permit for an ordinary fence. Keep this for your records.`];
+  const status = getPermitRequirement(job)?.status;
+  if (status === 'not_required')
+    return [`${city.name} needs no permit for a fence like this. Keep this for your records.`];
   const officeName = city.permitOffice.name ?? 'permit office';
   return [
-    `File it with the ${officeName}. Cornerpost submits nothing.`,
+    status === 'required'
+      ? `File it with the ${officeName}. Cornerpost submits nothing.`
+      : `Ask the ${officeName} whether you need a permit. Cornerpost submits nothing.`,
     'Wait for the city’s answer before you build.',
   ];
 }

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
-import { SECTION_IDS } from '@/lib/model/documents';
+import type { SectionId } from '@/lib/model/documents';
 import { SECTION_TITLES } from '@/lib/model/sections';
 import { buildDocument } from '@/lib/packet/buildDocument';
 import { loadPdf } from '@/lib/pdf/loadPdf';
@@ -40,6 +40,8 @@ const SECTION_MARKERS = {
   photos: 'Back corner',
   attachments: 'Sample survey',
 };
+
+const SECTION_IDS = Object.keys(SECTION_MARKERS) as SectionId[];
 
 async function createFullJob(page, files) {
   const job = await addPhotos(page, createPermitJob(), files, ['Back corner', 'Gate']);

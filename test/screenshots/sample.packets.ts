@@ -23,6 +23,12 @@ const JOBS = {
   grid: createGridJob(),
 };
 
+test('for-the-city', async ({ browser }) => {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  const bytes = await buildPacketPdf(browser, createPermitJob(), undefined, { kind: 'city' });
+  await writeFile(`${OUTPUT_DIRECTORY}/for-the-city.pdf`, bytes);
+});
+
 for (const [name, job] of Object.entries(JOBS)) {
   test(name, async ({ browser }) => {
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });

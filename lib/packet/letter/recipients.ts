@@ -1,5 +1,7 @@
 import { getPlan, type Job } from '@/lib/model/job';
 import type { RecipientEdit } from '@/lib/model/property';
+import { isConsentRequired } from '@/lib/rules/checks/consentAndFees';
+import { evaluateRules } from '@/lib/rules/evaluateRules';
 
 import { getAddressKey } from './addressKeys';
 import { type AdjoiningLot, listAdjoiningLots } from './adjoiningLots';
@@ -70,8 +72,7 @@ export function getRecipientTitle({ name, address }: RecipientEdit): string {
   return name || address || 'Blank letter';
 }
 
-/** True where consent is a rule, or the user confirmed that the letters go with the application. */
-export function isConsentFiled({ property }: Job): boolean {
-  const hasRule = property.city?.rules.some(({ category }) => category === 'neighbor_consent');
-  return hasRule || property.isLetterConfirmed;
+/** True where consent is required, or the user confirmed that the letters go with the application. */
+export function isConsentFiled(job: Job): boolean {
+  return job.property.isLetterConfirmed || evaluateRules(job).some(isConsentRequired);
 }

@@ -33,9 +33,13 @@ function renderYardView(job: Job, lot: Recipient['lot']): Html {
     sharedPoints.length > 0
       ? getDirectionIndexFrom(job, getBoundsCenter(getBounds(sharedPoints)))
       : undefined;
+  // An underline covers a whole segment, which would overstate a neighbor's share of one.
+  const stretches = lot?.stretches.filter(({ segment }) => segment.isNew) ?? [];
+  const isWhole = stretches.every(({ segment, lengthFt }) => segment.lengthFt - lengthFt < 1);
+  const highlightedSegmentIds = isWhole ? stretches.map(({ segment }) => segment.id) : [];
   const caption = directionIndex === undefined ? 'The finished fence.' : 'Seen from your side.';
   return html`<figure>
-    ${renderSvg(drawYardView(job, { ...FIGURE_SIZE, scheme: 'print', directionIndex }))}
+    ${renderSvg(drawYardView(job, { ...FIGURE_SIZE, scheme: 'print', directionIndex, highlightedSegmentIds }))}
     <figcaption>${caption} ${getYardViewCaption(getPlan(job))}</figcaption>
   </figure>`;
 }

@@ -19,6 +19,8 @@ import { NOT_ON_FILE } from '../wording';
 import { createCheck, type Finding } from './createCheck';
 import { createOutcomeLimit, evaluateOutcomeRule } from './outcomeRules';
 
+const CONSENT_REQUIRED_TEXT = 'In writing';
+
 const NOT_NEEDED: Finding = {
   verdict: 'pass',
   limitText: 'Not needed',
@@ -42,7 +44,7 @@ function evaluateConsentRule(context: RuleContext, limit: Limit): Finding {
   const { clause, questionIds, parts } = finding;
   const reason = clause ? `Consent is needed ${clause.label}.` : finding.reason;
   return compareLetter(context.job, {
-    limitText: 'In writing',
+    limitText: CONSENT_REQUIRED_TEXT,
     reason,
     clause,
     questionIds,
@@ -67,11 +69,16 @@ export function checkConsent(context: RuleContext): RuleCheck[] {
     isEntered: isRequired !== null,
   };
   const finding = isRequired
-    ? { limitText: 'In writing' }
+    ? { limitText: CONSENT_REQUIRED_TEXT }
     : { limitText: NOT_ON_FILE, reason: 'Ask the city whether your neighbors have to agree.' };
   return [
     createCheck(limit, title, isRequired === false ? NOT_NEEDED : compareLetter(job, finding)),
   ];
+}
+
+/** True for the row of a consent rule that applies to this fence, or may apply. */
+export function isConsentRequired({ category, limitText }: RuleCheck): boolean {
+  return category === 'neighbor_consent' && limitText === CONSENT_REQUIRED_TEXT;
 }
 
 function getFenceLength(job: Job): number {
