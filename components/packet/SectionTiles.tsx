@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import MapIcon from 'lucide-react-native/icons/map';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactElement } from 'react';
 
 import { getJobHref, type JobScreenName } from '@/components/navigation/routes';

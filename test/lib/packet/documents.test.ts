@@ -5,7 +5,7 @@ import type { DocumentRequest } from '@/lib/packet/documentKinds';
 import { exportAttachment, listSeparateFiles } from '@/lib/packet/separateFiles';
 import { renderBlankPdf } from '@/test/fakes/printer';
 import { getCity } from '@/test/fixtures/cities';
-import { createCity, createCoveredJob } from '@/test/fixtures/jobs';
+import { createCity, createCoveredJob, createRule } from '@/test/fixtures/jobs';
 import { attachPdf, createEncryptedSurvey } from '@/test/fixtures/packetFiles';
 import { selectSections } from '@/test/fixtures/packetJobs';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
@@ -30,7 +30,12 @@ test('the city’s copy has no advice, verdict or materials list', async () => {
 });
 
 test.each([
-  ['consent is a rule', { city: getCity('bowie-md') }, true],
+  [
+    'consent is a rule',
+    { city: createCity({ rules: [createRule({ category: 'neighbor_consent' })] }) },
+    true,
+  ],
+  ['consent is a rule only on the lot line', { city: getCity('bowie-md') }, false],
   ['consent was confirmed', { city: createCity({ rules: [] }), isLetterConfirmed: true }, true],
   ['consent is neither', { city: createCity({ rules: [] }) }, false],
 ])('when %s, the city’s copy has the letters or not', async (_, changes, expected) => {
