@@ -42,7 +42,7 @@ export function ElevationViewer({ job }: { job: Job }): ReactElement {
       )}
       <DrawingView
         drawing={draw(options)}
-        accessibilityLabel={[`Drawing of the ${title}`, ...detailTexts].join('. ')}
+        accessibilityLabel={[`Drawing: ${title}`, ...detailTexts].join('. ')}
       />
     </>
   );

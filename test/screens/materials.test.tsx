@@ -70,7 +70,7 @@ describe('a gate in 70 ft of fence', () => {
   test('has its own drawing', async () => {
     await openMaterials(createGridJob({ plan: createCornerPlan({ gates: [createGate()] }) }));
     await pressControl('4 ft gate', 'tab');
-    expect(screen.getByLabelText(/^Drawing of the 4 ft wood privacy gate/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Drawing: Wood privacy gate, 4 ft wide/)).toBeOnTheScreen();
   });
 
   test('is reported when it no longer fits', async () => {

@@ -21,7 +21,7 @@ export { type ElevationPalette, PRINT_ELEVATION_PALETTE } from './palette';
 /** One distinct kind of fence or gate in a job. */
 export type Elevation = {
   id: string;
-  /** "6 ft white vinyl fence, stepped" or "4 ft black aluminum gate". */
+  /** "6 ft white vinyl fence, stepped" or "Black aluminum gate, 4 ft wide". */
   title: string;
   /** As short as the job allows: "6 ft fence" or "4 ft gate". */
   label: string;
@@ -91,7 +91,7 @@ function listGateElevations(job: Job): Elevation[] {
     const summaries = group.map((member) => member.summary);
     return {
       id: gate.id,
-      title: `${widthText} ${describeStyle(style).toLowerCase()} ${noun}`,
+      title: `${describeStyle(style)} ${noun}, ${widthText} wide`,
       label: `${widthText} ${noun}${groups.length > 1 ? ` (${summary.label})` : ''}`,
       style,
       locationText:

@@ -11,7 +11,7 @@ import { getSubtitle, type PacketContent } from './content';
 const DRAWING_SIZES = [
   { width: 470, maxHeight: 340 },
   { width: 340, maxHeight: 270 },
-  { width: 340, maxHeight: 200 },
+  { width: 340, maxHeight: 188 },
 ];
 
 const STYLE = html`<style>

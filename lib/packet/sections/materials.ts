@@ -24,6 +24,8 @@ import { type Block, estimateTextHeight, joinBlocks, splitEvenly } from './pagin
 
 /** In CSS points. */
 const HEIGHTS = { page: 610, rowPadding: 7.5, heading: 32, total: 42 };
+/** A list up to this height is set in larger type, at about 2.3 times the height, to fill its page. */
+const MAX_SPACIOUS_HEIGHT = 262;
 const WIDTHS = { page: 500, number: 68 };
 
 const STYLE = html`<style>
@@ -39,6 +41,30 @@ const STYLE = html`<style>
     margin-top: 10pt;
     border-bottom-color: var(--ink);
   }
+  .takeoff-item {
+    display: flex;
+    align-items: baseline;
+    gap: 10pt;
+  }
+  .takeoff-item > * {
+    flex: 1;
+  }
+  .takeoff-spacious .takeoff-row {
+    padding: 9pt 0;
+    font-size: 12pt;
+  }
+  .takeoff-spacious .takeoff-item {
+    display: block;
+  }
+  .takeoff-spacious .small {
+    font-size: 9.5pt;
+  }
+  .takeoff-spacious .number {
+    flex-basis: 72pt;
+  }
+  .takeoff-spacious .number.label {
+    font-size: 7pt;
+  }
 </style>`;
 
 function listCostCells(cost: LineCost | undefined): string[] {
@@ -53,8 +79,10 @@ function createRow(name: string, detail: string, cells: string[]): Block {
     estimateTextHeight(detail, { width: width - 10, fontSize: 8 }),
   );
   const body = html`<div class="row takeoff-row">
-    <p style="flex: 1.1">${name}</p>
-    <p class="small muted">${detail}</p>
+    <div class="takeoff-item">
+      <p style="flex: 1.1">${name}</p>
+      <p class="small muted">${detail}</p>
+    </div>
     <b class="number">${quantity}</b>
     ${costs.map((cost) => html`<p class="number">${cost}</p>`)}
   </div>`;
@@ -147,11 +175,13 @@ export function renderMaterials({ job, prices }: PacketContent): Html[] {
       ...(index === groups.length - 1 ? [totals] : []),
     ]),
   );
+  const className = joinBlocks(blocks).height <= MAX_SPACIOUS_HEIGHT ? 'takeoff-spacious' : '';
   return splitEvenly(blocks, HEIGHTS.page).map((page) =>
     renderPage({
       title: 'Materials list',
       subtitle: getSubtitle(job),
-      body: html`${STYLE}${joinBlocks(page).body}`,
+      body: html`${STYLE}
+        <div class="${className}">${joinBlocks(page).body}</div>`,
     }),
   );
 }

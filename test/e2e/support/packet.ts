@@ -32,6 +32,7 @@ export async function buildPacketPdf(
   job: Job,
   files = createMemoryFiles(),
   request: DocumentRequest = BUILD_OPTIONS.request,
+  prices = BUILD_OPTIONS.prices,
 ) {
   const services = {
     files,
@@ -39,7 +40,9 @@ export async function buildPacketPdf(
     fonts: diskFonts,
     printer: createChromiumPrinter(browser),
   };
-  return files.readBytes((await buildDocument(job, services, { ...BUILD_OPTIONS, request })).path);
+  return files.readBytes(
+    (await buildDocument(job, services, { ...BUILD_OPTIONS, request, prices })).path,
+  );
 }
 
 export async function readPages(bytes: Uint8Array) {

@@ -86,7 +86,7 @@ test('a stepped fence with a gap is dimensioned at its highest point', () => {
 test('a gate of another style names the style of its posts', () => {
   const gates = [createGate({ styleId: BLACK_ALUMINUM.id })];
   const [, gate] = listSideElevations([WHITE_VINYL, BLACK_ALUMINUM], { gates });
-  expect(gate.title).toBe('4 ft black aluminum gate');
+  expect(gate.title).toBe('Black aluminum gate, 4 ft wide');
   expect(gate.details).toContainEqual({ label: 'Posts', value: '5×5 white vinyl, 8 ft long' });
 });
 
@@ -102,8 +102,8 @@ describe('a corner yard in Michigan', () => {
     expect(elevations.map(({ title }) => title)).toEqual([
       '6 ft white vinyl fence',
       '4 ft black aluminum fence',
-      '4 ft white vinyl gate',
-      '10 ft black aluminum double gate',
+      'White vinyl gate, 4 ft wide',
+      'Black aluminum double gate, 10 ft wide',
     ]);
   });
 
