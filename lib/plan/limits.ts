@@ -13,6 +13,7 @@ export const MAX_GATE_WIDTH_FT = 16;
 export const MIN_SEGMENT_LENGTH_FT = 0.05;
 
 export const MAX_STYLE_COUNT = 6;
+const POST_SPACING_RANGE = { minFt: 2, maxFt: 12 };
 const MAX_GROUND_GAP_IN = 12;
 const MAX_ELEVATION_CHANGE_FT = 100;
 const MAX_POST_COUNT = 500;
@@ -37,7 +38,9 @@ export function validateLotLineOffset(offsetFt: number): string | null {
 }
 
 export function validatePostSpacing(postSpacingFt: number): string | null {
-  return validateSize('a spacing', postSpacingFt, { minFt: 2, maxFt: 12 });
+  const { minFt, maxFt } = POST_SPACING_RANGE;
+  if (postSpacingFt >= minFt && postSpacingFt <= maxFt) return null;
+  return `Enter ${minFt} to ${maxFt} ft, or ${minFt * INCHES_PER_FOOT} to ${maxFt * INCHES_PER_FOOT} in.`;
 }
 
 export function validateGroundGap(gapFt: number): string | null {

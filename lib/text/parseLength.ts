@@ -100,3 +100,14 @@ export function explainLengthError(text: string): string {
   if (unit) return `Enter feet, inches or meters, not “${unit}”.`;
   return 'Enter feet, such as 6, 6.5 or 6’ 6”.';
 }
+
+/** No post spacing is this many feet, and none is fewer inches. */
+const MIN_BARE_SPACING_IN = 24;
+
+/** Like `parseLength`, but a bare number such as 72¾ is in inches. */
+export function parseSpacing(text: string): number | null {
+  const value = parseNumber(text);
+  return value !== null && value >= MIN_BARE_SPACING_IN
+    ? value / INCHES_PER_FOOT
+    : parseLength(text);
+}

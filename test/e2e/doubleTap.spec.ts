@@ -31,13 +31,13 @@ test('a double tap on "Find my lot" does not cancel the lookup', async ({ page }
   await expect(page.getByTestId('lot-outline')).toBeVisible();
 });
 
-test('a double tap on "Fence the back yard" does not open Materials', async ({ page }) => {
+test('a double tap on "Fence the back yard" does not choose a picture', async ({ page }) => {
   const job = createCoveredJob({ plan: createPlan([], { site: createSite() }) });
   await openApp(page, `/jobs/${job.id}/plot`, [job]);
 
   await doubleTapButton(page, 'Fence the back yard');
 
-  await expect(page).toHaveURL(/plot$/);
+  await expect(page.getByText('Where does it go?')).toBeVisible();
 });
 
 test('a double tap on "Delete job" does not open the job beneath', async ({ page }) => {

@@ -5,7 +5,7 @@ import { expect, test } from '@playwright/test';
 import { createGridJob } from '@/test/fixtures/jobs';
 
 import { openApp, tapButton } from './support/app';
-import { beginTouch, tapPlan } from './support/canvas';
+import { beginTouch } from './support/canvas';
 import { submitAddress } from './support/lookup';
 import { readPageTexts } from './support/packet';
 
@@ -21,9 +21,7 @@ test('first launch to a shared PDF of a back yard fence with a gate takes at mos
   await page.getByRole('textbox', { name: 'Address' }).tap();
   await submitAddress(page, '100 Sample St, Grosse Pointe Park, MI');
   await tapButton(page, 'Fence the back yard');
-  await tapButton(page, 'Gate');
-  await tapPlan(page, [-29, 20]);
-  await tapButton(page, 'Add gate');
+  await tapButton(page, /^From the back of the house/);
   await tapButton(page, 'Packet');
   await tapButton(page, 'Build PDF');
   const downloadPromise = page.waitForEvent('download');

@@ -156,12 +156,22 @@ describe('credits', () => {
 });
 
 describe('proposals', () => {
-  test('one tap fences the back yard clear of the setback', async () => {
+  test('a chosen picture fences the back yard clear of the setback', async () => {
     await openEmptyLot();
 
     await pressControl('Fence the back yard');
+    await pressControl(/^From the back of the house/);
 
-    expect(getTotals()).toBe('Total 212.0 ft, 5 segments, 0 gates');
+    expect(getTotals()).toBe('Total 212.0 ft, 5 segments, 1 gate');
+  });
+
+  test('closing the pictures draws nothing', async () => {
+    const { readPlan } = await openEmptyLot();
+
+    await pressControl('Fence the back yard');
+    await pressControl('Close');
+
+    expect((await readPlan()).runs).toEqual([]);
   });
 
   test('with no lot, the proposal leads to entering one', async () => {

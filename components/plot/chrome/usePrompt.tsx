@@ -12,6 +12,7 @@ import { openJobScreen } from '../editor/commands';
 import { createPrompt } from '../editor/prompts';
 import type { Editor } from '../editor/store';
 import { IS_DRAWING_HINT_DISMISSED } from '../preferences';
+import { StylePalette } from '../styles/StylePalette';
 import { CheckCard } from './CheckCard';
 
 /** The one card over the canvas, or null when there is nothing to say. */
@@ -47,6 +48,7 @@ export function usePrompt(editor: Editor): ReactElement | null {
       />
     );
   }
+  if (state.tool === 'style') return <StylePalette editor={editor} />;
   const prompt = createPrompt(editor, { ...state, hasHint });
   return prompt ? <ActionBar {...prompt} /> : null;
 }

@@ -8,6 +8,7 @@ import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { listYardProposals } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import { describeChangedLengths } from '@/lib/plan/fixedLengths';
 import { findPost } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
 
@@ -70,7 +71,7 @@ export function zoomIn({ job, store }: Editor): void {
   });
 }
 
-/** Saves `result` as one undo step, or passes its message to `onRefusal`. */
+/** Saves `result` as one undo step, naming any typed length that it changes; or reports its refusal. */
 export function applyEdit(
   editor: Editor,
   result: EditResult,
@@ -80,26 +81,27 @@ export function applyEdit(
     onRefusal(result.message);
     return false;
   }
-  editPlan(editor.job.id, () => result);
+  const warning = describeChangedLengths(getPlan(editor.job), result);
+  if (warning) savePlanWithUndo(editor.job.id, result, warning);
+  else editPlan(editor.job.id, () => result);
   return true;
 }
 
 /** Saves `plan`, from which something was deleted, and offers to undo that deletion. */
 export function applyDeletion(editor: Editor, plan: Plan, message: string): void {
-  savePlanWithUndo(editor.job.id, plan, message);
+  const warning = describeChangedLengths(getPlan(editor.job), plan);
+  savePlanWithUndo(editor.job.id, plan, warning ? `${message}. ${warning}` : message);
   editor.store.setState({ selection: null, sheet: null });
 }
 
-/** Draws the back yard fence on `plan`, or asks for what the proposal lacks. */
+/** Offers the ways to fence the yard, or asks for what they lack. */
 export function fenceBackYard(editor: Editor, plan = getPlan(editor.job)): void {
   const result = listYardProposals(plan, {
     getOffset: (role) => getClearOffset(editor.job, role),
     getMaxHeight: () => null,
   });
   if (Array.isArray(result)) {
-    applyEdit(editor, result[0].plan);
-    selectTool(editor, 'post');
-    fitToPlan(editor, result[0].plan);
+    openSheet(editor, { kind: 'proposals', proposals: result });
   } else if (result.reason === 'no_lot') {
     openJobScreen(editor, 'lot', { action: 'enterLot' });
   } else if (result.reason === 'no_house') {

@@ -66,13 +66,6 @@ function createLotLineToolPrompt(editor: Editor, chosenOffsetFt: number | null):
   };
 }
 
-function createStyleToolPrompt(editor: Editor): ActionBarProps {
-  return {
-    message: 'Tap a side to change it',
-    actions: [{ label: 'Whole fence', onPress: () => openSheet(editor, { kind: 'settings' }) }],
-  };
-}
-
 /** The one prompt to show: the selection's, else the tool's. The default tool yields to a problem. */
 export function createPrompt(editor: Editor, state: PromptState): ActionBarProps | undefined {
   const selectionPrompt = state.selection && createSelectionActions(editor, state.selection);
@@ -89,6 +82,6 @@ export function createPrompt(editor: Editor, state: PromptState): ActionBarProps
     case 'lotLine':
       return createLotLineToolPrompt(editor, state.lotLineOffsetFt);
     case 'style':
-      return createStyleToolPrompt(editor);
+      return undefined;
   }
 }

@@ -8,6 +8,9 @@ import type { Point } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/model/job';
 import type { Gate, Plan } from '@/lib/model/plan';
+import type { YardProposal } from '@/lib/plan/backYard';
+
+import type { Brush, StyleBrush } from '../styles/brushes';
 
 export type Tool = 'post' | 'gate' | 'run' | 'lotLine' | 'style';
 
@@ -25,7 +28,9 @@ export type SheetRequest =
   | { kind: 'menu' | 'settings' | 'addSegment' | 'offset' }
   | { kind: 'segments'; segmentId?: string }
   | { kind: 'segment'; segmentId: string; isFromList?: boolean }
-  | { kind: 'gate'; gate: Gate };
+  | { kind: 'gate'; gate: Gate }
+  | { kind: 'style'; brush?: StyleBrush; segmentId?: string }
+  | { kind: 'proposals'; proposals: YardProposal[] };
 
 /** One frame of a drag. Its `plan` is a draft, saved when the drag ends. */
 type DragFrame = Readout & {
@@ -43,6 +48,8 @@ export type EditorState = {
   tool: Tool;
   selection: Selection | null;
   sheet: SheetRequest | null;
+  /** What the Style tool paints. With null, its tap opens the segment's sheet. */
+  brush: Brush | null;
   /** The rule check that is highlighted. */
   checkId: string | null;
   /** Null uses the offset that clears the city's setback. */
@@ -71,6 +78,7 @@ export function createEditorStore(plan: Plan): StoreApi<EditorState> {
     tool: 'post',
     selection: null,
     sheet: null,
+    brush: null,
     checkId: null,
     lotLineOffsetFt: null,
     drag: null,

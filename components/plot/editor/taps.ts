@@ -5,12 +5,13 @@ import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import { createToCanvas } from '@/lib/drawing/viewport';
 import { getDistance } from '@/lib/geometry/point';
 import { getPlan } from '@/lib/model/job';
-import type { Plan, Post, Run } from '@/lib/model/plan';
+import { findStyle, type Plan, type Post, type Run } from '@/lib/model/plan';
 import { placeGate, proposeGate } from '@/lib/plan/gates';
 import { hitTestFence, hitTestLotLine, hitTestSegment } from '@/lib/plan/hitTesting';
 import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { createPost, extendRun, isRunEnd, startRun } from '@/lib/plan/postEdits';
 import { canCloseRun } from '@/lib/plan/runEdits';
+import { changeSegments } from '@/lib/plan/segmentEdits';
 import { findPost, findSegment, listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { snapPoint } from '@/lib/plan/snapping';
 import { getClearOffset } from '@/lib/rules/limits';
@@ -112,8 +113,14 @@ function handleLotLineToolTap(editor: Editor, { point, scale, label }: Touch): v
 }
 
 function handleStyleToolTap(editor: Editor, touch: Touch): void {
-  const segment = findTappedSegment(getPlan(editor.job), touch);
-  if (segment) openSheet(editor, { kind: 'segment', segmentId: segment.id });
+  const plan = getPlan(editor.job);
+  const segment = findTappedSegment(plan, touch);
+  const { brush } = editor.store.getState();
+  if (!segment) return;
+  // Undo can take away the brush's style.
+  const canPaint = brush && (brush.constructionStatus !== 'new' || findStyle(plan, brush.styleId));
+  if (canPaint) applyEdit(editor, changeSegments(plan, [segment.id], brush));
+  else openSheet(editor, { kind: 'segment', segmentId: segment.id });
 }
 
 const TAP_HANDLERS: Record<Tool, (editor: Editor, touch: Touch) => void> = {

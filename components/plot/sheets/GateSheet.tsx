@@ -12,22 +12,25 @@ import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/Le
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getPlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import {
   deleteGate,
   findGateSegment,
+  getGateStyle,
   proposeGate,
   resizeGate,
   saveGate,
   validateGate,
 } from '@/lib/plan/gates';
 import type { PlanSegment } from '@/lib/plan/segments';
-import { getYardSide } from '@/lib/plan/yardSide';
+import { getOppositeSide, getYardSide } from '@/lib/plan/yardSide';
 import { parseLength } from '@/lib/text/parseLength';
 
 import { applyDeletion, applyEdit, closeSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
+import { listStyleOptions } from '../styles/StyleChoices';
 import { GatePreview } from './GatePreview';
 
 const WIDTH_PRESETS_FT = [3, 3.5, 4, 5, 6, 8, 10, 12, 16];
@@ -88,13 +91,38 @@ function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
             label="Swings"
             options={[
               { label: 'Inward', value: yardSide },
-              { label: 'Outward', value: yardSide === 'left' ? 'right' : 'left' },
+              { label: 'Outward', value: getOppositeSide(yardSide) },
             ]}
             value={draft.swingSide}
             onChange={(swingSide) => setChoices({ ...choices, swingSide })}
           />
         </Column>
       </Row>
+      {plan.styles.length > 1 && (
+        <ChoiceGroup
+          label="Style"
+          options={listStyleOptions(plan.styles)}
+          value={getGateStyle(plan, draft, segment).id}
+          onChange={(styleId) =>
+            setChoices({ ...choices, styleId: styleId === segment.style.id ? null : styleId })
+          }
+        />
+      )}
+      <Column>
+        <SwitchRow
+          title="Closes and latches itself"
+          value={draft.isSelfClosing && draft.isSelfLatching}
+          onChange={(isOn) => setChoices({ ...choices, isSelfClosing: isOn, isSelfLatching: isOn })}
+        />
+        {!segment.isNew && segment.constructionStatus !== 'to_remove' && (
+          <SwitchRow
+            title="Already there"
+            detail="It is drawn, but not ordered."
+            value={draft.isExisting}
+            onChange={(isExisting) => setChoices({ ...choices, isExisting })}
+          />
+        )}
+      </Column>
       <Button label={isNew ? 'Add gate' : 'Save gate'} onPress={submitForm} />
     </>
   );

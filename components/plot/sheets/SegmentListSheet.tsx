@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { getPointAtFraction } from '@/lib/geometry/segment';
+import { describeStyle } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
 import { describeBearing, getSegmentBearing } from '@/lib/plan/directions';
 import { proposeGate } from '@/lib/plan/gates';
@@ -27,13 +28,15 @@ function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment })
     const gate = proposeGate(getPlan(editor.job), segment, getPointAtFraction(segment, 0.5));
     openSheet(editor, { kind: 'gate', gate });
   };
+  const hasSeveralStyles = getPlan(editor.job).styles.length > 1;
+  const styleText = hasSeveralStyles ? ` · ${describeStyle(segment.style)}` : '';
   const direction = describeBearing(getSegmentBearing(segment));
   return (
     <Row gap="sm">
       <Column isFlexible>
         <ListRow
           title={title}
-          detail={`${formatLength(segment.lengthFt)} · ${direction} · ${formatFeet(segment.heightFt)} high`}
+          detail={`${formatLength(segment.lengthFt)} · ${direction} · ${formatFeet(segment.heightFt)} high${styleText}`}
           onPress={() =>
             openSheet(editor, { kind: 'segment', segmentId: segment.id, isFromList: true })
           }
@@ -64,7 +67,7 @@ export function SegmentListSheet({ editor, segmentId }: Props): ReactElement {
     <ListRow
       key={gate.id}
       title={`Gate ${label}`}
-      detail={`${formatFeet(gate.widthFt)} ${gate.kind} on segment ${segment.label}, ${swingText}`}
+      detail={`${formatFeet(gate.widthFt)} ${gate.kind} on ${segment.isNew ? `segment ${segment.label}` : 'existing fence'}, ${swingText}`}
       onPress={() => openSheet(editor, { kind: 'gate', gate })}
     />
   ));

@@ -1,78 +1,157 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
+import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column } from '@/components/ui/Stack';
 import { getPlan } from '@/lib/model/job';
-import { getSegmentBearing, setSegmentBearing } from '@/lib/plan/directions';
+import { CONSTRUCTION_STATUSES, type ConstructionStatus } from '@/lib/model/plan';
+import { getSegmentBearing } from '@/lib/plan/directions';
 import { isRefusal } from '@/lib/plan/editResult';
-import { deleteSegment, setSegmentHeight, setSegmentLength } from '@/lib/plan/segmentEdits';
-import type { PlanSegment } from '@/lib/plan/segments';
+import { describeChangedLengths } from '@/lib/plan/fixedLengths';
+import { validateElevationChange, validateHeight, validateSegmentLength } from '@/lib/plan/limits';
+import { listReplacedFence } from '@/lib/plan/replacedFence';
+import { deleteSegment } from '@/lib/plan/segmentEdits';
+import { findSegment, type PlanSegment } from '@/lib/plan/segments';
+import { parseLength } from '@/lib/text/parseLength';
 
 import { applyDeletion, applyEdit } from '../editor/commands';
-import type { EditorProps } from '../editor/store';
+import type { EditorProps, SheetRequest } from '../editor/store';
 import { dismissDrawingHint } from '../preferences';
+import { STATUS_NAMES } from '../styles/brushes';
+import { listStyleOptions } from '../styles/StyleChoices';
+import { addValidation, HEIGHT_PRESETS_FT } from '../styles/StyleFormSheet';
 import { DirectionChoice } from './DirectionChoice';
-import { HEIGHT_PRESETS_FT } from './FenceSettings';
+import { ReplacedFenceChoice, SlopeChoices } from './segmentChoices';
+import { applySegmentDraft, type SegmentDraft } from './segmentForm';
 
-const formSchema = z.object({ lengthFt: lengthSchema, heightFt: lengthSchema });
+const formSchema = z.object({
+  lengthFt: addValidation(lengthSchema, validateSegmentLength),
+  heightFt: addValidation(lengthSchema, validateHeight),
+  dropFt: addValidation(
+    z
+      .string()
+      .transform((text) => text.trim() || '0')
+      .pipe(lengthSchema),
+    validateElevationChange,
+  ),
+});
+
+const STATUS_OPTIONS = CONSTRUCTION_STATUSES.map((value) => ({
+  label: STATUS_NAMES[value],
+  value,
+}));
+const OLD_FENCE_TITLES: Partial<Record<ConstructionStatus, string>> = {
+  existing: 'Existing fence',
+  neighbor: 'Neighbor’s fence',
+  to_remove: 'Fence to remove',
+};
 
 type Props = EditorProps & { segment: PlanSegment; isFromList?: boolean };
 
 export function getSegmentTitle(segment: PlanSegment): string {
-  return segment.isNew ? `Segment ${segment.label}` : 'Existing fence';
+  return OLD_FENCE_TITLES[segment.constructionStatus] ?? `Segment ${segment.label}`;
 }
 
 export function SegmentSheet({ editor, segment, isFromList }: Props): ReactElement {
   const plan = getPlan(editor.job);
-  const [bearingDeg, setBearingDeg] = useState<number | null>(null);
+  const [choices, setChoices] = useState<SegmentDraft>({});
+  const [slopeSign, setSlopeSign] = useState(Math.sign(segment.elevationChangeFt) || -1);
+  // Typing the length that the field already shows fixes it too.
+  const [isLengthTyped, setIsLengthTyped] = useState(false);
   const defaultValues = {
     lengthFt: formatLengthInput(segment.lengthFt),
     heightFt: formatLengthInput(segment.heightFt),
+    dropFt: formatLengthInput(Math.abs(segment.elevationChangeFt) || undefined),
   };
-  const { control, handleSubmit, setError, getValues } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues,
   });
-  const handleClose = (): void =>
-    editor.store.setState({
-      selection: null,
-      sheet: isFromList ? { kind: 'segments', segmentId: segment.id } : null,
-    });
+  const texts = useWatch({ control });
+  const [shownWarning, setShownWarning] = useState<{ message: string; lengthText?: string }>();
+  const warning = shownWarning?.lengthText === texts.lengthFt ? shownWarning?.message : undefined;
 
-  const submitForm = handleSubmit(({ lengthFt, heightFt }) => {
-    // The default text is rounded, so saving an unedited field would change the plan.
-    const isEdited = (name: keyof typeof defaultValues): boolean =>
-      getValues(name) !== defaultValues[name];
-    let result = bearingDeg === null ? plan : setSegmentBearing(plan, segment.id, bearingDeg);
-    if (!isRefusal(result) && isEdited('lengthFt')) {
-      result = setSegmentLength(result, segment.id, lengthFt);
-    }
-    if (isRefusal(result)) return setError('lengthFt', { message: result.message });
-    if (isEdited('heightFt')) result = setSegmentHeight(result, segment.id, heightFt);
-    if (!applyEdit(editor, result, (message) => setError('heightFt', { message }))) return;
-    dismissDrawingHint();
-    handleClose();
-  });
+  // The default texts are rounded, so an unedited one stands for the exact value.
+  const readLength = (name: keyof typeof defaultValues, savedFt: number): number =>
+    texts[name] === defaultValues[name] ? savedFt : (parseLength(texts[name] ?? '') ?? 0);
+  const draft: SegmentDraft = {
+    ...choices,
+    ...(texts.heightFt !== defaultValues.heightFt && {
+      heightFt: readLength('heightFt', segment.heightFt),
+    }),
+    elevationChangeFt: slopeSign * readLength('dropFt', Math.abs(segment.elevationChangeFt)) + 0,
+  };
+  const preview = applySegmentDraft(plan, segment.id, { ...draft, bearingDeg: undefined });
+  const draftSegment = (!isRefusal(preview) && findSegment(preview, segment.id)) || segment;
+  const choose = (changes: SegmentDraft): void => setChoices({ ...choices, ...changes });
+  const listRequest: SheetRequest | null = isFromList
+    ? { kind: 'segments', segmentId: segment.id }
+    : null;
+  const leaveSheet = (sheet: SheetRequest | null = listRequest): void =>
+    editor.store.setState({ selection: null, sheet });
 
+  const submitForm = (nextSheet: SheetRequest | null = listRequest): Promise<void> =>
+    handleSubmit(({ lengthFt }) => {
+      const isTyped = isLengthTyped || texts.lengthFt !== defaultValues.lengthFt;
+      const result = applySegmentDraft(plan, segment.id, {
+        ...draft,
+        lengthFt: isTyped ? lengthFt : undefined,
+      });
+      const message = isRefusal(result) ? null : describeChangedLengths(plan, result);
+      if (message && message !== warning)
+        return setShownWarning({ message, lengthText: texts.lengthFt });
+      if (!applyEdit(editor, result, (refusal) => setError('lengthFt', { message: refusal })))
+        return;
+      dismissDrawingHint();
+      leaveSheet(nextSheet);
+    })();
+
+  const status = choices.constructionStatus ?? segment.constructionStatus;
+  const savedReplacedId =
+    listReplacedFence(plan, segment).find(({ id }) => id !== segment.id)?.style.materialId ?? null;
   return (
-    <Sheet title={getSegmentTitle(segment)} onClose={handleClose}>
+    <Sheet
+      title={getSegmentTitle(segment)}
+      onClose={() => leaveSheet()}
+      onSave={() => submitForm()}
+      saveLabel={warning ? 'Save anyway' : 'Save'}
+      footer={
+        isFromList && (
+          <Button
+            label="Delete segment"
+            variant="destructive"
+            onPress={() =>
+              applyDeletion(editor, deleteSegment(plan, segment.id), 'Segment deleted')
+            }
+          />
+        )
+      }
+    >
       <LengthField
         control={control}
         name="lengthFt"
         label="Length"
-        hint="Type what your tape says: 58, 58.5 or 58’ 6”."
-        autoFocus={!isFromList}
+        hint={
+          segment.isLengthFixed
+            ? 'You typed this, so it stays when other sides change.'
+            : 'Type what your tape says: 58, 58.5 or 58’ 6”.'
+        }
+        autoFocus={!isFromList && editor.store.getState().tool !== 'style'}
+        onChange={() => setIsLengthTyped(true)}
         onSubmitEditing={() => submitForm()}
       />
+      {warning !== undefined && (
+        <Notice tone="check" title="These lengths don’t all fit" message={warning} isAnnounced />
+      )}
       {isFromList && (
         <DirectionChoice
-          value={bearingDeg ?? getSegmentBearing(segment)}
-          onChange={setBearingDeg}
+          value={choices.bearingDeg ?? getSegmentBearing(segment)}
+          onChange={(bearingDeg) => choose({ bearingDeg })}
         />
       )}
       <LengthField
@@ -82,18 +161,46 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
         presetsFt={HEIGHT_PRESETS_FT}
         onSubmitEditing={() => submitForm()}
       />
-      <Column gap="sm">
-        <Button label="Save" onPress={submitForm} />
-        {isFromList && (
-          <Button
-            label="Delete segment"
-            variant="destructive"
-            onPress={() =>
-              applyDeletion(editor, deleteSegment(plan, segment.id), 'Segment deleted')
-            }
+      <ChoiceGroup<string | null>
+        label="Style"
+        options={[...listStyleOptions(plan.styles), { label: 'Another style…', value: null }]}
+        value={choices.styleId ?? segment.style.id}
+        onChange={(styleId) =>
+          styleId ? choose({ styleId }) : submitForm({ kind: 'style', segmentId: segment.id })
+        }
+      />
+      <ChoiceGroup
+        label="This side is"
+        options={STATUS_OPTIONS}
+        value={status}
+        onChange={(constructionStatus) => choose({ constructionStatus })}
+      />
+      {status === 'new' && (
+        <>
+          <LengthField
+            control={control}
+            name="dropFt"
+            label="Drop from end to end"
+            placeholder="Level"
+            onSubmitEditing={() => submitForm()}
           />
-        )}
-      </Column>
+          {draftSegment.elevationChangeFt !== 0 && (
+            <SlopeChoices
+              segment={draftSegment}
+              onChangeSign={setSlopeSign}
+              onChangeMethod={(slopeMethod) => choose({ slopeMethod })}
+            />
+          )}
+          <ReplacedFenceChoice
+            value={
+              choices.replacedMaterialId === undefined
+                ? savedReplacedId
+                : choices.replacedMaterialId
+            }
+            onChange={(replacedMaterialId) => choose({ replacedMaterialId })}
+          />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -5,9 +5,11 @@ import { getPlan } from '@/lib/model/job';
 import { findSegment } from '@/lib/plan/segments';
 
 import type { EditorProps } from '../editor/store';
+import { BrushSheet } from '../styles/BrushSheet';
 import { AddSegmentSheet } from './AddSegmentSheet';
 import { GateSheet } from './GateSheet';
 import { MenuSheet } from './MenuSheet';
+import { ProposalSheet } from './ProposalSheet';
 import { SegmentListSheet } from './SegmentListSheet';
 import { SegmentSheet } from './SegmentSheet';
 import { OffsetSheet, SettingsSheet } from './settingsSheets';
@@ -26,6 +28,10 @@ export function SheetHost({ editor }: EditorProps): ReactNode {
   switch (sheet.kind) {
     case 'gate':
       return <GateSheet editor={editor} gate={sheet.gate} />;
+    case 'proposals':
+      return <ProposalSheet editor={editor} proposals={sheet.proposals} />;
+    case 'style':
+      return <BrushSheet editor={editor} brush={sheet.brush} segmentId={sheet.segmentId} />;
     case 'segments':
       return <SegmentListSheet editor={editor} segmentId={sheet.segmentId} />;
     case 'segment': {

@@ -1,53 +1,52 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
-import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
 import { LengthsSheet } from '@/components/ui/LengthsSheet';
-import { Sheet } from '@/components/ui/Sheet';
 import { updateJob } from '@/lib/jobs/store';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, MAX_JOB_NAME_LENGTH } from '@/lib/model/job';
+import { getDefaultStyle } from '@/lib/model/plan';
+import { isRefusal } from '@/lib/plan/editResult';
 import { validateLotLineOffset } from '@/lib/plan/limits';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
+import { saveStyle } from '@/lib/plan/styleEdits';
 import { getClearOffset } from '@/lib/rules/limits';
 
 import { applyEdit, closeSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { DefaultStyleChoices, describeHeightOverrides, HEIGHT_PRESETS_FT } from './FenceSettings';
+import { StyleFormSheet } from '../styles/StyleFormSheet';
+import { describeHeightOverrides } from './FenceSettings';
 
 const OFFSET_PRESETS_FT = [0, 0.5, 1, 2, 3, 5, 10];
-const settingsSchema = z.object({ heightFt: lengthSchema, name: z.string().trim() });
 
-/** The fence's height, material and post spacing, and the job's name. */
+/** The fence's height and default style, and the job's name. */
 export function SettingsSheet({ editor }: EditorProps): ReactElement {
   const { job } = editor;
-  const [draft, setDraft] = useState(getPlan(job));
-  const initialHeightText = formatLengthInput(draft.heightFt);
-  const { control, handleSubmit, setError, getValues } = useForm({
-    resolver: zodResolver(settingsSchema),
-    defaultValues: { heightFt: initialHeightText, name: job.name },
-  });
-  const submitForm = handleSubmit(({ heightFt, name }) => {
-    // The initial text is rounded, so saving it unedited would change the height.
-    const isHeightEdited = getValues('heightFt') !== initialHeightText;
-    const result = isHeightEdited ? setPlanHeight(draft, heightFt) : draft;
-    if (!applyEdit(editor, result, (message) => setError('heightFt', { message }))) return;
+  const plan = getPlan(job);
+  const { control, getValues } = useForm({ defaultValues: { name: job.name } });
+  const handleSave = (
+    style: FenceStyle,
+    heightFt: number,
+    showError: (message: string) => void,
+  ): void => {
+    const styledPlan = saveStyle(plan, style);
+    const result = isRefusal(styledPlan) ? styledPlan : setPlanHeight(styledPlan, heightFt);
+    if (!applyEdit(editor, result, showError)) return;
+    const name = getValues('name').trim();
     if (name !== job.name) updateJob(job.id, () => ({ name }));
     closeSheet(editor);
-  });
+  };
   return (
-    <Sheet title="Your fence" onClose={() => closeSheet(editor)} onSave={submitForm}>
-      <LengthField
-        control={control}
-        name="heightFt"
-        label="Height"
-        hint={describeHeightOverrides(draft)}
-        presetsFt={HEIGHT_PRESETS_FT}
-      />
-      <DefaultStyleChoices plan={draft} onChange={setDraft} />
+    <StyleFormSheet
+      title="Your fence"
+      style={getDefaultStyle(plan)}
+      heightFt={plan.heightFt}
+      heightHint={describeHeightOverrides(plan)}
+      onSave={handleSave}
+      onClose={() => closeSheet(editor)}
+    >
       <FormField
         control={control}
         name="name"
@@ -56,7 +55,7 @@ export function SettingsSheet({ editor }: EditorProps): ReactElement {
         maxLength={MAX_JOB_NAME_LENGTH}
         returnKeyType="done"
       />
-    </Sheet>
+    </StyleFormSheet>
   );
 }
 

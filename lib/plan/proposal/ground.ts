@@ -8,6 +8,7 @@ import type { Lot, Site } from '@/lib/model/site';
 import { type GetLotLineOffset, listInsetEdges } from '@/lib/site/lotInset';
 import { getLotLinePath, type LotEdge } from '@/lib/site/lotLines';
 import { isBuilding } from '@/lib/site/structures';
+import { groupValues } from '@/lib/utils/groupValues';
 
 /** Where a proposed fence can stand on one site. */
 export type Ground = {
@@ -35,13 +36,20 @@ function isOffBoundary(parts: Segment[], ring: Point[]): boolean {
 export function createGround(site: Site, lot: Lot, getOffset: GetLotLineOffset): Ground {
   const pools = site.structures.filter(({ kind }) => kind === 'pool');
   const poolEdges = pools.flatMap(({ ring }) => listRingEdges(ring));
+  const poolTree = poolEdges.length > 0 && buildEdgeTree(poolEdges);
   const obstacles = [...site.structures.filter(isBuilding), ...pools].map(({ ring }) => ring);
   const sides = lot.lotLines.map((lotLine, index) => {
-    const tree = buildEdgeTree(listPathEdges(getLotLinePath(lot, lotLine)));
+    const edges = listPathEdges(getLotLinePath(lot, lotLine));
     // A pool within the offset pushes the fence toward the lot line, and the rules report that.
-    const roomsFt = poolEdges.map((edge) => getDistanceToEdges(tree, edge) - POOL_CLEARANCE_FT);
-    return { tree, offsetFt: Math.max(0, Math.min(getOffset(lotLine.role, index), ...roomsFt)) };
+    const roomsFt = poolTree
+      ? edges.map((edge) => getDistanceToEdges(poolTree, edge) - POOL_CLEARANCE_FT)
+      : [];
+    return { edges, offsetFt: Math.max(0, Math.min(getOffset(lotLine.role, index), ...roomsFt)) };
   });
+  const limits = groupValues(sides, ({ offsetFt }) => String(offsetFt)).map((group) => ({
+    offsetFt: group[0].offsetFt,
+    tree: buildEdgeTree(group.flatMap(({ edges }) => edges)),
+  }));
   return {
     site,
     lot,
@@ -51,7 +59,7 @@ export function createGround(site: Site, lot: Lot, getOffset: GetLotLineOffset):
         (ring) => !isOffBoundary(splitSegmentByRing(segment, ring).inside, ring),
       ) && !isOffBoundary(splitSegmentByRing(segment, lot.ring).outside, lot.ring),
     isClear: (segment) =>
-      sides.every(
+      limits.every(
         ({ tree, offsetFt }) =>
           getDistanceToEdges(tree, segment, offsetFt) >= offsetFt - CONTACT_DISTANCE_FT,
       ),

@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 
 import { formatLength } from '@/lib/text/format';
-import { explainLengthError, parseInches, parseLength, parseNumber } from '@/lib/text/parseLength';
+import {
+  explainLengthError,
+  parseInches,
+  parseLength,
+  parseNumber,
+  parseSpacing,
+} from '@/lib/text/parseLength';
 
 const SEED = 4021;
 
@@ -147,4 +153,12 @@ test.each([
   ['long', 'Enter feet'],
 ])('the message for %j contains %j', (text, expectedText) => {
   expect(explainLengthError(text)).toContain(expectedText);
+});
+
+test.each([
+  ['72¾', 6.0625],
+  ['91½ in', 7.625],
+  ['7.5', 7.5],
+])('reads the spacing %j as %d ft', (text, expectedFt) => {
+  expect(parseSpacing(text)).toBe(expectedFt);
 });
