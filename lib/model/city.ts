@@ -47,8 +47,11 @@ const knownRuleSchema = citationSchema.extend({
 });
 
 /** A rule that this version cannot interpret keeps its sentence and has no limit. */
-const unknownRuleSchema = citationSchema
-  .extend({ category: categorySchema.catch('other'), zone: zoneSchema.catch('any') })
+const unknownRuleSchema = z
+  .union([
+    citationSchema.extend({ category: categorySchema, zone: zoneSchema }),
+    citationSchema.transform((rule) => ({ ...rule, category: 'other', zone: 'any' }) as const),
+  ])
   .transform((rule): Rule => ({
     ...rule,
     limitValue: null,

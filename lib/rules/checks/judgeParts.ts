@@ -143,7 +143,11 @@ function explainCheck(
 }
 
 /** Lowers every part that is, or may be, too tall. Null if a fail would remain at any height. */
-function requestLowering(limit: Limit, judgments: readonly PartJudgment[]): FixRequest | null {
+function requestLowering(
+  context: RuleContext,
+  limit: Limit,
+  judgments: readonly PartJudgment[],
+): FixRequest | null {
   const parts: TestedPart[] = [];
   let heightFt = Infinity;
   for (const { part, candidates, verdict, unknownZone } of judgments) {
@@ -157,7 +161,13 @@ function requestLowering(limit: Limit, judgments: readonly PartJudgment[]): FixR
     parts.push(part);
     heightFt = Math.min(heightFt, limitFt);
   }
-  return parts.length > 0 ? { kind: 'lower', zone: limit.zone, heightFt, parts } : null;
+  if (parts.length === 0) return null;
+  const mustBeUniform = context.city.rules.some(({ clauses }) =>
+    clauses.some(({ when }) => when.isMixed),
+  );
+  return mustBeUniform
+    ? { kind: 'lower', zone: 'any', heightFt, parts: context.parts }
+    : { kind: 'lower', zone: limit.zone, heightFt, parts };
 }
 
 /** The tallest part, from among those that a question or a clause sets apart if there are any. */
@@ -203,7 +213,7 @@ export function describeResolution(
   const isOutside = (clause ?? alternative)?.when.isOutsideLot;
   const fix: FixRequest | null = isOutside
     ? { kind: 'move', zone: 'any' }
-    : requestLowering(limit, judgments);
+    : requestLowering(context, limit, judgments);
   if (verdict === 'check') {
     return { ...finding, ...explainCheck(context, leadGroup, questionIds), parts, fix };
   }

@@ -98,11 +98,13 @@ function combineCoverages(a: Coverage, b: Coverage, combine: typeof andTruths): 
 }
 
 export function andCoverages(a: Coverage, b: Coverage): Coverage {
+  if (a === false || b === false) return false;
   if (a === true) return b;
   return b === true ? a : combineCoverages(a, b, andTruths);
 }
 
 export function orCoverages(a: Coverage, b: Coverage): Coverage {
+  if (a === true || b === true) return true;
   if (a === false) return b;
   return b === false ? a : combineCoverages(a, b, orTruths);
 }

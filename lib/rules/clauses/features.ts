@@ -20,11 +20,21 @@ export type FeatureShape = { tree: EdgeTree; isCertain: boolean; corner?: Corner
 
 const STREET_KINDS: LotLineKind[] = ['front', 'street_side', 'rear_street'];
 
-export function listLineShapes(lot: Lot, kinds: readonly LotLineKind[]): FeatureShape[] {
+function buildLineShapes(lot: Lot, kinds: readonly LotLineKind[]): FeatureShape[] {
   return listBoundaries(lot).flatMap((boundary) => {
     const truth = testMembership(boundary.kinds, kinds);
     return truth === false ? [] : [{ tree: boundary.tree, isCertain: truth === true }];
   });
+}
+
+const getLineShapeCache = memoizeByReference((_lot: Lot) => new Map<string, FeatureShape[]>());
+
+export function listLineShapes(lot: Lot, kinds: readonly LotLineKind[]): FeatureShape[] {
+  const cache = getLineShapeCache(lot);
+  const key = kinds.join();
+  const shapes = cache.get(key) ?? buildLineShapes(lot, kinds);
+  cache.set(key, shapes);
+  return shapes;
 }
 
 function createPointTree(point: Point): EdgeTree {

@@ -1,8 +1,14 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { listNearbyEdges } from '@/lib/geometry/edgeTree';
+import { type EdgeTree, getDistanceToEdges, listNearbyEdges } from '@/lib/geometry/edgeTree';
 import { fromFrame, getSegmentFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
-import { getDotProduct, type Point, translatePoint } from '@/lib/geometry/point';
+import {
+  getDistance,
+  getDotProduct,
+  type Point,
+  TOLERANCE_FT,
+  translatePoint,
+} from '@/lib/geometry/point';
 import { getDistanceBetweenSegments, splitByProximity } from '@/lib/geometry/proximity';
 import {
   getDirection,
@@ -17,10 +23,11 @@ import { listRearWallLines } from '@/lib/site/yards/rearWall';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { BOUNDARY_TOLERANCE_FT, splitAtYardLine } from '@/lib/site/yards/yardClipping';
 import type { YardLine } from '@/lib/site/yards/yardLine';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
-import { listBoundaries, LOT_LINE_MARGIN_FT } from '../lotBoundary';
-import { type Coverage, createCoverage, orCoverages, type Truth } from './coverage';
-import type { Corner, FeatureShape } from './features';
+import { LOT_LINE_MARGIN_FT } from '../lotBoundary';
+import { andCoverages, type Coverage, createCoverage, orCoverages, type Truth } from './coverage';
+import { type Corner, type FeatureShape, listLineShapes } from './features';
 
 /** Two lines within 30 degrees are parallel, and two more than 60 degrees apart cross. */
 const MIN_PARALLEL_COSINE = 0.866;
@@ -33,6 +40,35 @@ function getDisplayedBound(distanceFt: number): number {
   return distanceFt - BOUNDARY_TOLERANCE_FT;
 }
 
+function measureProximity(part: Segment, tree: EdgeTree, distanceFt: number): Coverage {
+  const innerFt = getDisplayedBound(distanceFt);
+  const outerFt = innerFt + LOT_LINE_MARGIN_FT;
+  // Most parts are wholly near or wholly far, which one distance shows without clipping.
+  const lengthFt = getSegmentLength(part);
+  if (getDistance(part.start, tree.center) + tree.radiusFt + lengthFt < innerFt) return true;
+  const nearestFt = getDistanceToEdges(tree, part, outerFt);
+  if (nearestFt >= outerFt) return false;
+  if (nearestFt + lengthFt < innerFt) return true;
+  const edges = listNearbyEdges(tree, part, outerFt);
+  const certain = nearestFt < innerFt ? splitByProximity(part, edges, innerFt) : null;
+  if (certain?.far.length === 0) return true;
+  return createCoverage(part, certain?.near ?? [], splitByProximity(part, edges, outerFt).near);
+}
+
+/** A part's proximities by shape and distance. Clauses and trial answers repeat the same ones. */
+const getProximityCache = memoizeByReference(
+  (_part: Segment) => new WeakMap<EdgeTree, Map<number, Coverage>>(),
+);
+
+function getProximity(part: Segment, tree: EdgeTree, distanceFt: number): Coverage {
+  const partCache = getProximityCache(part);
+  const cache = partCache.get(tree) ?? new Map<number, Coverage>();
+  if (!cache.has(distanceFt)) {
+    partCache.set(tree, cache.set(distanceFt, measureProximity(part, tree, distanceFt)));
+  }
+  return cache.get(distanceFt) ?? null;
+}
+
 /** True nearer than `distanceFt` to one of `shapes`, and unknown within the margin beyond that. */
 export function findProximity(
   part: Segment,
@@ -40,21 +76,13 @@ export function findProximity(
   distanceFt: number,
 ): Coverage {
   if (!shapes) return null;
-  const innerFt = getDisplayedBound(distanceFt);
-  const outerFt = innerFt + LOT_LINE_MARGIN_FT;
-  if (outerFt <= 0) return false;
-  const certainParts: Segment[] = [];
-  const possibleParts: Segment[] = [];
+  if (distanceFt + LOT_LINE_MARGIN_FT <= BOUNDARY_TOLERANCE_FT) return false;
+  let coverage: Coverage = false;
   for (const { tree, isCertain } of shapes) {
-    const edges = listNearbyEdges(tree, part, outerFt);
-    if (edges.length === 0) continue;
-    const { near } = splitByProximity(part, edges, outerFt);
-    possibleParts.push(...near);
-    if (isCertain && innerFt > 0 && near.length > 0) {
-      certainParts.push(...splitByProximity(part, edges, innerFt).near);
-    }
+    const proximity = getProximity(part, tree, distanceFt);
+    coverage = orCoverages(coverage, andCoverages(proximity, isCertain || null));
   }
-  return createCoverage(part, certainParts, possibleParts);
+  return coverage;
 }
 
 export function getSightTriangle({ point, incoming, outgoing }: Corner, legFt: number): Point[] {
@@ -124,14 +152,16 @@ function testParallel(a: Segment, b: Segment): Truth {
 }
 
 /** Whether `part` runs the same way as the nearest side lot line. */
-export function testAlongSideLine(part: Segment, { lot }: Site): Truth {
+export const testAlongSideLine = memoizeLatestCall((part: Segment, { lot }: Site): Truth => {
   if (!lot) return null;
-  const edges = listBoundaries(lot).flatMap(({ kinds, edges: boundaryEdges }) =>
-    kinds.includes('left') || kinds.includes('right') ? boundaryEdges : [],
-  );
-  const closest = getClosestPathPoint(edges, getPointAtFraction(part, 0.5));
+  const middle = getPointAtFraction(part, 0.5);
+  const probe = { start: middle, end: middle };
+  const trees = listLineShapes(lot, ['left', 'right']).map(({ tree }) => tree);
+  const distanceFt = Math.min(...trees.map((tree) => getDistanceToEdges(tree, probe)));
+  const edges = trees.flatMap((tree) => listNearbyEdges(tree, probe, distanceFt + TOLERANCE_FT));
+  const closest = getClosestPathPoint(edges, middle);
   return closest ? testParallel(part, closest.edge) : false;
-}
+});
 
 function listPartsBesideWall(part: Segment, wall: Segment, distanceFt: number): Segment[] {
   const frame = getSegmentFrame(wall);

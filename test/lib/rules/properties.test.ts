@@ -7,6 +7,8 @@ import { MATERIALS } from '@/lib/model/catalog';
 import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { validateHeight, validateRuns } from '@/lib/plan/limits';
+import { MAX_ANSWER_FT } from '@/lib/rules/clauses/resolveAnswers';
+import { getAnswerKey } from '@/lib/rules/context';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { computeFix } from '@/lib/rules/fixes/computeFix';
 import { VERDICT_SEVERITY } from '@/lib/rules/verdicts';
@@ -165,6 +167,59 @@ test('rotating and moving the whole site changes no verdict', () => {
       expect(getVerdicts(changePlan(job, changes))).toEqual(getVerdicts(job));
     },
   );
+});
+
+/** An unknown front setback is taken to be at least 10 ft, and to end at the house or before it. */
+function createAnswerArbitrary({ id, kind }) {
+  if (id === 'front_setback') return fc.integer({ min: 10, max: 17 });
+  return kind === 'yes_no' ? fc.boolean() : fc.oneof(fc.nat(12), fc.nat(MAX_ANSWER_FT));
+}
+
+test('with a question unanswered, a row passes or fails only if it does for every answer', () => {
+  CITIES.filter(({ questions }) => questions.length > 0).forEach((city, seed) => {
+    const answersArbitrary = fc.record(
+      Object.fromEntries(
+        city.questions.map((question) => [
+          getAnswerKey(city, question.id),
+          createAnswerArbitrary(question),
+        ]),
+      ),
+    );
+    const property = fc.property(
+      // A front yard line that the user has set answers the front setback question.
+      planArbitrary.filter(({ site }) => site.frontYardDepthFt === null),
+      answersArbitrary,
+      fc.constantFrom(...city.questions),
+      fc.boolean(),
+      (plan, answers, question, isOnlyOneOpen) => {
+        const { [getAnswerKey(city, question.id)]: _, ...otherAnswers } = answers;
+        const job = createCoveredJob({ city, plan, answers: isOnlyOneOpen ? otherAnswers : {} });
+        const verdicts = getVerdicts(changeJob(job, { answers }));
+        const contradicted = evaluateRules(job).filter(
+          ({ id, verdict }) => verdict !== 'check' && verdicts[id] !== verdict,
+        );
+        expect(contradicted).toEqual([]);
+      },
+    );
+    fc.assert(property, { seed, numRuns: RUNS_PER_CITY });
+  });
+});
+
+test('a question that a row does not ask cannot change its verdict', () => {
+  assertForAllCities(fc.tuple(fc.nat(), fc.boolean()), (job, [questionNumber, answer]) => {
+    const { city } = job.property;
+    const questions = city.questions.filter(({ kind }) => kind === 'yes_no');
+    if (questions.length === 0) return;
+    const { id: questionId } = questions[questionNumber % questions.length];
+    const verdicts = getVerdicts(
+      changeJob(job, { answers: { [getAnswerKey(city, questionId)]: answer } }),
+    );
+    const changedChecks = evaluateRules(job).filter(
+      ({ id, verdict, questionIds }) =>
+        !questionIds.includes(questionId) && verdicts[id] !== verdict,
+    );
+    expect(changedChecks).toEqual([]);
+  });
 });
 
 test('a fence with a post off the lot always has a failing setback row', () => {
