@@ -13,11 +13,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { addPoints } from '@/lib/geometry/point';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
@@ -31,7 +31,7 @@ import {
 } from '@/lib/jobs/placement';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import { formatCount } from '@/lib/text/format';
-import { createStylesHook } from '@/lib/theme/hooks';
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { type Motion, PlacementCanvas } from './PlacementCanvas';
@@ -52,6 +52,7 @@ type Props = { job: Job; onSave: (job: Job) => void; onCancel: () => void };
 /** Moves and turns the user's whole drawing on the lot of `job`, which is not saved yet. */
 export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement {
   const styles = useStyles();
+  const colors = useColors();
   const [motion, setMotion] = useState(NO_MOTION);
   const addMotion = ({ x = 0, y = 0, angleRad = 0 }: Partial<Motion>): void =>
     setMotion((total) => ({ x: total.x + x, y: total.y + y, angleRad: total.angleRad + angleRad }));
@@ -62,8 +63,11 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
   const misplacedSegments = listMisplacedSegments(plan);
   const isClear = misplacedSegments.length === 0;
   const status = isClear
-    ? 'On the lot, clear of buildings'
-    : `${formatCount(misplacedSegments.length, 'side')} off the lot or in a building`;
+    ? 'On the lot. Drag to adjust.'
+    : `${formatCount(misplacedSegments.length, 'side')} off the lot or in a building. Drag to move.`;
+  const [StatusIcon, tone] = isClear
+    ? [CircleCheck, 'pass' as const]
+    : [TriangleAlert, 'fail' as const];
   useAnnouncement(status);
 
   const footer = (
@@ -87,12 +91,27 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
   );
   return (
     <Screen
-      header={<ScreenHeader title="Drag your fence into place" onBack={onCancel} />}
+      header={<ScreenHeader title="Place your fence" onBack={onCancel} />}
       footer={footer}
       isScrollable={false}
     >
       {/* The iOS back swipe would compete with dragging. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
+      <Row gap="sm" style={styles.status}>
+        <StatusIcon size={20} color={colors[tone]} />
+        <Column isFlexible>
+          <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={1.6}>
+            {status}
+          </Text>
+        </Column>
+        <IconButton
+          icon={RotateCwSquare}
+          accessibilityLabel="Turn a quarter turn"
+          isRepeatable
+          onPress={() => addMotion({ angleRad: -Math.PI / 2 })}
+          style={styles.controls}
+        />
+      </Row>
       <View style={styles.card}>
         <PlacementCanvas
           job={job}
@@ -100,20 +119,6 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
           misplacedSegments={misplacedSegments}
           onMove={addMotion}
         />
-        <Row gap="sm" isJustified pointerEvents="box-none" style={styles.overlay}>
-          <Chip
-            label={status}
-            tone={isClear ? 'pass' : 'fail'}
-            icon={isClear ? CircleCheck : TriangleAlert}
-          />
-          <IconButton
-            icon={RotateCwSquare}
-            accessibilityLabel="Turn a quarter turn"
-            isRepeatable
-            onPress={() => addMotion({ angleRad: -Math.PI / 2 })}
-            style={styles.controls}
-          />
-        </Row>
       </View>
     </Screen>
   );
@@ -128,7 +133,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  overlay: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
+  status: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   controls: {
     borderRadius: RADIUS.button,
     borderWidth: 1,

@@ -21,7 +21,7 @@ import type { Plan } from '@/lib/model/plan';
 /** In feet, and counterclockwise about the center of the drawing. */
 export type Motion = { x: number; y: number; angleRad: number };
 
-const INSETS = { top: 72, right: 32, bottom: 48, left: 32 };
+const INSETS = { top: 48, right: 32, bottom: 48, left: 32 };
 
 type Props = {
   /** As first proposed. It fixes the view and the labels. */
@@ -52,7 +52,6 @@ export function PlacementCanvas({ job, plan, misplacedSegments, onMove }: Props)
   }, [job, size, fontScale]);
 
   const pan = Gesture.Pan()
-    .withTestId('placement-pan')
     .runOnJS(true)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => onMove({ x: changeX / scale, y: -changeY / scale }));

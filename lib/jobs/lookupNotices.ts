@@ -19,9 +19,13 @@ function countLost<Item>(
 
 function listPropertyAnswers(property: Property): unknown[] {
   const { isReplacement, isRemovingFence, isFenceOwnershipKnown, isNextToWater } = property;
-  return [isReplacement, isRemovingFence, isFenceOwnershipKnown, isNextToWater].filter(
-    (answer) => answer !== null,
-  );
+  return [
+    isReplacement,
+    isRemovingFence,
+    isFenceOwnershipKnown,
+    isNextToWater,
+    ...Object.values(property.answers),
+  ].filter((answer) => answer !== null);
 }
 
 /** Names what `before` holds and `after` does not, in the user's words. */
