@@ -52,6 +52,7 @@ test('a lot tapped on the map of nearby lots opens on the plan', async ({ page }
 
   await page.locator('polygon').first().tap({ force: true });
   await tapButton(page, /^Use \d+/);
+  await tapButton(page, '150 Sample St');
 
   await expect(page.getByTestId('lot-outline')).toBeVisible();
 });
