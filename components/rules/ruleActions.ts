@@ -4,7 +4,7 @@ import { updateJobPart } from '@/lib/jobs/store';
 import { type EnteredLimits, enteredLimitsSchema } from '@/lib/model/property';
 import type { Fix } from '@/lib/rules/fixes/computeFix';
 import { setLimitValue } from '@/lib/rules/userLimits';
-import { getPreference, type Preference, setPreference } from '@/lib/storage/preferences';
+import { type Preference, updatePreference } from '@/lib/storage/preferences';
 
 /** The last value entered for each limit of each city. It is offered, never applied unasked. */
 export const REMEMBERED_LIMITS: Preference<EnteredLimits> = {
@@ -18,10 +18,7 @@ export function saveUserLimit(jobId: string, limitKey: string, value: number | n
   updateJobPart(jobId, 'property', ({ limits }) => ({
     limits: setLimitValue(limits, limitKey, value),
   }));
-  setPreference(
-    REMEMBERED_LIMITS,
-    setLimitValue(getPreference(REMEMBERED_LIMITS), limitKey, value),
-  );
+  updatePreference(REMEMBERED_LIMITS, (limits) => setLimitValue(limits, limitKey, value));
 }
 
 /** Confirming also puts the letter back into a packet that excludes it. */
