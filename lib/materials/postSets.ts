@@ -55,6 +55,7 @@ type SizedStyle = { style: FenceStyle; heightFt: number; isGate: boolean };
 
 /** The style with the widest post supplies a shared one. Spans come before gates, then height. */
 function selectPostStyle(members: SizedStyle[]): FenceStyle {
+  if (members.every(({ style }) => style === members[0].style)) return members[0].style;
   return [...members].sort(
     (a, b) =>
       getPostWidth(b.style, b.heightFt) - getPostWidth(a.style, a.heightFt) ||

@@ -66,7 +66,7 @@ function listInfillItems(context: TakeoffContext): Item[] {
 
 /** `items` are of one product, one for each fence height that uses it. */
 function createLine({ style, settings }: TakeoffContext, items: Item[]): TakeoffLine {
-  const [{ kind, productId, name, detail, isSpecialOrder }] = items;
+  const { kind, productId, name, detail, isSpecialOrder } = items[0];
   const id = getLineId(style.id, style.materialId, productId);
   const computedQuantity = sumNumbers(items.map(({ quantity }) => quantity));
   const override = resolveOverride(settings.overrides[id], items);

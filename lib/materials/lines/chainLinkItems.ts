@@ -6,8 +6,9 @@ import type { HeightGroup, StyleModel } from '../fenceModel';
 import { countPosts, type PostSet } from '../postSets';
 import { type Fitting, listFittingItems } from './fittingItems';
 import {
-  createColoredProductId,
+  addColor,
   createFastenerItem,
+  createProductId,
   isStockHeight,
   type Item,
   type TakeoffContext,
@@ -72,7 +73,7 @@ function listFabricItems({ style, material, model }: TakeoffContext, group: Heig
   return [
     {
       kind: 'fabric',
-      productId: createColoredProductId(style, 'fabric', heightFt),
+      productId: addColor(style, createProductId('fabric', heightFt)),
       name: `Fabric, ${formatFeet(heightFt)} × ${ROLL_LENGTH_FT} ft rolls`,
       detail: `${formatLength(lengthFt)} ÷ ${ROLL_LENGTH_FT} ft`,
       quantity: roundUpCount(lengthFt / ROLL_LENGTH_FT),
@@ -80,7 +81,7 @@ function listFabricItems({ style, material, model }: TakeoffContext, group: Heig
     },
     {
       kind: 'hardware',
-      productId: createColoredProductId(style, 'tension_bar', heightFt),
+      productId: addColor(style, createProductId('tension_bar', heightFt)),
       name: `Tension bars, ${formatFeet(heightFt)}`,
       detail: '1 for each fabric end; a corner has 2',
       quantity: countFabricEnds(model, heightFt),
@@ -115,7 +116,7 @@ export function listChainLinkItems(context: TakeoffContext): Item[] {
     ...model.heightGroups.flatMap((group) => listFabricItems(context, group)),
     {
       kind: 'rail',
-      productId: createColoredProductId(style, 'top_rail'),
+      productId: addColor(style, 'top_rail'),
       name: `Top rails, 1⅜ in × ${TOP_RAIL_LENGTH_FT} ft`,
       detail: `${formatLength(railLengthFt)} ÷ ${TOP_RAIL_LENGTH_FT} ft`,
       quantity: roundUpCount(railLengthFt / TOP_RAIL_LENGTH_FT),
@@ -130,7 +131,7 @@ export function listChainLinkItems(context: TakeoffContext): Item[] {
     },
     {
       kind: 'hardware',
-      productId: createColoredProductId(style, 'rail_end'),
+      productId: addColor(style, 'rail_end'),
       name: 'Rail ends, 1⅜ in',
       detail: '1 for each fabric end',
       quantity: countFabricEnds(model),

@@ -3,7 +3,7 @@ import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { PostSet } from '../postSets';
 import { countRailsPerBay } from '../rails';
-import { createColoredProductId, type Item, type TakeoffContext } from './item';
+import { addColor, createProductId, type Item, type TakeoffContext } from './item';
 
 /** A part that is sold by the size of its post. */
 export type Fitting = Pick<Item, 'kind' | 'name' | 'detail'> & {
@@ -17,7 +17,7 @@ export function listFittingItems({ style, posts }: TakeoffContext, fitting: Fitt
     const { widthIn, sizeText } = sets[0].specification;
     return {
       kind: fitting.kind,
-      productId: createColoredProductId(style, style.materialId, fitting.id, widthIn),
+      productId: addColor(style, createProductId(style.materialId, fitting.id, widthIn)),
       name: `${fitting.name}, ${sizeText}`,
       detail: fitting.detail,
       quantity: sumNumbers(sets.map((set) => set.count * fitting.countPerPost(set))),
@@ -35,7 +35,7 @@ export function listMountItems({ style, material, settings, model }: TakeoffCont
   return [
     {
       kind: 'hardware',
-      productId: createColoredProductId(style, material.id, 'rail_mount'),
+      productId: addColor(style, createProductId(material.id, 'rail_mount')),
       name: 'Rail mounting brackets',
       detail: '1 for each rail that ends on another style’s post',
       quantity: sumNumbers(counts),

@@ -5,8 +5,8 @@ import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { SizedGate } from '../fenceModel';
 import {
+  addVariantAndColor,
   createProductId,
-  createVariantProductId,
   isStockHeight,
   type Item,
   type TakeoffContext,
@@ -54,7 +54,10 @@ const HARDWARE: { id: string; name: string; detail: string; countPerGate(gate: G
 
 function listLeafItems({ style, material, model }: TakeoffContext): Item[] {
   const getProductId = ({ gate, segment }: SizedGate): string =>
-    createVariantProductId(style, material.id, 'gate', gate.kind, gate.widthFt, segment.heightFt);
+    addVariantAndColor(
+      style,
+      createProductId(material.id, 'gate', gate.kind, gate.widthFt, segment.heightFt),
+    );
   const gates = [...model.gates].sort(
     (a, b) => a.gate.widthFt - b.gate.widthFt || b.segment.heightFt - a.segment.heightFt,
   );

@@ -1,4 +1,4 @@
-import { getMaterial, getStyleColor, type Material } from '@/lib/model/catalog';
+import { getMaterial, type Material } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { formatNumber } from '@/lib/text/format';
@@ -52,18 +52,17 @@ export function createProductId(...parts: (string | number)[]): string {
   return parts.map((part) => (typeof part === 'number' ? roundNumber(part, 3) : part)).join(':');
 }
 
-/** The id of a product that is sold in the style's color. The usual color adds nothing to it. */
-export function createColoredProductId(style: FenceStyle, ...parts: (string | number)[]): string {
-  const { colorIds, isColoredOnSite } = getMaterial(style.materialId);
-  const colorId = getStyleColor(style).id;
-  const isUsualColor = isColoredOnSite || colorId === colorIds[0];
-  return isUsualColor ? createProductId(...parts) : createProductId(...parts, colorId);
+/** Extends `productId` for a product that is sold in the style's color. The usual color adds nothing. */
+export function addColor({ materialId, colorId }: FenceStyle, productId: string): string {
+  const { colorIds, isColoredOnSite } = getMaterial(materialId);
+  const isUsualColor = isColoredOnSite || colorId === null || colorId === colorIds[0];
+  return isUsualColor ? productId : `${productId}:${colorId}`;
 }
 
-/** The id of a product that is made for the style's variant and color. */
-export function createVariantProductId(style: FenceStyle, ...parts: (string | number)[]): string {
-  const variantParts = style.variantId === 'standard' ? [] : [style.variantId];
-  return createColoredProductId(style, ...parts, ...variantParts);
+/** Extends `productId` for a product that is made for the style's variant and color. */
+export function addVariantAndColor(style: FenceStyle, productId: string): string {
+  const { variantId } = style;
+  return addColor(style, variantId === 'standard' ? productId : `${productId}:${variantId}`);
 }
 
 export function isStockHeight({ stockHeightsFt }: Material, heightFt: number): boolean {

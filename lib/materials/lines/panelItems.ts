@@ -6,8 +6,9 @@ import { countBays, type HeightGroup } from '../fenceModel';
 import { countPanels } from '../panelCutting';
 import { type Fitting, listFittingItems } from './fittingItems';
 import {
+  addVariantAndColor,
   createFastenerItem,
-  createVariantProductId,
+  createProductId,
   isStockHeight,
   type Item,
   type TakeoffContext,
@@ -39,7 +40,7 @@ function createPanelItem({ style, material }: TakeoffContext, group: HeightGroup
   const note = quantity > roundUpCount(exactCount) ? ' + offcuts' : '';
   return {
     kind: 'panel',
-    productId: createVariantProductId(style, material.id, 'panel', heightFt, widthFt),
+    productId: addVariantAndColor(style, createProductId(material.id, 'panel', heightFt, widthFt)),
     name: `Panels, ${formatFeet(heightFt)} high × ${formatSpacing(widthFt)}`,
     detail: `${formatLength(lengthFt)} ÷ ${formatSpacing(widthFt)} = ${exactCount} needed${note}`,
     quantity,

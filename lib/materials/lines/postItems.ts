@@ -7,9 +7,9 @@ import { calculateBagsPerPost, POST_ROLES, type PostRole } from '../posts';
 import { countPosts, type PostSet } from '../postSets';
 import { countRailsPerBay } from '../rails';
 import {
-  createColoredProductId,
+  addColor,
+  addVariantAndColor,
   createProductId,
-  createVariantProductId,
   isStockHeight,
   type Item,
   type SpecifiedPosts,
@@ -47,13 +47,13 @@ function listPlainPostItems({ style, posts }: TakeoffContext): Item[] {
   const getKey = ({ heightFt, specification }: SpecifiedPosts): string =>
     `${heightFt}:${specification.widthIn}:${specification.lengthFt}`;
   return groupValues(posts, getKey).map((sets) => {
-    const [{ role, heightFt, specification }] = sets;
+    const { role, heightFt, specification } = sets[0];
     const { sizeText, widthIn, lengthFt, isSpecialOrder } = specification;
     const pipeName = `${role === 'line' ? 'Line' : 'Terminal'} posts, ${sizeText} ×`;
     const productName = isChainLink ? 'pipe_post' : 'wood_post';
     return {
       kind: 'post',
-      productId: createColoredProductId(style, productName, widthIn, lengthFt),
+      productId: addColor(style, createProductId(productName, widthIn, lengthFt)),
       heightFt,
       name: `${isChainLink ? pipeName : `${sizeText} posts,`} ${formatFeet(lengthFt)}`,
       detail: isChainLink && role === 'line' ? ROLE_RATES.line : describeRoles(sets),
@@ -84,16 +84,18 @@ function listRoutedPostItems(context: TakeoffContext): Item[] {
     isStepped,
     specification,
   }: SpecifiedPosts): string =>
-    createVariantProductId(
+    addVariantAndColor(
       style,
-      `${material.id}_post`,
-      role,
-      specification.lengthFt,
-      ...spanHeightsFt,
-      ...(isStepped ? ['stepped'] : []),
+      createProductId(
+        `${material.id}_post`,
+        role,
+        specification.lengthFt,
+        ...spanHeightsFt,
+        ...(isStepped ? ['stepped'] : []),
+      ),
     );
   return groupValues(posts, getProductId).map((sets) => {
-    const [{ role, spanHeightsFt, specification }] = sets;
+    const { role, spanHeightsFt, specification } = sets[0];
     const sizeText =
       material.id === 'split_rail' && spanHeightsFt.length > 0
         ? `${countRailsPerBay(style, settings, Math.max(...spanHeightsFt))}-rail`
