@@ -15,7 +15,7 @@ import { getMaterial } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled } from '@/lib/model/sections';
 import type { DocumentKind } from '@/lib/packet/documentKinds';
-import { listParties } from '@/lib/permit/parties';
+import { listParties } from '@/lib/permit/contacts';
 import { listNewStyles } from '@/lib/plan/segments';
 
 type Props = { job: Job; kind: DocumentKind };

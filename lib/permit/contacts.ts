@@ -1,46 +1,71 @@
 import type { Job } from '@/lib/model/job';
 import { type Contractor, EMPTY_PEOPLE } from '@/lib/model/people';
 import { cleanText } from '@/lib/text/cleanText';
+import {
+  EMPTY_ADDRESS,
+  formatPostalAddress,
+  type PostalAddress,
+  splitAddress,
+} from '@/lib/text/postalAddress';
 
 import { parsePhone } from './phone';
 
 /** Ready to print. An unknown value is an empty string. */
-export type Contact = { name: string; address: string; phone: string; email: string };
+export type Contact = {
+  name: string;
+  address: string;
+  addressParts: PostalAddress;
+  phone: string;
+  email: string;
+};
 
-export const EMPTY_CONTACT: Contact = { name: '', address: '', phone: '', email: '' };
+type TypedContact = Pick<Contractor, 'name' | 'phone' | 'email'>;
 
-function formatContact({ name, address, phone, email }: Contact): Contact {
+export function formatContact(
+  { name, phone, email }: TypedContact,
+  address: PostalAddress,
+): Contact {
   return {
     name: cleanText(name),
-    address: cleanText(address),
+    address: formatPostalAddress(address),
+    addressParts: address,
     phone: parsePhone(phone) ?? cleanText(phone),
     email: cleanText(email),
   };
 }
 
+export const EMPTY_CONTACT = formatContact(EMPTY_PEOPLE.tenant, EMPTY_ADDRESS);
+
+export function getSiteAddress(job: Job): PostalAddress {
+  return splitAddress(job.property.addressText);
+}
+
 export function getOwner(job: Job): Contact {
   const { owner } = job.people;
-  const { addressText } = job.property;
-  return formatContact({ ...owner, address: owner.isAtSite ? addressText : owner.address });
+  return formatContact(owner, owner.isAtSite ? getSiteAddress(job) : owner.address);
 }
 
 /** Empty unless the tenant is the applicant. */
 export function getTenant(job: Job): Contact {
-  const { addressText } = job.property;
   return job.people.applicantRole === 'tenant'
-    ? formatContact({ ...job.people.tenant, address: addressText })
+    ? formatContact(job.people.tenant, getSiteAddress(job))
     : EMPTY_CONTACT;
 }
 
 /** Whether the owner or tenant builds the fence. A contractor who applies always builds it. */
 export function isSelfBuilt(job: Job): boolean {
-  return job.people.isSelfBuilt && job.people.applicantRole !== 'contractor';
+  return job.people.isSelfBuilt === true && job.people.applicantRole !== 'contractor';
+}
+
+export function hasContractor({ people }: Job): boolean {
+  if (people.applicantRole === 'contractor') return true;
+  return people.isSelfBuilt === null ? people.contractor.name !== '' : !people.isSelfBuilt;
 }
 
 /** Empty when the owner or tenant builds the fence. */
-export function getContractor(job: Job): Contractor {
-  const { contractor } = isSelfBuilt(job) ? EMPTY_PEOPLE : job.people;
-  return { ...contractor, ...formatContact(contractor) };
+export function getContractor(job: Job): Contact & Omit<Contractor, 'address'> {
+  const { contractor } = hasContractor(job) ? job.people : EMPTY_PEOPLE;
+  return { ...contractor, ...formatContact(contractor, contractor.address) };
 }
 
 const CONTACT_GETTERS = { owner: getOwner, tenant: getTenant, contractor: getContractor };
@@ -48,6 +73,16 @@ const CONTACT_GETTERS = { owner: getOwner, tenant: getTenant, contractor: getCon
 /** The person who applies: the owner, unless the user has named another role. */
 export function getApplicant(job: Job): Contact {
   return CONTACT_GETTERS[job.people.applicantRole ?? 'owner'](job);
+}
+
+/** The people on the job whose names are known. */
+export function listParties(job: Job): { role: string; contact: Contact }[] {
+  const parties = [
+    { role: 'Owner', contact: getOwner(job) },
+    { role: 'Tenant', contact: getTenant(job) },
+    { role: 'Contractor', contact: getContractor(job) },
+  ];
+  return parties.filter(({ contact }) => contact.name !== '');
 }
 
 /** The recorded parcel number, else the one that the user typed. */

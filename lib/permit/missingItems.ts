@@ -2,10 +2,11 @@ import type { Job } from '@/lib/model/job';
 import { listIncludedSections } from '@/lib/model/sections';
 import { formatList } from '@/lib/text/format';
 
-import { getContractor, getOwner, getTenant } from './contacts';
+import { getContractor, getOwner, getTenant, hasContractor } from './contacts';
 import { getSelectedCityForm } from './formSelection';
-import { contactFormSchema } from './validation';
-import { getBuilder } from './values/questions';
+import { describeExpiryProblem } from './licenseExpiry';
+import { addressFormSchema, contactFormSchema } from './validation';
+import { getBuilder, isRemovingFence } from './values/questions';
 
 export type MissingPermitItem = { message: string; screenName: 'applicant' | 'city-form' };
 
@@ -16,11 +17,24 @@ function describeEmptyValues(role: string, valuesByLabel: Record<string, string>
   return labels.length > 0 ? [`Add the ${role}’s ${formatList(labels)}`] : [];
 }
 
+/** The typed values that a form would print wrongly. */
+function listCorrectionMessages(job: Job): string[] {
+  const { owner } = job.people;
+  const { addressParts, licenseExpiry } = getContractor(job);
+  const checks: [isValid: boolean, subject: string][] = [
+    [owner.isAtSite || addressFormSchema.safeParse(owner.address).success, 'owner’s address'],
+    [addressFormSchema.safeParse(addressParts).success, 'contractor’s address'],
+    [!describeExpiryProblem(licenseExpiry), 'license’s expiration date'],
+  ];
+  return checks.flatMap(([isValid, subject]) => (isValid ? [] : `Check the ${subject}`));
+}
+
 function listContactMessages(job: Job, hasForm: boolean): string[] {
   const { applicantRole } = job.people;
   const contacts = { owner: getOwner(job), tenant: getTenant(job), contractor: getContractor(job) };
   return Object.entries(contacts).flatMap(([role, contact]) => {
-    if (role !== 'owner' && role !== applicantRole && contact.name === '') return [];
+    const isOnJob = role === 'contractor' ? hasContractor(job) : role === applicantRole;
+    if (role !== 'owner' && !isOnJob) return [];
     if (!contactFormSchema.safeParse(contact).success) return [`Correct the ${role}’s details`];
     return describeEmptyValues(role, {
       name: contact.name,
@@ -47,10 +61,10 @@ function listAnswerMessages(job: Job): string[] {
     [/^(builder|contractor_)/, getBuilder(job) === null, 'who will build'],
     [/^work_type/, job.property.isReplacement === null, 'the type of work'],
     [/^work_(value|amount)/, job.documents.workValue.trim() === '', 'the value of the work'],
-    [/^removing_fence/, job.property.isRemovingFence === null, 'whether a fence is removed'],
+    [/^removing_fence/, isRemovingFence(job) === null, 'whether a fence is removed'],
     [
       /^fence_ownership/,
-      job.property.isRemovingFence === true && job.property.isFenceOwnershipKnown === null,
+      isRemovingFence(job) === true && job.property.isFenceOwnershipKnown === null,
       'who owns the old fence',
     ],
     [/^next_to_water/, job.property.isNextToWater === null, 'whether the lot is next to water'],
@@ -85,6 +99,7 @@ export function listMissingPermitItems(job: Job): MissingPermitItem[] {
   if (!hasForm) return contactItems;
   return [
     ...contactItems,
+    ...createItems('applicant', listCorrectionMessages(job)),
     ...createItems('applicant', listAnswerMessages(job)),
     ...createItems('city-form', listCityFormMessages(job)),
   ];

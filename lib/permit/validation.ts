@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
 import { applicantInputsSchema } from '@/lib/model/applicantInputs';
-import { contractorSchema } from '@/lib/model/people';
 import { cleanText } from '@/lib/text/cleanText';
 import { parsePrice } from '@/lib/text/parsePrice';
+import { parseState } from '@/lib/text/states';
 
+import { describeExpiryProblem } from './licenseExpiry';
 import { isValidPhone } from './phone';
 
 const MAX_TEXT_LENGTH = 200;
@@ -27,19 +28,32 @@ export const contactFormSchema = z.object({
   ),
 });
 
+export const addressFormSchema = z
+  .object({
+    street: textSchema,
+    city: textSchema,
+    state: createOptionalSchema((text) => parseState(text) !== null, 'Enter a state, like MI.'),
+    zip: createOptionalSchema((text) => /^\d{5}([- ]?\d{4})?$/.test(text), 'Enter 5 digits.'),
+  })
+  .refine(({ street, city }) => cleanText(street) === '' || cleanText(city) !== '', {
+    path: ['city'],
+    message: 'Enter the city here, not in the street.',
+  });
+
+export const contractorFormSchema = contactFormSchema.extend({
+  address: addressFormSchema,
+  licenseNumber: textSchema,
+  licenseExpiry: z.string().superRefine((text, context) => {
+    const message = describeExpiryProblem(text);
+    if (message) context.addIssue({ code: 'custom', message });
+  }),
+  insurer: textSchema,
+});
+
 export const applicantFormSchema = applicantInputsSchema.extend({
-  owner: applicantInputsSchema.shape.owner.extend({
-    ...contactFormSchema.shape,
-    address: textSchema,
-  }),
+  owner: contactFormSchema.extend({ address: addressFormSchema, isAtSite: z.boolean() }),
   tenant: contactFormSchema,
-  contractor: contractorSchema.extend({
-    ...contactFormSchema.shape,
-    address: textSchema,
-    licenseNumber: textSchema,
-    licenseExpiry: textSchema,
-    insurer: textSchema,
-  }),
+  contractor: contractorFormSchema,
   parcelNumber: textSchema,
   workValue: createOptionalSchema(
     (text) => parsePrice(text) !== null,

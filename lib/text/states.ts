@@ -71,6 +71,14 @@ export function findStateCode(address: string): string | undefined {
     )?.[0];
 }
 
+/** The postal code of the state that `text` names or abbreviates, or null. */
+export function parseState(text: string): string | null {
+  const key = text.replace(/\./g, '').trim().toUpperCase();
+  const isMatch = (code: string): boolean =>
+    key === code || key === getStateName(code).toUpperCase();
+  return Object.keys(STATE_NAMES).find(isMatch) ?? null;
+}
+
 const NATIONWIDE = 'Nationwide';
 
 /** Groups `items` alphabetically by state name. Items with no state come last. */

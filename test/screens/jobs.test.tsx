@@ -10,7 +10,6 @@ import {
 } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { LAST_CONTRACTOR } from '@/components/permit/applicant/useApplicantForm';
 import { IS_DRAWING_HINT_DISMISSED, PREFERS_IMAGERY } from '@/components/plot/preferences';
 import { REMEMBERED_LIMITS } from '@/components/rules/ruleActions';
 import { Field } from '@/components/ui/Field';
@@ -193,12 +192,7 @@ describe('the job list', () => {
 });
 
 test('the screens’ preferences from version 1.0.0 are read', async () => {
-  const preferences = [
-    LAST_CONTRACTOR,
-    REMEMBERED_LIMITS,
-    PREFERS_IMAGERY,
-    IS_DRAWING_HINT_DISMISSED,
-  ];
+  const preferences = [REMEMBERED_LIMITS, PREFERS_IMAGERY, IS_DRAWING_HINT_DISMISSED];
   const keys = preferences.map(({ name }) => `preference:${name}`);
   await AsyncStorage.multiSet(keys.map((key) => [key, JSON.stringify(device.storage[key])]));
 

@@ -60,39 +60,36 @@ test('a tenant gets fields with the matching keyboards and autofill', async () =
   });
 });
 
-test('“Same as the site address” replaces the address field', async () => {
+test('“Lives at the site” replaces the address fields', async () => {
   await renderApp(getOptions(createEmptyJob()));
-  expect(screen.getByLabelText('Owner’s address')).toBeOnTheScreen();
-  await toggleSwitch('Same as the site address');
-  expect(screen.queryByLabelText('Owner’s address')).toBeNull();
+  expect(screen.getByLabelText('Owner’s street address')).toBeOnTheScreen();
+  await toggleSwitch('Lives at the site');
+  expect(screen.queryByLabelText('Owner’s street address')).toBeNull();
 });
 
-test('“I’m building it myself” hides the contractor without erasing it', async () => {
+test('“I am” hides the contractor without erasing it', async () => {
   await renderApp(getOptions(createPermitJob()));
-  await toggleSwitch('I’m building it myself');
+  await pressControl('I am', 'radio');
   expect(screen.queryByLabelText('Contractor’s name')).toBeNull();
-  await toggleSwitch('I’m building it myself');
+  await pressControl('A contractor', 'radio');
   expect(screen.getByLabelText('Contractor’s name')).toHaveDisplayValue('Sample Fence Co.');
 });
 
-test('the last contractor is offered for the next job', async () => {
-  await renderApp(getOptions(createEmptyJob()));
-  await enterText('Contractor’s name', 'Sample Fence Co.');
-  await enterText('License number', '2101');
+test('the next job is offered the contractor as saved, not as edited later', async () => {
+  await renderApp(getOptions(createPermitJob()));
+  await pressControl('Save for my next jobs');
+  await enterText('Contractor’s name', 'S');
+  await enterText('License number', '');
 
-  const nextJob = createEmptyJob();
-  await restartApp(getOptions(nextJob));
-  await pressControl('Use Sample Fence Co. again');
-  expect(screen.getByLabelText('License number')).toHaveDisplayValue('2101');
-  expect((await readStoredJob(nextJob.id)).people.contractor).toMatchObject({
-    name: 'Sample Fence Co.',
-    licenseNumber: '2101',
-  });
+  await restartApp(getOptions(createEmptyJob()));
+  await pressControl('A contractor', 'radio');
+  await pressControl('Use Sample Fence Co.');
+  expect(screen.getByLabelText('License number')).toHaveDisplayValue('2100000000');
+  expect(screen.queryByText('Save for my next jobs')).toBeNull();
 });
 
-test('a city without a form asks only for what the packet prints', async () => {
+test('a city without a form asks only for the owner at first', async () => {
   await renderApp(getOptions(createCoveredJob()));
-  expect(screen.getByLabelText('Contractor’s name')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('License number')).toBeNull();
+  expect(screen.queryByLabelText('Contractor’s name')).toBeNull();
   expect(screen.queryByText('Existing conditions')).toBeNull();
 });

@@ -7,7 +7,6 @@ import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/model/job';
 
 import { ChoiceField } from './ChoiceField';
@@ -33,10 +32,6 @@ export function ApplicantScreen({ job }: { job: Job }): ReactElement {
       aside={<PlanView job={job} />}
       footer={<Button label="Done" onPress={navigateBack} />}
     >
-      <Text variant="caption" color="textMuted">
-        These details go on the {hasPermitForm && 'permit form, '}cover, plot plan and neighbor
-        letter. They’re saved as you type. What you skip prints blank.
-      </Text>
       <Card>
         <ChoiceField form={form} name="applicantRole" label="Who is applying?" options={ROLES} />
       </Card>

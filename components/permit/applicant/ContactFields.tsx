@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import type { FieldProps } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
+import { Column, Row } from '@/components/ui/Stack';
 
 import type { ApplicantForm } from './useApplicantForm';
 
@@ -59,18 +61,49 @@ export function ContactFields({ form, role, isLast }: Props): ReactElement {
 
 type AddressProps = { form: ApplicantForm; role: Exclude<Role, 'tenant'> };
 
-export function AddressField({ form, role }: AddressProps): ReactElement {
+export function AddressFields({ form, role }: AddressProps): ReactElement {
   const importantForAutofill = useAutofillImportance(form, role);
+  const sharedProps = { ...VERBATIM_INPUT, control: form.control, importantForAutofill };
   return (
-    <FormField
-      {...VERBATIM_INPUT}
-      control={form.control}
-      name={`${role}.address`}
-      label={`${POSSESSIVES[role]} address`}
-      placeholder="Street, city, state and ZIP"
-      autoCapitalize="words"
-      autoComplete="street-address"
-      importantForAutofill={importantForAutofill}
-    />
+    <>
+      <FormField
+        {...sharedProps}
+        name={`${role}.address.street`}
+        label={`${POSSESSIVES[role]} street address`}
+        autoCapitalize="words"
+        autoComplete="address-line1"
+      />
+      <FormField
+        {...sharedProps}
+        name={`${role}.address.city`}
+        label="City"
+        autoCapitalize="words"
+        autoComplete="postal-address-locality"
+        textContentType="addressCity"
+      />
+      <Row gap="md" style={styles.lastLine}>
+        <Column isFlexible>
+          <FormField
+            {...sharedProps}
+            name={`${role}.address.state`}
+            label="State"
+            autoCapitalize="characters"
+            autoComplete="postal-address-region"
+            textContentType="addressState"
+          />
+        </Column>
+        <Column isFlexible>
+          <FormField
+            {...sharedProps}
+            name={`${role}.address.zip`}
+            label="ZIP"
+            keyboardType="numbers-and-punctuation"
+            autoComplete="postal-code"
+          />
+        </Column>
+      </Row>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ lastLine: { alignItems: 'flex-start' } });

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
-import { isSelfBuilt } from '@/lib/permit/contacts';
+import { hasContractor } from '@/lib/permit/contacts';
 
-import { AddressField, ContactFields } from './ContactFields';
+import { AddressFields, ContactFields } from './ContactFields';
 import { SwitchField } from './SwitchField';
 import type { SectionProps } from './useApplicantForm';
 
@@ -12,16 +12,16 @@ export function OwnerSection({ job, form, hasPermitForm }: SectionProps): ReactE
   return (
     <Section title="Property owner">
       <Card>
-        <ContactFields form={form} role="owner" isLast={!hasPermitForm && isSelfBuilt(job)} />
+        <ContactFields form={form} role="owner" isLast={!hasPermitForm && !hasContractor(job)} />
         {hasPermitForm && (
           <SwitchField
             form={form}
             name="owner.isAtSite"
-            label="Same as the site address"
+            label="Lives at the site"
             detail={job.property.addressText || 'This job has no address yet'}
           />
         )}
-        {hasPermitForm && !job.people.owner.isAtSite && <AddressField form={form} role="owner" />}
+        {hasPermitForm && !job.people.owner.isAtSite && <AddressFields form={form} role="owner" />}
       </Card>
     </Section>
   );

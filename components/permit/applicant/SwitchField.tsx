@@ -9,7 +9,7 @@ import type { ApplicantForm } from './useApplicantForm';
 
 type Props = {
   form: ApplicantForm;
-  name: 'isSelfBuilt' | 'owner.isAtSite';
+  name: 'owner.isAtSite';
   label: string;
   detail?: string;
 };

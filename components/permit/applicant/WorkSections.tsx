@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Section';
+import { hasFenceToRemove, isRemovingFence } from '@/lib/permit/values/questions';
 
 import { ChoiceField } from './ChoiceField';
 import { VERBATIM_INPUT } from './ContactFields';
@@ -56,12 +57,14 @@ export function ConditionsSection({ job, form }: SectionProps): ReactElement {
   return (
     <Section title="Existing conditions">
       <Card>
-        <ChoiceField {...sharedProps} name="isRemovingFence" label="Will a fence be removed?" />
-        {job.property.isRemovingFence && (
+        {!hasFenceToRemove(job) && (
+          <ChoiceField {...sharedProps} name="isRemovingFence" label="Will a fence be removed?" />
+        )}
+        {isRemovingFence(job) && (
           <ChoiceField
             {...sharedProps}
             name="isFenceOwnershipKnown"
-            label="Is it settled who owns that fence?"
+            label="Is it settled who owns the old fence?"
           />
         )}
         <ChoiceField {...sharedProps} name="isNextToWater" label="Is the lot next to water?" />

@@ -9,26 +9,22 @@ import {
   replaceApplicantInputs,
 } from '@/lib/model/applicantInputs';
 import type { Job } from '@/lib/model/job';
-import { type Contractor, contractorSchema } from '@/lib/model/people';
+import { hasContractor } from '@/lib/permit/contacts';
 import { applicantFormSchema } from '@/lib/permit/validation';
-import { type Preference, setPreference } from '@/lib/storage/preferences';
 
 export type ApplicantForm = UseFormReturn<ApplicantInputs>;
 
 /** `hasPermitForm` is false outside the cities with a form, where only the basics are asked. */
 export type SectionProps = { job: Job; form: ApplicantForm; hasPermitForm: boolean };
 
-export const LAST_CONTRACTOR: Preference<Contractor | null> = {
-  name: 'lastContractor',
-  schema: contractorSchema.nullable(),
-  defaultValue: null,
-};
-
 /** Saves every change to the job, valid or not, so that leaving the screen loses nothing. */
 export function useApplicantForm(job: Job): ApplicantForm {
   const { id: jobId } = job;
   const form = useForm<ApplicantInputs>({
-    defaultValues: getApplicantInputs(job),
+    defaultValues: {
+      ...getApplicantInputs(job),
+      ...(hasContractor(job) && { isSelfBuilt: false }),
+    },
     resolver: zodResolver(applicantFormSchema),
     mode: 'onTouched',
   });
@@ -40,9 +36,6 @@ export function useApplicantForm(job: Job): ApplicantForm {
       formState: { values: true },
       callback: ({ values, name }) => {
         updateJob(jobId, (savedJob) => replaceApplicantInputs(savedJob, values));
-        if (name?.startsWith('contractor') && values.contractor.name.trim() !== '') {
-          setPreference(LAST_CONTRACTOR, values.contractor);
-        }
         // An error found on opening belongs to an untouched field, which `mode` does not recheck.
         const path = name as FieldPath<ApplicantInputs> | undefined;
         if (path && getFieldState(path).invalid) void trigger(path);

@@ -3,7 +3,7 @@ import { drawYardView } from '@/lib/drawing/yardView';
 import { getYardViewCaption } from '@/lib/drawing/yardView/description';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { listIncludedSections } from '@/lib/model/sections';
-import { listParties } from '@/lib/permit/parties';
+import { listParties } from '@/lib/permit/contacts';
 import { computeTotals } from '@/lib/plan/layout';
 import { describePermitRequirement } from '@/lib/rules/summary';
 import { listAddressLines } from '@/lib/text/address';

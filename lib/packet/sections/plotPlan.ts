@@ -1,8 +1,7 @@
 import { drawPlotPlan } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import type { TitleBlock } from '@/lib/drawing/plotPlan/titleBlock';
 import { getPlan, type Job } from '@/lib/model/job';
-import { getOwner } from '@/lib/permit/contacts';
-import { listParties } from '@/lib/permit/parties';
+import { getOwner, listParties } from '@/lib/permit/contacts';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { describeLotSource, getNorthDirection } from '@/lib/site/lotSource';
 import { formatLongDate } from '@/lib/text/dates';

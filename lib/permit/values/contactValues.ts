@@ -1,6 +1,6 @@
 import type { Job } from '@/lib/model/job';
-import { cleanText } from '@/lib/text/cleanText';
-import { type AddressParts, splitAddress } from '@/lib/text/splitAddress';
+import { formatLastLine, formatPostalAddress, type PostalAddress } from '@/lib/text/postalAddress';
+import { parseState } from '@/lib/text/states';
 
 import {
   type Contact,
@@ -9,21 +9,20 @@ import {
   getContractor,
   getOwner,
   getParcelNumber,
+  getSiteAddress,
   getTenant,
 } from '../contacts';
 import { defineValues, type FormValue, type ValueDefinitions } from './formValue';
 
-function defineAddress(getAddress: (job: Job) => string): ValueDefinitions {
-  const getParts = (job: Job): AddressParts => splitAddress(getAddress(job));
-  const formatLastLine = ({ city, state, zip }: AddressParts): string =>
-    city && `${city}, ${state} ${zip}`;
+function defineAddress(getAddress: (job: Job) => PostalAddress): ValueDefinitions {
+  const getState = ({ state }: PostalAddress): string => parseState(state) ?? state;
   return {
-    address: ['full address', getAddress],
-    street: ['street address', (job) => getParts(job).street],
-    city: ['city', (job) => getParts(job).city],
-    state: ['state', (job) => getParts(job).state],
-    zip: ['ZIP code', (job) => getParts(job).zip],
-    city_state_zip: ['city, state and ZIP', (job) => formatLastLine(getParts(job))],
+    address: ['full address', (job) => formatPostalAddress(getAddress(job))],
+    street: ['street address', (job) => getAddress(job).street],
+    city: ['city', (job) => getAddress(job).city],
+    state: ['state', (job) => getState(getAddress(job))],
+    zip: ['ZIP code', (job) => getAddress(job).zip],
+    city_state_zip: ['city, state and ZIP', (job) => formatLastLine(getAddress(job))],
   };
 }
 
@@ -32,7 +31,7 @@ function defineContact(getContact: (job: Job) => Contact): ValueDefinitions {
     name: ['name', (job) => getContact(job).name],
     phone: ['phone', (job) => getContact(job).phone],
     email: ['e-mail', (job) => getContact(job).email],
-    ...defineAddress((job) => getContact(job).address),
+    ...defineAddress((job) => getContact(job).addressParts),
   };
 }
 
@@ -51,7 +50,7 @@ function getKnownApplicant(job: Job): Contact {
   return isAmbiguous ? EMPTY_CONTACT : getApplicant(job);
 }
 
-const SITE_DEFINITIONS = defineAddress((job) => cleanText(job.property.addressText));
+const SITE_DEFINITIONS = defineAddress(getSiteAddress);
 
 const CONTRACTOR_DEFINITIONS: ValueDefinitions = {
   ...defineContact(getContractor),

@@ -1,8 +1,9 @@
 import { buildStyleModels } from '@/lib/materials/fenceModel';
 import { getPlan, type Job } from '@/lib/model/job';
+import { listSegments } from '@/lib/plan/segments';
 import { isCornerLot } from '@/lib/site/streetCorners';
 
-import { getContractor, isSelfBuilt } from '../contacts';
+import { hasContractor, isSelfBuilt } from '../contacts';
 
 /** A row of checkboxes. */
 type Question = {
@@ -36,7 +37,18 @@ function selectAnswer(fact: boolean | null, ifTrue: string, ifFalse: string): st
 
 export function getBuilder(job: Job): string | null {
   if (isSelfBuilt(job)) return job.people.applicantRole ?? 'owner';
-  return job.people.applicantRole === 'contractor' || getContractor(job).name ? 'contractor' : null;
+  return hasContractor(job) ? 'contractor' : null;
+}
+
+export function hasFenceToRemove(job: Job): boolean {
+  return listSegments(getPlan(job)).some(
+    ({ constructionStatus }) => constructionStatus === 'to_remove',
+  );
+}
+
+/** The plan decides when it shows fence to remove. Null while the user has not answered. */
+export function isRemovingFence(job: Job): boolean | null {
+  return hasFenceToRemove(job) || job.property.isRemovingFence;
 }
 
 const QUESTIONS_BY_KEY: Record<string, Question> = {
@@ -68,9 +80,9 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
         style.materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
       ),
   },
-  removing_fence: createYesNoQuestion('Removing a fence', (job) => job.property.isRemovingFence),
+  removing_fence: createYesNoQuestion('Removing a fence', isRemovingFence),
   fence_ownership: createYesNoQuestion('Its ownership is established', (job) =>
-    job.property.isRemovingFence ? job.property.isFenceOwnershipKnown : null,
+    isRemovingFence(job) ? job.property.isFenceOwnershipKnown : null,
   ),
   next_to_water: createYesNoQuestion('Next to water', (job) => job.property.isNextToWater),
 };

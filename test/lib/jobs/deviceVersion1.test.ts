@@ -1,3 +1,5 @@
+import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
+import { splitAddress } from '@/lib/text/postalAddress';
 // deviceVersion1.json is the storage and the files of version 1.0.0 after a script used every
 // feature through its screens, with built packets cut to a stub. `shown` is what that version
 // computed for each job. Never edit the file: when one of these tests fails, extend a migration.
@@ -155,9 +157,19 @@ test('the people are kept', () => {
 
   expect(getShownJob('everyFeature').people).toMatchObject({
     applicantRole,
-    owner,
+    owner: { ...owner, address: splitAddress(owner.address) },
     tenant,
-    contractor,
+    contractor: {
+      ...contractor,
+      address: { street: '9 Shop Rd', city: 'Sampleton', zip: '48230' },
+    },
+  });
+});
+
+test('the remembered contractor is kept', () => {
+  expect(getPreference(SAVED_CONTRACTOR)).toMatchObject({
+    ...device.storage['preference:lastContractor'],
+    address: { street: '9 Shop Rd', state: 'MI' },
   });
 });
 

@@ -1,3 +1,4 @@
+import { splitAddress } from '@/lib/text/postalAddress';
 // jobVersion1.json is a released format. When one of these tests fails, add a migration.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -46,6 +47,8 @@ test('every stored field is read', () => {
     ...packet,
     editedLetter: { text: packet.editedLetter.text, hasUncheckedFigures: true },
     ...permit,
+    owner: { ...permit.owner, address: splitAddress(permit.owner.address) },
+    contractor: { ...permit.contractor, address: splitAddress(permit.contractor.address) },
   });
 });
 

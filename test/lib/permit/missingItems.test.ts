@@ -33,6 +33,14 @@ test.each([
   ['Correct the owner’s details', { owner: { ...owner, phone: '555' } }],
   ['Add the tenant’s name and phone number', { applicantRole: 'tenant' as const }],
   ['Add the contractor’s license number', { contractor: { ...contractor, licenseNumber: '' } }],
+  [
+    'Check the license’s expiration date',
+    { contractor: { ...contractor, licenseExpiry: '1/2020' } },
+  ],
+  [
+    'Check the contractor’s address',
+    { contractor: { ...contractor, address: { ...owner.address, street: '7 Lake Dr Troy MI' } } },
+  ],
   ['The permit form asks who owns the old fence', { isRemovingFence: true }],
   [
     'The permit form asks the type of work and the value of the work',

@@ -50,3 +50,7 @@ test('separators between the digits never change the result', () => {
     { seed: 1 },
   );
 });
+
+test.each(['313-555-0142 (cell)', '313-555-0142 Cell'])('%j keeps its kind', (text) => {
+  expect(parsePhone(text)).toBe('(313) 555-0142 (cell)');
+});
