@@ -12,40 +12,21 @@ import { type Palette, type SvgLayerProps, usePalette } from '@/components/plan/
 import { CanvasSvg, Highlight, Stroke } from '@/components/plan/primitives';
 import { SiteLayer } from '@/components/plan/SiteLayer';
 import { SurveyLayer } from '@/components/plan/SurveyLayer';
-import { layOutLotLabels } from '@/lib/drawing/canvasLabels';
-import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { formatPath } from '@/lib/drawing/paths';
-import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
-import { createBox } from '@/lib/geometry/bounds';
-import { getPlan, type Job, replacePlan } from '@/lib/model/job';
+import { createToCanvas } from '@/lib/drawing/viewport';
+import { getPlan, replacePlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { isRefusal } from '@/lib/plan/editResult';
-import { listOutsideSegments } from '@/lib/rules/outsideLot';
+import { listOutsideParts } from '@/lib/rules/outsideLot';
 
 import { createCanvasHandlers } from './editor/canvasHandlers';
 import { openSheet } from './editor/commands';
-import { type Handle, listHandles } from './editor/handles';
-import type { LotEditorProps, Selection } from './editor/store';
+import { buildScene } from './editor/scene';
+import type { LotEditorProps } from './editor/store';
 import { HandleLayer } from './HandleLayer';
 
-const HANDLE_BOX_SIZE = 22;
 const NO_TRIANGLES: never[] = [];
-
-function buildScene(
-  job: Job,
-  selection: Selection | null,
-  { viewport, size, insets }: CanvasLayout,
-  fontScale: number,
-): { handles: Handle[]; labels: CanvasLabel[] } {
-  const { scale } = viewport;
-  const handles = listHandles({ plan: getPlan(job), scale }, selection);
-  const reservedBoxes = handles
-    .filter(({ kind }) => kind !== 'marker')
-    .map(({ point }) => createBox(createToCanvas(scale)(point), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE));
-  const bounds = getCanvasBounds(viewport, size, insets);
-  return { handles, labels: layOutLotLabels(job, { scale, fontScale, bounds, reservedBoxes }) };
-}
 
 const GridSvg = memo(function GridSvg(props: SvgLayerProps): ReactElement {
   return (
@@ -69,7 +50,7 @@ function SiteSvg({ plan, bounds, ...layerProps }: SvgLayerProps & { plan: Plan }
         dashes={[2, 4]}
         palette={palette}
       />
-      <Highlight edges={listOutsideSegments(plan)} color={palette.fail} {...layerProps} />
+      <Highlight edges={listOutsideParts(plan)} color={palette.fail} {...layerProps} />
       <G opacity={0.55}>
         <FenceLayer segments={buildFenceGeometry(plan)} styles={plan.styles} {...layerProps} />
       </G>

@@ -25,7 +25,13 @@ import { findHouse } from '@/lib/site/structures';
 import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import { fitToPlan, openJobScreen, openSheet, placeStructure, setSelection } from './editor/commands';
+import {
+  fitToPlan,
+  openJobScreen,
+  openSheet,
+  placeStructure,
+  setSelection,
+} from './editor/commands';
 import { createLotEditorStore, type LotEditor, type LotEditorProps } from './editor/store';
 import { LotWorkspace } from './LotWorkspace';
 import { SheetHost } from './sheets/SheetHost';
@@ -42,7 +48,10 @@ function openSurvey(editor: LotEditor): void {
   else openJobScreen(editor, 'survey');
 }
 
-/** Opens what the route asks for, then clears it so that the same request can recur. */
+/**
+ * Opens what the route asks for, then clears it so that the same request can recur.
+ * An empty site starts with the ways to enter a lot.
+ */
 function useRouteRequests(editor: LotEditor): void {
   const navigation = useNavigation<{ setParams: (params: RouteParams) => void }>();
   const { action, lotLineIndex, structureId } = useLocalSearchParams<RouteParams>();
@@ -53,21 +62,38 @@ function useRouteRequests(editor: LotEditor): void {
     else if (action === 'enterLot') openSheet(editor, { kind: 'lotLines' });
     else if (action === 'frontYard') openSheet(editor, { kind: 'frontYard' });
     else if (action === 'survey') openSurvey(editor);
-    else if (action === 'addHouse' && !findHouse(editor.job.property.site)) placeStructure(editor, 'house');
+    else if (action === 'addHouse' && !findHouse(editor.job.property.site))
+      placeStructure(editor, 'house');
   });
   useEffect(() => {
     if (action || lotLineIndex || structureId) applyRequest();
   }, [action, lotLineIndex, structureId]);
+
+  const offerLotEntry = useEffectEvent(() => {
+    const { lot, survey, structures } = editor.job.property.site;
+    if (!action && !lot && !survey && structures.length === 0)
+      openSheet(editor, { kind: 'lotLines' });
+  });
+  useEffect(() => offerLotEntry(), []);
 }
 
 function LotTopBar({ editor }: LotEditorProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   const { lot } = editor.job.property.site;
-  const lineProps = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: OVERLAY_FONT_SCALE };
+  const lineProps = {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: OVERLAY_FONT_SCALE,
+  };
   const source = lot && describeLotSource(lot);
   return (
-    <Row style={[styles.topBar, { paddingTop: top + SPACING.sm, paddingLeft: left, paddingRight: right }]}>
+    <Row
+      style={[
+        styles.topBar,
+        { paddingTop: top + SPACING.sm, paddingLeft: left, paddingRight: right },
+      ]}
+    >
       <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigateBack} />
       <Column isFlexible>
         <Text role="heading" variant="title" {...lineProps}>
@@ -99,7 +125,9 @@ function LotDock({ editor }: LotEditorProps): ReactElement {
       gap="sm"
       style={[
         styles.dock,
-        isWide ? [styles.sideDock, { width: SIDE_DOCK_WIDTH + right, paddingRight: SPACING.md + right }] : styles.bottomDock,
+        isWide
+          ? [styles.sideDock, { width: SIDE_DOCK_WIDTH + right, paddingRight: SPACING.md + right }]
+          : styles.bottomDock,
         { paddingBottom: Math.max(bottom, SPACING.md) },
       ]}
     >
@@ -107,7 +135,13 @@ function LotDock({ editor }: LotEditorProps): ReactElement {
         <ToolButton label="Lot lines" icon={LandPlot} onPress={openLotLines} />
         <ToolButton label="Survey" icon={FileImage} onPress={() => openSurvey(editor)} />
         <ToolButton label="Add" icon={Plus} onPress={() => openSheet(editor, { kind: 'add' })} />
-        {!isWide && <ToolButton label="List" icon={ListIcon} onPress={() => openSheet(editor, { kind: 'list' })} />}
+        {!isWide && (
+          <ToolButton
+            label="List"
+            icon={ListIcon}
+            onPress={() => openSheet(editor, { kind: 'list' })}
+          />
+        )}
       </Row>
       {isWide && (
         <ScrollView contentContainerStyle={styles.list}>
@@ -117,7 +151,10 @@ function LotDock({ editor }: LotEditorProps): ReactElement {
       {lot ? (
         <Button label="Done" onPress={navigateBack} />
       ) : (
-        <Button label={survey ? 'Trace your lot' : 'Enter your lot'} onPress={() => (survey ? openJobScreen(editor, 'trace') : openLotLines())} />
+        <Button
+          label={survey ? 'Trace your lot' : 'Enter your lot'}
+          onPress={() => (survey ? openJobScreen(editor, 'trace') : openLotLines())}
+        />
       )}
     </Column>
   );
@@ -130,7 +167,10 @@ export function LotScreen({ job }: { job: Job }): ReactElement {
   const [store] = useState(() => createLotEditorStore(job));
   const editor = useMemo(() => ({ job, store }), [job, store]);
   useRouteRequests(editor);
-  useBackHandler(useStore(store, (state) => state.selection !== null), () => setSelection(editor, null));
+  useBackHandler(
+    useStore(store, (state) => state.selection !== null),
+    () => setSelection(editor, null),
+  );
 
   // A view that shows the whole plan goes on doing so, whichever screen or undo changes it.
   const refitView = useEffectEvent(() => {

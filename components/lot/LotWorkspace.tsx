@@ -7,20 +7,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { ScaleBar } from '@/components/plan/canvas/ScaleBar';
-import { useCanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
+import { isViewFitted, useCanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { useSurveyBasemap } from '@/components/plan/useSurveyBasemap';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column } from '@/components/ui/Stack';
 import { useViewSize } from '@/components/ui/useViewSize';
+import { getPlan } from '@/lib/model/job';
 import { getNorthDirection } from '@/lib/site/lotSource';
 import { createStylesHook, useColors, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { fitToPlan } from './editor/commands';
 import { getPrompt } from './editor/prompts';
-import type { LotEditorProps } from './editor/store';
+import { getFitBounds, type LotEditorProps } from './editor/store';
 import { LotCanvas } from './LotCanvas';
 
 /** The canvas keeps room for the prompt, so that the plan does not move when one appears. */
@@ -36,32 +37,54 @@ export function LotWorkspace({ editor }: LotEditorProps): ReactElement {
   const isWide = useIsWide();
   const { width, height } = useWindowDimensions();
   const view = useStore(editor.store, (state) => state.view);
-  const prompt = getPrompt(editor, useStore(editor.store, (state) => state.selection));
+  const prompt = getPrompt(
+    editor,
+    useStore(editor.store, (state) => state.selection),
+  );
   const { surveyUri, toggleSurvey } = useSurveyBasemap(editor.job);
   const [size, handleLayout] = useViewSize({ width, height: height - ESTIMATED_BARS_HEIGHT });
   const bottom = (isWide ? safeArea.bottom : RADIUS.sheet) + SPACING.sm;
-  const insets = { top: 0, right: isWide ? 0 : safeArea.right, bottom: bottom + PROMPT_HEIGHT, left: safeArea.left };
+  const insets = {
+    top: 0,
+    right: isWide ? 0 : safeArea.right,
+    bottom: bottom + PROMPT_HEIGHT,
+    left: safeArea.left,
+  };
   const layout = useCanvasLayout(view, { size, insets, fitMargins: FIT_MARGINS });
   const [left, right] = [insets.left + SPACING.sm, insets.right + SPACING.sm];
   return (
     <View testID="lot-workspace" onLayout={handleLayout} style={styles.workspace}>
       <LotCanvas editor={editor} layout={layout} surveyUri={surveyUri} />
       <View style={[styles.scale, { left }]}>
-        <ScaleBar scale={layout.viewport.scale} north={getNorthDirection(editor.job.property)} color={colors.textMuted} />
+        <ScaleBar
+          scale={layout.viewport.scale}
+          north={getNorthDirection(editor.job.property)}
+          color={colors.textMuted}
+        />
       </View>
       <Column gap="sm" style={[styles.viewControls, { right }]}>
         {toggleSurvey && (
           <FloatingSurface>
-            <IconButton icon={surveyUri ? Grid : FileImage} accessibilityLabel={surveyUri ? 'Show the grid' : 'Show the survey'} onPress={toggleSurvey} />
+            <IconButton
+              icon={surveyUri ? Grid : FileImage}
+              accessibilityLabel={surveyUri ? 'Show the grid' : 'Show the survey'}
+              onPress={toggleSurvey}
+            />
           </FloatingSurface>
         )}
-        {view.kind !== 'fitted' && (
+        {!isViewFitted(getFitBounds(getPlan(editor.job)), layout) && (
           <FloatingSurface>
-            <IconButton icon={Maximize} accessibilityLabel="Fit to plan" onPress={() => fitToPlan(editor)} />
+            <IconButton
+              icon={Maximize}
+              accessibilityLabel="Fit to plan"
+              onPress={() => fitToPlan(editor)}
+            />
           </FloatingSurface>
         )}
       </Column>
-      <View style={[styles.prompt, { left, right, bottom }]}>{prompt && <ActionBar {...prompt} />}</View>
+      <View style={[styles.prompt, { left, right, bottom }]}>
+        {prompt && <ActionBar {...prompt} />}
+      </View>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Compass from 'lucide-react-native/icons/compass';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -67,6 +68,14 @@ export function SiteList({ editor }: LotEditorProps): ReactElement {
           title="Front yard depth"
           detail={frontYard ? formatLength(frontYard.depthFt) : 'Not set'}
           onPress={() => openSheet(editor, { kind: 'frontYard' })}
+        />
+      )}
+      {site.lot && !editor.job.property.origin && (
+        <ListRow
+          icon={Compass}
+          title="North"
+          detail={site.lot.headingDeg === undefined ? 'Not set' : 'Shown on the plot plan'}
+          onPress={() => openSheet(editor, { kind: 'north' })}
         />
       )}
       {structures.map(({ structure, name }) => {

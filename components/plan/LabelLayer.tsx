@@ -8,7 +8,7 @@ import type { ColorName } from '@/lib/theme/colors';
 import { FONT_FAMILY, RADIUS } from '@/lib/theme/tokens';
 import { clampNumber } from '@/lib/utils/numbers';
 
-import type { Palette } from './palette';
+import { hasBasemap, type Palette } from './palette';
 
 const LABEL_COLORS: Record<LabelKind, { text: ColorName; fill?: ColorName; border?: ColorName }> = {
   length: { text: 'text', fill: 'surface', border: 'border' },
@@ -40,7 +40,8 @@ const Label = memo(function Label({
   const colors = LABEL_COLORS[kind];
   const metrics = LABEL_METRICS[kind];
   const fontScale = height / metrics.height;
-  const fill = colors.fill ?? (palette.isOverImagery ? 'scrim' : undefined);
+  const basemapFill = palette.isOverImagery ? 'scrim' : 'background';
+  const fill = colors.fill ?? (hasBasemap(palette) ? basemapFill : undefined);
   const boxStyle = {
     left: x - width / 2,
     top: y - height / 2,

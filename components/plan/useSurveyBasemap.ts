@@ -12,9 +12,9 @@ export const SHOWS_SURVEY: Preference<boolean> = {
 };
 
 export type SurveyBasemap = {
-  /** Null while the job has no survey, or it is hidden. */
+  /** Null while the job has no matched survey, or it is hidden. */
   surveyUri: string | null;
-  /** Undefined when the job has no survey. */
+  /** Undefined when the job has no matched survey. */
   toggleSurvey?: () => void;
 };
 
@@ -22,7 +22,7 @@ export function useSurveyBasemap({ id, property }: Job): SurveyBasemap {
   const { files } = useServices();
   const showsSurvey = usePreference(SHOWS_SURVEY);
   const { survey } = property.site;
-  if (!survey) return { surveyUri: null };
+  if (!survey || survey.checkErrorFt === null) return { surveyUri: null };
   return {
     surveyUri: showsSurvey ? files.getUri(getJobFilePath(id, survey.fileName)) : null,
     toggleSurvey: () => setPreference(SHOWS_SURVEY, !showsSurvey),

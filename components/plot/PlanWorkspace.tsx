@@ -4,16 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import {
-  type CanvasLayout,
-  resolveViewport,
-  useCanvasLayout,
-} from '@/components/plan/canvas/useCanvasLayout';
+import { isViewFitted, useCanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
+import { useSurveyBasemap } from '@/components/plan/useSurveyBasemap';
 import { FloatingSurface } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useViewSize } from '@/components/ui/useViewSize';
-import { getEdgeDisplacement } from '@/lib/drawing/viewport';
 import type { Size } from '@/lib/geometry/bounds';
 import { getPlan } from '@/lib/model/job';
 import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
@@ -21,7 +17,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { ATTRIBUTION_HEIGHT } from './canvas/MapLayer';
 import { PlotCanvas } from './canvas/PlotCanvas';
-import { useSurveyBasemap } from '@/components/plan/useSurveyBasemap';
 import { useImagery } from './canvas/useImagery';
 import { CanvasFooter, FOOTER_HEIGHT } from './chrome/CanvasFooter';
 import { BOTTOM_DOCK_HEIGHT, DOCK_OVERLAP, SIDE_DOCK_WIDTH, useDockPadding } from './chrome/Dock';
@@ -29,14 +24,12 @@ import { TOP_BAR_HEIGHT } from './chrome/TopBar';
 import { usePrompt } from './chrome/usePrompt';
 import { VIEW_SWITCH_WIDTH, ViewSwitch } from './chrome/ViewSwitch';
 import { fitToPlan } from './editor/commands';
-import { type Editor, type EditorProps, getFitBounds } from './editor/store';
+import { type EditorProps, getFitBounds } from './editor/store';
 
 const EDGE_MARGIN = SPACING.sm;
 const PROMPT_HEIGHT = 48;
 /** Room around a fitted plan for its labels, and on the right for the view switch. */
 const FIT_MARGINS = { top: 44, right: 64, bottom: 30, left: 44 };
-/** A view whose edges are within this many points of the fitted view's counts as fitted. */
-const FIT_TOLERANCE = 64;
 
 /** The size of the first frame, which precedes measurement. */
 function useEstimatedSize(): Size {
@@ -47,11 +40,6 @@ function useEstimatedSize(): Size {
   return useIsWide()
     ? { width: width - SIDE_DOCK_WIDTH - right, height: availableHeight }
     : { width, height: availableHeight - dockHeight };
-}
-
-function isViewFitted({ job }: Editor, layout: CanvasLayout): boolean {
-  const fitted = resolveViewport({ kind: 'fitted', bounds: getFitBounds(getPlan(job)) }, layout);
-  return getEdgeDisplacement(fitted, layout.viewport, layout.size) < FIT_TOLERANCE;
 }
 
 /** The canvas, its view switch, its one prompt and its footer. */
@@ -102,7 +90,7 @@ export function PlanWorkspace({ editor }: EditorProps): ReactElement {
       />
       <View onLayout={handleSwitchLayout} style={[styles.overlay, { top: EDGE_MARGIN, right }]}>
         <ViewSwitch editor={editor} basemap={basemap} />
-        {!isViewFitted(editor, layout) && (
+        {!isViewFitted(getFitBounds(getPlan(editor.job)), layout) && (
           <FloatingSurface style={styles.fitButton}>
             <IconButton
               icon={Maximize}

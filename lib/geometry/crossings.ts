@@ -1,11 +1,21 @@
-import { doBoundsOverlap, expandBounds, getBounds } from './bounds';
+import { type Bounds, doBoundsOverlap, expandBounds, getBounds } from './bounds';
 import { getDistance, type Point, TOLERANCE_FT } from './point';
 import { listPathEdges } from './polygon';
-import { getPointAtFraction, intersectSegments } from './segment';
+import { getPointAtFraction, intersectSegments, type Segment } from './segment';
 
-function doPathsCross(a: Point[], b: Point[], joints: Point[]): boolean {
-  const otherEdges = listPathEdges(b);
-  return listPathEdges(a).some((edge) =>
+/** The edges of `path` whose bounds overlap `bounds`. */
+function listEdgesNear(path: Point[], { minX, minY, maxX, maxY }: Bounds): Segment[] {
+  return listPathEdges(path).filter(
+    ({ start, end }) =>
+      (start.x > minX || end.x > minX) &&
+      (start.x < maxX || end.x < maxX) &&
+      (start.y > minY || end.y > minY) &&
+      (start.y < maxY || end.y < maxY),
+  );
+}
+
+function doEdgesCross(edges: Segment[], otherEdges: Segment[], joints: Point[]): boolean {
+  return edges.some((edge) =>
     otherEdges.some((otherEdge) => {
       const crossing = intersectSegments(edge, otherEdge);
       if (!crossing) return false;
@@ -25,7 +35,9 @@ export function findCrossingPaths(paths: readonly Point[][]): [number, number] |
         ...(second === first + 1 ? [paths[second][0]] : []),
         ...(first === 0 && second === paths.length - 1 ? [paths[0][0]] : []),
       ];
-      if (doPathsCross(paths[first], paths[second], joints)) return [first, second];
+      const edges = listEdgesNear(paths[first], bounds[second]);
+      const otherEdges = listEdgesNear(paths[second], bounds[first]);
+      if (doEdgesCross(edges, otherEdges, joints)) return [first, second];
     }
   }
   return null;

@@ -44,7 +44,7 @@ const lotSchema = outlineSchema.extend({
   source: z.enum(['county', 'survey', 'applicant']),
   /** The county's outline, once the user has corrected or replaced it. */
   countyOutline: outlineSchema.optional(),
-  /** The compass bearing of the plane's +y axis, when a plat's bearings gave it. */
+  /** The compass bearing of the plane's +y axis, when a plat's bearings or the user gave it. */
   headingDeg: z.number().optional(),
   plat: platSchema.optional(),
   neighbors: z.array(z.object({ siteAddress: z.string().nullable(), ring: ringSchema })),
@@ -82,8 +82,8 @@ const surveySchema = z.object({
   height: z.number().positive(),
   /** They determine the page's position, rotation and scale. */
   controlPoints: z.tuple([controlPointSchema, controlPointSchema]),
-  /** How far a third corner was from its expected position. */
-  checkErrorFt: z.number(),
+  /** How far a third corner was from its expected position. Null until it is matched to a new lot. */
+  checkErrorFt: z.number().nullable(),
 });
 
 export const siteSchema = z.object({

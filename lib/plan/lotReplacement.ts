@@ -2,7 +2,6 @@ import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import { getClosestPathPoint, getPathLength, getPathMidpoint } from '@/lib/geometry/path';
 import { getDotProduct, type Point, subtractPoints } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
-import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getLeftNormal, type Segment } from '@/lib/geometry/segment';
 import {
   createAlignment,
@@ -12,6 +11,7 @@ import {
 } from '@/lib/geometry/transform';
 import type { Plan } from '@/lib/model/plan';
 import type { Lot, Plat } from '@/lib/model/site';
+import { getHeading } from '@/lib/site/compass';
 import { getCountyOutline } from '@/lib/site/lotSource';
 import {
   getRing,
@@ -23,7 +23,7 @@ import {
   validateSides,
 } from '@/lib/site/outline';
 import { transformSite } from '@/lib/site/transformSite';
-import { getChord } from '@/lib/site/yards/frontages';
+import { getChord, isStreetRole } from '@/lib/site/yards/frontages';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import type { EditResult } from './editResult';
@@ -44,28 +44,37 @@ export function getDrawingCenter(plan: Plan): Point {
 }
 
 /** The side of `candidates` that runs nearest to the middle of `side` and faces the same way. */
-function findMatchingSide(side: Side, candidates: Side[]): Side | undefined {
+function findMatchingSide(
+  side: Side,
+  candidates: Side[],
+  otherRolePenaltyFt = 0,
+): Side | undefined {
   const { point, leftNormal } = getPathMidpoint(side.path);
-  return findMinimum(candidates, ({ path }) => {
+  return findMinimum(candidates, ({ path, role }) => {
     const closest = getClosestPathPoint(listPathEdges(path), point);
     const isFacing = closest && getDotProduct(getLeftNormal(closest.edge), leftNormal) > 0.5;
-    return isFacing ? closest.distanceFt : Infinity;
+    if (!isFacing) return Infinity;
+    return closest.distanceFt + (role === side.role ? 0 : otherRolePenaltyFt);
   });
 }
 
 /** Gives each side the street, neighbors and easement of the old side in its position. */
 function inheritAttributes(sides: Side[], oldSides: Side[]): Side[] {
   const hasSideStreet = sides.some(({ role }) => role === 'street_side');
-  return sides.map((side) => {
+  const inherited = sides.map((side) => {
     const oldSide = findMatchingSide(side, oldSides);
-    if (!oldSide) return side;
+    if (!oldSide) return side.role === 'front' ? { ...side, role: 'side_rear' as const } : side;
     const { path, radiusFt, ...attributes } = oldSide;
     const isRoleChosen =
-      side.role !== 'side_rear' || (hasSideStreet && oldSide.role === 'street_side');
+      side.role === 'street_side' || (hasSideStreet && oldSide.role === 'street_side');
     return isRoleChosen && side.role !== oldSide.role
       ? { ...side, easementWidthFt: oldSide.easementWidthFt }
       : { ...side, ...attributes };
   });
+  // The old lot says which side is the front, wherever the new one starts.
+  return findFront(inherited)
+    ? inherited
+    : [{ ...inherited[0], role: 'front' }, ...inherited.slice(1)];
 }
 
 type Provenance = Pick<Lot, 'source' | 'headingDeg' | 'plat'>;
@@ -94,6 +103,9 @@ function findFront(sides: Side[]): Side | undefined {
   );
 }
 
+/** A lot is laid along another street than the old front only if it fits that much better. */
+const FRONT_PREFERENCE_FT = 10;
+
 /**
  * Lays the first of `sides` on the old front, and fits the whole to the county's outline if there
  * is one. With no lot, the front goes at the bottom and the lot around what is drawn.
@@ -108,7 +120,8 @@ function choosePlacement(plan: Plan, sides: Side[]): Transform {
   }
   const oldSides = listSides(lot);
   const oldFront = findFront(oldSides);
-  const alignments = (oldFront ? [oldFront] : oldSides).map(({ path }) =>
+  const streetSides = oldSides.filter(({ role }) => isStreetRole(role));
+  const alignments = (oldFront ? [oldFront, ...streetSides] : oldSides).map(({ path }) =>
     createAlignment(front, getChord(path)),
   );
   const countyOutline = getCountyOutline(lot);
@@ -120,7 +133,17 @@ function choosePlacement(plan: Plan, sides: Side[]): Transform {
     Math.max(
       ...points.map((point) => getClosestPathPoint(edges, transform(point))?.distanceFt ?? 0),
     );
-  return fitToEdges(points, edges, findMinimum(alignments, getMisfit) ?? alignments[0]);
+  const bestAlignment = findMinimum(
+    alignments,
+    (alignment) => getMisfit(alignment) - (alignment === alignments[0] ? FRONT_PREFERENCE_FT : 0),
+  );
+  return fitToEdges(points, edges, bestAlignment ?? alignments[0]);
+}
+
+/** A first lot that is typed, not traced, has no known position on a survey that is already there. */
+function unmatchSurvey(plan: Plan): Plan {
+  const { lot, survey } = plan.site;
+  return survey && !lot ? updateSite(plan, { survey: { ...survey, checkErrorFt: null } }) : plan;
 }
 
 /** Replaces the lot with a shape whose first side is the front. */
@@ -129,7 +152,10 @@ export function setShapedLot(plan: Plan, shape: Side[]): EditResult {
   if (message) return { message };
   const sides = orientSides(shape);
   const placedSides = transformSides(sides, choosePlacement(plan, sides));
-  return replaceOutline(plan, placedSides, { source: 'applicant' });
+  return replaceOutline(unmatchSurvey(plan), placedSides, {
+    source: 'applicant',
+    headingDeg: plan.site.lot?.headingDeg,
+  });
 }
 
 /** Replaces the lot with the closed sides of `plat`, which have north up. */
@@ -137,9 +163,9 @@ export function setPlatLot(plan: Plan, platSides: Side[], plat: Plat): Plan {
   const sides = orientSides(platSides);
   const transform = choosePlacement(plan, sides);
   const north = subtractPoints(transform({ x: 0, y: 1 }), transform({ x: 0, y: 0 }));
-  const headingDeg = (Math.atan2(-north.x, north.y) / RADIANS_PER_DEGREE + 360) % 360;
+  const headingDeg = getHeading(north);
   const placedSides = transformSides(sides, transform);
-  return replaceOutline(plan, placedSides, { source: 'survey', headingDeg, plat });
+  return replaceOutline(unmatchSurvey(plan), placedSides, { source: 'survey', headingDeg, plat });
 }
 
 /** Replaces the lot with sides traced in place. On an empty plan, the front turns to the bottom. */
@@ -152,33 +178,51 @@ export function setTracedLot(plan: Plan, tracedSides: Side[]): EditResult {
     headingDeg: lot?.headingDeg,
   };
   const sides = orientSides(tracedSides);
-  if (lot && findFront(listSides(lot))) {
-    // The old lot says which side is the front, wherever the tracing began.
-    const plainSides = sides.map((side): Side => ({ ...side, role: 'side_rear' }));
-    return replaceOutline(plan, plainSides, provenance);
-  }
   if (lot || listDrawnPoints(plan).length > 0) return replaceOutline(plan, sides, provenance);
   const transform = choosePlacement(plan, sides);
   const turnedPlan = { ...plan, site: transformSite(plan.site, transform) };
   return replaceOutline(turnedPlan, transformSides(sides, transform), provenance);
 }
 
+/** A side that the user moved farther than this no longer says what is beyond the county's side. */
+const MAX_SIDE_SHIFT_FT = 10;
+/** A side that replaced two of the county's belongs to the one whose role it took. */
+const OTHER_ROLE_PENALTY_FT = 5;
+
 /** Returns to the county's outline, keeping the streets, roles and easements that the user set. */
 export function restoreCountyOutline(plan: Plan): Plan {
   const { lot, easements: oldEasements } = plan.site;
   if (!lot?.countyOutline) return plan;
   const { countyOutline, neighbors, streets } = lot;
-  const oldSides = listSides(lot, oldEasements);
-  const sides = listSides(countyOutline).map((side) => {
-    const { path, radiusFt, adjoiningAddresses, ...attributes } =
-      findMatchingSide(side, oldSides) ?? side;
-    return { ...side, ...attributes };
-  });
+  const countySides = listSides(countyOutline);
+  const sides = [...countySides];
+  for (const oldSide of listSides(lot, oldEasements)) {
+    const countySide = findMatchingSide(oldSide, countySides, OTHER_ROLE_PENALTY_FT);
+    if (!countySide) continue;
+    const index = countySides.indexOf(countySide);
+    const { role, streetName, formerStreetName, easementWidthFt } = oldSide;
+    const isChanged = role !== countySide.role || streetName !== countySide.streetName;
+    const isAlong = getClosestPathPoint(
+      listPathEdges(countySide.path),
+      getPathMidpoint(oldSide.path).point,
+      MAX_SIDE_SHIFT_FT,
+    );
+    sides[index] = {
+      ...sides[index],
+      ...(isChanged && isAlong && { role, streetName, formerStreetName }),
+      ...(easementWidthFt !== undefined && { easementWidthFt }),
+    };
+  }
   const { easements, ...outline } = joinSides(sides);
   return updateSite(plan, {
     lot: { ...countyOutline, ...outline, source: 'county', neighbors, streets },
     easements,
   });
+}
+
+export function setNorth(plan: Plan, north: Point): Plan {
+  const { lot } = plan.site;
+  return lot ? updateSite(plan, { lot: { ...lot, headingDeg: getHeading(north) } }) : plan;
 }
 
 /** Removes a lot that the county did not give. */

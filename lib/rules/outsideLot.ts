@@ -1,7 +1,8 @@
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
+import type { Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
+import { listNewSegments } from '@/lib/plan/segments';
 import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
 import { isBuilding, STRUCTURE_NAMES } from '@/lib/site/structures';
 import { formatList } from '@/lib/text/format';
@@ -12,11 +13,12 @@ import { measureClearance } from './lotBoundary';
 const STRUCTURE_TOLERANCE_FT = 0.5;
 const MAX_NAMED_SEGMENT_COUNT = 4;
 
-/** The new fence that is partly or wholly outside the lot. */
-export function listOutsideSegments(plan: Plan): PlanSegment[] {
+/** The stretches of new fence that are outside the lot, each with its segment's letter. */
+export function listOutsideParts(plan: Plan): (Segment & { label: string })[] {
   const { lot } = plan.site;
-  return listNewSegments(plan).filter(
-    (segment) => lot && measureClearance(segment, lot).outsideParts.length > 0,
+  if (!lot) return [];
+  return listNewSegments(plan).flatMap((segment) =>
+    measureClearance(segment, lot).outsideParts.map((part) => ({ ...part, label: segment.label })),
   );
 }
 
@@ -29,9 +31,11 @@ export function describeOutsideItems(plan: Plan): string | null {
     !getClosestPathPoint(listLotEdges(lot), point, STRUCTURE_TOLERANCE_FT);
   const structureNames = structures
     .filter((structure) => isBuilding(structure) || structure.kind === 'pool')
+    // Two public maps that disagree are not the user's doing.
+    .filter(({ source }) => source === 'user' || lot.source !== 'county')
     .filter(({ ring }) => ring.some(isOutside))
     .map(({ kind }) => `the ${STRUCTURE_NAMES[kind].toLowerCase()}`);
-  const labels = listOutsideSegments(plan).map(({ label }) => label);
+  const labels = [...new Set(listOutsideParts(plan).map(({ label }) => label))];
   const fenceName =
     labels.length > MAX_NAMED_SEGMENT_COUNT
       ? `${labels.length} fence segments`

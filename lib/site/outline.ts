@@ -75,6 +75,7 @@ export function bendSide<Attributes extends Omit<Side, 'path'>>(
 /** Moves the ends of a side to those of `chord`, keeping its shape. */
 export function stretchSide(side: Side, chord: Segment): Side {
   const oldChord = getChord(side.path);
+  if (oldChord.start === chord.start && oldChord.end === chord.end) return side;
   const innerPoints = side.path.slice(1, -1);
   // A side that is the whole ring has no chord to scale by.
   if (isSamePoint(oldChord.start, oldChord.end)) {

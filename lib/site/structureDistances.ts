@@ -1,11 +1,10 @@
 import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import { getClosestPathPoint } from '@/lib/geometry/path';
-import { addPoints, type Point } from '@/lib/geometry/point';
-import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
+import { addPoints, type Point, subtractPoints, TOLERANCE_FT } from '@/lib/geometry/point';
+import { getInteriorPoint, isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceToSegment } from '@/lib/geometry/segment';
 import type { Lot } from '@/lib/model/site';
 
-import { isClearOfLotLines } from './lotInset';
 import { isPointInLot, listLotEdges } from './lotLines';
 import { getLotSide, type LotSide } from './sideNames';
 
@@ -46,6 +45,7 @@ function solveTranslation(
   lot: Lot,
   ring: readonly Point[],
   targets: [SideDistance, SideDistance],
+  initialOffset: Point,
 ): Point | null {
   const getResiduals = (offset: Point): number[] => {
     const movedRing = ring.map((point) => addPoints(point, offset));
@@ -54,7 +54,7 @@ function solveTranslation(
     );
   };
   const { iterationCount, stepFt, toleranceFt, minDeterminant } = NEWTON;
-  let offset = { x: 0, y: 0 };
+  let offset = initialOffset;
   for (let iteration = 0; iteration < iterationCount; iteration++) {
     const residuals = getResiduals(offset);
     const [a, b] = residuals;
@@ -81,8 +81,15 @@ export function findPlacement(
   ring: readonly Point[],
   targets: [SideDistance, SideDistance],
 ): Point | null {
-  const offset = solveTranslation(lot, ring, targets);
   const center = getBoundsCenter(getBounds(ring));
-  const isOnLot = offset && isClearOfLotLines(lot, addPoints(center, offset), () => 0);
-  return isOnLot ? offset : null;
+  // A ring that starts over a lot corner gives no usable slopes, so the lot's middle is tried too.
+  const initialOffsets = [{ x: 0, y: 0 }, subtractPoints(getInteriorPoint(lot.ring), center)];
+  const isOnLot = (point: Point): boolean =>
+    isPointInLot(lot, point) ||
+    getClosestPathPoint(listLotEdges(lot), point, TOLERANCE_FT) !== null;
+  for (const initialOffset of initialOffsets) {
+    const offset = solveTranslation(lot, ring, targets, initialOffset);
+    if (offset && isOnLot(addPoints(center, offset))) return offset;
+  }
+  return null;
 }

@@ -1,6 +1,6 @@
 import { listBoundsCorners } from '@/lib/geometry/bounds';
 import { getDistance, type Point } from '@/lib/geometry/point';
-import { getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import { getDirection, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import {
   createAlignment,
   createCentering,
@@ -13,6 +13,8 @@ import { listCorners } from './outline';
 
 export type SurveyPage = Pick<Survey, 'kind' | 'fileName' | 'width' | 'height'>;
 export type CornerTriple<Item = Point> = [Item, Item, Item];
+
+export type MatchedSurvey = Survey & { checkErrorFt: number };
 
 export const MAX_CHECK_ERROR_FT = 1;
 
@@ -64,7 +66,7 @@ function createSurvey(
   marks: CornerTriple,
   [first, second]: Point[],
   checkErrorFt = 0,
-): Survey {
+): MatchedSurvey {
   const controlPoints: Survey['controlPoints'] = [
     { pagePoint: marks[0], point: first },
     { pagePoint: marks[1], point: second },
@@ -73,7 +75,11 @@ function createSurvey(
 }
 
 /** Lays the first two `marks` on the first two `corners`, and checks the third. */
-export function matchSurvey(page: SurveyPage, marks: CornerTriple, corners: CornerTriple): Survey {
+export function matchSurvey(
+  page: SurveyPage,
+  marks: CornerTriple,
+  corners: CornerTriple,
+): MatchedSurvey {
   const survey = createSurvey(page, marks, corners);
   return { ...survey, checkErrorFt: getDistance(createPageToPlan(survey)(marks[2]), corners[2]) };
 }
@@ -87,7 +93,7 @@ export function scaleSurvey(
   marks: CornerTriple,
   [firstFt, secondFt]: [number, number],
   anchor: Segment | Point,
-): Survey {
+): MatchedSurvey {
   const feetPerUnit = firstFt / getDistance(marks[0], marks[1]);
   const points = marks.map(({ x, y }) => ({ x: x * feetPerUnit, y: -y * feetPerUnit }));
   const [start, end, third] = points;
@@ -101,6 +107,12 @@ export function scaleSurvey(
 export function listPageCorners(survey: Survey): Point[] {
   const bounds = { minX: 0, minY: 0, maxX: survey.width, maxY: survey.height };
   return listBoundsCorners(bounds).map(createPageToPlan(survey));
+}
+
+/** The direction on the plan of the top of the page. */
+export function getSurveyUpDirection(survey: Survey): Point {
+  const [topLeft, , , bottomLeft] = listPageCorners(survey);
+  return getDirection({ start: bottomLeft, end: topLeft });
 }
 
 const UNMATCHED_PAGE_SIZE_FT = 200;

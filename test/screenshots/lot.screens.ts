@@ -1,16 +1,15 @@
-import { type Page, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { EMPTY_PLAN } from '@/lib/model/plan';
-import { openApp, tapButton } from '@/test/e2e/support/app';
+import { setPlatLot } from '@/lib/plan/lotReplacement';
+import { solvePlat } from '@/lib/site/plat/solvePlat';
+import { fillField, openApp, tapButton } from '@/test/e2e/support/app';
 import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
 import { aimAtPixel, choosePlat, markPixels } from '@/test/e2e/support/survey';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { PIE_CALLS, PIE_PICTURE } from '@/test/fixtures/plats';
+import { createPlat, PIE_CALLS, PIE_PICTURE } from '@/test/fixtures/plats';
 
 import { captureScreen } from './captureScreen';
-
-const fillField = (page: Page, name: string | RegExp, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
 
 test('correcting a county lot', async ({ page }) => {
   const job = createCoveredJob();
@@ -51,8 +50,7 @@ test('structures, trees and notes', async ({ page }) => {
 test('entering a lot by lengths or from a plat', async ({ page }) => {
   const job = createGridJob({ plan: EMPTY_PLAN });
   await openApp(page, `/jobs/${job.id}/lot`, [job]);
-  await captureScreen(page, 'lot-empty', 'No lot lines yet');
-  await tapButton(page, 'Enter your lot');
+  await captureScreen(page, 'lot-empty', 'Width and depth');
   await tapButton(page, /^Pie or wedge/);
   await captureScreen(page, 'lot-pie', 'The street curves');
   await tapButton(page, 'Close');
@@ -75,7 +73,7 @@ test('tracing a survey', async ({ page }) => {
   const { frontLeft, frontMiddle, frontRight, rearRight, rearLeft } = PIE_PICTURE;
   const job = createGridJob({ plan: EMPTY_PLAN });
   await openApp(page, `/jobs/${job.id}/lot`, [job]);
-  await tapButton(page, 'Survey');
+  await tapButton(page, /^Trace a survey/);
   await captureScreen(page, 'survey-source', 'Put your survey');
   await choosePlat(page, 'photo');
   await captureScreen(page, 'survey-match', 'Tap a corner');
@@ -97,4 +95,16 @@ test('tracing a survey', async ({ page }) => {
   await captureScreen(page, 'survey-trace', 'or finish');
   await tapButton(page, 'Finish');
   await captureScreen(page, 'lot-over-survey', 'Entered from a survey');
+});
+
+test('matching a PDF to a lot', async ({ page }) => {
+  const plat = createPlat(PIE_CALLS);
+  const job = createGridJob({ plan: setPlatLot(EMPTY_PLAN, solvePlat(plat).sides, plat) });
+  await openApp(page, `/jobs/${job.id}/lot`, [job]);
+  await tapButton(page, 'Survey');
+  await choosePlat(page, 'PDF');
+  await captureScreen(page, 'survey-match-lot', 'Tap the right and rear corner');
+  await markPixels(page, [PIE_PICTURE.rearRight, PIE_PICTURE.rearLeft, PIE_PICTURE.frontLeft]);
+  await tapButton(page, 'Survey');
+  await captureScreen(page, 'survey-sheet', 'Its third corner');
 });

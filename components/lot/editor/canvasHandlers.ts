@@ -1,6 +1,5 @@
 import type { CanvasHandlers, CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
 import { findLabelAt } from '@/lib/drawing/canvasLabels';
-import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import { createToCanvas } from '@/lib/drawing/viewport';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { subtractPoints } from '@/lib/geometry/point';
@@ -10,31 +9,33 @@ import { hitTestLotLine, hitTestStructure } from '@/lib/plan/hitTesting';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 import { addCorner, applyEdit, openSheet, setSelection } from './commands';
-import { createStructureDrag, findHandle, findSelectedStructure, type Handle } from './handles';
+import { createStructureDrag, findHandle, findSelectedStructure } from './handles';
+import type { Scene } from './scene';
 import type { LotEditor } from './store';
-
-type Scene = { handles: Handle[]; labels: CanvasLabel[] };
 
 function handleTap(editor: LotEditor, { handles, labels }: Scene, touch: CanvasTouch): void {
   const { point, scale } = touch;
   const plan = getPlan(editor.job);
   const { selection } = editor.store.getState();
-  const label = findLabelAt(labels, createToCanvas(scale)(point), 0);
+  const handle = findHandle(handles, point);
+  const structure = hitTestStructure(plan, point, scale);
+  const lotLineIndex = hitTestLotLine(plan, point, scale);
+  // A label's touch target extends past its box only where it takes nothing from the drawing.
+  const minSize = handle || structure || lotLineIndex !== null ? 0 : MIN_TOUCH_SIZE;
+  const label = findLabelAt(labels, createToCanvas(scale)(point), minSize);
   if (label?.lotLineIndex !== undefined) {
     return openSheet(editor, { kind: 'lotLine', lotLineIndex: label.lotLineIndex });
   }
-  const handle = findHandle(handles, point);
   if (handle?.kind === 'yard') return openSheet(editor, { kind: 'frontYard' });
   if (handle) return setSelection(editor, handle.selection);
 
   const outlined = selection?.kind === 'item' ? undefined : findSelectedStructure(plan, selection);
   const walls = listRingEdges(outlined?.ring ?? []);
   const wall = getClosestPathPoint(walls, point, MIN_TOUCH_SIZE / 2 / scale)?.edge;
-  if (wall) return addCorner(editor, { structureId: outlined?.id, index: walls.indexOf(wall) }, point);
+  if (wall)
+    return addCorner(editor, { structureId: outlined?.id, index: walls.indexOf(wall) }, point);
 
-  const structure = hitTestStructure(plan, point, scale);
   if (structure) return setSelection(editor, { kind: 'item', id: structure.id });
-  const lotLineIndex = hitTestLotLine(plan, point, scale);
   setSelection(editor, lotLineIndex === null ? null : { kind: 'lotLine', lotLineIndex, point });
 }
 

@@ -16,7 +16,7 @@ import { removeSiteItem } from '@/lib/plan/markerEdits';
 import { addStructure } from '@/lib/plan/structureEdits';
 import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
 
-import { getFittedView, type LotEditor, type Selection, type SheetRequest } from './store';
+import { getFitBounds, type LotEditor, type Selection, type SheetRequest } from './store';
 
 export function openSheet({ store }: LotEditor, sheet: SheetRequest): void {
   store.setState({ sheet });
@@ -31,7 +31,7 @@ export function setSelection({ store }: LotEditor, selection: Selection | null):
 }
 
 export function fitToPlan({ job, store }: LotEditor, plan = getPlan(job)): void {
-  store.setState({ view: getFittedView(plan) });
+  store.setState({ view: { kind: 'fitted', bounds: getFitBounds(plan) } });
 }
 
 export function openJobScreen(
@@ -40,6 +40,8 @@ export function openJobScreen(
   params?: Record<string, string>,
 ): void {
   setSelection(editor, null);
+  // The screen may replace the lot, which a fitted view then follows.
+  fitToPlan(editor);
   router.navigate(getJobHref(editor.job.id, screenName, params));
 }
 
@@ -73,7 +75,11 @@ export function saveLot(jobId: string, previousPlan: Plan, plan: Plan): void {
 
 export function addCorner(editor: LotEditor, corner: CornerReference, point?: Point): void {
   if (applyEdit(editor, addCornerAfter(getPlan(editor.job), corner, point))) {
-    setSelection(editor, { kind: 'corner', structureId: corner.structureId, index: corner.index + 1 });
+    setSelection(editor, {
+      kind: 'corner',
+      structureId: corner.structureId,
+      index: corner.index + 1,
+    });
   }
 }
 
@@ -93,7 +99,10 @@ export function findItem(site: Site, itemId: string): { name: string; sheet: She
   if (tree) return { name: 'Tree', sheet: { kind: 'tree', tree } };
   if (note) return { name: 'Note', sheet: { kind: 'note', note } };
   if (!structure) return null;
-  return { name: STRUCTURE_NAMES[structure.kind], sheet: { kind: 'structure', structureId: itemId } };
+  return {
+    name: STRUCTURE_NAMES[structure.kind],
+    sheet: { kind: 'structure', structureId: itemId },
+  };
 }
 
 export function deleteItem(editor: LotEditor, itemId: string): void {

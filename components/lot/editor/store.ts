@@ -2,8 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { CanvasView } from '@/components/plan/canvas/useCanvasLayout';
 import { getPlanBounds } from '@/lib/drawing/fenceGeometry';
-import type { Bounds } from '@/lib/geometry/bounds';
-import { getBounds } from '@/lib/geometry/bounds';
+import { type Bounds, getBounds } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
@@ -24,7 +23,7 @@ export type Selection =
 export type LotShape = 'rectangle' | 'corner' | 'pie';
 
 export type SheetRequest =
-  | { kind: 'lotLines' | 'add' | 'list' | 'frontYard' | 'survey' | 'traceStructure' }
+  | { kind: 'lotLines' | 'add' | 'list' | 'frontYard' | 'north' | 'survey' | 'traceStructure' }
   | { kind: 'shape'; shape: LotShape }
   | { kind: 'lotLine'; lotLineIndex: number }
   | { kind: 'corners'; structureId?: string }
@@ -52,10 +51,10 @@ export type LotEditorProps = { editor: LotEditor };
 
 const EMPTY_PLAN_BOUNDS: Bounds = { minX: -30, minY: -50, maxX: 30, maxY: 50 };
 
-export function getFittedView(plan: Plan): CanvasView {
+export function getFitBounds(plan: Plan): Bounds {
   const { survey } = plan.site;
   const bounds = getPlanBounds(plan) ?? (survey && getBounds(listPageCorners(survey)));
-  return { kind: 'fitted', bounds: bounds ?? EMPTY_PLAN_BOUNDS };
+  return bounds ?? EMPTY_PLAN_BOUNDS;
 }
 
 export function createLotEditorStore(job: Job): StoreApi<LotEditorState> {
@@ -64,6 +63,6 @@ export function createLotEditorStore(job: Job): StoreApi<LotEditorState> {
     sheet: null,
     drag: null,
     dragFrame: null,
-    view: getFittedView(getPlan(job)),
+    view: { kind: 'fitted', bounds: getFitBounds(getPlan(job)) },
   }));
 }

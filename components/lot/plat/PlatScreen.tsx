@@ -5,6 +5,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Field } from '@/components/ui/Field';
 import { navigateBack } from '@/components/ui/navigateBack';
@@ -42,7 +43,15 @@ type RowProps = {
 
 const DRAWING_HEIGHT = { regular: 208, short: 140 };
 
-function CallRow({ index, row, call, isFocused, isFaulty, onChange, onFocusChange }: RowProps): ReactElement {
+function CallRow({
+  index,
+  row,
+  call,
+  isFocused,
+  isFaulty,
+  onChange,
+  onFocusChange,
+}: RowProps): ReactElement {
   const readCall = call && 'lengthFt' in call ? call : null;
   const message = call && 'message' in call ? call.message : undefined;
   const reading = readCall ? formatCall(readCall) : undefined;
@@ -95,9 +104,14 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
     navigateBack();
   };
   const changeRow = (index: number, row: Row): void =>
-    setPlat({ ...plat, rows: plat.rows.map((other, otherIndex) => (otherIndex === index ? row : other)) });
+    setPlat({
+      ...plat,
+      rows: plat.rows.map((other, otherIndex) => (otherIndex === index ? row : other)),
+    });
 
-  const drawing = <PlatDrawing solution={solution} focusedIndex={focusedIndex} faultyIndexes={faultyIndexes} />;
+  const drawing = (
+    <PlatDrawing solution={solution} focusedIndex={focusedIndex} faultyIndexes={faultyIndexes} />
+  );
   return (
     <Screen
       header={
@@ -109,7 +123,9 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
       aside={drawing}
       footer={
         <>
-          {problem && <Notice tone="fail" icon={TriangleAlert} title={problem.message} isAnnounced />}
+          {problem && (
+            <Notice tone="fail" icon={TriangleAlert} title={problem.message} isAnnounced />
+          )}
           {solution.sides && solution.variantCount > 1 && (
             <Button
               label={`Street to the ${describeStreetDirection(solution.sides)}. Flip?`}
@@ -127,18 +143,20 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
         Start at the street and go clockwise, typing each bearing and distance as printed. For a
         curve, type its radius and length: R&nbsp;50&nbsp;L&nbsp;48.2.
       </Text>
-      {plat.rows.map((row, index) => (
-        <CallRow
-          key={index}
-          index={index}
-          row={row}
-          call={solution.calls[index]}
-          isFocused={index === focusedIndex}
-          isFaulty={faultyIndexes.includes(index)}
-          onChange={(changedRow) => changeRow(index, changedRow)}
-          onFocusChange={(isFocused) => setFocusedIndex(isFocused ? index : null)}
-        />
-      ))}
+      <Card>
+        {plat.rows.map((row, index) => (
+          <CallRow
+            key={index}
+            index={index}
+            row={row}
+            call={solution.calls[index]}
+            isFocused={index === focusedIndex}
+            isFaulty={faultyIndexes.includes(index)}
+            onChange={(changedRow) => changeRow(index, changedRow)}
+            onFocusChange={(isFocused) => setFocusedIndex(isFocused ? index : null)}
+          />
+        ))}
+      </Card>
       {plat.rows.length < MAX_SIDE_COUNT ? (
         <Button
           label="Add a side"

@@ -16,6 +16,7 @@ import { CornerListSheet, CornerSheet } from './cornerSheets';
 import { NoteSheet, StructureSheet, TreeSheet } from './itemSheets';
 import { LotLineSheet } from './LotLineSheet';
 import { AddSheet, LotLinesSheet, SurveySheet, TraceStructureSheet } from './menuSheets';
+import { NorthSheet } from './NorthSheet';
 import { ShapeSheet } from './ShapeSheet';
 
 function FrontYardSheet({ editor }: LotEditorProps): ReactElement {
@@ -25,11 +26,17 @@ function FrontYardSheet({ editor }: LotEditorProps): ReactElement {
       title="Front yard depth"
       message="From the front lot line back to where the front yard ends, usually the front wall of the house."
       fields={[{ label: 'Depth', valueFt: computeYardZones(plan.site).frontYards.at(0)?.depthFt }]}
-      onSubmit={([depthFt], showError) => applyEdit(editor, setFrontYardDepth(plan, depthFt), showError)}
+      onSubmit={([depthFt], showError) =>
+        applyEdit(editor, setFrontYardDepth(plan, depthFt), showError)
+      }
       onClose={() => closeSheet(editor)}
     >
       {plan.site.frontYardDepthFt !== null && (
-        <Button label="Follow the house" variant="plain" onPress={() => applyEdit(editor, setFrontYardDepth(plan, null))} />
+        <Button
+          label="Follow the house"
+          variant="plain"
+          onPress={() => applyEdit(editor, setFrontYardDepth(plan, null))}
+        />
       )}
     </LengthsSheet>
   );
@@ -52,6 +59,8 @@ export function SheetHost({ editor }: LotEditorProps): ReactElement | null {
       return <TraceStructureSheet editor={editor} />;
     case 'frontYard':
       return <FrontYardSheet editor={editor} />;
+    case 'north':
+      return <NorthSheet editor={editor} />;
     case 'shape':
       return <ShapeSheet editor={editor} shape={sheet.shape} />;
     case 'corners':

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { lengthSchema } from '@/components/ui/LengthField';
@@ -23,7 +23,10 @@ export function createSizeSchema(noun: string, range: Range): z.ZodType<number, 
 }
 
 /** As `createSizeSchema`, with null for an empty field. */
-export function createOptionalSizeSchema(noun: string, range: Range): z.ZodType<number | null, string> {
+export function createOptionalSizeSchema(
+  noun: string,
+  range: Range,
+): z.ZodType<number | null, string> {
   return z
     .string()
     .transform((text) => text.trim() || null)
@@ -43,9 +46,11 @@ export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): R
   const { fontScale } = useWindowDimensions();
   if (fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE) return <Column gap="lg">{children}</Column>;
   return (
-    <Row gap="md" style={{ alignItems: 'flex-start' }}>
+    <Row gap="md" style={styles.pair}>
       <Column isFlexible>{children[0]}</Column>
       <Column isFlexible>{children[1]}</Column>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

@@ -29,7 +29,15 @@ import { STRUCTURE_NAMES } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 
-import { applyReplacement, closeSheet, findFreePoint, fitToPlan, openJobScreen, openSheet, placeStructure } from '../editor/commands';
+import {
+  applyReplacement,
+  closeSheet,
+  findFreePoint,
+  fitToPlan,
+  openJobScreen,
+  openSheet,
+  placeStructure,
+} from '../editor/commands';
 import type { LotEditorProps, LotShape } from '../editor/store';
 import { SHAPES } from './ShapeSheet';
 
@@ -60,23 +68,50 @@ export function LotLinesSheet({ editor }: LotEditorProps): ReactElement {
     fitToPlan(editor, restoredPlan);
   };
   return (
-    <Sheet title={lot ? 'Replace the lot lines' : 'Enter your lot'} onClose={() => closeSheet(editor)}>
+    <Sheet
+      title={lot ? 'Replace the lot lines' : 'Enter your lot'}
+      onClose={() => closeSheet(editor)}
+    >
       <List>
         {SHAPE_ROWS.map(({ shape, icon, detail }) => (
-          <ListRow key={shape} icon={icon} title={SHAPES[shape].title} detail={detail} onPress={() => openSheet(editor, { kind: 'shape', shape })} />
+          <ListRow
+            key={shape}
+            icon={icon}
+            title={SHAPES[shape].title}
+            detail={detail}
+            onPress={() => openSheet(editor, { kind: 'shape', shape })}
+          />
         ))}
-        <ListRow icon={Compass} title="From a plat or deed" detail="Type its bearings and distances" onPress={() => openJobScreen(editor, 'plat')} />
+        <ListRow
+          icon={Compass}
+          title="From a plat or deed"
+          detail="Type its bearings and distances"
+          onPress={() => openJobScreen(editor, 'plat')}
+        />
         <ListRow
           icon={Camera}
           title="Trace a survey"
           detail={survey ? 'The one under the plan' : 'From a photo or a PDF'}
-          onPress={() => openJobScreen(editor, survey ? 'trace' : 'survey', { isForTracing: 'true' })}
+          onPress={() =>
+            openJobScreen(editor, survey ? 'trace' : 'survey', { isForTracing: 'true' })
+          }
         />
         {lot?.countyOutline && (
-          <ListRow icon={RotateCcw} title="Return to the county’s outline" trailing={null} onPress={handleRestore} />
+          <ListRow
+            icon={RotateCcw}
+            title="Return to the county’s outline"
+            trailing={null}
+            onPress={handleRestore}
+          />
         )}
         {lot && !getCountyOutline(lot) && (
-          <ListRow icon={Trash} title="Remove the lot" isDestructive trailing={null} onPress={() => applyReplacement(editor, removeLot(plan), 'Lot removed')} />
+          <ListRow
+            icon={Trash}
+            title="Remove the lot"
+            isDestructive
+            trailing={null}
+            onPress={() => applyReplacement(editor, removeLot(plan), 'Lot removed')}
+          />
         )}
       </List>
     </Sheet>
@@ -92,10 +127,28 @@ export function AddSheet({ editor }: LotEditorProps): ReactElement {
     <Sheet title="Add to the plan" onClose={() => closeSheet(editor)}>
       <List>
         {STRUCTURE_KINDS.map((kind) => (
-          <ListRow key={kind} icon={STRUCTURE_ICONS[kind]} title={STRUCTURE_NAMES[kind]} onPress={() => placeStructure(editor, kind)} />
+          <ListRow
+            key={kind}
+            icon={STRUCTURE_ICONS[kind]}
+            title={STRUCTURE_NAMES[kind]}
+            onPress={() => placeStructure(editor, kind)}
+          />
         ))}
-        <ListRow icon={TreeDeciduous} title="Tree" onPress={() => openSheet(editor, { kind: 'tree', tree: { ...createMarker(), canopyWidthFt: DEFAULT_CANOPY_WIDTH_FT } })} />
-        <ListRow icon={StickyNote} title="Note" onPress={() => openSheet(editor, { kind: 'note', note: { ...createMarker(), text: '' } })} />
+        <ListRow
+          icon={TreeDeciduous}
+          title="Tree"
+          onPress={() =>
+            openSheet(editor, {
+              kind: 'tree',
+              tree: { ...createMarker(), canopyWidthFt: DEFAULT_CANOPY_WIDTH_FT },
+            })
+          }
+        />
+        <ListRow
+          icon={StickyNote}
+          title="Note"
+          onPress={() => openSheet(editor, { kind: 'note', note: { ...createMarker(), text: '' } })}
+        />
       </List>
     </Sheet>
   );
@@ -106,7 +159,12 @@ export function TraceStructureSheet({ editor }: LotEditorProps): ReactElement {
     <Sheet title="Trace a structure" onClose={() => closeSheet(editor)}>
       <List>
         {STRUCTURE_KINDS.map((kind) => (
-          <ListRow key={kind} icon={STRUCTURE_ICONS[kind]} title={STRUCTURE_NAMES[kind]} onPress={() => openJobScreen(editor, 'trace', { kind })} />
+          <ListRow
+            key={kind}
+            icon={STRUCTURE_ICONS[kind]}
+            title={STRUCTURE_NAMES[kind]}
+            onPress={() => openJobScreen(editor, 'trace', { kind })}
+          />
         ))}
       </List>
     </Sheet>
@@ -115,18 +173,43 @@ export function TraceStructureSheet({ editor }: LotEditorProps): ReactElement {
 
 export function SurveySheet({ editor }: LotEditorProps): ReactElement {
   const plan = getPlan(editor.job);
-  const checkErrorFt = plan.site.survey?.checkErrorFt ?? 0;
+  const checkErrorFt = plan.site.survey?.checkErrorFt ?? null;
   return (
     <Sheet title="Your survey" onClose={() => closeSheet(editor)}>
       <Text color="textMuted">
-        Its third corner checked within {formatLength(checkErrorFt)}. Your packet includes it, with
-        the fence in red.
+        {checkErrorFt === null
+          ? 'The lot is new, so the survey must be matched to it again.'
+          : `Its third corner checked within ${formatLength(Math.max(checkErrorFt, 0.1))}. Your packet includes it, with the fence in red.`}
       </Text>
       <List>
-        <ListRow icon={PenTool} title="Trace the lot" onPress={() => openJobScreen(editor, 'trace')} />
-        <ListRow icon={House} title="Trace a structure" onPress={() => openSheet(editor, { kind: 'traceStructure' })} />
-        <ListRow icon={Camera} title="Match it again, or replace it" onPress={() => openJobScreen(editor, 'survey')} />
-        <ListRow icon={Trash} title="Remove the survey" isDestructive trailing={null} onPress={() => applyReplacement(editor, updateSite(plan, { survey: null }), 'Survey removed')} />
+        {checkErrorFt !== null && (
+          <ListRow
+            icon={PenTool}
+            title="Trace the lot"
+            onPress={() => openJobScreen(editor, 'trace')}
+          />
+        )}
+        {checkErrorFt !== null && (
+          <ListRow
+            icon={House}
+            title="Trace a structure"
+            onPress={() => openSheet(editor, { kind: 'traceStructure' })}
+          />
+        )}
+        <ListRow
+          icon={Camera}
+          title="Match it again, or replace it"
+          onPress={() => openJobScreen(editor, 'survey')}
+        />
+        <ListRow
+          icon={Trash}
+          title="Remove the survey"
+          isDestructive
+          trailing={null}
+          onPress={() =>
+            applyReplacement(editor, updateSite(plan, { survey: null }), 'Survey removed')
+          }
+        />
       </List>
     </Sheet>
   );

@@ -35,7 +35,9 @@ export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFie
   const measure = (side: LotSide): number | null => lot && measureToSide(lot, ring, side);
   const axes = AXES.map((sides) => sides.filter((side) => measure(side) !== null));
   const [entries, setEntries] = useState((): Entry[] =>
-    axes.map((sides) => ({ side: [...sides].sort((a, b) => (measure(a) ?? 0) - (measure(b) ?? 0))[0] })),
+    axes.map((sides) => ({
+      side: [...sides].sort((a, b) => (measure(a) ?? 0) - (measure(b) ?? 0))[0],
+    })),
   );
   if (!lot || axes.some(({ length }) => length === 0)) {
     return { fields: null, resolveOffset: () => NO_OFFSET };
@@ -46,7 +48,12 @@ export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFie
   const resolveOffset = (newRing: Point[]): Point | null => {
     const results = entries.map(({ text = '' }) => distanceSchema.safeParse(text));
     if (results.some(({ success }) => !success)) {
-      setEntries(entries.map((entry, index) => ({ ...entry, error: results[index].error?.issues[0].message })));
+      setEntries(
+        entries.map((entry, index) => ({
+          ...entry,
+          error: results[index].error?.issues[0].message,
+        })),
+      );
       return null;
     }
     const [first, second] = entries.map(({ side }, index): SideDistance => ({
@@ -56,7 +63,12 @@ export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFie
     const offset = findPlacement(lot, newRing, [first, second]);
     const isTyped = results.map(({ data }) => data !== null);
     if (offset || !isTyped.includes(true)) return offset ?? NO_OFFSET;
-    setEntries(entries.map((entry, index) => ({ ...entry, error: isTyped[index] ? 'That puts it outside the lot.' : undefined })));
+    setEntries(
+      entries.map((entry, index) => ({
+        ...entry,
+        error: isTyped[index] ? 'It doesn’t fit on the lot there.' : undefined,
+      })),
+    );
     return null;
   };
 

@@ -20,6 +20,7 @@ import {
   createUnmatchedSurvey,
   listMatchableCorners,
   listPageCorners,
+  type MatchedSurvey,
   matchSurvey,
   MAX_CHECK_ERROR_FT,
   scaleSurvey,
@@ -60,10 +61,12 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
   const choices = lot ? listMatchableCorners(lot) : [];
   const cornerIndexes = choices.at(choiceIndex % Math.max(choices.length, 1));
   const corners = lot && (cornerIndexes?.map((index) => listCorners(lot)[index]) as CornerTriple);
-  const toPageMarks = (points: Point[]): CornerTriple => points.map(createPlanToPage(unmatched)) as CornerTriple;
+  const toPageMarks = (points: Point[]): CornerTriple =>
+    points.map(createPlanToPage(unmatched)) as CornerTriple;
 
-  const checkSurvey = (survey: Survey): void => {
-    if (survey.checkErrorFt > MAX_CHECK_ERROR_FT) return setSheet({ kind: 'mismatch', errorFt: survey.checkErrorFt });
+  const checkSurvey = (survey: MatchedSurvey): void => {
+    if (survey.checkErrorFt > MAX_CHECK_ERROR_FT)
+      return setSheet({ kind: 'mismatch', errorFt: survey.checkErrorFt });
     setSheet(undefined);
     onMatch(survey);
   };
@@ -85,8 +88,11 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
   };
 
   const step = Math.min(marks.length, 2);
-  const cornerName = cornerIndexes && getCornerName(plan.site, { index: cornerIndexes[step] }).toLowerCase();
-  const prompt = cornerName ? `${step === 2 ? 'As a check, tap' : 'Tap'} the ${cornerName}.` : PROMPTS_WITHOUT_LOT[step];
+  const cornerName =
+    cornerIndexes && getCornerName(plan.site, { index: cornerIndexes[step] }).toLowerCase();
+  const prompt = cornerName
+    ? `${step === 2 ? 'As a check, tap' : 'Tap'} the ${cornerName}.`
+    : PROMPTS_WITHOUT_LOT[step];
   const illustration = lot && (
     <View style={styles.illustration}>
       <OutlineDrawing
@@ -135,7 +141,8 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
           fields={['First side', 'Second side'].map((label, index) => ({
             label,
             valueFt: lengthsFt.at(index),
-            validate: (lengthFt) => validateSize('a length', lengthFt, { ...SIDE_LENGTH_RANGE, minFt: 10 }),
+            validate: (lengthFt) =>
+              validateSize('a length', lengthFt, { ...SIDE_LENGTH_RANGE, minFt: 10 }),
           }))}
           onSubmit={handleLengths}
           onClose={() => keepMarks(2)}
@@ -149,15 +156,26 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
           saveLabel="Take a flatter photo"
           footer={
             <>
-              <Button label="Mark the corners again" variant="secondary" onPress={() => keepMarks(0)} />
-              <Button label={lengthsFt.length > 0 ? 'Check the lengths' : 'Go by the survey’s lengths'} variant="plain" onPress={() => setSheet({ kind: 'lengths' })} />
+              <Button
+                label="Mark the corners again"
+                variant="secondary"
+                onPress={() => keepMarks(0)}
+              />
+              <Button
+                label={lengthsFt.length > 0 ? 'Check the lengths' : 'Go by the survey’s lengths'}
+                variant="plain"
+                onPress={() => setSheet({ kind: 'lengths' })}
+              />
             </>
           }
         >
           <Text color="textMuted">
             It must be within {MAX_CHECK_ERROR_FT} ft.{' '}
-            {page.kind === 'photo' && 'Lay the page flat, and hold the phone level above its middle. '}
-            {lot && lengthsFt.length === 0 && 'If the plan’s lot lines are what is off, go by the survey’s lengths.'}
+            {page.kind === 'photo' &&
+              'Lay the page flat, and hold the phone level above its middle. '}
+            {lot &&
+              lengthsFt.length === 0 &&
+              'If the plan’s lot lines are what is off, go by the survey’s lengths.'}
           </Text>
         </Sheet>
       )}

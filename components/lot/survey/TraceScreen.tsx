@@ -34,7 +34,9 @@ type Props = { job: Job; survey: Survey; kind?: Structure['kind'] };
 function describeNextMark(corners: TracedCorner[], { kind }: Props): string {
   const last = corners.at(-1);
   if (!last) {
-    return kind ? `Tap a corner of the ${STRUCTURE_NAMES[kind].toLowerCase()}.` : 'Tap a corner of your lot on the street.';
+    return kind
+      ? `Tap a corner of the ${STRUCTURE_NAMES[kind].toLowerCase()}.`
+      : 'Tap a corner of your lot on the street.';
   }
   if (last.curvePoint) return 'Tap the corner where the curve ends.';
   if (corners.length === 1) {
@@ -53,7 +55,8 @@ function Tracing(props: Props): ReactElement {
   const [corners, setCorners] = useState<TracedCorner[]>([]);
   const [isLeaving, setIsLeaving] = useState(false);
   const fitBounds = useMemo(
-    () => (lot ? expandBounds(getBounds(lot.ring), LOT_MARGIN_FT) : getBounds(listPageCorners(survey))),
+    () =>
+      lot ? expandBounds(getBounds(lot.ring), LOT_MARGIN_FT) : getBounds(listPageCorners(survey)),
     [lot, survey],
   );
   const last = corners.at(-1);
@@ -61,14 +64,19 @@ function Tracing(props: Props): ReactElement {
   const maxCount = kind ? MAX_STRUCTURE_CORNER_COUNT : MAX_SIDE_COUNT;
 
   const addCorner = (point: Point): void =>
-    corners.length < maxCount ? setCorners([...corners, { point }]) : showToast(`An outline can have up to ${maxCount} corners.`);
+    corners.length < maxCount
+      ? setCorners([...corners, { point }])
+      : showToast(`An outline can have up to ${maxCount} corners.`);
   const setCurvePoint = (curvePoint?: Point): void =>
     setCorners(corners.map((corner) => (corner === last ? { ...corner, curvePoint } : corner)));
   const handleFinish = (): void => {
-    const result = kind ? addTracedStructure(plan, kind, getRing(sides)) : setTracedLot(plan, sides);
+    const result = kind
+      ? addTracedStructure(plan, kind, getRing(sides))
+      : setTracedLot(plan, sides);
     if (isRefusal(result)) return showToast(result.message);
     if (!kind) saveLot(job.id, plan, result);
-    else if (result.site.structures.length > plan.site.structures.length) editPlan(job.id, () => result);
+    else if (result.site.structures.length > plan.site.structures.length)
+      editPlan(job.id, () => result);
     else savePlanWithUndo(job.id, result, 'House replaced');
     navigateBack();
   };
@@ -79,15 +87,30 @@ function Tracing(props: Props): ReactElement {
       survey={survey}
       uri={files.getUri(getJobFilePath(job.id, survey.fileName))}
       fitBounds={fitBounds}
-      marks={corners.flatMap(({ point, curvePoint }) => (curvePoint ? [point, curvePoint] : [point]))}
+      marks={corners.flatMap(({ point, curvePoint }) =>
+        curvePoint ? [point, curvePoint] : [point],
+      )}
       path={sides.slice(0, corners.length > 2 ? undefined : -1).flatMap(({ path }) => path)}
       prompt={describeNextMark(corners, props)}
       actions={[
-        { label: 'Mark curve', isDisabled: !last || last.curvePoint !== undefined, onMark: setCurvePoint },
+        {
+          label: 'Mark curve',
+          isDisabled: !last || last.curvePoint !== undefined,
+          onMark: setCurvePoint,
+        },
         { label: 'Mark corner', onMark: addCorner },
       ]}
-      footer={<Button label="Finish" variant="secondary" isDisabled={corners.length < (kind && getRing(sides).length > 2 ? 2 : 3)} onPress={handleFinish} />}
-      onUndo={() => (last?.curvePoint ? setCurvePoint(undefined) : setCorners(corners.slice(0, -1)))}
+      footer={
+        <Button
+          label="Finish"
+          variant="secondary"
+          isDisabled={corners.length < (kind && getRing(sides).length > 2 ? 2 : 3)}
+          onPress={handleFinish}
+        />
+      }
+      onUndo={() =>
+        last?.curvePoint ? setCurvePoint(undefined) : setCorners(corners.slice(0, -1))
+      }
       onBack={() => (corners.length > 0 ? setIsLeaving(true) : navigateBack())}
     >
       {isLeaving && (
@@ -108,7 +131,8 @@ function Tracing(props: Props): ReactElement {
 export function TraceScreen({ job }: { job: Job }): ReactElement {
   const { kind } = useLocalSearchParams<{ kind?: string }>();
   const { survey } = job.property.site;
-  if (!survey) return <Redirect href={getJobHref(job.id, 'survey')} />;
+  if (!survey || survey.checkErrorFt === null)
+    return <Redirect href={getJobHref(job.id, 'survey')} />;
   const kinds = Object.keys(STRUCTURE_NAMES) as Structure['kind'][];
   return <Tracing job={job} survey={survey} kind={kinds.find((other) => other === kind)} />;
 }

@@ -5,6 +5,7 @@ import {
   convertViewToPlan,
   fitViewport,
   getCanvasBounds,
+  getEdgeDisplacement,
   getInsetCenter,
   type Insets,
   type Viewport,
@@ -14,6 +15,7 @@ import type { Point } from '@/lib/geometry/point';
 
 /** The drawing extends this many points past each edge of the view. */
 export const OVERSCAN = 96;
+const FIT_TOLERANCE = 64;
 const ZOOM_FACTOR = 2;
 
 /** A `fitted` or `zoomed` view follows layout changes, until a touch makes it `manual`. */
@@ -56,6 +58,12 @@ export function resolveViewport(view: CanvasView, frame: CanvasFrame): Viewport 
     left: insets.left + fitMargins.left,
   };
   return fitViewport(view.bounds, size, fitInsets, maxFitScale);
+}
+
+/** Whether the edges of the view are within a few points of those of a view fitted to `bounds`. */
+export function isViewFitted(bounds: Bounds, layout: CanvasLayout): boolean {
+  const fitted = resolveViewport({ kind: 'fitted', bounds }, layout);
+  return getEdgeDisplacement(fitted, layout.viewport, layout.size) < FIT_TOLERANCE;
 }
 
 /** `size` and `fitMargins` are compared by identity, and `insets` by value. */

@@ -30,7 +30,7 @@ import {
 export type SiteLabelOptions = {
   scale: number;
   fontScale: number;
-  /** Labels every lot line with its name and length. */
+  /** Labels every lot line with its name, length and street, in place of the street names. */
   hasLotLineLabels?: boolean;
 };
 
@@ -87,21 +87,32 @@ function* requestLotLineLabel(
   }
 }
 
+/** From the fullest text to the shortest. */
+function listLotLineTexts(
+  { name, lengthFt, lotLine }: LotLineGeometry,
+  options: SiteLabelOptions,
+): string[] {
+  const text = `${name} ${formatLength(lengthFt)}`;
+  if (lotLine.role === 'unknown') {
+    return [
+      ...(options.hasLotLineLabels ? [`${text} · street?`] : []),
+      `${name} · street?`,
+      `${name}?`,
+    ];
+  }
+  const roleName = ['street_side', 'alley'].includes(lotLine.role) && ROLE_NAMES[lotLine.role];
+  const detail = lotLine.streetName ?? roleName;
+  return [...(detail ? [`${text} · ${detail}`] : []), text, formatNumber(lengthFt, 1)];
+}
+
 /** Tappable labels: every lot line's with `hasLotLineLabels`, else only those of unknown role. */
 export function listLotLineLabels(site: Site, options: SiteLabelOptions): LabelRequest[] {
   return buildSiteGeometry(site)
     .lotLines.filter(({ lotLine }) => options.hasLotLineLabels || lotLine.role === 'unknown')
     .map((geometry) => {
-      const { index: lotLineIndex, name, lengthFt, lotLine } = geometry;
-      const isUnknown = lotLine.role === 'unknown';
-      const texts = isUnknown
-        ? [
-            ...(options.hasLotLineLabels ? [`${name} ${formatLength(lengthFt)} · street?`] : []),
-            `${name} · street?`,
-            `${name}?`,
-          ]
-        : [`${name} ${formatLength(lengthFt)}`, formatNumber(lengthFt, 1)];
-      const identity = { kind: isUnknown ? 'question' : 'lotLine', lotLineIndex } as const;
+      const kind = geometry.lotLine.role === 'unknown' ? 'question' : 'lotLine';
+      const identity = { kind, lotLineIndex: geometry.index } as const;
+      const texts = listLotLineTexts(geometry, options);
       return requestLotLineLabel(geometry, identity, texts, options);
     });
 }
@@ -111,9 +122,7 @@ function listStreetNames(site: Site, options: SiteLabelOptions): LabelRequest[] 
     const { role, streetName } = geometry.lotLine;
     if (role === 'side_rear' || role === 'unknown') return [];
     const name = (role === 'alley' ? 'Alley' : (streetName ?? 'Street')).toUpperCase();
-    const texts = options.hasLotLineLabels
-      ? [name]
-      : [`${name} · ${formatLength(geometry.lengthFt)}`, name];
+    const texts = [`${name} · ${formatLength(geometry.lengthFt)}`, name];
     return [requestLotLineLabel(geometry, { kind: 'street' }, texts, options)];
   });
 }
@@ -247,6 +256,6 @@ export function listSiteCaptions(job: Job, options: SiteLabelOptions): LabelRequ
     ...listStructureCaptions(true),
     ...listEasementCaptions(site, options),
     ...listStreetSideCaptions(job, options),
-    ...listStreetNames(site, options),
+    ...(options.hasLotLineLabels ? [] : listStreetNames(site, options)),
   ];
 }

@@ -40,7 +40,14 @@ const LABEL_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 const KEY_TEXT = 'RED: proposed fence, added by the applicant. It is not part of the survey.';
 
 /** `toCanvas` gives points from the top left corner of the upright page. */
-type Sheet = { page: PDFPage; font: PDFFont; width: number; height: number; unit: number; toCanvas: ToCanvas };
+type Sheet = {
+  page: PDFPage;
+  font: PDFFont;
+  width: number;
+  height: number;
+  unit: number;
+  toCanvas: ToCanvas;
+};
 
 function measureLabel({ font, unit }: Sheet, text: string): { width: number; height: number } {
   const fontSize = SIZES.font * unit;
@@ -57,19 +64,53 @@ function drawLabel(sheet: Sheet, text: string, center: CanvasPoint, rotationRad:
     return { x: center.x + offset.x, y: sheet.height - center.y + offset.y };
   };
   const rotate = radians(-rotationRad);
-  page.drawRectangle({ ...getPosition(-width / 2, -height / 2), width, height, rotate, color: grayscale(1), opacity: 0.8 });
-  page.drawText(text, { ...getPosition(size / 4 - width / 2, -size * 0.35), font, size, rotate, color: RED });
+  page.drawRectangle({
+    ...getPosition(-width / 2, -height / 2),
+    width,
+    height,
+    rotate,
+    color: grayscale(1),
+    opacity: 0.8,
+  });
+  page.drawText(text, {
+    ...getPosition(size / 4 - width / 2, -size * 0.35),
+    font,
+    size,
+    rotate,
+    color: RED,
+  });
 }
 
 function drawFence({ page, height, unit, toCanvas }: Sheet, geometries: SegmentGeometry[]): void {
   const gates = geometries.flatMap((geometry) => geometry.gates);
   const strokes = [
-    { path: formatSegmentsPath(geometries.flatMap(({ spans }) => spans), toCanvas), width: SIZES.fence },
-    { path: formatSegmentsPath(gates.flatMap(({ leaves }) => leaves), toCanvas), width: SIZES.gate },
-    { path: gates.flatMap(({ arcs }) => arcs.map((arc) => formatPath(arc, toCanvas))).join(''), width: SIZES.gate },
+    {
+      path: formatSegmentsPath(
+        geometries.flatMap(({ spans }) => spans),
+        toCanvas,
+      ),
+      width: SIZES.fence,
+    },
+    {
+      path: formatSegmentsPath(
+        gates.flatMap(({ leaves }) => leaves),
+        toCanvas,
+      ),
+      width: SIZES.gate,
+    },
+    {
+      path: gates.flatMap(({ arcs }) => arcs.map((arc) => formatPath(arc, toCanvas))).join(''),
+      width: SIZES.gate,
+    },
   ];
   for (const { path, width } of strokes.filter((stroke) => stroke.path !== '')) {
-    page.drawSvgPath(path, { x: 0, y: height, borderColor: RED, borderWidth: width * unit, borderLineCap: LineCapStyle.Round });
+    page.drawSvgPath(path, {
+      x: 0,
+      y: height,
+      borderColor: RED,
+      borderWidth: width * unit,
+      borderLineCap: LineCapStyle.Round,
+    });
   }
 }
 
@@ -78,16 +119,24 @@ function drawSegmentLabels(sheet: Sheet, job: Job): void {
   const plan = getPlan(job);
   const placer = new LabelPlacer({ minX: 0, minY: 0, maxX: sheet.width, maxY: sheet.height });
   const segments = listNewSegments(plan);
-  const lines = segments.map(({ start, end }) => ({ start: sheet.toCanvas(start), end: sheet.toCanvas(end) }));
+  const lines = segments.map(({ start, end }) => ({
+    start: sheet.toCanvas(start),
+    end: sheet.toCanvas(end),
+  }));
   lines.forEach((line) => placer.avoidLine(line));
-  for (const arc of buildFenceGeometry(plan).flatMap(({ gates }) => gates.flatMap(({ arcs }) => arcs))) {
+  for (const arc of buildFenceGeometry(plan).flatMap(({ gates }) =>
+    gates.flatMap(({ arcs }) => arcs),
+  )) {
     placer.avoidPath(arc.map(sheet.toCanvas));
   }
   segments.forEach((segment, index) => {
     const rotationRad = getTextRotation(getDirection(lines[index]));
     // The page mirrors the plane, so a positive gap is on the segment's right side.
     const gap = SIZES.labelGap * sheet.unit * (getYardSide(plan, segment) === 'left' ? -1 : 1);
-    const placements = [`${segment.label} ${formatLength(segment.lengthFt)}`, segment.label].flatMap((text) => {
+    const placements = [
+      `${segment.label} ${formatLength(segment.lengthFt)}`,
+      segment.label,
+    ].flatMap((text) => {
       const label = { ...measureLabel(sheet, text), rotationRad };
       return [gap, -gap]
         .flatMap((sideGap) => listCentersAlong(lines[index], label, sideGap, LABEL_FRACTIONS))
@@ -118,7 +167,10 @@ async function markSurvey(job: Job, survey: Survey, bytes: Uint8Array): Promise<
     },
   };
   page.pushOperators(pushGraphicsState(), concatTransformationMatrix(...matrix));
-  drawFence(sheet, buildFenceGeometry(getPlan(job)).filter(({ segment }) => segment.isNew));
+  drawFence(
+    sheet,
+    buildFenceGeometry(getPlan(job)).filter(({ segment }) => segment.isNew),
+  );
   drawSegmentLabels(sheet, job);
   drawLabel(sheet, KEY_TEXT, { x: width / 2, y: SIZES.keyInset * sheet.unit }, 0);
   page.pushOperators(popGraphicsState());
@@ -137,9 +189,14 @@ export function renderMarkedSurvey({ job, files, addWarning }: SectionContext): 
   const { survey } = job.property.site;
   if (!survey) return [];
   const path = getJobFilePath(job.id, survey.fileName);
-  const warn = (message: string): void => addWarning({ message, screenName: 'lot', params: { action: 'survey' } });
+  const warn = (message: string): void =>
+    addWarning({ message, screenName: 'lot', params: { action: 'survey' } });
   if (!files.hasFile(path)) {
     warn('Your survey is missing from this device');
+    return [];
+  }
+  if (survey.checkErrorFt === null) {
+    warn('Your survey is left out until you match it to the lot');
     return [];
   }
   if (!isFenceOnPage(job, survey)) warn('Part of the fence is off the edge of your survey');

@@ -8,15 +8,17 @@ import {
   subtractPoints,
 } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
+import { getLeftNormal } from '@/lib/geometry/segment';
 import { createCentering } from '@/lib/geometry/transform';
 import type { Plat } from '@/lib/model/site';
 import { formatNumber } from '@/lib/text/format';
 
-import { getLeftNormal } from '@/lib/geometry/segment';
-import { getChord } from '../yards/frontages';
+import { getCompassName } from '../compass';
 import { getRing, orientSides, type Side, validateSides } from '../outline';
+import { getChord } from '../yards/frontages';
 import { type Call, parseCall } from './parseCall';
 import {
+  canReverseBearings,
   closeTraverse,
   type Course,
   listStations,
@@ -42,6 +44,8 @@ export type PlatSolution = {
 /** The largest residual for which one wrong value explains a misclosure. */
 const BLUNDER_TOLERANCE_FT = 0.1;
 const MAX_SUSPECT_COUNT = 2;
+const DIRECTION_ADVICE =
+  ' With this many sides, type each bearing in the direction that you go around.';
 
 function formatDistance(distanceFt: number): string {
   return `${formatNumber(distanceFt, 2)} ft`;
@@ -141,7 +145,9 @@ export function solvePlat(plat: Plat): PlatSolution {
       path: buildArc(chord, traverse.sweepsRad[index]),
     }));
     const asPrinted = traverses.filter(({ reversalCount }) => reversalCount === 0);
-    const problem = rowProblem ?? explainMisclosure(traverse, asPrinted, rows);
+    const misclosure = explainMisclosure(traverse, asPrinted, rows);
+    const advice = canReverseBearings(courses) ? '' : DIRECTION_ADVICE;
+    const problem = rowProblem ?? { ...misclosure, message: misclosure.message + advice };
     return { calls, paths, closureErrorFt, variantCount: 1, sides: null, problem };
   }
 
@@ -159,11 +165,8 @@ export function solvePlat(plat: Plat): PlatSolution {
     : { ...drawing, sides, problem: null };
 }
 
-const COMPASS_NAMES = ['north', 'northeast', 'east', 'southeast', 'south', 'southwest', 'west', 'northwest'];
-
 /** The compass direction in which the first of `sides` faces. */
 export function describeStreetDirection(sides: Side[]): string {
   const { x, y } = getLeftNormal(getChord(orientSides(sides)[0].path));
-  const index = Math.round((Math.atan2(-x, -y) * COMPASS_NAMES.length) / (2 * Math.PI));
-  return COMPASS_NAMES[(index + COMPASS_NAMES.length) % COMPASS_NAMES.length];
+  return getCompassName({ x: -x, y: -y }).toLowerCase();
 }

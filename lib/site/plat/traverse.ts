@@ -26,7 +26,7 @@ export type Traverse = {
 
 export const MAX_CLOSURE_ERROR_FT = 1;
 /** Past this many bearings, which only a deed has, each is taken in its printed direction. */
-const MAX_REVERSIBLE_COUNT = 10;
+const MAX_REVERSIBLE_COUNT = { withFreeCurve: 8, otherwise: 12 };
 /** Closure errors that differ by less say nothing about which reading is right. */
 const ERROR_TOLERANCE_FT = 0.1;
 const MAX_EXAMINED_COUNT = 32;
@@ -80,17 +80,40 @@ function turnToClose(chords: Point[], indexes: number[]): Point[] {
   );
 }
 
+function countBearings(courses: Course[]): number {
+  return courses.filter(({ azimuthDeg }) => azimuthDeg !== null).length;
+}
+
+export function canReverseBearings(courses: Course[]): boolean {
+  const bearingCount = countBearings(courses);
+  const { withFreeCurve, otherwise } = MAX_REVERSIBLE_COUNT;
+  return bearingCount <= (bearingCount < courses.length ? withFreeCurve : otherwise);
+}
+
+/** The reversal masks to try: with every bearing known, only those that come nearest to closing. */
+function listReversalMasks(courses: Course[]): number[] {
+  if (!canReverseBearings(courses)) return [0];
+  const bearingCount = countBearings(courses);
+  const masks = Array.from({ length: 2 ** bearingCount }, (_, mask) => mask);
+  if (bearingCount < courses.length) return masks;
+
+  const sweepsRad = courses.map(({ lengthFt, radiusFt }) => (radiusFt ? lengthFt / radiusFt : 0));
+  const chords = listChords(courses, sweepsRad, 0);
+  // Reversing one more chord subtracts it twice, so each sum takes one step.
+  const sums = [sumVectors(chords)];
+  for (const chord of chords) sums.push(...sums.map((sum) => translatePoint(sum, chord, -2)));
+  const errors = sums.map(({ x, y }) => x * x + y * y);
+  const nearestMasks = masks.slice(1).sort((a, b) => errors[a] - errors[b]);
+  return [0, ...nearestMasks.slice(0, MAX_EXAMINED_COUNT)];
+}
+
 function countSetBits(mask: number): number {
   return mask.toString(2).replace(/0/g, '').length;
 }
 
 /** A plat prints a bearing in either direction and may go either way around, so all are tried. */
 export function listTraverses(courses: Course[]): Traverse[] {
-  const bearingCount = courses.filter(({ azimuthDeg }) => azimuthDeg !== null).length;
-  const masks =
-    bearingCount > MAX_REVERSIBLE_COUNT
-      ? [0]
-      : Array.from({ length: 2 ** bearingCount }, (_, mask) => mask);
+  const masks = listReversalMasks(courses);
   const freeStretches = courses.length > 2 ? listFreeStretches(courses) : [];
   return [true, false].flatMap((isClockwise) => {
     const sweepsRad = courses.map(({ lengthFt, radiusFt, isBowedIn }) =>
@@ -103,7 +126,15 @@ export function listTraverses(courses: Course[]): Traverse[] {
         const chords = turnToClose(tangentChords, closingIndexes);
         const misclosure = sumVectors(chords);
         const errorFt = Math.hypot(misclosure.x, misclosure.y);
-        return { chords, sweepsRad, misclosure, errorFt, isClockwise, reversalCount, closingIndexes };
+        return {
+          chords,
+          sweepsRad,
+          misclosure,
+          errorFt,
+          isClockwise,
+          reversalCount,
+          closingIndexes,
+        };
       });
     });
   });
@@ -127,7 +158,7 @@ export function closeTraverse({ chords, sweepsRad, misclosure }: Traverse): Side
 }
 
 /** Whether the traverse is a simple outline that runs in the direction assumed for its curves. */
-export function isSimpleTraverse(traverse: Traverse): boolean {
+function isSimpleTraverse(traverse: Traverse): boolean {
   const stations = listStations(traverse);
   const sides =
     traverse.errorFt <= MAX_CLOSURE_ERROR_FT

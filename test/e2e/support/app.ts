@@ -21,6 +21,13 @@ export function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).tap();
 }
 
+/** Taps the field first, which waits until its sheet has stopped moving. */
+export async function fillField(page: Page, name: string | RegExp, text: string) {
+  const field = page.getByRole('textbox', { name, exact: true });
+  await field.tap();
+  await field.fill(text);
+}
+
 export async function readStoredJobs(page: Page): Promise<Job[]> {
   const entries = await page.evaluate(() => Object.entries(localStorage));
   return entries.filter(([key]) => key.startsWith('job:')).map(([, value]) => JSON.parse(value));

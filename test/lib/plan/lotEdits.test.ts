@@ -26,7 +26,7 @@ import { createSides } from '@/lib/site/outline';
 import { solvePlat } from '@/lib/site/plat/solvePlat';
 import { isCornerLot } from '@/lib/site/streetCorners';
 import { findPlacement, measureToSide } from '@/lib/site/structureDistances';
-import { createBackYardPlan, createRectangle } from '@/test/fixtures/plans';
+import { createBackYardPlan, createLot, createRectangle } from '@/test/fixtures/plans';
 import { createPlat, PIE_CALLS } from '@/test/fixtures/plats';
 
 import { formatPoints, parsePlan, parsePoints, unwrapPlan } from './support';
@@ -62,6 +62,10 @@ describe('correcting a county lot', () => {
     const editedPlan = unwrapPlan(setEasement(setLotLineRole(movedPlan, 2, 'alley'), 2, 6));
     const { lot, easements } = restoreCountyOutline(editedPlan).site;
     expect([lot.lotLines[2].role, easements]).toEqual(['alley', [{ lotLineIndex: 2, widthFt: 6 }]]);
+  });
+
+  test('gives the county’s roles back to the sides of a removed corner', () => {
+    expect(restoreCountyOutline(unwrapPlan(removeLotCorner(plan, 1)))).toEqual(plan);
   });
 
   test('refuses a crossing, naming both sides', () => {
@@ -179,6 +183,14 @@ describe('a plat', () => {
     expect(formatLot(result)).toBe('-1,-1 61,-1 61,121 -1,121');
   });
 
+  test('that starts on the side street keeps the county’s front', () => {
+    const lot = createLot(['front', 'street_side', 'side_rear', 'side_rear']);
+    const cornerPlan = { ...plan, site: { ...plan.site, lot } };
+    expect(describeSides(enterPlat(cornerPlan, ['S 121', 'W 61', 'N 121', 'E 61']))).toBe(
+      'Right 121.0, Rear 61.0, Left 121.0, Front 61.0',
+    );
+  });
+
   test('lets a house be placed by its distances to a curved front and a slanted side', () => {
     const { lot } = piePlan.site;
     const ring = createRectangle(-20, -10, 20, 20);
@@ -216,6 +228,14 @@ describe('structures, trees and notes', () => {
     expect(setStructureOutline(plan, house.id, parsePoints('0,0 9,9 9,0 0,12'))).toEqual({
       message: 'Wall 1 would cross wall 3.',
     });
+  });
+
+  test('a house that starts over a lot corner can be placed', () => {
+    const placement = findPlacement(plan.site.lot, createRectangle(-1, -4, 29, 26), [
+      { side: 'Front', distanceFt: 2 },
+      { side: 'Left', distanceFt: 1 },
+    ]);
+    expect(placement).toEqual({ x: expect.closeTo(2), y: expect.closeTo(6) });
   });
 
   test('distances that leave the lot give no placement', () => {

@@ -1,0 +1,29 @@
+import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
+import { layOutLotLabels } from '@/lib/drawing/canvasLabels';
+import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
+import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
+import { createBox } from '@/lib/geometry/bounds';
+import { getPlan, type Job } from '@/lib/model/job';
+
+import { type Handle, listHandles } from './handles';
+import type { Selection } from './store';
+
+/** What the canvas shows over the site. Drawing and hit testing both use it. */
+export type Scene = { handles: Handle[]; labels: CanvasLabel[] };
+
+const HANDLE_BOX_SIZE = 22;
+
+export function buildScene(
+  job: Job,
+  selection: Selection | null,
+  { viewport, size, insets }: Pick<CanvasLayout, 'viewport' | 'size' | 'insets'>,
+  fontScale: number,
+): Scene {
+  const { scale } = viewport;
+  const handles = listHandles({ plan: getPlan(job), scale }, selection);
+  const reservedBoxes = handles
+    .filter(({ kind }) => kind !== 'marker')
+    .map(({ point }) => createBox(createToCanvas(scale)(point), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE));
+  const bounds = getCanvasBounds(viewport, size, insets);
+  return { handles, labels: layOutLotLabels(job, { scale, fontScale, bounds, reservedBoxes }) };
+}
