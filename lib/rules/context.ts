@@ -1,7 +1,7 @@
 import { getClosestPoint, getSegmentLength } from '@/lib/geometry/segment';
 import type { City } from '@/lib/model/city';
-import { getPlan, type Job } from '@/lib/model/job';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Property } from '@/lib/model/property';
 import type { LotLineRole, Site } from '@/lib/model/site';
 import { getGateStyle } from '@/lib/plan/gates';
@@ -14,6 +14,8 @@ import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 import type { FencePart, SiteInput } from './types';
 
 export const FRONT_SETBACK_QUESTION_ID = 'front_setback';
+/** With the required front setback unknown, this much of the front yard is taken to be inside it. */
+export const ASSUMED_FRONT_SETBACK_FT = 10;
 
 /** By question id. An unanswered question has no entry. Distances are in feet. */
 export type Answers = Readonly<Record<string, boolean | number>>;
@@ -73,6 +75,12 @@ const extendFrontYard = memoizeLatestCall((site: Site, setbackFt: number): Site 
   return depthFt === currentDepthFt ? site : { ...site, frontYardDepthFt: depthFt };
 });
 
+/** 0 in a city whose rules do not mention the required front setback. */
+function getFrontSetback({ questions }: City, answers: Answers): number {
+  if (!questions.some(({ id }) => id === FRONT_SETBACK_QUESTION_ID)) return 0;
+  return Number(answers[FRONT_SETBACK_QUESTION_ID] ?? ASSUMED_FRONT_SETBACK_FT);
+}
+
 function findMissingSiteInput(site: Site): SiteInput | null {
   if (!site.lot) return 'lot';
   if (hasLotLine(site, 'unknown') || !hasLotLine(site, 'front')) return 'lotLineRoles';
@@ -122,7 +130,7 @@ export function createRuleContext(job: Job, city: City): RuleContext {
   const { property, fence } = job;
   const answers = readAnswers(property.answers, city, property.site.frontYardDepthFt);
   const site = city.frontYardReachesHouse
-    ? extendFrontYard(property.site, Number(answers[FRONT_SETBACK_QUESTION_ID] ?? 0))
+    ? extendFrontYard(property.site, getFrontSetback(city, answers))
     : property.site;
   const segments = listNewSegments(getPlan(job));
   const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };

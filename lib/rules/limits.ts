@@ -16,8 +16,9 @@ import { listOutcomeLimits, testInZone } from './checks/outcomeRules';
 import { listSetbackLimits } from './checks/setback';
 import { testMembership } from './clauses/coverage';
 import { decideClauses } from './clauses/decideClauses';
-import { ASSUMED_FRONT_SETBACK_FT, type Judgment } from './clauses/resolveAnswers';
+import type { Judgment } from './clauses/resolveAnswers';
 import {
+  ASSUMED_FRONT_SETBACK_FT,
   createRuleContext,
   FRONT_SETBACK_QUESTION_ID,
   type RuleContext,

@@ -7,13 +7,17 @@ import { findMinimum } from '@/lib/utils/findMinimum';
 import { isHeightAbove } from '../clauses/conditions';
 import { decideClauses } from '../clauses/decideClauses';
 import {
-  ASSUMED_FRONT_SETBACK_FT,
   createJudgment,
   isUndecided,
   type Judgment,
   type Resolution,
 } from '../clauses/resolveAnswers';
-import type { Answers, RuleContext, TestedPart } from '../context';
+import {
+  type Answers,
+  ASSUMED_FRONT_SETBACK_FT,
+  type RuleContext,
+  type TestedPart,
+} from '../context';
 import { getTerms, type Limit } from '../ruleLimits';
 import type { FixRequest, Verdict } from '../types';
 import {
@@ -75,8 +79,10 @@ export function getPassingHeight(limit: Limit, clause: Clause | null): number | 
   return (isObjection ? clause?.when.heightAboveFt : undefined) ?? value;
 }
 
-function describeLimit(limit: Limit, clause: Clause | null): string {
-  const heightFt = getPassingHeight(limit, clause);
+/** A fail shows the limit that it exceeds, which may be above the height that passes. */
+function describeLimit(limit: Limit, clause: Clause | null, verdict: Verdict): string {
+  const exceededFt = verdict === 'fail' ? getTerms(limit, clause).value : null;
+  const heightFt = exceededFt ?? getPassingHeight(limit, clause);
   if (heightFt !== null) return formatHeightLimit(heightFt, limit.rule);
   if (getTerms(limit, clause).outcome === 'prohibited') return 'Not allowed';
   return limit.limitKey !== null && !clause ? NOT_ON_FILE : '';
@@ -186,14 +192,14 @@ export function describeResolution(
   { verdict, judgments, causes, questionIds, isSetbackAssumed }: Resolution<PartJudgment>,
 ): Finding {
   const lead = findLead(causes, questionIds.length > 0);
-  if (!lead) return { verdict, limitText: describeLimit(limit, null) };
+  if (!lead) return { verdict, limitText: describeLimit(limit, null, verdict) };
   const clause = getLastCandidate(lead);
   const alternative = findAlternative(lead);
   const others = causes.filter(
     (other) => other !== lead && getLastCandidate(other) === clause && other.caveat === lead.caveat,
   );
   const leadGroup = [lead, ...others];
-  const limitText = describeLimit(limit, clause);
+  const limitText = describeLimit(limit, clause, verdict);
   const finding = {
     verdict,
     clause: alternative ? null : clause,

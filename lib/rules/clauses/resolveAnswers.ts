@@ -1,7 +1,12 @@
 import type { Question } from '@/lib/model/clause';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import { type Answers, FRONT_SETBACK_QUESTION_ID, type RuleContext } from '../context';
+import {
+  type Answers,
+  ASSUMED_FRONT_SETBACK_FT,
+  FRONT_SETBACK_QUESTION_ID,
+  type RuleContext,
+} from '../context';
 import type { Verdict } from '../types';
 import { getWorstVerdict } from '../verdicts';
 import { listQuestionIds } from './conditions';
@@ -20,8 +25,6 @@ export type Resolution<J extends Judgment> = {
   isSetbackAssumed: boolean;
 };
 
-/** With the required front setback unknown, this much of the front yard is taken to be inside it. */
-export const ASSUMED_FRONT_SETBACK_FT = 10;
 /** The greatest answer to a distance question. */
 export const MAX_ANSWER_FT = 200;
 
@@ -108,7 +111,9 @@ export function resolveAnswers<Item, J extends Judgment>(
       trials.some(
         (b) =>
           a.verdict !== b.verdict &&
-          questions.every((other) => other.id === id || a.answers[other.id] === b.answers[other.id]),
+          questions.every(
+            (other) => other.id === id || a.answers[other.id] === b.answers[other.id],
+          ),
       ),
     );
   const questionIds = questions.filter(isDecisive).map(({ id }) => id);

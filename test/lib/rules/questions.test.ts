@@ -2,7 +2,7 @@ import { getAnswerKey } from '@/lib/rules/context';
 import { listAnsweredQuestions, listOpenQuestions } from '@/lib/rules/questions';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createCity, createClause } from '@/test/fixtures/jobs';
-import { createSite } from '@/test/fixtures/plans';
+import { createRectangle, createSite } from '@/test/fixtures/plans';
 
 import { createFenceJob, createHeightRule, findCheck } from './ruleJobs';
 
@@ -89,6 +89,12 @@ describe('the required front setback', () => {
       reason: expect.stringContaining('first 10 ft'),
       questionIds: ['front_setback'],
     });
+  });
+
+  test('reaches beside a house that is nearer than 10 ft', () => {
+    const house = { ...createSite().structures[0], ring: createRectangle(16, 4, 44, 40) };
+    const job = createCityJob(city, '5,5 5,40', {}, { site: createSite({ structures: [house] }) });
+    expect(findCheck(job, FRONT)).toMatchObject({ verdict: 'fail', isSetbackAssumed: true });
   });
 
   test('is not assumed past 10 ft', () => {
