@@ -124,6 +124,5 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: SPACING.xs,
-    backgroundColor: colors.surfaceMuted,
   },
 }));

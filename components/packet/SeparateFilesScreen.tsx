@@ -1,7 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import FileText from 'lucide-react-native/icons/file-text';
 import Files from 'lucide-react-native/icons/files';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
@@ -77,7 +75,6 @@ export function SeparateFilesScreen({ job }: { job: Job }): ReactElement {
               key={file.id}
               title={file.title}
               detail={isAttachment ? 'Your original, unchanged' : undefined}
-              icon={isAttachment ? Paperclip : FileText}
               trailing={
                 <Button
                   label="Share"

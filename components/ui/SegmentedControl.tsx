@@ -34,6 +34,7 @@ export function SegmentedControl<Value>({
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textMuted'}
                 isCentered
+                maxFontSizeMultiplier={1.35}
                 style={styles.label}
               >
                 {option.label}
