@@ -15,8 +15,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import type { Job } from '@/lib/model/job';
-import { listAvailableSections } from '@/lib/model/sections';
-import { getDocumentDefinition, listAvailableCitySections } from '@/lib/packet/documentKinds';
+import { listAvailableSections, listIncludedSections } from '@/lib/model/sections';
+import { listAvailableCitySections, listIncludedCitySections } from '@/lib/packet/citySections';
 import { listLetterCopies } from '@/lib/packet/letter/recipients';
 
 import { Checklist } from './Checklist';
@@ -39,7 +39,8 @@ export function PacketScreen({ job }: { job: Job }): ReactElement {
   const openItems = useOpenItems(job, kind);
   const copies = listLetterCopies(job);
   const recipientId = (copies.find(({ id }) => id === chosenRecipientId) ?? copies[0]).id;
-  const isEmpty = getDocumentDefinition({ kind }).listSections(job).length === 0;
+  const includedIds = kind === 'city' ? listIncludedCitySections(job) : listIncludedSections(job);
+  const isEmpty = kind !== 'neighbor' && includedIds.length === 0;
 
   const openPreview = (): void =>
     router.navigate(

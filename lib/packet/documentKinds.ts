@@ -1,8 +1,9 @@
 import type { SectionId } from '@/lib/model/documents';
 import type { Job } from '@/lib/model/job';
-import { listAvailableSections, listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
+import { listIncludedSections, SECTION_TITLES } from '@/lib/model/sections';
 
-import { isConsentFiled, listLetterCopies } from './letter/recipients';
+import { listIncludedCitySections } from './citySections';
+import { listLetterCopies } from './letter/recipients';
 import { renderAttachments } from './sections/attachments';
 import { renderCover } from './sections/cover';
 import { renderElevations } from './sections/elevations';
@@ -31,33 +32,21 @@ type DocumentDefinition = {
   listSections: (job: Job) => Section[];
 };
 
-/** A section with a toggle. `isForCity` is false for one that advises the applicant or has prices. */
-type PacketSection = { render: SectionRenderer; isForCity: (job: Job) => boolean };
-
-const PACKET_SECTIONS: Record<SectionId, PacketSection> = {
-  cover: { render: renderCover, isForCity: () => false },
-  permitForm: { render: renderPermitForm, isForCity: () => true },
-  plotPlan: { render: renderPlotPlan, isForCity: () => true },
-  markedSurvey: { render: renderMarkedSurvey, isForCity: () => true },
-  elevations: { render: renderElevations, isForCity: () => true },
-  ordinanceCheck: { render: renderOrdinanceCheck, isForCity: () => false },
-  materials: { render: renderMaterials, isForCity: () => false },
-  neighborLetter: { render: renderNeighborLetters, isForCity: isConsentFiled },
-  photos: { render: renderPhotos, isForCity: () => true },
-  attachments: { render: renderAttachments, isForCity: () => true },
+const SECTION_RENDERERS: Record<SectionId, SectionRenderer> = {
+  cover: renderCover,
+  permitForm: renderPermitForm,
+  plotPlan: renderPlotPlan,
+  markedSurvey: renderMarkedSurvey,
+  elevations: renderElevations,
+  ordinanceCheck: renderOrdinanceCheck,
+  materials: renderMaterials,
+  neighborLetter: renderNeighborLetters,
+  photos: renderPhotos,
+  attachments: renderAttachments,
 };
 
 function getPacketSection(id: SectionId): Section {
-  return { title: SECTION_TITLES[id], render: PACKET_SECTIONS[id].render };
-}
-
-/** The sections that the city's copy can have, whether or not they are on. */
-export function listAvailableCitySections(job: Job): SectionId[] {
-  return listAvailableSections(job).filter((id) => PACKET_SECTIONS[id].isForCity(job));
-}
-
-export function listIncludedCitySections(job: Job): SectionId[] {
-  return listIncludedSections(job).filter((id) => PACKET_SECTIONS[id].isForCity(job));
+  return { title: SECTION_TITLES[id], render: SECTION_RENDERERS[id] };
 }
 
 const DOCUMENTS: Record<DocumentKind, DocumentDefinition> = {

@@ -5,7 +5,8 @@ import { SECTION_TITLES } from '@/lib/model/sections';
 import { DocumentError } from '@/lib/pdf/documentError';
 import type { Services } from '@/lib/services/types';
 
-import { type DocumentRequest, listIncludedCitySections } from './documentKinds';
+import { listIncludedCitySections } from './citySections';
+import type { DocumentRequest } from './documentKinds';
 import { getAttachmentFileName } from './fileName';
 import { getRecipientTitle, listLetterCopies } from './letter/recipients';
 
