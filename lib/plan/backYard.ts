@@ -1,4 +1,5 @@
-import { listPathEdges } from '@/lib/geometry/polygon';
+import { getClosestPathPoint } from '@/lib/geometry/path';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import type { GetLotLineOffset } from '@/lib/site/lotInset';
@@ -118,21 +119,29 @@ function listOutlines(ground: Ground, house: House): Outline[] {
   return outlines.filter(({ yards }) => yards.length > 0);
 }
 
-/** The new segments of the runs that are an earlier version of `boundary`. */
-function listReplacedSegments(plan: Plan, boundary: Segment[]): PlanSegment[] {
-  const segments = listNewSegments(plan);
-  const openParts = boundary.flatMap((edge) =>
-    listUnfencedParts(edge, segments, () => MAX_REPLACED_DISTANCE_FT),
-  );
-  if (1 - sumLengths(openParts) / sumLengths(boundary) < MIN_REPLACED_SHARE) return [];
+/**
+ * The new segments of the runs along `boundary`, if they are an earlier version of it: they cover
+ * much of it, or start at the house. Otherwise they are single sides, which the proposal completes.
+ */
+function listReplacedSegments(plan: Plan, house: House, boundary: Segment[]): PlanSegment[] {
   const runIds = new Set(
-    segments
+    listNewSegments(plan)
       .filter((segment) =>
         boundary.some((edge) => findOverlap(edge, segment, MAX_REPLACED_DISTANCE_FT)),
       )
       .map(({ runId }) => runId),
   );
-  return segments.filter(({ runId }) => runIds.has(runId));
+  const segments = listNewSegments(plan).filter(({ runId }) => runIds.has(runId));
+  const openParts = boundary.flatMap((edge) =>
+    listUnfencedParts(edge, segments, () => MAX_REPLACED_DISTANCE_FT),
+  );
+  const walls = listRingEdges(house.ring);
+  const isEarlierVersion =
+    sumLengths(openParts) <= (1 - MIN_REPLACED_SHARE) * sumLengths(boundary) ||
+    segments.some(({ start, end }) =>
+      [start, end].some((post) => getClosestPathPoint(walls, post, SAME_LINE_DISTANCE_FT)),
+    );
+  return isEarlierVersion ? segments : [];
 }
 
 function removeSegments(plan: Plan, segments: PlanSegment[]): Plan {
@@ -161,6 +170,7 @@ function buildProposal(
 ): YardProposal | Refusal | null {
   const replacedSegments = listReplacedSegments(
     oldPlan,
+    house,
     yards.flatMap(({ fence }) => fence),
   );
   let plan = removeSegments(oldPlan, replacedSegments);

@@ -21,10 +21,9 @@ function listChangedLengths(oldPlan: Plan, plan: Plan): LengthChange[] {
   };
   return listSegments(oldPlan).flatMap((before) => {
     const after = before.isLengthFixed ? findSuccessor(before) : undefined;
+    const typedFt = before.start.segmentSettings?.fixedLengthFt ?? before.lengthFt;
     const isChanged =
-      after &&
-      !after.isLengthFixed &&
-      Math.abs(after.lengthFt - before.lengthFt) > TOLERANCE_FT / 2;
+      after && !after.isLengthFixed && Math.abs(after.lengthFt - typedFt) > TOLERANCE_FT;
     return isChanged ? [{ before, after }] : [];
   });
 }

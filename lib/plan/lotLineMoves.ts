@@ -1,6 +1,7 @@
+import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { getClosestPathPoint } from '@/lib/geometry/path';
-import { addPoints, getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
-import { listRingEdges } from '@/lib/geometry/polygon';
+import { addPoints, getDistance, isSamePoint, type Point } from '@/lib/geometry/point';
+import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import {
   getDistanceToSegment,
   getLeftNormal,
@@ -9,23 +10,28 @@ import {
   type Segment,
 } from '@/lib/geometry/segment';
 import type { Plan, Post } from '@/lib/model/plan';
-import { findHouse } from '@/lib/site/structures';
+import { findHouse, isBuilding, listWalls } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
-import type { EditResult } from './editResult';
+import { type EditResult, isRefusal } from './editResult';
+import { addFencePaths, type PathPoint } from './fencePaths';
 import { areParallel, findOverlap } from './overlaps';
-import { movePosts } from './postEdits';
+import { createPost, isRunEnd, movePosts } from './postEdits';
 import { listNewSegments, listRunSegments, type PlanSegment } from './segments';
+import { inheritSettings } from './segmentSettings';
 
 /** A fence that is farther than this from where it is asked for fences something else. */
 const MAX_MOVE_FT = 25;
 const MAX_RETURN_MOVE_FT = 3;
+const CONTACT_DISTANCE_FT = 0.1;
+/** A post's own width fills a narrower gap. */
+const MIN_TIE_FT = 0.5;
 
 /** The new segments that fence the side that `line` follows: of parallel ones, the nearest. */
 function listSideSegments(plan: Plan, line: Segment[], otherSides: Segment[]): PlanSegment[] {
   const houseWalls = listRingEdges(findHouse(plan.site)?.ring ?? []);
   const isReturn = ({ start, end }: Segment): boolean =>
-    [start, end].some((post) => getClosestPathPoint(houseWalls, post, 10 * TOLERANCE_FT));
+    [start, end].some((post) => getClosestPathPoint(houseWalls, post, CONTACT_DISTANCE_FT));
   const getGap = (segment: Segment, edges = line): number =>
     getClosestPathPoint(edges, getPointAtFraction(segment, 0.5))?.distanceFt ?? Infinity;
   const candidates = listNewSegments(plan).filter((segment) => {
@@ -59,17 +65,42 @@ function findMovedPoint(plan: Plan, segment: PlanSegment, post: Post, line: Segm
   return getDistance(post, alongTurn) <= 2 * getDistance(post, straight) ? alongTurn : straight;
 }
 
+/** The end of `segment`, or the point where it enters the building that holds that end. */
+function stopAtBuilding({ site }: Plan, segment: Segment): Point {
+  const building = site.structures.find(
+    (structure) => isBuilding(structure) && isPointInRing(structure.ring, segment.end),
+  );
+  return (
+    (building && splitSegmentByRing(segment, building.ring).outside.at(-1)?.end) ?? segment.end
+  );
+}
+
 /**
- * Moves the new fence that already stands along `line` onto it. The segments at its ends stretch.
- * A fence that is nearer to one of the lot's `otherSides` belongs to that side and stays.
+ * Moves the new fence that already stands along `line` onto it. The segments at its ends stretch,
+ * and an end at a building stays tied to it. A fence that is nearer to one of the lot's
+ * `otherSides` belongs to that side and stays.
  */
 export function moveSideFence(plan: Plan, line: Segment[], otherSides: Segment[]): EditResult {
+  const walls = listWalls(plan.site);
   const pointsByPostId = new Map<string, Point>();
+  const ties: PathPoint[][] = [];
   for (const segment of listSideSegments(plan, line, otherSides)) {
-    for (const post of [segment.start, segment.end]) {
-      const point = findMovedPoint(plan, segment, post, line);
-      if (getDistance(point, post) > TOLERANCE_FT) pointsByPostId.set(post.id, point);
-    }
+    const posts = [segment.start, segment.end];
+    const points = posts.map((post) => findMovedPoint(plan, segment, post, line));
+    posts.forEach((post, index) => {
+      if (isSamePoint(points[index], post)) return;
+      const isAtWall =
+        isRunEnd(plan, post.id) && getClosestPathPoint(walls, post, CONTACT_DISTANCE_FT);
+      const point = isAtWall
+        ? stopAtBuilding(plan, { start: points[1 - index], end: points[index] })
+        : points[index];
+      pointsByPostId.set(post.id, point);
+      const gap = isAtWall ? getClosestPathPoint(walls, point) : null;
+      if (gap && gap.distanceFt >= MIN_TIE_FT) {
+        ties.push([inheritSettings(createPost(point), segment.start), gap.point]);
+      }
+    });
   }
-  return pointsByPostId.size > 0 ? movePosts(plan, pointsByPostId) : plan;
+  const result = pointsByPostId.size > 0 ? movePosts(plan, pointsByPostId) : plan;
+  return isRefusal(result) || ties.length === 0 ? result : addFencePaths(result, ties);
 }

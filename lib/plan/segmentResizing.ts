@@ -123,10 +123,12 @@ function isKeepingFixedLengths(
   shift: PostShift,
 ): boolean {
   const posts = applyShift(run, shift);
-  return listRunSegments(plan, run.id).every(({ id, isLengthFixed, lengthFt }, index) => {
+  return listRunSegments(plan, run.id).every(({ id, isLengthFixed, start }, index) => {
     const newLengthFt = getDistance(posts[index], posts[(index + 1) % posts.length]);
     return (
-      !isLengthFixed || id === resized.id || Math.abs(newLengthFt - lengthFt) < TOLERANCE_FT / 2
+      !isLengthFixed ||
+      id === resized.id ||
+      Math.abs(newLengthFt - (start.segmentSettings?.fixedLengthFt ?? 0)) < TOLERANCE_FT
     );
   });
 }

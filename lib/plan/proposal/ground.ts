@@ -33,6 +33,19 @@ function isOffBoundary(parts: Segment[], ring: Point[]): boolean {
   );
 }
 
+/** The proposals share most of their boundary, so the same segments are tested many times. */
+function memoizeBySegment(test: (segment: Segment) => boolean): (segment: Segment) => boolean {
+  const results = new Map<string, boolean>();
+  return (segment) => {
+    const key = [segment.start.x, segment.start.y, segment.end.x, segment.end.y]
+      .map((ft) => Math.round(ft * 1e4))
+      .join();
+    const result = results.get(key) ?? test(segment);
+    results.set(key, result);
+    return result;
+  };
+}
+
 export function createGround(site: Site, lot: Lot, getOffset: GetLotLineOffset): Ground {
   const pools = site.structures.filter(({ kind }) => kind === 'pool');
   const poolEdges = pools.flatMap(({ ring }) => listRingEdges(ring));
@@ -54,14 +67,17 @@ export function createGround(site: Site, lot: Lot, getOffset: GetLotLineOffset):
     site,
     lot,
     insetEdges: listInsetEdges(lot, (_, index) => sides[index].offsetFt),
-    isUnobstructed: (segment) =>
-      [...obstacles, ...lot.holes].every(
-        (ring) => !isOffBoundary(splitSegmentByRing(segment, ring).inside, ring),
-      ) && !isOffBoundary(splitSegmentByRing(segment, lot.ring).outside, lot.ring),
-    isClear: (segment) =>
+    isUnobstructed: memoizeBySegment(
+      (segment) =>
+        [...obstacles, ...lot.holes].every(
+          (ring) => !isOffBoundary(splitSegmentByRing(segment, ring).inside, ring),
+        ) && !isOffBoundary(splitSegmentByRing(segment, lot.ring).outside, lot.ring),
+    ),
+    isClear: memoizeBySegment((segment) =>
       limits.every(
         ({ tree, offsetFt }) =>
           getDistanceToEdges(tree, segment, offsetFt) >= offsetFt - CONTACT_DISTANCE_FT,
       ),
+    ),
   };
 }

@@ -94,13 +94,14 @@ function removeFaultySegments(ground: Ground, firstPath: Point[]): Point[] {
     const mustBeClear = !isShort || listEdges(path, index + 2).every(ground.isClear);
     const isBuildable = (edge: Segment): boolean =>
       (!mustBeClear || ground.isClear(edge)) && ground.isUnobstructed(edge);
-    const areaSqFt = getSignedArea(path);
-    const shortcut = findMinimum(
-      listShortcuts(path, index).filter((points) =>
-        listEdges(points, index + 1).every(isBuildable),
-      ),
-      (points) => Math.abs(getSignedArea(points) - areaSqFt),
-    );
+    const getArea = (points: Point[], lastIndex: number): number =>
+      getSignedArea(points.slice(Math.max(0, index - 1), lastIndex + 1));
+    const areaSqFt = getArea(path, index + 2);
+    const getAreaChange = (points: Point[]): number =>
+      Math.abs(getArea(points, index + 1) - areaSqFt);
+    const shortcut = listShortcuts(path, index)
+      .sort((a, b) => getAreaChange(a) - getAreaChange(b))
+      .find((points) => listEdges(points, index + 1).every(isBuildable));
     if (!shortcut) continue;
     path = shortcut;
     index = Math.max(-1, index - 2);
@@ -122,5 +123,6 @@ export function buildYardPaths(
     .filter((path) => getPathLength(path) >= MIN_PATH_LENGTH_FT)
     .map((path) => tieEnd(ground, fences, [...tieEnd(ground, fences, path)].reverse()))
     .map((path) => removeFaultySegments(ground, path))
+    .filter((path) => getPathLength(path) >= MIN_PATH_LENGTH_FT)
     .reverse();
 }

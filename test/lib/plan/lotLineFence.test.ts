@@ -8,7 +8,13 @@ import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
 import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
 
-import { createRectangularStructure, formatRuns, parsePoints, unwrapPlan } from './support';
+import {
+  createRectangularStructure,
+  formatRuns,
+  parsePlan,
+  parsePoints,
+  unwrapPlan,
+} from './support';
 
 const sitePlan: Plan = { ...EMPTY_PLAN, site: createSite() };
 const fenceSides = (indexes: number[]) =>
@@ -133,4 +139,13 @@ test.each([0.9, -0.9])('the offset is true along a side that bends by %d ft', (b
   const site = createSite({ lot: { ...createLot(), ring, lotLines } });
   const [, bend] = unwrapPlan(addLotLineFence({ ...EMPTY_PLAN, site }, 1, 2)).runs[0].posts;
   expect(bend.x).toBeCloseTo(58 + bendFt, 2);
+});
+
+test.each([
+  [0, '16,54 2,54 2,120 39,120 39,119'],
+  [5, '16,54 2,54 2,115 39,115'],
+])('a side that ends at a garage stays tied to it when moved to %d ft', (offsetFt, expected) => {
+  const garage = createRectangularStructure('garage', 39, 97, 59, 119);
+  const plan = addStructure(parsePlan('16,54 2,54 2,118 39,118', { site: createSite() }), garage);
+  expect(formatRuns(addLotLineFence(plan, 2, offsetFt))[0]).toBe(expected);
 });
