@@ -1,31 +1,11 @@
 import { type Bounds, getBounds } from '@/lib/geometry/bounds';
-import { getDistance, type Point, translatePoint } from '@/lib/geometry/point';
-import {
-  getDistanceToSegment,
-  getLeftNormal,
-  getPointAtFraction,
-  type Segment,
-} from '@/lib/geometry/segment';
+import type { Point } from '@/lib/geometry/point';
+import { getDistanceToSegment } from '@/lib/geometry/segment';
 import type { Plan, Post } from '@/lib/model/plan';
-import {
-  computeLayout,
-  type GateOpening,
-  listLinePosts,
-  type SegmentLayout,
-  type Span,
-} from '@/lib/plan/layout';
+import { buildGateGeometry, type GateGeometry } from '@/lib/plan/gateSwing';
+import { computeLayout, listLinePosts, type SegmentLayout, type Span } from '@/lib/plan/layout';
 import { listPosts, type PlanSegment } from '@/lib/plan/segments';
 import { memoizeByReference } from '@/lib/utils/memoize';
-
-type GateGeometry = GateOpening & {
-  center: Point;
-  /** The unit vector toward the side that the gate opens to. */
-  swingNormal: Point;
-  /** Each leaf fully open, from its hinge to its tip. */
-  leaves: Segment[];
-  /** The path of each leaf's tip, from closed to open. */
-  arcs: Point[][];
-};
 
 export type SegmentGeometry = {
   segment: PlanSegment;
@@ -33,33 +13,6 @@ export type SegmentGeometry = {
   linePosts: Point[];
   gates: GateGeometry[];
 };
-
-const ARC_STEP_COUNT = 10;
-
-function buildSwingArc(hinge: Point, latch: Point, swingNormal: Point): Point[] {
-  const radiusFt = getDistance(hinge, latch);
-  return Array.from({ length: ARC_STEP_COUNT + 1 }, (_, step) => {
-    const angleRad = (step / ARC_STEP_COUNT) * (Math.PI / 2);
-    const base = getPointAtFraction({ start: hinge, end: latch }, Math.cos(angleRad));
-    return translatePoint(base, swingNormal, radiusFt * Math.sin(angleRad));
-  });
-}
-
-function buildGateGeometry(opening: GateOpening): GateGeometry {
-  const { gate, start, end } = opening;
-  const center = getPointAtFraction(opening, 0.5);
-  const swingNormal = getLeftNormal(
-    gate.swingSide === 'left' ? opening : { start: end, end: start },
-  );
-  const isDouble = gate.kind === 'double';
-  const hinges = isDouble ? [start, end] : [opening[gate.hingeEdge]];
-  const latchEdge = gate.hingeEdge === 'start' ? end : start;
-  const arcs = hinges.map((hinge) =>
-    buildSwingArc(hinge, isDouble ? center : latchEdge, swingNormal),
-  );
-  const leaves = hinges.map((hinge, index) => ({ start: hinge, end: arcs[index][ARC_STEP_COUNT] }));
-  return { ...opening, center, swingNormal, leaves, arcs };
-}
 
 const buildSegmentGeometry = memoizeByReference(
   ({ segment, spans, openings }: SegmentLayout): SegmentGeometry => {

@@ -11,6 +11,8 @@ import {
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { listMissingPermitItems, type MissingPermitItem } from '@/lib/permit/missingItems';
 import { computeLayout } from '@/lib/plan/layout';
+import { listSiteChecks } from '@/lib/plan/siteChecks/listSiteChecks';
+import { describeSiteCheck } from '@/lib/plan/siteChecks/siteCheck';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { FileService } from '@/lib/services/types';
 import { findHouse } from '@/lib/site/structures';
@@ -61,6 +63,15 @@ function listPlanItems(job: Job): ChecklistItem[] {
     addLotItem('Say which lot lines face a street', { lotLineIndex: String(unknownIndex) });
   if (!findHouse(site)) addLotItem('Add your house to the plan', { action: 'addHouse' });
   return items;
+}
+
+function listSiteItems(job: Job): ChecklistItem[] {
+  return listSiteChecks(getPlan(job)).map((check) => ({
+    message: describeSiteCheck(check),
+    screenName: 'plot',
+    params: { checkId: check.id },
+    isCheckable: true,
+  }));
 }
 
 function listRuleItems(job: Job): ChecklistItem[] {
@@ -125,6 +136,7 @@ export function listChecklistItems(job: Job, files: FileService, prices: Prices)
   return [
     ...listRuleItems(job),
     ...listPlanItems(job),
+    ...listSiteItems(job),
     ...listMissingPermitItems(job),
     ...listSubmittalItems(job),
     ...listDisabledSectionItems(job),

@@ -3,14 +3,23 @@ import { getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import {
   getDistanceToSegment,
   getPointAtFraction,
+  getSegmentLength,
   intersectLines,
   intersectSegments,
 } from '@/lib/geometry/segment';
 import type { Plan, Run } from '@/lib/model/plan';
 import { memoizeByReference } from '@/lib/utils/memoize';
+import { sumNumbers } from '@/lib/utils/numbers';
 
+import type { FencePart } from './fenceParts';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
-import { areParallel, findOverlap, type Interval, SAME_LINE_DISTANCE_FT } from './overlaps';
+import {
+  areParallel,
+  findOverlap,
+  getSegmentPart,
+  type Interval,
+  SAME_LINE_DISTANCE_FT,
+} from './overlaps';
 import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
@@ -51,7 +60,11 @@ function listContacts([a, b]: SegmentPair): Point[] {
   return crossing ? [getPointAtFraction(a, crossing.fractionA)] : [];
 }
 
-type Contacts = { junctions: Map<string, number[]>; doubledLengthFt: number };
+type Contacts = {
+  junctions: Map<string, number[]>;
+  doubledParts: FencePart[];
+  doubledLengthFt: number;
+};
 
 /** Beyond this distance from a crossing of more than 10°, a post cannot touch the other segment. */
 const CLEAR_CROSSING_MARGIN_FT = 10 * TOLERANCE_FT;
@@ -68,7 +81,7 @@ function computeContacts(segments: readonly PlanSegment[]): Contacts {
     if (offsetsFt) offsetsFt.push(offsetFt);
     else junctions.set(segmentId, [offsetFt]);
   };
-  let doubledLengthFt = 0;
+  const doubledParts: FencePart[] = [];
   for (const pair of listNearbyPairs(segments)) {
     const a = pair[0];
     const b = pair[1];
@@ -84,13 +97,14 @@ function computeContacts(segments: readonly PlanSegment[]): Contacts {
       continue;
     }
     const overlap = crossing ? null : findOverlap(a, b, SAME_LINE_DISTANCE_FT);
-    if (overlap) doubledLengthFt += overlap.endFt - overlap.startFt;
+    if (overlap) doubledParts.push({ ...getSegmentPart(a, overlap), segmentId: a.id });
     for (const contact of listContacts(pair)) {
       for (const { id, start } of pair) addJunction(id, getDistance(start, contact));
     }
   }
   junctions.forEach((offsetsFt) => offsetsFt.sort((a, b) => a - b));
-  return { junctions, doubledLengthFt };
+  const doubledLengthFt = sumNumbers(doubledParts.map(getSegmentLength));
+  return { junctions, doubledParts, doubledLengthFt };
 }
 
 /** Keyed by the runs, so plans that differ only in styles or gates share the result. */
@@ -105,6 +119,11 @@ function getContacts(plan: Plan): Contacts {
 /** By segment id, the ascending offsets at which other new fence touches or crosses the segment. */
 export function findJunctions(plan: Plan): Map<string, number[]> {
   return getContacts(plan).junctions;
+}
+
+/** The parts of new fence that lie on other new fence. */
+export function listDoubledParts(plan: Plan): FencePart[] {
+  return getContacts(plan).doubledParts;
 }
 
 /** True if more new fence lies on other new fence in `plan` than in `oldPlan`. */

@@ -4,6 +4,7 @@ import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Property } from '@/lib/model/property';
 import type { LotLineRole, Site } from '@/lib/model/site';
+import type { FencePart } from '@/lib/plan/fenceParts';
 import { getGateStyle } from '@/lib/plan/gates';
 import { computeLayout, type GateOpening } from '@/lib/plan/layout';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
@@ -11,7 +12,7 @@ import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitByZone, type Zone, type ZonePart } from '@/lib/site/yardZones';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
-import type { FencePart, SiteInput } from './types';
+import type { SiteInput } from './types';
 
 export const FRONT_SETBACK_QUESTION_ID = 'front_setback';
 /** With the required front setback unknown, this much of the front yard is taken to be inside it. */

@@ -6,7 +6,6 @@ import { checkConsent, checkFees } from './checks/consentAndFees';
 import { checkHeights } from './checks/height';
 import { checkOutcomeRules } from './checks/outcomeRules';
 import { checkSetbacks } from './checks/setback';
-import { checkEasements, checkPool } from './checks/siteFeatures';
 import { createRuleContext } from './context';
 import type { RuleCheck, Verdict } from './types';
 
@@ -22,10 +21,8 @@ export const evaluateRules = memoizeByReference((job: Job): RuleCheck[] => {
     ...checkSetbacks(context),
     ...checkConsent(context),
     ...checkFees(context),
-    checkEasements(context),
-    checkPool(context),
     ...checkOutcomeRules(context),
-  ].filter((check) => check !== null);
+  ];
   return VERDICT_ORDER.flatMap((verdict) => checks.filter((check) => check.verdict === verdict));
 });
 

@@ -1,6 +1,7 @@
 import type { Segment } from '@/lib/geometry/segment';
 import type { Rule } from '@/lib/model/city';
 import type { Clause } from '@/lib/model/clause';
+import type { FencePart } from '@/lib/plan/fenceParts';
 
 export type Verdict = 'pass' | 'check' | 'fail';
 
@@ -9,9 +10,6 @@ export type RuleLink = { label: string; url: string };
 /** What the user must add to the site before a verdict can be certain. */
 export type SiteInput = 'lot' | 'lotLineRoles' | 'house';
 
-/** A part of the plan's segment `segmentId`. */
-export type FencePart = Segment & { segmentId: string };
-
 /** Describes an edit without computing it. `computeFix` computes and verifies it. */
 export type FixRequest =
   | { kind: 'lower'; zone: Rule['zone']; heightFt: number; parts: FencePart[] }
@@ -19,7 +17,7 @@ export type FixRequest =
 
 export type RuleCheck = {
   id: string;
-  category: Rule['category'] | 'easement' | 'pool';
+  category: Rule['category'];
   title: string;
   verdict: Verdict;
   /** Empty for a rule that states nothing to compare. */

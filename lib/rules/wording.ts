@@ -1,12 +1,13 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import type { Rule } from '@/lib/model/city';
+import { type FencePart, nameSegments } from '@/lib/plan/fenceParts';
 import { findHouseOnLot } from '@/lib/site/structures';
-import { roundNumber } from '@/lib/utils/numbers';
-import { formatFeet, formatList } from '@/lib/text/format';
 import type { Zone } from '@/lib/site/yardZones';
+import { formatFeet } from '@/lib/text/format';
+import { roundNumber } from '@/lib/utils/numbers';
 
 import type { RuleContext } from './context';
-import type { FencePart, SiteInput } from './types';
+import type { SiteInput } from './types';
 
 export const NOT_ON_FILE = 'Not on file';
 export const NOT_KNOWN = 'Not known yet';
@@ -30,14 +31,8 @@ export const SITE_INPUT_REASONS: Record<SiteInput, string> = {
   house: 'The plan needs your house to tell where each yard ends.',
 };
 
-const MAX_NAMED_SEGMENT_COUNT = 4;
-
-/** "Segment A", "Segments A and C" or "7 segments". */
 export function formatSegments(context: RuleContext, parts: readonly FencePart[]): string {
-  const segmentIds = new Set(parts.map((part) => part.segmentId));
-  if (segmentIds.size > MAX_NAMED_SEGMENT_COUNT) return `${segmentIds.size} segments`;
-  const labels = context.segments.filter(({ id }) => segmentIds.has(id)).map(({ label }) => label);
-  return `${labels.length === 1 ? 'Segment' : 'Segments'} ${formatList(labels)}`;
+  return nameSegments(context.segments, parts);
 }
 
 /** "Segment A is", "Segments A and C are" or "7 segments are". */
@@ -65,7 +60,11 @@ export function formatHeightLimit(limitFt: number, rule: Rule | null): string {
 }
 
 /** For a clause whose outcome the plan cannot decide. */
-export function describeReview(context: RuleContext, parts: readonly FencePart[], label: string): string {
+export function describeReview(
+  context: RuleContext,
+  parts: readonly FencePart[],
+  label: string,
+): string {
   return `${formatSegments(context, parts)}: confirm the rule that applies ${label}.`;
 }
 

@@ -8,6 +8,7 @@ import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Plan, Post } from '@/lib/model/plan';
+import { findSiteCheck } from '@/lib/plan/siteChecks/listSiteChecks';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
 import { getActivePost, listSegmentsAtPost, listSelectedSegments } from '../editor/selection';
@@ -54,7 +55,9 @@ export function buildScene(
   const selectedEdges = listSelectedSegments(plan, selection);
   const changingSegments =
     dragFrame && selection?.kind === 'post' ? listSegmentsAtPost(plan, selection.id) : [];
-  const uncertainCheck = shownCheck?.verdict === 'check' ? shownCheck : undefined;
+  // Site checks trace enclosures, which is too slow for a drag frame.
+  const siteCheck = dragFrame ? undefined : findSiteCheck(plan, checkId);
+  const uncertainCheck = shownCheck?.verdict === 'check' ? shownCheck : siteCheck;
   const bounds = getCanvasBounds(viewport, size, insets);
   const labels = layOutCanvasLabels(job, {
     scale: viewport.scale,

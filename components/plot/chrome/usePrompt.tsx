@@ -14,6 +14,7 @@ import type { Editor } from '../editor/store';
 import { IS_DRAWING_HINT_DISMISSED } from '../preferences';
 import { StylePalette } from '../styles/StylePalette';
 import { CheckCard } from './CheckCard';
+import { useSiteCheckPrompt } from './useSiteCheckPrompt';
 
 /** The one card over the canvas, or null when there is nothing to say. */
 export function usePrompt(editor: Editor): ReactElement | null {
@@ -30,6 +31,7 @@ export function usePrompt(editor: Editor): ReactElement | null {
   const hasHint = !usePreference(IS_DRAWING_HINT_DISMISSED);
   const isOnline = useIsOnline();
   const [isLookupDeclined, setIsLookupDeclined] = useState(false);
+  const siteCheckPrompt = useSiteCheckPrompt(editor, { ...state, checkId });
   const check = checkId === null ? undefined : evaluateRules(job).find(({ id }) => id === checkId);
   // Dragging a post selects it, and the check's verdict stays in view meanwhile.
   if (check && (state.selection?.kind ?? 'post') === 'post') {
@@ -49,6 +51,6 @@ export function usePrompt(editor: Editor): ReactElement | null {
     );
   }
   if (state.tool === 'style') return <StylePalette editor={editor} />;
-  const prompt = createPrompt(editor, { ...state, hasHint });
+  const prompt = createPrompt(editor, { ...state, hasHint, siteCheckPrompt });
   return prompt ? <ActionBar {...prompt} /> : null;
 }

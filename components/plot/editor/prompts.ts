@@ -13,6 +13,7 @@ import type { Editor, EditorState } from './store';
 
 type PromptState = Pick<EditorState, 'tool' | 'selection' | 'lotLineOffsetFt'> & {
   hasHint: boolean;
+  siteCheckPrompt: ActionBarProps | undefined;
 };
 
 /** The first thing in the plan that needs the user's answer. */
@@ -72,7 +73,11 @@ export function createPrompt(editor: Editor, state: PromptState): ActionBarProps
   if (selectionPrompt) return selectionPrompt;
   switch (state.tool) {
     case 'post':
-      return createProblemPrompt(editor) ?? createPostToolPrompt(editor, state.hasHint);
+      return (
+        createProblemPrompt(editor) ??
+        state.siteCheckPrompt ??
+        createPostToolPrompt(editor, state.hasHint)
+      );
     case 'gate':
       return listSegments(getPlan(editor.job)).length > 0
         ? { message: 'Tap the fence where the gate goes' }

@@ -50,7 +50,7 @@ export type EditorState = {
   sheet: SheetRequest | null;
   /** What the Style tool paints. With null, its tap opens the segment's sheet. */
   brush: Brush | null;
-  /** The rule check that is highlighted. */
+  /** The rule check or site check that is highlighted. */
   checkId: string | null;
   /** Null uses the offset that clears the city's setback. */
   lotLineOffsetFt: number | null;

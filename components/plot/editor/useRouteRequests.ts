@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { getPlan } from '@/lib/model/job';
 import { listSegments } from '@/lib/plan/segments';
+import { findSiteCheck } from '@/lib/plan/siteChecks/listSiteChecks';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
 import { fitToPlan, selectTool } from './commands';
@@ -14,7 +15,9 @@ type RouteParams = { checkId?: string };
 const CHECK_MARGIN_FT = 10;
 
 function showCheck(editor: Editor, checkId: string): void {
-  const check = evaluateRules(editor.job).find(({ id }) => id === checkId);
+  const check =
+    evaluateRules(editor.job).find(({ id }) => id === checkId) ??
+    findSiteCheck(getPlan(editor.job), checkId);
   if (!check) return;
   editor.store.setState({ checkId });
   const points = listSegments(getPlan(editor.job))

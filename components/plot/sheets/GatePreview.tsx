@@ -5,10 +5,10 @@ import { PlanView } from '@/components/plan/PlanView';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Notice } from '@/components/ui/Notice';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
-import { findSwingObstacle } from '@/lib/drawing/gateSwing';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
+import { findSwingObstacle } from '@/lib/plan/gateSwing';
 import { SPACING } from '@/lib/theme/tokens';
 
 const MARGIN_FT = 2;

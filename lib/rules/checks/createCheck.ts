@@ -1,7 +1,8 @@
 import type { Rule } from '@/lib/model/city';
+import type { FencePart } from '@/lib/plan/fenceParts';
 
 import type { Limit } from '../ruleLimits';
-import type { FencePart, RuleCheck, RuleLink } from '../types';
+import type { RuleCheck, RuleLink } from '../types';
 
 type FindingDetail =
   | 'limitText'

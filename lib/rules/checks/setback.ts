@@ -4,6 +4,7 @@ import type { Rule } from '@/lib/model/city';
 import type { Clause } from '@/lib/model/clause';
 import type { Job } from '@/lib/model/job';
 import type { Lot } from '@/lib/model/site';
+import type { FencePart } from '@/lib/plan/fenceParts';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { ZONES } from '@/lib/site/yardZones';
@@ -33,7 +34,7 @@ import {
   ZONE_LINE_KINDS,
 } from '../lotBoundary';
 import { getTerms, type Limit, listLimits } from '../ruleLimits';
-import type { FencePart, RuleCheck, Verdict } from '../types';
+import type { RuleCheck, Verdict } from '../types';
 import {
   describeReview,
   describeUndecided,

@@ -2,13 +2,12 @@ import { getDistance } from '@/lib/geometry/point';
 import { getPointAtOffset } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import type { FencePart } from '@/lib/plan/fenceParts';
 import { computeLayout, type SegmentLayout } from '@/lib/plan/layout';
 import type { Interval } from '@/lib/plan/overlaps';
 import { createPost, insertPost } from '@/lib/plan/postEdits';
 import { setPlanHeight, setSegmentHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
-
-import type { FencePart } from '../types';
 
 type Edit = (plan: Plan) => EditResult;
 

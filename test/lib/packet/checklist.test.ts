@@ -6,6 +6,7 @@ import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { selectSections } from '@/test/fixtures/packetJobs';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
+import { createBackYardPlan } from '@/test/fixtures/plans';
 
 const listMessages = (job: Job) =>
   listChecklistItems(job, createMemoryFiles(), {}).map(({ message }) => message);
@@ -58,4 +59,9 @@ test('a photo in a section that is off is an open item', () => {
 test('a city that needs no permit gets no filing step', () => {
   const job = createCoveredJob({ city: createCity({ permitRequired: false }) });
   expect(listNextSteps(job, 'city').join()).not.toContain('File it');
+});
+
+test('a site check is an open item outside coverage too', () => {
+  const job = createGridJob({ plan: createBackYardPlan({ gates: [] }) });
+  expect(listMessages(job)).toContainEqual(expect.stringMatching(/^The fenced yard has no gate/));
 });
