@@ -54,14 +54,18 @@ export function listLimitEntries(job: Job): LimitEntry[] {
     return isRaised || key in limits ? [{ key, kind, zone, value: limits[key] }] : [];
   };
   const heightZones = ZONES.filter((zone) => isMissing(`height_${zone}`, zone));
-  const hasGeneralSetback = !isMissing('setback', 'any');
+  const hasGeneralSetback = city.rules.some(
+    ({ category, zone }) => category === 'setback' && zone === 'any',
+  );
   const hasConsentRule = city.rules.some(({ category }) => category === 'neighbor_consent');
   return [
     ...heightZones.flatMap((zone) => [
       ...createEntries('height', `height_${zone}`, zone, isFenced(zone)),
       ...createEntries('allows_solid', 'allows_solid', zone, isFenced(zone)),
     ]),
-    ...(hasGeneralSetback ? [] : createEntries('setback', 'setback', 'any', false)),
+    ...(isMissing('setback', 'any')
+      ? createEntries('setback', 'setback', 'any', hasGeneralSetback)
+      : []),
     ...ZONES.filter((zone) => !hasGeneralSetback && isMissing('setback', zone)).flatMap((zone) =>
       createEntries('setback', 'setback', zone, isFenced(zone)),
     ),

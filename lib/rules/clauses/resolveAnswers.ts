@@ -64,7 +64,7 @@ function listCompletions(answers: Answers, questions: readonly Question[]): Answ
   return completions;
 }
 
-function listUnansweredQuestions(context: RuleContext, judgments: Judgment[]): Question[] {
+function listUnansweredQuestions(context: RuleContext, judgments: readonly Judgment[]): Question[] {
   const ids = new Set<string>();
   for (const { candidates } of judgments.filter(isUndecided)) {
     for (const clause of candidates) {
@@ -76,6 +76,25 @@ function listUnansweredQuestions(context: RuleContext, judgments: Judgment[]): Q
 
 function getRowVerdict(judgments: readonly Judgment[]): Verdict {
   return getWorstVerdict(judgments.map(({ verdict }) => verdict));
+}
+
+type Trial<J> = { answers: Answers; judgments: J[] };
+
+/** Judges `item` once for each combination of answers to its own questions, which are few. */
+function createItemLookup<Item, J extends Judgment>(
+  context: RuleContext,
+  { item, judgments }: { item: Item; judgments: J[] },
+  judgeItem: (item: Item, answers: Answers) => J[],
+): (answers: Answers) => J[] {
+  const questions = judgments.some(isUndecided) ? listUnansweredQuestions(context, judgments) : [];
+  if (questions.length === 0) return () => judgments;
+  const trials = listCompletions(context.answers, questions).map((answers): Trial<J> => ({
+    answers,
+    judgments: judgeItem(item, answers),
+  }));
+  return (answers) =>
+    trials.find((trial) => questions.every(({ id }) => trial.answers[id] === answers[id]))
+      ?.judgments ?? judgments;
 }
 
 /**
@@ -100,10 +119,11 @@ export function resolveAnswers<Item, J extends Judgment>(
   const questions = verdict === 'check' ? listUnansweredQuestions(context, judgments) : [];
   if (questions.length === 0) return createResolution(verdict);
 
+  const lookups = items.map((item, index) =>
+    createItemLookup(context, { item, judgments: judgmentsByItem[index] }, judgeItem),
+  );
   const trials = listCompletions(context.answers, questions).map((answers) => {
-    const trialJudgments = judgmentsByItem.flatMap((itemJudgments, index) =>
-      itemJudgments.some(isUndecided) ? judgeItem(items[index], answers) : itemJudgments,
-    );
+    const trialJudgments = lookups.flatMap((findJudgments) => findJudgments(answers));
     return { answers, judgments: trialJudgments, verdict: getRowVerdict(trialJudgments) };
   });
   const isDecisive = ({ id }: Question): boolean =>

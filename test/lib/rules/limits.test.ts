@@ -86,6 +86,11 @@ describe('the tested fence', () => {
   });
 });
 
+test('a general setback rule without a number takes one entry for all sides', () => {
+  const entries = listLimitEntries(createCityJob('plymouth-mi'));
+  expect(entries.filter(({ kind }) => kind === 'setback')).toMatchObject([{ zone: 'any' }]);
+});
+
 describe('a city with nothing on file', () => {
   const job = createCityJob('gp-city-mi');
   const enterValues = (values) => {
