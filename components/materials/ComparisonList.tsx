@@ -83,7 +83,7 @@ export function ComparisonList({
       </Column>
       <Text variant="caption" color="textMuted" isCentered>
         {job.property.city
-          ? `Marked where a ${job.property.city.name} rule on file objects. See Rules for the rest.`
+          ? `Checked against the rules on file for ${job.property.city.name}. See Rules for what’s left.`
           : 'Not checked against city rules.'}
       </Text>
     </>

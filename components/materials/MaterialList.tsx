@@ -59,15 +59,7 @@ export function MaterialList({ job, takeoff, prices, onOpenSheet }: Props): Reac
           onPress={() => onOpenSheet({ kind: 'postHoles' })}
         />
         {tearOutFt > 0 && (
-          <ListRow
-            title="Old fence to take out"
-            icon={Trash2}
-            trailing={
-              <Text variant="heading" isTabular>
-                {formatLength(tearOutFt)}
-              </Text>
-            }
-          />
+          <ListRow title="Old fence to take out" detail={formatLength(tearOutFt)} icon={Trash2} />
         )}
       </ListCard>
       <Text variant="caption" color="textMuted" isCentered>

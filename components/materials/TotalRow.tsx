@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
@@ -12,6 +13,9 @@ import { sumNumbers } from '@/lib/utils/numbers';
 
 type Props = { takeoff: Takeoff; estimate: Estimate; onPress: () => void };
 
+/** At the default text size. With less room, the button moves below the total. */
+const MIN_TOTAL_WIDTH = 160;
+
 function describeTotal(estimate: Estimate): string {
   const { hasPrices, totalCents, materialsCents, laborCosts } = estimate;
   if (!hasPrices) return 'Add prices for a total';
@@ -24,10 +28,11 @@ function describeTotal(estimate: Estimate): string {
 /** The job's cost once every price is in, and its length until then. */
 export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const lengthText = formatLength(sumNumbers(takeoff.styles.map(({ lengthFt }) => lengthFt)));
   return (
     <Row gap="sm" isJustified isWrapping style={styles.row}>
-      <Column accessible style={styles.total}>
+      <Column accessible style={[styles.total, { flexBasis: MIN_TOTAL_WIDTH * fontScale }]}>
         <Text variant="figure" isTabular>
           {estimate.totalCents === null ? lengthText : formatCents(estimate.totalCents)}
         </Text>
@@ -48,6 +53,6 @@ export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   row: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border },
-  total: { maxWidth: '100%' },
+  total: { flexGrow: 1, maxWidth: '100%' },
   button: { paddingHorizontal: SPACING.lg },
 }));

@@ -11,6 +11,7 @@ import { describeOmittedGates } from '@/lib/materials/listText';
 import { describeDepthShortfall, getPostDepth } from '@/lib/materials/postDepth';
 import { listTakeoffHeights, type Takeoff } from '@/lib/materials/takeoff';
 import { getPlan, type Job } from '@/lib/model/job';
+import { joinUnits } from '@/lib/text/joinUnits';
 import { formatInches } from '@/lib/text/sizes';
 
 export function OmittedGatesNotice({ job }: { job: Job }): ReactElement | null {
@@ -48,7 +49,7 @@ export function ShallowPostsNotice({ jobId, takeoff }: DepthProps): ReactElement
       tone="check"
       icon={TriangleAlert}
       title={`Posts are ${depthText} deep`}
-      message={`${message}.`}
+      message={joinUnits(`${message}.`)}
     >
       <TextLink label="Use that depth" onPress={applyLocalDepth} />
     </Notice>

@@ -60,7 +60,6 @@ test('list, sheets and comparison', async ({ page }) => {
   await tapButton(page, 'Close');
 
   await tapButton(page, 'Prices');
-  await fillField(page, /^4×4/, '18.48');
   await captureScreen(page, 'materials-prices', 'Biggest costs first');
   for (const field of await page.getByPlaceholder('Each').all()) await field.fill('6.35');
   await fillField(page, /^Labor/, '14');

@@ -18,7 +18,7 @@ async function readWithInputs(changes) {
   return (await readJob(record.id)) as Job;
 }
 
-test('a derived post depth stays 24 in, although the ground freezes', async () => {
+test('a derived post depth in Michigan stays 24 in', async () => {
   const settings = getTakeoffSettings(await readWithInputs({ postDepthIn: null }));
   expect([settings.localPostDepth?.depthIn, getPostDepth(settings, 5)]).toEqual([42, 24]);
 });
