@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { updateJobPart } from '@/lib/jobs/store';
-import { getMaterial } from '@/lib/model/catalog';
+import { hasFinishedSide } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled } from '@/lib/model/sections';
 import type { DocumentKind } from '@/lib/packet/documentKinds';
@@ -21,9 +21,7 @@ import { listNewStyles } from '@/lib/plan/segments';
 type Props = { job: Job; kind: DocumentKind };
 
 export function PacketDetails({ job, kind }: Props): ReactElement {
-  const hasFinishedSide = listNewStyles(getPlan(job)).some(
-    ({ materialId }) => getMaterial(materialId).hasFinishedSide,
-  );
+  const showsRails = listNewStyles(getPlan(job)).some(hasFinishedSide);
   const names = listParties(job).map(({ contact }) => contact.name);
   return (
     <Section title="Details">
@@ -41,7 +39,7 @@ export function PacketDetails({ job, kind }: Props): ReactElement {
             onPress={() => router.navigate(getJobHref(job.id, 'attachments'))}
           />
         )}
-        {hasFinishedSide && (
+        {showsRails && (
           <SwitchRow
             title="Finished side faces out"
             icon={Eye}

@@ -1,7 +1,7 @@
 import { describeHighestPoint, describeSegmentType } from '@/lib/drawing/plotPlan/fenceText';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistanceToSegment, getPointAtFraction } from '@/lib/geometry/segment';
-import { getMaterial } from '@/lib/model/catalog';
+import { hasFinishedSide } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Lot } from '@/lib/model/site';
 import { computeLayout, sumDisplayedLengths } from '@/lib/plan/layout';
@@ -59,8 +59,7 @@ function describeGates(job: Job, stretches: Stretch[]): string[] {
 }
 
 function describeFinishedSide(job: Job, stretches: Stretch[]): string[] {
-  if (!stretches.some(({ segment }) => getMaterial(segment.style.materialId).hasFinishedSide))
-    return [];
+  if (!stretches.some(({ segment }) => hasFinishedSide(segment.style))) return [];
   return [job.fence.isFinishedSideOut ? 'Faces you' : 'Faces away from you'];
 }
 

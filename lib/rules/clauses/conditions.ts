@@ -2,7 +2,7 @@ import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { getPathLength } from '@/lib/geometry/path';
 import { getSignedArea } from '@/lib/geometry/polygon';
 import { getSegmentLength } from '@/lib/geometry/segment';
-import { getMaterial, getOpenPercent } from '@/lib/model/catalog';
+import { getOpenPercent, hasFinishedSide } from '@/lib/model/catalog';
 import type { Conditions, LotLineKind } from '@/lib/model/clause';
 import { getPlan } from '@/lib/model/job';
 import type { Lot } from '@/lib/model/site';
@@ -83,7 +83,6 @@ function findYards(yards: Value<'yards'>, { part, context: { site } }: Subject):
   const [first, ...others] = part.zones.map(findInZone);
   return others.every((coverage) => coverage === first) ? first : null;
 }
-
 
 function findNearLines(
   { part, context: { site } }: Subject,
@@ -182,7 +181,7 @@ const EVALUATORS: Evaluators = {
   // A shadowbox fence looks the same from both sides.
   isFinishedSideIn: (_, { part: { segment }, context }) =>
     !context.job.fence.isFinishedSideOut &&
-    getMaterial(segment.style.materialId).hasFinishedSide &&
+    hasFinishedSide(segment.style) &&
     segment.style.variantId !== 'shadowbox',
   lotLines: (kinds, { lineKinds }) => (lineKinds ? testMembership(lineKinds, kinds) : null),
   lotHas: (features, { context }) => {
