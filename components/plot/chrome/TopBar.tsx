@@ -46,7 +46,7 @@ function Totals({ editor }: EditorProps): ReactElement {
   };
   const detailProps = { ...lineProps, variant: 'footnote', color: 'textMuted' } as const;
   return (
-    <Column isFlexible>
+    <Column isFlexible style={styles.totals}>
       <Column accessible aria-label={`Total ${length} ft, ${counts.join(', ')}`}>
         <Text variant="title" isTabular {...lineProps} style={styles.total}>
           {length}
@@ -88,6 +88,7 @@ export const TopBar = memo(function TopBar({ editor }: EditorProps): ReactElemen
 
 const useStyles = createStylesHook((colors) => ({
   bar: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  totals: { paddingVertical: 3 },
   total: { lineHeight: 24 },
   counts: { fontSize: 12, letterSpacing: 0 },
   disclaimer: { fontSize: 12, lineHeight: 16 },

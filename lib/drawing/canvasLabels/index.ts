@@ -12,6 +12,7 @@ import type { Segment } from '@/lib/geometry/segment';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Site } from '@/lib/model/site';
+import { computeLayout } from '@/lib/plan/layout';
 import { listPosts, listSegments } from '@/lib/plan/segments';
 import { isBuilding } from '@/lib/site/structures';
 
@@ -35,6 +36,7 @@ type LabelOptions = LengthLabelOptions &
 const MIN_LABELED_LENGTH = 8;
 const MAX_LENGTH_LABEL_COUNT = 24;
 const HANDLE_BOX_SIZE = 15;
+const MARKER_BOX_SIZE = 24;
 /** The least room between a label and anything else. */
 const LABEL_MARGIN = 1;
 /** A coarse cover of a diagonal label keeps a drag frame fast. */
@@ -60,7 +62,7 @@ function listVisibleSegments(plan: Plan, { scale, bounds }: LabelOptions): Visib
   return visibleSegments;
 }
 
-/** The boxes of the gates and the handles. */
+/** The boxes of the gates, the handles and the markers of invalid gates. */
 function listFenceBoxes(plan: Plan, scale: number): Bounds[] {
   const toCanvas = createToCanvas(scale);
   const gateBoxes = buildFenceGeometry(plan)
@@ -71,7 +73,10 @@ function listFenceBoxes(plan: Plan, scale: number): Bounds[] {
   const handleBoxes = listPosts(plan).map((post) =>
     createBox(toCanvas(post), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE),
   );
-  return [...gateBoxes, ...handleBoxes];
+  const markerBoxes = computeLayout(plan).invalidGates.map(({ lastCenter }) =>
+    createBox(toCanvas(lastCenter), MARKER_BOX_SIZE, MARKER_BOX_SIZE),
+  );
+  return [...gateBoxes, ...handleBoxes, ...markerBoxes];
 }
 
 function listSiteEdges({ lot, structures }: Site, scale: number): Segment<'canvas'>[] {
