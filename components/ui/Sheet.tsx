@@ -121,6 +121,7 @@ export function Sheet({
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       >
         <Column
+          testID="sheet-content"
           gap="lg"
           collapsable={false}
           onAccessibilityEscape={onClose}

@@ -33,7 +33,7 @@ type LabelOptions = LengthLabelOptions &
     movingRunId?: string;
   };
 
-const MIN_LABELED_LENGTH = 8;
+const MIN_LABELED_LENGTH = 5;
 const MAX_LENGTH_LABEL_COUNT = 24;
 const HANDLE_BOX_SIZE = 15;
 const MARKER_BOX_SIZE = 24;

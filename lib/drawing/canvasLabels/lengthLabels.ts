@@ -40,6 +40,8 @@ export type LengthLabelOptions = {
 
 /** From the fence to its label. It clears the handles. */
 const GAP = 12;
+/** The last resort of the shortest text, which clears the handles around a short segment. */
+const FAR_GAP = 22;
 /** A label that fits its segment leaves this much of it free. */
 const END_MARGIN = 10;
 /** A label goes beyond a parallel lot line that is within this distance of the fence. */
@@ -152,6 +154,8 @@ export function* requestLengthLabel(
       ? [-outsideSign * GAP, ...outsideGaps]
       : [...outsideGaps, -outsideSign * GAP];
     if (hasGate) gaps.push(Math.sign(gaps[0]) * (GATE_CLEARANCE_FT * scale + GAP / 2));
+    if (index === texts.length - 1)
+      gaps.push(...[1, -1].map((sign) => sign * outsideSign * FAR_GAP));
     const fractions = isOverhanging ? SHORT_SEGMENT_FRACTIONS : FRACTIONS;
     for (const gap of gaps) {
       yield { content, centers: listCentersAlong(line, content, gap, fractions) };

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Job } from '@/lib/model/job';
 
@@ -17,8 +17,19 @@ export async function openApp(page: Page, url = '/', jobs: Job[] = []) {
   await page.goto(url);
 }
 
-export function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).tap();
+/**
+ * A new sheet rests below the window for a few frames before it slides in. Playwright takes that
+ * for a stable position, scrolls the sheet's hidden container, and taps just as the sheet moves.
+ */
+function isInEnteringSheet(element: Element) {
+  const sheet = element.closest('[data-testid="sheet-content"]');
+  return sheet !== null && sheet.getBoundingClientRect().top >= innerHeight;
+}
+
+export async function tapButton(page: Page, name: string | RegExp) {
+  const button = page.getByRole('button', { name, exact: true });
+  await expect.poll(() => button.evaluate(isInEnteringSheet)).toBe(false);
+  await button.tap();
 }
 
 /** Taps the field first, which waits until its sheet has stopped moving. */
