@@ -2,18 +2,20 @@ import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
   BottomSheetHandle,
   type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from '@/lib/theme/hooks';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { BUTTON_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
@@ -25,14 +27,14 @@ import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
 
-type Props = {
+export type SheetProps = {
   title: string;
   /** Called by the X, a swipe, the backdrop and Back. It must discard the sheet's draft. */
   onClose: () => void;
-  /** Adds the sheet's primary button, which is the only control that commits the draft. */
+  /** Adds a primary button that stays in view. It is the only control that commits the draft. */
   onSave?: () => void;
   saveLabel?: string;
-  /** Secondary buttons under the primary one, such as Delete. */
+  /** Secondary buttons at the end of the content, such as Delete. */
   footer?: ReactNode;
   children: ReactNode;
 };
@@ -72,13 +74,15 @@ export function Sheet({
   saveLabel = 'Save',
   footer,
   children,
-}: Props): ReactElement {
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
   const topInset = insets.top + SPACING.sm;
-  const scrollViewRef = useScrollToFocusedField(topInset);
+  const scrollViewRef = useScrollToFocusedField(
+    topInset + (onSave ? BUTTON_HEIGHT + SPACING.xl + insets.bottom : 0),
+  );
   useEffect(() => {
     const sheet = sheetRef.current;
     // A sheet avoids only a keyboard that one of its own fields opened.
@@ -92,6 +96,26 @@ export function Sheet({
   useSheetRegistration();
   useAnnouncement(title);
   useBackHandler(true, onClose);
+
+  // A new footer component would remount the button, and lose a press that is under way.
+  const onSaveRef = useRef(onSave);
+  useEffect(() => {
+    onSaveRef.current = onSave;
+    return () => void (onSaveRef.current = undefined);
+  });
+  const renderSaveBar = useCallback(
+    (props: BottomSheetFooterProps) => (
+      <BottomSheetFooter {...props}>
+        <View
+          testID="sheet-save-bar"
+          style={[styles.saveBar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+        >
+          <Button label={saveLabel} onPress={() => onSaveRef.current?.()} />
+        </View>
+      </BottomSheetFooter>
+    ),
+    [saveLabel, styles, insets.bottom],
+  );
 
   // onDismiss also follows an unmount, by which time the parent may have opened another sheet.
   const handleDismiss = (): void => {
@@ -110,6 +134,7 @@ export function Sheet({
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      footerComponent={onSave && renderSaveBar}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       style={{ marginHorizontal: Math.max(0, width - MAX_CONTENT_WIDTH) / 2 }}
@@ -117,8 +142,12 @@ export function Sheet({
     >
       <BottomSheetScrollView
         ref={scrollViewRef}
+        enableFooterMarginAdjustment={onSave !== undefined}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: onSave ? SPACING.sm : insets.bottom + SPACING.lg },
+        ]}
       >
         <Column
           testID="sheet-content"
@@ -135,12 +164,7 @@ export function Sheet({
             <IconButton icon={X} color="textMuted" accessibilityLabel="Close" onPress={onClose} />
           </Row>
           <SheetContext value>{children}</SheetContext>
-          {onSave || footer ? (
-            <Column gap="xs">
-              {onSave && <Button label={saveLabel} onPress={onSave} />}
-              {footer}
-            </Column>
-          ) : null}
+          {footer ? <Column gap="xs">{footer}</Column> : null}
         </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>
@@ -151,5 +175,10 @@ const useStyles = createStylesHook((colors) => ({
   background: { borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
   handle: { width: 36, backgroundColor: colors.border },
   content: { paddingHorizontal: SPACING.lg },
+  saveBar: {
+    paddingTop: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    backgroundColor: colors.surface,
+  },
   header: { marginRight: -SPACING.sm, marginBottom: -SPACING.sm },
 }));

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Switch as NativeSwitch } from 'react-native';
 
+import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
 
 type Props = { accessibilityLabel: string; value: boolean; onChange: (value: boolean) => void };
 
-/** The platform's switch in the theme's colors. */
+/** The platform's switch in the theme's colors. Its thumb is light in both color schemes. */
 export function Switch({ accessibilityLabel, value, onChange }: Props): ReactElement {
   const colors = useColors();
   return (
@@ -15,7 +16,7 @@ export function Switch({ accessibilityLabel, value, onChange }: Props): ReactEle
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.primary }}
       ios_backgroundColor={colors.outline}
-      thumbColor={colors.surface}
+      thumbColor={LIGHT_COLORS.surface}
     />
   );
 }

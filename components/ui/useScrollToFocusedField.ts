@@ -6,11 +6,12 @@ import { Keyboard, TextInput } from 'react-native';
 const FIELD_CLEARANCE = 72;
 
 /**
- * A tall sheet shrinks to fit between `topInset` and the keyboard, which can hide the focused
- * field. Returns the ref for its scroll view, which then scrolls to that field.
+ * A tall sheet shrinks to fit above the keyboard, which can hide the focused field. Returns the ref
+ * for its scroll view, which then scrolls to that field. `reservedHeight` is the part of the window
+ * above the keyboard that is not the scroll view.
  */
 export function useScrollToFocusedField(
-  topInset: number,
+  reservedHeight: number,
 ): RefObject<BottomSheetScrollViewMethods | null> {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => {
@@ -19,9 +20,9 @@ export function useScrollToFocusedField(
       if (!input) return;
       scrollViewRef.current
         ?.getScrollResponder()
-        .scrollResponderScrollNativeHandleToKeyboard(input, topInset + FIELD_CLEARANCE, true);
+        .scrollResponderScrollNativeHandleToKeyboard(input, reservedHeight + FIELD_CLEARANCE, true);
     });
     return () => subscription.remove();
-  }, [topInset]);
+  }, [reservedHeight]);
   return scrollViewRef;
 }

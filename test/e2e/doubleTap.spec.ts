@@ -1,7 +1,8 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createPlan, createSite } from '@/test/fixtures/plans';
+import { createSite } from '@/test/fixtures/plans';
 
 import { openApp, readStoredJobs, tapButton } from './support/app';
 import { tapPlan } from './support/canvas';
@@ -32,7 +33,7 @@ test('a double tap on "Find my lot" does not cancel the lookup', async ({ page }
 });
 
 test('a double tap on "Fence the back yard" does not choose a picture', async ({ page }) => {
-  const job = createCoveredJob({ plan: createPlan([], { site: createSite() }) });
+  const job = createCoveredJob({ plan: { ...EMPTY_PLAN, site: createSite() } });
   await openApp(page, `/jobs/${job.id}/plot`, [job]);
 
   await doubleTapButton(page, 'Fence the back yard');
@@ -56,7 +57,7 @@ test('a double tap on "Delete job" does not open the job beneath', async ({ page
 });
 
 test('a double tap on Undo undoes two edits', async ({ page }) => {
-  const job = createGridJob({ plan: createPlan([]) });
+  const job = createGridJob({ plan: EMPTY_PLAN });
   await openApp(page, `/jobs/${job.id}/plot`, [job]);
   await tapPlan(page, [0, 0], [30, 0], [30, 40]);
 

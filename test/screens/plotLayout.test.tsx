@@ -315,3 +315,13 @@ describe('settings and layout', () => {
     expect(screen.getByText(check.reason)).toBeOnTheScreen();
   });
 });
+
+test('a job whose lot is not loaded offers its lookup', async () => {
+  await openPlot(
+    createGridJob({ addressText: '100 Sample St, Sampleton, MI', missingData: ['lot'] }),
+  );
+
+  await pressControl('Load');
+
+  expect(screen.getPathname()).toMatch(/lookup$/);
+});

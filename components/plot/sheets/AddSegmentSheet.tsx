@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { LengthField, lengthSchema } from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -40,7 +39,7 @@ export function AddSegmentSheet({ editor }: EditorProps): ReactElement {
     returnToList();
   });
   return (
-    <Sheet title="New segment" onClose={returnToList}>
+    <Sheet title="New segment" onClose={returnToList} onSave={submitForm} saveLabel="Add segment">
       <LengthField control={control} name="lengthFt" label="Length" returnKeyType="done" />
       <DirectionChoice value={bearingDeg} onChange={setBearingDeg} />
       {lastPost && (
@@ -51,7 +50,6 @@ export function AddSegmentSheet({ editor }: EditorProps): ReactElement {
           onChange={setIsContinuing}
         />
       )}
-      <Button label="Add segment" onPress={submitForm} />
     </Sheet>
   );
 }

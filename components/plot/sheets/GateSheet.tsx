@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
 import { Notice } from '@/components/ui/Notice';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { getPlan } from '@/lib/model/job';
@@ -42,9 +42,9 @@ const KIND_OPTIONS = [
 ] as const;
 
 type Props = EditorProps & { gate: Gate };
-type FormProps = Props & { segment: PlanSegment; isNew: boolean };
+type FormProps = Props & { segment: PlanSegment; sheetProps: SheetProps };
 
-function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
+function GateFormSheet({ editor, gate, segment, sheetProps }: FormProps): ReactElement {
   const plan = getPlan(editor.job);
   const [choices, setChoices] = useState<Partial<Gate>>({});
   const { control, handleSubmit, setError } = useForm({
@@ -64,7 +64,8 @@ function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
   });
 
   return (
-    <>
+    <Sheet {...sheetProps} onSave={submitForm}>
+      {sheetProps.children}
       <GatePreview
         job={editor.job}
         gate={validateGate(plan, draft) === null ? draft : { ...gate, ...choices }}
@@ -123,8 +124,7 @@ function GateForm({ editor, gate, segment, isNew }: FormProps): ReactElement {
           />
         )}
       </Column>
-      <Button label={isNew ? 'Add gate' : 'Save gate'} onPress={submitForm} />
-    </>
+    </Sheet>
   );
 }
 
@@ -135,30 +135,34 @@ export function GateSheet({ editor, gate }: Props): ReactElement {
   const problem = validateGate(plan, gate);
   const startMove = (): void =>
     editor.store.setState({ tool: 'gate', selection: { kind: 'gate', id: gate.id }, sheet: null });
-  return (
-    <Sheet title={isNew ? 'New gate' : 'Edit gate'} onClose={() => closeSheet(editor)}>
-      {problem !== null && <Notice tone="fail" title="No room for this gate" message={problem} />}
-      {segment && <GateForm editor={editor} gate={gate} segment={segment} isNew={isNew} />}
-      {!isNew && (
-        <Row gap="sm" isWrapping>
-          <Button
-            label="Move gate"
-            icon={Move}
-            variant="secondary"
-            onPress={startMove}
-            style={styles.growing}
-          />
-          <Button
-            label="Delete gate"
-            icon={Trash}
-            variant="destructive"
-            onPress={() => applyDeletion(editor, deleteGate(plan, gate.id), 'Gate deleted')}
-            style={styles.growing}
-          />
-        </Row>
-      )}
-    </Sheet>
-  );
+  const sheetProps: SheetProps = {
+    title: isNew ? 'New gate' : 'Edit gate',
+    saveLabel: isNew ? 'Add gate' : 'Save gate',
+    onClose: () => closeSheet(editor),
+    children: problem !== null && (
+      <Notice tone="fail" title="No room for this gate" message={problem} />
+    ),
+    footer: !isNew && (
+      <Row gap="sm" isWrapping>
+        <Button
+          label="Move gate"
+          icon={Move}
+          variant="secondary"
+          onPress={startMove}
+          style={styles.growing}
+        />
+        <Button
+          label="Delete gate"
+          icon={Trash}
+          variant="destructive"
+          onPress={() => applyDeletion(editor, deleteGate(plan, gate.id), 'Gate deleted')}
+          style={styles.growing}
+        />
+      </Row>
+    ),
+  };
+  if (!segment) return <Sheet {...sheetProps} />;
+  return <GateFormSheet editor={editor} gate={gate} segment={segment} sheetProps={sheetProps} />;
 }
 
 const styles = StyleSheet.create({ growing: { flexGrow: 1, maxWidth: '100%' } });

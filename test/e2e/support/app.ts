@@ -22,7 +22,7 @@ export async function openApp(page: Page, url = '/', jobs: Job[] = []) {
  * for a stable position, scrolls the sheet's hidden container, and taps just as the sheet moves.
  */
 function isInEnteringSheet(element: Element) {
-  const sheet = element.closest('[data-testid="sheet-content"]');
+  const sheet = element.closest('[data-testid^="sheet-"]');
   return sheet !== null && sheet.getBoundingClientRect().top >= innerHeight;
 }
 
