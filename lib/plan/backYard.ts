@@ -14,7 +14,7 @@ import { isGateOnSegment, sumDisplayedLengths } from './layout';
 import { findOverlap, listUnfencedParts, SAME_LINE_DISTANCE_FT } from './overlaps';
 import { addYardGates, MIN_WALK_GATE_WIDTH_FT } from './proposal/gates';
 import { createGround, type Ground } from './proposal/ground';
-import { applyHeightLimits, type GetMaxHeight } from './proposal/heights';
+import { applyHeightLimits, type ListHeightLimits } from './proposal/heights';
 import { buildYardPaths, MIN_PROPOSED_LENGTH_FT } from './proposal/paths';
 import {
   type House,
@@ -32,7 +32,7 @@ import {
   type PlanSegment,
 } from './segments';
 
-export type ProposalLimits = { getOffset: GetLotLineOffset; getMaxHeight: GetMaxHeight };
+export type ProposalLimits = { getOffset: GetLotLineOffset; listHeightLimits: ListHeightLimits };
 
 export type YardProposal = {
   kind: 'rear_corners' | 'front_corners' | 'whole_lot';
@@ -166,7 +166,7 @@ function buildProposal(
   ground: Ground,
   house: House,
   { kind, yards }: Outline,
-  getMaxHeight: GetMaxHeight,
+  listHeightLimits: ListHeightLimits,
 ): YardProposal | Refusal | null {
   const replacedSegments = listReplacedSegments(
     oldPlan,
@@ -176,7 +176,7 @@ function buildProposal(
   let plan = removeSegments(oldPlan, replacedSegments);
   for (const { fence } of yards) {
     const limitedPaths = buildYardPaths(ground, fence, listStandingSegments(plan)).map((path) =>
-      applyHeightLimits(plan, path, getMaxHeight),
+      applyHeightLimits(plan, path, listHeightLimits),
     );
     if (kind !== 'rear_corners' && limitedPaths.some(({ isAllowed }) => !isAllowed)) return null;
     const paths = limitedPaths.map(({ path }) => path);
@@ -198,7 +198,7 @@ function buildProposal(
  */
 export function listYardProposals(
   plan: Plan,
-  { getOffset, getMaxHeight }: ProposalLimits,
+  { getOffset, listHeightLimits }: ProposalLimits,
 ): YardProposal[] | ProposalRefusal {
   const { site } = plan;
   const { lot } = site;
@@ -214,7 +214,7 @@ export function listYardProposals(
   const ground = createGround(site, lot, getOffset);
   const outlines = listOutlines(ground, house);
   const results = outlines.flatMap(
-    (outline) => buildProposal(plan, ground, house, outline, getMaxHeight) ?? [],
+    (outline) => buildProposal(plan, ground, house, outline, listHeightLimits) ?? [],
   );
   const proposals: YardProposal[] = [];
   for (const result of results) {

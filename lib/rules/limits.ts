@@ -8,6 +8,7 @@ import { getLotLinePath } from '@/lib/site/lotLines';
 import { getChord } from '@/lib/site/yards/frontages';
 import { splitByZone, type Zone, ZONES } from '@/lib/site/yardZones';
 import { findMinimum } from '@/lib/utils/findMinimum';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 import { roundUpCount } from '@/lib/utils/numbers';
 
 import { listHeightLimits } from './checks/height';
@@ -30,11 +31,15 @@ import { formatHeightLimit } from './wording';
 
 /** A stretch of a line, and the heights that one rule allows there. 0 rules out the style. */
 export type HeightSpan = Segment & {
+  zones: TestedPart['zones'];
   /** A taller fence fails, or needs the city's agreement, whatever the unknown facts are. */
   maxHeightFt: number;
   /** A fence up to this height meets the limit whatever the unknown facts are. */
   safeHeightFt: number;
 };
+
+/** A proposal asks about every lot line and every segment of one job. */
+const getRuleContext = memoizeLatestCall(createRuleContext);
 
 /** A fence in `style` along `line`, so tall that every condition on height holds. */
 function createProbe(line: Segment, zones: TestedPart['zones'], style: FenceStyle): TestedPart {
@@ -55,7 +60,7 @@ export function getLotLineSetback(
 ): number {
   const { city, site } = job.property;
   if (!city || !site.lot) return 0;
-  const context = createRuleContext(job, city);
+  const context = getRuleContext(job, city);
   const lineKinds = listLotLineKinds(site.lot, lotLineIndex);
   const line = getChord(getLotLinePath(site.lot, site.lot.lotLines[lotLineIndex]));
   const subject = {
@@ -94,7 +99,7 @@ function createHeightSpan(limit: Limit, { part, candidates }: Judgment): HeightS
       (getTerms(limit, clause).outcome === 'prohibited' ? 0 : Infinity),
   );
   const [maxHeightFt, safeHeightFt] = [Math.max(...heightsFt), Math.min(...heightsFt)];
-  return { start: part.start, end: part.end, maxHeightFt, safeHeightFt };
+  return { start: part.start, end: part.end, zones: part.zones, maxHeightFt, safeHeightFt };
 }
 
 function listPartSpans(context: RuleContext, limit: Limit, part: TestedPart): HeightSpan[] {
@@ -114,7 +119,7 @@ function listPartSpans(context: RuleContext, limit: Limit, part: TestedPart): He
 export function listHeightSpans(job: Job, line: Segment, style: FenceStyle): HeightSpan[] {
   const { city } = job.property;
   if (!city) return [];
-  const context = createRuleContext(job, city);
+  const context = getRuleContext(job, city);
   return splitByZone(context.site, line).flatMap((zonePart) => {
     const part = createProbe(zonePart, zonePart.zones, style);
     const limits = [

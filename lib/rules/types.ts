@@ -1,4 +1,3 @@
-import type { Segment } from '@/lib/geometry/segment';
 import type { Rule } from '@/lib/model/city';
 import type { Clause } from '@/lib/model/clause';
 import type { FencePart } from '@/lib/plan/fenceParts';
@@ -10,7 +9,7 @@ export type RuleLink = { label: string; url: string };
 /** What the user must add to the site before a verdict can be certain. */
 export type SiteInput = 'lot' | 'lotLineRoles' | 'house';
 
-/** Describes an edit without computing it. `computeFix` computes and verifies it. */
+/** Describes an edit without computing it. `listFixes` computes and verifies it. */
 export type FixRequest =
   | { kind: 'lower'; zone: Rule['zone']; heightFt: number; parts: FencePart[] }
   | { kind: 'move'; zone: Rule['zone'] };
@@ -48,6 +47,6 @@ export type RuleCheck = {
   missingSiteInput: SiteInput | null;
   segmentIds: string[];
   /** The parts of the fence that cause the verdict. Empty on a pass. */
-  highlights: Segment[];
+  highlights: FencePart[];
   fix: FixRequest | null;
 };

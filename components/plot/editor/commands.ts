@@ -4,13 +4,13 @@ import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
 import { showToast } from '@/components/ui/Toast';
 import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { editPlan } from '@/lib/jobs/history';
-import { getPlan } from '@/lib/model/job';
+import { getPlan, replacePlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { listYardProposals } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { describeChangedLengths } from '@/lib/plan/fixedLengths';
 import { findPost } from '@/lib/plan/segments';
-import { getClearOffset } from '@/lib/rules/limits';
+import { getProposalLimits } from '@/lib/rules/proposalLimits';
 
 import {
   type Editor,
@@ -96,10 +96,7 @@ export function applyDeletion(editor: Editor, plan: Plan, message: string): void
 
 /** Offers the ways to fence the yard, or asks for what they lack. */
 export function fenceBackYard(editor: Editor, plan = getPlan(editor.job)): void {
-  const result = listYardProposals(plan, {
-    getOffset: (role) => getClearOffset(editor.job, role),
-    getMaxHeight: () => null,
-  });
+  const result = listYardProposals(plan, getProposalLimits(replacePlan(editor.job, plan)));
   if (Array.isArray(result)) {
     openSheet(editor, { kind: 'proposals', proposals: result });
   } else if (result.reason === 'no_lot') {

@@ -14,7 +14,7 @@ import { canCloseRun } from '@/lib/plan/runEdits';
 import { changeSegments } from '@/lib/plan/segmentEdits';
 import { findPost, findSegment, listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { snapPoint } from '@/lib/plan/snapping';
-import { getClearOffset } from '@/lib/rules/limits';
+import { getLotLineOffset } from '@/lib/rules/limits';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
 import { applyEdit, openLotLine, openSheet, setSelection } from './commands';
@@ -107,8 +107,7 @@ function handleLotLineToolTap(editor: Editor, { point, scale, label }: Touch): v
   const { lot } = job.property.site;
   const index = label?.lotLineIndex ?? hitTestLotLine(getPlan(job), point, scale);
   if (!lot || index === null) return;
-  const offsetFt =
-    store.getState().lotLineOffsetFt ?? getClearOffset(job, lot.lotLines[index].role);
+  const offsetFt = store.getState().lotLineOffsetFt ?? getLotLineOffset(job, index);
   applyEdit(editor, addLotLineFence(getPlan(job), index, offsetFt));
 }
 

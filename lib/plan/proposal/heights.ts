@@ -1,20 +1,21 @@
-import type { Point } from '@/lib/geometry/point';
+import { getDistance, type Point } from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
-import { splitByZone, type Zone } from '@/lib/site/yardZones';
 
 import type { PathPoint } from '../fencePaths';
 import { MIN_HEIGHT_FT } from '../limits';
 import { MIN_PROPOSED_LENGTH_FT } from './paths';
 
-/** The tallest that this fence may be in a yard: 0 where it is not allowed, null when unknown. */
-export type GetMaxHeight = (zone: Zone) => number | null;
+/** The tallest that this fence may be along parts of `line`, or 0. Parts may overlap. */
+export type ListHeightLimits = (line: Segment) => (Segment & { heightFt: number })[];
 
 type HeightPart = { lengthFt: number; heightFt: number };
 
 /** Just over the minimum, so that rounding cannot take a part below it. */
 const MIN_PART_FT = MIN_PROPOSED_LENGTH_FT + 0.1;
+/** Offsets that differ by less are one offset, apart from rounding. */
+const MIN_OFFSET_STEP_FT = 1e-6;
 
 /** A short part is widened if it is the lower one, and otherwise lowered, so no limit is broken. */
 function removeShortParts(parts: HeightPart[]): HeightPart[] {
@@ -43,32 +44,43 @@ function removeShortParts(parts: HeightPart[]): HeightPart[] {
 }
 
 function listHeightParts(
-  { site, heightFt }: Plan,
+  plan: Plan,
   segment: Segment,
-  getMaxHeight: GetMaxHeight,
+  listHeightLimits: ListHeightLimits,
 ): HeightPart[] {
-  return splitByZone(site, segment).map((part) => ({
-    lengthFt: getSegmentLength(part),
-    // Where the yard is not known, nothing is lowered and the rules ask.
-    heightFt: Math.min(
+  const limits = listHeightLimits(segment)
+    .filter(({ heightFt }) => heightFt < plan.heightFt)
+    .map(({ start, end, heightFt }) => ({
+      startFt: getDistance(segment.start, start),
+      endFt: getDistance(segment.start, end),
       heightFt,
-      (part.zones.length === 1 ? getMaxHeight(part.zones[0]) : null) ?? heightFt,
-    ),
-  }));
+    }));
+  const offsetsFt = [0, getSegmentLength(segment)]
+    .concat(limits.flatMap(({ startFt, endFt }) => [startFt, endFt]))
+    .sort((a, b) => a - b);
+  return offsetsFt.slice(1).flatMap((endFt, index) => {
+    const lengthFt = endFt - offsetsFt[index];
+    const middleFt = endFt - lengthFt / 2;
+    const heightsFt = limits
+      .filter((limit) => limit.startFt < middleFt && middleFt < limit.endFt)
+      .map(({ heightFt }) => heightFt);
+    const heightFt = Math.min(plan.heightFt, ...heightsFt);
+    return lengthFt > MIN_OFFSET_STEP_FT ? [{ lengthFt, heightFt }] : [];
+  });
 }
 
 /** `path` with a post wherever the allowed height changes. `isAllowed` is false if a limit is 0. */
 export function applyHeightLimits(
   plan: Plan,
   path: Point[],
-  getMaxHeight: GetMaxHeight,
+  listHeightLimits: ListHeightLimits,
 ): { path: PathPoint[]; isAllowed: boolean } {
   const points: PathPoint[] = [];
   let isAllowed = true;
   for (const segment of listPathEdges(path)) {
     let offsetFt = 0;
     for (const { lengthFt, heightFt } of removeShortParts(
-      listHeightParts(plan, segment, getMaxHeight),
+      listHeightParts(plan, segment, listHeightLimits),
     )) {
       const isLowered = heightFt >= MIN_HEIGHT_FT && heightFt < plan.heightFt;
       isAllowed &&= heightFt >= MIN_HEIGHT_FT;

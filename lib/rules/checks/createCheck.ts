@@ -71,7 +71,7 @@ export function createCheck(subject: Subject, title: string, finding: Finding): 
     limitKey,
     missingSiteInput: finding.missingSiteInput ?? null,
     segmentIds: [...new Set(parts.map((part) => part.segmentId))],
-    highlights: parts.map(({ start, end }) => ({ start, end })),
+    highlights: parts.map(({ start, end, segmentId }) => ({ start, end, segmentId })),
     fix: finding.fix ?? null,
   };
 }

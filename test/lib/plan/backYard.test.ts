@@ -12,6 +12,7 @@ import { addStructure } from '@/lib/plan/structureEdits';
 import { createLot, createRectangle, createRun, createSite } from '@/test/fixtures/plans';
 
 import {
+  createFrontHeightLimit,
   createRectangularStructure,
   formatPoints,
   formatRuns,
@@ -111,8 +112,8 @@ test.each([
   expect(proposeFence(plan)).toEqual({ reason, message: expect.any(String) });
 });
 
-const listKinds = (plan, getMaxHeight = () => null) =>
-  listYardProposals(plan, { getOffset: () => OFFSET_FT, getMaxHeight }).map(({ kind }) => kind);
+const listKinds = (plan, listHeightLimits = () => []) =>
+  listYardProposals(plan, { getOffset: () => OFFSET_FT, listHeightLimits }).map(({ kind }) => kind);
 const listGates = (result) =>
   unwrapPlan(result).gates.map(
     ({ widthFt, lastCenter }) => `${widthFt} ft at ${formatPoints([lastCenter])}`,
@@ -127,7 +128,7 @@ test('offers the front corners of the house', () => {
 test('lowers the whole lot’s fence in the front yard', () => {
   const result = proposeYard(
     createSitePlan(),
-    { getMaxHeight: (zone) => (zone === 'front' ? 4 : 6) },
+    { listHeightLimits: createFrontHeightLimit(createSite(), 4) },
     'whole_lot',
   );
   const lowSegments = listSegments(unwrapPlan(result)).filter(({ heightFt }) => heightFt === 4);
@@ -135,7 +136,7 @@ test('lowers the whole lot’s fence in the front yard', () => {
 });
 
 test('omits the whole lot where no front fence is allowed', () => {
-  expect(listKinds(createSitePlan(), (zone) => (zone === 'front' ? 0 : 6))).toEqual([
+  expect(listKinds(createSitePlan(), createFrontHeightLimit(createSite(), 0))).toEqual([
     'rear_corners',
     'front_corners',
   ]);
@@ -221,7 +222,7 @@ test('does not offer the fence that is already drawn', () => {
 test('replaces an earlier proposal instead of doubling it', () => {
   const [proposal] = listYardProposals(unwrapPlan(proposeFence(createSitePlan())), {
     getOffset: () => 0,
-    getMaxHeight: () => null,
+    listHeightLimits: () => [],
   });
   expect(proposal.replacedLengthFt).toBe(212);
   expect(formatRuns(proposal.plan)).toEqual(['16,54 0,54 0,120 60,120 60,54 44,54']);

@@ -1,9 +1,11 @@
 import type { Point } from '@/lib/geometry/point';
 import type { Plan } from '@/lib/model/plan';
-import type { Structure } from '@/lib/model/site';
+import type { Site, Structure } from '@/lib/model/site';
 import { listYardProposals, type ProposalLimits } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
+import type { ListHeightLimits } from '@/lib/plan/proposal/heights';
 import { listSegments } from '@/lib/plan/segments';
+import { splitByZone } from '@/lib/site/yardZones';
 import { roundNumber } from '@/lib/utils/numbers';
 import { createPlan, createRectangle, type PlanOverrides } from '@/test/fixtures/plans';
 
@@ -46,6 +48,14 @@ export function createRectangularStructure(
   return { id: kind, kind, source: 'recorded', ring: createRectangle(...bounds) };
 }
 
+/** Limits the height in the front yard of `site`. */
+export function createFrontHeightLimit(site: Site, heightFt: number): ListHeightLimits {
+  return (line) =>
+    splitByZone(site, line)
+      .filter(({ zones }) => zones.join() === 'front')
+      .map(({ start, end }) => ({ start, end, heightFt }));
+}
+
 /** The proposal of `kind`, or the refusal. */
 export function proposeYard(
   plan: Plan,
@@ -54,7 +64,7 @@ export function proposeYard(
 ): EditResult {
   const result = listYardProposals(plan, {
     getOffset: () => 2,
-    getMaxHeight: () => null,
+    listHeightLimits: () => [],
     ...limits,
   });
   if (!Array.isArray(result)) return result;
