@@ -29,6 +29,7 @@ import {
 import { getLotLineName } from '@/lib/site/sideNames';
 import { getChord } from '@/lib/site/yards/frontages';
 import { formatLength } from '@/lib/text/format';
+import { findMinimum } from '@/lib/utils/findMinimum';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import { type EditResult, isRefusal, type Refusal } from './editResult';
@@ -68,7 +69,9 @@ export function moveLotCorner(plan: Plan, cornerIndex: number, point: Point): Ed
   });
 }
 
-/** Splits a lot line at the position nearest to `point`, or in the middle. */
+const BEND_SNAP_FT = 4;
+
+/** Splits a lot line near `point`, or in the middle: at a bend in it, if there is one nearby. */
 export function addLotCorner(plan: Plan, lotLineIndex: number, point?: Point): EditResult {
   return editSides(plan, (sides) => {
     if (sides.length >= MAX_SIDE_COUNT) {
@@ -76,7 +79,10 @@ export function addLotCorner(plan: Plan, lotLineIndex: number, point?: Point): E
     }
     const side = sides[lotLineIndex];
     const edges = listPathEdges(side.path);
-    const closest = getClosestPathPoint(edges, point ?? getPathMidpoint(side.path).point);
+    const target = point ?? getPathMidpoint(side.path).point;
+    const bends = side.radiusFt ? [] : side.path.slice(1, -1);
+    const bend = findMinimum(bends, (vertex) => getDistance(vertex, target), BEND_SNAP_FT);
+    const closest = getClosestPathPoint(edges, bend ?? target);
     if (!closest) return sides;
     const splitIndex = edges.indexOf(closest.edge) + 1;
     const dropCorner = (path: Point[]): Point[] =>
@@ -85,7 +91,8 @@ export function addLotCorner(plan: Plan, lotLineIndex: number, point?: Point): E
       [...dropCorner(side.path.slice(0, splitIndex)), closest.point],
       [closest.point, ...dropCorner(side.path.slice(splitIndex))],
     ];
-    if (paths.some(({ length }) => length < 2)) return { message: 'There’s already a corner here.' };
+    if (paths.some(({ length }) => length < 2))
+      return { message: 'There’s already a corner here.' };
     return sides.flatMap((other) =>
       other === side ? paths.map((path) => ({ ...side, path })) : [other],
     );
@@ -143,7 +150,11 @@ function relaxCorners(corners: Point[], lengthsFt: number[], isFixed: boolean[])
     points = points.map((point, index) => {
       if (isFixed[index]) return point;
       const previous = (index + points.length - 1) % points.length;
-      const pushed = translatePoint(point, getDirection(chords[previous]), errorsFt[previous] / 2.5);
+      const pushed = translatePoint(
+        point,
+        getDirection(chords[previous]),
+        errorsFt[previous] / 2.5,
+      );
       return translatePoint(pushed, getDirection(chords[index]), -errorsFt[index] / 2.5);
     });
   }
@@ -168,7 +179,10 @@ function listFixedCorners(sides: Side[], changedIndex: number): boolean[] {
 function resizeParallelogram(sides: Side[], index: number, lengthFt: number): Point[] {
   const chord = getChord(sides[index].path);
   const isEndMoved = sides[(index + 1) % 4].role !== 'front' && index !== 2;
-  const delta = subtractPoints(translatePoint(chord.start, getDirection(chord), lengthFt), chord.end);
+  const delta = subtractPoints(
+    translatePoint(chord.start, getDirection(chord), lengthFt),
+    chord.end,
+  );
   return sides.map(({ path: [corner] }, cornerIndex) => {
     const isAtEnd = [1, 2].includes((cornerIndex - index + 4) % 4);
     return isAtEnd === isEndMoved ? translatePoint(corner, delta, isEndMoved ? 1 : -1) : corner;
@@ -218,7 +232,9 @@ export function setLotLineRadius(
   if (lengthFt === undefined) {
     const chordFt = getSegmentLength(getChord(listSides(lot)[lotLineIndex].path));
     return chordFt > 2 * radiusFt + TOLERANCE_FT
-      ? { message: `Its corners are ${formatLength(chordFt)} apart, so the radius must be at least half that.` }
+      ? {
+          message: `Its corners are ${formatLength(chordFt)} apart, so the radius must be at least half that.`,
+        }
       : bendLotLine(plan, lotLineIndex, sign * 2 * Math.asin(Math.min(1, chordFt / 2 / radiusFt)));
   }
   const sweepRad = lengthFt / radiusFt;

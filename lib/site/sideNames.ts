@@ -1,5 +1,5 @@
 import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
-import { getLeftNormal } from '@/lib/geometry/segment';
+import { getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Lot } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
@@ -16,7 +16,9 @@ const listLotSides = memoizeByReference((lot: Lot): LotSide[] => {
     const { x, y } = toFrame(frame, getLeftNormal(chord));
     if (frontFrame ? role === 'front' : y > Math.abs(x)) return 'Front';
     if (-y > Math.abs(x)) return 'Rear';
-    return x > 0 ? 'Left' : 'Right';
+    if (!frontFrame || y < Math.abs(x)) return x > 0 ? 'Left' : 'Right';
+    // A side that faces the street from behind a neighbor is named by where it lies.
+    return toFrame(frontFrame, getPointAtFraction(chord, 0.5)).x < 0 ? 'Left' : 'Right';
   });
 });
 

@@ -24,6 +24,13 @@ test('correcting a county lot', async ({ page }) => {
   await tapButton(page, 'Close');
   await tapButton(page, 'Lot lines');
   await captureScreen(page, 'lot-replace', 'Replace the lot lines');
+  await tapButton(page, 'Return to the county’s outline');
+  await tapPlan(page, [15, 0]);
+  await (await holdDrag(page, [30, 0], [30, 8])).release();
+  await captureScreen(page, 'lot-curve', 'Length and street');
+  await tapPlan(page, [0, 0]);
+  await tapButton(page, 'Move by a distance');
+  await captureScreen(page, 'lot-corner', 'Move it on the plan');
 });
 
 test('structures, trees and notes', async ({ page }) => {
@@ -34,15 +41,16 @@ test('structures, trees and notes', async ({ page }) => {
   await tapButton(page, 'Save');
   await tapButton(page, 'Add');
   await tapButton(page, 'Note');
-  await fillField(page, 'Text', 'Gas meter');
   await captureScreen(page, 'lot-note', 'It prints');
+  await fillField(page, 'Text', 'Gas meter');
   await tapButton(page, 'Save');
   await tapPlan(page, [30, 40]);
   await captureScreen(page, 'lot-structure', 'Size and position');
   await tapButton(page, 'Size and position');
+  await captureScreen(page, 'lot-structure-sheet', 'Turned clockwise');
   await fillField(page, 'Width', '1');
   await tapButton(page, 'Save');
-  await captureScreen(page, 'lot-structure-sheet', 'Enter a width');
+  await captureScreen(page, 'lot-structure-refused', 'Enter a width');
   await tapButton(page, 'Change its outline');
   await captureScreen(page, 'lot-outline', 'Tap a wall');
 });
@@ -53,6 +61,10 @@ test('entering a lot by lengths or from a plat', async ({ page }) => {
   await captureScreen(page, 'lot-empty', 'Width and depth');
   await tapButton(page, /^Pie or wedge/);
   await captureScreen(page, 'lot-pie', 'The street curves');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Enter your lot');
+  await tapButton(page, /^Corner lot/);
+  await captureScreen(page, 'lot-corner-shape', 'Side street');
   await tapButton(page, 'Close');
   await tapButton(page, 'Enter your lot');
   await tapButton(page, /^From a plat/);
@@ -103,8 +115,10 @@ test('matching a PDF to a lot', async ({ page }) => {
   await openApp(page, `/jobs/${job.id}/lot`, [job]);
   await tapButton(page, 'Survey');
   await choosePlat(page, 'PDF');
+  await page.getByTestId('survey').locator('img[src]').waitFor();
   await captureScreen(page, 'survey-match-lot', 'Tap the right and rear corner');
   await markPixels(page, [PIE_PICTURE.rearRight, PIE_PICTURE.rearLeft, PIE_PICTURE.frontLeft]);
   await tapButton(page, 'Survey');
+  await page.getByTestId('survey').locator('img[src]').waitFor();
   await captureScreen(page, 'survey-sheet', 'Its third corner');
 });

@@ -1,19 +1,20 @@
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Field } from '@/components/ui/Field';
+import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { navigateBack } from '@/components/ui/navigateBack';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Plat } from '@/lib/model/site';
 import { setPlatLot } from '@/lib/plan/lotReplacement';
@@ -35,6 +36,7 @@ type RowProps = {
   row: Row;
   call: PlatSolution['calls'][number];
   isFocused: boolean;
+  isLast: boolean;
   /** The lot was refused because of this side. */
   isFaulty: boolean;
   onChange: (row: Row) => void;
@@ -48,6 +50,7 @@ function CallRow({
   row,
   call,
   isFocused,
+  isLast,
   isFaulty,
   onChange,
   onFocusChange,
@@ -68,7 +71,7 @@ function CallRow({
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}
-        returnKeyType="next"
+        returnKeyType={isLast ? 'done' : 'next'}
         onChangeText={(text) => onChange({ ...row, text })}
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
@@ -94,6 +97,8 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
   const [refusedPlat, setRefusedPlat] = useState<Plat | null>(null);
   const solution = useMemo(() => solvePlat(plat), [plat]);
   const problem = refusedPlat === plat ? solution.problem : null;
+  useAnnouncement(problem?.message);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const faultyIndexes = problem?.rowIndexes ?? [];
 
   const handleSave = (): void => {
@@ -121,22 +126,27 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
         </>
       }
       aside={drawing}
+      // Above a keyboard, a footer would leave a small phone no room for the field.
       footer={
-        <>
-          {problem && (
-            <Notice tone="fail" icon={TriangleAlert} title={problem.message} isAnnounced />
-          )}
-          {solution.sides && solution.variantCount > 1 && (
-            <Button
-              label={`Street to the ${describeStreetDirection(solution.sides)}. Flip?`}
-              variant="plain"
-              icon={RefreshCw}
-              isCompact
-              onPress={() => setPlat({ ...plat, variantIndex: plat.variantIndex + 1 })}
-            />
-          )}
-          <Button label="Save" onPress={handleSave} />
-        </>
+        !isKeyboardVisible && (
+          <>
+            {problem && (
+              <Text variant="captionStrong" color="fail" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+                {problem.message}
+              </Text>
+            )}
+            {solution.sides && solution.variantCount > 1 && (
+              <Button
+                label={`Street to the ${describeStreetDirection(solution.sides)}. Flip?`}
+                variant="plain"
+                icon={RefreshCw}
+                isCompact
+                onPress={() => setPlat({ ...plat, variantIndex: plat.variantIndex + 1 })}
+              />
+            )}
+            <Button label="Save" onPress={handleSave} />
+          </>
+        )
       }
     >
       <Text variant="caption" color="textMuted">
@@ -151,6 +161,7 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
             row={row}
             call={solution.calls[index]}
             isFocused={index === focusedIndex}
+            isLast={index === plat.rows.length - 1}
             isFaulty={faultyIndexes.includes(index)}
             onChange={(changedRow) => changeRow(index, changedRow)}
             onFocusChange={(isFocused) => setFocusedIndex(isFocused ? index : null)}

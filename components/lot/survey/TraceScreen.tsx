@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
@@ -54,10 +54,8 @@ function Tracing(props: Props): ReactElement {
   const { lot } = plan.site;
   const [corners, setCorners] = useState<TracedCorner[]>([]);
   const [isLeaving, setIsLeaving] = useState(false);
-  const fitBounds = useMemo(
-    () =>
-      lot ? expandBounds(getBounds(lot.ring), LOT_MARGIN_FT) : getBounds(listPageCorners(survey)),
-    [lot, survey],
+  const [fitBounds] = useState(() =>
+    lot ? expandBounds(getBounds(lot.ring), LOT_MARGIN_FT) : getBounds(listPageCorners(survey)),
   );
   const last = corners.at(-1);
   const sides = createTracedSides(corners);

@@ -92,7 +92,7 @@ function listLotLineTexts(
   { name, lengthFt, lotLine }: LotLineGeometry,
   options: SiteLabelOptions,
 ): string[] {
-  const text = `${name} ${formatLength(lengthFt)}`;
+  const text = `${name}${/\d$/.test(name) ? ':' : ''} ${formatLength(lengthFt)}`;
   if (lotLine.role === 'unknown') {
     return [
       ...(options.hasLotLineLabels ? [`${text} · street?`] : []),

@@ -119,6 +119,23 @@ describe('corners', () => {
     );
   });
 
+  test('a corner added near a bend in a county side is that bend', () => {
+    const lotLines = [0, 1, 3].map((startIndex, index) => ({
+      ...createLot().lotLines[index],
+      startIndex,
+      endIndex: [1, 3, 0][index],
+    }));
+    const bentPlan = { ...plan, site: { ...plan.site, lot: { ...plan.site.lot, lotLines } } };
+    expect(formatLot(addLotCorner(bentPlan, 1, { x: 60, y: 118 }))).toBe(formatLot(plan));
+  });
+
+  test('the sides of a flag lot are named by where they lie', () => {
+    const sides = createSides(parsePoints('0,0 20,0 20,90 -40,90 -40,50 0,50'));
+    expect(describeSides(setShapedLot(EMPTY_PLAN, sides))).toBe(
+      'Front 20.0, Right 90.0, Rear 60.0, Left 1 40.0, Left 2 40.0, Left 3 50.0',
+    );
+  });
+
   test('a triangle keeps its corners', () => {
     expect(removeLotCorner(unwrapPlan(removeLotCorner(plan, 2)), 0)).toHaveProperty('message');
   });
