@@ -65,7 +65,10 @@ export function describeReview(
   parts: readonly FencePart[],
   label: string,
 ): string {
-  return `${formatSegments(context, parts)}: confirm the rule that applies ${label}.`;
+  const segmentCount = new Set(parts.map((part) => part.segmentId)).size;
+  return segmentCount > 1 && segmentCount === context.segments.length
+    ? `Confirm the rule that applies ${label}.`
+    : `${formatSegments(context, parts)}: confirm the rule that applies ${label}.`;
 }
 
 /** Why it is unknown whether the clause named by `label` holds for `parts`. */
