@@ -58,11 +58,22 @@ function findOverlap(base: Segment, line: Segment, maxDistanceFt: number): Overl
   return { onBase: { minFt, maxFt }, onLine, meanDistanceFt: sumNumbers(distancesFt) / 2 };
 }
 
-/** The part of `line` from the first of `intervals` to the last. */
-function getCoveredPart(line: Segment, intervals: Interval[]): Segment {
+function mergeIntervals(intervals: Interval[]): Interval {
   return {
-    start: getPointAtOffset(line, Math.min(...intervals.map(({ minFt }) => minFt))),
-    end: getPointAtOffset(line, Math.max(...intervals.map(({ maxFt }) => maxFt))),
+    minFt: Math.min(...intervals.map(({ minFt }) => minFt)),
+    maxFt: Math.max(...intervals.map(({ maxFt }) => maxFt)),
+  };
+}
+
+function getLinePart(line: Segment, { minFt, maxFt }: Interval): Segment {
+  return { start: getPointAtOffset(line, minFt), end: getPointAtOffset(line, maxFt) };
+}
+
+/** Includes an end that is too short to be a stretch, so that the length matches the plot plan's. */
+function extendToEnds({ minFt, maxFt }: Interval, lengthFt: number): Interval {
+  return {
+    minFt: minFt < MIN_STRETCH_FT ? 0 : minFt,
+    maxFt: lengthFt - maxFt < MIN_STRETCH_FT ? lengthFt : maxFt,
   };
 }
 
@@ -71,7 +82,7 @@ function clipToRings(edge: Segment, rings: Point[][]): Segment[] {
   const intervals = rings
     .flatMap((ring) => listRingEdges(ring))
     .flatMap((ringEdge) => findOverlap(edge, ringEdge, MAX_PARCEL_GAP_FT)?.onBase ?? []);
-  return intervals.length > 0 ? [getCoveredPart(edge, intervals)] : [];
+  return intervals.length > 0 ? [getLinePart(edge, mergeIntervals(intervals))] : [];
 }
 
 const listSharedBoundaries = memoizeByReference((lot: Lot): SharedBoundary[] => {
@@ -113,14 +124,13 @@ function listFacingParts(
 
 function listStretches(sharedEdges: Segment[], segments: PlanSegment[]): Stretch[] {
   const parts = sharedEdges.flatMap((edge) => listFacingParts(edge, segments));
-  return groupValues(parts, ({ segment }) => segment.id)
-    .map((segmentParts) => {
-      const [{ segment }] = segmentParts;
-      const intervals = segmentParts.map(({ onLine }) => onLine);
-      const part = getCoveredPart(segment, intervals);
-      return { ...part, segment, lengthFt: getSegmentLength(part) };
-    })
-    .filter(({ segment, lengthFt }) => lengthFt >= Math.min(MIN_STRETCH_FT, segment.lengthFt / 2));
+  return groupValues(parts, ({ segment }) => segment.id).flatMap((segmentParts) => {
+    const [{ segment }] = segmentParts;
+    const interval = mergeIntervals(segmentParts.map(({ onLine }) => onLine));
+    if (interval.maxFt - interval.minFt < Math.min(MIN_STRETCH_FT, segment.lengthFt / 2)) return [];
+    const part = getLinePart(segment, extendToEnds(interval, segment.lengthFt));
+    return { ...part, segment, lengthFt: getSegmentLength(part) };
+  });
 }
 
 /** One entry for each house that shares a lot line, whether or not any fence runs along it. */

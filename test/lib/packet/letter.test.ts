@@ -65,6 +65,16 @@ describe('the description', () => {
     ).toEqual(['18.0', '20.0', '18.0'].map((length) => `${length} ft of 6 ft wood privacy`));
   });
 
+  test('has the plot plan’s length for a segment that barely passes the lot', () => {
+    const job = createRearFenceJob(REAR_ADDRESSES, [
+      [2, 118],
+      [21, 118],
+    ]);
+    expect(getFacts(job, '1 Example Ave')['New fence along your lot']).toEqual([
+      '19.0 ft of 6 ft wood privacy',
+    ]);
+  });
+
   test('names a gate only to the neighbor that it faces', () => {
     const gates = [createGate({ offsetFt: 25 })];
     const job = createRearFenceJob(REAR_ADDRESSES, REAR_FENCE, { gates });
