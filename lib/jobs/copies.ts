@@ -18,6 +18,13 @@ export function clearClient(job: Job): Job {
   };
 }
 
+/** Removes the unit costs, labor rates and markup. The quote keeps what the client pays. */
+export function removeCosts(job: Job): Job {
+  const { quote } = job.documents;
+  if (!quote) return job;
+  return { ...job, documents: { ...job.documents, quote: { ...quote, costs: null } } };
+}
+
 function levelPost(post: Post): Post {
   if (!post.segmentSettings) return post;
   const { elevationChangeFt, slopeMethod, ...segmentSettings } = post.segmentSettings;
@@ -44,7 +51,7 @@ function getReusableFence(job: Job): Fence {
 /** "Another option for this address". */
 export function createOptionCopy(job: Job): Job {
   const { id, createdAt, updatedAt } = createJob();
-  return { ...job, id, createdAt, updatedAt };
+  return { ...job, id, createdAt, updatedAt, documents: { ...job.documents, quote: null } };
 }
 
 /** "Same fence, new client". */

@@ -12,6 +12,7 @@ import type { FileService } from '@/lib/services/types';
 import { hasLoadedStoredKeys } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
 
+import { COMPANY_DIRECTORY, listCompanyFileNames } from './company';
 import { listRestorableJobs } from './history';
 import { isJobRecordAbsent, isJobWritePending } from './storage';
 import { getJob } from './store';
@@ -22,6 +23,7 @@ type ListUsedNames = () => string[] | null;
 /** The directories whose files belong to preferences rather than to a job. */
 const SHARED_DIRECTORIES: Record<string, ListUsedNames> = {
   [REMEMBERED_FORMS_DIRECTORY]: listRememberedFormNames,
+  [COMPANY_DIRECTORY]: listCompanyFileNames,
 };
 
 /** While it is positive, a file that no record names may be about to get one. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cityFormSchema } from './cityForm';
+import { quoteSchema } from './quote';
 
 /** In the order of the packet's pages. */
 export const SECTION_IDS = [
@@ -47,6 +48,8 @@ export const documentsSchema = z.object({
   isCityFormSelected: z.boolean(),
   /** As typed. */
   workValue: z.string(),
+  /** Null until the user starts one. */
+  quote: quoteSchema.nullable(),
 });
 
 export type SectionId = (typeof SECTION_IDS)[number];
@@ -64,4 +67,5 @@ export const EMPTY_DOCUMENTS: Documents = {
   cityForm: null,
   isCityFormSelected: false,
   workValue: '',
+  quote: null,
 };

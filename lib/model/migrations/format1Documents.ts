@@ -15,5 +15,6 @@ export function migrateDocuments(job: Format1Job): Documents {
     cityForm: permit.cityForm,
     isCityFormSelected: permit.isCityFormSelected,
     workValue: permit.workValue,
+    quote: null,
   };
 }

@@ -36,11 +36,13 @@ function listLeakedPaths(text: string) {
 beforeEach(clearStorage);
 
 describe('with a marker in every text of a job', () => {
-  test('another option has every marker of the client and the property', () => {
+  test('another option has every marker of the client and the property, and none of the quote', () => {
     const copy = createOptionCopy(markedJob);
 
     expect(listLeakedPaths(JSON.stringify(copy))).toEqual(
-      listLeakedPaths(JSON.stringify(markedJob)).filter((path) => path !== 'id'),
+      listLeakedPaths(JSON.stringify(markedJob)).filter(
+        (path) => path !== 'id' && !path.startsWith('documents.quote.'),
+      ),
     );
   });
 
