@@ -10,8 +10,8 @@ import {
 import { isPointInRing } from '@/lib/geometry/polygon';
 import { getClosestPoint, getDirection, getPointAtFraction } from '@/lib/geometry/segment';
 import type { Job } from '@/lib/model/job';
-import type { LotLineRole, Note, Site } from '@/lib/model/site';
-import { getFrontHeightLimit, listLimits } from '@/lib/rules/limits';
+import type { LotLineRole, Note, Site, Structure } from '@/lib/model/site';
+import { describeYardLimit } from '@/lib/rules/limits';
 import { isPointInLot } from '@/lib/site/lotLines';
 import { getStructureBox, isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
@@ -56,10 +56,6 @@ const INNER_GAPS = [14, 40];
 /** Canvas space mirrors the plane's y axis. */
 function getPlaneTextRotation({ x, y }: Point): number {
   return getTextRotation({ x, y: -y });
-}
-
-function describeLimit(limitFt: number): string {
-  return limitFt === 0 ? 'No fence' : `Up to ${formatFeet(limitFt)}`;
 }
 
 /** Of `texts`, only the last may be longer than the lot line. */
@@ -127,39 +123,42 @@ function listStreetNames(site: Site, options: SiteLabelOptions): LabelRequest[] 
   });
 }
 
-/** `center`, and the positions one label height below and above it. */
-function listStackedCenters(center: CanvasPoint, { height }: LabelContent): CanvasPoint[] {
-  return [0, height, -height].map((offset) => ({ x: center.x, y: center.y + offset }));
+/** Whether level text of `widthFt` would lie on a structure, such as a driveway. */
+function isOnAnyStructure(structures: Structure[], { x, y }: Point, widthFt: number): boolean {
+  return structures.some(({ ring }) =>
+    [-0.5, -0.25, 0, 0.25, 0.5].some((share) => isPointInRing(ring, { x: x + share * widthFt, y })),
+  );
 }
 
 function listFrontYardCaptions(job: Job, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
-  const limitFt = getFrontHeightLimit(job);
-  const limitText = limitFt === null ? undefined : describeLimit(limitFt);
+  const { structures } = job.property.site;
+  const limitText = describeYardLimit(job, 'front');
   const texts = limitText ? [`Front yard · ${limitText.toLowerCase()}`, limitText] : ['Front yard'];
   return computeYardZones(job.property.site).frontYards.map(({ area, labelPoint }, index) => {
     const { minX, maxX } = getBounds(area);
     const maxWidth = (maxX - minX) * scale - FRONT_YARD_CAPTION_MARGIN;
-    const toCanvas = createToCanvas(scale);
-    const ring = area.map(toCanvas);
+    const listCenters = ({ width, height }: LabelContent): CanvasPoint[] =>
+      [0, -0.15, 0.15]
+        .flatMap((share) =>
+          [0, -height, height].map((offset) => ({
+            x: labelPoint.x + share * (maxX - minX),
+            y: labelPoint.y + offset / scale,
+          })),
+        )
+        .filter((center) => isPointInRing(area, center))
+        .filter((center) => !isOnAnyStructure(structures, center, width / scale))
+        .map(createToCanvas(scale));
     return texts
       .map((text) => measureLabel({ id: `front-yard-${index}`, kind: 'zone' }, text, fontScale))
       .filter((content) => content.width <= maxWidth || content.text === texts.at(-1))
-      .map((content) => ({
-        content,
-        centers: listStackedCenters(toCanvas(labelPoint), content).filter((center) =>
-          isPointInRing(ring, center),
-        ),
-      }));
+      .map((content) => ({ content, centers: listCenters(content) }));
   });
 }
 
 /** The height limit of each street-side yard, on the yard's center line. */
 function listStreetSideCaptions(job: Job, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
-  const limitsFt = listLimits(job, 'height_street_side', 'street_side').flatMap(
-    ({ value }) => value ?? [],
-  );
-  if (limitsFt.length === 0) return [];
-  const text = describeLimit(Math.min(...limitsFt));
+  const text = describeYardLimit(job, 'street_side');
+  if (text === null) return [];
   return computeYardZones(job.property.site).streetSideYards.map((yard, index) => {
     if (yard.area.length === 0) return [];
     const line = { start: yard.line[0], end: yard.line[yard.line.length - 1] };
