@@ -26,7 +26,7 @@ export function getActivePost(
   const selectedPost = selection && findPost(plan, selection.id)?.post;
   if (selectedPost) return selectedPost;
   const lastRun = plan.runs.at(-1);
-  if (!lastRun || lastRun.isClosed) return undefined;
+  if (!lastRun?.posts.length || lastRun.isClosed) return undefined;
   const index = lastRun.posts.length - 1;
   const post = lastRun.posts[index];
   const isLoose = index === 0 || !isTiedIn(plan, post);
