@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { applicantInputsSchema } from '@/lib/model/applicantInputs';
 import { cleanText } from '@/lib/text/cleanText';
-import { parsePrice } from '@/lib/text/parsePrice';
+import { hasDecimalComma, parsePrice } from '@/lib/text/parsePrice';
 import { parseState } from '@/lib/text/states';
 
 import { describeExpiryProblem } from './licenseExpiry';
@@ -58,5 +58,5 @@ export const applicantFormSchema = applicantInputsSchema.extend({
   workValue: createOptionalSchema(
     (text) => parsePrice(text) !== null,
     'Enter an amount like 4,500, up to $1,000,000.',
-  ),
+  ).refine((text) => !hasDecimalComma(text), 'A comma needs three digits after it, as in 6,400.'),
 });

@@ -13,7 +13,7 @@ import { addFencePaths } from './fencePaths';
 import { isGateOnSegment, sumDisplayedLengths } from './layout';
 import { findOverlap, listUnfencedParts, SAME_LINE_DISTANCE_FT } from './overlaps';
 import { addYardGates, MIN_WALK_GATE_WIDTH_FT } from './proposal/gates';
-import { createGround, type Ground } from './proposal/ground';
+import { createGround, type Ground, memoizeBySegment } from './proposal/ground';
 import { applyHeightLimits, type ListHeightLimits } from './proposal/heights';
 import { buildYardPaths, MIN_PROPOSED_LENGTH_FT } from './proposal/paths';
 import {
@@ -213,8 +213,9 @@ export function listYardProposals(
   };
   const ground = createGround(site, lot, getOffset);
   const outlines = listOutlines(ground, house);
+  const listCachedLimits = memoizeBySegment(listHeightLimits);
   const results = outlines.flatMap(
-    (outline) => buildProposal(plan, ground, house, outline, listHeightLimits) ?? [],
+    (outline) => buildProposal(plan, ground, house, outline, listCachedLimits) ?? [],
   );
   const proposals: YardProposal[] = [];
   for (const result of results) {

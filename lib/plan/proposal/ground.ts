@@ -34,13 +34,15 @@ function isOffBoundary(parts: Segment[], ring: Point[]): boolean {
 }
 
 /** The proposals share most of their boundary, so the same segments are tested many times. */
-function memoizeBySegment(test: (segment: Segment) => boolean): (segment: Segment) => boolean {
-  const results = new Map<string, boolean>();
+export function memoizeBySegment<Result>(
+  compute: (segment: Segment) => Result,
+): (segment: Segment) => Result {
+  const results = new Map<string, Result>();
   return (segment) => {
     const key = [segment.start.x, segment.start.y, segment.end.x, segment.end.y]
       .map((ft) => Math.round(ft * 1e4))
       .join();
-    const result = results.get(key) ?? test(segment);
+    const result = results.get(key) ?? compute(segment);
     results.set(key, result);
     return result;
   };
