@@ -6,6 +6,16 @@ type Options = {
   onChange?: (path: string, bytes: Uint8Array | null) => Promise<unknown>;
 };
 
+function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 /** A file service over a Map, for the browser preview and for tests. */
 export function createMemoryFiles({
   bytesByPath = new Map(),
@@ -14,14 +24,33 @@ export function createMemoryFiles({
   const listPaths = (directoryPath: string): string[] =>
     [...bytesByPath.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
 
+  const getBytes = (path: string): Uint8Array => {
+    const bytes = bytesByPath.get(path);
+    if (!bytes) throw new Error(`No file exists at path "${path}".`);
+    return bytes;
+  };
+
   const files: FileService = {
     getUri: (path) => `file:///documents/${path}`,
     hasFile: (path) => bytesByPath.has(path),
+    readBytes: async (path) => getBytes(path),
+    getSize: (path) => bytesByPath.get(path)?.length ?? 0,
 
-    async readBytes(path) {
-      const bytes = bytesByPath.get(path);
-      if (!bytes) throw new Error(`No file exists at path "${path}".`);
-      return bytes;
+    openReader(path) {
+      const bytes = getBytes(path);
+      return {
+        readBytes: (offset, length) => bytes.slice(offset, offset + length),
+        close: () => undefined,
+      };
+    },
+
+    openWriter(path) {
+      const chunks: Uint8Array[] = [];
+      bytesByPath.set(path, new Uint8Array());
+      return {
+        appendBytes: (bytes) => void chunks.push(bytes),
+        close: () => void files.writeBytes(path, concatenateChunks(chunks)),
+      };
     },
 
     async writeBytes(path, bytes) {

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { TextLink } from '@/components/ui/TextLink';
+import { REMEMBERED_LIMITS } from '@/lib/jobs/rememberedLimits';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
 import { getEnteredNumber } from '@/lib/rules/ruleLimits';
@@ -12,7 +13,7 @@ import { formatLimitValue, getLimitKind } from '@/lib/rules/userLimits';
 import { usePreference } from '@/lib/storage/preferences';
 
 import { LimitSheet } from './LimitSheet';
-import { REMEMBERED_LIMITS, saveUserLimit } from './ruleActions';
+import { saveUserLimit } from './ruleActions';
 import { OfficeLink } from './RuleLinks';
 
 type Props = { job: Job; city: City; check: RuleCheck; limitKey: string };

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { REMEMBERED_LIMITS } from '@/lib/jobs/rememberedLimits';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
 import type { RuleCheck } from '@/lib/rules/types';
@@ -11,7 +12,7 @@ import { formatLimitValue, getLimitKind } from '@/lib/rules/userLimits';
 import { usePreference } from '@/lib/storage/preferences';
 import { joinUnits } from '@/lib/text/joinUnits';
 
-import { REMEMBERED_LIMITS, saveUserLimit } from './ruleActions';
+import { saveUserLimit } from './ruleActions';
 
 type Props = { job: Job; city: City; checks: readonly RuleCheck[] };
 

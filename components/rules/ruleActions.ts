@@ -1,17 +1,10 @@
 import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { setSectionEnabled } from '@/lib/jobs/documentEdits';
+import { REMEMBERED_LIMITS } from '@/lib/jobs/rememberedLimits';
 import { updateJobPart } from '@/lib/jobs/store';
-import { type EnteredLimits, enteredLimitsSchema } from '@/lib/model/property';
 import type { Fix } from '@/lib/rules/fixes/computeFix';
 import { setLimitValue } from '@/lib/rules/userLimits';
-import { type Preference, updatePreference } from '@/lib/storage/preferences';
-
-/** The last value entered for each limit of each city. It is offered, never applied unasked. */
-export const REMEMBERED_LIMITS: Preference<EnteredLimits> = {
-  name: 'ruleLimits',
-  schema: enteredLimitsSchema,
-  defaultValue: {},
-};
+import { updatePreference } from '@/lib/storage/preferences';
 
 /** A null `value` removes the limit from the job and stops offering it. */
 export function saveUserLimit(jobId: string, limitKey: string, value: number | null): void {

@@ -4,7 +4,7 @@ import {
   PHOTO_FORMATS,
   type PhotoPurpose,
 } from '@/lib/services/photoFormat';
-import type { PickerService } from '@/lib/services/types';
+import type { FileService, PickerService } from '@/lib/services/types';
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {
@@ -32,7 +32,7 @@ async function encodePhoto(file: File, purpose: PhotoPurpose): Promise<Uint8Arra
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-export const pickers: PickerService = {
+export const createPickers = (cache: FileService): PickerService => ({
   async pickPhotos(source, maxCount, purpose = 'photo') {
     const files = await chooseFiles('image/*', source === 'library');
     return encodePhotos(files.slice(0, maxCount), (file) => encodePhoto(file, purpose));
@@ -47,4 +47,11 @@ export const pickers: PickerService = {
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
     };
   },
-};
+
+  async pickFile(path) {
+    const [file] = await chooseFiles('', false);
+    if (!file) return null;
+    await cache.writeBytes(path, new Uint8Array(await file.arrayBuffer()));
+    return { name: file.name };
+  },
+});

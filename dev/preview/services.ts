@@ -10,7 +10,7 @@ import { loadPreviewFiles } from './files';
 import { MapView } from './MapView';
 import { postToPdfServer } from './pdfClient';
 import { PdfViewer } from './PdfViewer';
-import { pickers } from './pickers';
+import { createPickers } from './pickers';
 
 const SAMPLE_ADDRESS = '100 Sample St, Grosse Pointe Park, MI';
 
@@ -52,6 +52,10 @@ async function openUrl(url: string): Promise<void> {
 export async function createPreviewServices(): Promise<Services> {
   const files = await loadPreviewFiles('documents');
   const cache = await loadPreviewFiles('cache');
+  const downloadFile = async (path: string): Promise<void> => {
+    const download = path.split('/').pop();
+    Object.assign(document.createElement('a'), { href: cache.getUri(path), download }).click();
+  };
   return {
     apiBaseUrl: getApiBaseUrl(),
     fetch: (request) => fetch(request),
@@ -68,13 +72,11 @@ export async function createPreviewServices(): Promise<Services> {
       printFile: (path) => openUrl(cache.getUri(path)),
     },
     sharing: {
-      async sharePdf(path) {
-        const download = path.split('/').pop();
-        Object.assign(document.createElement('a'), { href: cache.getUri(path), download }).click();
-      },
+      sharePdf: downloadFile,
+      shareFile: downloadFile,
       shareText: (text) => navigator.clipboard.writeText(text),
     },
-    pickers,
+    pickers: createPickers(cache),
     getCurrentAddress,
     subscribeToNetwork,
     playSnapHaptic: () => undefined,

@@ -6,6 +6,15 @@ import type { PhotoPurpose } from './photoFormat';
 /** `canAskAgain` is false after a permanent denial, which only the system settings can undo. */
 export type PermissionDenial = { status: 'denied'; canAskAgain: boolean };
 
+/** Reads parts of a file that is too large to hold in memory. */
+export type FileReader = {
+  /** Returns fewer than `length` bytes only at the end of the file. */
+  readBytes(offset: number, length: number): Uint8Array;
+  close(): void;
+};
+
+export type FileWriter = { appendBytes(bytes: Uint8Array): void; close(): void };
+
 /** Paths are relative to a root directory, whose absolute path changes between installs. */
 export type FileService = {
   /** A URI for displaying the file. Never store it. */
@@ -14,6 +23,11 @@ export type FileService = {
   readBytes(path: string): Promise<Uint8Array>;
   /** Creates parent directories and replaces an existing file. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** In bytes. A missing file has 0. */
+  getSize(path: string): number;
+  openReader(path: string): FileReader;
+  /** Creates parent directories and replaces an existing file. A failure leaves a partial file. */
+  openWriter(path: string): FileWriter;
   /** The following operations treat a missing file or directory as empty. */
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
@@ -31,9 +45,14 @@ export type PrinterService = {
   printFile(path: string): Promise<void>;
 };
 
+/** `uti` is the type's identifier on iOS. */
+export type FileType = { mimeType: string; uti: string };
+
 export type SharingService = {
   /** `path` is in the cache. */
   sharePdf(path: string): Promise<void>;
+  /** `path` is in the cache. */
+  shareFile(path: string, type: FileType): Promise<void>;
   shareText(text: string): Promise<void>;
 };
 
@@ -50,6 +69,8 @@ export type PickerService = {
   >;
   /** Resolves to null when the user cancels. */
   pickPdf(): Promise<PickedDocument | null>;
+  /** Copies a file of any type to `path` in the cache, unread. Resolves to null when the user cancels. */
+  pickFile(path: string): Promise<{ name: string } | null>;
 };
 
 export type PickedDocument = { name: string; sizeBytes: number; readBytes(): Promise<Uint8Array> };

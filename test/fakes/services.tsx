@@ -22,7 +22,11 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     cache: createMemoryFiles(),
     fonts: diskFonts,
     printer: { renderPdf: jest.fn(renderBlankPdf), printFile: jest.fn(async () => {}) },
-    sharing: { sharePdf: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    sharing: {
+      sharePdf: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      shareText: jest.fn(async () => {}),
+    },
     pickers: {
       pickPhotos: jest.fn(async () => ({
         status: 'picked' as const,
@@ -30,6 +34,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
         unreadableCount: 0,
       })),
       pickPdf: jest.fn(async () => null),
+      pickFile: jest.fn(async () => null),
     },
     getCurrentAddress: jest.fn(async () => ({ status: 'unavailable' as const })),
     subscribeToNetwork: createFakeNetwork(true),

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileService } from '../types';
 
@@ -21,6 +21,29 @@ function createFileService(rootName: 'document' | 'cache'): FileService {
         file.delete();
         throw error;
       }
+    },
+
+    getSize(path) {
+      const file = getFile(path);
+      return file.exists ? file.size : 0;
+    },
+
+    openReader(path) {
+      const handle = getFile(path).open(FileMode.ReadOnly);
+      return {
+        readBytes(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+        close: () => handle.close(),
+      };
+    },
+
+    openWriter(path) {
+      const file = getFile(path);
+      file.create({ intermediates: true, overwrite: true });
+      const handle = file.open(FileMode.WriteOnly);
+      return { appendBytes: (bytes) => handle.writeBytes(bytes), close: () => handle.close() };
     },
 
     async deleteFile(path) {

@@ -72,4 +72,15 @@ export const pickers: PickerService = {
     const [{ name, uri }] = result.assets;
     return { name, sizeBytes: new File(uri).size, readBytes: () => consumeTemporaryFile(uri) };
   },
+
+  async pickFile(path) {
+    // Mail and cloud apps label a zip file with several media types, so none is filtered out.
+    const result = await DocumentPicker.getDocumentAsync({ type: '*/*' });
+    if (result.canceled) return null;
+    const [{ name, uri }] = result.assets;
+    const destination = new File(Paths.cache, path);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(uri).move(destination, { overwrite: true });
+    return { name };
+  },
 };
