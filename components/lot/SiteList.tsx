@@ -23,7 +23,7 @@ function describeLotLine({ lotLine, lengthFt }: LotLineGeometry, easementFt?: nu
   return [
     formatLength(lengthFt),
     lotLine.radiusFt && `radius ${formatLength(lotLine.radiusFt)}`,
-    lotLine.streetName ?? ROLE_NAMES[lotLine.role],
+    lotLine.streetName ?? (lotLine.role !== 'front' && ROLE_NAMES[lotLine.role]),
     easementFt && `${formatFeet(easementFt)} easement`,
   ]
     .filter(Boolean)

@@ -1,6 +1,7 @@
 import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { layOutLotLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
+import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
 import { createBox } from '@/lib/geometry/bounds';
 import { getPlan, type Job } from '@/lib/model/job';
@@ -12,6 +13,7 @@ import type { Selection } from './store';
 export type Scene = { handles: Handle[]; labels: CanvasLabel[] };
 
 const HANDLE_BOX_SIZE = 22;
+const CALL_BOX_SIZE = 48;
 
 export function buildScene(
   job: Job,
@@ -24,6 +26,11 @@ export function buildScene(
   const reservedBoxes = handles
     .filter(({ kind }) => kind !== 'marker')
     .map(({ point }) => createBox(createToCanvas(scale)(point), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE));
+  // A survey prints each side's length at its middle, where the user wants to compare it.
+  const { site } = job.property;
+  for (const { midpoint } of site.survey ? buildSiteGeometry(site).lotLines : []) {
+    reservedBoxes.push(createBox(createToCanvas(scale)(midpoint), CALL_BOX_SIZE, CALL_BOX_SIZE));
+  }
   const bounds = getCanvasBounds(viewport, size, insets);
   return { handles, labels: layOutLotLabels(job, { scale, fontScale, bounds, reservedBoxes }) };
 }

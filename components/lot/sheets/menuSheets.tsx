@@ -20,6 +20,7 @@ import { List } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { Point } from '@/lib/geometry/point';
 import { getPlan } from '@/lib/model/job';
 import type { Structure } from '@/lib/model/site';
 import { removeLot, restoreCountyOutline } from '@/lib/plan/lotReplacement';
@@ -64,7 +65,7 @@ export function LotLinesSheet({ editor }: LotEditorProps): ReactElement {
   const { lot, survey } = plan.site;
   const handleRestore = (): void => {
     const restoredPlan = restoreCountyOutline(plan);
-    applyReplacement(editor, restoredPlan, 'Your lot lines were replaced by the county’s');
+    applyReplacement(editor, restoredPlan, 'County’s outline restored');
     fitToPlan(editor, restoredPlan);
   };
   return (
@@ -119,7 +120,7 @@ export function LotLinesSheet({ editor }: LotEditorProps): ReactElement {
 }
 
 export function AddSheet({ editor }: LotEditorProps): ReactElement {
-  const createMarker = (): { id: string; point: ReturnType<typeof findFreePoint> } => ({
+  const createMarker = (): { id: string; point: Point } => ({
     id: createId(),
     point: findFreePoint(getPlan(editor.job)),
   });

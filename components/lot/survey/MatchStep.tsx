@@ -51,7 +51,8 @@ type Props = {
 
 /** Three marked corners: two place the survey, and the third checks it. */
 export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props): ReactElement {
-  const { lot } = plan.site;
+  // A county outline with fewer than three corners has nothing to match.
+  const lot = (plan.site.lot?.lotLines.length ?? 0) >= 3 ? plan.site.lot : null;
   const unmatched = useMemo(() => createUnmatchedSurvey(page), [page]);
   const fitBounds = useMemo(() => getBounds(listPageCorners(unmatched)), [unmatched]);
   const [marks, setMarks] = useState<Point[]>([]);
