@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,8 +9,8 @@ import { useIsWide } from '@/lib/theme/hooks';
 
 import { BottomDock, SideDock } from './chrome/Dock';
 import { TopBar } from './chrome/TopBar';
-import { selectTool, setSelection } from './editor/commands';
-import { createEditorStore, type EditorProps } from './editor/store';
+import { fitToPlan, selectTool, setSelection } from './editor/commands';
+import { createEditorStore, type Editor, type EditorProps } from './editor/store';
 import { useRouteRequests } from './editor/useRouteRequests';
 import { PlanWorkspace } from './PlanWorkspace';
 import { SheetHost } from './sheets/SheetHost';
@@ -32,12 +32,23 @@ function EditorBackHandler({ editor }: EditorProps): null {
   return null;
 }
 
+/** The Lot screen changes the lot while this screen stays mounted under it. */
+function useRefitOnNewLot(editor: Editor): void {
+  const ring = editor.job.property.site.lot?.ring;
+  const fittedRing = useRef(ring);
+  useEffect(() => {
+    if (ring !== fittedRing.current) fitToPlan(editor);
+    fittedRing.current = ring;
+  }, [editor, ring]);
+}
+
 function PlotEditor({ job }: { job: Job }): ReactElement {
   const isWide = useIsWide();
   const [store] = useState(() => createEditorStore(getPlan(job)));
   const editor = useMemo(() => ({ job, store }), [job, store]);
   const Workspace =
     useStore(store, (state) => state.viewMode) === 'plan' ? PlanWorkspace : YardWorkspace;
+  useRefitOnNewLot(editor);
   useRouteRequests(editor);
   return (
     <View style={styles.screen}>

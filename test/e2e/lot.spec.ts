@@ -17,7 +17,10 @@ async function startUncoveredJob(page: Page) {
 
 async function buildPacketTexts(page: Page) {
   await tapButton(page, 'Done');
+  await expect(page.getByRole('button', { name: 'Fence the back yard' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Fit to plan' })).toBeHidden();
   await tapButton(page, 'Fence the back yard');
+  await tapButton(page, /^From the back of the house/);
   await tapButton(page, 'Packet');
   await tapButton(page, 'Build PDF');
   const download = page.waitForEvent('download');
