@@ -16,6 +16,7 @@ import { isPointInLot } from '@/lib/site/lotLines';
 import { getStructureBox, isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 
 import { buildSiteGeometry, type LotLineGeometry, type StructureGeometry } from '../siteGeometry';
 import { createToCanvas } from '../viewport';
@@ -130,30 +131,33 @@ function isOnAnyStructure(structures: Structure[], { x, y }: Point, widthFt: num
   );
 }
 
-function listFrontYardCaptions(job: Job, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
-  const { structures } = job.property.site;
-  const limitText = describeYardLimit(job, 'front');
-  const texts = limitText ? [`Front yard · ${limitText.toLowerCase()}`, limitText] : ['Front yard'];
-  return computeYardZones(job.property.site).frontYards.map(({ area, labelPoint }, index) => {
-    const { minX, maxX } = getBounds(area);
-    const maxWidth = (maxX - minX) * scale - FRONT_YARD_CAPTION_MARGIN;
-    const listCenters = ({ width, height }: LabelContent): CanvasPoint[] =>
-      [0, -0.15, 0.15]
-        .flatMap((share) =>
-          [0, -height, height].map((offset) => ({
-            x: labelPoint.x + share * (maxX - minX),
-            y: labelPoint.y + offset / scale,
-          })),
-        )
-        .filter((center) => isPointInRing(area, center))
-        .filter((center) => !isOnAnyStructure(structures, center, width / scale))
-        .map(createToCanvas(scale));
-    return texts
-      .map((text) => measureLabel({ id: `front-yard-${index}`, kind: 'zone' }, text, fontScale))
-      .filter((content) => content.width <= maxWidth || content.text === texts.at(-1))
-      .map((content) => ({ content, centers: listCenters(content) }));
-  });
-}
+/** Cached, because a drag of the fence leaves them unchanged on every frame. */
+const listFrontYardCaptions = memoizeLatestCall(
+  (site: Site, limitText: string | null, scale: number, fontScale: number): LabelRequest[] => {
+    const texts = limitText
+      ? [`Front yard · ${limitText.toLowerCase()}`, limitText]
+      : ['Front yard'];
+    return computeYardZones(site).frontYards.map(({ area, labelPoint }, index) => {
+      const { minX, maxX } = getBounds(area);
+      const maxWidth = (maxX - minX) * scale - FRONT_YARD_CAPTION_MARGIN;
+      const listCenters = ({ width, height }: LabelContent): CanvasPoint[] =>
+        [0, -0.15, 0.15]
+          .flatMap((share) =>
+            [0, -height, height].map((offset) => ({
+              x: labelPoint.x + share * (maxX - minX),
+              y: labelPoint.y + offset / scale,
+            })),
+          )
+          .filter((center) => isPointInRing(area, center))
+          .filter((center) => !isOnAnyStructure(site.structures, center, width / scale))
+          .map(createToCanvas(scale));
+      return texts
+        .map((text) => measureLabel({ id: `front-yard-${index}`, kind: 'zone' }, text, fontScale))
+        .filter((content) => content.width <= maxWidth || content.text === texts.at(-1))
+        .map((content) => ({ content, centers: listCenters(content) }));
+    });
+  },
+);
 
 /** The height limit of each street-side yard, on the yard's center line. */
 function listStreetSideCaptions(job: Job, { scale, fontScale }: SiteLabelOptions): LabelRequest[] {
@@ -251,7 +255,12 @@ export function listSiteCaptions(job: Job, options: SiteLabelOptions): LabelRequ
     // A driveway crosses the front yard, and its name has fewer positions than the yard's.
     ...listStructureCaptions(false),
     ...site.notes.map((note) => requestNoteCaption(note, options)),
-    ...listFrontYardCaptions(job, options),
+    ...listFrontYardCaptions(
+      site,
+      describeYardLimit(job, 'front'),
+      options.scale,
+      options.fontScale,
+    ),
     ...listStructureCaptions(true),
     ...listEasementCaptions(site, options),
     ...listStreetSideCaptions(job, options),
