@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { changeJobWithUndo } from '@/components/ui/undoToast';
 import type { LookupRequest } from '@/lib/api/types';
 import { applyLookup, isSameProperty, type LookupChange } from '@/lib/jobs/applyLookup';
-import { applyRememberedForm } from '@/lib/jobs/cityForms';
+import { applyRememberedForm } from '@/lib/jobs/forms';
 import {
   describeLookupChange,
   describeMissingData,

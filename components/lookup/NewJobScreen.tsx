@@ -8,7 +8,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
 import { applyLookup } from '@/lib/jobs/applyLookup';
-import { applyRememberedForm } from '@/lib/jobs/cityForms';
+import { applyRememberedForm } from '@/lib/jobs/forms';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { createJob, type Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';

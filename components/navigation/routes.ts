@@ -16,7 +16,8 @@ export type JobScreenName =
   | 'attachments'
   | 'applicant'
   | 'permit-form'
-  | 'city-form'
+  | 'form'
+  | 'blank-check'
   | 'files'
   | 'preview';
 

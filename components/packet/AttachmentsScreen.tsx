@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -61,19 +62,34 @@ function AttachmentRow({
   jobId: string;
   attachment: Attachment;
 }): ReactElement {
-  const { fileName, name, pageCount, sizeBytes } = attachment;
+  const { id, fileName, name, pageCount, sizeBytes, form } = attachment;
+  const isFilledIn = Boolean(form?.entries.length);
   const isMissing = !useServices().files.hasFile(getJobFilePath(jobId, fileName));
   return (
     <ListRow
       title={name}
-      icon={isMissing ? FileX : FileText}
+      icon={isMissing ? FileX : undefined}
       isDestructive={isMissing}
       detail={
         isMissing
           ? 'Missing from this device. Remove it and attach it again.'
-          : `${formatCount(pageCount, 'page')} · ${formatFileSize(sizeBytes)}`
+          : `${formatCount(pageCount, 'page')} · ${isFilledIn ? 'Filled in' : formatFileSize(sizeBytes)}`
       }
-      trailing={<RemoveFileButton jobId={jobId} fileName={fileName} displayName={`“${name}”`} />}
+      trailing={
+        <Row>
+          {!isMissing && (
+            <Button
+              label={isFilledIn ? 'Edit' : 'Fill in'}
+              accessibilityLabel={`Fill in “${name}”`}
+              variant="secondary"
+              isCompact
+              maxFontScale={1.3}
+              onPress={() => router.navigate(getJobHref(jobId, 'form', { attachmentId: id }))}
+            />
+          )}
+          <RemoveFileButton jobId={jobId} fileName={fileName} displayName={`“${name}”`} />
+        </Row>
+      }
     />
   );
 }
@@ -145,7 +161,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon={Paperclip}
           title="No attachments yet"
-          message="Add your survey, a product sheet or a letter from your homeowners’ association, as a PDF or a photo."
+          message="Add your survey, a product sheet, or any city or HOA form to fill in."
         />
       ) : (
         <Section title="At the end of the packet">

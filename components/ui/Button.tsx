@@ -33,6 +33,8 @@ type Props = {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  /** For a button that is meant to be tapped quickly several times. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -47,12 +49,14 @@ export function Button({
   maxFontScale = 2,
   isDisabled,
   isBusy,
+  isRepeatable,
   style,
 }: Props): ReactElement {
   const colors = useColors();
   const { foreground, background } = VARIANTS[variant];
   return (
     <Touchable
+      isRepeatable={isRepeatable}
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled}

@@ -1,37 +1,51 @@
-import { type CityForm, cityFormSchema, type FormEntry } from '@/lib/model/cityForm';
-import { DocumentError } from '@/lib/pdf/documentError';
-import type { FileService } from '@/lib/services/types';
+// The remembered form of a city has its own files, and each job has a copy. Deleting one job, or
+// editing the form in it, therefore never affects another.
+import { z } from 'zod';
+
+import { type CityForm, cityFormSchema, type Form, type FormPage } from '@/lib/model/form';
+import { migrateCityForm } from '@/lib/model/migrations/format1Form';
 import {
   getPreference,
   isPreferenceStored,
   listPreferenceNames,
   type Preference,
-  setPreference,
 } from '@/lib/storage/preferences';
 
-import { type FormFiles, readBlankPdf, readFormPages } from './cityFormFiles';
-
-// The remembered form of a city has its own files, and each job has a copy. Deleting one job, or
-// replacing the form in it, therefore never affects another.
+import { listLayoutEntries } from './entryEdits';
 
 export const REMEMBERED_FORMS_DIRECTORY = 'city-forms';
 /** The picked file's own name may be a client's. */
 const REMEMBERED_DISPLAY_NAME = 'Your saved form';
 const PREFERENCE_PREFIX = 'cityForm:';
 
-export function getRememberedFormPreference(cityId: string): Preference<CityForm | null> {
+const rememberedFormSchema = z.object({
+  form: cityFormSchema,
+  /** The user has seen its pages and said that nobody's writing is on them. */
+  isConfirmedBlank: z.boolean(),
+});
+
+export type RememberedForm = z.infer<typeof rememberedFormSchema>;
+
+/** Format 1 remembered a picked file without asking, along with its signatures and markup. */
+function migrateRememberedForm(value: unknown): RememberedForm | null {
+  const form = migrateCityForm(value);
+  return form && { form, isConfirmedBlank: false };
+}
+
+export function getRememberedFormPreference(cityId: string): Preference<RememberedForm | null> {
   return {
     name: PREFERENCE_PREFIX + cityId,
-    schema: cityFormSchema.nullable(),
+    schema: rememberedFormSchema.nullable(),
     defaultValue: null,
+    migrations: [migrateRememberedForm],
   };
 }
 
-export function getRememberedForm(cityId: string): CityForm | null {
+export function getRememberedForm(cityId: string): RememberedForm | null {
   return getPreference(getRememberedFormPreference(cityId));
 }
 
-export function getRememberedDirectory({ directoryName }: CityForm): string {
+export function getRememberedDirectory({ directoryName }: Form): string {
   return `${REMEMBERED_FORMS_DIRECTORY}/${directoryName}`;
 }
 
@@ -41,39 +55,15 @@ export function listRememberedFormNames(): string[] | null {
     getRememberedFormPreference(name.slice(PREFERENCE_PREFIX.length)),
   );
   if (!preferences.every(isPreferenceStored)) return null;
-  return preferences.flatMap((preference) => getPreference(preference)?.directoryName ?? []);
+  return preferences.flatMap((preference) => getPreference(preference)?.form.directoryName ?? []);
 }
 
-export function isRemembered({ cityId, directoryName }: CityForm): boolean {
-  return getRememberedForm(cityId)?.directoryName === directoryName;
-}
-
-/** Own text and plain check marks belong to one job. Own text leaves its position behind. */
-export function rememberForm(form: CityForm): void {
-  const entries = form.entries
-    .filter(({ content }) => content.kind !== 'check')
-    .map((entry): FormEntry =>
-      entry.content.kind === 'text' ? { ...entry, content: { kind: 'text', text: '' } } : entry,
-    );
-  setPreference(getRememberedFormPreference(form.cityId), {
+/** `form` with nothing of its job or of the picked file's answers. */
+export function createLayout(form: CityForm, pages: FormPage[]): CityForm {
+  return {
     ...form,
     displayName: REMEMBERED_DISPLAY_NAME,
-    entries,
-  });
-}
-
-export function forgetForm(form: CityForm): void {
-  if (isRemembered(form)) setPreference(getRememberedFormPreference(form.cityId), null);
-}
-
-export async function readRememberedFiles(form: CityForm, files: FileService): Promise<FormFiles> {
-  const directory = getRememberedDirectory(form);
-  try {
-    return {
-      blankPdf: await readBlankPdf(files, directory),
-      pages: await readFormPages(files, directory),
-    };
-  } catch {
-    throw new DocumentError('The saved form is no longer on this device. Choose its PDF again.');
-  }
+    fileAnswers: 'none',
+    entries: listLayoutEntries(form, pages),
+  };
 }

@@ -24,6 +24,10 @@ export function getBoundsCenter<S extends Space = 'plane'>({
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }
 
+export function getBoundsSize({ minX, minY, maxX, maxY }: Bounds): Size {
+  return { width: maxX - minX, height: maxY - minY };
+}
+
 export function createBox<S extends Space = 'plane'>(
   { x, y }: Point<S>,
   width: number,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { cityFormSchema } from './cityForm';
+import { cityFormSchema, formSchema } from './form';
 import { quoteSchema } from './quote';
 
 /** In the order of the packet's pages. */
@@ -27,6 +27,8 @@ const attachmentSchema = jobFileSchema.extend({
   name: z.string(),
   pageCount: z.int(),
   sizeBytes: z.int(),
+  /** Present once the user fills it in. It then prints in place of the file, which stays as picked. */
+  form: formSchema.optional(),
 });
 
 const editedLetterSchema = z.object({

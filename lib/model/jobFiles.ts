@@ -20,6 +20,7 @@ export function listJobFileNames({ property, documents }: Job): string[] {
     ...(property.site.survey ? [property.site.survey.fileName] : []),
     ...documents.photos.map(({ fileName }) => fileName),
     ...documents.attachments.map(({ fileName }) => fileName),
+    ...documents.attachments.flatMap(({ form }) => form?.directoryName ?? []),
     ...(documents.cityForm ? [documents.cityForm.directoryName] : []),
   ];
 }

@@ -1,3 +1,4 @@
+import { listFormItems } from '@/lib/formFill/formChecklist';
 import { type Prices, priceTakeoff } from '@/lib/materials/pricing';
 import { calculateTakeoff } from '@/lib/materials/takeoff';
 import type { SectionId } from '@/lib/model/documents';
@@ -34,6 +35,7 @@ export type ChecklistItem = {
     | 'materials'
     | 'packet'
     | 'permit-form'
+    | 'form'
     | 'letter'
     | 'photos'
     | 'attachments';
@@ -138,6 +140,7 @@ export function listChecklistItems(job: Job, files: FileService, prices: Prices)
     ...listPlanItems(job),
     ...listSiteItems(job),
     ...listMissingPermitItems(job),
+    ...listFormItems(job),
     ...listSubmittalItems(job),
     ...listDisabledSectionItems(job),
     ...(sectionIds.includes('neighborLetter') ? listLetterItems(job) : []),

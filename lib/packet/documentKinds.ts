@@ -24,6 +24,8 @@ export type DocumentRequest = {
   sectionId?: SectionId;
   /** Limits the letters to one recipient's. */
   recipientId?: string;
+  /** Limits the attachments to one. */
+  attachmentId?: string;
 };
 
 type DocumentDefinition = {
@@ -73,6 +75,8 @@ export function getDocumentDefinition({ kind, sectionId }: DocumentRequest): Doc
 /** Names the recipient too, so that two letters never share a file name. */
 export function getDocumentTitle(job: Job, request: DocumentRequest): string {
   const { title } = getDocumentDefinition(request);
+  const attachment = job.documents.attachments.find(({ id }) => id === request.attachmentId);
+  if (attachment) return `Filled in ${attachment.name.replace(/\.pdf$/i, '')}`;
   const recipient =
     request.recipientId && listLetterCopies(job).find(({ id }) => id === request.recipientId);
   return recipient ? `${title} to ${recipient.address || recipient.name}` : title;

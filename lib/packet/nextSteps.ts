@@ -1,5 +1,5 @@
+import { listSignatureTasks } from '@/lib/formFill/formChecklist';
 import type { Job } from '@/lib/model/job';
-import { listIncludedSections } from '@/lib/model/sections';
 import { getPermitRequirement } from '@/lib/rules/permit';
 import { formatCount } from '@/lib/text/format';
 
@@ -32,10 +32,9 @@ export function listNextSteps(job: Job, kind: DocumentKind): string[] {
     ];
   }
   if (kind !== 'everything' && kind !== 'city') return [];
-  const hasForm = listIncludedSections(job).includes('permitForm');
   const letterText = formatCount(listLetterCopies(job).length, 'neighbor letter');
   return [
-    ...(hasForm ? ['Sign the permit form.'] : []),
+    ...listSignatureTasks(job).map((task) => `${task}.`),
     ...(isConsentFiled(job) ? [`Get ${letterText} signed.`] : []),
     ...listFilingSteps(job),
     'Call 811 a few working days before you dig.',

@@ -18,11 +18,14 @@ export type SeparateFile = { id: string; title: string } & (
 export function listSeparateFiles(job: Job): SeparateFile[] {
   return listIncludedCitySections(job).flatMap((sectionId): SeparateFile[] => {
     if (sectionId === 'attachments') {
-      return job.documents.attachments.map((attachment) => ({
-        id: attachment.id,
-        title: attachment.name,
-        attachment,
-      }));
+      return job.documents.attachments.flatMap((attachment) => {
+        const { id, name, form } = attachment;
+        const original = { id, title: name, attachment };
+        const request = { kind: 'city', sectionId, attachmentId: id } as const;
+        return form
+          ? [{ id: `filled:${id}`, title: `${name}, filled in`, request }, original]
+          : [original];
+      });
     }
     if (sectionId === 'neighborLetter') {
       return listLetterCopies(job).map((recipient) => ({

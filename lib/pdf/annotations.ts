@@ -1,8 +1,5 @@
-import { readNumbers } from './pdfObjects';
-import { toMatrix, transformBox } from './matrix';
 import {
   AcroButtonFlags,
-  AcroFieldFlags,
   AnnotationFlags,
   concatTransformationMatrix,
   drawObject,
@@ -13,23 +10,25 @@ import {
   PDFStream,
 } from '@cantoo/pdf-lib';
 
-import type { Box } from '@/lib/geometry/box';
+import { type Bounds, getBoundsSize } from '@/lib/geometry/bounds';
 import { cleanText } from '@/lib/text/cleanText';
 
-import { lookUp, readArray, readNumber, readRectangle, readText } from './pdfObjects';
+import { toMatrix, transformBounds } from './matrix';
+import { lookUp, readArray, readNumber, readNumbers, readRectangle, readText } from './pdfObjects';
 
-/** `static` is a read-only field or a markup annotation. */
-type AnnotationKind = 'text' | 'choice' | 'checkbox' | 'signature' | 'button' | 'static';
+/** `markup` is any annotation that is not a field. */
+type AnnotationKind = 'text' | 'choice' | 'checkbox' | 'signature' | 'button' | 'markup';
 
 export type Annotation = {
   dictionary: PDFDict;
   kind: AnnotationKind;
   /** In the page's own coordinates. */
-  rectangle: Box;
+  bounds: Bounds;
   name: string;
   tooltip: string;
   /** The text that the field holds, or the state name of a checked box. */
-  presetValue: string;
+  value: string;
+  isSigned: boolean;
 };
 
 const MAX_FIELD_DEPTH = 16;
@@ -47,7 +46,7 @@ function listAncestors(dictionary: PDFDict): PDFDict[] {
 
 function getKind(fieldType: string, fieldFlags: number): AnnotationKind {
   if (fieldType === 'Sig') return 'signature';
-  if (fieldType === '' || fieldFlags & AcroFieldFlags.ReadOnly) return 'static';
+  if (fieldType === '') return 'markup';
   if (fieldType === 'Btn') return fieldFlags & AcroButtonFlags.PushButton ? 'button' : 'checkbox';
   return fieldType === 'Ch' ? 'choice' : 'text';
 }
@@ -68,10 +67,11 @@ function readAnnotation(dictionary: PDFDict): Annotation {
   return {
     dictionary,
     kind,
-    rectangle: readRectangle(lookUp(dictionary, 'Rect')),
+    bounds: readRectangle(lookUp(dictionary, 'Rect')),
     name: cleanText(listInherited('T').map(readText).reverse().join('.')),
     tooltip: readInherited('TU'),
-    presetValue: isUnset ? '' : value,
+    value: isUnset ? '' : value,
+    isSigned: kind === 'signature' && listInherited('V').length > 0,
   };
 }
 
@@ -82,7 +82,7 @@ export function listVisibleAnnotations(page: PDFPage): Annotation[] {
     .filter((object) => object instanceof PDFDict)
     .filter((dictionary) => !(readNumber(lookUp(dictionary, 'F')) & hiddenFlags))
     .map(readAnnotation)
-    .filter(({ rectangle }) => rectangle.width > 0 && rectangle.height > 0);
+    .filter(({ bounds }) => bounds.maxX > bounds.minX && bounds.maxY > bounds.minY);
 }
 
 /** Whether a viewer lets the page show through `annotation`. */
@@ -97,21 +97,22 @@ export function isBlended({ dictionary }: Annotation): boolean {
 /** Fits the annotation's appearance to its rectangle, as in section 12.5.5 of ISO 32000-1. */
 export function drawAppearance(
   page: PDFPage,
-  { dictionary, rectangle }: Annotation,
+  { dictionary, bounds }: Annotation,
   stateName = readText(lookUp(dictionary, 'AS')),
 ): PDFOperator[] {
   const normal = lookUp(dictionary, 'AP', 'N');
   const appearance = normal instanceof PDFStream ? normal : lookUp(normal, stateName);
   const isPrinted = readNumber(lookUp(dictionary, 'F')) & AnnotationFlags.Print;
-  const source = transformBox(
+  const source = transformBounds(
     toMatrix(readNumbers(lookUp(appearance, 'Matrix'))),
     readRectangle(lookUp(appearance, 'BBox')),
   );
-  if (!appearance || !isPrinted || source.width === 0 || source.height === 0) return [];
-  const scaleX = rectangle.width / source.width;
-  const scaleY = rectangle.height / source.height;
-  const x = rectangle.x - source.x * scaleX;
-  const y = rectangle.y - source.y * scaleY;
+  const sourceSize = getBoundsSize(source);
+  if (!appearance || !isPrinted || sourceSize.width === 0 || sourceSize.height === 0) return [];
+  const scaleX = getBoundsSize(bounds).width / sourceSize.width;
+  const scaleY = getBoundsSize(bounds).height / sourceSize.height;
+  const x = bounds.minX - source.minX * scaleX;
+  const y = bounds.minY - source.minY * scaleY;
   return [
     concatTransformationMatrix(scaleX, 0, 0, scaleY, x, y),
     drawObject(page.node.newXObject('Annotation', page.doc.context.register(appearance))),

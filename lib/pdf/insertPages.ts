@@ -15,17 +15,25 @@ function readList(dictionary: PDFDict | undefined, ...keys: string[]): PDFObject
   return list instanceof PDFArray ? list.asArray() : [];
 }
 
+function readSetting({ catalog }: PDFDocument, key: string): PDFObject[] {
+  return readList(catalog, 'OCProperties', 'D', key);
+}
+
+/** References to the layers of `document` that are off when it is opened. */
+export function listHiddenLayers(document: PDFDocument): PDFObject[] {
+  const { catalog } = document;
+  if (readText(lookUp(catalog, 'OCProperties', 'D', 'BaseState')) !== 'OFF')
+    return readSetting(document, 'OFF');
+  return readList(catalog, 'OCProperties', 'OCGs').filter(
+    (layer) => !readSetting(document, 'ON').includes(layer),
+  );
+}
+
 /** Adds the layers of `source` to `document`, each as visible as it was. An unlisted layer would show. */
 function mergeLayers(document: PDFDocument, source: PDFDocument, copier: PDFObjectCopier): void {
   const layers = readList(source.catalog, 'OCProperties', 'OCGs');
   if (layers.length === 0) return;
-  const readSetting = ({ catalog }: PDFDocument, key: string): PDFObject[] =>
-    readList(catalog, 'OCProperties', 'D', key);
-  const isOffByDefault =
-    readText(lookUp(source.catalog, 'OCProperties', 'D', 'BaseState')) === 'OFF';
-  const hiddenLayers = isOffByDefault
-    ? layers.filter((layer) => !readSetting(source, 'ON').includes(layer))
-    : readSetting(source, 'OFF');
+  const hiddenLayers = listHiddenLayers(source);
   const properties = document.context.obj({
     OCGs: [...readList(document.catalog, 'OCProperties', 'OCGs'), ...layers.map(copier.copy)],
     D: {

@@ -1,7 +1,5 @@
-import { getBounds } from '@/lib/geometry/bounds';
-import { getBottom, getRight } from '@/lib/geometry/box';
+import { type Bounds, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
 import type { PagePoint } from '@/lib/geometry/point';
-import type { Box } from '@/lib/geometry/box';
 
 /** A PDF transformation matrix. */
 export type Matrix = [a: number, b: number, c: number, d: number, e: number, f: number];
@@ -13,7 +11,7 @@ export function toMatrix(numbers: number[]): Matrix {
   return numbers.length === 6 ? (numbers as Matrix) : IDENTITY_MATRIX;
 }
 
-function transformPoint([a, b, c, d, e, f]: Matrix, x: number, y: number): PagePoint {
+export function transformPoint([a, b, c, d, e, f]: Matrix, x: number, y: number): PagePoint {
   return { x: a * x + c * y + e, y: b * x + d * y + f };
 }
 
@@ -31,14 +29,9 @@ export function multiplyMatrices(first: Matrix, second: Matrix): Matrix {
   ];
 }
 
-/** The bounding box of `box` after the transformation. Its size is never negative. */
-export function transformBox(matrix: Matrix, box: Box): Box {
-  const { minX, minY, maxX, maxY } = getBounds(
-    [box.x, getRight(box)].flatMap((x) =>
-      [box.y, getBottom(box)].map((y) => transformPoint(matrix, x, y)),
-    ),
-  );
-  return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
+/** The bounding box of `bounds` after the transformation. */
+export function transformBounds(matrix: Matrix, bounds: Bounds): Bounds {
+  return getBounds(listBoundsCorners(bounds).map(({ x, y }) => transformPoint(matrix, x, y)));
 }
 
 export function invertMatrix([a, b, c, d, e, f]: Matrix): Matrix {

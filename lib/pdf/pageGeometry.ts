@@ -1,8 +1,6 @@
 import { type PDFPage, reduceRotation } from '@cantoo/pdf-lib';
 
-import type { Bounds } from '@/lib/geometry/bounds';
-import type { Box } from '@/lib/geometry/box';
-import type { Size } from '@/lib/geometry/bounds';
+import type { Bounds, Size } from '@/lib/geometry/bounds';
 
 import type { Matrix } from './matrix';
 import { readRectangle } from './pdfObjects';
@@ -14,20 +12,16 @@ type PageGeometry = Size & {
   matrix: Matrix;
 };
 
-function intersectBoxes(boxes: Box[]): Bounds {
-  return {
-    minX: Math.max(...boxes.map(({ x }) => x)),
-    minY: Math.max(...boxes.map(({ y }) => y)),
-    maxX: Math.min(...boxes.map(({ x, width }) => x + width)),
-    maxY: Math.min(...boxes.map(({ y, height }) => y + height)),
-  };
-}
-
 function getVisibleBounds({ node }: PDFPage): Bounds {
   const mediaBox = readRectangle(node.MediaBox());
-  const cropped = intersectBoxes([mediaBox, readRectangle(node.CropBox())]);
-  const hasArea = cropped.maxX > cropped.minX && cropped.maxY > cropped.minY;
-  return hasArea ? cropped : intersectBoxes([mediaBox]);
+  const cropBox = readRectangle(node.CropBox());
+  const cropped = {
+    minX: Math.max(mediaBox.minX, cropBox.minX),
+    minY: Math.max(mediaBox.minY, cropBox.minY),
+    maxX: Math.min(mediaBox.maxX, cropBox.maxX),
+    maxY: Math.min(mediaBox.maxY, cropBox.maxY),
+  };
+  return cropped.maxX > cropped.minX && cropped.maxY > cropped.minY ? cropped : mediaBox;
 }
 
 /** The page as a viewer shows it: cropped, then rotated. */

@@ -1,5 +1,4 @@
 import {
-  decodePDFRawStream,
   PDFArray,
   PDFDict,
   PDFHexString,
@@ -11,9 +10,9 @@ import {
   PDFString,
 } from '@cantoo/pdf-lib';
 
-import type { Box } from '@/lib/geometry/box';
+import { type Bounds, getBounds } from '@/lib/geometry/bounds';
 
-import { IDENTITY_MATRIX, transformBox } from './matrix';
+import { decodeStream } from './decodeStream';
 
 // Real forms omit required entries or give them the wrong type. pdf-lib's typed lookups throw for
 // those, so these readers return an empty value instead.
@@ -46,11 +45,15 @@ export function readText(object: PDFObject | undefined): string {
 }
 
 /** A PDF rectangle may name any two opposite corners. */
-export function readRectangle(object: PDFObject | undefined): Box {
+export function readRectangle(object: PDFObject | undefined): Bounds {
   const [x = 0, y = 0, oppositeX = 0, oppositeY = 0] = readNumbers(object);
-  return transformBox(IDENTITY_MATRIX, { x, y, width: oppositeX - x, height: oppositeY - y });
+  return getBounds([
+    { x, y },
+    { x: oppositeX, y: oppositeY },
+  ]);
 }
 
-export function readStream(object: PDFObject | undefined): Uint8Array {
-  return object instanceof PDFRawStream ? decodePDFRawStream(object).decode() : new Uint8Array();
+/** The decoded contents of a stream. Empty for one that decodes to more than `maxBytes`. */
+export function readStream(object: PDFObject | undefined, maxBytes: number): Uint8Array {
+  return (object instanceof PDFRawStream && decodeStream(object, maxBytes)) || new Uint8Array();
 }

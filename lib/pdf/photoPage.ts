@@ -1,7 +1,6 @@
 import { PageSizes, PDFDocument } from '@cantoo/pdf-lib';
 
-import type { Size } from '@/lib/geometry/bounds';
-import type { Box } from '@/lib/geometry/box';
+import { type Bounds, createBox, getBoundsSize, type Size } from '@/lib/geometry/bounds';
 
 import { saveDocument } from './saveDocument';
 
@@ -9,13 +8,16 @@ import { saveDocument } from './saveDocument';
 const MARGIN = 20;
 
 /** The part of `page` that `photo` fills. It is centered, so y may run either way. */
-export function getPhotoBox(photo: Size, page: Size): Box {
+export function getPhotoBounds(photo: Size, page: Size): Bounds {
   const scale = Math.min(
     (page.width - 2 * MARGIN) / photo.width,
     (page.height - 2 * MARGIN) / photo.height,
   );
-  const [width, height] = [photo.width * scale, photo.height * scale];
-  return { x: (page.width - width) / 2, y: (page.height - height) / 2, width, height };
+  return createBox(
+    { x: page.width / 2, y: page.height / 2 },
+    photo.width * scale,
+    photo.height * scale,
+  );
 }
 
 /** A Letter page, turned like the photo, that `jpeg` fills. */
@@ -25,6 +27,9 @@ export async function createPhotoPdf(jpeg: Uint8Array): Promise<Uint8Array> {
   const [shortSide, longSide] = PageSizes.Letter;
   const [width, height] =
     image.width > image.height ? [longSide, shortSide] : [shortSide, longSide];
-  document.addPage([width, height]).drawImage(image, getPhotoBox(image, { width, height }));
+  const bounds = getPhotoBounds(image, { width, height });
+  document
+    .addPage([width, height])
+    .drawImage(image, { x: bounds.minX, y: bounds.minY, ...getBoundsSize(bounds) });
   return saveDocument(document);
 }

@@ -77,6 +77,12 @@ function isolateContent(page: PDFPage, budget: DecodeBudget): void {
   node.set(PDFName.Contents, context.register(context.contentStream([drawObject('Original')])));
 }
 
+/** Leaves each page of `source` with only what affects its look, and safe to draw on. */
+export function isolatePages(source: PDFDocument): void {
+  const budget = { remainingBytes: MAX_CONTENT_MEGABYTES * BYTES_PER_MEGABYTE };
+  for (const page of source.getPages()) isolateContent(page, budget);
+}
+
 /**
  * The pages of `source`, which it modifies, as a viewer shows them: decrypted, with no form, and
  * ready to be copied and stamped.
@@ -86,11 +92,8 @@ export async function createPrintablePdf(
   fonts: Services['fonts'],
 ): Promise<Uint8Array> {
   await updateFieldAppearances(source, fonts);
-  const budget = { remainingBytes: MAX_CONTENT_MEGABYTES * BYTES_PER_MEGABYTE };
-  for (const page of source.getPages()) {
-    isolateContent(page, budget);
-    flattenEntries(page);
-  }
+  isolatePages(source);
+  source.getPages().forEach(flattenEntries);
   const document = await PDFDocument.create();
   await insertPages(document, source);
   return saveDocument(document);

@@ -1,4 +1,4 @@
-import type { CityForm } from '@/lib/model/cityForm';
+import type { CityForm } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
 
 /** The job's copy of its city's form. Null also after the job has moved to another city. */

@@ -1,3 +1,4 @@
+import type { Form } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
 import { listIncludedSections } from '@/lib/model/sections';
 import { formatList } from '@/lib/text/format';
@@ -8,7 +9,7 @@ import { describeExpiryProblem } from './licenseExpiry';
 import { addressFormSchema, contactFormSchema } from './validation';
 import { getBuilder, isRemovingFence } from './values/questions';
 
-export type MissingPermitItem = { message: string; screenName: 'applicant' | 'city-form' };
+export type MissingPermitItem = { message: string; screenName: 'applicant' };
 
 const MAX_NAMED_QUESTION_COUNT = 2;
 
@@ -29,7 +30,7 @@ function listCorrectionMessages(job: Job): string[] {
   return checks.flatMap(([isValid, subject]) => (isValid ? [] : `Check the ${subject}`));
 }
 
-function listContactMessages(job: Job, hasForm: boolean): string[] {
+function listContactMessages(job: Job, keys: string[]): string[] {
   const { applicantRole } = job.people;
   const contacts = { owner: getOwner(job), tenant: getTenant(job), contractor: getContractor(job) };
   return Object.entries(contacts).flatMap(([role, contact]) => {
@@ -39,28 +40,44 @@ function listContactMessages(job: Job, hasForm: boolean): string[] {
     return describeEmptyValues(role, {
       name: contact.name,
       'phone number': contact.phone,
-      ...(hasForm && { address: contact.address }),
-      ...(hasForm &&
+      ...(keys.some((key) => key === `${role}_address` || key === `${role}_street`) && {
+        address: contact.address,
+      }),
+      ...(keys.includes('contractor_license') &&
         'licenseNumber' in contact && { 'license number': contacts.contractor.licenseNumber }),
     });
   });
 }
 
-/** The value keys on the form that the packet uses. */
-function listRequestedKeys(job: Job): string[] {
-  const entries = getSelectedCityForm(job)?.entries;
-  if (entries)
-    return entries.flatMap(({ content }) => ('valueKey' in content ? content.valueKey : []));
+function listEntryKeys(form: Form | undefined): string[] {
+  return (
+    form?.entries.flatMap(({ content }) => ('valueKey' in content ? content.valueKey : [])) ?? []
+  );
+}
+
+function listPermitFormKeys(job: Job): string[] {
+  const cityForm = getSelectedCityForm(job);
+  if (cityForm) return listEntryKeys(cityForm);
   const fields = job.property.city?.formTemplate?.blocks.flatMap((block) => block.fields) ?? [];
   return fields.flatMap(({ valueKey }) => valueKey ?? []);
 }
 
-function listAnswerMessages(job: Job): string[] {
+/** The value keys on the forms that the packet includes. */
+function listRequestedKeys(job: Job): string[] {
+  const sectionIds = listIncludedSections(job);
+  const attachments = sectionIds.includes('attachments') ? job.documents.attachments : [];
+  return [
+    ...(sectionIds.includes('permitForm') ? listPermitFormKeys(job) : []),
+    ...attachments.flatMap(({ form }) => listEntryKeys(form)),
+  ];
+}
+
+function listAnswerMessages(job: Job, keys: string[]): string[] {
   const questions: [keyPattern: RegExp, isUnanswered: boolean, text: string][] = [
     [/^applicant_/, job.people.applicantRole === null, 'who is applying'],
     [/^(builder|contractor_)/, getBuilder(job) === null, 'who will build'],
     [/^work_type/, job.property.isReplacement === null, 'the type of work'],
-    [/^work_(value|amount)/, job.documents.workValue.trim() === '', 'the value of the work'],
+    [/^work_value/, job.documents.workValue.trim() === '', 'the value of the work'],
     [/^removing_fence/, isRemovingFence(job) === null, 'whether a fence is removed'],
     [
       /^fence_ownership/,
@@ -69,7 +86,6 @@ function listAnswerMessages(job: Job): string[] {
     ],
     [/^next_to_water/, job.property.isNextToWater === null, 'whether the lot is next to water'],
   ];
-  const keys = listRequestedKeys(job);
   const texts = questions
     .filter(
       ([keyPattern, isUnanswered]) => isUnanswered && keys.some((key) => keyPattern.test(key)),
@@ -81,26 +97,13 @@ function listAnswerMessages(job: Job): string[] {
   return texts.length > 0 ? [`The permit form asks ${formatList(texts)}`] : [];
 }
 
-function listCityFormMessages(job: Job): string[] {
-  const entries = getSelectedCityForm(job)?.entries;
-  if (entries?.length === 0) return ['Fill in the city’s form'];
-  const hasEmptyText = entries?.some(({ content }) => content.kind === 'text' && !content.text);
-  return hasEmptyText ? ['Add this job’s own text to the city’s form'] : [];
-}
-
 /** What a permit office would send the applicant back for. None of it blocks a build. */
 export function listMissingPermitItems(job: Job): MissingPermitItem[] {
-  const hasForm = listIncludedSections(job).includes('permitForm');
-  const createItems = (
-    screenName: MissingPermitItem['screenName'],
-    messages: string[],
-  ): MissingPermitItem[] => messages.map((message) => ({ message, screenName }));
-  const contactItems = createItems('applicant', listContactMessages(job, hasForm));
-  if (!hasForm) return contactItems;
-  return [
-    ...contactItems,
-    ...createItems('applicant', listCorrectionMessages(job)),
-    ...createItems('applicant', listAnswerMessages(job)),
-    ...createItems('city-form', listCityFormMessages(job)),
+  const keys = listRequestedKeys(job);
+  const messages = [
+    ...listContactMessages(job, keys),
+    ...(keys.length > 0 ? listCorrectionMessages(job) : []),
+    ...listAnswerMessages(job, keys),
   ];
+  return messages.map((message) => ({ message, screenName: 'applicant' }));
 }

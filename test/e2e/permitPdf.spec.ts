@@ -1,12 +1,13 @@
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { expect, test } from '@playwright/test';
 
+import { createMemoryFiles } from '@/dev/memoryFiles';
 import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
-import { importForm } from '@/lib/formFill/import/importForm';
-import { loadFormFont } from '@/lib/pdf/formFont';
+import { getJobFormDirectory, writeFormFiles } from '@/lib/formFill/formFiles';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
 import { selectSections } from '@/test/fixtures/packetJobs';
+import { importDocument } from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 
 import { buildPacketPdf, readPages, readPageTexts } from './support/packet';
@@ -66,11 +67,13 @@ for (const rotation of [0, 90, 180, 270, -90]) {
     field.addToPage(page, { x: 200, y: 300, width, height, borderWidth: 0 });
     const sourcePdf = await document.save();
 
-    const { blankPdf, entries } = await importForm(sourcePdf);
-    const font = await loadFormFont(diskFonts);
+    const form = await importDocument(document);
+    const job = createPermitJob();
+    const files = createMemoryFiles();
+    await writeFormFiles(files, getJobFormDirectory(job.id, form), form);
     const source = await readDisplayedPage(sourcePdf);
     const filled = await readDisplayedPage(
-      await fillFormPdf(blankPdf, { job: createPermitJob(), entries, font }),
+      await (await fillFormPdf(job, form, { files, fonts: diskFonts })).save(),
     );
 
     const [x1, y1, x2, y2] = source.viewport.convertToViewportRectangle([

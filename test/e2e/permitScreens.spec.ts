@@ -37,6 +37,7 @@ test('the typed owner is on the application page, with the server unreachable', 
     (route) => route.abort(),
   );
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
+  await tapButton(page, /before you file/);
   await tapButton(page, /Add the owner’s name/);
   await page.getByRole('textbox', { name: 'Owner’s name' }).fill('Sample Nguyễn');
   await tapButton(page, 'Done');
@@ -51,9 +52,7 @@ test('the city’s filled pages replace the application page', async ({ page }) 
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
   await tapButton(page, /Edit.*Permit form/i);
   await chooseCityForm(page, await createSampleForm());
-  await tapButton(page, 'Next page');
-  await tapFormPoint(page, 170, 76);
-  await page.getByText('Suggested').tap();
+  await tapButton(page, 'Fill in 1 blank for me');
   await tapButton(page, 'Back');
   await tapButton(page, 'Done');
 
@@ -68,23 +67,23 @@ test('after a pinch, a value moves and resizes with the finger', async ({ page }
   await openApp(page, `/jobs/${job.id}/permit-form`, [job]);
   await chooseCityForm(page, await createSampleForm());
   const { x, y } = await locateFormPoint(page, 100, 200);
-  const pinch = await beginTouch(page, { x, y: y - 40 }, { x, y: y + 40 });
-  await pinch.moveTo({ x, y: y - 90 }, { x, y: y + 90 });
+  const pinch = await beginTouch(page, { x, y: y - 90 }, { x, y: y + 90 });
+  await pinch.moveTo({ x, y: y - 55 }, { x, y: y + 55 });
   await pinch.release();
-  await expect.poll(async () => (await locateFormPoint(page, 612, 0)).x).toBeGreaterThan(480);
+  await expect.poll(async () => (await locateFormPoint(page, 612, 0)).x).toBeLessThan(660);
 
   await tapFormPoint(page, 170, 292);
-  await expect(page.getByLabel('Selected: Height. 6 ft')).toBeVisible();
-  await dragOnForm(page, [170, 292], [200, 392]);
-  await dragOnForm(page, [322, 400], [282, 420]);
+  await expect(page.getByLabel('Selected: Height of fence. 6 ft')).toBeVisible();
+  await dragOnForm(page, [170, 292], [180, 392]);
+  await dragOnForm(page, [302, 400], [262, 420]);
 
   const expectNear = (value: number) => expect.closeTo(value, -0.5);
   await expect
-    .poll(async () => (await readStoredJobs(page))[0].documents.cityForm?.entries.at(-1)?.box)
+    .poll(async () => (await readStoredJobs(page))[0].documents.cityForm?.entries.at(-1)?.bounds)
     .toEqual({
-      x: expectNear(151),
-      y: expectNear(384.5),
-      width: expectNear(121),
-      height: expectNear(35),
+      minX: expectNear(131),
+      minY: expectNear(384.5),
+      maxX: expectNear(252),
+      maxY: expectNear(419.5),
     });
 });

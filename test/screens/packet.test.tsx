@@ -3,6 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { getCity } from '@/test/fixtures/cities';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { selectSections, setPacketInputs } from '@/test/fixtures/packetJobs';
+import { createCityForm } from '@/test/fixtures/permitForms';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 import { createBackYardPlan } from '@/test/fixtures/plans';
 
@@ -129,7 +130,7 @@ test('a damaged photo is named', async () => {
 });
 
 test('a city form whose file is missing gives way to our application page', async () => {
-  const cityForm = { cityId: 'gp-park-mi', directoryName: 'lost', displayName: '', entries: [] };
+  const cityForm = createCityForm();
   const { printer } = await openPacket(createPermitJob({ cityForm, isCityFormSelected: true }));
   await buildPdf();
   expect(screen.getByText(/our application page instead/)).toBeVisible();
@@ -167,7 +168,7 @@ test('sharing the city’s copy is followed by what to do next', async () => {
   await buildPdf();
   await pressControl('Share');
   expect(sharing.sharePdf).toHaveBeenCalledWith(expect.stringContaining('permit-application'));
-  expect(await screen.findByText('Sign the permit form.')).toBeOnTheScreen();
+  expect(await screen.findByText('Have the permit form signed by the owner.')).toBeOnTheScreen();
 });
 
 test('the chosen neighbor’s letter prints by itself', async () => {

@@ -2,13 +2,22 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { getRememberedForm, getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
 import type { PickedDocument } from '@/lib/services/types';
-import { createFormPdf, createPickedForm, createSampleForm } from '@/test/fixtures/permitForms';
+import { setPreference } from '@/lib/storage/preferences';
+import { createGridJob } from '@/test/fixtures/jobs';
+import {
+  createCityForm,
+  createFormPdf,
+  createPickedForm,
+  createSampleForm,
+} from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 
 import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
 
 const PAGE_MARGIN = 8;
+const PAGE_SCALE = 2;
 
 let sampleForm: PickedDocument;
 beforeAll(async () => {
@@ -24,8 +33,8 @@ async function openPermitForm(document: PickedDocument | null, job = createPermi
 async function openEditor(job = createPermitJob(), document = sampleForm) {
   const result = await openPermitForm(document, job);
   await pressControl('Choose the PDF');
-  // At this width one screen point is one page point.
-  const layout = { width: 612 + 2 * PAGE_MARGIN, height: 900 };
+  // At this width the page fits at `PAGE_SCALE`.
+  const layout = { width: 612 * PAGE_SCALE + 2 * PAGE_MARGIN, height: 2000 };
   fireEvent(await screen.findByTestId('form-viewport'), 'layout', { nativeEvent: { layout } });
   await screen.findByTestId('pdf-viewer');
   return result;
@@ -37,8 +46,8 @@ function tapPage(x: number, y: number) {
       getByGestureTestId('tap-form'),
       [State.BEGAN, State.ACTIVE, State.END].map((state) => ({
         state,
-        x: x + PAGE_MARGIN,
-        y: y + PAGE_MARGIN,
+        x: x * PAGE_SCALE + PAGE_MARGIN,
+        y: y * PAGE_SCALE + PAGE_MARGIN,
       })),
     ),
   );
@@ -58,94 +67,133 @@ test('a damaged file is refused, and our page stays selected', async () => {
   await openPermitForm(createPickedForm(Uint8Array.of(1, 2, 3)));
   await pressControl('Choose the PDF');
   expect(await screen.findByText(/is damaged or isn’t a PDF/)).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: 'Use our application page' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Our application page' })).toBeChecked();
 });
 
-test('own text goes into the tapped field as it is typed', async () => {
-  const { job } = await openEditor();
+async function typeZone() {
   await tapPage(180, 245);
-  await pressControl('Text', 'radio');
   await enterText('Your text', 'R-1');
+}
+
+test('own text goes into the tapped field when it is saved', async () => {
+  const { job } = await openEditor();
+  await typeZone();
+  await pressControl('Save');
   expect(await readLastEntry(job.id)).toMatchObject({
     content: { text: 'R-1' },
-    box: { y: 236.5 },
+    bounds: { minY: 236.5 },
   });
+});
+
+test('closing either sheet changes nothing', async () => {
+  const { job } = await openEditor();
+  const savedJob = await readStoredJob(job.id);
+  await typeZone();
+  await pressControl('Close');
+  await pressControl('More');
+  await pressControl('Close');
+  expect(await readStoredJob(job.id)).toEqual(savedJob);
 });
 
 test('a check mark goes where the user taps outside any field', async () => {
   const { job } = await openEditor();
   await tapPage(300, 600);
+  await pressControl('Choose from this job');
   await pressControl('Check', 'radio');
   await pressControl('Check mark, Checked');
-  expect((await readLastEntry(job.id))?.box).toEqual({ x: 293.5, y: 593.5, width: 13, height: 13 });
+  expect((await readLastEntry(job.id))?.bounds).toEqual({
+    minX: 293.5,
+    minY: 593.5,
+    maxX: 306.5,
+    maxY: 606.5,
+  });
 });
 
-test('a blank on a later page is filled and moved without gestures', async () => {
-  const { job } = await openEditor();
-  await pressControl('Next page');
-  await pressControl('Estimated cost');
-  fireEvent.press(await screen.findByText('Suggested'));
-  const placed = await readLastEntry(job.id);
-  expect(placed).toMatchObject({ pageIndex: 1, content: { valueKey: 'work_amount' } });
+test('Next steps through the blanks, past a third party’s and onto the next page', async () => {
+  await openEditor();
+  await pressControl('Next blank');
+  expect(screen.getByLabelText(/^Selected: Job address/)).toBeOnTheScreen();
+  for (let stepCount = 0; stepCount < 10; stepCount++) await pressControl('Next');
+  expect(screen.getByLabelText('Selected: Estimated cost. Empty')).toBeOnTheScreen();
+});
 
+test('a value is moved without gestures', async () => {
+  const { job } = await openEditor();
+  await pressControl('Next blank');
   fireEvent(screen.getByLabelText(/^Selected/), 'accessibilityAction', {
     nativeEvent: { actionName: 'Move down' },
   });
-  expect((await readLastEntry(job.id))?.box.y).toBe(placed!.box.y + 6);
+  expect((await readLastEntry(job.id))?.bounds.minY).toBe(92.5 + 6);
 });
 
-test('the suggestions for a flat page are applied together', async () => {
-  await openEditor();
-  await pressControl('Next page');
+test('suggestions stay available after a manual entry, and each edit can be undone', async () => {
+  const { job } = await openEditor();
+  const { documents } = await readStoredJob(job.id);
+  await typeZone();
+  await pressControl('Save');
+  await pressControl('Deselect');
   await pressControl('Fill in 1 blank for me');
-  expect(screen.getByText('Value, without the $ sign · 6,400')).toBeOnTheScreen();
-});
+  expect(await readLastEntry(job.id)).toMatchObject({
+    pageIndex: 1,
+    content: { printedUnit: '$' },
+  });
 
-test('on a scan, a tap just after a value starts the next one', async () => {
-  await openEditor(createPermitJob(), createPickedForm(await createFormPdf([])));
-  await tapPage(100, 300);
-  await pressControl('Site’s state, MI');
-  await tapPage(150, 300);
-  await pressControl('Site’s ZIP code, 48230');
-  expect(screen.getAllByText('Placed by you')).toHaveLength(2);
-});
-
-test('removing a recognized value can be undone', async () => {
-  await openEditor();
-  await tapPage(200, 149);
-  await pressControl('Remove');
-  expect(screen.queryByText('Owner’s name · Sample Nguyễn')).toBeNull();
   await pressControl('Undo');
-  expect(screen.getByText('Owner’s name · Sample Nguyễn')).toBeOnTheScreen();
+  await pressControl('Undo');
+  expect((await readStoredJob(job.id)).documents).toEqual(documents);
+});
+
+test('a file with answers offers this job’s', async () => {
+  const bytes = await createFormPdf([{ name: 'Owner Name', value: 'First Client' }]);
+  await openEditor(createPermitJob(), createPickedForm(bytes));
+  expect(screen.getByText('First Client')).toBeOnTheScreen();
+  await pressControl('Use this job’s');
+  expect(screen.queryByText('First Client')).toBeNull();
+  expect(screen.getByText('Sample Nguyễn')).toBeOnTheScreen();
 });
 
 test('a name that the font cannot print is explained', async () => {
   await openEditor(createPermitJob({ owner: { ...COMPLETE_PERMIT_INPUTS.owner, name: '李' } }));
-  await pressControl(/Owner’s name won’t print well/);
+  await pressControl('“Owner” won’t print well');
   expect(screen.getByText(/“李” can’t be printed/)).toBeOnTheScreen();
 });
 
-test('switching back to our page keeps the city’s form', async () => {
-  const { job } = await openEditor();
-  await pressControl('Done');
-  await pressControl('Use our application page', 'radio');
-  expect((await readStoredJob(job.id)).documents).toMatchObject({
-    isCityFormSelected: false,
-    cityForm: { displayName: 'Fence Permit.pdf' },
-  });
-});
-
-test('the next job in the city gets the form with its own values', async () => {
+test('a form confirmed to be blank opens in the next job, whose packet keeps our page', async () => {
   const { services } = await openEditor();
+  await pressControl('Done');
+  await pressControl('Save for my next jobs');
+  await pressControl('It’s blank');
+  await screen.findByText('Saved for your next jobs');
+
   const job = createPermitJob({ owner: { ...COMPLETE_PERMIT_INPUTS.owner, name: 'Second Owner' } });
   await restartApp({ url: `/jobs/${job.id}/permit-form`, jobs: [job], services });
-  await pressControl('Review and fill in');
-  expect(await screen.findByText('Owner’s name · Second Owner')).toBeOnTheScreen();
+  await pressControl('Fill in');
+  expect(await screen.findByLabelText('Owner, Second Owner')).toBeOnTheScreen();
+  expect((await readStoredJob(job.id)).documents.isCityFormSelected).toBe(false);
+});
+
+test('a form that was remembered without asking is shown first, and can be deleted', async () => {
+  const { services } = await openPermitForm(null);
+  await services.files.writeBytes('city-forms/form/blank.pdf', Uint8Array.of(1));
+  const remembered = { form: createCityForm(), isConfirmedBlank: false };
+  await act(async () => setPreference(getRememberedFormPreference('gp-park-mi'), remembered));
+  await pressControl('The city’s own form', 'radio');
+  await pressControl('It has writing');
+  expect(getRememberedForm('gp-park-mi')).toBeNull();
+});
+
+test('an attachment is filled in outside any covered city', async () => {
+  const job = createGridJob({ people: createPermitJob().people });
+  const pickers = { pickPhotos: jest.fn(), pickPdf: async () => sampleForm };
+  await renderApp({ url: `/jobs/${job.id}/attachments`, jobs: [job], services: { pickers } });
+  await pressControl('Attach a PDF');
+  fireEvent.press(await screen.findByLabelText('Fill in “Fence Permit.pdf”'));
+  expect(await screen.findByLabelText('Owner, Sample Nguyễn')).toBeOnTheScreen();
 });
 
 test('a form whose files are gone says so', async () => {
-  const { job } = await openEditor();
-  await restartApp({ url: `/jobs/${job.id}/city-form` });
+  const job = createPermitJob({ cityForm: createCityForm() });
+  await renderApp({ url: `/jobs/${job.id}/form`, jobs: [job] });
   expect(await screen.findByText(/Its file is missing or damaged/)).toBeOnTheScreen();
 });
 

@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { chooseCityForm, locateFormPoint, tapFormPoint } from '@/test/e2e/support/cityForm';
 import { createGridJob } from '@/test/fixtures/jobs';
-import { createSampleForm } from '@/test/fixtures/permitForms';
+import { createFormPdf, createSampleForm } from '@/test/fixtures/permitForms';
 import { createPermitJob, DEFAULT_PERMIT_INPUTS } from '@/test/fixtures/permitJobs';
 
 import { captureScreen } from './captureScreen';
@@ -25,39 +25,48 @@ test('outside the cities with a form', async ({ page }) => {
   await captureScreen(page, 'applicant-basic', 'Who is applying?');
   await page.goto(`/jobs/${job.id}/permit-form`);
   await captureScreen(page, 'permit-form-none', 'No form on file here');
-  await page.goto(`/jobs/${job.id}/city-form`);
-  await captureScreen(page, 'city-form-missing', 'The city’s form isn’t here');
+  await page.goto(`/jobs/${job.id}/form`);
+  await captureScreen(page, 'form-missing', 'This form can’t be opened');
 });
 
 test('the city’s own form', async ({ page }) => {
   const job = createPermitJob({ contractor: DEFAULT_PERMIT_INPUTS.contractor });
   await openApp(page, `/jobs/${job.id}/permit-form`, [job]);
-  await captureScreen(page, 'permit-form', 'Use our application page');
+  await captureScreen(page, 'permit-form', 'Our application page');
   await chooseCityForm(page, Uint8Array.of(1, 2, 3));
   await captureScreen(page, 'permit-form-refused', 'Couldn’t use that form');
 
   await chooseCityForm(page, await createSampleForm());
   await locateFormPoint(page, 0, 0);
-  await captureScreen(page, 'city-form', /Tap any blank/);
-  await tapButton(page, 'Next page');
-  await locateFormPoint(page, 0, 0);
-  await captureScreen(page, 'city-form-flat', /blank for me/);
-  await tapButton(page, 'Previous page');
+  await captureScreen(page, 'form', /blank for me/);
   await tapFormPoint(page, 180, 245);
-  await captureScreen(page, 'city-form-values', /A value, a check mark/);
-  await page.getByRole('radio', { name: 'Text' }).tap();
   await page.getByLabel('Your text').fill('R-1 区');
-  await captureScreen(page, 'city-form-own-text', /can’t be printed/);
-  await page.getByLabel('Your text').fill('R-1');
-  await tapButton(page, 'Put it on the form');
-  await tapButton(page, 'Zoom in');
-  await captureScreen(page, 'city-form-selected', /Drag to move/);
+  await captureScreen(page, 'form-own-text', /can’t be printed/);
+  await tapButton(page, 'Choose from this job');
+  await captureScreen(page, 'form-values', 'Type it instead');
+  await tapButton(page, /^Site’s state/);
+  await tapButton(page, /^Next$/);
+  await captureScreen(page, 'form-selected', 'Change');
   await tapButton(page, 'Deselect');
   for (const tab of await page.getByRole('tab', { name: 'List' }).all()) await tab.tap();
-  await captureScreen(page, 'city-form-list', 'Filled in');
-
+  await captureScreen(page, 'form-list', 'Filled in');
+  await tapButton(page, 'More');
+  await captureScreen(page, 'form-menu', /Start over/);
+  await tapButton(page, 'Save for my next jobs');
+  await page.locator('img[src]:visible').last().waitFor();
+  await captureScreen(page, 'form-blank-check', 'It’s blank');
+  await tapButton(page, 'It’s blank');
   await tapButton(page, 'Done');
-  await captureScreen(page, 'permit-form-city', 'Review and fill in');
-  await tapButton(page, 'Remove or replace this form');
-  await captureScreen(page, 'permit-form-remove', 'Remove this form?');
+  await captureScreen(page, 'permit-form-city', 'Remove from this job');
+});
+
+test('an attachment that has answers', async ({ page }) => {
+  const job = createPermitJob({}, 'duluth-mn');
+  await openApp(page, `/jobs/${job.id}/attachments`, [job]);
+  const bytes = await createFormPdf([{ label: 'Owner', name: 'Owner', value: 'First Client' }]);
+  await chooseCityForm(page, bytes, 'Attach a PDF');
+  await captureScreen(page, 'attachment-fillable', 'Fill in');
+  await tapButton(page, /^Fill in/);
+  await locateFormPoint(page, 0, 0);
+  await captureScreen(page, 'form-file-answers', 'This file already has answers');
 });

@@ -24,7 +24,8 @@ const ROLES = [
 
 export function ApplicantScreen({ job }: { job: Job }): ReactElement {
   const form = useApplicantForm(job);
-  const hasPermitForm = Boolean(job.property.city?.formTemplate);
+  const hasPermitForm =
+    Boolean(job.property.city?.formTemplate) || job.documents.attachments.some(({ form }) => form);
   const sectionProps = { job, form, hasPermitForm };
   return (
     <Screen

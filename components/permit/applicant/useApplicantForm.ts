@@ -14,7 +14,7 @@ import { applicantFormSchema } from '@/lib/permit/validation';
 
 export type ApplicantForm = UseFormReturn<ApplicantInputs>;
 
-/** `hasPermitForm` is false outside the cities with a form, where only the basics are asked. */
+/** `hasPermitForm` is false for a job with no form to fill in, which is asked only the basics. */
 export type SectionProps = { job: Job; form: ApplicantForm; hasPermitForm: boolean };
 
 /** Saves every change to the job, valid or not, so that leaving the screen loses nothing. */

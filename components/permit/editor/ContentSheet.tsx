@@ -10,15 +10,17 @@ import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
+import type { EditableBlank } from '@/lib/formFill/editableBlanks';
+import { getSuggestion } from '@/lib/formFill/entryEdits';
 import { describeMissingCharacter } from '@/lib/formFill/fill/entryProblems';
-import type { Slot } from '@/lib/formFill/slots';
-import type { EntryContent } from '@/lib/model/cityForm';
+import type { EntryContent } from '@/lib/model/form';
 import { textSchema } from '@/lib/permit/validation';
 import {
   describeContent,
   FORM_VALUES,
   getContentGroup,
   getContentLabel,
+  resolveContent,
 } from '@/lib/permit/values';
 import type { ValueGroup } from '@/lib/permit/values/formValue';
 import { cleanText } from '@/lib/text/cleanText';
@@ -26,7 +28,7 @@ import { useColors } from '@/lib/theme/hooks';
 
 import type { FormEditor } from './useFormEditor';
 
-type Props = { editor: FormEditor; slot: Slot };
+type Props = { editor: FormEditor; blank: EditableBlank };
 
 const GROUPS = [
   { label: 'Site', value: 'site' },
@@ -36,7 +38,6 @@ const GROUPS = [
   { label: 'Tenant', value: 'tenant' },
   { label: 'Applicant', value: 'applicant' },
   { label: 'Check', value: 'check' },
-  { label: 'Text', value: 'text' },
 ] as const;
 
 function listContents(group: ValueGroup): EntryContent[] {
@@ -46,12 +47,15 @@ function listContents(group: ValueGroup): EntryContent[] {
   return group === 'check' ? [{ kind: 'check' }, ...contents] : contents;
 }
 
-type RowProps = { editor: FormEditor; content: EntryContent; isSuggested?: boolean };
-
-function ContentRow({ editor, content, isSuggested }: RowProps): ReactElement {
+function ContentRow({
+  editor,
+  blank,
+  content,
+  isSuggested,
+}: Props & { content: EntryContent; isSuggested?: boolean }): ReactElement {
   const colors = useColors();
   const label = getContentLabel(content);
-  const isCurrent = editor.selectedEntry && getContentLabel(editor.selectedEntry.content) === label;
+  const isCurrent = blank.entry && getContentLabel(blank.entry.content) === label;
   const currentMark = isCurrent ? <Check size={20} color={colors.primary} /> : null;
   return (
     <ListRow
@@ -59,78 +63,85 @@ function ContentRow({ editor, content, isSuggested }: RowProps): ReactElement {
       detail={describeContent(content, editor.job)}
       isSelected={isCurrent}
       trailing={isSuggested ? <Chip label="Suggested" tone="primary" /> : currentMark}
-      onPress={() => {
-        editor.setSlotContent(content);
-        editor.closeSlot();
-      }}
+      onPress={() => editor.setContent(blank, content)}
     />
   );
 }
 
-/** Saves as the user types, so that closing the sheet loses nothing. */
-function OwnTextField({ editor }: { editor: FormEditor }): ReactElement {
-  const content = editor.selectedEntry?.content;
-  const [text, setText] = useState(content?.kind === 'text' ? content.text : '');
-  const changeText = (nextText: string): void => {
-    setText(nextText);
-    if (!textSchema.safeParse(nextText).success) return;
-    editor.setSlotContent(cleanText(nextText) ? { kind: 'text', text: nextText } : null);
-  };
+/** Takes typed text, or lists the job's values by group. */
+export function ContentSheet({ editor, blank }: Props): ReactElement {
+  const { job, font, openBlank } = editor;
+  const current = blank.entry?.content;
+  const currentValue = current && resolveContent(current, job);
+  const initialText = typeof currentValue === 'string' ? currentValue : '';
+  const [text, setText] = useState(initialText);
+  const [group, setGroup] = useState<ValueGroup | undefined>(
+    blank.isCheckbox || typeof currentValue === 'boolean' ? 'check' : undefined,
+  );
+  const suggestion = current?.kind === 'value' ? undefined : getSuggestion(blank);
   const error =
     textSchema.safeParse(text).error?.issues[0].message ??
-    describeMissingCharacter(cleanText(text), editor.font);
-  return (
-    <Column gap="lg">
-      <Field
-        label="Your text"
-        hint="For this job only."
-        value={text}
-        error={error}
-        autoFocus
-        returnKeyType="done"
-        onChangeText={changeText}
-        onSubmitEditing={error ? undefined : editor.closeSlot}
-      />
-      <Button
-        label="Put it on the form"
-        isDisabled={error !== undefined}
-        onPress={editor.closeSlot}
-      />
-    </Column>
-  );
-}
+    describeMissingCharacter(cleanText(text), font);
 
-export function ContentSheet({ editor, slot }: Props): ReactElement {
-  const { entry, label, isCheckbox, suggestedValueKey } = slot;
-  const suggestion: EntryContent | undefined =
-    suggestedValueKey && !entry ? { kind: 'value', valueKey: suggestedValueKey } : undefined;
-  const initialContent = entry?.content ?? suggestion;
-  const [group, setGroup] = useState(
-    (initialContent && getContentGroup(initialContent)) ?? (isCheckbox ? 'check' : 'site'),
-  );
+  const saveText = (): void => {
+    // Unchanged text stays linked to the job.
+    if (text === initialText) return openBlank();
+    if (error) return;
+    if (cleanText(text) !== '') return editor.setContent(blank, { kind: 'text', text });
+    if (blank.entry) editor.deleteEntry(blank.entry);
+    openBlank();
+  };
+  const showValues = (): void => {
+    const currentGroup = getContentGroup(current ?? suggestion ?? { kind: 'text', text });
+    setGroup(currentGroup === 'text' || !currentGroup ? 'site' : currentGroup);
+  };
+
   return (
-    <Sheet title={label || 'What goes here?'} onClose={editor.closeSlot}>
+    <Sheet
+      title={blank.label || 'What goes here?'}
+      onClose={() => openBlank()}
+      onSave={group ? undefined : saveText}
+      footer={
+        !group && <Button label="Choose from this job" variant="plain" onPress={showValues} />
+      }
+    >
       {suggestion && (
         <ListCard>
-          <ContentRow editor={editor} content={suggestion} isSuggested />
+          <ContentRow editor={editor} blank={blank} content={suggestion} isSuggested />
         </ListCard>
       )}
-      <ChoiceGroup
-        label="A value, a check mark or your own text"
-        options={GROUPS}
-        value={group}
-        onChange={setGroup}
-      />
-      {group === 'text' ? (
-        <OwnTextField editor={editor} />
+      {group ? (
+        <>
+          <Button
+            label="Type it instead"
+            variant="secondary"
+            isCompact
+            onPress={() => setGroup(undefined)}
+          />
+          <ChoiceGroup label="From this job" options={GROUPS} value={group} onChange={setGroup} />
+          <Column style={styles.contents}>
+            <List>
+              {listContents(group).map((content) => (
+                <ContentRow
+                  key={getContentLabel(content)}
+                  editor={editor}
+                  blank={blank}
+                  content={content}
+                />
+              ))}
+            </List>
+          </Column>
+        </>
       ) : (
-        <Column style={styles.contents}>
-          <List>
-            {listContents(group).map((content) => (
-              <ContentRow key={getContentLabel(content)} editor={editor} content={content} />
-            ))}
-          </List>
-        </Column>
+        <Field
+          label="Your text"
+          value={text}
+          error={error}
+          autoFocus={!suggestion && !blank.isFree}
+          returnKeyType="done"
+          onChangeText={setText}
+          onSubmitEditing={saveText}
+        />
       )}
     </Sheet>
   );

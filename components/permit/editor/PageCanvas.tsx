@@ -1,20 +1,22 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
-import type { Size } from '@/lib/geometry/bounds';
-import { constrainBox, getCenter } from '@/lib/geometry/box';
-import type { FormEntry } from '@/lib/model/cityForm';
+import { isStep } from '@/lib/formFill/editableBlanks';
+import { constrainBounds } from '@/lib/formFill/pageBounds';
+import { getBoundsCenter, type Size } from '@/lib/geometry/bounds';
+import type { PagePoint } from '@/lib/geometry/point';
+import type { FormEntry } from '@/lib/model/form';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import { EmptySlotViews, EntryView, LAYOUT_SCALE } from './PageOverlay';
+import { EmptyBlankViews, EntryView, LAYOUT_SCALE } from './PageOverlay';
 import { SelectionFrame } from './SelectionFrame';
 import type { FormEditor } from './useFormEditor';
 import { toPagePoint, usePageCamera } from './usePageCamera';
@@ -22,16 +24,36 @@ import { toPagePoint, usePageCamera } from './usePageCamera';
 type Props = { editor: FormEditor; viewport: Size; pageImage: ReactNode };
 
 const ZOOM_STEP = 1.8;
+const START_MARGIN = { x: 4, y: 90 };
 /** In screen points. */
 const TAP_TOLERANCE = 8;
 
+/** The left edge of the page's text, a little above its first blank. */
+function getStartPoint({ page, pageBlanks }: FormEditor): PagePoint {
+  const firstY = pageBlanks.find(isStep)?.bounds.minY ?? 0;
+  const leftEdges = page.textBounds.filter(({ maxY }) => maxY > firstY).map(({ minX }) => minX);
+  return {
+    x: leftEdges.length > 0 ? Math.min(...leftEdges) - START_MARGIN.x : 0,
+    y: firstY - START_MARGIN.y,
+  };
+}
+
 export function PageCanvas({ editor, viewport, pageImage }: Props): ReactElement {
   const styles = useStyles();
-  const { job, font, page, entries, slots, selectedEntry } = editor;
+  const { job, font, page, pageBlanks, selectedBlank } = editor;
   const { width, height } = page;
-  const { camera, pan, pinch, zoomBy } = usePageCamera(page, viewport);
+  const { camera, pan, pinch, zoomBy, revealBounds } = usePageCamera(
+    page,
+    viewport,
+    getStartPoint(editor),
+  );
   const [draggedEntry, setDraggedEntry] = useState<FormEntry | null>(null);
-  const focus = selectedEntry && getCenter(selectedEntry.box);
+  const selectedEntry = selectedBlank?.entry;
+  const selectedBounds = selectedBlank?.bounds;
+  const focus = selectedBounds && getBoundsCenter<'page'>(selectedBounds);
+  useEffect(() => {
+    if (selectedBounds) revealBounds(selectedBounds);
+  }, [selectedBounds, revealBounds]);
 
   const tap = Gesture.Tap()
     .runOnJS(true)
@@ -60,33 +82,37 @@ export function PageCanvas({ editor, viewport, pageImage }: Props): ReactElement
         <View
           accessible
           role="img"
-          aria-label="The city’s form"
+          aria-label="The form’s page"
           accessibilityHint="Use the list to read and change its values."
           collapsable={false}
           style={StyleSheet.absoluteFill}
         >
           <Animated.View pointerEvents="none" style={[styles.page, pageSize, pageTransform]}>
             {pageImage}
-            <EmptySlotViews slots={slots} />
-            {entries.map((entry) => (
-              <EntryView
-                key={entry.id}
-                entry={entry.id === draggedEntry?.id ? draggedEntry : entry}
-                job={job}
-                font={font}
-              />
-            ))}
+            <EmptyBlankViews blanks={pageBlanks} selectedId={selectedBlank?.id} />
+            {pageBlanks
+              .flatMap(({ entry }) => entry ?? [])
+              .map((entry) => (
+                <EntryView
+                  key={entry.id}
+                  entry={entry.id === draggedEntry?.id ? draggedEntry : entry}
+                  job={job}
+                  font={font}
+                />
+              ))}
           </Animated.View>
           {selectedEntry && (
             <SelectionFrame
-              savedBox={selectedEntry.box}
-              displayedBox={(draggedEntry ?? selectedEntry).box}
+              savedBounds={selectedEntry.bounds}
+              displayedBounds={(draggedEntry ?? selectedEntry).bounds}
               camera={camera}
               viewportWidth={viewport.width}
               pagePan={pan}
-              onDrag={(box) => setDraggedEntry({ ...selectedEntry, box: constrainBox(box, page) })}
-              onDrop={(box) => {
-                editor.setEntryBox(selectedEntry, box);
+              onDrag={(bounds) =>
+                setDraggedEntry({ ...selectedEntry, bounds: constrainBounds(bounds, page) })
+              }
+              onDrop={(bounds) => {
+                editor.moveEntry(selectedEntry, bounds);
                 setDraggedEntry(null);
               }}
             />

@@ -2,18 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { extractFormPage } from '@/lib/formFill/cityFormFiles';
+import { extractFormPage } from '@/lib/formFill/formFiles';
 import { useServices } from '@/lib/services/context';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 
-type Props = { directory: string; pageIndex: number; onError: () => void };
+type Props = { pdfPath: string; pageIndex: number; onError: () => void };
 
-/** One blank page of the city's form, filling its parent. */
-export function PageImage({ directory, pageIndex, onError }: Props): ReactElement {
-  const { files, PdfViewer } = useServices();
+/** One page of the form without its entries, filling its parent. */
+export function PageImage({ pdfPath, pageIndex, onError }: Props): ReactElement {
+  const services = useServices();
+  const { cache, PdfViewer } = services;
   const { data: path, isError } = useQuery({
-    queryKey: ['cityFormPage', directory, pageIndex],
-    queryFn: () => extractFormPage(files, directory, pageIndex),
+    queryKey: ['formPage', pdfPath, pageIndex],
+    queryFn: () => extractFormPage(services, pdfPath, pageIndex),
   });
   useEffect(() => {
     if (isError) onError();
@@ -26,5 +27,5 @@ export function PageImage({ directory, pageIndex, onError }: Props): ReactElemen
         style={StyleSheet.absoluteFill}
       />
     );
-  return <PdfViewer uri={files.getUri(path)} isSinglePage onError={onError} />;
+  return <PdfViewer uri={cache.getUri(path)} isSinglePage onError={onError} />;
 }

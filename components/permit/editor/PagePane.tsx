@@ -19,7 +19,7 @@ import type { FormEditor } from './useFormEditor';
 export function PagePane({ editor }: { editor: FormEditor }): ReactElement {
   const styles = useStyles();
   const isWide = useIsWide();
-  const { directory, pageIndex } = editor;
+  const { pdfPath, pageIndex } = editor;
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const [failedPageIndex, setFailedPageIndex] = useState<number | null>(null);
   if (failedPageIndex === pageIndex) {
@@ -27,7 +27,7 @@ export function PagePane({ editor }: { editor: FormEditor }): ReactElement {
       <EmptyState
         icon={FileX}
         title="This page can’t be shown"
-        message="Its values are still in the list. To see the page, remove the form and add its PDF again."
+        message="Its values are still in the list. To see the page, remove the file and add its PDF again."
       />
     );
   }
@@ -46,7 +46,8 @@ export function PagePane({ editor }: { editor: FormEditor }): ReactElement {
           viewport={viewport}
           pageImage={
             <PageImage
-              directory={directory}
+              key={pdfPath}
+              pdfPath={pdfPath}
               pageIndex={pageIndex}
               onError={() => setFailedPageIndex(pageIndex)}
             />

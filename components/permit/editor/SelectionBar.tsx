@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
@@ -9,94 +8,104 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { EditableBlank } from '@/lib/formFill/editableBlanks';
 import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
-import { type Box, moveBox, resizeBox } from '@/lib/geometry/box';
-import type { FormEntry } from '@/lib/model/cityForm';
-import { describeContent, getContentLabel, resolveContent } from '@/lib/permit/values';
+import { moveBounds, resizeBounds } from '@/lib/formFill/pageBounds';
+import type { Bounds } from '@/lib/geometry/bounds';
+import { describeContent } from '@/lib/permit/values';
 import { SPACING } from '@/lib/theme/tokens';
 
+import { getBlankTitle } from './BlankList';
 import type { FormEditor } from './useFormEditor';
 
+/** Larger text in the footer would leave no room for the page. */
+export const MAX_FONT_SCALE = 1.4;
+
 /** A screen reader's substitutes for dragging, by their spoken labels. */
-const BOX_ACTIONS: Record<string, (box: Box) => Box> = {
-  'Move left': (box) => moveBox(box, { x: -6, y: 0 }),
-  'Move right': (box) => moveBox(box, { x: 6, y: 0 }),
-  'Move up': (box) => moveBox(box, { x: 0, y: -6 }),
-  'Move down': (box) => moveBox(box, { x: 0, y: 6 }),
-  'Make wider': (box) => resizeBox(box, { x: 18, y: 0 }),
-  'Make narrower': (box) => resizeBox(box, { x: -18, y: 0 }),
+const BOUNDS_ACTIONS: Record<string, (bounds: Bounds) => Bounds> = {
+  'Move left': (bounds) => moveBounds(bounds, { x: -6, y: 0 }),
+  'Move right': (bounds) => moveBounds(bounds, { x: 6, y: 0 }),
+  'Move up': (bounds) => moveBounds(bounds, { x: 0, y: -6 }),
+  'Move down': (bounds) => moveBounds(bounds, { x: 0, y: 6 }),
+  'Make wider': (bounds) => resizeBounds(bounds, { x: 18, y: 0 }),
+  'Make narrower': (bounds) => resizeBounds(bounds, { x: -18, y: 0 }),
 };
-const ACCESSIBILITY_ACTIONS = Object.keys(BOX_ACTIONS).map((name) => ({ name, label: name }));
+const ACCESSIBILITY_ACTIONS = Object.keys(BOUNDS_ACTIONS).map((name) => ({ name, label: name }));
 
 export function SelectionBar({
   editor,
-  entry,
+  blank,
 }: {
   editor: FormEditor;
-  entry: FormEntry;
+  blank: EditableBlank;
 }): ReactElement {
-  const { job, font, slots } = editor;
-  const label = getContentLabel(entry.content);
-  const valueText = describeContent(entry.content, job);
-  const problem = describeEntryProblem(entry, job, font);
-  const hint = resolveContent(entry.content, job)
-    ? 'Drag to move it, or its dot to resize.'
-    : `${valueText}, so this prints blank.`;
-  useAnnouncement(problem ?? `${label}, ${valueText}`);
+  const { job, font, nextBlank } = editor;
+  const { entry, isCheckbox } = blank;
+  const title = getBlankTitle(blank);
+  const problem = entry && describeEntryProblem(entry, job, font);
+  const status = problem ?? (entry ? describeContent(entry.content, job) : 'Empty');
+  const isEmptyBox = isCheckbox && !entry;
+  useAnnouncement(`${title}, ${status}`);
   return (
     <>
       <Row>
         <Column
           isFlexible
           accessible
-          aria-label={`Selected: ${label}. ${problem ?? valueText}`}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          aria-label={`Selected: ${title}. ${status}`}
+          accessibilityActions={entry && ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={({ nativeEvent }) =>
-            editor.setEntryBox(entry, BOX_ACTIONS[nativeEvent.actionName](entry.box))
+            entry && editor.moveEntry(entry, BOUNDS_ACTIONS[nativeEvent.actionName](entry.bounds))
           }
         >
-          <Text variant="label" numberOfLines={1}>
-            {label}
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
           </Text>
           <Text
             variant="caption"
             color={problem ? 'fail' : 'textMuted'}
-            maxFontSizeMultiplier={1.4}
+            numberOfLines={problem ? 3 : 1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
-            {problem ?? hint}
+            {status}
           </Text>
         </Column>
+        {entry && (
+          <IconButton
+            icon={Trash}
+            color="textMuted"
+            accessibilityLabel="Remove"
+            onPress={() => editor.deleteEntry(entry)}
+          />
+        )}
         <IconButton
           icon={X}
           color="textMuted"
           accessibilityLabel="Deselect"
           style={styles.deselect}
-          onPress={() => editor.selectEntry()}
+          onPress={() => editor.selectBlank()}
         />
       </Row>
-      <Row gap="sm" isWrapping>
+      <Row gap="sm">
         <Button
-          label="Change"
+          label={entry ? 'Change' : isEmptyBox ? 'Check' : 'Fill in'}
           variant="secondary"
-          icon={Pencil}
-          isCompact
+          maxFontScale={MAX_FONT_SCALE}
           style={styles.action}
-          onPress={() => editor.openSlot(slots.find((slot) => slot.entry === entry))}
+          onPress={() =>
+            isEmptyBox ? editor.setContent(blank, { kind: 'check' }) : editor.openBlank(blank)
+          }
         />
         <Button
-          label="Remove"
-          variant="destructive"
-          icon={Trash}
-          isCompact
+          label={nextBlank ? 'Next' : 'Finish'}
+          maxFontScale={MAX_FONT_SCALE}
+          isRepeatable={nextBlank !== undefined}
           style={styles.action}
-          onPress={() => editor.deleteEntry(entry)}
+          onPress={() => editor.selectBlank(nextBlank)}
         />
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  deselect: { marginRight: -SPACING.sm },
-  action: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ deselect: { marginRight: -SPACING.sm }, action: { flex: 1 } });

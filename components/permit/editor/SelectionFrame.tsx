@@ -7,7 +7,8 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 
-import { type Box, moveBox, resizeBox } from '@/lib/geometry/box';
+import { moveBounds, resizeBounds } from '@/lib/formFill/pageBounds';
+import { type Bounds, getBoundsSize } from '@/lib/geometry/bounds';
 import type { PagePoint } from '@/lib/geometry/point';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/tokens';
@@ -15,14 +16,14 @@ import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/tokens';
 import type { Camera } from './usePageCamera';
 
 type Props = {
-  /** The saved box, from which a drag is measured. */
-  savedBox: Box;
-  displayedBox: Box;
+  /** The saved bounds, from which a drag is measured. */
+  savedBounds: Bounds;
+  displayedBounds: Bounds;
   camera: SharedValue<Camera>;
   viewportWidth: number;
   pagePan: PanGesture;
-  onDrag: (box: Box) => void;
-  onDrop: (box: Box) => void;
+  onDrag: (bounds: Bounds) => void;
+  onDrop: (bounds: Bounds) => void;
 };
 
 /** Makes even a one-line box at the smallest zoom a full touch target. */
@@ -32,24 +33,25 @@ const HANDLE_GAP = 2;
 
 /** Dragging the frame moves the selected entry, and dragging its corner handle resizes it. */
 export function SelectionFrame({
-  savedBox,
-  displayedBox,
+  savedBounds,
+  displayedBounds,
   camera,
   viewportWidth,
   pagePan,
   onDrag,
   onDrop,
 }: Props): ReactElement {
-  const { x, y, width, height } = displayedBox;
+  const { minX: x, minY: y } = displayedBounds;
+  const { width, height } = getBoundsSize(displayedBounds);
   const touchStart = useSharedValue({ x: 0, y: 0 });
 
   const createDrag = (
     testId: string,
-    editBox: (box: Box, offset: PagePoint) => Box,
+    editBounds: (bounds: Bounds, offset: PagePoint) => Bounds,
   ): PanGesture => {
     // The view follows the finger, so only window coordinates give the distance dragged.
-    const getBox = (event: { absoluteX: number; absoluteY: number }): Box =>
-      editBox(savedBox, {
+    const getBounds = (event: { absoluteX: number; absoluteY: number }): Bounds =>
+      editBounds(savedBounds, {
         x: (event.absoluteX - touchStart.get().x) / camera.get().scale,
         y: (event.absoluteY - touchStart.get().y) / camera.get().scale,
       });
@@ -60,8 +62,8 @@ export function SelectionFrame({
       .minDistance(4)
       .blocksExternalGesture(pagePan)
       .onBegin((event) => touchStart.set({ x: event.absoluteX, y: event.absoluteY }))
-      .onUpdate((event) => onDrag(getBox(event)))
-      .onEnd((event, isCompleted) => onDrop(isCompleted ? getBox(event) : savedBox));
+      .onUpdate((event) => onDrag(getBounds(event)))
+      .onEnd((event, isCompleted) => onDrop(isCompleted ? getBounds(event) : savedBounds));
   };
 
   const framePosition = useAnimatedStyle(() => {
@@ -86,12 +88,12 @@ export function SelectionFrame({
 
   return (
     <>
-      <GestureDetector gesture={createDrag('move-entry', moveBox)}>
+      <GestureDetector gesture={createDrag('move-entry', moveBounds)}>
         <Animated.View style={[styles.frameTarget, framePosition]}>
           <View style={styles.frame} />
         </Animated.View>
       </GestureDetector>
-      <GestureDetector gesture={createDrag('resize-entry', resizeBox)}>
+      <GestureDetector gesture={createDrag('resize-entry', resizeBounds)}>
         <Animated.View style={[styles.handleTarget, handlePosition]}>
           <View style={styles.handle} />
         </Animated.View>

@@ -1,124 +1,132 @@
 import { useMemo, useState } from 'react';
 
-import { showToast } from '@/components/ui/Toast';
-import { getJobFormDirectory } from '@/lib/formFill/cityFormFiles';
-import { layOutPreview } from '@/lib/formFill/fill/entryPreview';
+import { showUndoToast } from '@/components/ui/undoToast';
 import {
-  createFreeSlot,
-  findNearest,
-  getEntryBox,
-  listSlots,
-  narrowOverlappingEntries,
-  type Slot,
-} from '@/lib/formFill/slots';
-import { type Box, constrainBox } from '@/lib/geometry/box';
+  createFreeBlank,
+  type EditableBlank,
+  fillBlank,
+  isStep,
+  listEditableBlanks,
+} from '@/lib/formFill/editableBlanks';
+import { putEntry, removeEntry, setEntryBounds } from '@/lib/formFill/entryEdits';
+import { layOutPreview } from '@/lib/formFill/fill/entryLayout';
+import { getBackgroundPath } from '@/lib/formFill/formFiles';
+import { findNearest } from '@/lib/formFill/pageBounds';
+import type { Bounds } from '@/lib/geometry/bounds';
 import type { PagePoint } from '@/lib/geometry/point';
-import { removeEntry, saveEntry } from '@/lib/jobs/cityForms';
-import type { CityForm, EntryContent, FormEntry, FormPage } from '@/lib/model/cityForm';
+import { saveForm } from '@/lib/jobs/forms';
+import { recordEdit, type UndoEdit } from '@/lib/jobs/history';
+import type { EntryContent, Form, FormEntry, FormPage } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
 import type { FormFont } from '@/lib/pdf/formFont';
-import { createId } from '@/lib/utils/createId';
+import { useServices } from '@/lib/services/context';
 
-export type EditorSource = { job: Job; form: CityForm; pages: FormPage[]; font: FormFont };
+/** Without `attachmentId`, `form` is the city's. */
+export type EditorSource = {
+  job: Job;
+  attachmentId?: string;
+  name: string;
+  form: Form;
+  pages: FormPage[];
+  font: FormFont;
+};
 
-export type FormEditor = Pick<EditorSource, 'job' | 'font'> & {
-  directory: string;
+export type FormEditor = EditorSource & {
+  pdfPath: string;
   page: FormPage;
   pageIndex: number;
   pageCount: number;
-  /** Of the current page. */
-  entries: FormEntry[];
-  slots: Slot[];
-  selectedEntry?: FormEntry;
-  /** The slot whose content is being chosen, as it was when its sheet opened. */
-  openedSlot?: Slot;
+  /** Of every page. */
+  blanks: EditableBlank[];
+  pageBlanks: EditableBlank[];
+  selectedBlank?: EditableBlank;
+  /** The blank after the selected one, or else the first of the page. */
+  nextBlank?: EditableBlank;
+  /** The blank whose content is being chosen. */
+  openedBlank?: EditableBlank;
+  canUndo: boolean;
   showPage: (pageIndex: number) => void;
   handleTap: (point: PagePoint, tolerance: number) => void;
-  selectEntry: (entry?: FormEntry) => void;
-  openSlot: (slot?: Slot) => void;
-  closeSlot: () => void;
-  /** Null empties the opened slot. */
-  setSlotContent: (content: EntryContent | null) => void;
-  setEntryBox: (entry: FormEntry, box: Box) => void;
+  selectBlank: (blank?: EditableBlank) => void;
+  /** Without `blank`, closes the sheet. */
+  openBlank: (blank?: EditableBlank) => void;
+  setContent: (blank: EditableBlank, content: EntryContent) => void;
+  moveEntry: (entry: FormEntry, bounds: Bounds) => void;
   deleteEntry: (entry: FormEntry) => void;
-  /** Fills each empty slot that has a suggestion. */
-  applySuggestions: () => void;
+  /** Saves `form` as one undo step. `message` says what it removed or replaced. */
+  changeForm: (form: Form, message?: string) => void;
+  undoEdit: () => void;
 };
 
-export function useFormEditor({ job, form, pages, font }: EditorSource): FormEditor {
-  const [pageIndex, setPageIndex] = useState(0);
-  // For an empty slot, `entryId` is the id that its entry will get.
-  const [{ entryId, openedSlot }, setSelection] = useState<{ entryId?: string; openedSlot?: Slot }>(
-    {},
-  );
+export function useFormEditor(source: EditorSource): FormEditor {
+  const { job, attachmentId, form, pages } = source;
+  const { files } = useServices();
+  const blanks = useMemo(() => listEditableBlanks(pages, form.entries), [pages, form.entries]);
+  // A form may start with a cover page.
+  const [pageIndex, setPageIndex] = useState(blanks.find(isStep)?.pageIndex ?? 0);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [openedBlank, setOpenedBlank] = useState<EditableBlank>();
+  const [undoSteps, setUndoSteps] = useState<UndoEdit[]>([]);
   const page = pages[pageIndex];
-  const entries = useMemo(
-    () => form.entries.filter((entry) => entry.pageIndex === pageIndex),
-    [form.entries, pageIndex],
-  );
-  const slots = useMemo(() => listSlots(page, entries), [page, entries]);
-  const selectedEntry = entries.find(({ id }) => id === entryId);
+  const pageBlanks = blanks.filter((blank) => blank.pageIndex === pageIndex);
+  const selectedBlank = pageBlanks.find(({ id }) => id === selectedId);
+  const nextBlank = selectedBlank
+    ? blanks.slice(blanks.indexOf(selectedBlank) + 1).find(isStep)
+    : (pageBlanks.find(isStep) ?? blanks.find(isStep));
 
-  const selectEntry = (entry?: FormEntry): void => setSelection({ entryId: entry?.id });
-  const openSlot = (slot?: Slot): void =>
-    setSelection({ entryId: slot?.entry?.id ?? createId(), openedSlot: slot });
-  const setEntryBox = (entry: FormEntry, box: Box): void =>
-    saveEntry(job.id, { ...entry, box: constrainBox(box, page) });
-  // Nothing shows how far a free entry's box extends, so only its ink takes a tap.
-  const getTapBox = ({ box, entry, isFree }: Slot): Box =>
-    isFree && entry ? layOutPreview(entry, job, font).inkBox : box;
+  const runUndoStep = (step: UndoEdit): void => {
+    step();
+    setUndoSteps((steps) => steps.filter((other) => other !== step));
+  };
+  const changeForm = (nextForm: Form, message?: string): void => {
+    const step = recordEdit(job.id, () => saveForm(job.id, attachmentId, nextForm));
+    setUndoSteps((steps) => [step, ...steps]);
+    if (message) showUndoToast(message, () => runUndoStep(step));
+  };
+  const selectBlank = (blank?: EditableBlank): void => {
+    setSelectedId(blank?.id);
+    if (blank) setPageIndex(blank.pageIndex);
+  };
+  const setContent = (blank: EditableBlank, content: EntryContent): void => {
+    const nextForm = fillBlank(form, pages, blank, content);
+    changeForm(nextForm);
+    setSelectedId(nextForm.entries.at(-1)?.id);
+    setOpenedBlank(undefined);
+  };
+  // Nothing shows how far a free entry's bounds extend, so only its ink takes a tap.
+  const getTapBounds = ({ bounds, entry, isFree }: EditableBlank): Bounds =>
+    isFree && entry ? layOutPreview(entry, job).inkBounds : bounds;
 
   return {
-    job,
-    font,
-    directory: getJobFormDirectory(job.id, form),
+    ...source,
+    pdfPath: getBackgroundPath(job.id, form, files),
     page,
     pageIndex,
     pageCount: pages.length,
-    entries,
-    slots,
-    selectedEntry,
-    openedSlot,
+    blanks,
+    pageBlanks,
+    selectedBlank,
+    nextBlank,
+    openedBlank,
+    canUndo: undoSteps.length > 0,
     showPage: setPageIndex,
-    selectEntry,
-    openSlot,
-    closeSlot: () => setSelection({ entryId }),
-    setEntryBox,
+    selectBlank,
+    openBlank: setOpenedBlank,
+    setContent,
+    changeForm,
+    undoEdit: () => runUndoStep(undoSteps[0]),
+    moveEntry: (entry, bounds) => changeForm(putEntry(form, setEntryBounds(entry, page, bounds))),
+    deleteEntry: (entry) => changeForm(removeEntry(form, entry.id), 'Removed from the form'),
 
     handleTap(point, tolerance) {
-      const tapTargets = slots.map((slot) => ({ slot, box: getTapBox(slot) }));
-      const slot = findNearest(tapTargets, point, tolerance)?.slot;
-      // On a page without targets, such as a scan, the next value always goes on empty space.
-      const isDeselecting = !slot && selectedEntry && page.targets.length > 0;
-      if (slot?.entry && slot.entry !== selectedEntry) selectEntry(slot.entry);
-      else if (isDeselecting) selectEntry();
-      else openSlot(slot ?? createFreeSlot(page, point, entries));
-    },
-
-    setSlotContent(content) {
-      if (!openedSlot || !entryId) return;
-      if (!content) return removeEntry(job.id, entryId);
-      const box = constrainBox(getEntryBox(openedSlot, content), page);
-      if (!selectedEntry) {
-        narrowOverlappingEntries(slots, box).forEach((entry) => setEntryBox(entry, entry.box));
-      }
-      saveEntry(job.id, { id: entryId, pageIndex, box, content });
-    },
-
-    applySuggestions() {
-      for (const { box, entry, suggestedValueKey: valueKey } of slots) {
-        if (entry || !valueKey) continue;
-        saveEntry(job.id, { id: createId(), pageIndex, box, content: { kind: 'value', valueKey } });
-      }
-    },
-
-    deleteEntry(entry) {
-      removeEntry(job.id, entry.id);
-      selectEntry();
-      showToast('Removed from the form', {
-        label: 'Undo',
-        onPress: () => saveEntry(job.id, entry),
-      });
+      const tapAreas = pageBlanks.map((blank) => ({ blank, bounds: getTapBounds(blank) }));
+      const blank = findNearest(tapAreas, point, tolerance)?.blank;
+      // On a page without blanks, such as a scan, the next value always goes on empty space.
+      const isDeselecting = !blank && selectedBlank && page.blanks.length > 0;
+      if (blank?.entry && blank !== selectedBlank) selectBlank(blank);
+      else if (isDeselecting) selectBlank();
+      else if (blank?.isCheckbox && !blank.entry) setContent(blank, { kind: 'check' });
+      else setOpenedBlank(blank ?? createFreeBlank(page, pageIndex, point, form.entries));
     },
   };
 }

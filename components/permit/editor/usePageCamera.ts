@@ -4,7 +4,7 @@ import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-nativ
 
 import { createPanZoomGestures } from '@/components/ui/panZoomGestures';
 import type { Viewport } from '@/lib/drawing/viewport';
-import type { Size } from '@/lib/geometry/bounds';
+import type { Bounds, Size } from '@/lib/geometry/bounds';
 import type { PagePoint, ViewPoint } from '@/lib/geometry/point';
 import { SPACING } from '@/lib/theme/tokens';
 
@@ -19,9 +19,16 @@ type PageCamera = {
   pinch: PinchGesture;
   /** Brings the page point `focus` toward the center; without it, the center stays. */
   zoomBy: (factor: number, focus?: PagePoint) => void;
+  /** Pans to `bounds` unless their start is already in view. */
+  revealBounds: (bounds: Bounds) => void;
 };
 
 const MAX_SCALE = 3;
+/** Shows a form's 10 pt text at the size of the app's smallest. */
+const READABLE_SCALE = 1.2;
+/** In page points: room for a label before its blank, and the part of a blank that must show. */
+const LABEL_WIDTH = 110;
+const MIN_VISIBLE_WIDTH = 120;
 const PAGE_MARGIN = SPACING.sm;
 /** Lets the bottom of the page scroll clear of the zoom buttons. */
 const BOTTOM_MARGIN = 64;
@@ -54,11 +61,25 @@ function convertToCamera({ centerX, centerY, scale }: Viewport, frame: Frame): C
   );
 }
 
-/** Starts with the page's width fitted to the viewport. Pan and pinch run on the UI thread. */
-export function usePageCamera({ width, height }: Size, viewport: Size): PageCamera {
+/** Starts at a readable size, with the page point `start` at the top left. Pan and pinch run on the UI thread. */
+export function usePageCamera(
+  { width, height }: Size,
+  viewport: Size,
+  start: PagePoint,
+): PageCamera {
   const frame = useMemo(() => ({ page: { width, height }, viewport }), [width, height, viewport]);
   const minScale = (viewport.width - 2 * PAGE_MARGIN) / width;
-  const camera = useSharedValue<Camera>({ x: PAGE_MARGIN, y: PAGE_MARGIN, scale: minScale });
+  const startScale = Math.max(minScale, READABLE_SCALE);
+  const camera = useSharedValue(
+    constrainCamera(
+      {
+        x: PAGE_MARGIN - start.x * startScale,
+        y: PAGE_MARGIN - start.y * startScale,
+        scale: startScale,
+      },
+      frame,
+    ),
+  );
 
   return useMemo(() => {
     const size = frame.viewport;
@@ -77,10 +98,25 @@ export function usePageCamera({ width, height }: Size, viewport: Size): PageCame
       const next = focus ? { centerX: focus.x, centerY: -focus.y, scale } : { ...current, scale };
       camera.set(withTiming(convertToCamera(next, frame), { duration: 160 }));
     };
+    const revealBounds = ({ minX, minY, maxX }: Bounds): void => {
+      const { x, y, scale } = camera.get();
+      const isInColumn =
+        x + minX * scale >= 0 && x + Math.min(maxX, minX + MIN_VISIBLE_WIDTH) * scale <= size.width;
+      const isInRows = y + minY * scale >= 0 && y + minY * scale <= size.height - BOTTOM_MARGIN;
+      if (isInColumn && isInRows) return;
+      const labelWidth = Math.min(LABEL_WIDTH * scale, size.width * 0.4);
+      const next = {
+        x: labelWidth - minX * scale,
+        y: isInRows ? y : size.height / 3 - minY * scale,
+        scale,
+      };
+      camera.set(withTiming(constrainCamera(next, frame), { duration: 220 }));
+    };
     const scaleRange = { minScale, maxScale };
     return {
       camera,
       zoomBy,
+      revealBounds,
       ...createPanZoomGestures({ size, scaleRange, getViewport, setViewport }),
     };
   }, [camera, frame, minScale]);

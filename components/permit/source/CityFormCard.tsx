@@ -1,27 +1,30 @@
+import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import FileUp from 'lucide-react-native/icons/file-up';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { FailureNotice } from '@/components/ui/useAction';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import { saveForm } from '@/lib/jobs/forms';
 import type { City } from '@/lib/model/city';
-import type { CityForm } from '@/lib/model/cityForm';
 import type { Job } from '@/lib/model/job';
 import { getCityForm, getSelectedCityForm } from '@/lib/permit/formSelection';
+import { resolveContent } from '@/lib/permit/values';
 import { formatCount } from '@/lib/text/format';
 
 import { FormIllustration } from './FormIllustration';
 import { SourceCard } from './SourceCard';
-import { type CityFormActions, useCityFormActions } from './useCityFormActions';
+import { type CityFormActions, forgetFormWithUndo, useCityFormActions } from './useCityFormActions';
 
-type BodyProps = { city: City; actions: CityFormActions; onOpenCityPage: () => void };
+type BodyProps = { job: Job; city: City; actions: CityFormActions; onOpenCityPage: () => void };
 
 function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactElement {
   const title = city.cityForm?.title;
@@ -52,66 +55,67 @@ function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactEleme
   );
 }
 
-function SavedFormActions({ actions, onOpenCityPage }: BodyProps): ReactElement {
-  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const confirmRemoval = (): void => {
-    setIsConfirmingRemoval(false);
-    actions.removeForm();
-  };
+function FormActions({ job, city, actions, onOpenCityPage }: BodyProps): ReactElement {
+  const removeForm = (): void =>
+    changeJobWithUndo(job.id, 'Removed the form and its answers', () =>
+      saveForm(job.id, undefined, null),
+    );
+  const hasForm = getCityForm(job) !== null;
   return (
     <>
       <Button
-        label="Review and fill in"
+        label="Fill in"
         variant="secondary"
         icon={PenLine}
         isBusy={actions.isBusy}
         onPress={actions.openEditor}
       />
       <List>
+        {hasForm ? (
+          <ListRow
+            title="Save for my next jobs"
+            onPress={() => router.navigate(getJobHref(job.id, 'blank-check'))}
+          />
+        ) : (
+          <ListRow title="Choose another PDF" onPress={actions.pickForm} />
+        )}
         <ListRow title="Open the city’s page" isExternal onPress={onOpenCityPage} />
         <ListRow
-          title="Remove or replace this form"
+          title={hasForm ? 'Remove from this job' : 'Delete my saved form'}
           isDestructive
           trailing={null}
-          onPress={() => setIsConfirmingRemoval(true)}
+          onPress={hasForm ? removeForm : () => forgetFormWithUndo(city.id)}
         />
       </List>
-      {isConfirmingRemoval && (
-        <Dialog
-          title="Remove this form?"
-          message="This job and new ones lose the form and what you placed on it. Other jobs keep their copies."
-          confirmLabel="Remove form"
-          isDestructive
-          onConfirm={confirmRemoval}
-          onCancel={() => setIsConfirmingRemoval(false)}
-        />
-      )}
     </>
   );
 }
 
-function describeForm(form: CityForm | null, job: Job): string {
-  if (!form) return 'Add the city’s PDF and we fill it in. It replaces our page in your packet.';
-  const origin = getCityForm(job) ? '' : ', saved from an earlier job';
-  return `${formatCount(form.entries.length, 'value')} placed${origin}`;
+function describeForm(job: Job, hasSavedForm: boolean): string {
+  const form = getCityForm(job);
+  if (!form) return hasSavedForm ? 'Saved from an earlier job' : 'Add its PDF, and we fill it in.';
+  if (form.fileAnswers === 'undecided') return 'This file already has answers';
+  const filledCount = form.entries.filter(({ content }) => resolveContent(content, job)).length;
+  return `${formatCount(filledCount, 'blank')} filled in`;
 }
 
 export function CityFormCard({ job, city }: { job: Job; city: City }): ReactElement {
   const actions = useCityFormActions(job, city.id);
   const openUrl = useOpenUrl();
+  const form = getCityForm(job);
   const pageUrl = city.cityForm?.pageUrl ?? city.permitOffice.url ?? city.codeUrl;
-  const Body = actions.form ? SavedFormActions : DownloadSteps;
+  const Body = form || actions.hasSavedForm ? FormActions : DownloadSteps;
   return (
     <SourceCard
-      title="Use the city’s own form"
-      fileName={actions.form?.displayName}
-      description={describeForm(actions.form, job)}
+      title="The city’s own form"
+      fileName={form?.displayName}
+      description={describeForm(job, actions.hasSavedForm)}
       illustration={<FormIllustration kind="city" />}
       isSelected={getSelectedCityForm(job) !== null}
       onSelect={actions.selectForm}
     >
       <FailureNotice failure={actions.failure} />
-      <Body city={city} actions={actions} onOpenCityPage={() => openUrl(pageUrl)} />
+      <Body job={job} city={city} actions={actions} onOpenCityPage={() => openUrl(pageUrl)} />
     </SourceCard>
   );
 }

@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
-import { updateJobPart } from '@/lib/jobs/store';
+import { setCityFormSelected } from '@/lib/jobs/forms';
 import type { Job } from '@/lib/model/job';
 import { getContractor, getOwner, getTenant } from '@/lib/permit/contacts';
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
@@ -25,7 +25,7 @@ import { SourceCard } from './SourceCard';
 
 function summarizeContacts(job: Job): string {
   const names = [getOwner(job), getTenant(job), getContractor(job)].map(({ name }) => name);
-  return names.filter(Boolean).join(' · ') || 'Add names, phone numbers and a few answers';
+  return names.filter(Boolean).join(' · ') || 'Not entered yet';
 }
 
 export function PermitFormScreen({ job }: { job: Job }): ReactElement {
@@ -37,11 +37,11 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon={ClipboardPen}
           title="No form on file here"
-          message="Ask your permit office for its application. The rest of your packet goes with it."
+          message="Attach your city’s form as a PDF, and fill it in there."
         >
           <Button
-            label="Back to the packet"
-            onPress={() => router.dismissTo(getJobHref(job.id, 'packet'))}
+            label="Attach a form"
+            onPress={() => router.replace(getJobHref(job.id, 'attachments'))}
           />
         </EmptyState>
       </Screen>
@@ -64,13 +64,11 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
       <Section title={`The form for ${city.name}`}>
         <Column role="radiogroup" aria-label="The form in your packet" gap="md">
           <SourceCard
-            title="Use our application page"
-            description="Made by Cornerpost from your plan. It isn’t the city’s form, so the office may ask for its own as well."
+            title="Our application page"
+            description="Filled in from your plan. The office may ask for its own form too."
             illustration={<FormIllustration kind="application" />}
             isSelected={getSelectedCityForm(job) === null}
-            onSelect={() =>
-              updateJobPart(job.id, 'documents', () => ({ isCityFormSelected: false }))
-            }
+            onSelect={() => setCityFormSelected(job.id, false)}
           />
           <CityFormCard job={job} city={city} />
         </Column>

@@ -1,67 +1,69 @@
 import { router } from 'expo-router';
 
 import { getJobHref } from '@/components/navigation/routes';
+import { showUndoToast } from '@/components/ui/undoToast';
 import { useAction } from '@/components/ui/useAction';
-import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
-import { addCityForm, copyRememberedForm, removeCityForm } from '@/lib/jobs/cityForms';
-import { updateJobPart } from '@/lib/jobs/store';
-import type { CityForm } from '@/lib/model/cityForm';
+import { getRememberedForm, getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
+import { addCityForm, copyRememberedForm, setCityFormSelected } from '@/lib/jobs/forms';
 import type { Job } from '@/lib/model/job';
 import { getCityForm } from '@/lib/permit/formSelection';
 import { useServices } from '@/lib/services/context';
-import { usePreference } from '@/lib/storage/preferences';
+import { setPreference, usePreference } from '@/lib/storage/preferences';
 
 export type CityFormActions = {
-  /** The job's form, else the one remembered for its city. */
-  form: CityForm | null;
+  hasSavedForm: boolean;
   isBusy: boolean;
   failure?: typeof STORAGE_FAILURE;
   pickForm: () => void;
   selectForm: () => void;
+  /** Leaves the packet's choice of form as it is. */
   openEditor: () => void;
-  removeForm: () => void;
 };
 
-const STORAGE_FAILURE = {
+export const STORAGE_FAILURE = {
   title: 'Couldn’t use that form',
   message: 'It couldn’t be opened or saved. Free up some space, then try again.',
 };
 
+export function forgetFormWithUndo(cityId: string): void {
+  const preference = getRememberedFormPreference(cityId);
+  const remembered = getRememberedForm(cityId);
+  setPreference(preference, null);
+  showUndoToast('Deleted your saved form', () => setPreference(preference, remembered));
+}
+
 export function useCityFormActions(job: Job, cityId: string): CityFormActions {
   const { files, pickers } = useServices();
-  const rememberedForm = usePreference(getRememberedFormPreference(cityId));
-  const jobForm = getCityForm(job);
-  const form = jobForm ?? rememberedForm;
+  const remembered = usePreference(getRememberedFormPreference(cityId));
   const { pendingName, failure, runAction } = useAction({ form: STORAGE_FAILURE });
   const isBusy = pendingName !== undefined;
   const createHandler = (action: () => Promise<void>) => (): void => {
     if (!isBusy) void runAction('form', action);
   };
+  const showEditor = (): void => router.navigate(getJobHref(job.id, 'form'));
 
   const pickForm = async (): Promise<void> => {
     const document = await pickers.pickPdf();
     if (!document) return;
     await addCityForm(job, { cityId, document }, files);
-    router.navigate(getJobHref(job.id, 'city-form'));
+    showEditor();
   };
-  const selectForm = async (): Promise<void> => {
-    if (jobForm) updateJobPart(job.id, 'documents', () => ({ isCityFormSelected: true }));
-    else if (rememberedForm) await copyRememberedForm(job, rememberedForm, files);
-    else await pickForm();
+  /** Calls `onReady` once the job has a form, unless the user first has to pick or check one. */
+  const prepareForm = async (onReady: () => void): Promise<void> => {
+    if (getCityForm(job)) return onReady();
+    if (!remembered) return pickForm();
+    if (!remembered.isConfirmedBlank)
+      return router.navigate(getJobHref(job.id, 'blank-check', { source: 'saved' }));
+    await copyRememberedForm(job.id, cityId, files);
+    onReady();
   };
 
   return {
-    form,
+    hasSavedForm: remembered !== null,
     isBusy,
     failure,
     pickForm: createHandler(pickForm),
-    selectForm: createHandler(selectForm),
-    openEditor: createHandler(async () => {
-      await selectForm();
-      router.navigate(getJobHref(job.id, 'city-form'));
-    }),
-    removeForm: createHandler(async () => {
-      if (form) removeCityForm(job, form);
-    }),
+    selectForm: createHandler(() => prepareForm(() => setCityFormSelected(job.id, true))),
+    openEditor: createHandler(() => prepareForm(showEditor)),
   };
 }

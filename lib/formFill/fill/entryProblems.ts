@@ -1,11 +1,13 @@
-import type { FormEntry } from '@/lib/model/cityForm';
+import type { FormEntry } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
 import type { FormFont } from '@/lib/pdf/formFont';
 import { resolveContent } from '@/lib/permit/values';
 
-import { layOutText } from './entryLayout';
+import { getInkBounds, layOutText } from './entryLayout';
 
-const MIN_LEGIBLE_FONT_SIZE = 5;
+const MIN_LEGIBLE_FONT_SIZE = 6;
+/** The ink's bounds include this much padding. */
+const OVERLAP_TOLERANCE = 2;
 
 /** A message for the user when the font lacks a character of `value`. */
 export function describeMissingCharacter(
@@ -13,20 +15,30 @@ export function describeMissingCharacter(
   font: FormFont,
 ): string | undefined {
   const character = typeof value === 'string' ? font.findMissingCharacter(value) : undefined;
-  return character && `“${character}” can’t be printed on the city’s form.`;
+  return character && `“${character}” can’t be printed on the form.`;
 }
 
-/** A message for the user when `entry` would not print, or not legibly. */
-export function describeEntryProblem(
-  { content, box }: FormEntry,
+/** A message for the user when the text of `entry` is too small to read or covers printed text. */
+export function describeOverflow(
+  { content, bounds, printedTextX = Infinity }: FormEntry,
   job: Job,
-  font: FormFont,
 ): string | undefined {
   const value = resolveContent(content, job);
   if (typeof value !== 'string' || value === '') return undefined;
-  const message = describeMissingCharacter(value, font);
-  if (message) return `${message} Change it, or remove this and write it in by hand.`;
-  return layOutText(value, box, font)[0].fontSize < MIN_LEGIBLE_FONT_SIZE
-    ? 'Too small to read. Make its box larger or the text shorter.'
-    : undefined;
+  const lines = layOutText(value, bounds);
+  if (lines[0].fontSize < MIN_LEGIBLE_FONT_SIZE)
+    return 'Too small to read. Enlarge its box or shorten it.';
+  const isCovering = getInkBounds(lines, bounds).maxX > printedTextX + OVERLAP_TOLERANCE;
+  return isCovering ? 'Runs over the form’s text. Move it or narrow its box.' : undefined;
+}
+
+export function describeEntryProblem(
+  entry: FormEntry,
+  job: Job,
+  font: FormFont,
+): string | undefined {
+  return (
+    describeMissingCharacter(resolveContent(entry.content, job), font) ??
+    describeOverflow(entry, job)
+  );
 }

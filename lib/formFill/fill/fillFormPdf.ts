@@ -1,35 +1,68 @@
-import { colorString } from '@cantoo/pdf-lib';
+import {
+  colorString,
+  concatTransformationMatrix,
+  type PDFDocument,
+  type PDFFont,
+  type PDFPage,
+  popGraphicsState,
+  pushGraphicsState,
+} from '@cantoo/pdf-lib';
 
 import { INK_COLOR } from '@/lib/drawing/printColors';
-import type { FormEntry } from '@/lib/model/cityForm';
+import type { Form, FormEntry } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
-import type { FormFont } from '@/lib/pdf/formFont';
+import { DocumentError } from '@/lib/pdf/documentError';
+import { loadFormFont } from '@/lib/pdf/formFont';
 import { loadPdf } from '@/lib/pdf/loadPdf';
+import { invertMatrix, multiplyMatrices } from '@/lib/pdf/matrix';
 import { resolveContent } from '@/lib/permit/values';
+import type { Services } from '@/lib/services/types';
 
+import { getBackgroundPath } from '../formFiles';
+import { getFormGeometry } from '../formGeometry';
 import { layOutValue } from './entryLayout';
+import { describeMissingCharacter } from './entryProblems';
 
-type FillOptions = { job: Job; entries: FormEntry[]; font: FormFont };
-
-/** Draws the job's current values on `blankPdf`, whose pages are upright and uncropped. */
-export async function fillFormPdf(
-  blankPdf: Uint8Array,
-  { job, entries, font }: FillOptions,
-): Promise<Uint8Array> {
-  const document = await loadPdf(blankPdf);
-  const embeddedFont = await font.embedInto(document);
+function drawEntries(page: PDFPage, entries: FormEntry[], job: Job, font: PDFFont): void {
   const color = colorString(INK_COLOR).rgb;
-  for (const { pageIndex, box, content } of entries) {
-    const page = document.getPage(pageIndex);
-    const top = page.getHeight();
-    for (const shape of layOutValue(resolveContent(content, job), box, font)) {
-      if (shape.kind === 'text') {
-        const { text, x, y, fontSize } = shape;
-        page.drawText(text, { x, y: top - y, size: fontSize, font: embeddedFont, color });
-      } else {
-        page.drawSvgPath(shape.d, { y: top, borderColor: color, borderWidth: shape.strokeWidth });
-      }
+  // pdf-lib draws with y upward, so the entries' y is negated here and again below.
+  const matrix = multiplyMatrices([1, 0, 0, -1, 0, 0], invertMatrix(getFormGeometry(page).matrix));
+  page.pushOperators(pushGraphicsState(), concatTransformationMatrix(...matrix));
+  for (const { bounds, content } of entries) {
+    for (const shape of layOutValue(resolveContent(content, job), bounds)) {
+      if (shape.kind === 'text')
+        page.drawText(shape.text, { x: shape.x, y: -shape.y, size: shape.fontSize, font, color });
+      else page.drawSvgPath(shape.d, { borderColor: color, borderWidth: shape.strokeWidth });
     }
   }
-  return document.save({ objectsPerTick: Infinity });
+  page.pushOperators(popGraphicsState());
+}
+
+/** The pages of `form` with the job's current values. Throws `DocumentError` if it cannot be filled. */
+export async function fillFormPdf(
+  job: Job,
+  form: Form,
+  { files, fonts }: Pick<Services, 'files' | 'fonts'>,
+): Promise<PDFDocument> {
+  const font = await loadFormFont(fonts);
+  for (const { content } of form.entries) {
+    const message = describeMissingCharacter(resolveContent(content, job), font);
+    if (message) throw new DocumentError(message);
+  }
+  const document = await files
+    .readBytes(getBackgroundPath(job.id, form, files))
+    .then(loadPdf)
+    .catch(() => {
+      throw new DocumentError('The form’s file is missing or damaged.');
+    });
+  const embeddedFont = await font.embedInto(document);
+  document.getPages().forEach((page, pageIndex) => {
+    drawEntries(
+      page,
+      form.entries.filter((entry) => entry.pageIndex === pageIndex),
+      job,
+      embeddedFont,
+    );
+  });
+  return document;
 }

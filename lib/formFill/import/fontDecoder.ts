@@ -19,6 +19,9 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 type FontDecoder = (bytes: Uint8Array) => { text: string; width: number }[];
 
 const UNITS_PER_EM = 1000;
+const MAX_CHARACTER_MAP_BYTES = 300_000;
+/** Unicode maps a symbol font's codes into the private use area, from here. */
+const SYMBOL_CODE_OFFSET = 0xf000;
 
 /** The W array mixes `first [width …]` and `first last width` entries. */
 function readCompositeWidths(font: PDFObject | undefined): (code: number) => number {
@@ -66,10 +69,15 @@ function readTwoByteCodes(bytes: Uint8Array): number[] {
 export const getFontDecoder = memoizeByReference((font: PDFObject): FontDecoder => {
   const [descendantFont] = readArray(lookUp(font, 'DescendantFonts'));
   const getWidth = descendantFont ? readCompositeWidths(descendantFont) : readSimpleWidths(font);
-  const textByCode = parseToUnicode(readStream(lookUp(font, 'ToUnicode')));
+  const textByCode = parseToUnicode(readStream(lookUp(font, 'ToUnicode'), MAX_CHARACTER_MAP_BYTES));
+  const codeOffset = /dings|dingbats/i.test(readText(lookUp(font, 'BaseFont')))
+    ? SYMBOL_CODE_OFFSET
+    : 0;
   return (bytes) =>
     (descendantFont ? readTwoByteCodes(bytes) : Array.from(bytes)).map((code) => ({
-      text: textByCode.get(code) ?? (descendantFont ? '\ufffd' : String.fromCharCode(code)),
+      text:
+        textByCode.get(code) ??
+        (descendantFont ? '\ufffd' : String.fromCharCode(codeOffset + code)),
       width: getWidth(code) / UNITS_PER_EM,
     }));
 });

@@ -1,67 +1,99 @@
-import { PDFBool } from '@cantoo/pdf-lib';
+import type { PDFDocument } from '@cantoo/pdf-lib';
 
-import { constrainBox } from '@/lib/geometry/box';
-import type { EntryContent, FormEntry } from '@/lib/model/cityForm';
-import { DocumentError } from '@/lib/pdf/documentError';
-import { loadPdf } from '@/lib/pdf/loadPdf';
-import { lookUp } from '@/lib/pdf/pdfObjects';
+import type { Blank, EntryContent, Form, FormPage } from '@/lib/model/form';
 import { cleanText } from '@/lib/text/cleanText';
 import { createId } from '@/lib/utils/createId';
 
-import type { FormFiles } from '../cityFormFiles';
-import { createBlankForm } from './blankForm';
-import { analyzePage, type DetectedBlank } from './detectedBlanks';
-import { recognizeInputs } from './recognition';
-import { normalizeLabel } from './vocabulary';
-
-type ImportedForm = FormFiles & { entries: FormEntry[] };
+import { createEntry, getSuggestion } from '../entryEdits';
+import type { FormFiles } from '../formFiles';
+import { constrainBounds, roundBounds } from '../pageBounds';
+import { type AnalyzedPage, analyzePage } from './analyzePage';
+import { createFormPdfs } from './formPdfs';
+import type { LabeledBlank } from './labels';
+import { listEvidence } from './meanings';
+import { type Recognition, recognizeBlanks } from './recognition';
+import { mentionsSignature, normalizeLabel, parseLabel } from './vocabulary';
 
 const MAX_LABEL_LENGTH = 60;
+/** Bounds the size of the job's record. */
+const MAX_EXPECTED_BLANK_COUNT = 120;
+const MAX_SIGNATURE_COUNT = 6;
 
-function getDisplayLabel({ name, tooltip, printedLabel }: DetectedBlank): string {
-  const texts = [printedLabel?.text ?? '', name, tooltip];
-  const label = texts.find((text) => normalizeLabel(text) !== '' && !text.includes('\ufffd')) ?? '';
-  const trimmed = cleanText(label)
-    .replace(/^[\s[\]),]+|[\s:$[(]+$/g, '')
+function getDisplayLabel(blank: LabeledBlank): string {
+  const label = listEvidence(blank).find(
+    (text) => normalizeLabel(text) !== '' && !text.includes('\ufffd'),
+  );
+  const trimmed = cleanText(label ?? '')
+    .replace(/^[\s[\]),]+|^(ft|in)\. |[\s:$[(]+$/g, '')
     .replace(/\x92/g, '’');
   return trimmed.length > MAX_LABEL_LENGTH ? `${trimmed.slice(0, MAX_LABEL_LENGTH)}…` : trimmed;
 }
 
-/** What the field already held stays, as the user's own. A printed blank only gets a suggestion. */
-function getInitialContent(blank: DetectedBlank, valueKey?: string): EntryContent | null {
-  const { isCheckbox, isField, presetValue } = blank;
-  if (presetValue) return isCheckbox ? { kind: 'check' } : { kind: 'text', text: presetValue };
-  return isField && valueKey ? { kind: 'value', valueKey } : null;
+function createPage(page: AnalyzedPage, recognitions: Map<LabeledBlank, Recognition>): FormPage {
+  const blanks = page.blanks.map((blank): Blank => ({
+    bounds: constrainBounds(blank.bounds, page),
+    isCheckbox: blank.isCheckbox,
+    label: getDisplayLabel(blank),
+    suggestedValueKey: recognitions.get(blank)?.valueKey ?? null,
+    printedUnit: blank.printedUnit,
+    isReserved: recognitions.get(blank)?.reservation !== undefined,
+  }));
+  const textBounds = page.phrases.map(({ bounds }) => roundBounds(bounds));
+  return { width: page.width, height: page.height, blanks, textBounds };
 }
 
-/** Separates a city's PDF into its blank pages, the spaces on them, and their first entries. */
-export async function importForm(bytes: Uint8Array): Promise<ImportedForm> {
-  const source = await loadPdf(bytes);
-  // The pages of a dynamic XFA form hold only a placeholder message.
-  if (lookUp(source.catalog, 'NeedsRendering') === PDFBool.True) {
-    throw new DocumentError(
-      'This form opens only in Adobe Reader. Print it to a PDF from there, or scan it, and choose that copy.',
-    );
-  }
-  const analyzedPages = source.getPages().map(analyzePage);
-  const valueKeys = recognizeInputs(analyzedPages);
+function getFileAnswer({ field, isCheckbox }: LabeledBlank): EntryContent | undefined {
+  if (!field?.value) return undefined;
+  return isCheckbox ? { kind: 'check' } : { kind: 'text', text: field.value };
+}
 
-  const pages = analyzedPages.map(({ width, height, blanks }) => ({
-    width,
-    height,
-    targets: blanks.map((blank) => ({
-      box: constrainBox(blank.box, { width, height }),
-      isCheckbox: blank.isCheckbox,
-      label: getDisplayLabel(blank),
-      suggestedValueKey: valueKeys.get(blank) ?? null,
+function listSignatureLabels(recognitions: Map<LabeledBlank, Recognition>): string[] {
+  const labels = [...recognitions]
+    .filter(([, { reservation }]) => reservation === 'signature')
+    .map(([blank]) => getDisplayLabel(blank))
+    // A field's name may mention a signature that its own label, such as "Print name", is not.
+    .filter((label) =>
+      mentionsSignature(label) ? !/^print|:/i.test(label) : parseLabel(label)?.party,
+    )
+    .map((label) => (/\binitials?$/i.test(label) ? 'Initials' : label));
+  return [...new Set(labels)].slice(0, MAX_SIGNATURE_COUNT);
+}
+
+/**
+ * Separates `source`, which it modifies, into its pages, their blanks and the first entries: the
+ * file's own answers if it has any, else the value of each recognized field. The two are never mixed.
+ */
+export async function importForm(source: PDFDocument): Promise<{ form: Form; files: FormFiles }> {
+  const analyzedPages = source.getPages().map(analyzePage);
+  const recognitions = recognizeBlanks(analyzedPages);
+  const pages = analyzedPages.map((page) => createPage(page, recognitions));
+  const pdfs = await createFormPdfs(source);
+
+  const items = analyzedPages.flatMap((page, pageIndex) =>
+    page.blanks.map((labeled, index) => ({
+      labeled,
+      blank: pages[pageIndex].blanks[index],
+      pageIndex,
     })),
-  }));
-  const entries = analyzedPages.flatMap((page, pageIndex) =>
-    page.blanks.flatMap((blank) => {
-      const content = getInitialContent(blank, valueKeys.get(blank));
-      const box = constrainBox(blank.box, page);
-      return content ? [{ id: createId(), pageIndex, box, content }] : [];
-    }),
   );
-  return { blankPdf: await createBlankForm(source), pages, entries };
+  const hasAnswers =
+    pdfs.markedPdf !== undefined || items.some(({ labeled }) => getFileAnswer(labeled));
+  const entries = items.flatMap(({ labeled, blank, pageIndex }) => {
+    const content = hasAnswers ? getFileAnswer(labeled) : labeled.field && getSuggestion(blank);
+    return content ? createEntry(pages, pageIndex, blank, content) : [];
+  });
+  const expectedBlanks = items
+    .filter(({ blank }) => blank.label && !blank.isCheckbox && !blank.isReserved)
+    .slice(0, MAX_EXPECTED_BLANK_COUNT)
+    .map(({ blank: { bounds, label }, pageIndex }) => ({ pageIndex, bounds, label }));
+  return {
+    files: { ...pdfs, pages },
+    form: {
+      directoryName: `form-${createId()}`,
+      entries,
+      fileAnswers: hasAnswers ? 'undecided' : 'none',
+      expectedBlanks,
+      signatureLabels: listSignatureLabels(recognitions),
+    },
+  };
 }

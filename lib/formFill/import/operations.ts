@@ -1,7 +1,10 @@
 import { arrayAsString, PDFHexString, PDFString } from '@cantoo/pdf-lib';
 
 /** A name is a string and a PDF string is its bytes. The elements of an array are listed flat. */
-export type Operation = { name: string; operands: (number | string | Uint8Array)[] };
+export type Operand = number | string | Uint8Array;
+
+/** Longer content is a detailed drawing, whose paths would take seconds to interpret. */
+const MAX_DETAILED_LENGTH = 150_000;
 
 const TOKEN_PATTERN = new RegExp(
   [
@@ -11,24 +14,37 @@ const TOKEN_PATTERN = new RegExp(
     /<[\dA-Fa-f\s]*>/, // Hexadecimal string
     /\/?[^\s%()<>[\]{}/]+/, // Name, number or operator
   ]
-    .map((pattern) => pattern.source)
+    .map(({ source }) => source)
     .join('|'),
   'g',
 );
 
+/** Replaces each long run of path operators with an empty path. */
+function removeDrawings(content: string): string {
+  return content.replace(/[-.\d\smlcvyhS]{600,}/g, (run) => {
+    // The numbers at the end of the run belong to the operator that follows it.
+    const lastOperatorIndex = Math.max(...[...'mlcvyhS'].map((name) => run.lastIndexOf(name)));
+    // Its first letters may end another operator, such as "cm".
+    return `${run.slice(0, run.search(/\s/))} n ${run.slice(lastOperatorIndex + 1)}`;
+  });
+}
+
 /**
- * Splits a content stream into operations, skipping what is malformed. pdf-lib's
+ * Calls `runOperation` for each operation of a content stream, skipping what is malformed. pdf-lib's
  * `parseContentStream` never returns for a stray delimiter or an inline image with a Decode array.
  */
-export function parseOperations(bytes: Uint8Array): Operation[] {
-  const operations: Operation[] = [];
-  const operands: Operation['operands'] = [];
-  for (const token of arrayAsString(bytes).match(TOKEN_PATTERN) ?? []) {
+export function forEachOperation(
+  bytes: Uint8Array,
+  runOperation: (name: string, operands: Operand[]) => void,
+): void {
+  const content = arrayAsString(bytes);
+  const text = content.length > MAX_DETAILED_LENGTH ? removeDrawings(content) : content;
+  const operands: Operand[] = [];
+  for (const token of text.match(TOKEN_PATTERN) ?? []) {
     if (token[0] === '(') operands.push(PDFString.of(token.slice(1, -1)).asBytes());
     else if (token[0] === '<') operands.push(PDFHexString.of(token.replace(/\W/g, '')).asBytes());
     else if (token[0] === '/') operands.push(token.slice(1));
     else if (Number.isFinite(Number(token))) operands.push(Number(token));
-    else if (token[0] !== '%') operations.push({ name: token, operands: operands.splice(0) });
+    else if (token[0] !== '%') runOperation(token, operands.splice(0));
   }
-  return operations;
 }

@@ -1,96 +1,249 @@
-import { getBottom, getCenter, getRight, groupIntoRows } from '@/lib/geometry/box';
-import type { Box } from '@/lib/geometry/box';
+import { type Bounds, expandBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 
-import type { PageMarks, PositionedText } from './contentStream';
+import {
+  BLANK_HEIGHT,
+  getHeight,
+  getWidth,
+  groupIntoRows,
+  hasCenterIn,
+  isSameRow,
+} from '../pageBounds';
+import type { PageMarks, Phrase } from './contentStream';
 
-/** Unicode ballot boxes and squares, and the Wingdings boxes in the private use area. */
-const CHECKBOX_GLYPH = /[\u2610\u25a1\u25a2\u25fb\u274f-\u2752\uf06f-\uf072\uf0a8]/;
-const MAX_LINE_THICKNESS = 2;
-const MIN_BLANK_WIDTH = 18;
-const CHECKBOX_SIZES = { min: 6, max: 18 };
+/** `caption` is in the blank's table cell or the one before. A typed blank is made of characters. */
+export type PrintedBlank = {
+  bounds: Bounds;
+  isCheckbox: boolean;
+  isTyped?: boolean;
+  caption?: Phrase;
+};
 
-/** The height of the space for a value above a printed line. */
-export const BLANK_HEIGHT = 13;
+export type PrintedLayout = { phrases: Phrase[]; blanks: PrintedBlank[]; verticalRules: Bounds[] };
+
+type Rules = { horizontal: Bounds[]; vertical: Bounds[] };
+
+/** Unicode ballot boxes, squares and circles, and the Wingdings boxes in the private use area. */
+const CHECKBOX_GLYPH = /[\u2610\u25a1\u25a2\u25cb\u25fb\u274d-\u2752\uf06d-\uf072\uf0a8]/;
+const MAX_BRACKET_GAP = 14;
+const MAX_LINE_THICKNESS = 2.5;
+/** A shorter typed line takes a check mark. */
+const MIN_BLANK_WIDTH = 22;
+const MIN_CHECK_LINE_WIDTH = 9;
+const MAX_CHECK_LINE_WIDTH = 36;
+const MAX_WORD_GAP = 10;
+const MIN_WRITING_HEIGHT = 9;
+const MIN_ROOM_BESIDE_CAPTION = 40;
+const MAX_CELL_HEIGHT = 220;
+const MAX_CAPTION_LENGTH = 80;
+/** More rules than this are a drawing or graph paper. */
+const MAX_RULE_COUNT = 400;
 
 /** Joins neighbors in each row whose gap is at most `getMaxGap` of the later one. */
-function mergeRuns(items: PositionedText[], getMaxGap: (box: Box) => number): PositionedText[] {
+function joinNeighbors(items: Phrase[], getMaxGap: (bounds: Bounds) => number): Phrase[] {
   return groupIntoRows(items, MAX_LINE_THICKNESS).flatMap((row) => {
-    const runs: PositionedText[] = [];
-    for (const { text, box } of row) {
-      const run = runs.at(-1);
-      const gap = run ? box.x - getRight(run.box) : Infinity;
-      if (run && gap <= getMaxGap(box)) {
-        run.text += gap > box.height / 5 ? ` ${text}` : text;
-        run.box.width = Math.max(run.box.width, getRight(box) - run.box.x);
+    const phrases: Phrase[] = [];
+    for (const { text, bounds } of row) {
+      const phrase = phrases.at(-1);
+      const gap = phrase ? bounds.minX - phrase.bounds.maxX : Infinity;
+      if (phrase && gap <= getMaxGap(bounds)) {
+        phrase.text += gap > getHeight(bounds) / 5 ? ` ${text}` : text;
+        phrase.bounds.maxX = Math.max(phrase.bounds.maxX, bounds.maxX);
       } else {
-        runs.push({ text, box: { ...box } });
+        phrases.push({ text, bounds: { ...bounds } });
       }
     }
-    return runs;
+    return phrases;
   });
 }
 
-/** Words that are printed together on one line. */
-export function listPhrases({ glyphs }: PageMarks): PositionedText[] {
-  return mergeRuns(
-    glyphs.filter(({ text }) => text !== '_' && !CHECKBOX_GLYPH.test(text)),
-    (box) => box.height * 1.2,
-  );
+function joinLines(lines: Bounds[]): Bounds[] {
+  const items = lines.map((bounds) => ({ text: '', bounds }));
+  return joinNeighbors(items, () => MAX_LINE_THICKNESS).map(({ bounds }) => bounds);
 }
 
-/** Drawn horizontal lines and rows of underscores. */
-function listHorizontalLines({ glyphs, shapes }: PageMarks): Box[] {
-  const underscores = glyphs
-    .filter(({ text }) => text === '_')
-    .map(({ box }) => ({ ...box, y: getBottom(box) + 1, height: 0 }));
-  const lines = [...underscores, ...shapes.filter(({ height }) => height <= MAX_LINE_THICKNESS)];
-  return mergeRuns(
-    lines.map((box) => ({ text: '', box })),
-    () => MAX_LINE_THICKNESS,
-  )
-    .map(({ box }) => box)
-    .filter(({ width }) => width >= MIN_BLANK_WIDTH);
+function transposeBounds({ minX, minY, maxX, maxY }: Bounds): Bounds {
+  return { minX: minY, minY: minX, maxX: maxY, maxY: maxX };
+}
+
+function listHorizontalRules(lines: Bounds[], minLength: number): Bounds[] {
+  const rules = joinLines(lines.filter((line) => getHeight(line) <= MAX_LINE_THICKNESS)).filter(
+    (rule) => getWidth(rule) >= minLength,
+  );
+  return rules.length > MAX_RULE_COUNT ? [] : rules;
+}
+
+/** Replaces each "[ ]" with one ballot box. */
+function joinBrackets(glyphs: Phrase[]): Phrase[] {
+  const result: Phrase[] = [];
+  for (const glyph of glyphs) {
+    const previous = result.at(-1);
+    const gap = previous ? glyph.bounds.minX - previous.bounds.maxX : Infinity;
+    if (previous?.text === '[' && glyph.text === ']' && Math.abs(gap) <= MAX_BRACKET_GAP) {
+      result[result.length - 1] = {
+        text: '\u2610',
+        bounds: { ...previous.bounds, maxX: glyph.bounds.maxX },
+      };
+    } else {
+      result.push(glyph);
+    }
+  }
+  return result;
+}
+
+function getSpaceAbove({ minX, minY, maxX }: Bounds): Bounds {
+  return { minX, minY: minY - BLANK_HEIGHT, maxX, maxY: minY };
 }
 
 /** The parts of the space above `line` that no obstacle crosses. */
-function splitLine(line: Box, obstacles: Box[]): Box[] {
-  const middleY = line.y - BLANK_HEIGHT / 2;
-  const crossingBoxes = obstacles
-    .filter((box) => box.y < line.y - MAX_LINE_THICKNESS && getBottom(box) > middleY)
-    .sort((a, b) => a.x - b.x);
-  const blanks: Box[] = [];
-  let x = line.x;
-  for (const obstacle of [...crossingBoxes, { ...line, x: getRight(line) }]) {
-    const width = Math.min(obstacle.x, getRight(line)) - x;
-    if (width >= MIN_BLANK_WIDTH) {
-      blanks.push({ x, y: line.y - BLANK_HEIGHT, width, height: BLANK_HEIGHT });
-    }
-    x = Math.max(x, getRight(obstacle));
+function splitLine(line: Bounds, obstacles: Bounds[], minWidth: number): Bounds[] {
+  const space = getSpaceAbove(line);
+  const crossing = obstacles
+    .filter(
+      ({ minY, maxY }) =>
+        minY < line.minY - MAX_LINE_THICKNESS && maxY > line.minY - BLANK_HEIGHT / 2,
+    )
+    .sort((a, b) => a.minX - b.minX);
+  const parts: Bounds[] = [];
+  let { minX } = line;
+  for (const obstacle of [...crossing, { ...line, minX: line.maxX }]) {
+    const maxX = Math.min(obstacle.minX, line.maxX);
+    if (maxX - minX >= minWidth) parts.push({ ...space, minX, maxX });
+    minX = Math.max(minX, obstacle.maxX);
   }
-  return blanks;
+  return parts;
 }
 
-/** The empty spaces above printed lines, divided by text and by the borders of table cells. */
-export function listBlanks(marks: PageMarks, phrases: PositionedText[]): Box[] {
-  const obstacles = [
-    ...phrases.map(({ box }) => box),
-    ...marks.shapes.filter(({ width }) => width <= CHECKBOX_SIZES.max),
-  ];
-  return listHorizontalLines(marks).flatMap((line) => splitLine(line, obstacles));
-}
-
-export function listPrintedCheckboxes({ glyphs, shapes }: PageMarks): Box[] {
-  const squares = shapes.filter(
-    ({ width, height }) =>
-      width >= CHECKBOX_SIZES.min && width <= CHECKBOX_SIZES.max && Math.abs(width - height) < 2,
+/** A line takes a check mark if it is too short for text, or short with its label only after it. */
+function isCheckLine(bounds: Bounds, phrases: Phrase[]): boolean {
+  const width = getWidth(bounds);
+  if (width < MIN_BLANK_WIDTH || width > MAX_CHECK_LINE_WIDTH) return width < MIN_BLANK_WIDTH;
+  const row = phrases.filter((phrase) => isSameRow(phrase.bounds, bounds));
+  return (
+    row.some(
+      (phrase) =>
+        Math.abs(phrase.bounds.minX - bounds.maxX) < MAX_WORD_GAP && /^[A-Z]/.test(phrase.text),
+    ) && !row.some((phrase) => Math.abs(bounds.minX - phrase.bounds.maxX) < MAX_WORD_GAP)
   );
-  const symbols = glyphs.filter(({ text }) => CHECKBOX_GLYPH.test(text)).map(({ box }) => box);
+}
+
+/** The x of each vertical rule that passes through `y` within the width of `line`, ascending. */
+function listCrossings(line: Bounds, y: number, { vertical }: Rules): number[] {
+  const { minX, maxX } = expandBounds(line, MAX_LINE_THICKNESS);
+  return vertical
+    .filter((rule) => rule.minY < y && rule.maxY > y && rule.maxX >= minX && rule.minX <= maxX)
+    .map((rule) => rule.minX)
+    .sort((a, b) => a - b);
+}
+
+/** The table cells whose bottom border is `line`. */
+function listCells(line: Bounds, rules: Rules): Bounds[] {
+  const crossings = listCrossings(line, line.minY - MIN_WRITING_HEIGHT / 2, rules);
+  return crossings.slice(1).flatMap((maxX, index) => {
+    const minX = crossings[index];
+    const tops = rules.horizontal
+      .filter((top) => top.minX < minX + 4 && top.maxX > maxX - 4 && top.maxY < line.minY - 1)
+      .map(({ maxY }) => maxY);
+    return { minX, minY: Math.max(0, ...tops), maxX, maxY: line.minY };
+  });
+}
+
+/** The room that the cell's caption leaves under or beside itself. */
+function findRoomInCell(cell: Bounds, captions: Phrase[]): PrintedBlank | undefined {
+  const bounds = expandBounds(cell, -1);
+  const [caption] = captions;
+  const last = captions[captions.length - 1];
+  if (captions.length > 2 || caption.text.length > MAX_CAPTION_LENGTH) return undefined;
+  const below = { ...bounds, minY: last.bounds.maxY + 2 };
+  if (getHeight(below) >= MIN_WRITING_HEIGHT) return { bounds: below, isCheckbox: false, caption };
+  const beside = { ...bounds, minX: last.bounds.maxX + 2 };
+  const hasRoom = getWidth(beside) >= MIN_ROOM_BESIDE_CAPTION && /[:#$?]$/.test(last.text);
+  return hasRoom ? { bounds: beside, isCheckbox: false } : undefined;
+}
+
+function listCellBlanks(
+  allCells: Bounds[],
+  phrases: Phrase[],
+  otherBlanks: PrintedBlank[],
+): PrintedBlank[] {
+  const cells = allCells
+    .filter((cell) => getWidth(cell) >= MIN_BLANK_WIDTH)
+    .filter((cell) => getHeight(cell) >= MIN_WRITING_HEIGHT && getHeight(cell) <= MAX_CELL_HEIGHT)
+    .filter((cell) => !otherBlanks.some(({ bounds }) => hasCenterIn(bounds, cell)))
+    .map((bounds) => ({
+      bounds,
+      captions: phrases.filter((phrase) => hasCenterIn(phrase.bounds, bounds)),
+    }));
+  return cells.flatMap(({ bounds, captions }, index) => {
+    const previous = cells[index - 1];
+    const next = cells.at(index + 1);
+    // A cell before an empty one holds only that one's label.
+    if (captions.length === 0) {
+      const caption = previous?.bounds.maxX === bounds.minX ? previous.captions[0] : undefined;
+      return { bounds: expandBounds(bounds, -1), isCheckbox: false, caption };
+    }
+    const isLabelCell = next?.bounds.minX === bounds.maxX && next.captions.length === 0;
+    return isLabelCell ? [] : (findRoomInCell(bounds, captions) ?? []);
+  });
+}
+
+function listCheckboxes(glyphs: Phrase[], squares: Bounds[]): PrintedBlank[] {
+  const symbols = glyphs.filter(({ text }) => CHECKBOX_GLYPH.test(text));
   // A square is often painted twice: filled, then stroked.
-  const boxesByCenter = new Map(
-    [...squares, ...symbols].map((box) => {
-      const { x, y } = getCenter(box);
-      return [`${Math.round(x)},${Math.round(y)}`, box];
+  const squaresByCenter = new Map(
+    squares.map((bounds) => {
+      const { x, y } = getBoundsCenter(bounds);
+      return [`${Math.round(x / 2)},${Math.round(y / 2)}`, bounds];
     }),
   );
-  return [...boxesByCenter.values()];
+  return [
+    ...symbols.map(({ bounds }) => ({ bounds, isCheckbox: true, isTyped: true })),
+    ...[...squaresByCenter.values()].map((bounds) => ({ bounds, isCheckbox: true })),
+  ];
+}
+
+/** Groups the marks of a page into phrases, and into the lines, cells and boxes left for answers. */
+export function readPrintedLayout({ glyphs: rawGlyphs, lines, squares }: PageMarks): PrintedLayout {
+  const glyphs = joinBrackets(rawGlyphs);
+  const phrases = joinNeighbors(
+    glyphs.filter(({ text }) => text !== '_' && !CHECKBOX_GLYPH.test(text)),
+    (bounds) => getHeight(bounds) * 1.2,
+  );
+  const checkboxes = listCheckboxes(glyphs, squares.length > MAX_RULE_COUNT ? [] : squares);
+  const rules = {
+    horizontal: listHorizontalRules(lines, MIN_BLANK_WIDTH),
+    vertical: listHorizontalRules(lines.map(transposeBounds), MIN_WRITING_HEIGHT).map(
+      transposeBounds,
+    ),
+  };
+  const obstacles = [...phrases, ...checkboxes].map(({ bounds }) => bounds);
+
+  const underscores = glyphs
+    .filter(({ text }) => text === '_')
+    .map(({ bounds }) => ({ ...bounds, minY: bounds.maxY + 1, maxY: bounds.maxY + 1 }));
+  const isBorder = (line: Bounds): boolean =>
+    [-1, 1].some(
+      (sign) => listCrossings(line, line.minY + (sign * MIN_WRITING_HEIGHT) / 2, rules).length > 1,
+    );
+  const typedLines = joinLines(underscores);
+  const writingLines = joinLines([
+    ...typedLines,
+    ...rules.horizontal.filter((line) => !isBorder(line)),
+  ]);
+  const lineBlanks = writingLines.flatMap((line) => {
+    const isTyped = typedLines.some((typed) =>
+      hasCenterIn(typed, expandBounds(line, MAX_LINE_THICKNESS)),
+    );
+    return splitLine(
+      line,
+      [...obstacles, ...rules.vertical],
+      isTyped ? MIN_CHECK_LINE_WIDTH : MIN_BLANK_WIDTH,
+    ).map((bounds) => ({ bounds, isCheckbox: isCheckLine(bounds, phrases), isTyped }));
+  });
+  const markedBlanks = [...checkboxes, ...lineBlanks];
+  const cells = rules.horizontal.flatMap((line) => listCells(line, rules));
+  return {
+    phrases,
+    blanks: [...markedBlanks, ...listCellBlanks(cells, phrases, markedBlanks)],
+    verticalRules: rules.vertical,
+  };
 }

@@ -1,70 +1,243 @@
-import { ALWAYS_CHECKED_KEY, findFormValue } from '@/lib/permit/values';
+import { findFormValue } from '@/lib/permit/values';
 
-import type { AnalyzedPage, DetectedBlank } from './detectedBlanks';
-import { isInArea, listReservedAreas, readMeaning } from './fieldMeaning';
-import { inferParty, type Reading } from './partyInference';
-import { hasForeignWord, type Meaning, normalizeLabel } from './vocabulary';
+import { getWidth, isSameRow } from '../pageBounds';
+import type { AnalyzedPage } from './analyzePage';
+import { readChoice } from './choices';
+import type { LabeledBlank } from './labels';
+import { inferParty, listEvidence, type Reading, readMeaning } from './meanings';
+import { findSection, listSections } from './sections';
+import {
+  mentionsOffice,
+  mentionsSignature,
+  mentionsThirdParty,
+  normalizeLabel,
+  parseLabel,
+  type Party,
+} from './vocabulary';
 
-type Match = { blank: DetectedBlank; valueKey: string; isPartyInferred: boolean };
+/** Who fills in a blank that the applicant leaves empty. */
+type Reservation = 'signature' | 'office' | 'thirdParty';
 
-/** A narrower input takes only part of a value, such as an area code. */
-const MIN_INPUT_WIDTH = 50;
-const SHORT_VALUE_KEY = /_(state|zip|height|length|value)$/;
+export type Recognition = { valueKey?: string; reservation?: Reservation };
 
-function readCheckboxMeaning({ name, printedLabel }: DetectedBlank): Meaning | null {
-  const label = printedLabel?.text ?? '';
-  const isFence = /^fence( permit)?$/.test(normalizeLabel(name) || normalizeLabel(label));
-  const isContradicted = hasForeignWord(label) || (label !== '' && !/fence/i.test(label));
-  return isFence && !isContradicted ? { valueKey: ALWAYS_CHECKED_KEY } : null;
+type PageReading = Reading & { pageIndex: number; reservation?: Reservation };
+
+/** A narrower blank takes only part of a value, such as an area code. */
+const MIN_BLANK_WIDTH = 50;
+const MIN_FULL_ADDRESS_WIDTH = 155;
+const SHORT_VALUE_KEY = /_(state|zip|height|length|value|count|depth|size|expiry)$|^today$/;
+const FENCE_VALUE_KEY = /^(fence_|gate|post_)/;
+const ADDRESS_ATTRIBUTES = ['address', 'city', 'state', 'zip', 'city_state_zip'];
+/** The first phrases of a page hold its title. */
+const TITLE_PHRASE_COUNT = 10;
+
+function hasTitleWord(pages: AnalyzedPage[], pattern: RegExp): boolean {
+  return pages.some(({ headings }) =>
+    headings
+      .slice(0, TITLE_PHRASE_COUNT)
+      .some(({ text }) => text.length < 80 && pattern.test(text)),
+  );
 }
 
-function readPage(page: AnalyzedPage): Map<DetectedBlank, Reading> {
-  const reservedAreas = listReservedAreas(page);
-  const readings = new Map<DetectedBlank, Reading>();
-  for (const blank of page.blanks) {
-    if (reservedAreas.some((area) => isInArea(blank, area))) continue;
-    const meaning = blank.isCheckbox ? readCheckboxMeaning(blank) : readMeaning(blank, page);
-    if (meaning?.attribute && !meaning.party) {
-      const party = inferParty(blank, meaning.attribute, { page, readings });
-      readings.set(blank, { ...meaning, party, isPartyInferred: true });
-    } else if (meaning) {
-      readings.set(blank, { ...meaning, isPartyInferred: false });
-    }
-  }
-  return readings;
+function findReservation(
+  { blank, section, party, attribute }: Reading,
+  row: Reading[],
+): Reservation | undefined {
+  const evidence = listEvidence(blank);
+  const [label] = evidence;
+  if (section?.topic === 'office' || mentionsOffice(label)) return 'office';
+  if (section?.topic === 'neighbor' && !/applicant|contractor/i.test(evidence.join()))
+    return 'thirdParty';
+  if (mentionsThirdParty(label) && !/^signature of (property )?owner/i.test(label))
+    return 'thirdParty';
+  if (blank.field?.kind === 'signature' || evidence.some(mentionsSignature)) return 'signature';
+  // "Owner ______ Date ______" asks for a signature, although it does not say so.
+  const isBesideDate = row.some(({ valueKey, isBare }) => valueKey === 'today' && isBare);
+  return party && party !== 'site' && !attribute && isBesideDate ? 'signature' : undefined;
 }
 
-function listMatches(page: AnalyzedPage): Match[] {
-  return [...readPage(page)].flatMap(([blank, reading]) => {
-    const valueKey = reading.valueKey ?? `${reading.party}_${reading.attribute}`;
-    const hasRoom =
-      blank.isCheckbox || blank.box.width >= MIN_INPUT_WIDTH || SHORT_VALUE_KEY.test(valueKey);
-    return hasRoom && findFormValue(valueKey)
-      ? [{ blank, valueKey, isPartyInferred: reading.isPartyInferred }]
-      : [];
+/** What each blank of `page` asks for by its own label. */
+function readPage(page: AnalyzedPage, pageIndex: number, isFenceForm: boolean): PageReading[] {
+  const sections = listSections(page);
+  const readings = page.blanks.map((blank): Reading => {
+    const section = findSection(blank.bounds, sections);
+    const isAboutFence =
+      section?.topic !== 'otherFence' && (isFenceForm || section?.topic === 'fence');
+    if (blank.isCheckbox)
+      return { blank, section, valueKey: readChoice(blank, page, isAboutFence) };
+    const meaning = readMeaning(blank, page);
+    const isNewFence = meaning.isBare
+      ? isAboutFence
+      : section?.topic !== 'otherFence' || /proposed|new/i.test(listEvidence(blank).join());
+    return FENCE_VALUE_KEY.test(meaning.valueKey ?? '') && !isNewFence
+      ? { blank, section }
+      : { blank, section, ...meaning };
+  });
+  const listRow = ({ blank }: Reading): Reading[] =>
+    readings.filter((other) => isSameRow(other.blank.bounds, blank.bounds));
+  const reservations = new Map(
+    readings.map((reading) => [reading, findReservation(reading, listRow(reading))]),
+  );
+  return readings.map((reading) => {
+    // The date beside a signature or an approval is written along with it.
+    const isDate = reading.valueKey === 'today' && reading.isBare;
+    const signer = listRow(reading).find(
+      (other) =>
+        reservations.get(other) && !/permit|application/i.test(other.blank.label?.text ?? ''),
+    );
+    const reservation =
+      reservations.get(reading) ?? (isDate && signer ? reservations.get(signer) : undefined);
+    const attribute =
+      reading.attribute ?? (reading.party && (reading.party === 'site' ? undefined : 'name'));
+    return { ...reading, pageIndex, reservation, attribute };
   });
 }
 
-/** A second "Owner" may be a co-owner or a neighbor, so each value goes to one field at most. */
-function isBestMatch({ blank, valueKey }: Match, matches: Match[]): boolean {
-  const sameKeyMatches = matches.filter((match) => match.valueKey === valueKey);
-  const isSameField = (match: Match): boolean =>
-    match.blank === blank || (blank.isField && match.blank.name === blank.name);
-  const firstExplicit = sameKeyMatches.find((match) => !match.isPartyInferred);
-  return firstExplicit ? isSameField(firstExplicit) : sameKeyMatches.every(isSameField);
+function hasNamed(readings: Reading[], party: Party, attribute: string): boolean {
+  return readings.some((reading) => reading.party === party && reading.attribute === attribute);
 }
 
-/** Leaves out what the form prints or asks for elsewhere: the dollar sign, or the city. */
-function refineValueKey({ blank, valueKey }: Match, matches: Match[]): string {
-  if (valueKey === 'work_value' && blank.printedLabel?.text.endsWith('$')) return 'work_amount';
-  const party = /^(.+)_address$/.exec(valueKey)?.[1];
-  const hasCityInput = matches.some((match) => match.valueKey.startsWith(`${party}_city`));
-  return hasCityInput ? `${party}_street` : valueKey;
+/** The party of the contact blanks that come before the form has named anyone. */
+function getDefaultParty(
+  { attribute }: Reading,
+  readings: Reading[],
+  isOwnersForm: boolean,
+): Party {
+  if (attribute === 'address' && !hasNamed(readings, 'site', 'address')) return 'site';
+  if (isOwnersForm && !hasNamed(readings, 'owner', 'name')) return 'owner';
+  return hasNamed(readings, 'applicant', 'name') ? 'other' : 'applicant';
 }
 
-/** The value key of each input whose meaning is beyond doubt. */
-export function recognizeInputs(pages: AnalyzedPage[]): Map<DetectedBlank, string> {
-  const allMatches = pages.flatMap(listMatches);
-  const matches = allMatches.filter((match) => isBestMatch(match, allMatches));
-  return new Map(matches.map((match) => [match.blank, refineValueKey(match, matches)]));
+function assignParties(readings: PageReading[], pages: AnalyzedPage[]): PageReading[] {
+  const isOwnersForm = hasTitleWord(pages, /association|home ?owner|\bhoa\b|architectural/i);
+  const assigned: PageReading[] = [];
+  for (const reading of readings) {
+    if (!reading.attribute || reading.party) {
+      assigned.push(reading);
+      continue;
+    }
+    const earlier = assigned.filter(({ pageIndex }) => pageIndex === reading.pageIndex);
+    const isAnyoneNamed = assigned.some(({ party }) => party && party !== 'site');
+    const inferred = inferParty(reading, earlier, pages[reading.pageIndex]) ?? {
+      party: isAnyoneNamed ? 'other' : getDefaultParty(reading, readings, isOwnersForm),
+      partySource: 'default',
+    };
+    assigned.push({ ...reading, ...inferred });
+  }
+  return assigned;
+}
+
+/** Where the form asks for one address apart from the contractor's, it needs the site's. */
+function assignOnlyAddress(readings: PageReading[], pages: AnalyzedPage[]): PageReading[] {
+  const [first, ...others] = readings.filter(
+    ({ party, attribute }) =>
+      attribute?.endsWith('address') && party !== 'contractor' && party !== 'other',
+  );
+  if (first?.attribute !== 'address' || !first.partySource) return readings;
+  const { party, pageIndex } = first;
+  const isOnlyAddress = others.every(
+    (other) => other.party === party && other.pageIndex !== pageIndex,
+  );
+  const asksForSite = pages[pageIndex].headings.some(
+    ({ text }) => text.endsWith(':') && parseLabel(text)?.party === 'site',
+  );
+  if (!isOnlyAddress || asksForSite) return readings;
+  return readings.map((reading) =>
+    reading.party === party && ADDRESS_ATTRIBUTES.includes(reading.attribute ?? '')
+      ? { ...reading, party: 'site' }
+      : reading,
+  );
+}
+
+function getValueKey({ valueKey, party, attribute }: Reading): string {
+  return valueKey ?? `${party}_${attribute?.replace('mailing_', '')}`;
+}
+
+function canHold({ blank }: Reading, valueKey: string): boolean {
+  if (blank.isCheckbox) return true;
+  const hasRoom = getWidth(blank.bounds) >= MIN_BLANK_WIDTH || SHORT_VALUE_KEY.test(valueKey);
+  const isInInches = /^post_(depth|size)$/.test(valueKey);
+  return hasRoom && blank.printedUnit !== (isInInches ? 'ft' : 'in');
+}
+
+/** A second "Owner" may be a co-owner, and a second "Height" a shed's, so a value fills one blank. */
+function isBestClaim(reading: PageReading, claims: PageReading[]): boolean {
+  if (reading.blank.isCheckbox) return claims.length === 1;
+  // The site's address heads every page of some forms.
+  const rivals = claims.filter(
+    ({ pageIndex }) => reading.party !== 'site' || pageIndex === reading.pageIndex,
+  );
+  const explicit = rivals.filter(({ partySource, isBare }) => !partySource && !isBare);
+  const finalists = explicit.length > 0 ? explicit : rivals;
+  const isSameField = ({ blank }: Reading): boolean =>
+    blank === reading.blank ||
+    (blank.field !== undefined && blank.field.name === reading.blank.field?.name);
+  return FENCE_VALUE_KEY.test(getValueKey(reading))
+    ? finalists.filter(({ pageIndex }) => pageIndex === finalists[0].pageIndex).every(isSameField)
+    : isSameField(finalists[0]);
+}
+
+/** A bare "Date" is the day of applying only among the form's first blanks. */
+function isLateDate(
+  { valueKey, isBare, blank, pageIndex }: PageReading,
+  readings: PageReading[],
+  pages: AnalyzedPage[],
+): boolean {
+  const isEarly =
+    pageIndex === readings[0].pageIndex && blank.bounds.maxY < pages[pageIndex].height * 0.4;
+  const followsEvent = /start|complet|expir|birth/.test(
+    normalizeLabel(listEvidence(blank).join(' ')),
+  );
+  return valueKey === 'today' && isBare === true && (!isEarly || followsEvent);
+}
+
+/** The value of each blank whose meaning is beyond doubt, and the blanks that are for someone else. */
+export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recognition> {
+  const isFenceForm = hasTitleWord(pages.slice(0, 2), /\bfenc(e|es|ing)\b/i);
+  const allReadings = pages.flatMap((page, pageIndex) => readPage(page, pageIndex, isFenceForm));
+  const openReadings = allReadings.filter(
+    ({ reservation }) => !reservation || reservation === 'thirdParty',
+  );
+  const readings = assignParties(
+    openReadings.map((reading) =>
+      reading.reservation ? { ...reading, party: 'other', valueKey: undefined } : reading,
+    ),
+    pages,
+  );
+  const claims = assignOnlyAddress(readings, pages).filter((reading) => {
+    const valueKey = getValueKey(reading);
+    return (
+      findFormValue(valueKey) && canHold(reading, valueKey) && !isLateDate(reading, readings, pages)
+    );
+  });
+  const winners = claims.filter((reading) =>
+    isBestClaim(
+      reading,
+      claims.filter((other) => getValueKey(other) === getValueKey(reading)),
+    ),
+  );
+
+  const recognitions = new Map<LabeledBlank, Recognition>(
+    allReadings.map(({ blank, reservation }) => [blank, { reservation }]),
+  );
+  for (const { blank, party, partySource } of readings) {
+    const isThirdParty = partySource
+      ? partySource !== 'default'
+      : listEvidence(blank).some(mentionsThirdParty);
+    if (party === 'other' && isThirdParty) recognitions.set(blank, { reservation: 'thirdParty' });
+  }
+  for (const reading of winners) {
+    const { blank, party, attribute, pageIndex } = reading;
+    const hasCityBlank = winners.some(
+      (other) =>
+        other.party === party &&
+        other.pageIndex === pageIndex &&
+        other.attribute?.startsWith('city'),
+    );
+    // The office knows its own city, so a short blank gets the site's street alone.
+    const isShort = party === 'site' && getWidth(blank.bounds) < MIN_FULL_ADDRESS_WIDTH;
+    const isStreet = (hasCityBlank || isShort) && attribute?.endsWith('address');
+    recognitions.set(blank, { valueKey: isStreet ? `${party}_street` : getValueKey(reading) });
+  }
+  return recognitions;
 }

@@ -1,4 +1,5 @@
 import type { Documents } from '../documents';
+import { migrateCityForm } from './format1Form';
 import type { Format1Job } from './format1Schema';
 
 export function migrateDocuments(job: Format1Job): Documents {
@@ -12,7 +13,7 @@ export function migrateDocuments(job: Format1Job): Documents {
     },
     photos: packet.photos,
     attachments: packet.attachments,
-    cityForm: permit.cityForm,
+    cityForm: migrateCityForm(permit.cityForm),
     isCityFormSelected: permit.isCityFormSelected,
     workValue: permit.workValue,
     quote: null,

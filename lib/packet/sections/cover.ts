@@ -1,8 +1,8 @@
 import { listOldFenceStatuses } from '@/lib/drawing/plotPlan/fenceText';
 import { drawYardView } from '@/lib/drawing/yardView';
 import { getYardViewCaption } from '@/lib/drawing/yardView/description';
+import { listSignatureTasks } from '@/lib/formFill/formChecklist';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
-import { listIncludedSections } from '@/lib/model/sections';
 import { listParties } from '@/lib/permit/contacts';
 import { computeTotals } from '@/lib/plan/layout';
 import { describePermitRequirement } from '@/lib/rules/summary';
@@ -92,7 +92,7 @@ function listTasks({ job, files, prices }: SectionContext): string[] {
     ...messages.slice(0, MAX_OPEN_ITEM_COUNT),
     ...(hiddenCount > 0 ? [`${formatCount(hiddenCount, 'more item')} on the Packet screen`] : []),
     ...submittals.filter(({ text }) => !isListed(text)).map(({ text }) => `Bring: ${text}`),
-    ...(listIncludedSections(job).includes('permitForm') ? ['Sign the permit form'] : []),
+    ...listSignatureTasks(job),
     ...(isConsentFiled(job) ? ['Get the neighbor letters signed'] : []),
     'Ask the office about any other form, fee or copy',
   ];

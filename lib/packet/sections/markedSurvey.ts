@@ -24,7 +24,7 @@ import type { Survey } from '@/lib/model/site';
 import { DocumentError } from '@/lib/pdf/documentError';
 import { loadPdf } from '@/lib/pdf/loadPdf';
 import { getPageGeometry } from '@/lib/pdf/pageGeometry';
-import { createPhotoPdf, getPhotoBox } from '@/lib/pdf/photoPage';
+import { createPhotoPdf, getPhotoBounds } from '@/lib/pdf/photoPage';
 import { listNewSegments } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
 import { createPlanToPage } from '@/lib/site/survey';
@@ -152,9 +152,11 @@ async function markSurvey(job: Job, survey: Survey, bytes: Uint8Array): Promise<
   const document = await loadPdf(isPhoto ? await createPhotoPdf(bytes) : bytes);
   const [page] = document.getPages();
   const { width, height, matrix } = getPageGeometry(page);
-  const box = isPhoto ? getPhotoBox(survey, { width, height }) : { x: 0, y: 0, width };
+  const bounds = isPhoto
+    ? getPhotoBounds(survey, { width, height })
+    : { minX: 0, minY: 0, maxX: width };
   const toPage = createPlanToPage(survey);
-  const scale = box.width / survey.width;
+  const scale = (bounds.maxX - bounds.minX) / survey.width;
   const sheet: Sheet = {
     page,
     width,
@@ -163,7 +165,7 @@ async function markSurvey(job: Job, survey: Survey, bytes: Uint8Array): Promise<
     unit: Math.min(width, height) / LETTER_WIDTH,
     toCanvas(point) {
       const { x, y } = toPage(point);
-      return { x: box.x + x * scale, y: box.y + y * scale };
+      return { x: bounds.minX + x * scale, y: bounds.minY + y * scale };
     },
   };
   page.pushOperators(pushGraphicsState(), concatTransformationMatrix(...matrix));

@@ -1,7 +1,8 @@
-import { buildCityFormPdf } from '@/lib/formFill/buildCityFormPdf';
+import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
+import { reduceOversizedPage } from '@/lib/formFill/formGeometry';
 import { DocumentError } from '@/lib/pdf/documentError';
-import { loadPdf } from '@/lib/pdf/loadPdf';
 import { renderApplicationPage } from '@/lib/permit/applicationPage';
+import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { html, type Html } from '@/lib/text/html';
 
 import type { InsertedPart, SectionContext } from './section';
@@ -9,15 +10,19 @@ import type { InsertedPart, SectionContext } from './section';
 /** A city form that cannot be filled gives way to the application page, with a warning. */
 export async function renderPermitForm(context: SectionContext): Promise<Html | InsertedPart[]> {
   const { job, addWarning } = context;
+  const form = getSelectedCityForm(job);
   try {
-    const bytes = await buildCityFormPdf(job, context);
-    if (bytes) {
-      const document = await loadPdf(bytes);
+    if (form) {
+      const document = await fillFormPdf(job, form, context);
+      document.getPages().forEach(reduceOversizedPage);
       return [{ pageCount: document.getPageCount(), loadDocument: async () => document }];
     }
   } catch (error) {
     if (!(error instanceof DocumentError)) throw error;
-    addWarning({ message: error.message, screenName: 'permit-form' });
+    addWarning({
+      message: `${error.message} This packet has our application page instead.`,
+      screenName: 'permit-form',
+    });
   }
   return html`<section class="page">${renderApplicationPage(job)}</section>`;
 }

@@ -2,12 +2,12 @@ import { describeHeight } from '@/lib/materials/construction';
 import { buildStyleModels } from '@/lib/materials/fenceModel';
 import { getTakeoffSettings } from '@/lib/materials/postDepth';
 import { getPostSpecification, type PostSpecification } from '@/lib/materials/posts';
-import { describeStyle } from '@/lib/model/catalog';
+import { describeStyle, getStyleColor } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import { describeFence, listFenceHeights } from '@/lib/plan/fenceSummary';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals } from '@/lib/plan/layout';
-import { listNewSegments, listNewStyles } from '@/lib/plan/segments';
+import { listNewSegments, listNewStyles, listSegments } from '@/lib/plan/segments';
 import {
   formatCount,
   formatDollars,
@@ -17,6 +17,7 @@ import {
 } from '@/lib/text/format';
 import { parsePrice } from '@/lib/text/parsePrice';
 import { formatInches, formatSpacing } from '@/lib/text/sizes';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import { defineValues } from './formValue';
 
@@ -55,6 +56,14 @@ function describeMaterials(job: Job): string {
   return formatList([...names].map((name, index) => (index === 0 ? name : name.toLowerCase())));
 }
 
+/** Empty unless the user has chosen the color of every style. */
+function describeColors(job: Job): string {
+  const styles = buildStyleModels(getPlan(job)).map(({ style }) => style);
+  if (styles.some(({ colorId }) => colorId === null)) return '';
+  const names = new Set(styles.map((style) => getStyleColor(style).name));
+  return formatList([...names].map((name, index) => (index === 0 ? name : name.toLowerCase())));
+}
+
 function describeHeights(job: Job): string {
   const plan = getPlan(job);
   const heightsFt = listFenceHeights(plan);
@@ -69,7 +78,14 @@ function describeSpacing(job: Job): string {
 
 function describeProject(job: Job): string {
   const noun = job.property.isReplacement ? 'replacement fence' : 'fence';
-  return `${describeFence(getPlan(job))} ${noun}, ${formatTotalLength(job)} long`;
+  const removedLengthsFt = listSegments(getPlan(job))
+    .filter(({ constructionStatus }) => constructionStatus === 'to_remove')
+    .map(({ lengthFt }) => lengthFt);
+  const removal =
+    removedLengthsFt.length > 0
+      ? `; remove ${formatLength(sumNumbers(removedLengthsFt))} of old fence`
+      : '';
+  return `${describeFence(getPlan(job))} ${noun}, ${formatTotalLength(job)} long${removal}`;
 }
 
 function formatWorkValue(job: Job): string {
@@ -82,11 +98,16 @@ export const FENCE_VALUES = defineValues('fence', {
   fence_material: ['Material', describeMaterials],
   fence_height: ['Height', describeHeights],
   fence_length: ['Total length', formatTotalLength],
+  fence_dimensions: [
+    'Height and length',
+    (job) => `${describeHeights(job)} high, ${formatTotalLength(job)} long`,
+  ],
+  fence_color: ['Color', describeColors],
   gates: ['Gates', describeGates],
   gate_count: ['Number of gates', (job) => String(computeTotals(getPlan(job)).gateCount)],
   post_size: ['Post size', (job) => describePosts(job, (post) => post.sizeText)],
   post_depth: ['Post depth', (job) => describePosts(job, (post) => formatInches(post.depthIn))],
   post_spacing: ['Post spacing', describeSpacing],
   work_value: ['Value of the work', formatWorkValue],
-  work_amount: ['Value, without the $ sign', (job) => formatWorkValue(job).replace('$', '')],
+  today: ['Today’s date', () => new Date().toLocaleDateString('en-US')],
 });

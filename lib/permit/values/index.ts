@@ -1,4 +1,4 @@
-import type { EntryContent } from '@/lib/model/cityForm';
+import type { EntryContent } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
 import { cleanText } from '@/lib/text/cleanText';
 
@@ -36,12 +36,16 @@ export function findFormValue(valueKey: string | null): FormValue | undefined {
   return FORM_VALUES.find(({ key }) => key === valueKey);
 }
 
+const UNIT_PATTERNS = { ft: / ft\b/g, in: /(?<=[\d¼½¾]) in\b/g, $: /\$/ };
+
 /** The text to print, or whether to print a check mark. */
 export function resolveContent(content: EntryContent, job: Job): string | boolean {
   if (content.kind === 'check') return true;
   const value =
     content.kind === 'text' ? content.text : (findFormValue(content.valueKey)?.getValue(job) ?? '');
-  return typeof value === 'string' ? cleanText(value) : value;
+  if (typeof value !== 'string') return value;
+  const unit = content.kind === 'value' && content.printedUnit;
+  return cleanText(unit ? value.replace(UNIT_PATTERNS[unit], '') : value);
 }
 
 export function getContentLabel(content: EntryContent): string {

@@ -1,5 +1,6 @@
 import { buildStyleModels } from '@/lib/materials/fenceModel';
 import { getPlan, type Job } from '@/lib/model/job';
+import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { listSegments } from '@/lib/plan/segments';
 import { isCornerLot } from '@/lib/site/streetCorners';
 
@@ -79,6 +80,13 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
       buildStyleModels(getPlan(job)).map(({ style }) =>
         style.materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
       ),
+  },
+  height: {
+    label: 'Height',
+    labelsByAnswer: Object.fromEntries(
+      [3, 4, 5, 6, 7, 8].map((heightFt) => [heightFt, `${heightFt} ft`]),
+    ),
+    getAnswer: (job) => listFenceHeights(getPlan(job)).map(String),
   },
   removing_fence: createYesNoQuestion('Removing a fence', isRemovingFence),
   fence_ownership: createYesNoQuestion('Its ownership is established', (job) =>

@@ -45,7 +45,8 @@ blocks:
       - { label: Post depth, kind: text, value_key: post_depth, column_span: 2 }
       - { label: Post spacing, kind: text, value_key: post_spacing, column_span: 3 }
       - { label: Value of the work, kind: text, value_key: work_value, column_span: 4 }
-      - { label: Gates, kind: text, value_key: gates, column_span: 12 }
+      - { label: Description, kind: text, value_key: work_description, column_span: 8 }
+      - { label: Gates, kind: text, value_key: gates, column_span: 4 }
   - title: Existing conditions
     fields:
       - label: An existing fence will be removed

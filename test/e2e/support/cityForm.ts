@@ -2,9 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { tapButton } from './app';
 
-export async function chooseCityForm(page: Page, bytes: Uint8Array) {
+export async function chooseCityForm(
+  page: Page,
+  bytes: Uint8Array,
+  buttonLabel = 'Choose the PDF',
+) {
   const chooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose the PDF');
+  await tapButton(page, buttonLabel);
   const file = {
     name: 'Fence Permit.pdf',
     mimeType: 'application/pdf',

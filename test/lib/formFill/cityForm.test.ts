@@ -1,37 +1,48 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { arrayAsString, PDFDocument } from '@cantoo/pdf-lib';
 
 import { createMemoryFiles } from '@/dev/memoryFiles';
-import { buildCityFormPdf } from '@/lib/formFill/buildCityFormPdf';
+import { putEntry, removeEntry } from '@/lib/formFill/entryEdits';
+import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
+import { listFormItems } from '@/lib/formFill/formChecklist';
 import { getRememberedForm } from '@/lib/formFill/rememberedForm';
-import { addCityForm, applyRememberedForm, removeCityForm, saveEntry } from '@/lib/jobs/cityForms';
+import { addAttachment } from '@/lib/jobs/attachments';
 import { createOptionCopy } from '@/lib/jobs/copies';
+import {
+  addAttachmentForm,
+  addCityForm,
+  applyRememberedForm,
+  rememberForm,
+  saveForm,
+} from '@/lib/jobs/forms';
 import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
-import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
-import type { EntryContent } from '@/lib/model/cityForm';
+import { getJob, saveJob } from '@/lib/jobs/store';
 import { getPlan, type Job } from '@/lib/model/job';
-import { loadPreferences } from '@/lib/storage/preferences';
-import { flushWrites } from '@/lib/storage/writeQueue';
+import { renderAttachments } from '@/lib/packet/sections/attachments';
+import { renderPermitForm } from '@/lib/packet/sections/permitForm';
+import { exportAttachment, listSeparateFiles } from '@/lib/packet/separateFiles';
+import { readStream } from '@/lib/pdf/pdfObjects';
+import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob } from '@/test/fixtures/jobs';
-import { createFormPdf, createPickedForm } from '@/test/fixtures/permitForms';
+import {
+  addMarkup,
+  createFormDocument,
+  createFormPdf,
+  createPickedForm,
+  createTextEntry,
+  savePdf,
+} from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
-import { resetJobStore } from '@/test/fixtures/resetJobStore';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+import { clearStorage } from '@/test/lib/jobs/support';
 
 const CITY_ID = 'gp-park-mi';
+const FIELDS = [{ name: 'Owner Name' }, { name: 'Fence Height' }];
 let files = createMemoryFiles();
 
 beforeEach(async () => {
   files = createMemoryFiles();
-  resetJobStore();
-  await flushWrites();
-  await AsyncStorage.clear();
-  await loadPreferences();
+  await clearStorage();
 });
 
 function saveOwnerJob(name: string) {
@@ -40,10 +51,14 @@ function saveOwnerJob(name: string) {
   return job;
 }
 
-async function createJobWithForm(ownerName = 'Sample Nguyễn') {
+const getForm = (job: Job) => getJob(job.id).documents.cityForm;
+const editForm = (job: Job, edit) => saveForm(job.id, undefined, edit(getForm(job)));
+const saveLayout = (job: Job) => rememberForm(job.id, getForm(job), files);
+
+async function createJobWithForm(ownerName = 'Sample Nguyễn', bytes?: Uint8Array) {
   const job = saveOwnerJob(ownerName);
-  const bytes = await createFormPdf([{ name: 'Owner Name' }, { name: 'Fence Height' }]);
-  await addCityForm(job, { cityId: CITY_ID, document: createPickedForm(bytes) }, files);
+  const document = createPickedForm(bytes ?? (await createFormPdf(FIELDS)));
+  await addCityForm(job, { cityId: CITY_ID, document }, files);
   return getJob(job.id)!;
 }
 
@@ -53,19 +68,21 @@ async function createNextJob() {
   return getJob(job.id)!;
 }
 
-function placeContent(job: Job, content: EntryContent) {
-  saveEntry(job.id, {
-    id: content.kind,
-    pageIndex: 0,
-    box: { x: 50, y: 300, width: 200, height: 13 },
-    content,
-  });
+async function readTexts(document: PDFDocument) {
+  const contents = (await PDFDocument.load(await savePdf(document))).getPage(0).extractContents();
+  return contents
+    .flatMap((item) => (item.kind === 'text' ? item.getText().trim() : []))
+    .filter(Boolean);
 }
 
 async function readFilledValues(job: Job) {
-  const bytes = await buildCityFormPdf(job, { files, fonts: diskFonts });
-  const contents = (await PDFDocument.load(bytes!)).getPage(0).extractContents();
-  return contents.flatMap((item) => (item.kind === 'text' ? item.getText().trim() : []));
+  return readTexts(await fillFormPdf(job, job.documents.cityForm, { files, fonts: diskFonts }));
+}
+
+async function createOversizedForm() {
+  const document = await createFormDocument(FIELDS);
+  document.getPage(0).setSize(1224, 1584);
+  return savePdf(document);
 }
 
 test('values follow the plan', async () => {
@@ -75,8 +92,20 @@ test('values follow the plan', async () => {
   ).toEqual(['Sample Nguyễn', '4 ft']);
 });
 
-test('the next job gets the positions with its own values', async () => {
-  placeContent(await createJobWithForm(), { kind: 'value', valueKey: 'fence_length' });
+test('a picked form is not remembered until the user saves it', async () => {
+  await createJobWithForm();
+  expect((await createNextJob()).documents.cityForm).toBeNull();
+});
+
+test('the next job gets the saved layout with its own values', async () => {
+  const job = await createJobWithForm();
+  editForm(job, (form) =>
+    putEntry(form, {
+      ...createTextEntry(''),
+      content: { kind: 'value', valueKey: 'fence_length' },
+    }),
+  );
+  await saveLayout(job);
   expect(await readFilledValues(await createNextJob())).toEqual([
     'Second Owner',
     '6 ft',
@@ -84,53 +113,120 @@ test('the next job gets the positions with its own values', async () => {
   ]);
 });
 
-test('own text is remembered without its words, and a plain check mark not at all', async () => {
+test('nothing of one job’s form or of its picked file reaches the next job’s PDF', async () => {
+  const document = await createFormDocument([
+    { name: 'Owner Name', value: 'Client value' },
+    { name: 'Remarks', value: 'Client read-only' },
+  ]);
+  document.getForm().getField('Remarks').enableReadOnly();
+  document.setAuthor('Client author');
+  for (const subtype of ['Ink', 'FreeText', 'Stamp'])
+    addMarkup(document, subtype, `Client ${subtype}`);
+  const job = await createJobWithForm('Client owner', await savePdf(document));
+  editForm(job, (form) =>
+    putEntry({ ...form, fileAnswers: 'kept' }, createTextEntry('Client text')),
+  );
+  await saveLayout(job);
+  const nextJob = await createNextJob();
+
+  expect(await readFilledValues(getJob(job.id))).toHaveLength(6);
+  expect(await readFilledValues(nextJob)).toEqual(['Second Owner']);
+  const { context } = await fillFormPdf(nextJob, getForm(nextJob), { files, fonts: diskFonts });
+  const objectTexts = context
+    .enumerateIndirectObjects()
+    .map(([, object]) => String(object) + arrayAsString(readStream(object, Infinity)));
+  // A PDF string may be hexadecimal, in one or two bytes for each character.
+  expect(objectTexts.join() + JSON.stringify(getRememberedForm(CITY_ID))).not.toMatch(
+    /Client|436C69656E74|0043006C0069/i,
+  );
+});
+
+test('an edit after saving stays with its job', async () => {
   const job = await createJobWithForm();
-  placeContent(job, { kind: 'text', text: 'Gate code 1234' });
-  placeContent(job, { kind: 'check' });
-  expect(getRememberedForm(CITY_ID)?.entries.slice(2)).toMatchObject([
-    { content: { kind: 'text', text: '' } },
+  await saveLayout(job);
+  editForm(job, (form) => removeEntry(form, form.entries[0].id));
+  expect(await readFilledValues(await createNextJob())).toEqual(['Second Owner', '6 ft']);
+});
+
+test('text typed over a value is saved as that value', async () => {
+  const job = await createJobWithForm();
+  editForm(job, (form) =>
+    putEntry(form, { ...form.entries[1], content: { kind: 'text', text: '5' } }),
+  );
+  await saveLayout(job);
+  expect(await readFilledValues(await createNextJob())).toEqual(['Second Owner', '6 ft']);
+});
+
+test('a job without the city’s saved form is offered it', async () => {
+  await saveLayout(await createJobWithForm());
+  expect(listFormItems(createPermitJob())).toMatchObject([
+    { message: 'Use your saved form for Grosse Pointe Park' },
   ]);
 });
 
 test('the next job keeps the application page when the remembered files are gone', async () => {
-  await createJobWithForm();
+  await saveLayout(await createJobWithForm());
   await files.deleteDirectory('city-forms');
   expect((await createNextJob()).documents.isCityFormSelected).toBe(false);
 });
 
 test('the remembered form outlives the job that added it', async () => {
-  await deleteJob((await createJobWithForm()).id, { files, cache: createMemoryFiles() });
+  const job = await createJobWithForm();
+  await saveLayout(job);
+  await deleteJob(job.id, { files, cache: createMemoryFiles() });
   expect(await readFilledValues(await createNextJob())).toContain('Second Owner');
 });
 
 test('a duplicate keeps its form when the original is deleted', async () => {
   const job = await createJobWithForm();
-  await saveCopy(job.id, createOptionCopy(job), files);
+  const copy = createOptionCopy(job);
+  await saveCopy(job.id, copy, files);
   await deleteJob(job.id, { files, cache: createMemoryFiles() });
-  expect(await readFilledValues([...useJobStore.getState().jobsById.values()][0])).toContain(
-    'Sample Nguyễn',
-  );
-});
-
-test('removing a form forgets it and leaves other jobs their copies', async () => {
-  const job = await createJobWithForm();
-  const nextJob = await createNextJob();
-  removeCityForm(job, job.documents.cityForm!);
-  expect(getRememberedForm(CITY_ID)).toBeNull();
-  expect(await readFilledValues(nextJob)).toContain('Second Owner');
-});
-
-test('editing an older edition does not replace the remembered one', async () => {
-  const olderJob = await createJobWithForm();
-  const newerJob = await createJobWithForm();
-  placeContent(olderJob, { kind: 'value', valueKey: 'fence_length' });
-  expect(getRememberedForm(CITY_ID).entries).toEqual(newerJob.documents.cityForm.entries);
+  expect(await readFilledValues(copy)).toContain('Sample Nguyễn');
 });
 
 test('a job that moves to another city does not use the first city’s form', async () => {
-  const job = changeJob(await createJobWithForm(), { city: getCity('gp-woods-mi') });
-  expect(await buildCityFormPdf(job, { files, fonts: diskFonts })).toBeNull();
+  expect(
+    getSelectedCityForm(changeJob(await createJobWithForm(), { city: getCity('gp-woods-mi') })),
+  ).toBeNull();
+});
+
+test('an oversized scan of the city’s form prints at Letter size', async () => {
+  const job = await createJobWithForm('Sample Owner', await createOversizedForm());
+  const [part] = await renderPermitForm({ job, files, fonts: diskFonts });
+  expect((await part.loadDocument()).getPage(0).getSize()).toEqual({ width: 612, height: 792 });
+});
+
+describe('a filled-in attachment', () => {
+  async function createFilledAttachment() {
+    const services = { files, cache: createMemoryFiles(), fonts: diskFonts };
+    const bytes = await createOversizedForm();
+    const { id } = saveOwnerJob('Sample Owner');
+    await addAttachment(getJob(id), createPickedForm(bytes), services);
+    await addAttachmentForm(id, getJob(id).documents.attachments[0], files);
+    return { job: getJob(id), services, bytes };
+  }
+
+  test('prints its values at its own page size', async () => {
+    const { job, services } = await createFilledAttachment();
+    const document = await renderAttachments({
+      ...services,
+      job,
+      request: {},
+      addWarning: jest.fn(),
+    })[0].loadDocument();
+    expect(document.getPage(0).getSize()).toEqual({ width: 1224, height: 1584 });
+    expect(await readTexts(document)).toEqual(['Sample Owner', '6 ft']);
+  });
+
+  test('can be shared filled in, or as its original bytes', async () => {
+    const { job, services, bytes } = await createFilledAttachment();
+    const [filled, original] = listSeparateFiles(job).slice(-2);
+    expect(filled.request.attachmentId).toBe(original.attachment.id);
+    expect(
+      await services.cache.readBytes(await exportAttachment(job, original.attachment, services)),
+    ).toEqual(bytes);
+  });
 });
 
 test('a character that the font lacks is refused by name', async () => {

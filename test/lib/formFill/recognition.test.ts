@@ -1,10 +1,22 @@
-import { importForm } from '@/lib/formFill/import/importForm';
-import { createFormPdf, type FormLine } from '@/test/fixtures/permitForms';
+import { rgb } from '@cantoo/pdf-lib';
 
-/** The value key of each field in reading order; null for a field left empty. */
+import { createFormDocument, type FormLine, importDocument } from '@/test/fixtures/permitForms';
+
+const listKeys = ({ pages }) =>
+  pages.flatMap(({ blanks }) => blanks.map((blank) => blank.suggestedValueKey));
+
+/** The value key of each blank in reading order; null for one left empty. */
 async function recognizeFields(...pages: FormLine[][]) {
-  const form = await importForm(await createFormPdf(...pages));
-  return form.pages.flatMap(({ targets }) => targets.map((target) => target.suggestedValueKey));
+  return listKeys(await importDocument(await createFormDocument(...pages)));
+}
+
+/** Each "_" in `lines` is a printed blank. */
+function recognizePrinted(...lines: (string | FormLine)[]) {
+  return recognizeFields(
+    lines.map((line) =>
+      typeof line === 'string' ? { label: line.replaceAll('_', '_'.repeat(30)) } : line,
+    ),
+  );
 }
 
 function numberFields(lines: (string | FormLine)[]): FormLine[] {
@@ -36,8 +48,6 @@ describe('by field name', () => {
   });
 
   test.each([
-    'Name',
-    'Address',
     'Height',
     '17',
     'Architect Name',
@@ -191,9 +201,128 @@ describe('numbered fields', () => {
     const lines = numberFields([
       { label: 'Owner name', y: 100 },
       { label: 'Lessee', x: 280, y: 100 },
-      { label: 'Address', y: 124 },
+      { label: 'Email', y: 124 },
       { label: 'Phone', x: 280, y: 124 },
     ]);
-    expect(await recognizeFields(lines)).toEqual(['owner_name', null, 'owner_address', null]);
+    expect(await recognizeFields(lines)).toEqual(['owner_name', null, 'owner_email', null]);
   });
+});
+
+describe('printed forms', () => {
+  test.each([
+    [
+      'bare labels on an association’s form',
+      ['Sample Homeowners Association', 'NAME _ PHONE _'],
+      ['owner_name', 'owner_phone'],
+    ],
+    ['bare labels on a city’s form', ['Name _ Phone _'], ['applicant_name', 'applicant_phone']],
+    [
+      'a bare height on a fence form',
+      ['Fence Application', 'Height: _ Material: _'],
+      ['fence_height', 'fence_material'],
+    ],
+    ['a bare height on another form', ['Building Permit', 'Height: _'], [null]],
+    ['two bare heights', ['Fence Application', 'Height: _', 'Height: _'], [null, null]],
+    ['a height in inches', ['Fence height _ inches'], [null]],
+    [
+      'an existing and a proposed fence',
+      ['Existing fence to be removed', 'Fence height _', 'Proposed fence', 'Fence height _'],
+      [null, 'fence_height'],
+    ],
+    [
+      'a neighbor’s row',
+      ['Job address _', 'I agree to the fence on our common lot line:', 'Owner _ Address _'],
+      ['site_address', null, null],
+    ],
+    ['the only address', ['Owner name _', 'Address _'], ['owner_name', 'site_address']],
+    [
+      'the only address, if it is for mail',
+      ['Owner name _', 'Mailing address _'],
+      ['owner_name', 'owner_address'],
+    ],
+    [
+      'an address after the site’s',
+      ['Job address _', 'Owner name _', 'Address _'],
+      ['site_address', 'owner_name', 'owner_address'],
+    ],
+    [
+      'the date of applying, not of signing',
+      ['Date _', 'Signature _ Date _'],
+      ['today', null, null],
+    ],
+    [
+      'labels without lines',
+      ['Owner name:', 'Phone:', 'A note that runs across the whole width of the page.'],
+      ['owner_name', 'owner_phone'],
+    ],
+    ['a label above its line', ['Description of work:', '_'], ['work_description']],
+    [
+      'typed boxes',
+      [
+        'Fence Application',
+        'Type: [ ] Wood   [ ] Vinyl   [ ] Other',
+        'Work: [ ] New   [ ] Replacement',
+      ],
+      ['material_wood', 'material_vinyl', null, 'work_type_new', 'work_type_replacement'],
+    ],
+    [
+      'boxes after their labels',
+      ['Fence Application', 'Wood [ ]   Vinyl [ ]'],
+      ['material_wood', 'material_vinyl'],
+    ],
+    [
+      'boxes about the old fence',
+      ['Fence Application', 'Existing fence: [ ] Wood   [ ] Vinyl'],
+      [null, null],
+    ],
+    [
+      'yes or no',
+      ['Corner lot?  [ ] Yes  [ ] No', 'Is there a pool?  [ ] Yes  [ ] No'],
+      ['corner_lot_yes', 'corner_lot_no', null, null],
+    ],
+    [
+      'captions under one line',
+      [
+        { label: '_'.repeat(80), y: 100 },
+        { label: 'Owner name', y: 112 },
+        { label: 'Phone', x: 300, y: 112 },
+      ],
+      ['owner_name', 'owner_phone'],
+    ],
+    [
+      'a field among printed blanks',
+      [{ label: 'Owner', name: 'Text1' }, 'Parcel no. _'],
+      ['owner_name', 'parcel_number'],
+    ],
+  ])('%s', async (_, lines, expected) => {
+    expect(await recognizePrinted(...lines)).toEqual(expected);
+  });
+
+  test.each([
+    [
+      'inside its cell',
+      30,
+      [
+        { label: 'Owner name', x: 53, y: 110 },
+        { label: 'Phone', x: 253, y: 110 },
+      ],
+      ['owner_name', 'owner_phone'],
+    ],
+    ['in the cell before', 18, [{ label: 'Owner name:', x: 53, y: 113 }], ['owner_name']],
+  ])(
+    'a table’s label %s is read, and its borders are not blanks',
+    async (_, height, lines, expected) => {
+      const document = await createFormDocument([{ label: 'Part 1', y: 95 }, ...lines]);
+      for (const x of [50, 250])
+        document.getPage(0).drawRectangle({
+          x,
+          y: 692 - height,
+          width: 200,
+          height,
+          borderWidth: 1,
+          borderColor: rgb(0, 0, 0),
+        });
+      expect(listKeys(await importDocument(document))).toEqual(expected);
+    },
+  );
 });

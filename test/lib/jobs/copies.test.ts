@@ -1,7 +1,8 @@
 import { createMemoryFiles } from '@/dev/memoryFiles';
+import { putEntry } from '@/lib/formFill/entryEdits';
 import { applyLookup, applyLookupAtAnotherProperty } from '@/lib/jobs/applyLookup';
-import { addCityForm, applyRememberedForm, saveEntry } from '@/lib/jobs/cityForms';
 import { clearClient, createNewClientCopy, createOptionCopy } from '@/lib/jobs/copies';
+import { addCityForm, applyRememberedForm, rememberForm, saveForm } from '@/lib/jobs/forms';
 import { saveCopy } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { createJob, getPlan, jobSchema } from '@/lib/model/job';
@@ -13,7 +14,7 @@ import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createCoveredJob } from '@/test/fixtures/jobs';
 import { createFoundOutcome } from '@/test/fixtures/lookups';
 import { createMarkedValue } from '@/test/fixtures/markedValue';
-import { createFormPdf, createPickedForm } from '@/test/fixtures/permitForms';
+import { createFormPdf, createPickedForm, createTextEntry } from '@/test/fixtures/permitForms';
 import { createBackYardPlan } from '@/test/fixtures/plans';
 
 import { buildPacketText, clearStorage, storage } from './support';
@@ -99,12 +100,12 @@ describe('with a marker in every text of a job', () => {
       { cityId: city.id, document: { ...createPickedForm(bytes), name: `${name}.pdf` } },
       files,
     );
-    saveEntry(job.id, {
-      id: 'text',
-      pageIndex: 0,
-      box: { x: 50, y: 300, width: 200, height: 13 },
-      content: { kind: 'text', text: phone },
-    });
+    saveForm(
+      job.id,
+      undefined,
+      putEntry(getJob(job.id).documents.cityForm, createTextEntry(phone)),
+    );
+    await rememberForm(job.id, getJob(job.id).documents.cityForm, files);
 
     const laterJob = applyLookup({ ...createJob(), fence: markedJob.fence }, outcome).job;
     saveJob(laterJob);

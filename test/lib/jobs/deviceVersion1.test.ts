@@ -1,3 +1,4 @@
+import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
 import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
 import { splitAddress } from '@/lib/text/postalAddress';
 // deviceVersion1.json is the storage and the files of version 1.0.0 after a script used every
@@ -5,7 +6,7 @@ import { splitAddress } from '@/lib/text/postalAddress';
 // computed for each job. Never edit the file: when one of these tests fails, extend a migration.
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { CACHED_COVERAGE } from '@/lib/api/coverageCache';
-import { applyRememberedForm } from '@/lib/jobs/cityForms';
+import { applyRememberedForm } from '@/lib/jobs/forms';
 import { deleteUnusedFiles } from '@/lib/jobs/files';
 import { PRICES } from '@/lib/jobs/prices';
 import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
@@ -18,7 +19,7 @@ import { resolveContent } from '@/lib/permit/values';
 import { computeTotals } from '@/lib/plan/layout';
 import { listNewSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { getPreference } from '@/lib/storage/preferences';
+import { getPreference, updatePreference } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
 import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
@@ -177,9 +178,16 @@ test('the confirmed consent is kept', () => {
   expect(getShownJob('cornerLot').property.isLetterConfirmed).toBe(true);
 });
 
-test('the remembered form serves a new job in its city', async () => {
+test('the remembered form serves a new job in its city once it is confirmed to be blank', async () => {
   const job = createCoveredJob({ city: getShownJob('everyFeature').property.city });
   saveJob(job);
+  await applyRememberedForm(job, files);
+  expect(getJob(job.id).documents.cityForm).toBeNull();
+
+  updatePreference(getRememberedFormPreference('gp-park-mi'), ({ form }) => ({
+    form,
+    isConfirmedBlank: true,
+  }));
   await applyRememberedForm(job, files);
 
   expect((await buildPacketText(getJob(job.id), files)).text).toContain('SAMPLE FENCE PERMIT');

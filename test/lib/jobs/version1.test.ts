@@ -47,6 +47,13 @@ test('every stored field is read', () => {
     ...packet,
     editedLetter: { text: packet.editedLetter.text, hasUncheckedFigures: true },
     ...permit,
+    cityForm: {
+      displayName: permit.cityForm.displayName,
+      entries: permit.cityForm.entries.map(({ id, box }) => ({
+        id,
+        bounds: { minX: box.x, maxY: box.y + box.height },
+      })),
+    },
     owner: { ...permit.owner, address: splitAddress(permit.owner.address) },
     contractor: { ...permit.contractor, address: splitAddress(permit.contractor.address) },
   });

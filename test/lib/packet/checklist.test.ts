@@ -5,6 +5,7 @@ import { listNextSteps } from '@/lib/packet/nextSteps';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { selectSections } from '@/test/fixtures/packetJobs';
+import { createCityForm } from '@/test/fixtures/permitForms';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 import { createBackYardPlan } from '@/test/fixtures/plans';
 
@@ -23,7 +24,7 @@ test.each(['gp-park-mi', 'gp-woods-mi'])(
 );
 
 test('the city’s form is no longer listed once it is in the packet', () => {
-  const cityForm = { cityId: 'gp-park-mi', directoryName: 'form', displayName: '', entries: [] };
+  const cityForm = createCityForm();
   expect(listRequests(createPermitJob({ cityForm, isCityFormSelected: true }))).not.toContainEqual(
     expect.stringMatching(/form/),
   );

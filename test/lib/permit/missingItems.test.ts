@@ -1,21 +1,15 @@
-import type { EntryContent } from '@/lib/model/cityForm';
+import type { EntryContent } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
 import { listMissingPermitItems } from '@/lib/permit/missingItems';
 import { createGridJob } from '@/test/fixtures/jobs';
+import { createCityForm, createTextEntry } from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
 
 const { owner, contractor } = COMPLETE_PERMIT_INPUTS;
 
 function selectCityForm(...contents: EntryContent[]) {
-  const box = { x: 0, y: 0, width: 100, height: 13 };
-  const entries = contents.map((content) => ({ id: content.kind, pageIndex: 0, box, content }));
-  const cityForm = {
-    cityId: 'gp-park-mi',
-    directoryName: 'form',
-    displayName: 'Form.pdf',
-    entries,
-  };
-  return { cityForm, isCityFormSelected: true };
+  const entries = contents.map((content) => ({ ...createTextEntry(''), content }));
+  return { cityForm: createCityForm({ entries }), isCityFormSelected: true };
 }
 
 const listMessages = (job: Job) => listMissingPermitItems(job).map(({ message }) => message);
@@ -50,14 +44,12 @@ test.each([
     'Answer the permit form’s 3 questions',
     { isReplacement: null, workValue: '', isNextToWater: null },
   ],
-  ['Add this job’s own text to the city’s form', selectCityForm({ kind: 'text', text: '' })],
-  ['Fill in the city’s form', selectCityForm()],
 ])('asks: %s', (expected, permit) => {
   expect(listMessages(createPermitJob(permit))).toEqual([expected]);
 });
 
 test('the city’s form asks only for the answers that are placed on it', () => {
-  const form = selectCityForm({ kind: 'value', valueKey: 'work_amount' });
+  const form = selectCityForm({ kind: 'value', valueKey: 'work_value' });
   const job = createPermitJob({ ...form, workValue: '', isNextToWater: null });
   expect(listMessages(job)).toEqual(['The permit form asks the value of the work']);
 });

@@ -3,6 +3,7 @@ import { FORM_VALUES, resolveContent } from '@/lib/permit/values';
 import { QUESTIONS } from '@/lib/permit/values/questions';
 import { changeSegments } from '@/lib/plan/segmentEdits';
 import { changeJob } from '@/test/fixtures/jobs';
+import { createMixedPlan } from '@/test/fixtures/mixedPlan';
 import {
   COMPLETE_PERMIT_INPUTS,
   createPermitJob,
@@ -29,6 +30,22 @@ test.each([
 
 test.each(['key', 'label'] as const)('every value has its own %s', (property) => {
   expect(new Set(FORM_VALUES.map((value) => value[property])).size).toBe(FORM_VALUES.length);
+});
+
+test.each([
+  ['fence_height', 'ft', '6'],
+  ['post_depth', 'in', '42'],
+  ['work_value', '$', '6,400'],
+])('%s leaves out the printed unit %s', (valueKey, printedUnit, expected) => {
+  expect(resolveContent({ kind: 'value', valueKey, printedUnit }, createPermitJob())).toBe(
+    expected,
+  );
+});
+
+test('the description names each style and the fence to remove', () => {
+  expect(
+    getValue('work_description', changeJob(createPermitJob(), { plan: createMixedPlan() })),
+  ).toMatch(/^\d ft .+ and \d ft .+ fence, [\d.]+ ft long; remove [\d.]+ ft of old fence$/);
 });
 
 test('every height of the fence is listed', () => {
