@@ -255,7 +255,9 @@ function evaluateSetback(context: RuleContext, limit: Limit): Finding {
     judgePair(context, limit, pair, answers),
   );
   const finding = describeResolution(context, limit, resolution);
-  if (limit.value !== null || finding.verdict === 'fail') return finding;
+  // A rule with no value of its own still sets a limit on the lot lines that a clause names.
+  const isLimitKnown = getTerms(limit, finding.clause ?? null).value !== null;
+  if (isLimitKnown || limit.value !== null || finding.verdict === 'fail') return finding;
   const question = `Ask the city how far from ${LOT_LINE_NAMES[limit.zone]} to build.`;
   return { ...finding, verdict: 'check', reason: limit.rule ? finding.reason : question };
 }
