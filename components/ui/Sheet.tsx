@@ -10,7 +10,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -80,9 +80,10 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetModal>(null);
   const topInset = insets.top + SPACING.sm;
-  const scrollViewRef = useScrollToFocusedField(
-    topInset + (onSave ? BUTTON_HEIGHT + SPACING.xl + insets.bottom : 0),
-  );
+  const saveBarPadding = Math.max(insets.bottom, SPACING.md);
+  // The library's own footer adjustment races with its dynamic sizing, and can hide content.
+  const [saveBarHeight, setSaveBarHeight] = useState(SPACING.sm + BUTTON_HEIGHT + saveBarPadding);
+  const scrollViewRef = useScrollToFocusedField(topInset + (onSave ? saveBarHeight : 0));
   useEffect(() => {
     const sheet = sheetRef.current;
     // A sheet avoids only a keyboard that one of its own fields opened.
@@ -108,13 +109,14 @@ export function Sheet({
       <BottomSheetFooter {...props}>
         <View
           testID="sheet-save-bar"
-          style={[styles.saveBar, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}
+          onLayout={(event) => setSaveBarHeight(event.nativeEvent.layout.height)}
+          style={[styles.saveBar, { paddingBottom: saveBarPadding }]}
         >
           <Button label={saveLabel} onPress={() => onSaveRef.current?.()} />
         </View>
       </BottomSheetFooter>
     ),
-    [saveLabel, styles, insets.bottom],
+    [saveLabel, styles, saveBarPadding],
   );
 
   // onDismiss also follows an unmount, by which time the parent may have opened another sheet.
@@ -142,11 +144,10 @@ export function Sheet({
     >
       <BottomSheetScrollView
         ref={scrollViewRef}
-        enableFooterMarginAdjustment={onSave !== undefined}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
-          { paddingBottom: onSave ? SPACING.sm : insets.bottom + SPACING.lg },
+          { paddingBottom: onSave ? saveBarHeight + SPACING.sm : insets.bottom + SPACING.lg },
         ]}
       >
         <Column

@@ -8,6 +8,7 @@ import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Plan, Post } from '@/lib/model/plan';
+import { findSegment, type PlanSegment } from '@/lib/plan/segments';
 import { findSiteCheck } from '@/lib/plan/siteChecks/listSiteChecks';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
@@ -40,7 +41,19 @@ function listUnknownEdges({ site }: Plan): Segment[] {
     .flatMap(({ path }) => listPathEdges(path));
 }
 
-/** What the canvas shows. The result is deterministic, so hit testing builds it again. */
+/** The labels of each job's last scene without a drag. A drag starts from them, so few of them move. */
+const restingLabelsByJob = new WeakMap<Job, Map<PlanSegment, CanvasLabel>>();
+
+function mapLabelsBySegment(plan: Plan, labels: CanvasLabel[]): Map<PlanSegment, CanvasLabel> {
+  return new Map(
+    labels.flatMap((label) => {
+      const segment = label.segmentId && findSegment(plan, label.segmentId);
+      return segment ? [[segment, label] as const] : [];
+    }),
+  );
+}
+
+/** What the canvas shows. Without a drag the result is deterministic, so hit testing builds it again. */
 export function buildScene(
   savedJob: Job,
   { tool, selection, checkId, dragFrame }: SceneState,
@@ -64,12 +77,14 @@ export function buildScene(
     bounds,
     reservedBoxes: [getCornerBox(bounds, cornerSize)],
     fontScale,
+    earlierLabels: dragFrame ? restingLabelsByJob.get(savedJob) : undefined,
     movingRunId: dragFrame && selection?.kind === 'run' ? selection.id : undefined,
     selectedSegmentIds: [...selectedEdges, ...changingSegments].map((segment) => segment.id),
     failingSegmentIds: fails.flatMap((check) => check.segmentIds),
     checkedSegmentIds: uncertainCheck?.segmentIds,
     hasLotLineLabels: tool === 'lotLine',
   });
+  if (!dragFrame) restingLabelsByJob.set(savedJob, mapLabelsBySegment(plan, labels));
   return {
     plan,
     labels,

@@ -19,6 +19,7 @@ import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 import {
+  type CanvasLabel,
   getTextRotation,
   type LabelKind,
   type LabelRequest,
@@ -36,6 +37,8 @@ export type LengthLabelOptions = {
   selectedSegmentIds?: readonly string[];
   failingSegmentIds?: readonly string[];
   checkedSegmentIds?: readonly string[];
+  /** Labels placed earlier at this scale. Each stays where it is while that position is free. */
+  earlierLabels?: ReadonlyMap<PlanSegment, CanvasLabel>;
 };
 
 /** From the fence to its label. It clears the handles. */
@@ -131,6 +134,9 @@ export function* requestLengthLabel(
 ): LabelRequest {
   const { scale, fontScale } = options;
   const identity = { id: segment.id, kind: getKind(segment, options), segmentId: segment.id };
+  const earlierLabel = options.earlierLabels?.get(segment);
+  if (earlierLabel?.kind === identity.kind)
+    yield { content: earlierLabel, centers: [earlierLabel] };
   // The mark keeps a fail from being shown by color alone.
   const mark = identity.kind === 'failingLength' ? '! ' : '';
   const rotationRad = getTextRotation(getDirection(line));
