@@ -4,6 +4,7 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { checkConsent, checkFees } from './checks/consentAndFees';
 import { checkHeights } from './checks/height';
+import { isAboutStyle } from './checks/judgeParts';
 import { checkOutcomeRules } from './checks/outcomeRules';
 import { checkSetbacks } from './checks/setback';
 import { createRuleContext } from './context';
@@ -25,6 +26,22 @@ export const evaluateRules = memoizeByReference((job: Job): RuleCheck[] => {
   ];
   return VERDICT_ORDER.flatMap((verdict) => checks.filter((check) => check.verdict === verdict));
 });
+
+/** The rows that an edit can change without moving a post. It costs far less than all of them. */
+export function evaluateStyleRules(job: Job): RuleCheck[] {
+  const { city } = job.property;
+  if (!city) return [];
+  const context = createRuleContext(job, city);
+  const hasStyledSetback = city.rules.some(
+    ({ category, clauses }) => category === 'setback' && clauses.some(isAboutStyle),
+  );
+  return [
+    ...checkHeights(context),
+    ...(hasStyledSetback ? checkSetbacks(context) : []),
+    ...checkConsent(context),
+    ...checkOutcomeRules(context),
+  ];
+}
 
 /** The rules on file that have no row, because they do not apply to this lot or this fence. */
 export function listInapplicableRules(job: Job): Rule[] {

@@ -94,7 +94,7 @@ function describeAlternative(limit: Limit, { limitValue, outcome, label }: Claus
   return `${limitValue === null ? 'allowed' : formatStatedSize(limitValue, limit.rule)} ${label}`;
 }
 
-function isAboutStyle({ when }: Clause): boolean {
+export function isAboutStyle({ when }: Clause): boolean {
   const { materials, variants, openPercentBelow, minOpenPercent } = when;
   return (materials ?? variants ?? openPercentBelow ?? minOpenPercent) !== undefined;
 }

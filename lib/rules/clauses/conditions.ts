@@ -49,14 +49,15 @@ type Evaluators = { [K in Key]-?: (value: Value<K>, subject: Subject) => Coverag
 const SQUARE_FEET_PER_ACRE = 43_560;
 /** A narrower gate admits no car. */
 const MIN_DRIVEWAY_GATE_WIDTH_FT = 8;
-const NEIGHBOR_SIDES = ['left', 'right'] as const;
+export const NEIGHBOR_SIDES = ['left', 'right'] as const;
 
-const SETBACK_LINE_KINDS: Record<Value<'clearOfSetbacks'>[number], readonly LotLineKind[]> = {
-  front: ZONE_LINE_KINDS.front,
-  street_side: ZONE_LINE_KINDS.street_side,
-  side: NEIGHBOR_SIDES,
-  rear: ['rear', 'alley'],
-};
+export const SETBACK_LINE_KINDS: Record<Value<'clearOfSetbacks'>[number], readonly LotLineKind[]> =
+  {
+    front: ZONE_LINE_KINDS.front,
+    street_side: ZONE_LINE_KINDS.street_side,
+    side: NEIGHBOR_SIDES,
+    rear: ['rear', 'alley'],
+  };
 
 /** Compares at the precision that heights are displayed with. */
 export function isHeightAbove(heightFt: number, limitFt: number): boolean {

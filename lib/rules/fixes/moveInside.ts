@@ -1,3 +1,4 @@
+import { getDistanceToEdges, listNearbyEdges } from '@/lib/geometry/edgeTree';
 import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import { getDistance, type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
@@ -14,41 +15,48 @@ import type { Lot } from '@/lib/model/site';
 import type { EditResult } from '@/lib/plan/editResult';
 import { computeLayout } from '@/lib/plan/layout';
 import { finishEdit } from '@/lib/plan/runUpdates';
-import { isNewPost, listSegments } from '@/lib/plan/segments';
+import { findSegment, listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { isPointInLot } from '@/lib/site/lotLines';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
 
-import { type Boundary, listBoundaries } from '../lotBoundary';
+import { type Boundary, listBoundaries, measureClearance } from '../lotBoundary';
 
-/** The distance that a post must keep from `boundary`, given its present distance. */
-type GetClearance = (boundary: Boundary, distanceFt: number) => number;
+/** The distance that a post must keep from `boundary`. Undefined if it may stay as near as it is. */
+type GetOffset = (boundary: Boundary) => number | undefined;
 
-type BoundaryContact = { boundary: Boundary; edge: Segment; point: Point; distanceFt: number };
+type BoundaryContact = { edge: Segment; point: Point; distanceFt: number; offsetFt: number };
 
 /** In an acute corner a post converges on its position by alternating between the two lot lines. */
 const MAX_STEP_COUNT = 60;
+/** A post does not move toward another lot line that is nearer than this. */
+const KEPT_DISTANCE_FT = 5;
+const MIN_MOVED_LENGTH_FT = 0.5;
 
-/** The closest point on each of `listBoundaries(lot)`. */
-function listContacts(lot: Lot, point: Point): BoundaryContact[] {
-  return listBoundaries(lot).flatMap((boundary) => {
-    const closest = getClosestPathPoint(boundary.edges, point);
-    return closest ? [{ ...closest, boundary }] : [];
-  });
+type Constraint = { boundary: Boundary; offsetFt: number };
+
+/** The closest point of the boundary, if it is nearer than `rangeFt`. */
+function findContact(constraint: Constraint, point: Point, rangeFt: number): BoundaryContact[] {
+  const edges = listNearbyEdges(constraint.boundary.tree, { start: point, end: point }, rangeFt);
+  const closest = getClosestPathPoint(edges, point, rangeFt);
+  return closest ? [{ ...closest, offsetFt: constraint.offsetFt }] : [];
 }
 
-/** Resolves the worst violation of `offsetsFt`, one for each boundary. Null if there is none. */
-function stepInward(lot: Lot, position: Point, offsetsFt: readonly number[]): Point | null {
-  const contacts = listContacts(lot, position).map((contact, index) => ({
-    ...contact,
-    offsetFt: offsetsFt[index],
-  }));
+/** Takes a point outside the lot across the nearest lot line, to that line's offset. */
+function enterLot(constraints: readonly Constraint[], point: Point): Point {
+  const contacts = constraints.flatMap((constraint) => findContact(constraint, point, Infinity));
   const nearest = findMinimum(contacts, ({ distanceFt }) => distanceFt);
-  if (nearest && nearest.distanceFt > TOLERANCE_FT && !isPointInLot(lot, position)) {
-    return translatePoint(nearest.point, getLeftNormal(nearest.edge), nearest.offsetFt);
-  }
+  if (!nearest || nearest.distanceFt <= TOLERANCE_FT) return point;
+  return translatePoint(nearest.point, getLeftNormal(nearest.edge), nearest.offsetFt);
+}
+
+/** Resolves the worst violation of `constraints`. Null if there is none. */
+function stepInward(constraints: readonly Constraint[], position: Point): Point | null {
+  const contacts = constraints.flatMap((constraint) =>
+    findContact(constraint, position, constraint.offsetFt - TOLERANCE_FT),
+  );
   const worst = findMinimum(contacts, ({ distanceFt, offsetFt }) => distanceFt - offsetFt);
-  if (!worst || worst.distanceFt > worst.offsetFt - TOLERANCE_FT) return null;
+  if (!worst) return null;
   const direction =
     worst.distanceFt > TOLERANCE_FT
       ? getDirection({ start: worst.point, end: position })
@@ -75,30 +83,38 @@ function iteratePosition(start: Point, getNextPosition: (position: Point) => Poi
  * Clears the extensions of the edges beside `start`. At a corner that juts into the lot, this
  * also moves both of the post's segments clear, which keeping away from the vertex would not.
  */
-function clearEdgeExtensions(lot: Lot, start: Point, offsetsFt: readonly number[]): Point {
-  const constraints = listBoundaries(lot).flatMap(({ edges }, index) =>
-    edges
+function clearEdgeExtensions(constraints: readonly Constraint[], start: Point): Point {
+  const limits = constraints.flatMap(({ boundary, offsetFt }) =>
+    listNearbyEdges(boundary.tree, { start, end: start }, offsetFt)
       .filter(
         (edge) =>
-          getDistanceToSegment(edge, start) < offsetsFt[index] - TOLERANCE_FT &&
+          getDistanceToSegment(edge, start) < offsetFt - TOLERANCE_FT &&
           getInwardDistance(edge, start) > -TOLERANCE_FT,
       )
-      .map((edge) => ({ edge, offsetFt: offsetsFt[index] })),
+      .map((edge) => ({ edge, offsetFt })),
   );
   return iteratePosition(start, (position) => {
-    const getSlack = ({ edge, offsetFt }: (typeof constraints)[number]): number =>
+    const getSlack = ({ edge, offsetFt }: (typeof limits)[number]): number =>
       getInwardDistance(edge, position) - offsetFt;
-    const worst = findMinimum(constraints, getSlack, -TOLERANCE_FT);
+    const worst = findMinimum(limits, getSlack, -TOLERANCE_FT);
     return worst ? translatePoint(position, getLeftNormal(worst.edge), -getSlack(worst)) : null;
   });
 }
 
-function movePostInside(lot: Lot, post: Post, getOffset: GetClearance): Post {
-  const offsetsFt = listContacts(lot, post).map(({ boundary, distanceFt }) =>
-    getOffset(boundary, distanceFt),
-  );
-  const start = clearEdgeExtensions(lot, post, offsetsFt);
-  return { ...post, ...iteratePosition(start, (position) => stepInward(lot, position, offsetsFt)) };
+function movePostInside(lot: Lot, post: Post, getOffset: GetOffset, isOutside: boolean): Post {
+  const probe = { start: post, end: post };
+  const isTooNear = (boundary: Boundary): boolean => {
+    const offsetFt = getOffset(boundary) ?? 0;
+    return getDistanceToEdges(boundary.tree, probe, offsetFt) < offsetFt - TOLERANCE_FT;
+  };
+  if (!isOutside && !listBoundaries(lot).some(isTooNear)) return post;
+  const constraints = listBoundaries(lot).map((boundary) => ({
+    boundary,
+    offsetFt: getOffset(boundary) ?? getDistanceToEdges(boundary.tree, probe, KEPT_DISTANCE_FT),
+  }));
+  const start = clearEdgeExtensions(constraints, isOutside ? enterLot(constraints, post) : post);
+  const { x, y } = iteratePosition(start, (position) => stepInward(constraints, position));
+  return { ...post, x, y };
 }
 
 /** Keeps each gate as near to its former position as its moved segment has room for. */
@@ -124,13 +140,57 @@ function refitGates(plan: Plan, movedPlan: Plan): Gate[] {
   return plan.gates.map((gate) => ({ ...gate, offsetFt: offsetsFt.get(gate) ?? gate.offsetFt }));
 }
 
-/** Moves the new fence's posts into `lot`. A segment may still cut a corner that juts into it. */
-export function moveInside(plan: Plan, lot: Lot, getOffset: GetClearance): EditResult {
+/** Posts that converge in a corner leave segments with no length, which are merged away. */
+function mergeConvergedPosts(oldPlan: Plan, movedPlan: Plan): Plan {
+  const oldSegments = listSegments(oldPlan);
+  const ids = new Set(
+    listSegments(movedPlan)
+      .filter(
+        ({ lengthFt }, index) =>
+          lengthFt < Math.min(MIN_MOVED_LENGTH_FT, oldSegments[index].lengthFt / 2),
+      )
+      .map(({ id }) => id),
+  );
+  if (ids.size === 0) return movedPlan;
+  const getSurvivorId = (postId: string): string => {
+    let survivorId = postId;
+    for (let count = 0; count < ids.size && ids.has(survivorId); count++) {
+      survivorId = findSegment(movedPlan, survivorId)?.end.id ?? survivorId;
+    }
+    return survivorId;
+  };
+  return {
+    ...movedPlan,
+    runs: movedPlan.runs
+      .map((run) => ({ ...run, posts: run.posts.filter(({ id }) => !ids.has(id)) }))
+      .filter(({ posts }) => posts.length > 1),
+    gates: movedPlan.gates.map((gate) => ({ ...gate, endPostId: getSurvivorId(gate.endPostId) })),
+  };
+}
+
+/**
+ * Moves the posts of `segments` into `lot`, each by the least distance that `getOffset` allows.
+ * A segment may still cut a corner that juts into the lot.
+ */
+export function moveInside(
+  plan: Plan,
+  lot: Lot,
+  segments: readonly PlanSegment[],
+  getOffset: GetOffset,
+): EditResult {
+  const posts = new Set(segments.flatMap(({ start, end }) => [start, end]));
+  const outsidePosts = new Set(
+    segments
+      .filter((segment) => measureClearance(segment, lot).outsideParts.length > 0)
+      .flatMap(({ start, end }) => [start, end])
+      .filter((post) => !isPointInLot(lot, post)),
+  );
   const runs = plan.runs.map((run) => ({
     ...run,
-    posts: run.posts.map((post, index) =>
-      isNewPost({ run, index, post }) ? movePostInside(lot, post, getOffset) : post,
+    posts: run.posts.map((post) =>
+      posts.has(post) ? movePostInside(lot, post, getOffset, outsidePosts.has(post)) : post,
     ),
   }));
-  return finishEdit({ ...plan, runs, gates: refitGates(plan, { ...plan, runs }) });
+  const gates = refitGates(plan, { ...plan, runs });
+  return finishEdit(mergeConvergedPosts(plan, { ...plan, runs, gates }), plan);
 }

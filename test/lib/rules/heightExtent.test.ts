@@ -1,6 +1,6 @@
 import { rotatePoint } from '@/lib/geometry/point';
 import { EMPTY_PLAN } from '@/lib/model/plan';
-import { computeFix } from '@/lib/rules/fixes/computeFix';
+import { listFixes } from '@/lib/rules/fixes/listFixes';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createClause, createCoveredJob } from '@/test/fixtures/jobs';
 import { createSite } from '@/test/fixtures/plans';
@@ -99,8 +99,8 @@ describe('a 4 ft limit within 30 ft of the front lot line', () => {
 
   test('has a fix that makes the row pass', () => {
     const job = createFenceJob('5,26 5,100', { rules });
-    const { plan } = computeFix(job, findCheck(job, SIDE_REAR));
-    expect(findCheck(changeJob(job, { plan }), SIDE_REAR).verdict).toBe('pass');
+    const [{ fence }] = listFixes(job, findCheck(job, SIDE_REAR)).fixes;
+    expect(findCheck({ ...job, fence }, SIDE_REAR).verdict).toBe('pass');
   });
 
   test('is measured from a slight bend beside an alley too', () => {

@@ -10,7 +10,7 @@ import { validateHeight, validateRuns } from '@/lib/plan/limits';
 import { MAX_ANSWER_FT } from '@/lib/rules/clauses/resolveAnswers';
 import { getAnswerKey } from '@/lib/rules/context';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { computeFix } from '@/lib/rules/fixes/computeFix';
+import { listFixes } from '@/lib/rules/fixes/listFixes';
 import { VERDICT_SEVERITY } from '@/lib/rules/verdicts';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { CITIES } from '@/test/fixtures/cities';
@@ -249,7 +249,8 @@ test('every height over a buildable limit has a fix that ends the failure and ke
         verdict === 'fail' && fix?.kind === 'lower' && !validateHeight(fix.heightFt),
     );
     for (const check of checks) {
-      const { plan } = computeFix(job, check);
+      const [{ fence }] = listFixes(job, check).fixes;
+      const plan = getPlan({ ...job, fence });
       expect(getVerdicts(changeJob(job, { plan }))[check.id]).not.toBe('fail');
       expect(computeTotals(plan).gateCount).toBe(computeTotals(getPlan(job)).gateCount);
     }

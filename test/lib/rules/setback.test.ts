@@ -52,7 +52,7 @@ describe('distance to the lot line', () => {
   test('only the part within the limit is highlighted', () => {
     const job = createFenceJob('30,80 30,119', { rules: [createSetbackRule('any', 3)] });
     expect(findCheck(job, 'Setback').highlights).toEqual([
-      { start: { x: 30, y: expect.closeTo(117, 0) }, end: { x: 30, y: 119 } },
+      { start: { x: 30, y: expect.closeTo(117, 0) }, end: { x: 30, y: 119 }, segmentId: 'a0' },
     ]);
   });
 
