@@ -1,4 +1,3 @@
-import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,7 +12,7 @@ import {
   isSurveyRequested,
 } from '@/lib/rules/summary';
 import { joinUnits } from '@/lib/text/joinUnits';
-import { createStylesHook, useColors } from '@/lib/theme/hooks';
+import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { BulletList } from './BulletList';
@@ -40,7 +39,6 @@ function OfficeContacts({ city }: Props): ReactElement | null {
 /** Whether a permit is needed, what the office asks for, and how to reach it. */
 export function PermitCard({ job, city }: Props & { job: Job }): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const { permitOffice, permitNote, submittals } = city;
   const addressText = [permitOffice.name, permitOffice.address].filter(Boolean).join(' · ');
   const address = addressText !== '' && (
@@ -51,14 +49,7 @@ export function PermitCard({ job, city }: Props & { job: Job }): ReactElement {
   return (
     <ListCard>
       <Column gap="sm" style={styles.section}>
-        <Row gap="sm">
-          <View>
-            <Stamp size={20} color={colors.primary} />
-          </View>
-          <Text role="heading" variant="label">
-            {describePermitRequirement(job)}
-          </Text>
-        </Row>
+        <Text variant="label">{describePermitRequirement(job)}</Text>
         {permitNote !== null && (
           <Text variant="caption" color="textMuted">
             {joinUnits(permitNote)}

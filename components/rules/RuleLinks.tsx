@@ -1,17 +1,35 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement, ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 
+import { getJobHref } from '@/components/navigation/routes';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
 import { TextLink } from '@/components/ui/TextLink';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
 import type { City } from '@/lib/model/city';
 import { getOfficePhoneUrl } from '@/lib/rules/summary';
-import type { RuleLink } from '@/lib/rules/types';
+import type { RuleCheck, RuleLink } from '@/lib/rules/types';
+
+/** A longer section name is shown only with the rule's text. */
+const MAX_INLINE_SECTION_LENGTH = 16;
 
 /** `topic` tells links with the same label apart for a screen reader. */
-export function SourceLink({ link, topic }: { link: RuleLink; topic: string }): ReactElement {
+export function SourceLink({
+  link,
+  topic,
+  suffix,
+}: {
+  link: RuleLink;
+  topic: string;
+  suffix?: string | null;
+}): ReactElement {
   const openUrl = useOpenUrl();
   return (
     <TextLink
-      label={link.label}
+      label={suffix ? `${link.label} · ${suffix}` : link.label}
       accessibilityLabel={`${link.label}: ${topic}`}
       isExternal
       onPress={() => openUrl(link.url)}
@@ -20,10 +38,46 @@ export function SourceLink({ link, topic }: { link: RuleLink; topic: string }): 
 }
 
 /** The most direct way on file to reach the permit office. */
-export function OfficeLink({ city, topic }: { city: City; topic: string }): ReactElement {
+export function OfficeButton({ city, style }: { city: City; style?: ViewStyle }): ReactElement {
+  const openUrl = useOpenUrl();
   const phoneUrl = getOfficePhoneUrl(city);
-  const link = phoneUrl
-    ? { label: 'Call city', url: phoneUrl }
-    : { label: 'City site', url: city.permitOffice.url ?? city.codeUrl };
-  return <SourceLink link={link} topic={topic} />;
+  const { phone, url } = city.permitOffice;
+  return (
+    <Button
+      label={phoneUrl ? String(phone) : 'Open city site'}
+      accessibilityLabel={phoneUrl ? `Call ${phone}` : 'Open the permit office’s site'}
+      variant="secondary"
+      icon={phoneUrl ? Phone : ArrowUpRight}
+      isCompact
+      style={style}
+      onPress={() => openUrl(phoneUrl ?? url ?? city.codeUrl)}
+    />
+  );
+}
+
+/** A row's source and its place on the plan, followed by `children`. */
+export function CheckLinks({
+  jobId,
+  check,
+  children,
+}: {
+  jobId: string;
+  check: RuleCheck;
+  children?: ReactNode;
+}): ReactElement {
+  const { id, title, link, section, highlights } = check;
+  const hasShortSection = section !== null && section.length <= MAX_INLINE_SECTION_LENGTH;
+  return (
+    <Row gap="xl" isWrapping>
+      {link && <SourceLink link={link} topic={title} suffix={hasShortSection ? section : null} />}
+      {highlights.length > 0 && (
+        <TextLink
+          label="Show on plan"
+          accessibilityLabel={`Show on plan: ${title}`}
+          onPress={() => router.dismissTo(getJobHref(jobId, 'plot', { checkId: id }))}
+        />
+      )}
+      {children}
+    </Row>
+  );
 }

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getJobHref } from '@/components/navigation/routes';
 import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -18,28 +17,34 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
+import { hasLimitsOnFile, isOnCallSheet } from '@/lib/rules/callSheet';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { getCityCodeLink, summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
+import { getCityCodeLink, summarizePermit, summarizeVerdicts } from '@/lib/rules/summary';
+import { RADIUS } from '@/lib/theme/tokens';
 
-import { BulletList } from './BulletList';
-import { InapplicableRules } from './InapplicableRules';
-import { MissingLimitsNotice } from './MissingLimitsNotice';
+import { AnswerList } from './AnswerList';
+import { CallCard, SavedAnswersNotice } from './CallCard';
+import { CallSheet } from './CallSheet';
+import { FailSection, RowSections } from './CheckSections';
+import { OtherRules } from './OtherRules';
 import { PermitCard } from './PermitCard';
-import { RuleCard } from './RuleCard';
-import { useStableOrder } from './useStableOrder';
+import { QuestionCard } from './QuestionCard';
+import { QuestionSheet } from './QuestionSheet';
+import type { SheetRequest } from './sheetRequest';
 
-function CityHeading({ city, summary }: { city: City; summary: string }): ReactElement {
+type Props = { job: Job; city: City };
+
+function CityHeading({ job, city }: Props): ReactElement {
   const openUrl = useOpenUrl();
   const { label, url } = getCityCodeLink(city);
-  useAnnouncement(summary);
   return (
     <Row gap="sm" isJustified isWrapping>
       <Column style={styles.title}>
-        <Text role="heading" variant="figure">
+        <Text role="heading" variant="title">
           {city.name}
         </Text>
         <Text variant="caption" color="textMuted">
-          {summary}
+          {summarizePermit(job)}
         </Text>
       </Column>
       <Button
@@ -54,30 +59,43 @@ function CityHeading({ city, summary }: { city: City; summary: string }): ReactE
   );
 }
 
-function CityRules({ job, city }: { job: Job; city: City }): ReactElement {
-  const checks = useStableOrder(evaluateRules(job));
+function CityRules({ job, city }: Props): ReactElement {
+  const [sheet, setSheet] = useState<SheetRequest | null>(null);
+  const closeSheet = (): void => setSheet(null);
+  const allChecks = evaluateRules(job);
+  useAnnouncement(summarizeVerdicts(allChecks));
+  const needsCall = !hasLimitsOnFile(city);
+  const checks = needsCall ? allChecks.filter((check) => !isOnCallSheet(check)) : allChecks;
   const highlights = checks.flatMap((check) => (check.verdict === 'fail' ? check.highlights : []));
+  const props = { job, city, onOpenSheet: setSheet };
   return (
-    <Screen
-      header={<ScreenHeader title="Rules" />}
-      aside={<PlanView job={job} highlights={highlights} />}
-    >
-      <CityHeading city={city} summary={summarizeVerdicts(checks)} />
-      <PermitCard job={job} city={city} />
-      <MissingLimitsNotice job={job} city={city} checks={checks} />
-      {checks.map((check) => (
-        <RuleCard key={check.id} job={job} city={city} check={check} />
-      ))}
-      <InapplicableRules job={job} />
-      <Section title="What Cornerpost doesn’t check">
-        <Card>
-          <BulletList items={UNCHECKED_ITEMS} />
-        </Card>
-      </Section>
-      <Text variant="caption" color="textMuted" isCentered>
-        These are summaries, and rules change. Confirm with {city.name} before you build.
-      </Text>
-    </Screen>
+    <>
+      <Screen
+        header={<ScreenHeader title="Rules" />}
+        aside={<PlanView job={job} highlights={highlights} />}
+      >
+        <CityHeading job={job} city={city} />
+        <QuestionCard {...props} />
+        <SavedAnswersNotice {...props} />
+        <FailSection {...props} checks={checks} />
+        {needsCall && <CallCard {...props} />}
+        <RowSections {...props} checks={checks} />
+        <AnswerList {...props} />
+        <Section title="Permit">
+          <PermitCard job={job} city={city} />
+        </Section>
+        <OtherRules job={job} />
+        <Text variant="caption" color="textMuted" isCentered>
+          These are summaries, and rules change. Confirm with {city.name} before you build.
+        </Text>
+      </Screen>
+      {sheet?.kind === 'call' && (
+        <CallSheet job={job} city={city} limitKey={sheet.limitKey} onClose={closeSheet} />
+      )}
+      {sheet?.kind === 'question' && (
+        <QuestionSheet job={job} question={sheet.question} onClose={closeSheet} />
+      )}
+    </>
   );
 }
 
@@ -101,6 +119,6 @@ export function RulesScreen({ job }: { job: Job }): ReactElement {
 
 // The button keeps its own width beside the title, and fills the row once it wraps.
 const styles = StyleSheet.create({
-  title: { flexGrow: 1000, flexShrink: 1, flexBasis: 180 },
-  codeButton: { flexGrow: 1 },
+  title: { flexGrow: 1000, flexShrink: 1, flexBasis: 130 },
+  codeButton: { flexGrow: 1, borderRadius: RADIUS.pill },
 });

@@ -10,7 +10,7 @@ import { sumNumbers } from '@/lib/utils/numbers';
 
 import { isRefusal, type Refusal } from './editResult';
 import { addFencePaths } from './fencePaths';
-import { isGateOnSegment, sumDisplayedLengths } from './layout';
+import { sumDisplayedLengths } from './layout';
 import { findOverlap, listUnfencedParts, SAME_LINE_DISTANCE_FT } from './overlaps';
 import { addYardGates, MIN_WALK_GATE_WIDTH_FT } from './proposal/gates';
 import { createGround, type Ground, memoizeBySegment } from './proposal/ground';
@@ -24,7 +24,7 @@ import {
   traceYardsBehind,
 } from './proposal/returns';
 import { listYardEdges, traceYards, type Yard, type YardEdge } from './proposal/yards';
-import { deleteSegment } from './segmentEdits';
+import { deleteSegments } from './segmentEdits';
 import {
   findSegmentBetween,
   listNewSegments,
@@ -144,13 +144,6 @@ function listReplacedSegments(plan: Plan, house: House, boundary: Segment[]): Pl
   return isEarlierVersion ? segments : [];
 }
 
-function removeSegments(plan: Plan, segments: PlanSegment[]): Plan {
-  const gates = plan.gates.filter(
-    (gate) => !segments.some((segment) => isGateOnSegment(gate, segment)),
-  );
-  return segments.reduce((nextPlan, { id }) => deleteSegment(nextPlan, id), { ...plan, gates });
-}
-
 /** True if `other` has fence along all the new fence of `plan`. */
 function isFenceWithin(plan: Plan, other: Plan): boolean {
   const fences = listStandingSegments(other);
@@ -173,7 +166,10 @@ function buildProposal(
     house,
     yards.flatMap(({ fence }) => fence),
   );
-  let plan = removeSegments(oldPlan, replacedSegments);
+  let plan = deleteSegments(
+    oldPlan,
+    replacedSegments.map(({ id }) => id),
+  );
   for (const { fence } of yards) {
     const limitedPaths = buildYardPaths(ground, fence, listStandingSegments(plan)).map((path) =>
       applyHeightLimits(plan, path, listHeightLimits),

@@ -3,6 +3,8 @@ import {
   type ConstructionStatus,
   getDefaultStyle,
   type Plan,
+  type Post,
+  type Run,
   type SegmentSettings,
 } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
@@ -97,20 +99,35 @@ export function setPlanHeight(plan: Plan, heightFt: number): EditResult {
   return heightFt === plan.heightFt ? plan : { ...plan, heightFt };
 }
 
-/** Opens a loop or splits a run, dropping any post left alone. The segment's gates become invalid. */
-export function deleteSegment(plan: Plan, segmentId: string): Plan {
-  const location = findPost(plan, segmentId);
-  if (!location || !findSegment(plan, segmentId)) return plan;
-  const { run, index, post } = location;
-  const before = [...run.posts.slice(0, index), replaceSettings(post, undefined)];
-  const after = run.posts.slice(index + 1);
-  const runs = (run.isClosed ? [[...after, ...before]] : [before, after])
+/** The pieces of `run` between the segments that start at the posts `segmentIds`. */
+function splitRun(run: Run, segmentIds: ReadonlySet<string>): Run[] {
+  const firstIndex = run.posts.findIndex(({ id }) => segmentIds.has(id));
+  if (firstIndex < 0) return [run];
+  const startIndex = run.isClosed ? firstIndex + 1 : 0;
+  const pieces: Post[][] = [[]];
+  for (const post of [...run.posts.slice(startIndex), ...run.posts.slice(0, startIndex)]) {
+    const isLast = segmentIds.has(post.id);
+    pieces[pieces.length - 1].push(isLast ? replaceSettings(post, undefined) : post);
+    if (isLast) pieces.push([]);
+  }
+  return pieces
     .filter((posts) => posts.length > 1)
-    .map((posts, partIndex) => ({
-      ...run,
-      id: partIndex === 0 ? run.id : createId(),
-      posts,
-      isClosed: false,
-    }));
-  return replaceRun(plan, run.id, ...runs);
+    .map((posts, index) => ({ id: index === 0 ? run.id : createId(), posts, isClosed: false }));
+}
+
+/** Opens loops and splits runs, dropping any post left alone, and the gates of the segments. */
+export function deleteSegments(plan: Plan, segmentIds: readonly string[]): Plan {
+  if (segmentIds.length === 0) return plan;
+  const ids = new Set(segmentIds);
+  return {
+    ...plan,
+    runs: plan.runs.flatMap((run) => splitRun(run, ids)),
+    gates: plan.gates.filter(({ startPostId }) => !ids.has(startPostId)),
+  };
+}
+
+/** Like `deleteSegments`, but the segment's gates are kept, and become invalid. */
+export function deleteSegment(plan: Plan, segmentId: string): Plan {
+  if (!findSegment(plan, segmentId)) return plan;
+  return { ...deleteSegments(plan, [segmentId]), gates: plan.gates };
 }

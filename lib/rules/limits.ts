@@ -139,10 +139,3 @@ export function describeYardLimit(job: Job, zone: Zone): string | null {
   const limit = findYardLimit(job, zone);
   return limit && limit.value !== null ? formatHeightLimit(limit.value, limit.rule) : null;
 }
-
-/** 0 means that the front yard cannot be fenced. */
-export function getFrontHeightLimit(job: Job): number | null {
-  return findYardLimit(job, 'front')?.value ?? null;
-}
-
-export { listLimits };

@@ -1,14 +1,18 @@
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
+import { formatDollars } from '@/lib/text/format';
 
+import { getPermitFee } from './checks/consentAndFees';
 import { getPermitRequirement, type PermitStatus } from './permit';
 import type { RuleCheck, RuleLink, Verdict } from './types';
+import { USER_LIMIT_LABEL } from './wording';
 
 export const UNCHECKED_ITEMS = [
   'HOA rules and deed restrictions',
   'Easements that aren’t marked on your plan, recorded or not',
   'Retaining walls, and slopes that you haven’t entered',
   'A required front yard that reaches past the front of your house',
+  'The city’s own rules for a fence around a pool',
   'Historic districts, floodplains, waterfronts and special zoning',
   'Where your lot lines really are: only a survey shows that',
   'Buried utility lines: call 811 before you dig',
@@ -17,14 +21,41 @@ export const UNCHECKED_ITEMS = [
 const SURVEY_PATTERN = /survey/i;
 const NO_SURVEY_PATTERN = /\b(no|without a) survey|survey is not/i;
 
-const PERMIT_TEXTS: Record<PermitStatus, string> = {
-  required: 'This fence needs a permit.',
-  not_required: 'This fence needs no permit.',
-  unknown: 'Ask whether this fence needs a permit.',
+const PERMIT_TEXTS: Record<PermitStatus, { sentence: string; phrase: string }> = {
+  required: { sentence: 'This fence needs a permit', phrase: 'Permit needed' },
+  not_required: { sentence: 'This fence needs no permit', phrase: 'No permit needed' },
+  unknown: { sentence: 'Ask whether this fence needs a permit', phrase: 'Ask about a permit' },
 };
 
+/** "This fence needs a permit (over 4 ft)." */
 export function describePermitRequirement(job: Job): string {
-  return PERMIT_TEXTS[getPermitRequirement(job)?.status ?? 'unknown'];
+  const { status = 'unknown', label = '' } = getPermitRequirement(job) ?? {};
+  return `${PERMIT_TEXTS[status].sentence}${label ? ` (${label})` : ''}.`;
+}
+
+/** "Permit needed · about $45". */
+export function summarizePermit(job: Job): string {
+  const status = getPermitRequirement(job)?.status ?? 'unknown';
+  const fee = status === 'required' ? getPermitFee(job) : null;
+  const feeText = fee === 0 ? 'no fee' : fee && `about ${formatDollars(fee)}`;
+  return [PERMIT_TEXTS[status].phrase, feeText].filter(Boolean).join(' · ');
+}
+
+/** Names where the limit comes from: "Limit, on a lakeshore lot". */
+export function describeLimitScope({ isUserLimit, clause, category }: RuleCheck): string {
+  if (isUserLimit) return USER_LIMIT_LABEL;
+  const noun = category === 'fee' ? 'Fee' : category === 'neighbor_consent' ? 'Consent' : 'Limit';
+  return clause?.label ? `${noun}, ${clause.label}` : noun;
+}
+
+/** A row in one line: "Up to 6 ft, or 4 ft on a lakeshore lot · yours 6 ft". */
+export function summarizeCheck(check: RuleCheck): string {
+  const { limitText, alternativeText, planText, reason, ruleText, isUserLimit } = check;
+  if (limitText === '')
+    return reason || (ruleText ?? (isUserLimit ? 'Allowed, as you entered' : ''));
+  const limit = alternativeText ? `${limitText}, or ${alternativeText}` : limitText;
+  const plan = /^\d/.test(planText) ? `yours ${planText}` : planText.toLowerCase();
+  return [isUserLimit ? `${limit}, as you entered` : limit, plan].filter(Boolean).join(' · ');
 }
 
 export function isSurveySubmittal(submittal: string): boolean {

@@ -12,10 +12,9 @@ import { roundNumber } from '@/lib/utils/numbers';
 import { MAX_ANSWER_FT } from './clauses/resolveAnswers';
 import { createRuleContext, hasLotLine } from './context';
 import { getLimitKey, type LimitTopic, listLimits } from './ruleLimits';
-import type { RuleCheck } from './types';
 
 /** `distance` is the answer to one of the city's distance questions. */
-export type LimitKind = 'height' | 'setback' | 'fee' | 'distance';
+type LimitKind = 'height' | 'setback' | 'fee' | 'distance';
 
 /** Something that is not on file, and that the user can ask the city for and enter. */
 export type LimitEntry = {
@@ -28,6 +27,9 @@ export type LimitEntry = {
   value: EnteredLimits[string] | undefined;
 };
 
+/** New values by `LimitEntry.key`. Null removes an entry. */
+export type LimitChanges = Record<string, EnteredLimits[string] | null>;
+
 const MAX_VALUES: Record<LimitKind, number> = {
   height: 20,
   setback: 100,
@@ -35,8 +37,8 @@ const MAX_VALUES: Record<LimitKind, number> = {
   distance: MAX_ANSWER_FT,
 };
 
-/** The entries that this plan raises, and those that the user has already made. */
-export function listLimitEntries(job: Job): LimitEntry[] {
+/** The entries that this plan raises, those already made, and those among `requestedKeys`. */
+export function listLimitEntries(job: Job, requestedKeys: readonly string[] = []): LimitEntry[] {
   const { city, site, limits } = job.property;
   if (!city) return [];
   const { partsByZone } = createRuleContext(job, city);
@@ -51,7 +53,11 @@ export function listLimitEntries(job: Job): LimitEntry[] {
     isRaised: boolean,
   ): LimitEntry[] => {
     const key = getLimitKey(job, topic, zone);
-    return isRaised || key in limits ? [{ key, kind, zone, value: limits[key] }] : [];
+    // A general setback is kept from format 1, and never asked for.
+    const isRequested = requestedKeys.includes(key) && (kind !== 'setback' || zone !== 'any');
+    return isRaised || isRequested || key in limits
+      ? [{ key, kind, zone, value: limits[key] }]
+      : [];
   };
   const heightZones = ZONES.filter((zone) => isMissing(`height_${zone}`, zone));
   const hasGeneralSetback = city.rules.some(
@@ -67,7 +73,7 @@ export function listLimitEntries(job: Job): LimitEntry[] {
       ? createEntries('setback', 'setback', 'any', hasGeneralSetback)
       : []),
     ...ZONES.filter((zone) => !hasGeneralSetback && isMissing('setback', zone)).flatMap((zone) =>
-      createEntries('setback', 'setback', zone, isFenced(zone)),
+      createEntries('setback', 'setback', zone, zone === 'side_rear' || isFenced(zone)),
     ),
     ...(hasConsentRule ? [] : createEntries('neighbor_consent', 'neighbor_consent', 'any', true)),
     ...(isMissing('fee', 'any') ? createEntries('fee', 'fee', 'any', true) : []),
@@ -75,35 +81,25 @@ export function listLimitEntries(job: Job): LimitEntry[] {
   ];
 }
 
-export function getLimitKind({ category }: RuleCheck): LimitKind {
-  return category === 'fee' || category === 'setback' ? category : 'height';
-}
-
-export function formatLimitValue(kind: LimitKind, value: number): string {
-  return kind === 'fee' ? formatDollars(value) : formatFeet(value);
-}
-
-/** Parses a typed limit into feet, or a typed fee into dollars. */
-export function createLimitSchema(kind: LimitKind): z.ZodType<number, string> {
+/** Parses a typed limit into feet, or a typed fee into dollars. Blank text gives null. */
+export function createLimitSchema(kind: LimitKind): z.ZodType<number | null, string> {
   const isFee = kind === 'fee';
   const formatError = isFee
     ? 'Enter an amount, such as 45 or 62.50'
     : 'Enter feet, such as 4 or 3.5';
-  const maximumText = formatLimitValue(kind, MAX_VALUES[kind]);
+  const maximumText = (isFee ? formatDollars : formatFeet)(MAX_VALUES[kind]);
   const rangeError = `Enter at most ${maximumText}${kind === 'height' ? '. For 42 inches, enter 3.5' : ''}`;
   return z
     .string()
-    .transform(isFee ? parsePrice : parseLength)
-    .pipe(z.number(formatError).max(MAX_VALUES[kind], rangeError))
-    .transform((value) => roundNumber(value, 2));
+    .transform((text) => (text.trim() ? ((isFee ? parsePrice : parseLength)(text) ?? NaN) : null))
+    .pipe(z.number(formatError).max(MAX_VALUES[kind], rangeError).nullable())
+    .transform((value) => (value === null ? null : roundNumber(value, 2)));
 }
 
-/** A null `value` removes the limit. */
-export function setLimitValue(
-  limits: EnteredLimits,
-  limitKey: string,
-  value: EnteredLimits[string] | null,
-): EnteredLimits {
-  const { [limitKey]: previousValue, ...otherLimits } = limits;
-  return value === null ? otherLimits : { ...otherLimits, [limitKey]: value };
+export function applyLimitChanges(limits: EnteredLimits, changes: LimitChanges): EnteredLimits {
+  return Object.fromEntries(
+    Object.entries({ ...limits, ...changes }).flatMap(([key, value]) =>
+      value === null ? [] : [[key, value]],
+    ),
+  );
 }

@@ -1,6 +1,10 @@
+import type { Job } from '@/lib/model/job';
+import { describeEntry, formatEntryValue } from '@/lib/rules/callSheet';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
+import { formatAnswer, listAnsweredQuestions, listPendingQuestions } from '@/lib/rules/questions';
+import { describePermitRequirement, summarizeVerdicts, UNCHECKED_ITEMS } from '@/lib/rules/summary';
 import type { RuleCheck } from '@/lib/rules/types';
+import { listLimitEntries } from '@/lib/rules/userLimits';
 import { VERDICT_LABELS } from '@/lib/rules/verdicts';
 import { html, type Html } from '@/lib/text/html';
 import { sumNumbers } from '@/lib/utils/numbers';
@@ -11,7 +15,7 @@ import { renderLines, renderUrl } from './fragments';
 import { type Block, estimateTextHeight, paginateBlocks } from './pagination';
 
 /** In CSS points. `page` is what the headings leave. */
-const HEIGHTS = { page: 550, rowPadding: 15, listHeading: 34 };
+const HEIGHTS = { page: 536, rowPadding: 15, listHeading: 34 };
 const VALUE_TEXT = { width: 128, fontSize: 9.5 };
 const NOTE_TEXT = { width: 450, fontSize: 8 };
 const UNCHECKED_TEXT = { width: 255, fontSize: 8 };
@@ -31,6 +35,10 @@ const STYLE = html`<style>
   }
   .check-notes {
     margin: 1pt 0 0 52pt;
+  }
+  .check-scope {
+    display: block;
+    font-weight: 400;
   }
   .verdict {
     padding: 1pt;
@@ -53,6 +61,10 @@ const STYLE = html`<style>
   }
 </style>`;
 
+function renderScope(text: string): Html | false {
+  return text !== '' && html`<span class="check-scope small">${text}</span>`;
+}
+
 function createCheckBlock(check: RuleCheck, urls: string[]): Block {
   const { verdict, link, sourceDate, isUserLimit } = check;
   const linkNumber = urls.indexOf(link?.url ?? '') + 1;
@@ -67,12 +79,15 @@ function createCheckBlock(check: RuleCheck, urls: string[]): Block {
   const warning = isUserLimit
     ? 'The applicant entered this limit. It is not from the city’s code.'
     : '';
+  const limitScope = check.alternativeText
+    ? `or ${check.alternativeText}`
+    : (check.clause?.label ?? '');
   const body = html`<div class="check verdict-${verdict}">
     <div class="check-values">
       <b class="verdict">${VERDICT_LABELS[verdict].toUpperCase()}</b>
       <b>${check.title}</b>
-      <p>${check.limitText}</p>
-      <p>${check.planText}</p>
+      <p>${check.limitText}${renderScope(limitScope)}</p>
+      <p>${check.planText}${renderScope(check.segmentText)}</p>
     </div>
     <div class="check-notes small">
       ${renderLines([
@@ -81,13 +96,41 @@ function createCheckBlock(check: RuleCheck, urls: string[]): Block {
       ])}
     </div>
   </div>`;
-  const values = [check.title, check.limitText, check.planText];
+  const values = [
+    [check.title],
+    [check.limitText, limitScope],
+    [check.planText, check.segmentText],
+  ];
   const notes = [warning, [check.reason, source].join(' ')];
   const height =
     HEIGHTS.rowPadding +
-    Math.max(...values.map((text) => estimateTextHeight(text, VALUE_TEXT))) +
+    Math.max(
+      ...values.map((texts) =>
+        sumNumbers(texts.map((text) => estimateTextHeight(text, VALUE_TEXT))),
+      ),
+    ) +
     sumNumbers(notes.map((text) => estimateTextHeight(text, NOTE_TEXT)));
   return { body, height };
+}
+
+/** The facts behind the verdicts that only the applicant vouches for. */
+function listAnswerBlocks(job: Job): Block[] {
+  const texts = [
+    ...listPendingQuestions(job).map(({ text }) => [text, 'Not answered']),
+    ...listAnsweredQuestions(job).map(({ text, answer }) => [text, formatAnswer(answer ?? null)]),
+    ...listLimitEntries(job)
+      .filter(({ value }) => value !== undefined)
+      .map((entry) => [`${describeEntry(entry).title}, from the city:`, formatEntryValue(entry)]),
+  ];
+  if (texts.length === 0) return [];
+  const body = html`<div class="unbroken small">
+    <h2>The applicant’s answers</h2>
+    <ul>
+      ${texts.map(([question, answer]) => html`<li>${question} <b>${answer}</b></li>`)}
+    </ul>
+  </div>`;
+  const heights = texts.map((parts) => estimateTextHeight(parts.join(' '), NOTE_TEXT));
+  return [{ body, height: HEIGHTS.listHeading + sumNumbers(heights) }];
 }
 
 function createClosingBlock(urls: string[]): Block {
@@ -117,10 +160,11 @@ export function renderOrdinanceCheck({ job }: PacketContent): Html[] {
   const checks = evaluateRules(job);
   const linkUrls = [...checks.map(({ link }) => link?.url ?? ''), city?.codeUrl ?? ''];
   const urls = [...new Set(linkUrls.filter((url) => url.startsWith('http')))];
-  const closingBlock = createClosingBlock(urls);
-  const blocks = [...checks.map((check) => createCheckBlock(check, urls)), closingBlock];
+  const closingBlocks = [...listAnswerBlocks(job), createClosingBlock(urls)];
+  const blocks = [...checks.map((check) => createCheckBlock(check, urls)), ...closingBlocks];
   const headings = html`${STYLE}
     <p><b>${city?.name}, ${city?.state}: ${summarizeVerdicts(checks)}</b></p>
+    <p>${describePermitRequirement(job)}</p>
     <p class="muted">
       The plan against the rules on file. “Check” needs confirming. Rules change, and only the city
       decides.
@@ -132,7 +176,8 @@ export function renderOrdinanceCheck({ job }: PacketContent): Html[] {
       <p>This plan</p>
     </div>`;
   return paginateBlocks(blocks, HEIGHTS.page).map((parts) => {
-    const body = html`${parts[0] !== closingBlock.body && headings}${parts}`;
+    const hasRows = closingBlocks.every((block) => block.body !== parts[0]);
+    const body = html`${hasRows && headings}${parts}`;
     return renderPage({ title: 'Ordinance check', subtitle: getSubtitle(job), body });
   });
 }

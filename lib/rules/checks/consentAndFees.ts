@@ -28,7 +28,7 @@ const NOT_NEEDED: Finding = {
 };
 
 /** The confirmation counts only while the packet still has the letter. */
-function isLetterIncluded(job: Job): boolean {
+export function isLetterIncluded(job: Job): boolean {
   return job.property.isLetterConfirmed && isSectionEnabled(job, 'neighborLetter');
 }
 

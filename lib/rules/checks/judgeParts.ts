@@ -200,13 +200,20 @@ export function describeResolution(
   );
   const leadGroup = [lead, ...others];
   const limitText = describeLimit(limit, clause, verdict);
+  const leadParts = leadGroup
+    .map(({ part }) => part)
+    .filter(
+      ({ segment: { style, testedHeightFt } }) =>
+        style === lead.part.segment.style && testedHeightFt === lead.part.segment.testedHeightFt,
+    );
   const finding = {
     verdict,
     clause: alternative ? null : clause,
     limitText,
     alternativeText: alternative ? describeAlternative(limit, alternative) : '',
     planText: limitText === '' ? '' : describePlan(limit, lead),
-    segmentText: limitText === '' ? '' : formatSegments(context, [lead.part]),
+    segmentText:
+      limitText === '' ? '' : formatSegments(context, verdict === 'pass' ? [lead.part] : leadParts),
     questionIds,
     isSetbackAssumed,
   };

@@ -7,7 +7,7 @@ import type { EditResult } from '@/lib/plan/editResult';
 import { createFenceParts, type FencePart } from '@/lib/plan/fenceParts';
 import { deletePost } from '@/lib/plan/postEdits';
 import { finishEdit } from '@/lib/plan/runUpdates';
-import { deleteSegment } from '@/lib/plan/segmentEdits';
+import { deleteSegments } from '@/lib/plan/segmentEdits';
 import { listNewSegments, listSegments } from '@/lib/plan/segments';
 
 import type { Corner } from '../clauses/features';
@@ -40,7 +40,5 @@ export function cutCorner(oldPlan: Plan, corner: Corner, depthFt: number): EditR
 /** Deletes `parts`, with the gates in them. */
 export function removeParts(oldPlan: Plan, parts: readonly FencePart[]): EditResult {
   const { plan, segmentIds } = isolateParts(oldPlan, parts);
-  const removedIds = new Set(segmentIds);
-  const gates = plan.gates.filter(({ startPostId }) => !removedIds.has(startPostId));
-  return finishEdit(segmentIds.reduce(deleteSegment, { ...plan, gates }), oldPlan);
+  return finishEdit(deleteSegments(plan, segmentIds), oldPlan);
 }

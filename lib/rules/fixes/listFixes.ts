@@ -126,7 +126,7 @@ function verifyCandidate(
   kind: FixKind,
   { label, message, warning, result }: Candidate,
 ): Fix | string {
-  if ('message' in result) return `${ACTIONS[kind]} isn’t possible in the room that there is.`;
+  if ('message' in result) return `${ACTIONS[kind]} isn’t possible: there’s no room.`;
   const obstacle = findObstacle(getPlan(job), getPlan(result));
   if (obstacle) return `${ACTIONS[kind]} ${obstacle}.`;
   const checks =

@@ -29,8 +29,8 @@ type BoundaryContact = { edge: Segment; point: Point; distanceFt: number; offset
 
 /** In an acute corner a post converges on its position by alternating between the two lot lines. */
 const MAX_STEP_COUNT = 60;
-/** A post does not move toward another lot line that is nearer than this. */
-const KEPT_DISTANCE_FT = 5;
+/** A moving post keeps its distance from the other lot lines, up to this. */
+const MAX_KEPT_DISTANCE_FT = 5;
 const MIN_MOVED_LENGTH_FT = 0.5;
 
 type Constraint = { boundary: Boundary; offsetFt: number };
@@ -85,10 +85,10 @@ function iteratePosition(start: Point, getNextPosition: (position: Point) => Poi
  */
 function clearEdgeExtensions(constraints: readonly Constraint[], start: Point): Point {
   const limits = constraints.flatMap(({ boundary, offsetFt }) =>
-    listNearbyEdges(boundary.tree, { start, end: start }, offsetFt)
+    listNearbyEdges(boundary.tree, { start, end: start }, offsetFt + TOLERANCE_FT)
       .filter(
         (edge) =>
-          getDistanceToSegment(edge, start) < offsetFt - TOLERANCE_FT &&
+          getDistanceToSegment(edge, start) < offsetFt + TOLERANCE_FT &&
           getInwardDistance(edge, start) > -TOLERANCE_FT,
       )
       .map((edge) => ({ edge, offsetFt })),
@@ -110,7 +110,7 @@ function movePostInside(lot: Lot, post: Post, getOffset: GetOffset, isOutside: b
   if (!isOutside && !listBoundaries(lot).some(isTooNear)) return post;
   const constraints = listBoundaries(lot).map((boundary) => ({
     boundary,
-    offsetFt: getOffset(boundary) ?? getDistanceToEdges(boundary.tree, probe, KEPT_DISTANCE_FT),
+    offsetFt: getOffset(boundary) ?? getDistanceToEdges(boundary.tree, probe, MAX_KEPT_DISTANCE_FT),
   }));
   const start = clearEdgeExtensions(constraints, isOutside ? enterLot(constraints, post) : post);
   const { x, y } = iteratePosition(start, (position) => stepInward(constraints, position));

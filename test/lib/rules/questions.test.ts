@@ -1,5 +1,9 @@
 import { getAnswerKey } from '@/lib/rules/context';
-import { listAnsweredQuestions, listOpenQuestions } from '@/lib/rules/questions';
+import {
+  listAnsweredQuestions,
+  listOpenQuestions,
+  listPendingQuestions,
+} from '@/lib/rules/questions';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createCity, createClause } from '@/test/fixtures/jobs';
 import { createRectangle, createSite } from '@/test/fixtures/plans';
@@ -48,7 +52,7 @@ describe('a yes or no question', () => {
   test('stays open after "Not sure"', () => {
     const job = createCityJob(city, BACK_FENCE, { lakeshore: null });
     expect(findLakeQuestion(job).answer).toBeNull();
-    expect(listAnsweredQuestions(job)).toEqual([]);
+    expect(listPendingQuestions(job).map(({ id }) => id)).not.toContain('lakeshore');
   });
 
   test('moves to the answered questions once answered', () => {

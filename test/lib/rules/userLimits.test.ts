@@ -1,4 +1,4 @@
-import { getFrontHeightLimit } from '@/lib/rules/limits';
+import { describeYardLimit } from '@/lib/rules/limits';
 import { createLimitSchema } from '@/lib/rules/userLimits';
 import { changeJob, createCity } from '@/test/fixtures/jobs';
 
@@ -40,9 +40,12 @@ test('a limit that comes on file replaces the user’s', () => {
 
 test('a limit does not follow the job to another city', () => {
   const enteredJob = enterLimit(job, 'Front yard height', 8);
-  expect(getFrontHeightLimit(enteredJob)).toBe(8);
+  expect(describeYardLimit(enteredJob, 'front')).toBe('Up to 8 ft');
   expect(
-    getFrontHeightLimit(changeJob(enteredJob, { city: createCity({ id: 'other-mi', rules: [] }) })),
+    describeYardLimit(
+      changeJob(enteredJob, { city: createCity({ id: 'other-mi', rules: [] }) }),
+      'front',
+    ),
   ).toBeNull();
 });
 
@@ -51,13 +54,14 @@ test.each([
   ['height', '42"', 3.5],
   ['height', '6’ 4”', 6.33],
   ['setback', '0', 0],
+  ['setback', ' ', null],
   ['fee', '$1,250.50', 1250.5],
 ])('the %s typed as %s is %s', (kind, text, expected) => {
   expect(createLimitSchema(kind).parse(text)).toBe(expected);
 });
 
 test.each([
-  ['height', '', 'Enter feet, such as 4 or 3.5'],
+  ['height', 'tall', 'Enter feet, such as 4 or 3.5'],
   ['height', '42', 'Enter at most 20 ft. For 42 inches, enter 3.5'],
   ['setback', '-1', 'Enter feet, such as 4 or 3.5'],
   ['fee', 'free', 'Enter an amount, such as 45 or 62.50'],

@@ -1,0 +1,129 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { type Control, useController, useForm, useFormState } from 'react-hook-form';
+import { z } from 'zod';
+
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { FormField } from '@/components/ui/FormField';
+import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { postDepthFieldSchema } from '@/lib/materials/fieldSchemas';
+import type { City } from '@/lib/model/city';
+import type { Job } from '@/lib/model/job';
+import { describeEntry } from '@/lib/rules/callSheet';
+import {
+  createLimitSchema,
+  type LimitChanges,
+  type LimitEntry,
+  listLimitEntries,
+} from '@/lib/rules/userLimits';
+
+import { rememberLimits, saveLimits } from './ruleActions';
+import { OfficeButton } from './RuleLinks';
+
+type Props = { job: Job; city: City; limitKey?: string; onClose: () => void };
+type FormControl = Control<Record<string, string>, unknown, LimitChanges>;
+
+const YES_NO_OPTIONS = [
+  { label: 'Yes', value: 'true' },
+  { label: 'No', value: 'false' },
+  { label: 'No answer', value: '' },
+];
+
+const SUFFIXES: Partial<Record<LimitEntry['kind'], string>> = {
+  height: 'ft',
+  setback: 'ft',
+  fee: 'dollars',
+  post_depth: 'in',
+};
+
+function createEntrySchema({ kind }: LimitEntry): z.ZodType<LimitChanges[string], string> {
+  if (kind === 'post_depth') return postDepthFieldSchema;
+  if (kind === 'allows_solid' || kind === 'neighbor_consent') {
+    return z.string().transform((text) => (text === '' ? null : text === 'true'));
+  }
+  return createLimitSchema(kind);
+}
+
+function YesNoField(props: { control: FormControl; name: string; label: string }): ReactElement {
+  const { value, onChange } = useController(props).field;
+  return (
+    <ChoiceGroup label={props.label} options={YES_NO_OPTIONS} value={value} onChange={onChange} />
+  );
+}
+
+function EntryField({ control, entry }: { control: FormControl; entry: LimitEntry }): ReactElement {
+  const { question } = describeEntry(entry);
+  const suffix = SUFFIXES[entry.kind];
+  if (!suffix) return <YesNoField control={control} name={entry.key} label={question} />;
+  return (
+    <FormField
+      control={control}
+      name={entry.key}
+      label={question}
+      suffix={suffix}
+      keyboardType="decimal-pad"
+      returnKeyType="next"
+      selectTextOnFocus
+    />
+  );
+}
+
+/** What to ask the permit office about this plan, with a box for each answer. */
+export function CallSheet({ job, city, limitKey, onClose }: Props): ReactElement {
+  const [entries] = useState(() => listLimitEntries(job, limitKey ? [limitKey] : []));
+  const [isRemembered, setIsRemembered] = useState(true);
+  const { control, handleSubmit, setError } = useForm<
+    Record<string, string>,
+    unknown,
+    LimitChanges
+  >({
+    resolver: zodResolver(
+      z.object(Object.fromEntries(entries.map((entry) => [entry.key, createEntrySchema(entry)]))),
+    ),
+    defaultValues: Object.fromEntries(
+      entries.map(({ key, value }) => [key, value?.toString() ?? '']),
+    ),
+  });
+  const submitForm = handleSubmit(
+    (values) => {
+      // An untouched answer of an old job must not replace a newer one that is remembered.
+      const changes = Object.fromEntries(
+        entries
+          .filter(({ key, value = null }) => values[key] !== value)
+          .map(({ key }) => [key, values[key]]),
+      );
+      onClose();
+      saveLimits(job.id, changes);
+      if (isRemembered) rememberLimits(changes);
+    },
+    // The field at fault may have scrolled out of view.
+    (errors) => {
+      const entry = entries.find(({ key }) => key in errors);
+      if (entry) setError('root', { message: `Check “${describeEntry(entry).question}”` });
+    },
+  );
+  const rootError = useFormState({ control }).errors.root?.message;
+  return (
+    <Sheet title="Ask the city" onClose={onClose} onSave={submitForm}>
+      <OfficeButton city={city} />
+      <Text variant="caption" color="textMuted">
+        Skip any that they can’t answer. Enter 0 for no fence, no setback or no fee.
+      </Text>
+      {entries.map((entry) => (
+        <EntryField key={entry.key} control={control} entry={entry} />
+      ))}
+      <SwitchRow
+        title={`Offer these on my next job in ${city.name}`}
+        value={isRemembered}
+        onChange={setIsRemembered}
+      />
+      {rootError !== undefined && (
+        <Text variant="captionStrong" color="fail">
+          {rootError}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
