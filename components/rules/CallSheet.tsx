@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { type Control, useController, useForm, useFormState } from 'react-hook-form';
+import { type Control, useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
@@ -8,6 +8,7 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
 import { postDepthFieldSchema } from '@/lib/materials/fieldSchemas';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
@@ -28,7 +29,7 @@ type FormControl = Control<Record<string, string>, unknown, LimitChanges>;
 const YES_NO_OPTIONS = [
   { label: 'Yes', value: 'true' },
   { label: 'No', value: 'false' },
-  { label: 'No answer', value: '' },
+  { label: 'Skip', value: '' },
 ];
 
 const SUFFIXES: Partial<Record<LimitEntry['kind'], string>> = {
@@ -74,11 +75,7 @@ function EntryField({ control, entry }: { control: FormControl; entry: LimitEntr
 export function CallSheet({ job, city, limitKey, onClose }: Props): ReactElement {
   const [entries] = useState(() => listLimitEntries(job, limitKey ? [limitKey] : []));
   const [isRemembered, setIsRemembered] = useState(true);
-  const { control, handleSubmit, setError } = useForm<
-    Record<string, string>,
-    unknown,
-    LimitChanges
-  >({
+  const { control, handleSubmit } = useForm<Record<string, string>, unknown, LimitChanges>({
     resolver: zodResolver(
       z.object(Object.fromEntries(entries.map((entry) => [entry.key, createEntrySchema(entry)]))),
     ),
@@ -101,29 +98,23 @@ export function CallSheet({ job, city, limitKey, onClose }: Props): ReactElement
     // The field at fault may have scrolled out of view.
     (errors) => {
       const entry = entries.find(({ key }) => key in errors);
-      if (entry) setError('root', { message: `Check “${describeEntry(entry).question}”` });
+      if (entry) showToast(`Check “${describeEntry(entry).question}”`);
     },
   );
-  const rootError = useFormState({ control }).errors.root?.message;
   return (
     <Sheet title="Ask the city" onClose={onClose} onSave={submitForm}>
       <OfficeButton city={city} />
       <Text variant="caption" color="textMuted">
-        Skip any that they can’t answer. Enter 0 for no fence, no setback or no fee.
+        Enter 0 for no fence, no setback or no fee.
       </Text>
       {entries.map((entry) => (
         <EntryField key={entry.key} control={control} entry={entry} />
       ))}
       <SwitchRow
-        title={`Offer these on my next job in ${city.name}`}
+        title="Offer these on my next job here"
         value={isRemembered}
         onChange={setIsRemembered}
       />
-      {rootError !== undefined && (
-        <Text variant="captionStrong" color="fail">
-          {rootError}
-        </Text>
-      )}
     </Sheet>
   );
 }

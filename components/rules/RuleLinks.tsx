@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { getJobHref } from '@/components/navigation/routes';
@@ -55,17 +55,16 @@ export function OfficeButton({ city, style }: { city: City; style?: ViewStyle })
   );
 }
 
-/** A row's source and its place on the plan, followed by `children`. */
+/** A row's source and its place on the plan. */
 export function CheckLinks({
   jobId,
   check,
-  children,
 }: {
   jobId: string;
   check: RuleCheck;
-  children?: ReactNode;
-}): ReactElement {
+}): ReactElement | null {
   const { id, title, link, section, highlights } = check;
+  if (!link && highlights.length === 0) return null;
   const hasShortSection = section !== null && section.length <= MAX_INLINE_SECTION_LENGTH;
   return (
     <Row gap="xl" isWrapping>
@@ -77,7 +76,6 @@ export function CheckLinks({
           onPress={() => router.dismissTo(getJobHref(jobId, 'plot', { checkId: id }))}
         />
       )}
-      {children}
     </Row>
   );
 }

@@ -25,7 +25,7 @@ import { RADIUS } from '@/lib/theme/tokens';
 import { AnswerList } from './AnswerList';
 import { CallCard, SavedAnswersNotice } from './CallCard';
 import { CallSheet } from './CallSheet';
-import { FailSection, RowSections } from './CheckSections';
+import { CheckSections } from './CheckSections';
 import { OtherRules } from './OtherRules';
 import { PermitCard } from './PermitCard';
 import { QuestionCard } from './QuestionCard';
@@ -77,9 +77,9 @@ function CityRules({ job, city }: Props): ReactElement {
         <CityHeading job={job} city={city} />
         <QuestionCard {...props} />
         <SavedAnswersNotice {...props} />
-        <FailSection {...props} checks={checks} />
-        {needsCall && <CallCard {...props} />}
-        <RowSections {...props} checks={checks} />
+        <CheckSections {...props} checks={checks}>
+          {needsCall && <CallCard {...props} />}
+        </CheckSections>
         <AnswerList {...props} />
         <Section title="Permit">
           <PermitCard job={job} city={city} />

@@ -5,7 +5,7 @@ import { formatDollars } from '@/lib/text/format';
 import { getPermitFee } from './checks/consentAndFees';
 import { getPermitRequirement, type PermitStatus } from './permit';
 import type { RuleCheck, RuleLink, Verdict } from './types';
-import { USER_LIMIT_LABEL } from './wording';
+import { NOT_ON_FILE, USER_LIMIT_LABEL } from './wording';
 
 export const UNCHECKED_ITEMS = [
   'HOA rules and deed restrictions',
@@ -44,6 +44,9 @@ export function summarizePermit(job: Job): string {
 /** Names where the limit comes from: "Limit, on a lakeshore lot". */
 export function describeLimitScope({ isUserLimit, clause, category }: RuleCheck): string {
   if (isUserLimit) return USER_LIMIT_LABEL;
+  if (clause?.outcome === 'prohibited' && clause.label) {
+    return clause.label[0].toUpperCase() + clause.label.slice(1);
+  }
   const noun = category === 'fee' ? 'Fee' : category === 'neighbor_consent' ? 'Consent' : 'Limit';
   return clause?.label ? `${noun}, ${clause.label}` : noun;
 }
@@ -53,7 +56,12 @@ export function summarizeCheck(check: RuleCheck): string {
   const { limitText, alternativeText, planText, reason, ruleText, isUserLimit } = check;
   if (limitText === '')
     return reason || (ruleText ?? (isUserLimit ? 'Allowed, as you entered' : ''));
-  const limit = alternativeText ? `${limitText}, or ${alternativeText}` : limitText;
+  // A street side with no limit of its own is compared with the side limit, which is not its rule.
+  const isMissing =
+    check.limitKey !== null && !isUserLimit && !check.clause && check.verdict === 'check';
+  const limit = isMissing
+    ? NOT_ON_FILE
+    : [limitText, alternativeText].filter(Boolean).join(', or ');
   const plan = /^\d/.test(planText) ? `yours ${planText}` : planText.toLowerCase();
   return [isUserLimit ? `${limit}, as you entered` : limit, plan].filter(Boolean).join(' · ');
 }

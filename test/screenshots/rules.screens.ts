@@ -67,7 +67,7 @@ test('a city with no limits on file', async ({ page }) => {
   await openApp(page, `/jobs/${jobs[0].id}/rules`, jobs);
   await captureScreen(page, 'rules-call-card', 'Ask the city');
   await tapButton(page, 'Enter answers');
-  await captureScreen(page, 'rules-call-sheet', 'Skip any');
+  await captureScreen(page, 'rules-call-sheet', 'Enter 0 for');
   const heightField = page.getByRole('textbox', { name: /^How tall/ });
   await heightField.fill('48');
   await page.getByRole('textbox', { name: /^How deep/ }).fill('42');

@@ -14,7 +14,7 @@ import {
 import { createSiteCheck, formatSubject, type SiteCheck } from './siteCheck';
 
 /** International Residential Code, Appendix G. docs/rules.md lists the items that are tested. */
-const MODEL_CODE = 'A model code (IRC § AG105.2)';
+const MODEL_CODE = 'A model code (IRC\u00A0§\u00A0AG105.2)';
 const MIN_BARRIER_HEIGHT_FT = 4;
 const MAX_OPENING_IN = 4;
 

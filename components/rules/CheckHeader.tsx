@@ -1,0 +1,65 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { VerdictChip } from '@/components/ui/VerdictChip';
+import { summarizeCheck } from '@/lib/rules/summary';
+import type { RuleCheck } from '@/lib/rules/types';
+import { VERDICT_LABELS } from '@/lib/rules/verdicts';
+import { joinUnits } from '@/lib/text/joinUnits';
+import { useColors } from '@/lib/theme/hooks';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
+
+type Props = { check: RuleCheck; isExpanded: boolean; hasSummary: boolean; onToggle: () => void };
+
+const MAX_ROW_FONT_SCALE = 1.3;
+/** A summary with no limit is the start of the rule's own text, and is cut to this. */
+const MAX_EXCERPT_LINE_COUNT = 2;
+
+/** A row's title and verdict, which expand and collapse the row. */
+export function CheckHeader({ check, isExpanded, hasSummary, onToggle }: Props): ReactElement {
+  const colors = useColors();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const summary = summarizeCheck(check);
+  const chip = <VerdictChip verdict={check.verdict} />;
+  return (
+    <Touchable
+      aria-label={`${check.title}, ${VERDICT_LABELS[check.verdict]}, ${summary}`}
+      aria-expanded={isExpanded}
+      onPress={onToggle}
+      style={styles.header}
+    >
+      <Column isFlexible gap={isStacked ? 'xs' : undefined}>
+        <Text variant="label">{check.title}</Text>
+        {hasSummary && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={check.limitText ? undefined : MAX_EXCERPT_LINE_COUNT}
+          >
+            {joinUnits(summary)}
+          </Text>
+        )}
+        {isStacked && <Column style={styles.stackedChip}>{chip}</Column>}
+      </Column>
+      {!isStacked && chip}
+      <Chevron size={18} color={colors.textMuted} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  stackedChip: { alignItems: 'flex-start' },
+});
