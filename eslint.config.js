@@ -35,6 +35,7 @@ const LAYERS = {
     'sources',
     'lookup',
     'jobs',
+    'archive',
     'rules',
     'materials',
     'lot',

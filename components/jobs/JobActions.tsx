@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactElement, useState } from 'react';
@@ -126,6 +127,15 @@ export function JobActions({ action: { jobId, kind }, onChange }: Props): ReactE
           title="Duplicate"
           trailing={null}
           onPress={() => onChange({ jobId, kind: 'duplicate' })}
+        />
+        <ListRow
+          icon={Share}
+          title="Send job"
+          trailing={null}
+          onPress={() => {
+            closeActions();
+            router.navigate(getJobHref(jobId, 'send'));
+          }}
         />
         <ListRow
           icon={Trash}

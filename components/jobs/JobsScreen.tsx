@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Info from 'lucide-react-native/icons/info';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import Plus from 'lucide-react-native/icons/plus';
@@ -28,7 +29,14 @@ function JobsContent(): ReactElement {
         icon={PencilRuler}
         title="No fence plans yet"
         message="Type an address, draw your fence, and leave with a permit packet."
-      />
+      >
+        <Button
+          label="Import a job or backup"
+          variant="plain"
+          isCompact
+          onPress={() => router.navigate('/backup')}
+        />
+      </EmptyState>
     </ScrollView>
   );
 }
@@ -36,15 +44,23 @@ function JobsContent(): ReactElement {
 export function JobsScreen(): ReactElement {
   const header = (
     <Row isJustified style={styles.header}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
         Fence plans
       </Text>
-      <IconButton
-        icon={Info}
-        color="textMuted"
-        accessibilityLabel="About Cornerpost"
-        onPress={() => router.navigate('/about')}
-      />
+      <Row>
+        <IconButton
+          icon={Archive}
+          color="textMuted"
+          accessibilityLabel="Back up and import"
+          onPress={() => router.navigate('/backup')}
+        />
+        <IconButton
+          icon={Info}
+          color="textMuted"
+          accessibilityLabel="About Cornerpost"
+          onPress={() => router.navigate('/about')}
+        />
+      </Row>
     </Row>
   );
   const footer = (

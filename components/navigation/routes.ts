@@ -8,6 +8,7 @@ export type JobScreenName =
   | 'survey'
   | 'trace'
   | 'lookup'
+  | 'send'
   | 'rules'
   | 'materials'
   | 'packet'

@@ -9,6 +9,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { showToast } from '@/components/ui/Toast';
+import { ARCHIVES_DIRECTORY } from '@/lib/jobs/archive/format';
 import { deleteUnusedFiles } from '@/lib/jobs/files';
 import { loadJobs } from '@/lib/jobs/lifecycle';
 import { useJobStore } from '@/lib/jobs/store';
@@ -28,7 +29,8 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     const loadSavedData = async (): Promise<void> => {
-      void cache.deleteDirectory(JOBS_DIRECTORY).catch(() => undefined);
+      for (const directory of [JOBS_DIRECTORY, ARCHIVES_DIRECTORY])
+        void cache.deleteDirectory(directory).catch(() => undefined);
       await loadPreferences();
       setHasPreferences(true);
       await loadJobs();

@@ -70,12 +70,26 @@ export async function deleteUnusedFiles(files: FileService): Promise<void> {
   await deleteUnusedSharedFiles(files);
 }
 
+export function isSharedDirectory(name: string): boolean {
+  return Object.keys(SHARED_DIRECTORIES).includes(name);
+}
+
+/** The files and directories that preferences use. While that is not known, any of them may be. */
+export async function listSharedPaths(files: FileService): Promise<string[]> {
+  const paths: string[] = [];
+  for (const [directory, listUsedNames] of Object.entries(SHARED_DIRECTORIES)) {
+    const names = listUsedNames() ?? (await files.listNames(directory));
+    paths.push(...names.map((name) => `${directory}/${name}`));
+  }
+  return paths;
+}
+
 /**
- * Runs `writeAndRecord`, which writes files and then saves the job or preference that names them.
- * If it fails, or the job has gone, the files that it wrote are deleted.
+ * Runs `writeAndRecord`, which writes files and then saves the jobs or preferences that name them.
+ * If it fails, or a job has gone, the files that it wrote are deleted.
  */
-export async function importFiles<Result>(
-  jobId: string,
+export async function importJobsFiles<Result>(
+  jobIds: string[],
   files: FileService,
   writeAndRecord: () => Promise<Result>,
 ): Promise<Result> {
@@ -86,8 +100,20 @@ export async function importFiles<Result>(
     activeImportCount--;
     await flushWrites();
     // A failed cleanup is repeated at the next start.
-    await Promise.allSettled([deleteUnusedJobFiles(jobId, files), deleteUnusedSharedFiles(files)]);
+    await Promise.allSettled([
+      ...jobIds.map((jobId) => deleteUnusedJobFiles(jobId, files)),
+      deleteUnusedSharedFiles(files),
+    ]);
   }
+}
+
+/** `importJobsFiles` for one job. */
+export function importFiles<Result>(
+  jobId: string,
+  files: FileService,
+  writeAndRecord: () => Promise<Result>,
+): Promise<Result> {
+  return importJobsFiles([jobId], files, writeAndRecord);
 }
 
 /** Copies the files that `job` refers to from the job with `sourceJobId`. Missing ones are skipped. */

@@ -58,6 +58,18 @@ export function writeJob(job: Job): void {
   setPreference(RECENT_JOB_IDS, [...new Set([job.id, ...recentIds])].slice(0, RECENT_JOB_COUNT));
 }
 
+/** Stores records whose ids are not in use. A failure is not retried, and leaves none of them. */
+export async function writeNewJobs(jobs: Job[]): Promise<void> {
+  if (jobs.length === 0) return;
+  try {
+    await AsyncStorage.multiSet(jobs.map((job) => [KEY_PREFIX + job.id, JSON.stringify(job)]));
+  } catch (error) {
+    // On iOS the records are written one by one, so some may have been stored.
+    await AsyncStorage.multiRemove(jobs.map(({ id }) => KEY_PREFIX + id));
+    throw error;
+  }
+}
+
 /** Resolves to whether the record was removed. */
 export function removeJob(id: string): Promise<boolean> {
   return enqueueWrite(KEY_PREFIX + id, null);

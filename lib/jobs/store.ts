@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { type Job, type JobPartName, jobSchema } from '@/lib/model/job';
 
-import { type UnreadableJob, writeJob } from './storage';
+import { type UnreadableJob, writeJob, writeNewJobs } from './storage';
 
 /** The fields that one undo or redo step restores. */
 export type JobPatch = { [Name in JobPartName]: Partial<Job[Name]> } & { name?: string };
@@ -52,6 +52,19 @@ export function saveJob(job: Job): boolean {
   writeJob(job);
   useJobStore.setState(({ jobsById }) => ({ jobsById: new Map(jobsById).set(job.id, job) }));
   return true;
+}
+
+/** Adds valid jobs whose ids are not in use, once all are stored. Rejects if they cannot be. */
+export async function addJobs(jobs: Job[]): Promise<void> {
+  await writeNewJobs(jobs);
+  useJobStore.setState(({ jobsById, historyByJobId }) => ({
+    jobsById: new Map([...jobsById, ...jobs.map((job) => [job.id, job] as const)]),
+    // A deleted job with the same id may have left its undo steps.
+    historyByJobId: {
+      ...historyByJobId,
+      ...Object.fromEntries(jobs.map(({ id }) => [id, undefined])),
+    },
+  }));
 }
 
 /** Saves the fields that `getChanges` returns, with no undo step. Returns whether it did. */

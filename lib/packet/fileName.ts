@@ -9,12 +9,12 @@ function listAsciiWords(text: string): string[] {
 }
 
 /** "100-Sample-St-fence-packet.pdf" for the `documentTitle` "Fence packet". */
-export function getDocumentFileName(job: Job, documentTitle: string): string {
+export function getDocumentFileName(job: Job, documentTitle: string, extension = 'pdf'): string {
   const hasTitle = (job.name + job.property.addressText).trim() !== '';
   const jobWords = listAsciiWords(hasTitle ? getJobTitle(job) : '');
   const [firstWord, ...otherWords] = listAsciiWords(documentTitle);
   const leadingWords = jobWords.length > 0 ? [...jobWords, firstWord.toLowerCase()] : [firstWord];
-  return `${[...leadingWords, ...otherWords].join('-')}.pdf`;
+  return `${[...leadingWords, ...otherWords].join('-')}.${extension}`;
 }
 
 /** The picked file's `name` in ASCII, as a PDF. */

@@ -58,8 +58,8 @@ export function validateSegmentLength(lengthFt: number): string | null {
   return lengthFt > MIN_SEGMENT_LENGTH_FT ? null : 'Enter a length of at least 1 inch.';
 }
 
-/** The message for the first limit that the runs break, or null. Existing fence counts too. */
-export function validateRuns(plan: Plan): string | null {
+/** The message for a plan with too many posts or too much fence, or null. Existing fence counts too. */
+export function validatePlanSize(plan: Plan): string | null {
   const posts = listPosts(plan);
   if (posts.length > MAX_POST_COUNT) {
     return `A plan can have up to ${MAX_POST_COUNT} posts. Line posts are added for you, so place only the corners and ends.`;
@@ -68,9 +68,17 @@ export function validateRuns(plan: Plan): string | null {
   const isWithinRange =
     roundNumber(sumNumbers(lengths), 1) <= MAX_FENCE_LENGTH_FT &&
     posts.every(({ x, y }) => Number.isFinite(x + y));
-  if (!isWithinRange)
-    return `A plan can have up to ${formatNumber(MAX_FENCE_LENGTH_FT, 0)} ft of fence.`;
-  if (lengths.some((lengthFt) => lengthFt < MIN_SEGMENT_LENGTH_FT))
-    return 'There’s already a post here.';
-  return null;
+  return isWithinRange
+    ? null
+    : `A plan can have up to ${formatNumber(MAX_FENCE_LENGTH_FT, 0)} ft of fence.`;
+}
+
+/** The message for the first limit that the runs break, or null. */
+export function validateRuns(plan: Plan): string | null {
+  const sizeMessage = validatePlanSize(plan);
+  if (sizeMessage) return sizeMessage;
+  const hasShortSegment = listSegments(plan).some(
+    ({ lengthFt }) => lengthFt < MIN_SEGMENT_LENGTH_FT,
+  );
+  return hasShortSegment ? 'There’s already a post here.' : null;
 }

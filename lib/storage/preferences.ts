@@ -32,23 +32,39 @@ function getVersion({ migrations = [] }: Preference<unknown>): number {
   return migrations.length + 1;
 }
 
-/** Returns null for corrupt `text`, or for a newer version. */
-function parsePreference<Value>(
+/** `value` with its version, as it is stored. */
+export function createEnvelope<Value>(
   preference: Preference<Value>,
-  text: string | undefined,
-): { value: Value } | null {
-  if (text === undefined) return { value: preference.defaultValue };
-  const json = parseJson(text);
+  value: Value,
+): z.infer<typeof envelopeSchema> {
+  return { schemaVersion: getVersion(preference), value };
+}
+
+/** Converts stored `json` of any released version to the current one. */
+export function parseEnvelope<Value>(
+  preference: Preference<Value>,
+  json: unknown,
+): { value: Value } | { status: 'corrupt' | 'newer_version' } {
   const stored = envelopeSchema.safeParse(json).data ?? { schemaVersion: 1, value: json };
-  if (stored.schemaVersion > getVersion(preference)) return null;
+  if (stored.schemaVersion > getVersion(preference)) return { status: 'newer_version' };
   try {
     const steps = preference.migrations?.slice(stored.schemaVersion - 1) ?? [];
     return {
       value: preference.schema.parse(steps.reduce((value, step) => step(value), stored.value)),
     };
   } catch {
-    return null;
+    return { status: 'corrupt' };
   }
+}
+
+/** Returns null for corrupt `text`, or for a newer version. */
+function parsePreference<Value>(
+  preference: Preference<Value>,
+  text: string | undefined,
+): { value: Value } | null {
+  if (text === undefined) return { value: preference.defaultValue };
+  const result = parseEnvelope(preference, parseJson(text));
+  return 'status' in result ? null : result;
 }
 
 function parseOrDefault<Value>(preference: Preference<Value>, text: string | undefined): Value {
@@ -97,7 +113,7 @@ export function updatePreference<Value>(
   const previousText = getText(preference);
   const previous = parsePreference(preference, previousText);
   const value = change(previous ? previous.value : preference.defaultValue);
-  const text = JSON.stringify({ schemaVersion: getVersion(preference), value });
+  const text = JSON.stringify(createEnvelope(preference, value));
   usePreferenceStore.setState({ [key]: text });
   if (unreadKeys.has(key)) {
     // The stored value may be healthy, so the change is applied to it once it has been read.
