@@ -145,14 +145,17 @@ function listNodes(segmentParts: SegmentParts[]): PostNode[] {
   return nodes;
 }
 
+function isStraight(arms: Arm[]): boolean {
+  return (
+    arms.length === 2 && -getDotProduct(arms[0].direction, arms[1].direction) >= MIN_STRAIGHT_COSINE
+  );
+}
+
 function listStraightStyleIds(arms: Arm[]): string[] {
   const spanArms = arms.filter(({ connection }) => connection.gate === null);
+  if (spanArms.length <= 2 && !isStraight(spanArms)) return [];
   return groupValues(spanArms, ({ connection }) => connection.styleId)
-    .filter(
-      (group) =>
-        group.length === 2 &&
-        -getDotProduct(group[0].direction, group[1].direction) >= MIN_STRAIGHT_COSINE,
-    )
+    .filter(isStraight)
     .map((group) => group[0].connection.styleId);
 }
 
@@ -179,14 +182,11 @@ function listJoints(nodes: PostNode[]): Joint[] {
 }
 
 function countSpanLengths({ segment, spanIntervals }: SegmentParts): SpanLength[] {
-  const lengthsByKey = new Map<number, SpanLength>();
-  for (const { startFt, endFt } of spanIntervals) {
-    const key = getSpanSizeKey(segment, endFt - startFt);
-    const spanLength = lengthsByKey.get(key);
-    if (spanLength) spanLength.count++;
-    else lengthsByKey.set(key, { exactFt: endFt - startFt, count: 1 });
-  }
-  return [...lengthsByKey.values()];
+  const lengthsFt = spanIntervals.map(({ startFt, endFt }) => endFt - startFt);
+  return groupValues(lengthsFt, (exactFt) => getSpanSizeKey(segment, exactFt)).map((group) => ({
+    exactFt: group[0],
+    count: group.length,
+  }));
 }
 
 export const measureFence = memoizeByReference((plan: Plan): FenceMeasures => {

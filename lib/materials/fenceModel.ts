@@ -65,7 +65,7 @@ function measureSide(segment: PlanSegment, spanLengths: SpanLength[]): Side {
 }
 
 function groupSidesByHeight(sides: Side[]): HeightGroup[] {
-  return groupValues(sides, ({ segment }) => String(segment.heightFt))
+  return groupValues(sides, ({ segment }) => segment.heightFt)
     .map((group) => ({
       heightFt: group[0].segment.heightFt,
       sides: group,
@@ -84,7 +84,8 @@ export function buildStyleModels(
   plan: Plan,
   measures: FenceMeasures = measureFence(plan),
 ): StyleModel[] {
-  const segmentsById = new Map(listSegments(plan).map((segment) => [segment.id, segment]));
+  const segmentsById = new Map<string, PlanSegment>();
+  listSegments(plan).forEach((segment) => segmentsById.set(segment.id, segment));
   const getSegment = (segmentId: string): PlanSegment => segmentsById.get(segmentId)!;
   const sides: Side[] = [];
   const gates: SizedGate[] = [];

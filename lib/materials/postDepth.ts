@@ -31,7 +31,7 @@ function getLocalPostDepth(job: Job): LocalPostDepth | null {
 }
 
 export function getTakeoffSettings(job: Job): TakeoffSettings {
-  return { ...job.fence.takeoffInputs, localPostDepth: getLocalPostDepth(job) };
+  return Object.assign({ localPostDepth: getLocalPostDepth(job) }, job.fence.takeoffInputs);
 }
 
 /** The typed depth. Else a third of `heightFt`, and at least the local depth or 24 in. */

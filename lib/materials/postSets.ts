@@ -115,14 +115,18 @@ export function listJointPosts(
   joints: Joint[],
   getSegment: (segmentId: string) => PlanSegment,
 ): JointPostSet[] {
-  return joints.flatMap((joint) => {
+  const postSets: JointPostSet[] = [];
+  joints.forEach((joint) => {
     const members = joint.connections.map((connection) =>
       resolveMember(plan, getSegment(connection.segmentId), connection),
     );
-    return groupValues(members, ({ style }) => String(isChainLink(style))).map((group) =>
-      createSharedPost(group, joint),
-    );
+    const hasOneStyle = members.every(({ style }) => style === members[0].style);
+    const groups = hasOneStyle
+      ? [members]
+      : groupValues(members, ({ style }) => isChainLink(style));
+    groups.forEach((group) => postSets.push(createSharedPost(group, joint)));
   });
+  return postSets;
 }
 
 /** `count` posts between the bays of the spans of `segment`. */
@@ -139,20 +143,32 @@ export function createInteriorPosts(segment: PlanSegment, count: number): PostSe
   };
 }
 
+function isSamePost(a: PostSet, b: PostSet): boolean {
+  return (
+    a.role === b.role &&
+    a.heightFt === b.heightFt &&
+    a.exposedFt === b.exposedFt &&
+    a.isStepped === b.isStepped &&
+    a.spanHeightsFt.length === b.spanHeightsFt.length &&
+    a.spanHeightsFt.every((heightFt, index) => heightFt === b.spanHeightsFt[index])
+  );
+}
+
 /** Merges the identical posts of one style. The tallest come first, in the order of `POST_ROLES`. */
 export function mergePostSets(postSets: PostSet[]): PostSet[] {
-  return groupValues(
-    postSets,
-    (set) => `${set.role}:${set.heightFt}:${set.exposedFt}:${set.isStepped}:${set.spanHeightsFt}`,
-  )
-    .map((sets) => ({ ...sets[0], count: countPosts(sets) }))
-    .sort(
-      (a, b) =>
-        b.heightFt - a.heightFt ||
-        POST_ROLES.indexOf(a.role) - POST_ROLES.indexOf(b.role) ||
-        sumNumbers(b.spanHeightsFt) - sumNumbers(a.spanHeightsFt) ||
-        a.exposedFt - b.exposedFt,
-    );
+  const mergedSets: PostSet[] = [];
+  for (const set of postSets) {
+    const mergedSet = mergedSets.find((other) => isSamePost(other, set));
+    if (mergedSet) mergedSet.count += set.count;
+    else mergedSets.push({ ...set });
+  }
+  return mergedSets.sort(
+    (a, b) =>
+      b.heightFt - a.heightFt ||
+      POST_ROLES.indexOf(a.role) - POST_ROLES.indexOf(b.role) ||
+      sumNumbers(b.spanHeightsFt) - sumNumbers(a.spanHeightsFt) ||
+      a.exposedFt - b.exposedFt,
+  );
 }
 
 /** The number of posts with `role`, or of all posts. */

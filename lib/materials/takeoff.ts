@@ -64,14 +64,16 @@ function listInfillItems(context: TakeoffContext): Item[] {
   return material.id === 'split_rail' ? listRailItems(context) : listChainLinkItems(context);
 }
 
+function describeItem({ heightFt, detail }: Item): string {
+  return heightFt ? `${formatFeet(heightFt)} fence: ${detail}` : detail;
+}
+
 /** `items` are of one product, one for each fence height that uses it. */
 function createLine({ style, settings }: TakeoffContext, items: Item[]): TakeoffLine {
   const { kind, productId, name, detail, isSpecialOrder } = items[0];
   const id = getLineId(style.id, style.materialId, productId);
   const computedQuantity = sumNumbers(items.map(({ quantity }) => quantity));
   const override = resolveOverride(settings.overrides[id], items);
-  const describeItem = (item: Item): string =>
-    item.heightFt ? `${formatFeet(item.heightFt)} fence: ${item.detail}` : item.detail;
   return {
     id,
     style,
@@ -95,10 +97,10 @@ function summarizeFence(models: StyleModel[]): string {
 
 function calculateStyle(model: StyleModel, settings: TakeoffSettings): StyleTakeoff {
   const { style, postSets, gates } = model;
-  const posts = postSets.map((set) => ({
-    ...set,
-    specification: getPostSpecification(set, settings),
-  }));
+  // Adding a property after a spread is several times slower without a JIT.
+  const posts = postSets.map((set) =>
+    Object.assign({ specification: getPostSpecification(set, settings) }, set),
+  );
   const context = { style, material: getMaterial(style.materialId), settings, model, posts };
   const items = [
     ...listPostItems(context),
@@ -138,7 +140,7 @@ export function calculateTakeoff(job: Job, measures?: FenceMeasures): Takeoff {
     styles,
     lines: styles.flatMap(({ lines }) => lines),
     tearOutFt: sumDisplayedLengths(removedSegments),
-    summaryText: summarizeFence(models),
+    summaryText: styles.length === 1 ? styles[0].summaryText : summarizeFence(models),
   };
 }
 

@@ -1,4 +1,4 @@
-import { getBounds } from '@/lib/geometry/bounds';
+import type { Bounds } from '@/lib/geometry/bounds';
 import { getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import {
   getDistanceToSegment,
@@ -8,7 +8,6 @@ import {
   intersectSegments,
 } from '@/lib/geometry/segment';
 import type { Plan, Run } from '@/lib/model/plan';
-import { memoizeByReference } from '@/lib/utils/memoize';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { FencePart } from './fenceParts';
@@ -24,14 +23,20 @@ import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
 
-const getSweepEntry = memoizeByReference((segment: PlanSegment) => ({
-  segment,
-  box: getBounds([segment.start, segment.end]),
-}));
+function getSegmentBounds({ start, end }: PlanSegment): Bounds {
+  return {
+    minX: Math.min(start.x, end.x),
+    minY: Math.min(start.y, end.y),
+    maxX: Math.max(start.x, end.x),
+    maxY: Math.max(start.y, end.y),
+  };
+}
 
 /** Sweeps along x for the pairs whose bounding boxes are near. */
 function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
-  const entries = segments.map(getSweepEntry).sort((a, b) => a.box.minX - b.box.minX);
+  const entries = segments
+    .map((segment) => ({ segment, box: getSegmentBounds(segment) }))
+    .sort((a, b) => a.box.minX - b.box.minX);
   const pairs: SegmentPair[] = [];
   entries.forEach(({ segment, box }, index) => {
     for (let otherIndex = index + 1; otherIndex < entries.length; otherIndex++) {
@@ -48,10 +53,8 @@ function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
 
 /**
  * The posts of either segment that stand on the other, or else the point where the two cross.
- * Consecutive segments have none.
  */
-function listContacts([a, b]: SegmentPair): Point[] {
-  if (a.end === b.start || b.end === a.start) return [];
+function listContacts(a: PlanSegment, b: PlanSegment): Point[] {
   const listPostsOn = (segment: PlanSegment, { start, end }: PlanSegment): Point[] =>
     [start, end].filter((post) => getDistanceToSegment(segment, post) < TOLERANCE_FT);
   const posts = [...listPostsOn(a, b), ...listPostsOn(b, a)];
@@ -85,8 +88,10 @@ function computeContacts(segments: readonly PlanSegment[]): Contacts {
   for (const pair of listNearbyPairs(segments)) {
     const a = pair[0];
     const b = pair[1];
+    const isConsecutive = a.end === b.start || b.end === a.start;
     // Nearly all pairs of a tangled plan cross plainly, which needs no test for touching.
-    const crossing = areParallel(a, b) ? null : intersectLines(a, b);
+    const isParallel = areParallel(a, b);
+    const crossing = isParallel || isConsecutive ? null : intersectLines(a, b);
     if (
       crossing &&
       isClearOfPosts(crossing.fractionA, a) &&
@@ -96,9 +101,10 @@ function computeContacts(segments: readonly PlanSegment[]): Contacts {
       addJunction(b.id, crossing.fractionB * b.lengthFt);
       continue;
     }
-    const overlap = crossing ? null : findOverlap(a, b, SAME_LINE_DISTANCE_FT);
+    const overlap = isParallel ? findOverlap(a, b, SAME_LINE_DISTANCE_FT) : null;
     if (overlap) doubledParts.push({ ...getSegmentPart(a, overlap), segmentId: a.id });
-    for (const contact of listContacts(pair)) {
+    if (isConsecutive) continue;
+    for (const contact of listContacts(a, b)) {
       for (const { id, start } of pair) addJunction(id, getDistance(start, contact));
     }
   }

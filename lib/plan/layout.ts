@@ -23,17 +23,27 @@ export type SpanSize = {
 /** A part of a segment between its posts and its gates. */
 export type Span = Segment & SpanSize;
 export type GateOpening = Segment & { gate: Gate };
-export type SegmentLayout = {
-  segment: PlanSegment;
+
+/** A segment split at its gates. A class, because an object literal with a getter is slow to create. */
+export class SegmentLayout {
+  readonly segment: PlanSegment;
+  readonly junctionOffsetsFt: number[] | undefined;
   /** The fence between the gates, not yet split at `junctionOffsetsFt`. */
-  fencedIntervals: Interval[];
-  junctionOffsetsFt: number[] | undefined;
-  /** Computed on first use, since a tangled plan has tens of thousands. */
-  readonly spans: Span[];
-  openings: GateOpening[];
+  readonly fencedIntervals: Interval[] = [];
+  readonly openings: GateOpening[] = [];
   /** The gates to build: all in new fence, and those added to existing fence. */
-  newOpenings: GateOpening[];
-};
+  readonly newOpenings: GateOpening[] = [];
+
+  constructor(segment: PlanSegment, junctionOffsetsFt: number[] | undefined) {
+    this.segment = segment;
+    this.junctionOffsetsFt = junctionOffsetsFt;
+  }
+
+  /** Computed on first use, since a tangled plan has tens of thousands. */
+  get spans(): Span[] {
+    return listSpans(this);
+  }
+}
 
 type PlanLayout = {
   /** Existing fence included. */
@@ -111,9 +121,10 @@ export function listSpanIntervals({
   fencedIntervals,
   junctionOffsetsFt,
 }: SegmentLayout): Interval[] {
-  return fencedIntervals
-    .flatMap((interval) => splitAtJunctions(interval, junctionOffsetsFt))
-    .filter(({ startFt, endFt }) => endFt - startFt >= MIN_SEGMENT_LENGTH_FT);
+  const intervals = junctionOffsetsFt
+    ? fencedIntervals.flatMap((interval) => splitAtJunctions(interval, junctionOffsetsFt))
+    : fencedIntervals;
+  return intervals.filter(({ startFt, endFt }) => endFt - startFt >= MIN_SEGMENT_LENGTH_FT);
 }
 
 const listSpans = memoizeByReference((layout: SegmentLayout): Span[] =>
@@ -128,8 +139,8 @@ function splitSegment(
   junctionOffsetsFt: number[] | undefined,
   ...gates: Gate[]
 ): SegmentLayout {
-  const fencedIntervals: Interval[] = [];
-  const openings: GateOpening[] = [];
+  const layout = new SegmentLayout(segment, junctionOffsetsFt);
+  const { fencedIntervals, openings, newOpenings } = layout;
   let cursorFt = 0;
   for (const gate of gates.sort((a, b) => a.offsetFt - b.offsetFt)) {
     const interval = getGateInterval(gate);
@@ -139,21 +150,14 @@ function splitSegment(
       splitAtJunctions(interval, junctionOffsetsFt).length === 1;
     if (!hasRoom) continue;
     fencedIntervals.push({ startFt: cursorFt, endFt: interval.startFt });
-    openings.push({ ...getSegmentPart(segment, interval), gate });
+    const { start, end } = getSegmentPart(segment, interval);
+    const opening = { start, end, gate };
+    openings.push(opening);
+    if (isNewGate(gate, segment)) newOpenings.push(opening);
     cursorFt = interval.endFt;
   }
   fencedIntervals.push({ startFt: cursorFt, endFt: segment.lengthFt });
-  const newOpenings = openings.filter(({ gate }) => isNewGate(gate, segment));
-  return {
-    segment,
-    fencedIntervals,
-    junctionOffsetsFt,
-    openings,
-    newOpenings,
-    get spans() {
-      return listSpans(this);
-    },
-  };
+  return layout;
 }
 
 /** An unchanged segment keeps its layout's identity across edits. */
@@ -163,15 +167,15 @@ const getSegmentLayout = memoizeLatestCall(splitSegment);
 export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
   const junctions = findJunctions(plan);
   const gatedSegmentIds = new Set(plan.gates.map((gate) => gate.startPostId));
+  const validGates = new Set<Gate>();
   const segmentLayouts = listSegments(plan).map((segment) => {
     const gates = gatedSegmentIds.has(segment.id)
       ? plan.gates.filter((gate) => isGateOnSegment(gate, segment))
       : [];
-    return getSegmentLayout(segment, junctions.get(segment.id), ...gates);
+    const layout = getSegmentLayout(segment, junctions.get(segment.id), ...gates);
+    layout.openings.forEach(({ gate }) => validGates.add(gate));
+    return layout;
   });
-  const validGates = new Set(
-    segmentLayouts.flatMap(({ openings }) => openings.map((opening) => opening.gate)),
-  );
   return { segmentLayouts, invalidGates: plan.gates.filter((gate) => !validGates.has(gate)) };
 });
 

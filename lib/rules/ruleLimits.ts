@@ -39,7 +39,12 @@ export function getEnteredBoolean({ property }: Job, limitKey: string): boolean 
 export function createRuleLimit(rule: Rule): Limit {
   const { id, category, zone, limitValue, outcome, clauses } = rule;
   return {
-    ...{ id, category, zone, rule, outcome, clauses },
+    id,
+    category,
+    zone,
+    rule,
+    outcome,
+    clauses,
     value: limitValue,
     limitKey: null,
     isEntered: false,
@@ -53,7 +58,10 @@ export function createMissingLimit(
   zone: Rule['zone'],
 ): Limit {
   return {
-    ...{ id: limitKey, category, zone, limitKey },
+    id: limitKey,
+    category,
+    zone,
+    limitKey,
     rule: null,
     value: null,
     outcome: null,

@@ -14,13 +14,13 @@ import {
   isPointInRing,
   listRingEdges,
 } from '@/lib/geometry/polygon';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import {
   getDirection,
   getPointAtFraction,
   getSegmentLength,
   type Segment,
 } from '@/lib/geometry/segment';
-import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import type { Site, Structure } from '@/lib/model/site';
 import { createId } from '@/lib/utils/createId';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -56,11 +56,11 @@ export function findHouse(site: Site): Structure | undefined {
 }
 
 /** The house that defines the yards. One that stands off the lot defines none. */
-export function findHouseOnLot(site: Site): Structure | undefined {
+export const findHouseOnLot = memoizeByReference((site: Site): Structure | undefined => {
   const house = findHouse(site);
   const isOnLot = house && site.lot && isPointInLot(site.lot, getInteriorPoint(house.ring));
   return isOnLot ? house : undefined;
-}
+});
 
 /** `corners` run counterclockwise from the bottom left, which is the origin of `frame`. */
 type StructureBox = { frame: Frame; corners: Point[]; widthFt: number; depthFt: number };

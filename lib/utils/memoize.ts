@@ -4,8 +4,11 @@ export function memoizeByReference<Input extends object, Output>(
 ): (input: Input) => Output {
   const cache = new WeakMap<Input, Output>();
   return (input) => {
-    if (!cache.has(input)) cache.set(input, compute(input));
-    return cache.get(input) as Output;
+    const cached = cache.get(input);
+    if (cached !== undefined || cache.has(input)) return cached as Output;
+    const output = compute(input);
+    cache.set(input, output);
+    return output;
   };
 }
 

@@ -48,8 +48,11 @@ export type TakeoffContext = {
   posts: SpecifiedPosts[];
 };
 
-export function createProductId(...parts: (string | number)[]): string {
-  return parts.map((part) => (typeof part === 'number' ? roundNumber(part, 3) : part)).join(':');
+export function createProductId(name: string, ...parts: (string | number)[]): string {
+  return parts.reduce<string>(
+    (id, part) => `${id}:${typeof part === 'number' ? roundNumber(part, 3) : part}`,
+    name,
+  );
 }
 
 /** Extends `productId` for a product that is sold in the style's color. The usual color adds nothing. */

@@ -36,8 +36,9 @@ const ROLE_RATES: Record<PostRole, string> = {
 
 /** "21 line · 4 corner · 2 end". */
 function describeRoles(postSets: PostSet[]): string {
-  return POST_ROLES.filter((role) => postSets.some((set) => set.role === role))
-    .map((role) => `${countPosts(postSets, role)} ${ROLE_LABELS[role].toLowerCase()}`)
+  return groupValues(postSets, ({ role }) => role)
+    .sort((a, b) => POST_ROLES.indexOf(a[0].role) - POST_ROLES.indexOf(b[0].role))
+    .map((sets) => `${countPosts(sets)} ${ROLE_LABELS[sets[0].role].toLowerCase()}`)
     .join(' · ');
 }
 
@@ -120,7 +121,7 @@ function createConcreteItem({ settings, posts }: TakeoffContext): Item {
   const footings = posts.filter(({ specification }) => specification.hasFooting);
   const getBags = (set: SpecifiedPosts): number =>
     calculateBagsPerPost(set.specification, settings);
-  const terms = groupValues(footings, (set) => String(getBags(set))).map((sets) => ({
+  const terms = groupValues(footings, getBags).map((sets) => ({
     postCount: countPosts(sets),
     bagsPerPost: getBags(sets[0]),
   }));
