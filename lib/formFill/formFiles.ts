@@ -1,12 +1,7 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
-
 import { type Form, type FormPage, formPagesSchema } from '@/lib/model/form';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import { migrateFormPages } from '@/lib/model/migrations/format1Form';
-import { insertPages } from '@/lib/pdf/insertPages';
-import { loadPdf } from '@/lib/pdf/loadPdf';
-import { saveDocument } from '@/lib/pdf/saveDocument';
-import type { FileService, Services } from '@/lib/services/types';
+import type { FileService } from '@/lib/services/types';
 
 /** The parts of an imported form that never change. `markedPdf` has the picked file's markup. */
 export type FormFiles = { barePdf: Uint8Array; markedPdf?: Uint8Array; pages: FormPage[] };
@@ -54,18 +49,4 @@ export async function writeFormFiles(
     `${directory}/pages.json`,
     new TextEncoder().encode(JSON.stringify(pages)),
   );
-}
-
-/** Returns the cache path of a PDF with only that page, since the viewer can fix on no page but the first. */
-export async function extractFormPage(
-  { files, cache }: Pick<Services, 'files' | 'cache'>,
-  pdfPath: string,
-  pageIndex: number,
-): Promise<string> {
-  const path = pdfPath.replace(/\.pdf$/, `-page-${pageIndex + 1}.pdf`);
-  if (cache.hasFile(path)) return path;
-  const document = await PDFDocument.create();
-  await insertPages(document, await loadPdf(await files.readBytes(pdfPath)), 0, [pageIndex]);
-  await cache.writeBytes(path, await saveDocument(document));
-  return path;
 }

@@ -1,27 +1,20 @@
-import type { PDFDocument } from '@cantoo/pdf-lib';
-
 import {
   type FormFiles,
   getJobFormDirectory,
   readBareFiles,
   writeFormFiles,
 } from '@/lib/formFill/formFiles';
-import { importForm } from '@/lib/formFill/import/importForm';
 import {
   createLayout,
   getRememberedDirectory,
   getRememberedForm,
   getRememberedFormPreference,
 } from '@/lib/formFill/rememberedForm';
-import type { Attachment } from '@/lib/model/documents';
 import type { CityForm, Form } from '@/lib/model/form';
 import type { Job } from '@/lib/model/job';
-import { getJobFilePath } from '@/lib/model/jobFiles';
 import { DocumentError } from '@/lib/pdf/documentError';
-import { loadPdf } from '@/lib/pdf/loadPdf';
-import { describePdfError, readPickedPdf } from '@/lib/pdf/pickedPdf';
 import { getCityForm } from '@/lib/permit/formSelection';
-import type { FileService, PickedDocument } from '@/lib/services/types';
+import type { FileService } from '@/lib/services/types';
 import { setPreference } from '@/lib/storage/preferences';
 
 import { importFiles } from './files';
@@ -48,18 +41,8 @@ export function setCityFormSelected(jobId: string, isCityFormSelected: boolean):
   updateJobPart(jobId, 'documents', () => ({ isCityFormSelected }));
 }
 
-async function importNamedForm(
-  name: string,
-  loadDocument: () => Promise<PDFDocument>,
-): ReturnType<typeof importForm> {
-  try {
-    return await importForm(await loadDocument());
-  } catch (error) {
-    throw new DocumentError(describePdfError(name, error));
-  }
-}
-
-function storeCityForm(
+/** Gives the job `cityForm` and its files, without selecting it. */
+export function storeCityForm(
   jobId: string,
   cityForm: CityForm,
   formFiles: FormFiles,
@@ -68,39 +51,6 @@ function storeCityForm(
   return importFiles(jobId, files, async () => {
     await writeFormFiles(files, getJobFormDirectory(jobId, cityForm), formFiles);
     updateJobPart(jobId, 'documents', () => ({ cityForm, isCityFormSelected: false }));
-  });
-}
-
-/** Imports `document` as the form of this job alone. Throws `DocumentError` for an unusable file. */
-export async function addCityForm(
-  job: Job,
-  { cityId, document }: { cityId: string; document: PickedDocument },
-  files: FileService,
-): Promise<void> {
-  const picked = await readPickedPdf(document);
-  if (picked.status === 'refused') throw new DocumentError(picked.message);
-  const imported = await importNamedForm(document.name, async () => picked.document);
-  await storeCityForm(
-    job.id,
-    { ...imported.form, cityId, displayName: document.name },
-    imported.files,
-    files,
-  );
-  setCityFormSelected(job.id, true);
-}
-
-/** Makes `attachment` fillable. Its own file stays as it was picked. Throws `DocumentError`. */
-export async function addAttachmentForm(
-  jobId: string,
-  { id, name, fileName }: Attachment,
-  files: FileService,
-): Promise<void> {
-  const imported = await importNamedForm(name, async () =>
-    loadPdf(await files.readBytes(getJobFilePath(jobId, fileName))),
-  );
-  await importFiles(jobId, files, async () => {
-    await writeFormFiles(files, getJobFormDirectory(jobId, imported.form), imported.files);
-    saveForm(jobId, id, imported.form);
   });
 }
 

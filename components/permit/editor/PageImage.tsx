@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { extractFormPage } from '@/lib/formFill/formFiles';
+import { extractPage } from '@/lib/pdf/extractPage';
 import { useServices } from '@/lib/services/context';
 import { LIGHT_COLORS } from '@/lib/theme/colors';
 
@@ -14,7 +14,7 @@ export function PageImage({ pdfPath, pageIndex, onError }: Props): ReactElement 
   const { cache, PdfViewer } = services;
   const { data: path, isError } = useQuery({
     queryKey: ['formPage', pdfPath, pageIndex],
-    queryFn: () => extractFormPage(services, pdfPath, pageIndex),
+    queryFn: () => extractPage(services, pdfPath, pageIndex),
   });
   useEffect(() => {
     if (isError) onError();

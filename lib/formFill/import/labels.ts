@@ -35,6 +35,7 @@ const MAX_CAPTION_LENGTH = 60;
 const MAX_INDENT = 30;
 /** The room that a captioned part of a line gets at least, where its neighbor can spare it. */
 const MIN_PART_WIDTH = 72;
+const PART_WIDTHS: Partial<Record<string, number>> = { state: 30, zip: 45, email: 130 };
 const MIN_CONTINUATION_WIDTH = 100;
 
 const UNIT_PATTERNS: [unit: PrintedUnit, suffix: RegExp, label: RegExp][] = [
@@ -144,7 +145,10 @@ function splitAtLabels(blank: LabeledBlank, labels: Phrase[]): LabeledBlank[] {
   const { minX, maxX } = blank.bounds;
   const edges = [maxX];
   for (let index = labels.length - 1; index > 0; index--) {
-    const preferredX = Math.min(labels[index].bounds.minX - 4, edges[0] - MIN_PART_WIDTH);
+    const preferredX = Math.min(
+      labels[index].bounds.minX - 4,
+      edges[0] - (PART_WIDTHS[parseLabel(labels[index].text)?.attribute ?? ''] ?? MIN_PART_WIDTH),
+    );
     const previousEnd = Math.min(labels[index - 1].bounds.maxX + 4, labels[index].bounds.minX);
     edges.unshift(
       Math.max(preferredX, previousEnd, labels[index].bounds.minX - 2 * MAX_INDENT, minX),

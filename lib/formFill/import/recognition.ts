@@ -1,4 +1,5 @@
 import { findFormValue } from '@/lib/permit/values';
+import { groupValues } from '@/lib/utils/groupValues';
 
 import { getWidth, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
@@ -161,12 +162,11 @@ function canHold({ blank }: Reading, valueKey: string): boolean {
 }
 
 /** A second "Owner" may be a co-owner, and a second "Height" a shed's, so a value fills one blank. */
-function isBestClaim(reading: PageReading, claims: PageReading[]): boolean {
+function isBestClaim(reading: PageReading, claims: PageReading[], isRepeatable: boolean): boolean {
   if (reading.blank.isCheckbox) return claims.length === 1;
-  // The site's address heads every page of some forms.
-  const rivals = claims.filter(
-    ({ pageIndex }) => reading.party !== 'site' || pageIndex === reading.pageIndex,
-  );
+  const rivals = isRepeatable
+    ? claims.filter(({ pageIndex }) => pageIndex === reading.pageIndex)
+    : claims;
   const explicit = rivals.filter(({ partySource, isBare }) => !partySource && !isBare);
   const finalists = explicit.length > 0 ? explicit : rivals;
   const isSameField = ({ blank }: Reading): boolean =>
@@ -210,11 +210,14 @@ export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recogn
       findFormValue(valueKey) && canHold(reading, valueKey) && !isLateDate(reading, readings, pages)
     );
   });
-  const winners = claims.filter((reading) =>
-    isBestClaim(
-      reading,
-      claims.filter((other) => getValueKey(other) === getValueKey(reading)),
-    ),
+  // The site's address heads every page of some forms, and a date of applying starts another application.
+  const isRepeatable = ({ party, pageIndex }: PageReading): boolean =>
+    party === 'site' ||
+    claims.some(
+      (other) => other.pageIndex === pageIndex && other.valueKey === 'today' && !other.isBare,
+    );
+  const winners = groupValues(claims, getValueKey).flatMap((rivals) =>
+    rivals.filter((reading) => isBestClaim(reading, rivals, isRepeatable(reading))),
   );
 
   const recognitions = new Map<LabeledBlank, Recognition>(

@@ -8,7 +8,7 @@ export type Party = 'owner' | 'contractor' | 'applicant' | 'tenant' | 'site' | '
 export type Meaning = { party?: Party; attribute?: string; valueKey?: string; isBare?: boolean };
 
 const PARTY_PATTERNS: Record<string, RegExp> = {
-  owner: /\b((property|home|land|unit|lot) ?)?owners?( in fee| record| property)?\b/g,
+  owner: /\b((property|home|land|unit|lot) ?)?owners?( in fee| or lessee| record| property)?\b/g,
   contractor:
     /\b((general |fence )?(contractors?|installers?|builders?)( (company|co|firm|business))?|(contracting|fence|fencing) co(mpany)?)\b/g,
   applicant: /\bapplicants?\b/g,
@@ -27,7 +27,7 @@ const ATTRIBUTE_PATTERNS: Record<string, RegExp> = {
   zip: /^(zip|postal) ?(code)?$/,
   city_state_zip: /^city (state |st )?(and )?zip ?(code)?$/,
   phone: new RegExp(
-    `^((day ?time|day|primary|home|contact|best|main) )*${PHONE}( no)?( (day|home|cell|include area code))?$`,
+    `^((day ?time|day|primary|home|contact|best|main|cell|mobile) )*${PHONE}( no)?( (day|home|cell|include area code))?$`,
   ),
   email: /^(contact )?e ?mail( address)?$/,
   license: /^(state )?(license|lic|registration)( no)?( or (builder )?registration( no)?)?$/,
@@ -94,7 +94,7 @@ const ASIDE_PATTERN =
   /\b(if (applicable|any|known)|required|optional|(in )?(feet|ft)$(?<!linea[lr] \w+))/g;
 
 const THIRD_PARTY_PATTERN =
-  /\b(architect\b|engineer|designer|surveyor|lender|mortgage|bond|agent|notary|sub ?contractor|electric|plumb|mechanical|neighbo(u?rs?|ring)\b|adjoining|adjacent|abutting|previous|former|lessee|emergency|witness|inspector|titleholder)/;
+  /\b(architect\b|engineer|designer|surveyor|lender|mortgage|bond|agent|notary|sub ?contractor|electric|plumb|mechanical|neighbo(u?rs?|ring)\b|adjoining|adjacent|abutting|previous|former|(?<!owner or )lessee|emergency|witness|inspector|titleholder)/;
 
 /** Lowercase words without punctuation, digits or fillers: "txtOwnerName_2" gives "owner name". */
 export function normalizeLabel(label: string): string {

@@ -7,13 +7,8 @@ import { listFormItems } from '@/lib/formFill/formChecklist';
 import { getRememberedForm } from '@/lib/formFill/rememberedForm';
 import { addAttachment } from '@/lib/jobs/attachments';
 import { createOptionCopy } from '@/lib/jobs/copies';
-import {
-  addAttachmentForm,
-  addCityForm,
-  applyRememberedForm,
-  rememberForm,
-  saveForm,
-} from '@/lib/jobs/forms';
+import { addAttachmentForm, addCityForm } from '@/lib/jobs/formImports';
+import { applyRememberedForm, rememberForm, saveForm } from '@/lib/jobs/forms';
 import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { getPlan, type Job } from '@/lib/model/job';

@@ -255,6 +255,12 @@ describe('printed forms', () => {
       ['Owner name:', 'Phone:', 'A note that runs across the whole width of the page.'],
       ['owner_name', 'owner_phone'],
     ],
+    [
+      'an owner or lessee',
+      ['B. OWNER OR LESSEE', 'Name _ Cell phone _'],
+      ['owner_name', 'owner_phone'],
+    ],
+    ['a short line before a choice', [{ label: '_____ Fence' }], ['always_checked']],
     ['a label above its line', ['Description of work:', '_'], ['work_description']],
     [
       'typed boxes',
@@ -325,4 +331,17 @@ describe('printed forms', () => {
       expect(listKeys(await importDocument(document))).toEqual(expected);
     },
   );
+});
+
+test('a second application in the file is filled in too', async () => {
+  const createPage = (suffix: number) => [
+    { name: `Owner Name ${suffix}` },
+    { name: `Date Submitted ${suffix}` },
+  ];
+  expect(await recognizeFields(createPage(1), createPage(2))).toEqual([
+    'owner_name',
+    'today',
+    'owner_name',
+    'today',
+  ]);
 });
