@@ -21,11 +21,17 @@ const withAsyncStorageSize: ConfigPlugin = (config) =>
     return gradleConfig;
   });
 
-/** Without an address the app would crash at launch, and a release refuses cleartext HTTP. */
+/** The app crashes at launch without the first, and both stores reject it without the second. */
+const RELEASE_URL_VARIABLES = ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_PRIVACY_POLICY_URL'];
+
+/** EAS names its profile, and the Expo CLI sets NODE_ENV for a local release build. */
 function validateReleaseEnvironment(): void {
-  const profile = process.env.EAS_BUILD_PROFILE ?? 'development';
-  if (profile !== 'development' && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-    throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL for build profile "${profile}".`);
+  const { EAS_BUILD_PROFILE: profile = 'development', NODE_ENV: mode } = process.env;
+  if (profile === 'development' && mode !== 'production') return;
+  for (const name of RELEASE_URL_VARIABLES) {
+    if (!process.env[name]?.startsWith('https://')) {
+      throw new Error(`${name} must be an https:// URL in a release build.`);
+    }
   }
 }
 
@@ -46,6 +52,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    // The app uses the system's HTTPS, and standard PDF decryption. See docs/stores.md.
+    config: { usesNonExemptEncryption: false },
     // AsyncStorage opts out of backups by default, so a restored or new iPhone would have no jobs.
     infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
@@ -60,6 +68,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // An app built with the iOS 27 SDK is terminated at launch without a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       {
@@ -76,7 +86,9 @@ const config: ExpoConfig = {
           'Cornerpost uses your location once, to fill in the address of your fence.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, so App Store Connect requires the string (ITMS-90683).
+        motionUsagePermission:
+          'Cornerpost does not use your motion activity, and never asks for it.',
       },
     ],
     [

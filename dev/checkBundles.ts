@@ -17,9 +17,10 @@ function listBundledModules(platform: string): string[] {
 
 execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
   env: {
-    EXPO_PUBLIC_API_URL: 'http://127.0.0.1:8000',
     ...process.env,
     ...EXPO_OFFLINE_ENVIRONMENT,
+    EXPO_PUBLIC_API_URL: 'https://api.example.org',
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.org/privacy',
   },
   stdio: 'inherit',
 });

@@ -15,15 +15,20 @@ function introspectConfig(environment) {
   return JSON.parse(output.toString());
 }
 
-const config = introspectConfig({
-  EAS_BUILD_PROFILE: 'production',
+const RELEASE_URLS = {
   EXPO_PUBLIC_API_URL: 'https://api.example.org',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.org/privacy',
+};
+
+const config = introspectConfig({
+  ...RELEASE_URLS,
+  EAS_BUILD_PROFILE: 'production',
   GOOGLE_MAPS_IOS_API_KEY: 'ios-key',
   GOOGLE_MAPS_ANDROID_API_KEY: '',
 });
 const { ios, android } = config._internal.modResults;
 
-test('iOS asks only for the camera, photos and foreground location, each with its own explanation', () => {
+test('iOS explains the camera, photos, foreground location and the linked motion API, and nothing else', () => {
   // The development client adds the local network entry and removes it from release builds.
   const descriptions = Object.entries(ios.infoPlist).filter(
     ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
@@ -33,7 +38,20 @@ test('iOS asks only for the camera, photos and foreground location, each with it
     NSCameraUsageDescription: expect.stringMatching(/^Cornerpost uses the camera/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Cornerpost adds the photos/),
     NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Cornerpost uses your location/),
+    NSMotionUsageDescription: expect.stringMatching(/^Cornerpost does not use your motion/),
   });
+});
+
+test('iOS launches through a scene delegate', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test('iOS declares only exempt encryption', () => {
+  expect(ios.infoPlist.ITSAppUsesNonExemptEncryption).toBe(false);
 });
 
 test('iOS has no background mode', () => {
@@ -65,10 +83,24 @@ test('the router’s sitemap screen is disabled', () => {
   expect(config.extra.router.sitemap).toBe(false);
 });
 
-test('a release build without an HTTPS API address fails', () => {
-  const environment = { EAS_BUILD_PROFILE: 'production', EXPO_PUBLIC_API_URL: '' };
+test.each([
+  ['an EAS', 'EXPO_PUBLIC_API_URL', { EAS_BUILD_PROFILE: 'preview' }],
+  ['a local', 'EXPO_PUBLIC_PRIVACY_POLICY_URL', { NODE_ENV: 'production' }],
+])('%s release build fails unless %s is HTTPS', (_, name, buildEnvironment) => {
+  const environment = { ...RELEASE_URLS, ...buildEnvironment, [name]: 'http://example.org' };
 
-  expect(() => introspectConfig(environment)).toThrow();
+  expect(() => introspectConfig(environment)).toThrow(`${name} must be an https:// URL`);
+});
+
+test('Metro’s cache key changes with an inlined environment variable', () => {
+  const readCacheVersion = (apiUrl) =>
+    execFileSync('node', ['--print', 'require("./dev/preview/metro.config").cacheVersion'], {
+      env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
+    }).toString();
+
+  expect(readCacheVersion('https://a.example.org')).not.toBe(
+    readCacheVersion('https://b.example.org'),
+  );
 });
 
 test('a map key from the environment reaches only its own platform', () => {
