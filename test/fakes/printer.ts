@@ -2,18 +2,19 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 
 import { MARKER_PIXELS } from '@/lib/packet/assembly/pageMarkers';
 
-/** A blank page for each entry, with that marker, or with none for null. */
-export async function createMarkedDocument(markerIndices: (number | null)[]) {
+/** A blank page for each entry, with that marker or those markers, or with none for null. */
+export async function createMarkedDocument(markersByPage: (number | number[] | null)[]) {
   const document = await PDFDocument.create();
-  for (const markerIndex of markerIndices) {
+  for (const markerIndices of markersByPage) {
     const page = document.addPage([612, 792]);
-    if (markerIndex === null) continue;
-    const image = document.context.stream('', {
-      Subtype: 'Image',
-      Width: MARKER_PIXELS.firstWidth + markerIndex,
-      Height: MARKER_PIXELS.height,
-    });
-    page.node.newXObject('Image', document.context.register(image));
+    for (const markerIndex of [markerIndices ?? []].flat()) {
+      const image = document.context.stream('', {
+        Subtype: 'Image',
+        Width: MARKER_PIXELS.firstWidth + markerIndex,
+        Height: MARKER_PIXELS.height,
+      });
+      page.node.newXObject('Image', document.context.register(image));
+    }
   }
   return document;
 }

@@ -28,6 +28,23 @@ function listContents(
   });
 }
 
+/** Slower, and embeds the fonts once a part, but it assumes nothing about the printer's output. */
+async function printPartsSeparately(
+  parts: PrintedPart[],
+  bodies: Html[],
+  printPdf: PrintPdf,
+): Promise<Printout> {
+  const document = await PDFDocument.create();
+  const pageCounts = new Map<SectionPart, number>();
+  for (const [index, part] of parts.entries()) {
+    const source = await printPdf([renderMarkedPage(index, bodies[index])]);
+    const pages = await document.copyPages(source, source.getPageIndices());
+    for (const page of pages) document.addPage(page);
+    pageCounts.set(part, pages.length);
+  }
+  return { document, pageCounts };
+}
+
 /** A last page with only a marker shows where the last part ends. */
 async function printParts(
   parts: PrintedPart[],
@@ -37,6 +54,8 @@ async function printParts(
   const pages = [...bodies, null].map((body, index) => renderMarkedPage(index, body));
   const document = await printPdf(pages);
   const pageIndices = findMarkedPages(document, pages.length);
+  // Apple does not document whether its PDF writer keeps an image's pixel size.
+  if (!pageIndices) return printPartsSeparately(parts, bodies, printPdf);
   for (let index = document.getPageCount() - 1; index >= 0; index--) {
     if (index < pageIndices[0] || index >= pageIndices[parts.length]) document.removePage(index);
   }

@@ -45,10 +45,15 @@ test('blank pages that the printer adds at either end are removed', async () => 
   expect([document.getPageCount(), ...pageCounts.values()]).toEqual([3, 2, 1]);
 });
 
-test('a printout that lacks a page is an error', async () => {
-  await expect(printSections([LETTER, PHOTOS], createPrinter([0, 2]))).rejects.toThrow(
-    'markerIndex 1',
-  );
+test.each([
+  ['drops a marker', [0, null, null, 2]],
+  ['lists every marker’s image on one page', [[0, 1, 2], null, null, null]],
+])('a printer that %s prints each part separately', async (_, markerIndices) => {
+  const printPdf = createPrinter([null])
+    .mockReturnValueOnce(createMarkedDocument(markerIndices))
+    .mockReturnValueOnce(createMarkedDocument([null, null]));
+  const { document, pageCounts } = await printSections([LETTER, PHOTOS], printPdf);
+  expect([document.getPageCount(), ...pageCounts.values()]).toEqual([3, 2, 1]);
 });
 
 test('a packet of inserted PDFs alone prints nothing', async () => {
