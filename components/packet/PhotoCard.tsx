@@ -34,7 +34,8 @@ export const PhotoCard = memo(function PhotoCard({
     <Card style={[styles.card, { width: isWide ? '48.5%' : '100%' }]}>
       {files.hasFile(path) ? (
         <Image
-          alt={`Photo ${photoNumber}`}
+          accessible
+          aria-label={`Photo ${photoNumber}`}
           source={{ uri: files.getUri(path) }}
           resizeMode="contain"
           style={styles.image}

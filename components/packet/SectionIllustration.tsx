@@ -97,7 +97,7 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
       const uri = files.getUri(getJobFilePath(job.id, job.documents.photos[0].fileName));
       return (
         <>
-          <Image alt="" source={{ uri }} style={styles.picture} />
+          <Image aria-hidden source={{ uri }} style={styles.picture} />
           <TextLines count={2} />
         </>
       );

@@ -61,6 +61,7 @@ const Label = memo(function Label({
   };
   return (
     <View testID={`label-${text}`} style={[styles.box, boxStyle]}>
+      {/* eslint-disable-next-line no-restricted-syntax -- textStyle already applies fontScale. */}
       <Text allowFontScaling={false} style={[styles.text, textStyle]}>
         {text}
       </Text>

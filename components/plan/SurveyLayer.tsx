@@ -23,9 +23,11 @@ const SurveyPage = memo(function SurveyPage({ kind, uri }: Pick<Survey, 'kind'> 
     <PdfViewer key={uri} uri={uri} isSinglePage onError={reportFailure} />
   ) : (
     <Image
+      aria-hidden
       source={{ uri }}
       resizeMode="stretch"
-      resizeMethod="scale"
+      // With any other method, Android halves a local image that exceeds 2,048 pixels.
+      resizeMethod="none"
       accessibilityIgnoresInvertColors
       onError={reportFailure}
       style={styles.image}

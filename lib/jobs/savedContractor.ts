@@ -7,5 +7,5 @@ export const SAVED_CONTRACTOR: Preference<Contractor | null> = {
   name: 'lastContractor',
   schema: contractorSchema.nullable(),
   defaultValue: null,
-  migrations: [(value) => value && migrateContractor(value)],
+  migrations: [(value: unknown): unknown => value && migrateContractor(value)],
 };
