@@ -10,11 +10,18 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import { useServices } from '@/lib/services/context';
 import { RADIUS } from '@/lib/theme/tokens';
 
-import { ABOUT_SECTIONS } from './aboutContent';
+import { GOOGLE_LINKS, LIMIT_STATEMENTS, PRIVACY_STATEMENTS } from './aboutContent';
 
 export function AboutScreen(): ReactElement {
+  const { privacyPolicyUrl } = useServices();
+  const openUrl = useOpenUrl();
+  const policyLinks = privacyPolicyUrl
+    ? [{ title: 'Our privacy policy', url: privacyPolicyUrl }]
+    : [];
   return (
     <Screen header={<ScreenHeader title="About" />}>
       <Card>
@@ -34,23 +41,36 @@ export function AboutScreen(): ReactElement {
           government documents.
         </Text>
       </Card>
-      {ABOUT_SECTIONS.map(({ title, statements }) => (
-        <Section key={title} title={title}>
-          <ListCard>
-            {statements.map((statement) => (
-              <ListRow key={statement.title} {...statement} />
-            ))}
-          </ListCard>
-        </Section>
-      ))}
+      <Section title="Know its limits">
+        <ListCard>
+          {LIMIT_STATEMENTS.map((statement) => (
+            <ListRow key={statement.title} {...statement} />
+          ))}
+        </ListCard>
+      </Section>
+      <Section title="Privacy">
+        <ListCard>
+          {PRIVACY_STATEMENTS.map((statement) => (
+            <ListRow key={statement.title} {...statement} />
+          ))}
+        </ListCard>
+        <ListCard>
+          {[...policyLinks, ...GOOGLE_LINKS].map(({ title, url }) => (
+            <ListRow key={title} title={title} isExternal onPress={() => openUrl(url)} />
+          ))}
+        </ListCard>
+      </Section>
       <Section title="Data credits">
         <ListCard>
           <ListRow
             title="Lot lines and buildings"
-            detail="Public county, state, regional and federal offices"
+            detail="Public map offices"
             onPress={() => router.navigate('/sources')}
           />
-          <ListRow title="Addresses" detail="U.S. Census Bureau, which does not endorse this app" />
+          <ListRow
+            title="Addresses and streets"
+            detail="U.S. Census Bureau, which does not endorse this app"
+          />
           <ListRow
             title="Fence rules"
             detail="Summarized by an AI model from the pages that each rule links to"

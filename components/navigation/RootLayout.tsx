@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePhotoRecovery } from '@/components/ui/photoRecovery';
 import { SheetProvider } from '@/components/ui/SheetProvider';
 import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/Toast';
@@ -19,6 +20,7 @@ import { useStartup } from './useStartup';
 /** The theme's background fills each screen, and shows behind the screens during a transition. */
 function ScreenStack(): ReactElement {
   const { background } = useColors();
+  usePhotoRecovery();
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />

@@ -99,7 +99,6 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
   const { pendingName, failure, runAction } = useAction(FAILURES);
   const { attachments } = job.documents;
 
-  const { pickPhotos, denialNotice } = usePhotoPicker();
   const [isReading, setIsReading] = useState(false);
 
   const readFile = async (attach: () => Promise<void>): Promise<void> => {
@@ -111,9 +110,12 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
     const document = await services.pickers.pickPdf();
     if (document) await readFile(() => addAttachment(job, document, services));
   };
-  const attachPhoto = async ([jpeg]: Uint8Array[]): Promise<void> => {
-    if (jpeg) await readFile(() => addPhotoAttachment(job, jpeg, services));
-  };
+  const { pickPhotos, denialNotice } = usePhotoPicker({
+    purpose: 'document',
+    maxCount: 1,
+    addPhotos: ([jpeg]) => readFile(() => addPhotoAttachment(job, jpeg, services)),
+    runAction,
+  });
   const getActionState = (
     name: keyof typeof FAILURES,
   ): { isBusy: boolean; isDisabled: boolean } => ({
@@ -141,7 +143,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
             {...getActionState(source)}
             variant="secondary"
             isCompact
-            onPress={() => runAction(source, () => pickPhotos(attachPhoto, source, 1, 'document'))}
+            onPress={() => pickPhotos(source)}
             style={styles.action}
           />
         ))}

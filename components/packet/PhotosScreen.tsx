@@ -39,7 +39,6 @@ const FAILURES = {
 export function PhotosScreen({ job }: { job: Job }): ReactElement {
   const { files } = useServices();
   const { pendingName, failure, runAction } = useAction(FAILURES);
-  const { pickPhotos, denialNotice } = usePhotoPicker();
   const { photos } = job.documents;
   const remainingCount = MAX_PHOTO_COUNT - photos.length;
 
@@ -48,6 +47,12 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
     // Some Android pickers ignore the selection limit.
     if (jpegs.length > remainingCount) throw new DocumentError(LIMIT_MESSAGE);
   };
+  const { pickPhotos, denialNotice } = usePhotoPicker({
+    purpose: 'photo',
+    maxCount: remainingCount,
+    addPhotos,
+    runAction,
+  });
 
   const footer = (
     <>
@@ -60,7 +65,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
             {...buttonProps}
             isBusy={pendingName === source}
             isDisabled={remainingCount <= 0 || (pendingName ?? source) !== source}
-            onPress={() => runAction(source, () => pickPhotos(addPhotos, source, remainingCount))}
+            onPress={() => pickPhotos(source)}
             style={styles.action}
           />
         ))}

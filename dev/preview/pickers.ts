@@ -33,10 +33,12 @@ async function encodePhoto(file: File, purpose: PhotoPurpose): Promise<Uint8Arra
 }
 
 export const createPickers = (cache: FileService): PickerService => ({
-  async pickPhotos(source, maxCount, purpose = 'photo') {
+  async pickPhotos(source, maxCount, purpose) {
     const files = await chooseFiles('image/*', source === 'library');
     return encodePhotos(files.slice(0, maxCount), (file) => encodePhoto(file, purpose));
   },
+
+  recoverPhotos: async () => null,
 
   async pickPdf() {
     const [file] = await chooseFiles('application/pdf', false);

@@ -58,6 +58,7 @@ export async function createPreviewServices(): Promise<Services> {
   };
   return {
     apiBaseUrl: getApiBaseUrl(),
+    privacyPolicyUrl: 'https://example.org/privacy',
     fetch: (request) => fetch(request),
     MapView,
     PdfViewer,

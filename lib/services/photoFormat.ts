@@ -11,6 +11,8 @@ export const PHOTO_FORMATS = {
 
 export type PhotoPurpose = keyof typeof PHOTO_FORMATS;
 
+export const PHOTO_PURPOSES = Object.keys(PHOTO_FORMATS) as PhotoPurpose[];
+
 export function getDownscaledSize({ width, height }: Size, maxEdgePixels: number): Size {
   const scale = Math.min(1, maxEdgePixels / Math.max(width, height));
   return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };

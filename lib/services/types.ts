@@ -58,15 +58,17 @@ export type SharingService = {
 
 export type PhotoSource = 'camera' | 'library';
 
+export type PickedPhotos = { status: 'picked'; photos: Uint8Array[]; unreadableCount: number };
+
 export type PickerService = {
   /** Each photo is an upright, downscaled JPEG on white, without metadata. Cancelling gives an empty list. */
   pickPhotos(
     source: PhotoSource,
     maxCount: number,
-    purpose?: PhotoPurpose,
-  ): Promise<
-    { status: 'picked'; photos: Uint8Array[]; unreadableCount: number } | PermissionDenial
-  >;
+    purpose: PhotoPurpose,
+  ): Promise<PickedPhotos | PermissionDenial>;
+  /** The result of a `pickPhotos` during which Android destroyed the activity, once. Otherwise null. */
+  recoverPhotos(purpose: PhotoPurpose): Promise<PickedPhotos | null>;
   /** Resolves to null when the user cancels. */
   pickPdf(): Promise<PickedDocument | null>;
   /** Copies a file of any type to `path` in the cache, unread. Resolves to null when the user cancels. */
@@ -96,6 +98,8 @@ export type PdfViewerProps = {
 /** Everything that only a phone can do. The entry point supplies the implementations. */
 export type Services = {
   apiBaseUrl: string;
+  /** Absent only in a development build. */
+  privacyPolicyUrl?: string;
   fetch(request: Request): Promise<Response>;
   /** Null when the build has no map key. */
   MapView: ComponentType<MapViewProps> | null;

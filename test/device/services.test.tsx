@@ -7,7 +7,7 @@ import * as Location from 'expo-location';
 import * as Network from 'expo-network';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
 import { files } from '@/lib/services/device/files';
 import { getCurrentAddress, LOCATION_TIMEOUT_MS } from '@/lib/services/device/location';
@@ -120,6 +120,15 @@ describe('printer', () => {
     await expect(result).rejects.toThrow('exceeded timeoutMs');
   });
 
+  test('the print dialog gets the file’s URI in the cache', async () => {
+    mockResult(Print.printAsync, undefined);
+
+    await printer.printFile('jobs/a/packet.pdf');
+
+    const { uri } = new File(Paths.cache, 'jobs/a/packet.pdf');
+    expect(Print.printAsync).toHaveBeenLastCalledWith({ uri });
+  });
+
   test('cancelling the print dialog is not an error', async () => {
     jest.mocked(Print.printAsync).mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
 
@@ -135,41 +144,61 @@ describe('printer', () => {
 });
 
 describe('pickers', () => {
-  test('a denied camera is not launched', async () => {
-    mockResult(ImagePicker.requestCameraPermissionsAsync, { granted: false, canAskAgain: false });
-
-    expect(await pickers.pickPhotos('camera', 1)).toEqual({ status: 'denied', canAskAgain: false });
-    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  const createCameraResult = () => ({
+    assets: [{ uri: createCacheFile('original.jpg').uri, mimeType: 'image/jpeg' }],
   });
 
-  test('cancelling the photo library gives no photos', async () => {
-    mockResult(ImagePicker.launchImageLibraryAsync, { canceled: true, assets: null });
-
-    expect(await pickers.pickPhotos('library', 5)).toMatchObject({ status: 'picked', photos: [] });
-  });
-
-  test('a picked photo is downscaled and encoded again', async () => {
-    mockResult(ImagePicker.launchImageLibraryAsync, {
-      assets: [{ uri: createCacheFile('original.jpg').uri, mimeType: 'image/jpeg' }],
-    });
-    const image = {
-      width: 3000,
-      height: 4000,
-      saveAsync: async () => createCacheFile('small.jpg'),
-      release: jest.fn(),
-    };
+  function mockManipulator() {
+    const saveAsync = async () => createCacheFile('small.jpg');
+    const image = { width: 3000, height: 4000, saveAsync, release: jest.fn() };
     const context = {
       resize: jest.fn().mockReturnThis(),
       renderAsync: async () => image,
       release: jest.fn(),
     };
     (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
+    return context;
+  }
 
-    expect(await pickers.pickPhotos('library', 5)).toMatchObject({
-      status: 'picked',
-      photos: [BYTES],
+  test('a denied camera is not launched', async () => {
+    mockResult(ImagePicker.requestCameraPermissionsAsync, { granted: false, canAskAgain: false });
+
+    expect(await pickers.pickPhotos('camera', 1, 'photo')).toEqual({
+      status: 'denied',
+      canAskAgain: false,
     });
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  });
+
+  test('cancelling the photo library gives no photos', async () => {
+    mockResult(ImagePicker.launchImageLibraryAsync, { canceled: true, assets: null });
+
+    expect(await pickers.pickPhotos('library', 5, 'photo')).toMatchObject({
+      status: 'picked',
+      photos: [],
+    });
+  });
+
+  test('a picked photo is downscaled and encoded again', async () => {
+    mockResult(ImagePicker.launchImageLibraryAsync, createCameraResult());
+    const context = mockManipulator();
+
+    expect(await pickers.pickPhotos('library', 5, 'photo')).toMatchObject({ photos: [BYTES] });
     expect(context.resize).toHaveBeenCalledWith({ width: 960, height: 1280 });
+  });
+
+  test('a photo that outlived the activity is encoded for its purpose', async () => {
+    mockResult(ImagePicker.getPendingResultAsync, createCameraResult());
+    const context = mockManipulator();
+
+    expect(await pickers.recoverPhotos('document')).toMatchObject({ photos: [BYTES] });
+    expect(context.resize).toHaveBeenCalledWith({ width: 2250, height: 3000 });
+  });
+
+  test('with no pending result nothing is recovered', async () => {
+    mockResult(ImagePicker.getPendingResultAsync, null);
+
+    expect(await pickers.recoverPhotos('photo')).toBeNull();
   });
 
   test('a photo that cannot be decoded is not left in the cache', async () => {
@@ -178,7 +207,7 @@ describe('pickers', () => {
     const renderAsync = () => Promise.reject(new Error('Could not load the image'));
     (ImageManipulator.manipulate as jest.Mock).mockReturnValue({ renderAsync });
 
-    expect(await pickers.pickPhotos('library', 5)).toMatchObject({ unreadableCount: 1 });
+    expect(await pickers.pickPhotos('library', 5, 'photo')).toMatchObject({ unreadableCount: 1 });
     expect(file.exists).toBe(false);
   });
 
@@ -254,6 +283,14 @@ test('a shared PDF has its file URI and type', async () => {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
   });
+});
+
+test('shared text goes to the system share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+
+  await sharing.shareText('12 posts');
+
+  expect(share).toHaveBeenCalledWith({ message: '12 posts' });
 });
 
 describe('network', () => {

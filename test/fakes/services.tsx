@@ -33,6 +33,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
         photos: [],
         unreadableCount: 0,
       })),
+      recoverPhotos: jest.fn(async () => null),
       pickPdf: jest.fn(async () => null),
       pickFile: jest.fn(async () => null),
     },

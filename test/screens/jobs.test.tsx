@@ -328,4 +328,18 @@ describe('navigation', () => {
     expect(screen.getByText(/It represents no city, county or state/)).toBeOnTheScreen();
     expect(screen.getByText('It submits nothing for you')).toBeOnTheScreen();
   });
+
+  test('About links to our privacy policy, and to Google’s terms and policy', async () => {
+    const privacyPolicyUrl = 'https://example.org/privacy';
+    const { openUrl } = await renderApp({ url: '/about', services: { privacyPolicyUrl } });
+
+    for (const name of [/^Our privacy/, /^Google Maps/, /^Google Privacy/])
+      await pressControl(name, 'link');
+
+    expect(jest.mocked(openUrl).mock.calls.flat()).toEqual([
+      privacyPolicyUrl,
+      'https://maps.google.com/help/terms_maps/',
+      'https://policies.google.com/privacy',
+    ]);
+  });
 });

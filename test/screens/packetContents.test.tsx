@@ -11,6 +11,7 @@ import {
   pressControl,
   readStoredJob,
   renderApp,
+  restartApp,
   toggleSwitch,
 } from './renderApp';
 
@@ -28,6 +29,7 @@ async function openScreen(screenName: string, job = createCoveredJob()) {
 const createPickedPhotos = (count: number) => ({
   status: 'picked' as const,
   photos: Array(count).fill(new Uint8Array(1)),
+  unreadableCount: 0,
 });
 
 async function attachFile(buttonName: string) {
@@ -110,6 +112,28 @@ describe('photos', () => {
     await enterText('Caption for photo 1', 'Back corner');
     const [fileName] = await listFileNames();
     expect((await readPacket()).photos).toMatchObject([{ fileName, caption: 'Back corner' }]);
+  });
+
+  test('a photo taken while Android destroyed the app reaches its job at the next launch', async () => {
+    const job = createCoveredJob();
+    const { pickers } = await openScreen('photos', job);
+    pickers.pickPhotos.mockReturnValue(new Promise(() => {}));
+    await pressControl('Camera');
+    pickers.recoverPhotos.mockResolvedValue(createPickedPhotos(1));
+
+    await restartApp({ services: { pickers } });
+
+    expect(await screen.findByLabelText('Photo 1')).toBeVisible();
+    expect((await readStoredJob(job.id)).documents.photos).toHaveLength(1);
+  });
+
+  test('a pick that ended is not recovered at the next launch', async () => {
+    const { pickers } = await openScreen('photos');
+    await pressControl('Camera');
+
+    await restartApp({ services: { pickers } });
+
+    expect(pickers.recoverPhotos).not.toHaveBeenCalled();
   });
 
   test('a removed photo comes back with Undo', async () => {

@@ -18,11 +18,17 @@ import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { usePhotoPicker } from '@/components/ui/usePhotoPicker';
 import { waitForPaint } from '@/components/ui/waitForPaint';
 import { recordEdit } from '@/lib/jobs/history';
-import { importSurvey, reopenSurvey, stagePdfPage, stagePhoto, type StagedSurvey, stageSurveyPdf } from '@/lib/jobs/survey';
+import {
+  importSurvey,
+  reopenSurvey,
+  type StagedSurvey,
+  stagePdfPage,
+  stagePhoto,
+  stageSurveyPdf,
+} from '@/lib/jobs/survey';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Survey } from '@/lib/model/site';
 import { useServices } from '@/lib/services/context';
-import type { PhotoSource } from '@/lib/services/types';
 import { setPreference } from '@/lib/storage/preferences';
 
 import { MatchStep } from './MatchStep';
@@ -34,8 +40,14 @@ const PHOTO_FAILURE = {
 const FAILURES = {
   camera: PHOTO_FAILURE,
   library: PHOTO_FAILURE,
-  pdf: { title: 'Couldn’t open the PDF', message: 'It couldn’t be read, or this device is out of space.' },
-  reopen: { title: 'Your survey is missing', message: 'Its file isn’t on this device. Add it again.' },
+  pdf: {
+    title: 'Couldn’t open the PDF',
+    message: 'It couldn’t be read, or this device is out of space.',
+  },
+  reopen: {
+    title: 'Your survey is missing',
+    message: 'Its file isn’t on this device. Add it again.',
+  },
   save: { title: 'Couldn’t save the survey', message: 'This device may be out of space.' },
 };
 
@@ -44,14 +56,15 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
   const services = useServices();
   const { isForTracing } = useLocalSearchParams<{ isForTracing?: string }>();
   const { pendingName, failure, runAction } = useAction(FAILURES);
-  const { pickPhotos, denialNotice } = usePhotoPicker();
   const [staged, setStaged] = useState<StagedSurvey | null>(null);
   const { lot, survey: savedSurvey } = job.property.site;
 
-  const pickPhoto = (source: PhotoSource): Promise<void> =>
-    runAction(source, () =>
-      pickPhotos(async ([jpeg]) => jpeg && setStaged(await stagePhoto(job.id, jpeg, services)), source, 1, 'document'),
-    );
+  const { pickPhotos, denialNotice } = usePhotoPicker({
+    purpose: 'document',
+    maxCount: 1,
+    addPhotos: async ([jpeg]) => setStaged(await stagePhoto(job.id, jpeg, services)),
+    runAction,
+  });
   const pickPdf = (): Promise<void> =>
     runAction('pdf', async () => {
       const picked = await services.pickers.pickPdf();
@@ -69,7 +82,9 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
   const handleMatch = (survey: Survey): Promise<void> =>
     runStagedAction('save', async () => {
       await importSurvey(job.id, survey, services, (mutate) =>
-        savedSurvey ? changeJobWithUndo(job.id, 'Survey replaced', mutate) : recordEdit(job.id, mutate),
+        savedSurvey
+          ? changeJobWithUndo(job.id, 'Survey replaced', mutate)
+          : recordEdit(job.id, mutate),
       );
       setPreference(SHOWS_SURVEY, true);
       if (isForTracing || !lot) router.replace(getJobHref(job.id, 'trace'));
@@ -78,13 +93,34 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
 
   if (staged) {
     const { page, uri, pdf } = staged;
-    const nextPage = pdf && pdf.pageCount > 1
-      ? {
-          label: `Page ${pdf.pageIndex + 1} of ${pdf.pageCount}. Next page`,
-          onPress: () => runStagedAction('pdf', async () => setStaged(await stagePdfPage(job.id, pdf.bytes, (pdf.pageIndex + 1) % pdf.pageCount, services))),
-        }
-      : undefined;
-    return <MatchStep key={page.fileName} plan={getPlan(job)} page={page} uri={uri} nextPage={nextPage} onMatch={handleMatch} onBack={() => setStaged(null)} />;
+    const nextPage =
+      pdf && pdf.pageCount > 1
+        ? {
+            label: `Page ${pdf.pageIndex + 1} of ${pdf.pageCount}. Next page`,
+            onPress: () =>
+              runStagedAction('pdf', async () =>
+                setStaged(
+                  await stagePdfPage(
+                    job.id,
+                    pdf.bytes,
+                    (pdf.pageIndex + 1) % pdf.pageCount,
+                    services,
+                  ),
+                ),
+              ),
+          }
+        : undefined;
+    return (
+      <MatchStep
+        key={page.fileName}
+        plan={getPlan(job)}
+        page={page}
+        uri={uri}
+        nextPage={nextPage}
+        onMatch={handleMatch}
+        onBack={() => setStaged(null)}
+      />
+    );
   }
 
   const getState = (name: keyof typeof FAILURES): { isBusy: boolean; isDisabled: boolean } => ({
@@ -100,16 +136,37 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
         title="Put your survey under the plan"
         message="Lay it flat, and shoot from straight above. Your packet will include it, with the fence in red."
       >
-        <Button label="Take a photo" icon={Camera} {...getState('camera')} onPress={() => pickPhoto('camera')} />
-        <Button label="Choose a photo" icon={Images} variant="secondary" {...getState('library')} onPress={() => pickPhoto('library')} />
-        <Button label="Choose a PDF" icon={FileText} variant="secondary" {...getState('pdf')} onPress={pickPdf} />
+        <Button
+          label="Take a photo"
+          icon={Camera}
+          {...getState('camera')}
+          onPress={() => pickPhotos('camera')}
+        />
+        <Button
+          label="Choose a photo"
+          icon={Images}
+          variant="secondary"
+          {...getState('library')}
+          onPress={() => pickPhotos('library')}
+        />
+        <Button
+          label="Choose a PDF"
+          icon={FileText}
+          variant="secondary"
+          {...getState('pdf')}
+          onPress={pickPdf}
+        />
         {savedSurvey && (
           <Button
             label="Match the same one again"
             icon={RotateCcw}
             variant="plain"
             {...getState('reopen')}
-            onPress={() => runAction('reopen', async () => setStaged(await reopenSurvey(job.id, savedSurvey, services)))}
+            onPress={() =>
+              runAction('reopen', async () =>
+                setStaged(await reopenSurvey(job.id, savedSurvey, services)),
+              )
+            }
           />
         )}
       </EmptyState>

@@ -15,6 +15,7 @@ import { sharing } from './sharing';
 
 export const deviceServices: Services = {
   apiBaseUrl: getApiBaseUrl(),
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
   fetch: (request) => fetch(request),
   MapView: getMapView(),
   PdfViewer,

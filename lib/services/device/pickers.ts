@@ -6,7 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { createId } from '@/lib/utils/createId';
 
 import { encodePhotos, getDownscaledSize, PHOTO_FORMATS, type PhotoPurpose } from '../photoFormat';
-import type { PickerService } from '../types';
+import type { PickedPhotos, PickerService } from '../types';
 import { consumeTemporaryFile } from './files';
 import { compositeOnWhite, hasTransparency } from './transparency';
 
@@ -45,8 +45,18 @@ async function encodePhoto(
   return saveJpeg(opaqueFile.uri).finally(() => opaqueFile.delete());
 }
 
+async function consumeAssets(
+  assets: ImagePicker.ImagePickerAsset[],
+  purpose: PhotoPurpose,
+): Promise<PickedPhotos> {
+  const picked = await encodePhotos(assets, (asset) => encodePhoto(asset, purpose));
+  // The picker's cached copies may hold a location. A content: URI is the user's original.
+  for (const { uri } of assets) if (uri.startsWith('file:')) new File(uri).delete();
+  return picked;
+}
+
 export const pickers: PickerService = {
-  async pickPhotos(source, maxCount, purpose = 'photo') {
+  async pickPhotos(source, maxCount, purpose) {
     // The system photo picker needs no permission.
     if (source === 'camera') {
       const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
@@ -59,11 +69,13 @@ export const pickers: PickerService = {
           allowsMultipleSelection: true,
           selectionLimit: maxCount,
         }));
-    const assets = result.assets ?? [];
-    const picked = await encodePhotos(assets, (asset) => encodePhoto(asset, purpose));
-    // The picker's cached copies may hold a location. A content: URI is the user's original.
-    for (const { uri } of assets) if (uri.startsWith('file:')) new File(uri).delete();
-    return picked;
+    return consumeAssets(result.assets ?? [], purpose);
+  },
+
+  async recoverPhotos(purpose) {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && 'code' in result) throw new Error(`The picker failed with code ${result.code}.`);
+    return result?.assets ? consumeAssets(result.assets, purpose) : null;
   },
 
   async pickPdf() {
