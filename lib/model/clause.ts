@@ -62,6 +62,7 @@ const conditionsSchema = z
     isDrivewayGate: z.literal(true),
     maxGateWidthFt: z.number(),
     lengthAboveFt: z.number(),
+    straightLengthAboveFt: z.number(),
     maxFrontLengthPercent: z.number(),
     isMixed: z.literal(true),
     answeredYes: z.string(),

@@ -33,6 +33,7 @@ import {
   findSightTriangle,
   testAlongSideLine,
 } from './regions';
+import { measureStraightStretches } from './straightStretches';
 
 /** What a condition is tested on. `lineKinds` is the lot line that a setback is measured to. */
 export type Subject = {
@@ -194,6 +195,8 @@ const EVALUATORS: Evaluators = {
     site.lot && roundNumber(measureLot(site.lot).acres, 2) >= acres,
   lengthAboveFt: (lengthFt, { context }) =>
     roundNumber(computeTotals(getPlan(context.job)).lengthFt, 1) > lengthFt,
+  straightLengthAboveFt: (lengthFt, { part, context }) =>
+    roundNumber(measureStraightStretches(context).get(part.segmentId) ?? 0, 1) > lengthFt,
   maxFrontLengthPercent: testFrontLength,
   isMixed: (_, { context }) => isFenceMixed(context),
   maxGateWidthFt: (widthFt, subject) => findGates(subject, ({ gate }) => gate.widthFt <= widthFt),
@@ -233,6 +236,7 @@ const EVALUATORS: Evaluators = {
 /** These read more of the fence than the tested part, so their results cannot be cached with it. */
 const PLAN_WIDE_KEYS: Key[] = [
   'lengthAboveFt',
+  'straightLengthAboveFt',
   'maxFrontLengthPercent',
   'isMixed',
   'maxGateWidthFt',

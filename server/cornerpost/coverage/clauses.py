@@ -74,6 +74,7 @@ class Conditions(ApiModel):
     is_driveway_gate: Condition[Literal[True]] = None
     max_gate_width_ft: Condition[Amount] = None
     length_above_ft: Condition[Amount] = None
+    straight_length_above_ft: Condition[Amount] = None
     max_front_length_percent: Condition[Percent] = None
     is_mixed: Condition[Literal[True]] = None
     answered_yes: Condition[QuestionId] = None
