@@ -11,7 +11,6 @@ import { ListCard } from '@/components/ui/Card';
 import { EmptyState, LoadingState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { ARCHIVES_DIRECTORY } from '@/lib/jobs/archive/format';
@@ -60,30 +59,28 @@ function BackupContents({
   settings: Setting[];
 }): ReactElement {
   return (
-    <Section title="In the backup">
-      <ListCard>
-        <ListRow
-          icon={Fence}
-          title="Jobs"
-          detail="With their photos, surveys and forms"
-          trailing={renderCount(jobCount)}
-        />
-        {SETTING_KINDS.map((kind) => {
-          const { icon, title, isCounted } = SETTING_LABELS[kind];
-          const count = countSettings(settings, kind);
-          return (
-            count > 0 && (
-              <ListRow
-                key={kind}
-                icon={icon}
-                title={title}
-                trailing={isCounted && renderCount(count)}
-              />
-            )
-          );
-        })}
-      </ListCard>
-    </Section>
+    <ListCard>
+      <ListRow
+        icon={Fence}
+        title="Jobs"
+        detail="With photos, surveys and forms"
+        trailing={renderCount(jobCount)}
+      />
+      {SETTING_KINDS.map((kind) => {
+        const { icon, title, isCounted } = SETTING_LABELS[kind];
+        const count = countSettings(settings, kind);
+        return (
+          count > 0 && (
+            <ListRow
+              key={kind}
+              icon={icon}
+              title={title}
+              trailing={isCounted && renderCount(count)}
+            />
+          )
+        );
+      })}
+    </ListCard>
   );
 }
 
@@ -162,9 +159,10 @@ export function BackupScreen(): ReactElement {
               ? 'Import a backup, or a job that someone sent you.'
               : 'Keep it safe, or import it on a new phone.'
           }
-        />
+        >
+          {!isEmpty && <BackupContents jobCount={jobCount} settings={settings} />}
+        </EmptyState>
       )}
-      {isLoaded && !isEmpty && <BackupContents jobCount={jobCount} settings={settings} />}
     </ExportScreen>
   );
 }

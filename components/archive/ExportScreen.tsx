@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
-import { ARCHIVE_FILE_TYPE, ArchiveLimitError } from '@/lib/jobs/archive/format';
+import { ARCHIVE_EXTENSION, ARCHIVE_FILE_TYPE, ArchiveLimitError } from '@/lib/jobs/archive/format';
 import {
   type ArchiveContents,
   writeArchive,
@@ -121,8 +121,8 @@ export function ExportScreen({
         <ListCard>
           <ListRow
             icon={FileArchive}
-            title={path.slice(path.lastIndexOf('/') + 1)}
-            detail={formatFileSize(sizeBytes)}
+            title={path.slice(path.lastIndexOf('/') + 1, -`.${ARCHIVE_EXTENSION}`.length)}
+            detail={`Zip file · ${formatFileSize(sizeBytes)}`}
           />
         </ListCard>
       </EmptyState>

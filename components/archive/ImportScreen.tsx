@@ -87,7 +87,7 @@ export function ImportScreen({ file, onChooseAnother, onClose }: Props): ReactEl
       <Screen header={<ScreenHeader title="Import" onBack={onClose} />} footer={footer}>
         <EmptyState icon={FileX} title={failure.title} message={failure.message}>
           <Text variant="caption" color="textMuted" isCentered>
-            Nothing was added from “{file.name}”.
+            {`${file.name}\nNothing was added.`}
           </Text>
         </EmptyState>
       </Screen>

@@ -5,14 +5,13 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PlanThumbnail } from '@/components/plan/PlanThumbnail';
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
+import { Card, ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { getJobContents } from '@/lib/jobs/archive/writeArchive';
@@ -20,7 +19,6 @@ import { getJobSubtitle } from '@/lib/jobs/listing';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { formatCount, formatLength } from '@/lib/text/format';
-import { SPACING } from '@/lib/theme/tokens';
 
 import { ExportScreen } from './ExportScreen';
 
@@ -52,15 +50,19 @@ export function SendJobScreen({ job }: { job: Job }): ReactElement {
       getContents={() => getJobContents(job, { includesCosts })}
       renderFooter={(startExport) => <Button label="Send" icon={Share} onPress={startExport} />}
     >
-      <Column gap="xs" style={styles.summary}>
-        <PlanThumbnail plan={getPlan(job)} size={136} />
-        <Text role="heading" variant="title" isCentered style={styles.title}>
-          {getJobTitle(job)}
-        </Text>
-        <Text variant="caption" color="textMuted" isCentered>
-          {getJobSubtitle(job)}
-        </Text>
-      </Column>
+      <Card>
+        <Row gap="md">
+          <PlanThumbnail plan={getPlan(job)} size={88} />
+          <Column gap="xs" isFlexible>
+            <Text role="heading" variant="title">
+              {getJobTitle(job)}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {getJobSubtitle(job)}
+            </Text>
+          </Column>
+        </Row>
+      </Card>
       <Section title="In one file, for Cornerpost on another device">
         <ListCard>
           <ListRow
@@ -89,8 +91,3 @@ export function SendJobScreen({ job }: { job: Job }): ReactElement {
     </ExportScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', paddingVertical: SPACING.sm },
-  title: { marginTop: SPACING.sm },
-});

@@ -18,7 +18,7 @@ const REFUSALS: Record<RefusalReason, Omit<ImportFailure, 'canRetry'>> = {
   },
   repacked: {
     title: 'This file was zipped again',
-    message: 'Choose the original, as Cornerpost made it.',
+    message: 'Choose the file that Cornerpost made.',
   },
   newer_version: {
     title: 'This file needs a newer Cornerpost',

@@ -53,7 +53,7 @@ test('restore, then back up', async ({ page }) => {
   await captureScreen(page, 'import-done', 'Imported 6 jobs');
   await page.reload();
   await tapButton(page, 'Back up and import');
-  await captureScreen(page, 'backup', 'In the backup');
+  await captureScreen(page, 'backup', 'All your work in one file');
   await slowDownTasks(page);
   const download = page.waitForEvent('download');
   await tapButton(page, 'Back up everything');
