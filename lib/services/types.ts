@@ -71,7 +71,7 @@ export type PickerService = {
   recoverPhotos(purpose: PhotoPurpose): Promise<PickedPhotos | null>;
   /** Resolves to null when the user cancels. */
   pickPdf(): Promise<PickedDocument | null>;
-  /** Copies a file of any type to `path` in the cache, unread. Resolves to null when the user cancels. */
+  /** Copies a file of any type to a new `path` in the cache, unread. Resolves to null when the user cancels. */
   pickFile(path: string): Promise<{ name: string } | null>;
 };
 

@@ -2,6 +2,7 @@ import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { createId } from '@/lib/utils/createId';
 
@@ -86,13 +87,16 @@ export const pickers: PickerService = {
   },
 
   async pickFile(path) {
+    // On Android the picker would copy the file on the UI thread. `File.copy` uses an I/O thread.
+    const copyToCacheDirectory = Platform.OS !== 'android';
     // Mail and cloud apps label a zip file with several media types, so none is filtered out.
-    const result = await DocumentPicker.getDocumentAsync({ type: '*/*' });
+    const result = await DocumentPicker.getDocumentAsync({ type: '*/*', copyToCacheDirectory });
     if (result.canceled) return null;
     const [{ name, uri }] = result.assets;
     const destination = new File(Paths.cache, path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    await new File(uri).move(destination, { overwrite: true });
+    const source = new File(uri);
+    await (copyToCacheDirectory ? source.move(destination) : source.copy(destination));
     return { name };
   },
 };
