@@ -24,6 +24,9 @@ from cornerpost.upstream.models import ParcelRecord, StreetRecord
 
 # The lot picker works without street names, so it waits only this long for them.
 CANDIDATE_STREETS_TIMEOUT_SECONDS = 1.0
+# Neighbors, buildings and streets get this share of the time left. The rest lets the lot cross a
+# slow mobile connection before the app's timeout.
+EXTRAS_TIME_SHARE = 0.8
 
 StreetsTask = asyncio.Future[CreditedRows[StreetRecord] | None]
 
@@ -35,6 +38,10 @@ class ParcelOutcome:
     candidates: list[ParcelCandidate] = field(default_factory=list)
     streets: list[StreetCenterline] = field(default_factory=list)
     street_credit: str | None = None
+
+
+def compute_extras_deadline(now: float, lookup_deadline: float, timeout_seconds: float) -> float:
+    return now + min(timeout_seconds, (lookup_deadline - now) * EXTRAS_TIME_SHARE)
 
 
 class ParcelResolver:
@@ -100,7 +107,7 @@ class ParcelResolver:
         self, source: DataSource, layer: Layer, record: ParcelRecord, streets_task: StreetsTask
     ) -> ParcelOutcome:
         now = asyncio.get_running_loop().time()
-        deadline = min(self._deadline, now + self._extras_timeout_seconds)
+        deadline = compute_extras_deadline(now, self._deadline, self._extras_timeout_seconds)
         neighbors, footprints, streets = await asyncio.gather(
             fetch_neighbors(self._client, layer, record, deadline),
             fetch_footprints(self._client, self._sources, record, deadline),

@@ -7,6 +7,7 @@ from collections.abc import AsyncIterator, Callable, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, asynccontextmanager
 from typing import TypeVar
+from urllib.parse import urlencode
 
 import httpx2
 
@@ -93,7 +94,8 @@ async def open_response(
     client: httpx2.AsyncClient, url: str, parameters: Mapping[str, str] | None = None
 ) -> AsyncIterator[httpx2.Response]:
     """Yield the successful, unread response to a GET request, or raise UpstreamError."""
-    request = client.build_request("GET", url, params=parameters)
+    # With `params`, httpx2 parses and validates the URL twice.
+    request = client.build_request("GET", f"{url}?{urlencode(parameters)}" if parameters else url)
     try:
         async with aclosing(await send_request(client, request)) as response:
             if not response.is_success:

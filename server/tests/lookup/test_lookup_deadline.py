@@ -1,10 +1,12 @@
 """An upstream request here blocks forever, so any response proves that a deadline applied."""
 
 import asyncio
+import math
 
 import pytest
 
 from cornerpost.lookup import parcel_search, surroundings_search
+from cornerpost.lookup.parcel_resolution import compute_extras_deadline
 from tests.support.upstream import (
     FEMA_BUILDINGS,
     GEOCODER,
@@ -69,6 +71,11 @@ def test_unresponsive_extras_still_return_the_lot(create_client, upstream, setti
 
     assert (len(parcel["polygon"]), parcel["neighbors"], parcel["buildings"]) == (4, [], [])
     assert parcel["missingData"] == ["neighbors", "buildings", "streets"]
+
+
+@pytest.mark.parametrize(("now", "expected_deadline"), [(1, 7.4), (8, 8.8)])
+def test_extras_end_before_the_lookup_deadline(now, expected_deadline):
+    assert compute_extras_deadline(now, 9, math.inf) == pytest.approx(expected_deadline)
 
 
 def test_unresponsive_address_filter_leaves_the_envelope_query(client, upstream, monkeypatch):
