@@ -3,7 +3,9 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { test } from '@playwright/test';
 
 import { buildPacketPdf } from '@/test/e2e/support/packet';
-import { createGridJob } from '@/test/fixtures/jobs';
+import { getCity } from '@/test/fixtures/cities';
+import { EXAMPLE_SITES } from '@/test/fixtures/exampleSites';
+import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import {
   createCornerLotJob,
   createFiveAcreJob,
@@ -11,6 +13,7 @@ import {
   createMixedYardJob,
 } from '@/test/fixtures/packetJobs';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
+import { createBackYardPlan } from '@/test/fixtures/plans';
 
 const OUTPUT_DIRECTORY = '.artifacts/packets';
 
@@ -20,6 +23,12 @@ const JOBS = {
   'mixed-yard': createMixedYardJob(),
   'five-acres': createFiveAcreJob(),
   '60-segments': createManySegmentJob(),
+  'cleveland-answers': createCoveredJob({
+    city: getCity('cleveland-oh'),
+    plan: createBackYardPlan({ site: EXAMPLE_SITES.corner }),
+    answers: { 'cleveland-oh:rear_house': false },
+    limits: { 'cleveland-oh:fee:any': 45 },
+  }),
   grid: createGridJob(),
 };
 
