@@ -20,7 +20,7 @@ import type { RulesProps } from './sheetRequest';
 export type CheckProps = RulesProps & { check: RuleCheck };
 
 const LETTER_LABEL = 'The neighbor letter is in my packet';
-const MIN_VALUE_WIDTH = 110;
+const MIN_VALUE_WIDTH = 132;
 
 const SITE_INPUT_ACTIONS: Record<SiteInput, { label: string; params: Record<string, string> }> = {
   lot: { label: 'Add your lot', params: { action: 'enterLot' } },

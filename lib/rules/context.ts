@@ -2,6 +2,7 @@ import { getClosestPoint, getSegmentLength } from '@/lib/geometry/segment';
 import type { City } from '@/lib/model/city';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, type Job } from '@/lib/model/job';
+import type { Post } from '@/lib/model/plan';
 import type { Property } from '@/lib/model/property';
 import type { LotLineRole, Site } from '@/lib/model/site';
 import type { FencePart } from '@/lib/plan/fenceParts';
@@ -90,15 +91,31 @@ function findMissingSiteInput(site: Site): SiteInput | null {
 
 const getFacts = memoizeLatestCall((_site: Site, ..._otherFacts: unknown[]): object => ({}));
 
-const splitSegmentByZone = memoizeLatestCall((segment: PlanSegment, site: Site): TestedPart[] =>
-  splitByZone(site, segment).map(({ start, end, zones }) => ({
-    start,
-    end,
-    zones,
-    segmentId: segment.id,
-    segment,
-  })),
+/** Keyed by the posts, because inserting a post relabels, and so replaces, every later segment. */
+const splitPostsByZone = memoizeLatestCall(
+  (
+    start: Post,
+    end: Post,
+    site: Site,
+    style: FenceStyle,
+    heightFt: number,
+    testedHeightFt: number,
+  ): TestedPart[] => {
+    const segment = { style, heightFt, testedHeightFt };
+    return splitByZone(site, { start, end }).map((part) => ({
+      start: part.start,
+      end: part.end,
+      zones: part.zones,
+      segmentId: start.id,
+      segment,
+    }));
+  },
 );
+
+function splitSegmentByZone(segment: PlanSegment, site: Site): TestedPart[] {
+  const { start, end, style, heightFt, testedHeightFt } = segment;
+  return splitPostsByZone(start, end, site, style, heightFt, testedHeightFt);
+}
 
 function createGateParts(
   site: Site,

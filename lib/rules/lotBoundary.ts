@@ -8,13 +8,13 @@ import type { Point } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import type { LotLineKind } from '@/lib/model/clause';
 import type { Lot, LotLineRole } from '@/lib/model/site';
 import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
+import { getLotSide } from '@/lib/site/sideNames';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import type { Zone } from '@/lib/site/yardZones';
-import { getLotSide } from '@/lib/site/sideNames';
 import { groupValues } from '@/lib/utils/groupValues';
-import type { LotLineKind } from '@/lib/model/clause';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 /** All of a lot's edges of one kind. The lot is on the left of each edge. */
@@ -155,8 +155,14 @@ function computeClearance(segment: Segment, lot: Lot): Clearance {
   return { distances, outsideParts };
 }
 
-/** Cached by reference, so a drag measures only the segments that moved. */
-export const measureClearance = memoizeLatestCall(computeClearance);
+const getClearance = memoizeLatestCall((start: Point, end: Point, lot: Lot) =>
+  computeClearance({ start, end }, lot),
+);
+
+/** Cached by the ends' references, so an edit measures only the segments that moved. */
+export function measureClearance({ start, end }: Segment, lot: Lot): Clearance {
+  return getClearance(start, end, lot);
+}
 
 /** The distance to `listBoundaries(lot)[boundaryIndex]`, or `upperBoundFt` if that is smaller. */
 export function measureBoundaryDistance(

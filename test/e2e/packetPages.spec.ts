@@ -240,7 +240,7 @@ test('the ordinance page says FAIL in words and marks a limit that the user ente
     await buildPacketPdf(browser, selectSections(changeJob(job, { limits }), ['ordinanceCheck'])),
   );
   expect(text).toMatch(
-    /FAIL Side and rear height Up to 6 ft 8 ft The applicant entered this limit/,
+    /FAIL Side and rear height Up to 6 ft 8 ft 5 segments The applicant entered this limit/,
   );
 });
 

@@ -61,6 +61,12 @@ const STYLE = html`<style>
   }
 </style>`;
 
+/** The deciding clause, or the alternative while it is undecided. */
+function describeScope({ limitText, alternativeText, clause }: RuleCheck): string {
+  if (limitText === '') return '';
+  return alternativeText ? `or ${alternativeText}` : (clause?.label ?? '');
+}
+
 function renderScope(text: string): Html | false {
   return text !== '' && html`<span class="check-scope small">${text}</span>`;
 }
@@ -79,9 +85,7 @@ function createCheckBlock(check: RuleCheck, urls: string[]): Block {
   const warning = isUserLimit
     ? 'The applicant entered this limit. It is not from the city’s code.'
     : '';
-  const limitScope = check.alternativeText
-    ? `or ${check.alternativeText}`
-    : (check.clause?.label ?? '');
+  const limitScope = describeScope(check);
   const body = html`<div class="check verdict-${verdict}">
     <div class="check-values">
       <b class="verdict">${VERDICT_LABELS[verdict].toUpperCase()}</b>
