@@ -70,21 +70,28 @@ function findLeftmostEdge<Edge extends Segment>(
 /**
  * The counterclockwise boundary of the region on the left of `firstEdge` at `firstPoint`. The edges
  * are directed, with the region on their left, and may cross. Null if the boundary does not close.
+ * `listCandidates` narrows `edges` to those that may touch one, for a caller with a spatial index.
  */
 export function traceFace<Edge extends Segment>(
   edges: readonly Edge[],
   firstEdge: Edge,
   firstPoint: Point,
+  listCandidates: (edge: Edge) => readonly Edge[] = () => edges,
 ): FaceEdge<Edge>[] | null {
   const boundary: FaceEdge<Edge>[] = [];
-  let start = findNextVertex(edges, firstEdge, firstPoint);
-  let edge = findLeftmostEdge(edges, firstEdge, start);
+  const visitedEdges = new Set<Edge>();
+  const firstEdges = listCandidates(firstEdge);
+  let start = findNextVertex(firstEdges, firstEdge, firstPoint);
+  let edge = findLeftmostEdge(firstEdges, firstEdge, start);
   while (edge) {
-    const repeatedIndex = boundary.findIndex(
-      (part) => part.edge === edge && getDistance(part.start, start) <= CONTACT_TOLERANCE_FT,
-    );
+    const repeatedIndex = visitedEdges.has(edge)
+      ? boundary.findIndex(
+          (part) => part.edge === edge && getDistance(part.start, start) <= CONTACT_TOLERANCE_FT,
+        )
+      : -1;
     if (repeatedIndex >= 0) return repeatedIndex === 0 ? boundary : null;
-    const nearbyEdges: Edge[] = listNearbyEdges(edges, edge);
+    visitedEdges.add(edge);
+    const nearbyEdges: Edge[] = listNearbyEdges(listCandidates(edge), edge);
     const end = findNextVertex(nearbyEdges, edge, start);
     boundary.push({ start, end, edge });
     edge = findLeftmostEdge(nearbyEdges, edge, end);

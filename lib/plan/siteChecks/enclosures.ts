@@ -1,3 +1,4 @@
+import { buildEdgeTree, listNearbyEdges } from '@/lib/geometry/edgeTree';
 import { type FaceEdge, traceFace } from '@/lib/geometry/faceTracing';
 import { fromFrame, getSegmentFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
@@ -33,6 +34,8 @@ export type Enclosure = {
 const FENCE_MARGIN_FT = 2 / INCHES_PER_FOOT;
 /** A shorter edge of a widened fence is one of its ends, or lies at a joint. */
 const MIN_SIDE_LENGTH_FT = 3 * FENCE_MARGIN_FT;
+/** Two barriers that are farther apart than this do not touch, even at their widened corners. */
+const TOUCHING_DISTANCE_FT = 3 * FENCE_MARGIN_FT;
 /** Oblique, so that the ray misses the corners of a plan that is drawn on the grid. */
 const RAY_DIRECTION = { x: Math.cos(0.1), y: Math.sin(0.1) };
 const RAY_LENGTH_FT = 1e5;
@@ -50,10 +53,31 @@ const listOutlineEdges = memoizeByReference((segment: PlanSegment): BarrierEdge[
   return listRingEdges(corners).map(({ start, end }) => ({ start, end, segment }));
 });
 
-const listBarrierEdges = memoizeByReference((plan: Plan): BarrierEdge[] => [
-  ...listStandingSegments(plan).flatMap(listOutlineEdges),
-  ...listWalls(plan.site).map(({ start, end }) => ({ start: end, end: start, segment: null })),
-]);
+const getBarriers = memoizeByReference((plan: Plan) => {
+  const segments = listStandingSegments(plan);
+  const walls = listWalls(plan.site).map(({ start, end }): BarrierEdge => ({
+    start: end,
+    end: start,
+    segment: null,
+  }));
+  const outlines = new Map<Segment, BarrierEdge[]>([
+    ...segments.map((segment) => [segment, listOutlineEdges(segment)] as const),
+    ...walls.map((wall): [Segment, BarrierEdge[]] => [wall, [wall]]),
+  ]);
+  const tree = buildEdgeTree([...outlines.keys()]);
+  const listNeighbors = memoizeByReference((barrier: Segment): BarrierEdge[] =>
+    listNearbyEdges(tree, barrier, TOUCHING_DISTANCE_FT).flatMap(
+      (other) => outlines.get(other) ?? [],
+    ),
+  );
+  return { edges: [...outlines.values()].flat(), listNeighbors };
+});
+
+/** The boundary of the open ground on the left of `edge` at `point`. `plan` must have fence. */
+function traceGround(plan: Plan, edge: BarrierEdge, point: Point): FaceEdge<BarrierEdge>[] | null {
+  const { edges, listNeighbors } = getBarriers(plan);
+  return traceFace(edges, edge, point, (other) => listNeighbors(other.segment ?? other));
+}
 
 function createEnclosure(boundary: FaceEdge<BarrierEdge>[] | null): Enclosure | null {
   const ring = boundary?.map(({ start }) => start) ?? [];
@@ -79,12 +103,12 @@ function listRayHits<Edge extends Segment>(
 
 /** The innermost enclosure around `point`, which must be on open ground. Null if there is none. */
 export function findEnclosure(plan: Plan, point: Point): Enclosure | null {
-  const edges = listBarrierEdges(plan);
+  const { edges } = getBarriers(plan);
   let ray = { start: point, end: translatePoint(point, RAY_DIRECTION, RAY_LENGTH_FT) };
   // A ray can meet an island first, such as a shed. It then continues from beyond that island.
   for (let stepIndex = 0; stepIndex < edges.length; stepIndex++) {
     const hit = findMinimum(listRayHits(ray, edges), ({ fraction }) => fraction);
-    const boundary = hit && traceFace(edges, hit.edge, getPointAtFraction(ray, hit.fraction));
+    const boundary = hit && traceGround(plan, hit.edge, getPointAtFraction(ray, hit.fraction));
     if (!boundary) return null;
     const enclosure = createEnclosure(boundary);
     if (enclosure) return isPointInRing(enclosure.ring, point) ? enclosure : null;
@@ -99,7 +123,7 @@ export function findEnclosure(plan: Plan, point: Point): Enclosure | null {
 export function listAdjacentEnclosures(plan: Plan, segment: PlanSegment): Enclosure[] {
   const [left, , right] = listOutlineEdges(segment);
   return [left, right].flatMap((edge) => {
-    const boundary = traceFace(listBarrierEdges(plan), edge, getPointAtFraction(edge, 0.5));
+    const boundary = traceGround(plan, edge, getPointAtFraction(edge, 0.5));
     return createEnclosure(boundary) ?? [];
   });
 }

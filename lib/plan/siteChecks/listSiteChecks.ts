@@ -22,7 +22,7 @@ import { createSiteCheck, formatSubject, type SiteCheck } from './siteCheck';
 
 /** A smaller enclosure is a sliver between two fences, and no yard. */
 const MIN_YARD_AREA_SQ_FT = 50;
-/** A trace visits every edge at each corner, so only this many runs are traced. */
+/** Bounds the time that one edit takes. Only the longest runs are traced. */
 const MAX_TRACED_RUN_COUNT = 12;
 const MIN_DOUBLED_LENGTH_FT = 1;
 
