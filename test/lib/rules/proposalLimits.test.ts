@@ -1,6 +1,7 @@
 import { compareMaterials } from '@/lib/materials/comparison';
 import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listYardProposals, type YardProposal } from '@/lib/plan/backYard';
+import { listSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { getProposalLimits } from '@/lib/rules/proposalLimits';
 import { CITIES, getCity } from '@/test/fixtures/cities';
@@ -31,6 +32,21 @@ test.each([
 test('an open question does not lower the back yard', () => {
   const [{ plan }] = listProposals(getCity('big-lake-mn'), 'interior');
   expect(new Set(listHeights(plan))).toEqual(new Set([6]));
+});
+
+test.each([
+  ['raleigh-nc', 'corner'],
+  ['raleigh-nc', 'narrow_corner'],
+  ['orlando-fl', 'narrow_corner'],
+])('in %s, an open question leaves no notch in the fence of the %s lot', (cityId, siteName) => {
+  const [{ plan }] = listProposals(getCity(cityId), siteName);
+  const notches = listSegments(plan).filter(
+    ({ lengthFt, heightFt }, index, segments) =>
+      lengthFt < 3 &&
+      heightFt < segments[index - 1]?.heightFt &&
+      heightFt < segments[index + 1]?.heightFt,
+  );
+  expect(notches).toEqual([]);
 });
 
 test('no proposal on an interior lot fails a rule in any city', () => {
