@@ -27,10 +27,18 @@ export function getLotSide(lot: Lot, lotLineIndex: number): LotSide {
   return listLotSides(lot)[lotLineIndex];
 }
 
+const FRONTLESS_SIDE_NAMES = { Front: 'Bottom', Left: 'Left', Right: 'Right', Rear: 'Top' };
+
+/** With no front lot line there is no rear either, so both are named as the plan shows them. */
+export function getSideName(lot: Lot | null, side: LotSide): string {
+  return lot && getFrontFrame(lot) ? side : FRONTLESS_SIDE_NAMES[side];
+}
+
 /** The side, numbered when several lot lines share it: "Front", "Rear 1", "Rear 2". */
 export function getLotLineName(lot: Lot, lotLineIndex: number): string {
   const sides = listLotSides(lot);
   const side = sides[lotLineIndex];
-  if (sides.indexOf(side) === sides.lastIndexOf(side)) return side;
-  return `${side} ${sides.slice(0, lotLineIndex + 1).filter((other) => other === side).length}`;
+  const name = getSideName(lot, side);
+  if (sides.indexOf(side) === sides.lastIndexOf(side)) return name;
+  return `${name} ${sides.slice(0, lotLineIndex + 1).filter((other) => other === side).length}`;
 }

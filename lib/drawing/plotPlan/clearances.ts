@@ -7,7 +7,7 @@ import type { Plan } from '@/lib/model/plan';
 import type { Lot, Site } from '@/lib/model/site';
 import { computeLayout } from '@/lib/plan/layout';
 import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
-import { getLotSide, LOT_SIDES, type LotSide } from '@/lib/site/sideNames';
+import { getLotSide, getSideName, LOT_SIDES, type LotSide } from '@/lib/site/sideNames';
 import { findHouse } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -109,5 +109,5 @@ export function getNearestBySide(
 
 /** "60.0 ft rear lot line". */
 export function describeLotLine(lot: Lot, { lengthFt, index }: LotLineGeometry): string {
-  return `${formatLength(lengthFt)} ${getLotSide(lot, index).toLowerCase()} lot line`;
+  return `${formatLength(lengthFt)} ${getSideName(lot, getLotSide(lot, index)).toLowerCase()} lot line`;
 }

@@ -5,6 +5,7 @@ import { getGateStyle } from '@/lib/plan/gates';
 import type { GateSummary } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getFrontFrame } from '@/lib/site/lotLines';
+import { getSideName } from '@/lib/site/sideNames';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
@@ -54,8 +55,9 @@ function describeGatePosition({ site }: Plan, { gate, segment }: GateSummary): s
     gate.offsetFt <= endOffsetFt ? [segment.start, segment.end] : [segment.end, segment.start];
   const { xAxis } = (site.lot && getFrontFrame(site.lot)) ?? PLANE_FRAME;
   const { x, y } = toFrame({ origin: farEnd, xAxis }, nearEnd);
-  const [sideways, lengthways] = [x < 0 ? 'left' : 'right', y < 0 ? 'front' : 'rear'];
-  const endName = Math.abs(x) > Math.abs(y) ? sideways : lengthways;
+  const [sideways, lengthways] = [x < 0 ? 'Left' : 'Right', y < 0 ? 'Front' : 'Rear'] as const;
+  const side = Math.abs(x) > Math.abs(y) ? sideways : lengthways;
+  const endName = getSideName(site.lot, side).toLowerCase();
   const offsetFt = roundNumber(Math.min(gate.offsetFt, endOffsetFt), 1);
   const distanceText = offsetFt > 0 ? `${formatLength(offsetFt)} from` : 'at';
   return `${distanceText} the ${endName} end of ${segment.label || 'the existing fence'}`;

@@ -4,6 +4,7 @@ import type { Lot } from '@/lib/model/site';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeTotals, sumDisplayedLengths } from '@/lib/plan/layout';
 import { listNewSegments, listNewStyles, listSegments } from '@/lib/plan/segments';
+import { getSideName } from '@/lib/site/sideNames';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
 
@@ -128,7 +129,11 @@ function listDistanceRows(plan: Plan): Row[] {
   const houseBySide = getNearestBySide(lot, listHouseClearances(site));
   const rows = [...getNearestBySide(lot, listFenceClearances(plan))].map(([side, fence]) =>
     createTableRow(
-      [side, formatClearance(fence), formatHouseClearance(lot, houseBySide.get(side))],
+      [
+        getSideName(lot, side),
+        formatClearance(fence),
+        formatHouseClearance(lot, houseBySide.get(side)),
+      ],
       TEXT.body,
     ),
   );
