@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
 
 import { FloatingSurface, OVERLAY_FONT_SCALE } from './FloatingSurface';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -23,6 +23,8 @@ export type Action = {
 };
 
 export type ActionBarProps = {
+  /** A line above `message`. */
+  title?: string;
   message?: string;
   actions?: Action[];
   tone?: Tone;
@@ -44,22 +46,34 @@ function ActionButton({ label, onPress, icon, isDestructive }: Action): ReactEle
 }
 
 /** One line over a canvas: a prompt, actions, or both. */
-export function ActionBar({ message, actions, tone, onDismiss }: ActionBarProps): ReactElement {
+export function ActionBar({
+  title,
+  message,
+  actions,
+  tone,
+  onDismiss,
+}: ActionBarProps): ReactElement {
   const colors = useColors();
   useAnnouncement(message);
+  const textProps = {
+    color: tone ? TONES[tone].foreground : 'text',
+    maxFontSizeMultiplier: OVERLAY_FONT_SCALE,
+  } as const;
   return (
     <FloatingSurface
       style={[styles.bar, tone && { backgroundColor: colors[TONES[tone].background] }]}
     >
       {message !== undefined && (
-        <Text
-          variant="caption"
-          color={tone ? TONES[tone].foreground : 'text'}
-          maxFontSizeMultiplier={OVERLAY_FONT_SCALE}
-          style={styles.message}
-        >
-          {message}
-        </Text>
+        <Column style={styles.message}>
+          {title ? (
+            <Text variant="captionStrong" numberOfLines={1} {...textProps}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="caption" {...textProps}>
+            {message}
+          </Text>
+        </Column>
       )}
       <Row isWrapping style={message === undefined && styles.wrappedActions}>
         {actions?.map((action) => (
@@ -75,7 +89,7 @@ export function ActionBar({ message, actions, tone, onDismiss }: ActionBarProps)
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACING.xs },
-  message: { paddingHorizontal: 10, paddingVertical: 6 },
+  message: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: 6 },
   wrappedActions: { flexShrink: 1, justifyContent: 'center' },
   action: {
     minWidth: MIN_TOUCH_SIZE,

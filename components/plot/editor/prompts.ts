@@ -4,6 +4,7 @@ import { computeLayout } from '@/lib/plan/layout';
 import { listSegments } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
 import { getLotLineName } from '@/lib/site/sideNames';
+import { getStreetLine } from '@/lib/text/address';
 import { formatCount, formatFeet } from '@/lib/text/format';
 
 import { dismissDrawingHint } from '../preferences';
@@ -38,14 +39,24 @@ function createProblemPrompt(editor: Editor): ActionBarProps | undefined {
   };
 }
 
-function createPostToolPrompt(editor: Editor, hasHint: boolean): ActionBarProps | undefined {
-  if (listSegments(getPlan(editor.job)).length === 0) {
-    const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
-    const action = editor.job.property.parcel
-      ? { label: 'Not my lot', onPress: chooseLot }
-      : { label: 'Type a side', onPress: () => openSheet(editor, { kind: 'addSegment' }) };
-    return { message: 'Tap the plan to place a post', actions: [action] };
+/** Names the lot that the lookup found, so that the user can tell whether it is theirs. */
+function createEmptyPlanPrompt(editor: Editor): ActionBarProps {
+  const { parcel, addressText } = editor.job.property;
+  const message = 'Tap the plan to place a post';
+  if (!parcel) {
+    const addSegment = (): void => openSheet(editor, { kind: 'addSegment' });
+    return { message, actions: [{ label: 'Type a side', onPress: addSegment }] };
   }
+  const chooseLot = (): void => openJobScreen(editor, 'lookup', { action: 'choose-lot' });
+  return {
+    title: getStreetLine(addressText),
+    message,
+    actions: [{ label: 'Not my lot', onPress: chooseLot }],
+  };
+}
+
+function createPostToolPrompt(editor: Editor, hasHint: boolean): ActionBarProps | undefined {
+  if (listSegments(getPlan(editor.job)).length === 0) return createEmptyPlanPrompt(editor);
   if (!hasHint) return undefined;
   return {
     message: 'Drag a post, or hold to delete it.\nTap a length to type it.',

@@ -11,6 +11,7 @@ import { savePlanWithUndo } from '@/components/ui/undoToast';
 import type { YardProposal } from '@/lib/plan/backYard';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
 import { computeTotals } from '@/lib/plan/layout';
+import { describeYardLimit } from '@/lib/rules/limits';
 import { getFrontFrame } from '@/lib/site/lotLines';
 import { formatCount, formatLength } from '@/lib/text/format';
 import { formatHeights } from '@/lib/text/sizes';
@@ -25,6 +26,7 @@ const TITLES: Record<YardProposal['kind'], string> = {
   front_corners: 'From the front of the house',
   whole_lot: 'The whole lot',
 };
+const UNKNOWN_LIMIT_CAUTION = 'Ask the city how tall it can be in front';
 const MAX_ROW_FONT_SCALE = 1.3;
 
 function ProposalCard({
@@ -41,6 +43,10 @@ function ProposalCard({
   ];
   const replacedText =
     replacedLengthFt > 0 ? `the ${formatLength(replacedLengthFt)} you drew` : null;
+  const cautions = [
+    kind === 'whole_lot' && !describeYardLimit(editor.job, 'front') && UNKNOWN_LIMIT_CAUTION,
+    replacedText && `Replaces ${replacedText}`,
+  ].flatMap((caution) => caution || []);
   const acceptProposal = (): void => {
     if (replacedText) savePlanWithUndo(editor.job.id, plan, `Replaced ${replacedText}`);
     else applyEdit(editor, plan);
@@ -50,11 +56,7 @@ function ProposalCard({
   };
   return (
     <Touchable
-      aria-label={[
-        TITLES[kind],
-        ...details,
-        ...(replacedText ? [`replaces ${replacedText}`] : []),
-      ].join(', ')}
+      aria-label={[TITLES[kind], ...details, ...cautions].join(', ')}
       onPress={acceptProposal}
       style={[styles.card, !isStacked && styles.row]}
     >
@@ -64,11 +66,11 @@ function ProposalCard({
         <Text variant="caption" color="textMuted">
           {details.join('\n')}
         </Text>
-        {replacedText !== null && (
-          <Text variant="captionStrong" color="check">
-            Replaces {replacedText}
+        {cautions.map((caution) => (
+          <Text key={caution} variant="captionStrong" color="check">
+            {caution}
           </Text>
-        )}
+        ))}
       </Column>
     </Touchable>
   );
@@ -79,14 +81,20 @@ export function ProposalSheet({
   proposals,
 }: EditorProps & { proposals: YardProposal[] }): ReactElement {
   const { lot } = editor.job.property.site;
+  const hasFront = lot !== null && getFrontFrame(lot) !== null;
+  const hasBackYard = proposals.some(({ kind }) => kind !== 'whole_lot');
+  const isPlanEmpty = editor.job.fence.design.runs.length === 0;
   return (
     <Sheet title="Where does it go?" onClose={() => closeSheet(editor)}>
+      {hasFront && !hasBackYard && isPlanEmpty && (
+        <Text color="textMuted">There isn’t room for a fence behind the house.</Text>
+      )}
       <Column gap="sm">
         {proposals.map((proposal) => (
           <ProposalCard key={proposal.kind} editor={editor} proposal={proposal} />
         ))}
       </Column>
-      {lot && !getFrontFrame(lot) && (
+      {!hasFront && (
         <Column gap="sm">
           <Text color="textMuted">To fence only the back yard, mark which side is the front.</Text>
           <Button
