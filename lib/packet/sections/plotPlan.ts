@@ -1,6 +1,7 @@
 import { drawPlotPlan } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import type { TitleBlock } from '@/lib/drawing/plotPlan/titleBlock';
 import { getPlan, type Job } from '@/lib/model/job';
+import type { Property } from '@/lib/model/property';
 import { getOwner, listParties } from '@/lib/permit/contacts';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { describeLotSource, getNorthDirection } from '@/lib/site/lotSource';
@@ -11,12 +12,20 @@ import { renderSvg } from '../svg';
 import { describeParcel, describeWork, getSubtitle, type PacketContent } from './content';
 import { renderFenceSchedule } from './fenceSchedule';
 
+/** The office and its credit line, or the credit line alone when it names the office. */
+function describeParcelSource({
+  sourceOfficeName,
+  credit,
+}: NonNullable<Property['parcel']>): string {
+  if (sourceOfficeName && credit?.includes(sourceOfficeName)) return credit;
+  return [sourceOfficeName, credit].filter(Boolean).join('. ');
+}
+
 function describeLotLines({ property: { site, parcel } }: Job): string {
   const { lot } = site;
   if (!lot) return 'No lot lines are shown. The fence is drawn from the applicant’s measurements.';
   const isCountyOutline = lot.source === 'county' && parcel !== null;
-  const credit =
-    isCountyOutline && [parcel.sourceOfficeName, parcel.credit].filter(Boolean).join('. ');
+  const credit = isCountyOutline && describeParcelSource(parcel);
   return [
     `Lot lines: ${describeLotSource(lot)}${credit ? ` (${credit.replace(/\.$/, '')})` : ''}.`,
     isCountyOutline && 'They may be several feet off.',

@@ -78,7 +78,8 @@ export const COVER_STYLE = html`<style>
     flex: none;
     width: 7pt;
     height: 7pt;
-    margin-top: 2pt;
+    margin-top: 1pt;
+    box-sizing: border-box;
     border: 0.7pt solid var(--ink);
   }
 </style>`;
