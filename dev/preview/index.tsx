@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './fontScale';
 import './polyfills';
+import './switchThumb';
 
 import { registerRootComponent } from 'expo';
 
