@@ -8,13 +8,19 @@ import { openApp, readStoredJobs, tapButton } from './support/app';
 import { tapPlan } from './support/canvas';
 
 const TAP_INTERVAL_MS = 120;
+const SLOW_TAP_INTERVAL_MS = 300;
+const FRAME_MS = 20;
 
-/** Taps the button's center twice, whatever is there by the second tap. */
-async function doubleTapButton(page: Page, name: string) {
+/** Returns a function that taps where the button's center is now, whatever is there by then. */
+async function locateButton(page: Page, name: string) {
   const button = page.getByRole('button', { name, exact: true });
   await button.tap({ trial: true });
   const { x, y, width, height } = (await button.boundingBox())!;
-  const tapCenter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  return () => page.touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+async function doubleTapButton(page: Page, name: string) {
+  const tapCenter = await locateButton(page, name);
   await Promise.all([tapCenter(), page.waitForTimeout(TAP_INTERVAL_MS).then(tapCenter)]);
   await expect(page.getByTestId('tap-shield')).toHaveCount(0);
 }
@@ -34,11 +40,25 @@ test('a double tap on "Find my lot" does not cancel the lookup', async ({ page }
 
 test('a double tap on "Fence the back yard" does not choose a picture', async ({ page }) => {
   const job = createCoveredJob({ plan: { ...EMPTY_PLAN, site: createSite() } });
+  await page.clock.install();
   await openApp(page, `/jobs/${job.id}/plot`, [job]);
+  const tapCenter = await locateButton(page, 'Fence the back yard');
+  const lastPicture = page.getByRole('button', { name: /^The whole lot/ });
 
-  await doubleTapButton(page, 'Fence the back yard');
+  // With the clock paused, the sheet is under the finger by the second tap on any machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await tapCenter();
+  for (let elapsedMs = 0; elapsedMs < SLOW_TAP_INTERVAL_MS; elapsedMs += FRAME_MS) {
+    await page.clock.runFor(FRAME_MS);
+    await page.waitForTimeout(FRAME_MS);
+  }
+  await expect(lastPicture).toBeInViewport({ ratio: 0.5 });
+  await tapCenter();
+  await page.clock.resume();
 
-  await expect(page.getByText('Where does it go?')).toBeVisible();
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+  await expect(page.getByLabel(/^Total 0\.0 ft/)).toBeVisible();
+  await expect(lastPicture).toBeInViewport();
 });
 
 test('a double tap on "Delete job" does not open the job beneath', async ({ page }) => {
