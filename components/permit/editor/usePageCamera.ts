@@ -26,6 +26,8 @@ type PageCamera = {
 const MAX_SCALE = 3;
 /** Shows a form's 10 pt text at the size of the app's smallest. */
 const READABLE_SCALE = 1.2;
+/** From this scale on, as on a tablet, the page's whole width is readable. */
+const MIN_FITTED_SCALE = 0.85;
 /** In page points: room for a label before its blank, and the part of a blank that must show. */
 const LABEL_WIDTH = 110;
 const MIN_VISIBLE_WIDTH = 120;
@@ -69,7 +71,7 @@ export function usePageCamera(
 ): PageCamera {
   const frame = useMemo(() => ({ page: { width, height }, viewport }), [width, height, viewport]);
   const minScale = (viewport.width - 2 * PAGE_MARGIN) / width;
-  const startScale = Math.max(minScale, READABLE_SCALE);
+  const startScale = minScale >= MIN_FITTED_SCALE ? minScale : READABLE_SCALE;
   const camera = useSharedValue(
     constrainCamera(
       {

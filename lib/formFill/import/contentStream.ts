@@ -91,7 +91,7 @@ class ContentInterpreter {
     resources: PDFObject | undefined,
     depth: number,
   ): void {
-    if (depth > MAX_NESTING_DEPTH) return;
+    if (depth > MAX_NESTING_DEPTH || this.operationCount >= MAX_OPERATION_COUNT) return;
     const parts = streams.flatMap((stream) => {
       if (!(stream instanceof PDFRawStream) || this.remainingBytes <= 0) return [];
       const bytes = decodeStream(stream, this.remainingBytes);
@@ -99,8 +99,8 @@ class ContentInterpreter {
       return bytes ? [bytes, '\n'] : [];
     });
     forEachOperation(mergeIntoTypedArray(...parts), (name, operands) => {
-      if (++this.operationCount <= MAX_OPERATION_COUNT)
-        this.runOperation(name, operands, resources, depth);
+      this.runOperation(name, operands, resources, depth);
+      return ++this.operationCount < MAX_OPERATION_COUNT;
     });
   }
 

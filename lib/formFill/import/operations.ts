@@ -1,10 +1,12 @@
-import { arrayAsString, PDFHexString, PDFString } from '@cantoo/pdf-lib';
+import { PDFHexString, PDFString } from '@cantoo/pdf-lib';
 
 /** A name is a string and a PDF string is its bytes. The elements of an array are listed flat. */
 export type Operand = number | string | Uint8Array;
 
 /** Longer content is a detailed drawing, whose paths would take seconds to interpret. */
 const MAX_DETAILED_LENGTH = 150_000;
+
+const CHUNK_LENGTH = 8192;
 
 const TOKEN_PATTERN = new RegExp(
   [
@@ -19,6 +21,17 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+/** pdf-lib's `arrayAsString` appends one character at a time, which is slow without a JIT. */
+function decodeLatin1(bytes: Uint8Array): string {
+  const chunks: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
+    chunks.push(
+      Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + CHUNK_LENGTH)),
+    );
+  }
+  return chunks.join('');
+}
+
 /** Replaces each long run of path operators with an empty path. */
 function removeDrawings(content: string): string {
   return content.replace(/[-.\d\smlcvyhS]{600,}/g, (run) => {
@@ -30,21 +43,22 @@ function removeDrawings(content: string): string {
 }
 
 /**
- * Calls `runOperation` for each operation of a content stream, skipping what is malformed. pdf-lib's
- * `parseContentStream` never returns for a stray delimiter or an inline image with a Decode array.
+ * Calls `runOperation` for each operation of a content stream, until it returns false. What is
+ * malformed is skipped. pdf-lib's `parseContentStream` never returns for a stray delimiter
+ * or an inline image with a Decode array.
  */
 export function forEachOperation(
   bytes: Uint8Array,
-  runOperation: (name: string, operands: Operand[]) => void,
+  runOperation: (name: string, operands: Operand[]) => boolean,
 ): void {
-  const content = arrayAsString(bytes);
+  const content = decodeLatin1(bytes);
   const text = content.length > MAX_DETAILED_LENGTH ? removeDrawings(content) : content;
   const operands: Operand[] = [];
-  for (const token of text.match(TOKEN_PATTERN) ?? []) {
+  for (const [token] of text.matchAll(TOKEN_PATTERN)) {
     if (token[0] === '(') operands.push(PDFString.of(token.slice(1, -1)).asBytes());
     else if (token[0] === '<') operands.push(PDFHexString.of(token.replace(/\W/g, '')).asBytes());
     else if (token[0] === '/') operands.push(token.slice(1));
     else if (Number.isFinite(Number(token))) operands.push(Number(token));
-    else if (token[0] !== '%') runOperation(token, operands.splice(0));
+    else if (token[0] !== '%' && !runOperation(token, operands.splice(0))) return;
   }
 }
