@@ -42,6 +42,7 @@ const LAYERS = {
     'lot',
     'plot',
     'permit',
+    'quote',
     'packet',
   ],
 };

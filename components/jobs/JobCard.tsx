@@ -11,13 +11,17 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeCoverage, getJobSubtitle } from '@/lib/jobs/listing';
+import { getDisplayedStatus, STATUS_LABELS } from '@/lib/materials/quote/status';
+import { describeQuotedTotal } from '@/lib/materials/quote/totals';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { formatShortDate } from '@/lib/text/dates';
 import { formatCount, formatLength, formatNumber } from '@/lib/text/format';
 import { createStylesHook } from '@/lib/theme/hooks';
-import { RADIUS, SPACING } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
+
+import { QuoteStatusChip } from './QuoteStatusChip';
 
 /** Below this width, in text-scaled points, the thumbnail gives room to the text. */
 const MIN_REGULAR_WIDTH = 350;
@@ -44,6 +48,11 @@ export function JobCard({ job, optionNumber, today, onOpenMenu }: Props): ReactE
   const coverageLabel = describeCoverage(job);
   const failCount = evaluateRules(job).filter(({ verdict }) => verdict === 'fail').length;
   const failLabel = failCount > 0 ? formatCount(failCount, 'fail') : null;
+  const { quote } = job.documents;
+  const quoteStatus = quote && getDisplayedStatus(quote, new Date(today));
+  const totalText = quote && (describeQuotedTotal(quote) ?? 'No total yet');
+  const quoteLabel =
+    quoteStatus && `Quote for ${title}, ${totalText}, ${STATUS_LABELS[quoteStatus]}`;
   return (
     <View style={styles.card}>
       <Touchable
@@ -86,6 +95,18 @@ export function JobCard({ job, optionNumber, today, onOpenMenu }: Props): ReactE
           </Row>
         </Column>
       </Touchable>
+      {quoteStatus && quoteLabel ? (
+        <Touchable
+          aria-label={quoteLabel}
+          onPress={() => router.navigate(getJobHref(job.id, 'quote'))}
+          style={styles.quote}
+        >
+          <Text variant="label" isTabular>
+            {totalText}
+          </Text>
+          <QuoteStatusChip status={quoteStatus} />
+        </Touchable>
+      ) : null}
       <IconButton
         icon={Ellipsis}
         color="textMuted"
@@ -113,6 +134,19 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.sm,
     marginRight: SPACING.xl,
     marginBottom: 2,
+  },
+  quote: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    marginHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
   chips: { flexShrink: 1 },
   menuButton: { position: 'absolute', top: 3, right: -2 },

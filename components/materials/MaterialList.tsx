@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Shovel from 'lucide-react-native/icons/shovel';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
+import { getJobHref } from '@/components/navigation/routes';
 import { Card, ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -57,6 +60,12 @@ export function MaterialList({ job, takeoff, prices, onOpenSheet }: Props): Reac
           detail={describeDepthSource(settings, heightFt) ?? undefined}
           icon={Shovel}
           onPress={() => onOpenSheet({ kind: 'postHoles' })}
+        />
+        <ListRow
+          title="Layout sheet"
+          detail="Where to dig each post"
+          icon={Ruler}
+          onPress={() => router.navigate(getJobHref(job.id, 'preview', { kind: 'layout' }))}
         />
         {tearOutFt > 0 && (
           <ListRow title="Old fence to take out" detail={formatLength(tearOutFt)} icon={Trash2} />

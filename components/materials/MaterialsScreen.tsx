@@ -1,14 +1,19 @@
+import { router } from 'expo-router';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Tag from 'lucide-react-native/icons/tag';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getJobHref } from '@/components/navigation/routes';
 import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Row } from '@/components/ui/Stack';
 import { showToast } from '@/components/ui/Toast';
 import { WideContent } from '@/components/ui/WideContent';
 import { PRICES } from '@/lib/jobs/prices';
@@ -23,7 +28,7 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { ComparisonList } from './ComparisonList';
 import { MaterialList } from './MaterialList';
-import { OmittedGatesNotice } from './notices';
+import { OmittedGatesNotice, UnappliedOptionNotice } from './notices';
 import { type OpenSheet, SheetHost } from './SheetHost';
 
 const VIEWS = [
@@ -76,13 +81,29 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
           </>
         }
         footer={
-          isComparing && (
+          isComparing ? (
             <Button
               label={`Prices for ${getMaterial(compared.style.materialId).name.toLowerCase()}`}
               icon={Tag}
               variant="secondary"
               onPress={() => setSheet({ kind: 'prices' })}
             />
+          ) : (
+            <Row gap="sm" isWrapping>
+              <Button
+                label="Quote"
+                icon={ReceiptText}
+                variant="secondary"
+                onPress={() => router.navigate(getJobHref(job.id, 'quote'))}
+                style={styles.action}
+              />
+              <Button
+                label="Order"
+                icon={ShoppingCart}
+                onPress={() => setSheet({ kind: 'order' })}
+                style={styles.action}
+              />
+            </Row>
           )
         }
         aside={!hasColumns && <PlanView job={job} />}
@@ -91,6 +112,7 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
         <Content>
           {!isLargeWindow && viewControl}
           <OmittedGatesNotice job={job} />
+          <UnappliedOptionNotice job={job} />
           {isComparing ? (
             <ComparisonList
               job={job}
@@ -109,7 +131,7 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
       {sheet && (
         <SheetHost
           sheet={sheet}
-          jobId={job.id}
+          job={job}
           takeoff={takeoff}
           prices={prices}
           onClose={() => setSheet(undefined)}
@@ -120,5 +142,6 @@ export function MaterialsScreen({ job }: { job: Job }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '40%' },
   headerControl: { width: 360, alignSelf: 'center', paddingBottom: SPACING.sm },
 });

@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 
 import type { Prices } from '@/lib/materials/pricing';
 import type { Takeoff } from '@/lib/materials/takeoff';
+import type { Job } from '@/lib/model/job';
 
 import { LineSheet } from './LineSheet';
+import { OrderSheet } from './OrderSheet';
 import { PostHolesSheet } from './PostHolesSheet';
 import { PricesSheet } from './PricesSheet';
 import { SizesSheet } from './SizesSheet';
 
 export type OpenSheet =
-  | { kind: 'prices' | 'postHoles' }
+  | { kind: 'prices' | 'postHoles' | 'order' }
   | { kind: 'sizes'; styleId: string }
   | { kind: 'line'; lineId: string };
 
 type Props = {
   sheet: OpenSheet;
-  jobId: string;
+  job: Job;
   takeoff: Takeoff;
   prices: Prices;
   onClose: () => void;
@@ -23,12 +25,15 @@ type Props = {
 
 export function SheetHost({
   sheet,
-  jobId,
+  job,
   takeoff,
   prices,
   onClose,
 }: Props): ReactElement | undefined {
+  const jobId = job.id;
   switch (sheet.kind) {
+    case 'order':
+      return <OrderSheet job={job} onClose={onClose} />;
     case 'prices':
       return <PricesSheet takeoff={takeoff} prices={prices} onClose={onClose} />;
     case 'postHoles':

@@ -6,9 +6,11 @@ import { getJobHref } from '@/components/navigation/routes';
 import { Notice } from '@/components/ui/Notice';
 import { TextLink } from '@/components/ui/TextLink';
 import { changeJobWithUndo } from '@/components/ui/undoToast';
+import { applyOption } from '@/lib/jobs/quoteEdits';
 import { updateTakeoffInputs } from '@/lib/jobs/takeoffEdits';
 import { describeOmittedGates } from '@/lib/materials/listText';
 import { describeDepthShortfall, getPostDepth } from '@/lib/materials/postDepth';
+import { findUnappliedOption } from '@/lib/materials/quote/snapshot';
 import { listTakeoffHeights, type Takeoff } from '@/lib/materials/takeoff';
 import { getPlan, type Job } from '@/lib/model/job';
 import { joinUnits } from '@/lib/text/joinUnits';
@@ -27,6 +29,29 @@ export function OmittedGatesNotice({ job }: { job: Job }): ReactElement | null {
       <TextLink
         label="Open the plan"
         onPress={() => router.dismissTo(getJobHref(job.id, 'plot'))}
+      />
+    </Notice>
+  );
+}
+
+/** Shown while the order and the layout sheet would be for another fence than the accepted one. */
+export function UnappliedOptionNotice({ job }: { job: Job }): ReactElement | null {
+  const option = findUnappliedOption(job);
+  if (!option) return null;
+  return (
+    <Notice
+      tone="check"
+      icon={TriangleAlert}
+      title="The plan isn’t the accepted option"
+      message={`Your client accepted ${option.title}.`}
+    >
+      <TextLink
+        label="Use it in the plan"
+        onPress={() =>
+          changeJobWithUndo(job.id, `The plan is now ${option.title}`, () =>
+            applyOption(job.id, option),
+          )
+        }
       />
     </Notice>
   );

@@ -11,6 +11,7 @@ export type JobScreenName =
   | 'send'
   | 'rules'
   | 'materials'
+  | 'quote'
   | 'packet'
   | 'letter'
   | 'photos'

@@ -6,12 +6,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { saveQuote } from '@/lib/jobs/quoteEdits';
+import { setStatus } from '@/lib/materials/quote/status';
 import type { Job } from '@/lib/model/job';
 import type { BuiltDocument } from '@/lib/packet/buildDocument';
 import type { DocumentKind } from '@/lib/packet/documentKinds';
@@ -37,6 +41,16 @@ const FAILURES = {
   },
 };
 
+/** A share sheet does not say whether it was canceled, so this can be undone. */
+function markQuoteSent({ id, documents: { quote } }: Job): void {
+  if (quote?.status !== 'draft') return;
+  // The preview would be built again for the changed job.
+  navigateBack();
+  changeJobWithUndo(id, 'Marked as sent', () =>
+    saveQuote(id, setStatus(quote, 'sent', new Date())),
+  );
+}
+
 type Props = { job: Job; kind: DocumentKind; document: BuiltDocument };
 
 export function DocumentViewer({ job, kind, document }: Props): ReactElement {
@@ -51,6 +65,7 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
     runAction(name, async () => {
       await (name === 'print' ? printer.printFile(path) : sharing.sharePdf(path));
       setShowsNextSteps(nextSteps.length > 0);
+      if (kind === 'quote') markQuoteSent(job);
     });
   const summary = `${formatCount(document.pageCount, 'page')} · ${formatFileSize(document.sizeBytes)}`;
   useAnnouncement(`Your PDF is ready. ${summary}`);
@@ -75,9 +90,11 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
           style={styles.action}
         />
       </Row>
-      <Text variant="caption" color="textMuted" isCentered>
-        Print single-sided, at 100% scale.
-      </Text>
+      {(kind === 'everything' || kind === 'city' || kind === 'neighbor') && (
+        <Text variant="caption" color="textMuted" isCentered>
+          Print single-sided, at 100% scale.
+        </Text>
+      )}
     </>
   );
 

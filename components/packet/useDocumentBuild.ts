@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { waitForPaint } from '@/components/ui/waitForPaint';
+import { getLogoPath } from '@/lib/jobs/company';
 import { PRICES } from '@/lib/jobs/prices';
 import type { Job } from '@/lib/model/job';
 import { buildDocument, type BuildStep, type BuiltDocument } from '@/lib/packet/buildDocument';
@@ -49,6 +50,7 @@ export function useDocumentBuild(
       request: { kind, recipientId },
       prices: getPreference(PRICES),
       date: new Date(),
+      logoPath: getLogoPath(job.people.contractor),
       onStep,
     }).then(
       (document) => publishState({ status: 'built', document }),

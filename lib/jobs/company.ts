@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
+import type { Job } from '@/lib/model/job';
+import type { Contractor } from '@/lib/model/people';
 import { INITIAL_QUOTE_DEFAULTS, type QuoteDefaults, quoteDefaultsSchema } from '@/lib/model/quote';
 import { getPreference, isPreferenceStored, type Preference } from '@/lib/storage/preferences';
+import { cleanText } from '@/lib/text/cleanText';
+
+import { SAVED_CONTRACTOR } from './savedContractor';
 
 export const COMPANY_DIRECTORY = 'company';
 
@@ -23,4 +28,26 @@ export function listCompanyFileNames(): string[] | null {
   if (!isPreferenceStored(COMPANY_LOGO)) return null;
   const logo = getPreference(COMPANY_LOGO);
   return logo ? [logo.fileName] : [];
+}
+
+/** The company on the job's quote: its own contractor, else the saved one. */
+export function getCompany({ people }: Job, savedContractor: Contractor | null): Contractor {
+  return cleanText(people.contractor.name) === '' && savedContractor
+    ? savedContractor
+    : people.contractor;
+}
+
+export function isSavedCompany({ name }: Contractor): boolean {
+  const savedName = getPreference(SAVED_CONTRACTOR)?.name ?? '';
+  return cleanText(name).toLowerCase() === cleanText(savedName).toLowerCase();
+}
+
+export function getCompanyFilePath(fileName: string): string {
+  return `${COMPANY_DIRECTORY}/${fileName}`;
+}
+
+/** The saved logo, unless `company` is another one, as in a job that someone else sent. */
+export function getLogoPath(company: Contractor): string | undefined {
+  const logo = getPreference(COMPANY_LOGO);
+  return logo && isSavedCompany(company) ? getCompanyFilePath(logo.fileName) : undefined;
 }

@@ -66,6 +66,7 @@ export function listClientData(job: Job): string[] {
     countLost(documents.photos, [], 'photo'),
     countLost(documents.attachments, [], 'attachment'),
     documents.cityForm && 'the filled-in form',
+    documents.quote && 'the quote',
   ].filter((item): item is string => typeof item === 'string' && item !== '');
   const isUnchanged =
     JSON.stringify([people, documents]) === JSON.stringify([cleared.people, cleared.documents]);

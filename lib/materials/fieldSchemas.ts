@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
+import { MAX_VALID_DAYS } from '@/lib/model/quote';
 import type { PicketLayout } from '@/lib/model/takeoffInputs';
 import { validatePostSpacing } from '@/lib/plan/limits';
 import { formatDollars, formatNumber } from '@/lib/text/format';
@@ -44,6 +45,10 @@ function parseInchesInRange(text: string, minIn: number, maxIn: number): number 
     : `Enter ${minIn} to ${maxIn} inches.`;
 }
 
+function parsePercent(text: string): number | null {
+  return parseNumber(text.replace(/ *(?:[%％]|percent)$/i, ''));
+}
+
 export const quantityFieldSchema = createFieldSchema<number>((text) => {
   const result = parseQuantity(text);
   return typeof result === 'number' ? result : QUANTITY_MESSAGES[result];
@@ -58,7 +63,7 @@ export const priceFieldSchema = createFieldSchema<number | null>((text) => {
 });
 
 export const wasteFieldSchema = createFieldSchema<number>((text) => {
-  const percent = parseNumber(text.replace(/ *(?:[%％]|percent)$/i, ''));
+  const percent = parsePercent(text);
   if (percent === null) return 'Enter a percent in digits, like 5 or 7½.';
   return percent <= MAX_WASTE_PERCENT ? percent : `Enter 0 to ${MAX_WASTE_PERCENT} percent.`;
 });
@@ -104,3 +109,23 @@ export const picketOverlapFieldSchema = picketGapFieldSchema.transform((sizeIn) 
 export function validatePicketLayout({ widthIn, gapIn }: PicketLayout): string | null {
   return gapIn >= 0 || -2 * gapIn < widthIn ? null : 'Overlap less than half a board.';
 }
+
+/** Exact to three decimals, as some sales taxes are. Empty text gives 0. */
+function createPercentSchema(maxPercent: number): FieldSchema<number> {
+  return createFieldSchema<number>((text) => {
+    const percent = text === '' ? 0 : parsePercent(text);
+    if (percent === null) return 'Enter a percent in digits, like 6 or 7.25.';
+    if (percent > maxPercent) return `Enter 0 to ${maxPercent} percent.`;
+    return roundNumber(percent, 3) === percent ? percent : 'Use up to three decimals.';
+  });
+}
+
+export const shareFieldSchema = createPercentSchema(100);
+export const taxFieldSchema = createPercentSchema(25);
+export const markupFieldSchema = createPercentSchema(500);
+
+export const validDaysFieldSchema = createFieldSchema<number>((text) => {
+  const count = parseQuantity(text.replace(/ *days?$/i, ''));
+  const isValid = typeof count === 'number' && count >= 1 && count <= MAX_VALID_DAYS;
+  return isValid ? count : `Enter 1 to ${MAX_VALID_DAYS} days.`;
+});

@@ -8,7 +8,7 @@ import { formatHeights, formatSpacing } from '@/lib/text/sizes';
 
 import { compareMaterials } from './comparison';
 import { listModelHeights } from './fenceModel';
-import { listStyleNotes } from './notes';
+import { listOrderGroups } from './order';
 import { EMPTY_PRICES } from './pricing';
 import { calculateTakeoff, type StyleTakeoff } from './takeoff';
 
@@ -33,17 +33,16 @@ function formatMessage(job: Job, title: string, paragraphs: Paragraph[]): string
 
 /** The list as plain text for a supplier. It holds no price. */
 export function formatListText(job: Job): string {
-  const { styles, settings, tearOutFt } = calculateTakeoff(job);
+  const { tearOutFt } = calculateTakeoff(job);
   return formatMessage(job, 'Fence materials', [
-    ...styles.flatMap(({ title, summaryText, lines, model }) => [
+    ...listOrderGroups(job).flatMap(({ title, summaryText, colorText, lines, notes }) => [
       [
         title.toUpperCase(),
         summaryText,
-        ...lines
-          .filter(({ quantity }) => quantity > 0)
-          .map(({ name, quantity }) => `• ${name}: ${formatNumber(quantity, 0)}`),
+        colorText && `Color: ${colorText}`,
+        ...lines.map(({ name, quantity }) => `• ${name}: ${formatNumber(quantity, 0)}`),
       ],
-      listStyleNotes(model, settings),
+      notes,
     ]),
     [tearOutFt > 0 && `Old fence to take out: ${formatLength(tearOutFt)}`],
   ]);

@@ -1,5 +1,6 @@
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
 import { getMaterial, getPicketLayout, getStyleColor } from '@/lib/model/catalog';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { getRaisedHeight } from '@/lib/plan/segments';
 import { formatFeet } from '@/lib/text/format';
@@ -53,16 +54,21 @@ function listSlopeNotes({ style, heightGroups }: StyleModel): (string | false)[]
   ];
 }
 
+/** Null unless the style's color is a stain or paint, which no list or quote includes. */
+export function describeFinish(style: FenceStyle): string | null {
+  const color = getStyleColor(style);
+  const needsFinish = getMaterial(style.materialId).isColoredOnSite && color.id !== 'natural';
+  return needsFinish ? `${color.name} stain or paint is extra.` : null;
+}
+
 /** What the buyer or builder of one style must know beyond its quantities. */
 export function listStyleNotes(model: StyleModel, inputs: TakeoffInputs): string[] {
   const { style, heightGroups } = model;
-  const color = getStyleColor(style);
-  const needsFinish = getMaterial(style.materialId).isColoredOnSite && color.id !== 'natural';
   return [
     ...heightGroups.map(({ heightFt }) => describeTrim(model, inputs, heightFt)),
     getRaisedHeight(style) > 0 &&
       `The gap below raises the top by ${formatInches(style.groundGapIn)}.`,
     ...listSlopeNotes(model),
-    needsFinish && `${color.name} stain or paint is extra.`,
+    describeFinish(style),
   ].filter((note) => typeof note === 'string');
 }

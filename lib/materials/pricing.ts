@@ -3,9 +3,10 @@ import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { MaterialId } from '@/lib/model/takeoffInputs';
 import { formatCount } from '@/lib/text/format';
 import { groupValues } from '@/lib/utils/groupValues';
-import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { ItemKind } from './lines/item';
+import { multiplyCents } from './money';
 import type { Takeoff, TakeoffLine } from './takeoff';
 
 /** Integer cents per unit, by product id. Every price is typed by the user. */
@@ -51,6 +52,10 @@ export function getLaborProductId(materialId: MaterialId): string {
   return `${materialId}:labor`;
 }
 
+export function estimateRelativeCost({ kind, quantity }: TakeoffLine): number {
+  return quantity * RELATIVE_UNIT_COSTS[kind];
+}
+
 function sumAmounts(costs: LineCost[]): number {
   return sumNumbers(costs.map(({ amountCents }) => amountCents));
 }
@@ -71,7 +76,7 @@ export function priceTakeoff({ lines, styles }: Takeoff, prices: Prices): Estima
   const laborCosts = styles.flatMap(({ style, lengthFt }, index): LaborCost[] => {
     const unitCents = prices[laborIds[index]];
     if (unitCents === undefined) return [];
-    return [{ style, lengthFt, unitCents, amountCents: roundNumber(unitCents * lengthFt, 0) }];
+    return [{ style, lengthFt, unitCents, amountCents: multiplyCents(unitCents, lengthFt) }];
   });
   if (laborCosts.length > 0) {
     for (const id of laborIds) if (prices[id] === undefined) unpricedIds.add(id);
@@ -99,7 +104,7 @@ export function listPriceEntries({ lines, styles }: Takeoff): PriceEntry[] {
   const createLabel = (name: string, users: { style: FenceStyle }[]): string =>
     styles.length > 1 && users.length === 1 ? `${describeStyle(users[0].style)}: ${name}` : name;
   const getWeight = (productLines: TakeoffLine[]): number =>
-    sumNumbers(productLines.map(({ kind, quantity }) => quantity * RELATIVE_UNIT_COSTS[kind]));
+    sumNumbers(productLines.map(estimateRelativeCost));
   const products = groupValues(lines, ({ productId }) => productId)
     .sort((a, b) => getWeight(b) - getWeight(a))
     .map((productLines): PriceEntry => ({

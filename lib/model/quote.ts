@@ -8,9 +8,10 @@ export const MAX_OPTION_COUNT = 3;
 export const MAX_EXTRA_LINE_COUNT = 8;
 export const MAX_EXTRA_LINE_LENGTH = 80;
 export const MAX_TERMS_LENGTH = 1500;
+export const MAX_TERMS_LINE_COUNT = 20;
 export const MAX_VALID_DAYS = 365;
 
-export const QUOTE_STATUSES = ['draft', 'sent', 'accepted', 'declined'] as const;
+const QUOTE_STATUSES = ['draft', 'sent', 'accepted', 'declined'] as const;
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
 
 const centsSchema = z.int().nonnegative();
@@ -24,6 +25,9 @@ const quoteLineSchema = z.object({
   kind: z.enum(['fence', 'gates', 'tear_out']),
   /** Empty for tear-out. Lines with the same kind and style share a row across options. */
   styleId: z.string(),
+  /** "6 ft white vinyl". Empty for tear-out. */
+  styleName: z.string().default(''),
+  /** How much: "66.0 ft" or "4 ft single gate". */
   description: z.string(),
   /** Null while `missingPriceLabels` is not empty. */
   amountCents: centsSchema.nullable(),
@@ -54,7 +58,7 @@ const quoteCostsSchema = z.object({
   markupPercent: percentSchema,
 });
 
-export const quoteTermsSchema = z.object({
+const quoteTermsSchema = z.object({
   taxPercent: percentSchema,
   depositPercent: percentSchema,
   validDays: z.int().positive(),
@@ -105,7 +109,6 @@ export type QuoteCosts = z.infer<typeof quoteCostsSchema>;
 export type QuoteTerms = z.infer<typeof quoteTermsSchema>;
 export type QuoteDefaults = z.infer<typeof quoteDefaultsSchema>;
 export type Substitution = z.infer<typeof substitutionSchema>;
-export type ExtraLine = z.infer<typeof extraLineSchema>;
 export type Discount = z.infer<typeof discountSchema>;
 
 export const INITIAL_QUOTE_DEFAULTS: QuoteDefaults = {

@@ -32,6 +32,8 @@ type BuildOptions = {
   request: DocumentRequest;
   prices: Prices;
   date: Date;
+  /** See `SectionContext`. */
+  logoPath?: string;
   /** Awaited before each step. A rejection cancels the build. */
   onStep?: (step: BuildStep) => Promise<void>;
 };
@@ -40,13 +42,23 @@ type BuildOptions = {
 export async function buildDocument(
   job: Job,
   { files, cache, fonts, printer }: BuildServices,
-  { request, prices, date, onStep }: BuildOptions,
+  { request, prices, date, logoPath, onStep }: BuildOptions,
 ): Promise<BuiltDocument> {
   await onStep?.('drawing');
   const title = getDocumentTitle(job, request);
   const warnings: ChecklistItem[] = [];
   const addWarning = (warning: ChecklistItem): void => void warnings.push(warning);
-  const context: SectionContext = { job, date, prices, request, files, cache, fonts, addWarning };
+  const context: SectionContext = {
+    job,
+    date,
+    prices,
+    request,
+    logoPath,
+    files,
+    cache,
+    fonts,
+    addWarning,
+  };
   const sections: RenderedSection[] = [];
   for (const section of getDocumentDefinition(request).listSections(job)) {
     const renderedSection = await renderSection(section, context);

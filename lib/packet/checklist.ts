@@ -33,6 +33,7 @@ export type ChecklistItem = {
     | 'lookup'
     | 'rules'
     | 'materials'
+    | 'quote'
     | 'packet'
     | 'permit-form'
     | 'form'

@@ -7,16 +7,19 @@ import { listLetterCopies } from './letter/recipients';
 import { renderAttachments } from './sections/attachments';
 import { renderCover } from './sections/cover';
 import { renderElevations } from './sections/elevations';
+import { renderLayoutSheet } from './sections/layoutSheet';
 import { renderMarkedSurvey } from './sections/markedSurvey';
 import { renderMaterials } from './sections/materials';
 import { renderNeighborLetters } from './sections/neighborLetter';
+import { renderOrder } from './sections/order';
 import { renderOrdinanceCheck } from './sections/ordinanceCheck';
 import { renderPermitForm } from './sections/permitForm';
 import { renderPhotos } from './sections/photos';
 import { renderPlotPlan } from './sections/plotPlan';
+import { renderQuote } from './sections/quote';
 import type { Section, SectionRenderer } from './sections/section';
 
-export type DocumentKind = 'everything' | 'city' | 'neighbor';
+export type DocumentKind = 'everything' | 'city' | 'neighbor' | 'quote' | 'order' | 'layout';
 
 export type DocumentRequest = {
   kind: DocumentKind;
@@ -51,6 +54,10 @@ function getPacketSection(id: SectionId): Section {
   return { title: SECTION_TITLES[id], render: SECTION_RENDERERS[id] };
 }
 
+function defineSingleSection(title: string, render: SectionRenderer): DocumentDefinition {
+  return { title, listSections: () => [{ title, render }] };
+}
+
 const DOCUMENTS: Record<DocumentKind, DocumentDefinition> = {
   everything: {
     title: 'Fence packet',
@@ -61,6 +68,9 @@ const DOCUMENTS: Record<DocumentKind, DocumentDefinition> = {
     listSections: (job) => listIncludedCitySections(job).map(getPacketSection),
   },
   neighbor: { title: 'Neighbor letter', listSections: () => [getPacketSection('neighborLetter')] },
+  quote: defineSingleSection('Quote', renderQuote),
+  order: defineSingleSection('Supplier order', renderOrder),
+  layout: defineSingleSection('Layout sheet', renderLayoutSheet),
 };
 
 export function isDocumentKind(value: unknown): value is DocumentKind {

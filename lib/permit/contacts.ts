@@ -52,6 +52,15 @@ export function getTenant(job: Job): Contact {
     : EMPTY_CONTACT;
 }
 
+/** Who the fence is for: the tenant when the tenant applies, else the owner. */
+export function getClientRole({ people }: Job): 'owner' | 'tenant' {
+  return people.applicantRole === 'tenant' ? 'tenant' : 'owner';
+}
+
+export function getClient(job: Job): Contact {
+  return getClientRole(job) === 'tenant' ? getTenant(job) : getOwner(job);
+}
+
 /** Whether the owner or tenant builds the fence. A contractor who applies always builds it. */
 export function isSelfBuilt(job: Job): boolean {
   return job.people.isSelfBuilt === true && job.people.applicantRole !== 'contractor';

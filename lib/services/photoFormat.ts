@@ -7,6 +7,7 @@ import type { Size } from '@/lib/geometry/bounds';
 export const PHOTO_FORMATS = {
   photo: { maxEdgePixels: 1280, jpegQuality: 0.6 },
   document: { maxEdgePixels: 3000, jpegQuality: 0.7 },
+  logo: { maxEdgePixels: 600, jpegQuality: 0.92 },
 };
 
 export type PhotoPurpose = keyof typeof PHOTO_FORMATS;

@@ -38,3 +38,8 @@ export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
+
+/** "6%" or "8.875%". */
+export function formatPercent(percent: number): string {
+  return `${roundNumber(percent, 3)}%`;
+}

@@ -18,6 +18,13 @@ export function formatSpacing(spacingFt: number): string {
   return spacingIn % 6 === 0 ? formatFeet(spacingFt) : formatInches(spacingIn);
 }
 
+/** As read from a tape, to the nearest `stepIn`, a multiple of an eighth: "12′ 3½″". */
+export function formatTapeLength(lengthFt: number, stepIn = 0.25): string {
+  const totalIn = roundNumber((lengthFt * INCHES_PER_FOOT) / stepIn, 0) * stepIn;
+  const inchesText = `${Math.floor(totalIn % INCHES_PER_FOOT)}${EIGHTHS[(totalIn % 1) * EIGHTHS.length]}″`;
+  return `${Math.floor(totalIn / INCHES_PER_FOOT)}′\u00a0${inchesText}`;
+}
+
 /** Ascending, without duplicates. */
 export function listDistinctSizes(sizes: readonly number[]): number[] {
   return [...new Set(sizes)].sort((a, b) => a - b);

@@ -10,8 +10,14 @@ import type { ApplicantForm } from './useApplicantForm';
 
 type Role = 'owner' | 'tenant' | 'contractor';
 
-/** With `isLast`, no text field follows, so the last return key closes the keyboard. */
-type Props = { form: ApplicantForm; role: Role; isLast?: boolean };
+type Props = {
+  form: ApplicantForm;
+  role: Role;
+  /** Starts each label, in place of the role's possessive. */
+  subject?: string;
+  /** No text field follows, so the last return key closes the keyboard. */
+  isLast?: boolean;
+};
 
 const POSSESSIVES = { owner: 'Owner’s', tenant: 'Tenant’s', contractor: 'Contractor’s' };
 
@@ -26,7 +32,12 @@ function useAutofillImportance(form: ApplicantForm, role: Role): 'auto' | 'no' {
   return role === (applicantRole ?? 'owner') ? 'auto' : 'no';
 }
 
-export function ContactFields({ form, role, isLast }: Props): ReactElement {
+export function ContactFields({
+  form,
+  role,
+  subject = POSSESSIVES[role],
+  isLast,
+}: Props): ReactElement {
   const importantForAutofill = useAutofillImportance(form, role);
   const sharedProps = { ...VERBATIM_INPUT, control: form.control, importantForAutofill };
   return (
@@ -34,7 +45,7 @@ export function ContactFields({ form, role, isLast }: Props): ReactElement {
       <FormField
         {...sharedProps}
         name={`${role}.name`}
-        label={`${POSSESSIVES[role]} name`}
+        label={`${subject} name`}
         autoCapitalize="words"
         autoComplete="name"
         textContentType={role === 'contractor' ? 'organizationName' : 'name'}
@@ -42,14 +53,14 @@ export function ContactFields({ form, role, isLast }: Props): ReactElement {
       <FormField
         {...sharedProps}
         name={`${role}.phone`}
-        label={`${POSSESSIVES[role]} phone`}
+        label={`${subject} phone`}
         keyboardType="phone-pad"
         autoComplete="tel"
       />
       <FormField
         {...sharedProps}
         name={`${role}.email`}
-        label={`${POSSESSIVES[role]} e-mail`}
+        label={`${subject} e-mail`}
         keyboardType="email-address"
         autoCapitalize="none"
         autoComplete="email"
@@ -59,9 +70,13 @@ export function ContactFields({ form, role, isLast }: Props): ReactElement {
   );
 }
 
-type AddressProps = { form: ApplicantForm; role: Exclude<Role, 'tenant'> };
+type AddressProps = { form: ApplicantForm; role: Exclude<Role, 'tenant'>; subject?: string };
 
-export function AddressFields({ form, role }: AddressProps): ReactElement {
+export function AddressFields({
+  form,
+  role,
+  subject = POSSESSIVES[role],
+}: AddressProps): ReactElement {
   const importantForAutofill = useAutofillImportance(form, role);
   const sharedProps = { ...VERBATIM_INPUT, control: form.control, importantForAutofill };
   return (
@@ -69,7 +84,7 @@ export function AddressFields({ form, role }: AddressProps): ReactElement {
       <FormField
         {...sharedProps}
         name={`${role}.address.street`}
-        label={`${POSSESSIVES[role]} street address`}
+        label={`${subject} street address`}
         autoCapitalize="words"
         autoComplete="address-line1"
       />

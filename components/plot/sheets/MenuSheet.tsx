@@ -2,6 +2,7 @@ import Fence from 'lucide-react-native/icons/fence';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
@@ -56,6 +57,7 @@ export function MenuSheet({ editor }: EditorProps): ReactElement {
           title="Segments and gates"
           onPress={() => openSheet(editor, { kind: 'segments' })}
         />
+        <ListRow icon={ReceiptText} title="Quote" onPress={() => openJobScreen(editor, 'quote')} />
         <ListRow icon={ZoomIn} title="Zoom in" trailing={null} onPress={() => zoomIn(editor)} />
         <ListRow
           icon={MapPin}

@@ -52,6 +52,11 @@ const HARDWARE: { id: string; name: string; detail: string; countPerGate(gate: G
   },
 ];
 
+/** A gate's leaves or its hardware. Its posts count as fence. */
+export function isGateProduct({ kind, productId }: Pick<Item, 'kind' | 'productId'>): boolean {
+  return kind === 'gate' || HARDWARE.some(({ id }) => productId.endsWith(`:${id}`));
+}
+
 function listLeafItems({ style, material, model }: TakeoffContext): Item[] {
   const getProductId = ({ gate, segment }: SizedGate): string =>
     addVariantAndColor(

@@ -10,6 +10,8 @@ import type { PacketContent } from './content';
 export type SectionContext = PacketContent &
   Pick<Services, 'files' | 'cache' | 'fonts'> & {
     request: DocumentRequest;
+    /** The JPEG in `files` that heads a quote. */
+    logoPath?: string;
     /** Reports something that had to be left out of the document. */
     addWarning: (warning: ChecklistItem) => void;
   };

@@ -33,7 +33,7 @@ export function runWithFullStorage(task: () => Promise<unknown>) {
 }
 
 /** Builds the whole packet on a printer of blank pages. `text` is all that was printed or merged. */
-export async function buildPacketText(job, files) {
+export async function buildPacketText(job, files, options = {}) {
   const printedHtml = [];
   const renderPdf = (html: string) => {
     printedHtml.push(html);
@@ -43,7 +43,7 @@ export async function buildPacketText(job, files) {
   const { path, warnings } = await buildDocument(
     job,
     { files, cache, fonts: diskFonts, printer: { renderPdf } },
-    { request: { kind: 'everything' }, prices: {}, date: new Date(2027, 0, 9) },
+    { request: { kind: 'everything' }, prices: {}, date: new Date(2027, 0, 9), ...options },
   );
   const document = await PDFDocument.load(await cache.readBytes(path));
   const pageTexts = document

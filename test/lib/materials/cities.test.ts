@@ -22,7 +22,7 @@ test.each(CITIES)(
       { ...EMPTY_PLAN, site: SITE },
       {
         getOffset: () => getLotLineOffset(job, SIDE_LINE_INDEX),
-        getMaxHeight: () => null,
+        listHeightLimits: () => [],
       },
     ) as YardProposal[];
     const plan = { ...proposal.plan, gates: [] };

@@ -1,0 +1,67 @@
+import { type Page, test } from '@playwright/test';
+
+import { setStatus } from '@/lib/materials/quote/status';
+import { getPlan, replacePlan } from '@/lib/model/job';
+import { fillField, openApp, tapButton } from '@/test/e2e/support/app';
+import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
+import { changeJob, createChainLinkBan, createCity, createCoveredJob } from '@/test/fixtures/jobs';
+import { addQuote, TERMS } from '@/test/fixtures/quotes';
+
+import { captureScreen } from './captureScreen';
+
+async function captureSheet(page: Page, buttonName: RegExp | string, name: string, text: string) {
+  await tapButton(page, buttonName);
+  await captureScreen(page, name, text);
+  await tapButton(page, 'Close');
+}
+
+test('a first quote', async ({ page }) => {
+  const job = createCoveredJob();
+  await openApp(page, `/jobs/${job.id}/materials`, [job]);
+  await captureSheet(page, 'Order', 'quote-order', 'No prices');
+  await tapButton(page, 'Quote');
+  await captureScreen(page, 'quote-new', 'No total yet');
+  await tapButton(page, 'Add an option');
+  await captureScreen(page, 'quote-option', 'Option B');
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Enter prices');
+  await captureScreen(page, 'quote-prices', 'What your client pays');
+  await fillField(page, '6 ft wood privacy, per foot', '32.50');
+  await fillField(page, '6 ft vinyl, per foot', '44');
+  for (const field of await page.getByPlaceholder('Each').all()) await field.fill('425');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'quote-two-options', '$9,622.00');
+  await captureSheet(page, 'Add your company', 'quote-company', 'Add a logo');
+});
+
+test('three options and their sheets', async ({ page }) => {
+  const city = createCity({ rules: [...createCity().rules, createChainLinkBan()] });
+  const changes = { terms: TERMS, discount: { kind: 'percent', percent: 5 } };
+  const job = addQuote(createCoveredJob({ city }), {
+    materialIds: ['vinyl', 'chain_link'],
+    changes,
+  });
+  await openApp(page, `/jobs/${job.id}/quote`, [job]);
+  await page.getByRole('tab', { name: /^Option C/ }).tap();
+  await captureScreen(page, 'quote-three-options', 'Fails: ');
+  await captureSheet(page, 'Add a line', 'quote-line', 'Description');
+  await captureSheet(page, 'Permit fee, Included', 'quote-permit-fee', 'Include it');
+  await captureSheet(page, 'Discount, 5%', 'quote-discount', 'Or percent');
+  await captureSheet(page, /^Tax and terms/, 'quote-terms', 'Valid for');
+  await page.getByText('Delete quote').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'quote-settings', 'Your company');
+});
+
+test('a sent quote whose plan has changed', async ({ page }) => {
+  const quotedJob = addQuote(createCoveredJob({ plan: createCornerYardPlan() }));
+  const quote = setStatus(quotedJob.documents.quote, 'sent', new Date());
+  const job = replacePlan(changeJob(quotedJob, { quote }), { ...getPlan(quotedJob), gates: [] });
+  const otherJob = addQuote(createCoveredJob({ id: 'other', name: 'Side yard' }), {
+    materialIds: ['vinyl'],
+  });
+  await openApp(page, '/', [job, otherJob]);
+  await captureScreen(page, 'quote-job-list', 'Sent');
+  await tapButton(page, /^Quote for .*Sent$/);
+  await captureScreen(page, 'quote-plan-changed', 'The plan has changed');
+  await captureSheet(page, /^Status/, 'quote-status', 'Declined');
+});
