@@ -26,8 +26,8 @@ const RELEASE_URL_VARIABLES = ['EXPO_PUBLIC_API_URL', 'EXPO_PUBLIC_PRIVACY_POLIC
 
 /** EAS names its profile, and the Expo CLI sets NODE_ENV for a local release build. */
 function validateReleaseEnvironment(): void {
-  const { EAS_BUILD_PROFILE: profile = 'development', NODE_ENV: mode } = process.env;
-  if (profile === 'development' && mode !== 'production') return;
+  const profile = process.env.EAS_BUILD_PROFILE ?? 'development';
+  if (profile === 'development' && process.env.NODE_ENV !== 'production') return;
   for (const name of RELEASE_URL_VARIABLES) {
     if (!process.env[name]?.startsWith('https://')) {
       throw new Error(`${name} must be an https:// URL in a release build.`);

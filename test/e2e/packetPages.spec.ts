@@ -67,6 +67,24 @@ async function buildWithPixelRatio(page, job, files, scale) {
 
 const removeSpaces = (text: string) => text.replace(/\s/g, '');
 
+test('a printer that drops the page markers gives the same pages', async ({ browser, page }) => {
+  const files = createMemoryFiles();
+  const job = await createFullJob(page, files);
+  const expectedTexts = await readPageTexts(await buildPacketPdf(browser, job, files));
+  const chromiumPrinter = createChromiumPrinter(browser);
+  const renderPdf = (html, margins) =>
+    chromiumPrinter.renderPdf(html.replaceAll(/<img class="marker"[^>]*>/g, ''), margins);
+  const printer = { ...chromiumPrinter, renderPdf };
+
+  const { path } = await buildDocument(
+    job,
+    { files, cache: files, fonts: diskFonts, printer },
+    BUILD_OPTIONS,
+  );
+
+  expect(await readPageTexts(await files.readBytes(path))).toEqual(expectedTexts);
+});
+
 test('every page has the footer and its number', async ({ browser, page }) => {
   const files = createMemoryFiles();
   const texts = await readPageTexts(
