@@ -1,4 +1,5 @@
 import { createMemoryFiles } from '@/dev/memoryFiles';
+import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
 import { groupJobs, importArchive } from '@/lib/jobs/archive/importArchive';
 import { listSettingChanges } from '@/lib/jobs/archive/settings';
 import { COMPANY_LOGO } from '@/lib/jobs/company';
@@ -20,11 +21,13 @@ import {
   TASK_OPTIONS,
 } from '@/test/fixtures/archives';
 import { changeJob, createCity } from '@/test/fixtures/jobs';
+import { createMarkedValue } from '@/test/fixtures/markedValue';
 
 import { clearStorage, reloadStore, storage } from '../support';
 import {
   createDevice,
   createDeviceWithJobs,
+  exportBytes,
   importBytes,
   listJobs,
   openBytes,
@@ -131,6 +134,27 @@ describe('settings', () => {
     await importBytes(device, await createBackupBytes([]));
 
     expect(await device.files.readBytes('company/logo-a.jpg')).toEqual(Uint8Array.of(7));
+  });
+
+  test('a remembered form stays, and the archived one leaves no files', async () => {
+    const preference = getRememberedFormPreference('sampleton');
+    const rememberForm = async ({ files }, directoryName: string) => {
+      const { value } = createMarkedValue(preference.schema, 1);
+      setPreference(preference, { ...value, form: { ...value.form, directoryName } });
+      await files.writeBytes(`city-forms/${directoryName}/blank.pdf`, Uint8Array.of(1));
+      await flushWrites();
+    };
+    const source = await createDevice();
+    await rememberForm(source, 'form-theirs');
+    const bytes = await exportBytes(source);
+    const device = await createDeviceWithJobs([localJob]);
+    await rememberForm(device, 'form-mine');
+
+    await importBytes(device, bytes);
+
+    expect(Buffer.from(bytes).includes('files/city-forms/form-theirs/blank.pdf')).toBe(true);
+    expect(getPreference(preference).form.directoryName).toBe('form-mine');
+    expect(await device.files.listNames('city-forms')).toEqual(['form-mine']);
   });
 
   test('an unreadable preference stays', async () => {
