@@ -2,7 +2,7 @@ import { getMaterial, MATERIALS } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import { selectMaterial } from '@/lib/plan/styleEdits';
-import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { evaluateRestyledRules } from '@/lib/rules/evaluateRestyledRules';
 import type { RuleCheck } from '@/lib/rules/types';
 import { formatCount } from '@/lib/text/format';
 
@@ -44,7 +44,10 @@ export function compareMaterials(job: Job, prices: Prices, styleId: string): Mat
   const measures = measureFence(getPlan(job));
   const variants = MATERIALS.map(({ id }) => {
     const variantJob = replacePlan(job, selectMaterial(getPlan(job), id, styleId));
-    return { takeoff: calculateTakeoff(variantJob, measures), checks: evaluateRules(variantJob) };
+    return {
+      takeoff: calculateTakeoff(variantJob, measures),
+      checks: evaluateRestyledRules(variantJob, job),
+    };
   });
   const passableIds = new Set(
     variants
@@ -62,9 +65,10 @@ export function compareMaterials(job: Job, prices: Prices, styleId: string): Mat
         bagCount: sumQuantities(styleTakeoff, 'concrete'),
         hasOverrides: styleTakeoff.lines.some(({ override }) => override !== null),
         estimate: priceTakeoff(takeoff, prices),
-        ruleChecks: checks.filter(
-          ({ id, verdict }) => verdict === 'fail' || (verdict === 'check' && passableIds.has(id)),
-        ),
+        ruleChecks: [
+          ...checks.filter(({ verdict }) => verdict === 'fail'),
+          ...checks.filter(({ id, verdict }) => verdict === 'check' && passableIds.has(id)),
+        ],
       })),
   );
 }

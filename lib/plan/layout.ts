@@ -185,7 +185,7 @@ export function sumDisplayedLengths(segments: readonly { lengthFt: number }[]): 
 }
 
 /** Totals of what is to be built. The length includes the gates in new fence. */
-export function computeTotals(plan: Plan): PlanTotals {
+export const computeTotals = memoizeByReference((plan: Plan): PlanTotals => {
   const segments = listNewSegments(plan);
   const { segmentLayouts } = computeLayout(plan);
   return {
@@ -193,4 +193,4 @@ export function computeTotals(plan: Plan): PlanTotals {
     segmentCount: segments.length,
     gateCount: sumNumbers(segmentLayouts.map(({ newOpenings }) => newOpenings.length)),
   };
-}
+});

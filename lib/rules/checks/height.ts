@@ -132,10 +132,13 @@ function isApplicable({ site, partsByZone }: RuleContext, limit: HeightLimit): b
   return limit.value !== null && !limit.isSubstitute && hasLotLine(site, 'street_side');
 }
 
-export function checkHeights(context: RuleContext): RuleCheck[] {
+export function checkHeights(
+  context: RuleContext,
+  isIncluded: (limit: HeightLimit) => boolean = () => true,
+): RuleCheck[] {
   const limits = listHeightLimits(context);
   return limits
-    .filter((limit) => isApplicable(context, limit))
+    .filter((limit) => isIncluded(limit) && isApplicable(context, limit))
     .map((limit) =>
       createCheck(
         limit,

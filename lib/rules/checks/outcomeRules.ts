@@ -49,7 +49,7 @@ export function createOutcomeLimit(rule: Rule): Limit {
 }
 
 /** The corner, material, finished side and other rules, with the user's answers on solid fence. */
-export function listOutcomeLimits({ job, city }: RuleContext): Limit[] {
+export function listOutcomeLimits({ job, city }: Pick<RuleContext, 'job' | 'city'>): Limit[] {
   const solidLimits = ZONES.flatMap((zone): Limit[] => {
     const limitKey = getLimitKey(job, 'allows_solid', zone);
     const isAllowed = getEnteredBoolean(job, limitKey);
@@ -89,8 +89,11 @@ function getTitle({ category, zone, rule }: Limit): string {
   return `${ZONE_TITLES[zone]} ${category === 'material' ? 'materials' : 'rule'}`;
 }
 
-export function checkOutcomeRules(context: RuleContext): RuleCheck[] {
-  return listOutcomeLimits(context).flatMap((limit) => {
+export function checkOutcomeRules(
+  context: RuleContext,
+  limits = listOutcomeLimits(context),
+): RuleCheck[] {
+  return limits.flatMap((limit) => {
     const finding = evaluateOutcomeRule(context, limit);
     return finding ? [createCheck(limit, getTitle(limit), finding)] : [];
   });

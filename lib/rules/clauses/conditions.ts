@@ -243,12 +243,27 @@ const PLAN_WIDE_KEYS: Key[] = [
   'isDrivewayGate',
 ];
 
+/** These read a style. The conditions on height do too, through a raised panel or a step. */
+const STYLE_KEYS: Key[] = [
+  'groundGapBelowIn',
+  'materials',
+  'variants',
+  'openPercentBelow',
+  'minOpenPercent',
+  'isFinishedSideIn',
+  'isMixed',
+];
+
 const listKeys = memoizeByReference((conditions: Conditions): Key[] =>
   (Object.keys(EVALUATORS) as Key[]).filter((key) => conditions[key] !== undefined),
 );
 
 export function isPlanWide(conditions: Conditions): boolean {
   return listKeys(conditions).some((key) => PLAN_WIDE_KEYS.includes(key));
+}
+
+export function readsStyle(conditions: Conditions): boolean {
+  return listKeys(conditions).some((key) => STYLE_KEYS.includes(key));
 }
 
 /** The questions whose answers `conditions` read. */
