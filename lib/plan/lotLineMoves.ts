@@ -12,11 +12,13 @@ import {
 import type { Plan, Post } from '@/lib/model/plan';
 import { findHouse, isBuilding, listWalls } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
+import { clampNumber } from '@/lib/utils/numbers';
 
+import { cutAtBuildings } from './buildingCuts';
 import { type EditResult, isRefusal } from './editResult';
 import { addFencePaths, type PathPoint } from './fencePaths';
 import { areParallel, findOverlap } from './overlaps';
-import { createPost, isRunEnd, movePosts } from './postEdits';
+import { createPost, deletePost, isRunEnd, movePosts } from './postEdits';
 import { listNewSegments, listRunSegments, type PlanSegment } from './segments';
 import { inheritSettings } from './segmentSettings';
 
@@ -30,12 +32,21 @@ const MIN_TIE_FT = 0.5;
 /** The new segments that fence the side that `line` follows: of parallel ones, the nearest. */
 function listSideSegments(plan: Plan, line: Segment[], otherSides: Segment[]): PlanSegment[] {
   const houseWalls = listRingEdges(findHouse(plan.site)?.ring ?? []);
-  const isReturn = ({ start, end }: Segment): boolean =>
-    [start, end].some((post) => getClosestPathPoint(houseWalls, post, CONTACT_DISTANCE_FT));
+  const getMaxMove = (segment: PlanSegment): number => {
+    const endsAt = (walls: Segment[]): boolean =>
+      [segment.start, segment.end].some((post) =>
+        getClosestPathPoint(walls, post, CONTACT_DISTANCE_FT),
+      );
+    if (endsAt(houseWalls)) return MAX_RETURN_MOVE_FT;
+    // At a garage, a segment that is shorter than its distance from `line` ties in another side.
+    return endsAt(listWalls(plan.site))
+      ? clampNumber(segment.lengthFt, MAX_RETURN_MOVE_FT, MAX_MOVE_FT)
+      : MAX_MOVE_FT;
+  };
   const getGap = (segment: Segment, edges = line): number =>
     getClosestPathPoint(edges, getPointAtFraction(segment, 0.5))?.distanceFt ?? Infinity;
   const candidates = listNewSegments(plan).filter((segment) => {
-    const maxMoveFt = isReturn(segment) ? MAX_RETURN_MOVE_FT : MAX_MOVE_FT;
+    const maxMoveFt = getMaxMove(segment);
     const parallelSides = otherSides.filter((edge) => findOverlap(edge, segment, MAX_MOVE_FT));
     return (
       line.some((edge) => findOverlap(edge, segment, maxMoveFt)) &&
@@ -75,10 +86,24 @@ function stopAtBuilding({ site }: Plan, segment: Segment): Point {
   );
 }
 
+/** Deletes each unmoved post that the move brings within a post's width of the next one. */
+function removeCoincidentPosts(plan: Plan, pointsByPostId: ReadonlyMap<string, Point>): Plan {
+  const isCoincident = (post: Post, next: Post): boolean => {
+    const point = pointsByPostId.get(next.id);
+    return !pointsByPostId.has(post.id) && !!point && getDistance(post, point) < MIN_TIE_FT;
+  };
+  return listNewSegments(plan)
+    .flatMap(({ start, end }) => [
+      ...(isCoincident(start, end) ? [start] : []),
+      ...(isCoincident(end, start) ? [end] : []),
+    ])
+    .reduce((nextPlan, { id }) => deletePost(nextPlan, id), plan);
+}
+
 /**
  * Moves the new fence that already stands along `line` onto it. The segments at its ends stretch,
- * and an end at a building stays tied to it. A fence that is nearer to one of the lot's
- * `otherSides` belongs to that side and stays.
+ * an end at a building stays tied to it, and fence that meets a building stops at its wall.
+ * A fence that is nearer to one of the lot's `otherSides` belongs to that side and stays.
  */
 export function moveSideFence(plan: Plan, line: Segment[], otherSides: Segment[]): EditResult {
   const walls = listWalls(plan.site);
@@ -101,6 +126,9 @@ export function moveSideFence(plan: Plan, line: Segment[], otherSides: Segment[]
       }
     });
   }
-  const result = pointsByPostId.size > 0 ? movePosts(plan, pointsByPostId) : plan;
-  return isRefusal(result) || ties.length === 0 ? result : addFencePaths(result, ties);
+  if (pointsByPostId.size === 0) return plan;
+  const movedPlan = movePosts(removeCoincidentPosts(plan, pointsByPostId), pointsByPostId);
+  const result =
+    isRefusal(movedPlan) || ties.length === 0 ? movedPlan : addFencePaths(movedPlan, ties);
+  return isRefusal(result) ? result : cutAtBuildings(plan, result);
 }

@@ -9,9 +9,11 @@ import {
   getPointAtFraction,
   getPointAtOffset,
   getSegmentLength,
+  type Segment,
 } from '@/lib/geometry/segment';
 import type { Gate, Plan } from '@/lib/model/plan';
 import { isBuilding } from '@/lib/site/structures';
+import { sumNumbers } from '@/lib/utils/numbers';
 
 import { isRefusal } from '../editResult';
 import { proposeGate, saveGate } from '../gates';
@@ -25,7 +27,12 @@ import type { House } from './returns';
 export const MIN_WALK_GATE_WIDTH_FT = 3;
 const WALK_GATE_WIDTHS_FT = [4, MIN_WALK_GATE_WIDTH_FT];
 const MIN_DRIVE_GATE_FT = 6;
-/** A fence that is on a driveway for longer than this runs along it. */
+/** A gate is this wide where there is room, also if the lot holds only a strip of the driveway. */
+const CAR_GATE_WIDTH_FT = 8;
+const CAR_LENGTH_FT = 15;
+/** A shorter crossing only clips the driveway's corner. */
+const MIN_CROSSING_FT = 3;
+/** Except at the front, a fence that is on a driveway for longer than this runs along it. */
 const MAX_DRIVEWAY_WIDTH_FT = 30;
 /** A gate needs this much of the user's own land outside it. */
 const MIN_APPROACH_FT = 4;
@@ -67,20 +74,35 @@ function addGate(plan: Plan, segment: PlanSegment, gate: Gate): Plan | null {
   return isRefusal(result) ? null : result;
 }
 
+/** False if `part` runs along the driveway, which then leaves a car little depth across it. */
+function isAcrossDriveway(part: Segment, ring: Point[]): boolean {
+  const lengthFt = getSegmentLength(part);
+  if (lengthFt < MIN_CROSSING_FT) return false;
+  const [start, end] = [-lengthFt, lengthFt].map((offsetFt) =>
+    translatePoint(getPointAtFraction(part, 0.5), getLeftNormal(part), offsetFt),
+  );
+  const { inside } = splitSegmentByRing({ start, end }, ring);
+  return sumNumbers(inside.map(getSegmentLength)) >= Math.min(lengthFt / 2, CAR_LENGTH_FT);
+}
+
 function addDriveGates(ground: Ground, firstPlan: Plan, segments: PlanSegment[]): Plan {
   const driveways = ground.site.structures.filter(({ kind }) => kind === 'driveway');
   let plan = firstPlan;
   for (const segment of segments) {
-    const crossings = driveways.flatMap(({ ring }) => splitSegmentByRing(segment, ring).inside);
-    if (crossings.length === 0 || classifyOutside(ground, segment) === 'neighbor') continue;
+    const crossings = driveways.flatMap(({ ring }) =>
+      splitSegmentByRing(segment, ring).inside.filter((part) => isAcrossDriveway(part, ring)),
+    );
+    if (crossings.length === 0) continue;
+    const outside = classifyOutside(ground, segment);
+    if (outside === 'neighbor') continue;
     for (const crossing of crossings) {
-      const lengthFt = getSegmentLength(crossing);
-      if (lengthFt < MIN_DRIVE_GATE_FT || lengthFt > MAX_DRIVEWAY_WIDTH_FT) continue;
+      if (outside !== 'front' && getSegmentLength(crossing) > MAX_DRIVEWAY_WIDTH_FT) continue;
       const widthFt = Math.min(
-        Math.round(lengthFt),
+        Math.max(Math.round(getSegmentLength(crossing)), CAR_GATE_WIDTH_FT),
         Math.floor(segment.lengthFt + TOLERANCE_FT),
         MAX_GATE_WIDTH_FT,
       );
+      if (widthFt < MIN_DRIVE_GATE_FT) continue;
       const gate = proposeGate(plan, segment, getPointAtFraction(crossing, 0.5), widthFt);
       plan = addGate(plan, segment, { ...gate, kind: 'double' }) ?? plan;
     }
@@ -110,12 +132,19 @@ function addWalkGate(ground: Ground, house: House, plan: Plan, segments: PlanSeg
   return plan;
 }
 
-/** Adds a drive gate wherever one yard's `segments` cross a driveway, and one walk gate. */
+/**
+ * Adds a drive gate wherever one yard's `segments` cross a driveway, and one walk gate. A yard with
+ * a drive gate gets no walk gate onto a neighbor's land.
+ */
 export function addYardGates(
   ground: Ground,
   house: House,
   plan: Plan,
   segments: PlanSegment[],
 ): Plan {
-  return addWalkGate(ground, house, addDriveGates(ground, plan, segments), segments);
+  const nextPlan = addDriveGates(ground, plan, segments);
+  const walkSegments = segments.filter(
+    (segment) => nextPlan === plan || classifyOutside(ground, segment) !== 'neighbor',
+  );
+  return addWalkGate(ground, house, nextPlan, walkSegments);
 }

@@ -275,3 +275,28 @@ describe('on irregular lots at any rotation', () => {
     );
   });
 });
+
+const createDrivewayPlan = (...bounds: [number, number, number, number]) =>
+  addStructure(createSitePlan(), createRectangularStructure('driveway', ...bounds));
+const listDriveGateWidths = (result) =>
+  unwrapPlan(result)
+    .gates.filter(({ kind }) => kind === 'double')
+    .map(({ widthFt }) => widthFt);
+
+test('a driveway that is partly on the next lot gets a gate that fits a car', () => {
+  expect(listDriveGateWidths(proposeYard(createDrivewayPlan(53, 0, 64, 90)))).toEqual([8]);
+});
+
+test('a fence along a strip of driveway gets no drive gate', () => {
+  expect(listDriveGateWidths(proposeYard(createDrivewayPlan(45, 52, 58, 56)))).toEqual([]);
+});
+
+test('a wide parking apron at the front gets a drive gate', () => {
+  const result = proposeYard(createDrivewayPlan(10, 0, 50, 20), {}, 'whole_lot');
+  expect(listDriveGateWidths(result)).toHaveLength(1);
+});
+
+test('a yard with drive gates gets no walk gate onto a neighbor’s land', () => {
+  const { gates } = unwrapPlan(proposeYard(createDrivewayPlan(0, 0, 60, 70)));
+  expect(gates.map(({ kind }) => kind)).toEqual(['double', 'double']);
+});

@@ -149,3 +149,27 @@ test.each([
   const plan = addStructure(parsePlan('16,54 2,54 2,118 39,118', { site: createSite() }), garage);
   expect(formatRuns(addLotLineFence(plan, 2, offsetFt))[0]).toBe(expected);
 });
+
+const createGaragePlan = (text: string, ...bounds: [number, number, number, number]) =>
+  addStructure(
+    parsePlan(text, { site: createSite() }),
+    createRectangularStructure('garage', ...bounds),
+  );
+
+test('a short tie from the rear fence to a garage is not taken for the side beyond it', () => {
+  const plan = createGaragePlan('2,118 39,118 39,115', 39, 95, 57, 115);
+  expect(formatRuns(addLotLineFence(plan, 1, 0))).toEqual(['2,118 39,118 39,115', '60,0 60,120']);
+});
+
+test('a side that moves into a building stops at its walls', () => {
+  const plan = createGaragePlan('2,100 2,118 58,118 58,100', 20, 100, 40, 116);
+  expect(formatRuns(addLotLineFence(plan, 2, 5))).toEqual([
+    '2,100 2,115 20,115',
+    '40,115 58,115 58,100',
+  ]);
+});
+
+test('a side that moves onto the post of a tie replaces the tie', () => {
+  const plan = createGaragePlan('2,100 2,118 39,118 39,115.2', 39, 95, 60, 115.2);
+  expect(formatRuns(addLotLineFence(plan, 2, 5))).toEqual(['2,100 2,115 39,115']);
+});
