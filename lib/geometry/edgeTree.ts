@@ -1,14 +1,15 @@
-import { getDistance, type Point } from './point';
+import { getClosestPathPoint } from './path';
+import { getDistance, type Point, TOLERANCE_FT } from './point';
 import { getDistanceBetweenSegments } from './proximity';
 import { getDistanceToSegment, getPointAtFraction, type Segment } from './segment';
 
 /** A hierarchy of bounding circles, which prunes distance queries over many edges. */
-export type EdgeTree = { center: Point; radiusFt: number } & (
-  { edge: Segment; children: null } | { edge: null; children: [EdgeTree, EdgeTree] }
+export type EdgeTree<Edge extends Segment = Segment> = { center: Point; radiusFt: number } & (
+  { edge: Edge; children: null } | { edge: null; children: [EdgeTree<Edge>, EdgeTree<Edge>] }
 );
 
 /** `edges` must not be empty. Pruning is effective when consecutive edges are adjacent. */
-export function buildEdgeTree(edges: readonly Segment[]): EdgeTree {
+export function buildEdgeTree<Edge extends Segment>(edges: readonly Edge[]): EdgeTree<Edge> {
   if (edges.length === 1) {
     const [edge] = edges;
     const radiusFt = getDistance(edge.start, edge.end) / 2;
@@ -55,13 +56,29 @@ export function getDistanceToEdges(
 }
 
 /** A superset of the edges within `distanceFt` of `segment`. */
-export function listNearbyEdges(tree: EdgeTree, segment: Segment, distanceFt: number): Segment[] {
-  const edges: Segment[] = [];
-  const visitNode = (node: EdgeTree): void => {
+export function listNearbyEdges<Edge extends Segment>(
+  tree: EdgeTree<Edge>,
+  segment: Segment,
+  distanceFt: number,
+): Edge[] {
+  const edges: Edge[] = [];
+  const visitNode = (node: EdgeTree<Edge>): void => {
     if (getLowerBound(node, segment) > distanceFt) return;
-    if (node.edge) edges.push(node.edge);
-    else node.children.forEach(visitNode);
+    if (node.children) node.children.forEach(visitNode);
+    else edges.push(node.edge);
   };
   visitNode(tree);
   return edges;
+}
+
+/** `getClosestPathPoint` for the edges of `tree`. */
+export function getClosestTreePoint<Edge extends Segment>(
+  tree: EdgeTree<Edge>,
+  point: Point,
+  maxDistanceFt = Infinity,
+): ReturnType<typeof getClosestPathPoint<Edge>> {
+  const probe = { start: point, end: point };
+  const distanceFt = getDistanceToEdges(tree, probe, maxDistanceFt);
+  if (distanceFt >= maxDistanceFt) return null;
+  return getClosestPathPoint(listNearbyEdges(tree, probe, distanceFt + TOLERANCE_FT), point);
 }

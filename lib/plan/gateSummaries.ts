@@ -1,5 +1,6 @@
-import type { Gate, Plan } from '@/lib/model/plan';
+import type { Gate, Plan, Post } from '@/lib/model/plan';
 import { memoizeByReference } from '@/lib/utils/memoize';
+import { roundNumber } from '@/lib/utils/numbers';
 
 import { computeLayout } from './layout';
 import type { PlanSegment } from './segments';
@@ -26,3 +27,15 @@ export const listGateSummaries = memoizeByReference((plan: Plan): GateSummary[] 
       swingText: gate.swingSide === getYardSide(plan, segment) ? 'swings in' : 'swings out',
     })),
 );
+
+/** `offsetFt` is the displayed distance to the gate from the nearer end of its segment. */
+export function getGatePosition({ gate, segment }: GateSummary): {
+  nearEnd: Post;
+  farEnd: Post;
+  offsetFt: number;
+} {
+  const endOffsetFt = segment.lengthFt - gate.offsetFt - gate.widthFt;
+  const [nearEnd, farEnd] =
+    gate.offsetFt <= endOffsetFt ? [segment.start, segment.end] : [segment.end, segment.start];
+  return { nearEnd, farEnd, offsetFt: roundNumber(Math.min(gate.offsetFt, endOffsetFt), 1) };
+}

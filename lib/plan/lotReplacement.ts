@@ -196,12 +196,20 @@ export function restoreCountyOutline(plan: Plan): Plan {
   const { countyOutline, neighbors, streets } = lot;
   const countySides = listSides(countyOutline);
   const sides = [...countySides];
-  for (const oldSide of listSides(lot, oldEasements)) {
+  const oldSides = listSides(lot, oldEasements);
+  for (const oldSide of oldSides) {
     const countySide = findMatchingSide(oldSide, countySides, OTHER_ROLE_PENALTY_FT);
     if (!countySide) continue;
     const index = countySides.indexOf(countySide);
     const { role, streetName, formerStreetName, easementWidthFt } = oldSide;
-    const isChanged = role !== countySide.role || streetName !== countySide.streetName;
+    const hasSameRole = (side: Side): boolean =>
+      side.role === role && side.streetName === streetName;
+    // A side that replaced several of the county's has the role of one, which is no change.
+    const isChanged =
+      !hasSameRole(countySide) &&
+      !countySides.some(
+        (side) => hasSameRole(side) && findMatchingSide(side, oldSides) === oldSide,
+      );
     const isAlong = getClosestPathPoint(
       listPathEdges(countySide.path),
       getPathMidpoint(oldSide.path).point,

@@ -1,4 +1,6 @@
+import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { buildEdgeTree, getClosestTreePoint, getDistanceToEdges } from '@/lib/geometry/edgeTree';
 import { getClosestPathPoint } from '@/lib/geometry/path';
 import type { Point } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
@@ -35,15 +37,16 @@ function listSamples(edges: Segment[]): Point[] {
     ...longestEdges.flatMap((edge) =>
       SAMPLE_FRACTIONS.map((fraction) => getPointAtFraction(edge, fraction)),
     ),
-    ...edges.flatMap(({ start, end }) => [start, end]),
+    ...new Set(edges.flatMap(({ start, end }) => [start, end])),
   ];
 }
 
 /** Points of `edges` outside the lot, each measured to the lot line that is nearest to it. */
 function listOverhangs(edges: Segment[], lot: Lot): (Clearance & { lotLineIndex: number })[] {
   const outsideParts = edges.flatMap((edge) => splitSegmentByRing(edge, lot.ring).outside);
+  const lotTree = buildEdgeTree(listLotEdges(lot));
   return listSamples(outsideParts).flatMap((start) => {
-    const closest = !isPointInLot(lot, start) && getClosestPathPoint(listLotEdges(lot), start);
+    const closest = !isPointInLot(lot, start) && getClosestTreePoint(lotTree, start);
     if (!closest) return [];
     const { point, distanceFt, edge } = closest;
     const { lotLineIndex } = edge;
@@ -55,23 +58,29 @@ function listLineClearances(edges: Segment[], site: Site): LineClearance[] {
   if (!site.lot || edges.length === 0) return [];
   const samples = listSamples(edges);
   const overhangs = listOverhangs(edges, site.lot);
+  const tree = buildEdgeTree(edges);
   return buildSiteGeometry(site).lotLines.map((lotLine) => {
-    const lineEdges = listPathEdges(lotLine.path);
     // The shrinking bound lets each search skip most edges. It is loose, so that ties are kept.
     let boundFt = Infinity;
-    const clearances: Clearance[] = [];
-    const addClearance = (start: Point, end: Point, distanceFt: number): void => {
+    const createClearance = (start: Point, end: Point, distanceFt: number): Clearance => {
       boundFt = Math.min(boundFt, distanceFt + 0.1);
-      clearances.push({ start, end, distanceFt: roundNumber(distanceFt, 1) });
+      return { start, end, distanceFt: roundNumber(distanceFt, 1) };
     };
-    for (const sample of samples) {
-      const closest = getClosestPathPoint(lineEdges, sample, boundFt);
-      if (closest) addClearance(sample, closest.point, closest.distanceFt);
-    }
-    for (const vertex of lotLine.path) {
-      const closest = getClosestPathPoint(edges, vertex, boundFt);
-      if (closest) addClearance(closest.point, vertex, closest.distanceFt);
-    }
+    const vertexClearances = lotLine.path.flatMap((vertex) => {
+      const closest = getClosestTreePoint(tree, vertex, boundFt);
+      return closest ? createClearance(closest.point, vertex, closest.distanceFt) : [];
+    });
+    const nearEdges = listPathEdges(lotLine.path).filter(
+      (edge) => getDistanceToEdges(tree, edge, boundFt) < boundFt,
+    );
+    const { minX, minY, maxX, maxY } = expandBounds(getBounds(lotLine.path), boundFt);
+    const clearances = samples
+      .filter(({ x, y }) => x >= minX && x <= maxX && y >= minY && y <= maxY)
+      .flatMap((sample) => {
+        const closest = getClosestPathPoint(nearEdges, sample, boundFt);
+        return closest ? createClearance(sample, closest.point, closest.distanceFt) : [];
+      })
+      .concat(vertexClearances);
     clearances.push(...overhangs.filter(({ lotLineIndex }) => lotLineIndex === lotLine.index));
     const minFt = Math.min(...clearances.map(({ distanceFt }) => distanceFt));
     return { lotLine, clearances: clearances.filter(({ distanceFt }) => distanceFt === minFt) };

@@ -1,5 +1,5 @@
 import { getDistance, translatePoint } from '@/lib/geometry/point';
-import { getDirection, getPointAtFraction } from '@/lib/geometry/segment';
+import { getDirection, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import { formatLength } from '@/lib/text/format';
 
@@ -50,20 +50,16 @@ function describeClearance(subject: Subject, { distanceFt }: Clearance): TextLin
   ];
 }
 
-function listDimensionPlacements(
-  route: DimensionRoute,
-  toCanvas: ToCanvas,
+/** A dimension `line` in points, with its ticks, its `extensionLines` and its length as text. */
+export function listDimensionPlacements(
+  line: Segment<'canvas'>,
+  extensionLines: Segment<'canvas'>[],
+  lengthFt: number,
   hasLeader: boolean,
 ): Placement[] {
-  const [measuredPoint, start, end] = [route.measuredPoint, route.start, route.end].map(toCanvas);
-  const line = { start, end };
-  const lines = [
-    line,
-    createTick(line, start, 1),
-    createTick(line, end, 1),
-    { start, end: measuredPoint },
-  ];
-  const text: TextLine[] = [[formatLength(route.distanceFt), TEXT.body]];
+  const { start, end } = line;
+  const lines = [line, createTick(line, start, 1), createTick(line, end, 1), ...extensionLines];
+  const text: TextLine[] = [[formatLength(lengthFt), TEXT.body]];
   const anchors = addFlippedAnchors(listAnchors([start, end]));
   const placements = hasLeader
     ? listLeaderPlacements(createTextLabel(text), anchors, SHORT_LEADER_LENGTHS)
@@ -72,6 +68,16 @@ function listDimensionPlacements(
     ...placement,
     lines: [...lines, ...(placement.lines ?? [])],
   }));
+}
+
+function listRoutePlacements(
+  route: DimensionRoute,
+  toCanvas: ToCanvas,
+  hasLeader: boolean,
+): Placement[] {
+  const [measuredPoint, start, end] = [route.measuredPoint, route.start, route.end].map(toCanvas);
+  const extensionLine = { start, end: measuredPoint };
+  return listDimensionPlacements({ start, end }, [extensionLine], route.distanceFt, hasLeader);
 }
 
 /** All of `clearances` have the same distance. */
@@ -124,10 +130,23 @@ function labelDistance(
     )
     .slice(0, MAX_CANDIDATE_COUNT);
   return [false, true].some((hasLeader) =>
-    routes.some((route) =>
-      annotator.placeLabel(listDimensionPlacements(route, toCanvas, hasLeader)),
-    ),
+    routes.some((route) => annotator.placeLabel(listRoutePlacements(route, toCanvas, hasLeader))),
   );
+}
+
+/** Points at the lot line, for a distance whose dimension line would cross a building. */
+function labelDistanceAtLine(
+  { lotLine, clearances: [{ distanceFt }] }: LineClearance,
+  { toCanvas }: View,
+  annotator: Annotator,
+): boolean {
+  if (distanceFt <= 0) return false;
+  const label = createTextLabel([
+    [formatLength(distanceFt), TEXT.body],
+    ['to nearest fence', TEXT.note],
+  ]);
+  const anchors = addFlippedAnchors(listAnchors(lotLine.path.map(toCanvas)));
+  return annotator.placeLabel(listLeaderPlacements(label, anchors));
 }
 
 /** The fence is nearest to a corner of this side line, so the next lot line is at least as near. */
@@ -154,6 +173,7 @@ export function labelFenceDistances(plan: Plan, view: View, annotator: Annotator
   // The sidebar's table has the nearest distance on each side.
   return omitted
     .filter((lineClearance) => !nearest.includes(lineClearance))
+    .filter((lineClearance) => !labelDistanceAtLine(lineClearance, view, annotator))
     .map(({ lotLine, clearances: [{ distanceFt }] }) => {
       const distanceText = `${formatLength(Math.abs(distanceFt))} ${distanceFt < 0 ? 'OVER' : 'from'}`;
       return `Fence ${distanceText} the ${describeLotLine(lot, lotLine)}`;

@@ -8,6 +8,7 @@ import { Annotator } from './annotator';
 import { labelFenceDistances, labelHouseDistances } from './dimensions';
 import { labelDetailReference, labelGates, labelOldFence, labelSegments } from './fenceLabels';
 import { drawFence } from './fenceLayer';
+import { labelGatePositions } from './gateDimensions';
 import { hasManyLotLines } from './mainLotLines';
 import {
   labelAdjoiningLots,
@@ -62,6 +63,7 @@ function drawLayout(
   if (kind === 'overview') labelDetailReference(plan, view, annotator);
   const siteOmissions = [...streets.omissions, ...labelStructures(site, toCanvas, annotator)];
   const gateOmissions = kind === 'overview' ? [] : labelGates(plan, view, annotator);
+  if (kind !== 'overview') labelGatePositions(plan, view, annotator);
   const untaggedSegments: PlanSegment[] = [];
   for (const group of layout.order) {
     if (group === 'lotLines') siteOmissions.push(...labelLotLines(site, toCanvas, annotator));

@@ -106,6 +106,12 @@ function listStemPlacements(label: Label, anchors: Anchor[]): Placement[] {
   );
 }
 
+/** Anchors in one cell reach nearly the same positions, so a search that failed is not repeated. */
+function getAnchorCell({ point, normal }: Anchor): string {
+  const isSideways = Math.abs(normal.x) > Math.abs(normal.y);
+  return `${Math.floor(point.x / TAG_SIZE)} ${Math.floor(point.y / TAG_SIZE)} ${isSideways}`;
+}
+
 /** Tags each new segment, on the yard's side if possible. Returns those that found no room. */
 export function labelSegments(
   plan: Plan,
@@ -148,13 +154,20 @@ export function labelSegments(
       )
     );
   };
+  const fullCells = new Set<string>();
   const placeTag = (segment: PlanSegment): boolean => {
     const tag = createTag(segment, SMALL_TAG_SIZE);
     const anchors = listYardAnchors(segment, segment, [0.5]);
-    return (
-      annotator.placeLabel(listStemPlacements(tag, anchors)) ||
-      (isSparse && annotator.placeLabel(listLeaderPlacements(tag, addFlippedAnchors(anchors))))
-    );
+    if (isSparse) {
+      return (
+        annotator.placeLabel(listStemPlacements(tag, anchors)) ||
+        annotator.placeLabel(listLeaderPlacements(tag, addFlippedAnchors(anchors)))
+      );
+    }
+    const cell = anchors.map(getAnchorCell).join();
+    const isPlaced = !fullCells.has(cell) && annotator.placeLabel(listStemPlacements(tag, anchors));
+    if (!isPlaced) fullCells.add(cell);
+    return isPlaced;
   };
   return geometries
     .filter((geometry) => !(showsFigures && placeFigures(geometry)))

@@ -2,7 +2,7 @@ import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { describeStyle } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
 import { getGateStyle } from '@/lib/plan/gates';
-import type { GateSummary } from '@/lib/plan/gateSummaries';
+import { type GateSummary, getGatePosition } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getFrontFrame } from '@/lib/site/lotLines';
 import { getSideName } from '@/lib/site/sideNames';
@@ -49,16 +49,14 @@ function describeGate({ gate, swingText }: GateSummary): string {
 }
 
 /** "3.0 ft from the left end of A": the nearer end, named as seen from the street. */
-function describeGatePosition({ site }: Plan, { gate, segment }: GateSummary): string {
-  const endOffsetFt = segment.lengthFt - gate.offsetFt - gate.widthFt;
-  const [nearEnd, farEnd] =
-    gate.offsetFt <= endOffsetFt ? [segment.start, segment.end] : [segment.end, segment.start];
+function describeGatePosition({ site }: Plan, summary: GateSummary): string {
+  const { segment } = summary;
+  const { nearEnd, farEnd, offsetFt } = getGatePosition(summary);
   const { xAxis } = (site.lot && getFrontFrame(site.lot)) ?? PLANE_FRAME;
   const { x, y } = toFrame({ origin: farEnd, xAxis }, nearEnd);
   const [sideways, lengthways] = [x < 0 ? 'Left' : 'Right', y < 0 ? 'Front' : 'Rear'] as const;
   const side = Math.abs(x) > Math.abs(y) ? sideways : lengthways;
   const endName = getSideName(site.lot, side).toLowerCase();
-  const offsetFt = roundNumber(Math.min(gate.offsetFt, endOffsetFt), 1);
   const distanceText = offsetFt > 0 ? `${formatLength(offsetFt)} from` : 'at';
   return `${distanceText} the ${endName} end of ${segment.label || 'the existing fence'}`;
 }

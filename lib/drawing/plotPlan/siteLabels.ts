@@ -29,6 +29,7 @@ const OUTLINE_TOLERANCE = 1;
 const SHIFTS = [0, -8, 8, -18, 18, -32, 32, -50, 50];
 const AREA_OFFSETS = SHIFTS.flatMap((y) => SHIFTS.map((x) => ({ x, y })));
 const ADDRESS_GAPS = [17, 28, 40];
+const MAX_ADDRESS_WIDTH = 64;
 const MAX_NOTE_WIDTH = 84;
 const LEADER_NORMALS = [
   { x: 1, y: 0 },
@@ -171,11 +172,16 @@ export function labelAdjoiningLots(site: Site, toCanvas: ToCanvas, annotator: An
         ? formatCount(addresses.length, 'adjoining lot')
         : addresses.join(' and ');
     const lines: TextLine[] = [[text, TEXT.note]];
+    const stackedLabel = createTextLabel(
+      wrapStyledText(text, MAX_ADDRESS_WIDTH, TEXT.note).map((line) => [line, TEXT.note]),
+    );
     const anchors = listAnchors(path.map(toCanvas));
     const isPlaced =
       annotator.placeLabel(listPlacementsAlong(lines, anchors, ADDRESS_GAPS)) ||
       (!labeledTexts.has(text) &&
-        annotator.placeLabel(listLeaderPlacements(createTextLabel(lines), anchors)));
+        [createTextLabel(lines), stackedLabel].some((label) =>
+          annotator.placeLabel(listLeaderPlacements(label, anchors)),
+        ));
     if (isPlaced) labeledTexts.add(text);
     else omittedTexts.push(text);
   }

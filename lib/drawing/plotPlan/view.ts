@@ -1,4 +1,10 @@
-import { expandBounds, getBounds, getBoundsCenter, listBoundsCorners } from '@/lib/geometry/bounds';
+import {
+  type Bounds,
+  expandBounds,
+  getBounds,
+  getBoundsCenter,
+  listBoundsCorners,
+} from '@/lib/geometry/bounds';
 import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { type Point, translatePoint } from '@/lib/geometry/point';
 import type { Plan } from '@/lib/model/plan';
@@ -39,11 +45,18 @@ function getFeetPerInch(scaleIndex: number): number {
 /** The largest engineering scale that fits the points, with the front lot line at the bottom. */
 function fitView(plan: Plan, listPoints: (pointsPerFoot: number) => Point[]): View {
   const frame = (plan.site.lot && getFrontFrame(plan.site.lot)) ?? PLANE_FRAME;
+  const measureBounds = (pointsPerFoot: number): Bounds =>
+    expandBounds(
+      getBounds(listPoints(pointsPerFoot).map((point) => toFrame(frame, point))),
+      LABEL_MARGIN / pointsPerFoot,
+    );
+  // With no margins, the points give an upper bound on the scale.
+  const maxPointsPerFoot = getFitScale(measureBounds(Infinity), VIEWPORT_SIZE);
   for (let scaleIndex = FIRST_SCALE_INDEX; ; scaleIndex++) {
     const feetPerInch = getFeetPerInch(scaleIndex);
     const pointsPerFoot = POINTS_PER_INCH / feetPerInch;
-    const points = listPoints(pointsPerFoot).map((point) => toFrame(frame, point));
-    const bounds = expandBounds(getBounds(points), LABEL_MARGIN / pointsPerFoot);
+    if (pointsPerFoot > maxPointsPerFoot) continue;
+    const bounds = measureBounds(pointsPerFoot);
     if (getFitScale(bounds, VIEWPORT_SIZE) < pointsPerFoot) continue;
 
     const frameToCanvas = createCenteredToCanvas(bounds, pointsPerFoot, getBoundsCenter(VIEWPORT));

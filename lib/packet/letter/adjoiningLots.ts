@@ -1,10 +1,11 @@
 import { getSegmentFrame, toFrame } from '@/lib/geometry/frame';
-import { simplifyPath } from '@/lib/geometry/path';
-import type { Point } from '@/lib/geometry/point';
+import { getClosestPathPoint, simplifyPath } from '@/lib/geometry/path';
+import { getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getPointAtOffset, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import type { Lot } from '@/lib/model/site';
+import { listUnfencedParts } from '@/lib/plan/overlaps';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { getLotLinePath } from '@/lib/site/lotLines';
 import { groupValues } from '@/lib/utils/groupValues';
@@ -133,6 +134,41 @@ function listStretches(sharedEdges: Segment[], segments: PlanSegment[]): Stretch
   });
 }
 
+function getStretchInterval({ segment, start, end }: Stretch): Interval {
+  return { minFt: getDistance(segment.start, start), maxFt: getDistance(segment.start, end) };
+}
+
+/** By the outlines if both have them, since two lots can be matched to one lot line. */
+function isNearer(lot: AdjoiningLot, otherLot: AdjoiningLot, point: Point): boolean {
+  const hasOutlines = lot.rings.length > 0 && otherLot.rings.length > 0;
+  const [gapFt, otherGapFt] = [lot, otherLot].map(({ rings, sharedEdges }) => {
+    const edges = hasOutlines ? rings.flatMap((ring) => listRingEdges(ring)) : sharedEdges;
+    return getClosestPathPoint(edges, point)?.distanceFt ?? Infinity;
+  });
+  return gapFt < otherGapFt - TOLERANCE_FT;
+}
+
+/** `stretch` of `lot`, without the parts that also run along a nearer one of `lots`. */
+function removeFartherParts(stretch: Stretch, lot: AdjoiningLot, lots: AdjoiningLot[]): Stretch[] {
+  const { segment } = stretch;
+  const own = getStretchInterval(stretch);
+  const lostIntervals = lots.flatMap((other) =>
+    other.stretches
+      .filter((otherStretch) => other !== lot && otherStretch.segment === segment)
+      .map(getStretchInterval)
+      .filter(({ minFt, maxFt }) => {
+        const [startFt, endFt] = [Math.max(minFt, own.minFt), Math.min(maxFt, own.maxFt)];
+        const middle = getPointAtOffset(segment, (startFt + endFt) / 2);
+        return endFt - startFt > TOLERANCE_FT && isNearer(other, lot, middle);
+      }),
+  );
+  if (lostIntervals.length === 0) return [stretch];
+  const lostParts = lostIntervals.map((interval) => getLinePart(segment, interval));
+  return listUnfencedParts(stretch, lostParts, () => TOLERANCE_FT)
+    .map((part) => ({ ...part, segment, lengthFt: getSegmentLength(part) }))
+    .filter(({ lengthFt }) => lengthFt >= MIN_STRETCH_FT);
+}
+
 /** One entry for each house that shares a lot line, whether or not any fence runs along it. */
 export const listAdjoiningLots = memoizeByReference((plan: Plan): AdjoiningLot[] => {
   const { lot } = plan.site;
@@ -140,8 +176,14 @@ export const listAdjoiningLots = memoizeByReference((plan: Plan): AdjoiningLot[]
   const segmentGroups = (['new', 'to_remove'] as const).map((status) =>
     listSegments(plan).filter(({ constructionStatus }) => constructionStatus === status),
   );
-  return listSharedBoundaries(lot).map((boundary) => ({
+  const lots = listSharedBoundaries(lot).map((boundary) => ({
     ...boundary,
     stretches: segmentGroups.flatMap((segments) => listStretches(boundary.sharedEdges, segments)),
+  }));
+  return lots.map((adjoiningLot) => ({
+    ...adjoiningLot,
+    stretches: adjoiningLot.stretches.flatMap((stretch) =>
+      removeFartherParts(stretch, adjoiningLot, lots),
+    ),
   }));
 });

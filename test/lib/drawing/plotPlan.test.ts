@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import { measureText } from '@/lib/drawing/measureText';
 import { drawPlotPlan, type PlotPlanInput } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import { drawNewFence, drawOldFence } from '@/lib/drawing/plotPlan/fenceSymbols';
+import { VIEWPORT } from '@/lib/drawing/plotPlan/sheetLayout';
 import type { Drawing, TextShape } from '@/lib/drawing/shapes';
 import { doBoundsOverlap, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
@@ -213,6 +214,41 @@ test.each([
   ['60 segments', createManySegmentJob],
 ])('every label finds room with %s', (_, createJob) => {
   expect(drawSheets(getPlan(createJob())).omissions).toEqual([]);
+});
+
+test.each([
+  [5, '5.0 ft'],
+  [0.7, '0.7 ft post to G1'],
+])('a gate %d ft from a post is dimensioned on the plan', (offsetFt, expected) => {
+  const [sheet] = drawSheets(createBackYardPlan({ gates: [createGate({ offsetFt })] })).sheets;
+  const texts = listTextShapes(sheet).filter(({ x }) => x < VIEWPORT.maxX);
+  expect(texts.map(({ text }) => text).join(' ')).toContain(` ${expected}`);
+});
+
+test('a distance that the house blocks is written at its lot line', () => {
+  const [house] = createSite().structures;
+  const ring = createPoints([
+    [0, 0],
+    [20, 0],
+    [40, 6],
+    [40, 120],
+    [0, 120],
+  ]);
+  const site = createSite({
+    lot: createLot(['front', 'front', 'side_rear', 'side_rear', 'side_rear'], ring),
+    structures: [{ ...house, ring: createRectangle(0, 20, 40, 60) }],
+  });
+  const plan = createPlan(
+    [
+      [1, 60],
+      [1, 119],
+      [39, 119],
+      [39, 60],
+    ],
+    { site },
+  );
+  expect(drawSheets(plan).omissions).toEqual([]);
+  expect(joinTexts(plan)).toContain('60.0 ft to nearest fence');
 });
 
 test('a distance with no room on the plan is stated in the sidebar', () => {

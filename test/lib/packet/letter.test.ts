@@ -65,6 +65,18 @@ describe('the description', () => {
     ).toEqual(['18.0', '20.0', '18.0'].map((length) => `${length} ft of 6 ft wood privacy`));
   });
 
+  test('gives a fence in a narrow strip to the nearer neighbor only', () => {
+    const site = createSite({ lot: createLot(undefined, createRectangle(0, 0, 12, 120)) });
+    const plan = createPlan(
+      [
+        [1, 60],
+        [1, 100],
+      ],
+      { site },
+    );
+    expect(listAddresses(createCoveredJob({ plan }))).toEqual(['106 Sample St']);
+  });
+
   test('has the plot plan’s length for a segment that barely passes the lot', () => {
     const job = createRearFenceJob(REAR_ADDRESSES, [
       [2, 118],

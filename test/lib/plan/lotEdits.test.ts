@@ -26,7 +26,7 @@ import { createSides } from '@/lib/site/outline';
 import { solvePlat } from '@/lib/site/plat/solvePlat';
 import { isCornerLot } from '@/lib/site/streetCorners';
 import { findPlacement, measureToSide } from '@/lib/site/structureDistances';
-import { createBackYardPlan, createLot, createRectangle } from '@/test/fixtures/plans';
+import { createBackYardPlan, createLot, createRectangle, createSite } from '@/test/fixtures/plans';
 import { createPlat, PIE_CALLS } from '@/test/fixtures/plats';
 
 import { formatPoints, parsePlan, parsePoints, unwrapPlan } from './support';
@@ -66,6 +66,16 @@ describe('correcting a county lot', () => {
 
   test('gives the county’s roles back to the sides of a removed corner', () => {
     expect(restoreCountyOutline(unwrapPlan(removeLotCorner(plan, 1)))).toEqual(plan);
+  });
+
+  test('keeps an alley that was merged into a longer side when taken back', () => {
+    const ring = parsePoints('-21,-41 -3,-39 8,-27 28,-27 35,19 -26,28');
+    const lot = createLot(
+      ['side_rear', 'alley', 'front', 'side_rear', 'side_rear', 'side_rear'],
+      ring,
+    );
+    const countyPlan = { ...plan, site: createSite({ lot, structures: [] }) };
+    expect(restoreCountyOutline(unwrapPlan(removeLotCorner(countyPlan, 1)))).toEqual(countyPlan);
   });
 
   test('refuses a crossing, naming both sides', () => {
