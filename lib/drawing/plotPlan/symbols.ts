@@ -43,12 +43,12 @@ export function drawScaleBar(feetPerInch: number): Shape[] {
   return [{ kind: 'rect', ...backdrop, fill: paper }, ...marks];
 }
 
-const COMPASS_RADIUS = 10;
+const COMPASS_RADIUS = 9;
 /** With the letter, which can be on any side. */
-const COMPASS_EXTENT = 17.5;
+const COMPASS_EXTENT = 16.5;
 const COMPASS_CENTER = {
   x: SIDEBAR_LEFT - COMPASS_EXTENT - 8,
-  y: TITLE_BLOCK_TOP - COMPASS_EXTENT - 1,
+  y: TITLE_BLOCK_TOP - COMPASS_EXTENT - 3,
 };
 
 /** `north` is a unit vector on the sheet. */
@@ -61,8 +61,8 @@ export function drawNorthArrow(north: CanvasPoint): Shape[] {
     d: formatPath(
       [
         { x: COMPASS_RADIUS, y: 0 },
-        { x: -8, y },
-        { x: -4, y: 0 },
+        { x: -7.2, y },
+        { x: -3.6, y: 0 },
       ],
       toSheet,
       true,
@@ -83,8 +83,8 @@ export function drawNorthArrow(north: CanvasPoint): Shape[] {
       stroke: faint,
       strokeWidth: 0.5,
     },
-    drawHalf(5, ink),
-    drawHalf(-5, paper),
+    drawHalf(4.5, ink),
+    drawHalf(-4.5, paper),
     drawText('N', { x, y: y + 2.9 }, { ...TEXT.strong, textAnchor: 'middle' }),
   ];
 }

@@ -300,3 +300,13 @@ test('a yard with drive gates gets no walk gate onto a neighbor’s land', () =>
   const { gates } = unwrapPlan(proposeYard(createDrivewayPlan(0, 0, 60, 70)));
   expect(gates.map(({ kind }) => kind)).toEqual(['double', 'double']);
 });
+
+test('closes a gap of under 2 ft between a garage and a neighbor’s fence', () => {
+  const { runs } = parsePlan('60,0 60,120');
+  runs[0].posts[0].segmentSettings = { constructionStatus: 'neighbor' };
+  const garage = createRectangularStructure('garage', 38, 75, 58.2, 95);
+  const result = proposeYard(addStructure({ ...createSitePlan(), runs }, garage), {
+    getOffset: () => 1,
+  });
+  expect(formatRuns(result).join(' ')).toMatch(/58.2,(75|95) 60,|60,(75|95) 58.2,/);
+});
