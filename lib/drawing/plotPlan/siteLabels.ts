@@ -171,6 +171,8 @@ export function labelAdjoiningLots(site: Site, toCanvas: ToCanvas, annotator: An
       addresses.length > MAX_LISTED_ADDRESS_COUNT
         ? formatCount(addresses.length, 'adjoining lot')
         : addresses.join(' and ');
+    // An address is written once. A count of lots is repeated, since it may mean other lots.
+    if (labeledTexts.has(text) && addresses.length <= MAX_LISTED_ADDRESS_COUNT) continue;
     const lines: TextLine[] = [[text, TEXT.note]];
     const stackedLabel = createTextLabel(
       wrapStyledText(text, MAX_ADDRESS_WIDTH, TEXT.note).map((line) => [line, TEXT.note]),

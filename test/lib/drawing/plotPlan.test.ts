@@ -225,6 +225,13 @@ test.each([
   expect(texts.map(({ text }) => text).join(' ')).toContain(` ${expected}`);
 });
 
+test('a neighbor on two lot lines is named once', () => {
+  const lot = createLot();
+  lot.lotLines[2].adjoiningAddresses = lot.lotLines[1].adjoiningAddresses;
+  const [sheet] = drawSheets({ ...createBackYardPlan(), site: createSite({ lot }) }).sheets;
+  expect(listTexts(sheet).filter((text) => text === '102 Sample St')).toHaveLength(1);
+});
+
 test('a distance that the house blocks is written at its lot line', () => {
   const [house] = createSite().structures;
   const ring = createPoints([

@@ -17,6 +17,7 @@ import {
   formatPoints,
   formatRuns,
   parseCoordinates,
+  parsePlan,
   parsePoints,
   proposeYard,
   unwrapPlan,
