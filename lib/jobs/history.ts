@@ -85,13 +85,15 @@ export function recordEdit(jobId: string, mutate: () => void): UndoEdit {
   const editedJob = getJob(jobId);
   if (!job || !editedJob || editedJob === job) return () => false;
 
-  // No fact about one address may stay with another, so that step holds the whole property.
-  const isNewAddress = editedJob.property.addressText !== job.property.addressText;
+  const isChanged = (partName: JobPartName, name: string): boolean =>
+    getFields(job, partName)[name] !== getFields(editedJob, partName)[name];
+  // No fact about one address or client may stay with another, so that step holds whole parts.
+  const isNewAddress = isChanged('property', 'addressText');
+  const isReplaced = (partName: JobPartName): boolean =>
+    isNewAddress && partName !== 'fence' && job[partName] !== editedJob[partName];
   const patch = createPatch(
     job,
-    (partName, name) =>
-      (isNewAddress && partName === 'property') ||
-      getFields(job, partName)[name] !== getFields(editedJob, partName)[name],
+    (partName, name) => isReplaced(partName) || isChanged(partName, name),
   );
   if (editedJob.name !== job.name) patch.name = job.name;
   setHistory(jobId, {
@@ -102,7 +104,7 @@ export function recordEdit(jobId: string, mutate: () => void): UndoEdit {
   return () => {
     const currentJob = getJob(jobId);
     if (!currentJob || !getHistory(jobId).undoStack.includes(patch)) return false;
-    if (!hasSameFields(currentJob, editedJob, patch)) return false;
+    if (!hasSameFields(currentJob, editedJob, createPatch(job, isChanged))) return false;
     undoPatch(currentJob, patch);
     return true;
   };

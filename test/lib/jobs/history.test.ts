@@ -1,3 +1,4 @@
+import { clearClient } from '@/lib/jobs/copies';
 import { editJob, editPlan, redoPlanEdit, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob, saveJob, updateJobPart } from '@/lib/jobs/store';
 import { changeJob, createCoveredJob } from '@/test/fixtures/jobs';
@@ -54,4 +55,34 @@ test('undo restores the job’s name', () => {
   editJob(job.id, (savedJob) => ({ ...savedJob, name: 'Garden' }))();
 
   expect(getJob(job.id).name).toBe(job.name);
+});
+
+describe('a move to another address for a new client', () => {
+  const moveJob = () =>
+    editJob(job.id, (savedJob) => changeJob(clearClient(savedJob), { addressText: '1 Other St' }));
+  const enterWorkValue = () => updateJobPart(job.id, 'documents', () => ({ workValue: '9000' }));
+
+  test('once undone, leaves nothing of the new client with the previous one', () => {
+    moveJob();
+    enterWorkValue();
+    undoPlanEdit(job.id);
+
+    expect(getJob(job.id).documents).toEqual(job.documents);
+  });
+
+  test('once redone, has the new client’s data again', () => {
+    moveJob();
+    enterWorkValue();
+    undoPlanEdit(job.id);
+    redoPlanEdit(job.id);
+
+    expect(getJob(job.id).documents.workValue).toBe('9000');
+  });
+
+  test('can be undone from its toast after the new city’s form is selected', () => {
+    const undoMove = moveJob();
+    updateJobPart(job.id, 'documents', () => ({ isCityFormSelected: true }));
+
+    expect(undoMove()).toBe(true);
+  });
 });
