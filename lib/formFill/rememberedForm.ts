@@ -29,7 +29,9 @@ export type RememberedForm = z.infer<typeof rememberedFormSchema>;
 /** Format 1 remembered a picked file without asking, along with its signatures and markup. */
 function migrateRememberedForm(value: unknown): RememberedForm | null {
   const form = migrateCityForm(value);
-  return form && { form, isConfirmedBlank: false };
+  return (
+    form && { form: { ...form, displayName: REMEMBERED_DISPLAY_NAME }, isConfirmedBlank: false }
+  );
 }
 
 export function getRememberedFormPreference(cityId: string): Preference<RememberedForm | null> {

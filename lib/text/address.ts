@@ -85,9 +85,14 @@ export function isSameAddress(a: string, b: string): boolean {
   return shorter.length > 1 && shorter.every((word, index) => word === longer[index]);
 }
 
-/** Whether `text` is only a number and a street, such as "100 Sample St" or "8 Elm Avenue NW". */
+/** A number that starts a text, unless it is a fence's height, as in "6 ft" or "4'". */
+const HOUSE_NUMBER_PATTERN = /^(?!\d{1,2}(\.\d+)?[\s-]*(ft\b|foot\b|feet\b|['’]))\d/i;
+
+/** Whether `text` is only a house number and a street, such as "100 Sample St" or "8 Elm Avenue NW". */
 export function isStreetAddress(text: string): boolean {
   const words = listAddressWords(text);
   if (Object.values(DIRECTIONS).includes(words.at(-1) ?? '')) words.pop();
-  return /^\d/.test(text) && Object.values(STREET_TYPES).includes(words.at(-1) ?? '');
+  return (
+    HOUSE_NUMBER_PATTERN.test(text) && Object.values(STREET_TYPES).includes(words.at(-1) ?? '')
+  );
 }

@@ -193,6 +193,19 @@ test('the remembered form serves a new job in its city once it is confirmed to b
   expect((await buildPacketText(getJob(job.id), files)).text).toContain('SAMPLE FENCE PERMIT');
 });
 
+test('the remembered form loses the name of the picked file, which may be a client’s', () => {
+  const { form } = getPreference(getRememberedFormPreference('gp-park-mi'));
+
+  expect(form.displayName).toBe('Your saved form');
+});
+
+test.each(['6 ft privacy along the drive copy', "4' picket on Elm St copy"])(
+  'the typed name "%s" is kept, although it ends like an address',
+  (name) => {
+    expect(migrateJob({ ...getRecord('cornerLot'), name }).job.name).toBe(name);
+  },
+);
+
 test('the cached coverage is kept', () => {
   expect(getPreference(CACHED_COVERAGE)?.cities).toHaveLength(57);
 });
