@@ -11,8 +11,9 @@ import { formatLength } from '@/lib/text/format';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 import { sumNumbers } from '@/lib/utils/numbers';
 
+import { checkHeights } from '../checks/height';
 import { listQuestionIds } from '../clauses/conditions';
-import { getAnswerKey } from '../context';
+import { createRuleContext, getAnswerKey } from '../context';
 import { evaluateRules, evaluateStyleRules } from '../evaluateRules';
 import { getProposalLimits } from '../proposalLimits';
 import type { FixRequest, RuleCheck } from '../types';
@@ -119,6 +120,17 @@ function findObjection(job: Job, check: RuleCheck, fixedChecks: RuleCheck[]): st
   return addedFail ? `would fail the ${addedFail.title.toLowerCase()} rule` : null;
 }
 
+/** The rows that a fix of `kind` for `check` can have made worse, and that row itself. */
+function evaluateAffectedRules(fixedJob: Job, check: RuleCheck, kind: FixKind): RuleCheck[] {
+  const { city } = fixedJob.property;
+  if (kind === 'lower' && city && check.category.startsWith('height')) {
+    return checkHeights(createRuleContext(fixedJob, city));
+  }
+  return kind === 'lower' || kind === 'style'
+    ? evaluateStyleRules(fixedJob)
+    : evaluateRules(fixedJob);
+}
+
 /** The fix that `candidate` is, or else a sentence that says why it is none. */
 function verifyCandidate(
   job: Job,
@@ -129,8 +141,7 @@ function verifyCandidate(
   if ('message' in result) return `${ACTIONS[kind]} isn’t possible: there’s no room.`;
   const obstacle = findObstacle(getPlan(job), getPlan(result));
   if (obstacle) return `${ACTIONS[kind]} ${obstacle}.`;
-  const checks =
-    kind === 'lower' || kind === 'style' ? evaluateStyleRules(result) : evaluateRules(result);
+  const checks = evaluateAffectedRules(result, check, kind);
   const objection = findObjection(job, check, checks);
   if (objection) return `${ACTIONS[kind]} ${objection}.`;
   const { warnings, notes } = listSideEffects(job, result, checks);
