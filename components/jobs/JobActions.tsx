@@ -14,8 +14,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
 import { createNewClientCopy, createOptionCopy } from '@/lib/jobs/copies';
-import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
-import { updateJob, useJob } from '@/lib/jobs/store';
+import { deleteJob, renameJob, saveCopy } from '@/lib/jobs/lifecycle';
+import { useJob } from '@/lib/jobs/store';
 import { getJobTitle, type Job, MAX_JOB_NAME_LENGTH } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 import { cleanText } from '@/lib/text/cleanText';
@@ -30,7 +30,7 @@ function RenameSheet({ job, onClose }: SheetProps): ReactElement {
   const isTooLong = name.length > MAX_JOB_NAME_LENGTH;
   const saveName = (): void => {
     if (isTooLong) return;
-    if (name !== job.name) updateJob(job.id, () => ({ name }));
+    renameJob(job.id, name);
     onClose();
   };
   return (

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { TextLink } from '@/components/ui/TextLink';
 import { changeJobWithUndo } from '@/components/ui/undoToast';
-import { updateJobPart } from '@/lib/jobs/store';
+import { saveLetter } from '@/lib/jobs/documentEdits';
 import type { Job } from '@/lib/model/job';
 import {
   editLetterMessage,
@@ -36,16 +36,11 @@ export function LetterEditor({ job, overlongText, setOverlongText }: Props): Rea
   const changeText = (nextText: string): void => {
     const isWithinLimit = nextText.length <= MAX_MESSAGE_LENGTH;
     setOverlongText(isWithinLimit ? undefined : nextText);
-    if (isWithinLimit)
-      updateJobPart(job.id, 'documents', () => ({
-        editedLetter: editLetterMessage(job, nextText),
-      }));
+    if (isWithinLimit) saveLetter(job.id, editLetterMessage(job, nextText));
   };
   const resetLetter = (): void => {
     setOverlongText(undefined);
-    changeJobWithUndo(job.id, 'Your message was replaced', () =>
-      updateJobPart(job.id, 'documents', () => ({ editedLetter: null })),
-    );
+    changeJobWithUndo(job.id, 'Your message was replaced', () => saveLetter(job.id, null));
   };
 
   const excessCount = formatNumber(text.length - MAX_MESSAGE_LENGTH, 0);

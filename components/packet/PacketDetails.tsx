@@ -10,7 +10,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { updateJobPart } from '@/lib/jobs/store';
+import { setFinishedSideOut, setPricesIncluded } from '@/lib/jobs/documentEdits';
 import { hasFinishedSide } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled } from '@/lib/model/sections';
@@ -45,9 +45,7 @@ export function PacketDetails({ job, kind }: Props): ReactElement {
             icon={Eye}
             detail="Stated on the elevations and letters"
             value={job.fence.isFinishedSideOut}
-            onChange={(isFinishedSideOut) =>
-              updateJobPart(job.id, 'fence', () => ({ isFinishedSideOut }))
-            }
+            onChange={(isFinishedSideOut) => setFinishedSideOut(job.id, isFinishedSideOut)}
           />
         )}
         {kind === 'everything' && isSectionEnabled(job, 'materials') && (
@@ -56,9 +54,7 @@ export function PacketDetails({ job, kind }: Props): ReactElement {
             icon={DollarSign}
             detail="On the materials list"
             value={job.documents.includesPrices}
-            onChange={(includesPrices) =>
-              updateJobPart(job.id, 'documents', () => ({ includesPrices }))
-            }
+            onChange={(includesPrices) => setPricesIncluded(job.id, includesPrices)}
           />
         )}
       </ListCard>

@@ -3,16 +3,14 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { updateJobPart } from '@/lib/jobs/store';
+import { saveLetter } from '@/lib/jobs/documentEdits';
 import type { Job } from '@/lib/model/job';
 
 export function UncheckedFiguresNotice({ job }: { job: Job }): ReactElement | null {
   const { editedLetter } = job.documents;
   if (!editedLetter?.hasUncheckedFigures) return null;
   const confirmFigures = (): void =>
-    updateJobPart(job.id, 'documents', () => ({
-      editedLetter: { ...editedLetter, hasUncheckedFigures: false },
-    }));
+    saveLetter(job.id, { ...editedLetter, hasUncheckedFigures: false });
   return (
     <Notice
       tone="check"

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { VerdictChip } from '@/components/ui/VerdictChip';
-import { REMEMBERED_LIMITS } from '@/lib/jobs/rememberedLimits';
+import { REMEMBERED_LIMITS } from '@/lib/jobs/ruleEdits';
 import { describeEntry, formatEntryValue } from '@/lib/rules/callSheet';
 import { listLimitEntries } from '@/lib/rules/userLimits';
 import { usePreference } from '@/lib/storage/preferences';

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
+import { rememberLimits } from '@/lib/jobs/ruleEdits';
 import { postDepthFieldSchema } from '@/lib/materials/fieldSchemas';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
@@ -20,7 +21,7 @@ import {
   listLimitEntries,
 } from '@/lib/rules/userLimits';
 
-import { rememberLimits, saveLimits } from './ruleActions';
+import { saveLimits } from './ruleActions';
 import { OfficeButton } from './RuleLinks';
 
 type Props = { job: Job; city: City; limitKey?: string; onClose: () => void };

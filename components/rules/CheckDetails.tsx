@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Stack';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
+import { setLetterConfirmation } from '@/lib/jobs/ruleEdits';
 import { isLetterIncluded } from '@/lib/rules/checks/consentAndFees';
 import { FRONT_SETBACK_QUESTION_ID } from '@/lib/rules/context';
 import { listOpenQuestions } from '@/lib/rules/questions';
@@ -14,7 +15,6 @@ import { describeLimitScope } from '@/lib/rules/summary';
 import type { RuleCheck, SiteInput } from '@/lib/rules/types';
 import { joinUnits } from '@/lib/text/joinUnits';
 
-import { setLetterConfirmation } from './ruleActions';
 import type { RulesProps } from './sheetRequest';
 
 export type CheckProps = RulesProps & { check: RuleCheck };

@@ -1,4 +1,4 @@
-import type { SectionId } from '@/lib/model/documents';
+import type { EditedLetter, SectionId } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import type { RecipientEdit } from '@/lib/model/property';
 import type { Recipient } from '@/lib/packet/letter/recipients';
@@ -15,6 +15,19 @@ export function setSectionEnabled(jobId: string, sectionId: SectionId, isEnabled
     const otherIds = excludedSectionIds.filter((id) => id !== sectionId);
     return { excludedSectionIds: isEnabled ? otherIds : [...otherIds, sectionId] };
   });
+}
+
+export function setPricesIncluded(jobId: string, includesPrices: boolean): void {
+  updateJobPart(jobId, 'documents', () => ({ includesPrices }));
+}
+
+export function setFinishedSideOut(jobId: string, isFinishedSideOut: boolean): void {
+  updateJobPart(jobId, 'fence', () => ({ isFinishedSideOut }));
+}
+
+/** Null restores the standard message. */
+export function saveLetter(jobId: string, editedLetter: EditedLetter | null): void {
+  updateJobPart(jobId, 'documents', () => ({ editedLetter }));
 }
 
 export function checkOffItem(jobId: string, message: string): void {

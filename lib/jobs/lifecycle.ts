@@ -1,10 +1,11 @@
 import type { Job } from '@/lib/model/job';
 import { getJobDirectory } from '@/lib/model/jobFiles';
 import type { FileService, Services } from '@/lib/services/types';
+import { cleanText } from '@/lib/text/cleanText';
 
 import { copyJobFiles, importFiles } from './files';
 import { listJobIds, readJob, RECENT_JOB_COUNT, removeJob } from './storage';
-import { getJob, saveJob, useJobStore } from './store';
+import { getJob, saveJob, updateJob, useJobStore } from './store';
 
 const LOAD_BATCH_SIZE = 50;
 
@@ -57,4 +58,10 @@ export function saveCopy(sourceJobId: string, copy: Job, files: FileService): Pr
     await copyJobFiles(sourceJobId, copy, files);
     saveJob(copy);
   });
+}
+
+/** An empty name returns the job to its derived title. */
+export function renameJob(jobId: string, text: string): void {
+  const name = cleanText(text);
+  if (name !== getJob(jobId)?.name) updateJob(jobId, () => ({ name }));
 }

@@ -13,7 +13,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 import { IS_DRAWING_HINT_DISMISSED, PREFERS_IMAGERY } from '@/components/plot/preferences';
 import { Field } from '@/components/ui/Field';
 import { createMemoryFiles } from '@/dev/memoryFiles';
-import { REMEMBERED_LIMITS } from '@/lib/jobs/rememberedLimits';
+import { REMEMBERED_LIMITS } from '@/lib/jobs/ruleEdits';
 import { useJobStore } from '@/lib/jobs/store';
 import { EMPTY_DOCUMENTS } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';

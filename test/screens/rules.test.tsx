@@ -1,6 +1,6 @@
 import { screen, within } from 'expo-router/testing-library';
 
-import { REMEMBERED_LIMITS } from '@/lib/jobs/rememberedLimits';
+import { REMEMBERED_LIMITS } from '@/lib/jobs/ruleEdits';
 import { getPostDepth, getTakeoffSettings } from '@/lib/materials/postDepth';
 import { getPlan } from '@/lib/model/job';
 import { getPreference } from '@/lib/storage/preferences';

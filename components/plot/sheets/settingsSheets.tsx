@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { LengthsSheet } from '@/components/ui/LengthsSheet';
-import { updateJob } from '@/lib/jobs/store';
+import { renameJob } from '@/lib/jobs/lifecycle';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, MAX_JOB_NAME_LENGTH } from '@/lib/model/job';
 import { getDefaultStyle } from '@/lib/model/plan';
@@ -34,8 +34,7 @@ export function SettingsSheet({ editor }: EditorProps): ReactElement {
     const styledPlan = saveStyle(plan, style);
     const result = isRefusal(styledPlan) ? styledPlan : setPlanHeight(styledPlan, heightFt);
     if (!applyEdit(editor, result, showError)) return;
-    const name = getValues('name').trim();
-    if (name !== job.name) updateJob(job.id, () => ({ name }));
+    renameJob(job.id, getValues('name'));
     closeSheet(editor);
   };
   return (

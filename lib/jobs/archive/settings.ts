@@ -12,7 +12,7 @@ import {
 
 import { COMPANY_LOGO, QUOTE_DEFAULTS } from '../company';
 import { PRICES } from '../prices';
-import { REMEMBERED_LIMITS } from '../rememberedLimits';
+import { REMEMBERED_LIMITS } from '../ruleEdits';
 import { SAVED_CONTRACTOR } from '../savedContractor';
 import { ArchiveRefusal, type Manifest, validateName } from './format';
 
