@@ -152,8 +152,8 @@ function isStraight(arms: Arm[]): boolean {
 }
 
 function listStraightStyleIds(arms: Arm[]): string[] {
+  if (arms.length <= 2 && !isStraight(arms)) return [];
   const spanArms = arms.filter(({ connection }) => connection.gate === null);
-  if (spanArms.length <= 2 && !isStraight(spanArms)) return [];
   return groupValues(spanArms, ({ connection }) => connection.styleId)
     .filter(isStraight)
     .map((group) => group[0].connection.styleId);
@@ -164,9 +164,9 @@ function listJoints(nodes: PostNode[]): Joint[] {
   for (const { arms } of nodes) {
     let key = '';
     let isUniform = true;
-    for (const { connection } of arms) {
-      key += `${connection.index}:`;
-      isUniform &&= connection === arms[0].connection;
+    for (let index = 0; index < arms.length; index++) {
+      key += `${arms[index].connection.index}:`;
+      isUniform &&= arms[index].connection === arms[0].connection;
     }
     const straightStyleIds = isUniform && arms.length !== 2 ? [] : listStraightStyleIds(arms);
     if (straightStyleIds.length > 0) key += straightStyleIds.join();

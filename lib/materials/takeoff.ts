@@ -55,6 +55,8 @@ export type Takeoff = {
   summaryText: string;
 };
 
+const KIND_INDEXES = Object.fromEntries(ITEM_KINDS.map((kind, index) => [kind, index]));
+
 function listInfillItems(context: TakeoffContext): Item[] {
   const { style, material, settings } = context;
   const layout = getPicketLayout(style, settings);
@@ -109,7 +111,7 @@ function calculateStyle(model: StyleModel, settings: TakeoffSettings): StyleTake
     ...listMountItems(context),
   ]
     .filter(({ quantity }) => quantity > 0)
-    .sort((a, b) => ITEM_KINDS.indexOf(a.kind) - ITEM_KINDS.indexOf(b.kind));
+    .sort((a, b) => KIND_INDEXES[a.kind] - KIND_INDEXES[b.kind]);
   const lines = groupValues(items, ({ productId }) => productId).map((productItems) =>
     createLine(context, productItems),
   );

@@ -85,17 +85,19 @@ function divideIntoBays(lengthFt: number, { materialId, postSpacingFt }: FenceSt
 /** The displayed length, unless rounding up would add a bay to a typed one: 3 × 72¾ in is 3 bays. */
 function roundSpanLength({ isLengthFixed, style }: PlanSegment, exactFt: number): number {
   const roundedFt = roundLength(exactFt);
+  if (!isLengthFixed) return roundedFt;
   const countBays = (lengthFt: number): number => roundUpCount(lengthFt / style.postSpacingFt);
-  return isLengthFixed && countBays(exactFt) < countBays(roundedFt) ? exactFt : roundedFt;
+  return countBays(exactFt) < countBays(roundedFt) ? exactFt : roundedFt;
 }
 
 /** The bays of a span of `segment` whose unrounded horizontal length is `exactFt`. */
 export function measureSpan(segment: PlanSegment, exactFt: number): SpanSize {
   const slope =
     segment.slopeMethod === 'stepped' ? 0 : segment.elevationChangeFt / segment.lengthFt;
-  const groundLengthFt = roundSpanLength(segment, exactFt * Math.hypot(1, slope));
-  const bayLengthsFt = divideIntoBays(groundLengthFt, segment.style);
   const lengthFt = roundSpanLength(segment, exactFt);
+  const groundLengthFt =
+    slope === 0 ? lengthFt : roundSpanLength(segment, exactFt * Math.hypot(1, slope));
+  const bayLengthsFt = divideIntoBays(groundLengthFt, segment.style);
   return { lengthFt, groundLengthFt, bayCount: bayLengthsFt.length, bayLengthsFt };
 }
 

@@ -91,6 +91,11 @@ function findMissingSiteInput(site: Site): SiteInput | null {
 
 const getFacts = memoizeLatestCall((_site: Site, ..._otherFacts: unknown[]): object => ({}));
 
+/** Cached apart from the tested parts, so that it outlasts a change of style or height. */
+const listZoneParts = memoizeLatestCall((start: Post, end: Post, site: Site): ZonePart[] =>
+  splitByZone(site, { start, end }),
+);
+
 /** Keyed by the posts, because inserting a post relabels, and so replaces, every later segment. */
 const splitPostsByZone = memoizeLatestCall(
   (
@@ -102,7 +107,7 @@ const splitPostsByZone = memoizeLatestCall(
     testedHeightFt: number,
   ): TestedPart[] => {
     const segment = { style, heightFt, testedHeightFt };
-    return splitByZone(site, { start, end }).map((part) => ({
+    return listZoneParts(start, end, site).map((part) => ({
       start: part.start,
       end: part.end,
       zones: part.zones,

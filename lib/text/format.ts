@@ -2,7 +2,8 @@ import { roundNumber } from '@/lib/utils/numbers';
 
 /** A number with thousands separators and exactly `decimalCount` decimals: "1,212.0". */
 export function formatNumber(value: number, decimalCount: number): string {
-  const text = roundNumber(value, decimalCount).toFixed(decimalCount);
+  const rounded = roundNumber(value, decimalCount);
+  const text = decimalCount === 0 ? String(rounded) : rounded.toFixed(decimalCount);
   if (Math.abs(value) < 999) return text;
   const [integerPart, ...fraction] = text.split('.');
   return [integerPart.replace(/\B(?=(\d{3})+$)/g, ','), ...fraction].join('.');
