@@ -9,6 +9,10 @@ import {
   type Segment,
 } from './segment';
 
+export function sumLengths(segments: readonly Segment[]): number {
+  return segments.reduce((sum, segment) => sum + getSegmentLength(segment), 0);
+}
+
 export function getPathLength<S extends Space = 'plane'>(path: readonly Point<S>[]): number {
   let length = 0;
   for (let index = 1; index < path.length; index++) {

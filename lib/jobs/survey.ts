@@ -1,15 +1,14 @@
-import { JpegEmbedder, PDFDocument } from '@cantoo/pdf-lib';
+import { JpegEmbedder } from '@cantoo/pdf-lib';
 
 import { getPlan, replacePlan } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import type { Survey } from '@/lib/model/site';
 import { DocumentError } from '@/lib/pdf/documentError';
-import { insertPages } from '@/lib/pdf/insertPages';
+import { createSinglePagePdf } from '@/lib/pdf/extractPage';
 import { loadPdf } from '@/lib/pdf/loadPdf';
 import { getPageGeometry } from '@/lib/pdf/pageGeometry';
 import { describePdfError, readPickedPdf } from '@/lib/pdf/pickedPdf';
 import { createPrintablePdf, type PdfServices } from '@/lib/pdf/printablePdf';
-import { saveDocument } from '@/lib/pdf/saveDocument';
 import { updateSite } from '@/lib/plan/siteEdits';
 import type { PickedDocument } from '@/lib/services/types';
 import type { SurveyPage } from '@/lib/site/survey';
@@ -39,12 +38,16 @@ async function stageFile(
   return { page: { kind, fileName, width, height }, uri: cache.getUri(path) };
 }
 
-export async function stagePhoto(jobId: string, jpeg: Uint8Array, services: PdfServices): Promise<StagedSurvey> {
+export async function stagePhoto(
+  jobId: string,
+  jpeg: Uint8Array,
+  services: PdfServices,
+): Promise<StagedSurvey> {
   const { width, height } = await JpegEmbedder.for(jpeg);
   return stageFile(jobId, { kind: 'photo', width, height }, jpeg, services);
 }
 
-/** Cuts one page out of a printable PDF, since the viewer can fix on no page but the first. */
+/** Stages the page at `pageIndex` of the printable PDF in `bytes`. */
 export async function stagePdfPage(
   jobId: string,
   bytes: Uint8Array,
@@ -52,24 +55,33 @@ export async function stagePdfPage(
   services: PdfServices,
 ): Promise<StagedSurvey> {
   const source = await loadPdf(bytes);
-  const document = await PDFDocument.create();
-  const [page] = await insertPages(document, source, 0, [pageIndex]);
-  const { width, height } = getPageGeometry(page);
-  const staged = await stageFile(jobId, { kind: 'pdf', width, height }, await saveDocument(document), services);
+  const { width, height } = getPageGeometry(source.getPage(pageIndex));
+  const pageBytes = await createSinglePagePdf(source, pageIndex);
+  const staged = await stageFile(jobId, { kind: 'pdf', width, height }, pageBytes, services);
   return { ...staged, pdf: { bytes, pageIndex, pageCount: source.getPageCount() } };
 }
 
 /** Stages the first page. Throws a `DocumentError` for a PDF that is unreadable or over a limit. */
-export async function stageSurveyPdf(jobId: string, picked: PickedDocument, services: PdfServices): Promise<StagedSurvey> {
+export async function stageSurveyPdf(
+  jobId: string,
+  picked: PickedDocument,
+  services: PdfServices,
+): Promise<StagedSurvey> {
   const result = await readPickedPdf(picked);
   if (result.status === 'refused') throw new DocumentError(result.message);
-  const bytes = await createPrintablePdf(result.document, services.fonts).catch((error: unknown) => {
-    throw new DocumentError(describePdfError(picked.name, error));
-  });
+  const bytes = await createPrintablePdf(result.document, services.fonts).catch(
+    (error: unknown) => {
+      throw new DocumentError(describePdfError(picked.name, error));
+    },
+  );
   return stagePdfPage(jobId, bytes, 0, services);
 }
 
-export async function reopenSurvey(jobId: string, survey: Survey, services: PdfServices): Promise<StagedSurvey> {
+export async function reopenSurvey(
+  jobId: string,
+  survey: Survey,
+  services: PdfServices,
+): Promise<StagedSurvey> {
   const bytes = await services.files.readBytes(getJobFilePath(jobId, survey.fileName));
   return stageFile(jobId, survey, bytes, services);
 }
@@ -84,7 +96,9 @@ export async function importSurvey(
   const path = getJobFilePath(jobId, survey.fileName);
   await importFiles(jobId, files, async () => {
     await files.writeBytes(path, await cache.readBytes(path));
-    recordStep(() => updateJob(jobId, (job) => replacePlan(job, updateSite(getPlan(job), { survey }))));
+    recordStep(() =>
+      updateJob(jobId, (job) => replacePlan(job, updateSite(getPlan(job), { survey }))),
+    );
     setSectionEnabled(jobId, 'markedSurvey', true);
   });
 }

@@ -1,13 +1,10 @@
 import { PDFName, type PDFPage, popGraphicsState, pushGraphicsState } from '@cantoo/pdf-lib';
 
 import { type Annotation, drawAppearance, isBlended, listVisibleAnnotations } from './annotations';
-import { lookUp, readText } from './pdfObjects';
+import { lookUp, NAVIGATION_KEYS, readText } from './pdfObjects';
 
 /** Form fields, typed text, drawn signatures and stamps. */
 const ENTRY_SUBTYPES = ['Widget', 'FreeText', 'Ink', 'Stamp'];
-
-/** What an annotation needs in order to refer to a form, a script or another page. */
-const LINK_KEYS = ['Parent', 'P', 'A', 'AA', 'Dest', 'Popup', 'IRT', 'V'].map(PDFName.of);
 
 /** As page content, a highlighter stroke would turn opaque, and a hidden layer's entry visible. */
 function isEntry(annotation: Annotation): boolean {
@@ -32,7 +29,7 @@ export function flattenEntries(page: PDFPage): void {
     if (operators.length > 0)
       page.pushOperators(pushGraphicsState(), ...operators, popGraphicsState());
     if (operators.length > 0 || readText(lookUp(dictionary, 'Subtype')) === 'Popup') return [];
-    for (const key of LINK_KEYS) dictionary.delete(key);
+    for (const key of NAVIGATION_KEYS) dictionary.delete(key);
     return context.register(dictionary);
   });
   page.node.set(PDFName.Annots, context.obj(keptReferences));

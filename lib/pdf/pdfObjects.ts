@@ -14,6 +14,11 @@ import { type Bounds, getBounds } from '@/lib/geometry/bounds';
 
 import { decodeStream } from './decodeStream';
 
+/** These lead away from what a page draws: to its form, a script, its reading order or other pages. */
+export const NAVIGATION_KEYS = ['Parent', 'P', 'B', 'A', 'AA', 'Dest', 'Popup', 'IRT', 'V'].map(
+  PDFName.of,
+);
+
 // Real forms omit required entries or give them the wrong type. pdf-lib's typed lookups throw for
 // those, so these readers return an empty value instead.
 

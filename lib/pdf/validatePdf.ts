@@ -14,14 +14,10 @@ import {
 
 import { DAMAGED_CAUSE, PdfRefusal, TOO_COMPLEX_CAUSE } from './documentError';
 import { MAX_OBJECT_DEPTH, MAX_PDF_PAGE_COUNT } from './limits';
-import { lookUp, readArray } from './pdfObjects';
+import { lookUp, NAVIGATION_KEYS, readArray } from './pdfObjects';
 
 /** Some programs pad a file after its trailer. */
 const TAIL_BYTES = 8192;
-/** These lead away from what a page draws: to its form, its reading order or other pages. */
-const NAVIGATION_KEYS = ['Parent', 'P', 'B', 'A', 'AA', 'Dest', 'Popup', 'IRT', 'V'].map(
-  PDFName.of,
-);
 
 /** Throws for a file that ends early, of which pdf-lib would read the remaining pages as blank. */
 export function validateFileEnd(bytes: Uint8Array): void {

@@ -1,4 +1,4 @@
-import { getClosestPathPoint } from '@/lib/geometry/path';
+import { getClosestPathPoint, sumLengths } from '@/lib/geometry/path';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
@@ -6,7 +6,6 @@ import type { GetLotLineOffset } from '@/lib/site/lotInset';
 import { getFrontFrame } from '@/lib/site/lotLines';
 import { findHouse, getStructureBox } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
-import { sumNumbers } from '@/lib/utils/numbers';
 
 import { isRefusal, type Refusal } from './editResult';
 import { addFencePaths } from './fencePaths';
@@ -65,10 +64,6 @@ const MAX_REPLACED_DISTANCE_FT = 12;
 
 function createRefusal(reason: keyof typeof MESSAGES): ProposalRefusal {
   return { reason, message: MESSAGES[reason] };
-}
-
-function sumLengths(segments: Segment[]): number {
-  return sumNumbers(segments.map(getSegmentLength));
 }
 
 /** The yards behind the best of `options`: wide, with no short segment and with room for a gate. */

@@ -3,8 +3,8 @@ import { countBoardRows, countRailsPerBay } from '@/lib/materials/rails';
 import { getPicketLayout } from '@/lib/model/catalog';
 import type { PicketLayout } from '@/lib/model/takeoffInputs';
 
+import { shadeColor } from '../colors';
 import type { Shape } from '../shapes';
-import { shadeColor } from './palette';
 import {
   distributeEvenly,
   drawBoards,

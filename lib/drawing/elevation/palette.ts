@@ -3,6 +3,8 @@ import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { MaterialId } from '@/lib/model/takeoffInputs';
 import { sumNumbers } from '@/lib/utils/numbers';
 
+import { listChannels, shadeColor } from '../colors';
+
 export type ElevationPalette = {
   text: string;
   /** Dimension lines and the grade line. */
@@ -88,18 +90,6 @@ const MATERIAL_COLORS: Record<MaterialId, MaterialColors> = {
 
 /** Below this mean channel value, a fence is lost on a dark page. */
 const MAX_DARK_BRIGHTNESS = 90;
-
-function listChannels(hex: string): number[] {
-  return [1, 3, 5].map((index) => parseInt(hex.slice(index, index + 2), 16));
-}
-
-/** Mixes `hex` with white for a positive `amount`, and with black for a negative one, up to 1. */
-export function shadeColor(hex: string, amount: number): string {
-  const channels = listChannels(hex).map((channel) =>
-    Math.round(channel + ((amount > 0 ? 255 : 0) - channel) * Math.abs(amount)),
-  );
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
-}
 
 function isDarkColor(hex: string): boolean {
   return sumNumbers(listChannels(hex)) / 3 < MAX_DARK_BRIGHTNESS;

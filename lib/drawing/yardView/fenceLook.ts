@@ -3,8 +3,8 @@ import { getPicketLayout, getStyleColor } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 
+import { listChannels, shadeColor } from '../colors';
 import type { Paint } from '../shapes';
-import { darkenColor, isLightColor } from './palette';
 
 type Infill = 'verticalBoards' | 'horizontalBoards' | 'pickets' | 'mesh' | 'none';
 
@@ -39,6 +39,7 @@ const MIN_PITCHES = { verticalBoards: 3, horizontalBoards: 2.5, pickets: 2.4, me
 /** Below this many drawing units a foot, boards, pickets and rails are too small to see. */
 const MIN_DETAIL_SCALE = 1.6;
 const OUTLINE_WIDTH = 0.7;
+const MIN_LIGHT_CHANNEL = 0x80;
 
 const RECESSED_BOARDS: Partial<Record<FenceStyle['variantId'], Partial<Construction>>> = {
   board_on_board: { pitchIn: 9, recessWidthIn: 3.5 },
@@ -97,12 +98,12 @@ export function createFenceLook(
   const construction = getConstruction(style, inputs);
   const { infill, pitchIn, picketWidthIn = 0, recessWidthIn = 0, railLevels } = construction;
   const color = mutedColor ?? getStyleColor(style).hex;
-  const edgeColor = darkenColor(color, mutedColor ? 0.8 : 0.6);
+  const edgeColor = shadeColor(color, mutedColor ? -0.2 : -0.4);
   const getWidth = (widthIn: number, minWidth: number): number =>
     Math.max(minWidth, (widthIn / INCHES_PER_FOOT) * scale);
   // A light part needs an outline to stand out on the lawn, above all in black and white.
   const createOutlinedStrokes = (width: number, stroke: string): Paint[] =>
-    isLightColor(color)
+    Math.max(...listChannels(color)) >= MIN_LIGHT_CHANNEL
       ? [
           { stroke: edgeColor, strokeWidth: width + OUTLINE_WIDTH / 2 },
           { stroke, strokeWidth: width - OUTLINE_WIDTH / 2 },
@@ -117,15 +118,16 @@ export function createFenceLook(
     strokeWidth: OUTLINE_WIDTH,
     strokeLinejoin: 'round',
   } as const;
-  const veil = { fill: edgeColor, opacity: hasDetail ? 0.14 : 0.5 };
+  const translucentFace = { fill: edgeColor, opacity: hasDetail ? 0.14 : 0.5 };
   const solidFaces: FenceLook['faces'] = [
     { ...faceOutline, fill: color },
-    { ...faceOutline, fill: darkenColor(color, 0.87) },
+    { ...faceOutline, fill: shadeColor(color, -0.13) },
   ];
-  const openFaces: FenceLook['faces'] = infill === 'mesh' || !hasDetail ? [veil, veil] : null;
+  const openFaces: FenceLook['faces'] =
+    infill === 'mesh' || !hasDetail ? [translucentFace, translucentFace] : null;
   const lineStrokes = [
     {
-      stroke: darkenColor(color, infill === 'mesh' ? 0.7 : 0.76),
+      stroke: shadeColor(color, infill === 'mesh' ? -0.3 : -0.24),
       strokeWidth: Math.max(0.5, (pitch * recessWidthIn) / pitchIn),
     },
   ];
@@ -139,10 +141,10 @@ export function createFenceLook(
     railStrokes: createOutlinedStrokes(getWidth(construction.railWidthIn, 0.8), color),
     postStrokes: createOutlinedStrokes(
       getWidth(construction.postWidthIn, 1.4),
-      darkenColor(color, style.materialId === 'vinyl' ? 1 : 0.8),
+      shadeColor(color, style.materialId === 'vinyl' ? 0 : -0.2),
     ),
     gateStrokes: [
-      { stroke: darkenColor(color, 0.45), strokeWidth: getWidth(2.5, 1), strokeLinejoin: 'round' },
+      { stroke: shadeColor(color, -0.55), strokeWidth: getWidth(2.5, 1), strokeLinejoin: 'round' },
     ],
   };
 }

@@ -72,18 +72,3 @@ export const YARD_PALETTES: Record<YardViewScheme, YardPalette> = {
     highlight: '#FF8A3D',
   },
 };
-
-function parseChannels(color: string): number[] {
-  return [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
-}
-
-/** `color` is six-digit hexadecimal, as in `darkenColor`. */
-export function isLightColor(color: string): boolean {
-  return Math.max(...parseChannels(color)) >= 0x80;
-}
-
-/** Multiplies each channel of the six-digit hexadecimal `color` by `factor`, from 0 to 1. */
-export function darkenColor(color: string, factor: number): string {
-  const channels = parseChannels(color).map((channel) => Math.round(channel * factor));
-  return `#${channels.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`;
-}

@@ -1,14 +1,14 @@
 import { doBoundsOverlap, expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
+import { sumLengths } from '@/lib/geometry/path';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
-import { getSegmentLength, type Segment } from '@/lib/geometry/segment';
+import type { Segment } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import type { Site, Structure } from '@/lib/model/site';
 import { getLotLinePath } from '@/lib/site/lotLines';
 import { isBuilding, STRUCTURE_NAMES } from '@/lib/site/structures';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
-import { sumNumbers } from '@/lib/utils/numbers';
 
 import { createFenceParts, type FencePart } from '../fenceParts';
 import { buildGateGeometry, findSwingObstacle } from '../gateSwing';
@@ -75,10 +75,6 @@ const listNeighborEdges = memoizeByReference(({ lot }: Site): Segment[] =>
     .filter(({ role }) => role === 'side_rear' || role === 'unknown')
     .flatMap((lotLine) => (lot ? listPathEdges(getLotLinePath(lot, lotLine)) : [])),
 );
-
-function sumLengths(parts: readonly Segment[]): number {
-  return sumNumbers(parts.map(getSegmentLength));
-}
 
 function classifyDrivewayParts(
   plan: Plan,
