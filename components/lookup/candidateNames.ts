@@ -23,9 +23,11 @@ export function getCandidateName(
   const { siteAddress, parcelId, areaSquareFeet } = candidate;
   const houseNumber = getHouseNumber(candidate);
   const title = siteAddress ?? 'No address on file';
-  const namesakes = candidates.filter((other) => getAddressKey(other) === getAddressKey(candidate));
-  if (namesakes.length === 1) return { title, mapLabel: houseNumber };
-  const suffix = `(${namesakes.indexOf(candidate) + 1})`;
+  const sameAddressCandidates = candidates.filter(
+    (other) => getAddressKey(other) === getAddressKey(candidate),
+  );
+  if (sameAddressCandidates.length === 1) return { title, mapLabel: houseNumber };
+  const suffix = `(${sameAddressCandidates.indexOf(candidate) + 1})`;
   const facts = [
     parcelId && `Parcel ${parcelId}`,
     areaSquareFeet && `${formatNumber(areaSquareFeet, 0)} sq ft`,

@@ -18,10 +18,7 @@ export function getHeight({ minY, maxY }: Bounds): number {
 }
 
 /** Zero for a point inside `bounds`. */
-export function getDistanceToBounds(
-  { minX, minY, maxX, maxY }: Bounds,
-  { x, y }: PagePoint,
-): number {
+function getDistanceToBounds({ minX, minY, maxX, maxY }: Bounds, { x, y }: PagePoint): number {
   return Math.hypot(x - clampNumber(x, minX, maxX), y - clampNumber(y, minY, maxY));
 }
 

@@ -1,12 +1,19 @@
 import { z } from 'zod';
 
 import type { Job } from '@/lib/model/job';
-import type { Contractor } from '@/lib/model/people';
+import { migrateContractor } from '@/lib/model/migrations/format1People';
+import { type Contractor, contractorSchema } from '@/lib/model/people';
 import { INITIAL_QUOTE_DEFAULTS, type QuoteDefaults, quoteDefaultsSchema } from '@/lib/model/quote';
 import { getPreference, isPreferenceStored, type Preference } from '@/lib/storage/preferences';
 import { cleanText } from '@/lib/text/cleanText';
 
-import { SAVED_CONTRACTOR } from './savedContractor';
+/** The contractor offered to later jobs. It changes only when the user saves one. */
+export const SAVED_CONTRACTOR: Preference<Contractor | null> = {
+  name: 'lastContractor',
+  schema: contractorSchema.nullable(),
+  defaultValue: null,
+  migrations: [(value: unknown): unknown => value && migrateContractor(value)],
+};
 
 export const COMPANY_DIRECTORY = 'company';
 

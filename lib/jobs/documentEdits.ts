@@ -1,12 +1,14 @@
+import { type ApplicantInputs, replaceApplicantInputs } from '@/lib/model/applicantInputs';
 import type { EditedLetter, SectionId } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
+import type { People } from '@/lib/model/people';
 import type { RecipientEdit } from '@/lib/model/property';
 import type { Recipient } from '@/lib/packet/letter/recipients';
 import type { FileService } from '@/lib/services/types';
 import { createId } from '@/lib/utils/createId';
 
 import { importFiles } from './files';
-import { updateJobPart } from './store';
+import { updateJob, updateJobPart } from './store';
 
 export const MAX_PHOTO_COUNT = 20;
 
@@ -28,6 +30,14 @@ export function setFinishedSideOut(jobId: string, isFinishedSideOut: boolean): v
 /** Null restores the standard message. */
 export function saveLetter(jobId: string, editedLetter: EditedLetter | null): void {
   updateJobPart(jobId, 'documents', () => ({ editedLetter }));
+}
+
+export function savePeople(jobId: string, changes: Partial<People>): void {
+  updateJobPart(jobId, 'people', () => changes);
+}
+
+export function saveApplicantInputs(jobId: string, inputs: ApplicantInputs): void {
+  updateJob(jobId, (job) => replaceApplicantInputs(job, inputs));
 }
 
 export function checkOffItem(jobId: string, message: string): void {

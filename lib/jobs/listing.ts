@@ -4,7 +4,7 @@ import { getStreetLine, listAddressLines } from '@/lib/text/address';
 import { cleanText } from '@/lib/text/cleanText';
 import { groupValues } from '@/lib/utils/groupValues';
 
-export function getClientName({ people }: Job): string {
+function getClientName({ people }: Job): string {
   return (
     cleanText(people.applicantRole === 'tenant' ? people.tenant.name : '') ||
     cleanText(people.owner.name)

@@ -2,13 +2,12 @@ import { getOptionJob } from '@/lib/materials/quote/snapshot';
 import { isSameOffer, setStatus } from '@/lib/materials/quote/status';
 import type { Quote, QuoteOption } from '@/lib/model/quote';
 import type { FileService } from '@/lib/services/types';
-import { createId } from '@/lib/utils/createId';
 import { getPreference, setPreference } from '@/lib/storage/preferences';
+import { createId } from '@/lib/utils/createId';
 
-import { COMPANY_LOGO, getCompany, getCompanyFilePath } from './company';
+import { COMPANY_LOGO, getCompany, getCompanyFilePath, SAVED_CONTRACTOR } from './company';
 import { importFiles } from './files';
 import { editJob } from './history';
-import { SAVED_CONTRACTOR } from './savedContractor';
 import { updateJob, updateJobPart } from './store';
 
 /**

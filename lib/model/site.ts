@@ -106,7 +106,6 @@ export type Structure = z.infer<typeof structureSchema>;
 export type Easement = z.infer<typeof easementSchema>;
 export type Tree = z.infer<typeof treeSchema>;
 export type Note = z.infer<typeof noteSchema>;
-export type ControlPoint = z.infer<typeof controlPointSchema>;
 export type Survey = z.infer<typeof surveySchema>;
 export type Site = z.infer<typeof siteSchema>;
 

@@ -10,7 +10,7 @@ const DATE_FORMATS: [pattern: RegExp, replacement: string][] = [
 ];
 
 /** The last valid day of a license, from a US date or a month and year. Null for other `text`. */
-export function parseLicenseExpiry(text: string): Date | null {
+function parseLicenseExpiry(text: string): Date | null {
   const words = cleanText(text.toLowerCase().replace(/[/.,–-]|(?<=\d)(st|nd|rd|th)\b/g, ' '));
   const ordered = DATE_FORMATS.reduce((result, format) => result.replace(...format), words);
   const match = /^(\d\d?|[a-z]{3,9}) (?:(\d\d?) )?(\d\d|20\d\d|19\d\d)$/.exec(ordered);

@@ -74,15 +74,6 @@ export function changeSegments(
   return nextPlan === plan ? plan : finishEdit(updateGateStatuses(plan, nextPlan), plan);
 }
 
-/** Null returns the segment to the plan's height. */
-export function setSegmentHeight(
-  plan: Plan,
-  segmentId: string,
-  heightFt: number | null,
-): EditResult {
-  return changeSegments(plan, [segmentId], { heightFt: heightFt ?? undefined });
-}
-
 export function setRunStatus(
   plan: Plan,
   runId: string,

@@ -45,7 +45,7 @@ function formatSegmentLabel(index: number): string {
   return (prefixIndex < 0 ? '' : formatSegmentLabel(prefixIndex)) + LETTERS[index % LETTERS.length];
 }
 
-export function getConstructionStatus(startPost: Post): ConstructionStatus {
+function getConstructionStatus(startPost: Post): ConstructionStatus {
   return startPost.segmentSettings?.constructionStatus ?? 'new';
 }
 

@@ -26,7 +26,7 @@ export function getLimitKey({ property }: Job, topic: LimitTopic, zone: Rule['zo
   return `${property.city?.id}:${topic}:${zone}`;
 }
 
-export function getEnteredNumber({ property }: Job, limitKey: string): number | null {
+function getEnteredNumber({ property }: Job, limitKey: string): number | null {
   const value = property.limits[limitKey];
   return typeof value === 'number' ? value : null;
 }

@@ -1,9 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { COMPANY_LOGO, QUOTE_DEFAULTS } from '@/lib/jobs/company';
+import { COMPANY_LOGO, QUOTE_DEFAULTS, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { editPlan } from '@/lib/jobs/history';
 import { PRICES } from '@/lib/jobs/prices';
-import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
 import { getJob } from '@/lib/jobs/store';
 import { getPreference } from '@/lib/storage/preferences';
 import { createGridJob } from '@/test/fixtures/jobs';

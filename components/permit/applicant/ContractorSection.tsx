@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { Section } from '@/components/ui/Section';
 import { showUndoToast } from '@/components/ui/undoToast';
-import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
+import { SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { type Contractor, EMPTY_PEOPLE } from '@/lib/model/people';
 import { hasContractor } from '@/lib/permit/contacts';
 import { setPreference, usePreference } from '@/lib/storage/preferences';

@@ -2,12 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { type FieldPath, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { updateJob } from '@/lib/jobs/store';
-import {
-  type ApplicantInputs,
-  getApplicantInputs,
-  replaceApplicantInputs,
-} from '@/lib/model/applicantInputs';
+import { saveApplicantInputs } from '@/lib/jobs/documentEdits';
+import { type ApplicantInputs, getApplicantInputs } from '@/lib/model/applicantInputs';
 import type { Job } from '@/lib/model/job';
 import { hasContractor } from '@/lib/permit/contacts';
 import { applicantFormSchema } from '@/lib/permit/validation';
@@ -35,7 +31,7 @@ export function useApplicantForm(job: Job): ApplicantForm {
     return subscribe({
       formState: { values: true },
       callback: ({ values, name }) => {
-        updateJob(jobId, (savedJob) => replaceApplicantInputs(savedJob, values));
+        saveApplicantInputs(jobId, values);
         // An error found on opening belongs to an untouched field, which `mode` does not recheck.
         const path = name as FieldPath<ApplicantInputs> | undefined;
         if (path && getFieldState(path).invalid) void trigger(path);

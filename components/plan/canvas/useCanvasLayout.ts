@@ -43,7 +43,7 @@ export type CanvasLayout = CanvasFrame & {
   isAnimated: boolean;
 };
 
-export function resolveViewport(view: CanvasView, frame: CanvasFrame): Viewport {
+function resolveViewport(view: CanvasView, frame: CanvasFrame): Viewport {
   const { size, insets, fitMargins, maxFitScale } = frame;
   if (view.kind === 'manual') return view.viewport;
   if (view.kind === 'zoomed') {

@@ -12,10 +12,9 @@ import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
-import { getCompany, getLogoPath, isSavedCompany } from '@/lib/jobs/company';
+import { getCompany, getLogoPath, isSavedCompany, SAVED_CONTRACTOR } from '@/lib/jobs/company';
+import { savePeople } from '@/lib/jobs/documentEdits';
 import { saveLogo } from '@/lib/jobs/quoteEdits';
-import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
-import { updateJobPart } from '@/lib/jobs/store';
 import {
   type ApplicantInputs,
   applicantInputsSchema,
@@ -63,7 +62,7 @@ export function ClientSheet({ editor: { job }, onClose }: QuoteSheetProps): Reac
     defaultValues: { ...getApplicantInputs(job), applicantRole: 'contractor' },
   });
   const submitForm = form.handleSubmit((values) => {
-    updateJobPart(job.id, 'people', () => ({ [role]: values[role] }));
+    savePeople(job.id, { [role]: values[role] });
     onClose();
   });
   return (
@@ -96,7 +95,7 @@ export function CompanySheet({ editor: { job }, onClose }: QuoteSheetProps): Rea
     runAction('save', async () => {
       if (isRemembered && logo !== undefined) await saveLogo(job.id, logo, files);
       if (isRemembered) setPreference(SAVED_CONTRACTOR, contractor);
-      updateJobPart(job.id, 'people', () => ({ contractor }));
+      savePeople(job.id, { contractor });
       onClose();
     }),
   );

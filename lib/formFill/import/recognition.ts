@@ -164,17 +164,19 @@ function canHold({ blank }: Reading, valueKey: string): boolean {
 /** A second "Owner" may be a co-owner, and a second "Height" a shed's, so a value fills one blank. */
 function isBestClaim(reading: PageReading, claims: PageReading[], isRepeatable: boolean): boolean {
   if (reading.blank.isCheckbox) return claims.length === 1;
-  const rivals = isRepeatable
+  const competingClaims = isRepeatable
     ? claims.filter(({ pageIndex }) => pageIndex === reading.pageIndex)
     : claims;
-  const explicit = rivals.filter(({ partySource, isBare }) => !partySource && !isBare);
-  const finalists = explicit.length > 0 ? explicit : rivals;
+  const explicitClaims = competingClaims.filter(
+    ({ partySource, isBare }) => !partySource && !isBare,
+  );
+  const candidates = explicitClaims.length > 0 ? explicitClaims : competingClaims;
   const isSameField = ({ blank }: Reading): boolean =>
     blank === reading.blank ||
     (blank.field !== undefined && blank.field.name === reading.blank.field?.name);
   return FENCE_VALUE_KEY.test(getValueKey(reading))
-    ? finalists.filter(({ pageIndex }) => pageIndex === finalists[0].pageIndex).every(isSameField)
-    : isSameField(finalists[0]);
+    ? candidates.filter(({ pageIndex }) => pageIndex === candidates[0].pageIndex).every(isSameField)
+    : isSameField(candidates[0]);
 }
 
 /** A bare "Date" is the day of applying only among the form's first blanks. */
@@ -216,8 +218,8 @@ export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recogn
     claims.some(
       (other) => other.pageIndex === pageIndex && other.valueKey === 'today' && !other.isBare,
     );
-  const winners = groupValues(claims, getValueKey).flatMap((rivals) =>
-    rivals.filter((reading) => isBestClaim(reading, rivals, isRepeatable(reading))),
+  const acceptedClaims = groupValues(claims, getValueKey).flatMap((valueClaims) =>
+    valueClaims.filter((reading) => isBestClaim(reading, valueClaims, isRepeatable(reading))),
   );
 
   const recognitions = new Map<LabeledBlank, Recognition>(
@@ -229,9 +231,9 @@ export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recogn
       : listEvidence(blank).some(mentionsThirdParty);
     if (party === 'other' && isThirdParty) recognitions.set(blank, { reservation: 'thirdParty' });
   }
-  for (const reading of winners) {
+  for (const reading of acceptedClaims) {
     const { blank, party, attribute, pageIndex } = reading;
-    const hasCityBlank = winners.some(
+    const hasCityBlank = acceptedClaims.some(
       (other) =>
         other.party === party &&
         other.pageIndex === pageIndex &&

@@ -10,10 +10,9 @@ import {
   updatePreference,
 } from '@/lib/storage/preferences';
 
-import { COMPANY_LOGO, QUOTE_DEFAULTS } from '../company';
+import { COMPANY_LOGO, QUOTE_DEFAULTS, SAVED_CONTRACTOR } from '../company';
 import { PRICES } from '../prices';
 import { REMEMBERED_LIMITS } from '../ruleEdits';
-import { SAVED_CONTRACTOR } from '../savedContractor';
 import { ArchiveRefusal, type Manifest, validateName } from './format';
 
 export const SETTING_KINDS = ['prices', 'company', 'quoteDefaults', 'forms', 'limits'] as const;

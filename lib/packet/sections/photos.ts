@@ -18,12 +18,12 @@ const FRAME_COLOR = grayscale(0.95);
 type FramedPhoto = { title: string; caption: string; path: string; top: number };
 
 /** A CSS margin or padding of `points` on paper, whatever a CSS pixel measures. */
-function formatSpacing(points: number): string {
+function formatCssSpacing(points: number): string {
   return `${(100 * points) / CONTENT_WIDTH}%`;
 }
 
 function renderCaption({ title, caption, top }: FramedPhoto): Html {
-  const margin = [top, 0, 0, FRAMES.width + CAPTION_GAP].map(formatSpacing);
+  const margin = [top, 0, 0, FRAMES.width + CAPTION_GAP].map(formatCssSpacing);
   return html`<div style="position: absolute; top: 0; margin: ${margin.join(' ')}">
     <p><b>${title}</b></p>
     <p style="font-size: 9pt">${caption}</p>
@@ -57,7 +57,7 @@ export function renderPhotos({ job, files, addWarning }: SectionContext): Printe
     path: getJobFilePath(job.id, photo.fileName),
     top: tops[index % tops.length],
   }));
-  const spacer = html`<div style="padding-top: ${formatSpacing(height * tops.length)}"></div>`;
+  const spacer = html`<div style="padding-top: ${formatCssSpacing(height * tops.length)}"></div>`;
   return splitIntoChunks(photos, tops.length).map((pagePhotos) => ({
     renderHtml: () =>
       renderPage({

@@ -60,7 +60,7 @@ const LOT_LINE_NAMES: Record<Rule['zone'], string> = {
 };
 
 /** A setback ignores the yards, so its part is the whole segment. */
-export const getWholePart = memoizeByReference((segment: PlanSegment): TestedPart => ({
+const getWholePart = memoizeByReference((segment: PlanSegment): TestedPart => ({
   start: segment.start,
   end: segment.end,
   zones: ZONES,

@@ -118,7 +118,7 @@ function movePostInside(lot: Lot, post: Post, getOffset: GetOffset, isOutside: b
 }
 
 /** Keeps each gate as near to its former position as its moved segment has room for. */
-function refitGates(plan: Plan, movedPlan: Plan): Gate[] {
+function projectGates(plan: Plan, movedPlan: Plan): Gate[] {
   const offsetsFt = new Map<Gate, number>();
   computeLayout(plan).segmentLayouts.forEach(({ openings }, index) => {
     const segment = listSegments(movedPlan)[index];
@@ -191,6 +191,6 @@ export function moveInside(
       posts.has(post) ? movePostInside(lot, post, getOffset, outsidePosts.has(post)) : post,
     ),
   }));
-  const gates = refitGates(plan, { ...plan, runs });
+  const gates = projectGates(plan, { ...plan, runs });
   return finishEdit(mergeConvergedPosts(plan, { ...plan, runs, gates }), plan);
 }

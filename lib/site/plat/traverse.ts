@@ -184,12 +184,12 @@ function comparePlausibility(a: Traverse, b: Traverse): number {
 export function selectTraverses(traverses: Traverse[]): Traverse[] {
   const sorted = [...traverses].sort(comparePlausibility).sort((a, b) => a.errorFt - b.errorFt);
   const simple = sorted.slice(0, MAX_EXAMINED_COUNT).filter(isSimpleTraverse);
-  const closesBest = (traverse: Traverse, best: Traverse): boolean =>
+  const hasMinimalClosureError = (traverse: Traverse, best: Traverse): boolean =>
     traverse.errorFt <= best.errorFt + ERROR_TOLERANCE_FT;
   const isOnlyCrossingClosed =
     sorted[0].errorFt <= MAX_CLOSURE_ERROR_FT && !(simple[0]?.errorFt <= MAX_CLOSURE_ERROR_FT);
   const candidates = simple.length === 0 || isOnlyCrossingClosed ? sorted : simple;
   return candidates
-    .filter((traverse) => closesBest(traverse, candidates[0]))
+    .filter((traverse) => hasMinimalClosureError(traverse, candidates[0]))
     .sort(comparePlausibility);
 }

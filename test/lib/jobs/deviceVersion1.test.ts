@@ -1,13 +1,12 @@
-import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
-import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
-import { splitAddress } from '@/lib/text/postalAddress';
 // deviceVersion1.json is the storage and the files of version 1.0.0 after a script used every
 // feature through its screens, with built packets cut to a stub. `shown` is what that version
 // computed for each job. Never edit the file: when one of these tests fails, extend a migration.
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { CACHED_COVERAGE } from '@/lib/api/coverageCache';
-import { applyRememberedForm } from '@/lib/jobs/forms';
+import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
+import { SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { deleteUnusedFiles } from '@/lib/jobs/files';
+import { applyRememberedForm } from '@/lib/jobs/forms';
 import { PRICES } from '@/lib/jobs/prices';
 import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
 import { priceTakeoff } from '@/lib/materials/pricing';
@@ -21,6 +20,7 @@ import { listNewSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { getPreference, updatePreference } from '@/lib/storage/preferences';
 import { flushWrites } from '@/lib/storage/writeQueue';
+import { splitAddress } from '@/lib/text/postalAddress';
 import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
 import device from '@/test/fixtures/deviceVersion1.json';

@@ -1,8 +1,7 @@
 import { createMemoryFiles } from '@/dev/memoryFiles';
-import { COMPANY_DIRECTORY, getLogoPath } from '@/lib/jobs/company';
+import { COMPANY_DIRECTORY, getLogoPath, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { removeCosts } from '@/lib/jobs/copies';
 import { saveLogo, saveQuote } from '@/lib/jobs/quoteEdits';
-import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { formatListText } from '@/lib/materials/listText';
 import { formatOrderCsv } from '@/lib/materials/order';

@@ -104,12 +104,22 @@ describe('loading', () => {
 });
 
 describe('failed reads', () => {
-  test('a failed read is not reported as damage, and a retry opens the job', async () => {
+  async function loadUnreadableJob() {
     const job = await storeJob();
     resetJobStore();
     storage.getItem.mockRejectedValueOnce(new Error('database is locked'));
     await loadJobs();
+    return job;
+  }
+
+  test('a failed read is not reported as damage', async () => {
+    const job = await loadUnreadableJob();
+
     expect(useJobStore.getState().unreadableJobs).toEqual([{ id: job.id, reason: 'read_failed' }]);
+  });
+
+  test('a retry opens a job whose read failed', async () => {
+    const job = await loadUnreadableJob();
 
     await reloadJob(job.id);
 

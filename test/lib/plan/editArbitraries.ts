@@ -16,9 +16,9 @@ import {
 import { setReplacedFence } from '@/lib/plan/replacedFence';
 import { closeRun, deleteRun, moveRun } from '@/lib/plan/runEdits';
 import {
+  changeSegments,
   deleteSegment,
   setRunStatus,
-  setSegmentHeight,
   setSegmentLength,
 } from '@/lib/plan/segmentEdits';
 import { listPosts, listSegments } from '@/lib/plan/segments';
@@ -62,7 +62,8 @@ const EDITS = {
   setLength: (plan, { segment, sizeFt }) =>
     segment && setSegmentLength(plan, segment.id, sizeFt * 4),
   replaceFence: (plan, { segment }) => segment && setReplacedFence(plan, segment, 'chain_link'),
-  setHeight: (plan, { segment, sizeFt }) => segment && setSegmentHeight(plan, segment.id, sizeFt),
+  setHeight: (plan, { segment, sizeFt }) =>
+    segment && changeSegments(plan, [segment.id], { heightFt: sizeFt }),
   setBearing: (plan, { segment, index }) =>
     segment && setSegmentBearing(plan, segment.id, (index % 8) * 45),
   addSegment: (plan, { end, sizeFt, index }) =>

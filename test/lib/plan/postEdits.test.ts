@@ -10,7 +10,7 @@ import {
   startRun,
 } from '@/lib/plan/postEdits';
 import { closeRun, deleteRun, moveRun } from '@/lib/plan/runEdits';
-import { setRunStatus, setSegmentHeight } from '@/lib/plan/segmentEdits';
+import { changeSegments, setRunStatus } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { createGate, createPlan, createRun } from '@/test/fixtures/plans';
 
@@ -50,7 +50,7 @@ describe('adding posts', () => {
   });
 
   test('both halves of a split segment keep its height', () => {
-    const lowPlan = unwrapPlan(setSegmentHeight(plan, 'a0', 4));
+    const lowPlan = unwrapPlan(changeSegments(plan, ['a0'], { heightFt: 4 }));
     expect(listHeights(insertPost(lowPlan, 'a0', createPostAt(10, 0)))).toEqual([4, 4, 6]);
   });
 });
@@ -115,7 +115,9 @@ describe('joining a run that points the other way', () => {
     createRun(parseCoordinates('60,40 30,40 30,0'), { id: 'b' }),
   ];
   const gates = [createGate({ startPostId: 'b1', endPostId: 'b2' })];
-  const separatePlan = unwrapPlan(setSegmentHeight({ ...EMPTY_PLAN, runs, gates }, 'b1', 4));
+  const separatePlan = unwrapPlan(
+    changeSegments({ ...EMPTY_PLAN, runs, gates }, ['b1'], { heightFt: 4 }),
+  );
   const joinedPlan = unwrapPlan(movePost(separatePlan, 'a1', { x: 30, y: 0 }));
 
   test('gives one run', () => {

@@ -7,9 +7,9 @@ import {
 } from '@/lib/plan/directions';
 import { closeRun } from '@/lib/plan/runEdits';
 import {
+  changeSegments,
   deleteSegment,
   setPlanHeight,
-  setSegmentHeight,
   setSegmentLength,
 } from '@/lib/plan/segmentEdits';
 import { listSegments } from '@/lib/plan/segments';
@@ -67,20 +67,20 @@ describe('a typed length', () => {
 });
 
 describe('heights', () => {
-  const mixedPlan = unwrapPlan(setSegmentHeight(openPlan, 'a1', 2));
+  const mixedPlan = unwrapPlan(changeSegments(openPlan, ['a1'], { heightFt: 2 }));
 
   test('a segment keeps its own height when the plan height changes', () => {
     expect(listHeights(setPlanHeight(mixedPlan, 12))).toEqual([12, 2, 12]);
   });
 
   test('null returns a segment to the plan height', () => {
-    expect(setSegmentHeight(mixedPlan, 'a1', null)).toStrictEqual(openPlan);
+    expect(changeSegments(mixedPlan, ['a1'], { heightFt: undefined })).toStrictEqual(openPlan);
   });
 
   test.each([1.9, 12.1, NaN])('refuses %d ft', (heightFt) => {
     const refusal = { message: 'Enter a height from 2 to 12 ft.' };
     expect(setPlanHeight(openPlan, heightFt)).toEqual(refusal);
-    expect(setSegmentHeight(openPlan, 'a0', heightFt)).toEqual(refusal);
+    expect(changeSegments(openPlan, ['a0'], { heightFt })).toEqual(refusal);
   });
 });
 

@@ -4,7 +4,7 @@ import { hitTestSegment } from '@/lib/plan/hitTesting';
 import { computeTotals } from '@/lib/plan/layout';
 import { createPost, deletePost, insertPost } from '@/lib/plan/postEdits';
 import { listReplacedFence, setReplacedFence } from '@/lib/plan/replacedFence';
-import { changeSegments, setPlanHeight, setSegmentHeight } from '@/lib/plan/segmentEdits';
+import { changeSegments, setPlanHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments, listSegments } from '@/lib/plan/segments';
 import {
   createStyle,
@@ -47,7 +47,7 @@ test.each([{ postSpacingFt: 72.75 }, { postSpacingFt: 0 }, { groundGapIn: 13 }])
 );
 
 test('a height set back to the default follows it again', () => {
-  const resetPlan = unwrapPlan(setSegmentHeight(mixedPlan, 'a1', 6));
+  const resetPlan = unwrapPlan(changeSegments(mixedPlan, ['a1'], { heightFt: 6 }));
   expect(listHeights(setPlanHeight(resetPlan, 5))).toEqual([5, 5]);
 });
 

@@ -2,9 +2,8 @@
 // Never replace the file: when one of these tests fails, extend the reader or a migration.
 import { readFileSync } from 'node:fs';
 
-import { COMPANY_LOGO } from '@/lib/jobs/company';
+import { COMPANY_LOGO, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { PRICES } from '@/lib/jobs/prices';
-import { SAVED_CONTRACTOR } from '@/lib/jobs/savedContractor';
 import { getJob } from '@/lib/jobs/store';
 import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
