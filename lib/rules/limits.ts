@@ -108,7 +108,10 @@ function listPartSpans(context: RuleContext, limit: Limit, part: TestedPart): He
     [FRONT_SETBACK_QUESTION_ID]: ASSUMED_FRONT_SETBACK_FT,
     ...context.answers,
   };
-  return [context.answers, assumedAnswers]
+  const hasSetbackQuestion = context.city.questions.some(
+    ({ id }) => id === FRONT_SETBACK_QUESTION_ID,
+  );
+  return (hasSetbackQuestion ? [context.answers, assumedAnswers] : [context.answers])
     .flatMap((answers) => judgePart(context, limit, part, answers))
     .map((judgment) => createHeightSpan(limit, judgment))
     .map((span) => (part.zones.length > 1 ? { ...span, maxHeightFt: Infinity } : span))
