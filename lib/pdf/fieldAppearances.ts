@@ -22,11 +22,14 @@ function getFieldText(field: PDFField): string {
   return isList ? field.getSelected().join(' ') : '';
 }
 
-/** pdf-lib would draw a password field's value in clear. */
-function maskPassword(field: PDFField): void {
-  if (field instanceof PDFTextField && field.isPassword()) {
-    field.acroField.setValue(PDFHexString.fromText('*'.repeat(getFieldText(field).length)));
-  }
+/** pdf-lib would draw a password field's value in clear, and a typographic space as "?". */
+function normalizeValue(field: PDFField): void {
+  if (!(field instanceof PDFTextField)) return;
+  const text = getFieldText(field);
+  const printedText = field.isPassword()
+    ? '*'.repeat(text.length)
+    : text.replace(/[^\S\r\n]/g, ' ');
+  if (printedText !== text) field.acroField.setValue(PDFHexString.fromText(printedText));
 }
 
 /**
@@ -44,7 +47,7 @@ export async function updateFieldAppearances(
   let embeddedFont: PDFFont | undefined;
 
   for (const field of document.getForm().getFields()) {
-    maskPassword(field);
+    normalizeValue(field);
     const text = getFieldText(field).replace(/\s/g, '');
     const lacksAppearance = field.needsAppearancesUpdate();
     if (!lacksAppearance && !(isStale && text !== '')) continue;
