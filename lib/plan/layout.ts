@@ -115,7 +115,7 @@ export function listLinePosts(span: Span): Point[] {
   });
 }
 
-export function isNewGate(gate: Gate, { isNew, constructionStatus }: PlanSegment): boolean {
+function isNewGate(gate: Gate, { isNew, constructionStatus }: PlanSegment): boolean {
   return isNew || (!gate.isExisting && constructionStatus !== 'to_remove');
 }
 
