@@ -212,8 +212,7 @@ export function describeResolution(
     limitText,
     alternativeText: alternative ? describeAlternative(limit, alternative) : '',
     planText: limitText === '' ? '' : describePlan(limit, lead),
-    segmentText:
-      limitText === '' ? '' : formatSegments(context, verdict === 'pass' ? [lead.part] : leadParts),
+    segmentText: limitText === '' ? '' : formatSegments(context, leadParts),
     questionIds,
     isSetbackAssumed,
   };

@@ -225,13 +225,16 @@ function describeResolution(
   const lead = findMinimum(leads ?? [], ({ distanceFt }) => distanceFt);
   if (!lead) return { verdict, planText: limit.value === null ? NOT_KNOWN : 'Clear' };
   const clause = getClause(lead);
+  const tiedParts = (leads ?? [])
+    .filter((cause) => cause.distanceFt === lead.distanceFt && getClause(cause) === clause)
+    .map(({ part }) => part);
   const finding = {
     verdict,
     clause,
     questionIds,
     limitText: formatSetbackLimit(limit, clause),
     planText: formatLength(lead.distanceFt),
-    segmentText: formatSegments(context, [lead.part]),
+    segmentText: formatSegments(context, tiedParts),
   };
   if (verdict === 'pass' || (lead.candidates[0] === null && limit.value === null)) return finding;
   const leadParts = causes.filter((cause) => getClause(cause) === clause).map(({ part }) => part);

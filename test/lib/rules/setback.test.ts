@@ -186,3 +186,8 @@ test.each([
     planText: `${y.toFixed(1)} ft`,
   });
 });
+
+test('a row names every segment that ties for the nearest', () => {
+  const job = createFenceJob('1,60 1,119 50,119', { rules: [createSetbackRule('any', 3)] });
+  expect(findCheck(job, 'Setback').segmentText).toBe('Segments A and B');
+});
