@@ -116,7 +116,7 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
     ...visibleSegments.filter(isSelected),
     ...visibleSegments
       .filter((visible) => visible.length >= MIN_LABELED_LENGTH && !isSelected(visible))
-      .sort((a, b) => b.length - a.length),
+      .sort((a, b) => Number(b.segment.isNew) - Number(a.segment.isNew) || b.length - a.length),
   ]
     .filter(({ segment }) => segment.runId !== options.movingRunId)
     .slice(0, MAX_LENGTH_LABEL_COUNT);

@@ -11,8 +11,10 @@ import {
   createLot,
   createPlan,
   createRectangle,
+  createRun,
   createSite,
 } from '@/test/fixtures/plans';
+import { parseCoordinates } from '@/test/lib/plan/support';
 
 const FITTED_VIEWPORT = { centerX: 30, centerY: 60, scale: 3.3 };
 
@@ -36,6 +38,14 @@ test('a fitted back yard has every length, the house, the front yard and the str
     'House',
     'SAMPLE ST · 60.0 ft',
   ]);
+});
+
+test('new fence is labeled before the longer old fence that it replaces', () => {
+  const oldRun = createRun(parseCoordinates('0,60 60,60'), { constructionStatus: 'to_remove' });
+  const newRun = createRun(parseCoordinates('20,60 40,60'), { id: 'b' });
+  const labels = layOutLabels(createPlan([], { runs: [oldRun, newRun] }));
+
+  expect(labels[0].text).toMatch(/^A 20\.0/);
 });
 
 test('a narrow front yard keeps its limit', () => {
