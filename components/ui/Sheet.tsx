@@ -145,10 +145,7 @@ export function Sheet({
       <BottomSheetScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: onSave ? saveBarHeight + SPACING.sm : insets.bottom + SPACING.lg },
-        ]}
+        contentContainerStyle={styles.content}
       >
         <Column
           testID="sheet-content"
@@ -167,6 +164,10 @@ export function Sheet({
           <SheetContext value>{children}</SheetContext>
           {footer ? <Column gap="xs">{footer}</Column> : null}
         </Column>
+        {/* A view and not padding, so that a taller Save bar resizes the content, and so the sheet. */}
+        <View
+          style={{ height: onSave ? saveBarHeight + SPACING.sm : insets.bottom + SPACING.lg }}
+        />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

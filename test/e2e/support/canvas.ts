@@ -13,8 +13,11 @@ export async function getCanvasProjection(page: Page) {
     const [svg, bar, length] = ['site-drawing', 'scale-bar', 'scale-length'].map((testId) =>
       document.querySelector<HTMLElement>(`[data-testid="${testId}"]`),
     );
-    if (!svg || !bar || !length || document.querySelector('[data-testid="tap-shield"]'))
-      return null;
+    // A closing sheet's backdrop takes touches until the sheet has unmounted.
+    const isCovered = document.querySelector(
+      '[data-testid="tap-shield"], [data-testid="sheet-content"]',
+    );
+    if (!svg || !bar || !length || isCovered) return null;
     const [minX, minY, width] = svg.getAttribute('viewBox')!.split(' ').map(Number);
     const box = svg.getBoundingClientRect();
     const view = svg.closest('[role="img"]')!.getBoundingClientRect();
