@@ -26,7 +26,8 @@ import { LotCanvas } from './LotCanvas';
 
 /** The canvas keeps room for the prompt, so that the plan does not move when one appears. */
 const PROMPT_HEIGHT = 56;
-const FIT_MARGINS = { top: 48, right: 46, bottom: 42, left: 46 };
+const SCALE_BAR_HEIGHT = 24;
+const FIT_MARGINS = { top: 42, right: 46, bottom: 42, left: 46 };
 const ESTIMATED_BARS_HEIGHT = 220;
 
 /** The canvas, its view controls and its one prompt. */
@@ -45,7 +46,7 @@ export function LotWorkspace({ editor }: LotEditorProps): ReactElement {
   const [size, handleLayout] = useViewSize({ width, height: height - ESTIMATED_BARS_HEIGHT });
   const bottom = (isWide ? safeArea.bottom : RADIUS.sheet) + SPACING.sm;
   const insets = {
-    top: 0,
+    top: SCALE_BAR_HEIGHT,
     right: isWide ? 0 : safeArea.right,
     bottom: bottom + PROMPT_HEIGHT,
     left: safeArea.left,

@@ -6,7 +6,7 @@ import { computeYardZones } from '@/lib/site/yardZones';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createRectangle, createSite } from '@/test/fixtures/plans';
 
-import { dragPlan, resizeWindow, tapLabel, tapPlan } from './canvas';
+import { dragPlan, getCanvasScale, resizeWindow, tapLabel, tapPlan } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp } from './renderApp';
 
 async function openLot(job: Job = createCoveredJob(), path = 'lot') {
@@ -64,7 +64,8 @@ test('the front yard line drags, and the house moves, resizes and turns', async 
   await dragPlan([46, 54], [50, 60]);
   expect((await readSite()).structures[0].ring).toEqual(createRectangle(18, 25, 50, 60));
 
-  await dragPlan([34, 67], [58.5, 42.5]);
+  // The turn handle is 30 points beyond the rear wall.
+  await dragPlan([34, 60 + 30 / getCanvasScale()], [58.5, 42.5]);
   expect((await readSite()).structures[0].ring[0]).toEqual({
     x: expect.closeTo(16.5),
     y: expect.closeTo(58.5),
