@@ -81,7 +81,7 @@ export function describeLookupChange(before: Job, after: Job): string {
   const houseNote = isHouseReplaced ? ' The house on file replaces yours.' : '';
   if (after.property.origin && after.property.origin !== before.property.origin) {
     const hasFence = listPosts(getPlan(after)).length > 0;
-    return (hasFence ? 'Your fence is now on the lot.' : 'The lot is loaded.') + houseNote;
+    return (hasFence ? 'Your fence is placed.' : 'The lot is loaded.') + houseNote;
   }
   if (before.property.parcel && !after.property.parcel) return 'The lot lines are removed.';
   const missingText = describeMissingData(after.property);

@@ -353,7 +353,7 @@ describe('a saved job', () => {
 
     test('returns to the grid on Undo', async () => {
       await pressControl('Place it here');
-      await pressControl(/^Undo: Your fence is now on the lot/);
+      await pressControl(/^Undo: Your fence is placed/);
 
       expect(await readStoredJobs()).toMatchObject([{ property: job.property, fence: job.fence }]);
     });

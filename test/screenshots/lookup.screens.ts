@@ -78,7 +78,7 @@ test('a fence drawn offline', async ({ page }) => {
   await touch.release();
   await captureScreen(page, 'lookup-place-moved', 'Place it here');
   await tapButton(page, 'Place it here');
-  await captureScreen(page, 'lookup-placed', 'Your fence is now on the lot');
+  await captureScreen(page, 'lookup-placed', 'Your fence is placed');
 });
 
 test('Sources', async ({ page }) => {
