@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  action: { flexShrink: 0, minWidth: 56, textAlign: 'center' },
+  action: { flexShrink: 0 },
   note: { paddingVertical: SPACING.md },
 });

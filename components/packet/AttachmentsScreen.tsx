@@ -51,8 +51,8 @@ const FAILURES = {
 };
 
 const PHOTO_BUTTONS = [
-  { source: 'camera', label: 'Take a photo', icon: Camera },
-  { source: 'library', label: 'Choose a photo', icon: Images },
+  { source: 'library', label: 'Library', icon: Images },
+  { source: 'camera', label: 'Camera', icon: Camera },
 ] as const;
 
 function AttachmentRow({

@@ -44,7 +44,7 @@ export function NextStepsSheet({ steps, city, onClose }: Props): ReactElement {
         <ListCard>
           {officeUrl && (
             <ListRow
-              title="Permit office website"
+              title={city?.permitOffice.name ?? 'Permit office'}
               detail={city?.permitOffice.address ?? undefined}
               icon={ExternalLink}
               isExternal

@@ -191,7 +191,7 @@ describe('attachments', () => {
     // The start of a 1280 × 960 JPEG, which is all that pdf-lib parses.
     const jpeg = new Uint8Array(Buffer.from('ffd8ffc000110803c0050003', 'hex'));
     pickers.pickPhotos.mockResolvedValue({ ...createPickedPhotos(0), photos: [jpeg] });
-    await attachFile('Take a photo');
+    await attachFile('Camera');
     expect(await readPacket()).toMatchObject({
       attachments: [{ pageCount: 1 }],
       excludedSectionIds: expect.not.arrayContaining(['attachments']),

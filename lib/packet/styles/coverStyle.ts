@@ -62,8 +62,7 @@ export const COVER_STYLE = html`<style>
     border-bottom: 0.7pt dotted var(--muted);
   }
   .cover-checklist {
-    display: grid;
-    grid-template-columns: 1fr 1fr;
+    column-count: 2;
     column-gap: 18pt;
     padding: 0;
     list-style: none;
@@ -71,7 +70,8 @@ export const COVER_STYLE = html`<style>
   .cover-checklist li {
     display: flex;
     gap: 6pt;
-    margin-bottom: 2pt;
+    padding-bottom: 2pt;
+    break-inside: avoid;
   }
   .cover-checklist li::before {
     content: '';
