@@ -6,7 +6,7 @@ import { EMPTY_PLAN } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { StalledMapView } from '@/test/fakes/MapView';
 import { createFakeNetwork } from '@/test/fakes/services';
-import { changeJob, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';
 
 import {
@@ -163,6 +163,15 @@ describe('proposals', () => {
     await pressControl(/^From the back of the house/);
 
     expect(getTotals()).toBe('Total 212.0 ft, 5 segments, 1 gate');
+  });
+
+  test('the whole lot carries a caution when the front yard limit is not on file', async () => {
+    const plan = { ...EMPTY_PLAN, site: createSite() };
+    await openPlot(createCoveredJob({ city: createCity({ rules: [] }), plan }));
+
+    await pressControl('Fence the back yard');
+
+    expect(screen.getByLabelText(/Ask the city how tall/)).toHaveAccessibleName(/^The whole lot/);
   });
 
   test('closing the pictures draws nothing', async () => {
