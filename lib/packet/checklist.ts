@@ -94,7 +94,7 @@ function listSubmittalItems(job: Job): ChecklistItem[] {
     return [{ message, screenName: 'attachments', isCheckable: true }];
   }
   return listOpenSubmittals(job).map(({ text, kind }) => ({
-    message: `The city asks for: ${text}`,
+    message: `Needed: ${text}`,
     screenName: kind === 'form' && city.formTemplate ? 'permit-form' : 'attachments',
     isCheckable: true,
   }));
