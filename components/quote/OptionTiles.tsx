@@ -150,7 +150,8 @@ const useStyles = createStylesHook((colors) => ({
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   stackedPicture: {
     width: 80,
-    marginLeft: SPACING.sm,
+    margin: SPACING.sm,
+    marginRight: SPACING.xs,
     overflow: 'hidden',
     borderRadius: RADIUS.control,
   },

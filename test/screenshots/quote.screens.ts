@@ -45,11 +45,13 @@ test('three options and their sheets', async ({ page }) => {
   await page.getByRole('tab', { name: /^Option C/ }).tap();
   await captureScreen(page, 'quote-three-options', 'Fails: ');
   await captureSheet(page, 'Add a line', 'quote-line', 'Description');
-  await captureSheet(page, 'Permit fee, Included', 'quote-permit-fee', 'Include it');
+  await captureSheet(page, 'Permit fee, Included', 'quote-permit-fee', 'Leave it out');
   await captureSheet(page, 'Discount, 5%', 'quote-discount', 'Or percent');
   await captureSheet(page, /^Tax and terms/, 'quote-terms', 'Valid for');
   await page.getByText('Delete quote').scrollIntoViewIfNeeded();
   await captureScreen(page, 'quote-settings', 'Your company');
+  await page.getByRole('tab', { name: 'Cost plus markup' }).tap();
+  await captureSheet(page, 'Enter prices', 'quote-costs', 'Your client never sees');
 });
 
 test('a sent quote whose plan has changed', async ({ page }) => {

@@ -43,7 +43,13 @@ export function LogoField({ savedUri, onChange }: Props): ReactElement {
     <>
       {uri ? (
         <Row gap="sm" isWrapping>
-          <Image source={{ uri }} resizeMode="contain" aria-label="Your logo" style={styles.logo} />
+          <Image
+            accessible
+            source={{ uri }}
+            resizeMode="contain"
+            aria-label="Your logo"
+            style={styles.logo}
+          />
           <Button
             label="Change"
             accessibilityLabel="Change logo"

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -8,7 +8,6 @@ import { createPriceField } from '@/components/materials/PricesSheet';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { priceFieldSchema, shareFieldSchema } from '@/lib/materials/fieldSchemas';
 import { type Discount, MAX_EXTRA_LINE_LENGTH } from '@/lib/model/quote';
@@ -88,25 +87,25 @@ export function PermitFeeSheet({
   editor: { job, quote, save },
   onClose,
 }: QuoteSheetProps): ReactElement {
-  const [isIncluded, setIsIncluded] = useState(true);
   const oldCents = quote.permitFee?.amountCents ?? null;
   const { cityFeeCents } = quote.options[0];
   const hint =
     cityFeeCents === null
       ? 'The city’s fee is not on file.'
       : `Leave it empty for the fee on file for ${job.property.city?.name ?? 'the city'}, ${formatCents(cityFeeCents)}.`;
+  const removeFee = (): void => {
+    save({ ...quote, permitFee: null }, 'Permit fee left out');
+    onClose();
+  };
   return (
     <NumberFormSheet<{ amountCents: number | null }>
-      title="Permit fee"
+      title={quote.permitFee ? 'Permit fee' : 'Add the permit fee'}
       fields={{ amountCents: createPriceField(oldCents ?? undefined, { label: 'Fee', hint }) }}
-      onSave={({ amountCents = oldCents }) =>
-        save({ ...quote, permitFee: isIncluded ? { amountCents } : null })
-      }
+      onSave={({ amountCents = oldCents }) => save({ ...quote, permitFee: { amountCents } })}
       onClose={onClose}
-      header={
-        <SwitchRow title="Include it in the quote" value={isIncluded} onChange={setIsIncluded} />
-      }
-    />
+    >
+      {quote.permitFee && <Button label="Leave it out" variant="destructive" onPress={removeFee} />}
+    </NumberFormSheet>
   );
 }
 

@@ -8,7 +8,7 @@ import type { Lot, Site } from '@/lib/model/site';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { isPointInLot, listLotEdges } from '@/lib/site/lotLines';
 import { getLotLineName, getLotSide } from '@/lib/site/sideNames';
-import { findHouse } from '@/lib/site/structures';
+import { findHouse, isBuilding } from '@/lib/site/structures';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 /** A corner of the house that a distance starts at: "H1". */
@@ -32,7 +32,7 @@ export type CornerLayout = {
   getCornerNumber: (point: Point) => number;
 };
 
-/** A tape may run along a wall, or this far inside the house's outline. */
+/** A tape may run along a wall, or this far inside a building's outline. */
 const WALL_TOLERANCE_FT = 0.1;
 /** Keeps the score of two tapes in one line finite. */
 const MIN_SINE = 0.05;
@@ -45,8 +45,11 @@ function isBlocked(ring: readonly Point[], start: Point, end: Point): boolean {
 }
 
 /** The nearest visible vertex, and a second whose tape is short and crosses the first at a wide angle. */
-function selectHouseVertices(ring: readonly Point[], point: Point): Point[] {
-  const vertices = ring.filter((vertex) => !isBlocked(ring, point, vertex));
+function selectHouseVertices(site: Site, point: Point): Point[] {
+  const buildings = site.structures.filter(isBuilding);
+  const vertices = (findHouse(site)?.ring ?? []).filter(
+    (vertex) => !buildings.some(({ ring }) => isBlocked(ring, point, vertex)),
+  );
   const nearest = findMinimum(vertices, (vertex) => getDistance(vertex, point));
   if (!nearest) return [];
   if (getDistance(nearest, point) < WALL_TOLERANCE_FT) return [nearest];
@@ -96,12 +99,12 @@ function getPointKey({ x, y }: Point): string {
 /** Numbers the ends of `segments` in order, and measures each. */
 export function layOutCorners(site: Site, segments: PlanSegment[]): CornerLayout {
   const { lot } = site;
-  const houseRing = findHouse(site)?.ring ?? [];
+  const hasReferences = lot !== null || findHouse(site) !== undefined;
   const houseCorners = new Map<Point, HouseCorner>();
   const corners = new Map<string, FenceCorner>();
   for (const point of segments.flatMap(({ start, end }) => [start, end])) {
     if (corners.has(getPointKey(point))) continue;
-    const fromHouse = selectHouseVertices(houseRing, point).map((vertex) => {
+    const fromHouse = selectHouseVertices(site, point).map((vertex) => {
       const name = houseCorners.get(vertex)?.name ?? `H${houseCorners.size + 1}`;
       houseCorners.set(vertex, { name, point: vertex });
       return { name, distanceFt: getDistance(vertex, point) };
@@ -109,10 +112,9 @@ export function layOutCorners(site: Site, segments: PlanSegment[]): CornerLayout
     const fromLotLines = lot ? measureFromLotLines(lot, point) : [];
     const isOutsideLot =
       lot !== null && !isPointInLot(lot, point) && fromLotLines[0].distanceFt > TOLERANCE_FT;
-    const fromPoints =
-      lot || houseRing.length > 0
-        ? fromHouse
-        : measureFromPreviousCorners([...corners.values()], point);
+    const fromPoints = hasReferences
+      ? fromHouse
+      : measureFromPreviousCorners([...corners.values()], point);
     const number = corners.size + 1;
     corners.set(getPointKey(point), { number, point, fromPoints, fromLotLines, isOutsideLot });
   }

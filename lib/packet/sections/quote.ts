@@ -39,11 +39,11 @@ import type { SectionContext } from './section';
 
 /** By the number of options, in drawing units. A single option has its plan beside it. */
 const PICTURE_SIZES = [
-  { width: 560, height: 240 },
+  { width: 560, height: 275 },
   { width: 400, height: 195 },
   { width: 330, height: 220 },
 ];
-const PLAN_SIZE = { width: 220, height: 240 };
+const PLAN_SIZE = { width: 220, height: 275 };
 
 async function renderHeader({ job, files, logoPath, addWarning }: SectionContext): Promise<Html> {
   const { contractor } = job.people;

@@ -7,7 +7,7 @@ import { changeSegments } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
 import { formatTapeLength } from '@/lib/text/sizes';
 import { createGridJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createGate, createPlan } from '@/test/fixtures/plans';
+import { createBackYardPlan, createGate, createPlan, createRectangle } from '@/test/fixtures/plans';
 
 function layOutSide(lengthFt, overrides, changes = {}) {
   const plan = changeSegments(
@@ -117,6 +117,25 @@ describe('a corner', () => {
         1,
       ),
     ).toBe('65′6″ 76′7″');
+  });
+
+  test('is not measured through a garage', () => {
+    const garage = {
+      id: 'garage',
+      kind: 'garage',
+      source: 'user',
+      ring: createRectangle(20, 70, 40, 80),
+    };
+    const site = { ...plan.site, structures: [...plan.site.structures, garage] };
+
+    const { fromPoints } = layOutCorners(site, listNewSegments(plan)).corners[2];
+
+    expect(
+      formatLengths(
+        fromPoints.map(({ distanceFt }) => distanceFt),
+        1,
+      ),
+    ).not.toContain('76′7″');
   });
 
   test('with no house or lot is measured from the two previous corners', () => {
