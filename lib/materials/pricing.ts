@@ -40,7 +40,7 @@ const RELATIVE_UNIT_COSTS: Record<ItemKind, number> = {
   fabric: 45,
   panel: 35,
   post: 9,
-  hardware: 3,
+  hardware: 1,
   rail: 2.5,
   concrete: 2,
   post_fitting: 1.5,

@@ -58,7 +58,7 @@ test('a changed plan leaves the total until the quote is updated', async () => {
   );
   expect(screen.getAllByText('$2,222.50')).not.toEqual([]);
 
-  await pressControl('Update the quote', 'link');
+  await pressControl('Update the quote');
 
   expect(screen.queryByText('The plan has changed')).toBeNull();
   expect(screen.getAllByText('$952.50')).not.toEqual([]);
