@@ -12,7 +12,7 @@ import { createBackYardPlan } from '@/test/fixtures/plans';
 const listMessages = (job: Job) =>
   listChecklistItems(job, createMemoryFiles(), {}).map(({ message }) => message);
 const listRequests = (job: Job) =>
-  listMessages(job).filter((text) => text.startsWith('The city asks'));
+  listMessages(job).filter((text) => text.startsWith('Needed: '));
 
 test.each(['gp-park-mi', 'gp-woods-mi'])(
   '%s lists its own form while the packet has ours',
