@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type Point, pointSchema } from '@/lib/geometry/point';
 
 import { DEFAULT_STYLE, type FenceStyle, fenceStyleSchema } from './fenceStyle';
-import { EMPTY_SITE, type Site } from './site';
+import type { Site } from './site';
 
 export const CONSTRUCTION_STATUSES = ['new', 'existing', 'neighbor', 'to_remove'] as const;
 /** `existing` is the owner's fence and `neighbor` a neighbor's; both stay. Only `new` is counted. */
@@ -85,8 +85,6 @@ export const EMPTY_FENCE_DESIGN: FenceDesign = {
   heightFt: 6,
   styles: [DEFAULT_STYLE],
 };
-
-export const EMPTY_PLAN: Plan = { ...EMPTY_FENCE_DESIGN, site: EMPTY_SITE };
 
 export function getDefaultStyle({ styles }: Pick<FenceDesign, 'styles'>): FenceStyle {
   return styles[0];

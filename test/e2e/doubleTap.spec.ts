@@ -1,8 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createSite } from '@/test/fixtures/plans';
+import { createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { openApp, readStoredJobs, tapButton } from './support/app';
 import { tapPlan } from './support/canvas';

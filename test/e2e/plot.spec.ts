@@ -1,7 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createGridJob } from '@/test/fixtures/jobs';
+import { EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { openApp, tapButton } from './support/app';
 import {

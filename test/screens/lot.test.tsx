@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { getPlan, type Job } from '@/lib/model/job';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createRectangle, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createRectangle, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { dragPlan, getCanvasScale, resizeWindow, tapLabel, tapPlan } from './canvas';
 import { enterText, pressControl, readStoredJob, renderApp } from './renderApp';

@@ -5,9 +5,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
 import { getPlan } from '@/lib/model/job';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createPlan } from '@/test/fixtures/plans';
+import { createPlan, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import {
   addGate,

@@ -2,12 +2,11 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getMapScale } from '@/lib/drawing/viewportCamera';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { StalledMapView } from '@/test/fakes/MapView';
 import { createFakeNetwork } from '@/test/fakes/services';
 import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createLot, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import {
   countDrawnPosts,

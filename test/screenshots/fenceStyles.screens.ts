@@ -1,10 +1,9 @@
 import { type Page, test } from '@playwright/test';
 
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { tapPlan } from '@/test/e2e/support/canvas';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createLot, createPlan, createRun, createSite } from '@/test/fixtures/plans';
+import { createLot, createPlan, createRun, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';
 

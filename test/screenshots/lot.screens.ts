@@ -1,12 +1,12 @@
 import { test } from '@playwright/test';
 
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { setPlatLot } from '@/lib/plan/lotReplacement';
 import { solvePlat } from '@/lib/site/plat/solvePlat';
 import { fillField, openApp, tapButton } from '@/test/e2e/support/app';
 import { holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
 import { aimAtPixel, choosePlat, markPixels } from '@/test/e2e/support/survey';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { EMPTY_PLAN } from '@/test/fixtures/plans';
 import { createPlat, PIE_CALLS, PIE_PICTURE } from '@/test/fixtures/plats';
 
 import { captureScreen } from './captureScreen';

@@ -1,7 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
 import type { Job } from '@/lib/model/job';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { beginTouch, getPagePoint, holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
@@ -14,6 +13,7 @@ import {
   createLot,
   createPlan,
   createSite,
+  EMPTY_PLAN,
 } from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';

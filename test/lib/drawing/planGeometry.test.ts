@@ -3,9 +3,14 @@ import { formatPath, formatSegmentsPath } from '@/lib/drawing/paths';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
 import { listPathEdges } from '@/lib/geometry/polygon';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { findSwingObstacle } from '@/lib/plan/gateSwing';
-import { createGate, createLot, createRectangle, createSite } from '@/test/fixtures/plans';
+import {
+  createGate,
+  createLot,
+  createRectangle,
+  createSite,
+  EMPTY_PLAN,
+} from '@/test/fixtures/plans';
 import { formatPoints, parsePlan, parsePoints } from '@/test/lib/plan/support';
 
 describe('fence geometry', () => {

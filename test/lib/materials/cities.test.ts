@@ -1,6 +1,5 @@
 import { calculateTakeoff, sumQuantities } from '@/lib/materials/takeoff';
 import { replacePlan } from '@/lib/model/job';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listYardProposals, type YardProposal } from '@/lib/plan/backYard';
 import { listNewSegments } from '@/lib/plan/segments';
 import { getLotLineOffset } from '@/lib/rules/limits';
@@ -8,7 +7,7 @@ import { formatLength } from '@/lib/text/format';
 import { sumNumbers } from '@/lib/utils/numbers';
 import { CITIES } from '@/test/fixtures/cities';
 import { createCoveredJob } from '@/test/fixtures/jobs';
-import { createLot, createRectangle, createSite } from '@/test/fixtures/plans';
+import { createLot, createRectangle, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 const SIDE_LINE_INDEX = 1;
 /** A county's corners are never round, so each side here is a little over its displayed length. */

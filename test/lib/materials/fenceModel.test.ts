@@ -1,5 +1,5 @@
-import { EMPTY_PLAN, type Run } from '@/lib/model/plan';
-import { createGate, createRun } from '@/test/fixtures/plans';
+import type { Run } from '@/lib/model/plan';
+import { createGate, createRun, EMPTY_PLAN } from '@/test/fixtures/plans';
 import { parseCoordinates } from '@/test/lib/plan/support';
 
 import {

@@ -4,9 +4,9 @@ import * as fc from 'fast-check';
 import { sumQuantities } from '@/lib/materials/takeoff';
 import { getMaterial, MATERIALS } from '@/lib/model/catalog';
 import { DEFAULT_STYLE } from '@/lib/model/fenceStyle';
-import { EMPTY_PLAN, type Gate, type Plan } from '@/lib/model/plan';
+import type { Gate, Plan } from '@/lib/model/plan';
 import { sumNumbers } from '@/lib/utils/numbers';
-import { createGate, createRun } from '@/test/fixtures/plans';
+import { createGate, createRun, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { calculateForPlan } from './support';
 

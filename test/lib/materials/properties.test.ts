@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { rotatePoint } from '@/lib/geometry/point';
 import { MATERIALS } from '@/lib/model/catalog';
-import { EMPTY_PLAN, type Plan } from '@/lib/model/plan';
+import type { Plan } from '@/lib/model/plan';
 import { listSegments } from '@/lib/plan/segments';
 import { selectMaterial } from '@/lib/plan/styleEdits';
-import { createGate, createRun } from '@/test/fixtures/plans';
+import { createGate, createRun, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { calculateForPlan, getQuantities } from './support';
 

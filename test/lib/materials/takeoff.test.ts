@@ -1,10 +1,10 @@
 import { describeOverride, overrideQuantity } from '@/lib/materials/overrides';
 import { getOpenPercent, MATERIALS } from '@/lib/model/catalog';
-import { EMPTY_PLAN, getDefaultStyle } from '@/lib/model/plan';
+import { getDefaultStyle } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
 import { describeFence } from '@/lib/plan/fenceSummary';
 import { createStyle, selectMaterial } from '@/lib/plan/styleEdits';
-import { createGate } from '@/test/fixtures/plans';
+import { createGate, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import {
   calculateForMaterial,

@@ -4,12 +4,17 @@ import { addPoints, rotatePoint } from '@/lib/geometry/point';
 import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
 import { intersectSegments } from '@/lib/geometry/segment';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listYardProposals } from '@/lib/plan/backYard';
 import { computeTotals, sumDisplayedLengths } from '@/lib/plan/layout';
 import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
-import { createLot, createRectangle, createRun, createSite } from '@/test/fixtures/plans';
+import {
+  createLot,
+  createRectangle,
+  createRun,
+  createSite,
+  EMPTY_PLAN,
+} from '@/test/fixtures/plans';
 
 import {
   createFrontHeightLimit,

@@ -1,10 +1,9 @@
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { computeLayout, computeTotals } from '@/lib/plan/layout';
 import { movePost } from '@/lib/plan/postEdits';
 import { changeSegments, setSegmentLength } from '@/lib/plan/segmentEdits';
 import { listSegments } from '@/lib/plan/segments';
-import { createGate, createPlan, createRun } from '@/test/fixtures/plans';
+import { createGate, createPlan, createRun, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { parseCoordinates, parsePlan, unwrapPlan } from './support';
 

@@ -1,6 +1,5 @@
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { addPoints } from '@/lib/geometry/point';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { EMPTY_PROPERTY } from '@/lib/model/property';
 import {
   addLotCorner,
@@ -26,7 +25,13 @@ import { createSides } from '@/lib/site/outline';
 import { solvePlat } from '@/lib/site/plat/solvePlat';
 import { isCornerLot } from '@/lib/site/streetCorners';
 import { findPlacement, measureToSide } from '@/lib/site/structureDistances';
-import { createBackYardPlan, createLot, createRectangle, createSite } from '@/test/fixtures/plans';
+import {
+  createBackYardPlan,
+  createLot,
+  createRectangle,
+  createSite,
+  EMPTY_PLAN,
+} from '@/test/fixtures/plans';
 import { createPlat, PIE_CALLS } from '@/test/fixtures/plats';
 
 import { formatPoints, parsePlan, parsePoints, unwrapPlan } from './support';

@@ -1,12 +1,18 @@
 import { listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
-import { EMPTY_PLAN, type Plan } from '@/lib/model/plan';
+import type { Plan } from '@/lib/model/plan';
 import { proposeGate, saveGate } from '@/lib/plan/gates';
 import { computeTotals } from '@/lib/plan/layout';
 import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { listSegments } from '@/lib/plan/segments';
 import { addStructure } from '@/lib/plan/structureEdits';
-import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
+import {
+  createBackYardPlan,
+  createGate,
+  createLot,
+  createSite,
+  EMPTY_PLAN,
+} from '@/test/fixtures/plans';
 
 import {
   createRectangularStructure,

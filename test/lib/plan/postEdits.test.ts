@@ -1,4 +1,3 @@
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { computeLayout } from '@/lib/plan/layout';
 import {
   createPost,
@@ -12,7 +11,7 @@ import {
 import { closeRun, deleteRun, moveRun } from '@/lib/plan/runEdits';
 import { changeSegments, setRunStatus } from '@/lib/plan/segmentEdits';
 import { listNewSegments } from '@/lib/plan/segments';
-import { createGate, createPlan, createRun } from '@/test/fixtures/plans';
+import { createGate, createPlan, createRun, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { formatRuns, listHeights, parseCoordinates, parsePlan, unwrapPlan } from './support';
 

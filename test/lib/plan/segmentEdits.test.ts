@@ -1,4 +1,3 @@
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import {
   addSegment,
   describeBearing,
@@ -13,7 +12,7 @@ import {
   setSegmentLength,
 } from '@/lib/plan/segmentEdits';
 import { listSegments } from '@/lib/plan/segments';
-import { createBackYardPlan, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { formatRuns, listHeights, parsePlan, unwrapPlan } from './support';
 

@@ -1,4 +1,3 @@
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { removeSiteItem } from '@/lib/plan/markerEdits';
 import {
   setEasement,
@@ -7,7 +6,7 @@ import {
   setStreetName,
 } from '@/lib/plan/siteEdits';
 import { dragStructureCorner, moveStructure, setStructureSize } from '@/lib/plan/structureEdits';
-import { createSite } from '@/test/fixtures/plans';
+import { createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { formatPoints, parsePoints, unwrapPlan } from './support';
 

@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { computeTotals } from '@/lib/plan/layout';
 import { createPost, extendRun, startRun } from '@/lib/plan/postEdits';
 import { snapPoint, snapToSegment } from '@/lib/plan/snapping';
-import { createBackYardPlan, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import { formatPoints, parsePlan, parsePoints, unwrapPlan } from './support';
 

@@ -1,9 +1,8 @@
 import { rotatePoint } from '@/lib/geometry/point';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listFixes } from '@/lib/rules/fixes/listFixes';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob, createClause, createCoveredJob } from '@/test/fixtures/jobs';
-import { createSite } from '@/test/fixtures/plans';
+import { createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 import { proposeYard } from '@/test/lib/plan/support';
 
 import {

@@ -1,5 +1,4 @@
 import { compareMaterials } from '@/lib/materials/comparison';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listYardProposals, type YardProposal } from '@/lib/plan/backYard';
 import { listSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
@@ -7,6 +6,7 @@ import { getProposalLimits } from '@/lib/rules/proposalLimits';
 import { CITIES, getCity } from '@/test/fixtures/cities';
 import { EXAMPLE_SITES } from '@/test/fixtures/exampleSites';
 import { createCoveredJob } from '@/test/fixtures/jobs';
+import { EMPTY_PLAN } from '@/test/fixtures/plans';
 import { formatRuns, listHeights, parsePlan } from '@/test/lib/plan/support';
 
 function listProposals(city, siteName) {

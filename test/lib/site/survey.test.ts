@@ -5,7 +5,6 @@ import { recordEdit, undoPlanEdit } from '@/lib/jobs/history';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { importSurvey, stagePdfPage, stageSurveyPdf } from '@/lib/jobs/survey';
 import { getJobFilePath } from '@/lib/model/jobFiles';
-import { EMPTY_PLAN } from '@/lib/model/plan';
 import { listIncludedSections } from '@/lib/model/sections';
 import { renderMarkedSurvey } from '@/lib/packet/sections/markedSurvey';
 import { setShapedLot, setTracedLot } from '@/lib/plan/lotReplacement';
@@ -21,7 +20,7 @@ import {
 } from '@/lib/site/survey';
 import { diskFonts } from '@/test/fakes/fonts';
 import { createCoveredJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';
+import { createBackYardPlan, createLot, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 import { PIE_PICTURE } from '@/test/fixtures/plats';
 
 import { parsePoints, unwrapPlan } from '../plan/support';
