@@ -53,6 +53,17 @@ export function createEntry(
   );
 }
 
+/** `entry` with the unit and the printed text that `page` has at its position. */
+export function fitEntryToPage(entry: FormEntry, page: FormPage): FormEntry {
+  const { content, bounds } = entry;
+  const printedUnit = findEntryBlank(page, entry)?.printedUnit;
+  return {
+    ...entry,
+    content: content.kind === 'value' && printedUnit ? { ...content, printedUnit } : content,
+    printedTextX: findPrintedTextX(page, bounds),
+  };
+}
+
 /** Adds `entry`, or replaces the entry with its id. */
 export function putEntry(form: Form, entry: FormEntry): Form {
   return { ...form, entries: [...removeEntry(form, entry.id).entries, entry] };

@@ -45,6 +45,14 @@ export async function writeFormFiles(
 ): Promise<void> {
   await files.writeBytes(getBarePdfPath(directory), barePdf);
   if (markedPdf) await files.writeBytes(`${directory}/marked.pdf`, markedPdf);
+  await writeFormPages(files, directory, pages);
+}
+
+export async function writeFormPages(
+  files: FileService,
+  directory: string,
+  pages: FormPage[],
+): Promise<void> {
   await files.writeBytes(
     `${directory}/pages.json`,
     new TextEncoder().encode(JSON.stringify(pages)),

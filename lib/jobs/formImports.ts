@@ -1,7 +1,13 @@
 import type { PDFDocument } from '@cantoo/pdf-lib';
 
-import { getJobFormDirectory, writeFormFiles } from '@/lib/formFill/formFiles';
-import { importForm } from '@/lib/formFill/import/importForm';
+import { fitEntryToPage } from '@/lib/formFill/entryEdits';
+import {
+  getJobFormDirectory,
+  readBareFiles,
+  writeFormFiles,
+  writeFormPages,
+} from '@/lib/formFill/formFiles';
+import { analyzeStoredForm, importForm } from '@/lib/formFill/import/importForm';
 import type { Attachment } from '@/lib/model/documents';
 import type { Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
@@ -12,6 +18,7 @@ import type { FileService, PickedDocument } from '@/lib/services/types';
 
 import { importFiles } from './files';
 import { saveForm, setCityFormSelected, storeCityForm } from './forms';
+import { getJob, saveJob } from './store';
 
 async function importNamedForm(
   name: string,
@@ -54,5 +61,24 @@ export async function addAttachmentForm(
   await importFiles(jobId, files, async () => {
     await writeFormFiles(files, getJobFormDirectory(jobId, imported.form), imported.files);
     saveForm(jobId, id, imported.form);
+  });
+}
+
+/** Analyzes the job's city form if it `needsAnalysis`. Its entries and the job's `updatedAt` are kept. */
+export async function analyzeCityForm(jobId: string, files: FileService): Promise<void> {
+  const storedForm = getJob(jobId)?.documents.cityForm;
+  if (!storedForm?.needsAnalysis) return;
+  const directory = getJobFormDirectory(jobId, storedForm);
+  const stored = await readBareFiles(files, directory);
+  const { pages, ...analysis } = analyzeStoredForm(await loadPdf(stored.barePdf), stored.pages);
+  await importFiles(jobId, files, async () => {
+    await writeFormPages(files, directory, pages);
+    // The form may have been edited, replaced or deleted meanwhile.
+    const job = getJob(jobId);
+    const form = job?.documents.cityForm;
+    if (!job || form?.directoryName !== storedForm.directoryName) return;
+    const entries = form.entries.map((entry) => fitEntryToPage(entry, pages[entry.pageIndex]));
+    const cityForm = { ...form, ...analysis, entries, needsAnalysis: false };
+    saveJob({ ...job, documents: { ...job.documents, cityForm } });
   });
 }

@@ -64,6 +64,8 @@ export const formSchema = z.object({
     z.object({ pageIndex: z.int(), bounds: boundsSchema, label: z.string() }),
   ),
   signatureLabels: z.array(z.string()),
+  /** Imported in format 1, which did not record units, printed text or expected blanks. */
+  needsAnalysis: z.boolean().optional(),
 });
 
 export const cityFormSchema = formSchema.extend({

@@ -1,6 +1,7 @@
 import type { PDFPage } from '@cantoo/pdf-lib';
 
 import { type Bounds, expandBounds, type Size } from '@/lib/geometry/bounds';
+import type { Blank } from '@/lib/model/form';
 import { type Annotation, listVisibleAnnotations } from '@/lib/pdf/annotations';
 import { transformBounds } from '@/lib/pdf/matrix';
 
@@ -16,7 +17,7 @@ import {
 } from '../pageBounds';
 import { type Phrase, readPageMarks } from './contentStream';
 import { labelBlanks, type LabeledBlank } from './labels';
-import { readPrintedLayout } from './printedLayout';
+import { type PrintedBlank, readPrintedLayout } from './printedLayout';
 
 /** `blanks` are in reading order. `headings` are the phrases that label no blank. */
 export type AnalyzedPage = Size & {
@@ -31,9 +32,20 @@ const MAX_ANALYZED_PAGE_COUNT = 8;
 /** Labeling takes quadratic time, so a page with more blanks or phrases is not labeled. */
 const MAX_ITEM_COUNT = 600;
 
-/** A field that was drawn over its own caption starts under or after that caption. */
-function createFieldBlank(field: Annotation, bounds: Bounds, phrases: Phrase[]): LabeledBlank {
-  const blank = { field, bounds, isCheckbox: field.kind === 'checkbox' };
+/**
+ * A field that fills a table cell has the cell's caption. One that was drawn over its own caption
+ * starts under or after that caption.
+ */
+function createFieldBlank(
+  field: Annotation,
+  bounds: Bounds,
+  phrases: Phrase[],
+  printedBlanks: PrintedBlank[],
+): LabeledBlank {
+  const cell = printedBlanks.find(
+    (other) => hasCenterIn(bounds, other.bounds) && hasCenterIn(other.bounds, bounds),
+  );
+  const blank = { field, bounds, isCheckbox: field.kind === 'checkbox', caption: cell?.caption };
   const caption = phrases.find((phrase) => hasCenterIn(phrase.bounds, bounds));
   if (blank.isCheckbox || !caption) return blank;
   const below = { ...bounds, minY: caption.bounds.maxY + 1 };
@@ -46,7 +58,12 @@ function createFieldBlank(field: Annotation, bounds: Bounds, phrases: Phrase[]):
   return { ...blank, bounds: getWidth(before) > getWidth(after) ? before : after };
 }
 
-export function analyzePage(page: PDFPage, pageIndex: number): AnalyzedPage {
+/** `knownBlanks` stand in for the fields of a page that no longer has them. */
+export function analyzePage(
+  page: PDFPage,
+  pageIndex: number,
+  knownBlanks: Blank[] = [],
+): AnalyzedPage {
   const { matrix, ...size } = getFormGeometry(page);
   const layout = readPrintedLayout(
     pageIndex < MAX_ANALYZED_PAGE_COUNT
@@ -56,7 +73,10 @@ export function analyzePage(page: PDFPage, pageIndex: number): AnalyzedPage {
   const phrases = layout.phrases.filter(({ text }) => /[a-z$\ufffd]|\d['’]/i.test(text));
   const fields = listVisibleAnnotations(page)
     .filter(({ kind }) => kind !== 'markup' && kind !== 'button')
-    .map((field) => createFieldBlank(field, transformBounds(matrix, field.bounds), phrases));
+    .map((field) =>
+      createFieldBlank(field, transformBounds(matrix, field.bounds), phrases, layout.blanks),
+    )
+    .concat(knownBlanks.map(({ bounds, isCheckbox }) => ({ bounds, isCheckbox, isTyped: true })));
   const printedBlanks = layout.blanks.filter(
     ({ bounds }) =>
       !fields.some(

@@ -3,54 +3,83 @@ import { ALWAYS_CHECKED_KEY } from '@/lib/permit/values';
 import { isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
 import type { LabeledBlank } from './labels';
-import { findMatchingKey, normalizeLabel } from './vocabulary';
+import type { Reading } from './meanings';
+import { findMatchingKey, mentionsOtherWork, normalizeLabel } from './vocabulary';
 
-/** A row of boxes. Without `question`, its answers need only a form or section about a fence. */
-type Choice = { key: string; question?: RegExp; answers: Record<string, RegExp> };
+/**
+ * A row of boxes. Without `question`, its answers need a form or section about a fence. `context`
+ * must match the question followed by the labels of the row.
+ */
+type Choice = { key: string; question?: RegExp; context?: RegExp; answers: Record<string, RegExp> };
 
 const YES_OR_NO = { yes: /^y(es)?$/, no: /^no?$/ };
 const ROLES = {
-  owner: /^(property |home ?)?owner$/,
+  owner: /^(property |home ?)?owner( self)?$/,
   tenant: /^tenant$/,
-  contractor: /^contractor$/,
+  contractor: /^(fence )?contractor$/,
+};
+const MATERIALS = {
+  wood: /^wood(en)?( fence)?$/,
+  vinyl: /^(vinyl|pvc|vinyl (or )?(pvc|plastic)|pvc (or )?vinyl)( fence)?$/,
+  aluminum: /^((ornamental |decorative )?aluminum|ornamental( metal)?)( fence)?$/,
+  chain_link: /^(chain ?link|cyclone)( fence)?$/,
 };
 
 const CHOICES: Choice[] = [
   {
     key: 'corner_lot',
-    question: /^(is (this|it|property|lot) (property )?(on )?)?corner lot$/,
+    question:
+      /^(is )?(this |it )?(property |lot |parcel |site )?(located )?(on )?corner (lot|property)$/,
     answers: YES_OR_NO,
+  },
+  {
+    key: 'corner_lot',
+    question: /^(lot type|type lot)$/,
+    answers: { yes: /^corner( lot)?$/, no: /^interior( lot)?$/ },
   },
   {
     key: 'removing_fence',
     question:
-      /^(will|is|are) (you )?(an |any )?(removing (an )?(existing|old) fence|(existing|old) fence (be|being|to be) removed)$/,
+      /^(will|is|are) (you )?(be )?(an |any )?(removing (an )?(existing|old) fence|(existing|old) fence (be|being|to be) removed)$/,
     answers: YES_OR_NO,
   },
-  { key: 'applicant_role', question: /^(applicant( is)?|who is applying)$/, answers: ROLES },
-  { key: 'builder', question: /\b(installed|built|erected|performed|done) by$/, answers: ROLES },
+  {
+    key: 'applicant_role',
+    question: /^(applicant( is| type)?|type applicant|who is applying)( (select )?one)?$/,
+    answers: ROLES,
+  },
+  {
+    key: 'builder',
+    question:
+      /\b(installed|built|erected|constructed|performed|done|completed) by( (select )?one)?$|^who (will|is) (be )?(install|build|erect|do|perform)(ing)? (fence|work)$/,
+    answers: ROLES,
+  },
   {
     key: 'work_type',
     answers: {
-      new: /^new( fence| installation)?$/,
-      replacement: /^replace(ment)?( fence| existing( fence)?)?$/,
+      new: /^(install )?new( fence)?( installation| construction)?$/,
+      replacement: /^(fence )?replac(e|ement|ing)( (an )?existing)?( fence)?$/,
     },
   },
+  { key: 'material', answers: MATERIALS },
   {
-    key: 'material',
+    key: 'yard',
+    // A short line after "Front" may ask for a figure.
+    context: /^(?!.*\b(set ?backs?|distances?|heights?|length|feet|ft)\b).*(locat|yard|where)/,
     answers: {
-      wood: /^wood(en)?$/,
-      vinyl: /^(vinyl|pvc|vinyl pvc|pvc vinyl)$/,
-      aluminum: /^(aluminum|ornamental( metal)?)$/,
-      chain_link: /^chain ?link$/,
+      front: /^front( yard)?$/,
+      side: /^sides?( yards?)?$/,
+      rear: /^(rear|back|rear back|back rear)( ?yard)?$/,
+      all: /^all( yards)?$/,
     },
   },
 ];
 
-const HEIGHT_PATTERN = /(?:^|height:? )([3-8]) ?(?:ft\.?|feet|foot|['’])$/i;
+const FENCE_PATTERN =
+  /^fenc(e|es|ing)( permit| installation|( or| and)? (gates?|(retaining )?walls?))?$/;
+const HEIGHT_PATTERN = /(?:^|height:? )([3-8])[ -]?(?:ft\.?|feet|foot|['’])(?: high| tall)?$/i;
 /** The question is about something other than the new fence. */
-const OTHER_SUBJECT_PATTERN =
-  /\b(existing|current|old|neighbor|adjoining|gates?|posts?|deck|shed|roof|siding)\b/;
+const OTHER_SUBJECT_PATTERN = /\b(existing|current|old|neighbor|adjoining|gates?|posts?|pool)\b/;
 const MAX_QUESTION_GAP = 45;
 
 /** The text before the boxes of the row, or else the line above them. */
@@ -67,22 +96,34 @@ function findQuestion({ bounds }: LabeledBlank, { headings }: AnalyzedPage): str
 
 /** The key of the value that checks the box `blank`, if its label and question are understood. */
 export function readChoice(
-  blank: LabeledBlank,
+  { blank, section }: Reading,
   page: AnalyzedPage,
   isAboutFence: boolean,
 ): string | undefined {
   const text = blank.label?.text ?? blank.field?.name ?? '';
   const answerWords = normalizeLabel(text);
-  if (/^fenc(e|es|ing)( permit)?$/.test(answerWords)) return ALWAYS_CHECKED_KEY;
+  if (FENCE_PATTERN.test(answerWords)) return ALWAYS_CHECKED_KEY;
   const question = findQuestion(blank, page);
+  const rowLabels = page.blanks
+    .filter(({ bounds }) => isSameRow(bounds, blank.bounds))
+    .map(({ label }) => label?.text ?? '');
+  const context = `${question} ${normalizeLabel(rowLabels.join(' '))}`;
   const isNewFence =
-    (isAboutFence || /\bfence\b/.test(question)) && !OTHER_SUBJECT_PATTERN.test(question);
+    (isAboutFence || (/\bfence\b/.test(question) && section?.topic !== 'otherFence')) &&
+    !OTHER_SUBJECT_PATTERN.test(question) &&
+    !mentionsOtherWork(question);
   const heightFt = HEIGHT_PATTERN.exec(text)?.[1];
-  if (heightFt)
-    return isNewFence && /height/i.test(question + text) ? `height_${heightFt}` : undefined;
+  if (heightFt) {
+    if (!/height/.test(context) || /\b(gate|post)s? height/.test(context)) return undefined;
+    const material = findMatchingKey(MATERIALS, normalizeLabel(section?.heading.text ?? ''));
+    if (material) return `${material}_height_${heightFt}`;
+    return isNewFence ? `height_${heightFt}` : undefined;
+  }
   for (const choice of CHOICES) {
     const answer = findMatchingKey(choice.answers, answerWords);
-    if (answer && (choice.question?.test(question) ?? isNewFence)) return `${choice.key}_${answer}`;
+    const isAsked = choice.question?.test(question) ?? isNewFence;
+    if (answer && isAsked && (choice.context?.test(context) ?? true))
+      return `${choice.key}_${answer}`;
   }
   return undefined;
 }

@@ -6,7 +6,7 @@ import { createId } from '@/lib/utils/createId';
 
 import { createEntry, getSuggestion } from '../entryEdits';
 import type { FormFiles } from '../formFiles';
-import { constrainBounds, roundBounds } from '../pageBounds';
+import { constrainBounds, hasCenterIn, roundBounds } from '../pageBounds';
 import { type AnalyzedPage, analyzePage } from './analyzePage';
 import { createFormPdfs } from './formPdfs';
 import type { LabeledBlank } from './labels';
@@ -49,7 +49,7 @@ function getFileAnswer({ field, isCheckbox }: LabeledBlank): EntryContent | unde
 
 function listSignatureLabels(recognitions: Map<LabeledBlank, Recognition>): string[] {
   const labels = [...recognitions]
-    .filter(([, { reservation }]) => reservation === 'signature')
+    .filter(([{ isCheckbox }, { reservation }]) => reservation === 'signature' && !isCheckbox)
     .map(([blank]) => getDisplayLabel(blank))
     // A field's name may mention a signature that its own label, such as "Print name", is not.
     .filter((label) =>
@@ -59,12 +59,48 @@ function listSignatureLabels(recognitions: Map<LabeledBlank, Recognition>): stri
   return [...new Set(labels)].slice(0, MAX_SIGNATURE_COUNT);
 }
 
+function listExpectedBlanks(pages: FormPage[]): Form['expectedBlanks'] {
+  return pages
+    .flatMap(({ blanks }, pageIndex) =>
+      blanks
+        .filter(({ label, isCheckbox, isReserved }) => label && !isCheckbox && !isReserved)
+        .map(({ bounds, label }) => ({ pageIndex, bounds, label })),
+    )
+    .slice(0, MAX_EXPECTED_BLANK_COUNT);
+}
+
+/** Analyzes a form's stored PDF, which has no fields. `storedPages` has their positions and names. */
+export function analyzeStoredForm(
+  barePdf: PDFDocument,
+  storedPages: FormPage[],
+): Pick<Form, 'expectedBlanks' | 'signatureLabels'> & { pages: FormPage[] } {
+  const analyzedPages = barePdf
+    .getPages()
+    .map((page, index) => analyzePage(page, index, storedPages[index].blanks));
+  const recognitions = recognizeBlanks(analyzedPages);
+  const pages = analyzedPages.map((analyzedPage, index) => {
+    const page = createPage(analyzedPage, recognitions);
+    const blanks = page.blanks.map((blank) => {
+      const stored = storedPages[index].blanks.find(({ bounds }) =>
+        hasCenterIn(blank.bounds, bounds),
+      );
+      return { ...blank, label: blank.label || (stored?.label ?? '') };
+    });
+    return { ...page, blanks };
+  });
+  return {
+    pages,
+    expectedBlanks: listExpectedBlanks(pages),
+    signatureLabels: listSignatureLabels(recognitions),
+  };
+}
+
 /**
  * Separates `source`, which it modifies, into its pages, their blanks and the first entries: the
  * file's own answers if it has any, else the value of each recognized field. The two are never mixed.
  */
 export async function importForm(source: PDFDocument): Promise<{ form: Form; files: FormFiles }> {
-  const analyzedPages = source.getPages().map(analyzePage);
+  const analyzedPages = source.getPages().map((page, index) => analyzePage(page, index));
   const recognitions = recognizeBlanks(analyzedPages);
   const pages = analyzedPages.map((page) => createPage(page, recognitions));
   const pdfs = await createFormPdfs(source);
@@ -82,17 +118,13 @@ export async function importForm(source: PDFDocument): Promise<{ form: Form; fil
     const content = hasAnswers ? getFileAnswer(labeled) : labeled.field && getSuggestion(blank);
     return content ? createEntry(pages, pageIndex, blank, content) : [];
   });
-  const expectedBlanks = items
-    .filter(({ blank }) => blank.label && !blank.isCheckbox && !blank.isReserved)
-    .slice(0, MAX_EXPECTED_BLANK_COUNT)
-    .map(({ blank: { bounds, label }, pageIndex }) => ({ pageIndex, bounds, label }));
   return {
     files: { ...pdfs, pages },
     form: {
       directoryName: `form-${createId()}`,
       entries,
       fileAnswers: hasAnswers ? 'undecided' : 'none',
-      expectedBlanks,
+      expectedBlanks: listExpectedBlanks(pages),
       signatureLabels: listSignatureLabels(recognitions),
     },
   };

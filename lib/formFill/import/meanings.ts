@@ -1,4 +1,4 @@
-import type { Bounds } from '@/lib/geometry/bounds';
+import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
 
 import { hasHorizontalOverlap, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
@@ -16,12 +16,13 @@ import {
 export type Reading = Meaning & {
   blank: LabeledBlank;
   section?: Section;
-  partySource?: 'row' | 'column' | 'section' | 'default';
+  partySource?: 'row' | 'column' | 'section' | 'signature' | 'default';
 };
 
 /** A longer tooltip is an instruction, which may mention anyone. */
 const MAX_TOOLTIP_LENGTH = 60;
 const MAX_BLOCK_GAP = 60;
+const MAX_SIGNATURE_GAP = 45;
 const COLUMN_TOLERANCE = 14;
 const ADDRESS_PARTS = ['city', 'state', 'zip', 'city_state_zip'];
 
@@ -87,6 +88,25 @@ export function readMeaning(blank: LabeledBlank, page: AnalyzedPage): Meaning {
 /** The blank together with its label. */
 function getExtent({ bounds, label }: LabeledBlank): Bounds {
   return { ...bounds, minX: Math.min(bounds.minX, label?.bounds.minX ?? bounds.minX) };
+}
+
+/** The party of a "Print name" blank that is next to one of `signatures`, if that names a party. */
+export function findSigner({ blank }: Reading, signatures: Reading[]): Party | undefined {
+  if (!/\bprint/i.test(blank.label?.text ?? '')) return undefined;
+  const { x, y } = getBoundsCenter(blank.bounds);
+  const nearby = signatures
+    .map((signature) => signature.blank)
+    .filter(
+      ({ bounds }) =>
+        isSameRow(bounds, blank.bounds) ||
+        (x > bounds.minX && x < bounds.maxX && Math.abs(bounds.maxY - y) < MAX_SIGNATURE_GAP),
+    );
+  const [party, ...others] = nearby.map(
+    ({ label }) => parseLabel(label?.text.replace(/signature/i, '') ?? '')?.party,
+  );
+  if (others.some((other) => other !== party)) return 'other';
+  // The contractor's name is usually a company's, and a person signs.
+  return party === 'contractor' ? 'other' : party;
 }
 
 /** The nearest reading over `reading` in its column, unless a title separates them. */

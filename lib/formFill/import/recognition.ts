@@ -5,10 +5,11 @@ import { getWidth, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
 import { readChoice } from './choices';
 import type { LabeledBlank } from './labels';
-import { inferParty, listEvidence, type Reading, readMeaning } from './meanings';
-import { findSection, listSections } from './sections';
+import { findSigner, inferParty, listEvidence, type Reading, readMeaning } from './meanings';
+import { findSection, isTitle, listSections } from './sections';
 import {
   mentionsOffice,
+  mentionsOtherWork,
   mentionsSignature,
   mentionsThirdParty,
   normalizeLabel,
@@ -31,6 +32,11 @@ const FENCE_VALUE_KEY = /^(fence_|gate|post_)/;
 const ADDRESS_ATTRIBUTES = ['address', 'city', 'state', 'zip', 'city_state_zip'];
 /** The first phrases of a page hold its title. */
 const TITLE_PHRASE_COUNT = 10;
+const FENCE_TITLE = /\bfenc(e|es|ing)\b/i;
+/** After a cover page. A list of permit types may also name a fence there. */
+const FENCE_APPLICATION_TITLE = /\bfenc(e|ing)\b.*(application|notification|request)/i;
+const ASSOCIATION_TITLE =
+  /association|home ?owner|\bhoa\b|architectural|(property|exterior) (modification|change)/i;
 
 function hasTitleWord(pages: AnalyzedPage[], pattern: RegExp): boolean {
   return pages.some(({ headings }) =>
@@ -65,7 +71,7 @@ function readPage(page: AnalyzedPage, pageIndex: number, isFenceForm: boolean): 
     const isAboutFence =
       section?.topic !== 'otherFence' && (isFenceForm || section?.topic === 'fence');
     if (blank.isCheckbox)
-      return { blank, section, valueKey: readChoice(blank, page, isAboutFence) };
+      return { blank, section, valueKey: readChoice({ blank, section }, page, isAboutFence) };
     const meaning = readMeaning(blank, page);
     const isNewFence = meaning.isBare
       ? isAboutFence
@@ -79,7 +85,13 @@ function readPage(page: AnalyzedPage, pageIndex: number, isFenceForm: boolean): 
   const reservations = new Map(
     readings.map((reading) => [reading, findReservation(reading, listRow(reading))]),
   );
+  const signatures = readings.filter((reading) => reservations.get(reading) === 'signature');
   return readings.map((reading) => {
+    const signerParty = reading.attribute === 'name' && findSigner(reading, signatures);
+    if (signerParty && !reservations.get(reading)) {
+      const party = (reading.party ?? signerParty) === signerParty ? signerParty : 'other';
+      return { ...reading, pageIndex, party, partySource: 'signature' };
+    }
     // The date beside a signature or an approval is written along with it.
     const isDate = reading.valueKey === 'today' && reading.isBare;
     const signer = listRow(reading).find(
@@ -110,7 +122,7 @@ function getDefaultParty(
 }
 
 function assignParties(readings: PageReading[], pages: AnalyzedPage[]): PageReading[] {
-  const isOwnersForm = hasTitleWord(pages, /association|home ?owner|\bhoa\b|architectural/i);
+  const isOwnersForm = hasTitleWord(pages, ASSOCIATION_TITLE);
   const assigned: PageReading[] = [];
   for (const reading of readings) {
     if (!reading.attribute || reading.party) {
@@ -123,7 +135,10 @@ function assignParties(readings: PageReading[], pages: AnalyzedPage[]): PageRead
       party: isAnyoneNamed ? 'other' : getDefaultParty(reading, readings, isOwnersForm),
       partySource: 'default',
     };
-    assigned.push({ ...reading, ...inferred });
+    const { blank, section, pageIndex, attribute, isBusiness } = reading;
+    if (!isBusiness || inferred.party === 'contractor') assigned.push({ ...reading, ...inferred });
+    else if (attribute === 'phone') assigned.push({ blank, section, pageIndex });
+    else assigned.push({ ...reading, party: 'other', attribute: 'name' });
   }
   return assigned;
 }
@@ -195,7 +210,14 @@ function isLateDate(
 
 /** The value of each blank whose meaning is beyond doubt, and the blanks that are for someone else. */
 export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recognition> {
-  const isFenceForm = hasTitleWord(pages.slice(0, 2), /\bfenc(e|es|ing)\b/i);
+  // An association's form that names no kind of work describes whatever is applied for.
+  const isFenceForm =
+    hasTitleWord(pages.slice(0, 1), FENCE_TITLE) ||
+    hasTitleWord(pages.slice(1, 2), FENCE_APPLICATION_TITLE) ||
+    (hasTitleWord(pages, ASSOCIATION_TITLE) &&
+      !pages.some(({ phrases }) =>
+        phrases.some((phrase) => isTitle(phrase) && mentionsOtherWork(phrase.text)),
+      ));
   const allReadings = pages.flatMap((page, pageIndex) => readPage(page, pageIndex, isFenceForm));
   const openReadings = allReadings.filter(
     ({ reservation }) => !reservation || reservation === 'thirdParty',
@@ -206,8 +228,12 @@ export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recogn
     ),
     pages,
   );
-  const claims = assignOnlyAddress(readings, pages).filter((reading) => {
+  const addressedReadings = assignOnlyAddress(readings, pages);
+  const claims = addressedReadings.filter((reading) => {
     const valueKey = getValueKey(reading);
+    // On a form that has no other blank for it, "Location" asks for the site's address.
+    if (valueKey === 'fence_location' && !hasNamed(addressedReadings, 'site', 'address'))
+      return false;
     return (
       findFormValue(valueKey) && canHold(reading, valueKey) && !isLateDate(reading, readings, pages)
     );
@@ -218,7 +244,10 @@ export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recogn
     claims.some(
       (other) => other.pageIndex === pageIndex && other.valueKey === 'today' && !other.isBare,
     );
-  const acceptedClaims = groupValues(claims, getValueKey).flatMap((valueClaims) =>
+  const acceptedClaims = groupValues(
+    claims,
+    (reading) => `${getValueKey(reading)} ${reading.partySource === 'signature'}`,
+  ).flatMap((valueClaims) =>
     valueClaims.filter((reading) => isBestClaim(reading, valueClaims, isRepeatable(reading))),
   );
 
@@ -227,7 +256,7 @@ export function recognizeBlanks(pages: AnalyzedPage[]): Map<LabeledBlank, Recogn
   );
   for (const { blank, party, partySource } of readings) {
     const isThirdParty = partySource
-      ? partySource !== 'default'
+      ? !['default', 'signature'].includes(partySource)
       : listEvidence(blank).some(mentionsThirdParty);
     if (party === 'other' && isThirdParty) recognitions.set(blank, { reservation: 'thirdParty' });
   }

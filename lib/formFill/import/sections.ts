@@ -24,7 +24,7 @@ const RESTRICTING_PATTERNS = {
   neighbor:
     /\b(adjoining|adjacent|abutting|affected|neighbo(u?rs?|ring)|next door|(common|shared) (lot|property|boundary))\b/,
   otherFence:
-    /^(?!.*\b(proposed|new)\b).*\b(existing|current|old|removed)\b|^(wood(en)?|vinyl|aluminum|chain link) fence$/,
+    /^(?!.*\b(proposed|new)\b).*\b(existing|current|old|removed)\b|^(wood(en)?|vinyl|pvc|aluminum|(wrought )?iron|chain ?link) fenc(e|es|ing)$/,
 };
 
 const WORK_PATTERNS = {

@@ -42,7 +42,14 @@ export function migrateCityForm(value: unknown): CityForm | null {
     bounds: boundsSchema.parse(box),
     content: content.kind === 'value' && content.valueKey === AMOUNT_KEY ? AMOUNT_CONTENT : content,
   }));
-  return { ...form, entries, fileAnswers: 'none', expectedBlanks: [], signatureLabels: [] };
+  return {
+    ...form,
+    entries,
+    fileAnswers: 'none',
+    expectedBlanks: [],
+    signatureLabels: [],
+    needsAnalysis: true,
+  };
 }
 
 /** Throws unless `value` is the content of a format 1 pages.json. */

@@ -20,6 +20,7 @@ import { formatInches, formatSpacing } from '@/lib/text/sizes';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import { defineValues } from './formValue';
+import { listFencedYards } from './yards';
 
 function formatTotalLength(job: Job): string {
   const plan = getPlan(job);
@@ -76,6 +77,14 @@ function describeSpacing(job: Job): string {
   return spacingsFt.length > 0 ? `Up to ${formatSpacing(Math.max(...spacingsFt))}` : '';
 }
 
+/** "Rear yard", or "Side and rear yards". */
+function describeLocation(job: Job): string {
+  const yards = listFencedYards(job);
+  if (yards.length === 0) return '';
+  const text = `${formatList(yards)} ${yards.length > 1 ? 'yards' : 'yard'}`;
+  return text[0].toUpperCase() + text.slice(1);
+}
+
 function describeProject(job: Job): string {
   const noun = job.property.isReplacement ? 'replacement fence' : 'fence';
   const removedLengthsFt = listSegments(getPlan(job))
@@ -103,6 +112,7 @@ export const FENCE_VALUES = defineValues('fence', {
     (job) => `${describeHeights(job)} high, ${formatTotalLength(job)} long`,
   ],
   fence_color: ['Color', describeColors],
+  fence_location: ['Location on the lot', describeLocation],
   gates: ['Gates', describeGates],
   gate_count: ['Number of gates', (job) => String(computeTotals(getPlan(job)).gateCount)],
   post_size: ['Post size', (job) => describePosts(job, (post) => post.sizeText)],

@@ -5,19 +5,21 @@ import { cleanText } from '@/lib/text/cleanText';
 import { CONTACT_VALUES } from './contactValues';
 import { FENCE_VALUES } from './fenceValues';
 import type { FormValue, ValueGroup } from './formValue';
-import { hasAnswer, QUESTIONS } from './questions';
+import { hasAnswer, MATERIAL_HEIGHT_QUESTIONS, QUESTIONS } from './questions';
 
 /** For a box such as "Fence". Unlike a plain check mark, it is remembered for the next job. */
 export const ALWAYS_CHECKED_KEY = 'always_checked';
 
-const ANSWER_VALUES = [...QUESTIONS].flatMap(([key, question]) =>
-  Object.entries(question.labelsByAnswer).map(([answer, answerLabel]): FormValue => ({
-    key: `${key}_${answer}`,
-    label: `${question.label}: ${answerLabel}`,
-    group: 'check',
-    getValue: (job) => hasAnswer(question, job, answer),
-  })),
-);
+function listAnswerValues(questions: typeof QUESTIONS): FormValue[] {
+  return [...questions].flatMap(([key, question]) =>
+    Object.entries(question.labelsByAnswer).map(([answer, answerLabel]): FormValue => ({
+      key: `${key}_${answer}`,
+      label: `${question.label}: ${answerLabel}`,
+      group: 'check',
+      getValue: (job) => hasAnswer(question, job, answer),
+    })),
+  );
+}
 
 export const FORM_VALUES: readonly FormValue[] = [
   ...CONTACT_VALUES,
@@ -28,12 +30,15 @@ export const FORM_VALUES: readonly FormValue[] = [
     group: 'check',
     getValue: () => true,
   },
-  ...ANSWER_VALUES,
+  ...listAnswerValues(QUESTIONS),
 ];
+
+/** The heights by material are only suggested, being too many to choose from. */
+const KNOWN_VALUES = [...FORM_VALUES, ...listAnswerValues(MATERIAL_HEIGHT_QUESTIONS)];
 
 /** Undefined for a key that this version does not know, as from a newer template. */
 export function findFormValue(valueKey: string | null): FormValue | undefined {
-  return FORM_VALUES.find(({ key }) => key === valueKey);
+  return KNOWN_VALUES.find(({ key }) => key === valueKey);
 }
 
 const UNIT_PATTERNS = { ft: / ft\b/g, in: /(?<=[\d¼½¾]) in\b/g, $: /\$/ };

@@ -1,10 +1,12 @@
 import { buildStyleModels } from '@/lib/materials/fenceModel';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, type Job } from '@/lib/model/job';
 import { listFenceHeights } from '@/lib/plan/fenceSummary';
-import { listSegments } from '@/lib/plan/segments';
+import { listNewSegments, listSegments } from '@/lib/plan/segments';
 import { isCornerLot } from '@/lib/site/streetCorners';
 
 import { hasContractor, isSelfBuilt } from '../contacts';
+import { listFencedYards, YARDS } from './yards';
 
 /** A row of checkboxes. */
 type Question = {
@@ -15,6 +17,19 @@ type Question = {
 };
 
 const ROLE_LABELS = { owner: 'Owner', tenant: 'Tenant', contractor: 'Contractor' };
+const MATERIAL_LABELS = {
+  wood: 'Wood',
+  vinyl: 'Vinyl',
+  aluminum: 'Aluminum',
+  chain_link: 'Chain link',
+};
+const HEIGHT_LABELS = Object.fromEntries(
+  [3, 4, 5, 6, 7, 8].map((heightFt) => [heightFt, `${heightFt} ft`]),
+);
+
+function getMaterialAnswer({ materialId }: FenceStyle): string {
+  return materialId.replace(/^(wood_.+|split_rail)$/, 'wood');
+}
 
 export function createYesNoQuestion(
   label: string,
@@ -70,23 +85,21 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
   builder: { label: 'Built by', labelsByAnswer: ROLE_LABELS, getAnswer: getBuilder },
   material: {
     label: 'Material',
-    labelsByAnswer: {
-      wood: 'Wood',
-      vinyl: 'Vinyl',
-      aluminum: 'Aluminum',
-      chain_link: 'Chain link',
-    },
-    getAnswer: (job) =>
-      buildStyleModels(getPlan(job)).map(({ style }) =>
-        style.materialId.replace(/^(wood_.+|split_rail)$/, 'wood'),
-      ),
+    labelsByAnswer: MATERIAL_LABELS,
+    getAnswer: (job) => buildStyleModels(getPlan(job)).map(({ style }) => getMaterialAnswer(style)),
   },
   height: {
     label: 'Height',
-    labelsByAnswer: Object.fromEntries(
-      [3, 4, 5, 6, 7, 8].map((heightFt) => [heightFt, `${heightFt} ft`]),
-    ),
+    labelsByAnswer: HEIGHT_LABELS,
     getAnswer: (job) => listFenceHeights(getPlan(job)).map(String),
+  },
+  yard: {
+    label: 'Yard',
+    labelsByAnswer: { front: 'Front', side: 'Side', rear: 'Rear', all: 'All' },
+    getAnswer: (job) => {
+      const yards = listFencedYards(job);
+      return yards.length === YARDS.length ? [...yards, 'all'] : yards;
+    },
   },
   removing_fence: createYesNoQuestion('Removing a fence', isRemovingFence),
   fence_ownership: createYesNoQuestion('Its ownership is established', (job) =>
@@ -96,3 +109,18 @@ const QUESTIONS_BY_KEY: Record<string, Question> = {
 };
 
 export const QUESTIONS = new Map(Object.entries(QUESTIONS_BY_KEY));
+
+/** For height boxes under a heading such as "Wood fence". */
+export const MATERIAL_HEIGHT_QUESTIONS = new Map(
+  Object.entries(MATERIAL_LABELS).map(([material, label]): [string, Question] => [
+    `${material}_height`,
+    {
+      label: `${label} fence`,
+      labelsByAnswer: HEIGHT_LABELS,
+      getAnswer: (job) =>
+        listNewSegments(getPlan(job))
+          .filter(({ style }) => getMaterialAnswer(style) === material)
+          .map(({ heightFt }) => String(heightFt)),
+    },
+  ]),
+);

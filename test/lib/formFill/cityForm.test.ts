@@ -4,14 +4,16 @@ import { createMemoryFiles } from '@/dev/memoryFiles';
 import { putEntry, removeEntry } from '@/lib/formFill/entryEdits';
 import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
 import { listFormItems } from '@/lib/formFill/formChecklist';
+import { getJobFormDirectory } from '@/lib/formFill/formFiles';
 import { getRememberedForm } from '@/lib/formFill/rememberedForm';
 import { addAttachment } from '@/lib/jobs/attachments';
 import { createOptionCopy } from '@/lib/jobs/copies';
-import { addAttachmentForm, addCityForm } from '@/lib/jobs/formImports';
+import { addAttachmentForm, addCityForm, analyzeCityForm } from '@/lib/jobs/formImports';
 import { applyRememberedForm, rememberForm, saveForm } from '@/lib/jobs/forms';
 import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { getPlan, type Job } from '@/lib/model/job';
+import { migrateCityForm } from '@/lib/model/migrations/format1Form';
 import { renderAttachments } from '@/lib/packet/sections/attachments';
 import { renderPermitForm } from '@/lib/packet/sections/permitForm';
 import { exportAttachment, listSeparateFiles } from '@/lib/packet/separateFiles';
@@ -234,4 +236,46 @@ test('a missing file is refused with its cause', async () => {
   const job = await createJobWithForm();
   files = createMemoryFiles();
   await expect(readFilledValues(job)).rejects.toThrow('missing or damaged');
+});
+
+describe('a form imported in format 1, once analyzed', () => {
+  async function createAnalyzedJob() {
+    const box = { x: 112, y: 68, width: 100, height: 13 };
+    const cityForm = migrateCityForm({
+      cityId: CITY_ID,
+      directoryName: 'form-1',
+      displayName: 'Form.pdf',
+      entries: [
+        { id: 'a', pageIndex: 0, box, content: { kind: 'value', valueKey: 'fence_height' } },
+      ],
+    });
+    const job = createPermitJob({ cityForm, isCityFormSelected: true });
+    const directory = getJobFormDirectory(job.id, cityForm);
+    const pdf = await createFormPdf([
+      { label: 'Fence height', y: 80 },
+      { label: 'ft.', x: 215, y: 80 },
+      { label: `Zone ${'_'.repeat(30)}`, y: 120 },
+    ]);
+    const targets = [
+      { box, isCheckbox: false, label: 'Fence height', suggestedValueKey: 'fence_height' },
+    ];
+    await files.writeBytes(`${directory}/blank.pdf`, pdf);
+    await files.writeBytes(
+      `${directory}/pages.json`,
+      new TextEncoder().encode(JSON.stringify([{ width: 612, height: 792, targets }])),
+    );
+    saveJob(job);
+    await analyzeCityForm(job.id, files);
+    return getJob(job.id);
+  }
+
+  test('prints a unit once', async () => {
+    expect((await readFilledValues(await createAnalyzedJob())).at(-1)).toBe('6');
+  });
+
+  test('lists its empty blanks', async () => {
+    expect(listFormItems(await createAnalyzedJob())).toMatchObject([
+      { message: '1 empty blank on the city’s form: Zone' },
+    ]);
+  });
 });

@@ -42,6 +42,21 @@ describe('by field name', () => {
     ['Describe the proposed work', 'work_description'],
     ['Parcel ID', 'parcel_number'],
     ['Fence Ht', 'fence_height'],
+    ['Owner/Applicant', 'owner_name'],
+    ['Owner (if different from applicant)', 'owner_name'],
+    ['Owner’s cell', 'owner_phone'],
+    ['Contractor/Company Name', 'contractor_name'],
+    ['Owner address (street, city, state, ZIP)', 'owner_address'],
+    ['Address where fence will be installed', 'site_address'],
+    ['Property address (if different from mailing address)', 'site_address'],
+    ['Permanent Parcel No', 'parcel_number'],
+    ['Property Tax ID #', 'parcel_number'],
+    ['Briefly describe the work to be performed', 'work_description'],
+    ['Approximate cost of fence', 'work_value'],
+    ['Contract price', 'work_value'],
+    ['Total lineal footage of fence', 'fence_length'],
+    ['Type of fence to be installed', 'fence_material'],
+    ['Fence type/material', 'fence_material'],
     ['Estimated cost of construction', 'work_value'],
   ])('%j gets %s', async (name, expected) => {
     expect(await recognizeFields([{ name }])).toEqual([expected]);
@@ -65,6 +80,8 @@ describe('by field name', () => {
     'Fence Height (inches)',
     'Permit Cost',
     'Tax ID',
+    'Addition Value',
+    'Fence Location',
   ])('%j stays empty', async (name) => {
     expect(await recognizeFields([{ name }])).toEqual([null]);
   });
@@ -287,6 +304,63 @@ describe('printed forms', () => {
       ['corner_lot_yes', 'corner_lot_no', null, null],
     ],
     [
+      'a business’s labels in the contractor’s block',
+      ['Contractor Information', 'Company _ Office phone _', 'Contact person _ Email _'],
+      ['contractor_name', 'contractor_phone', null, 'contractor_email'],
+    ],
+    [
+      'a business’s labels in the owner’s block',
+      ['Owner _ Work phone _', 'Contact person _ Email _'],
+      ['owner_name', null, null, null],
+    ],
+    ['an aluminum box', ['Fence Application', 'Type: [ ] Aluminum'], ['material_aluminum']],
+    [
+      'yard boxes',
+      ['Fence Application', 'Location: [ ] Front   [ ] Side   [ ] Back'],
+      ['yard_front', 'yard_side', 'yard_rear'],
+    ],
+    [
+      'yard boxes about something else',
+      ['Fence Application', 'Setbacks: [ ] Front yard', 'Gate location: [ ] Side'],
+      [null, null],
+    ],
+    [
+      'a location after the site’s address',
+      ['Fence Application', 'Job address _', 'Location _'],
+      ['site_address', 'fence_location'],
+    ],
+    [
+      'heights under each material',
+      [
+        'Fence Application',
+        'Wood Fence',
+        'Height 4ft [ ]  6ft [ ]',
+        'Aluminum Fence',
+        'Height 4ft [ ]',
+      ],
+      ['wood_height_4', 'wood_height_6', 'aluminum_height_4'],
+    ],
+    [
+      'printed names beside signatures',
+      ['Owner name _', 'Owner signature _ Print name _', 'Signature of contractor _ Print name _'],
+      ['owner_name', null, 'owner_name', null, null],
+    ],
+    [
+      'an address that differs from the owner’s',
+      ['Job address _', 'Applicant _', 'Address (if different from owner) _'],
+      ['site_address', 'applicant_name', 'applicant_address'],
+    ],
+    [
+      'a bare material on an association’s form',
+      ['Architectural Request', 'Materials _'],
+      ['fence_material'],
+    ],
+    [
+      'a bare color on an association’s form that lists other work',
+      ['Architectural Request', 'Exterior painting', 'Color _'],
+      [null],
+    ],
+    [
       'captions under one line',
       [
         { label: '_'.repeat(80), y: 100 },
@@ -313,6 +387,17 @@ describe('printed forms', () => {
         { label: 'Phone', x: 253, y: 110 },
       ],
       ['owner_name', 'owner_phone'],
+    ],
+    [
+      'above a field',
+      30,
+      [
+        { label: 'Zone', x: 53, y: 110 },
+        { name: '1', x: 50, y: 125, width: 190 },
+        { label: 'Lot', x: 253, y: 110 },
+        { label: 'Owner name', x: 53, y: 140 },
+      ],
+      [null, null],
     ],
     ['in the cell before', 18, [{ label: 'Owner name:', x: 53, y: 113 }], ['owner_name']],
   ])(

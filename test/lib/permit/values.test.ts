@@ -9,7 +9,13 @@ import {
   createPermitJob,
   DEFAULT_PERMIT_INPUTS,
 } from '@/test/fixtures/permitJobs';
-import { createBackYardPlan, createGate, createLot, createSite } from '@/test/fixtures/plans';
+import {
+  createBackYardPlan,
+  createGate,
+  createLot,
+  createPlan,
+  createSite,
+} from '@/test/fixtures/plans';
 
 const getValue = (valueKey: string, job: Job) => resolveContent({ kind: 'value', valueKey }, job);
 
@@ -118,4 +124,29 @@ test.each([
 test('fence to remove on the plan answers the question about removal', () => {
   const plan = changeSegments(createBackYardPlan(), ['a0'], { constructionStatus: 'to_remove' });
   expect(getValue('removing_fence_yes', changeJob(createPermitJob(), { plan }))).toBe(true);
+});
+
+test.each([
+  [54, 118, 'Rear yard'],
+  [40, 118, 'Side and rear yards'],
+  [2, 54, 'Front and side yards'],
+])('a fence from %d to %d ft behind the front lot line is in %j', (startY, endY, expected) => {
+  const plan = createPlan(
+    [
+      [2, startY],
+      [2, endY],
+    ],
+    { site: createSite() },
+  );
+  expect(getValue('fence_location', changeJob(createPermitJob(), { plan }))).toBe(expected);
+});
+
+test('no yard is checked on a lot without a house', () => {
+  const plan = createBackYardPlan({ site: createSite({ structures: [] }) });
+  expect(QUESTIONS.get('yard').getAnswer(changeJob(createPermitJob(), { plan }))).toEqual([]);
+});
+
+test('a height is checked only under the fence’s own material', () => {
+  const keys = ['wood_height_6', 'wood_height_4', 'aluminum_height_6'];
+  expect(keys.map((key) => getValue(key, createPermitJob()))).toEqual([true, false, false]);
 });
