@@ -12,7 +12,6 @@ import { listNewSegments } from '@/lib/plan/segments';
 
 import { NotFoundScreen } from './NotFoundScreen';
 import { getJobHref } from './routes';
-import { useCityFormAnalysis } from './useCityFormAnalysis';
 import { useCityRefresh } from './useCityRefresh';
 
 type Props = { screen: ComponentType<{ job: Job }>; requiresFence?: boolean };
@@ -23,7 +22,6 @@ export function JobRoute({ screen: JobScreen, requiresFence }: Props): ReactElem
   const job = useJob(jobId);
   const isLoaded = useJobStore((state) => state.isLoaded);
   useCityRefresh(job);
-  useCityFormAnalysis(job);
 
   if (!job && isLoaded) {
     return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { JobRoute } from '@/components/navigation/JobRoute';
+import { FormJobRoute } from '@/components/navigation/FormJobRoute';
 import { SeparateFilesScreen } from '@/components/packet/SeparateFilesScreen';
 
 export default function SeparateFilesRoute(): ReactElement {
-  return <JobRoute screen={SeparateFilesScreen} requiresFence />;
+  return <FormJobRoute screen={SeparateFilesScreen} requiresFence />;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { JobRoute } from '@/components/navigation/JobRoute';
+import { FormJobRoute } from '@/components/navigation/FormJobRoute';
 import { FormScreen } from '@/components/permit/editor/FormScreen';
 
 export default function FormRoute(): ReactElement {
-  return <JobRoute screen={FormScreen} requiresFence />;
+  return <FormJobRoute screen={FormScreen} requiresFence />;
 }

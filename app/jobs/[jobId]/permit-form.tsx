@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { JobRoute } from '@/components/navigation/JobRoute';
+import { FormJobRoute } from '@/components/navigation/FormJobRoute';
 import { PermitFormScreen } from '@/components/permit/source/PermitFormScreen';
 
 export default function PermitFormRoute(): ReactElement {
-  return <JobRoute screen={PermitFormScreen} requiresFence />;
+  return <FormJobRoute screen={PermitFormScreen} requiresFence />;
 }

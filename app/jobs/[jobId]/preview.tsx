@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { JobRoute } from '@/components/navigation/JobRoute';
+import { FormJobRoute } from '@/components/navigation/FormJobRoute';
 import { PreviewScreen } from '@/components/packet/PreviewScreen';
 
 export default function PreviewRoute(): ReactElement {
-  return <JobRoute screen={PreviewScreen} requiresFence />;
+  return <FormJobRoute screen={PreviewScreen} requiresFence />;
 }

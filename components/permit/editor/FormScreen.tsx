@@ -51,7 +51,7 @@ export function FormScreen({ job }: { job: Job }): ReactElement {
   const found = findForm(job, attachmentId);
   const directory = found && getJobFormDirectory(job.id, found.form);
   const { data, error: readError } = useQuery({
-    queryKey: ['form', directory, found?.form.needsAnalysis],
+    queryKey: ['form', directory],
     queryFn: directory
       ? async () => ({
           pages: await readFormPages(files, directory),

@@ -32,17 +32,28 @@ export function listEvidence({ label, field }: LabeledBlank): string[] {
   return [label?.text ?? '', field?.name ?? '', tooltip];
 }
 
+/** The attribute as it ends a value's key. */
+export function getKeySuffix({ attribute = 'name' }: Meaning): string {
+  return attribute.replace('mailing_', '').replace('company', 'name');
+}
+
 /** Null when the two meanings disagree. */
 function mergeMeanings(named: Meaning, printed: Meaning): Meaning | null {
   const party = named.party ?? printed.party;
   const isConsistent =
     named.valueKey === printed.valueKey &&
     party === (printed.party ?? party) &&
-    (named.attribute ?? 'name').replace('mailing_', '') ===
-      (printed.attribute ?? 'name').replace('mailing_', '');
+    getKeySuffix(named) === getKeySuffix(printed);
   const attribute = printed.attribute ?? named.attribute;
-  return isConsistent
-    ? { ...named, party, attribute, isBare: named.isBare && printed.isBare }
+  const isOtherBusiness = printed.isBusiness && (party ?? 'contractor') !== 'contractor';
+  return isConsistent && !isOtherBusiness
+    ? {
+        ...named,
+        party,
+        attribute,
+        isBare: named.isBare && printed.isBare,
+        isBusiness: printed.isBusiness,
+      }
     : null;
 }
 

@@ -5,7 +5,14 @@ import { getWidth, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
 import { readChoice } from './choices';
 import type { LabeledBlank } from './labels';
-import { findSigner, inferParty, listEvidence, type Reading, readMeaning } from './meanings';
+import {
+  findSigner,
+  getKeySuffix,
+  inferParty,
+  listEvidence,
+  type Reading,
+  readMeaning,
+} from './meanings';
 import { findSection, isTitle, listSections } from './sections';
 import {
   mentionsOffice,
@@ -49,6 +56,7 @@ function hasTitleWord(pages: AnalyzedPage[], pattern: RegExp): boolean {
 function findReservation(
   { blank, section, party, attribute }: Reading,
   row: Reading[],
+  isFirstRow: boolean,
 ): Reservation | undefined {
   const evidence = listEvidence(blank);
   const [label] = evidence;
@@ -58,9 +66,11 @@ function findReservation(
   if (mentionsThirdParty(label) && !/^signature of (property )?owner/i.test(label))
     return 'thirdParty';
   if (blank.field?.kind === 'signature' || evidence.some(mentionsSignature)) return 'signature';
-  // "Owner ______ Date ______" asks for a signature, although it does not say so.
+  // "Owner ______ Date ______" asks for a signature without saying so, unless it starts the form.
   const isBesideDate = row.some(({ valueKey, isBare }) => valueKey === 'today' && isBare);
-  return party && party !== 'site' && !attribute && isBesideDate ? 'signature' : undefined;
+  return party && party !== 'site' && !attribute && isBesideDate && !isFirstRow
+    ? 'signature'
+    : undefined;
 }
 
 /** What each blank of `page` asks for by its own label. */
@@ -82,8 +92,13 @@ function readPage(page: AnalyzedPage, pageIndex: number, isFenceForm: boolean): 
   });
   const listRow = ({ blank }: Reading): Reading[] =>
     readings.filter((other) => isSameRow(other.blank.bounds, blank.bounds));
+  const isFirstRow = ({ blank: { bounds } }: Reading): boolean =>
+    pageIndex === 0 && bounds.maxY < page.height / 4 && isSameRow(bounds, page.blanks[0].bounds);
   const reservations = new Map(
-    readings.map((reading) => [reading, findReservation(reading, listRow(reading))]),
+    readings.map((reading) => [
+      reading,
+      findReservation(reading, listRow(reading), isFirstRow(reading)),
+    ]),
   );
   const signatures = readings.filter((reading) => reservations.get(reading) === 'signature');
   return readings.map((reading) => {
@@ -165,8 +180,8 @@ function assignOnlyAddress(readings: PageReading[], pages: AnalyzedPage[]): Page
   );
 }
 
-function getValueKey({ valueKey, party, attribute }: Reading): string {
-  return valueKey ?? `${party}_${attribute?.replace('mailing_', '')}`;
+function getValueKey(reading: Reading): string {
+  return reading.valueKey ?? `${reading.party}_${getKeySuffix(reading)}`;
 }
 
 function canHold({ blank }: Reading, valueKey: string): boolean {
@@ -185,7 +200,9 @@ function isBestClaim(reading: PageReading, claims: PageReading[], isRepeatable: 
   const explicitClaims = competingClaims.filter(
     ({ partySource, isBare }) => !partySource && !isBare,
   );
-  const candidates = explicitClaims.length > 0 ? explicitClaims : competingClaims;
+  const companyClaims = competingClaims.filter(({ attribute }) => attribute === 'company');
+  const candidates =
+    [companyClaims, explicitClaims].find(({ length }) => length > 0) ?? competingClaims;
   const isSameField = ({ blank }: Reading): boolean =>
     blank === reading.blank ||
     (blank.field !== undefined && blank.field.name === reading.blank.field?.name);

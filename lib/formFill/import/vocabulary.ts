@@ -17,7 +17,7 @@ const PARTY_PATTERNS: Record<string, RegExp> = {
   owner:
     /\b(applicant (or )?)?((property|home|land|unit|lot|legal) ?)?owners?( in fee| or lessee| record| property|( or)? (applicant|resident))?\b/g,
   contractor:
-    /\b((general |fence )?(contractors?|installers?|builders?)( (or )?(company|co|firm|business))?( (doing|performing) work)?|(contracting|fence|fencing) co(mpany)?)\b/g,
+    /\b((general |fence )?(contractors?|installers?|builders?)( (or )?(company|co|firm|business))?( (doing|performing) work)?|(contracting|fence|fencing) co(mpany)?|work (to be )?(performed|done|completed) by)\b/g,
   applicant: /\bapplicants?\b/g,
   tenant: /\btenants?\b/g,
   site: /\b(((job|work|project|construction|building) ?)?site|job|project|(subject )?property|premises|installation)\b/g,
@@ -45,7 +45,7 @@ const ATTRIBUTE_PATTERNS: Record<string, RegExp> = {
 };
 
 const BUSINESS_ATTRIBUTE_PATTERNS: Record<string, RegExp> = {
-  name: /^(company|business|firm)$/,
+  company: /^(company|business|firm)( name)?$|^name (company|business|firm)$/,
   contact: /^contact( person| name)?$/,
   phone: new RegExp(`^(business|office|work) ${PHONE}( no)?$`),
 };
@@ -94,7 +94,7 @@ const BARE_VALUE_PATTERNS: Record<string, RegExp> = {
   work_description: /^description$|^(proposed work|work to be (done|performed))$/,
   fence_height: /^(overall )?(heights?|ht)( above grade)?$/,
   fence_length: new RegExp(`^(?!feet$)(total )?${LENGTH}$`),
-  fence_material: new RegExp(`^(construction )?${MATERIAL}( used| to be used)?$`),
+  fence_material: new RegExp(`^(list )?(construction |proposed )?${MATERIAL}( used| to be used)?$`),
   fence_color: /^colou?rs?( (or )?(stain|finish))?$/,
   fence_dimensions: /^dimensions?$/,
   fence_location: /^locations?( on (lot|property))?$/,
@@ -113,7 +113,7 @@ const FILLER_WORDS = new Set(
 
 /** Asides that change nothing about the answer. */
 const ASIDE_PATTERN =
-  /\b(if (applicable|any|known|available)|if (different|other than|not) .*|if different|required|optional|or type$|^type or|(in )?(feet|ft)$(?<!lin(ea[lr])? \w+))/g;
+  /\b(if (applicable|any|known|available)|if (different|other than|not) .*|if different|required|optional|be specific|or type$|^type or|(in )?(feet|ft)$(?<!lin(ea[lr])? \w+))/g;
 
 const THIRD_PARTY_PATTERN =
   /\b(architect\b|engineer|designer|surveyor|lender|mortgage|bond|agent|notary|sub ?contractor|electric|plumb|mechanical|neighbo(u?rs?|ring)\b|adjoining|adjacent|abutting|previous|former|(?<!owner or )lessee|emergency|witness|inspector|titleholder)/;

@@ -313,6 +313,13 @@ describe('printed forms', () => {
       ['Owner _ Work phone _', 'Contact person _ Email _'],
       ['owner_name', null, null, null],
     ],
+    [
+      'a contractor’s company rather than its person',
+      ['Contractor Information', 'Name _', 'Company name _ Phone _'],
+      [null, 'contractor_name', 'contractor_phone'],
+    ],
+    ['an owner and a date that start the form', ['Owner _ Date _'], ['owner_name', 'today']],
+    ['who performs the work', ['Work to be performed by _'], ['contractor_name']],
     ['an aluminum box', ['Fence Application', 'Type: [ ] Aluminum'], ['material_aluminum']],
     [
       'yard boxes',
