@@ -33,7 +33,7 @@ export function MapView({ camera, padding, onTilesLoaded }: MapViewProps): React
         <G transform={`scale(${scale})`}>{ground}</G>
       </CanvasSvg>
       <Text
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={[styles.attribution, { left: padding.horizontal, bottom: padding.vertical }]}
       >
         Sample imagery

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPathLength } from '@/lib/geometry/path';
 import { getSignedArea, listRingEdges } from '@/lib/geometry/polygon';
