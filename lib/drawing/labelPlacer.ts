@@ -7,7 +7,6 @@ import {
 } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import type { CanvasPoint } from '@/lib/geometry/point';
-import { listPathEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 
 import { ObstacleGrid } from './obstacleGrid';
@@ -84,7 +83,9 @@ export class LabelPlacer {
   }
 
   avoidPath(path: readonly CanvasPoint[]): void {
-    for (const edge of listPathEdges(path)) this.avoidLine(edge);
+    for (let index = 1; index < path.length; index++) {
+      this.grid.addLine({ start: path[index - 1], end: path[index] });
+    }
   }
 
   avoidRing(ring: readonly CanvasPoint[]): void {

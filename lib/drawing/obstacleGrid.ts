@@ -1,9 +1,12 @@
 import { type Bounds, doBoundsOverlap } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
 
-type Obstacle = { box: Bounds; line: Segment<'canvas'> | null };
+type Obstacle = Bounds & { line: Segment<'canvas'> | null };
+/** Inclusive. `lastColumn` and `lastRow` may be fractional. */
+type CellRange = { firstColumn: number; lastColumn: number; firstRow: number; lastRow: number };
 
 const CELLS_PER_SIDE = 24;
+const ROW_LENGTH = CELLS_PER_SIDE + 1;
 
 /** The separating axis test along the line's normal. The caller has tested the other two axes. */
 function doesLineCrossBox(
@@ -20,56 +23,68 @@ function doesLineCrossBox(
 export class ObstacleGrid {
   private readonly bounds: Bounds;
   private readonly cellSize: number;
-  private readonly cells = new Array<Obstacle[] | undefined>((CELLS_PER_SIDE + 1) ** 2);
+  private readonly cells = new Array<Obstacle[] | undefined>(ROW_LENGTH ** 2);
 
   constructor(bounds: Bounds) {
     this.bounds = bounds;
     this.cellSize = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) / CELLS_PER_SIDE;
   }
 
-  addBox(box: Bounds): void {
-    this.addObstacle({ box, line: null });
+  addBox({ minX, minY, maxX, maxY }: Bounds): void {
+    this.addObstacle({ minX, minY, maxX, maxY, line: null });
   }
 
   addLine(line: Segment<'canvas'>): void {
     const { start, end } = line;
-    const box = {
-      minX: Math.min(start.x, end.x),
-      minY: Math.min(start.y, end.y),
-      maxX: Math.max(start.x, end.x),
-      maxY: Math.max(start.y, end.y),
-    };
-    this.addObstacle({ box, line });
-  }
-
-  isObstructed(box: Bounds): boolean {
-    return this.visitCells(box, (cell) => {
-      for (let index = 0; index < cell.length; index++) {
-        const { box: obstacleBox, line } = cell[index];
-        if (doBoundsOverlap(obstacleBox, box) && (!line || doesLineCrossBox(line, box)))
-          return true;
-      }
-      return false;
+    const isRightward = start.x < end.x;
+    const isDownward = start.y < end.y;
+    this.addObstacle({
+      minX: isRightward ? start.x : end.x,
+      minY: isDownward ? start.y : end.y,
+      maxX: isRightward ? end.x : start.x,
+      maxY: isDownward ? end.y : start.y,
+      line,
     });
   }
 
-  private addObstacle(obstacle: Obstacle): void {
-    if (!doBoundsOverlap(obstacle.box, this.bounds)) return;
-    this.visitCells(obstacle.box, (cell) => void cell.push(obstacle));
-  }
-
-  /** Calls `visit` with each cell that `box` touches, until it returns true. Returns whether it did. */
-  private visitCells(box: Bounds, visit: (cell: Obstacle[]) => boolean | undefined): boolean {
-    const { bounds, cellSize } = this;
-    const firstColumn = Math.max(0, Math.floor((box.minX - bounds.minX) / cellSize));
-    const firstRow = Math.max(0, Math.floor((box.minY - bounds.minY) / cellSize));
-    const lastColumn = Math.min(CELLS_PER_SIDE, (box.maxX - bounds.minX) / cellSize);
-    const lastRow = Math.min(CELLS_PER_SIDE, (box.maxY - bounds.minY) / cellSize);
+  isObstructed(box: Bounds): boolean {
+    const { minX, minY, maxX, maxY } = box;
+    const { firstColumn, lastColumn, firstRow, lastRow } = this.getCellRange(box);
     for (let row = firstRow; row <= lastRow; row++) {
       for (let column = firstColumn; column <= lastColumn; column++) {
-        if (visit((this.cells[row * (CELLS_PER_SIDE + 1) + column] ??= []))) return true;
+        const cell = this.cells[row * ROW_LENGTH + column];
+        if (!cell) continue;
+        for (let index = 0; index < cell.length; index++) {
+          const other = cell[index];
+          const isOverlapping =
+            other.minX < maxX && minX < other.maxX && other.minY < maxY && minY < other.maxY;
+          if (isOverlapping && (!other.line || doesLineCrossBox(other.line, box))) return true;
+        }
       }
     }
     return false;
+  }
+
+  private addObstacle(obstacle: Obstacle): void {
+    if (!doBoundsOverlap(obstacle, this.bounds)) return;
+    const { firstColumn, lastColumn, firstRow, lastRow } = this.getCellRange(obstacle);
+    for (let row = firstRow; row <= lastRow; row++) {
+      for (let column = firstColumn; column <= lastColumn; column++) {
+        (this.cells[row * ROW_LENGTH + column] ??= []).push(obstacle);
+      }
+    }
+  }
+
+  /** The cells that `box` touches. It runs for every box of every label, so it calls nothing. */
+  private getCellRange({ minX, minY, maxX, maxY }: Bounds): CellRange {
+    const { bounds, cellSize } = this;
+    const lastColumn = (maxX - bounds.minX) / cellSize;
+    const lastRow = (maxY - bounds.minY) / cellSize;
+    return {
+      firstColumn: minX > bounds.minX ? ((minX - bounds.minX) / cellSize) | 0 : 0,
+      firstRow: minY > bounds.minY ? ((minY - bounds.minY) / cellSize) | 0 : 0,
+      lastColumn: lastColumn > CELLS_PER_SIDE ? CELLS_PER_SIDE : lastColumn,
+      lastRow: lastRow > CELLS_PER_SIDE ? CELLS_PER_SIDE : lastRow,
+    };
   }
 }

@@ -1,29 +1,40 @@
 import { getClosestPathPoint } from './path';
 import { getDistance, type Point, TOLERANCE_FT } from './point';
 import { getDistanceBetweenSegments } from './proximity';
-import { getDistanceToSegment, getPointAtFraction, type Segment } from './segment';
+import { getDistanceToSegment, type Segment } from './segment';
 
 /** A hierarchy of bounding circles, which prunes distance queries over many edges. */
 export type EdgeTree<Edge extends Segment = Segment> = { center: Point; radiusFt: number } & (
   { edge: Edge; children: null } | { edge: null; children: [EdgeTree<Edge>, EdgeTree<Edge>] }
 );
 
-/** `edges` must not be empty. Pruning is effective when consecutive edges are adjacent. */
-export function buildEdgeTree<Edge extends Segment>(edges: readonly Edge[]): EdgeTree<Edge> {
-  if (edges.length === 1) {
-    const [edge] = edges;
-    const radiusFt = getDistance(edge.start, edge.end) / 2;
-    return { center: getPointAtFraction(edge, 0.5), radiusFt, edge, children: null };
+function buildSubtree<Edge extends Segment>(
+  edges: readonly Edge[],
+  startIndex: number,
+  endIndex: number,
+): EdgeTree<Edge> {
+  if (endIndex - startIndex === 1) {
+    const edge = edges[startIndex];
+    const { start, end } = edge;
+    const center = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+    return { center, radiusFt: getDistance(start, end) / 2, edge, children: null };
   }
-  const middleIndex = Math.floor(edges.length / 2);
-  const left = buildEdgeTree(edges.slice(0, middleIndex));
-  const right = buildEdgeTree(edges.slice(middleIndex));
+  const middleIndex = (startIndex + endIndex) >> 1;
+  const left = buildSubtree(edges, startIndex, middleIndex);
+  const right = buildSubtree(edges, middleIndex, endIndex);
+  const { center: a, radiusFt: leftRadiusFt } = left;
+  const { center: b, radiusFt: rightRadiusFt } = right;
   return {
-    center: getPointAtFraction({ start: left.center, end: right.center }, 0.5),
-    radiusFt: getDistance(left.center, right.center) / 2 + Math.max(left.radiusFt, right.radiusFt),
+    center: { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 },
+    radiusFt: getDistance(a, b) / 2 + Math.max(leftRadiusFt, rightRadiusFt),
     edge: null,
     children: [left, right],
   };
+}
+
+/** `edges` must not be empty. Pruning is effective when consecutive edges are adjacent. */
+export function buildEdgeTree<Edge extends Segment>(edges: readonly Edge[]): EdgeTree<Edge> {
+  return buildSubtree(edges, 0, edges.length);
 }
 
 /** Negative when `segment` enters the bounding circle. */
@@ -34,15 +45,16 @@ function getLowerBound(tree: EdgeTree, segment: Segment): number {
 /** Visits the nearer child first, since its result usually prunes the other. */
 function searchDistance(tree: EdgeTree, segment: Segment, upperBoundFt: number): number {
   if (tree.edge) return Math.min(upperBoundFt, getDistanceBetweenSegments(segment, tree.edge));
-  const lowerBoundsFt = [
-    getLowerBound(tree.children[0], segment),
-    getLowerBound(tree.children[1], segment),
-  ];
-  const nearIndex = lowerBoundsFt[0] <= lowerBoundsFt[1] ? 0 : 1;
-  if (lowerBoundsFt[nearIndex] >= upperBoundFt) return upperBoundFt;
-  const distanceFt = searchDistance(tree.children[nearIndex], segment, upperBoundFt);
-  if (distanceFt === 0 || lowerBoundsFt[1 - nearIndex] >= distanceFt) return distanceFt;
-  return searchDistance(tree.children[1 - nearIndex], segment, distanceFt);
+  const left = tree.children[0];
+  const right = tree.children[1];
+  const leftBoundFt = getDistanceToSegment(segment, left.center) - left.radiusFt;
+  const rightBoundFt = getDistanceToSegment(segment, right.center) - right.radiusFt;
+  const isLeftNearer = leftBoundFt <= rightBoundFt;
+  if ((isLeftNearer ? leftBoundFt : rightBoundFt) >= upperBoundFt) return upperBoundFt;
+  const distanceFt = searchDistance(isLeftNearer ? left : right, segment, upperBoundFt);
+  if (distanceFt === 0 || (isLeftNearer ? rightBoundFt : leftBoundFt) >= distanceFt)
+    return distanceFt;
+  return searchDistance(isLeftNearer ? right : left, segment, distanceFt);
 }
 
 /** The distance from `segment` to the nearest edge, or `upperBoundFt` if that is smaller. */

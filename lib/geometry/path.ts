@@ -1,5 +1,4 @@
 import { getDistance, type Point, type Space } from './point';
-import { listPathEdges } from './polygon';
 import {
   getClosestPoint,
   getDistanceToSegment,
@@ -25,13 +24,14 @@ export function getPathLength<S extends Space = 'plane'>(path: readonly Point<S>
 export function getPathMidpoint<S extends Space = 'plane'>(
   path: readonly Point<S>[],
 ): { point: Point<S>; leftNormal: Point<S> } {
-  const edges = listPathEdges(path);
   let remainingFt = getPathLength(path) / 2;
   let index = 0;
-  while (index < edges.length - 1 && remainingFt > getSegmentLength(edges[index])) {
-    remainingFt -= getSegmentLength(edges[index++]);
+  for (; index < path.length - 2; index++) {
+    const lengthFt = getDistance(path[index], path[index + 1]);
+    if (remainingFt <= lengthFt) break;
+    remainingFt -= lengthFt;
   }
-  const edge = edges[index];
+  const edge = { start: path[index], end: path[index + 1] };
   return { point: getPointAtOffset(edge, remainingFt), leftNormal: getLeftNormal(edge) };
 }
 
@@ -65,19 +65,54 @@ export function getClosestPathPoint<Edge extends Segment>(
   );
 }
 
+/**
+ * The index of the vertex farthest from the chord between `startIndex` and `endIndex`; -1 if none
+ * is beyond `toleranceFt`. It inlines `getDistanceToSegment`, since a drag simplifies whole lots.
+ */
+function findFarthestIndex<S extends Space>(
+  path: readonly Point<S>[],
+  startIndex: number,
+  endIndex: number,
+  toleranceFt: number,
+): number {
+  const { x: startX, y: startY } = path[startIndex];
+  const vectorX = path[endIndex].x - startX;
+  const vectorY = path[endIndex].y - startY;
+  const squaredLength = vectorX * vectorX + vectorY * vectorY;
+  let maxSquaredDistance = toleranceFt * toleranceFt;
+  let farthestIndex = -1;
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const { x, y } = path[index];
+    const projection = (x - startX) * vectorX + (y - startY) * vectorY;
+    const fraction =
+      projection <= 0 ? 0 : projection >= squaredLength ? 1 : projection / squaredLength;
+    const dx = startX + vectorX * fraction - x;
+    const dy = startY + vectorY * fraction - y;
+    const squaredDistance = dx * dx + dy * dy;
+    if (squaredDistance > maxSquaredDistance) {
+      maxSquaredDistance = squaredDistance;
+      farthestIndex = index;
+    }
+  }
+  return farthestIndex;
+}
+
 /** Ramer-Douglas-Peucker. The result is a subsequence of `path` that includes both ends. */
 export function simplifyPath<S extends Space = 'plane'>(
   path: readonly Point<S>[],
   toleranceFt: number,
 ): Point<S>[] {
   if (path.length <= 2) return [...path];
-  const chord = { start: path[0], end: path[path.length - 1] };
-  const deviations = path.map((point) => getDistanceToSegment(chord, point));
-  const maxDeviationFt = Math.max(...deviations);
-  if (maxDeviationFt <= toleranceFt) return [chord.start, chord.end];
-  const splitIndex = deviations.indexOf(maxDeviationFt);
-  return [
-    ...simplifyPath(path.slice(0, splitIndex + 1), toleranceFt),
-    ...simplifyPath(path.slice(splitIndex), toleranceFt).slice(1),
-  ];
+  const simplifiedPath = [path[0]];
+  const appendRange = (startIndex: number, endIndex: number): void => {
+    const splitIndex = findFarthestIndex(path, startIndex, endIndex, toleranceFt);
+    if (splitIndex < 0) {
+      simplifiedPath.push(path[endIndex]);
+    } else {
+      appendRange(startIndex, splitIndex);
+      appendRange(splitIndex, endIndex);
+    }
+  };
+  appendRange(0, path.length - 1);
+  return simplifiedPath;
 }

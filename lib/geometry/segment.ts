@@ -55,13 +55,21 @@ export function getClosestPoint<S extends Space = 'plane'>(
 
 // This and the intersection functions run thousands of times in a drag frame, so they use scalars.
 export function getDistanceToSegment<S extends Space = 'plane'>(
-  segment: Segment<S>,
-  point: Point<S>,
+  { start, end }: Segment<S>,
+  { x, y }: Point<S>,
 ): number {
-  const { start, end } = segment;
-  const fraction = getClosestFraction(segment, point);
-  const dx = start.x + (end.x - start.x) * fraction - point.x;
-  const dy = start.y + (end.y - start.y) * fraction - point.y;
+  const { x: startX, y: startY } = start;
+  const vectorX = end.x - startX;
+  const vectorY = end.y - startY;
+  const projection = (x - startX) * vectorX + (y - startY) * vectorY;
+  // `getClosestFraction`, inlined because the call costs as much as the arithmetic.
+  let fraction = 0;
+  if (projection > 0) {
+    const squaredLength = vectorX * vectorX + vectorY * vectorY;
+    fraction = projection >= squaredLength ? 1 : projection / squaredLength;
+  }
+  const dx = startX + vectorX * fraction - x;
+  const dy = startY + vectorY * fraction - y;
   return Math.sqrt(dx * dx + dy * dy);
 }
 

@@ -130,10 +130,15 @@ export function listSpanIntervals({
 }
 
 const listSpans = memoizeByReference((layout: SegmentLayout): Span[] =>
-  listSpanIntervals(layout).map((interval) => ({
-    ...getSegmentPart(layout.segment, interval),
-    ...measureSpan(layout.segment, interval.endFt - interval.startFt),
-  })),
+  listSpanIntervals(layout).map((interval) => {
+    // Spreading two objects into one is slow without a JIT.
+    const { start, end } = getSegmentPart(layout.segment, interval);
+    const { lengthFt, groundLengthFt, bayCount, bayLengthsFt } = measureSpan(
+      layout.segment,
+      interval.endFt - interval.startFt,
+    );
+    return { start, end, lengthFt, groundLengthFt, bayCount, bayLengthsFt };
+  }),
 );
 
 function splitSegment(

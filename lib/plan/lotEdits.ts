@@ -16,7 +16,6 @@ import type { Lot } from '@/lib/model/site';
 import { getCountyOutline } from '@/lib/site/lotSource';
 import {
   bendSide,
-  getRing,
   joinSides,
   listCorners,
   listSides,
@@ -51,7 +50,7 @@ function editSides(plan: Plan, edit: (sides: Side[], lot: Lot) => Side[] | Refus
   const namedLot = sides.length === oldSides.length ? oldLot : lot;
   const message =
     validateSides(sides, (index) => `the ${getLotLineName(namedLot, index).toLowerCase()} line`) ??
-    (getSignedArea(getRing(sides)) < 0 ? 'That would turn the lot inside out.' : null);
+    (getSignedArea(lot.ring) < 0 ? 'That would turn the lot inside out.' : null);
   return message ? { message } : updateSite(plan, { lot, easements });
 }
 

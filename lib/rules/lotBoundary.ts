@@ -38,7 +38,9 @@ export type OutsidePart = Segment & Depth;
 type CappedDistance = { distanceFt: number; rangeFt: number };
 
 type Clearance = {
-  /** One for each of `listBoundaries(lot)`. A search with a longer range replaces its entry. */
+  segment: Segment;
+  boundaries: Boundary[];
+  /** One for each of `boundaries`. A search with a longer range replaces its entry. */
   distances: CappedDistance[];
   outsideParts: OutsidePart[];
 };
@@ -46,8 +48,8 @@ type Clearance = {
 /** Mapped lot lines are inexact, so a distance passes only when it clears a limit by this much. */
 export const LOT_LINE_MARGIN_FT = 1;
 
-/** Covers usual setbacks. A farther lot line is measured only on demand. */
-const CLEARANCE_RANGE_FT = 15;
+/** Enough to find the lot lines that a segment touches. A farther one is measured on demand. */
+const CLEARANCE_RANGE_FT = 2 * BOUNDARY_TOLERANCE_FT;
 const DEPTH_SAMPLE_FRACTIONS = [0, 0.5, 1];
 /** Distances that differ by less are equal, so a tie at a lot corner goes to the earlier role. */
 const TIE_TOLERANCE_FT = 1e-6;
@@ -105,7 +107,7 @@ export const listBoundaries = memoizeByReference((lot: Lot): Boundary[] => {
     })),
   ].sort((a, b) => ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role));
   return groupValues(lines, ({ kinds }) => kinds.join()).map((group) => {
-    const edges = group.flatMap((line) => line.edges);
+    const edges = ([] as Segment[]).concat(...group.map((line) => line.edges));
     const lotLineIndexes = group.flatMap((line) => line.lotLineIndexes);
     return { ...group[0], lotLineIndexes, edges, tree: buildEdgeTree(edges) };
   });
@@ -152,7 +154,7 @@ function computeClearance(segment: Segment, lot: Lot): Clearance {
   const outsideParts = splitByProximity(segment, touchedEdges, BOUNDARY_TOLERANCE_FT)
     .far.filter((part) => !isPointInLot(lot, getPointAtFraction(part, 0.5)))
     .map((part) => measureOutsidePart(boundaries, part));
-  return { distances, outsideParts };
+  return { segment, boundaries, distances, outsideParts };
 }
 
 const getClearance = memoizeLatestCall((start: Point, end: Point, lot: Lot) =>
@@ -164,18 +166,19 @@ export function measureClearance({ start, end }: Segment, lot: Lot): Clearance {
   return getClearance(start, end, lot);
 }
 
-/** The distance to `listBoundaries(lot)[boundaryIndex]`, or `upperBoundFt` if that is smaller. */
+/** The distance to `boundaries[boundaryIndex]`, or `upperBoundFt` if that is smaller. */
 export function measureBoundaryDistance(
-  lot: Lot,
+  { segment, boundaries, distances }: Clearance,
   boundaryIndex: number,
-  segment: Segment,
   upperBoundFt: number,
 ): number {
-  const { distances } = measureClearance(segment, lot);
   const { distanceFt, rangeFt } = distances[boundaryIndex];
   if (distanceFt < rangeFt || upperBoundFt <= rangeFt) return Math.min(distanceFt, upperBoundFt);
-  const boundary = listBoundaries(lot)[boundaryIndex];
-  distances[boundaryIndex] = measureCappedDistance(boundary, segment, upperBoundFt);
+  distances[boundaryIndex] = measureCappedDistance(
+    boundaries[boundaryIndex],
+    segment,
+    upperBoundFt,
+  );
   return distances[boundaryIndex].distanceFt;
 }
 

@@ -19,10 +19,9 @@ export function getLotLinePath({ ring }: Pick<Lot, 'ring'>, lotLine: LotLine): P
   // A side that ends at its own start index is the whole ring.
   const edgeCount =
     (lotLine.endIndex - lotLine.startIndex + ring.length) % ring.length || ring.length;
-  return Array.from(
-    { length: edgeCount + 1 },
-    (_, offset) => ring[(lotLine.startIndex + offset) % ring.length],
-  );
+  const endIndex = lotLine.startIndex + edgeCount + 1;
+  const wrappedVertices = ring.slice(0, Math.max(0, endIndex - ring.length));
+  return ring.slice(lotLine.startIndex, endIndex).concat(wrappedVertices);
 }
 
 export type LotEdge = Segment & { lotLineIndex: number };

@@ -32,7 +32,8 @@ export function listSides(outline: LotOutline, easements: Easement[] = []): Side
 }
 
 export function getRing(sides: readonly Pick<Side, 'path'>[]): Point[] {
-  return sides.flatMap(({ path }) => path.slice(0, -1));
+  // `flatMap` copies one element at a time, which is slow for long sides.
+  return ([] as Point[]).concat(...sides.map(({ path }) => path.slice(0, -1)));
 }
 
 /** "7,200 sq ft". */

@@ -12,6 +12,14 @@ export function memoizeByReference<Input extends object, Output>(
   };
 }
 
+function areElementsIdentical(a: readonly unknown[], b: readonly unknown[]): boolean {
+  if (a.length !== b.length) return false;
+  for (let index = 0; index < a.length; index++) {
+    if (a[index] !== b[index]) return false;
+  }
+  return true;
+}
+
 /** Caches the latest result for each `key`, and reuses it while the other arguments are identical. */
 export function memoizeLatestCall<Key extends object, Rest extends unknown[], Output>(
   compute: (key: Key, ...rest: Rest) => Output,
@@ -19,10 +27,7 @@ export function memoizeLatestCall<Key extends object, Rest extends unknown[], Ou
   const cache = new WeakMap<Key, { rest: Rest; output: Output }>();
   return (key, ...rest) => {
     const entry = cache.get(key);
-    const isCurrent =
-      entry?.rest.length === rest.length &&
-      entry.rest.every((value, index) => value === rest[index]);
-    if (isCurrent) return entry.output;
+    if (entry && areElementsIdentical(entry.rest, rest)) return entry.output;
     const output = compute(key, ...rest);
     cache.set(key, { rest, output });
     return output;

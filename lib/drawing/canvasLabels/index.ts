@@ -7,7 +7,6 @@ import {
 } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { type CanvasPoint, getDistance, rotatePoint, subtractPoints } from '@/lib/geometry/point';
-import { listRingEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
@@ -79,9 +78,10 @@ function listFenceBoxes(plan: Plan, scale: number): Bounds[] {
   return [...gateBoxes, ...handleBoxes, ...markerBoxes];
 }
 
-function listSiteEdges({ lot, structures }: Site, scale: number): Segment<'canvas'>[] {
-  const outlines = [...(lot ? [lot] : []), ...structures.filter(isBuilding)];
-  return outlines.flatMap(({ ring }) => listRingEdges(ring.map(createToCanvas(scale))));
+function avoidSiteOutlines(placer: LabelPlacer, { lot, structures }: Site, scale: number): void {
+  for (const { ring } of [...(lot ? [lot] : []), ...structures.filter(isBuilding)]) {
+    placer.avoidRing(ring.map(createToCanvas(scale)));
+  }
 }
 
 function placeRequest(placer: LabelPlacer, request: LabelRequest): CanvasLabel | undefined {
@@ -128,7 +128,7 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
     placer,
     labeledSegments.map((visible) => requestLengthLabel(plan, visible, options)),
   );
-  for (const edge of listSiteEdges(plan.site, scale)) placer.avoidLine(edge);
+  avoidSiteOutlines(placer, plan.site, scale);
   const siteLabels = placeRequests(placer, [
     ...listLotLineLabels(plan.site, options),
     ...listSiteCaptions(job, options),
@@ -142,7 +142,7 @@ export function layOutLotLabels(job: Job, labelOptions: LabelOptions): CanvasLab
   const options = { ...labelOptions, hasLotLineLabels: true };
   const placer = new LabelPlacer(options.bounds, MAX_BOX_EXCESS);
   for (const box of options.reservedBoxes ?? []) placer.avoidBox(box);
-  for (const edge of listSiteEdges(site, options.scale)) placer.avoidLine(edge);
+  avoidSiteOutlines(placer, site, options.scale);
   return placeRequests(placer, [
     ...listLotLineLabels(site, options),
     ...listSiteCaptions(job, options),

@@ -81,16 +81,18 @@ function getReach({ value, outcome, clauses }: Limit): number {
 function listPairs(context: RuleContext, lot: Lot, limit: Limit): Pair[] {
   const reachFt = getReach(limit);
   const pairs: Pair[] = [];
+  const { segments } = context;
+  const clearances = segments.map((segment) => measureClearance(segment, lot));
   let nearest: Pair | null = null;
   for (const [index, boundary] of listBoundaries(lot).entries()) {
     const truth = testMembership(boundary.kinds, ZONE_LINE_KINDS[limit.zone]);
     if (truth === false) continue;
     const isInZone = truth === true;
-    for (const segment of context.segments) {
+    for (let segmentIndex = 0; segmentIndex < segments.length; segmentIndex++) {
       const boundFt = Math.max(reachFt, isInZone ? (nearest?.distanceFt ?? Infinity) : 0);
-      const distanceFt = measureBoundaryDistance(lot, index, segment, boundFt);
+      const distanceFt = measureBoundaryDistance(clearances[segmentIndex], index, boundFt);
       if (distanceFt >= boundFt) continue;
-      const pair = { part: getWholePart(segment), boundary, distanceFt, isInZone };
+      const pair = { part: getWholePart(segments[segmentIndex]), boundary, distanceFt, isInZone };
       if (distanceFt < reachFt) pairs.push(pair);
       if (isInZone && distanceFt < (nearest?.distanceFt ?? Infinity)) nearest = pair;
     }

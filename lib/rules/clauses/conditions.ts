@@ -62,7 +62,7 @@ export const SETBACK_LINE_KINDS: Record<Value<'clearOfSetbacks'>[number], readon
 
 /** Compares at the precision that heights are displayed with. */
 export function isHeightAbove(heightFt: number, limitFt: number): boolean {
-  return roundNumber(heightFt, 2) > roundNumber(limitFt, 2);
+  return heightFt > limitFt && roundNumber(heightFt, 2) > roundNumber(limitFt, 2);
 }
 
 /** The coverage of the listed ones among two yards that share a zone. */
@@ -275,14 +275,21 @@ export const listQuestionIds = memoizeByReference((conditions: Conditions): stri
     : []),
 ]);
 
-/** Where along `subject.part` all of `conditions` hold. */
-export function evaluateConditions(conditions: Conditions, subject: Subject): Coverage {
-  let coverage: Coverage = true;
-  for (const key of listKeys(conditions)) {
-    // Each evaluator takes the value of its own key, which the compiler cannot pair up.
-    const evaluate = EVALUATORS[key] as (value: unknown, subject: Subject) => Coverage;
-    coverage = andCoverages(coverage, evaluate(conditions[key], subject));
-    if (coverage === false) break;
-  }
-  return coverage;
+type Test = (subject: Subject) => Coverage;
+
+/** Binds the values of `conditions`. The result finds where along a subject's part all of them hold. */
+export function compileConditions(conditions: Conditions): Test {
+  const keys = listKeys(conditions);
+  // Each evaluator takes the value of its own key, which the compiler cannot pair up.
+  const evaluators = keys.map(
+    (key) => EVALUATORS[key] as (value: unknown, subject: Subject) => Coverage,
+  );
+  const values = keys.map((key) => conditions[key]);
+  return (subject) => {
+    let coverage: Coverage = true;
+    for (let index = 0; index < values.length && coverage !== false; index++) {
+      coverage = andCoverages(coverage, evaluators[index](values[index], subject));
+    }
+    return coverage;
+  };
 }

@@ -3,7 +3,7 @@ import type { Clause } from '@/lib/model/clause';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 import type { RuleContext, TestedPart } from '../context';
-import { evaluateConditions, isPlanWide, type Subject } from './conditions';
+import { compileConditions, isPlanWide, listQuestionIds, type Subject } from './conditions';
 import { type Coverage, cutAtIntervals, getMiddle, getTruthAt, type Stretch } from './coverage';
 
 /**
@@ -27,12 +27,28 @@ function listCandidates(
   return candidates;
 }
 
-function computeDecisions(clauses: readonly Clause[], subject: Subject): Decision[] {
+const compileClauses = memoizeByReference((clauses: readonly Clause[]) => ({
+  tests: clauses.map(({ when }) => ({
+    findCoverage: compileConditions(when),
+    readsAnswers: listQuestionIds(when).length > 0,
+  })),
+  isCacheable: !clauses.some(({ when }) => isPlanWide(when)),
+}));
+
+/** `fixedCoverages` caches, by clause index, the coverages that no answer changes. */
+function computeDecisions(
+  clauses: readonly Clause[],
+  subject: Subject,
+  fixedCoverages: (Coverage | undefined)[] = [],
+): Decision[] {
   const { part } = subject;
+  const { tests } = compileClauses(clauses);
   const coverages: Coverage[] = [];
   const stretches: Stretch[] = [];
-  for (const { when } of clauses) {
-    const coverage = evaluateConditions(when, subject);
+  for (let index = 0; index < tests.length; index++) {
+    let coverage = fixedCoverages[index];
+    if (coverage === undefined) coverage = tests[index].findCoverage(subject);
+    if (!tests[index].readsAnswers) fixedCoverages[index] = coverage;
     coverages.push(coverage);
     if (coverage === true) break;
     if (Array.isArray(coverage)) stretches.push(...coverage);
@@ -48,24 +64,32 @@ function computeDecisions(clauses: readonly Clause[], subject: Subject): Decisio
   }));
 }
 
-const isCacheable = memoizeByReference(
-  (clauses: readonly Clause[]): boolean => !clauses.some(({ when }) => isPlanWide(when)),
-);
+type ClauseCache = {
+  fixedCoverages: (Coverage | undefined)[];
+  decisionsByAnswers: Map<Subject['answers'], Decision[]>;
+};
 
-/** A part's decisions by clause list and answers. A drag keeps it for each part that did not move. */
+/** A part's results by clause list. A drag keeps them for each part that did not move. */
 const getPartCache = memoizeLatestCall(
-  (_part: TestedPart, _facts: RuleContext['facts']) =>
-    new Map<readonly Clause[], Map<Subject['answers'], Decision[]>>(),
+  (_part: TestedPart, _facts: RuleContext['facts']) => new Map<readonly Clause[], ClauseCache>(),
 );
 
 /** Splits `subject.part`, in order, wherever the truth of one of `clauses` changes. */
 export function decideClauses(clauses: readonly Clause[], subject: Subject): Decision[] {
   const { part, context, answers, lineKinds } = subject;
   if (clauses.length === 0) return [{ part, candidates: [null] }];
-  if (lineKinds || !isCacheable(clauses)) return computeDecisions(clauses, subject);
+  if (lineKinds) return computeDecisions(clauses, subject);
   const partCache = getPartCache(part, context.facts);
-  const cache = partCache.get(clauses) ?? new Map<Subject['answers'], Decision[]>();
-  const decisions = cache.get(answers) ?? computeDecisions(clauses, subject);
-  partCache.set(clauses, cache.set(answers, decisions));
+  let cache = partCache.get(clauses);
+  if (!cache) {
+    if (!compileClauses(clauses).isCacheable) return computeDecisions(clauses, subject);
+    cache = { fixedCoverages: [], decisionsByAnswers: new Map() };
+    partCache.set(clauses, cache);
+  }
+  let decisions = cache.decisionsByAnswers.get(answers);
+  if (!decisions) {
+    decisions = computeDecisions(clauses, subject, cache.fixedCoverages);
+    cache.decisionsByAnswers.set(answers, decisions);
+  }
   return decisions;
 }

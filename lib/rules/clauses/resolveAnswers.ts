@@ -28,13 +28,20 @@ export type Resolution<J extends Judgment> = {
 /** The greatest answer to a distance question. */
 export const MAX_ANSWER_FT = 200;
 
+function isUnanimous(verdicts: readonly Verdict[]): boolean {
+  for (let index = 1; index < verdicts.length; index++) {
+    if (verdicts[index] !== verdicts[0]) return false;
+  }
+  return true;
+}
+
 export function createJudgment(decision: Decision, verdicts: Verdict[]): Judgment {
-  const verdict = verdicts.every((other) => other === verdicts[0]) ? verdicts[0] : 'check';
+  const verdict = isUnanimous(verdicts) ? verdicts[0] : 'check';
   return { part: decision.part, candidates: decision.candidates, verdicts, verdict };
 }
 
 export function isUndecided({ verdicts }: Judgment): boolean {
-  return verdicts.some((verdict) => verdict !== verdicts[0]);
+  return !isUnanimous(verdicts);
 }
 
 /** A distance moves a threshold one way, so its extremes give the best and the worst verdict. */

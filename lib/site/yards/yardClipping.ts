@@ -29,8 +29,11 @@ function findNextVertexIndex(profile: readonly Point[], x: number): number {
 }
 
 /** The profile continues level beyond both of its ends. */
-function getProfileY(profile: readonly Point[], x: number): number {
-  const index = findNextVertexIndex(profile, x);
+function getProfileY(
+  profile: readonly Point[],
+  x: number,
+  index = findNextVertexIndex(profile, x),
+): number {
   if (index === 0) return profile[0].y;
   if (index === profile.length) return profile[index - 1].y;
   const start = profile[index - 1];
@@ -47,19 +50,21 @@ function sliceProfile(profile: readonly Point[], startX: number, endX: number): 
   return startX < endX ? vertices : vertices.reverse();
 }
 
+function createSample(start: Point, end: Point, fraction: number, profileY: number): Sample {
+  return { fraction, depthFt: profileY - (start.y + fraction * (end.y - start.y)) - EPSILON_FT };
+}
+
 /** The depth inside the yard at each fraction where its slope changes, in the street's frame. */
 function sampleDepths(profile: readonly Point[], start: Point, end: Point): Sample[] {
-  const createSample = (fraction: number, profileY: number): Sample => ({
-    fraction,
-    depthFt: profileY - (start.y + fraction * (end.y - start.y)) - EPSILON_FT,
-  });
-  return [
-    createSample(0, getProfileY(profile, start.x)),
-    ...sliceProfile(profile, start.x, end.x).map(({ x, y }) =>
-      createSample((x - start.x) / (end.x - start.x), y),
-    ),
-    createSample(1, getProfileY(profile, end.x)),
-  ];
+  const startIndex = findNextVertexIndex(profile, start.x);
+  const endIndex = findNextVertexIndex(profile, end.x);
+  const samples = [createSample(start, end, 0, getProfileY(profile, start.x, startIndex))];
+  for (let step = 0; step < Math.abs(endIndex - startIndex); step++) {
+    const { x, y } = profile[startIndex < endIndex ? startIndex + step : startIndex - 1 - step];
+    samples.push(createSample(start, end, (x - start.x) / (end.x - start.x), y));
+  }
+  samples.push(createSample(start, end, 1, getProfileY(profile, end.x, endIndex)));
+  return samples;
 }
 
 /** The stretches that are in the yard and, somewhere, deeper than the boundary tolerance. */
@@ -90,6 +95,8 @@ function listIncursions({ frame, profile, maxY }: YardLine, segment: Segment): I
 
 /** Splits `segment`, in order, where it crosses the yard line. */
 export function splitAtYardLine(yardLine: YardLine, segment: Segment): YardPart[] {
+  const incursions = listIncursions(yardLine, segment);
+  if (incursions.length === 0) return [{ start: segment.start, end: segment.end, isInYard: false }];
   const parts: YardPart[] = [];
   let start = segment.start;
   let cursorFraction = 0;
@@ -102,7 +109,7 @@ export function splitAtYardLine(yardLine: YardLine, segment: Segment): YardPart[
   };
   // A post on the yard line must not leave a sliver of its segment in the next zone.
   const sliverFraction = BOUNDARY_TOLERANCE_FT / getSegmentLength(segment);
-  for (const { startFraction, endFraction } of listIncursions(yardLine, segment)) {
+  for (const { startFraction, endFraction } of incursions) {
     addPart(startFraction < sliverFraction ? cursorFraction : startFraction, false);
     addPart(endFraction > 1 - sliverFraction ? 1 : endFraction, true);
   }

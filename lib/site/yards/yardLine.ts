@@ -72,6 +72,18 @@ function raiseToBuffer(samples: readonly Point[], path: readonly Point[], depthF
   }
 }
 
+/** The range of x that `points` cover in `frame`. It allocates nothing, since a lot may be large. */
+function getExtentAlong({ origin, xAxis }: Frame, points: Point[]): { minX: number; maxX: number } {
+  let minX = Infinity;
+  let maxX = -Infinity;
+  for (let index = 0; index < points.length; index++) {
+    const x = (points[index].x - origin.x) * xAxis.x + (points[index].y - origin.y) * xAxis.y;
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+  }
+  return { minX, maxX };
+}
+
 /**
  * Codes define a yard either as all land ahead of the house's wall, or as all land within a
  * distance of the street. The two differ on a curved street, and where the house is behind the
@@ -79,7 +91,7 @@ function raiseToBuffer(samples: readonly Point[], path: readonly Point[], depthF
  */
 export function buildYardLine(street: StreetLine, depthFt: number, lotRing: Point[]): YardLine {
   const { frame, path, baselineY } = street;
-  const { minX, maxX } = getBounds(lotRing.map((point) => toFrame(frame, point)));
+  const { minX, maxX } = getExtentAlong(frame, lotRing);
   const isCurved = path.length > 2 || baselineY < -TOLERANCE_FT;
   const stepCount = isCurved ? CURVE_STEP_COUNT : 1;
   const samples = Array.from({ length: stepCount + 1 }, (_, index) => ({

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { getDistanceBetweenSegments } from '@/lib/geometry/proximity';
-import { listBoundaries, measureBoundaryDistance } from '@/lib/rules/lotBoundary';
+import { listBoundaries, measureBoundaryDistance, measureClearance } from '@/lib/rules/lotBoundary';
 import { createLot } from '@/test/fixtures/plans';
 
 const points = fc.record({
@@ -18,7 +18,11 @@ test('a boundary distance does not depend on the upper bounds of earlier calls',
       listBoundaries(lot).forEach(({ edges }, boundaryIndex) => {
         const distancesFt = edges.map((edge) => getDistanceBetweenSegments(segment, edge));
         for (const upperBoundFt of upperBoundsFt) {
-          const actualFt = measureBoundaryDistance(lot, boundaryIndex, segment, upperBoundFt);
+          const actualFt = measureBoundaryDistance(
+            measureClearance(segment, lot),
+            boundaryIndex,
+            upperBoundFt,
+          );
           expect(actualFt).toBeCloseTo(Math.min(upperBoundFt, ...distancesFt), 9);
         }
       });
