@@ -1,6 +1,6 @@
 import { expandBounds, getBounds } from './bounds';
 import { isSamePoint, type Point, type Space, TOLERANCE_FT } from './point';
-import { isPointInRing, listPathEdges } from './polygon';
+import { isPointInRing, listPathEdges, listRingSections } from './polygon';
 import { getPointAtFraction, intersectSegments, type Segment } from './segment';
 
 /** The points at which `segment` crosses or touches `ring`, in order from its start. */
@@ -13,16 +13,19 @@ function listRingCrossings<S extends Space = 'plane'>(
     TOLERANCE_FT,
   );
   const fractions: number[] = [];
-  let start = ring[ring.length - 1];
-  for (const end of ring) {
-    const isOutOfRange =
-      (start.x < minX && end.x < minX) ||
-      (start.x > maxX && end.x > maxX) ||
-      (start.y < minY && end.y < minY) ||
-      (start.y > maxY && end.y > maxY);
-    const crossing = !isOutOfRange && intersectSegments(segment, { start, end });
-    if (crossing) fractions.push(crossing.fractionA);
-    start = end;
+  for (const { startIndex, endIndex } of listRingSections(ring, minY, maxY)) {
+    let start = ring[(startIndex || ring.length) - 1];
+    for (let index = startIndex; index < endIndex; index++) {
+      const end = ring[index];
+      const isOutOfRange =
+        (start.x < minX && end.x < minX) ||
+        (start.x > maxX && end.x > maxX) ||
+        (start.y < minY && end.y < minY) ||
+        (start.y > maxY && end.y > maxY);
+      const crossing = !isOutOfRange && intersectSegments(segment, { start, end });
+      if (crossing) fractions.push(crossing.fractionA);
+      start = end;
+    }
   }
   return fractions.sort((a, b) => a - b).map((fraction) => getPointAtFraction(segment, fraction));
 }

@@ -1,3 +1,5 @@
+import { memoizeByReference } from '@/lib/utils/memoize';
+
 import { getBounds, getBoundsCenter } from './bounds';
 import { getCrossProduct, type Point, type Space } from './point';
 import { getPointAtFraction, type Segment } from './segment';
@@ -21,20 +23,47 @@ export function getSignedArea<S extends Space = 'plane'>(ring: readonly Point<S>
   return doubleArea / 2;
 }
 
+/** Consecutive edges of a ring: those that end at the indexes from `startIndex` up to `endIndex`. */
+type RingSection = { minY: number; maxY: number; startIndex: number; endIndex: number };
+
+const SECTION_EDGE_COUNT = 16;
+
+const splitRing = memoizeByReference((ring: readonly Point<Space>[]): RingSection[] =>
+  Array.from({ length: Math.ceil(ring.length / SECTION_EDGE_COUNT) }, (_, sectionIndex) => {
+    const startIndex = sectionIndex * SECTION_EDGE_COUNT;
+    const endIndex = Math.min(ring.length, startIndex + SECTION_EDGE_COUNT);
+    const previous = ring[(startIndex || ring.length) - 1];
+    const { minY, maxY } = getBounds([previous, ...ring.slice(startIndex, endIndex)]);
+    return { minY, maxY, startIndex, endIndex };
+  }),
+);
+
+/** The sections of `ring` that may have an edge from `minY` to `maxY`. A short ring is one section. */
+export function listRingSections(
+  ring: readonly Point<Space>[],
+  minY: number,
+  maxY: number,
+): Pick<RingSection, 'startIndex' | 'endIndex'>[] {
+  if (ring.length <= SECTION_EDGE_COUNT) return [{ startIndex: 0, endIndex: ring.length }];
+  return splitRing(ring).filter((section) => section.minY <= maxY && section.maxY >= minY);
+}
+
 /** Even-odd test. The result for a point on the boundary is unspecified. */
 export function isPointInRing<S extends Space = 'plane'>(
   ring: readonly Point<S>[],
   { x, y }: Point<S>,
 ): boolean {
   let isInside = false;
-  let start = ring[ring.length - 1];
-  for (let index = 0; index < ring.length; index++) {
-    const end = ring[index];
-    if (start.y > y !== end.y > y) {
-      const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
-      if (x < crossingX) isInside = !isInside;
+  for (const { startIndex, endIndex } of listRingSections(ring, y, y)) {
+    let start = ring[(startIndex || ring.length) - 1];
+    for (let index = startIndex; index < endIndex; index++) {
+      const end = ring[index];
+      if (start.y > y !== end.y > y) {
+        const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
+        if (x < crossingX) isInside = !isInside;
+      }
+      start = end;
     }
-    start = end;
   }
   return isInside;
 }

@@ -77,6 +77,15 @@ function isClearOfPosts(fraction: number, { lengthFt }: PlanSegment): boolean {
   return offsetFt > CLEAR_CROSSING_MARGIN_FT && offsetFt < lengthFt - CLEAR_CROSSING_MARGIN_FT;
 }
 
+/** Less than 90° apart. Consecutive segments can only overlap if the second turns back. */
+function isSameDirection({ start, end }: PlanSegment, other: PlanSegment): boolean {
+  return (
+    (end.x - start.x) * (other.end.x - other.start.x) +
+      (end.y - start.y) * (other.end.y - other.start.y) >
+    0
+  );
+}
+
 function computeContacts(segments: readonly PlanSegment[]): Contacts {
   const junctions = new Map<string, number[]>();
   const addJunction = (segmentId: string, offsetFt: number): void => {
@@ -89,6 +98,7 @@ function computeContacts(segments: readonly PlanSegment[]): Contacts {
     const a = pair[0];
     const b = pair[1];
     const isConsecutive = a.end === b.start || b.end === a.start;
+    if (isConsecutive && isSameDirection(a, b)) continue;
     // Nearly all pairs of a tangled plan cross plainly, which needs no test for touching.
     const isParallel = areParallel(a, b);
     const crossing = isParallel || isConsecutive ? null : intersectLines(a, b);

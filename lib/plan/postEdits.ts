@@ -14,7 +14,7 @@ import { appendRun, closeRun } from './runEdits';
 import { isEndLocation, joinRunsAt, MIN_LOOP_POST_COUNT } from './runJoining';
 import { finishEdit, replaceRun } from './runUpdates';
 import { deleteSegment } from './segmentEdits';
-import { findPost, findSegment, type PlanSegment } from './segments';
+import { findPost, findSegment, type PlanSegment, type PostLocation } from './segments';
 import { inheritSettings, replaceSettings, scaleSettings } from './segmentSettings';
 
 export function createPost({ x, y }: Point): Post {
@@ -108,11 +108,8 @@ function removePost({ posts, isClosed }: Run, index: number): Post[] {
   return remainingPosts.map((other) => (other === previous ? joinedStart : other));
 }
 
-/** Connects the post's neighbors, merging them if they coincide. Gates move to the joined segment. */
-export function deletePost(plan: Plan, postId: string): Plan {
-  const location = findPost(plan, postId);
-  if (!location) return plan;
-  const { run, index } = location;
+/** Connects the post's neighbors, merging them if they coincide. It checks nothing. */
+function joinNeighbors(plan: Plan, { run, index }: PostLocation): Plan {
   const posts = removePost(run, index).filter((post, postIndex, remainingPosts) => {
     const next =
       remainingPosts[run.isClosed ? (postIndex + 1) % remainingPosts.length : postIndex + 1];
@@ -121,8 +118,15 @@ export function deletePost(plan: Plan, postId: string): Plan {
   if (posts.length === 0) return replaceRun(plan, run.id);
   const isClosed = run.isClosed && posts.length >= MIN_LOOP_POST_COUNT;
   if (!isClosed) posts[posts.length - 1] = replaceSettings(posts[posts.length - 1], undefined);
-  const nextPlan = replaceRun(plan, run.id, { ...run, posts, isClosed });
+  return replaceRun(plan, run.id, { ...run, posts, isClosed });
+}
 
+/** Connects the post's neighbors, merging them if they coincide. Gates move to the joined segment. */
+export function deletePost(plan: Plan, postId: string): Plan {
+  const location = findPost(plan, postId);
+  if (!location) return plan;
+  const { run, index } = location;
+  const nextPlan = joinNeighbors(plan, location);
   const [previous, next] = [-1, 1].map((step) => run.posts.at((index + step) % run.posts.length));
   const joined =
     previous && !isEndLocation(location) ? findSegment(nextPlan, previous.id) : undefined;
@@ -134,6 +138,19 @@ export function deletePost(plan: Plan, postId: string): Plan {
       : gate,
   );
   return refitGates(plan, { ...nextPlan, gates });
+}
+
+/** `deletePost` for each of `postIds`. A segment that the next deletion replaces is not checked. */
+export function deletePosts(oldPlan: Plan, postIds: ReadonlySet<string>): Plan {
+  return [...postIds].reduce((plan, postId) => {
+    const location = findPost(plan, postId);
+    if (!location) return plan;
+    const next: Post | undefined = location.run.posts[location.index + 1];
+    const hasGate = plan.gates.some((gate) => [gate.startPostId, gate.endPostId].includes(postId));
+    return next && postIds.has(next.id) && !hasGate
+      ? joinNeighbors(plan, location)
+      : deletePost(plan, postId);
+  }, oldPlan);
 }
 
 /** Moves several posts as one edit. A gate keeps its position along its segment's line. */

@@ -138,7 +138,8 @@ export function changeParts(
           getChanges(group[0]),
         ),
   );
-  return applyEdits(plan === oldPlan ? plan : finishEdit(plan, oldPlan), edits);
+  if (plan === oldPlan) return applyEdits(plan, edits);
+  return applyEdits(plan, [...edits, (current) => finishEdit(current, oldPlan)]);
 }
 
 /** A fence that is all one height needs no overrides, which would defeat the height control. */

@@ -5,7 +5,7 @@ import { getDirection } from '@/lib/geometry/segment';
 import type { Plan } from '@/lib/model/plan';
 import type { EditResult } from '@/lib/plan/editResult';
 import { createFenceParts, type FencePart } from '@/lib/plan/fenceParts';
-import { deletePost } from '@/lib/plan/postEdits';
+import { deletePosts } from '@/lib/plan/postEdits';
 import { finishEdit } from '@/lib/plan/runUpdates';
 import { deleteSegments } from '@/lib/plan/segmentEdits';
 import { listNewSegments, listSegments } from '@/lib/plan/segments';
@@ -34,7 +34,7 @@ export function cutCorner(oldPlan: Plan, corner: Corner, depthFt: number): EditR
       .flatMap(({ start, end }) => [start.id, end.id]);
   const keptPostIds = new Set(listPostIds(false));
   const innerPostIds = new Set(listPostIds(true).filter((id) => !keptPostIds.has(id)));
-  return finishEdit([...innerPostIds].reduce(deletePost, plan), oldPlan);
+  return finishEdit(deletePosts(plan, innerPostIds), oldPlan);
 }
 
 /** Deletes `parts`, with the gates in them. */
