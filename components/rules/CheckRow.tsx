@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { CheckInputs, type CheckProps, CheckReason, CheckValues, RuleText } from './CheckDetails';
 import { CheckHeader } from './CheckHeader';
 import { FixButtons } from './FixButtons';
-import { CheckLinks } from './RuleLinks';
+import { CheckLinks, SourceLink } from './RuleLinks';
 
 type Props = CheckProps & { isExpanded: boolean; onToggle: () => void };
 
-/** A fail always shows its values and fixes. Any other row is two lines until it is expanded. */
+/** A fail always shows its values and fixes. Any other row shows its summary and source until it is expanded. */
 export function CheckRow({ isExpanded, onToggle, ...props }: Props): ReactElement {
   const { job, check } = props;
   const isFail = check.verdict === 'fail';
@@ -20,6 +20,11 @@ export function CheckRow({ isExpanded, onToggle, ...props }: Props): ReactElemen
   return (
     <View testID="rule-row">
       <CheckHeader check={check} isExpanded={isExpanded} hasSummary={!isOpen} onToggle={onToggle} />
+      {!isOpen && check.link && check.ruleText !== null && (
+        <Row style={styles.link}>
+          <SourceLink link={check.link} topic={check.title} />
+        </Row>
+      )}
       {isOpen && (
         <Column gap="md" style={styles.details}>
           <CheckValues check={check} />
@@ -36,4 +41,5 @@ export function CheckRow({ isExpanded, onToggle, ...props }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   details: { marginTop: -SPACING.xs, paddingBottom: SPACING.lg },
+  link: { marginTop: -SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -75,7 +75,6 @@ test('a saved job reopened offline shows its posts and verdicts', async () => {
 test('the links open the city code, a rule’s section and the office’s phone', async () => {
   const services = await openRules(createCoveredJob());
   await pressControl('Open city code');
-  await expandRow('Setback');
   await pressControl('View code: Setback', 'link');
   await pressControl(/^Call 313-555-0100/, 'link');
   expect(services.openUrl.mock.calls.flat()).toEqual([
