@@ -22,6 +22,9 @@ from cornerpost.upstream.client import create_http_client, create_live_transport
 # The event loop releases the GIL at every socket call, and waits up to this long to get it back
 # from a thread that parses or does geometry. Python's default is 5 ms.
 GIL_SWITCH_INTERVAL_SECONDS = 0.0005
+# Net container allocations between collections. At Python 3.11's default of 700, the vertices of
+# one large response trigger full collections, each of which holds the GIL for up to 50 ms.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def tune_interpreter() -> None:
@@ -29,6 +32,7 @@ def tune_interpreter() -> None:
     sys.setswitchinterval(GIL_SWITCH_INTERVAL_SECONDS)
     # Full collections then skip the objects that imports created.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 def create_app(settings: Settings, transport: httpx2.AsyncBaseTransport) -> FastAPI:

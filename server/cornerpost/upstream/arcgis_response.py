@@ -8,10 +8,10 @@ from pydantic import (
     BaseModel,
     FailFast,
     Field,
-    JsonValue,
     ValidationError,
     field_validator,
 )
+from pydantic_core import from_json
 
 from cornerpost.upstream.client import TransientUpstreamError, UpstreamError
 
@@ -36,7 +36,7 @@ class Geometry(BaseModel):
 
 
 class Feature(BaseModel):
-    attributes: dict[str, JsonValue] = Field(default_factory=dict)
+    attributes: dict[str, object] = Field(default_factory=dict)
     geometry: Geometry | None = None
 
     @property
@@ -45,7 +45,7 @@ class Feature(BaseModel):
 
     @field_validator("attributes")
     @classmethod
-    def lower_field_names(cls, attributes: dict[str, JsonValue]) -> dict[str, JsonValue]:
+    def lower_field_names(cls, attributes: dict[str, object]) -> dict[str, object]:
         """A response's field names can differ in case from the layer's description."""
         return {name.lower(): value for name, value in attributes.items()}
 
@@ -90,11 +90,14 @@ def has_geographic_coordinates(page: QueryPage) -> bool:
 def parse_query_page(body: bytes, geometry_type: GeometryType) -> QueryPage:
     """Return a page of `geometry_type` shapes in longitude and latitude, or raise UpstreamError."""
     try:
-        page = QueryPage.model_validate_json(body)
+        # model_validate_json holds the GIL up to three times as long without interruption.
+        page = QueryPage.model_validate(from_json(body))
     except ValidationError as error:
         reason = error.errors()[0]["type"]
         error_type = UpstreamError if reason == "too_long" else TransientUpstreamError
         raise error_type(f"invalid body ({reason})") from None
+    except ValueError:
+        raise TransientUpstreamError("invalid body (json_invalid)") from None
     if page.error:
         raise convert_error(page.error)
     if "features" not in page.model_fields_set:

@@ -11,13 +11,11 @@ from urllib.parse import urlencode
 
 import httpx2
 
+from cornerpost.upstream.connection_pool import ConnectionPool
+
 RETRY_DELAY_SECONDS = 0.1
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_REDIRECT_COUNT = 5
-# Per host. A pool polls every idle socket on each request, so idle connections cost CPU time.
-CONNECTION_LIMITS = httpx2.Limits(
-    max_connections=150, max_keepalive_connections=12, keepalive_expiry=55
-)
 # After decompression.
 MAX_BODY_BYTES = 2_000_000
 # Parsing costs time and memory per JSON value, and these delimiters bound the number of values.
@@ -42,28 +40,8 @@ class TransientUpstreamError(UpstreamError):
     """A failure that may not recur, such as a reset connection or an overloaded server."""
 
 
-class PerHostTransport(httpx2.AsyncBaseTransport):
-    """Keeps a connection pool per host, so that an unresponsive host cannot exhaust another's."""
-
-    def __init__(self) -> None:
-        self._ssl_context = httpx2.create_ssl_context()
-        self._transports_by_host: dict[str, httpx2.AsyncHTTPTransport] = {}
-
-    async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
-        host = request.url.host
-        if host not in self._transports_by_host:
-            self._transports_by_host[host] = httpx2.AsyncHTTPTransport(
-                verify=self._ssl_context, limits=CONNECTION_LIMITS
-            )
-        return await self._transports_by_host[host].handle_async_request(request)
-
-    async def aclose(self) -> None:
-        for transport in self._transports_by_host.values():
-            await transport.aclose()
-
-
 def create_live_transport() -> httpx2.AsyncBaseTransport:
-    return PerHostTransport()
+    return ConnectionPool()
 
 
 def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClient:

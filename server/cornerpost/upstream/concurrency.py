@@ -38,7 +38,9 @@ async def get_first_success(
     ones keep running.
     """
     unstarted = list(attempts)
-    error = UpstreamError("no attempts")
+    # Keeping the exception would form a reference cycle with this frame, and its response body
+    # would stay in memory until the next garbage collection.
+    error_message = "no attempts"
     with start_tasks(list[Awaitable[Result]]()) as tasks:
         while unstarted or tasks:
             if unstarted:
@@ -47,11 +49,10 @@ async def get_first_success(
             await asyncio.wait(tasks, timeout=timeout, return_when=asyncio.FIRST_COMPLETED)
             for task in [task for task in tasks if task.done()]:
                 tasks.remove(task)
-                try:
+                if not isinstance(task.exception(), UpstreamError):
                     return task.result()
-                except UpstreamError as task_error:
-                    error = task_error
-    raise error
+                error_message = str(task.exception())
+    raise UpstreamError(error_message)
 
 
 async def run_layer_query(layer: Layer, query: Awaitable[Result], deadline: float) -> Result:
@@ -61,4 +62,5 @@ async def run_layer_query(layer: Layer, query: Awaitable[Result], deadline: floa
             return await query
     except (UpstreamError, TimeoutError) as error:
         logger.warning("Layer %s failed: %r", layer.url, error)
-        raise UpstreamError(f"layer {layer.url} failed") from None
+    # Outside the except block, so that __context__ does not keep the response body in memory.
+    raise UpstreamError(f"layer {layer.url} failed")

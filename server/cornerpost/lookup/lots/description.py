@@ -115,5 +115,5 @@ def _build_neighbors(
 
 
 def _format_neighbor_address(surroundings: Surroundings, index: int) -> str | None:
-    address = surroundings.addresses[index]
+    address = surroundings.parse_site_address(index)
     return format_words(address.text) if address else None

@@ -19,8 +19,6 @@ from cornerpost.lookup.lots.shapes import build_polygons, unproject_outline
 from cornerpost.lookup.lots.site_addresses import format_site_address
 from cornerpost.upstream.models import ParcelRecord
 
-_ShapeKey = tuple[tuple[float, float], ...]
-
 # House numbers that differ by at most this much are within a few lots of each other.
 _NEARBY_NUMBER_DIFFERENCE = 20
 _UNRELATED_ADDRESS_RANK = _NEARBY_NUMBER_DIFFERENCE + 1
@@ -50,7 +48,7 @@ def rank_candidates(
     """Return at most `limit` lots of distinct shape, likeliest first."""
     plane = LocalPlane(address.lat, address.lon)
     locality = parse_locality(address.matched_address)
-    candidates: dict[_ShapeKey, ParcelCandidate] = {}
+    candidates: dict[bytes, ParcelCandidate] = {}
     for record in _sort_by_likelihood(records, address, plane):
         if len(candidates) == limit:
             break
@@ -132,13 +130,14 @@ def _compute_center(record: ParcelRecord) -> tuple[float, float]:
     return sum(longitudes) / len(longitudes), sum(latitudes) / len(latitudes)
 
 
-def _compute_shape_key(record: ParcelRecord) -> _ShapeKey:
+def _compute_shape_key(record: ParcelRecord) -> bytes:
     """Identify a shape regardless of ring order, winding and start vertex."""
-    return tuple(sorted({(position[0], position[1]) for ring in record.rings for position in ring}))
+    # Complex numbers sort by longitude, then latitude, and NumPy sorts without holding the GIL.
+    points = [complex(position[0], position[1]) for ring in record.rings for position in ring]
+    return np.unique(np.array(points, dtype="<c16")).tobytes()
 
 
 def _compute_candidate_id(record: ParcelRecord) -> str:
     """Hash the whole row, because parcel ids and addresses both repeat."""
     identity = ascii((record.parcel_id, record.site_address)).encode()
-    coordinates = np.array(_compute_shape_key(record), dtype="<f8").tobytes()
-    return hashlib.blake2b(identity + coordinates, digest_size=8).hexdigest()
+    return hashlib.blake2b(identity + _compute_shape_key(record), digest_size=8).hexdigest()

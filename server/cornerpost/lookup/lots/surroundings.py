@@ -65,11 +65,13 @@ class Surroundings:
 
     @cached_property
     def addresses(self) -> list[StreetAddress | None]:
-        """The parsed site address of each record; None for an ignored or unnumbered one."""
-        return [
-            None if is_ignored else parse_address(record.site_address or "", self._locality)
-            for record, is_ignored in zip(self.records, self._is_ignored, strict=True)
-        ]
+        return [self.parse_site_address(index) for index in range(len(self.records))]
+
+    def parse_site_address(self, index: int) -> StreetAddress | None:
+        """Return the address of the record at `index`; None for an ignored or unnumbered one."""
+        if self._is_ignored[index]:
+            return None
+        return parse_address(self.records[index].site_address or "", self._locality)
 
     def cast_rays(
         self, origins: FloatArray, directions: FloatArray
