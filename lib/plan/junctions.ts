@@ -23,8 +23,10 @@ import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
 
-function getSegmentBounds({ start, end }: PlanSegment): Bounds {
+function createSweepEntry(segment: PlanSegment): Bounds & { segment: PlanSegment } {
+  const { start, end } = segment;
   return {
+    segment,
     minX: Math.min(start.x, end.x),
     minY: Math.min(start.y, end.y),
     maxX: Math.max(start.x, end.x),
@@ -34,21 +36,32 @@ function getSegmentBounds({ start, end }: PlanSegment): Bounds {
 
 /** Sweeps along x for the pairs whose bounding boxes are near. */
 function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
-  const entries = segments
-    .map((segment) => ({ segment, box: getSegmentBounds(segment) }))
-    .sort((a, b) => a.box.minX - b.box.minX);
+  const entries = segments.map(createSweepEntry).sort((a, b) => a.minX - b.minX);
   const pairs: SegmentPair[] = [];
-  entries.forEach(({ segment, box }, index) => {
+  entries.forEach((entry, index) => {
+    const maxX = entry.maxX + SAME_LINE_DISTANCE_FT;
+    const minY = entry.minY - SAME_LINE_DISTANCE_FT;
+    const maxY = entry.maxY + SAME_LINE_DISTANCE_FT;
     for (let otherIndex = index + 1; otherIndex < entries.length; otherIndex++) {
-      const { segment: other, box: otherBox } = entries[otherIndex];
-      if (otherBox.minX > box.maxX + SAME_LINE_DISTANCE_FT) break;
-      const isNear =
-        otherBox.minY <= box.maxY + SAME_LINE_DISTANCE_FT &&
-        otherBox.maxY >= box.minY - SAME_LINE_DISTANCE_FT;
-      if (isNear) pairs.push([segment, other]);
+      const other = entries[otherIndex];
+      if (other.minX > maxX) break;
+      if (other.minY <= maxY && other.maxY >= minY) pairs.push([entry.segment, other.segment]);
     }
   });
   return pairs;
+}
+
+/** Whether all of `other` is too far past one end of the segment, along its direction, to touch it. */
+function isPastEnd({ start, end, lengthFt }: PlanSegment, other: PlanSegment): boolean {
+  const marginFt = 2 * TOLERANCE_FT;
+  const directionX = (end.x - start.x) / lengthFt;
+  const directionY = (end.y - start.y) / lengthFt;
+  const startFt = (other.start.x - start.x) * directionX + (other.start.y - start.y) * directionY;
+  const endFt = (other.end.x - start.x) * directionX + (other.end.y - start.y) * directionY;
+  return (
+    (startFt < -marginFt && endFt < -marginFt) ||
+    (startFt > lengthFt + marginFt && endFt > lengthFt + marginFt)
+  );
 }
 
 /**
@@ -111,6 +124,8 @@ function computeContacts(segments: readonly PlanSegment[]): Contacts {
       addJunction(b.id, crossing.fractionB * b.lengthFt);
       continue;
     }
+    // Nearly all pairs of a curve follow each other without touching.
+    if (isPastEnd(a, b)) continue;
     const overlap = isParallel ? findOverlap(a, b, SAME_LINE_DISTANCE_FT) : null;
     if (overlap) doubledParts.push({ ...getSegmentPart(a, overlap), segmentId: a.id });
     if (isConsecutive) continue;
