@@ -176,10 +176,10 @@ export const computeLayout = memoizeByReference((plan: Plan): PlanLayout => {
   const gatedSegmentIds = new Set(plan.gates.map((gate) => gate.startPostId));
   const validGates = new Set<Gate>();
   const segmentLayouts = listSegments(plan).map((segment) => {
-    const gates = gatedSegmentIds.has(segment.id)
-      ? plan.gates.filter((gate) => isGateOnSegment(gate, segment))
-      : [];
-    const layout = getSegmentLayout(segment, junctions.get(segment.id), ...gates);
+    const junctionOffsetsFt = junctions.get(segment.id);
+    if (!gatedSegmentIds.has(segment.id)) return getSegmentLayout(segment, junctionOffsetsFt);
+    const gates = plan.gates.filter((gate) => isGateOnSegment(gate, segment));
+    const layout = getSegmentLayout(segment, junctionOffsetsFt, ...gates);
     layout.openings.forEach(({ gate }) => validGates.add(gate));
     return layout;
   });

@@ -98,6 +98,7 @@ const createSegment = memoizeLatestCall(
 /** Every segment of every run, existing fence included. */
 export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
   const segments: PlanSegment[] = [];
+  const defaultStyle = getDefaultStyle(plan);
   let labelIndex = 0;
   for (const { id: runId, posts, isClosed } of plan.runs) {
     const segmentCount = isClosed ? posts.length : posts.length - 1;
@@ -105,7 +106,8 @@ export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
       const start = posts[index];
       const end = posts[(index + 1) % posts.length];
       const heightFt = start.segmentSettings?.heightFt ?? plan.heightFt;
-      const style = findStyle(plan, start.segmentSettings?.styleId) ?? getDefaultStyle(plan);
+      const styleId = start.segmentSettings?.styleId;
+      const style = (styleId && findStyle(plan, styleId)) || defaultStyle;
       const isNew = getConstructionStatus(start) === 'new';
       segments.push(createSegment(start, end, runId, heightFt, style, isNew ? labelIndex++ : null));
     }

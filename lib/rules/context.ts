@@ -11,6 +11,7 @@ import { computeLayout, type GateOpening } from '@/lib/plan/layout';
 import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitByZone, type Zone, type ZonePart } from '@/lib/site/yardZones';
+import { concatArrays } from '@/lib/utils/concatArrays';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 import type { SiteInput } from './types';
@@ -157,12 +158,13 @@ export function createRuleContext(job: Job, city: City): RuleContext {
     : property.site;
   const segments = listNewSegments(getPlan(job));
   const partsByZone: RuleContext['partsByZone'] = { front: [], street_side: [], side_rear: [] };
-  const parts = segments
-    .flatMap((segment) => splitSegmentByZone(segment, site))
-    .concat(listStyledGateParts(job, site));
-  for (const part of parts) {
-    for (const zone of part.zones) partsByZone[zone].push(part);
-  }
+  const parts = concatArrays(segments.map((segment) => splitSegmentByZone(segment, site))).concat(
+    listStyledGateParts(job, site),
+  );
+  parts.forEach((part) => {
+    const { zones } = part;
+    for (let index = 0; index < zones.length; index++) partsByZone[zones[index]].push(part);
+  });
   return {
     job,
     city,

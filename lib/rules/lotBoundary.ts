@@ -14,6 +14,7 @@ import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
 import { getLotSide } from '@/lib/site/sideNames';
 import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import type { Zone } from '@/lib/site/yardZones';
+import { concatArrays } from '@/lib/utils/concatArrays';
 import { groupValues } from '@/lib/utils/groupValues';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
@@ -107,7 +108,7 @@ export const listBoundaries = memoizeByReference((lot: Lot): Boundary[] => {
     })),
   ].sort((a, b) => ROLE_ORDER.indexOf(a.role) - ROLE_ORDER.indexOf(b.role));
   return groupValues(lines, ({ kinds }) => kinds.join()).map((group) => {
-    const edges = ([] as Segment[]).concat(...group.map((line) => line.edges));
+    const edges = concatArrays(group.map((line) => line.edges));
     const lotLineIndexes = group.flatMap((line) => line.lotLineIndexes);
     return { ...group[0], lotLineIndexes, edges, tree: buildEdgeTree(edges) };
   });
@@ -173,7 +174,8 @@ export function measureBoundaryDistance(
   upperBoundFt: number,
 ): number {
   const { distanceFt, rangeFt } = distances[boundaryIndex];
-  if (distanceFt < rangeFt || upperBoundFt <= rangeFt) return Math.min(distanceFt, upperBoundFt);
+  if (distanceFt >= upperBoundFt) return upperBoundFt;
+  if (distanceFt < rangeFt) return distanceFt;
   distances[boundaryIndex] = measureCappedDistance(
     boundaries[boundaryIndex],
     segment,

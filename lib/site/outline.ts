@@ -7,6 +7,7 @@ import { getDistanceToSegment, getSegmentLength, type Segment } from '@/lib/geom
 import { createSimilarity, type Transform } from '@/lib/geometry/transform';
 import type { Easement, LotLine, LotOutline } from '@/lib/model/site';
 import { formatNumber } from '@/lib/text/format';
+import { concatArrays } from '@/lib/utils/concatArrays';
 
 import { getLotLinePath } from './lotLines';
 import { getChord } from './yards/frontages';
@@ -32,8 +33,7 @@ export function listSides(outline: LotOutline, easements: Easement[] = []): Side
 }
 
 export function getRing(sides: readonly Pick<Side, 'path'>[]): Point[] {
-  // `flatMap` copies one element at a time, which is slow for long sides.
-  return ([] as Point[]).concat(...sides.map(({ path }) => path.slice(0, -1)));
+  return concatArrays(sides.map(({ path }) => path.slice(0, -1)));
 }
 
 /** "7,200 sq ft". */

@@ -81,7 +81,9 @@ function judgeHeight(
 ): PartJudgment[] {
   const caveat = findCaveat(context, limit, part);
   const unknownZone = part.zones.length > 1 ? limit.zone : undefined;
-  return judgePart(context, limit, part, answers).map((original) => {
+  const judgments = judgePart(context, limit, part, answers);
+  if (!caveat && !unknownZone) return judgments;
+  return judgments.map((original) => {
     const judgment = caveat
       ? holdAtCheck({ ...original, caveat }, 'pass', { unknownZone })
       : original;

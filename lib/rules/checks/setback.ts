@@ -10,7 +10,7 @@ import { BOUNDARY_TOLERANCE_FT } from '@/lib/site/yards/yardClipping';
 import { ZONES } from '@/lib/site/yardZones';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { findMinimum } from '@/lib/utils/findMinimum';
-import { memoizeByReference } from '@/lib/utils/memoize';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 import { roundNumber } from '@/lib/utils/numbers';
 
 import { testMembership } from '../clauses/coverage';
@@ -68,6 +68,11 @@ const getWholePart = memoizeByReference((segment: PlanSegment): TestedPart => ({
   segment,
 }));
 
+/** One for each of `segments`. Every setback row reads them. */
+const listClearances = memoizeLatestCall((segments: PlanSegment[], lot: Lot) =>
+  segments.map((segment) => measureClearance(segment, lot)),
+);
+
 /** The distance from a lot line at which no limit and no clause of the rule can matter. */
 function getReach({ value, outcome, clauses }: Limit): number {
   if (outcome) return Infinity;
@@ -82,19 +87,23 @@ function listPairs(context: RuleContext, lot: Lot, limit: Limit): Pair[] {
   const reachFt = getReach(limit);
   const pairs: Pair[] = [];
   const { segments } = context;
-  const clearances = segments.map((segment) => measureClearance(segment, lot));
+  const clearances = listClearances(segments, lot);
   let nearest: Pair | null = null;
+  let nearestFt = Infinity;
   for (const [index, boundary] of listBoundaries(lot).entries()) {
     const truth = testMembership(boundary.kinds, ZONE_LINE_KINDS[limit.zone]);
     if (truth === false) continue;
     const isInZone = truth === true;
     for (let segmentIndex = 0; segmentIndex < segments.length; segmentIndex++) {
-      const boundFt = Math.max(reachFt, isInZone ? (nearest?.distanceFt ?? Infinity) : 0);
+      const boundFt = isInZone && nearestFt > reachFt ? nearestFt : reachFt;
       const distanceFt = measureBoundaryDistance(clearances[segmentIndex], index, boundFt);
       if (distanceFt >= boundFt) continue;
       const pair = { part: getWholePart(segments[segmentIndex]), boundary, distanceFt, isInZone };
       if (distanceFt < reachFt) pairs.push(pair);
-      if (isInZone && distanceFt < (nearest?.distanceFt ?? Infinity)) nearest = pair;
+      if (isInZone && distanceFt < nearestFt) {
+        nearest = pair;
+        nearestFt = distanceFt;
+      }
     }
   }
   return nearest && !pairs.includes(nearest) ? [...pairs, nearest] : pairs;
@@ -144,12 +153,14 @@ function listOutsideParts(context: RuleContext, zone: Rule['zone']): (OutsidePar
   const { lot } = context.site;
   if (!lot) return [];
   const parts: (OutsidePart & FencePart)[] = [];
-  for (const segment of context.segments) {
-    for (const part of measureClearance(segment, lot).outsideParts) {
+  listClearances(context.segments, lot).forEach(({ outsideParts }, index) => {
+    if (outsideParts.length === 0) return;
+    const segmentId = context.segments[index].id;
+    for (const part of outsideParts) {
       const rowZone = part.role === 'unknown' || part.role === 'alley' ? 'side_rear' : part.role;
-      if (zone === 'any' || zone === rowZone) parts.push({ ...part, segmentId: segment.id });
+      if (zone === 'any' || zone === rowZone) parts.push({ ...part, segmentId });
     }
-  }
+  });
   return parts;
 }
 

@@ -1,4 +1,5 @@
 import type { Question } from '@/lib/model/clause';
+import { concatArrays } from '@/lib/utils/concatArrays';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 import {
@@ -114,7 +115,7 @@ export function resolveAnswers<Item, J extends Judgment>(
   judgeItem: (item: Item, answers: Answers) => J[],
 ): Resolution<J> {
   const judgmentsByItem = items.map((item) => judgeItem(item, context.answers));
-  const judgments = judgmentsByItem.flat();
+  const judgments = concatArrays(judgmentsByItem);
   const createResolution = (verdict: Verdict, sources = judgments): Resolution<J> => ({
     verdict,
     judgments,
@@ -130,7 +131,7 @@ export function resolveAnswers<Item, J extends Judgment>(
     createItemLookup(context, { item, judgments: judgmentsByItem[index] }, judgeItem),
   );
   const trials = listCompletions(context.answers, questions).map((answers) => {
-    const trialJudgments = lookups.flatMap((findJudgments) => findJudgments(answers));
+    const trialJudgments = concatArrays(lookups.map((findJudgments) => findJudgments(answers)));
     return { answers, judgments: trialJudgments, verdict: getRowVerdict(trialJudgments) };
   });
   const isDecisive = ({ id }: Question): boolean =>
