@@ -56,7 +56,7 @@ const listCrossings = memoizeLatestCall((segment: PlanSegment, structures: Struc
 );
 
 /** One check for each kind of building or pool that new fence passes through. */
-export function checkCrossedStructures(plan: Plan): SiteCheck[] {
+export const checkCrossedStructures = memoizeByReference((plan: Plan): SiteCheck[] => {
   const crossings = listNewSegments(plan).flatMap((segment) =>
     listCrossings(segment, plan.site.structures),
   );
@@ -68,7 +68,7 @@ export function checkCrossedStructures(plan: Plan): SiteCheck[] {
       advice: `Move the fence, or correct the ${name} under Lot.`,
     });
   });
-}
+});
 
 const listNeighborEdges = memoizeByReference(({ lot }: Site): Segment[] =>
   (lot?.lotLines ?? [])

@@ -12,10 +12,12 @@ import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import { checkHeights } from '../checks/height';
+import { checkOutcomeRules, listOutcomeLimits } from '../checks/outcomeRules';
 import { listQuestionIds } from '../clauses/conditions';
 import { createRuleContext, getAnswerKey } from '../context';
 import { evaluateRules, evaluateStyleRules } from '../evaluateRules';
 import { getProposalLimits } from '../proposalLimits';
+import type { Limit } from '../ruleLimits';
 import type { FixRequest, RuleCheck } from '../types';
 import { VERDICT_SEVERITY } from '../verdicts';
 import { formatStatedSize, YARD_NAMES } from '../wording';
@@ -35,6 +37,7 @@ export type Fix = SideEffects & { kind: FixKind; label: string; message: string;
 export type FixOptions = { fixes: Fix[]; reason: string | null };
 
 const CROSSING_TOLERANCE_FT = 0.1;
+const NOT_ENOUGH_OBJECTION = 'would not be enough';
 const NO_OPTION_REASON = 'No other height or style is allowed there.';
 const NO_FIX_ADVICE = 'Redraw it on the plan, or ask the city about a variance.';
 const ACTIONS: Record<FixKind, string> = {
@@ -107,10 +110,26 @@ function findObstacle(plan: Plan, fixedPlan: Plan): string | null {
   return addedFt > CROSSING_TOLERANCE_FT ? 'would run it through a building or the pool' : null;
 }
 
+function isImproved(check: RuleCheck, fixedChecks: RuleCheck[]): boolean {
+  const { verdict = 'pass' } = fixedChecks.find(({ id }) => id === check.id) ?? {};
+  return VERDICT_SEVERITY[verdict] < VERDICT_SEVERITY[check.verdict];
+}
+
+/** The row of `check` in `fixedJob`, if it is a height or outcome row. Otherwise empty. */
+function evaluateOwnRule(fixedJob: Job, check: RuleCheck): RuleCheck[] {
+  const { city } = fixedJob.property;
+  if (!city || check.category === 'setback') return [];
+  const context = createRuleContext(fixedJob, city);
+  const isOwn = ({ id }: Limit): boolean => id === check.id;
+  return [
+    ...checkHeights(context, isOwn),
+    ...checkOutcomeRules(context, listOutcomeLimits(context).filter(isOwn)),
+  ];
+}
+
 /** Why `fixedChecks` show no fix for `check`, completing "Moving it …". Null if they show one. */
 function findObjection(job: Job, check: RuleCheck, fixedChecks: RuleCheck[]): string | null {
-  const { verdict = 'pass' } = fixedChecks.find(({ id }) => id === check.id) ?? {};
-  if (VERDICT_SEVERITY[verdict] >= VERDICT_SEVERITY[check.verdict]) return 'would not be enough';
+  if (!isImproved(check, fixedChecks)) return NOT_ENOUGH_OBJECTION;
   const failingIds = evaluateRules(job).flatMap((other) =>
     other.verdict === 'fail' ? other.id : [],
   );
@@ -141,6 +160,10 @@ function verifyCandidate(
   if ('message' in result) return `${ACTIONS[kind]} isn’t possible: there’s no room.`;
   const obstacle = findObstacle(getPlan(job), getPlan(result));
   if (obstacle) return `${ACTIONS[kind]} ${obstacle}.`;
+  // A move is only a guess at clearing a clause, and every other row would measure it anew.
+  if (kind === 'move' && !isImproved(check, evaluateOwnRule(result, check))) {
+    return `${ACTIONS[kind]} ${NOT_ENOUGH_OBJECTION}.`;
+  }
   const checks = evaluateAffectedRules(result, check, kind);
   const objection = findObjection(job, check, checks);
   if (objection) return `${ACTIONS[kind]} ${objection}.`;

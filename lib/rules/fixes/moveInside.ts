@@ -105,7 +105,9 @@ function movePostInside(lot: Lot, post: Post, getOffset: GetOffset, isOutside: b
   const probe = { start: post, end: post };
   const isTooNear = (boundary: Boundary): boolean => {
     const offsetFt = getOffset(boundary) ?? 0;
-    return getDistanceToEdges(boundary.tree, probe, offsetFt) < offsetFt - TOLERANCE_FT;
+    return (
+      offsetFt > 0 && getDistanceToEdges(boundary.tree, probe, offsetFt) < offsetFt - TOLERANCE_FT
+    );
   };
   if (!isOutside && !listBoundaries(lot).some(isTooNear)) return post;
   const constraints = listBoundaries(lot).map((boundary) => ({

@@ -36,10 +36,12 @@ function getTurnCosine(a: readonly Point[], b: readonly Point[]): number {
 
 function canJoin(previous: Frontage, next: Frontage): boolean {
   if (previous.role !== next.role) return false;
-  const shorterLengthFt = Math.min(getPathLength(previous.path), getPathLength(next.path));
+  const isShort = ({ path }: Frontage): boolean =>
+    Math.round(getPathLength(path)) < MIN_FRONTAGE_LENGTH_FT;
   return (
-    Math.round(shorterLengthFt) < MIN_FRONTAGE_LENGTH_FT ||
-    getTurnCosine(previous.path, next.path) > MIN_CONTINUATION_COSINE
+    getTurnCosine(previous.path, next.path) > MIN_CONTINUATION_COSINE ||
+    isShort(next) ||
+    isShort(previous)
   );
 }
 
