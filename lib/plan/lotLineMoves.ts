@@ -86,18 +86,20 @@ function stopAtBuilding({ site }: Plan, segment: Segment): Point {
   );
 }
 
-/** Deletes each unmoved post that the move brings within a post's width of the next one. */
+/**
+ * Deletes one end of each segment that the move leaves shorter than a post's width, such as a jog
+ * between two parts of the side. A moved post outlasts an unmoved one.
+ */
 function removeCoincidentPosts(plan: Plan, pointsByPostId: ReadonlyMap<string, Point>): Plan {
-  const isCoincident = (post: Post, next: Post): boolean => {
-    const point = pointsByPostId.get(next.id);
-    return !pointsByPostId.has(post.id) && !!point && getDistance(post, point) < MIN_TIE_FT;
-  };
-  return listNewSegments(plan)
-    .flatMap(({ start, end }) => [
-      ...(isCoincident(start, end) ? [start] : []),
-      ...(isCoincident(end, start) ? [end] : []),
-    ])
-    .reduce((nextPlan, { id }) => deletePost(nextPlan, id), plan);
+  const isMoved = ({ id }: Post): boolean => pointsByPostId.has(id);
+  const getPoint = (post: Post): Point => pointsByPostId.get(post.id) ?? post;
+  const collapsed = listNewSegments(plan).find(
+    ({ start, end }) =>
+      (isMoved(start) || isMoved(end)) && getDistance(getPoint(start), getPoint(end)) < MIN_TIE_FT,
+  );
+  if (!collapsed) return plan;
+  const post = isMoved(collapsed.end) ? collapsed.start : collapsed.end;
+  return removeCoincidentPosts(deletePost(plan, post.id), pointsByPostId);
 }
 
 /**

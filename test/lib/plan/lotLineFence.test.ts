@@ -179,3 +179,8 @@ test('a side that moves onto the post of a tie replaces the tie', () => {
   const plan = createGaragePlan('2,100 2,118 39,118 39,115.2', 39, 95, 60, 115.2);
   expect(formatRuns(addLotLineFence(plan, 2, 5))).toEqual(['2,100 2,115 39,115']);
 });
+
+test('a side with a jog moves onto the line as one straight fence', () => {
+  const plan = parsePlan('2,60 2,110 30,110 30,114 58,114 58,60', { site: createSite() });
+  expect(formatRuns(addLotLineFence(plan, 2, 2))).toEqual(['2,60 2,118 30,118 58,118 58,60']);
+});
