@@ -1,4 +1,4 @@
-import { doBoundsOverlap, expandBounds, getBounds } from '@/lib/geometry/bounds';
+import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { sumLengths } from '@/lib/geometry/path';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
@@ -31,10 +31,14 @@ const getOutline = memoizeByReference(({ ring }: Structure) => ({
   bounds: expandBounds(getBounds(ring), DRIVEWAY_EDGE_FT),
 }));
 
-const getSegmentBounds = memoizeByReference(({ start, end }: Segment) => getBounds([start, end]));
-
-function isNearStructure(segment: Segment, structure: Structure): boolean {
-  return doBoundsOverlap(getSegmentBounds(segment), getOutline(structure).bounds);
+function isNearStructure({ start, end }: Segment, structure: Structure): boolean {
+  const { minX, minY, maxX, maxY } = getOutline(structure).bounds;
+  return (
+    (start.x >= minX || end.x >= minX) &&
+    (start.x <= maxX || end.x <= maxX) &&
+    (start.y >= minY || end.y >= minY) &&
+    (start.y <= maxY || end.y <= maxY)
+  );
 }
 
 /** The parts of `segment` that are more than `depthFt` inside `structure`. */
@@ -57,9 +61,10 @@ const listCrossings = memoizeLatestCall((segment: PlanSegment, structures: Struc
 
 /** One check for each kind of building or pool that new fence passes through. */
 export const checkCrossedStructures = memoizeByReference((plan: Plan): SiteCheck[] => {
-  const crossings = listNewSegments(plan).flatMap((segment) =>
-    listCrossings(segment, plan.site.structures),
-  );
+  const { structures } = plan.site;
+  const crossings = listNewSegments(plan)
+    .filter((segment) => structures.some((structure) => isNearStructure(segment, structure)))
+    .flatMap((segment) => listCrossings(segment, structures));
   return [...new Set(crossings.map(({ kind }) => kind))].map((kind) => {
     const parts = crossings.filter((crossing) => crossing.kind === kind);
     const name = STRUCTURE_NAMES[kind].toLowerCase();

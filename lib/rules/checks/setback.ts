@@ -1,4 +1,5 @@
 import { listNearbyEdges } from '@/lib/geometry/edgeTree';
+import type { Point } from '@/lib/geometry/point';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import type { Rule } from '@/lib/model/city';
 import type { Clause } from '@/lib/model/clause';
@@ -138,14 +139,28 @@ function judgePair(
   });
 }
 
+/** Cached by the ends' references, so an edit clips only the segments that moved. */
+const clipToBoundary = memoizeLatestCall(
+  (
+    start: Point,
+    end: Point,
+    segmentId: string,
+    { tree }: Boundary,
+    reachFt: number,
+  ): FencePart[] => {
+    const part = { start, end };
+    const { near } = splitByProximity(part, listNearbyEdges(tree, part, reachFt), reachFt);
+    return near.map((nearPart) => ({ start: nearPart.start, end: nearPart.end, segmentId }));
+  },
+);
+
 /** The stretch of the judged part that is nearer to its lot line than the verdict allows. */
 function listCloseParts(limit: Limit, judgment: SetbackJudgment): FencePart[] {
   const { part, boundary, candidates, verdict } = judgment;
   const valueFt = Math.max(...candidates.map((clause) => getTerms(limit, clause).value ?? 0));
   const marginFt = verdict === 'fail' ? 0 : LOT_LINE_MARGIN_FT;
   const reachFt = Math.max(valueFt + marginFt, judgment.distanceFt) + BOUNDARY_TOLERANCE_FT;
-  const { near } = splitByProximity(part, listNearbyEdges(boundary.tree, part, reachFt), reachFt);
-  return near.map(({ start, end }) => ({ start, end, segmentId: part.segmentId }));
+  return clipToBoundary(part.start, part.end, part.segmentId, boundary, reachFt);
 }
 
 /** A part beyond a lot line of unknown role belongs to the side and rear row. */
@@ -300,9 +315,12 @@ export function listSetbackLimits(job: Job): Limit[] {
   return zoneLimits.map((limit) => (limit.value === null ? { ...limit, value, isEntered } : limit));
 }
 
-export function checkSetbacks(context: RuleContext): RuleCheck[] {
+export function checkSetbacks(
+  context: RuleContext,
+  isIncluded: (limit: Limit) => boolean = () => true,
+): RuleCheck[] {
   return listSetbackLimits(context.job)
-    .filter((limit) => isApplicable(context, limit))
+    .filter((limit) => isIncluded(limit) && isApplicable(context, limit))
     .map((limit) =>
       createCheck(limit, limit.zone === 'any' ? 'Setback' : `${ZONE_TITLES[limit.zone]} setback`, {
         limitText: formatSetbackLimit(limit, null),

@@ -120,11 +120,15 @@ export function isolateParts(plan: Plan, parts: readonly FencePart[]): Isolation
   return { plan: { ...plan, runs, gates }, segmentIds };
 }
 
-/** Applies `getChanges` to `parts`, adding a post wherever a part ends within a segment. */
+/**
+ * Applies `getChanges` to `parts`, adding a post wherever a part ends within a segment.
+ * `firstEdits` run after the posts are added, so that the split reuses the layout of `oldPlan`.
+ */
 export function changeParts(
   oldPlan: Plan,
   parts: readonly FencePart[],
   getChanges: (segment: PlanSegment) => SegmentChanges,
+  firstEdits: readonly Edit[] = [],
 ): EditResult {
   const { plan, segmentIds } = isolateParts(oldPlan, parts);
   const ids = new Set(segmentIds);
@@ -138,8 +142,8 @@ export function changeParts(
           getChanges(group[0]),
         ),
   );
-  if (plan === oldPlan) return applyEdits(plan, edits);
-  return applyEdits(plan, [...edits, (current) => finishEdit(current, oldPlan)]);
+  if (plan === oldPlan) return applyEdits(plan, [...firstEdits, ...edits]);
+  return applyEdits(plan, [...firstEdits, ...edits, (current) => finishEdit(current, oldPlan)]);
 }
 
 /** A fence that is all one height needs no overrides, which would defeat the height control. */

@@ -15,7 +15,7 @@ import { checkHeights } from '../checks/height';
 import { checkOutcomeRules, listOutcomeLimits } from '../checks/outcomeRules';
 import { listQuestionIds } from '../clauses/conditions';
 import { createRuleContext, getAnswerKey } from '../context';
-import { evaluateRules, evaluateStyleRules } from '../evaluateRules';
+import { checkRules, checkStyleRules, evaluateRules } from '../evaluateRules';
 import { getProposalLimits } from '../proposalLimits';
 import type { Limit } from '../ruleLimits';
 import type { FixRequest, RuleCheck } from '../types';
@@ -110,6 +110,10 @@ function findObstacle(plan: Plan, fixedPlan: Plan): string | null {
   return addedFt > CROSSING_TOLERANCE_FT ? 'would run it through a building or the pool' : null;
 }
 
+function listFailingIds(job: Job): string[] {
+  return evaluateRules(job).flatMap(({ id, verdict }) => (verdict === 'fail' ? id : []));
+}
+
 function isImproved(check: RuleCheck, fixedChecks: RuleCheck[]): boolean {
   const { verdict = 'pass' } = fixedChecks.find(({ id }) => id === check.id) ?? {};
   return VERDICT_SEVERITY[verdict] < VERDICT_SEVERITY[check.verdict];
@@ -130,24 +134,33 @@ function evaluateOwnRule(fixedJob: Job, check: RuleCheck): RuleCheck[] {
 /** Why `fixedChecks` show no fix for `check`, completing "Moving it …". Null if they show one. */
 function findObjection(job: Job, check: RuleCheck, fixedChecks: RuleCheck[]): string | null {
   if (!isImproved(check, fixedChecks)) return NOT_ENOUGH_OBJECTION;
-  const failingIds = evaluateRules(job).flatMap((other) =>
-    other.verdict === 'fail' ? other.id : [],
-  );
+  const failingIds = listFailingIds(job);
   const addedFail = fixedChecks.find(
     (other) => other.verdict === 'fail' && !failingIds.includes(other.id),
   );
   return addedFail ? `would fail the ${addedFail.title.toLowerCase()} rule` : null;
 }
 
-/** The rows that a fix of `kind` for `check` can have made worse, and that row itself. */
-function evaluateAffectedRules(fixedJob: Job, check: RuleCheck, kind: FixKind): RuleCheck[] {
+/**
+ * The row of `check`, and those that a fix of `kind` can have made worse. A row that already fails
+ * cannot get worse, and costs the most to evaluate.
+ */
+function evaluateAffectedRules(
+  job: Job,
+  fixedJob: Job,
+  check: RuleCheck,
+  kind: FixKind,
+): RuleCheck[] {
   const { city } = fixedJob.property;
-  if (kind === 'lower' && city && check.category.startsWith('height')) {
-    return checkHeights(createRuleContext(fixedJob, city));
-  }
+  if (!city) return [];
+  const context = createRuleContext(fixedJob, city);
+  const failingIds = listFailingIds(job);
+  const isIncluded = ({ id }: Limit): boolean => id === check.id || !failingIds.includes(id);
+  if (kind === 'lower' && check.category.startsWith('height'))
+    return checkHeights(context, isIncluded);
   return kind === 'lower' || kind === 'style'
-    ? evaluateStyleRules(fixedJob)
-    : evaluateRules(fixedJob);
+    ? checkStyleRules(context, isIncluded)
+    : checkRules(context, isIncluded);
 }
 
 /** The fix that `candidate` is, or else a sentence that says why it is none. */
@@ -164,7 +177,7 @@ function verifyCandidate(
   if (kind === 'move' && !isImproved(check, evaluateOwnRule(result, check))) {
     return `${ACTIONS[kind]} ${NOT_ENOUGH_OBJECTION}.`;
   }
-  const checks = evaluateAffectedRules(result, check, kind);
+  const checks = evaluateAffectedRules(job, result, check, kind);
   const objection = findObjection(job, check, checks);
   if (objection) return `${ACTIONS[kind]} ${objection}.`;
   const { warnings, notes } = listSideEffects(job, result, checks);

@@ -18,6 +18,7 @@ import { finishEdit } from '@/lib/plan/runUpdates';
 import { findSegment, listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { isPointInLot } from '@/lib/site/lotLines';
 import { findMinimum } from '@/lib/utils/findMinimum';
+import { memoizeByReference } from '@/lib/utils/memoize';
 import { clampNumber, sumNumbers } from '@/lib/utils/numbers';
 
 import { type Boundary, listBoundaries, measureClearance } from '../lotBoundary';
@@ -64,8 +65,10 @@ function stepInward(constraints: readonly Constraint[], position: Point): Point 
   return translatePoint(worst.point, direction, worst.offsetFt);
 }
 
+const getEdgeFrame = memoizeByReference((edge: Segment) => getSegmentFrame(edge));
+
 function getInwardDistance(edge: Segment, point: Point): number {
-  return toFrame(getSegmentFrame(edge), point).y;
+  return toFrame(getEdgeFrame(edge), point).y;
 }
 
 /** Applies `getNextPosition` until it returns null. */

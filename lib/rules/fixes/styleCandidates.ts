@@ -68,14 +68,13 @@ function restyleParts(
   style: FenceStyle,
   limitFt: number,
 ): EditResult {
-  return applyEdits(saveStyle(resetGateStyles(plan, parts), style), [
-    (current) =>
-      changeParts(current, parts, (segment) => ({
-        styleId: style.id,
-        heightFt: getLoweredHeight(segment, limitFt),
-      })),
-    mergeHeights,
-  ]);
+  const result = changeParts(
+    resetGateStyles(plan, parts),
+    parts,
+    (segment) => ({ styleId: style.id, heightFt: getLoweredHeight(segment, limitFt) }),
+    [(current) => saveStyle(current, style)],
+  );
+  return applyEdits(result, [mergeHeights]);
 }
 
 /** One style and one height for the whole fence: the longest segment's, and the lowest. */
