@@ -37,6 +37,11 @@ export function formatLengthInput(lengthFt: number | undefined): string {
   return lengthFt === undefined ? '' : String(roundNumber(lengthFt, 2));
 }
 
+/** A measured length at the 0.1 ft of its label. While the text is unedited, keep the exact length. */
+export function formatMeasuredInput(lengthFt: number): string {
+  return String(roundNumber(lengthFt, 1));
+}
+
 type Props<Values extends FieldValues, Output> = FieldProps & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;

@@ -281,6 +281,20 @@ describe('typed values', () => {
     expect(getTotals()).toMatch('Total 88.5 ft');
   });
 
+  test('a length opens as its label shows it, and stays exact when saved unedited', async () => {
+    const { readPlan } = await openPlot(createGridJob());
+    await tapLabel('40.0 ft');
+    await enterText('Length', '10.44');
+    await pressControl('Save');
+    const { runs } = await readPlan();
+
+    await tapLabel('10.4 ft');
+    expect(screen.getByDisplayValue('10.4')).toBeOnTheScreen();
+    await pressControl('Save');
+
+    expect((await readPlan()).runs).toEqual(runs);
+  });
+
   test('an unreadable length gets an inline error', async () => {
     await openPlot(createGridJob());
 

@@ -7,7 +7,12 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { FormField } from '@/components/ui/FormField';
-import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
+import {
+  formatLengthInput,
+  formatMeasuredInput,
+  LengthField,
+  lengthSchema,
+} from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -18,7 +23,12 @@ import type { Plan } from '@/lib/model/plan';
 import type { Lot, LotLineRole } from '@/lib/model/site';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { isParallelogram, setLotLineLength, setLotLineRadius } from '@/lib/plan/lotEdits';
-import { EASEMENT_WIDTH_RANGE, setEasement, setLotLineRole, setStreetName } from '@/lib/plan/siteEdits';
+import {
+  EASEMENT_WIDTH_RANGE,
+  setEasement,
+  setLotLineRole,
+  setStreetName,
+} from '@/lib/plan/siteEdits';
 import { RADIUS_RANGE } from '@/lib/site/outline';
 import { getChord, isStreetRole } from '@/lib/site/yards/frontages';
 
@@ -40,7 +50,9 @@ const formSchema = z.object({
   length: lengthSchema,
   radius: createOptionalSizeSchema('a radius', RADIUS_RANGE),
   easement: createOptionalSizeSchema('a width', EASEMENT_WIDTH_RANGE),
-  streetName: z.string().max(MAX_STREET_NAME_LENGTH, `Use up to ${MAX_STREET_NAME_LENGTH} characters.`),
+  streetName: z
+    .string()
+    .max(MAX_STREET_NAME_LENGTH, `Use up to ${MAX_STREET_NAME_LENGTH} characters.`),
 });
 
 type FieldName = keyof z.infer<typeof formSchema>;
@@ -59,25 +71,40 @@ export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): React
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      length: formatLengthInput(lengthFt),
+      length: formatMeasuredInput(lengthFt),
       radius: formatLengthInput(lotLine.radiusFt),
       easement: formatLengthInput(easement?.widthFt),
       streetName: lotLine.streetName ?? lotLine.formerStreetName ?? '',
     },
   });
   const [lengthText, radiusText] = useWatch({ control, name: ['length', 'radius'] });
+  // The default text is rounded, so an unedited one stands for the exact length.
+  const isResized = lengthText !== formatMeasuredInput(lengthFt);
 
   const submitForm = handleSubmit(({ length, radius, easement: easementFt, streetName }) => {
-    const isResized = isValueChanged(length, lengthFt);
     const isCurveChanged =
-      isValueChanged(radius, lotLine.radiusFt ?? null) || (radius !== null && (isResized || bow !== savedBow));
+      isValueChanged(radius, lotLine.radiusFt ?? null) ||
+      (radius !== null && (isResized || bow !== savedBow));
     const typedLengthFt = isResized ? length : undefined;
     const steps: [FieldName, (draft: Plan) => EditResult][] = [
-      ['radius', (draft) => isCurveChanged ? setLotLineRadius(draft, index, radius, bow, typedLengthFt) : draft],
-      ['length', (draft) => isResized && radius === null ? setLotLineLength(draft, index, length, keepsParallelogram) : draft],
+      [
+        'radius',
+        (draft) =>
+          isCurveChanged ? setLotLineRadius(draft, index, radius, bow, typedLengthFt) : draft,
+      ],
+      [
+        'length',
+        (draft) =>
+          isResized && radius === null
+            ? setLotLineLength(draft, index, length, keepsParallelogram)
+            : draft,
+      ],
       ['easement', (draft) => setEasement(draft, index, easementFt)],
       ['streetName', (draft) => setLotLineRole(draft, index, role)],
-      ['streetName', (draft) => (isStreetRole(role) ? setStreetName(draft, index, streetName) : draft)],
+      [
+        'streetName',
+        (draft) => (isStreetRole(role) ? setStreetName(draft, index, streetName) : draft),
+      ],
     ];
     let draft = plan;
     for (const [fieldName, applyStep] of steps) {
@@ -98,28 +125,55 @@ export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): React
       title={`${name} lot line`}
       onClose={() => closeSheet(editor)}
       onSave={submitForm}
-      footer={<Button label="Add a corner in its middle" variant="plain" onPress={() => addCorner(editor, { index })} />}
+      footer={
+        <Button
+          label="Add a corner in its middle"
+          variant="plain"
+          onPress={() => addCorner(editor, { index })}
+        />
+      }
     >
       <Row gap="md" style={styles.lengthRow}>
         <Column isFlexible>
-          <LengthField control={control} name="length" label={isCurved ? 'Length along the curve' : 'Length'} />
+          <LengthField
+            control={control}
+            name="length"
+            label={isCurved ? 'Length along the curve' : 'Length'}
+          />
         </Column>
         <View style={styles.preview}>
           <OutlineDrawing paths={paths} margin={4} accessibilityLabel={`The ${name} lot line`} />
         </View>
       </Row>
-      {isParallelogram(lot) && !isCurved && lengthText !== formatLengthInput(lengthFt) && (
-        <SwitchRow title="Change the opposite side too" value={keepsParallelogram} onChange={setKeepsParallelogram} />
+      {isParallelogram(lot) && !isCurved && isResized && (
+        <SwitchRow
+          title="Change the opposite side too"
+          value={keepsParallelogram}
+          onChange={setKeepsParallelogram}
+        />
       )}
-      <ChoiceGroup label="What is on the other side?" options={ROLE_OPTIONS} value={role} onChange={setRole} />
+      <ChoiceGroup
+        label="What is on the other side?"
+        options={ROLE_OPTIONS}
+        value={role}
+        onChange={setRole}
+      />
       {isStreetRole(role) && (
-        <FormField control={control} name="streetName" label="Street name" autoCapitalize="words" returnKeyType="done" />
+        <FormField
+          control={control}
+          name="streetName"
+          label="Street name"
+          autoCapitalize="words"
+          returnKeyType="done"
+        />
       )}
       <FieldPair>
         <LengthField control={control} name="easement" label="Easement width" placeholder="None" />
         <LengthField control={control} name="radius" label="Curve radius" placeholder="None" />
       </FieldPair>
-      {isCurved && <ChoiceGroup label="The curve bows" options={BOW_OPTIONS} value={bow} onChange={setBow} />}
+      {isCurved && (
+        <ChoiceGroup label="The curve bows" options={BOW_OPTIONS} value={bow} onChange={setBow} />
+      )}
     </Sheet>
   );
 }

@@ -5,7 +5,12 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
+import {
+  formatLengthInput,
+  formatMeasuredInput,
+  LengthField,
+  lengthSchema,
+} from '@/components/ui/LengthField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { getPlan } from '@/lib/model/job';
@@ -64,7 +69,7 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
   // Typing the length that the field already shows fixes it too.
   const [isLengthTyped, setIsLengthTyped] = useState(false);
   const defaultValues = {
-    lengthFt: formatLengthInput(segment.lengthFt),
+    lengthFt: formatMeasuredInput(segment.lengthFt),
     heightFt: formatLengthInput(segment.heightFt),
     dropFt: formatLengthInput(Math.abs(segment.elevationChangeFt) || undefined),
   };
