@@ -127,3 +127,15 @@ describe('traceFace', () => {
     expect(traceFace(edges.slice(0, 3), edges[0], { x: 5, y: 0 })).toBeNull();
   });
 });
+
+test('a ring of many edges contains the points within its radius, at every edge', () => {
+  const createCircle = (radius: number) =>
+    Array.from({ length: 100 }, (_, index) => {
+      const angleRad = (2 * Math.PI * index) / 100 + radius;
+      return { x: radius * Math.cos(angleRad), y: radius * Math.sin(angleRad) };
+    });
+  const ring = createCircle(50);
+
+  expect(createCircle(49.9).filter((point) => !isPointInRing(ring, point))).toEqual([]);
+  expect(createCircle(50.1).filter((point) => isPointInRing(ring, point))).toEqual([]);
+});
