@@ -51,7 +51,13 @@ function getSelectedPath(plan: Plan, selection: Selection | null): Point[] {
 type Props = SvgLayerProps & { plan: Plan; selection: Selection | null; handles: Handle[] };
 
 /** The selection, and whatever a finger can drag. */
-export function HandleLayer({ plan, selection, handles, bounds, ...layerProps }: Props): ReactElement {
+export function HandleLayer({
+  plan,
+  selection,
+  handles,
+  bounds,
+  ...layerProps
+}: Props): ReactElement {
   const { scale, palette } = layerProps;
   const toCanvas = createToCanvas(scale);
   const path = getSelectedPath(plan, selection);
@@ -60,7 +66,12 @@ export function HandleLayer({ plan, selection, handles, bounds, ...layerProps }:
   return (
     <CroppedSvg points={points} scale={scale} bounds={bounds}>
       <Highlight edges={listPathEdges(path)} color={palette.primary} {...layerProps} />
-      <Stroke d={formatPath(ring, toCanvas, true)} color={palette.primary} width={2} palette={palette} />
+      <Stroke
+        d={formatPath(ring, toCanvas, true)}
+        color={palette.primary}
+        width={2}
+        palette={palette}
+      />
       {handles.map(({ kind, point }, index) => (
         <Stroke
           key={index}

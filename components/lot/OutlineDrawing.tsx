@@ -28,7 +28,12 @@ const BADGE_RADIUS = 10;
 const STREET_WIDTH = 22;
 
 /** A chain of sides fitted to its parent. A dashed line shows the gap of one that does not close. */
-export function OutlineDrawing({ paths, marker, accessibilityLabel, margin = 18 }: Props): ReactElement {
+export function OutlineDrawing({
+  paths,
+  marker,
+  accessibilityLabel,
+  margin = 18,
+}: Props): ReactElement {
   const colors = useColors();
   const [{ width, height }, handleLayout] = useViewSize({ width: 0, height: 0 });
   const points = paths.flatMap(({ path }) => path);
@@ -39,21 +44,47 @@ export function OutlineDrawing({ paths, marker, accessibilityLabel, margin = 18 
   const isClosed = points.length > 0 && isSamePoint(ends[0], ends[1]);
   const markerCenter = marker && toCanvas(marker);
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} onLayout={handleLayout} style={styles.frame}>
+    <View
+      accessible
+      role="img"
+      aria-label={accessibilityLabel}
+      onLayout={handleLayout}
+      style={styles.frame}
+    >
       {width > 0 && points.length > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {paths.map(
             ({ path, isStreet }, index) =>
-              isStreet && isClosed && (
-                <Path key={index} d={formatPath(path, toCanvas)} fill="none" stroke={colors.buildingFill} strokeWidth={Math.min(STREET_WIDTH, 1.5 * margin)} />
+              isStreet &&
+              isClosed && (
+                <Path
+                  key={index}
+                  d={formatPath(path, toCanvas)}
+                  fill="none"
+                  stroke={colors.buildingFill}
+                  strokeWidth={Math.min(STREET_WIDTH, 1.5 * margin)}
+                />
               ),
           )}
           {isClosed && <Path d={formatPath(points, toCanvas, true)} fill={colors.lotFill} />}
           {!isClosed && paths.length > 2 && (
-            <Path d={formatPath(ends, toCanvas)} stroke={colors.check} strokeWidth={1.5} strokeDasharray={[4, 4]} />
+            <Path
+              d={formatPath(ends, toCanvas)}
+              stroke={colors.check}
+              strokeWidth={1.5}
+              strokeDasharray={[4, 4]}
+            />
           )}
           {paths.map(({ path, color }, index) => (
-            <Path key={index} d={formatPath(path, toCanvas)} fill="none" stroke={colors[color ?? 'text']} strokeWidth={color ? 3.5 : 1.75} strokeLinecap="round" strokeLinejoin="round" />
+            <Path
+              key={index}
+              d={formatPath(path, toCanvas)}
+              fill="none"
+              stroke={colors[color ?? 'text']}
+              strokeWidth={color ? 3.5 : 1.75}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
           ))}
           {paths.map(({ path, badge, color }, index) => {
             const { x, y } = toCanvas(getPathMidpoint(path).point);
@@ -61,7 +92,14 @@ export function OutlineDrawing({ paths, marker, accessibilityLabel, margin = 18 
               badge !== undefined && (
                 <Fragment key={index}>
                   <Circle cx={x} cy={y} r={BADGE_RADIUS} fill={colors[color ?? 'text']} />
-                  <SvgText x={x} y={y + 4} fill={colors.surface} fontFamily={FONT_FAMILY.semibold} fontSize={11} textAnchor="middle">
+                  <SvgText
+                    x={x}
+                    y={y + 4}
+                    fill={colors.surface}
+                    fontFamily={FONT_FAMILY.semibold}
+                    fontSize={11}
+                    textAnchor="middle"
+                  >
                     {badge}
                   </SvgText>
                 </Fragment>
@@ -69,7 +107,14 @@ export function OutlineDrawing({ paths, marker, accessibilityLabel, margin = 18 
             );
           })}
           {markerCenter && (
-            <Circle cx={markerCenter.x} cy={markerCenter.y} r={6} fill={colors.primary} stroke={colors.surface} strokeWidth={2} />
+            <Circle
+              cx={markerCenter.x}
+              cy={markerCenter.y}
+              r={6}
+              fill={colors.primary}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
           )}
         </Svg>
       )}

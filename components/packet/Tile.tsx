@@ -119,7 +119,13 @@ const useStyles = createStylesHook((colors) => ({
   },
   checkedPage: { borderColor: colors.primary },
   emptyPage: { borderStyle: 'dashed', backgroundColor: 'transparent' },
-  illustration: { width: '82%', height: '84%', justifyContent: 'space-evenly', gap: SPACING.sm, overflow: 'hidden' },
+  illustration: {
+    width: '82%',
+    height: '84%',
+    justifyContent: 'space-evenly',
+    gap: SPACING.sm,
+    overflow: 'hidden',
+  },
   faded: { opacity: 0.45 },
   badge: {
     position: 'absolute',

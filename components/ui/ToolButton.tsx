@@ -17,9 +17,20 @@ export function ToolButton({ label, icon: Icon, isActive, onPress }: Props): Rea
   const colors = useColors();
   const color = isActive ? 'onPrimary' : 'textMuted';
   return (
-    <Touchable aria-label={label} aria-selected={isActive} onPress={() => onPress()} style={[styles.tool, isActive && styles.activeTool]}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={() => onPress()}
+      style={[styles.tool, isActive && styles.activeTool]}
+    >
       <Icon size={20} color={colors[color]} />
-      <Text variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

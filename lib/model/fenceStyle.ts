@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { materialIdSchema } from './takeoffInputs';
 
 /** `standard` is a material's plain form. The catalog lists the variants of each material. */
-export const variantIdSchema = z.enum(['standard', 'board_on_board', 'shadowbox', 'horizontal', 'picket']);
+export const variantIdSchema = z.enum([
+  'standard',
+  'board_on_board',
+  'shadowbox',
+  'horizontal',
+  'picket',
+]);
 const colorIdSchema = z.enum([
   'natural',
   'cedar',

@@ -33,7 +33,9 @@ export function saveNote(plan: Plan, note: Note): EditResult {
   const text = cleanText(note.text);
   if (text === '') return { message: 'Type the note.' };
   if (text.length > MAX_NOTE_LENGTH) {
-    return { message: `A note can have up to ${MAX_NOTE_LENGTH} characters. This has ${text.length}.` };
+    return {
+      message: `A note can have up to ${MAX_NOTE_LENGTH} characters. This has ${text.length}.`,
+    };
   }
   const notes = upsertItem(plan.site.notes, { ...note, text });
   return notes.length > MAX_NOTE_COUNT

@@ -57,7 +57,12 @@ function createFrame(
 
 /** The distances from `ring` to the nearer of front and rear, and of left and right. */
 function describePosition({ site: { lot } }: Plan, ring: Point[], delta: Point): string {
-  const parts = ([['Front', 'Rear'], ['Left', 'Right']] as const).flatMap((sides) => {
+  const parts = (
+    [
+      ['Front', 'Rear'],
+      ['Left', 'Right'],
+    ] as const
+  ).flatMap((sides) => {
     const distances = sides.flatMap((side) => {
       const distanceFt = lot && measureToSide(lot, ring, side);
       return distanceFt === null ? [] : [{ side, distanceFt }];
@@ -143,7 +148,8 @@ function listBoxHandles(context: Context, structure: Structure): Handle[] {
     const { x, y } = subtractPoints(anchor, getStructureCenter(structure));
     const exactDeg = Math.atan2(x, y) / RADIANS_PER_DEGREE;
     const squareDeg = Math.round(exactDeg / 90) * 90;
-    const angleDeg = Math.abs(exactDeg - squareDeg) < SQUARE_SNAP_DEG ? squareDeg : Math.round(exactDeg);
+    const angleDeg =
+      Math.abs(exactDeg - squareDeg) < SQUARE_SNAP_DEG ? squareDeg : Math.round(exactDeg);
     const turnRad = (getStructureAngle(structure) - angleDeg) * RADIANS_PER_DEGREE;
     return { result: rotateStructure(plan, id, turnRad), anchor, readout: `${angleDeg + 0}°` };
   };
@@ -206,7 +212,10 @@ function listYardHandles(context: Context): Handle[] {
 }
 
 /** The structure that `selection` or its corner belongs to. */
-export function findSelectedStructure(plan: Plan, selection: Selection | null): Structure | undefined {
+export function findSelectedStructure(
+  plan: Plan,
+  selection: Selection | null,
+): Structure | undefined {
   if (!selection || selection.kind === 'lotLine') return undefined;
   const structureId = selection.kind === 'corner' ? selection.structureId : selection.id;
   return plan.site.structures.find(({ id }) => id === structureId);

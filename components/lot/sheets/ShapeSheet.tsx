@@ -93,16 +93,24 @@ export function ShapeSheet({ editor, shape }: LotEditorProps & { shape: LotShape
   });
   const [lengthTexts, radiusText] = useWatch({ control, name: ['lengths', 'radius'] });
   const samplesFt = fields.map(({ sampleFt }) => sampleFt);
-  const typedFt = samplesFt.map((sampleFt, index) => sizeSchema.safeParse(lengthTexts[index]).data ?? sampleFt);
+  const typedFt = samplesFt.map(
+    (sampleFt, index) => sizeSchema.safeParse(lengthTexts[index]).data ?? sampleFt,
+  );
   const preview =
-    build(typedFt, radiusSchema.safeParse(radiusText).data ?? 0, options) ?? build(samplesFt, 0, options) ?? [];
+    build(typedFt, radiusSchema.safeParse(radiusText).data ?? 0, options) ??
+    build(samplesFt, 0, options) ??
+    [];
 
   const submitForm = handleSubmit(({ lengths, radius }) => {
     const sides = build(lengths, radius ?? 0, options);
     if (!sides && shape === 'corner') {
-      return setError('radius', { message: 'The radius must be less than the width and the depth.' });
+      return setError('radius', {
+        message: 'The radius must be less than the width and the depth.',
+      });
     }
-    const result = sides ? setShapedLot(plan, sides) : { message: 'The other three sides can’t meet a rear of this length.' };
+    const result = sides
+      ? setShapedLot(plan, sides)
+      : { message: 'The other three sides can’t meet a rear of this length.' };
     if (isRefusal(result)) return setError('lengths.1', result);
     setSelection(editor, null);
     saveLot(editor.job.id, plan, result);
@@ -128,12 +136,26 @@ export function ShapeSheet({ editor, shape }: LotEditorProps & { shape: LotShape
         </FieldPair>
       ))}
       {shape === 'pie' && (
-        <SwitchRow title="The street curves" value={options.isFrontCurved} onChange={(isFrontCurved) => setOptions({ ...options, isFrontCurved })} />
+        <SwitchRow
+          title="The street curves"
+          value={options.isFrontCurved}
+          onChange={(isFrontCurved) => setOptions({ ...options, isFrontCurved })}
+        />
       )}
       {shape === 'corner' && (
         <>
-          <ChoiceGroup label="Side street, as you face the house" options={STREET_SIDE_OPTIONS} value={options.streetSide} onChange={(streetSide) => setOptions({ ...options, streetSide })} />
-          <LengthField control={control} name="radius" label="Radius, if the corner is rounded" placeholder="None" />
+          <ChoiceGroup
+            label="Side street, as you face the house"
+            options={STREET_SIDE_OPTIONS}
+            value={options.streetSide}
+            onChange={(streetSide) => setOptions({ ...options, streetSide })}
+          />
+          <LengthField
+            control={control}
+            name="radius"
+            label="Radius, if the corner is rounded"
+            placeholder="None"
+          />
         </>
       )}
     </Sheet>

@@ -12,7 +12,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { getDistance, translatePoint } from '@/lib/geometry/point';
 import { getPlan } from '@/lib/model/job';
-import { type CornerReference, getCornerName, listOutlineCorners, moveCorner } from '@/lib/plan/cornerEdits';
+import {
+  type CornerReference,
+  getCornerName,
+  listOutlineCorners,
+  moveCorner,
+} from '@/lib/plan/cornerEdits';
 import { SIDE_LENGTH_RANGE } from '@/lib/site/outline';
 import { formatLength } from '@/lib/text/format';
 
@@ -32,7 +37,10 @@ const formSchema = z.object({
   distance: createSizeSchema('a distance', { ...SIDE_LENGTH_RANGE, minFt: 0 }),
 });
 
-export function CornerSheet({ editor, corner }: LotEditorProps & { corner: CornerReference }): ReactElement {
+export function CornerSheet({
+  editor,
+  corner,
+}: LotEditorProps & { corner: CornerReference }): ReactElement {
   const plan = getPlan(editor.job);
   const corners = listOutlineCorners(plan.site, corner.structureId);
   const ring = corner.structureId ? corners : (plan.site.lot?.ring ?? corners);
@@ -53,22 +61,48 @@ export function CornerSheet({ editor, corner }: LotEditorProps & { corner: Corne
       onSave={submitForm}
       footer={
         <>
-          <Button label="Add a corner after it" variant="plain" onPress={() => addCorner(editor, corner)} />
-          <Button label="Remove this corner" variant="destructive" onPress={() => deleteCorner(editor, corner)} />
+          <Button
+            label="Add a corner after it"
+            variant="plain"
+            onPress={() => addCorner(editor, corner)}
+          />
+          <Button
+            label="Remove this corner"
+            variant="destructive"
+            onPress={() => deleteCorner(editor, corner)}
+          />
         </>
       }
     >
       <View style={styles.preview}>
-        <OutlineDrawing paths={[{ path: [...ring, ring[0]] }]} marker={point} margin={8} accessibilityLabel="The corner on its outline" />
+        <OutlineDrawing
+          paths={[{ path: [...ring, ring[0]] }]}
+          marker={point}
+          margin={8}
+          accessibilityLabel="The corner on its outline"
+        />
       </View>
-      <ChoiceGroup label="Move it on the plan" options={DIRECTION_OPTIONS} value={direction} onChange={setDirection} />
-      <LengthField control={control} name="distance" label="Distance" onSubmitEditing={() => submitForm()} />
+      <ChoiceGroup
+        label="Move it on the plan"
+        options={DIRECTION_OPTIONS}
+        value={direction}
+        onChange={setDirection}
+      />
+      <LengthField
+        control={control}
+        name="distance"
+        label="Distance"
+        onSubmitEditing={() => submitForm()}
+      />
     </Sheet>
   );
 }
 
 /** The corners of a structure, or without `structureId` of the lot. */
-export function CornerListSheet({ editor, structureId }: LotEditorProps & { structureId?: string }): ReactElement {
+export function CornerListSheet({
+  editor,
+  structureId,
+}: LotEditorProps & { structureId?: string }): ReactElement {
   const { site } = editor.job.property;
   const corners = listOutlineCorners(site, structureId);
   return (

@@ -15,7 +15,12 @@ import type { Note, Structure, Tree } from '@/lib/model/site';
 import { listOutlineCorners } from '@/lib/plan/cornerEdits';
 import { isRefusal } from '@/lib/plan/editResult';
 import { CANOPY_WIDTH_RANGE, saveNote, saveTree } from '@/lib/plan/markerEdits';
-import { moveStructure, rotateStructure, setStructureSize, STRUCTURE_SIZE_RANGE } from '@/lib/plan/structureEdits';
+import {
+  moveStructure,
+  rotateStructure,
+  setStructureSize,
+  STRUCTURE_SIZE_RANGE,
+} from '@/lib/plan/structureEdits';
 import { getStructureAngle, getStructureBox, STRUCTURE_NAMES } from '@/lib/site/structures';
 import { normalizeMeasurement } from '@/lib/text/parseLength';
 
@@ -24,11 +29,18 @@ import type { LotEditorProps } from '../editor/store';
 import { createSizeSchema, FieldPair, isValueChanged } from './fields';
 import { usePlacementFields } from './usePlacementFields';
 
-function RemoveButton({ editor, itemId }: LotEditorProps & { itemId: string }): ReactElement | null {
+function RemoveButton({
+  editor,
+  itemId,
+}: LotEditorProps & { itemId: string }): ReactElement | null {
   const item = findItem(editor.job.property.site, itemId);
   return (
     item && (
-      <Button label={`Remove the ${item.name.toLowerCase()}`} variant="destructive" onPress={() => deleteItem(editor, itemId)} />
+      <Button
+        label={`Remove the ${item.name.toLowerCase()}`}
+        variant="destructive"
+        onPress={() => deleteItem(editor, itemId)}
+      />
     )
   );
 }
@@ -40,11 +52,20 @@ const structureSchema = z.object({
   depth: createSizeSchema('a depth', STRUCTURE_SIZE_RANGE),
   angle: z
     .string()
-    .transform((text) => Number(normalizeMeasurement(text).replace(/°|deg\w*/, '').replace('−', '-')))
+    .transform((text) =>
+      Number(
+        normalizeMeasurement(text)
+          .replace(/°|deg\w*/, '')
+          .replace('−', '-'),
+      ),
+    )
     .pipe(z.number(ANGLE_MESSAGE).min(-360, ANGLE_MESSAGE).max(360, ANGLE_MESSAGE)),
 });
 
-export function StructureSheet({ editor, structure }: LotEditorProps & { structure: Structure }): ReactElement {
+export function StructureSheet({
+  editor,
+  structure,
+}: LotEditorProps & { structure: Structure }): ReactElement {
   const plan = getPlan(editor.job);
   const { id } = structure;
   const { widthFt, depthFt } = getStructureBox(structure);
@@ -74,7 +95,11 @@ export function StructureSheet({ editor, structure }: LotEditorProps & { structu
       onSave={submitForm}
       footer={
         <>
-          <Button label="Change its outline" variant="plain" onPress={() => setSelection(editor, { kind: 'outline', id })} />
+          <Button
+            label="Change its outline"
+            variant="plain"
+            onPress={() => setSelection(editor, { kind: 'outline', id })}
+          />
           <RemoveButton editor={editor} itemId={id} />
         </>
       }
@@ -84,7 +109,13 @@ export function StructureSheet({ editor, structure }: LotEditorProps & { structu
         <LengthField control={control} name="depth" label="Depth" />
       </FieldPair>
       {placement.fields}
-      <FormField {...LENGTH_INPUT_PROPS} control={control} name="angle" label="Turned clockwise" suffix="°" />
+      <FormField
+        {...LENGTH_INPUT_PROPS}
+        control={control}
+        name="angle"
+        label="Turned clockwise"
+        suffix="°"
+      />
     </Sheet>
   );
 }
@@ -102,13 +133,22 @@ export function TreeSheet({ editor, tree }: LotEditorProps & { tree: Tree }): Re
   const submitForm = handleSubmit(({ width }) => {
     const offset = placement.resolveOffset([tree.point]);
     if (!offset) return;
-    const result = saveTree(plan, { ...tree, canopyWidthFt: width, point: addPoints(tree.point, offset) });
+    const result = saveTree(plan, {
+      ...tree,
+      canopyWidthFt: width,
+      point: addPoints(tree.point, offset),
+    });
     if (applyEdit(editor, result, (message) => setError('width', { message }))) {
       setSelection(editor, { kind: 'item', id: tree.id });
     }
   });
   return (
-    <Sheet title="Tree" onClose={() => closeSheet(editor)} onSave={submitForm} footer={<RemoveButton editor={editor} itemId={tree.id} />}>
+    <Sheet
+      title="Tree"
+      onClose={() => closeSheet(editor)}
+      onSave={submitForm}
+      footer={<RemoveButton editor={editor} itemId={tree.id} />}
+    >
       <LengthField control={control} name="width" label="Width of its branches" />
       {placement.fields}
     </Sheet>
@@ -128,7 +168,12 @@ export function NoteSheet({ editor, note }: LotEditorProps & { note: Note }): Re
     if (applyEdit(editor, result, setError)) setSelection(editor, { kind: 'item', id: note.id });
   };
   return (
-    <Sheet title="Note" onClose={() => closeSheet(editor)} onSave={handleSave} footer={<RemoveButton editor={editor} itemId={note.id} />}>
+    <Sheet
+      title="Note"
+      onClose={() => closeSheet(editor)}
+      onSave={handleSave}
+      footer={<RemoveButton editor={editor} itemId={note.id} />}
+    >
       <Field
         label="Text"
         value={text}

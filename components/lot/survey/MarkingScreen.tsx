@@ -67,7 +67,10 @@ export function MarkingScreen(props: Props): ReactElement {
   const palette = usePalette(false, true);
   const { width, height } = useWindowDimensions();
   const [size, handleLayout] = useViewSize({ width, height: height / 2 });
-  const fittedView = useMemo((): CanvasView => ({ kind: 'fitted', bounds: fitBounds }), [fitBounds]);
+  const fittedView = useMemo(
+    (): CanvasView => ({ kind: 'fitted', bounds: fitBounds }),
+    [fitBounds],
+  );
   const [movedView, setMovedView] = useState<CanvasView | null>(null);
   const view = movedView ?? fittedView;
   const layout = useCanvasLayout(view, { size, insets: NO_INSETS, fitMargins: FIT_MARGINS });
@@ -124,10 +127,20 @@ export function MarkingScreen(props: Props): ReactElement {
     </>
   );
   const undoButton = (
-    <IconButton icon={Undo} accessibilityLabel="Undo" isRepeatable isDisabled={marks.length === 0} onPress={onUndo} />
+    <IconButton
+      icon={Undo}
+      accessibilityLabel="Undo"
+      isRepeatable
+      isDisabled={marks.length === 0}
+      onPress={onUndo}
+    />
   );
   return (
-    <Screen header={<ScreenHeader title={props.title} actions={undoButton} onBack={onBack} />} footer={footer} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={props.title} actions={undoButton} onBack={onBack} />}
+      footer={footer}
+      isScrollable={false}
+    >
       <Stack.Screen options={SCREEN_OPTIONS} />
       <View testID="marking-canvas" onLayout={handleLayout} style={styles.canvas}>
         <PlanCanvas
@@ -140,10 +153,27 @@ export function MarkingScreen(props: Props): ReactElement {
             onActivate: onBack,
           }}
         >
-          <SurveyLayer survey={survey} uri={uri} bounds={layout.drawingBounds} scale={scale} opacity={1} />
+          <SurveyLayer
+            survey={survey}
+            uri={uri}
+            bounds={layout.drawingBounds}
+            scale={scale}
+            opacity={1}
+          />
           <CanvasSvg bounds={layout.drawingBounds}>
-            <Stroke d={formatPath(path, toCanvas)} color={palette.fence} width={2} palette={palette} />
-            <Stroke d={marks.map((mark) => formatCircle(toCanvas(mark), 4)).join('')} color={palette.surface} fill={palette.fence} width={1.5} palette={palette} />
+            <Stroke
+              d={formatPath(path, toCanvas)}
+              color={palette.fence}
+              width={2}
+              palette={palette}
+            />
+            <Stroke
+              d={marks.map((mark) => formatCircle(toCanvas(mark), 4)).join('')}
+              color={palette.surface}
+              fill={palette.fence}
+              width={1.5}
+              palette={palette}
+            />
           </CanvasSvg>
         </PlanCanvas>
         {movedView && (
@@ -155,7 +185,11 @@ export function MarkingScreen(props: Props): ReactElement {
               </Svg>
             </View>
             <FloatingSurface style={styles.fitButton}>
-              <IconButton icon={Maximize} accessibilityLabel="Show the whole page" onPress={() => setMovedView(null)} />
+              <IconButton
+                icon={Maximize}
+                accessibilityLabel="Show the whole page"
+                onPress={() => setMovedView(null)}
+              />
             </FloatingSurface>
           </>
         )}

@@ -86,7 +86,14 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
         }
         clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
       >
-        {survey && surveyUri && (<SurveyLayer survey={survey} uri={surveyUri} bounds={layout.drawingBounds} scale={layout.viewport.scale} />)}
+        {survey && surveyUri && (
+          <SurveyLayer
+            survey={survey}
+            uri={surveyUri}
+            bounds={layout.drawingBounds}
+            scale={layout.viewport.scale}
+          />
+        )}
         <PlotDrawing editor={editor} layout={layout} palette={palette} />
       </PlanCanvas>
       <EditorReadout editor={editor} layout={layout} />

@@ -53,13 +53,11 @@ export function ViewSwitch({ editor, basemap }: EditorProps & { basemap?: Basema
         />
       )}
       {basemap?.toggleImagery && (
-          <IconButton
-            icon={basemap.isImageryVisible ? Grid : Satellite}
-            accessibilityLabel={
-              basemap.isImageryVisible ? 'Show the grid' : 'Show satellite imagery'
-            }
-            onPress={basemap.toggleImagery}
-          />
+        <IconButton
+          icon={basemap.isImageryVisible ? Grid : Satellite}
+          accessibilityLabel={basemap.isImageryVisible ? 'Show the grid' : 'Show satellite imagery'}
+          onPress={basemap.toggleImagery}
+        />
       )}
     </FloatingSurface>
   );

@@ -11,7 +11,9 @@ export async function choosePlat(page: Page, kind: 'photo' | 'PDF') {
   const { width, height } = PIE_PICTURE;
   const platPage = await page.context().newPage();
   await platPage.setViewportSize({ width, height });
-  await platPage.setContent(`<meta name="viewport" content="width=${width}"><body style="margin: 0; line-height: 0">${drawPiePlat()}`);
+  await platPage.setContent(
+    `<meta name="viewport" content="width=${width}"><body style="margin: 0; line-height: 0">${drawPiePlat()}`,
+  );
   const buffer = await (kind === 'photo'
     ? platPage.screenshot({ type: 'jpeg', scale: 'css' })
     : platPage.pdf({ width, height, pageRanges: '1' }));
@@ -24,7 +26,10 @@ export async function choosePlat(page: Page, kind: 'photo' | 'PDF') {
 
 /** Where the picture's `pixel` is on the screen, once the view is at rest. */
 async function locatePixel(page: Page, pixel: Pixel) {
-  const position = { left: `${(100 * pixel.x) / PIE_PICTURE.width}%`, top: `${(100 * pixel.y) / PIE_PICTURE.height}%` };
+  const position = {
+    left: `${(100 * pixel.x) / PIE_PICTURE.width}%`,
+    top: `${(100 * pixel.y) / PIE_PICTURE.height}%`,
+  };
   const survey = page.getByTestId('marking-canvas').getByTestId('survey').filter({ visible: true });
   return survey.evaluate(async (element, style) => {
     const probe = element.appendChild(document.createElement('div'));

@@ -11,8 +11,7 @@ import { createBackYardPlan } from '@/test/fixtures/plans';
 
 const listMessages = (job: Job) =>
   listChecklistItems(job, createMemoryFiles(), {}).map(({ message }) => message);
-const listRequests = (job: Job) =>
-  listMessages(job).filter((text) => text.startsWith('Needed: '));
+const listRequests = (job: Job) => listMessages(job).filter((text) => text.startsWith('Needed: '));
 
 test.each(['gp-park-mi', 'gp-woods-mi'])(
   '%s lists its own form while the packet has ours',
