@@ -11,7 +11,10 @@ export function Switch({ accessibilityLabel, value, onChange }: Props): ReactEle
   const colors = useColors();
   return (
     <NativeSwitch
-      aria-label={accessibilityLabel}
+      // Unlike View, Switch does not translate aria-* props for its native view.
+      accessible
+      accessibilityLabel={accessibilityLabel}
+      accessibilityState={{ checked: value }}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.primary }}
