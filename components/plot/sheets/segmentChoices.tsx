@@ -24,7 +24,7 @@ function listLowEndOptions(segment: PlanSegment): { label: string; value: number
   const [names, direction] =
     Math.abs(x) > Math.abs(y)
       ? [['Left', 'Right'], Math.sign(x)]
-      : [['Bottom', 'Top'], Math.sign(y)];
+      : [['Front', 'Rear'], Math.sign(y)];
   return [
     { label: `${names[0]} end`, value: direction },
     { label: `${names[1]} end`, value: -direction },
