@@ -13,6 +13,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
+const SHEET_TRANSITION_MS = 1000;
+
 type Options = { url?: string; jobs?: Job[]; services?: Partial<Services> };
 
 /** Starts the app at `url` with `jobs` added to storage. Timers are fake from here on. */
@@ -58,4 +60,25 @@ export async function enterText(label: string | RegExp, text: string) {
 export async function readStoredJob(jobId: string): Promise<Job> {
   await advanceTime(0);
   return JSON.parse((await AsyncStorage.getItem(`job:${jobId}`)) ?? 'null');
+}
+
+/** Every stored job and preference, parsed, by storage key, once pending writes have finished. */
+export async function readStorage(): Promise<Record<string, unknown>> {
+  await advanceTime(0);
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return Object.fromEntries(entries.map(([key, text]) => [key, JSON.parse(text ?? 'null')]));
+}
+
+/**
+ * Runs `editDraft` in the topmost sheet and presses its Close button. Asserts that the sheet closes,
+ * and that no stored job or preference has changed.
+ */
+export async function expectCloseToDiscard(editDraft?: () => Promise<unknown>) {
+  const storageBefore = await readStorage();
+  await editDraft?.();
+  const closeButton = screen.getAllByRole('button', { name: 'Close' }).at(-1);
+  fireEvent.press(closeButton);
+  await advanceTime(SHEET_TRANSITION_MS);
+  expect(closeButton).not.toBeOnTheScreen();
+  expect(await readStorage()).toEqual(storageBefore);
 }
