@@ -140,11 +140,11 @@ export function movePlanToCountyLot(plan: Plan, county: CountySite, placement: F
   const structures = moved.site.structures.filter(({ source }) => source === 'user');
   if (lot?.source === 'survey') {
     // A survey is more exact than the county's map, which becomes the outline to return to.
-    const { ring, holes, otherParts, lotLines, neighbors, streets } = county.lot;
+    const { ring, holes, otherParts, lotLines, headingDeg, neighbors, streets } = county.lot;
     const countyOutline = { ring, holes, otherParts, lotLines };
     const site = {
       ...moved.site,
-      lot: { ...lot, headingDeg: undefined, countyOutline, neighbors, streets },
+      lot: { ...lot, headingDeg, countyOutline, neighbors, streets },
       structures: structures.some(isBuilding) ? structures : [...structures, ...county.buildings],
     };
     return { ...moved, site };

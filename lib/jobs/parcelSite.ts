@@ -55,6 +55,7 @@ export function projectCountySite(origin: Origin, outcome: FoundOutcome): County
   const { parcel, streets } = outcome;
   const lot: Lot = {
     source: 'county',
+    headingDeg: origin.headingDeg,
     ring: projectRing(origin, parcel.polygon),
     holes: parcel.holes.map((polygon) => projectRing(origin, polygon)),
     otherParts: parcel.otherParts.map((polygon) => projectRing(origin, polygon)),

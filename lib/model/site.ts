@@ -44,7 +44,7 @@ const lotSchema = outlineSchema.extend({
   source: z.enum(['county', 'survey', 'applicant']),
   /** The county's outline, once the user has corrected or replaced it. */
   countyOutline: outlineSchema.optional(),
-  /** The compass bearing of the plane's +y axis, when a plat's bearings or the user gave it. */
+  /** The compass bearing of the plane's +y axis, from the county's map, a plat or the user. */
   headingDeg: z.number().optional(),
   plat: platSchema.optional(),
   neighbors: z.array(z.object({ siteAddress: z.string().nullable(), ring: ringSchema })),

@@ -193,7 +193,7 @@ const OTHER_ROLE_PENALTY_FT = 5;
 export function restoreCountyOutline(plan: Plan): Plan {
   const { lot, easements: oldEasements } = plan.site;
   if (!lot?.countyOutline) return plan;
-  const { countyOutline, neighbors, streets } = lot;
+  const { countyOutline, headingDeg, neighbors, streets } = lot;
   const countySides = listSides(countyOutline);
   const sides = [...countySides];
   const oldSides = listSides(lot, oldEasements);
@@ -223,7 +223,7 @@ export function restoreCountyOutline(plan: Plan): Plan {
   }
   const { easements, ...outline } = joinSides(sides);
   return updateSite(plan, {
-    lot: { ...countyOutline, ...outline, source: 'county', neighbors, streets },
+    lot: { ...countyOutline, ...outline, source: 'county', headingDeg, neighbors, streets },
     easements,
   });
 }

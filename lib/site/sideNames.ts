@@ -1,5 +1,5 @@
 import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
-import { getLeftNormal, getPointAtFraction } from '@/lib/geometry/segment';
+import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { Lot } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
@@ -27,11 +27,38 @@ export function getLotSide(lot: Lot, lotLineIndex: number): LotSide {
   return listLotSides(lot)[lotLineIndex];
 }
 
-const FRONTLESS_SIDE_NAMES = { Front: 'Bottom', Left: 'Left', Right: 'Right', Rear: 'Top' };
+const COMPASS_NAMES = [
+  'North',
+  'Northeast',
+  'East',
+  'Southeast',
+  'South',
+  'Southwest',
+  'West',
+  'Northwest',
+];
+const COMPASS_STEP_DEG = 360 / COMPASS_NAMES.length;
+/** Clockwise from the plane's +y axis. */
+const SIDE_BEARINGS_DEG: Record<LotSide, number> = { Rear: 0, Right: 90, Front: 180, Left: 270 };
+const RELATIVE_NAMES = { Front: 'Near', Left: 'Left', Right: 'Right', Rear: 'Far' };
 
-/** With no front lot line there is no rear either, so both are named as the plan shows them. */
+/**
+ * A lot with no front lot line has no rear either. Its sides take compass names or, while north is
+ * unknown, names relative to the plan's reader.
+ */
 export function getSideName(lot: Lot | null, side: LotSide): string {
-  return lot && getFrontFrame(lot) ? side : FRONTLESS_SIDE_NAMES[side];
+  if (!lot || getFrontFrame(lot)) return side;
+  if (lot.headingDeg === undefined) return RELATIVE_NAMES[side];
+  const stepCount = Math.round((lot.headingDeg + SIDE_BEARINGS_DEG[side]) / COMPASS_STEP_DEG);
+  return COMPASS_NAMES.at(stepCount % COMPASS_NAMES.length)!;
+}
+
+/** The name of the end that `segment` runs toward: "Left", "Rear", "North". */
+export function getEndName(lot: Lot | null, { start, end }: Segment): string {
+  const { xAxis } = (lot && getFrontFrame(lot)) ?? PLANE_FRAME;
+  const { x, y } = toFrame({ origin: start, xAxis }, end);
+  const [sideways, lengthways] = [x < 0 ? 'Left' : 'Right', y < 0 ? 'Front' : 'Rear'] as const;
+  return getSideName(lot, Math.abs(x) > Math.abs(y) ? sideways : lengthways);
 }
 
 /** The side, numbered when several lot lines share it: "Front", "Rear 1", "Rear 2". */

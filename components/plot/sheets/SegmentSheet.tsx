@@ -191,6 +191,7 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
           />
           {draftSegment.elevationChangeFt !== 0 && (
             <SlopeChoices
+              lot={plan.site.lot}
               segment={draftSegment}
               onChangeSign={setSlopeSign}
               onChangeMethod={(slopeMethod) => choose({ slopeMethod })}

@@ -4,7 +4,9 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { getDirection } from '@/lib/geometry/segment';
+import type { Segment } from '@/lib/geometry/segment';
+import type { Lot } from '@/lib/model/site';
+import { getEndName } from '@/lib/site/sideNames';
 import { MATERIALS } from '@/lib/model/catalog';
 import type { SlopeMethod } from '@/lib/model/plan';
 import type { MaterialId } from '@/lib/model/takeoffInputs';
@@ -18,32 +20,37 @@ const SLOPE_METHOD_OPTIONS = [
 
 const MATERIAL_OPTIONS = MATERIALS.map(({ id, name }) => ({ label: name, value: id }));
 
-/** The segment's two ends as they lie on the plan. The value is the sign of `elevationChangeFt`. */
-function listLowEndOptions(segment: PlanSegment): { label: string; value: number }[] {
-  const { x, y } = getDirection(segment);
-  const [names, direction] =
-    Math.abs(x) > Math.abs(y)
-      ? [['Left', 'Right'], Math.sign(x)]
-      : [['Front', 'Rear'], Math.sign(y)];
-  return [
-    { label: `${names[0]} end`, value: direction },
-    { label: `${names[1]} end`, value: -direction },
+/** The segment's two ends. The value is the sign of `elevationChangeFt` when that end is the lower. */
+function listLowEndOptions(
+  lot: Lot | null,
+  { start, end }: Segment,
+): { label: string; value: number }[] {
+  const options = [
+    { label: `${getEndName(lot, { start: end, end: start })} end`, value: 1 },
+    { label: `${getEndName(lot, { start, end })} end`, value: -1 },
   ];
+  return options.sort((a, b) => a.label.localeCompare(b.label));
 }
 
 type SlopeProps = {
+  lot: Lot | null;
   /** With the draft's slope. */
   segment: PlanSegment;
   onChangeSign: (sign: number) => void;
   onChangeMethod: (slopeMethod: SlopeMethod) => void;
 };
 
-export function SlopeChoices({ segment, onChangeSign, onChangeMethod }: SlopeProps): ReactElement {
+export function SlopeChoices({
+  lot,
+  segment,
+  onChangeSign,
+  onChangeMethod,
+}: SlopeProps): ReactElement {
   return (
     <>
       <ChoiceGroup
-        label="Lower end, on the plan"
-        options={listLowEndOptions(segment)}
+        label="Lower end"
+        options={listLowEndOptions(lot, segment)}
         value={Math.sign(segment.elevationChangeFt)}
         onChange={onChangeSign}
       />

@@ -1,11 +1,9 @@
-import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
 import { describeStyle } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
 import { getGateStyle } from '@/lib/plan/gates';
 import { type GateSummary, getGatePosition } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
-import { getFrontFrame } from '@/lib/site/lotLines';
-import { getSideName } from '@/lib/site/sideNames';
+import { getEndName } from '@/lib/site/sideNames';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { roundNumber } from '@/lib/utils/numbers';
 
@@ -48,15 +46,11 @@ function describeGate({ gate, swingText }: GateSummary): string {
   return `${formatFeet(gate.widthFt)} ${gate.kind}, ${swingText}`;
 }
 
-/** "3.0 ft from the left end of A": the nearer end, named as seen from the street. */
+/** "3.0 ft from the left end of A": the distance from the nearer end. */
 function describeGatePosition({ site }: Plan, summary: GateSummary): string {
   const { segment } = summary;
   const { nearEnd, farEnd, offsetFt } = getGatePosition(summary);
-  const { xAxis } = (site.lot && getFrontFrame(site.lot)) ?? PLANE_FRAME;
-  const { x, y } = toFrame({ origin: farEnd, xAxis }, nearEnd);
-  const [sideways, lengthways] = [x < 0 ? 'Left' : 'Right', y < 0 ? 'Front' : 'Rear'] as const;
-  const side = Math.abs(x) > Math.abs(y) ? sideways : lengthways;
-  const endName = getSideName(site.lot, side).toLowerCase();
+  const endName = getEndName(site.lot, { start: farEnd, end: nearEnd }).toLowerCase();
   const distanceText = offsetFt > 0 ? `${formatLength(offsetFt)} from` : 'at';
   return `${distanceText} the ${endName} end of ${segment.label || 'the existing fence'}`;
 }
