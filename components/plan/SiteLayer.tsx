@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
 import { formatCircle, formatPath } from '@/lib/drawing/paths';
-import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
+import { buildSiteGeometry, clipYardLine } from '@/lib/drawing/siteGeometry';
 import { createToCanvas } from '@/lib/drawing/viewport';
 import type { Point } from '@/lib/geometry/point';
 import type { Lot, Site, Structure } from '@/lib/model/site';
@@ -67,7 +67,9 @@ function Zones({ site, sightTriangles, scale, palette }: Props): ReactElement {
     { rings: sightTriangles, fill: palette.check, opacity: 0.16 },
     { rings: easements.map(({ ring }) => ring), fill: palette.textMuted, opacity: 0.16 },
   ];
-  const yardLines = [...frontYards, ...streetSideYards].map((yard) => yard.line);
+  const yardLines = [...frontYards, ...streetSideYards].flatMap(({ line }) =>
+    clipYardLine(site, line),
+  );
   const easementLines = easements.map(({ innerPath }) => innerPath);
   return (
     <>

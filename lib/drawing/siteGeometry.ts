@@ -1,7 +1,9 @@
+import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { getPathLength, getPathMidpoint } from '@/lib/geometry/path';
 import { type Point, translatePoint } from '@/lib/geometry/point';
-import { getInteriorPoint } from '@/lib/geometry/polygon';
+import { getInteriorPoint, listPathEdges } from '@/lib/geometry/polygon';
 import type { Easement, Lot, LotLine, Note, Site, Structure, Tree } from '@/lib/model/site';
+import { chainSegments } from '@/lib/plan/fencePaths';
 import { getLotLinePath, getLotLineStrip } from '@/lib/site/lotLines';
 import { getLotLineName } from '@/lib/site/sideNames';
 import { STRUCTURE_NAMES } from '@/lib/site/structures';
@@ -80,3 +82,11 @@ export const buildSiteGeometry = memoizeByReference(
     notes,
   }),
 );
+
+/** The parts of a yard's `line` that are inside the lot. On a concave lot the line leaves and re-enters it. */
+export function clipYardLine({ lot }: Site, line: Point[]): Point[][] {
+  const edges = listPathEdges(line);
+  return lot
+    ? chainSegments(edges.flatMap((edge) => splitSegmentByRing(edge, lot.ring).inside))
+    : [];
+}

@@ -10,7 +10,7 @@ import { computeYardZones } from '@/lib/site/yardZones';
 import { formatPath } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
-import { buildSiteGeometry } from '../siteGeometry';
+import { buildSiteGeometry, clipYardLine } from '../siteGeometry';
 import type { Annotator } from './annotator';
 import { PAINTS, STRUCTURE_PAINTS } from './paints';
 import type { View } from './view';
@@ -84,7 +84,9 @@ export function drawSite(
     ...easements.map(({ ring }) => drawRing(ring, { fill: PRINT_COLORS.easement })),
     ...drawStructures(false),
     ...easements.map(({ innerPath }) => drawPath(innerPath, PAINTS.easement)),
-    ...listYards(site).map(({ line }) => drawPath(line, PAINTS.yardLine)),
+    ...listYards(site)
+      .flatMap(({ line }) => clipYardLine(site, line))
+      .map((path) => drawPath(path, PAINTS.yardLine)),
     ...sightTriangles.map((ring) => drawRing(ring, PAINTS.sightTriangle)),
     ...trees.flatMap(({ tree, ring }): Shape[] => {
       const { x, y } = toCanvas(tree.point);

@@ -1,6 +1,6 @@
 import { buildFenceGeometry, getPlanBounds } from '@/lib/drawing/fenceGeometry';
 import { formatPath, formatSegmentsPath } from '@/lib/drawing/paths';
-import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
+import { buildSiteGeometry, clipYardLine } from '@/lib/drawing/siteGeometry';
 import { drawPlanThumbnail } from '@/lib/drawing/thumbnail';
 import { listPathEdges } from '@/lib/geometry/polygon';
 import { findSwingObstacle } from '@/lib/plan/gateSwing';
@@ -126,4 +126,13 @@ describe('thumbnail', () => {
   test('is blank for an empty plan', () => {
     expect(drawPlanThumbnail(EMPTY_PLAN, { width: 100, height: 100, palette }).shapes).toEqual([]);
   });
+});
+
+test('a yard line is not drawn across a notch in the lot', () => {
+  const ring = parsePoints('0,0 60,0 60,50 40,50 40,10 20,10 20,50 0,50');
+  const site = createSite({ lot: { ...createLot(), ring } });
+
+  const paths = clipYardLine(site, parsePoints('0,25 60,25'));
+
+  expect(paths.map(formatPoints)).toEqual(['0,25 20,25', '40,25 60,25']);
 });
