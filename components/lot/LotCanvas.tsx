@@ -2,16 +2,20 @@ import { memo, type ReactElement, useMemo } from 'react';
 import { G } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { DragReadout } from '@/components/plan/canvas/DragReadout';
-import { PlanCanvas } from '@/components/plan/canvas/PlanCanvas';
+import { EditorCanvas } from '@/components/plan/canvas/EditorCanvas';
+import { openSheet } from '@/components/plan/editor';
 import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { FenceLayer } from '@/components/plan/FenceLayer';
 import { GridLayer } from '@/components/plan/GridLayer';
 import { LabelLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
-import { type Palette, type SvgLayerProps, usePalette } from '@/components/plan/palette';
+import {
+  hasBasemap,
+  type Palette,
+  type SvgLayerProps,
+  usePalette,
+} from '@/components/plan/palette';
 import { CanvasSvg, Highlight, Stroke } from '@/components/plan/primitives';
 import { SiteLayer } from '@/components/plan/SiteLayer';
-import { SurveyLayer } from '@/components/plan/SurveyLayer';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { formatPath } from '@/lib/drawing/paths';
 import { createToCanvas } from '@/lib/drawing/viewport';
@@ -21,7 +25,6 @@ import { isRefusal } from '@/lib/plan/editResult';
 import { listOutsideParts } from '@/lib/rules/outsideLot';
 
 import { createCanvasHandlers } from './editor/canvasHandlers';
-import { openSheet } from './editor/commands';
 import { buildScene } from './editor/scene';
 import type { LotEditorProps } from './editor/store';
 import { HandleLayer } from './HandleLayer';
@@ -58,28 +61,18 @@ function SiteSvg({ plan, bounds, ...layerProps }: SvgLayerProps & { plan: Plan }
   );
 }
 
-type Props = LotEditorProps & { layout: CanvasLayout; surveyUri: string | null };
+type DrawingProps = LotEditorProps & { layout: CanvasLayout; palette: Palette };
 
-function LotDrawing({
-  editor,
-  layout,
-  surveyUri,
-  palette,
-}: Props & { palette: Palette }): ReactElement {
+function LotDrawing({ editor, layout, palette }: DrawingProps): ReactElement {
   const selection = useStore(editor.store, (state) => state.selection);
   const draft = useStore(editor.store, (state) => state.dragFrame?.result);
   const job = draft && !isRefusal(draft) ? replacePlan(editor.job, draft) : editor.job;
   const plan = getPlan(job);
-  const { survey } = plan.site;
   const { handles, labels } = buildScene(job, selection, layout, useLabelFontScale());
   const layerProps = { bounds: layout.drawingBounds, scale: layout.viewport.scale, palette };
   return (
     <>
-      {survey && surveyUri ? (
-        <SurveyLayer survey={survey} uri={surveyUri} {...layerProps} />
-      ) : (
-        <GridSvg {...layerProps} />
-      )}
+      {!hasBasemap(palette) && <GridSvg {...layerProps} />}
       <SiteSvg plan={plan} {...layerProps} />
       <HandleLayer plan={plan} selection={selection} handles={handles} {...layerProps} />
       <LabelLayer labels={labels} bounds={layerProps.bounds} palette={palette} />
@@ -87,14 +80,10 @@ function LotDrawing({
   );
 }
 
-function LotReadout({ editor, layout }: Omit<Props, 'surveyUri'>): ReactElement | null {
-  const frame = useStore(editor.store, (state) => state.dragFrame);
-  return frame && <DragReadout anchor={frame.anchor} readout={frame.readout} layout={layout} />;
-}
+type Props = LotEditorProps & { layout: CanvasLayout; surveyUri: string | null };
 
 /** Its basemap is the grid or the user's survey. Google's terms forbid tracing from imagery. */
-export function LotCanvas(props: Props): ReactElement {
-  const { editor, layout, surveyUri } = props;
+export function LotCanvas({ editor, layout, surveyUri }: Props): ReactElement {
   const palette = usePalette(false, surveyUri !== null);
   const fontScale = useLabelFontScale();
   const selection = useStore(editor.store, (state) => state.selection);
@@ -103,20 +92,19 @@ export function LotCanvas(props: Props): ReactElement {
     [editor, selection, layout, fontScale],
   );
   return (
-    <>
-      <PlanCanvas
-        layout={layout}
-        handlers={handlers}
-        palette={palette}
-        accessibility={{
-          label: 'Lot drawing',
-          hint: 'Opens the list of lot lines and structures',
-          onActivate: () => openSheet(editor, { kind: 'list' }),
-        }}
-      >
-        <LotDrawing {...props} palette={palette} />
-      </PlanCanvas>
-      <LotReadout editor={editor} layout={layout} />
-    </>
+    <EditorCanvas
+      editor={editor}
+      surveyUri={surveyUri}
+      layout={layout}
+      handlers={handlers}
+      palette={palette}
+      accessibility={{
+        label: 'Lot drawing',
+        hint: 'Opens the list of lot lines and structures',
+        onActivate: () => openSheet(editor, { kind: 'list' }),
+      }}
+    >
+      <LotDrawing editor={editor} layout={layout} palette={palette} />
+    </EditorCanvas>
   );
 }

@@ -1,3 +1,4 @@
+import { fitToPlan, getFitBounds } from '@/components/plan/editor';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -23,8 +24,7 @@ import { BOTTOM_DOCK_HEIGHT, DOCK_OVERLAP, SIDE_DOCK_WIDTH, useDockPadding } fro
 import { TOP_BAR_HEIGHT } from './chrome/TopBar';
 import { usePrompt } from './chrome/usePrompt';
 import { VIEW_SWITCH_WIDTH, ViewSwitch } from './chrome/ViewSwitch';
-import { fitToPlan } from './editor/commands';
-import { type EditorProps, getFitBounds } from './editor/store';
+import type { EditorProps } from './editor/store';
 
 const EDGE_MARGIN = SPACING.sm;
 const PROMPT_HEIGHT = 48;

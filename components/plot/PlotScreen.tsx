@@ -1,3 +1,4 @@
+import { fitToPlan } from '@/components/plan/editor';
 import { Stack } from 'expo-router';
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { useIsWide } from '@/lib/theme/hooks';
 
 import { BottomDock, SideDock } from './chrome/Dock';
 import { TopBar } from './chrome/TopBar';
-import { fitToPlan, selectTool, setSelection } from './editor/commands';
+import { selectTool, setSelection } from './editor/commands';
 import { createEditorStore, type Editor, type EditorProps } from './editor/store';
 import { useRouteRequests } from './editor/useRouteRequests';
 import { PlanWorkspace } from './PlanWorkspace';

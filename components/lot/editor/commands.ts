@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-
-import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
+import type { JobScreenName } from '@/components/navigation/routes';
+import { closeSheet, fitToPlan, openJobScreen as pushJobScreen } from '@/components/plan/editor';
 import { showToast } from '@/components/ui/Toast';
 import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
@@ -16,33 +15,22 @@ import { removeSiteItem } from '@/lib/plan/markerEdits';
 import { addStructure } from '@/lib/plan/structureEdits';
 import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
 
-import { getFitBounds, type LotEditor, type Selection, type SheetRequest } from './store';
+import type { LotEditor, Selection, SheetRequest } from './store';
 
-export function openSheet({ store }: LotEditor, sheet: SheetRequest): void {
-  store.setState({ sheet });
-}
-
-export function closeSheet({ store }: LotEditor): void {
-  store.setState({ sheet: null });
-}
+export { closeSheet, fitToPlan, openSheet } from '@/components/plan/editor';
 
 export function setSelection({ store }: LotEditor, selection: Selection | null): void {
   store.setState({ selection, sheet: null });
 }
 
-export function fitToPlan({ job, store }: LotEditor, plan = getPlan(job)): void {
-  store.setState({ view: { kind: 'fitted', bounds: getFitBounds(plan) } });
-}
-
+/** Fits the view first, because the screen may replace the lot, which only a fitted view follows. */
 export function openJobScreen(
   editor: LotEditor,
   screenName: JobScreenName,
   params?: Record<string, string>,
 ): void {
-  setSelection(editor, null);
-  // The screen may replace the lot, which a fitted view then follows.
   fitToPlan(editor);
-  router.navigate(getJobHref(editor.job.id, screenName, params));
+  pushJobScreen(editor, screenName, params);
 }
 
 /** Saves `result` as one undo step and closes the sheet, or passes its message to `onRefusal`. */

@@ -22,7 +22,9 @@ const ZOOM_FACTOR = 2;
 export type CanvasView =
   | { kind: 'fitted'; bounds: Bounds }
   | { kind: 'zoomed'; base: CanvasView; center?: Point }
-  | { kind: 'manual'; viewport: Viewport };
+  | { kind: 'manual'; viewport: Viewport }
+  /** Set by a button, so the view animates to it. */
+  | { kind: 'stepped'; viewport: Viewport };
 
 export type CanvasFrame = {
   size: Size;
@@ -45,7 +47,7 @@ export type CanvasLayout = CanvasFrame & {
 
 function resolveViewport(view: CanvasView, frame: CanvasFrame): Viewport {
   const { size, insets, fitMargins, maxFitScale } = frame;
-  if (view.kind === 'manual') return view.viewport;
+  if (view.kind === 'manual' || view.kind === 'stepped') return view.viewport;
   if (view.kind === 'zoomed') {
     const base = resolveViewport(view.base, frame);
     const center = view.center ?? convertViewToPlan(base, size, getInsetCenter(size, insets));

@@ -1,17 +1,14 @@
+import { openSheet } from '@/components/plan/editor';
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { DragReadout } from '@/components/plan/canvas/DragReadout';
-import { PlanCanvas } from '@/components/plan/canvas/PlanCanvas';
+import { EditorCanvas } from '@/components/plan/canvas/EditorCanvas';
 import type { CanvasHandlers, CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
-import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { useLabelFontScale } from '@/components/plan/LabelLayer';
 import { usePalette } from '@/components/plan/palette';
-import { SurveyLayer } from '@/components/plan/SurveyLayer';
 import { getPlan } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
-import { openSheet } from '../editor/commands';
 import { beginDrag, beginHold, endDrag, endHold, updateDrag } from '../editor/drags';
 import { listFenceDragTargets } from '../editor/fenceDrags';
 import type { EditorProps } from '../editor/store';
@@ -20,14 +17,6 @@ import { ATTRIBUTION_HEIGHT, MapLayer } from './MapLayer';
 import { PlotDrawing } from './PlotDrawing';
 import { buildScene, type SceneLayout } from './scene';
 import type { Basemap } from './useImagery';
-
-function EditorReadout({
-  editor,
-  layout,
-}: EditorProps & { layout: CanvasLayout }): ReactElement | null {
-  const readout = useStore(editor.store, (state) => state.dragFrame ?? state.heldItem);
-  return readout && <DragReadout {...readout} layout={layout} />;
-}
 
 type Props = EditorProps & {
   layout: SceneLayout;
@@ -41,7 +30,6 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
   const { playSnapHaptic } = useServices();
   const { map, isImageryVisible, surveyUri } = basemap;
   const palette = usePalette(isImageryVisible, Boolean(surveyUri));
-  const { survey } = editor.job.property.site;
   const fontScale = useLabelFontScale();
   const selection = useStore(editor.store, (state) => state.selection);
 
@@ -64,39 +52,30 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
   }, [editor, selection, layout, fontScale, playSnapHaptic]);
 
   return (
-    <>
-      <PlanCanvas
-        layout={layout}
-        handlers={handlers}
-        palette={palette}
-        accessibility={{
-          label: 'Fence drawing',
-          hint: 'Opens the list of segments and gates',
-          onActivate: () => openSheet(editor, { kind: 'segments' }),
-        }}
-        renderBasemap={(liveViewport) =>
-          map && (
-            <MapLayer
-              map={map}
-              padding={mapPadding}
-              initialViewport={layout.viewport}
-              liveViewport={liveViewport}
-            />
-          )
-        }
-        clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
-      >
-        {survey && surveyUri && (
-          <SurveyLayer
-            survey={survey}
-            uri={surveyUri}
-            bounds={layout.drawingBounds}
-            scale={layout.viewport.scale}
+    <EditorCanvas
+      editor={editor}
+      surveyUri={surveyUri}
+      layout={layout}
+      handlers={handlers}
+      palette={palette}
+      accessibility={{
+        label: 'Fence drawing',
+        hint: 'Opens the list of segments and gates',
+        onActivate: () => openSheet(editor, { kind: 'segments' }),
+      }}
+      renderBasemap={(liveViewport) =>
+        map && (
+          <MapLayer
+            map={map}
+            padding={mapPadding}
+            initialViewport={layout.viewport}
+            liveViewport={liveViewport}
           />
-        )}
-        <PlotDrawing editor={editor} layout={layout} palette={palette} />
-      </PlanCanvas>
-      <EditorReadout editor={editor} layout={layout} />
-    </>
+        )
+      }
+      clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
+    >
+      <PlotDrawing editor={editor} layout={layout} palette={palette} />
+    </EditorCanvas>
   );
 }

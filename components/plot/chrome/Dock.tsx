@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -12,7 +13,6 @@ import { describeFence } from '@/lib/plan/fenceSummary';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import { openSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { FenceSettings } from '../sheets/FenceSettings';
 import { NEXT_STEPS_HEIGHT, NextSteps } from './NextSteps';

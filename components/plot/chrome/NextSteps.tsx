@@ -1,3 +1,4 @@
+import { openJobScreen } from '@/components/plan/editor';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,7 @@ import { listNewSegments } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { formatCount } from '@/lib/text/format';
 
-import { fenceBackYard, openJobScreen } from '../editor/commands';
+import { fenceBackYard } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
 export const NEXT_STEPS_HEIGHT = 48;

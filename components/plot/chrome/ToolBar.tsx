@@ -1,3 +1,4 @@
+import { openJobScreen } from '@/components/plan/editor';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import DoorOpen from 'lucide-react-native/icons/door-open';
@@ -10,7 +11,7 @@ import { useStore } from 'zustand';
 import { Row } from '@/components/ui/Stack';
 import { TOOL_BUTTON_HEIGHT, ToolButton } from '@/components/ui/ToolButton';
 
-import { openJobScreen, selectTool } from '../editor/commands';
+import { selectTool } from '../editor/commands';
 import type { EditorProps, Tool } from '../editor/store';
 
 export const TOOL_BAR_HEIGHT = TOOL_BUTTON_HEIGHT;

@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement } from 'react';
@@ -18,7 +19,7 @@ import { formatCount, formatNumber } from '@/lib/text/format';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, TEXT_STYLES } from '@/lib/theme/tokens';
 
-import { openSheet, setSelection } from '../editor/commands';
+import { setSelection } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
 export const TOP_BAR_HEIGHT = 60;

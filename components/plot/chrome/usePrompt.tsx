@@ -1,3 +1,4 @@
+import { openJobScreen } from '@/components/plan/editor';
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,7 +9,6 @@ import { evaluateRules } from '@/lib/rules/evaluateRules';
 import { useIsOnline } from '@/lib/services/useIsOnline';
 import { usePreference } from '@/lib/storage/preferences';
 
-import { openJobScreen } from '../editor/commands';
 import { createPrompt } from '../editor/prompts';
 import type { Editor } from '../editor/store';
 import { IS_DRAWING_HINT_DISMISSED } from '../preferences';

@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import { useState } from 'react';
 
 import type { ActionBarProps } from '@/components/ui/ActionBar';
@@ -5,7 +6,6 @@ import { getPlan } from '@/lib/model/job';
 import { findSiteCheck, listSiteChecks } from '@/lib/plan/siteChecks/listSiteChecks';
 import { describeSiteCheck } from '@/lib/plan/siteChecks/siteCheck';
 
-import { openSheet } from '../editor/commands';
 import type { Editor, EditorState } from '../editor/store';
 
 /**

@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
-
-import { getJobHref, type JobScreenName } from '@/components/navigation/routes';
+import { openJobScreen, openSheet } from '@/components/plan/editor';
 import { showToast } from '@/components/ui/Toast';
 import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { editPlan } from '@/lib/jobs/history';
@@ -12,14 +10,7 @@ import { describeChangedLengths } from '@/lib/plan/fixedLengths';
 import { findPost } from '@/lib/plan/segments';
 import { getProposalLimits } from '@/lib/rules/proposalLimits';
 
-import {
-  type Editor,
-  getFitBounds,
-  type Selection,
-  type SheetRequest,
-  type Tool,
-  type ViewMode,
-} from './store';
+import type { Editor, Selection, Tool, ViewMode } from './store';
 
 /** Tools work on the plan, so this also leaves the yard view. */
 export function selectTool({ store }: Editor, tool: Tool): void {
@@ -32,28 +23,6 @@ export function selectViewMode({ store }: Editor, viewMode: ViewMode): void {
 
 export function setSelection({ store }: Editor, selection: Selection | null): void {
   store.setState({ selection });
-}
-
-export function openSheet({ store }: Editor, sheet: SheetRequest): void {
-  store.setState({ sheet });
-}
-
-export function closeSheet({ store }: Editor): void {
-  store.setState({ sheet: null });
-}
-
-export function fitToPlan({ store, job }: Editor, plan = getPlan(job)): void {
-  store.setState({ view: { kind: 'fitted', bounds: getFitBounds(plan) } });
-}
-
-/** Resets the tool first, so that this screen does not consume Android's back action on the next. */
-export function openJobScreen(
-  editor: Editor,
-  screenName: JobScreenName,
-  params?: Record<string, string>,
-): void {
-  editor.store.setState({ tool: 'post', selection: null, checkId: null, sheet: null });
-  router.navigate(getJobHref(editor.job.id, screenName, params));
 }
 
 export function openLotLine(editor: Editor, lotLineIndex: number): void {

@@ -1,3 +1,4 @@
+import { openJobScreen, openSheet } from '@/components/plan/editor';
 import type { ActionBarProps } from '@/components/ui/ActionBar';
 import { getPlan } from '@/lib/model/job';
 import { computeLayout } from '@/lib/plan/layout';
@@ -8,7 +9,7 @@ import { getStreetLine } from '@/lib/text/address';
 import { formatCount, formatFeet } from '@/lib/text/format';
 
 import { dismissDrawingHint } from '../preferences';
-import { openJobScreen, openLotLine, openSheet, selectTool } from './commands';
+import { openLotLine, selectTool } from './commands';
 import { createSelectionActions } from './selectionActions';
 import type { Editor, EditorState } from './store';
 

@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import Trash from 'lucide-react-native/icons/trash';
 
 import type { Action, ActionBarProps } from '@/components/ui/ActionBar';
@@ -17,7 +18,7 @@ import {
 } from '@/lib/plan/segments';
 import { snapToSegment } from '@/lib/plan/snapping';
 
-import { applyDeletion, applyEdit, openSheet, setSelection } from './commands';
+import { applyDeletion, applyEdit, setSelection } from './commands';
 import type { Editor, Selection } from './store';
 
 function createDeleteAction(label: string, onPress: () => void): Action {

@@ -2,11 +2,9 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Readout } from '@/components/plan/canvas/DragReadout';
 import type { CanvasView } from '@/components/plan/canvas/useCanvasLayout';
-import { getPlanBounds } from '@/lib/drawing/fenceGeometry';
-import type { Bounds } from '@/lib/geometry/bounds';
+import { getFitBounds, type PlanEditor } from '@/components/plan/editor';
 import type { Point } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
-import type { Job } from '@/lib/model/job';
 import type { Gate, Plan } from '@/lib/model/plan';
 import type { YardProposal } from '@/lib/plan/backYard';
 
@@ -62,15 +60,8 @@ export type EditorState = {
   view: CanvasView;
 };
 
-/** The saved job, and the state of its Plot screen, which is not saved. */
-export type Editor = { job: Job; store: StoreApi<EditorState> };
+export type Editor = PlanEditor<EditorState>;
 export type EditorProps = { editor: Editor };
-
-const EMPTY_PLAN_BOUNDS: Bounds = { minX: -10, minY: -10, maxX: 50, maxY: 60 };
-
-export function getFitBounds(plan: Plan): Bounds {
-  return getPlanBounds(plan) ?? EMPTY_PLAN_BOUNDS;
-}
 
 export function createEditorStore(plan: Plan): StoreApi<EditorState> {
   return createStore<EditorState>(() => ({

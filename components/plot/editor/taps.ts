@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import type { CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
 import { showToast } from '@/components/ui/Toast';
 import { findLabelAt } from '@/lib/drawing/canvasLabels';
@@ -17,7 +18,7 @@ import { snapPoint } from '@/lib/plan/snapping';
 import { getLotLineOffset } from '@/lib/rules/limits';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
-import { applyEdit, openLotLine, openSheet, setSelection } from './commands';
+import { applyEdit, openLotLine, setSelection } from './commands';
 import { getActivePost } from './selection';
 import type { Editor, Selection, Tool } from './store';
 

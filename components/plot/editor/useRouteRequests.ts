@@ -1,3 +1,4 @@
+import { fitToPlan } from '@/components/plan/editor';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -7,7 +8,7 @@ import { listSegments } from '@/lib/plan/segments';
 import { findSiteCheck } from '@/lib/plan/siteChecks/listSiteChecks';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 
-import { fitToPlan, selectTool } from './commands';
+import { selectTool } from './commands';
 import type { Editor } from './store';
 
 type RouteParams = { checkId?: string };

@@ -1,3 +1,4 @@
+import { fitToPlan, openSheet } from '@/components/plan/editor';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +10,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { getPlan } from '@/lib/model/job';
 import { addSegment } from '@/lib/plan/directions';
 
-import { applyEdit, fitToPlan, openSheet } from '../editor/commands';
+import { applyEdit } from '../editor/commands';
 import { getActivePost } from '../editor/selection';
 import type { EditorProps } from '../editor/store';
 import { DirectionChoice } from './DirectionChoice';

@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import type { ReactElement } from 'react';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
@@ -10,7 +11,7 @@ import { listNewSegments } from '@/lib/plan/segments';
 import { saveStyle } from '@/lib/plan/styleEdits';
 import { formatCount, formatFeet } from '@/lib/text/format';
 
-import { applyEdit, openSheet } from '../editor/commands';
+import { applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { StyleChoices } from '../styles/StyleChoices';
 import { HEIGHT_PRESETS_FT } from '../styles/StyleFormSheet';

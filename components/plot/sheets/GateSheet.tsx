@@ -1,3 +1,4 @@
+import { closeSheet } from '@/components/plan/editor';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Move from 'lucide-react-native/icons/move';
 import Trash from 'lucide-react-native/icons/trash';
@@ -28,7 +29,7 @@ import type { PlanSegment } from '@/lib/plan/segments';
 import { getOppositeSide, getYardSide } from '@/lib/plan/yardSide';
 import { parseLength } from '@/lib/text/parseLength';
 
-import { applyDeletion, applyEdit, closeSheet } from '../editor/commands';
+import { applyDeletion, applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { listStyleOptions } from '../styles/StyleChoices';
 import { GatePreview } from './GatePreview';

@@ -1,3 +1,4 @@
+import { closeSheet, openJobScreen, openSheet } from '@/components/plan/editor';
 import Fence from 'lucide-react-native/icons/fence';
 import ListIcon from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -15,14 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { getJobTitle, getPlan } from '@/lib/model/job';
 import { describeFence } from '@/lib/plan/fenceSummary';
 
-import {
-  closeSheet,
-  fenceBackYard,
-  openJobScreen,
-  openSheet,
-  selectTool,
-  zoomIn,
-} from '../editor/commands';
+import { fenceBackYard, selectTool, zoomIn } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
 export function MenuSheet({ editor }: EditorProps): ReactElement {

@@ -1,3 +1,4 @@
+import { closeSheet, fitToPlan, openJobScreen } from '@/components/plan/editor';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
@@ -18,7 +19,7 @@ import { formatHeights } from '@/lib/text/sizes';
 import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import { applyEdit, closeSheet, fitToPlan, openJobScreen, selectTool } from '../editor/commands';
+import { applyEdit, selectTool } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 
 const TITLES: Record<YardProposal['kind'], string> = {

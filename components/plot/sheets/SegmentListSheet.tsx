@@ -1,3 +1,4 @@
+import { closeSheet, openSheet } from '@/components/plan/editor';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
@@ -17,7 +18,6 @@ import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { formatFeet, formatLength } from '@/lib/text/format';
 
-import { closeSheet, openSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { PagedList } from './PagedList';
 import { getSegmentTitle } from './SegmentSheet';

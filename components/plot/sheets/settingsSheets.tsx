@@ -1,3 +1,4 @@
+import { closeSheet } from '@/components/plan/editor';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -14,7 +15,7 @@ import { setPlanHeight } from '@/lib/plan/segmentEdits';
 import { saveStyle } from '@/lib/plan/styleEdits';
 import { getClearOffset } from '@/lib/rules/limits';
 
-import { applyEdit, closeSheet } from '../editor/commands';
+import { applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { StyleFormSheet } from '../styles/StyleFormSheet';
 import { describeHeightOverrides } from './FenceSettings';

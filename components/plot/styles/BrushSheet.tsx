@@ -1,3 +1,4 @@
+import { closeSheet } from '@/components/plan/editor';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -10,7 +11,7 @@ import { changeSegments, setPlanHeight } from '@/lib/plan/segmentEdits';
 import { findSegment, listNewSegments } from '@/lib/plan/segments';
 import { createStyle, deleteStyle, isSameStyle, saveStyle } from '@/lib/plan/styleEdits';
 
-import { applyDeletion, applyEdit, closeSheet } from '../editor/commands';
+import { applyDeletion, applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { createStyleBrush, listPaintedSegments, type StyleBrush } from './brushes';
 import { StyleFormSheet } from './StyleFormSheet';

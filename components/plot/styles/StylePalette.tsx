@@ -1,3 +1,4 @@
+import { openSheet } from '@/components/plan/editor';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
@@ -15,7 +16,6 @@ import { getPlan } from '@/lib/model/job';
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import { openSheet } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { type Brush, describeStyleBrush, listStyleBrushes, STATUS_NAMES } from './brushes';
 
