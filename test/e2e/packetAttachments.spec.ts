@@ -67,6 +67,17 @@ for (const rotationDeg of [0, 90, 180, 270]) {
   });
 }
 
+for (const [ownHeight, expectedHeight] of [
+  [30, 11.5],
+  [12, 2.5],
+]) {
+  test(`a page with its own footer ${ownHeight} points up gets ours at ${expectedHeight}`, async () => {
+    const document = await createFormDocument([{ label: 'Revised 2020', y: 792 - ownHeight }]);
+    const bytes = await assembleAttachment(await savePdf(document));
+    expect((await locateText(bytes, FOOTER_PREFIX)).matrix[5]).toBe(792 - expectedHeight);
+  });
+}
+
 for (const hasAppearance of [true, false]) {
   test(`a filled field ${hasAppearance ? 'with' : 'without'} an appearance becomes page content`, async () => {
     const document = await createFormDocument([

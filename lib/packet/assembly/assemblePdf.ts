@@ -5,7 +5,7 @@ import { saveDocument } from '@/lib/pdf/saveDocument';
 
 import type { RenderedSection } from '../sections/section';
 import { PAGE_MARGINS } from '../styles/page';
-import { stampFooter } from './footer';
+import { chooseAttachedFooter, type Footer, stampFooter } from './footer';
 import type { Printout } from './printSections';
 
 /** In points. The heading sits in the top margin. */
@@ -27,13 +27,14 @@ export async function assemblePdf(
   { document, pageCounts }: Printout,
 ): Promise<{ bytes: Uint8Array; pageCount: number }> {
   const font = document.embedStandardFont(StandardFonts.Helvetica);
-  const insertedPages = new Set<PDFPage>();
+  const attachedFooters = new Map<PDFPage, Footer>();
   let pageIndex = 0;
   for (const { title, parts } of sections) {
     for (const part of parts) {
       if ('loadDocument' in part) {
         const pages = await insertPages(document, await part.loadDocument(), pageIndex);
-        pages.forEach((page) => insertedPages.add(page));
+        const footer = chooseAttachedFooter(pages);
+        pages.forEach((page) => attachedFooters.set(page, footer));
         pageIndex += pages.length;
       } else {
         const endIndex = pageIndex + (pageCounts.get(part) ?? 0);
@@ -48,7 +49,7 @@ export async function assemblePdf(
   const pages = document.getPages();
   pages.forEach((page, index) => {
     const pageText = `Page ${index + 1} of ${pages.length}`;
-    stampFooter(page, { font, pageText, isAttached: insertedPages.has(page) });
+    stampFooter(page, { font, pageText, footer: attachedFooters.get(page) });
   });
   document.setTitle(documentTitle);
   document.setCreator('Cornerpost');
