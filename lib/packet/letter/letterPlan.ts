@@ -87,7 +87,7 @@ export function drawLetterPlan(
       .filter(isBuilding)
       .map(({ ring }) => drawRing(ring, { fill: palette.buildingFill })),
     drawLines(newSpans, { stroke: palette.text, strokeWidth: 1 }),
-    drawLines(stretches, { stroke: palette.fence, strokeWidth: 4 }),
+    drawLines(stretches, { stroke: palette.fence, strokeWidth: 4, strokeLinecap: 'round' }),
     ...(sharedEdge
       ? drawLabel('Your lot', { ...TEXT.strong, fill: palette.text }, sharedEdge)
       : []),

@@ -90,11 +90,11 @@ function listTasks({ job, files, prices }: SectionContext): string[] {
   const isListed = (text: string): boolean => messages.some((message) => message.endsWith(text));
   return [
     ...messages.slice(0, MAX_OPEN_ITEM_COUNT),
-    ...(hiddenCount > 0 ? [`${formatCount(hiddenCount, 'more item')} on the Packet screen`] : []),
     ...submittals.filter(({ text }) => !isListed(text)).map(({ text }) => `Bring: ${text}`),
     ...listSignatureTasks(job),
     ...(isConsentFiled(job) ? ['Get the neighbor letters signed'] : []),
     'Ask the office about any other form, fee or copy',
+    ...(hiddenCount > 0 ? [`${formatCount(hiddenCount, 'more item')} on the Packet screen`] : []),
   ];
 }
 

@@ -80,6 +80,11 @@ function describeFinishedSide(job: Job, { style }: Elevation): string {
   return job.fence.isFinishedSideOut ? 'Faces the neighbors and the street' : 'Faces the yard';
 }
 
+/** Replaces the space between a number and its unit with a non-breaking one. */
+function attachUnits(text: string): string {
+  return text.replace(/([\d¼-¾⅛-⅞]) (ft|in)\b/g, '$1\u00a0$2');
+}
+
 function renderElevation(job: Job, elevation: Elevation, countOnPage: number): Html {
   const size = DRAWING_SIZES[countOnPage - 1];
   const rows = [
@@ -90,7 +95,7 @@ function renderElevation(job: Job, elevation: Elevation, countOnPage: number): H
     ({ label, value }) =>
       html`<div class="row">
         <p class="label">${label}</p>
-        <p>${value}</p>
+        <p>${attachUnits(value)}</p>
       </div>`,
   );
   return html`<div class="elevation">

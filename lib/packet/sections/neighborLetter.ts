@@ -83,8 +83,10 @@ function renderConsent(job: Job, { name, address }: Recipient): Html {
 }
 
 /** A neighbor knows the owner and not the contractor, so a contractor signs for the owner. */
-function renderSender(job: Job): Html[] {
+function renderSender(job: Job): Html | Html[] {
   const { name, phone, email } = getApplicant(job);
+  if (name + phone + email === '')
+    return html`<div style="width: 50%">${renderBlank('Name and phone')}</div>`;
   const ownerName = job.people.applicantRole === 'contractor' ? getOwner(job).name : '';
   return renderLines([
     [name, ownerName && `contractor for ${ownerName}`].filter(Boolean).join(', '),

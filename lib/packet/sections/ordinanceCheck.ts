@@ -164,14 +164,15 @@ export function renderOrdinanceCheck({ job }: PacketContent): Html[] {
   const checks = evaluateRules(job);
   const linkUrls = [...checks.map(({ link }) => link?.url ?? ''), city?.codeUrl ?? ''];
   const urls = [...new Set(linkUrls.filter((url) => url.startsWith('http')))];
+  const codeLinkNumber = urls.indexOf(city?.codeUrl ?? '') + 1;
   const closingBlocks = [...listAnswerBlocks(job), createClosingBlock(urls)];
   const blocks = [...checks.map((check) => createCheckBlock(check, urls)), ...closingBlocks];
   const headings = html`${STYLE}
     <p><b>${city?.name}, ${city?.state}: ${summarizeVerdicts(checks)}</b></p>
     <p>${describePermitRequirement(job)}</p>
     <p class="muted">
-      The plan against the rules on file. “Check” needs confirming. Rules change, and only the city
-      decides.
+      “Check” needs confirming. Rules change, and only the city decides.
+      ${codeLinkNumber > 0 && `Its code is at link ${codeLinkNumber}.`}
     </p>
     <div class="check check-values label" style="margin-top: 6pt">
       <p>Result</p>
