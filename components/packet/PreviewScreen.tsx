@@ -2,28 +2,25 @@ import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 
+import { FormReviewGate } from '@/components/permit/source/FormReviewGate';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { Job } from '@/lib/model/job';
-import { isDocumentKind } from '@/lib/packet/documentKinds';
+import { listIncludedSections } from '@/lib/model/sections';
+import { type DocumentRequest, isDocumentKind } from '@/lib/packet/documentKinds';
 
 import { BuildProgress } from './BuildProgress';
 import { DocumentViewer } from './DocumentViewer';
 import { useDocumentBuild } from './useDocumentBuild';
 
 /** Builds on every visit, so the PDF that it shows is never older than the job. */
-export function PreviewScreen({ job }: { job: Job }): ReactElement {
-  const { kind: kindParam, recipientId } = useLocalSearchParams<{
-    kind?: string;
-    recipientId?: string;
-  }>();
-  const kind = isDocumentKind(kindParam) ? kindParam : 'everything';
-  const { build, retryBuild } = useDocumentBuild(job, { kind, recipientId });
+function DocumentPreview({ job, request }: { job: Job; request: DocumentRequest }): ReactElement {
+  const { build, retryBuild } = useDocumentBuild(job, request);
   if (build.status === 'built')
-    return <DocumentViewer job={job} kind={kind} document={build.document} />;
+    return <DocumentViewer job={job} kind={request.kind} document={build.document} />;
   return (
     <Screen header={<ScreenHeader title="Preview" />}>
       {build.status === 'building' ? (
@@ -39,5 +36,16 @@ export function PreviewScreen({ job }: { job: Job }): ReactElement {
         </EmptyState>
       )}
     </Screen>
+  );
+}
+
+export function PreviewScreen({ job }: { job: Job }): ReactElement {
+  const params = useLocalSearchParams<{ kind?: string; recipientId?: string }>();
+  const kind = isDocumentKind(params.kind) ? params.kind : 'everything';
+  const isPacket = kind === 'everything' || kind === 'city';
+  return (
+    <FormReviewGate job={job} sectionIds={isPacket ? listIncludedSections(job) : []}>
+      <DocumentPreview job={job} request={{ kind, recipientId: params.recipientId }} />
+    </FormReviewGate>
   );
 }

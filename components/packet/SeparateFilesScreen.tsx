@@ -3,6 +3,7 @@ import Files from 'lucide-react-native/icons/files';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
+import { FormReviewGate } from '@/components/permit/source/FormReviewGate';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,6 +15,7 @@ import { showToast } from '@/components/ui/Toast';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
 import type { Job } from '@/lib/model/job';
 import { buildDocument } from '@/lib/packet/buildDocument';
+import { listIncludedCitySections } from '@/lib/packet/citySections';
 import { listNextSteps } from '@/lib/packet/nextSteps';
 import { exportAttachment, listSeparateFiles, type SeparateFile } from '@/lib/packet/separateFiles';
 import { useServices } from '@/lib/services/context';
@@ -24,7 +26,7 @@ import { useOpenItems } from './useOpenItems';
 
 const FAILURE_MESSAGE = 'The file couldn’t be made or shared. Check the free space and try again.';
 
-export function SeparateFilesScreen({ job }: { job: Job }): ReactElement {
+function SeparateFileList({ job }: { job: Job }): ReactElement {
   const services = useServices();
   const separateFiles = listSeparateFiles(job);
   const openItems = useOpenItems(job, 'city');
@@ -99,5 +101,13 @@ export function SeparateFilesScreen({ job }: { job: Job }): ReactElement {
         />
       )}
     </Screen>
+  );
+}
+
+export function SeparateFilesScreen({ job }: { job: Job }): ReactElement {
+  return (
+    <FormReviewGate job={job} sectionIds={listIncludedCitySections(job)}>
+      <SeparateFileList job={job} />
+    </FormReviewGate>
   );
 }

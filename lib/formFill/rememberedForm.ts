@@ -60,8 +60,8 @@ export function listRememberedFormNames(): string[] | null {
   return preferences.flatMap((preference) => getPreference(preference)?.form.directoryName ?? []);
 }
 
-/** `form` with nothing of its job or of the picked file's answers. */
-export function createLayout(form: CityForm, pages: FormPage[]): CityForm {
+/** `form`, confirmed to be blank, with nothing of its job or of the picked file's answers. */
+export function createLayout({ needsReview, ...form }: CityForm, pages: FormPage[]): CityForm {
   return {
     ...form,
     displayName: REMEMBERED_DISPLAY_NAME,

@@ -41,6 +41,13 @@ export function setCityFormSelected(jobId: string, isCityFormSelected: boolean):
   updateJobPart(jobId, 'documents', () => ({ isCityFormSelected }));
 }
 
+/** Records that the pages of the job's city form show no other client's writing. */
+export function confirmCityFormPages(jobId: string): void {
+  updateJobPart(jobId, 'documents', ({ cityForm }) => ({
+    cityForm: cityForm && { ...cityForm, needsReview: false },
+  }));
+}
+
 /** Gives the job `cityForm` and its files, without selecting it. */
 export function storeCityForm(
   jobId: string,

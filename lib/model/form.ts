@@ -72,6 +72,11 @@ export const cityFormSchema = formSchema.extend({
   cityId: z.string(),
   /** The name of the file that the user picked. */
   displayName: z.string(),
+  /**
+   * Format 1 copied a form from job to job with its signatures drawn into the pages. Such a form
+   * does not print until the user has confirmed that it shows no other client's writing.
+   */
+  needsReview: z.boolean().optional(),
 });
 
 export type PrintedUnit = z.infer<typeof printedUnitSchema>;

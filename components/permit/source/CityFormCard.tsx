@@ -10,10 +10,8 @@ import { List } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { FailureNotice } from '@/components/ui/useAction';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
-import { saveForm } from '@/lib/jobs/forms';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
 import { getCityForm, getSelectedCityForm } from '@/lib/permit/formSelection';
@@ -22,7 +20,12 @@ import { formatCount } from '@/lib/text/format';
 
 import { FormIllustration } from './FormIllustration';
 import { SourceCard } from './SourceCard';
-import { type CityFormActions, forgetFormWithUndo, useCityFormActions } from './useCityFormActions';
+import {
+  type CityFormActions,
+  forgetFormWithUndo,
+  removeFormWithUndo,
+  useCityFormActions,
+} from './useCityFormActions';
 
 type BodyProps = { job: Job; city: City; actions: CityFormActions; onOpenCityPage: () => void };
 
@@ -56,10 +59,6 @@ function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactEleme
 }
 
 function FormActions({ job, city, actions, onOpenCityPage }: BodyProps): ReactElement {
-  const removeForm = (): void =>
-    changeJobWithUndo(job.id, 'Removed the form and its answers', () =>
-      saveForm(job.id, undefined, null),
-    );
   const hasForm = getCityForm(job) !== null;
   return (
     <>
@@ -84,7 +83,7 @@ function FormActions({ job, city, actions, onOpenCityPage }: BodyProps): ReactEl
           title={hasForm ? 'Remove from this job' : 'Delete my saved form'}
           isDestructive
           trailing={null}
-          onPress={hasForm ? removeForm : () => forgetFormWithUndo(city.id)}
+          onPress={() => (hasForm ? removeFormWithUndo(job.id) : forgetFormWithUndo(city.id))}
         />
       </List>
     </>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
 import { getJobHref } from '@/components/navigation/routes';
-import { showUndoToast } from '@/components/ui/undoToast';
+import { changeJobWithUndo, showUndoToast } from '@/components/ui/undoToast';
 import { useAction } from '@/components/ui/useAction';
 import { getRememberedForm, getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
 import { addCityForm } from '@/lib/jobs/formImports';
-import { copyRememberedForm, setCityFormSelected } from '@/lib/jobs/forms';
+import { copyRememberedForm, saveForm, setCityFormSelected } from '@/lib/jobs/forms';
 import type { Job } from '@/lib/model/job';
 import { getCityForm } from '@/lib/permit/formSelection';
 import { useServices } from '@/lib/services/context';
@@ -25,6 +25,12 @@ export const STORAGE_FAILURE = {
   title: 'Couldn’t use that form',
   message: 'It couldn’t be opened or saved. Free up some space, then try again.',
 };
+
+export function removeFormWithUndo(jobId: string): void {
+  changeJobWithUndo(jobId, 'Removed the form and its answers', () =>
+    saveForm(jobId, undefined, null),
+  );
+}
 
 export function forgetFormWithUndo(cityId: string): void {
   const preference = getRememberedFormPreference(cityId);

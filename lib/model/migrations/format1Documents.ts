@@ -4,6 +4,7 @@ import type { Format1Job } from './format1Schema';
 
 export function migrateDocuments(job: Format1Job): Documents {
   const { packet, permit } = job;
+  const cityForm = migrateCityForm(permit.cityForm);
   return {
     excludedSectionIds: packet.excludedSectionIds,
     includesPrices: packet.includesPrices,
@@ -13,7 +14,7 @@ export function migrateDocuments(job: Format1Job): Documents {
     },
     photos: packet.photos,
     attachments: packet.attachments,
-    cityForm: migrateCityForm(permit.cityForm),
+    cityForm: cityForm && { ...cityForm, needsReview: true },
     isCityFormSelected: permit.isCityFormSelected,
     workValue: permit.workValue,
     quote: null,

@@ -14,6 +14,8 @@ export async function renderPermitForm(context: SectionContext): Promise<Html | 
   try {
     if (form) {
       const document = await fillFormPdf(job, form, context);
+      if (form.needsReview)
+        throw new DocumentError('The city’s form may show another client’s signature.');
       document.getPages().forEach(reduceOversizedPage);
       return [{ pageCount: document.getPageCount(), loadDocument: async () => document }];
     }

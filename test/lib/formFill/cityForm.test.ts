@@ -4,15 +4,21 @@ import { createMemoryFiles } from '@/dev/memoryFiles';
 import { putEntry, removeEntry } from '@/lib/formFill/entryEdits';
 import { fillFormPdf } from '@/lib/formFill/fill/fillFormPdf';
 import { listFormItems } from '@/lib/formFill/formChecklist';
-import { getJobFormDirectory } from '@/lib/formFill/formFiles';
+import { getJobFormDirectory, writeFormFiles } from '@/lib/formFill/formFiles';
 import { getRememberedForm } from '@/lib/formFill/rememberedForm';
 import { addAttachment } from '@/lib/jobs/attachments';
-import { createOptionCopy } from '@/lib/jobs/copies';
+import { createNewClientCopy, createOptionCopy } from '@/lib/jobs/copies';
 import { addAttachmentForm, addCityForm, analyzeCityForm } from '@/lib/jobs/formImports';
-import { applyRememberedForm, rememberForm, saveForm } from '@/lib/jobs/forms';
+import {
+  applyRememberedForm,
+  confirmCityFormPages,
+  rememberForm,
+  saveForm,
+} from '@/lib/jobs/forms';
 import { deleteJob, saveCopy } from '@/lib/jobs/lifecycle';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { getPlan, type Job } from '@/lib/model/job';
+import { migrateJob } from '@/lib/model/migrateJob';
 import { migrateCityForm } from '@/lib/model/migrations/format1Form';
 import { renderAttachments } from '@/lib/packet/sections/attachments';
 import { renderPermitForm } from '@/lib/packet/sections/permitForm';
@@ -22,6 +28,7 @@ import { getSelectedCityForm } from '@/lib/permit/formSelection';
 import { diskFonts } from '@/test/fakes/fonts';
 import { getCity } from '@/test/fixtures/cities';
 import { changeJob } from '@/test/fixtures/jobs';
+import jobVersion1 from '@/test/fixtures/jobVersion1.json';
 import {
   addMarkup,
   createFormDocument,
@@ -31,7 +38,7 @@ import {
   savePdf,
 } from '@/test/fixtures/permitForms';
 import { COMPLETE_PERMIT_INPUTS, createPermitJob } from '@/test/fixtures/permitJobs';
-import { clearStorage } from '@/test/lib/jobs/support';
+import { buildPacketText, clearStorage } from '@/test/lib/jobs/support';
 
 const CITY_ID = 'gp-park-mi';
 const FIELDS = [{ name: 'Owner Name' }, { name: 'Fence Height' }];
@@ -236,6 +243,54 @@ test('a missing file is refused with its cause', async () => {
   const job = await createJobWithForm();
   files = createMemoryFiles();
   await expect(readFilledValues(job)).rejects.toThrow('missing or damaged');
+});
+
+describe('a format 1 job whose form has a signature drawn into its page', () => {
+  const SIGNATURE = 'Earlier client signature';
+
+  async function createSignedJob() {
+    const { job } = migrateJob(jobVersion1);
+    const directory = getJobFormDirectory(job.id, job.documents.cityForm);
+    const barePdf = await createFormPdf([{ label: SIGNATURE }]);
+    const page = { width: 612, height: 792, blanks: [], textBounds: [] };
+    await writeFormFiles(files, directory, { barePdf, pages: [page] });
+    saveJob(job);
+    return job;
+  }
+
+  async function buildFormText(job: Job) {
+    const request = { kind: 'city', sectionId: 'permitForm' };
+    return (await buildPacketText(getJob(job.id), files, { request })).text;
+  }
+
+  test('prints our application page until the form is reviewed', async () => {
+    const text = await buildFormText(await createSignedJob());
+    expect(text).toContain('Application for Fence Permit');
+    expect(text).not.toContain(SIGNATURE);
+  });
+
+  test('prints the form once it is reviewed', async () => {
+    const job = await createSignedJob();
+    confirmCityFormPages(job.id);
+    expect(await buildFormText(job)).toContain(SIGNATURE);
+  });
+
+  test('does not print it in another option either', async () => {
+    const job = await createSignedJob();
+    const copy = createOptionCopy(job);
+    await saveCopy(job.id, copy, files);
+    expect(await buildFormText(copy)).not.toContain(SIGNATURE);
+  });
+
+  test('gives no form to a new client', async () => {
+    expect(createNewClientCopy(await createSignedJob()).documents.cityForm).toBeNull();
+  });
+
+  test('saves a form that needs no review, once it is confirmed to be blank', async () => {
+    const job = await createSignedJob();
+    await saveLayout(job);
+    expect(getRememberedForm(getForm(job).cityId).form).not.toHaveProperty('needsReview');
+  });
 });
 
 describe('a form imported in format 1, once analyzed', () => {

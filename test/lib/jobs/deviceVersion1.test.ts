@@ -6,7 +6,7 @@ import { CACHED_COVERAGE } from '@/lib/api/coverageCache';
 import { getRememberedFormPreference } from '@/lib/formFill/rememberedForm';
 import { SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { deleteUnusedFiles } from '@/lib/jobs/files';
-import { applyRememberedForm } from '@/lib/jobs/forms';
+import { applyRememberedForm, confirmCityFormPages } from '@/lib/jobs/forms';
 import { PRICES } from '@/lib/jobs/prices';
 import { getJob, saveJob, useJobStore } from '@/lib/jobs/store';
 import { priceTakeoff } from '@/lib/materials/pricing';
@@ -41,6 +41,11 @@ const CORRECTED_QUANTITIES = { 'Panels, 6 ft high × 8 ft': 23, 'Panels, 6 ft hi
 
 const getShownJob = (name) => getJob(device.shown[name].jobId);
 const getRecord = (name) => device.storage[`job:${device.shown[name].jobId}`];
+
+function getReviewedJob(name) {
+  confirmCityFormPages(getShownJob(name).id);
+  return getShownJob(name);
+}
 
 beforeAll(async () => {
   await storage.multiSet(
@@ -123,8 +128,8 @@ describe.each(Object.entries(device.shown))('%s', (name, shown) => {
     ).toEqual(shown.formValues);
   });
 
-  test('the packet builds with nothing left out', async () => {
-    expect((await buildPacketText(getShownJob(name), files)).warnings).toEqual([]);
+  test('once its form is reviewed, the packet builds with nothing left out', async () => {
+    expect((await buildPacketText(getReviewedJob(name), files)).warnings).toEqual([]);
   });
 
   test('the job is the same after it is saved in the current format', async () => {
@@ -140,7 +145,7 @@ describe.each(Object.entries(device.shown))('%s', (name, shown) => {
 });
 
 test('the packet has the typed texts', async () => {
-  const { text } = await buildPacketText(getShownJob('everyFeature'), files);
+  const { text } = await buildPacketText(getReviewedJob('everyFeature'), files);
   const expectedTexts = [
     'Sample Owner',
     'Sample Neighbor',
