@@ -64,6 +64,7 @@ function AttachmentRow({
 }): ReactElement {
   const { id, fileName, name, pageCount, sizeBytes, form } = attachment;
   const isFilledIn = Boolean(form?.entries.length);
+  const actionLabel = isFilledIn ? 'Edit' : 'Fill in';
   const isMissing = !useServices().files.hasFile(getJobFilePath(jobId, fileName));
   return (
     <ListRow
@@ -79,8 +80,8 @@ function AttachmentRow({
         <Row>
           {!isMissing && (
             <Button
-              label={isFilledIn ? 'Edit' : 'Fill in'}
-              accessibilityLabel={`Fill in “${name}”`}
+              label={actionLabel}
+              accessibilityLabel={`${actionLabel} “${name}”`}
               variant="secondary"
               isCompact
               maxFontScale={1.3}

@@ -57,7 +57,7 @@ export function LetterEditor({ job, overlongText, setOverlongText }: Props): Rea
         scrollEnabled={false}
         value={text}
         onChangeText={changeText}
-        hint="Leave out lengths and heights. Each letter adds them from your plan, with a drawing and a place to sign."
+        hint="Leave out lengths and heights. Each letter adds them from your plan."
         error={
           isOverlong ? `The limit is ${LIMIT_TEXT}. Remove ${excessCount} to save.` : undefined
         }

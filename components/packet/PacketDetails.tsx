@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import Eye from 'lucide-react-native/icons/eye';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { getJobHref } from '@/components/navigation/routes';
+import { ApplicantRow } from '@/components/permit/applicant/ApplicantRow';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -15,23 +15,16 @@ import { hasFinishedSide } from '@/lib/model/catalog';
 import { getPlan, type Job } from '@/lib/model/job';
 import { isSectionEnabled } from '@/lib/model/sections';
 import type { DocumentKind } from '@/lib/packet/documentKinds';
-import { listParties } from '@/lib/permit/contacts';
 import { listNewStyles } from '@/lib/plan/segments';
 
 type Props = { job: Job; kind: DocumentKind };
 
 export function PacketDetails({ job, kind }: Props): ReactElement {
   const showsRails = listNewStyles(getPlan(job)).some(hasFinishedSide);
-  const names = listParties(job).map(({ contact }) => contact.name);
   return (
     <Section title="Details">
       <ListCard>
-        <ListRow
-          title="Owner and contractor"
-          icon={UserRound}
-          detail={names.join(' · ') || 'For the cover, plot plan and letter'}
-          onPress={() => router.navigate(getJobHref(job.id, 'applicant'))}
-        />
+        <ApplicantRow job={job} />
         {kind !== 'neighbor' && job.documents.attachments.length === 0 && (
           <ListRow
             title="Attach a file"

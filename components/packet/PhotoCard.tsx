@@ -45,7 +45,7 @@ export const PhotoCard = memo(function PhotoCard({
           tone="check"
           icon={ImageOff}
           title={`Photo ${photoNumber} is missing`}
-          message="Its file is no longer on this device, so the PDF leaves it out. Remove it and add it again."
+          message="The PDF leaves it out. Remove it and add it again."
         />
       )}
       <Row gap="xs">

@@ -84,7 +84,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon={Camera}
           title="No photos yet"
-          message="Show where the fence will go, the fence it replaces, or the style you have in mind. A survey or other paper goes under Attachments, at full page."
+          message="Show where the fence will go, or the style you have in mind."
         />
       ) : (
         <Row gap="md" isWrapping isJustified style={styles.grid}>

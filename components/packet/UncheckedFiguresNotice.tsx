@@ -16,9 +16,9 @@ export function UncheckedFiguresNotice({ job }: { job: Job }): ReactElement | nu
       tone="check"
       icon={TriangleAlert}
       title="Check the figures in your message"
-      message="Each letter now states the length, height and style along that neighbor’s lot. Take them out of your own text, where they don’t follow the plan."
+      message="Each letter now adds them from your plan. Take them out of your own text."
     >
-      <Button label="I’ve checked it" isCompact onPress={confirmFigures} />
+      <Button label="I’ve checked it" variant="secondary" isCompact onPress={confirmFigures} />
     </Notice>
   );
 }

@@ -35,16 +35,16 @@ export function useDocumentBuild(
   const [latest, setLatest] = useState({ job, attemptIndex, state: INITIAL_STATE });
 
   useEffect(() => {
-    let isCancelled = false;
+    let isCanceled = false;
     let currentStep: BuildStep = 'drawing';
     const publishState = (state: BuildState): void => {
-      if (!isCancelled) setLatest({ job, attemptIndex, state });
+      if (!isCanceled) setLatest({ job, attemptIndex, state });
     };
     const onStep = async (step: BuildStep): Promise<void> => {
       currentStep = step;
       publishState({ status: 'building', step });
       await waitForPaint();
-      if (isCancelled) throw new Error(`The build was cancelled before step "${step}".`);
+      if (isCanceled) throw new Error(`The build was canceled before step "${step}".`);
     };
     buildDocument(job, services, {
       request: { kind, recipientId },
@@ -62,7 +62,7 @@ export function useDocumentBuild(
         ),
     );
     return () => {
-      isCancelled = true;
+      isCanceled = true;
     };
   }, [job, kind, recipientId, attemptIndex, services]);
 

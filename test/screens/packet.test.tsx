@@ -7,7 +7,7 @@ import { createCityForm } from '@/test/fixtures/permitForms';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
 import { createBackYardPlan } from '@/test/fixtures/plans';
 
-import { advanceTime, pressControl, renderApp } from './renderApp';
+import { advanceTime, expectCloseToDiscard, pressControl, renderApp } from './renderApp';
 
 const openPacket = (job = createCoveredJob()) =>
   renderApp({ url: `/jobs/${job.id}/packet`, jobs: [job] });
@@ -169,6 +169,14 @@ test('sharing the city’s copy is followed by what to do next', async () => {
   await pressControl('Share');
   expect(sharing.sharePdf).toHaveBeenCalledWith(expect.stringContaining('permit-application'));
   expect(await screen.findByText('Have the permit form signed by the owner.')).toBeOnTheScreen();
+});
+
+test('closing the next steps changes nothing', async () => {
+  const job = createGridJob();
+  await renderApp({ url: `/jobs/${job.id}/preview`, jobs: [job] });
+  await advanceTime(100);
+  await pressControl('Share');
+  await expectCloseToDiscard();
 });
 
 test('the chosen neighbor’s letter prints by itself', async () => {

@@ -8,6 +8,7 @@ import { createPickedForm, savePdf } from '@/test/fixtures/permitForms';
 import {
   advanceTime,
   enterText,
+  expectCloseToDiscard,
   pressControl,
   readStoredJob,
   renderApp,
@@ -20,7 +21,7 @@ async function openScreen(screenName: string, job = createCoveredJob()) {
   return {
     pickers: jest.mocked(services.pickers),
     services,
-    readPacket: async () => (await readStoredJob(job.id)).documents,
+    readDocuments: async () => (await readStoredJob(job.id)).documents,
     readProperty: async () => (await readStoredJob(job.id)).property,
     listFileNames: () => services.files.listNames(`jobs/${job.id}`),
   };
@@ -39,17 +40,17 @@ async function attachFile(buttonName: string) {
 
 describe('the letter', () => {
   test('saves 10,000 characters', async () => {
-    const { readPacket } = await openScreen('letter');
+    const { readDocuments } = await openScreen('letter');
     await enterText('Message', 'a'.repeat(10_000));
-    expect((await readPacket()).editedLetter?.text).toHaveLength(10_000);
+    expect((await readDocuments()).editedLetter?.text).toHaveLength(10_000);
   });
 
   test('refuses 10,001 characters and keeps them in the field', async () => {
-    const { readPacket } = await openScreen('letter');
+    const { readDocuments } = await openScreen('letter');
     await enterText('Message', 'a'.repeat(10_001));
     expect(screen.getByText('The limit is 10,000 characters. Remove 1 to save.')).toBeVisible();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('a'.repeat(10_001));
-    expect((await readPacket()).editedLetter).toBeNull();
+    expect((await readDocuments()).editedLetter).toBeNull();
   });
 
   test('asks before leaving with unsaved text', async () => {
@@ -62,9 +63,9 @@ describe('the letter', () => {
 
   test('from format 1 asks once for its figures to be checked, and keeps its text', async () => {
     const editedLetter = { text: 'A 4 ft fence.', hasUncheckedFigures: true };
-    const { readPacket } = await openScreen('letter', createCoveredJob({ editedLetter }));
+    const { readDocuments } = await openScreen('letter', createCoveredJob({ editedLetter }));
     await pressControl('I’ve checked it');
-    expect((await readPacket()).editedLetter).toEqual({
+    expect((await readDocuments()).editedLetter).toEqual({
       ...editedLetter,
       hasUncheckedFigures: false,
     });
@@ -78,13 +79,14 @@ describe('the letter', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello.');
   });
 
-  test('changes no neighbor when the sheet is closed', async () => {
-    const { readProperty } = await openScreen('letter');
-    await pressControl(/^Edit 102 Sample St/);
-    await enterText('Name', 'Sample Neighbor');
-    await pressControl('Close');
-    expect((await readProperty()).recipientEdits).toEqual([]);
-  });
+  test.each(['Edit 102 Sample St', 'Add a neighbor'])(
+    'is unchanged when the sheet of “%s” is closed',
+    async (label) => {
+      await openScreen('letter');
+      await pressControl(new RegExp(`^${label}`));
+      await expectCloseToDiscard(() => enterText('Name', 'Sample Neighbor'));
+    },
+  );
 
   test('keeps a neighbor whose side is no longer fenced, on request', async () => {
     const edit = { id: 'lot:9 Example Ave', name: '', address: '9 Example Ave', isIncluded: true };
@@ -106,12 +108,12 @@ describe('the letter', () => {
 
 describe('photos', () => {
   test('a photo is stored in the job’s directory with its caption', async () => {
-    const { pickers, readPacket, listFileNames } = await openScreen('photos');
+    const { pickers, readDocuments, listFileNames } = await openScreen('photos');
     pickers.pickPhotos.mockResolvedValue(createPickedPhotos(1));
     await pressControl('Camera');
     await enterText('Caption for photo 1', 'Back corner');
     const [fileName] = await listFileNames();
-    expect((await readPacket()).photos).toMatchObject([{ fileName, caption: 'Back corner' }]);
+    expect((await readDocuments()).photos).toMatchObject([{ fileName, caption: 'Back corner' }]);
   });
 
   test('a photo taken while Android destroyed the app reaches its job at the next launch', async () => {
@@ -164,27 +166,27 @@ describe('photos', () => {
   });
 
   test('the 21st photo is refused and the first 20 are kept', async () => {
-    const { pickers, readPacket } = await openScreen('photos');
+    const { pickers, readDocuments } = await openScreen('photos');
     pickers.pickPhotos.mockResolvedValue(createPickedPhotos(21));
     await pressControl('Library');
     // The failure notice and the footer both name the limit.
     expect(screen.getAllByText(/^A job holds 20 photos/)).toHaveLength(2);
-    expect((await readPacket()).photos).toHaveLength(20);
+    expect((await readDocuments()).photos).toHaveLength(20);
   });
 
   test('a photo that cannot be written leaves no record', async () => {
-    const { pickers, services, readPacket } = await openScreen('photos');
+    const { pickers, services, readDocuments } = await openScreen('photos');
     pickers.pickPhotos.mockResolvedValue(createPickedPhotos(1));
     jest.spyOn(services.files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
     await pressControl('Camera');
     expect(screen.getByText(/out of space/)).toBeVisible();
-    expect((await readPacket()).photos).toEqual([]);
+    expect((await readDocuments()).photos).toEqual([]);
   });
 });
 
 describe('attachments', () => {
   test('the photo of a document is attached, and turns its section on', async () => {
-    const { pickers, readPacket } = await openScreen(
+    const { pickers, readDocuments } = await openScreen(
       'attachments',
       selectSections(createGridJob(), []),
     );
@@ -192,7 +194,7 @@ describe('attachments', () => {
     const jpeg = new Uint8Array(Buffer.from('ffd8ffc000110803c0050003', 'hex'));
     pickers.pickPhotos.mockResolvedValue({ ...createPickedPhotos(0), photos: [jpeg] });
     await attachFile('Camera');
-    expect(await readPacket()).toMatchObject({
+    expect(await readDocuments()).toMatchObject({
       attachments: [{ pageCount: 1 }],
       excludedSectionIds: expect.not.arrayContaining(['attachments']),
     });
@@ -200,11 +202,11 @@ describe('attachments', () => {
 
   test('a PDF is stored with its name and page count', async () => {
     const document = createPickedForm(await savePdf(await createSurvey(2)));
-    const { pickers, readPacket, listFileNames } = await openScreen('attachments');
+    const { pickers, readDocuments, listFileNames } = await openScreen('attachments');
     pickers.pickPdf.mockResolvedValue(document);
     await attachFile('Attach a PDF');
     const [fileName] = await listFileNames();
-    expect((await readPacket()).attachments).toMatchObject([
+    expect((await readDocuments()).attachments).toMatchObject([
       { fileName, name: document.name, pageCount: 2 },
     ]);
   });

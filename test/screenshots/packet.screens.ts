@@ -34,6 +34,10 @@ test('a complete packet', async ({ page }) => {
   await tapButton(page, /^Edit 102 Sample St/);
   await captureScreen(page, 'letter-neighbor', 'Edit neighbor');
   await tapButton(page, 'Close');
+  await tapButton(page, /^Add a neighbor/);
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'letter-neighbor-error', /^Enter a/);
+  await tapButton(page, 'Close');
   await tapButton(page, 'Back');
 
   await tapButton(page, 'Add photos');
@@ -62,6 +66,11 @@ test('a complete packet', async ({ page }) => {
   await captureScreen(page, 'attachments-refused', 'protected by a password');
   await tapButton(page, 'Back');
 
+  await tapButton(page, /before you file/);
+  await page.getByRole('checkbox', { name: /^Check off/ }).tap();
+  await page.getByRole('button', { name: /^Undo/ }).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'packet-ready', 'Nothing missing');
+
   await tapButton(page, /^Separate files/);
   await captureScreen(page, 'separate-files', 'Your original');
   await tapButton(page, 'Back');
@@ -80,12 +89,15 @@ test('a packet with problems', async ({ page }) => {
       hasUncheckedFigures: true,
     },
     photos: [{ id: 'lost', fileName: 'lost.jpg', caption: 'Back corner' }],
+    attachments: [
+      { id: 'deed', fileName: 'deed.pdf', name: 'Deed.pdf', pageCount: 1, sizeBytes: 1000 },
+    ],
   });
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
   await tapButton(page, /before you file/);
   await captureScreen(page, 'packet', 'rule fails');
   await tapButton(page, /^Check the figures/);
-  await captureScreen(page, 'letter-unchecked', 'Each letter now states');
+  await captureScreen(page, 'letter-unchecked', 'Each letter now adds');
   await page.getByRole('textbox', { name: 'Message' }).fill('A long letter. '.repeat(700));
   await tapButton(page, 'Back');
   await captureScreen(page, 'letter-too-long', 'Leave without');
@@ -103,11 +115,22 @@ test('a packet with problems', async ({ page }) => {
   await page.getByAltText('Page 1', { exact: true }).waitFor();
   await captureScreen(page, 'preview-missing-photo', 'Left out of this PDF');
   await tapButton(page, 'Photo 1 is missing from this device');
-  await captureScreen(page, 'photos-missing', 'Its file is no longer');
+  await captureScreen(page, 'photos-missing', 'The PDF leaves it out');
+  await page.goto(`/jobs/${job.id}/attachments`);
+  await captureScreen(page, 'attachments-missing', 'Missing from this device');
 });
 
 test('a grid job with every section off', async ({ page }) => {
   const job = selectSections(createGridJob(), []);
   await openApp(page, `/jobs/${job.id}/packet`, [job]);
   await captureScreen(page, 'packet-no-sections', 'The packet has no pages');
+  await page.goto(`/jobs/${job.id}/files`);
+  await captureScreen(page, 'separate-files-empty', 'No files yet');
+});
+
+test('a PDF that the viewer cannot show', async ({ page }) => {
+  const job = createGridJob();
+  await page.route('**/rasterize', (route) => route.abort());
+  await openApp(page, `/jobs/${job.id}/preview`, [job]);
+  await captureScreen(page, 'preview-not-shown', 'Couldn’t show the pages');
 });

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { openApp, tapButton } from '@/test/e2e/support/app';
+import { openApp, readStoredJobs, tapButton } from '@/test/e2e/support/app';
 import { chooseCityForm, locateFormPoint, tapFormPoint } from '@/test/e2e/support/cityForm';
 import { createGridJob } from '@/test/fixtures/jobs';
 import { createFormPdf, createSampleForm } from '@/test/fixtures/permitForms';
@@ -27,6 +27,8 @@ test('outside the cities with a form', async ({ page }) => {
   await captureScreen(page, 'permit-form-none', 'No form on file here');
   await page.goto(`/jobs/${job.id}/form`);
   await captureScreen(page, 'form-missing', 'This form can’t be opened');
+  await page.goto(`/jobs/${job.id}/blank-check`);
+  await captureScreen(page, 'form-blank-check-missing', 'The form can’t be shown');
 });
 
 test('the city’s own form', async ({ page }) => {
@@ -40,13 +42,24 @@ test('the city’s own form', async ({ page }) => {
   await locateFormPoint(page, 0, 0);
   await captureScreen(page, 'form', /blank for me/);
   await tapFormPoint(page, 180, 245);
-  await page.getByLabel('Your text').fill('R-1 区');
+  await page.getByLabel('Answer').fill('R-1 区');
   await captureScreen(page, 'form-own-text', /can’t be printed/);
   await tapButton(page, 'Choose from this job');
-  await captureScreen(page, 'form-values', 'Type it instead');
   await tapButton(page, /^Site’s state/);
+  await captureScreen(page, 'form-values', 'Type it instead');
+  await tapButton(page, 'Save');
   await tapButton(page, /^Next$/);
   await captureScreen(page, 'form-selected', 'Change');
+  await tapButton(page, 'Change');
+  await captureScreen(page, 'form-linked-value', 'From this job:');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Next');
+  await tapButton(page, 'Change');
+  await page
+    .getByLabel('Answer')
+    .fill('Six feet, stepping down to four along the street. '.repeat(3));
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'form-too-small', 'Too small to read');
   await tapButton(page, 'Deselect');
   for (const tab of await page.getByRole('tab', { name: 'List' }).all()) await tab.tap();
   await captureScreen(page, 'form-list', 'Filled in');
@@ -58,6 +71,9 @@ test('the city’s own form', async ({ page }) => {
   await tapButton(page, 'It’s blank');
   await tapButton(page, 'Done');
   await captureScreen(page, 'permit-form-city', 'Remove from this job');
+  await tapButton(page, 'Remove from this job');
+  await page.getByRole('button', { name: /^Undo/ }).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'permit-form-saved', 'Saved from an earlier job');
 });
 
 test('an attachment that has answers', async ({ page }) => {
@@ -69,4 +85,32 @@ test('an attachment that has answers', async ({ page }) => {
   await tapButton(page, /^Fill in/);
   await locateFormPoint(page, 0, 0);
   await captureScreen(page, 'form-file-answers', 'This file already has answers');
+});
+
+test('an attachment without blanks', async ({ page }) => {
+  const job = createGridJob();
+  await openApp(page, `/jobs/${job.id}/attachments`, [job]);
+  await chooseCityForm(page, await createFormPdf([{ label: 'Sample survey' }]), 'Attach a PDF');
+  await page.route('**/rasterize', (route) => route.abort(), { times: 1 });
+  await tapButton(page, /^Fill in/);
+  await captureScreen(page, 'form-page-failed', 'This page can’t be shown');
+  await page.reload();
+  await locateFormPoint(page, 0, 0);
+  await captureScreen(page, 'form-no-blanks', 'Tap where a value should go');
+});
+
+test('a form from format 1', async ({ page }) => {
+  const job = createPermitJob();
+  await openApp(page, `/jobs/${job.id}/permit-form`, [job]);
+  await chooseCityForm(page, await createSampleForm());
+  await locateFormPoint(page, 0, 0);
+  const [storedJob] = await readStoredJobs(page);
+  storedJob.documents.cityForm.needsReview = true;
+  await page.evaluate(
+    (record) => localStorage.setItem(`job:${record.id}`, JSON.stringify(record)),
+    storedJob,
+  );
+  await page.goto(`/jobs/${job.id}/preview`);
+  await page.getByAltText('Page 1', { exact: true }).waitFor();
+  await captureScreen(page, 'form-review', 'another client’s name');
 });

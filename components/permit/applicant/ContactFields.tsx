@@ -92,6 +92,7 @@ export function AddressFields({
         {...sharedProps}
         name={`${role}.address.city`}
         label="City"
+        aria-label={`${subject} city`}
         autoCapitalize="words"
         autoComplete="postal-address-locality"
         textContentType="addressCity"
@@ -102,6 +103,7 @@ export function AddressFields({
             {...sharedProps}
             name={`${role}.address.state`}
             label="State"
+            aria-label={`${subject} state`}
             autoCapitalize="characters"
             autoComplete="postal-address-region"
             textContentType="addressState"
@@ -112,6 +114,7 @@ export function AddressFields({
             {...sharedProps}
             name={`${role}.address.zip`}
             label="ZIP"
+            aria-label={`${subject} ZIP`}
             keyboardType="numbers-and-punctuation"
             autoComplete="postal-code"
           />

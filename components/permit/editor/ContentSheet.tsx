@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { List, ListCard } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
+import { List } from '@/components/ui/Card';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Field } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,6 +13,7 @@ import type { EditableBlank } from '@/lib/formFill/editableBlanks';
 import { getSuggestion } from '@/lib/formFill/entryEdits';
 import { describeMissingCharacter } from '@/lib/formFill/fill/entryProblems';
 import type { EntryContent } from '@/lib/model/form';
+import type { Job } from '@/lib/model/job';
 import { textSchema } from '@/lib/permit/validation';
 import {
   describeContent,
@@ -23,12 +23,9 @@ import {
   resolveContent,
 } from '@/lib/permit/values';
 import type { ValueGroup } from '@/lib/permit/values/formValue';
-import { cleanText } from '@/lib/text/cleanText';
 import { useColors } from '@/lib/theme/hooks';
 
 import type { FormEditor } from './useFormEditor';
-
-type Props = { editor: FormEditor; blank: EditableBlank };
 
 const GROUPS = [
   { label: 'Site', value: 'site' },
@@ -40,6 +37,16 @@ const GROUPS = [
   { label: 'Check', value: 'check' },
 ] as const;
 
+/** The entry's content, or else the best guess for an empty `blank`. */
+function getInitialContent(blank: EditableBlank): EntryContent {
+  if (blank.entry) return blank.entry.content;
+  if (blank.isCheckbox) return { kind: 'check' };
+  const suggestion = getSuggestion(blank);
+  return suggestion?.kind === 'value'
+    ? { ...suggestion, printedUnit: blank.printedUnit }
+    : { kind: 'text', text: '' };
+}
+
 function listContents(group: ValueGroup): EntryContent[] {
   const contents = FORM_VALUES.filter((value) => value.group === group).map(
     ({ key }): EntryContent => ({ kind: 'value', valueKey: key }),
@@ -47,101 +54,91 @@ function listContents(group: ValueGroup): EntryContent[] {
   return group === 'check' ? [{ kind: 'check' }, ...contents] : contents;
 }
 
-function ContentRow({
-  editor,
-  blank,
-  content,
-  isSuggested,
-}: Props & { content: EntryContent; isSuggested?: boolean }): ReactElement {
+type ListProps = {
+  job: Job;
+  group: ValueGroup;
+  selectedContent: EntryContent;
+  onSelect: (content: EntryContent) => void;
+};
+
+function ContentList({ job, group, selectedContent, onSelect }: ListProps): ReactElement {
   const colors = useColors();
-  const label = getContentLabel(content);
-  const isCurrent = blank.entry && getContentLabel(blank.entry.content) === label;
-  const currentMark = isCurrent ? <Check size={20} color={colors.primary} /> : null;
   return (
-    <ListRow
-      title={label}
-      detail={describeContent(content, editor.job)}
-      isSelected={isCurrent}
-      trailing={isSuggested ? <Chip label="Suggested" tone="primary" /> : currentMark}
-      onPress={() => editor.setContent(blank, content)}
-    />
+    <Column style={styles.contents}>
+      <List>
+        {listContents(group).map((content) => {
+          const label = getContentLabel(content);
+          const isSelected = label === getContentLabel(selectedContent);
+          return (
+            <ListRow
+              key={label}
+              title={label}
+              detail={describeContent(content, job)}
+              isSelected={isSelected}
+              trailing={isSelected ? <Check size={20} color={colors.primary} /> : null}
+              onPress={() => onSelect(content)}
+            />
+          );
+        })}
+      </List>
+    </Column>
   );
 }
 
-/** Takes typed text, or lists the job's values by group. */
+type Props = { editor: FormEditor; blank: EditableBlank };
+
+/** Takes typed text, or lists the job's values by group. Typing over a value unlinks it. */
 export function ContentSheet({ editor, blank }: Props): ReactElement {
   const { job, font, openBlank } = editor;
-  const current = blank.entry?.content;
-  const currentValue = current && resolveContent(current, job);
-  const initialText = typeof currentValue === 'string' ? currentValue : '';
-  const [text, setText] = useState(initialText);
+  const [draft, setDraft] = useState(() => getInitialContent(blank));
+  const value = resolveContent(draft, job);
   const [group, setGroup] = useState<ValueGroup | undefined>(
-    blank.isCheckbox || typeof currentValue === 'boolean' ? 'check' : undefined,
+    typeof value === 'boolean' ? 'check' : undefined,
   );
-  const suggestion = current?.kind === 'value' ? undefined : getSuggestion(blank);
-  const error =
-    textSchema.safeParse(text).error?.issues[0].message ??
-    describeMissingCharacter(cleanText(text), font);
+  const valueText = typeof value === 'string' ? value : '';
+  const isTyped = draft.kind === 'text';
+  const error = isTyped
+    ? (textSchema.safeParse(draft.text).error?.issues[0].message ??
+      describeMissingCharacter(value, font))
+    : undefined;
 
-  const saveText = (): void => {
-    // Unchanged text stays linked to the job.
-    if (text === initialText) return openBlank();
-    if (error) return;
-    if (cleanText(text) !== '') return editor.setContent(blank, { kind: 'text', text });
+  const saveDraft = (): void => {
+    if (error) return setGroup(undefined);
+    if (draft === blank.entry?.content) return openBlank();
+    if (!isTyped || value !== '') return editor.setContent(blank, draft);
     if (blank.entry) editor.deleteEntry(blank.entry);
     openBlank();
   };
   const showValues = (): void => {
-    const currentGroup = getContentGroup(current ?? suggestion ?? { kind: 'text', text });
-    setGroup(currentGroup === 'text' || !currentGroup ? 'site' : currentGroup);
+    const draftGroup = getContentGroup(isTyped ? (getSuggestion(blank) ?? draft) : draft);
+    setGroup(draftGroup === 'text' || !draftGroup ? 'site' : draftGroup);
   };
 
   return (
-    <Sheet
-      title={blank.label || 'What goes here?'}
-      onClose={() => openBlank()}
-      onSave={group ? undefined : saveText}
-      footer={
-        !group && <Button label="Choose from this job" variant="plain" onPress={showValues} />
-      }
-    >
-      {suggestion && (
-        <ListCard>
-          <ContentRow editor={editor} blank={blank} content={suggestion} isSuggested />
-        </ListCard>
-      )}
-      {group ? (
-        <>
-          <Button
-            label="Type it instead"
-            variant="secondary"
-            isCompact
-            onPress={() => setGroup(undefined)}
-          />
-          <ChoiceGroup label="From this job" options={GROUPS} value={group} onChange={setGroup} />
-          <Column style={styles.contents}>
-            <List>
-              {listContents(group).map((content) => (
-                <ContentRow
-                  key={getContentLabel(content)}
-                  editor={editor}
-                  blank={blank}
-                  content={content}
-                />
-              ))}
-            </List>
-          </Column>
-        </>
-      ) : (
+    <Sheet title={blank.label || 'What goes here?'} onClose={() => openBlank()} onSave={saveDraft}>
+      {!group && (
         <Field
-          label="Your text"
-          value={text}
+          label="Answer"
+          value={isTyped ? draft.text : valueText}
+          hint={draft.kind === 'value' ? `From this job: ${getContentLabel(draft)}` : undefined}
           error={error}
-          autoFocus={!suggestion && !blank.isFree}
+          autoFocus={isTyped && !blank.isFree}
           returnKeyType="done"
-          onChangeText={setText}
-          onSubmitEditing={saveText}
+          onChangeText={(text) => setDraft({ kind: 'text', text })}
+          onSubmitEditing={saveDraft}
         />
+      )}
+      <Button
+        label={group ? 'Type it instead' : 'Choose from this job'}
+        variant="secondary"
+        isCompact
+        onPress={group ? () => setGroup(undefined) : showValues}
+      />
+      {group && (
+        <>
+          <ChoiceGroup label="From this job" options={GROUPS} value={group} onChange={setGroup} />
+          <ContentList job={job} group={group} selectedContent={draft} onSelect={setDraft} />
+        </>
       )}
     </Sheet>
   );

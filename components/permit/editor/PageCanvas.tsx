@@ -123,11 +123,13 @@ export function PageCanvas({ editor, viewport, pageImage }: Props): ReactElement
         <IconButton
           icon={ZoomOut}
           accessibilityLabel="Zoom out"
+          isRepeatable
           onPress={() => zoomBy(1 / ZOOM_STEP, focus)}
         />
         <IconButton
           icon={ZoomIn}
           accessibilityLabel="Zoom in"
+          isRepeatable
           onPress={() => zoomBy(ZOOM_STEP, focus)}
         />
       </Row>

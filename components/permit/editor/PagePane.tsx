@@ -66,15 +66,23 @@ export function PageStepper({ editor }: { editor: FormEditor }): ReactElement | 
       <IconButton
         icon={ChevronLeft}
         accessibilityLabel="Previous page"
+        isRepeatable
         isDisabled={pageIndex === 0}
         onPress={() => showPage(pageIndex - 1)}
       />
-      <Text variant="captionStrong" aria-live="polite" isTabular maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="captionStrong"
+        aria-label={`Page ${pageIndex + 1} of ${pageCount}`}
+        aria-live="polite"
+        isTabular
+        maxFontSizeMultiplier={1.4}
+      >
         {pageIndex + 1} of {pageCount}
       </Text>
       <IconButton
         icon={ChevronRight}
         accessibilityLabel="Next page"
+        isRepeatable
         isDisabled={pageIndex === pageCount - 1}
         onPress={() => showPage(pageIndex + 1)}
       />

@@ -29,6 +29,8 @@ const BOUNDS_ACTIONS: Record<string, (bounds: Bounds) => Bounds> = {
   'Move down': (bounds) => moveBounds(bounds, { x: 0, y: 6 }),
   'Make wider': (bounds) => resizeBounds(bounds, { x: 18, y: 0 }),
   'Make narrower': (bounds) => resizeBounds(bounds, { x: -18, y: 0 }),
+  'Make taller': (bounds) => resizeBounds(bounds, { x: 0, y: 12 }),
+  'Make shorter': (bounds) => resizeBounds(bounds, { x: 0, y: -12 }),
 };
 const ACCESSIBILITY_ACTIONS = Object.keys(BOUNDS_ACTIONS).map((name) => ({ name, label: name }));
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
 import { getJobHref } from '@/components/navigation/routes';
@@ -8,7 +7,6 @@ import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -16,17 +14,12 @@ import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
 import { setCityFormSelected } from '@/lib/jobs/forms';
 import type { Job } from '@/lib/model/job';
-import { getContractor, getOwner, getTenant } from '@/lib/permit/contacts';
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
 
+import { ApplicantRow } from '../applicant/ApplicantRow';
 import { CityFormCard } from './CityFormCard';
 import { FormIllustration } from './FormIllustration';
 import { SourceCard } from './SourceCard';
-
-function summarizeContacts(job: Job): string {
-  const names = [getOwner(job), getTenant(job), getContractor(job)].map(({ name }) => name);
-  return names.filter(Boolean).join(' · ') || 'Not entered yet';
-}
 
 export function PermitFormScreen({ job }: { job: Job }): ReactElement {
   const { city } = job.property;
@@ -54,12 +47,7 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
       footer={<Button label="Done" onPress={navigateBack} />}
     >
       <ListCard>
-        <ListRow
-          title="Owner and contractor"
-          detail={summarizeContacts(job)}
-          icon={UserRound}
-          onPress={() => router.navigate(getJobHref(job.id, 'applicant'))}
-        />
+        <ApplicantRow job={job} />
       </ListCard>
       <Section title={`The form for ${city.name}`}>
         <Column role="radiogroup" aria-label="The form in your packet" gap="md">
