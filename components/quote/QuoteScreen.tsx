@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Building2 from 'lucide-react-native/icons/building-2';
 import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
@@ -10,13 +11,15 @@ import { OmittedGatesNotice, UnappliedOptionNotice } from '@/components/material
 import { getJobHref } from '@/components/navigation/routes';
 import { YardView } from '@/components/plan/YardView';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { changeJobWithUndo } from '@/components/ui/undoToast';
 import { getCompany, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { deleteQuote } from '@/lib/jobs/quoteEdits';
-import { getOptionJob } from '@/lib/materials/quote/snapshot';
+import { updateQuotePlan } from '@/lib/materials/quote/pricing';
+import { getOptionJob, hasPropertyChanged } from '@/lib/materials/quote/snapshot';
 import { calculateTotals } from '@/lib/materials/quote/totals';
 import type { Job } from '@/lib/model/job';
 import { MAX_OPTION_COUNT, type Quote } from '@/lib/model/quote';
@@ -30,7 +33,7 @@ import { QuoteNotices } from './QuoteNotices';
 import { QuoteSettings } from './QuoteSettings';
 import { getRowSheet, type OpenSheet, SheetHost } from './sheets/SheetHost';
 import { StatusRow } from './StatusRow';
-import { useQuoteEditor } from './useQuoteEditor';
+import { type QuoteEditor, useQuoteEditor } from './useQuoteEditor';
 
 /** The sheet that resolves the first thing that blocks a total. */
 function findBlockingSheet(quote: Quote): OpenSheet | undefined {
@@ -41,10 +44,27 @@ function findBlockingSheet(quote: Quote): OpenSheet | undefined {
   return row ? getRowSheet(row) : { kind: 'discount' };
 }
 
-/** `job` has new fence. */
-export function QuoteScreen({ job }: { job: Job }): ReactElement {
-  const editor = useQuoteEditor(job);
-  const { quote, save } = editor;
+type EditorProps = { editor: QuoteEditor };
+
+function PropertyChangedScreen({ editor: { job, quote, rates, save } }: EditorProps): ReactElement {
+  return (
+    <Screen header={<ScreenHeader title="Quote" />}>
+      <EmptyState
+        icon={MapPin}
+        title="The address or lot has changed"
+        message="Update the quote for this yard. Your prices and terms stay."
+      >
+        <Button
+          label="Update the quote"
+          onPress={() => save(updateQuotePlan(job, quote, rates), 'Updated for this yard')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function QuoteEditorScreen({ editor }: EditorProps): ReactElement {
+  const { job, quote, save } = editor;
   const company = getCompany(job, usePreference(SAVED_CONTRACTOR));
   const [sheet, setSheet] = useState<OpenSheet>();
   const [selectedId, setSelectedId] = useState(quote.acceptedOptionId);
@@ -118,6 +138,13 @@ export function QuoteScreen({ job }: { job: Job }): ReactElement {
       )}
     </>
   );
+}
+
+/** `job` has new fence. */
+export function QuoteScreen({ job }: { job: Job }): ReactElement {
+  const editor = useQuoteEditor(job);
+  if (hasPropertyChanged(job, editor.quote)) return <PropertyChangedScreen editor={editor} />;
+  return <QuoteEditorScreen editor={editor} />;
 }
 
 const styles = StyleSheet.create({

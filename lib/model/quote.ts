@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { originSchema } from '@/lib/geometry/projection';
+
 import { fenceSchema } from './fence';
 import { fenceStyleSchema } from './fenceStyle';
 import { siteSchema } from './site';
@@ -77,13 +79,21 @@ const discountSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('percent'), percent: percentSchema }),
 ]);
 
+/** The plan that was priced, and the property that it is on. The pictures come from it too. */
+const snapshotSchema = z.object({
+  fence: fenceSchema,
+  site: siteSchema.omit({ survey: true }),
+  addressText: z.string().default(''),
+  /** Identifies the county lot. Null without one. */
+  origin: originSchema.nullable().default(null),
+});
+
 export const quoteSchema = z.object({
   status: z.enum(QUOTE_STATUSES),
   /** The local date on which it stopped being a draft. Null for a draft. */
   issueDate: z.iso.date().nullable(),
   acceptedOptionId: z.string().nullable(),
-  /** The plan that was priced. The pictures and the failed rules come from it too. */
-  snapshot: z.object({ fence: fenceSchema, site: siteSchema.omit({ survey: true }) }),
+  snapshot: snapshotSchema,
   pricingMethod: pricingMethodSchema,
   /** Null in a job that was sent without its costs. */
   costs: quoteCostsSchema.nullable(),

@@ -16,7 +16,16 @@ type Snapshot = Quote['snapshot'];
 
 export function createSnapshot({ fence, property }: Job): Snapshot {
   const { survey, ...site } = property.site;
-  return { fence, site };
+  return { fence, site, addressText: property.addressText, origin: property.origin };
+}
+
+/** True when the job's address or county lot is not the quoted one, whose yard must not be shown. */
+export function hasPropertyChanged({ property }: Job, { snapshot }: Quote): boolean {
+  return (
+    property.addressText !== snapshot.addressText ||
+    property.origin?.lat !== snapshot.origin?.lat ||
+    property.origin?.lon !== snapshot.origin?.lon
+  );
 }
 
 /** The height of the tallest new segment of the style `styleId`. */
@@ -86,6 +95,7 @@ export function isSameFence(a: Job, b: Job): boolean {
 export function hasPlanChanged(job: Job, quote: Quote): boolean {
   const substitutions = [null, ...quote.options.map(({ substitution }) => substitution)];
   return (
+    hasPropertyChanged(job, quote) ||
     serializeSite(job.property.site) !== serializeSite(quote.snapshot.site) ||
     !substitutions.some((substitution) => isSameFence(job, getOptionJob(job, quote, substitution)))
   );

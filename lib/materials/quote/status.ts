@@ -43,10 +43,11 @@ export function setStatus(
   };
 }
 
-/** Whether the client would read the same options, lines, amounts and terms in both. */
+/** Whether the client would read the same address, options, lines, amounts and terms in both. */
 export function isSameOffer(a: Quote, b: Quote): boolean {
   const serializeOffer = (quote: Quote): string =>
     JSON.stringify([
+      quote.snapshot.addressText,
       quote.terms.text,
       quote.options.map((option) => [option.id, option.title, calculateTotals(quote, option)]),
     ]);

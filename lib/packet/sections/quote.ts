@@ -6,7 +6,7 @@ import { drawYardView } from '@/lib/drawing/yardView';
 import { describeFinish } from '@/lib/materials/notes';
 import { getPostSpecification } from '@/lib/materials/posts';
 import { getOptionTakeoff } from '@/lib/materials/quote/pricing';
-import { getOptionJob, listFailedRules } from '@/lib/materials/quote/snapshot';
+import { getOptionJob, hasPropertyChanged, listFailedRules } from '@/lib/materials/quote/snapshot';
 import { getExpiryDate, getIssueDate } from '@/lib/materials/quote/status';
 import {
   calculateTotals,
@@ -222,6 +222,8 @@ export async function renderQuote(context: SectionContext): Promise<Html> {
   const { job, date } = context;
   const { quote } = job.documents;
   if (!quote) throw new DocumentError('This job has no quote yet.');
+  if (hasPropertyChanged(job, quote))
+    throw new DocumentError('The address or lot has changed. Update the quote first.');
   const problem = findQuoteProblem(quote);
   if (problem) throw new DocumentError(`The quote has no total. ${problem}.`);
   return html`${QUOTE_STYLE}

@@ -36,7 +36,7 @@ const files = createMemoryFiles({
     ]),
   ),
 });
-/** Version 1.0.0 bought an extra panel for spans 0.01 ft over their displayed length. */
+/** Version 1.0.0 did not round spans, so two cut pieces were under 0.02 ft too long to share a panel. */
 const CORRECTED_QUANTITIES = { 'Panels, 6 ft high × 8 ft': 23, 'Panels, 6 ft high × 6 ft': 34 };
 
 const getShownJob = (name) => getJob(device.shown[name].jobId);

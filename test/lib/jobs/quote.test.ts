@@ -1,10 +1,12 @@
 import { createMemoryFiles } from '@/dev/memoryFiles';
+import { applyLookup, applyLookupAtAnotherProperty } from '@/lib/jobs/applyLookup';
 import { COMPANY_DIRECTORY, getLogoPath, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { removeCosts } from '@/lib/jobs/copies';
 import { saveLogo, saveQuote } from '@/lib/jobs/quoteEdits';
 import { getJob, saveJob } from '@/lib/jobs/store';
 import { formatListText } from '@/lib/materials/listText';
 import { formatOrderCsv } from '@/lib/materials/order';
+import { updateQuotePlan } from '@/lib/materials/quote/pricing';
 import { setStatus } from '@/lib/materials/quote/status';
 import { calculateTotals } from '@/lib/materials/quote/totals';
 import { setPreference } from '@/lib/storage/preferences';
@@ -12,6 +14,7 @@ import { flushWrites } from '@/lib/storage/writeQueue';
 import { formatCents } from '@/lib/text/format';
 import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
 import { changeJob, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { createFoundOutcome, createParcel } from '@/test/fixtures/lookups';
 import { addQuote, COMPANY, TERMS } from '@/test/fixtures/quotes';
 
 import { buildPacketText, clearStorage, reloadStore } from './support';
@@ -80,6 +83,48 @@ test('a quote with an unpriced line is refused with that line’s name', async (
   await expect(
     buildPacketText(job, createMemoryFiles(), { request: { kind: 'quote' } }),
   ).rejects.toThrow('No price for “Stump”');
+});
+
+describe('a quote that is kept across a lookup', () => {
+  const OTHER_ADDRESS = '5 Other Rd, Sampleton, MI';
+  const job = addQuote(applyLookup(createGridJob(), createFoundOutcome()).job);
+  const movedJob = applyLookupAtAnotherProperty(
+    job,
+    createFoundOutcome({ typedAddress: OTHER_ADDRESS, addressText: OTHER_ADDRESS }),
+  ).job;
+  const updatedQuote = updateQuotePlan(movedJob, job.documents.quote, {
+    prices: {},
+    markupPercent: 0,
+  });
+  const buildQuoteText = (quotedJob) =>
+    buildPacketText(quotedJob, createMemoryFiles(), { request: { kind: 'quote' } });
+
+  test.each([
+    ['another address', movedJob],
+    ['another lot', applyLookup(job, createFoundOutcome({ parcel: createParcel(60) })).job],
+  ])('of %s is refused', async (_, changedJob) => {
+    await expect(buildQuoteText(changedJob)).rejects.toThrow('Update the quote first');
+  });
+
+  test('of the same lot still prints', async () => {
+    const { text } = await buildQuoteText(applyLookup(job, createFoundOutcome()).job);
+
+    expect(text).toContain('100 Sample St');
+  });
+
+  test('prints the new address once it is updated', async () => {
+    const { text } = await buildQuoteText(changeJob(movedJob, { quote: updatedQuote }));
+
+    expect(text).toContain('5 Other Rd');
+  });
+
+  test('is no longer accepted once it is updated for another address', () => {
+    saveJob(changeJob(movedJob, { quote: setStatus(job.documents.quote, 'accepted', new Date()) }));
+
+    saveQuote(job.id, setStatus(updatedQuote, 'accepted', new Date()));
+
+    expect(getJob(job.id).documents.quote.status).toBe('draft');
+  });
 });
 
 describe('the order as CSV', () => {
