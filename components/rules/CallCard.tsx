@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { VerdictChip } from '@/components/ui/VerdictChip';
@@ -15,6 +14,7 @@ import { formatCount } from '@/lib/text/format';
 import { joinUnits } from '@/lib/text/joinUnits';
 
 import { BulletList } from './BulletList';
+import { PromptCard } from './PromptCard';
 import { forgetLimits, saveLimits } from './ruleActions';
 import { OfficeButton } from './RuleLinks';
 import type { RulesProps } from './sheetRequest';
@@ -55,7 +55,7 @@ export function CallCard({ job, city, onOpenSheet }: RulesProps): ReactElement |
 }
 
 /** Offers the answers that were saved on an earlier job in this city. */
-export function SavedAnswersNotice({ job }: RulesProps): ReactElement | null {
+export function SavedAnswersCard({ job }: RulesProps): ReactElement | null {
   const rememberedLimits = usePreference(REMEMBERED_LIMITS);
   const offers = listLimitEntries(job, Object.keys(rememberedLimits))
     .filter(({ key, value }) => value === undefined && key in rememberedLimits)
@@ -63,24 +63,17 @@ export function SavedAnswersNotice({ job }: RulesProps): ReactElement | null {
   if (offers.length === 0) return null;
   const lines = offers.map((offer) => `${describeEntry(offer).title}: ${formatEntryValue(offer)}`);
   const changes = Object.fromEntries(offers.map(({ key, value }) => [key, value]));
+  const choices = [
+    { label: 'Forget them', onPress: () => forgetLimits(offers.map(({ key }) => key)) },
+    { label: 'Use them here', onPress: () => saveLimits(job.id, changes) },
+  ];
   return (
-    <Notice tone="primary" title="Your saved answers" message={joinUnits(lines.join('\n'))}>
-      <Row gap="sm" isWrapping>
-        <Button
-          label="Use them here"
-          isCompact
-          style={styles.button}
-          onPress={() => saveLimits(job.id, changes)}
-        />
-        <Button
-          label="Forget them"
-          variant="plain"
-          isCompact
-          style={styles.button}
-          onPress={() => forgetLimits(offers.map(({ key }) => key))}
-        />
-      </Row>
-    </Notice>
+    <PromptCard choices={choices}>
+      <Text role="heading" variant="heading">
+        Your saved answers
+      </Text>
+      <Text variant="caption">{joinUnits(lines.join('\n'))}</Text>
+    </PromptCard>
   );
 }
 

@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import DollarSign from 'lucide-react-native/icons/dollar-sign';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import type { FieldProps } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -28,16 +30,17 @@ type Props = { job: Job; city: City; limitKey?: string; onClose: () => void };
 type FormControl = Control<Record<string, string>, unknown, LimitChanges>;
 
 const YES_NO_OPTIONS = [
-  { label: 'Yes', value: 'true' },
   { label: 'No', value: 'false' },
+  { label: 'Yes', value: 'true' },
   { label: 'Skip', value: '' },
 ];
 
-const SUFFIXES: Partial<Record<LimitEntry['kind'], string>> = {
-  height: 'ft',
-  setback: 'ft',
-  fee: 'dollars',
-  post_depth: 'in',
+/** The other kinds are answered with yes or no. */
+const UNIT_PROPS: Partial<Record<LimitEntry['kind'], Pick<FieldProps, 'suffix' | 'icon'>>> = {
+  height: { suffix: 'ft' },
+  setback: { suffix: 'ft' },
+  fee: { icon: DollarSign },
+  post_depth: { suffix: 'in' },
 };
 
 function createEntrySchema({ kind }: LimitEntry): z.ZodType<LimitChanges[string], string> {
@@ -57,14 +60,14 @@ function YesNoField(props: { control: FormControl; name: string; label: string }
 
 function EntryField({ control, entry }: { control: FormControl; entry: LimitEntry }): ReactElement {
   const { question } = describeEntry(entry);
-  const suffix = SUFFIXES[entry.kind];
-  if (!suffix) return <YesNoField control={control} name={entry.key} label={question} />;
+  const unitProps = UNIT_PROPS[entry.kind];
+  if (!unitProps) return <YesNoField control={control} name={entry.key} label={question} />;
   return (
     <FormField
       control={control}
       name={entry.key}
       label={question}
-      suffix={suffix}
+      {...unitProps}
       keyboardType="decimal-pad"
       returnKeyType="next"
       selectTextOnFocus

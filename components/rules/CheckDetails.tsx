@@ -14,13 +14,14 @@ import { listOpenQuestions } from '@/lib/rules/questions';
 import { describeLimitScope } from '@/lib/rules/summary';
 import type { RuleCheck, SiteInput } from '@/lib/rules/types';
 import { joinUnits } from '@/lib/text/joinUnits';
+import { SPACING } from '@/lib/theme/tokens';
 
 import type { RulesProps } from './sheetRequest';
 
 export type CheckProps = RulesProps & { check: RuleCheck };
 
 const LETTER_LABEL = 'The neighbor letter is in my packet';
-const MIN_VALUE_WIDTH = 132;
+const MIN_VALUE_WIDTH = 116;
 
 const SITE_INPUT_ACTIONS: Record<SiteInput, { label: string; params: Record<string, string> }> = {
   lot: { label: 'Add your lot', params: { action: 'enterLot' } },
@@ -128,6 +129,6 @@ export function CheckInputs({ job, check, onOpenSheet }: CheckProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  values: { alignItems: 'flex-end' },
+  values: { alignItems: 'flex-end', columnGap: SPACING.lg },
   value: { flexGrow: 1 },
 });

@@ -34,32 +34,33 @@ export function FixButtons({ job, check }: Props): ReactElement | null {
       {fixes.length > 0 && (
         <Row gap="sm" isWrapping>
           {fixes.map((fix) => (
-            <Button
+            <Column
               key={fix.kind}
-              label={fix.label}
-              variant="secondary"
-              isCompact
-              style={styles.button}
-              onPress={() => isCurrent && applyFix(job.id, fix)}
-            />
+              gap="xs"
+              style={fix.warnings.length > 0 ? styles.fullRow : styles.fix}
+            >
+              <Button
+                label={fix.label}
+                accessibilityLabel={[fix.label, ...fix.warnings].join('. ')}
+                variant="secondary"
+                isCompact
+                onPress={() => isCurrent && applyFix(job.id, fix)}
+              />
+              {fix.warnings.length > 0 && (
+                <Text variant="caption" color="check" isCentered aria-hidden>
+                  {joinUnits(fix.warnings.join(' '))}
+                </Text>
+              )}
+            </Column>
           ))}
         </Row>
       )}
-      {fixes
-        .filter(({ warnings }) => warnings.length > 0)
-        .map(({ kind, label, warnings }) => (
-          <Text key={kind} variant="caption" color="check">
-            <Text variant="captionStrong" color="check">
-              {label}:
-            </Text>{' '}
-            {joinUnits(warnings.join(' '))}
-          </Text>
-        ))}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   spinner: { height: MIN_TOUCH_SIZE },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  fix: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  fullRow: { width: '100%' },
 });

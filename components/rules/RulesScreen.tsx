@@ -23,7 +23,7 @@ import { getCityCodeLink, summarizePermit, summarizeVerdicts } from '@/lib/rules
 import { RADIUS } from '@/lib/theme/tokens';
 
 import { AnswerList } from './AnswerList';
-import { CallCard, SavedAnswersNotice } from './CallCard';
+import { CallCard, SavedAnswersCard } from './CallCard';
 import { CallSheet } from './CallSheet';
 import { CheckSections } from './CheckSections';
 import { OtherRules } from './OtherRules';
@@ -76,7 +76,7 @@ function CityRules({ job, city }: Props): ReactElement {
       >
         <CityHeading job={job} city={city} />
         <QuestionCard {...props} />
-        <SavedAnswersNotice {...props} />
+        <SavedAnswersCard {...props} />
         <CheckSections {...props} checks={checks}>
           {needsCall && <CallCard {...props} />}
         </CheckSections>

@@ -87,6 +87,19 @@ test('a city that asks for a survey, with no lot', async ({ page }) => {
   await captureFromText(page, 'rules-permit', 'Permit');
 });
 
+test('the consent row', async ({ page }) => {
+  await openRules(page, createCoveredJob({ city: getCity('gp-woods-mi') }));
+  await tapButton(page, /^Neighbor consent/);
+  await captureFromText(page, 'rules-consent', 'To check');
+});
+
+test('the rules that have no row', async ({ page }) => {
+  await openRules(page, createCoveredJob({ city: getCity('cleveland-oh') }));
+  await tapButton(page, /for places you aren’t fencing$/);
+  await tapButton(page, 'What Cornerpost doesn’t check');
+  await captureFromText(page, 'rules-other', /for places you aren’t fencing$/);
+});
+
 test('a job with no city', async ({ page }) => {
   await openRules(page, createGridJob());
   await captureScreen(page, 'rules-no-city', 'No city rules for this job');
