@@ -30,6 +30,8 @@ type Props = {
 /** `minWidth` is at the default text size. It aligns the columns of all cards. */
 type Figure = { label: string; value: string; minWidth: number };
 
+const OVERRIDES_LABEL = 'With your quantities';
+
 function listFigures({ postCount, infillText, bagCount }: MaterialComparison): Figure[] {
   return [
     { label: 'Posts', value: formatNumber(postCount, 0), minWidth: 44 },
@@ -52,11 +54,12 @@ function describeCost({ estimate }: MaterialComparison): string {
 }
 
 function describeComparison(comparison: MaterialComparison): string {
-  const { style, estimate, ruleChecks } = comparison;
+  const { style, estimate, hasOverrides, ruleChecks } = comparison;
   return [
     describeStyle(style),
     ...listFigures(comparison).map(({ label, value }) => `${label}: ${value}`),
     ...(estimate.hasPrices ? [formatMaterialsCost(comparison), describeCost(comparison)] : []),
+    hasOverrides && OVERRIDES_LABEL,
     ...ruleChecks.map(({ verdict, title }) => `${VERDICT_LABELS[verdict]}: ${title}`),
   ]
     .filter(Boolean)
@@ -157,7 +160,7 @@ export function ComparisonCard({
       {estimate.hasPrices && <Cost comparison={comparison} />}
       {hasOverrides && (
         <Text variant="caption" color="primary">
-          With your quantities
+          {OVERRIDES_LABEL}
         </Text>
       )}
       {ruleChecks.length > 0 && (

@@ -33,12 +33,16 @@ function Quantity({ lines }: { lines: TakeoffLine[] }): ReactElement {
   );
 }
 
+function describeCost({ amountCents, unitCents }: LineCost): string {
+  const amountText = formatCents(amountCents);
+  return amountCents === unitCents ? amountText : `${amountText} at ${formatCents(unitCents)} each`;
+}
+
 type Props = { line: TakeoffLine; cost?: LineCost; onOpen: () => void; onReset: () => void };
 
 export function LineRow({ line, cost, onOpen, onReset }: Props): ReactElement {
   const isStale = isOverrideStale(line);
-  const costText =
-    cost && `${formatCents(cost.amountCents)} at ${formatCents(cost.unitCents)} each`;
+  const costText = cost && describeCost(cost);
   return (
     <View>
       <Touchable

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { savePrices } from '@/lib/jobs/prices';
 import { saveQuantity } from '@/lib/jobs/takeoffEdits';
 import { quantityFieldSchema } from '@/lib/materials/fieldSchemas';
-import { describeOverride, isOverrideStale } from '@/lib/materials/overrides';
+import { isOverrideStale } from '@/lib/materials/overrides';
 import type { Prices } from '@/lib/materials/pricing';
 import type { TakeoffLine } from '@/lib/materials/takeoff';
 import { formatNumber } from '@/lib/text/format';
@@ -49,7 +49,7 @@ export function LineSheet({ jobId, line, prices, onClose }: Props): ReactElement
               tone="check"
               icon={TriangleAlert}
               title="The plan has changed"
-              message={`${describeOverride(line)}. Save to keep your number.`}
+              message="Save to keep your quantity, or enter a new one."
             />
           )}
         </>

@@ -7,13 +7,16 @@ import { z } from 'zod';
 import type { FieldProps } from '@/components/ui/Field';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
 import type { FieldSchema } from '@/lib/materials/fieldSchemas';
 import { joinUnits } from '@/lib/text/joinUnits';
 
 export type NumberField<Value = number | null> = {
   props: FieldProps;
+  /** In the `list` layout, a second line under the label. */
+  detail?: string;
   initialText: string;
   schema: FieldSchema<Value>;
 };
@@ -35,8 +38,12 @@ type Props<Values> = {
 };
 
 const MIN_FIELD_WIDTH = 130;
-/** In a longer form an invalid field can be off screen, so it is named beside Save. */
+/** In a longer form an invalid field can be off screen, so a toast names it. */
 const MAX_SHORT_FORM_FIELD_COUNT = 2;
+
+function getFullLabel({ props, detail }: NumberField): string {
+  return [props.label, detail].filter(Boolean).join(', ');
+}
 
 export function NumberFormSheet<Values extends Record<string, number | null | undefined>>({
   title,
@@ -66,42 +73,54 @@ export function NumberFormSheet<Values extends Record<string, number | null | un
     defaultValues: Object.fromEntries(entries.map(({ name, initialText }) => [name, initialText])),
     resolver: zodResolver(formSchema),
   });
-  const invalidEntry = entries.find(({ name }) => name in formState.errors);
-  const submitForm = handleSubmit((parsed) => {
-    const changed = entries.filter(({ name, initialText }) => getValues(name) !== initialText);
-    onSave(toValues(parsed, changed));
-    onClose();
-  });
+  const submitForm = handleSubmit(
+    (parsed) => {
+      const changed = entries.filter(({ name, initialText }) => getValues(name) !== initialText);
+      onSave(toValues(parsed, changed));
+      onClose();
+    },
+    (errors) => {
+      const invalidEntry = entries.find(({ name }) => name in errors);
+      if (invalidEntry && entries.length > MAX_SHORT_FORM_FIELD_COUNT)
+        showToast(`Check “${getFullLabel(invalidEntry)}”`);
+    },
+  );
   const lastFieldProps = { returnKeyType: 'done', onSubmitEditing: () => submitForm() } as const;
 
-  const inputs = entries.map(({ name, props }, index) => (
+  const inputs = entries.map((entry, index) => (
     <FormField
-      key={name}
+      key={entry.name}
       control={control}
-      name={name}
+      name={entry.name}
       inputMode="decimal"
       maxLength={20}
       returnKeyType="next"
       selectTextOnFocus
       isLabelHidden={layout === 'list'}
       {...(index === entries.length - 1 && lastFieldProps)}
-      {...props}
+      {...entry.props}
+      label={getFullLabel(entry)}
     />
   ));
   return (
     <Sheet title={title} onClose={onClose} onSave={submitForm}>
       {header}
       <Row gap={layout === 'grid' ? 'md' : 'sm'} isWrapping style={styles.fields}>
-        {entries.map(({ name, props }, index) =>
+        {entries.map(({ name, props, detail }, index) =>
           layout === 'grid' ? (
             <View key={name} style={[styles.gridField, { width }]}>
               {inputs[index]}
             </View>
           ) : (
             <Row key={name} gap="sm" isWrapping style={styles.listRow}>
-              <Text aria-hidden style={[styles.listLabel, { flexBasis: width }]}>
-                {joinUnits(props.label)}
-              </Text>
+              <Column aria-hidden style={[styles.listLabel, { flexBasis: width }]}>
+                <Text>{joinUnits(props.label)}</Text>
+                {detail ? (
+                  <Text variant="caption" color="textMuted">
+                    {detail}
+                  </Text>
+                ) : null}
+              </Column>
               <View style={name in formState.errors ? styles.listRow : { width }}>
                 {inputs[index]}
               </View>
@@ -110,11 +129,6 @@ export function NumberFormSheet<Values extends Record<string, number | null | un
         )}
       </Row>
       {children}
-      {invalidEntry && entries.length > MAX_SHORT_FORM_FIELD_COUNT && (
-        <Text variant="captionStrong" color="fail" isCentered>
-          Check “{invalidEntry.props.label}” above.
-        </Text>
-      )}
     </Sheet>
   );
 }

@@ -11,10 +11,15 @@ import { formatCents } from '@/lib/text/format';
 
 import { type NumberField, NumberFormSheet } from './NumberFormSheet';
 
+/** Without the dollar sign, which the field shows as its icon. */
+export function formatPriceInput(cents: number): string {
+  return formatCents(cents).replace('$', '');
+}
+
 export function createPriceField(unitCents: number | undefined, props: FieldProps): NumberField {
   return {
     props: { icon: DollarSign, ...props },
-    initialText: unitCents === undefined ? '' : formatCents(unitCents).replace('$', ''),
+    initialText: unitCents === undefined ? '' : formatPriceInput(unitCents),
     schema: priceFieldSchema,
   };
 }
@@ -22,9 +27,15 @@ export function createPriceField(unitCents: number | undefined, props: FieldProp
 type Props = { takeoff: Takeoff; prices: Prices; onClose: () => void };
 
 export function PricesSheet({ takeoff, prices, onClose }: Props): ReactElement {
-  const fields = listPriceEntries(takeoff).map(({ productId, label, isOptional }) => [
+  const fields = listPriceEntries(takeoff).map(({ productId, label, styleName, isOptional }) => [
     productId,
-    createPriceField(prices[productId], { label, placeholder: isOptional ? 'Optional' : 'Each' }),
+    {
+      ...createPriceField(prices[productId], {
+        label,
+        placeholder: isOptional ? 'Optional' : 'Each',
+      }),
+      detail: styleName,
+    },
   ]);
   return (
     <NumberFormSheet<Record<string, number | null>>

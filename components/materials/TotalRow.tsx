@@ -30,11 +30,17 @@ export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const lengthText = formatLength(sumNumbers(takeoff.styles.map(({ lengthFt }) => lengthFt)));
+  const hasGates = takeoff.styles.some(({ model }) => model.gates.length > 0);
   return (
     <Row gap="sm" isJustified isWrapping style={styles.row}>
       <Column accessible style={[styles.total, { flexBasis: MIN_TOTAL_WIDTH * fontScale }]}>
         <Text variant="figure" isTabular>
           {estimate.totalCents === null ? lengthText : formatCents(estimate.totalCents)}
+          {estimate.totalCents === null && hasGates && (
+            <Text variant="caption" color="textMuted">
+              {' with gates'}
+            </Text>
+          )}
         </Text>
         <Text variant="caption" color="textMuted">
           {describeTotal(estimate)}

@@ -12,12 +12,14 @@ import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { listFailedRules } from '@/lib/materials/quote/snapshot';
+import { describeFailedRule, listFailedRules } from '@/lib/materials/quote/snapshot';
 import {
   calculateTotals,
   describeRow,
   formatRowAmount,
   getOptionName,
+  lacksPrice,
+  type QuoteRow,
 } from '@/lib/materials/quote/totals';
 import { MAX_EXTRA_LINE_COUNT, type QuoteOption } from '@/lib/model/quote';
 import { formatCents, formatPercent } from '@/lib/text/format';
@@ -92,15 +94,25 @@ export function Breakdown({ editor, option, onOpenSheet }: Props): ReactElement 
       { ...quote, options: quote.options.filter((other) => other !== option) },
       `${name} removed`,
     );
+  const renderRow = (row: QuoteRow): ReactElement => (
+    <AmountRow
+      key={row.key}
+      label={row.label}
+      description={describeRow(row)}
+      amountText={formatRowAmount(row)}
+      isMissing={lacksPrice(row)}
+      onPress={row.kind === 'subtotal' ? undefined : () => onOpenSheet(getRowSheet(row))}
+    />
+  );
   return (
     <>
-      {listFailedRules(job, quote, option).map(({ id, title, limitText }) => (
+      {listFailedRules(job, quote, option).map((check) => (
         <Notice
-          key={id}
+          key={check.id}
           tone="fail"
           icon={CircleX}
-          title={`Fails: ${title}`}
-          message={limitText || undefined}
+          title="Fails a city rule"
+          message={describeFailedRule(check)}
         />
       ))}
       <ListCard>
@@ -114,6 +126,7 @@ export function Breakdown({ editor, option, onOpenSheet }: Props): ReactElement 
             {option.substitution !== null && (
               <IconButton
                 icon={Pencil}
+                color="textMuted"
                 accessibilityLabel={`Change ${name}`}
                 onPress={() => onOpenSheet({ kind: 'option', optionId: option.id })}
               />
@@ -128,19 +141,25 @@ export function Breakdown({ editor, option, onOpenSheet }: Props): ReactElement 
             )}
           </Row>
         )}
-        {[...rows, ...taxRows].map((row) => (
-          <AmountRow
-            key={row.key}
-            label={row.label}
-            description={describeRow(row)}
-            amountText={formatRowAmount(row)}
-            isMissing={row.amountCents === null}
-            onPress={row.kind === 'subtotal' ? undefined : () => onOpenSheet(getRowSheet(row))}
+        {rows.map(renderRow)}
+        {quote.extraLines.length < MAX_EXTRA_LINE_COUNT ? (
+          <ListRow
+            title="Add a line"
+            icon={Plus}
+            trailing={null}
+            onPress={() => onOpenSheet({ kind: 'extra' })}
           />
-        ))}
+        ) : (
+          <ListRow
+            title="Add a line"
+            icon={Plus}
+            detail={`A quote has up to ${MAX_EXTRA_LINE_COUNT} added lines`}
+          />
+        )}
+        {taxRows.map(renderRow)}
         <AmountRow
           label="Total"
-          description={problem ?? undefined}
+          description={problem && !rows.some(lacksPrice) ? problem : undefined}
           amountText={totalCents === null ? '–' : formatCents(totalCents)}
           isTotal
         />
@@ -151,21 +170,6 @@ export function Breakdown({ editor, option, onOpenSheet }: Props): ReactElement 
             onPress={() => onOpenSheet({ kind: 'terms' })}
           />
         )}
-        <ListRow
-          title="Add a line"
-          icon={Plus}
-          detail={
-            quote.extraLines.length < MAX_EXTRA_LINE_COUNT
-              ? undefined
-              : `A quote has up to ${MAX_EXTRA_LINE_COUNT} added lines`
-          }
-          trailing={null}
-          onPress={
-            quote.extraLines.length < MAX_EXTRA_LINE_COUNT
-              ? () => onOpenSheet({ kind: 'extra' })
-              : undefined
-          }
-        />
       </ListCard>
     </>
   );

@@ -1,17 +1,17 @@
 import { memo, type ReactElement } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { DrawingView } from '@/components/ui/DrawingView';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useViewSize } from '@/components/ui/useViewSize';
+import { VerdictChip } from '@/components/ui/VerdictChip';
 import { drawYardView } from '@/lib/drawing/yardView';
 import { getOptionJob, listFailedRules } from '@/lib/materials/quote/snapshot';
 import { calculateTotals, getOptionName } from '@/lib/materials/quote/totals';
 import type { Job } from '@/lib/model/job';
-import { formatCents, formatCount } from '@/lib/text/format';
+import { formatCents } from '@/lib/text/format';
 import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
@@ -24,6 +24,9 @@ const PICTURE_SIZES = {
   column: { width: 200, height: 150 },
   stacked: { width: 150, height: 150 },
 };
+
+/** By the number of options. */
+const TOTAL_VARIANTS = ['display', 'title', 'label'] as const;
 
 type Layout = keyof typeof PICTURE_SIZES;
 
@@ -58,8 +61,7 @@ export function OptionTiles({ editor: { job, quote }, selectedId, onSelect }: Pr
   const tiles = options.map((option, index) => {
     const { totalCents } = calculateTotals(quote, option);
     const totalText = totalCents === null ? 'No total yet' : formatCents(totalCents);
-    const failCount = listFailedRules(job, quote, option).length;
-    const failText = failCount > 0 && formatCount(failCount, 'fail');
+    const isFailing = listFailedRules(job, quote, option).length > 0;
     const content = (
       <>
         {/* A wide window shows the only option's picture in its second pane. */}
@@ -78,17 +80,9 @@ export function OptionTiles({ editor: { job, quote }, selectedId, onSelect }: Pr
             </Text>
           </Column>
           <Column gap="xs" style={styles.figures}>
-            {failText && !isSingle && <Chip label={failText} tone="fail" />}
+            {isFailing && !isSingle && <VerdictChip verdict="fail" />}
             <Text
-              variant={
-                totalCents === null
-                  ? 'label'
-                  : isSingle
-                    ? 'display'
-                    : options.length === 2
-                      ? 'title'
-                      : 'label'
-              }
+              variant={totalCents === null ? 'label' : TOTAL_VARIANTS[options.length - 1]}
               color={totalCents === null ? 'textMuted' : 'text'}
               isTabular
             >
@@ -109,7 +103,12 @@ export function OptionTiles({ editor: { job, quote }, selectedId, onSelect }: Pr
       <Touchable
         key={option.id}
         role="tab"
-        aria-label={[getOptionName(index), option.title, totalText, failText]
+        aria-label={[
+          getOptionName(index),
+          option.title,
+          totalText,
+          isFailing && 'Fails a city rule',
+        ]
           .filter(Boolean)
           .join(', ')}
         aria-selected={option.id === selectedId}

@@ -20,7 +20,7 @@ import { getCompany, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { deleteQuote } from '@/lib/jobs/quoteEdits';
 import { updateQuotePlan } from '@/lib/materials/quote/pricing';
 import { getOptionJob, hasPropertyChanged } from '@/lib/materials/quote/snapshot';
-import { calculateTotals } from '@/lib/materials/quote/totals';
+import { calculateTotals, lacksPrice } from '@/lib/materials/quote/totals';
 import type { Job } from '@/lib/model/job';
 import { MAX_OPTION_COUNT, type Quote } from '@/lib/model/quote';
 import { usePreference } from '@/lib/storage/preferences';
@@ -40,7 +40,7 @@ function findBlockingSheet(quote: Quote): OpenSheet | undefined {
   const totals = quote.options.map((option) => calculateTotals(quote, option));
   const rows = totals.find(({ problem }) => problem !== null)?.rows;
   if (!rows) return undefined;
-  const row = rows.find(({ kind, amountCents }) => amountCents === null && kind !== 'discount');
+  const row = rows.find(lacksPrice);
   return row ? getRowSheet(row) : { kind: 'discount' };
 }
 

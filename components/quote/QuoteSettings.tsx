@@ -71,7 +71,7 @@ export function QuoteSettings({ editor, company, onOpenSheet }: Props): ReactEle
           />
           <ListRow
             title="Permit fee"
-            detail={quote.permitFee ? 'Included' : 'Not included'}
+            detail={quote.permitFee ? 'On the quote' : 'Not on the quote'}
             icon={Stamp}
             onPress={() => onOpenSheet({ kind: 'permit' })}
           />

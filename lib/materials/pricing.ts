@@ -32,7 +32,13 @@ export type Estimate = {
 };
 
 /** A price that the user can enter. */
-export type PriceEntry = { productId: string; label: string; isOptional: boolean };
+/** `styleName` says which style `label` belongs to. It is empty when the label is clear alone. */
+export type PriceEntry = {
+  productId: string;
+  label: string;
+  styleName: string;
+  isOptional: boolean;
+};
 
 /** The rough cost of one unit relative to the other kinds. It only orders the price list. */
 const RELATIVE_UNIT_COSTS: Record<ItemKind, number> = {
@@ -101,21 +107,26 @@ export function describeEstimate({ totalCents, laborCosts, missingPriceCount }: 
 
 /** Each product once, those with the largest likely share of the total first, and then labor. */
 export function listPriceEntries({ lines, styles }: Takeoff): PriceEntry[] {
-  const createLabel = (name: string, users: { style: FenceStyle }[]): string =>
-    styles.length > 1 && users.length === 1 ? `${describeStyle(users[0].style)}: ${name}` : name;
+  const isMixed = styles.length > 1;
   const getWeight = (productLines: TakeoffLine[]): number =>
     sumNumbers(productLines.map(estimateRelativeCost));
   const products = groupValues(lines, ({ productId }) => productId)
     .sort((a, b) => getWeight(b) - getWeight(a))
     .map((productLines): PriceEntry => ({
       productId: productLines[0].productId,
-      label: createLabel(productLines[0].name, productLines),
+      label: productLines[0].name,
+      styleName: isMixed && productLines.length === 1 ? describeStyle(productLines[0].style) : '',
       isOptional: false,
     }));
   const labor = groupValues(styles, ({ style }) => style.materialId).map((users): PriceEntry => {
     const { id, name } = getMaterial(users[0].style.materialId);
-    const label = styles.length > 1 ? `${name}: Labor per foot` : 'Labor per foot';
-    return { productId: getLaborProductId(id), label, isOptional: true };
+    const styleName = isMixed ? name : '';
+    return {
+      productId: getLaborProductId(id),
+      label: 'Labor per foot',
+      styleName,
+      isOptional: true,
+    };
   });
   return [...products, ...labor];
 }

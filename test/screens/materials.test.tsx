@@ -1,11 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { editPlan } from '@/lib/jobs/history';
-import { PRICES } from '@/lib/jobs/prices';
 import { DEFAULT_STYLE } from '@/lib/model/fenceStyle';
 import type { Plan } from '@/lib/model/plan';
 import { DEFAULT_TAKEOFF_INPUTS } from '@/lib/model/takeoffInputs';
-import { getPreference } from '@/lib/storage/preferences';
 import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
 import {
   createChainLinkBan,
@@ -17,7 +15,14 @@ import { createGate } from '@/test/fixtures/plans';
 import { changeStyle, createCornerPlan } from '@/test/lib/materials/support';
 
 import { addGate, openPlot, resizeWindow } from './canvas';
-import { enterText, pressControl, readStoredJob, renderApp, restartApp } from './renderApp';
+import {
+  enterText,
+  expectCloseToDiscard,
+  pressControl,
+  readStoredJob,
+  renderApp,
+  restartApp,
+} from './renderApp';
 
 const CONCRETE = 'Concrete, 80 lb bags';
 
@@ -128,6 +133,14 @@ describe('a price', () => {
     expect(screen.getByText('5 prices to go')).toBeOnTheScreen();
   });
 
+  test('that is invalid is named in a toast, since its field may be off screen', async () => {
+    await openMaterials();
+    await pressControl('Prices');
+    await enterText('Labor per foot', 'cheap');
+    await pressControl('Save');
+    expect(screen.getByText('Check “Labor per foot”')).toBeOnTheScreen();
+  });
+
   test('is removed by clearing its field', async () => {
     await openMaterials();
     await saveConcreteField('Price each', '6');
@@ -151,17 +164,18 @@ describe('a price', () => {
 });
 
 test.each([
-  [/^Concrete/, ['Quantity', 'Price each'], []],
-  ['Prices', ['Labor per foot'], []],
-  [/^Post holes/, ['Depth'], ['60 lb']],
-  [/Change sizes$/, ['Post spacing', 'Board width'], []],
-])('closing the sheet of %s changes nothing', async (name, fieldLabels, choices) => {
-  const { job } = await openMaterials();
-  await pressControl(name);
-  for (const label of fieldLabels) await enterText(label, '12');
-  for (const choice of choices) await pressControl(choice, 'radio');
-  await pressControl('Close');
-  expect([await readStoredJob(job.id), getPreference(PRICES)]).toEqual([job, {}]);
+  ['line', /^Concrete/, ['Quantity', 'Price each'], []],
+  ['prices', 'Prices', ['Labor per foot'], []],
+  ['post holes', /^Post holes/, ['Depth'], ['60 lb']],
+  ['sizes', /Change sizes$/, ['Post spacing', 'Board width'], []],
+  ['order', 'Order', [], []],
+])('closing the %s sheet changes nothing', async (_, buttonName, fieldLabels, choices) => {
+  await openMaterials();
+  await pressControl(buttonName);
+  await expectCloseToDiscard(async () => {
+    for (const label of fieldLabels) await enterText(label, '12');
+    for (const choice of choices) await pressControl(choice, 'radio');
+  });
 });
 
 test('the post hole settings change the list', async () => {

@@ -1,14 +1,18 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { COMPANY_LOGO, QUOTE_DEFAULTS, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { editPlan } from '@/lib/jobs/history';
-import { PRICES } from '@/lib/jobs/prices';
 import { getJob } from '@/lib/jobs/store';
-import { getPreference } from '@/lib/storage/preferences';
-import { createGridJob } from '@/test/fixtures/jobs';
+import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
+import { changeJob, createGridJob } from '@/test/fixtures/jobs';
 import { addQuote } from '@/test/fixtures/quotes';
 
-import { enterText, pressControl, renderApp } from './renderApp';
+import {
+  enterText,
+  expectCloseToDiscard,
+  pressControl,
+  readStoredJob,
+  renderApp,
+} from './renderApp';
 
 /** 70 ft at $31.75. */
 const quotedJob = addQuote(createGridJob());
@@ -17,35 +21,43 @@ function openQuote(job) {
   return renderApp({ url: `/jobs/${job.id}/quote`, jobs: [job] });
 }
 
-test('looking at Quote and canceling each sheet stores nothing', async () => {
+test('looking at Quote stores no quote', async () => {
   const job = createGridJob();
   await openQuote(job);
-  const readState = () => [
-    getJob(job.id),
-    ...[PRICES, QUOTE_DEFAULTS, SAVED_CONTRACTOR, COMPANY_LOGO].map(getPreference),
-  ];
-  const initialState = readState();
 
-  for (const [buttonName, label] of [
-    ['Enter prices', '6 ft wood privacy, per foot'],
-    ['Add an option', 'Height in feet'],
-    ['Add a line', 'Description'],
-    [/^Permit fee/, 'Fee'],
-    [/^Discount/, 'Amount'],
-    [/^Tax and terms/, 'Tax'],
-    [/^Client/, 'Client’s name'],
-    [/^Your company/, 'Company name'],
-  ]) {
-    await pressControl(buttonName);
-    await enterText(label, '5');
-    await pressControl('Close');
-  }
-  await pressControl(/^Status/);
-  await pressControl('Declined');
-  await pressControl('Close');
+  expect((await readStoredJob(job.id)).documents.quote).toBeNull();
+});
 
-  expect(getJob(job.id).documents.quote).toBeNull();
-  expect(readState()).toEqual(initialState);
+test.each([
+  ['prices', /^Prices/, () => enterText('6 ft wood privacy, per foot', '5')],
+  ['option', 'Add an option', () => enterText('Height in feet', '5')],
+  ['added line', 'Add a line', () => enterText('Description', 'Stump')],
+  ['permit fee', /^Permit fee/, () => enterText('Fee', '5')],
+  ['discount', /^Discount/, () => enterText('Amount', '5')],
+  ['terms', /^Tax and terms/, () => enterText('Tax', '5')],
+  ['client', /^Client/, () => enterText('Client’s name', 'Other Client')],
+  ['company', /^Your company/, () => enterText('Company name', 'Other Fence Co.')],
+  ['status', /^Status/, () => pressControl('Declined')],
+])('closing the %s sheet changes nothing', async (_, buttonName, editDraft) => {
+  await openQuote(quotedJob);
+  await pressControl(buttonName);
+  await expectCloseToDiscard(editDraft);
+});
+
+test('closing the sheet that asks which fence changes adds no option', async () => {
+  await openQuote(createGridJob({ plan: createCornerYardPlan() }));
+  await pressControl('Add an option');
+  await screen.findByText('Which fence changes?');
+  await expectCloseToDiscard();
+});
+
+test('a quote made for another address shows no total until it is updated', async () => {
+  await openQuote(changeJob(quotedJob, { addressText: '5 Other Rd, Sampleton, MI' }));
+  expect(screen.queryByText('$2,222.50')).toBeNull();
+
+  await pressControl('Update the quote');
+
+  expect(screen.getAllByText('$2,222.50')).not.toEqual([]);
 });
 
 test('a changed plan leaves the total until the quote is updated', async () => {

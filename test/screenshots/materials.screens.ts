@@ -18,7 +18,7 @@ function fillField(page: Page, name: string | RegExp, text: string) {
   return page.getByRole('textbox', { name }).fill(text);
 }
 
-async function captureSection(page: Page, name: string, heading: string) {
+async function captureSection(page: Page, name: string, heading: string | RegExp) {
   await page
     .getByText(heading, { exact: true })
     .evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -45,7 +45,7 @@ test('list, sheets and comparison', async ({ page }) => {
   await captureScreen(page, 'materials-line-error', 'whole units');
   await fillField(page, 'Quantity', '80');
   await tapButton(page, 'Save');
-  await captureScreen(page, 'materials-override', 'Changed from');
+  await captureSection(page, 'materials-override', 'Changed from 131');
 
   await tapButton(page, /Change sizes$/);
   await captureScreen(page, 'materials-sizes', 'Board width');
@@ -61,10 +61,14 @@ test('list, sheets and comparison', async ({ page }) => {
 
   await tapButton(page, 'Prices');
   await captureScreen(page, 'materials-prices', 'Biggest costs first');
+  await fillField(page, /^Pickets/, 'cheap');
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'materials-prices-error', 'Check “');
   for (const field of await page.getByPlaceholder('Each').all()) await field.fill('6.35');
   await fillField(page, /^Labor/, '14');
   await tapButton(page, 'Save');
-  await captureScreen(page, 'materials-total', 'labor, before tax');
+  await page.getByText('Check “').waitFor({ state: 'hidden' });
+  await captureSection(page, 'materials-total', /labor, before tax$/);
   await tapTab(page, 'Compare');
   await captureScreen(page, 'materials-compare-priced', 'Wood picket');
 });
@@ -77,7 +81,7 @@ test('a corner yard with two styles and a slope', async ({ page }) => {
   await tapTab(page, /stepped/);
   await captureScreen(page, 'materials-styles', 'Add prices');
   await tapButton(page, 'Posts: 14');
-  await captureSection(page, 'materials-styles-posts', 'Drop rods');
+  await captureSection(page, 'materials-styles-posts', 'Corner posts, 2 in, 8 ft');
   await captureSection(page, 'materials-styles-end', 'Old fence to take out');
   await tapTab(page, 'Compare');
   await tapTab(page, /aluminum/);
@@ -93,6 +97,8 @@ test('every material', async ({ page }) => {
     await tapTab(page, 'List');
     await captureScreen(page, `materials-in-${id.replace('_', '-')}`, 'Add prices');
   }
+  await tapButton(page, /^Post holes/);
+  await captureScreen(page, 'materials-post-holes-split-rail', 'Tamped earth');
 });
 
 test('mixed heights, a double gate and an invalid gate', async ({ page }) => {

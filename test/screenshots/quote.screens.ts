@@ -1,5 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
+import { removeCosts } from '@/lib/jobs/copies';
 import { setStatus } from '@/lib/materials/quote/status';
 import { getPlan, replacePlan } from '@/lib/model/job';
 import { fillField, openApp, tapButton } from '@/test/e2e/support/app';
@@ -43,11 +44,12 @@ test('three options and their sheets', async ({ page }) => {
   });
   await openApp(page, `/jobs/${job.id}/quote`, [job]);
   await page.getByRole('tab', { name: /^Option C/ }).tap();
-  await captureScreen(page, 'quote-three-options', 'Fails: ');
+  await captureScreen(page, 'quote-three-options', 'Fails a city rule');
   await captureSheet(page, 'Add a line', 'quote-line', 'Description');
-  await captureSheet(page, 'Permit fee, Included', 'quote-permit-fee', 'Leave it out');
+  await captureSheet(page, 'Permit fee, On the quote', 'quote-permit-fee', 'Remove from the quote');
   await captureSheet(page, 'Discount, 5%', 'quote-discount', 'Or percent');
   await captureSheet(page, /^Tax and terms/, 'quote-terms', 'Valid for');
+  await captureSheet(page, /^Client/, 'quote-client', 'Client’s name');
   await page.getByText('Delete quote').scrollIntoViewIfNeeded();
   await captureScreen(page, 'quote-settings', 'Your company');
   await page.getByRole('tab', { name: 'Cost plus markup' }).tap();
@@ -66,4 +68,32 @@ test('a sent quote whose plan has changed', async ({ page }) => {
   await tapButton(page, /^Quote for .*Sent$/);
   await captureScreen(page, 'quote-plan-changed', 'The plan has changed');
   await captureSheet(page, /^Status/, 'quote-status', 'Declined');
+  await captureSheet(page, 'Add an option', 'quote-which-fence', 'Which fence changes?');
+});
+
+test('an accepted option, in a quote that came without its costs', async ({ page }) => {
+  const extraLines = [{ id: 'brush', description: 'Clear brush', amountCents: 17_550 }];
+  const quotedJob = addQuote(createCoveredJob(), {
+    materialIds: ['vinyl'],
+    changes: { extraLines },
+  });
+  const quote = setStatus(quotedJob.documents.quote, 'accepted', new Date(), 'vinyl');
+  const job = removeCosts(changeJob(quotedJob, { quote }));
+  await openApp(page, `/jobs/${job.id}/quote`, [job]);
+  await captureScreen(page, 'quote-accepted', 'Your client accepted');
+  await captureSheet(page, /^Clear brush/, 'quote-line-edit', 'Delete line');
+});
+
+test('a discount above the price', async ({ page }) => {
+  const changes = { discount: { kind: 'amount', amountCents: 900_000 } };
+  const job = addQuote(createCoveredJob(), { changes });
+  await openApp(page, `/jobs/${job.id}/quote`, [job]);
+  await page.getByText('The discount is more').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'quote-discount-too-large', 'Change the discount');
+});
+
+test('a quote made for another address', async ({ page }) => {
+  const job = changeJob(addQuote(createCoveredJob()), { addressText: '5 Other Rd, Sampleton, MI' });
+  await openApp(page, `/jobs/${job.id}/quote`, [job]);
+  await captureScreen(page, 'quote-property-changed', 'The address or lot has changed');
 });

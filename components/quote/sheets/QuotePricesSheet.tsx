@@ -18,17 +18,22 @@ import { createPercentField } from './createPercentField';
 
 const HINTS = {
   per_foot: 'What your client pays, installed. Kept for your next quotes.',
-  materials:
-    'Your costs, kept for your next quotes. Your client never sees them. Markup applies to materials and labor.',
+  materials: 'Your client never sees these costs. Kept for your next quotes.',
 };
 
 export function QuotePricesSheet({ editor, onClose }: QuoteSheetProps): ReactElement {
   const { job, quote, rates, save } = editor;
   const { pricingMethod } = quote;
   const priceFields = listQuotePriceEntries(job, quote, rates).map(
-    ({ productId, label, unit, unitCents }) => [
+    ({ productId, label, styleName, unit, unitCents }) => [
       productId,
-      createPriceField(unitCents, { label, placeholder: unit === 'foot' ? 'Per foot' : 'Each' }),
+      {
+        ...createPriceField(unitCents, {
+          label,
+          placeholder: unit === 'foot' ? 'Per foot' : 'Each',
+        }),
+        detail: styleName,
+      },
     ],
   );
   const markupField = createPercentField(
@@ -54,7 +59,9 @@ export function QuotePricesSheet({ editor, onClose }: QuoteSheetProps): ReactEle
       title="Prices"
       layout="list"
       fields={{
-        ...(pricingMethod === 'materials' && { markup: markupField }),
+        ...(pricingMethod === 'materials' && {
+          markup: { ...markupField, detail: 'On materials and labor' },
+        }),
         ...Object.fromEntries(priceFields),
       }}
       onSave={saveChanges}

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { NumberFormSheet } from '@/components/materials/NumberFormSheet';
-import { createPriceField } from '@/components/materials/PricesSheet';
+import { createPriceField, formatPriceInput } from '@/components/materials/PricesSheet';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { priceFieldSchema, shareFieldSchema } from '@/lib/materials/fieldSchemas';
 import { type Discount, MAX_EXTRA_LINE_LENGTH } from '@/lib/model/quote';
 import { cleanText } from '@/lib/text/cleanText';
-import { formatCents } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 
 import type { QuoteSheetProps } from '../useQuoteEditor';
@@ -84,27 +83,33 @@ export function ExtraLineSheet({
 }
 
 export function PermitFeeSheet({
-  editor: { job, quote, save },
+  editor: { quote, save },
   onClose,
 }: QuoteSheetProps): ReactElement {
   const oldCents = quote.permitFee?.amountCents ?? null;
   const { cityFeeCents } = quote.options[0];
-  const hint =
+  const fieldProps =
     cityFeeCents === null
-      ? 'The city’s fee is not on file.'
-      : `Leave it empty for the fee on file for ${job.property.city?.name ?? 'the city'}, ${formatCents(cityFeeCents)}.`;
+      ? { label: 'Fee', hint: 'The city’s fee is not on file.' }
+      : {
+          label: 'Fee',
+          placeholder: formatPriceInput(cityFeeCents),
+          hint: 'Leave it empty for the city’s fee.',
+        };
   const removeFee = (): void => {
-    save({ ...quote, permitFee: null }, 'Permit fee left out');
+    save({ ...quote, permitFee: null }, 'Permit fee removed');
     onClose();
   };
   return (
     <NumberFormSheet<{ amountCents: number | null }>
       title={quote.permitFee ? 'Permit fee' : 'Add the permit fee'}
-      fields={{ amountCents: createPriceField(oldCents ?? undefined, { label: 'Fee', hint }) }}
+      fields={{ amountCents: createPriceField(oldCents ?? undefined, fieldProps) }}
       onSave={({ amountCents = oldCents }) => save({ ...quote, permitFee: { amountCents } })}
       onClose={onClose}
     >
-      {quote.permitFee && <Button label="Leave it out" variant="destructive" onPress={removeFee} />}
+      {quote.permitFee && (
+        <Button label="Remove from the quote" variant="destructive" onPress={removeFee} />
+      )}
     </NumberFormSheet>
   );
 }

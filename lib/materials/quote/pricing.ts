@@ -25,7 +25,7 @@ import { createSnapshot, getOptionJob, isSameFence } from './snapshot';
 /** The user's price list, and the markup for a quote that has none of its own. */
 export type Rates = { prices: Prices; markupPercent: number };
 
-export type QuotePriceEntry = Pick<Charge, 'productId' | 'label' | 'unit'> & {
+export type QuotePriceEntry = Pick<Charge, 'productId' | 'label' | 'styleName' | 'unit'> & {
   unitCents: number | undefined;
 };
 
@@ -180,11 +180,11 @@ export function listQuotePriceEntries(job: Job, quote: Quote, rates: Rates): Quo
   return groupValues(charges, ({ productId }) => productId)
     .map((group) => {
       const { productId, label, styleName, unit } = group[0];
-      const isOfOneStyle =
-        styleName !== '' && group.every((other) => other.styleName === styleName);
+      const isOfOneStyle = group.every((other) => other.styleName === styleName);
       return {
         productId,
-        label: hasSeveralStyles && isOfOneStyle ? `${styleName}: ${label}` : label,
+        label,
+        styleName: hasSeveralStyles && isOfOneStyle ? styleName : '',
         unit,
         unitCents: prices[productId],
         relativeCost: sumNumbers(group.map(({ relativeCost }) => relativeCost)),

@@ -10,6 +10,7 @@ import { updateSegmentSettings } from '@/lib/plan/segmentSettings';
 import { listNewSegments, listNewStyles } from '@/lib/plan/segments';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { RuleCheck } from '@/lib/rules/types';
+import { joinUnits } from '@/lib/text/joinUnits';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 type Snapshot = Quote['snapshot'];
@@ -74,6 +75,13 @@ export function getOptionJob(job: Job, quote: Quote, substitution: Substitution 
 export function listFailedRules(job: Job, quote: Quote, option: QuoteOption): RuleCheck[] {
   const checks = evaluateRules(getOptionJob(job, quote, option.substitution));
   return checks.filter(({ verdict }) => verdict === 'fail');
+}
+
+/** "Setback: at least 3 ft". It names no segment, since a quote has no lettered plan. */
+export function describeFailedRule({ title, limitText }: RuleCheck): string {
+  return joinUnits(
+    limitText ? `${title}: ${limitText[0].toLowerCase()}${limitText.slice(1)}` : title,
+  );
 }
 
 /** Parsing gives the keys one order. `savedSettings` describes materials that are not in use. */

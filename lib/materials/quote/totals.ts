@@ -137,10 +137,15 @@ export function describeRow({
   return [description, styleName].filter(Boolean).join(', ');
 }
 
+/** True for a row that waits for a price of its own, and not for the other rows' prices. */
+export function lacksPrice({ kind, amountCents }: QuoteRow): boolean {
+  return amountCents === null && !['discount', 'subtotal', 'tax'].includes(kind);
+}
+
 /** "$1,200.00", "−$50.00", "Included" for a free extra line, or "No price". */
-export function formatRowAmount({ kind, amountCents }: QuoteRow): string {
-  if (amountCents === null)
-    return ['discount', 'subtotal', 'tax'].includes(kind) ? '–' : 'No price';
+export function formatRowAmount(row: QuoteRow): string {
+  const { kind, amountCents } = row;
+  if (amountCents === null) return lacksPrice(row) ? 'No price' : '–';
   if (amountCents === 0 && kind === 'extra') return 'Included';
   return amountCents < 0 ? `−${formatCents(-amountCents)}` : formatCents(amountCents);
 }

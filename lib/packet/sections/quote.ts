@@ -6,7 +6,12 @@ import { drawYardView } from '@/lib/drawing/yardView';
 import { describeFinish } from '@/lib/materials/notes';
 import { getPostSpecification } from '@/lib/materials/posts';
 import { getOptionTakeoff } from '@/lib/materials/quote/pricing';
-import { getOptionJob, hasPropertyChanged, listFailedRules } from '@/lib/materials/quote/snapshot';
+import {
+  describeFailedRule,
+  getOptionJob,
+  hasPropertyChanged,
+  listFailedRules,
+} from '@/lib/materials/quote/snapshot';
 import { getExpiryDate, getIssueDate } from '@/lib/materials/quote/status';
 import {
   calculateTotals,
@@ -98,9 +103,9 @@ function describeConstruction(optionJob: Job): string {
   return [`${summaryText}.`, `Posts set ${depthText} deep${footingText}.`, ...finishes].join(' ');
 }
 
-function renderFailure(cityName: string | undefined, { title, limitText }: RuleCheck): Html {
+function renderFailure(check: RuleCheck): Html {
   return html`<p class="small quote-failure">
-    <b>Fails a ${cityName} rule.</b> ${joinUnits(limitText ? `${title}: ${limitText}` : title)}
+    <b>Fails a city rule</b> ${describeFailedRule(check)}
   </p>`;
 }
 
@@ -123,7 +128,7 @@ function renderOption(job: Job, quote: Quote, index: number): Html {
       ${!isOnlyOption && html`<p class="label quote-name">${getOptionName(index)}</p>`}
       <h2>${option.title}</h2>
       <p class="small muted">${joinUnits(describeConstruction(optionJob))}</p>
-      ${listFailedRules(job, quote, option).map((check) => renderFailure(job.property.city?.name, check))}
+      ${listFailedRules(job, quote, option).map(renderFailure)}
     </div>
     ${!isOnlyOption && totalCents !== null && html`<b class="quote-price">${formatCents(totalCents)}</b>`}
   </div>`;

@@ -77,6 +77,9 @@ export const QUOTE_STYLE = html`<style>
     margin-top: 3pt;
     color: var(--fail);
   }
+  .quote-failure b {
+    display: block;
+  }
   .quote-price {
     padding: 0 9pt 7pt;
     font-size: 15pt;
