@@ -30,7 +30,7 @@ export function CallCard({ job, city, onOpenSheet }: RulesProps): ReactElement |
       <Column gap="xs">
         <Row gap="sm" isJustified isWrapping>
           <Text role="heading" variant="heading">
-            Ask the city {formatCount(openEntries.length, isStarted ? 'more thing' : 'thing')}
+            Ask the city {formatCount(openEntries.length, 'thing')}
           </Text>
           <VerdictChip verdict="check" />
         </Row>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getJobHref } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +21,6 @@ import type { RulesProps } from './sheetRequest';
 export type CheckProps = RulesProps & { check: RuleCheck };
 
 const LETTER_LABEL = 'The neighbor letter is in my packet';
-const MIN_VALUE_WIDTH = 116;
 
 const SITE_INPUT_ACTIONS: Record<SiteInput, { label: string; params: Record<string, string> }> = {
   lot: { label: 'Add your lot', params: { action: 'enterLot' } },
@@ -32,9 +31,8 @@ const SITE_INPUT_ACTIONS: Record<SiteInput, { label: string; params: Record<stri
 type ValueProps = { label: string; value: string; isFailing?: boolean };
 
 function LabeledValue({ label, value, isFailing }: ValueProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
-    <Column accessible style={[styles.value, { width: MIN_VALUE_WIDTH * Math.min(fontScale, 2) }]}>
+    <Column accessible style={styles.value}>
       <Text variant="caption" color="textMuted">
         {joinUnits(label)}
       </Text>
@@ -83,6 +81,7 @@ export function CheckInputs({ job, check, onOpenSheet }: CheckProps): ReactEleme
   const { title, category, verdict, limitKey, isUserLimit, missingSiteInput, questionIds } = check;
   const siteAction = missingSiteInput && SITE_INPUT_ACTIONS[missingSiteInput];
   const question = listOpenQuestions(job).find(({ id }) => questionIds.includes(id));
+  const isConsentUnknown = category === 'neighbor_consent' && check.ruleText === null;
   const actions = [
     question && {
       label:
@@ -91,7 +90,7 @@ export function CheckInputs({ job, check, onOpenSheet }: CheckProps): ReactEleme
           : 'Answer the question',
       onPress: () => onOpenSheet({ kind: 'question', question }),
     },
-    (limitKey !== null || isUserLimit) && {
+    (limitKey !== null || isUserLimit || isConsentUnknown) && {
       label: isUserLimit ? 'Change the city’s answer' : 'Enter the city’s answer',
       onPress: () => onOpenSheet({ kind: 'call', limitKey: limitKey ?? undefined }),
     },
@@ -129,6 +128,6 @@ export function CheckInputs({ job, check, onOpenSheet }: CheckProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  values: { alignItems: 'flex-end', columnGap: SPACING.lg },
-  value: { flexGrow: 1 },
+  values: { columnGap: SPACING.lg },
+  value: { minWidth: '40%', maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { VerdictChip } from '@/components/ui/VerdictChip';
@@ -34,32 +34,28 @@ export function CheckHeader({ check, isExpanded, hasSummary, onToggle }: Props):
       onPress={onToggle}
       style={styles.header}
     >
-      <Column isFlexible gap={isStacked ? 'xs' : undefined}>
-        <Text variant="label">{check.title}</Text>
-        {hasSummary && (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={check.limitText ? undefined : MAX_EXCERPT_LINE_COUNT}
-          >
-            {joinUnits(summary)}
-          </Text>
-        )}
-        {isStacked && <Column style={styles.stackedChip}>{chip}</Column>}
-      </Column>
-      {!isStacked && chip}
-      <Chevron size={18} color={colors.textMuted} />
+      <Row gap="sm">
+        <Column isFlexible gap="xs" style={styles.title}>
+          <Text variant="label">{check.title}</Text>
+          {isStacked && chip}
+        </Column>
+        {!isStacked && chip}
+        <Chevron size={18} color={colors.textMuted} />
+      </Row>
+      {hasSummary && (
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={check.limitText ? undefined : MAX_EXCERPT_LINE_COUNT}
+        >
+          {joinUnits(summary)}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
-  stackedChip: { alignItems: 'flex-start' },
+  header: { minHeight: MIN_TOUCH_SIZE, gap: 2, paddingVertical: SPACING.md },
+  title: { alignItems: 'flex-start' },
 });

@@ -28,5 +28,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.primaryContainer,
   },
-  choice: { flexGrow: 1, minWidth: '28%', maxWidth: '100%', backgroundColor: colors.surface },
+  choice: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', backgroundColor: colors.surface },
 }));

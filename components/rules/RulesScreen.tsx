@@ -119,6 +119,6 @@ export function RulesScreen({ job }: { job: Job }): ReactElement {
 
 // The button keeps its own width beside the title, and fills the row once it wraps.
 const styles = StyleSheet.create({
-  title: { flexGrow: 1000, flexShrink: 1, flexBasis: 130 },
+  title: { flexGrow: 1000, flexShrink: 1, flexBasis: 120 },
   codeButton: { flexGrow: 1, borderRadius: RADIUS.pill },
 });

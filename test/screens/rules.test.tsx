@@ -125,6 +125,15 @@ test('confirming the letter passes the consent row and puts the letter in the pa
   expect((await readStoredJob(job.id)).documents.excludedSectionIds).toEqual([]);
 });
 
+test('the consent row takes the city’s answer where none is on file', async () => {
+  await openRules(createFenceJob('10,70 10,100', { rules: [createHeightRule('side_rear', 6)] }));
+  await expandRow('Neighbor consent');
+  await pressControl('Enter the city’s answer: Neighbor consent');
+  await pressControl('No', 'radio');
+  await pressControl('Save');
+  expect(getVerdict('Neighbor consent')).toBe('Pass');
+});
+
 test('a job with no city says why it has no rules', async () => {
   await openRules(createGridJob());
   expect(screen.getByText('No city rules for this job')).toBeOnTheScreen();

@@ -90,7 +90,7 @@ test('a city that asks for a survey, with no lot', async ({ page }) => {
 test('the consent row', async ({ page }) => {
   await openRules(page, createCoveredJob({ city: getCity('gp-woods-mi') }));
   await tapButton(page, /^Neighbor consent/);
-  await captureFromText(page, 'rules-consent', 'To check');
+  await captureFromText(page, 'rules-consent', 'Neighbor consent');
 });
 
 test('the rules that have no row', async ({ page }) => {
