@@ -1,11 +1,16 @@
+import { router } from 'expo-router';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getJobHref } from '@/components/navigation/routes';
+import { Notice } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
 import { editPlan } from '@/lib/jobs/history';
-import { compareMaterials } from '@/lib/materials/comparison';
+import { compareMaterials, separateSharedFails } from '@/lib/materials/comparison';
 import { describeComparedFence } from '@/lib/materials/listText';
 import type { Prices } from '@/lib/materials/pricing';
 import type { StyleTakeoff } from '@/lib/materials/takeoff';
@@ -50,22 +55,39 @@ export function ComparisonList({
 }: Props): ReactElement {
   const columnWidth = useColumnWidth();
   const { id: styleId, materialId } = compared.style;
-  const comparisons = useMemo(() => compareMaterials(job, prices, styleId), [job, prices, styleId]);
+  const { sharedFails, comparisons } = useMemo(
+    () => separateSharedFails(compareMaterials(job, prices, styleId)),
+    [job, prices, styleId],
+  );
   const isMixed = styleTakeoffs.length > 1;
   const hasCosts = comparisons.some(({ estimate }) => estimate.materialsCents !== null);
   return (
     <>
+      {sharedFails.length > 0 && (
+        <Notice
+          tone="fail"
+          icon={CircleX}
+          title="Fails in every material"
+          message={sharedFails.map(({ title }) => title).join(' · ')}
+        >
+          <TextLink
+            label="Open Rules"
+            onPress={() => router.navigate(getJobHref(job.id, 'rules'))}
+          />
+        </Notice>
+      )}
       {isMixed && (
         <PillTabs
           label="Part of the fence"
           tabs={styleTakeoffs.map(({ style, title }) => ({ id: style.id, label: title }))}
           selectedId={styleId}
+          isCentered
           onSelect={onSelectStyle}
         />
       )}
       <Text variant="caption" color="textMuted" isCentered>
-        {joinUnits(describeComparedFence(compared))}. Tap to choose.
-        {isMixed && hasCosts ? ' Costs are for the whole job.' : ''}
+        {joinUnits(describeComparedFence(compared))}
+        {isMixed && hasCosts ? '. Costs are for the whole job.' : ''}
       </Text>
       <Column role="radiogroup" aria-label="Material" gap="sm" style={hasColumns && styles.columns}>
         {comparisons.map((comparison) => {

@@ -82,7 +82,7 @@ export function NumberFormSheet<Values extends Record<string, number | null | un
     (errors) => {
       const invalidEntry = entries.find(({ name }) => name in errors);
       if (invalidEntry && entries.length > MAX_SHORT_FORM_FIELD_COUNT)
-        showToast(`Check “${getFullLabel(invalidEntry)}”`);
+        showToast(joinUnits(`Check “${getFullLabel(invalidEntry)}”`));
     },
   );
   const lastFieldProps = { returnKeyType: 'done', onSubmitEditing: () => submitForm() } as const;
@@ -121,7 +121,9 @@ export function NumberFormSheet<Values extends Record<string, number | null | un
                   </Text>
                 ) : null}
               </Column>
-              <View style={name in formState.errors ? styles.listRow : { width }}>
+              <View
+                style={name in formState.errors ? styles.listRow : [styles.listField, { width }]}
+              >
                 {inputs[index]}
               </View>
             </Row>
@@ -136,6 +138,8 @@ export function NumberFormSheet<Values extends Record<string, number | null | un
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   gridField: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-  listRow: { width: '100%' },
-  listLabel: { flexGrow: 1 },
+  listRow: { width: '100%', rowGap: 0 },
+  // The field keeps its own width beside the label, and fills the row once it wraps.
+  listLabel: { flexGrow: 1000 },
+  listField: { flexGrow: 1 },
 });

@@ -10,11 +10,12 @@ type Props = {
   label: string;
   tabs: { id: string; label: string }[];
   selectedId: string;
+  isCentered?: boolean;
   onSelect: (id: string) => void;
 };
 
 /** A row of tabs that scrolls sideways, out to the edges of its parent's padding. */
-export function PillTabs({ label, tabs, selectedId, onSelect }: Props): ReactElement {
+export function PillTabs({ label, tabs, selectedId, isCentered, onSelect }: Props): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -23,7 +24,7 @@ export function PillTabs({ label, tabs, selectedId, onSelect }: Props): ReactEle
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       style={styles.tabs}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isCentered && styles.centered]}
     >
       {tabs.map((tab) => (
         <Touchable
@@ -48,6 +49,7 @@ export function PillTabs({ label, tabs, selectedId, onSelect }: Props): ReactEle
 const useStyles = createStylesHook((colors) => ({
   tabs: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
   content: { paddingHorizontal: SPACING.md },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.sm },
   pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
   selected: { backgroundColor: colors.primaryContainer },

@@ -34,14 +34,16 @@ export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
   return (
     <Row gap="sm" isJustified isWrapping style={styles.row}>
       <Column accessible style={[styles.total, { flexBasis: MIN_TOTAL_WIDTH * fontScale }]}>
-        <Text variant="figure" isTabular>
-          {estimate.totalCents === null ? lengthText : formatCents(estimate.totalCents)}
+        <Row isWrapping style={styles.figure}>
+          <Text variant="figure" isTabular>
+            {estimate.totalCents === null ? lengthText : formatCents(estimate.totalCents)}
+          </Text>
           {estimate.totalCents === null && hasGates && (
             <Text variant="caption" color="textMuted">
-              {' with gates'}
+              with gates
             </Text>
           )}
-        </Text>
+        </Row>
         <Text variant="caption" color="textMuted">
           {describeTotal(estimate)}
         </Text>
@@ -60,5 +62,6 @@ export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   row: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border },
   total: { flexGrow: 1, maxWidth: '100%' },
+  figure: { alignItems: 'baseline', columnGap: SPACING.xs },
   button: { paddingHorizontal: SPACING.lg },
 }));

@@ -43,7 +43,7 @@ export function UnappliedOptionNotice({ job }: { job: Job }): ReactElement | nul
       tone="check"
       icon={TriangleAlert}
       title="The plan isn’t the accepted option"
-      message={`Your client accepted ${option.title}.`}
+      message={joinUnits(`Your client accepted ${option.title}.`)}
     >
       <TextLink
         label="Use it in the plan"

@@ -12,6 +12,7 @@ import { getOptionJob, listFailedRules } from '@/lib/materials/quote/snapshot';
 import { calculateTotals, getOptionName } from '@/lib/materials/quote/totals';
 import type { Job } from '@/lib/model/job';
 import { formatCents } from '@/lib/text/format';
+import { joinUnits } from '@/lib/text/joinUnits';
 import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
@@ -76,7 +77,7 @@ export function OptionTiles({ editor: { job, quote }, selectedId, onSelect }: Pr
               </Text>
             )}
             <Text variant={isSingle ? 'body' : 'caption'} color="textMuted">
-              {option.title}
+              {joinUnits(option.title)}
             </Text>
           </Column>
           <Column gap="xs" style={styles.figures}>

@@ -52,7 +52,7 @@ function PropertyChangedScreen({ editor: { job, quote, rates, save } }: EditorPr
       <EmptyState
         icon={MapPin}
         title="The address or lot has changed"
-        message="Update the quote for this yard. Your prices and terms stay."
+        message={`Update the quote for this yard. Its ${quote.costs ? 'prices and terms' : 'terms'} stay.`}
       >
         <Button
           label="Update the quote"

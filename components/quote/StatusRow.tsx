@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
     marginBottom: -SPACING.sm,
   },
 });

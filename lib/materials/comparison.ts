@@ -72,3 +72,21 @@ export function compareMaterials(job: Job, prices: Prices, styleId: string): Mat
       })),
   );
 }
+
+/** Takes out of `comparisons` the rules that fail in every material, which tell none apart. */
+export function separateSharedFails(comparisons: MaterialComparison[]): {
+  sharedFails: RuleCheck[];
+  comparisons: MaterialComparison[];
+} {
+  const isShared = ({ id }: RuleCheck): boolean =>
+    comparisons.every(({ ruleChecks }) =>
+      ruleChecks.some((check) => check.id === id && check.verdict === 'fail'),
+    );
+  return {
+    sharedFails: comparisons[0]?.ruleChecks.filter(isShared) ?? [],
+    comparisons: comparisons.map((comparison) => ({
+      ...comparison,
+      ruleChecks: comparison.ruleChecks.filter((check) => !isShared(check)),
+    })),
+  };
+}

@@ -4,9 +4,10 @@ import { removeCosts } from '@/lib/jobs/copies';
 import { setStatus } from '@/lib/materials/quote/status';
 import { getPlan, replacePlan } from '@/lib/model/job';
 import { fillField, openApp, tapButton } from '@/test/e2e/support/app';
+import { createPhoto } from '@/test/e2e/support/photos';
 import { createCornerYardPlan } from '@/test/fixtures/cornerYard';
 import { changeJob, createChainLinkBan, createCity, createCoveredJob } from '@/test/fixtures/jobs';
-import { addQuote, TERMS } from '@/test/fixtures/quotes';
+import { addQuote, COMPANY, TERMS } from '@/test/fixtures/quotes';
 
 import { captureScreen } from './captureScreen';
 
@@ -82,6 +83,30 @@ test('an accepted option, in a quote that came without its costs', async ({ page
   await openApp(page, `/jobs/${job.id}/quote`, [job]);
   await captureScreen(page, 'quote-accepted', 'Your client accepted');
   await captureSheet(page, /^Clear brush/, 'quote-line-edit', 'Delete line');
+});
+
+test('an expired quote, after the prices and the company have changed', async ({ page }) => {
+  const quotedJob = addQuote(createCoveredJob());
+  const quote = setStatus(quotedJob.documents.quote, 'sent', new Date(2026, 0, 5));
+  const preferences = {
+    prices: { 'wood_privacy:installed:6': 3400 },
+    lastContractor: { ...COMPANY, name: 'Other Fence Co.' },
+  };
+  await page.addInitScript((values) => {
+    for (const [name, value] of Object.entries(values))
+      localStorage.setItem(`preference:${name}`, JSON.stringify({ schemaVersion: 2, value }));
+  }, preferences);
+  await openApp(page, `/jobs/${quotedJob.id}/quote`, [changeJob(quotedJob, { quote })]);
+  await captureScreen(page, 'quote-expired', 'Use my current prices');
+  await tapButton(page, /^Your company/);
+  await page.getByRole('switch', { name: /^Save for my next jobs/ }).tap();
+  const buffer = await createPhoto(page, 0);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, 'Add a logo'),
+  ]);
+  await chooser.setFiles({ name: 'logo.jpg', mimeType: 'image/jpeg', buffer });
+  await captureScreen(page, 'quote-company-logo', /^Remove$/);
 });
 
 test('a discount above the price', async ({ page }) => {

@@ -21,7 +21,9 @@ import { formatNumber } from '@/lib/text/format';
 import type { QuoteSheetProps } from '../useQuoteEditor';
 import { createPercentField } from './createPercentField';
 
+// At the default text size.
 const MIN_FIELD_WIDTH = 100;
+const MIN_TERMS_HEIGHT = 124;
 
 const formSchema = z.object({
   taxPercent: taxFieldSchema,
@@ -89,7 +91,7 @@ export function TermsSheet({ editor: { quote, save }, onClose }: QuoteSheetProps
         label="Terms"
         placeholder="Payment, warranty, schedule"
         multiline
-        style={styles.terms}
+        style={{ minHeight: MIN_TERMS_HEIGHT * fontScale }}
       />
       <SwitchRow title="Use for my next quotes" value={isRemembered} onChange={setIsRemembered} />
     </Sheet>
@@ -99,5 +101,4 @@ export function TermsSheet({ editor: { quote, save }, onClose }: QuoteSheetProps
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   field: { flexGrow: 1, maxWidth: '100%' },
-  terms: { minHeight: 120 },
 });

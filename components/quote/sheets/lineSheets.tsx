@@ -146,7 +146,7 @@ export function DiscountSheet({ editor: { quote, save }, onClose }: QuoteSheetPr
       onClose={onClose}
     >
       <Text variant="caption" color="textMuted">
-        It comes off before tax, and not off the permit fee.
+        Before tax. Not on the permit fee.
       </Text>
     </NumberFormSheet>
   );

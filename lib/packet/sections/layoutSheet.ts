@@ -95,6 +95,7 @@ const STYLE = html`<style>
     background: var(--tint);
   }
   .layout-gate {
+    padding: 2.25pt 0;
     border: 1.5pt solid var(--fence);
   }
 </style>`;
@@ -227,8 +228,8 @@ export function renderLayoutSheet({ job }: PacketContent): Html[] {
     <div class="layout-warning">
       <b>Call 811 before you dig</b>
       <p>
-        Call a few working days ahead, and wait until buried lines are marked. Private lines, such
-        as sprinklers, are not.
+        Call a few working days ahead, and wait until buried lines are marked. Mark private lines,
+        such as sprinklers, yourself.
       </p>
     </div>
     <div class="layout-plan">

@@ -1,4 +1,4 @@
-import { compareMaterials } from '@/lib/materials/comparison';
+import { compareMaterials, separateSharedFails } from '@/lib/materials/comparison';
 import { formatComparisonText, formatListText } from '@/lib/materials/listText';
 import { overrideQuantity } from '@/lib/materials/overrides';
 import {
@@ -149,6 +149,22 @@ describe('compareMaterials', () => {
     const rules = [createChainLinkBan()];
     const job = createCoveredJob({ city: createCity({ rules }) });
     expect(listMaterialIdsWithVerdict(job, 'fail')).toEqual(['chain_link']);
+  });
+
+  test('separates a fail in every material from one material’s own', () => {
+    const rules = [
+      createChainLinkBan(),
+      createRule({ limitValue: 4, category: 'height_side_rear', zone: 'side_rear' }),
+    ];
+    const job = createCoveredJob({ city: createCity({ rules }) });
+    const listCategories = (checks) => checks.map(({ category }) => category);
+
+    const { sharedFails, comparisons } = separateSharedFails(compareDefaultStyle(job));
+
+    expect(listCategories(sharedFails)).toEqual(['height_side_rear']);
+    expect(listCategories(comparisons.flatMap(({ ruleChecks }) => ruleChecks))).toEqual([
+      'material',
+    ]);
   });
 
   test('flags the solid materials where the front yard requires an open fence', () => {
