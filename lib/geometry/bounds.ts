@@ -6,7 +6,8 @@ export type Bounds = { minX: number; minY: number; maxX: number; maxY: number };
 /** The axis-aligned bounding box of `points`, which must not be empty. */
 export function getBounds<S extends Space = 'plane'>(points: readonly Point<S>[]): Bounds {
   const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  for (const { x, y } of points) {
+  for (let index = 0; index < points.length; index++) {
+    const { x, y } = points[index];
     if (x < bounds.minX) bounds.minX = x;
     if (x > bounds.maxX) bounds.maxX = x;
     if (y < bounds.minY) bounds.minY = y;

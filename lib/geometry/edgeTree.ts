@@ -1,34 +1,47 @@
+import type { Bounds } from './bounds';
 import { getClosestPathPoint } from './path';
-import { getDistance, type Point, TOLERANCE_FT } from './point';
+import { type Point, TOLERANCE_FT } from './point';
 import { getDistanceBetweenSegments } from './proximity';
-import { getDistanceToSegment, type Segment } from './segment';
+import type { Segment } from './segment';
 
-/** A hierarchy of bounding circles, which prunes distance queries over many edges. */
-export type EdgeTree<Edge extends Segment = Segment> = { center: Point; radiusFt: number } & (
-  { edge: Edge; children: null } | { edge: null; children: [EdgeTree<Edge>, EdgeTree<Edge>] }
-);
+type Leaf<Edge> = Bounds & { edge: Edge; left: null; right: null };
+
+/** A hierarchy of bounding boxes, which prunes distance queries over many edges. */
+export type EdgeTree<Edge extends Segment = Segment> =
+  Leaf<Edge> | (Bounds & { edge: null; left: EdgeTree<Edge>; right: EdgeTree<Edge> });
+
+// Without a JIT, a call to `Math.min` costs several times as much as a comparison.
+export function createEdgeBounds<Edge extends Segment>(edge: Edge): Leaf<Edge> {
+  const { x: startX, y: startY } = edge.start;
+  const { x: endX, y: endY } = edge.end;
+  return {
+    minX: startX < endX ? startX : endX,
+    minY: startY < endY ? startY : endY,
+    maxX: startX < endX ? endX : startX,
+    maxY: startY < endY ? endY : startY,
+    edge,
+    left: null,
+    right: null,
+  };
+}
 
 function buildSubtree<Edge extends Segment>(
   edges: readonly Edge[],
   startIndex: number,
   endIndex: number,
 ): EdgeTree<Edge> {
-  if (endIndex - startIndex === 1) {
-    const edge = edges[startIndex];
-    const { start, end } = edge;
-    const center = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-    return { center, radiusFt: getDistance(start, end) / 2, edge, children: null };
-  }
+  if (endIndex - startIndex === 1) return createEdgeBounds(edges[startIndex]);
   const middleIndex = (startIndex + endIndex) >> 1;
   const left = buildSubtree(edges, startIndex, middleIndex);
   const right = buildSubtree(edges, middleIndex, endIndex);
-  const { center: a, radiusFt: leftRadiusFt } = left;
-  const { center: b, radiusFt: rightRadiusFt } = right;
   return {
-    center: { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 },
-    radiusFt: getDistance(a, b) / 2 + Math.max(leftRadiusFt, rightRadiusFt),
+    minX: left.minX < right.minX ? left.minX : right.minX,
+    minY: left.minY < right.minY ? left.minY : right.minY,
+    maxX: left.maxX > right.maxX ? left.maxX : right.maxX,
+    maxY: left.maxY > right.maxY ? left.maxY : right.maxY,
     edge: null,
-    children: [left, right],
+    left,
+    right,
   };
 }
 
@@ -37,24 +50,47 @@ export function buildEdgeTree<Edge extends Segment>(edges: readonly Edge[]): Edg
   return buildSubtree(edges, 0, edges.length);
 }
 
-/** Negative when `segment` enters the bounding circle. */
-function getLowerBound(tree: EdgeTree, segment: Segment): number {
-  return getDistanceToSegment(segment, tree.center) - tree.radiusFt;
+/** A lower bound on the squared distance from `segment` to `box`. */
+function getSquaredGap({ minX, minY, maxX, maxY }: Bounds, { start, end }: Segment): number {
+  const { x: startX, y: startY } = start;
+  const { x: endX, y: endY } = end;
+  let gapX = 0;
+  let gapY = 0;
+  if (startX < minX && endX < minX) gapX = minX - (startX < endX ? endX : startX);
+  else if (startX > maxX && endX > maxX) gapX = (startX < endX ? startX : endX) - maxX;
+  if (startY < minY && endY < minY) gapY = minY - (startY < endY ? endY : startY);
+  else if (startY > maxY && endY > maxY) gapY = (startY < endY ? startY : endY) - maxY;
+  if (gapX > 0 || gapY > 0) return gapX * gapX + gapY * gapY;
+  if (start === end) return 0;
+  // The boxes overlap, but all of `box` may still be on one side of a diagonal segment.
+  const dx = endX - startX;
+  const dy = endY - startY;
+  // The cross products for the corners that are farthest to the right and to the left of it.
+  const minCross = dx * ((dx > 0 ? minY : maxY) - startY) - dy * ((dy > 0 ? maxX : minX) - startX);
+  if (minCross > 0) return (minCross * minCross) / (dx * dx + dy * dy);
+  const maxCross = dx * ((dx > 0 ? maxY : minY) - startY) - dy * ((dy > 0 ? minX : maxX) - startX);
+  return maxCross < 0 ? (maxCross * maxCross) / (dx * dx + dy * dy) : 0;
 }
 
 /** Visits the nearer child first, since its result usually prunes the other. */
 function searchDistance(tree: EdgeTree, segment: Segment, upperBoundFt: number): number {
-  if (tree.edge) return Math.min(upperBoundFt, getDistanceBetweenSegments(segment, tree.edge));
-  const left = tree.children[0];
-  const right = tree.children[1];
-  const leftBoundFt = getDistanceToSegment(segment, left.center) - left.radiusFt;
-  const rightBoundFt = getDistanceToSegment(segment, right.center) - right.radiusFt;
-  const isLeftNearer = leftBoundFt <= rightBoundFt;
-  if ((isLeftNearer ? leftBoundFt : rightBoundFt) >= upperBoundFt) return upperBoundFt;
+  if (tree.edge) {
+    const distanceFt = getDistanceBetweenSegments(segment, tree.edge);
+    return distanceFt < upperBoundFt ? distanceFt : upperBoundFt;
+  }
+  const { left, right } = tree;
+  const leftGap = getSquaredGap(left, segment);
+  const rightGap = getSquaredGap(right, segment);
+  const isLeftNearer = leftGap <= rightGap;
+  if ((isLeftNearer ? leftGap : rightGap) >= upperBoundFt * upperBoundFt) return upperBoundFt;
   const distanceFt = searchDistance(isLeftNearer ? left : right, segment, upperBoundFt);
-  if (distanceFt === 0 || (isLeftNearer ? rightBoundFt : leftBoundFt) >= distanceFt)
-    return distanceFt;
+  if ((isLeftNearer ? rightGap : leftGap) >= distanceFt * distanceFt) return distanceFt;
   return searchDistance(isLeftNearer ? right : left, segment, distanceFt);
+}
+
+/** False only if every edge is at least `distanceFt` from `segment`. It tests one box. */
+export function mayBeWithin(tree: EdgeTree, segment: Segment, distanceFt: number): boolean {
+  return distanceFt > 0 && getSquaredGap(tree, segment) < distanceFt * distanceFt;
 }
 
 /** The distance from `segment` to the nearest edge, or `upperBoundFt` if that is smaller. */
@@ -63,7 +99,7 @@ export function getDistanceToEdges(
   segment: Segment,
   upperBoundFt = Infinity,
 ): number {
-  const isInRange = getLowerBound(tree, segment) < upperBoundFt;
+  const isInRange = mayBeWithin(tree, segment, upperBoundFt);
   return isInRange ? searchDistance(tree, segment, upperBoundFt) : upperBoundFt;
 }
 
@@ -74,10 +110,15 @@ export function listNearbyEdges<Edge extends Segment>(
   distanceFt: number,
 ): Edge[] {
   const edges: Edge[] = [];
+  const maxSquaredGap = distanceFt * distanceFt;
   const visitNode = (node: EdgeTree<Edge>): void => {
-    if (getLowerBound(node, segment) > distanceFt) return;
-    if (node.children) node.children.forEach(visitNode);
-    else edges.push(node.edge);
+    if (getSquaredGap(node, segment) > maxSquaredGap) return;
+    if (node.left) {
+      visitNode(node.left);
+      visitNode(node.right);
+    } else {
+      edges.push(node.edge);
+    }
   };
   visitNode(tree);
   return edges;

@@ -82,13 +82,16 @@ function findFarthestIndex<S extends Space>(
   let maxSquaredDistance = toleranceFt * toleranceFt;
   let farthestIndex = -1;
   for (let index = startIndex + 1; index < endIndex; index++) {
-    const { x, y } = path[index];
-    const projection = (x - startX) * vectorX + (y - startY) * vectorY;
-    const fraction =
-      projection <= 0 ? 0 : projection >= squaredLength ? 1 : projection / squaredLength;
-    const dx = startX + vectorX * fraction - x;
-    const dy = startY + vectorY * fraction - y;
-    const squaredDistance = dx * dx + dy * dy;
+    const dx = path[index].x - startX;
+    const dy = path[index].y - startY;
+    const projection = dx * vectorX + dy * vectorY;
+    let squaredDistance: number;
+    if (projection > 0 && projection < squaredLength) {
+      const crossProduct = dx * vectorY - dy * vectorX;
+      squaredDistance = (crossProduct * crossProduct) / squaredLength;
+    } else {
+      squaredDistance = getDistance(path[index], path[projection > 0 ? endIndex : startIndex]) ** 2;
+    }
     if (squaredDistance > maxSquaredDistance) {
       maxSquaredDistance = squaredDistance;
       farthestIndex = index;

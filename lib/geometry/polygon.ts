@@ -56,9 +56,11 @@ export function isPointInRing<S extends Space = 'plane'>(
   let isInside = false;
   for (const { startIndex, endIndex } of listRingSections(ring, y, y)) {
     let start = ring[(startIndex || ring.length) - 1];
+    let isAbove = start.y > y;
     for (let index = startIndex; index < endIndex; index++) {
       const end = ring[index];
-      if (start.y > y !== end.y > y) {
+      if (end.y > y !== isAbove) {
+        isAbove = !isAbove;
         const crossingX = start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y);
         if (x < crossingX) isInside = !isInside;
       }

@@ -1,17 +1,9 @@
-import { getCrossProduct, getDistance, getDotProduct, type Point, subtractPoints } from './point';
-import {
-  getDirection,
-  getDistanceToSegment,
-  getPointAtOffset,
-  intersectSegments,
-  type Segment,
-} from './segment';
+import { getSegmentFrame, toFrame } from './frame';
+import { getDistance, type Point, translatePoint } from './point';
+import { getDistanceToSegment, intersectSegments, type Segment } from './segment';
 
 /** Offsets in feet along a line. The interval is empty when `start` exceeds `end`. */
 type Interval = { start: number; end: number };
-
-const EMPTY_INTERVAL: Interval = { start: Infinity, end: -Infinity };
-const UNBOUNDED_INTERVAL: Interval = { start: -Infinity, end: Infinity };
 
 export function getDistanceBetweenSegments(a: Segment, b: Segment): number {
   if (a.start === a.end) return getDistanceToSegment(b, a.start);
@@ -24,53 +16,35 @@ export function getDistanceBetweenSegments(a: Segment, b: Segment): number {
   );
 }
 
-/** The offsets at which `intercept + slope * offset` is from `minimum` to `maximum`. */
-function solveRange(intercept: number, slope: number, minimum: number, maximum: number): Interval {
-  if (slope === 0) {
-    return intercept >= minimum && intercept <= maximum ? UNBOUNDED_INTERVAL : EMPTY_INTERVAL;
-  }
-  const first = (minimum - intercept) / slope;
-  const second = (maximum - intercept) / slope;
-  return { start: Math.min(first, second), end: Math.max(first, second) };
-}
-
-function intersectCircle(origin: Point, direction: Point, center: Point, radius: number): Interval {
-  const toCenter = subtractPoints(center, origin);
-  const squaredHalfChord = radius ** 2 - getCrossProduct(direction, toCenter) ** 2;
-  if (squaredHalfChord < 0) return EMPTY_INTERVAL;
-  const middle = getDotProduct(direction, toCenter);
-  const halfChord = Math.sqrt(squaredHalfChord);
-  return { start: middle - halfChord, end: middle + halfChord };
-}
-
-/** Intersects a line with the points within `radius` of `edge`: a rectangle and two circles. */
-function intersectCapsule(
-  origin: Point,
-  direction: Point,
-  edge: Segment,
-  radius: number,
-): Interval {
-  const axis = getDirection(edge);
-  const offset = subtractPoints(origin, edge.start);
-  const length = getDistance(edge.start, edge.end);
-  const along = solveRange(getDotProduct(axis, offset), getDotProduct(axis, direction), 0, length);
-  const across = solveRange(
-    getCrossProduct(axis, offset),
-    getCrossProduct(axis, direction),
-    -radius,
-    radius,
-  );
-  const overlap = {
-    start: Math.max(along.start, across.start),
-    end: Math.min(along.end, across.end),
+/** Intersects the x axis with the points within `radius` of the edge from `a` to `b`. */
+function intersectCapsule(a: Point, b: Point, radius: number): Interval {
+  let start = Infinity;
+  let end = -Infinity;
+  if ((a.y > radius && b.y > radius) || (a.y < -radius && b.y < -radius)) return { start, end };
+  const addCrossing = (x: number): void => {
+    if (x < start) start = x;
+    if (x > end) end = x;
   };
-  const rectangle = overlap.start <= overlap.end ? overlap : EMPTY_INTERVAL;
-  const startCap = intersectCircle(origin, direction, edge.start, radius);
-  const endCap = intersectCircle(origin, direction, edge.end, radius);
-  return {
-    start: Math.min(rectangle.start, startCap.start, endCap.start),
-    end: Math.max(rectangle.end, startCap.end, endCap.end),
+  const addCap = ({ x, y }: Point): void => {
+    const squaredHalfChord = radius * radius - y * y;
+    if (squaredHalfChord < 0) return;
+    const halfChord = Math.sqrt(squaredHalfChord);
+    addCrossing(x - halfChord);
+    addCrossing(x + halfChord);
   };
+  addCap(a);
+  addCap(b);
+  const dx = b.x - a.x;
+  const dy = b.y - a.y;
+  if (dy === 0) return { start, end };
+  const addSide = (scale: number): void => {
+    const fraction = -(a.y + dx * scale) / dy;
+    if (fraction >= 0 && fraction <= 1) addCrossing(a.x - dy * scale + dx * fraction);
+  };
+  const normalScale = radius / getDistance(a, b);
+  addSide(normalScale);
+  addSide(-normalScale);
+  return { start, end };
 }
 
 /** Splits `segment` into its parts within `distanceFt` of any of `edges`, and the remainder. */
@@ -80,10 +54,12 @@ export function splitByProximity(
   distanceFt: number,
 ): { near: Segment[]; far: Segment[] } {
   if (edges.length === 0) return { near: [], far: [{ start: segment.start, end: segment.end }] };
-  const direction = getDirection(segment);
+  const frame = getSegmentFrame(segment);
   const lengthFt = getDistance(segment.start, segment.end);
   const intervals = edges
-    .map((edge) => intersectCapsule(segment.start, direction, edge, distanceFt))
+    .map((edge) =>
+      intersectCapsule(toFrame(frame, edge.start), toFrame(frame, edge.end), distanceFt),
+    )
     .filter(({ start, end }) => start <= lengthFt && end >= 0)
     .sort((a, b) => a.start - b.start);
 
@@ -99,8 +75,8 @@ export function splitByProximity(
   if (cursorFt < lengthFt || near.length === 0) far.push({ start: cursorFt, end: lengthFt });
 
   const getPart = ({ start, end }: Interval): Segment => ({
-    start: getPointAtOffset(segment, start),
-    end: getPointAtOffset(segment, end),
+    start: translatePoint(frame.origin, frame.xAxis, start),
+    end: translatePoint(frame.origin, frame.xAxis, end),
   });
   return { near: near.map(getPart), far: far.map(getPart) };
 }

@@ -2,14 +2,12 @@ import { z } from 'zod';
 
 import { getStreetLine } from '@/lib/text/address';
 import { createId } from '@/lib/utils/createId';
-import { memoizeLatestCall } from '@/lib/utils/memoize';
 
 import { documentsSchema, EMPTY_DOCUMENTS } from './documents';
 import { EMPTY_FENCE, fenceSchema } from './fence';
 import { EMPTY_PEOPLE, peopleSchema } from './people';
 import type { FenceDesign, Plan } from './plan';
 import { EMPTY_PROPERTY, propertySchema } from './property';
-import type { Site } from './site';
 
 export const SCHEMA_VERSION = 2;
 /** For a name being typed. A longer one from format 1 stays valid. */
@@ -54,17 +52,21 @@ export function getJobTitle(job: Job): string {
   return job.name.trim() || getStreetLine(job.property.addressText) || 'Fence plan';
 }
 
-const combinePlan = memoizeLatestCall((design: FenceDesign, site: Site): Plan => ({
-  ...design,
-  site,
-}));
+const plansByDesign = new WeakMap<FenceDesign, Plan>();
 
 /** The job's fence on its site. The result keeps its identity until either changes. */
-export function getPlan({ fence, property }: Job): Plan {
-  return combinePlan(fence.design, property.site);
+export function getPlan({ fence: { design }, property: { site } }: Job): Plan {
+  const cachedPlan = plansByDesign.get(design);
+  if (cachedPlan?.site === site) return cachedPlan;
+  const plan = { ...design, site };
+  plansByDesign.set(design, plan);
+  return plan;
 }
 
-export function replacePlan(job: Job, { site, ...design }: Plan): Job {
+/** `getPlan` of the result is `plan` itself, so whatever is cached for `plan` is reused. */
+export function replacePlan(job: Job, plan: Plan): Job {
+  const { site, ...design } = plan;
+  plansByDesign.set(design, plan);
   return {
     ...job,
     property: site === job.property.site ? job.property : { ...job.property, site },

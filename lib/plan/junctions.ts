@@ -1,4 +1,4 @@
-import type { Bounds } from '@/lib/geometry/bounds';
+import { createEdgeBounds } from '@/lib/geometry/edgeTree';
 import { getDistance, type Point, TOLERANCE_FT } from '@/lib/geometry/point';
 import {
   getDistanceToSegment,
@@ -23,20 +23,9 @@ import { listNewSegments, type PlanSegment } from './segments';
 
 type SegmentPair = [PlanSegment, PlanSegment];
 
-function createSweepEntry(segment: PlanSegment): Bounds & { segment: PlanSegment } {
-  const { start, end } = segment;
-  return {
-    segment,
-    minX: Math.min(start.x, end.x),
-    minY: Math.min(start.y, end.y),
-    maxX: Math.max(start.x, end.x),
-    maxY: Math.max(start.y, end.y),
-  };
-}
-
 /** Sweeps along x for the pairs whose bounding boxes are near. */
 function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
-  const entries = segments.map(createSweepEntry).sort((a, b) => a.minX - b.minX);
+  const entries = segments.map(createEdgeBounds).sort((a, b) => a.minX - b.minX);
   const pairs: SegmentPair[] = [];
   entries.forEach((entry, index) => {
     const maxX = entry.maxX + SAME_LINE_DISTANCE_FT;
@@ -45,7 +34,7 @@ function listNearbyPairs(segments: readonly PlanSegment[]): SegmentPair[] {
     for (let otherIndex = index + 1; otherIndex < entries.length; otherIndex++) {
       const other = entries[otherIndex];
       if (other.minX > maxX) break;
-      if (other.minY <= maxY && other.maxY >= minY) pairs.push([entry.segment, other.segment]);
+      if (other.minY <= maxY && other.maxY >= minY) pairs.push([entry.edge, other.edge]);
     }
   });
   return pairs;

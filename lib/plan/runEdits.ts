@@ -1,4 +1,4 @@
-import { addPoints, type Point } from '@/lib/geometry/point';
+import { type Point } from '@/lib/geometry/point';
 import type { Plan, Post, Run } from '@/lib/model/plan';
 import { createId } from '@/lib/utils/createId';
 
@@ -33,7 +33,7 @@ export function closeRun(plan: Plan, runId: string): EditResult {
 export function moveRun(plan: Plan, runId: string, delta: Point): EditResult {
   const run = findRun(plan, runId);
   if (!run || (delta.x === 0 && delta.y === 0)) return plan;
-  const posts = run.posts.map((post) => ({ ...post, ...addPoints(post, delta) }));
+  const posts = run.posts.map((post) => ({ ...post, x: post.x + delta.x, y: post.y + delta.y }));
   return finishEdit(replaceRun(plan, runId, { ...run, posts }), plan);
 }
 

@@ -11,6 +11,7 @@ import {
   type Run,
   type SlopeMethod,
 } from '@/lib/model/plan';
+import { concatArrays } from '@/lib/utils/concatArrays';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 export type PlanSegment = {
@@ -95,30 +96,43 @@ const createSegment = memoizeLatestCall(
   },
 );
 
-/** Every segment of every run, existing fence included. */
-export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] => {
-  const segments: PlanSegment[] = [];
-  const defaultStyle = getDefaultStyle(plan);
-  let labelIndex = 0;
-  for (const { id: runId, posts, isClosed } of plan.runs) {
-    const segmentCount = isClosed ? posts.length : posts.length - 1;
-    for (let index = 0; index < segmentCount; index++) {
-      const start = posts[index];
-      const end = posts[(index + 1) % posts.length];
-      const heightFt = start.segmentSettings?.heightFt ?? plan.heightFt;
-      const styleId = start.segmentSettings?.styleId;
-      const style = (styleId && findStyle(plan, styleId)) || defaultStyle;
-      const isNew = getConstructionStatus(start) === 'new';
-      segments.push(createSegment(start, end, runId, heightFt, style, isNew ? labelIndex++ : null));
+/** Plans that differ only in their gates or site share the result. */
+const createSegments = memoizeLatestCall(
+  (runs: Run[], styles: FenceStyle[], planHeightFt: number): PlanSegment[] => {
+    const segments: PlanSegment[] = [];
+    const defaultStyle = getDefaultStyle({ styles });
+    let labelIndex = 0;
+    for (const { id: runId, posts, isClosed } of runs) {
+      const segmentCount = isClosed ? posts.length : posts.length - 1;
+      for (let index = 0; index < segmentCount; index++) {
+        const start = posts[index];
+        const end = posts[(index + 1) % posts.length];
+        const heightFt = start.segmentSettings?.heightFt ?? planHeightFt;
+        const styleId = start.segmentSettings?.styleId;
+        const style = (styleId && findStyle({ styles }, styleId)) || defaultStyle;
+        const isNew = getConstructionStatus(start) === 'new';
+        segments.push(
+          createSegment(start, end, runId, heightFt, style, isNew ? labelIndex++ : null),
+        );
+      }
     }
-  }
-  return segments;
-});
+    return segments;
+  },
+);
+
+/** Every segment of every run, existing fence included. */
+export const listSegments = memoizeByReference((plan: Plan): PlanSegment[] =>
+  createSegments(plan.runs, plan.styles, plan.heightFt),
+);
+
+const filterNewSegments = memoizeByReference((segments: PlanSegment[]): PlanSegment[] =>
+  segments.filter((segment) => segment.isNew),
+);
 
 /** The segments to be built. */
-export const listNewSegments = memoizeByReference((plan: Plan): PlanSegment[] =>
-  listSegments(plan).filter((segment) => segment.isNew),
-);
+export function listNewSegments(plan: Plan): PlanSegment[] {
+  return filterNewSegments(listSegments(plan));
+}
 
 /** The styles of the new segments, in the plan's order. Gates may use others. */
 export function listNewStyles(plan: Plan): FenceStyle[] {
@@ -140,8 +154,14 @@ export function isNewPost({ run, index, post }: PostLocation): boolean {
   );
 }
 
+const indexSegments = memoizeByReference((segments: PlanSegment[]) => {
+  const segmentsById = new Map<string, PlanSegment>();
+  segments.forEach((segment) => segmentsById.set(segment.id, segment));
+  return segmentsById;
+});
+
 export function findSegment(plan: Plan, segmentId: string): PlanSegment | undefined {
-  return listSegments(plan).find((segment) => segment.id === segmentId);
+  return indexSegments(listSegments(plan)).get(segmentId);
 }
 
 /** The segment whose ends are at `a` and `b`, in either order. New fence comes before old. */
@@ -168,5 +188,5 @@ export function findPost(plan: Plan, postId: string): PostLocation | undefined {
 }
 
 export const listPosts = memoizeByReference((plan: Plan): Post[] =>
-  plan.runs.flatMap((run) => run.posts),
+  concatArrays(plan.runs.map((run) => run.posts)),
 );

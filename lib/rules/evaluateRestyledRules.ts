@@ -27,7 +27,7 @@ function checkStyleClauses(job: Job): RuleCheck[] {
   const { city } = job.property;
   if (!city) return [];
   const categories = city.rules.filter(hasStyleClause).map(({ category }) => category);
-  const outcomeLimits = listOutcomeLimits({ job, city }).filter(hasStyleClause);
+  const outcomeLimits = listOutcomeLimits(job).filter(hasStyleClause);
   if (categories.length === 0 && outcomeLimits.length === 0) return [];
   const context = createRuleContext(job, city);
   // A part in an unknown zone is judged by the limits of every zone that it may be in.

@@ -25,7 +25,7 @@ export function checkRules(
     ...checkSetbacks(context, isIncluded),
     ...checkConsent(context),
     ...checkFees(context),
-    ...checkOutcomeRules(context, listOutcomeLimits(context).filter(isIncluded)),
+    ...checkOutcomeRules(context, listOutcomeLimits(context.job).filter(isIncluded)),
   ];
 }
 
@@ -46,7 +46,7 @@ export function checkStyleRules(context: RuleContext, isIncluded: LimitFilter): 
     ...checkHeights(context, isIncluded),
     ...(hasStyledSetback ? checkSetbacks(context, isIncluded) : []),
     ...checkConsent(context),
-    ...checkOutcomeRules(context, listOutcomeLimits(context).filter(isIncluded)),
+    ...checkOutcomeRules(context, listOutcomeLimits(context.job).filter(isIncluded)),
   ];
 }
 

@@ -8,7 +8,7 @@ import { getLotLinePath } from '@/lib/site/lotLines';
 import { getChord } from '@/lib/site/yards/frontages';
 import { splitByZone, type Zone, ZONES } from '@/lib/site/yardZones';
 import { findMinimum } from '@/lib/utils/findMinimum';
-import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
+import { memoizeLatestCall } from '@/lib/utils/memoize';
 import { roundUpCount } from '@/lib/utils/numbers';
 
 import { listHeightLimits } from './checks/height';
@@ -118,22 +118,16 @@ function listPartSpans(context: RuleContext, limit: Limit, part: TestedPart): He
     .filter(({ safeHeightFt }) => safeHeightFt < Infinity);
 }
 
-const listSpanLimits = memoizeByReference((context: RuleContext) => ({
-  heightLimits: listHeightLimits(context),
-  outcomeLimits: listOutcomeLimits(context),
-}));
-
 /** The limits on a fence in `style` along `line`. Spans overlap, and the least of them holds. */
 export function listHeightSpans(job: Job, line: Segment, style: FenceStyle): HeightSpan[] {
   const { city } = job.property;
   if (!city) return [];
   const context = getRuleContext(job, city);
-  const { heightLimits, outcomeLimits } = listSpanLimits(context);
   return splitByZone(context.site, line).flatMap((zonePart) => {
     const part = createProbe(zonePart, zonePart.zones, style);
     const limits = [
-      ...heightLimits.filter(({ zone }) => part.zones.includes(zone)),
-      ...outcomeLimits.filter((limit) => testInZone(limit, part) !== false),
+      ...listHeightLimits(job).filter(({ zone }) => part.zones.includes(zone)),
+      ...listOutcomeLimits(job).filter((limit) => testInZone(limit, part) !== false),
     ];
     return limits.flatMap((limit) => listPartSpans(context, limit, part));
   });

@@ -7,7 +7,7 @@ import {
 import type { Point } from '@/lib/geometry/point';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
-import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
+import { getPointAtFraction, getSegmentLength, type Segment } from '@/lib/geometry/segment';
 import type { LotLineKind } from '@/lib/model/clause';
 import type { Lot, LotLineRole } from '@/lib/model/site';
 import { getLotLinePath, isPointInLot } from '@/lib/site/lotLines';
@@ -51,9 +51,11 @@ export const LOT_LINE_MARGIN_FT = 1;
 
 /** Enough to find the lot lines that a segment touches. A farther one is measured on demand. */
 const CLEARANCE_RANGE_FT = 2 * BOUNDARY_TOLERANCE_FT;
+/** Most fence that is over a lot line is less than this outside it. */
+const NEAR_DEPTH_FT = 20;
 const DEPTH_SAMPLE_FRACTIONS = [0, 0.5, 1];
-/** Distances that differ by less are equal, so a tie at a lot corner goes to the earlier role. */
-const TIE_TOLERANCE_FT = 1e-6;
+/** Less is floating-point noise. So a tie at a lot corner goes to the earlier role. */
+const ROUNDING_TOLERANCE_FT = 1e-6;
 
 const NEIGHBOR_KINDS: LotLineKind[] = ['left', 'right', 'rear'];
 
@@ -114,21 +116,27 @@ export const listBoundaries = memoizeByReference((lot: Lot): Boundary[] => {
   });
 });
 
-function findNearestBoundary(boundaries: readonly Boundary[], point: Point): Depth {
+/** It searches nearby first, since the distance to a far lot line is slow to find. */
+function findNearestBoundary(
+  boundaries: readonly Boundary[],
+  point: Point,
+  rangeFt = NEAR_DEPTH_FT,
+): Depth {
   const probe = { start: point, end: point };
-  let nearest: Depth = { role: 'unknown', depthFt: Infinity };
+  let nearest: Depth = { role: 'unknown', depthFt: rangeFt };
   for (const { role, tree } of boundaries) {
     const depthFt = getDistanceToEdges(tree, probe, nearest.depthFt);
-    if (depthFt < nearest.depthFt - TIE_TOLERANCE_FT) nearest = { role, depthFt };
+    if (depthFt < nearest.depthFt - ROUNDING_TOLERANCE_FT) nearest = { role, depthFt };
   }
-  return nearest;
+  const isFound = nearest.depthFt < rangeFt || rangeFt === Infinity;
+  return isFound ? nearest : findNearestBoundary(boundaries, point, Infinity);
 }
 
 function measureOutsidePart(boundaries: readonly Boundary[], part: Segment): OutsidePart {
   const { role, depthFt } = DEPTH_SAMPLE_FRACTIONS.map((fraction) =>
     findNearestBoundary(boundaries, getPointAtFraction(part, fraction)),
   ).reduce((deepest, sample) =>
-    sample.depthFt > deepest.depthFt + TIE_TOLERANCE_FT ? sample : deepest,
+    sample.depthFt > deepest.depthFt + ROUNDING_TOLERANCE_FT ? sample : deepest,
   );
   return { start: part.start, end: part.end, role, depthFt };
 }
@@ -153,7 +161,11 @@ function computeClearance(segment: Segment, lot: Lot): Clearance {
   );
   // A part that touches no lot line is wholly inside or wholly outside, so one point decides it.
   const outsideParts = splitByProximity(segment, touchedEdges, BOUNDARY_TOLERANCE_FT)
-    .far.filter((part) => !isPointInLot(lot, getPointAtFraction(part, 0.5)))
+    .far.filter(
+      (part) =>
+        getSegmentLength(part) > ROUNDING_TOLERANCE_FT &&
+        !isPointInLot(lot, getPointAtFraction(part, 0.5)),
+    )
     .map((part) => measureOutsidePart(boundaries, part));
   return { segment, boundaries, distances, outsideParts };
 }

@@ -3,7 +3,7 @@ import type { Clause, Outcome } from '@/lib/model/clause';
 import type { Job } from '@/lib/model/job';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
-import { judgePart } from './checks/judgeParts';
+import { getPartJudge } from './checks/judgeParts';
 import { resolveAnswers } from './clauses/resolveAnswers';
 import { createRuleContext, type RuleContext } from './context';
 import { createMissingLimit, type Limit } from './ruleLimits';
@@ -50,8 +50,8 @@ export function evaluatePermit(context: RuleContext): PermitRequirement {
     const status = city.permitRequired ? 'required' : 'not_required';
     return { status: isKnown ? status : 'unknown', label: '', questionIds: [] };
   }
-  const { verdict, causes, questionIds } = resolveAnswers(context, parts, (part, answers) =>
-    judgePart(context, limit, part, answers),
+  const { verdict, causes, questionIds } = resolveAnswers(context, parts, (answers) =>
+    getPartJudge(context, limit, answers),
   );
   const label = causes.flatMap(({ candidates }) => candidates[0]?.label ?? [])[0] ?? '';
   return { status: STATUSES[verdict], label, questionIds };

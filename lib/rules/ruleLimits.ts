@@ -22,6 +22,16 @@ export type LimitTopic = Rule['category'] | 'allows_solid' | 'post_depth';
 
 const NO_CLAUSES: readonly Clause[] = [];
 
+/** Caches `compute`, which reads only `job.property`. Limits then keep their identity in a drag. */
+export function memoizeByProperty<Output>(compute: (job: Job) => Output): (job: Job) => Output {
+  const cache = new WeakMap<Job['property'], Output>();
+  return (job) => {
+    const output = cache.get(job.property) ?? compute(job);
+    cache.set(job.property, output);
+    return output;
+  };
+}
+
 export function getLimitKey({ property }: Job, topic: LimitTopic, zone: Rule['zone']): string {
   return `${property.city?.id}:${topic}:${zone}`;
 }

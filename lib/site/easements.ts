@@ -1,5 +1,10 @@
-import { buildEdgeTree, type EdgeTree, listNearbyEdges } from '@/lib/geometry/edgeTree';
-import { getDistance, type Point } from '@/lib/geometry/point';
+import {
+  buildEdgeTree,
+  type EdgeTree,
+  listNearbyEdges,
+  mayBeWithin,
+} from '@/lib/geometry/edgeTree';
+import { type Point } from '@/lib/geometry/point';
 import { isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import { getPointAtFraction, type Segment } from '@/lib/geometry/segment';
@@ -18,12 +23,10 @@ function createStrip(lot: Lot, { lotLineIndex, widthFt }: Easement): Strip {
 }
 
 function clipToStrip(segment: Segment, { ring, tree }: Strip): Segment[] {
+  if (!mayBeWithin(tree, segment, BOUNDARY_TOLERANCE_FT)) return [];
   const edges = listNearbyEdges(tree, segment, BOUNDARY_TOLERANCE_FT);
   const { near, far } = splitByProximity(segment, edges, BOUNDARY_TOLERANCE_FT);
-  const inside = far.filter((part) => {
-    const midpoint = getPointAtFraction(part, 0.5);
-    return getDistance(midpoint, tree.center) < tree.radiusFt && isPointInRing(ring, midpoint);
-  });
+  const inside = far.filter((part) => isPointInRing(ring, getPointAtFraction(part, 0.5)));
   return [...near, ...inside];
 }
 

@@ -11,6 +11,7 @@ import type { Plan, Post } from '@/lib/model/plan';
 import { findSegment, type PlanSegment } from '@/lib/plan/segments';
 import { findSiteCheck } from '@/lib/plan/siteChecks/listSiteChecks';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
+import { withScratchCaches } from '@/lib/utils/memoize';
 
 import { getActivePost, listSegmentsAtPost, listSelectedSegments } from '../editor/selection';
 import type { EditorState } from '../editor/store';
@@ -62,7 +63,7 @@ export function buildScene(
 ): Scene {
   const job = dragFrame ? replacePlan(savedJob, dragFrame.plan) : savedJob;
   const plan = getPlan(job);
-  const checks = evaluateRules(job);
+  const checks = dragFrame ? withScratchCaches(() => evaluateRules(job)) : evaluateRules(job);
   const shownCheck = checks.find((check) => check.id === checkId);
   const fails = (shownCheck ? [shownCheck] : checks).filter((check) => check.verdict === 'fail');
   const selectedEdges = listSelectedSegments(plan, selection);

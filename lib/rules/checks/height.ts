@@ -1,19 +1,23 @@
-import type { Clause } from '@/lib/model/clause';
 import { listStreetYards } from '@/lib/site/yards/streetYards';
 import { splitAtYardLine } from '@/lib/site/yards/yardClipping';
 import { buildYardLine } from '@/lib/site/yards/yardLine';
 import { type Zone, ZONES } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
-import { memoizeLatestCall } from '@/lib/utils/memoize';
 
 import { findRearStreetYard } from '../clauses/regions';
 import { resolveAnswers } from '../clauses/resolveAnswers';
 import { type Answers, hasLotLine, type RuleContext, type TestedPart } from '../context';
-import { type Limit, listLimits } from '../ruleLimits';
+import { type Limit, listLimits, memoizeByProperty } from '../ruleLimits';
 import type { RuleCheck } from '../types';
 import { formatSegmentsSubject, YARD_NAMES, ZONE_TITLES } from '../wording';
 import { createCheck, type Finding } from './createCheck';
-import { describeResolution, holdAtCheck, judgePart, type PartJudgment } from './judgeParts';
+import {
+  describeResolution,
+  holdAtCheck,
+  judgePart,
+  getPartJudge,
+  type PartJudge,
+} from './judgeParts';
 
 /** `isSubstitute`: no street-side limit is known, so the side and rear one stands in for it. */
 export type HeightLimit = Limit & { zone: Zone; isSubstitute: boolean };
@@ -23,13 +27,8 @@ const SUBSTITUTE_LIMIT_NOTE =
 const REAR_STREET_NOTE =
   'A street runs behind your house. Ask whether the city treats that side as a second front yard.';
 
-const joinClauses = memoizeLatestCall((own: readonly Clause[], others: readonly Clause[]) => [
-  ...own,
-  ...others,
-]);
-
 /** The height limits of every zone, in the order of `ZONES`. */
-export function listHeightLimits({ job }: RuleContext): HeightLimit[] {
+export const listHeightLimits = memoizeByProperty((job): HeightLimit[] => {
   const sideLimit = listLimits(job, 'height_side_rear', 'side_rear').find(
     ({ value }) => value !== null,
   );
@@ -39,11 +38,11 @@ export function listHeightLimits({ job }: RuleContext): HeightLimit[] {
         return { ...limit, zone, isSubstitute: false };
       }
       const { value, isEntered } = sideLimit;
-      const clauses = joinClauses(limit.clauses, sideLimit.clauses);
+      const clauses = [...limit.clauses, ...sideLimit.clauses];
       return { ...limit, zone, value, isEntered, clauses, isSubstitute: true };
     }),
   );
-}
+});
 
 /** Why a fence that meets `limit` is still at best check. */
 function findCaveat(context: RuleContext, limit: HeightLimit, part: TestedPart): string | null {
@@ -58,14 +57,14 @@ function findCaveat(context: RuleContext, limit: HeightLimit, part: TestedPart):
 /** A part in an unknown zone fails only if it would in each, and then only in the last one's row. */
 function isCertainFailure(
   context: RuleContext,
-  limits: readonly HeightLimit[],
   zone: Zone,
-  { part, answers }: { part: TestedPart; answers: Answers },
+  part: TestedPart,
+  answers: Answers,
 ): boolean {
   const otherZones = part.zones.slice(0, -1);
   if (otherZones.includes(zone)) return false;
   return otherZones.every((otherZone) =>
-    limits.some(
+    listHeightLimits(context.job).some(
       (limit) =>
         limit.zone === otherZone &&
         judgePart(context, limit, part, answers).every(({ verdict }) => verdict === 'fail'),
@@ -73,26 +72,23 @@ function isCertainFailure(
   );
 }
 
-function judgeHeight(
-  context: RuleContext,
-  limit: HeightLimit,
-  limits: readonly HeightLimit[],
-  { part, answers }: { part: TestedPart; answers: Answers },
-): PartJudgment[] {
-  const caveat = findCaveat(context, limit, part);
-  const unknownZone = part.zones.length > 1 ? limit.zone : undefined;
-  const judgments = judgePart(context, limit, part, answers);
-  if (!caveat && !unknownZone) return judgments;
-  return judgments.map((original) => {
-    const judgment = caveat
-      ? holdAtCheck({ ...original, caveat }, 'pass', { unknownZone })
-      : original;
-    const isCertain =
-      !unknownZone ||
-      !judgment.verdicts.includes('fail') ||
-      isCertainFailure(context, limits, limit.zone, { part: judgment.part, answers });
-    return isCertain ? judgment : holdAtCheck(judgment, 'fail', { unknownZone });
-  });
+function createHeightJudge(context: RuleContext, limit: HeightLimit, answers: Answers): PartJudge {
+  const judge = getPartJudge(context, limit, answers);
+  return (part) => {
+    const caveat = findCaveat(context, limit, part);
+    const unknownZone = part.zones.length > 1 ? limit.zone : undefined;
+    if (!caveat && !unknownZone) return judge(part);
+    return judge(part).map((original) => {
+      const judgment = caveat
+        ? holdAtCheck({ ...original, caveat }, 'pass', { unknownZone })
+        : original;
+      const isCertain =
+        !unknownZone ||
+        !judgment.verdicts.includes('fail') ||
+        isCertainFailure(context, limit.zone, judgment.part, answers);
+      return isCertain ? judgment : holdAtCheck(judgment, 'fail', { unknownZone });
+    });
+  };
 }
 
 /** Empty unless some fence escapes `limit` only because the front yard line was moved. */
@@ -112,10 +108,10 @@ function describeMovedFrontLine(context: RuleContext, limit: HeightLimit): strin
   return `${formatSegmentsSubject(context, parts)} ahead of the house, but behind the front yard line that you set at ${formatFeet(frontYardDepthFt)}. Confirm that line with the city.`;
 }
 
-function evaluateHeight(context: RuleContext, limit: HeightLimit, limits: HeightLimit[]): Finding {
+function evaluateHeight(context: RuleContext, limit: HeightLimit): Finding {
   const parts = context.partsByZone[limit.zone];
-  const resolution = resolveAnswers(context, parts, (part, answers) =>
-    judgeHeight(context, limit, limits, { part, answers }),
+  const resolution = resolveAnswers(context, parts, (answers) =>
+    createHeightJudge(context, limit, answers),
   );
   const finding = {
     ...describeResolution(context, limit, resolution),
@@ -138,14 +134,9 @@ export function checkHeights(
   context: RuleContext,
   isIncluded: (limit: HeightLimit) => boolean = () => true,
 ): RuleCheck[] {
-  const limits = listHeightLimits(context);
-  return limits
+  return listHeightLimits(context.job)
     .filter((limit) => isIncluded(limit) && isApplicable(context, limit))
     .map((limit) =>
-      createCheck(
-        limit,
-        `${ZONE_TITLES[limit.zone]} height`,
-        evaluateHeight(context, limit, limits),
-      ),
+      createCheck(limit, `${ZONE_TITLES[limit.zone]} height`, evaluateHeight(context, limit)),
     );
 }

@@ -3,12 +3,14 @@ import type { Clause } from '@/lib/model/clause';
 import type { Zone } from '@/lib/site/yardZones';
 import { formatFeet } from '@/lib/text/format';
 import { findMinimum } from '@/lib/utils/findMinimum';
+import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
-import { isHeightAbove } from '../clauses/conditions';
+import { isHeightAbove, isPlanWide } from '../clauses/conditions';
 import { decideClauses } from '../clauses/decideClauses';
 import {
   createJudgment,
   isUndecided,
+  type Judge,
   type Judgment,
   type Resolution,
 } from '../clauses/resolveAnswers';
@@ -46,6 +48,8 @@ function judgeCandidate(limit: Limit, clause: Clause | null, part: TestedPart): 
   return outcome === 'allowed' ? 'pass' : 'check';
 }
 
+export type PartJudge = Judge<TestedPart, PartJudgment>;
+
 /** Judges `part` by the first of the limit's clauses that holds. Every value is a height. */
 export function judgePart(
   context: RuleContext,
@@ -61,6 +65,20 @@ export function judgePart(
   );
 }
 
+const getJudgeCache = memoizeLatestCall(
+  (_limit: Limit, _facts: RuleContext['facts']) => new WeakMap<Answers, PartJudge>(),
+);
+
+/** `judgePart` for many parts. Later contexts share its results for the parts that did not move. */
+export function getPartJudge(context: RuleContext, limit: Limit, answers: Answers): PartJudge {
+  const judge: PartJudge = (part) => judgePart(context, limit, part, answers);
+  if (limit.clauses.some(({ when }) => isPlanWide(when))) return judge;
+  const cache = getJudgeCache(limit, context.facts);
+  const cachedJudge = cache.get(answers) ?? memoizeByReference(judge);
+  cache.set(answers, cachedJudge);
+  return cachedJudge;
+}
+
 /** Turns each `verdict` of `judgment` into check, and records `cause` if that changes anything. */
 export function holdAtCheck(
   judgment: PartJudgment,
@@ -69,7 +87,13 @@ export function holdAtCheck(
 ): PartJudgment {
   if (!judgment.verdicts.includes(verdict)) return judgment;
   const verdicts = judgment.verdicts.map((other) => (other === verdict ? 'check' : other));
-  return { ...judgment, ...createJudgment(judgment, verdicts), ...cause };
+  // An answer can remove `cause`, and so restore a fail.
+  return {
+    ...judgment,
+    ...createJudgment(judgment, verdicts),
+    canFail: judgment.canFail,
+    ...cause,
+  };
 }
 
 /** The greatest height that `clause` lets pass. Null when height is not what it objects to. */

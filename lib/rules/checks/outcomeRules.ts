@@ -1,6 +1,7 @@
 import type { Rule } from '@/lib/model/city';
 import type { Clause } from '@/lib/model/clause';
 import { type Zone, ZONES } from '@/lib/site/yardZones';
+import { memoizeByReference } from '@/lib/utils/memoize';
 
 import { testMembership, type Truth } from '../clauses/coverage';
 import { resolveAnswers } from '../clauses/resolveAnswers';
@@ -11,11 +12,12 @@ import {
   getEnteredBoolean,
   getLimitKey,
   type Limit,
+  memoizeByProperty,
 } from '../ruleLimits';
 import type { RuleCheck } from '../types';
 import { ZONE_TITLES } from '../wording';
 import { createCheck, type Finding } from './createCheck';
-import { describeResolution, holdAtCheck, judgePart } from './judgeParts';
+import { describeResolution, getPartJudge, holdAtCheck } from './judgeParts';
 
 /** The categories whose rules have an outcome in place of a limit, in the order of their rows. */
 const CATEGORIES = ['corner_visibility', 'material', 'finished_side', 'other'] as const;
@@ -44,12 +46,14 @@ export function testInZone({ zone }: Limit, part: TestedPart): Truth {
 }
 
 /** A corner rule's own value is the size of its triangle, and no height. */
-export function createOutcomeLimit(rule: Rule): Limit {
-  return { ...createRuleLimit(rule), value: null };
-}
+export const createOutcomeLimit = memoizeByReference((rule: Rule): Limit => ({
+  ...createRuleLimit(rule),
+  value: null,
+}));
 
 /** The corner, material, finished side and other rules, with the user's answers on solid fence. */
-export function listOutcomeLimits({ job, city }: Pick<RuleContext, 'job' | 'city'>): Limit[] {
+export const listOutcomeLimits = memoizeByProperty((job): Limit[] => {
+  const rules = job.property.city?.rules ?? [];
   const solidLimits = ZONES.flatMap((zone): Limit[] => {
     const limitKey = getLimitKey(job, 'allows_solid', zone);
     const isAllowed = getEnteredBoolean(job, limitKey);
@@ -59,23 +63,29 @@ export function listOutcomeLimits({ job, city }: Pick<RuleContext, 'job' | 'city
     return [{ ...limit, limitKey: null, clauses, outcome: 'allowed', isEntered: true }];
   });
   const limitsOnFile = CATEGORIES.flatMap((category) =>
-    city.rules.filter((rule) => rule.category === category).map(createOutcomeLimit),
+    rules.filter((rule) => rule.category === category).map(createOutcomeLimit),
   );
   return [...solidLimits, ...limitsOnFile];
-}
+});
 
 /** Null when no fence is in the rule's zone. */
 export function evaluateOutcomeRule(context: RuleContext, limit: Limit): Finding | null {
   const { zone } = limit;
-  const parts = context.parts.filter((part) => testInZone(limit, part) !== false);
+  const parts =
+    zone === 'any'
+      ? context.parts
+      : context.parts.filter((part) => testInZone(limit, part) !== false);
   if (parts.length === 0 && zone !== 'any') return null;
   if (limit.clauses.length === 0 || parts.length === 0) {
     return { verdict: limit.outcome === 'allowed' ? 'pass' : 'check' };
   }
-  const resolution = resolveAnswers(context, parts, (part, answers) => {
-    const judgments = judgePart(context, limit, part, answers);
-    if (zone === 'any' || testInZone(limit, part)) return judgments;
-    return judgments.map((judgment) => holdAtCheck(judgment, 'fail', { unknownZone: zone }));
+  const resolution = resolveAnswers(context, parts, (answers) => {
+    const judge = getPartJudge(context, limit, answers);
+    if (zone === 'any') return judge;
+    return (part) =>
+      testInZone(limit, part)
+        ? judge(part)
+        : judge(part).map((judgment) => holdAtCheck(judgment, 'fail', { unknownZone: zone }));
   });
   return describeResolution(context, limit, resolution);
 }
@@ -91,7 +101,7 @@ function getTitle({ category, zone, rule }: Limit): string {
 
 export function checkOutcomeRules(
   context: RuleContext,
-  limits = listOutcomeLimits(context),
+  limits = listOutcomeLimits(context.job),
 ): RuleCheck[] {
   return limits.flatMap((limit) => {
     const finding = evaluateOutcomeRule(context, limit);

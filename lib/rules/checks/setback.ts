@@ -3,7 +3,6 @@ import type { Point } from '@/lib/geometry/point';
 import { splitByProximity } from '@/lib/geometry/proximity';
 import type { Rule } from '@/lib/model/city';
 import type { Clause } from '@/lib/model/clause';
-import type { Job } from '@/lib/model/job';
 import type { Lot } from '@/lib/model/site';
 import type { FencePart } from '@/lib/plan/fenceParts';
 import type { PlanSegment } from '@/lib/plan/segments';
@@ -34,7 +33,7 @@ import {
   type OutsidePart,
   ZONE_LINE_KINDS,
 } from '../lotBoundary';
-import { getTerms, type Limit, listLimits } from '../ruleLimits';
+import { getTerms, type Limit, listLimits, memoizeByProperty } from '../ruleLimits';
 import type { RuleCheck, Verdict } from '../types';
 import {
   describeReview,
@@ -282,8 +281,10 @@ function evaluateSetback(context: RuleContext, limit: Limit): Finding {
   }
   const encroachment = findEncroachment(context, limit);
   if (encroachment) return encroachment;
-  const resolution = resolveAnswers(context, listPairs(context, lot, limit), (pair, answers) =>
-    judgePair(context, limit, pair, answers),
+  const resolution = resolveAnswers(
+    context,
+    listPairs(context, lot, limit),
+    (answers) => (pair) => judgePair(context, limit, pair, answers),
   );
   const finding = describeResolution(context, limit, resolution);
   // A rule with no value of its own still sets a limit on the lot lines that a clause names.
@@ -306,14 +307,14 @@ function isApplicable(context: RuleContext, { zone, rule, isEntered }: Limit): b
  * A general rule, with any zone's own beside it. With no general rule on file, one zone's rule or
  * entry gives each zone a limit of its own, which defaults to the general entry.
  */
-export function listSetbackLimits(job: Job): Limit[] {
+export const listSetbackLimits = memoizeByProperty((job): Limit[] => {
   const generalLimits = listLimits(job, 'setback', 'any');
   const zoneLimits = ZONES.flatMap((zone) => listLimits(job, 'setback', zone));
   const knownZoneLimits = zoneLimits.filter(({ rule, isEntered }) => rule || isEntered);
   const [{ rule, value, isEntered }] = generalLimits;
   if (rule || knownZoneLimits.length === 0) return [...generalLimits, ...knownZoneLimits];
   return zoneLimits.map((limit) => (limit.value === null ? { ...limit, value, isEntered } : limit));
-}
+});
 
 export function checkSetbacks(
   context: RuleContext,

@@ -32,7 +32,7 @@ export function testMembership<T>(possibleValues: readonly T[], values: readonly
 }
 
 export function getTruthAt(coverage: Coverage, offsetFt: number): Truth {
-  if (!Array.isArray(coverage)) return coverage;
+  if (!coverage || coverage === true) return coverage;
   return (coverage.find(({ endFt }) => offsetFt < endFt) ?? coverage[coverage.length - 1]).truth;
 }
 

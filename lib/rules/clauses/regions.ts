@@ -1,14 +1,13 @@
 import { splitSegmentByRing } from '@/lib/geometry/clip';
-import { type EdgeTree, getDistanceToEdges, listNearbyEdges } from '@/lib/geometry/edgeTree';
+import {
+  type EdgeTree,
+  getDistanceToEdges,
+  listNearbyEdges,
+  mayBeWithin,
+} from '@/lib/geometry/edgeTree';
 import { fromFrame, getSegmentFrame } from '@/lib/geometry/frame';
 import { getClosestPathPoint } from '@/lib/geometry/path';
-import {
-  getDistance,
-  getDotProduct,
-  type Point,
-  TOLERANCE_FT,
-  translatePoint,
-} from '@/lib/geometry/point';
+import { getDotProduct, type Point, TOLERANCE_FT, translatePoint } from '@/lib/geometry/point';
 import { getDistanceBetweenSegments, splitByProximity } from '@/lib/geometry/proximity';
 import {
   getDirection,
@@ -40,33 +39,38 @@ function getDisplayedBound(distanceFt: number): number {
   return distanceFt - BOUNDARY_TOLERANCE_FT;
 }
 
-function measureProximity(part: Segment, tree: EdgeTree, distanceFt: number): Coverage {
-  const innerFt = getDisplayedBound(distanceFt);
+function measureProximity(
+  part: Segment,
+  tree: EdgeTree,
+  nearestFt: number,
+  innerFt: number,
+): Coverage {
   const outerFt = innerFt + LOT_LINE_MARGIN_FT;
   // Most parts are wholly near or wholly far, which one distance shows without clipping.
-  const lengthFt = getSegmentLength(part);
-  if (getDistance(part.start, tree.center) + tree.radiusFt + lengthFt < innerFt) return true;
-  const nearestFt = getDistanceToEdges(tree, part, outerFt);
   if (nearestFt >= outerFt) return false;
-  if (nearestFt + lengthFt < innerFt) return true;
+  if (nearestFt + getSegmentLength(part) < innerFt) return true;
   const edges = listNearbyEdges(tree, part, outerFt);
   const certain = nearestFt < innerFt ? splitByProximity(part, edges, innerFt) : null;
   if (certain?.far.length === 0) return true;
   return createCoverage(part, certain?.near ?? [], splitByProximity(part, edges, outerFt).near);
 }
 
-/** A part's proximities by shape and distance. Clauses and trial answers repeat the same ones. */
-const getProximityCache = memoizeByReference(
-  (_part: Segment) => new WeakMap<EdgeTree, Map<number, Coverage>>(),
+/** Clauses and trial answers test a part against one shape many times, often at one distance. */
+const getProximityCache = memoizeByReference((tree: EdgeTree) =>
+  memoizeByReference((part: Segment) => ({
+    nearestFt: getDistanceToEdges(tree, part),
+    coveragesByDistance: new Map<number, Coverage>(),
+  })),
 );
 
 function getProximity(part: Segment, tree: EdgeTree, distanceFt: number): Coverage {
-  const partCache = getProximityCache(part);
-  const cache = partCache.get(tree) ?? new Map<number, Coverage>();
-  if (!cache.has(distanceFt)) {
-    partCache.set(tree, cache.set(distanceFt, measureProximity(part, tree, distanceFt)));
+  const innerFt = getDisplayedBound(distanceFt);
+  if (!mayBeWithin(tree, part, innerFt + LOT_LINE_MARGIN_FT)) return false;
+  const { nearestFt, coveragesByDistance } = getProximityCache(tree)(part);
+  if (!coveragesByDistance.has(distanceFt)) {
+    coveragesByDistance.set(distanceFt, measureProximity(part, tree, nearestFt, innerFt));
   }
-  return cache.get(distanceFt) ?? null;
+  return coveragesByDistance.get(distanceFt) ?? null;
 }
 
 /** True nearer than `distanceFt` to one of `shapes`, and unknown within the margin beyond that. */

@@ -9,12 +9,22 @@ import {
   type RuleContext,
 } from '../context';
 import type { Verdict } from '../types';
-import { getWorstVerdict } from '../verdicts';
 import { listQuestionIds } from './conditions';
 import type { Decision } from './decideClauses';
 
-/** `verdicts` has one entry for each candidate. `verdict` is theirs if they agree, or check. */
-export type Judgment = Decision & { verdicts: Verdict[]; verdict: Verdict };
+export type Judgment = Decision & {
+  /** One for each candidate. */
+  verdicts: Verdict[];
+  /** The one of `verdicts` if they agree, and otherwise check. */
+  verdict: Verdict;
+  /** `verdicts` disagree. */
+  isUndecided: boolean;
+  /** False if no answer can make the part fail. */
+  canFail: boolean;
+};
+
+/** Judges one item with a fixed set of answers. */
+export type Judge<Item, J extends Judgment> = (item: Item) => J[];
 
 export type Resolution<J extends Judgment> = {
   verdict: Verdict;
@@ -29,20 +39,19 @@ export type Resolution<J extends Judgment> = {
 /** The greatest answer to a distance question. */
 export const MAX_ANSWER_FT = 200;
 
-function isUnanimous(verdicts: readonly Verdict[]): boolean {
-  for (let index = 1; index < verdicts.length; index++) {
-    if (verdicts[index] !== verdicts[0]) return false;
+export function createJudgment({ part, candidates }: Decision, verdicts: Verdict[]): Judgment {
+  let isUndecided = false;
+  let canFail = false;
+  for (let index = 0; index < verdicts.length; index++) {
+    if (verdicts[index] !== verdicts[0]) isUndecided = true;
+    if (verdicts[index] === 'fail') canFail = true;
   }
-  return true;
+  const verdict = isUndecided ? 'check' : verdicts[0];
+  return { part, candidates, verdicts, verdict, isUndecided, canFail };
 }
 
-export function createJudgment(decision: Decision, verdicts: Verdict[]): Judgment {
-  const verdict = isUnanimous(verdicts) ? verdicts[0] : 'check';
-  return { part: decision.part, candidates: decision.candidates, verdicts, verdict };
-}
-
-export function isUndecided({ verdicts }: Judgment): boolean {
-  return !isUnanimous(verdicts);
+export function isUndecided(judgment: Judgment): boolean {
+  return judgment.isUndecided;
 }
 
 /** A distance moves a threshold one way, so its extremes give the best and the worst verdict. */
@@ -72,37 +81,37 @@ function listCompletions(answers: Answers, questions: readonly Question[]): Answ
   return completions;
 }
 
+/** The unanswered questions that the candidates of undecided `judgments` read. */
 function listUnansweredQuestions(context: RuleContext, judgments: readonly Judgment[]): Question[] {
-  const ids = new Set<string>();
-  for (const { candidates } of judgments.filter(isUndecided)) {
-    for (const clause of candidates) {
-      if (clause) listQuestionIds(clause.when).forEach((id) => ids.add(id));
-    }
-  }
-  return context.city.questions.filter(({ id }) => ids.has(id) && !(id in context.answers));
+  const clauses = new Set(
+    concatArrays(judgments.filter(isUndecided).map(({ candidates }) => candidates)),
+  );
+  const ids = [...clauses].flatMap((clause) => (clause ? listQuestionIds(clause.when) : []));
+  return context.city.questions.filter(({ id }) => ids.includes(id) && !(id in context.answers));
 }
 
 function getRowVerdict(judgments: readonly Judgment[]): Verdict {
-  return getWorstVerdict(judgments.map(({ verdict }) => verdict));
+  let rowVerdict: Verdict = 'pass';
+  for (let index = 0; index < judgments.length && rowVerdict !== 'fail'; index++) {
+    if (judgments[index].verdict !== 'pass') rowVerdict = judgments[index].verdict;
+  }
+  return rowVerdict;
 }
 
-type Trial<J> = { answers: Answers; judgments: J[] };
-
-/** Judges `item` once for each combination of answers to its own questions, which are few. */
-function createItemLookup<Item, J extends Judgment>(
-  context: RuleContext,
-  { item, judgments }: { item: Item; judgments: J[] },
-  judgeItem: (item: Item, answers: Answers) => J[],
-): (answers: Answers) => J[] {
-  const questions = judgments.some(isUndecided) ? listUnansweredQuestions(context, judgments) : [];
-  if (questions.length === 0) return () => judgments;
-  const trials = listCompletions(context.answers, questions).map((answers): Trial<J> => ({
-    answers,
-    judgments: judgeItem(item, answers),
-  }));
-  return (answers) =>
-    trials.find((trial) => questions.every(({ id }) => trial.answers[id] === answers[id]))
-      ?.judgments ?? judgments;
+/** The worst of `initialVerdict` and the items' verdicts. It skips those that cannot worsen it. */
+function findTrialVerdict<Item>(
+  items: readonly { item: Item; canFail: boolean }[],
+  judge: Judge<Item, Judgment>,
+  initialVerdict: Verdict,
+): Verdict {
+  let trialVerdict = initialVerdict;
+  for (let index = 0; index < items.length && trialVerdict !== 'fail'; index++) {
+    const { item, canFail } = items[index];
+    if (trialVerdict === 'check' && !canFail) continue;
+    const verdict = getRowVerdict(judge(item));
+    if (verdict !== 'pass') trialVerdict = verdict;
+  }
+  return trialVerdict;
 }
 
 /**
@@ -112,9 +121,9 @@ function createItemLookup<Item, J extends Judgment>(
 export function resolveAnswers<Item, J extends Judgment>(
   context: RuleContext,
   items: readonly Item[],
-  judgeItem: (item: Item, answers: Answers) => J[],
+  createJudge: (answers: Answers) => Judge<Item, J>,
 ): Resolution<J> {
-  const judgmentsByItem = items.map((item) => judgeItem(item, context.answers));
+  const judgmentsByItem = items.map(createJudge(context.answers));
   const judgments = concatArrays(judgmentsByItem);
   const createResolution = (verdict: Verdict, sources = judgments): Resolution<J> => ({
     verdict,
@@ -127,13 +136,26 @@ export function resolveAnswers<Item, J extends Judgment>(
   const questions = verdict === 'check' ? listUnansweredQuestions(context, judgments) : [];
   if (questions.length === 0) return createResolution(verdict);
 
-  const lookups = items.map((item, index) =>
-    createItemLookup(context, { item, judgments: judgmentsByItem[index] }, judgeItem),
-  );
-  const trials = listCompletions(context.answers, questions).map((answers) => {
-    const trialJudgments = concatArrays(lookups.map((findJudgments) => findJudgments(answers)));
-    return { answers, judgments: trialJudgments, verdict: getRowVerdict(trialJudgments) };
+  const undecidedItems: { item: Item; canFail: boolean }[] = [];
+  let decidedVerdict: Verdict = 'pass';
+  judgmentsByItem.forEach((itemJudgments, index) => {
+    if (itemJudgments.some(isUndecided)) {
+      const canFail = itemJudgments.some((judgment) => judgment.canFail);
+      undecidedItems.push({ item: items[index], canFail });
+    } else if (getRowVerdict(itemJudgments) === 'check') {
+      decidedVerdict = 'check';
+    }
   });
+  const trials = listCompletions(context.answers, questions).map((answers) => {
+    const judge = createJudge(answers);
+    return { answers, judge, verdict: findTrialVerdict(undecidedItems, judge, decidedVerdict) };
+  });
+  const listTrialJudgments = (judge: Judge<Item, J>): J[] =>
+    concatArrays(
+      judgmentsByItem.map((itemJudgments, index) =>
+        itemJudgments.some(isUndecided) ? judge(items[index]) : itemJudgments,
+      ),
+    );
   const isDecisive = ({ id }: Question): boolean =>
     trials.some((a) =>
       trials.some(
@@ -146,7 +168,7 @@ export function resolveAnswers<Item, J extends Judgment>(
     );
   const questionIds = questions.filter(isDecisive).map(({ id }) => id);
   if (trials.every((trial) => trial.verdict === 'pass')) {
-    return createResolution('pass', trials[0].judgments);
+    return createResolution('pass', listTrialJudgments(trials[0].judge));
   }
   const isSetbackOpen = questionIds.includes(FRONT_SETBACK_QUESTION_ID);
   const assumedTrials = trials.filter(
@@ -156,7 +178,7 @@ export function resolveAnswers<Item, J extends Judgment>(
     return { ...createResolution('check'), questionIds };
   }
   return {
-    ...createResolution('fail', assumedTrials[0].judgments),
+    ...createResolution('fail', listTrialJudgments(assumedTrials[0].judge)),
     questionIds: isSetbackOpen ? [FRONT_SETBACK_QUESTION_ID] : [],
     isSetbackAssumed: isSetbackOpen,
   };

@@ -127,7 +127,7 @@ function evaluateOwnRule(fixedJob: Job, check: RuleCheck): RuleCheck[] {
   const isOwn = ({ id }: Limit): boolean => id === check.id;
   return [
     ...checkHeights(context, isOwn),
-    ...checkOutcomeRules(context, listOutcomeLimits(context).filter(isOwn)),
+    ...checkOutcomeRules(context, listOutcomeLimits(fixedJob).filter(isOwn)),
   ];
 }
 
