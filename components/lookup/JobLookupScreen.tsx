@@ -8,14 +8,13 @@ import { Notice } from '@/components/ui/Notice';
 import { changeJobWithUndo } from '@/components/ui/undoToast';
 import type { LookupRequest } from '@/lib/api/types';
 import { applyLookup, isSameProperty, type LookupChange } from '@/lib/jobs/applyLookup';
-import { applyRememberedForm } from '@/lib/jobs/forms';
+import { saveLookupChange } from '@/lib/jobs/lookupEdits';
 import {
   describeLookupChange,
   describeMissingData,
   getRepeatRequest,
 } from '@/lib/jobs/lookupNotices';
 import type { LookupOutcome } from '@/lib/jobs/lookupOutcome';
-import { updateJob } from '@/lib/jobs/store';
 import type { Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
@@ -52,9 +51,7 @@ export function JobLookupScreen({ job }: { job: Job }): ReactElement {
 
   const saveChange = (changedJob: Job, { note, entersLot }: CompletionOptions): void => {
     const message = [describeLookupChange(job, changedJob), note].filter(Boolean).join(' ');
-    changeJobWithUndo(job.id, message, () => updateJob(job.id, () => changedJob));
-    if (changedJob.property.city?.id !== job.property.city?.id)
-      void applyRememberedForm(changedJob, files);
+    changeJobWithUndo(job.id, message, () => saveLookupChange(changedJob, files));
     router.dismissTo(getJobHref(job.id, 'plot'));
     if (entersLot) router.push(getJobHref(job.id, 'lot', { action: 'enterLot' }));
   };

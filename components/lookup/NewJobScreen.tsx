@@ -8,8 +8,7 @@ import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
 import { applyLookup } from '@/lib/jobs/applyLookup';
-import { applyRememberedForm } from '@/lib/jobs/forms';
-import { getJob, saveJob } from '@/lib/jobs/store';
+import { saveNewJob } from '@/lib/jobs/lookupEdits';
 import { createJob, type Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
@@ -21,9 +20,7 @@ export function NewJobScreen(): ReactElement {
   // One id for the life of the screen, so a double tap creates one job.
   const [job] = useState(createJob);
   const openJob = (newJob: Job, { note, entersLot }: CompletionOptions = {}): void => {
-    if (getJob(newJob.id)) return;
-    saveJob(newJob);
-    void applyRememberedForm(newJob, files);
+    if (!saveNewJob(newJob, files)) return;
     router.replace(getJobHref(newJob.id, 'plot'));
     if (entersLot) router.push(getJobHref(newJob.id, 'lot', { action: 'enterLot' }));
     if (note) showToast(note);
