@@ -16,7 +16,7 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
   not_found: {
     icon: SearchX,
     title: 'Address not found',
-    message: 'The national address list misses some real homes.',
+    message: 'Some real homes aren’t listed.',
   },
   timeout: {
     icon: Hourglass,

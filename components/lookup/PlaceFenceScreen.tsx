@@ -13,6 +13,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -63,8 +64,8 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
   const misplacedSegments = listMisplacedSegments(plan);
   const isClear = misplacedSegments.length === 0;
   const status = isClear
-    ? 'On the lot. Drag to adjust.'
-    : `${formatCount(misplacedSegments.length, 'side')} off the lot or in a building. Drag to move.`;
+    ? 'On the lot'
+    : `${formatCount(misplacedSegments.length, 'segment')} off the lot or in a building`;
   const [StatusIcon, tone] = isClear
     ? [CircleCheck, 'pass' as const]
     : [TriangleAlert, 'fail' as const];
@@ -100,8 +101,11 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
       <Row gap="sm" style={styles.status}>
         <StatusIcon size={20} color={colors[tone]} />
         <Column isFlexible>
-          <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={1.6}>
+          <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
             {status}
+          </Text>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
+            Drag to move it.
           </Text>
         </Column>
         <IconButton

@@ -14,9 +14,10 @@ import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { fitViewport, getCanvasBounds } from '@/lib/drawing/viewport';
 import { getBounds } from '@/lib/geometry/bounds';
 import type { Segment } from '@/lib/geometry/segment';
-import { listDrawnPoints } from '@/lib/jobs/placement';
+import { getCenter, listDrawnPoints } from '@/lib/jobs/placement';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
+import { describeSideDistances } from '@/lib/site/structureDistances';
 
 /** In feet, and counterclockwise about the center of the drawing. */
 export type Motion = { x: number; y: number; angleRad: number };
@@ -51,6 +52,9 @@ export function PlacementCanvas({ job, plan, misplacedSegments, onMove }: Props)
     return { ...view, labels: layOutCanvasLabels(removeDrawing(job), { ...view, fontScale }) };
   }, [job, size, fontScale]);
 
+  const { lot } = plan.site;
+  const distances = lot ? describeSideDistances(lot, [getCenter(listDrawnPoints(plan))]) : '';
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
@@ -64,7 +68,7 @@ export function PlacementCanvas({ job, plan, misplacedSegments, onMove }: Props)
       <View
         accessible
         role="img"
-        aria-label="Your fence on the lot"
+        aria-label={`Your fence. From its middle to the lot lines: ${distances}`}
         collapsable={false}
         onLayout={handleLayout}
         style={StyleSheet.absoluteFill}

@@ -21,7 +21,8 @@ const DATA_NAMES: Record<SourceOffice['dataKind'], string> = {
 
 function OfficeRow({ office }: { office: SourceOffice }): ReactElement {
   const openUrl = useOpenUrl();
-  const { officeName, area, dataKind, url, credit, termsUrl } = office;
+  const { officeName, area, dataKind, url, termsUrl } = office;
+  const credit = office.credit === officeName ? null : office.credit;
   return (
     <View>
       <ListRow
@@ -55,8 +56,7 @@ export function OfficeList({ offices }: { offices: SourceOffice[] }): ReactEleme
   return (
     <>
       <Text color="textMuted">
-        Lot lines, buildings and streets come from these offices’ public maps. They may be several
-        feet off, and are not a survey.
+        These offices’ public maps may be several feet off. They are not a survey.
       </Text>
       {groupByState(offices).map(({ stateName, items }) => (
         <Section key={stateName} title={stateName}>
