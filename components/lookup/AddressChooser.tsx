@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { LookupResponse } from '@/lib/api/types';
-import { SPACING } from '@/lib/theme/tokens';
+import { getStreetLine, listAddressLines } from '@/lib/text/address';
 
 import { LookupStep } from './LookupStep';
 
@@ -17,22 +16,24 @@ type Props = {
   onChoose: (address: string) => void;
 };
 
+function describeCandidate(address: string, cityName: string | null): string {
+  const locality = listAddressLines(address).slice(1).join(', ');
+  return `${locality}\n${cityName ? `Rules of ${cityName}` : 'No lot lines or rules'}`;
+}
+
 export function AddressChooser({ candidates, onChoose }: Props): ReactElement {
   useAnnouncement(TITLE);
   return (
     <LookupStep>
-      <Column gap="xs" style={{ paddingTop: SPACING.md }}>
-        <Text role="heading" variant="title">
-          {TITLE}
-        </Text>
-        <Text color="textMuted">More than one place matches what you typed.</Text>
-      </Column>
+      <Text role="heading" variant="title">
+        {TITLE}
+      </Text>
       <ListCard>
         {candidates.map(({ matchedAddress, cityName }) => (
           <ListRow
             key={matchedAddress}
-            title={matchedAddress}
-            detail={cityName ? `Lot lines and rules of ${cityName}` : 'No lot lines or rules'}
+            title={getStreetLine(matchedAddress)}
+            detail={describeCandidate(matchedAddress, cityName)}
             onPress={() => onChoose(matchedAddress)}
           />
         ))}

@@ -69,7 +69,7 @@ export function AddressForm({
         control={control}
         name="address"
         label="Address"
-        placeholder="Number and street, city, state"
+        placeholder="Street, city, state"
         hint={
           location.data?.status === 'found'
             ? 'Check the house number. Your location can be a door or two off.'
@@ -94,7 +94,7 @@ export function AddressForm({
       {location.data?.status === 'denied' && (
         <PermissionNotice
           title="Location is off for Cornerpost"
-          message="It’s only used to fill in your address. You can type the address instead."
+          message="Allow it, or type the address."
           canAskAgain={location.data.canAskAgain}
         />
       )}
@@ -103,7 +103,7 @@ export function AddressForm({
           tone="check"
           icon={LocateOff}
           title="Couldn’t find your address from here"
-          message="Check that precise location is on and that you have a signal, or type the address."
+          message="Turn on precise location, or type the address."
           isAnnounced
         />
       )}

@@ -23,6 +23,11 @@ const { width: WIDTH, height: HEIGHT } = MAP_SIZE;
 const STREET_WIDTH = 14;
 const MAX_TAP_DISTANCE = 10;
 const LABEL_PADDING = 2;
+const NORTH_LABEL: MapLabel = {
+  text: '↑ N',
+  center: { x: 22, y: HEIGHT - 16 },
+  label: { width: 22, height: LABEL_HEIGHT },
+};
 
 function formatPoints(points: CanvasPoint[]): string {
   return points.map(({ x, y }) => `${x},${y}`).join(' ');
@@ -125,6 +130,7 @@ export function CandidateMap({ candidates, streets, selection, onSelect }: Props
                 />
               ),
           )}
+          <Label {...NORTH_LABEL} color={colors.textMuted} background={colors.surface} />
         </Svg>
       </View>
     </GestureDetector>

@@ -34,7 +34,7 @@ export function LookupProgress({ request, knownLocation, onRequest }: Props): Re
   if (isFetching) {
     return (
       <LookupStep footer={<Button label="Cancel" variant="secondary" onPress={onEditAddress} />}>
-        <LoadingState message="Finding the lot and the city’s rules…" />
+        <LoadingState message="Finding the lot…" />
       </LookupStep>
     );
   }

@@ -75,7 +75,7 @@ export function LookupResult({ request, response, onRequest, onRetry }: Props): 
     };
     return (
       <LookupMessage icon={Signpost} title={`Did you mean ${matchedAddress}?`} message={doubt}>
-        <Button label="Yes, that’s the address" onPress={() => setIsConfirmed(true)} />
+        <Button label="Yes, that’s it" onPress={() => setIsConfirmed(true)} />
         <Button label="No, fix the address" variant="secondary" onPress={onEditAddress} />
         <Button
           label="Keep mine and use the grid"

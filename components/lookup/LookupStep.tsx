@@ -46,14 +46,20 @@ export function useLookupFrame(): LookupFrame {
 /** A step of the lookup, under the address that is being looked up. */
 export function LookupStep({
   footer,
+  aside,
   children,
 }: {
   footer?: ReactNode;
+  aside?: ReactNode;
   children: ReactNode;
 }): ReactElement {
   const { screenTitle, address, onEditAddress, onBack } = useLookupFrame();
   return (
-    <Screen header={<ScreenHeader title={screenTitle} onBack={onBack} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={screenTitle} onBack={onBack} />}
+      footer={footer}
+      aside={aside}
+    >
       <ListCard>
         <ListRow
           icon={MapPin}

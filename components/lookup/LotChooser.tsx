@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { LookupResponse, ParcelCandidate } from '@/lib/api/types';
+import { useIsWide } from '@/lib/theme/hooks';
 
 import { CandidateMap } from './CandidateMap';
 import { getCandidateName } from './candidateNames';
@@ -26,11 +26,20 @@ type Props = {
 };
 
 export function LotChooser({ candidates, streets, onChoose, onSkip }: Props): ReactElement {
+  const isWide = useIsWide();
   const [selection, setSelection] = useState<ParcelCandidate | null>(null);
   const selectionName = selection?.siteAddress
     ? getCandidateName(selection, candidates).title
     : 'this lot';
   useAnnouncement(selection ? `Selected ${selectionName}` : TITLE);
+  const map = (
+    <CandidateMap
+      candidates={candidates}
+      streets={streets}
+      selection={selection}
+      onSelect={setSelection}
+    />
+  );
   const footer = (
     <Row gap="sm" isWrapping>
       <Button
@@ -39,43 +48,28 @@ export function LotChooser({ candidates, streets, onChoose, onSkip }: Props): Re
         onPress={() => selection && onChoose(selection.candidateId)}
         style={styles.action}
       />
-      <Button
-        label="None of these, use the grid"
-        variant="plain"
-        onPress={onSkip}
-        style={styles.action}
-      />
+      <Button label="None of these" variant="plain" onPress={onSkip} style={styles.action} />
     </Row>
   );
   return (
-    <LookupStep footer={footer}>
-      <Column gap="xs">
-        <Text role="heading" variant="title">
-          {TITLE}
-        </Text>
-        <Text color="textMuted">North is up.</Text>
-      </Column>
-      <CandidateMap
-        candidates={candidates}
-        streets={streets}
-        selection={selection}
-        onSelect={setSelection}
-      />
-      <Section title="Nearby lots">
-        <ListCard>
-          {candidates.map((candidate) => (
-            <ListRow
-              key={candidate.candidateId}
-              icon={candidate === selection ? CircleCheck : Circle}
-              title={getCandidateName(candidate, candidates).title}
-              detail={getCandidateName(candidate, candidates).detail}
-              trailing={null}
-              isSelected={candidate === selection}
-              onPress={() => setSelection(candidate)}
-            />
-          ))}
-        </ListCard>
-      </Section>
+    <LookupStep footer={footer} aside={map}>
+      <Text role="heading" variant="title">
+        {TITLE}
+      </Text>
+      {!isWide && map}
+      <ListCard>
+        {candidates.map((candidate) => (
+          <ListRow
+            key={candidate.candidateId}
+            icon={candidate === selection ? CircleCheck : Circle}
+            title={getCandidateName(candidate, candidates).title}
+            detail={getCandidateName(candidate, candidates).detail}
+            trailing={null}
+            isSelected={candidate === selection}
+            onPress={() => setSelection(candidate)}
+          />
+        ))}
+      </ListCard>
     </LookupStep>
   );
 }

@@ -64,8 +64,8 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
   const misplacedSegments = listMisplacedSegments(plan);
   const isClear = misplacedSegments.length === 0;
   const status = isClear
-    ? 'On the lot'
-    : `${formatCount(misplacedSegments.length, 'segment')} off the lot or in a building`;
+    ? 'On the lot. Drag to adjust.'
+    : `${formatCount(misplacedSegments.length, 'segment')} off the lot or in a building. Drag to move.`;
   const [StatusIcon, tone] = isClear
     ? [CircleCheck, 'pass' as const]
     : [TriangleAlert, 'fail' as const];
@@ -104,9 +104,6 @@ export function PlaceFenceScreen({ job, onSave, onCancel }: Props): ReactElement
           <Text variant="captionStrong" color={tone} maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
             {status}
           </Text>
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-            Drag to move it.
-          </Text>
         </Column>
         <IconButton
           icon={RotateCwSquare}
@@ -137,7 +134,8 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  status: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  // Two lines of text fit, so that the canvas keeps its size when a drag changes the status.
+  status: { minHeight: 56, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   controls: {
     borderRadius: RADIUS.button,
     borderWidth: 1,

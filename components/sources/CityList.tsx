@@ -64,7 +64,7 @@ export function CityList({ cities, offices = [], onChoose }: Props): ReactElemen
         <EmptyState
           icon={SearchX}
           title="No covered city matches"
-          message="Anywhere else, you can still draw on the grid and get a materials list and a packet."
+          message="Elsewhere, you still get a plan, a materials list and a packet."
         >
           <Button label="Show all cities" variant="secondary" onPress={() => setQuery('')} />
         </EmptyState>

@@ -4,9 +4,11 @@ import { addPoints, type Point, subtractPoints, TOLERANCE_FT } from '@/lib/geome
 import { getInteriorPoint, isPointInRing, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceToSegment } from '@/lib/geometry/segment';
 import type { Lot } from '@/lib/model/site';
+import { formatLength } from '@/lib/text/format';
+import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { isPointInLot, listLotEdges } from './lotLines';
-import { getLotSide, type LotSide } from './sideNames';
+import { getLotSide, getSideName, type LotSide } from './sideNames';
 
 export type SideDistance = { side: LotSide; distanceFt: number };
 
@@ -36,6 +38,29 @@ export function measureToSide(lot: Lot, ring: readonly Point[], side: LotSide): 
     leastFt = Math.min(leastFt, isPointInRing(ring, start) ? -distanceFt : distanceFt);
   }
   return leastFt;
+}
+
+export const OPPOSITE_SIDES: LotSide[][] = [
+  ['Front', 'Rear'],
+  ['Left', 'Right'],
+];
+
+/** The distance from `ring` to the nearer side of each pair of `OPPOSITE_SIDES` that the lot has. */
+export function listNearestSides(lot: Lot, ring: readonly Point[]): SideDistance[] {
+  return OPPOSITE_SIDES.flatMap((sides) => {
+    const distances = sides.flatMap((side) => {
+      const distanceFt = measureToSide(lot, ring, side);
+      return distanceFt === null ? [] : [{ side, distanceFt }];
+    });
+    return findMinimum(distances, ({ distanceFt }) => distanceFt) ?? [];
+  });
+}
+
+/** "Front 25.0 ft · Left 16.0 ft". */
+export function describeSideDistances(lot: Lot, ring: readonly Point[]): string {
+  return listNearestSides(lot, ring)
+    .map(({ side, distanceFt }) => `${getSideName(lot, side)} ${formatLength(distanceFt)}`)
+    .join(' · ');
 }
 
 const NEWTON = { iterationCount: 40, stepFt: 0.01, toleranceFt: 0.001, minDeterminant: 0.01 };

@@ -153,7 +153,7 @@ describe('a new job', () => {
       NO_REPLY,
     );
 
-    await pressControl(/rules of Sampleton/);
+    await pressControl(/Rules of Sampleton/);
 
     expect(api.lookupRequests[1]).toEqual({ address: SAMPLE_ADDRESS });
   });
@@ -407,7 +407,7 @@ describe('a saved job', () => {
     const job = createCoveredJob();
     await openLookup(job, '?action=choose-lot', CHOOSE_PARCEL_RESPONSE);
 
-    await pressControl('None of these, use the grid');
+    await pressControl('None of these');
     expect(screen.getByText('The lot lines and the house')).toBeOnTheScreen();
     await pressControl('Cancel');
 

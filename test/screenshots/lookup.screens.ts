@@ -1,10 +1,11 @@
-import { test } from '@playwright/test';
+import { type Route, test } from '@playwright/test';
 
 import { EMPTY_PEOPLE } from '@/lib/model/people';
 import { openApp, tapButton } from '@/test/e2e/support/app';
 import { beginTouch } from '@/test/e2e/support/canvas';
 import { submitAddress } from '@/test/e2e/support/lookup';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
+import { createLookupResponse } from '@/test/fixtures/lookups';
 
 import { captureScreen } from './captureScreen';
 
@@ -14,6 +15,31 @@ const RESULTS = [
   ['100 Sampel St', 'lookup-address-changed', 'Did you mean'],
   ['1 Outage Rd', 'lookup-parcel-outage', 'The lot map isn’t answering'],
 ];
+
+const OTHER_CITY = {
+  kind: 'other_city',
+  typedLocality: 'Exampleton',
+  municipality: 'Sampleton',
+} as const;
+
+/** Replies that no sample address gives. */
+const REPLIES = [
+  [
+    { json: createLookupResponse({ status: 'no_parcel', parcel: null }) },
+    'lookup-no-lot',
+    'No lot lines on file',
+  ],
+  [
+    { json: createLookupResponse({ localityDifference: OTHER_CITY }) },
+    'lookup-other-city',
+    'not in Exampleton',
+  ],
+  [
+    { status: 502, json: { code: 'geocoder_unavailable', message: '' } },
+    'lookup-unreachable',
+    'The lookup isn’t answering',
+  ],
+] as const;
 
 test('address form', async ({ page, context }) => {
   await context.grantPermissions([]);
@@ -43,6 +69,16 @@ test('lookup results', async ({ page }) => {
   await captureScreen(page, 'lookup-choose-lot', 'Which lot is yours?');
   await tapButton(page, /^Use \d/);
   await captureScreen(page, 'lookup-print-address', 'Which address goes on the packet?');
+});
+
+test('other lookup replies', async ({ page }) => {
+  await openApp(page, '/new-job');
+  for (const [reply, name, visibleText] of REPLIES) {
+    await page.route('**/lookup', (route) => route.fulfill(reply), { times: 1 });
+    await submitAddress(page, '100 Sample St, Exampleton, MI');
+    await captureScreen(page, name, visibleText);
+    await tapButton(page, 'Edit the address');
+  }
 });
 
 test('lookup failures', async ({ page }) => {
@@ -82,8 +118,12 @@ test('a fence drawn offline', async ({ page }) => {
 });
 
 test('Sources', async ({ page }) => {
-  await page.route('**/coverage', (route) => route.abort(), { times: 1 });
+  const heldRoute = new Promise<Route>((resolve) =>
+    page.route('**/coverage', resolve, { times: 1 }),
+  );
   await openApp(page, '/sources');
+  await captureScreen(page, 'sources-loading', 'Loading cities');
+  await (await heldRoute).abort();
   await captureScreen(page, 'sources-error', 'Couldn’t load the list');
   await tapButton(page, 'Retry');
   await captureScreen(page, 'sources-offices', 'Arizona');
