@@ -41,6 +41,7 @@ test('a pie-shaped lot goes from its bearings to the plot plan', async ({ page }
     await fillField(page, new RegExp(`^Side ${index + 1}`), call);
   }
   await page.getByRole('radio', { name: 'Into the lot' }).tap();
+  await page.getByRole('radio', { name: 'South' }).tap();
   await tapButton(page, 'Save');
   await tapButton(page, 'Add the house');
   await tapButton(page, 'Size and position');

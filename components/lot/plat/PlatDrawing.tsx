@@ -36,7 +36,9 @@ export function PlatDrawing({ solution, focusedIndex, faultyIndexes }: Props): R
   const openColor = solution.closureErrorFt === null ? 'textMuted' : 'check';
   return (
     <View style={styles.card}>
-      <OutlineDrawing paths={paths} accessibilityLabel="The lot so far, with north up" />
+      {paths.length > 0 && (
+        <OutlineDrawing paths={paths} accessibilityLabel="The lot so far, with north up" />
+      )}
       <Column aria-hidden style={styles.north}>
         <ArrowUp size={16} color={colors.textMuted} />
         <Text variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1}>
@@ -60,6 +62,7 @@ export function PlatDrawing({ solution, focusedIndex, faultyIndexes }: Props): R
 const useStyles = createStylesHook((colors) => ({
   card: {
     flex: 1,
+    justifyContent: 'center',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,4 @@
 import Plus from 'lucide-react-native/icons/plus';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { type ReactElement, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -20,14 +19,14 @@ import type { Plat } from '@/lib/model/site';
 import { setPlatLot } from '@/lib/plan/lotReplacement';
 import { MAX_SIDE_COUNT } from '@/lib/site/outline';
 import { formatCall } from '@/lib/site/plat/parseCall';
-import { describeStreetDirection, type PlatSolution, solvePlat } from '@/lib/site/plat/solvePlat';
+import { type PlatSolution, solvePlat } from '@/lib/site/plat/solvePlat';
 import { useIsShort, useIsWide } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { saveLot } from '../editor/commands';
 import { BOW_OPTIONS } from '../sheets/fields';
 import { PlatDrawing } from './PlatDrawing';
-import { BLANK_ROW, usePlatDraft } from './usePlatDraft';
+import { BLANK_ROW, type PlatDraft, usePlatDraft } from './usePlatDraft';
 
 type Row = Plat['rows'][number];
 
@@ -44,6 +43,15 @@ type RowProps = {
 };
 
 const DRAWING_HEIGHT = { regular: 208, short: 140 };
+const VARIANT_PROBLEM = { message: 'Choose which way the street is.', rowIndexes: [] };
+
+/** Numbers the variants that have the street in the same direction. */
+function listVariantOptions(directions: string[]): { label: string; value: number }[] {
+  return directions.map((direction, value) => {
+    const earlierCount = directions.slice(0, value).filter((other) => other === direction).length;
+    return { label: earlierCount > 0 ? `${direction} (${earlierCount + 1})` : direction, value };
+  });
+}
 
 function CallRow({
   index,
@@ -92,27 +100,29 @@ function CallRow({
 export function PlatScreen({ job }: { job: Job }): ReactElement {
   const isWide = useIsWide();
   const drawingHeight = DRAWING_HEIGHT[useIsShort() ? 'short' : 'regular'];
-  const [plat, setPlat] = usePlatDraft(job);
+  const [draft, setDraft] = usePlatDraft(job);
   const [focusedIndex, setFocusedIndex] = useState<number | null>(null);
-  const [refusedPlat, setRefusedPlat] = useState<Plat | null>(null);
+  const [refusedDraft, setRefusedDraft] = useState<PlatDraft | null>(null);
+  const plat = useMemo(() => ({ variantIndex: 0, ...draft }), [draft]);
   const solution = useMemo(() => solvePlat(plat), [plat]);
-  const problem = refusedPlat === plat ? solution.problem : null;
+  const { streetDirections, isClosedAsTyped } = solution;
+  // A guess between the variants would turn north around on the plot plan.
+  const isVariantKnown =
+    draft.variantIndex !== undefined || isClosedAsTyped || streetDirections.length < 2;
+  const problem = refusedDraft === draft ? (solution.problem ?? VARIANT_PROBLEM) : null;
   useAnnouncement(problem?.message);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const faultyIndexes = problem?.rowIndexes ?? [];
+  const faultyIndexes: number[] = problem?.rowIndexes ?? [];
 
   const handleSave = (): void => {
     Keyboard.dismiss();
-    if (!solution.sides) return setRefusedPlat(plat);
-    saveLot(job.id, getPlan(job), setPlatLot(getPlan(job), solution.sides, plat));
-    setPlat(undefined);
+    if (!solution.sides || !isVariantKnown) return setRefusedDraft(draft);
+    saveLot(job, setPlatLot(getPlan(job), solution.sides, plat));
+    setDraft(undefined);
     navigateBack();
   };
   const changeRow = (index: number, row: Row): void =>
-    setPlat({
-      ...plat,
-      rows: plat.rows.map((other, otherIndex) => (otherIndex === index ? row : other)),
-    });
+    setDraft({ rows: plat.rows.map((other, otherIndex) => (otherIndex === index ? row : other)) });
 
   const drawing = (
     <PlatDrawing solution={solution} focusedIndex={focusedIndex} faultyIndexes={faultyIndexes} />
@@ -135,13 +145,12 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
                 {problem.message}
               </Text>
             )}
-            {solution.sides && solution.variantCount > 1 && (
-              <Button
-                label={`Street to the ${describeStreetDirection(solution.sides)}. Flip?`}
-                variant="plain"
-                icon={RefreshCw}
-                isCompact
-                onPress={() => setPlat({ ...plat, variantIndex: plat.variantIndex + 1 })}
+            {streetDirections.length > 1 && (
+              <ChoiceGroup
+                label="The street is to the"
+                options={listVariantOptions(streetDirections)}
+                value={isVariantKnown ? plat.variantIndex % streetDirections.length : null}
+                onChange={(variantIndex) => setDraft({ ...draft, variantIndex })}
               />
             )}
             <Button label="Save" onPress={handleSave} />
@@ -150,8 +159,8 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
       }
     >
       <Text variant="caption" color="textMuted">
-        Start at the street and go clockwise, typing each bearing and distance as printed. For a
-        curve, type its radius and length: R&nbsp;50&nbsp;L&nbsp;48.2.
+        Go clockwise, typing each side as printed. For a curve, type its radius and length:
+        R&nbsp;50&nbsp;L&nbsp;48.2.
       </Text>
       <Card>
         {plat.rows.map((row, index) => (
@@ -173,7 +182,7 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
           label="Add a side"
           variant="secondary"
           icon={Plus}
-          onPress={() => setPlat({ ...plat, rows: [...plat.rows, BLANK_ROW] })}
+          onPress={() => setDraft({ ...draft, rows: [...draft.rows, BLANK_ROW] })}
         />
       ) : (
         <Text variant="caption" color="textMuted">

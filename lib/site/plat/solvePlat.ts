@@ -37,8 +37,10 @@ export type PlatSolution = {
   paths: { rowIndex: number; path: Point[] }[];
   /** Null with fewer than three sides, or while a row cannot be read. */
   closureErrorFt: number | null;
-  /** The number of different lots that the calls describe equally well. */
-  variantCount: number;
+  /** The street's compass direction for each lot that the calls describe equally well. */
+  streetDirections: string[];
+  /** The first of those lots follows every bearing in the direction in which it was typed. */
+  isClosedAsTyped: boolean;
 } & ({ sides: Side[]; problem: null } | { sides: null; problem: Problem });
 
 /** The largest residual for which one wrong value explains a misclosure. */
@@ -71,7 +73,7 @@ function explainMisclosure(traverse: Traverse, traverses: Traverse[], rows: numb
   if (traverse.closingIndexes.length > 0) {
     const rowIndex = rows[traverse.closingIndexes[0]];
     return {
-      message: `${summary} The curve on side ${rowIndex + 1} doesn’t fit between the other sides. Check it, then them.`,
+      message: `${summary} The curve on side ${rowIndex + 1} doesn’t fit between the other sides.`,
       rowIndexes: [rowIndex],
     };
   }
@@ -108,6 +110,12 @@ function listVariants(traverses: Traverse[]): Side[][] {
     if (!isRepeated) variants.push({ sides, points });
   }
   return variants.map(({ sides }) => sides);
+}
+
+/** The compass direction in which the first of `sides` faces. */
+function getStreetDirection(sides: Side[]): string {
+  const { x, y } = getLeftNormal(getChord(orientSides(sides)[0].path));
+  return getCompassName({ x: -x, y: -y });
 }
 
 function findRowProblem(plat: Plat, calls: PlatSolution['calls']): Problem | null {
@@ -148,13 +156,27 @@ export function solvePlat(plat: Plat): PlatSolution {
     const misclosure = explainMisclosure(traverse, asPrinted, rows);
     const advice = canReverseBearings(courses) ? '' : DIRECTION_ADVICE;
     const problem = rowProblem ?? { ...misclosure, message: misclosure.message + advice };
-    return { calls, paths, closureErrorFt, variantCount: 1, sides: null, problem };
+    return {
+      calls,
+      paths,
+      closureErrorFt,
+      streetDirections: [],
+      isClosedAsTyped: false,
+      sides: null,
+      problem,
+    };
   }
 
   const variants = listVariants(bestTraverses);
   const sides = variants[plat.variantIndex % variants.length];
   const paths = sides.map(({ path }, index) => ({ rowIndex: rows[index], path }));
-  const drawing = { calls, paths, closureErrorFt, variantCount: variants.length };
+  const drawing = {
+    calls,
+    paths,
+    closureErrorFt,
+    streetDirections: variants.map(getStreetDirection),
+    isClosedAsTyped: traverse.reversalCount === 0,
+  };
   const rowIndexes: number[] = [];
   const message = validateSides(sides, (index) => {
     rowIndexes.push(rows[index]);
@@ -163,10 +185,4 @@ export function solvePlat(plat: Plat): PlatSolution {
   return message
     ? { ...drawing, sides: null, problem: { message, rowIndexes } }
     : { ...drawing, sides, problem: null };
-}
-
-/** The compass direction in which the first of `sides` faces. */
-export function describeStreetDirection(sides: Side[]): string {
-  const { x, y } = getLeftNormal(getChord(orientSides(sides)[0].path));
-  return getCompassName({ x: -x, y: -y }).toLowerCase();
 }

@@ -93,6 +93,16 @@ describe('a plat', () => {
     expect(getFrontY(1)).toBe(-getFrontY(0));
   });
 
+  test.each([
+    [PIE_CALLS, false],
+    [['W 60', 'N 120', 'E 60', 'S 120'], true],
+  ])('%j closes as typed: %p', (texts, isClosedAsTyped) => {
+    expect(solveCalls(texts)).toMatchObject({
+      isClosedAsTyped,
+      streetDirections: ['South', 'North'],
+    });
+  });
+
   test('takes a deed that runs counterclockwise as written', () => {
     const { sides } = solveCalls(['E 60', 'N 120', 'W 60', 'S 120']);
     expect(sides[2].path[0]).toEqual({ x: expect.closeTo(60), y: expect.closeTo(120) });
