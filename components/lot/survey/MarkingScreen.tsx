@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import Maximize from 'lucide-react-native/icons/maximize';
+import Crosshair from 'lucide-react-native/icons/crosshair';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -27,7 +27,10 @@ import { createToCanvas } from '@/lib/drawing/viewport';
 import type { Bounds } from '@/lib/geometry/bounds';
 import { getDistance, type Point } from '@/lib/geometry/point';
 import type { Survey } from '@/lib/model/site';
+import { useColors } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
+
+import { CrosshairControls } from './CrosshairControls';
 
 const SCREEN_OPTIONS = { gestureEnabled: false };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -53,6 +56,8 @@ type Props = {
   illustration?: ReactNode;
   /** The last is the primary one. */
   actions: MarkAction[];
+  /** Replaces the actions while the crosshair is hidden. */
+  finishAction?: { isDisabled: boolean; onPress: () => void };
   /** Under the actions. */
   footer?: ReactNode;
   onUndo: () => void;
@@ -65,6 +70,7 @@ type Props = {
 export function MarkingScreen(props: Props): ReactElement {
   const { survey, uri, fitBounds, marks, path, prompt, actions, onUndo, onBack } = props;
   const palette = usePalette(false, true);
+  const colors = useColors();
   const { width, height } = useWindowDimensions();
   const [size, handleLayout] = useViewSize({ width, height: height / 2 });
   const fittedView = useMemo(
@@ -93,6 +99,7 @@ export function MarkingScreen(props: Props): ReactElement {
     }),
     [view],
   );
+  const showCrosshair = (): void => setMovedView({ kind: 'stepped', viewport: layout.viewport });
   const handleMark = ({ onMark }: MarkAction): void => {
     const point = { x: centerX, y: centerY };
     if (marks.some((mark) => getDistance(mark, point) * scale < MIN_MARK_GAP)) {
@@ -108,21 +115,26 @@ export function MarkingScreen(props: Props): ReactElement {
       <Row gap="md" style={styles.prompt}>
         {props.illustration}
         <Text variant="item" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-          {movedView ? 'Slide the page until the cross is right on it.' : prompt}
+          {movedView ? 'Line up the cross exactly.' : prompt}
         </Text>
       </Row>
-      <Row gap="sm" isWrapping>
-        {actions.map((action, index) => (
-          <Button
-            key={action.label}
-            label={action.label}
-            variant={index === actions.length - 1 ? 'primary' : 'secondary'}
-            isDisabled={action.isDisabled || !movedView}
-            onPress={() => handleMark(action)}
-            style={styles.action}
-          />
-        ))}
-      </Row>
+      {props.finishAction && !movedView ? (
+        <Button label="Finish" maxFontScale={OVERLAY_FONT_SCALE} {...props.finishAction} />
+      ) : (
+        <Row gap="sm">
+          {actions.map((action, index) => (
+            <Button
+              key={action.label}
+              label={action.label}
+              variant={index === actions.length - 1 ? 'primary' : 'secondary'}
+              maxFontScale={OVERLAY_FONT_SCALE}
+              isDisabled={action.isDisabled || !movedView}
+              onPress={() => handleMark(action)}
+              style={styles.action}
+            />
+          ))}
+        </Row>
+      )}
       {props.footer}
     </>
   );
@@ -146,11 +158,11 @@ export function MarkingScreen(props: Props): ReactElement {
         <PlanCanvas
           layout={layout}
           handlers={handlers}
-          palette={palette}
+          palette={{ ...palette, background: colors.border }}
           accessibility={{
             label: 'Your survey',
-            hint: 'Marking needs sight. You can instead enter the lot from its plat or deed.',
-            onActivate: onBack,
+            hint: 'Shows a cross, and buttons that move it. You can also type the lot from its plat or deed.',
+            onActivate: showCrosshair,
           }}
         >
           <SurveyLayer
@@ -163,35 +175,44 @@ export function MarkingScreen(props: Props): ReactElement {
           <CanvasSvg bounds={layout.drawingBounds}>
             <Stroke
               d={formatPath(path, toCanvas)}
-              color={palette.fence}
+              color={palette.lotLine}
               width={2}
               palette={palette}
             />
             <Stroke
               d={marks.map((mark) => formatCircle(toCanvas(mark), 4)).join('')}
               color={palette.surface}
-              fill={palette.fence}
+              fill={palette.lotLine}
               width={1.5}
               palette={palette}
             />
           </CanvasSvg>
         </PlanCanvas>
-        {movedView && (
+        {movedView ? (
           <>
             <View style={styles.crosshair}>
               <Svg width={CROSSHAIR_SIZE} height={CROSSHAIR_SIZE}>
                 <Path d={CROSSHAIR_PATH} fill="none" stroke={palette.surface} strokeWidth={4} />
-                <Path d={CROSSHAIR_PATH} fill="none" stroke={palette.fence} strokeWidth={1.75} />
+                <Path d={CROSSHAIR_PATH} fill="none" stroke={palette.lotLine} strokeWidth={1.75} />
               </Svg>
             </View>
-            <FloatingSurface style={styles.fitButton}>
-              <IconButton
-                icon={Maximize}
-                accessibilityLabel="Show the whole page"
-                onPress={() => setMovedView(null)}
+            <View style={styles.controls}>
+              <CrosshairControls
+                survey={survey}
+                view={movedView}
+                viewport={layout.viewport}
+                onViewChange={setMovedView}
               />
-            </FloatingSurface>
+            </View>
           </>
+        ) : (
+          <FloatingSurface style={styles.showButton}>
+            <IconButton
+              icon={Crosshair}
+              accessibilityLabel="Show the cross"
+              onPress={showCrosshair}
+            />
+          </FloatingSurface>
         )}
       </View>
       {props.children}
@@ -208,8 +229,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  fitButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  controls: { position: 'absolute', bottom: SPACING.sm, alignSelf: 'center' },
+  showButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   // Constant, so that the page does not shift under the crosshair when the text changes.
   prompt: { height: 84 },
-  action: { flexGrow: 1 },
+  action: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { LengthsSheet } from '@/components/ui/LengthsSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
@@ -33,9 +34,9 @@ import { OutlineDrawing } from '../OutlineDrawing';
 import { MarkingScreen } from './MarkingScreen';
 
 const PROMPTS_WITHOUT_LOT = [
-  'Tap a corner of your lot, at one end of a long, straight side.',
-  'Tap the other end of that side.',
-  'As a check, tap the next corner, along another straight side.',
+  'Tap one end of a long, straight side of your lot.',
+  'Tap its other end.',
+  'As a check, tap the far end of the next straight side.',
 ];
 
 type Props = {
@@ -127,7 +128,13 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
         links.length > 0 && (
           <Row isWrapping style={styles.links}>
             {links.map((link) => (
-              <Button key={link.label} {...link} variant="plain" isCompact />
+              <Button
+                key={link.label}
+                {...link}
+                variant="plain"
+                isCompact
+                maxFontScale={OVERLAY_FONT_SCALE}
+              />
             ))}
           </Row>
         )
@@ -137,8 +144,7 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
     >
       {sheet?.kind === 'lengths' && (
         <LengthsSheet
-          title="How long are those sides?"
-          message="Type the lengths that the survey prints beside them."
+          title="Lengths on the survey"
           fields={['First side', 'Second side'].map((label, index) => ({
             label,
             valueFt: lengthsFt.at(index),
@@ -151,22 +157,18 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
       )}
       {sheet?.kind === 'mismatch' && (
         <Sheet
-          title={`The third corner is ${formatLength(sheet.errorFt)} off`}
+          title={`Corner 3 is ${formatLength(sheet.errorFt)} off`}
           onClose={() => keepMarks(2)}
           onSave={page.kind === 'photo' ? onBack : undefined}
           saveLabel="Take a flatter photo"
           footer={
             <>
               <Button
-                label="Mark the corners again"
-                variant="secondary"
-                onPress={() => keepMarks(0)}
-              />
-              <Button
                 label={lengthsFt.length > 0 ? 'Check the lengths' : 'Go by the survey’s lengths'}
                 variant="plain"
                 onPress={() => setSheet({ kind: 'lengths' })}
               />
+              <Button label="Mark them again" variant="secondary" onPress={() => keepMarks(0)} />
             </>
           }
         >

@@ -33,6 +33,8 @@ import { setPreference } from '@/lib/storage/preferences';
 
 import { MatchStep } from './MatchStep';
 
+type StagedPdf = NonNullable<StagedSurvey['pdf']>;
+
 const PHOTO_FAILURE = {
   title: 'Couldn’t add the photo',
   message: 'It couldn’t be read, or this device is out of space.',
@@ -79,6 +81,10 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
         throw error;
       }),
     );
+  const stageNextPage = ({ bytes, pageIndex, pageCount }: StagedPdf): Promise<void> =>
+    runStagedAction('pdf', async () =>
+      setStaged(await stagePdfPage(job.id, bytes, (pageIndex + 1) % pageCount, services)),
+    );
   const handleMatch = (survey: Survey): Promise<void> =>
     runStagedAction('save', async () => {
       await importSurvey(job.id, survey, services, (mutate) =>
@@ -97,17 +103,7 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
       pdf && pdf.pageCount > 1
         ? {
             label: `Page ${pdf.pageIndex + 1} of ${pdf.pageCount}. Next page`,
-            onPress: () =>
-              runStagedAction('pdf', async () =>
-                setStaged(
-                  await stagePdfPage(
-                    job.id,
-                    pdf.bytes,
-                    (pdf.pageIndex + 1) % pdf.pageCount,
-                    services,
-                  ),
-                ),
-              ),
+            onPress: () => stageNextPage(pdf),
           }
         : undefined;
     return (
@@ -123,7 +119,9 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
     );
   }
 
-  const getState = (name: keyof typeof FAILURES): { isBusy: boolean; isDisabled: boolean } => ({
+  const getButtonState = (
+    name: keyof typeof FAILURES,
+  ): { isBusy: boolean; isDisabled: boolean } => ({
     isBusy: pendingName === name,
     isDisabled: (pendingName ?? name) !== name,
   });
@@ -133,27 +131,27 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
       {denialNotice}
       <EmptyState
         icon={FileImage}
-        title="Put your survey under the plan"
-        message="Lay it flat, and shoot from straight above. Your packet will include it, with the fence in red."
+        title="Add your survey"
+        message="It goes under the plan. For a photo, lay it flat and shoot from above."
       >
         <Button
           label="Take a photo"
           icon={Camera}
-          {...getState('camera')}
+          {...getButtonState('camera')}
           onPress={() => pickPhotos('camera')}
         />
         <Button
           label="Choose a photo"
           icon={Images}
           variant="secondary"
-          {...getState('library')}
+          {...getButtonState('library')}
           onPress={() => pickPhotos('library')}
         />
         <Button
           label="Choose a PDF"
           icon={FileText}
           variant="secondary"
-          {...getState('pdf')}
+          {...getButtonState('pdf')}
           onPress={pickPdf}
         />
         {savedSurvey && (
@@ -161,7 +159,7 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
             label="Match the same one again"
             icon={RotateCcw}
             variant="plain"
-            {...getState('reopen')}
+            {...getButtonState('reopen')}
             onPress={() =>
               runAction('reopen', async () =>
                 setStaged(await reopenSurvey(job.id, savedSurvey, services)),

@@ -2,7 +2,6 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { getJobHref } from '@/components/navigation/routes';
-import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { showToast } from '@/components/ui/Toast';
@@ -19,7 +18,7 @@ import { setTracedLot } from '@/lib/plan/lotReplacement';
 import { addTracedStructure, MAX_STRUCTURE_CORNER_COUNT } from '@/lib/plan/structureEdits';
 import { useServices } from '@/lib/services/context';
 import { createTracedSides, getRing, MAX_SIDE_COUNT, type TracedCorner } from '@/lib/site/outline';
-import { STRUCTURE_NAMES } from '@/lib/site/structures';
+import { STRUCTURE_KINDS, STRUCTURE_NAMES } from '@/lib/site/structures';
 import { listPageCorners } from '@/lib/site/survey';
 import { formatCount, formatLength } from '@/lib/text/format';
 
@@ -72,7 +71,7 @@ function Tracing(props: Props): ReactElement {
       ? addTracedStructure(plan, kind, getRing(sides))
       : setTracedLot(plan, sides);
     if (isRefusal(result)) return showToast(result.message);
-    if (!kind) saveLot(job.id, plan, result);
+    if (!kind) saveLot(job, result);
     else if (result.site.structures.length > plan.site.structures.length)
       editPlan(job.id, () => result);
     else savePlanWithUndo(job.id, result, 'House replaced');
@@ -98,14 +97,10 @@ function Tracing(props: Props): ReactElement {
         },
         { label: 'Mark corner', onMark: addCorner },
       ]}
-      footer={
-        <Button
-          label="Finish"
-          variant="secondary"
-          isDisabled={corners.length < (kind && getRing(sides).length > 2 ? 2 : 3)}
-          onPress={handleFinish}
-        />
-      }
+      finishAction={{
+        isDisabled: corners.length < (kind && getRing(sides).length > 2 ? 2 : 3),
+        onPress: handleFinish,
+      }}
       onUndo={() =>
         last?.curvePoint ? setCurvePoint(undefined) : setCorners(corners.slice(0, -1))
       }
@@ -131,6 +126,7 @@ export function TraceScreen({ job }: { job: Job }): ReactElement {
   const { survey } = job.property.site;
   if (!survey || survey.checkErrorFt === null)
     return <Redirect href={getJobHref(job.id, 'survey')} />;
-  const kinds = Object.keys(STRUCTURE_NAMES) as Structure['kind'][];
-  return <Tracing job={job} survey={survey} kind={kinds.find((other) => other === kind)} />;
+  return (
+    <Tracing job={job} survey={survey} kind={STRUCTURE_KINDS.find((other) => other === kind)} />
+  );
 }
