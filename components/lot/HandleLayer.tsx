@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { SvgLayerProps } from '@/components/plan/palette';
+import type { Palette, SvgLayerProps } from '@/components/plan/palette';
 import { CroppedSvg, Highlight, Stroke } from '@/components/plan/primitives';
 import { formatCircle, formatPath, formatPoint } from '@/lib/drawing/paths';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
@@ -14,26 +14,57 @@ import { findSelectedStructure, type Handle } from './editor/handles';
 import type { Selection } from './editor/store';
 
 const BADGE_RADIUS = 11;
-const CHEVRONS = 'm-3.5 -2l3.5 -3.5l3.5 3.5m0 4l-3.5 3.5l-3.5 -3.5';
-const CIRCULAR_ARROW = 'm4.6 2a5 5 0 1 1 -0.6 -5m0.6 -3v3.6h-3.6';
-const CURVE = 'm-5.5 2.5q5.5 -9 11 0';
+const GLYPHS: Partial<Record<Handle['kind'], string>> = {
+  turn: 'm4.6 2a5 5 0 1 1 -0.6 -5m0.6 -3v3.6h-3.6',
+  bend: 'm-5.5 2.5q5.5 -9 11 0',
+  yard: 'm-3.5 -2l3.5 -3.5l3.5 3.5m0 4l-3.5 3.5l-3.5 -3.5',
+};
 
 function formatSquare({ x, y }: CanvasPoint): string {
   return `M${formatPoint({ x: x - 6, y: y - 6 })}h12v12h-12Z`;
 }
 
-function formatBadge(center: CanvasPoint, glyph: string): string {
-  return `${formatCircle(center, BADGE_RADIUS)}M${formatPoint(center)}${glyph}`;
+function formatBadge(center: CanvasPoint): string {
+  return formatCircle(center, BADGE_RADIUS);
 }
 
 const FORMATTERS: Record<Handle['kind'], (center: CanvasPoint) => string> = {
   corner: formatSquare,
   resize: (center) => formatCircle(center, 6),
-  turn: (center) => formatBadge(center, CIRCULAR_ARROW),
-  bend: (center) => formatBadge(center, CURVE),
-  yard: (center) => formatBadge(center, CHEVRONS),
+  turn: formatBadge,
+  bend: formatBadge,
+  yard: formatBadge,
   marker: () => '',
 };
+
+/** A glyph is a path of its own, since as a subpath it would cut a hole in the badge's fill. */
+function HandleShape({
+  kind,
+  center,
+  palette,
+}: {
+  kind: Handle['kind'];
+  center: CanvasPoint;
+  palette: Palette;
+}): ReactElement {
+  const strokeProps = {
+    color: kind === 'yard' ? palette.check : palette.primary,
+    width: kind === 'corner' || kind === 'resize' ? 2.25 : 1.5,
+    palette,
+  };
+  const glyph = GLYPHS[kind];
+  return (
+    <>
+      <Stroke
+        testID={`handle-${kind}`}
+        d={FORMATTERS[kind](center)}
+        fill={kind === 'yard' ? palette.checkContainer : palette.postFill}
+        {...strokeProps}
+      />
+      {glyph !== undefined && <Stroke d={`M${formatPoint(center)}${glyph}`} {...strokeProps} />}
+    </>
+  );
+}
 
 /** The selected lot line, outline or point, as a path. */
 function getSelectedPath(plan: Plan, selection: Selection | null): Point[] {
@@ -73,15 +104,7 @@ export function HandleLayer({
         palette={palette}
       />
       {handles.map(({ kind, point }, index) => (
-        <Stroke
-          key={index}
-          testID={`handle-${kind}`}
-          d={FORMATTERS[kind](toCanvas(point))}
-          color={kind === 'yard' ? palette.check : palette.primary}
-          fill={kind === 'yard' ? palette.checkContainer : palette.postFill}
-          width={kind === 'corner' || kind === 'resize' ? 2.25 : 1.5}
-          palette={palette}
-        />
+        <HandleShape key={index} kind={kind} center={toCanvas(point)} palette={palette} />
       ))}
     </CroppedSvg>
   );

@@ -68,7 +68,8 @@ function LotDrawing({ editor, layout, palette }: DrawingProps): ReactElement {
   const draft = useStore(editor.store, (state) => state.dragFrame?.result);
   const job = draft && !isRefusal(draft) ? replacePlan(editor.job, draft) : editor.job;
   const plan = getPlan(job);
-  const { handles, labels } = buildScene(job, selection, layout, useLabelFontScale());
+  const fontScale = useLabelFontScale();
+  const { handles, labels } = buildScene(job, selection, layout, { fontScale, palette });
   const layerProps = { bounds: layout.drawingBounds, scale: layout.viewport.scale, palette };
   return (
     <>
@@ -88,8 +89,12 @@ export function LotCanvas({ editor, layout, surveyUri }: Props): ReactElement {
   const fontScale = useLabelFontScale();
   const selection = useStore(editor.store, (state) => state.selection);
   const handlers = useMemo(
-    () => createCanvasHandlers(editor, buildScene(editor.job, selection, layout, fontScale)),
-    [editor, selection, layout, fontScale],
+    () =>
+      createCanvasHandlers(
+        editor,
+        buildScene(editor.job, selection, layout, { fontScale, palette }),
+      ),
+    [editor, selection, layout, fontScale, palette],
   );
   return (
     <EditorCanvas

@@ -25,13 +25,8 @@ import { findHouse } from '@/lib/site/structures';
 import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import {
-  fitToPlan,
-  openJobScreen,
-  openSheet,
-  placeStructure,
-  setSelection,
-} from './editor/commands';
+import { openJobScreen, placeStructure, setSelection } from './editor/commands';
+import { fitToPlan, openSheet } from '@/components/plan/editor';
 import { createLotEditorStore, type LotEditor, type LotEditorProps } from './editor/store';
 import { LotWorkspace } from './LotWorkspace';
 import { SheetHost } from './sheets/SheetHost';
@@ -149,10 +144,11 @@ function LotDock({ editor }: LotEditorProps): ReactElement {
         </ScrollView>
       )}
       {lot ? (
-        <Button label="Done" onPress={navigateBack} />
+        <Button label="Done" maxFontScale={OVERLAY_FONT_SCALE} onPress={navigateBack} />
       ) : (
         <Button
           label={survey ? 'Trace your lot' : 'Enter your lot'}
+          maxFontScale={OVERLAY_FONT_SCALE}
           onPress={() => (survey ? openJobScreen(editor, 'trace') : openLotLines())}
         />
       )}

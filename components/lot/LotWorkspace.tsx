@@ -19,15 +19,17 @@ import { getNorthDirection } from '@/lib/site/lotSource';
 import { createStylesHook, useColors, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
-import { fitToPlan } from './editor/commands';
+import { fitToPlan, getFitBounds } from '@/components/plan/editor';
 import { getPrompt } from './editor/prompts';
-import { getFitBounds, type LotEditorProps } from './editor/store';
+import type { LotEditorProps } from './editor/store';
 import { LotCanvas } from './LotCanvas';
 
 /** The canvas keeps room for the prompt, so that the plan does not move when one appears. */
 const PROMPT_HEIGHT = 56;
 const SCALE_BAR_HEIGHT = 24;
 const FIT_MARGINS = { top: 42, right: 46, bottom: 42, left: 46 };
+/** Over a survey, a label lies beyond the length that the survey prints. */
+const SURVEY_FIT_MARGINS = { top: 64, right: 56, bottom: 64, left: 56 };
 const ESTIMATED_BARS_HEIGHT = 220;
 
 /** The canvas, its view controls and its one prompt. */
@@ -51,7 +53,9 @@ export function LotWorkspace({ editor }: LotEditorProps): ReactElement {
     bottom: bottom + PROMPT_HEIGHT,
     left: safeArea.left,
   };
-  const layout = useCanvasLayout(view, { size, insets, fitMargins: FIT_MARGINS });
+  // Toggling the survey keeps the margins, so that the plan does not move.
+  const fitMargins = toggleSurvey ? SURVEY_FIT_MARGINS : FIT_MARGINS;
+  const layout = useCanvasLayout(view, { size, insets, fitMargins });
   const [left, right] = [insets.left + SPACING.sm, insets.right + SPACING.sm];
   return (
     <View testID="lot-workspace" onLayout={handleLayout} style={styles.workspace}>

@@ -27,6 +27,12 @@ type Props = {
 const BADGE_RADIUS = 10;
 const STREET_WIDTH = 22;
 
+/** Continues along the next side if that is a street too, so that their corner is filled. */
+function getStreetPath(paths: OutlinePath[], index: number): Point[] {
+  const next = paths[(index + 1) % paths.length];
+  return [...paths[index].path, ...(next.isStreet ? next.path.slice(1) : [])];
+}
+
 /** A chain of sides fitted to its parent. A dashed line shows the gap of one that does not close. */
 export function OutlineDrawing({
   paths,
@@ -54,12 +60,12 @@ export function OutlineDrawing({
       {width > 0 && points.length > 0 && (
         <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           {paths.map(
-            ({ path, isStreet }, index) =>
+            ({ isStreet }, index) =>
               isStreet &&
               isClosed && (
                 <Path
                   key={index}
-                  d={formatPath(path, toCanvas)}
+                  d={formatPath(getStreetPath(paths, index), toCanvas)}
                   fill="none"
                   stroke={colors.buildingFill}
                   strokeWidth={Math.min(STREET_WIDTH, 1.5 * margin)}

@@ -15,7 +15,7 @@ import { getStructureBox } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
 import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
 
-import { openSheet } from './editor/commands';
+import { openSheet } from '@/components/plan/editor';
 import type { LotEditorProps } from './editor/store';
 import { STRUCTURE_ICONS } from './sheets/menuSheets';
 
@@ -37,7 +37,9 @@ export function SiteList({ editor }: LotEditorProps): ReactElement {
   const frontYard = computeYardZones(site).frontYards.at(0);
   if (lotLines.length + structures.length + site.trees.length + site.notes.length === 0) {
     return (
-      <Text color="textMuted">Lot lines, structures, trees and notes will be listed here.</Text>
+      <Text color="textMuted" isCentered>
+        Nothing on the lot yet
+      </Text>
     );
   }
   return (

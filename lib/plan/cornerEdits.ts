@@ -22,8 +22,10 @@ export function listOutlineCorners({ lot, structures }: Site, structureId?: stri
 export function getCornerName({ lot }: Site, { structureId, index }: CornerReference): string {
   if (structureId !== undefined || !lot) return `Corner ${index + 1}`;
   const previousIndex = (index + lot.lotLines.length - 1) % lot.lotLines.length;
-  const nextName = getLotLineName(lot, index).toLowerCase();
-  return `${getLotLineName(lot, previousIndex)} and ${nextName} corner`;
+  const names = [previousIndex, index].map((lotLineIndex) => getLotLineName(lot, lotLineIndex));
+  const [first, second] = /^(Left|Right)/.test(names[0]) ? names.reverse() : names;
+  const separator = /^(Front|Rear) (Left|Right)$/.test(`${first} ${second}`) ? ' ' : ' and ';
+  return `${first}${separator}${second.toLowerCase()} corner`;
 }
 
 export function moveCorner(plan: Plan, corner: CornerReference, point: Point): EditResult {

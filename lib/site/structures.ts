@@ -38,6 +38,8 @@ export const STRUCTURE_NAMES: Record<StructureKind, string> = {
   pool: 'Pool',
 };
 
+export const STRUCTURE_KINDS = Object.keys(STRUCTURE_NAMES) as StructureKind[];
+
 export const MIN_STRUCTURE_SIZE_FT = 2;
 
 /** A building has walls, so a fence can end at it and cannot cross it. */

@@ -1,17 +1,53 @@
 import { screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { getPlan, type Job } from '@/lib/model/job';
+import type { Plan } from '@/lib/model/plan';
+import { EMPTY_SITE, type Site } from '@/lib/model/site';
+import type { Services } from '@/lib/services/types';
+import { getStructureBox } from '@/lib/site/structures';
+import { createUnmatchedSurvey } from '@/lib/site/survey';
 import { computeYardZones } from '@/lib/site/yardZones';
+import { createFakeServices } from '@/test/fakes/services';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createBackYardPlan, createRectangle, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
+import { createSurvey } from '@/test/fixtures/packetFiles';
+import {
+  createBackYardPlan,
+  createLot,
+  createRectangle,
+  createSite,
+  EMPTY_PLAN,
+} from '@/test/fixtures/plans';
 
 import { dragPlan, getCanvasScale, resizeWindow, tapLabel, tapPlan } from './canvas';
-import { enterText, pressControl, readStoredJob, renderApp } from './renderApp';
+import {
+  enterText,
+  expectCloseToDiscard,
+  pressControl,
+  readStoredJob,
+  renderApp,
+} from './renderApp';
 
-async function openLot(job: Job = createCoveredJob(), path = 'lot') {
+const SURVEY = createUnmatchedSurvey({
+  kind: 'photo',
+  fileName: 'survey.jpg',
+  width: 800,
+  height: 800,
+});
+
+async function openLot(job: Job = createCoveredJob(), path = 'lot', services?: Partial<Services>) {
   resizeWindow(390, 844);
-  await renderApp({ url: `/jobs/${job.id}/${path}`, jobs: [job] });
+  await renderApp({ url: `/jobs/${job.id}/${path}`, jobs: [job], services });
   return async () => getPlan(await readStoredJob(job.id)).site;
+}
+
+function openSite(overrides: Partial<Site>) {
+  return openLot(createGridJob({ plan: createBackYardPlan({ site: createSite(overrides) }) }));
+}
+
+async function enterCalls(calls: string[]) {
+  for (const [index, call] of calls.entries())
+    await enterText(new RegExp(`^Side ${index + 1}`), call);
 }
 
 async function pressControls(...names: (string | RegExp)[]) {
@@ -53,81 +89,193 @@ test('a lot line’s length, role and easement are saved together', async () => 
   expect(easements).toEqual([{ lotLineIndex: 2, widthFt: 6 }]);
 });
 
-test('the front yard line drags, and the house moves, resizes and turns', async () => {
+test('the front yard line drags', async () => {
   const readSite = await openLot();
 
   await dragPlan([0, 25], [0, 35]);
+
   expect(computeYardZones(await readSite()).frontYards[0].depthFt).toBe(35);
+});
 
-  await dragPlan([30, 40], [32, 40]);
-  await dragPlan([46, 54], [50, 60]);
-  expect((await readSite()).structures[0].ring).toEqual(createRectangle(18, 25, 50, 60));
+describe('the house', () => {
+  let readSite;
+  const readRing = async () => (await readSite()).structures[0].ring;
 
-  // The turn handle is 30 points beyond the rear wall.
-  await dragPlan([34, 60 + 30 / getCanvasScale()], [58.5, 42.5]);
-  expect((await readSite()).structures[0].ring[0]).toEqual({
-    x: expect.closeTo(16.5),
-    y: expect.closeTo(58.5),
+  beforeEach(async () => {
+    readSite = await openLot();
+    await tapPlan([30, 40]);
+  });
+
+  test('moves and resizes by dragging', async () => {
+    await dragPlan([30, 40], [32, 40]);
+    await dragPlan([46, 54], [50, 60]);
+
+    expect(await readRing()).toEqual(createRectangle(18, 25, 50, 60));
+  });
+
+  test('turns by its handle', async () => {
+    // The turn handle is 30 points beyond the rear wall.
+    await dragPlan([30, 54 + 30 / getCanvasScale()], [55, 39.5]);
+
+    expect((await readRing())[0]).toEqual({ x: expect.closeTo(15.5), y: expect.closeTo(53.5) });
+  });
+
+  test.each([
+    ['Width', '1', /^Enter a width/],
+    ['Distance from the front lot line', '500', /^It doesn’t fit on the lot there/],
+  ])('with a %s of %s ft has the error in that field', async (label, text, message) => {
+    await pressControl('Size and position');
+    await enterText(label, text);
+    await pressControl('Save');
+
+    expect(screen.getByLabelText(label).props.accessibilityHint).toMatch(message);
+  });
+
+  test('is placed by a typed size and distance', async () => {
+    await pressControl('Size and position');
+    await enterText('Width', '30');
+    await enterText('Distance from the front lot line', '20');
+    await pressControl('Save');
+
+    expect((await readRing())[2]).toEqual({ x: expect.closeTo(46), y: expect.closeTo(49) });
   });
 });
 
-test('a structure’s refusals mark their own fields, and typed distances place it', async () => {
-  const readSite = await openLot();
-  await tapPlan([30, 40]);
-  await pressControl('Size and position');
+describe('a length with more decimals than its field shows', () => {
+  const lot = createLot(undefined, createRectangle(0, 0, 60.037, 120.264));
+  const ring = createRectangle(16, 25.437, 44.04, 54.563);
+  const site: Partial<Site> = {
+    lot,
+    structures: [{ id: 'house', kind: 'house', source: 'recorded', ring }],
+    easements: [{ lotLineIndex: 2, widthFt: 22 / 3 }],
+  };
 
-  await enterText('Width', '1');
-  await pressControl('Save');
-  expect(screen.getByLabelText('Width').props.accessibilityHint).toMatch(/^Enter a width/);
+  test.each([
+    [/^Rear lot line/, 'Length', '60'],
+    [/^Front yard depth/, 'Depth', '25.4'],
+    [/^House/, 'Distance from the front lot line', '25.4'],
+  ])('is rounded in %s, and kept by Save', async (rowName, label, expectedText) => {
+    const readSite = await openSite(site);
+    await pressControls('List', rowName);
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedText);
 
-  await enterText('Width', '30');
-  await enterText('Distance from the front lot line', '500');
-  await pressControl('Save');
-  expect(screen.getByText('It doesn’t fit on the lot there.')).toBeTruthy();
+    await pressControl('Save');
 
-  await enterText('Distance from the front lot line', '20');
-  await pressControl('Save');
-  expect((await readSite()).structures[0].ring[2]).toEqual({
-    x: expect.closeTo(46),
-    y: expect.closeTo(49),
+    expect(await readSite()).toEqual(createSite(site));
+  });
+
+  test('is replaced only in the field that was typed in, even by the text shown', async () => {
+    const readSite = await openSite(site);
+    await pressControls('List', /^House/);
+
+    await enterText('Width', '2');
+    await enterText('Width', '28');
+    await pressControl('Save');
+
+    expect(getStructureBox((await readSite()).structures[0])).toMatchObject({
+      widthFt: expect.closeTo(28, 5),
+      depthFt: expect.closeTo(29.126, 5),
+    });
+  });
+
+  test('is kept by a shape that replaces the lot', async () => {
+    const readSite = await openSite(site);
+    await pressControls('Lot lines', /^Rectangle/);
+
+    await enterText('Width at the street', '62');
+    await pressControl('Save');
+
+    expect((await readSite()).lot.ring[2].y).toBeCloseTo(120.264, 5);
   });
 });
 
-test('closing any sheet changes nothing', async () => {
+test('a typed radius shows the length that the curve will have', async () => {
+  await openLot();
+  await tapLabel('Front 60');
+
+  await enterText('Curve radius', '60');
+
+  // A 60 ft chord at a 60 ft radius spans a sixth of the circle.
+  expect(screen.getByLabelText('Length along the curve')).toHaveDisplayValue('62.8');
+});
+
+describe('closing a sheet changes nothing', () => {
   const point = { x: 30, y: 90 };
-  const site = createSite({
+  const site: Partial<Site> = {
     trees: [{ id: 'tree', point, canopyWidthFt: 10 }],
     notes: [{ id: 'note', point, text: 'Gas meter' }],
-  });
-  const readSite = await openLot(createGridJob({ plan: createBackYardPlan({ site }) }));
-  const edits: [names: (string | RegExp)[], label: string][] = [
-    [['List', /^Rear lot line/], 'Length'],
-    [['List', 'Lot corners', /^Front and right/], 'Distance'],
-    [['List', /^Front yard depth/], 'Depth'],
-    [['List', /^House/], 'Width'],
-    [['List', /^Tree/], 'Width of its branches'],
-    [['List', /^Note/], 'Text'],
-    [['Lot lines', /^Rectangle/], 'Depth'],
+    survey: SURVEY,
+  };
+  const typeInto = (label: string) => () => enterText(label, '33');
+
+  const sheets: [title: string, controlNames: (string | RegExp)[], edit?: () => Promise<void>][] = [
+    ['On the lot', ['List']],
+    ['Corners', ['List', 'Lot corners']],
+    ['Replace the lot lines', ['Lot lines']],
+    ['Add to the plan', ['Add']],
+    ['Your survey', ['Survey']],
+    ['Trace a structure', ['Survey', 'Trace a structure']],
+    ['Lot line', ['List', /^Rear lot line/], typeInto('Length')],
+    ['Corner', ['List', 'Lot corners', /^Front right corner/], typeInto('Distance')],
+    ['Front yard depth', ['List', /^Front yard depth/], typeInto('Depth')],
+    ['North', ['List', /^North/], () => pressControl('East', 'radio')],
+    ['House', ['List', /^House/], typeInto('Width')],
+    ['Tree', ['Add', 'Tree'], typeInto('Width of its branches')],
+    ['Note', ['List', /^Note/], typeInto('Text')],
+    ['Rectangle', ['Lot lines', /^Rectangle/], typeInto('Depth')],
   ];
 
-  for (const [names, label] of edits) {
-    await pressControls(...names);
-    await enterText(label, '33');
-    await pressControl('Close');
-  }
-  await pressControls('List', /^North/);
-  await pressControl('East', 'radio');
-  await pressControl('Close');
+  test.each(sheets)('%s', async (...[, controlNames, edit]) => {
+    await openSite(site);
+    await pressControls(...controlNames);
 
-  expect(await readSite()).toEqual(site);
+    await expectCloseToDiscard(edit);
+  });
+});
+
+describe('marking a survey with buttons alone', () => {
+  async function markThreeCorners(plan: Plan) {
+    const bytes = await (await createSurvey()).save();
+    const picked = { name: 'Survey.pdf', sizeBytes: bytes.length, readBytes: async () => bytes };
+    const pickers = { ...createFakeServices().pickers, pickPdf: async () => picked };
+    await openLot(createGridJob({ plan }), 'survey', { pickers });
+    await pressControl('Choose a PDF');
+    for (const arrow of ['Move left', 'Move right', 'Move down']) {
+      await pressControls('Show the cross', arrow, 'Mark corner');
+    }
+  }
+
+  test('an arrow announces the position of the cross', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    await openLot(
+      createGridJob({ plan: { ...EMPTY_PLAN, site: { ...EMPTY_SITE, survey: SURVEY } } }),
+      'trace',
+    );
+
+    await pressControls('Show the cross', 'Move right');
+
+    // The square page is fitted to 374 points, so 16 points are 4.3% of it.
+    expect(announce).toHaveBeenLastCalledWith('54.3% across the page, 50.0% down');
+  });
+
+  test('closing the lengths sheet changes nothing', async () => {
+    await markThreeCorners(EMPTY_PLAN);
+
+    await expectCloseToDiscard(() => enterText('First side', '100'));
+  });
+
+  test('closing the report of a mismatch changes nothing', async () => {
+    await markThreeCorners(createBackYardPlan());
+    expect(screen.getByText(/^Corner 3 is .* off$/)).toBeOnTheScreen();
+
+    await expectCloseToDiscard();
+  });
 });
 
 test('a plat that is refused, and then left, keeps what was typed', async () => {
   const readSite = await openLot(createGridJob({ plan: EMPTY_PLAN }));
   await pressControl(/^From a plat/);
-  for (const [index, call] of ['W 60', 'N 120', 'E 66', 'S 120'].entries()) {
-    await enterText(new RegExp(`^Side ${index + 1}`), call);
-  }
+  await enterCalls(['W 60', 'N 120', 'E 66', 'S 120']);
 
   await pressControl('Save');
   expect(screen.getByText(/misses closing by 6.00 ft.*side 3/)).toBeTruthy();
@@ -136,4 +284,17 @@ test('a plat that is refused, and then left, keeps what was typed', async () => 
   await enterText('Side 3', 'E 60');
   await pressControl('Save');
   expect((await readSite()).lot).toMatchObject({ source: 'survey', headingDeg: expect.closeTo(0) });
+});
+
+test('a plat that fits either way round is saved only once the street’s direction is chosen', async () => {
+  const readSite = await openLot(createGridJob({ plan: EMPTY_PLAN }));
+  await pressControl(/^From a plat/);
+  await enterCalls(['W 60', 'N 120', 'W 60', 'N 120']);
+  await pressControl('Save');
+  expect((await readSite()).lot).toBeNull();
+
+  await pressControl('North', 'radio');
+  await pressControl('Save');
+
+  expect((await readSite()).lot.headingDeg).toBeCloseTo(180);
 });

@@ -8,7 +8,8 @@ import { getPlan } from '@/lib/model/job';
 import { hitTestLotLine, hitTestStructure } from '@/lib/plan/hitTesting';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
-import { addCorner, applyEdit, openSheet, setSelection } from './commands';
+import { addCorner, applyEdit, setSelection } from './commands';
+import { openSheet } from '@/components/plan/editor';
 import { createStructureDrag, findHandle, findSelectedStructure } from './handles';
 import type { Scene } from './scene';
 import type { LotEditor } from './store';

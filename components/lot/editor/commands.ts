@@ -5,19 +5,19 @@ import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { getBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import type { Point } from '@/lib/geometry/point';
 import { editPlan } from '@/lib/jobs/history';
-import { getPlan } from '@/lib/model/job';
+import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import type { Site, Structure } from '@/lib/model/site';
 import { addCornerAfter, type CornerReference, removeCorner } from '@/lib/plan/cornerEdits';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { getDrawingCenter } from '@/lib/plan/lotReplacement';
 import { removeSiteItem } from '@/lib/plan/markerEdits';
+import { updateSite } from '@/lib/plan/siteEdits';
 import { addStructure } from '@/lib/plan/structureEdits';
+import { nameFrontStreet } from '@/lib/site/lotSource';
 import { createStructure, STRUCTURE_NAMES } from '@/lib/site/structures';
 
 import type { LotEditor, Selection, SheetRequest } from './store';
-
-export { closeSheet, fitToPlan, openSheet } from '@/components/plan/editor';
 
 export function setSelection({ store }: LotEditor, selection: Selection | null): void {
   store.setState({ selection, sheet: null });
@@ -55,10 +55,11 @@ export function applyReplacement(editor: LotEditor, result: EditResult, message:
   savePlanWithUndo(editor.job.id, result, message);
 }
 
-/** Saves a new outline for the lot. Replacing one offers to undo. */
-export function saveLot(jobId: string, previousPlan: Plan, plan: Plan): void {
-  if (previousPlan.site.lot) savePlanWithUndo(jobId, plan, 'Lot lines replaced');
-  else editPlan(jobId, () => plan);
+/** Saves a new outline for the lot. Replacing one offers to undo, and keeps its street names. */
+export function saveLot({ id, property }: Job, plan: Plan): void {
+  if (property.site.lot) return savePlanWithUndo(id, plan, 'Lot lines replaced');
+  const lot = plan.site.lot && nameFrontStreet(plan.site.lot, property.addressText);
+  editPlan(id, () => updateSite(plan, { lot }));
 }
 
 export function addCorner(editor: LotEditor, corner: CornerReference, point?: Point): void {

@@ -12,11 +12,11 @@ import { bendLotLine } from '@/lib/plan/lotEdits';
 import { saveNote, saveTree } from '@/lib/plan/markerEdits';
 import { setFrontYardDepth } from '@/lib/plan/siteEdits';
 import { dragStructureCorner, moveStructure, rotateStructure } from '@/lib/plan/structureEdits';
-import { measureToSide } from '@/lib/site/structureDistances';
+import { describeSideDistances } from '@/lib/site/structureDistances';
 import { getStructureAngle, getStructureBox, getStructureCenter } from '@/lib/site/structures';
 import { getChord } from '@/lib/site/yards/frontages';
 import { computeYardZones, getFrontYardDepthAt } from '@/lib/site/yardZones';
-import { formatFeet, formatLength } from '@/lib/text/format';
+import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
@@ -55,22 +55,9 @@ function createFrame(
   return { result, anchor, readout: isRefusal(result) ? 'Not here' : describe(result) };
 }
 
-/** The distances from `ring` to the nearer of front and rear, and of left and right. */
 function describePosition({ site: { lot } }: Plan, ring: Point[], delta: Point): string {
-  const parts = (
-    [
-      ['Front', 'Rear'],
-      ['Left', 'Right'],
-    ] as const
-  ).flatMap((sides) => {
-    const distances = sides.flatMap((side) => {
-      const distanceFt = lot && measureToSide(lot, ring, side);
-      return distanceFt === null ? [] : [{ side, distanceFt }];
-    });
-    const nearest = findMinimum(distances, ({ distanceFt }) => distanceFt);
-    return nearest ? [`${nearest.side} ${formatLength(nearest.distanceFt)}`] : [];
-  });
-  return parts.join(' · ') || `Moved ${formatLength(Math.hypot(delta.x, delta.y))}`;
+  const distances = lot ? describeSideDistances(lot, ring) : '';
+  return distances || `Moved ${formatLength(Math.hypot(delta.x, delta.y))}`;
 }
 
 function listCornerHandles(context: Context, structureId?: string): Handle[] {
@@ -83,7 +70,8 @@ function listCornerHandles(context: Context, structureId?: string): Handle[] {
       structureId
         ? getDistance(ring[sideIndex], ring[(sideIndex + 1) % ring.length])
         : buildSiteGeometry(site).lotLines[sideIndex].lengthFt;
-    return sideIndexes.map((sideIndex) => formatLength(getLength(sideIndex))).join(' · ');
+    const [firstFt, secondFt] = sideIndexes.map(getLength);
+    return `${formatNumber(firstFt, 1)} · ${formatLength(secondFt)}`;
   };
   return corners.map((point, index) => ({
     kind: 'corner',
@@ -128,7 +116,7 @@ function listBoxHandles(context: Context, structure: Structure): Handle[] {
     site.structures.find((other) => other.id === id) ?? structure;
   const describeSize = (draft: Plan): string => {
     const box = getStructureBox(findDraft(draft));
-    return `${formatLength(box.widthFt)} × ${formatLength(box.depthFt)}`;
+    return `${formatNumber(box.widthFt, 1)} × ${formatLength(box.depthFt)}`;
   };
   const resizeHandles = corners.map((point, cornerIndex): Handle => ({
     kind: 'resize',

@@ -12,10 +12,10 @@ import {
   deleteItem,
   findItem,
   openJobScreen,
-  openSheet,
   placeStructure,
   setSelection,
 } from './commands';
+import { openSheet } from '@/components/plan/editor';
 import type { LotEditor, Selection } from './store';
 
 function getSelectionPrompt(editor: LotEditor, selection: Selection): ActionBarProps | null {
@@ -55,7 +55,7 @@ function getSelectionPrompt(editor: LotEditor, selection: Selection): ActionBarP
         message: 'Drag a corner. Tap a wall to add one.',
         actions: [
           {
-            label: 'List',
+            label: 'Corners',
             onPress: () => openSheet(editor, { kind: 'corners', structureId: selection.id }),
           },
         ],
@@ -97,7 +97,7 @@ export function getPrompt(editor: LotEditor, selection: Selection | null): Actio
   if (!lot) return null;
   if (survey?.checkErrorFt === null) {
     const action = { label: 'Match it', onPress: () => openJobScreen(editor, 'survey') };
-    return { message: 'Your survey isn’t matched to this lot.', tone: 'check', actions: [action] };
+    return { message: 'Your survey isn’t matched.', tone: 'check', actions: [action] };
   }
   const outsideMessage = describeOutsideItems(plan);
   if (outsideMessage) return { message: outsideMessage, tone: 'fail' };
@@ -112,8 +112,5 @@ export function getPrompt(editor: LotEditor, selection: Selection | null): Actio
   }
   const addHouse = (): void =>
     survey ? openJobScreen(editor, 'trace', { kind: 'house' }) : placeStructure(editor, 'house');
-  return {
-    message: 'Next, the house.',
-    actions: [{ label: survey ? 'Trace the house' : 'Add the house', onPress: addHouse }],
-  };
+  return { actions: [{ label: survey ? 'Trace the house' : 'Add the house', onPress: addHouse }] };
 }

@@ -1,10 +1,12 @@
 import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
+import type { Palette } from '@/components/plan/palette';
 import { layOutLotLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { createToCanvas, getCanvasBounds } from '@/lib/drawing/viewport';
-import { createBox } from '@/lib/geometry/bounds';
+import { createBox, expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { getPlan, type Job } from '@/lib/model/job';
+import { listOutsideParts } from '@/lib/rules/outsideLot';
 
 import { type Handle, listHandles } from './handles';
 import type { Selection } from './store';
@@ -14,12 +16,13 @@ export type Scene = { handles: Handle[]; labels: CanvasLabel[] };
 
 const HANDLE_BOX_SIZE = 22;
 const CALL_BOX_SIZE = 48;
+const HIGHLIGHT_MARGIN = 6;
 
 export function buildScene(
   job: Job,
   selection: Selection | null,
   { viewport, size, insets }: Pick<CanvasLayout, 'viewport' | 'size' | 'insets'>,
-  fontScale: number,
+  { fontScale, palette }: { fontScale: number; palette: Palette },
 ): Scene {
   const { scale } = viewport;
   const handles = listHandles({ plan: getPlan(job), scale }, selection);
@@ -28,8 +31,12 @@ export function buildScene(
     .map(({ point }) => createBox(createToCanvas(scale)(point), HANDLE_BOX_SIZE, HANDLE_BOX_SIZE));
   // A survey prints each side's length at its middle, where the user wants to compare it.
   const { site } = job.property;
-  for (const { midpoint } of site.survey ? buildSiteGeometry(site).lotLines : []) {
+  for (const { midpoint } of palette.isOverSurvey ? buildSiteGeometry(site).lotLines : []) {
     reservedBoxes.push(createBox(createToCanvas(scale)(midpoint), CALL_BOX_SIZE, CALL_BOX_SIZE));
+  }
+  for (const { start, end } of listOutsideParts(getPlan(job))) {
+    const partBounds = getBounds([start, end].map(createToCanvas(scale)));
+    reservedBoxes.push(expandBounds(partBounds, HIGHLIGHT_MARGIN));
   }
   const bounds = getCanvasBounds(viewport, size, insets);
   return { handles, labels: layOutLotLabels(job, { scale, fontScale, bounds, reservedBoxes }) };

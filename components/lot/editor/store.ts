@@ -1,15 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { CanvasView } from '@/components/plan/canvas/useCanvasLayout';
-import { getPlanBounds } from '@/lib/drawing/fenceGeometry';
-import { type Bounds, getBounds } from '@/lib/geometry/bounds';
+import { getFitBounds, type PlanEditor } from '@/components/plan/editor';
 import type { Point } from '@/lib/geometry/point';
 import { getPlan, type Job } from '@/lib/model/job';
-import type { Plan } from '@/lib/model/plan';
 import type { Note, Tree } from '@/lib/model/site';
 import type { CornerReference } from '@/lib/plan/cornerEdits';
 import type { EditResult } from '@/lib/plan/editResult';
-import { listPageCorners } from '@/lib/site/survey';
 
 export type Selection =
   /** `point` is where the line was tapped, which is where a new corner goes. */
@@ -45,17 +42,8 @@ type LotEditorState = {
   view: CanvasView;
 };
 
-/** The saved job, and the state of its Lot screen, which is not saved. */
-export type LotEditor = { job: Job; store: StoreApi<LotEditorState> };
+export type LotEditor = PlanEditor<LotEditorState>;
 export type LotEditorProps = { editor: LotEditor };
-
-const EMPTY_PLAN_BOUNDS: Bounds = { minX: -30, minY: -50, maxX: 30, maxY: 50 };
-
-export function getFitBounds(plan: Plan): Bounds {
-  const { survey } = plan.site;
-  const bounds = getPlanBounds(plan) ?? (survey && getBounds(listPageCorners(survey)));
-  return bounds ?? EMPTY_PLAN_BOUNDS;
-}
 
 export function createLotEditorStore(job: Job): StoreApi<LotEditorState> {
   return createStore<LotEditorState>(() => ({

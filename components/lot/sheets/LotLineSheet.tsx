@@ -7,12 +7,7 @@ import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { FormField } from '@/components/ui/FormField';
-import {
-  formatLengthInput,
-  formatMeasuredInput,
-  LengthField,
-  lengthSchema,
-} from '@/components/ui/LengthField';
+import { formatLengthInput, formatMeasuredInput, lengthSchema } from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -32,10 +27,11 @@ import {
 import { RADIUS_RANGE } from '@/lib/site/outline';
 import { getChord, isStreetRole } from '@/lib/site/yards/frontages';
 
-import { addCorner, applyEdit, closeSheet } from '../editor/commands';
+import { addCorner, applyEdit } from '../editor/commands';
+import { closeSheet } from '@/components/plan/editor';
 import type { LotEditorProps } from '../editor/store';
 import { OutlineDrawing } from '../OutlineDrawing';
-import { BOW_OPTIONS, createOptionalSizeSchema, FieldPair, isValueChanged } from './fields';
+import { BOW_OPTIONS, createOptionalSizeSchema, FieldPair, PrefilledField } from './fields';
 
 const ROLE_OPTIONS: { label: string; value: LotLineRole }[] = [
   { label: 'The front street', value: 'front' },
@@ -47,9 +43,9 @@ const MAX_STREET_NAME_LENGTH = 60;
 
 // A county's side can be of any length, so the range applies only to a changed one.
 const formSchema = z.object({
-  length: lengthSchema,
-  radius: createOptionalSizeSchema('a radius', RADIUS_RANGE),
-  easement: createOptionalSizeSchema('a width', EASEMENT_WIDTH_RANGE),
+  length: lengthSchema.optional(),
+  radius: createOptionalSizeSchema('a radius', RADIUS_RANGE).optional(),
+  easement: createOptionalSizeSchema('a width', EASEMENT_WIDTH_RANGE).optional(),
   streetName: z
     .string()
     .max(MAX_STREET_NAME_LENGTH, `Use up to ${MAX_STREET_NAME_LENGTH} characters.`),
@@ -61,8 +57,7 @@ type Props = LotEditorProps & { lot: Lot; lotLineIndex: number };
 /** One lot line's length, curve, role, street name and easement, saved as one step. */
 export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): ReactElement {
   const plan = getPlan(editor.job);
-  const { lotLines } = buildSiteGeometry(plan.site);
-  const { name, lotLine, lengthFt, path, midpoint } = lotLines[index];
+  const { name, lotLine, path, midpoint } = buildSiteGeometry(plan.site).lotLines[index];
   const easement = plan.site.easements.find(({ lotLineIndex }) => lotLineIndex === index);
   const savedBow = getSweepThrough(getChord(path), midpoint) < -1e-6 ? 'out' : 'in';
   const [role, setRole] = useState(lotLine.role);
@@ -70,36 +65,32 @@ export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): React
   const [keepsParallelogram, setKeepsParallelogram] = useState(true);
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {
-      length: formatMeasuredInput(lengthFt),
-      radius: formatLengthInput(lotLine.radiusFt),
-      easement: formatLengthInput(easement?.widthFt),
-      streetName: lotLine.streetName ?? lotLine.formerStreetName ?? '',
-    },
+    defaultValues: { streetName: lotLine.streetName ?? lotLine.formerStreetName ?? '' },
   });
   const [lengthText, radiusText] = useWatch({ control, name: ['length', 'radius'] });
-  // The default text is rounded, so an unedited one stands for the exact length.
-  const isResized = lengthText !== formatMeasuredInput(lengthFt);
+  const savedRadiusFt = lotLine.radiusFt ?? null;
+  const applyCurve = (draft: Plan, radiusFt = savedRadiusFt, lengthFt?: number): EditResult => {
+    const isReshaped = radiusFt !== null && (lengthFt !== undefined || bow !== savedBow);
+    return radiusFt !== savedRadiusFt || isReshaped
+      ? setLotLineRadius(draft, index, radiusFt, bow, lengthFt)
+      : draft;
+  };
 
-  const submitForm = handleSubmit(({ length, radius, easement: easementFt, streetName }) => {
-    const isCurveChanged =
-      isValueChanged(radius, lotLine.radiusFt ?? null) ||
-      (radius !== null && (isResized || bow !== savedBow));
-    const typedLengthFt = isResized ? length : undefined;
+  const submitForm = handleSubmit((values) => {
+    const { length, radius = savedRadiusFt, easement: easementFt, streetName } = values;
     const steps: [FieldName, (draft: Plan) => EditResult][] = [
-      [
-        'radius',
-        (draft) =>
-          isCurveChanged ? setLotLineRadius(draft, index, radius, bow, typedLengthFt) : draft,
-      ],
+      ['radius', (draft) => applyCurve(draft, radius, length)],
       [
         'length',
         (draft) =>
-          isResized && radius === null
+          length !== undefined && radius === null
             ? setLotLineLength(draft, index, length, keepsParallelogram)
             : draft,
       ],
-      ['easement', (draft) => setEasement(draft, index, easementFt)],
+      [
+        'easement',
+        (draft) => (easementFt === undefined ? draft : setEasement(draft, index, easementFt)),
+      ],
       ['streetName', (draft) => setLotLineRole(draft, index, role)],
       [
         'streetName',
@@ -115,7 +106,11 @@ export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): React
     applyEdit(editor, draft);
   });
 
-  const isCurved = radiusText.trim() !== '';
+  const radiusPrefill = lotLine.radiusFt ? formatMeasuredInput(lotLine.radiusFt) : '';
+  const isCurved = (radiusText ?? radiusPrefill).trim() !== '';
+  // A new radius changes an untouched length, so its field and the drawing show the result.
+  const curvedPlan = applyCurve(plan, formSchema.shape.radius.safeParse(radiusText).data);
+  const { lotLines } = buildSiteGeometry((isRefusal(curvedPlan) ? plan : curvedPlan).site);
   const paths = lotLines.map((other) => ({
     path: other.path,
     color: other.index === index ? ('primary' as const) : undefined,
@@ -135,17 +130,18 @@ export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): React
     >
       <Row gap="md" style={styles.lengthRow}>
         <Column isFlexible>
-          <LengthField
+          <PrefilledField
             control={control}
             name="length"
             label={isCurved ? 'Length along the curve' : 'Length'}
+            prefill={formatMeasuredInput(lotLines[index].lengthFt)}
           />
         </Column>
         <View style={styles.preview}>
           <OutlineDrawing paths={paths} margin={4} accessibilityLabel={`The ${name} lot line`} />
         </View>
       </Row>
-      {isParallelogram(lot) && !isCurved && isResized && (
+      {isParallelogram(lot) && !isCurved && lengthText !== undefined && (
         <SwitchRow
           title="Change the opposite side too"
           value={keepsParallelogram}
@@ -168,8 +164,20 @@ export function LotLineSheet({ editor, lot, lotLineIndex: index }: Props): React
         />
       )}
       <FieldPair>
-        <LengthField control={control} name="easement" label="Easement width" placeholder="None" />
-        <LengthField control={control} name="radius" label="Curve radius" placeholder="None" />
+        <PrefilledField
+          control={control}
+          name="easement"
+          label="Easement width"
+          prefill={formatLengthInput(easement?.widthFt)}
+          placeholder="None"
+        />
+        <PrefilledField
+          control={control}
+          name="radius"
+          label="Curve radius"
+          prefill={radiusPrefill}
+          placeholder="None"
+        />
       </FieldPair>
       {isCurved && (
         <ChoiceGroup label="The curve bows" options={BOW_OPTIONS} value={bow} onChange={setBow} />

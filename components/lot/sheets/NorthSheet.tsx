@@ -7,7 +7,8 @@ import { setNorth } from '@/lib/plan/lotReplacement';
 import { COMPASS_NAMES, getNorthFromStreet } from '@/lib/site/compass';
 import { getSurveyUpDirection } from '@/lib/site/survey';
 
-import { applyEdit, closeSheet } from '../editor/commands';
+import { applyEdit } from '../editor/commands';
+import { closeSheet } from '@/components/plan/editor';
 import type { LotEditorProps } from '../editor/store';
 
 const STREET_OPTIONS = COMPASS_NAMES.map((label, value) => ({ label, value }));

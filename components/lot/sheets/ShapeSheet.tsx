@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { formatLengthInput, LengthField } from '@/components/ui/LengthField';
+import { formatMeasuredInput, LengthField } from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
@@ -19,10 +19,11 @@ import type { LotSide } from '@/lib/site/sideNames';
 import { isStreetRole } from '@/lib/site/yards/frontages';
 import { splitIntoChunks } from '@/lib/utils/splitIntoChunks';
 
-import { closeSheet, fitToPlan, saveLot, setSelection } from '../editor/commands';
+import { saveLot, setSelection } from '../editor/commands';
+import { closeSheet, fitToPlan } from '@/components/plan/editor';
 import type { LotEditorProps, LotShape } from '../editor/store';
 import { OutlineDrawing } from '../OutlineDrawing';
-import { createOptionalSizeSchema, createSizeSchema, FieldPair } from './fields';
+import { createOptionalSizeSchema, createSizeSchema, FieldPair, PrefilledField } from './fields';
 
 type Options = { isFrontCurved: boolean; streetSide: 'left' | 'right' };
 
@@ -73,10 +74,12 @@ const STREET_SIDE_OPTIONS = [
 
 const sizeSchema = createSizeSchema('a length', { ...SIDE_LENGTH_RANGE, minFt: 10 });
 const radiusSchema = createOptionalSizeSchema('a radius', { minFt: 0, maxFt: 500 });
-const formSchema = z.object({ lengths: z.array(sizeSchema), radius: radiusSchema });
+const formSchema = z.object({ lengths: z.array(sizeSchema.optional()), radius: radiusSchema });
 
+/** Undefined unless the lot has four sides, since a cut or rounded corner shortens two of them. */
 function findSideLength(site: Site, side: LotSide): number | undefined {
-  return buildSiteGeometry(site).lotLines.find(({ name }) => name === side)?.lengthFt;
+  const { lotLines } = buildSiteGeometry(site);
+  return lotLines.length === 4 ? lotLines.find(({ name }) => name === side)?.lengthFt : undefined;
 }
 
 /** Enters a lot for which only lengths are known. */
@@ -84,25 +87,28 @@ export function ShapeSheet({ editor, shape }: LotEditorProps & { shape: LotShape
   const plan = getPlan(editor.job);
   const { title, fields, build } = SHAPES[shape];
   const [options, setOptions] = useState<Options>({ isFrontCurved: true, streetSide: 'right' });
+  const savedLengthsFt = fields.map(({ side }) => findSideLength(plan.site, side));
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      lengths: fields.map(({ side }) => formatLengthInput(findSideLength(plan.site, side))),
+      lengths: savedLengthsFt.map((lengthFt) => (lengthFt === undefined ? '' : undefined)),
       radius: '',
     },
   });
   const [lengthTexts, radiusText] = useWatch({ control, name: ['lengths', 'radius'] });
   const samplesFt = fields.map(({ sampleFt }) => sampleFt);
-  const typedFt = samplesFt.map(
-    (sampleFt, index) => sizeSchema.safeParse(lengthTexts[index]).data ?? sampleFt,
+  const resolveLengths = (typedLengthsFt: (number | undefined)[]): number[] =>
+    samplesFt.map((sampleFt, index) => typedLengthsFt[index] ?? savedLengthsFt[index] ?? sampleFt);
+  const previewLengthsFt = resolveLengths(
+    lengthTexts.map((text) => sizeSchema.safeParse(text).data),
   );
   const preview =
-    build(typedFt, radiusSchema.safeParse(radiusText).data ?? 0, options) ??
+    build(previewLengthsFt, radiusSchema.safeParse(radiusText).data ?? 0, options) ??
     build(samplesFt, 0, options) ??
     [];
 
   const submitForm = handleSubmit(({ lengths, radius }) => {
-    const sides = build(lengths, radius ?? 0, options);
+    const sides = build(resolveLengths(lengths), radius ?? 0, options);
     if (!sides && shape === 'corner') {
       return setError('radius', {
         message: 'The radius must be less than the width and the depth.',
@@ -113,12 +119,18 @@ export function ShapeSheet({ editor, shape }: LotEditorProps & { shape: LotShape
       : { message: 'The other three sides can’t meet a rear of this length.' };
     if (isRefusal(result)) return setError('lengths.1', result);
     setSelection(editor, null);
-    saveLot(editor.job.id, plan, result);
+    saveLot(editor.job, result);
     fitToPlan(editor, result);
   });
 
   const inputs = fields.map(({ label }, index) => (
-    <LengthField key={label} control={control} name={`lengths.${index}`} label={label} />
+    <PrefilledField
+      key={label}
+      control={control}
+      name={`lengths.${index}`}
+      label={label}
+      prefill={formatMeasuredInput(savedLengthsFt[index] ?? 0)}
+    />
   ));
   return (
     <Sheet title={title} onClose={() => closeSheet(editor)} onSave={submitForm}>

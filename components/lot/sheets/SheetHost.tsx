@@ -1,46 +1,19 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/Button';
-import { LengthsSheet } from '@/components/ui/LengthsSheet';
 import { Sheet } from '@/components/ui/Sheet';
-import { getPlan } from '@/lib/model/job';
 import { listOutlineCorners } from '@/lib/plan/cornerEdits';
-import { setFrontYardDepth } from '@/lib/plan/siteEdits';
-import { computeYardZones } from '@/lib/site/yardZones';
 
-import { applyEdit, closeSheet } from '../editor/commands';
+import { closeSheet } from '@/components/plan/editor';
 import type { LotEditorProps } from '../editor/store';
 import { SiteList } from '../SiteList';
 import { CornerListSheet, CornerSheet } from './cornerSheets';
+import { FrontYardSheet } from './FrontYardSheet';
 import { NoteSheet, StructureSheet, TreeSheet } from './itemSheets';
 import { LotLineSheet } from './LotLineSheet';
 import { AddSheet, LotLinesSheet, SurveySheet, TraceStructureSheet } from './menuSheets';
 import { NorthSheet } from './NorthSheet';
 import { ShapeSheet } from './ShapeSheet';
-
-function FrontYardSheet({ editor }: LotEditorProps): ReactElement {
-  const plan = getPlan(editor.job);
-  return (
-    <LengthsSheet
-      title="Front yard depth"
-      message="From the front lot line back to where the front yard ends, usually the front wall of the house."
-      fields={[{ label: 'Depth', valueFt: computeYardZones(plan.site).frontYards.at(0)?.depthFt }]}
-      onSubmit={([depthFt], showError) =>
-        applyEdit(editor, setFrontYardDepth(plan, depthFt), showError)
-      }
-      onClose={() => closeSheet(editor)}
-    >
-      {plan.site.frontYardDepthFt !== null && (
-        <Button
-          label="Follow the house"
-          variant="plain"
-          onPress={() => applyEdit(editor, setFrontYardDepth(plan, null))}
-        />
-      )}
-    </LengthsSheet>
-  );
-}
 
 /** The open sheet. An undo can remove what it edits, and then there is none. */
 export function SheetHost({ editor }: LotEditorProps): ReactElement | null {

@@ -21,7 +21,8 @@ import {
 import { SIDE_LENGTH_RANGE } from '@/lib/site/outline';
 import { formatLength } from '@/lib/text/format';
 
-import { addCorner, applyEdit, closeSheet, deleteCorner, openSheet } from '../editor/commands';
+import { addCorner, applyEdit, deleteCorner } from '../editor/commands';
+import { closeSheet, openSheet } from '@/components/plan/editor';
 import type { LotEditorProps } from '../editor/store';
 import { OutlineDrawing } from '../OutlineDrawing';
 import { createSizeSchema } from './fields';

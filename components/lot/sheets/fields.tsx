@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
-import { lengthSchema } from '@/components/ui/LengthField';
+import { Field, type FieldProps } from '@/components/ui/Field';
+import { LENGTH_INPUT_PROPS, lengthSchema } from '@/components/ui/LengthField';
 import { Column, Row } from '@/components/ui/Stack';
 import { validateSize } from '@/lib/plan/limits';
-import { roundNumber } from '@/lib/utils/numbers';
 
 type Range = { minFt: number; maxFt: number };
 
@@ -33,10 +34,36 @@ export function createOptionalSizeSchema(
     .pipe(createSizeSchema(noun, range).nullable());
 }
 
-/** A field shows two decimals, so saving it untouched must not round what is stored. */
-export function isValueChanged(typedValue: number | null, savedValue: number | null): boolean {
-  if (typedValue === null || savedValue === null) return typedValue !== savedValue;
-  return roundNumber(typedValue, 2) !== roundNumber(savedValue, 2);
+type PrefilledFieldProps<Values extends FieldValues, Output> = FieldProps & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  /** The current value, rounded for display. */
+  prefill: string;
+};
+
+/**
+ * A length field whose form value is undefined until the user types in it, so that the rounded
+ * `prefill` is never saved in place of the exact value.
+ */
+export function PrefilledField<Values extends FieldValues, Output>({
+  control,
+  name,
+  prefill,
+  ...fieldProps
+}: PrefilledFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, onBlur } = field;
+  return (
+    <Field
+      {...LENGTH_INPUT_PROPS}
+      returnKeyType={fieldProps.onSubmitEditing ? 'done' : 'next'}
+      {...fieldProps}
+      value={value ?? prefill}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
+  );
 }
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;

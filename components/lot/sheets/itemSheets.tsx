@@ -5,8 +5,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { FormField } from '@/components/ui/FormField';
-import { formatLengthInput, LENGTH_INPUT_PROPS, LengthField } from '@/components/ui/LengthField';
+import { formatLengthInput, formatMeasuredInput } from '@/components/ui/LengthField';
 import { Sheet } from '@/components/ui/Sheet';
 import { addPoints } from '@/lib/geometry/point';
 import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
@@ -24,9 +23,10 @@ import {
 import { getStructureAngle, getStructureBox, STRUCTURE_NAMES } from '@/lib/site/structures';
 import { normalizeMeasurement } from '@/lib/text/parseLength';
 
-import { applyEdit, closeSheet, deleteItem, findItem, setSelection } from '../editor/commands';
+import { applyEdit, deleteItem, findItem, setSelection } from '../editor/commands';
+import { closeSheet } from '@/components/plan/editor';
 import type { LotEditorProps } from '../editor/store';
-import { createSizeSchema, FieldPair, isValueChanged } from './fields';
+import { createSizeSchema, FieldPair, PrefilledField } from './fields';
 import { usePlacementFields } from './usePlacementFields';
 
 function RemoveButton({
@@ -48,8 +48,8 @@ function RemoveButton({
 const ANGLE_MESSAGE = 'Enter degrees from -360 to 360.';
 
 const structureSchema = z.object({
-  width: createSizeSchema('a width', STRUCTURE_SIZE_RANGE),
-  depth: createSizeSchema('a depth', STRUCTURE_SIZE_RANGE),
+  width: createSizeSchema('a width', STRUCTURE_SIZE_RANGE).optional(),
+  depth: createSizeSchema('a depth', STRUCTURE_SIZE_RANGE).optional(),
   angle: z
     .string()
     .transform((text) =>
@@ -59,7 +59,8 @@ const structureSchema = z.object({
           .replace('−', '-'),
       ),
     )
-    .pipe(z.number(ANGLE_MESSAGE).min(-360, ANGLE_MESSAGE).max(360, ANGLE_MESSAGE)),
+    .pipe(z.number(ANGLE_MESSAGE).min(-360, ANGLE_MESSAGE).max(360, ANGLE_MESSAGE))
+    .optional(),
 });
 
 export function StructureSheet({
@@ -71,20 +72,13 @@ export function StructureSheet({
   const { widthFt, depthFt } = getStructureBox(structure);
   const angleDeg = getStructureAngle(structure);
   const placement = usePlacementFields(plan.site.lot, structure.ring);
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(structureSchema),
-    defaultValues: {
-      width: formatLengthInput(widthFt),
-      depth: formatLengthInput(depthFt),
-      angle: formatLengthInput(angleDeg),
-    },
-  });
-  const submitForm = handleSubmit(({ width, depth, angle }) => {
-    const isResized = isValueChanged(width, widthFt) || isValueChanged(depth, depthFt);
+  const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(structureSchema) });
+  const submitForm = handleSubmit(({ width = widthFt, depth = depthFt, angle = angleDeg }) => {
+    // A county's building can be of any size, so the range applies only to a changed one.
+    const isResized = width !== widthFt || depth !== depthFt;
     const resized = isResized ? setStructureSize(plan, id, width, depth) : plan;
     if (isRefusal(resized)) return setError('width', resized);
-    const turnRad = isValueChanged(angle, angleDeg) ? (angleDeg - angle) * RADIANS_PER_DEGREE : 0;
-    const turned = rotateStructure(resized, id, turnRad);
+    const turned = rotateStructure(resized, id, (angleDeg - angle) * RADIANS_PER_DEGREE);
     const offset = placement.resolveOffset(listOutlineCorners(turned.site, id));
     if (offset) applyEdit(editor, moveStructure(turned, id, offset));
   });
@@ -105,32 +99,40 @@ export function StructureSheet({
       }
     >
       <FieldPair>
-        <LengthField control={control} name="width" label="Width" />
-        <LengthField control={control} name="depth" label="Depth" />
+        <PrefilledField
+          control={control}
+          name="width"
+          label="Width"
+          prefill={formatMeasuredInput(widthFt)}
+        />
+        <PrefilledField
+          control={control}
+          name="depth"
+          label="Depth"
+          prefill={formatMeasuredInput(depthFt)}
+        />
       </FieldPair>
       {placement.fields}
-      <FormField
-        {...LENGTH_INPUT_PROPS}
+      <PrefilledField
         control={control}
         name="angle"
         label="Turned clockwise"
+        prefill={formatMeasuredInput(angleDeg)}
         suffix="°"
+        onSubmitEditing={() => submitForm()}
       />
     </Sheet>
   );
 }
 
-const treeSchema = z.object({ width: createSizeSchema('a width', CANOPY_WIDTH_RANGE) });
+const treeSchema = z.object({ width: createSizeSchema('a width', CANOPY_WIDTH_RANGE).optional() });
 
 /** `tree` is on the plan, or new. */
 export function TreeSheet({ editor, tree }: LotEditorProps & { tree: Tree }): ReactElement {
   const plan = getPlan(editor.job);
   const placement = usePlacementFields(plan.site.lot, [tree.point]);
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(treeSchema),
-    defaultValues: { width: formatLengthInput(tree.canopyWidthFt) },
-  });
-  const submitForm = handleSubmit(({ width }) => {
+  const { control, handleSubmit, setError } = useForm({ resolver: zodResolver(treeSchema) });
+  const submitForm = handleSubmit(({ width = tree.canopyWidthFt }) => {
     const offset = placement.resolveOffset([tree.point]);
     if (!offset) return;
     const result = saveTree(plan, {
@@ -149,7 +151,12 @@ export function TreeSheet({ editor, tree }: LotEditorProps & { tree: Tree }): Re
       onSave={submitForm}
       footer={<RemoveButton editor={editor} itemId={tree.id} />}
     >
-      <LengthField control={control} name="width" label="Width of its branches" />
+      <PrefilledField
+        control={control}
+        name="width"
+        label="Width of its branches"
+        prefill={formatLengthInput(tree.canopyWidthFt)}
+      />
       {placement.fields}
     </Sheet>
   );

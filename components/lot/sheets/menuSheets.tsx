@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Car from 'lucide-react-native/icons/car';
 import Compass from 'lucide-react-native/icons/compass';
-import Cone from 'lucide-react-native/icons/cone';
 import House from 'lucide-react-native/icons/house';
 import PenTool from 'lucide-react-native/icons/pen-tool';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
@@ -12,6 +11,7 @@ import SquareRoundCorner from 'lucide-react-native/icons/square-round-corner';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import Triangle from 'lucide-react-native/icons/triangle';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import WavesLadder from 'lucide-react-native/icons/waves-ladder';
 import type { ReactElement } from 'react';
@@ -26,19 +26,12 @@ import type { Structure } from '@/lib/model/site';
 import { removeLot, restoreCountyOutline } from '@/lib/plan/lotReplacement';
 import { updateSite } from '@/lib/plan/siteEdits';
 import { getCountyOutline } from '@/lib/site/lotSource';
-import { STRUCTURE_NAMES } from '@/lib/site/structures';
+import { STRUCTURE_KINDS, STRUCTURE_NAMES } from '@/lib/site/structures';
 import { formatLength } from '@/lib/text/format';
 import { createId } from '@/lib/utils/createId';
 
-import {
-  applyReplacement,
-  closeSheet,
-  findFreePoint,
-  fitToPlan,
-  openJobScreen,
-  openSheet,
-  placeStructure,
-} from '../editor/commands';
+import { applyReplacement, findFreePoint, openJobScreen, placeStructure } from '../editor/commands';
+import { closeSheet, fitToPlan, openSheet } from '@/components/plan/editor';
 import type { LotEditorProps, LotShape } from '../editor/store';
 import { SHAPES } from './ShapeSheet';
 
@@ -49,12 +42,11 @@ export const STRUCTURE_ICONS: Record<Structure['kind'], LucideIcon> = {
   driveway: Car,
   pool: WavesLadder,
 };
-const STRUCTURE_KINDS = Object.keys(STRUCTURE_ICONS) as Structure['kind'][];
 
 const SHAPE_ROWS: { shape: LotShape; icon: LucideIcon; detail: string }[] = [
   { shape: 'rectangle', icon: RectangleVertical, detail: 'Width and depth' },
   { shape: 'corner', icon: SquareRoundCorner, detail: 'On two streets' },
-  { shape: 'pie', icon: Cone, detail: 'Four lengths, as on a cul-de-sac' },
+  { shape: 'pie', icon: Triangle, detail: 'Four lengths, as on a cul-de-sac' },
 ];
 
 const DEFAULT_CANOPY_WIDTH_FT = 16;
@@ -119,6 +111,17 @@ export function LotLinesSheet({ editor }: LotEditorProps): ReactElement {
   );
 }
 
+function renderStructureRows(onPress: (kind: Structure['kind']) => void): ReactElement[] {
+  return STRUCTURE_KINDS.map((kind) => (
+    <ListRow
+      key={kind}
+      icon={STRUCTURE_ICONS[kind]}
+      title={STRUCTURE_NAMES[kind]}
+      onPress={() => onPress(kind)}
+    />
+  ));
+}
+
 export function AddSheet({ editor }: LotEditorProps): ReactElement {
   const createMarker = (): { id: string; point: Point } => ({
     id: createId(),
@@ -127,14 +130,7 @@ export function AddSheet({ editor }: LotEditorProps): ReactElement {
   return (
     <Sheet title="Add to the plan" onClose={() => closeSheet(editor)}>
       <List>
-        {STRUCTURE_KINDS.map((kind) => (
-          <ListRow
-            key={kind}
-            icon={STRUCTURE_ICONS[kind]}
-            title={STRUCTURE_NAMES[kind]}
-            onPress={() => placeStructure(editor, kind)}
-          />
-        ))}
+        {renderStructureRows((kind) => placeStructure(editor, kind))}
         <ListRow
           icon={TreeDeciduous}
           title="Tree"
@@ -158,16 +154,7 @@ export function AddSheet({ editor }: LotEditorProps): ReactElement {
 export function TraceStructureSheet({ editor }: LotEditorProps): ReactElement {
   return (
     <Sheet title="Trace a structure" onClose={() => closeSheet(editor)}>
-      <List>
-        {STRUCTURE_KINDS.map((kind) => (
-          <ListRow
-            key={kind}
-            icon={STRUCTURE_ICONS[kind]}
-            title={STRUCTURE_NAMES[kind]}
-            onPress={() => openJobScreen(editor, 'trace', { kind })}
-          />
-        ))}
-      </List>
+      <List>{renderStructureRows((kind) => openJobScreen(editor, 'trace', { kind }))}</List>
     </Sheet>
   );
 }
@@ -179,8 +166,8 @@ export function SurveySheet({ editor }: LotEditorProps): ReactElement {
     <Sheet title="Your survey" onClose={() => closeSheet(editor)}>
       <Text color="textMuted">
         {checkErrorFt === null
-          ? 'The lot is new, so the survey must be matched to it again.'
-          : `Its third corner checked within ${formatLength(Math.max(checkErrorFt, 0.1))}. Your packet includes it, with the fence in red.`}
+          ? 'The lot is new, so match the survey to it again.'
+          : `It matches within ${formatLength(Math.max(checkErrorFt, 0.1))}. Your packet shows it with the fence in red.`}
       </Text>
       <List>
         {checkErrorFt !== null && (

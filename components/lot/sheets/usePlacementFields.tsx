@@ -1,22 +1,24 @@
 import { type ReactNode, useState } from 'react';
 
 import { Field } from '@/components/ui/Field';
-import { formatLengthInput, LENGTH_INPUT_PROPS } from '@/components/ui/LengthField';
+import { formatMeasuredInput, LENGTH_INPUT_PROPS } from '@/components/ui/LengthField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { Point } from '@/lib/geometry/point';
 import type { Lot } from '@/lib/model/site';
 import { SIDE_LENGTH_RANGE } from '@/lib/site/outline';
-import type { LotSide } from '@/lib/site/sideNames';
-import { findPlacement, measureToSide, type SideDistance } from '@/lib/site/structureDistances';
+import { getSideName, type LotSide } from '@/lib/site/sideNames';
+import {
+  findPlacement,
+  listNearestSides,
+  measureToSide,
+  OPPOSITE_SIDES,
+  type SideDistance,
+} from '@/lib/site/structureDistances';
 
 import { createOptionalSizeSchema, FieldPair } from './fields';
 
-const AXES: LotSide[][] = [
-  ['Front', 'Rear'],
-  ['Left', 'Right'],
-];
 const distanceSchema = createOptionalSizeSchema('a distance', { ...SIDE_LENGTH_RANGE, minFt: 0 });
 const NO_OFFSET: Point = { x: 0, y: 0 };
 
@@ -33,13 +35,10 @@ type PlacementFields = {
 /** The distances from `ring`, which is one point for a tree or a note, to two lot lines. */
 export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFields {
   const measure = (side: LotSide): number | null => lot && measureToSide(lot, ring, side);
-  const axes = AXES.map((sides) => sides.filter((side) => measure(side) !== null));
   const [entries, setEntries] = useState((): Entry[] =>
-    axes.map((sides) => ({
-      side: [...sides].sort((a, b) => (measure(a) ?? 0) - (measure(b) ?? 0))[0],
-    })),
+    lot ? listNearestSides(lot, ring).map(({ side }) => ({ side })) : [],
   );
-  if (!lot || axes.some(({ length }) => length === 0)) {
+  if (!lot || entries.length < OPPOSITE_SIDES.length) {
     return { fields: null, resolveOffset: () => NO_OFFSET };
   }
   const setEntry = (index: number, entry: Entry): void =>
@@ -79,15 +78,17 @@ export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFie
       <Column key={index} gap="sm">
         <SegmentedControl
           label="Lot line to measure from"
-          options={axes[index].map((value) => ({ label: value, value }))}
+          options={OPPOSITE_SIDES[index]
+            .filter((value) => measure(value) !== null)
+            .map((value) => ({ label: getSideName(lot, value), value }))}
           value={side}
           onChange={(value) => setEntry(index, { side: value })}
         />
         <Field
           {...LENGTH_INPUT_PROPS}
-          label={`Distance from the ${side.toLowerCase()} lot line`}
+          label={`Distance from the ${getSideName(lot, side).toLowerCase()} lot line`}
           isLabelHidden
-          value={text ?? (isOver ? '' : formatLengthInput(measuredFt))}
+          value={text ?? (isOver ? '' : formatMeasuredInput(measuredFt))}
           placeholder={isOver ? 'Over it' : undefined}
           error={error}
           onChangeText={(value) => setEntry(index, { side, text: value })}
