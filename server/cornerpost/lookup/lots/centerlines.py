@@ -22,8 +22,6 @@ _MAX_CENTERLINE_COUNT = 60
 _MAX_PATH_VERTEX_COUNT = 100
 _MAX_ROAD_EDGE_COUNT = 100
 _MAX_PARALLEL_SINE = math.sin(math.radians(40))
-# Edges are extended at both ends, which closes the gaps at bends and between displaced pieces.
-_EDGE_EXTENSION_FEET = 12.0
 
 
 def clip_centerlines(
@@ -66,7 +64,7 @@ def _simplify_path(path: shapely.LineString) -> FloatArray:
     return vertices[np.linspace(0, len(vertices) - 1, vertex_count).round().astype(np.intp)]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Road:
     """All the centerlines of one name and kind, in a local plane."""
 
@@ -76,11 +74,13 @@ class Road:
     # The start and the end of each edge, as an (n, 2, 2) array.
     edges: FloatArray
 
-    def measure_offsets(self, points: FloatArray, normals: FloatArray) -> FloatArray:
+    def measure_offsets(
+        self, points: FloatArray, normals: FloatArray, min_offset: float, extension: float = 0
+    ) -> FloatArray:
         """Return the distance along each normal to the first edge that runs across it.
 
-        The distance is negative behind the point, down to -POSITION_ERROR_FEET, and infinite
-        if there is no such edge.
+        The distance is negative behind the point, down to `min_offset`, and infinite if there is
+        no such edge. Edges are lengthened by `extension` at both ends.
         """
         vectors = self.edges[:, 1] - self.edges[:, 0]
         lengths = np.maximum(np.linalg.norm(vectors, axis=1), 1e-9)
@@ -94,8 +94,8 @@ class Road:
         offsets = np.einsum("ped,pd->pe", to_starts, normals) + along_edges * sines
         is_hit = (
             is_parallel
-            & (abs(along_edges - lengths / 2) <= lengths / 2 + _EDGE_EXTENSION_FEET)
-            & (offsets >= -POSITION_ERROR_FEET)
+            & (abs(along_edges - lengths / 2) <= lengths / 2 + extension)
+            & (offsets >= min_offset)
         )
         first_offsets: FloatArray = np.where(is_hit, offsets, np.inf).min(axis=1)
         return first_offsets

@@ -10,7 +10,7 @@ from cornerpost.lookup.lots.sides import Side, join_sides, measure_turn
 
 _MIN_CORNER_DEGREES = 35.0
 # A curve that turns this much within _MAX_ROUNDED_CORNER_FEET is a corner between two sides.
-_MIN_ROUNDED_CORNER_DEGREES = 55.0
+_MIN_ROUNDED_CORNER_DEGREES = 45.0
 _MAX_ROUNDED_CORNER_FEET = 70.0
 _MIN_SIDE_FEET = 6.0
 _MAX_CHAMFER_FEET = 30.0

@@ -13,12 +13,7 @@ from cornerpost.lookup.lots.frontage import (
     score_frontage,
 )
 from cornerpost.lookup.lots.models import LotLineRole
-from cornerpost.lookup.lots.sides import (
-    MAX_ALLEY_WIDTH_FEET,
-    MIN_ALLEY_WIDTH_FEET,
-    Side,
-    measure_turn,
-)
+from cornerpost.lookup.lots.sides import MAX_ALLEY_WIDTH_FEET, Side, measure_turn
 from cornerpost.lookup.lots.surroundings import NEIGHBOR_MARGIN_FEET, Surroundings
 
 _STREET_CENTERLINE_OFFSET_FEET = 30.0
@@ -96,7 +91,7 @@ def _continues_front(
 def _classify_side(
     side: Side, front: Side, surroundings: Surroundings, front_street: Street
 ) -> SideRole:
-    if side.gap < MIN_ALLEY_WIDTH_FEET:
+    if not side.is_open:
         return SideRole("side_rear")
     # A narrow gap can be an alley or a street.
     if side.gap_kind == "narrow" or is_gap_enclosed(side, surroundings):

@@ -56,6 +56,11 @@ class Side:
         return statistics.median_low(self.gaps)
 
     @property
+    def is_open(self) -> bool:
+        """Whether the gap has room for an alley or a street."""
+        return self.gap >= MIN_ALLEY_WIDTH_FEET
+
+    @property
     def gap_kind(self) -> GapKind:
         if self.gap < _MAX_SHARED_GAP_FEET:
             return "shared"

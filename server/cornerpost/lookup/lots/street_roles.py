@@ -1,163 +1,161 @@
 """Assignment of lot line roles from street centerlines."""
 
 import math
-from dataclasses import dataclass
 
 import numpy as np
 import shapely
-from numpy.typing import NDArray
 
 from cornerpost.lookup.addresses import Street, StreetAddress, is_same_street
 from cornerpost.lookup.lots.centerlines import POSITION_ERROR_FEET, Road
 from cornerpost.lookup.lots.projection import FloatArray
+from cornerpost.lookup.lots.road_frontages import (
+    MAX_CENTERLINE_OFFSET_FEET,
+    RoadFrontage,
+    find_road_frontages,
+)
 from cornerpost.lookup.lots.roles import SideRole, assign_roles, is_gap_enclosed
 from cornerpost.lookup.lots.sides import MIN_ALLEY_WIDTH_FEET, Side
 from cornerpost.lookup.lots.surroundings import Surroundings
 
-# Half of a wide right of way, plus the position error.
-_MAX_CENTERLINE_OFFSET_FEET = 90.0
-# Without neighbors, a centerline beyond this could have another lot before it.
-_MAX_UNCONFIRMED_OFFSET_FEET = 60.0
-_MIN_FACING_SHARE = 0.5
-_CROSS_SECTION_OFFSETS_FEET = np.linspace(-POSITION_ERROR_FEET, POSITION_ERROR_FEET, 7)
-_SHARED_SIDE_SAMPLE_COUNT = 3
+# A shorter side of a landlocked lot is a jog.
+_MIN_LANDLOCKED_FRONT_FEET = 10.0
+_MIN_FACING_COSINE = math.cos(math.radians(45))
 
-
-@dataclass(frozen=True)
-class _Frontage:
-    road: Road
-    # The median distance from the side to the centerline.
-    offset: float
+# The street of each front side, by the index of the side.
+_FrontStreets = dict[int, Street | None]
 
 
 def assign_street_roles(
     sides: list[Side], roads: list[Road], surroundings: Surroundings, address: StreetAddress | None
 ) -> list[SideRole]:
     """Return the role of each of `sides`. `roads` are all those around the lot."""
-    frontages = _find_frontages(sides, roads, surroundings)
+    frontages = find_road_frontages(sides, roads, surroundings)
     street = address.street if address else None
     own_roads = [
         road for road in roads if street and road.street and is_same_street(road.street, street)
     ]
-    front_streets = _find_front_streets(sides, frontages, own_roads, street) or {
-        index: role.street
-        for index, role in enumerate(assign_roles(sides, surroundings, address))
-        if role.role == "front"
-    }
-    roles = [
+    front_streets = (
+        dict.fromkeys(_find_frontage_sides(frontages, own_roads), street)
+        or dict.fromkeys(_find_dead_end_sides(sides, frontages, own_roads), street)
+        or _find_only_street(sides, frontages)
+        or _find_numbered_front(sides, surroundings, address)
+        or _find_landlocked_front(sides, own_roads, surroundings, street)
+    )
+    if not front_streets:
+        return [SideRole("unknown")] * len(sides)
+    return [
         SideRole("front", front_streets[index])
         if index in front_streets
         else _classify_side(side, frontages[index], surroundings)
         for index, side in enumerate(sides)
     ]
-    if front_streets:
-        return roles
-    if not own_roads:
-        return [SideRole("unknown")] * len(sides)
-    # A landlocked lot's front is the city's decision. The side toward its street is the likeliest.
-    lines = shapely.geometrycollections([road.lines for road in own_roads])
-    distances = [shapely.distance(shapely.points(side.points), lines).mean() for side in sides]
-    roles[int(np.argmin(distances))] = SideRole("unknown")
-    return roles
 
 
-def _find_frontages(
-    sides: list[Side], roads: list[Road], surroundings: Surroundings
-) -> list[list[_Frontage]]:
-    """Return, for each of `sides`, the roads that run along most of it."""
-    points = np.concatenate([side.points for side in sides])
-    normals = np.concatenate([side.normals for side in sides])
-    split_indexes = np.cumsum([len(side.points) for side in sides[:-1]])
-    outline = shapely.multipoints(points)
-    max_offset = (
-        _MAX_CENTERLINE_OFFSET_FEET if surroundings.records else _MAX_UNCONFIRMED_OFFSET_FEET
-    )
-    frontages: list[list[_Frontage]] = [[] for _ in sides]
-    for road in roads:
-        if road.lines.distance(outline) > max_offset:
-            continue
-        side_offsets = np.split(road.measure_offsets(points, normals), split_indexes)
-        for side, offsets, side_frontages in zip(sides, side_offsets, frontages, strict=True):
-            is_facing = offsets <= np.minimum(np.add(side.gaps, POSITION_ERROR_FEET), max_offset)
-            if is_facing.mean() >= _MIN_FACING_SHARE and (
-                side.gap >= MIN_ALLEY_WIDTH_FEET
-                or _is_road_on_parcels(side, offsets, is_facing, surroundings)
-            ):
-                side_frontages.append(_Frontage(road, float(np.median(offsets[is_facing]))))
-    return frontages
+def _measure_distances(points: FloatArray, roads: list[Road]) -> FloatArray:
+    lines = shapely.geometrycollections([road.lines for road in roads])
+    distances: FloatArray = shapely.distance(shapely.points(points), lines)
+    return distances
 
 
-def _is_road_on_parcels(
-    side: Side, offsets: FloatArray, is_facing: NDArray[np.bool_], surroundings: Surroundings
-) -> bool:
-    """Return whether a centerline near a shared `side` has no open strip to run in.
-
-    Lots extend to the middle of a private way, and of every street in some counties. Otherwise
-    the centerline belongs to a street beyond a narrow neighbor.
-    """
-    indexes = np.flatnonzero(is_facing)
-    samples = [
-        part[len(part) // 2]
-        for part in np.array_split(indexes, _SHARED_SIDE_SAMPLE_COUNT)
-        if len(part)
-    ]
-    covered_count = sum(
-        all(
-            surroundings.is_on_parcel(side.points[index] + side.normals[index] * distance)
-            for distance in offsets[index] + _CROSS_SECTION_OFFSETS_FEET
-        )
-        for index in samples
-    )
-    return covered_count > len(samples) / 2
-
-
-def _find_front_streets(
-    sides: list[Side],
-    frontages: list[list[_Frontage]],
-    own_roads: list[Road],
-    street: Street | None,
-) -> dict[int, Street | None]:
-    """Return the street of each front side, by the index of the side."""
-    front_indexes = [
+def _find_frontage_sides(frontages: list[list[RoadFrontage]], own_roads: list[Road]) -> list[int]:
+    """Return the indexes of the sides along `own_roads`, without one that is behind another."""
+    return [
         index
         for index, side_frontages in enumerate(frontages)
-        if any(frontage.road is road for frontage in side_frontages for road in own_roads)
+        if any(
+            entry.road in own_roads and (entry.is_certain or entry.offset > 0)
+            for entry in side_frontages
+        )
     ]
-    if front_indexes or (front_indexes := _find_dead_end_sides(sides, frontages, own_roads)):
-        return dict.fromkeys(front_indexes, street)
-    # The lot is numbered on a street that it does not touch, or that the map names differently.
-    streets = {
-        index: frontage.road.street
-        for index, side_frontages in enumerate(frontages)
-        for frontage in side_frontages
-        if frontage.road.street and not frontage.road.is_alley
-    }
-    return dict(streets) if len(set(streets.values())) == 1 else {}
 
 
 def _find_dead_end_sides(
-    sides: list[Side], frontages: list[list[_Frontage]], own_roads: list[Road]
+    sides: list[Side], frontages: list[list[RoadFrontage]], own_roads: list[Road]
 ) -> list[int]:
     """Return the index of the side at which one of `own_roads` ends, as in a cul-de-sac."""
     if not own_roads:
         return []
-    lines = shapely.geometrycollections([road.lines for road in own_roads])
     distances = {}
     for index, side in enumerate(sides):
         is_open = np.array(side.gaps) >= MIN_ALLEY_WIDTH_FEET
         if is_open.any() and not frontages[index]:
-            distances[index] = shapely.distance(shapely.points(side.points[is_open]), lines).mean()
-    nearby_indexes = [i for i in distances if distances[i] <= _MAX_CENTERLINE_OFFSET_FEET]
-    return sorted(nearby_indexes, key=distances.__getitem__)[:1]
+            distances[index] = _measure_distances(side.points[is_open], own_roads).mean()
+    indexes = [index for index in distances if distances[index] <= MAX_CENTERLINE_OFFSET_FEET]
+    return sorted(indexes, key=distances.__getitem__)[:1]
 
 
-def _classify_side(side: Side, frontages: list[_Frontage], surroundings: Surroundings) -> SideRole:
+def _find_only_street(sides: list[Side], frontages: list[list[RoadFrontage]]) -> _FrontStreets:
+    """For a lot numbered on a street that it does not touch, or that the map names differently."""
+    streets: _FrontStreets = {
+        index: entry.road.street
+        for index, side in enumerate(sides)
+        for entry in frontages[index]
+        if entry.road.street and not entry.road.is_alley and (side.is_open or entry.is_certain)
+    }
+    return streets if len(set(streets.values())) == 1 else {}
+
+
+def _find_numbered_front(
+    sides: list[Side], surroundings: Surroundings, address: StreetAddress | None
+) -> _FrontStreets:
+    """For a lot whose street is not mapped: the house numbers around it show the front."""
+    roles = assign_roles(sides, surroundings, address)
+    return {index: street for index, (role, street) in enumerate(roles) if role == "front"}
+
+
+def _find_landlocked_front(
+    sides: list[Side], own_roads: list[Road], surroundings: Surroundings, street: Street | None
+) -> _FrontStreets:
+    """Return the side toward `own_roads`. It has a street only if the centerline can reach it."""
+    indexes = [
+        index for index, side in enumerate(sides) if side.length >= _MIN_LANDLOCKED_FRONT_FEET
+    ]
+    if not (indexes and own_roads and surroundings.records):
+        return {}
+    offsets = {index: _measure_parallel_offset(sides[index], own_roads) for index in indexes}
+    distances = {
+        index: _measure_distances(sides[index].points, own_roads).min() for index in indexes
+    }
+    front_index = min(indexes, key=offsets.__getitem__)
+    if math.isinf(offsets[front_index]):
+        # The street ends before the lot, so the front faces back along it.
+        direction = _compute_approach_direction(sides, own_roads)
+        facing = [
+            index for index in indexes if sides[index].normal @ direction > _MIN_FACING_COSINE
+        ]
+        front_index = min(facing or indexes, key=distances.__getitem__)
+    return {front_index: street if distances[front_index] <= POSITION_ERROR_FEET else None}
+
+
+def _measure_parallel_offset(side: Side, roads: list[Road]) -> float:
+    """Return the distance to one of `roads` that passes most of `side`, ahead or behind."""
+    return min(
+        float(np.median(abs(road.measure_offsets(side.points, side.normals, -math.inf))))
+        for road in roads
+    )
+
+
+def _compute_approach_direction(sides: list[Side], roads: list[Road]) -> FloatArray:
+    """Return the unit vector along the edge of `roads` nearest to the lot, away from the lot."""
+    center = np.concatenate([side.points for side in sides]).mean(axis=0)
+    edges = np.concatenate([road.edges for road in roads])
+    edge = edges[shapely.distance(shapely.linestrings(edges), shapely.points(center)).argmin()]
+    near_end, far_end = sorted(edge, key=lambda point: math.dist(point, center))
+    heading = math.atan2(far_end[1] - near_end[1], far_end[0] - near_end[0])
+    return np.array([math.cos(heading), math.sin(heading)])
+
+
+def _classify_side(
+    side: Side, frontages: list[RoadFrontage], surroundings: Surroundings
+) -> SideRole:
     if not surroundings.records:
         return SideRole("unknown")
     named = [entry for entry in frontages if entry.road.street and not entry.road.is_alley]
-    if named:
+    if any(entry.is_certain for entry in named):
         return SideRole("street_side", _choose_street(named, surroundings))
-    if side.gap < MIN_ALLEY_WIDTH_FEET:
+    if named:
+        return SideRole("unknown")
+    if not side.is_open:
         return SideRole("side_rear")
     if side.gap_kind == "narrow" or any(entry.road.is_alley for entry in frontages):
         return SideRole("alley")
@@ -169,11 +167,11 @@ def _classify_side(side: Side, frontages: list[_Frontage], surroundings: Surroun
     return SideRole("unknown")
 
 
-def _choose_street(frontages: list[_Frontage], surroundings: Surroundings) -> Street | None:
+def _choose_street(frontages: list[RoadFrontage], surroundings: Surroundings) -> Street | None:
     """Return the nearest street. Of two names for one line, prefer that of nearby addresses."""
     names = {address.street.name for address in surroundings.addresses if address}
 
-    def rank_frontage(frontage: _Frontage) -> tuple[int, bool]:
+    def rank_frontage(frontage: RoadFrontage) -> tuple[int, bool]:
         street = frontage.road.street
         return round(abs(frontage.offset)), not (street and street.name in names)
 

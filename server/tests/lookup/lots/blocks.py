@@ -10,6 +10,7 @@ from cornerpost.upstream.models import ParcelRecord, StreetRecord
 
 PLANE = LocalPlane(42.38, -82.93)
 LOT = box(0, 0, 50, 120)
+INTERIOR_ROLES = ["front", "side_rear", "side_rear", "side_rear"]
 
 
 def create_rings(shape):

@@ -7,6 +7,7 @@ from cornerpost.lookup.lots import describe_lot
 from tests.lookup.lots.blocks import (
     CORNER_BLOCK,
     INTERIOR_BLOCK,
+    INTERIOR_ROLES,
     LOT,
     MAIN_STREET,
     OPPOSITE_ROW,
@@ -18,7 +19,6 @@ from tests.lookup.lots.blocks import (
     list_roles,
 )
 
-INTERIOR_ROLES = ["front", "side_rear", "side_rear", "side_rear"]
 CORNER_ROLES = ["front", "street_side", "side_rear", "side_rear"]
 NARROW_GAP_ROLES = ["front", "side_rear", "unknown", "side_rear"]
 

@@ -1,12 +1,16 @@
 import pytest
-from shapely import MultiPolygon, affinity, box
+from shapely import MultiPolygon, Polygon, affinity, box
 
+from cornerpost.lookup.lots import describe_lot
 from tests.lookup.lots.blocks import (
     CORNER_BLOCK,
     INTERIOR_BLOCK,
+    INTERIOR_ROLES,
     LOT,
     MAIN_STREET,
     OPPOSITE_ROW,
+    create_address,
+    create_record,
     create_row,
     create_street,
     describe_shape,
@@ -15,11 +19,13 @@ from tests.lookup.lots.blocks import (
     project_polygon,
 )
 
-INTERIOR_ROLES = ["front", "side_rear", "side_rear", "side_rear"]
 ALLEY_ROLES = ["front", "side_rear", "alley", "side_rear"]
 MAIN = create_street("Main St", (-900, -30), (900, -30))
 # A gap of 20 ft runs behind the lot, from y = 120 to y = 140.
 NARROW_GAP_BLOCK = MAIN_STREET | create_row("ELM", 95, -150, 140, 7)
+
+REAR_LOT = box(0, 70, 50, 120)
+REAR_LOT_BLOCK = INTERIOR_BLOCK | {"100A MAIN": box(0, 0, 50, 70)}
 
 
 def describe_line(neighbors, streets, x, y):
@@ -121,12 +127,61 @@ def test_centerlines_are_clipped_around_the_lot():
     assert bounds == pytest.approx((-200, -30, 250, -30), abs=0.1)
 
 
-def test_landlocked_lot_leaves_the_side_toward_its_street_unknown():
-    shape, neighbors = box(0, 70, 50, 120), INTERIOR_BLOCK | {"100A MAIN": box(0, 0, 50, 70)}
-    assert list_roles(describe_shape(shape, neighbors, streets=[MAIN])) == [
-        "unknown",
-        *["side_rear"] * 3,
-    ]
+def test_landlocked_lot_has_an_unnamed_front_toward_its_street():
+    lot = describe_shape(REAR_LOT, REAR_LOT_BLOCK, streets=[MAIN])
+    assert list_roles(lot) == INTERIOR_ROLES
+    assert find_lot_line(lot, 25, 70).street_name is None
+
+
+def test_landlocked_lot_without_neighbors_has_no_front():
+    lot = describe_lot(create_record("100 MAIN", REAR_LOT), create_address(), [], [], [MAIN])
+    assert list_roles(lot) == ["unknown"] * 4
+
+
+@pytest.mark.parametrize("x", [25, 60], ids=["at the lot", "beside the lot"])
+def test_private_way_that_ends_near_a_landlocked_lot_gives_its_front(x):
+    streets = [create_street("Main St", (x, -300), (x, 75))]
+    line = find_lot_line(describe_shape(REAR_LOT, REAR_LOT_BLOCK, streets=streets), 25, 70)
+    assert (line.role, line.street_name) == ("front", "Main St")
+
+
+def test_private_way_across_the_lot_gives_the_nearer_parallel_side():
+    streets = [create_street("Main St", (-300, 90), (300, 90))]
+    neighbors = INTERIOR_BLOCK | create_row("OAK", 95, -150, -120, 7)
+    lot = describe_shape(LOT, neighbors, streets=streets)
+    assert list_roles(lot) == ["side_rear", "side_rear", "front", "side_rear"]
+
+
+@pytest.mark.parametrize(
+    ("y", "expected_role"),
+    [(100, "street_side"), (130, "street_side"), (140, "unknown"), (150, "side_rear")],
+)
+def test_private_way_is_a_street_side_only_near_the_lot_line(y, expected_role):
+    streets = [MAIN, create_street("Elm Pl", (-300, y), (300, y))]
+    assert describe_line(INTERIOR_BLOCK, streets, 25, 120)[0] == expected_role
+
+
+def test_private_way_inside_a_narrow_lot_is_a_street_side_on_the_nearer_side_only():
+    shape, neighbors = box(0, 0, 35, 120), INTERIOR_BLOCK | {"102 MAIN": box(35, 0, 100, 120)}
+    streets = [MAIN, create_street("Oak Pl", (22, -30), (22, 120))]
+    lot = describe_shape(shape, neighbors, streets=streets)
+    assert list_roles(lot) == ["front", "street_side", "side_rear", "unknown"]
+
+
+def test_street_that_ends_across_from_a_shallow_lot_is_not_a_street_side():
+    shape, neighbors = box(0, 0, 50, 25), INTERIOR_BLOCK | {"100R MAIN": box(0, 25, 50, 120)}
+    streets = [MAIN, create_street("Oak Ave", (50, -300), (50, 5))]
+    assert list_roles(describe_shape(shape, neighbors, streets=streets)) == INTERIOR_ROLES
+
+
+def test_rounded_obtuse_corner_separates_the_front_from_the_street_side():
+    shape = Polygon([(0, 0), (50, 0), (58, 4), (110, 66), (110, 120), (0, 120)])
+    streets = [MAIN, create_street("Oak Ave", (65, -30), (200, 131))]
+    lot = describe_shape(shape, OPPOSITE_ROW, streets=streets)
+    assert (find_lot_line(lot, 25, 0).role, find_lot_line(lot, 84, 35).role) == (
+        "front",
+        "street_side",
+    )
 
 
 def test_narrow_strip_to_the_street_is_the_whole_front():
