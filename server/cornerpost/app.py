@@ -21,7 +21,7 @@ from cornerpost.upstream.client import create_http_client, create_live_transport
 
 # The event loop releases the GIL at every socket call, and waits up to this long to get it back
 # from a thread that parses or does geometry. Python's default is 5 ms.
-GIL_SWITCH_INTERVAL_SECONDS = 0.0005
+GIL_SWITCH_INTERVAL_SECONDS = 0.0001
 # Net container allocations between collections. At Python 3.11's default of 700, the vertices of
 # one large response trigger full collections, each of which holds the GIL for up to 50 ms.
 GC_ALLOCATION_THRESHOLD = 10_000

@@ -1,5 +1,6 @@
 """Client for the `query` operation of ArcGIS REST layers."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
 from typing import Annotated, Generic, TypeVar
@@ -7,12 +8,17 @@ from typing import Annotated, Generic, TypeVar
 import httpx2
 from pydantic import BaseModel, ConfigDict, Field
 
-from cornerpost.upstream.arcgis_response import Feature, GeometryType, parse_query_page
+from cornerpost.upstream.arcgis_response import (
+    MAX_ROW_COUNT,
+    Feature,
+    GeometryType,
+    parse_query_page,
+)
 from cornerpost.upstream.client import UpstreamError, fetch_parsed
 from cornerpost.upstream.models import Envelope, ParcelRecord, StreetRecord
 
 MAX_PAGE_COUNT = 4
-# No further page is requested once the rows have this many vertices.
+# No further page is requested once the rows have this many vertices, or number MAX_ROW_COUNT.
 MAX_PAGED_VERTEX_COUNT = 20_000
 # MAF/TIGER feature class codes.
 ALLEY_CLASS = "S1730"
@@ -55,6 +61,15 @@ class QueryResult(Generic[Record]):
     is_complete: bool
 
 
+@dataclass(frozen=True)
+class RecordPage(Generic[Record]):
+    records: list[Record]
+    # Includes the rows that gave no record.
+    row_count: int
+    vertex_count: int
+    is_truncated: bool
+
+
 def build_where_clause(layer: Layer, house_number: int | None) -> str:
     """Select a superset of the rows with `house_number`, or every row if it is None.
 
@@ -89,80 +104,94 @@ def build_query_parameters(
     return {name: value for name, value in parameters.items() if value}
 
 
-def create_record(layer: Layer, feature: Feature) -> ParcelRecord:
+def create_parcel_record(layer: Layer, feature: Feature) -> ParcelRecord:
     parcel_id = feature.get_text(layer.parcel_id_field)
     site_address = " ".join(filter(None, map(feature.get_text, layer.site_address_fields)))
     return ParcelRecord(parcel_id or None, site_address or None, feature.parts)
 
 
-def count_vertices(features: list[Feature]) -> int:
-    return sum(len(part) for feature in features for part in feature.parts)
+def create_street_record(layer: Layer, feature: Feature) -> StreetRecord | None:
+    street_class = feature.get_text(layer.street_class_field)
+    if street_class in NON_STREET_CLASSES:
+        return None
+    name = feature.get_text(layer.street_name_field)
+    return StreetRecord(name or None, street_class == ALLEY_CLASS, feature.parts)
 
 
-async def fetch_features(
+def parse_record_page(
+    body: bytes, geometry_type: GeometryType, create_record: Callable[[Feature], Record | None]
+) -> RecordPage[Record]:
+    """Do all the work per row here, because a large body is parsed off the event loop."""
+    page = parse_query_page(body, geometry_type)
+    features = [feature for feature in page.features if feature.parts]
+    return RecordPage(
+        records=[record for feature in features if (record := create_record(feature))],
+        row_count=len(page.features),
+        vertex_count=sum(len(part) for feature in features for part in feature.parts),
+        is_truncated=page.is_truncated,
+    )
+
+
+def can_fetch_next_page(pages: list[RecordPage[Record]]) -> bool:
+    return (
+        pages[-1].is_truncated
+        and len(pages) < MAX_PAGE_COUNT
+        and sum(page.row_count for page in pages) < MAX_ROW_COUNT
+        and sum(page.vertex_count for page in pages) < MAX_PAGED_VERTEX_COUNT
+    )
+
+
+async def fetch_records(
     client: httpx2.AsyncClient,
     layer: Layer,
-    parameters: dict[str, str],
-    geometry_type: GeometryType,
-) -> QueryResult[Feature]:
+    envelope: Envelope,
+    house_number: int | None,
+    parse_page: Callable[[bytes], RecordPage[Record]],
+) -> QueryResult[Record]:
     """Read the pages of a query, or raise UpstreamError.
 
     Some layers reject paging parameters, so resultOffset follows only a truncated page and
     resultRecordCount is never sent.
     """
     url = f"{layer.url}/query"
-    parse_page = partial(parse_query_page, geometry_type=geometry_type)
-    page = await fetch_parsed(client, url, parameters, parse_page)
-    features = list(page.features)
-    for _ in range(MAX_PAGE_COUNT - 1):
-        if not page.is_truncated or count_vertices(features) >= MAX_PAGED_VERTEX_COUNT:
-            break
-        page_parameters = {**parameters, "resultOffset": str(len(features))}
+    parameters = build_query_parameters(layer, envelope, house_number)
+    pages = [await fetch_parsed(client, url, parameters, parse_page)]
+    while can_fetch_next_page(pages):
+        offset = {"resultOffset": str(sum(page.row_count for page in pages))}
         try:
-            next_page = await fetch_parsed(client, url, page_parameters, parse_page)
+            next_page = await fetch_parsed(client, url, parameters | offset, parse_page)
         except UpstreamError:
             break  # The layer rejects resultOffset.
-        if next_page.features == page.features:
+        if next_page == pages[-1]:
             break  # The layer ignores resultOffset.
-        page = next_page
-        features += page.features
-    if page.is_truncated and not features:
+        pages.append(next_page)
+    has_rows = any(page.row_count for page in pages)
+    if pages[-1].is_truncated and not has_rows:
         raise UpstreamError("truncated response has no rows")
-    return QueryResult(features, is_complete=not page.is_truncated)
-
-
-def require_geometry(features: list[Feature]) -> None:
-    """A layer that withholds its shapes must not read as "nothing nearby"."""
-    if features and not any(feature.parts for feature in features):
+    # A layer that withholds its shapes must not read as "nothing nearby".
+    if house_number is None and has_rows and not any(page.vertex_count for page in pages):
         raise UpstreamError("no row has a geometry")
+    records = [record for page in pages for record in page.records]
+    return QueryResult(records, is_complete=not pages[-1].is_truncated)
 
 
 async def query_layer(
     client: httpx2.AsyncClient, layer: Layer, envelope: Envelope, house_number: int | None = None
 ) -> QueryResult[ParcelRecord]:
     """Return the polygons of `layer` that intersect `envelope`, or raise UpstreamError."""
-    parameters = build_query_parameters(layer, envelope, house_number)
-    result = await fetch_features(client, layer, parameters, "esriGeometryPolygon")
-    if house_number is None:
-        require_geometry(result.records)
-    records = [create_record(layer, feature) for feature in result.records if feature.parts]
-    return QueryResult(records, result.is_complete)
+
+    def parse_page(body: bytes) -> RecordPage[ParcelRecord]:
+        return parse_record_page(body, "esriGeometryPolygon", partial(create_parcel_record, layer))
+
+    return await fetch_records(client, layer, envelope, house_number, parse_page)
 
 
 async def query_streets(
     client: httpx2.AsyncClient, layer: Layer, envelope: Envelope
 ) -> QueryResult[StreetRecord]:
     """Return the streets and alleys of `layer` that cross `envelope`, or raise UpstreamError."""
-    parameters = build_query_parameters(layer, envelope, house_number=None)
-    result = await fetch_features(client, layer, parameters, "esriGeometryPolyline")
-    require_geometry(result.records)
-    records = [
-        StreetRecord(
-            feature.get_text(layer.street_name_field) or None,
-            street_class == ALLEY_CLASS,
-            feature.parts,
-        )
-        for feature in result.records
-        if (street_class := feature.get_text(layer.street_class_field)) not in NON_STREET_CLASSES
-    ]
-    return QueryResult(records, result.is_complete)
+
+    def parse_page(body: bytes) -> RecordPage[StreetRecord]:
+        return parse_record_page(body, "esriGeometryPolyline", partial(create_street_record, layer))
+
+    return await fetch_records(client, layer, envelope, None, parse_page)

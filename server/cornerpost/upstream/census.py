@@ -43,7 +43,10 @@ class MatchBody(BaseModel):
         validation_alias=AliasPath("geographies", "Counties", 0, "GEOID"), pattern=r"^[0-9]{5}$"
     )
     places: list[PlaceBody] = Field(
-        default=[], validation_alias=AliasPath("geographies", "Incorporated Places")
+        default=[],
+        validation_alias=AliasPath("geographies", "Incorporated Places"),
+        # Without it, every invalid row produces an error object.
+        fail_fast=True,
     )
 
 

@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import ssl
+from collections import defaultdict
 from collections.abc import AsyncIterator, Callable, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, asynccontextmanager
@@ -11,12 +12,14 @@ from urllib.parse import urlencode
 
 import httpx2
 
-from cornerpost.upstream.connection_pool import ConnectionPool
-
 RETRY_DELAY_SECONDS = 0.1
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_REDIRECT_COUNT = 5
-# After decompression.
+# Per host. A pool polls every idle socket on each request, so idle connections cost CPU time.
+CONNECTION_LIMITS = httpx2.Limits(
+    max_connections=150, max_keepalive_connections=12, keepalive_expiry=55
+)
+# Before and after decompression.
 MAX_BODY_BYTES = 2_000_000
 # Parsing costs time and memory per JSON value, and these delimiters bound the number of values.
 MAX_DELIMITER_COUNTS = {b"{": 16_000, b"[": 45_000, b",": 130_000}
@@ -40,8 +43,49 @@ class TransientUpstreamError(UpstreamError):
     """A failure that may not recur, such as a reset connection or an overloaded server."""
 
 
+class PerHostTransport(httpx2.AsyncBaseTransport):
+    """Uses one httpx2 pool per host, so that an unresponsive host cannot block another."""
+
+    def __init__(self) -> None:
+        ssl_context = httpx2.create_ssl_context()
+        self._transports_by_host: dict[str, httpx2.AsyncHTTPTransport] = defaultdict(
+            lambda: httpx2.AsyncHTTPTransport(verify=ssl_context, limits=CONNECTION_LIMITS)
+        )
+
+    async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
+        return await self._transports_by_host[request.url.host].handle_async_request(request)
+
+    async def aclose(self) -> None:
+        for transport in self._transports_by_host.values():
+            await transport.aclose()
+
+
+class BoundedStream(httpx2.AsyncByteStream):
+    """A raw response body that is limited to MAX_BODY_BYTES, and yields after every chunk."""
+
+    def __init__(self, stream: httpx2.AsyncByteStream) -> None:
+        self._stream = stream
+
+    async def __aiter__(self) -> AsyncIterator[bytes]:
+        byte_count = 0
+        async for chunk in self._stream:
+            byte_count += len(chunk)
+            check_body_size(byte_count)
+            yield chunk
+            # One socket read can hold 10,000 chunks, and httpx2 parses them without suspending.
+            await asyncio.sleep(0)
+
+    async def aclose(self) -> None:
+        await self._stream.aclose()
+
+
+def check_body_size(byte_count: int) -> None:
+    if byte_count > MAX_BODY_BYTES:
+        raise UpstreamError(f"body exceeds {MAX_BODY_BYTES} bytes")
+
+
 def create_live_transport() -> httpx2.AsyncBaseTransport:
-    return ConnectionPool()
+    return PerHostTransport()
 
 
 def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClient:
@@ -87,11 +131,12 @@ async def open_response(
 
 async def read_json_body(response: httpx2.Response) -> bytes:
     """Return the decoded body, or raise UpstreamError if it is HTML or exceeds a limit."""
+    assert isinstance(response.stream, httpx2.AsyncByteStream)
+    response.stream = BoundedStream(response.stream)
     body = bytearray()
     async for chunk in response.aiter_bytes():
         body += chunk
-        if len(body) > MAX_BODY_BYTES:
-            raise UpstreamError(f"body exceeds {MAX_BODY_BYTES} bytes")
+        check_body_size(len(body))
     if body.lstrip().startswith(b"<"):
         raise TransientUpstreamError(
             "HTML page inside HTTP 200: a firewall may be blocking this host. "

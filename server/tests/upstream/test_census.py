@@ -3,8 +3,14 @@ import json
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from pydantic import ValidationError
 
-from cornerpost.upstream.census import AddressMatch, geocode_address, parse_geocoder_body
+from cornerpost.upstream.census import (
+    AddressMatch,
+    GeocoderBody,
+    geocode_address,
+    parse_geocoder_body,
+)
 from cornerpost.upstream.client import UpstreamError, create_http_client
 from tests.support.upstream import GEOCODER
 
@@ -35,6 +41,13 @@ def test_failure_of_an_unused_layer_is_ignored():
     body = build_body({"County Subdivisions": [{"status": "Layer query encountered an error"}]})
 
     assert parse_geocoder_body(body)[0].county_geoid == "08031"
+
+
+def test_validation_stops_at_the_first_invalid_place():
+    with pytest.raises(ValidationError) as raised:
+        GeocoderBody.model_validate_json(build_body({"Incorporated Places": [0, 0]}))
+
+    assert raised.value.error_count() == 1
 
 
 @given(st.binary(max_size=60))

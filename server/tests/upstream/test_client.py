@@ -1,3 +1,4 @@
+import asyncio
 import gzip
 import json
 
@@ -37,6 +38,28 @@ async def test_body_limit_applies_after_decompression():
 
     with pytest.raises(UpstreamError, match="exceeds"):
         await fetch_json(lambda _: response)
+
+
+async def test_body_limit_applies_to_bytes_after_the_gzip_stream():
+    stream = httpx2.ByteStream(gzip.compress(b"1") + bytes(MAX_BODY_BYTES))
+    response = httpx2.Response(200, headers={"Content-Encoding": "gzip"}, stream=stream)
+
+    with pytest.raises(UpstreamError, match="exceeds"):
+        await fetch_json(lambda _: response)
+
+
+async def test_other_tasks_run_between_chunks():
+    events = []
+
+    async def generate_chunks():
+        asyncio.get_running_loop().call_soon(events.append, "other task")
+        yield b"1"
+        events.append("second chunk")
+        yield b"2"
+
+    await fetch_json(lambda _: httpx2.Response(200, content=generate_chunks()))
+
+    assert events == ["other task", "second chunk"]
 
 
 @pytest.mark.parametrize("body", [[{}] * 30_000, [[]] * 110_000, [0] * 300_000], ids=len)

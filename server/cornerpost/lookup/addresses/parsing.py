@@ -23,6 +23,8 @@ _WORD = re.compile(r"#|\w[\w'/-]*")
 _ZIP_CODE = re.compile(r"[0-9]{5}(?:-?[0-9]{4}|-)?")
 _UNIT_PART = re.compile(r"[0-9]/[0-9]|[0-9]+|[A-Z]+")
 _DETACHED_NUMBER_SUFFIXES = frozenset("ABCD")
+# Parsing takes time in proportion to the square of the word count.
+_MAX_STREET_LINE_WORD_COUNT = 20
 
 
 @dataclass(frozen=True, slots=True)
@@ -73,7 +75,7 @@ def parse_address(text: str, locality: Locality) -> StreetAddress | None:
         return None
     number, suffix, remainder = parts
     words = _extract_street_line(remainder, locality)
-    if not words:
+    if not 0 < len(words) <= _MAX_STREET_LINE_WORD_COUNT:
         return None
     street_words, unit_words = split_unit(words)
     if not suffix and _starts_with_number_suffix(street_words):

@@ -1,6 +1,8 @@
 """Choice of a lot's house, garages and sheds from building footprints."""
 
+from bisect import bisect_right
 from collections.abc import Sequence
+from itertools import accumulate
 
 import shapely
 from shapely import Polygon
@@ -14,7 +16,8 @@ from cornerpost.upstream.models import Rings
 _MAX_BUILDING_COUNT = 8
 # Clipping can take time and memory in proportion to the square of a footprint's vertex count.
 _MAX_FOOTPRINT_VERTEX_COUNT = 200
-_MAX_FOOTPRINT_COUNT = 500
+# For all footprints together.
+_MAX_RING_COUNT = 500
 _MIN_SHED_SQUARE_FEET = 30.0
 _MIN_GARAGE_SQUARE_FEET = 200.0
 _MIN_HOUSE_SQUARE_FEET = 450.0
@@ -29,9 +32,10 @@ def select_buildings(
     footprints: Sequence[Rings], lot: Polygon, front: Side | None, plane: LocalPlane
 ) -> list[Building]:
     """Return the buildings on `lot`: the house first, then the others by decreasing area."""
+    footprint_count = bisect_right(list(accumulate(map(len, footprints))), _MAX_RING_COUNT)
     on_lot = [
         part
-        for rings in footprints[:_MAX_FOOTPRINT_COUNT]
+        for rings in footprints[:footprint_count]
         for footprint in build_polygons(rings, plane)
         if shapely.get_num_coordinates(footprint) <= _MAX_FOOTPRINT_VERTEX_COUNT
         for part in _clip_footprint(footprint, lot)

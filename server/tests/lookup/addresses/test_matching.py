@@ -70,6 +70,12 @@ def test_street_type_that_equals_the_state_is_kept():
     assert find_matches("12 OAK ST", ["12 OAK CT 06101"], city="HARTFORD, CT, 06101") == []
 
 
+@pytest.mark.parametrize(("word_count", "expected_match_count"), [(20, 1), (21, 0)])
+def test_street_line_has_at_most_20_words(word_count, expected_match_count):
+    site_address = "12 OAK ST" + " 1" * (word_count - 2)
+    assert len(find_matches("12 OAK ST", [site_address])) == expected_match_count
+
+
 def test_street_named_after_the_city_is_kept():
     assert find_matches("12 OLD RD", ["12 OLD SAINT PAUL RD"]) == []
 

@@ -1,5 +1,5 @@
 import pytest
-from shapely import box
+from shapely import MultiPolygon, box
 
 from tests.lookup.lots.blocks import INTERIOR_BLOCK, LOT, describe_shape, project_polygon
 
@@ -46,3 +46,8 @@ def test_row_building_is_clipped_to_the_lot():
 
 def test_repeated_footprint_is_one_building():
     assert list_buildings([HOUSE, HOUSE]) == [("house", HOUSE)]
+
+
+def test_footprints_past_500_rings_are_ignored():
+    distant_parts = MultiPolygon([box(x, 500, x + 5, 505) for x in range(0, 4990, 10)])
+    assert list_buildings([HOUSE, distant_parts, GARAGE]) == [("house", HOUSE)]
