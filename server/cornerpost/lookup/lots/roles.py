@@ -6,7 +6,7 @@ from typing import NamedTuple
 import numpy as np
 
 from cornerpost.lookup.addresses import Street, StreetAddress
-from cornerpost.lookup.lots.frontage import (
+from cornerpost.lookup.lots.fronting_lots import (
     find_fronting_lots,
     has_facing_lot,
     identify_street,

@@ -1,6 +1,7 @@
 """Assignment of lot line roles from street centerlines."""
 
 import math
+from itertools import product
 
 import numpy as np
 import shapely
@@ -14,7 +15,7 @@ from cornerpost.lookup.lots.road_frontages import (
     find_road_frontages,
 )
 from cornerpost.lookup.lots.roles import SideRole, assign_roles, is_gap_enclosed
-from cornerpost.lookup.lots.sides import MIN_ALLEY_WIDTH_FEET, Side
+from cornerpost.lookup.lots.sides import MIN_ALLEY_WIDTH_FEET, Side, measure_turn
 from cornerpost.lookup.lots.surroundings import Surroundings
 
 # A shorter side of a landlocked lot is a jog.
@@ -34,15 +35,19 @@ def assign_street_roles(
     own_roads = [
         road for road in roads if street and road.street and is_same_street(road.street, street)
     ]
+    own_street_indexes = _find_frontage_sides(frontages, own_roads) or _find_dead_end_sides(
+        sides, frontages, own_roads
+    )
+    own_streets: _FrontStreets = dict.fromkeys(own_street_indexes, street)
     front_streets = (
-        dict.fromkeys(_find_frontage_sides(frontages, own_roads), street)
-        or dict.fromkeys(_find_dead_end_sides(sides, frontages, own_roads), street)
+        own_streets
         or _find_only_street(sides, frontages)
         or _find_numbered_front(sides, surroundings, address)
         or _find_landlocked_front(sides, own_roads, surroundings, street)
     )
     if not front_streets:
         return [SideRole("unknown")] * len(sides)
+    front_streets = _extend_along_turnaround(front_streets, sides, frontages)
     return [
         SideRole("front", front_streets[index])
         if index in front_streets
@@ -51,10 +56,8 @@ def assign_street_roles(
     ]
 
 
-def _measure_distances(points: FloatArray, roads: list[Road]) -> FloatArray:
-    lines = shapely.geometrycollections([road.lines for road in roads])
-    distances: FloatArray = shapely.distance(shapely.points(points), lines)
-    return distances
+def _collect_lines(roads: list[Road]) -> shapely.Geometry:
+    return shapely.geometrycollections([road.lines for road in roads])
 
 
 def _find_frontage_sides(frontages: list[list[RoadFrontage]], own_roads: list[Road]) -> list[int]:
@@ -75,13 +78,37 @@ def _find_dead_end_sides(
     """Return the index of the side at which one of `own_roads` ends, as in a cul-de-sac."""
     if not own_roads:
         return []
-    distances = {}
+    lines = _collect_lines(own_roads)
+    ranks = {}
     for index, side in enumerate(sides):
         is_open = np.array(side.gaps) >= MIN_ALLEY_WIDTH_FEET
-        if is_open.any() and not frontages[index]:
-            distances[index] = _measure_distances(side.points[is_open], own_roads).mean()
-    indexes = [index for index in distances if distances[index] <= MAX_CENTERLINE_OFFSET_FEET]
-    return sorted(indexes, key=distances.__getitem__)[:1]
+        if frontages[index] or not is_open.any():
+            continue
+        opening = side.points[is_open].mean(axis=0)
+        to_road = shapely.get_coordinates(shapely.shortest_line(shapely.points(opening), lines))[1]
+        to_road -= opening
+        distance = math.hypot(*to_road)
+        is_behind = to_road @ side.normal < -POSITION_ERROR_FEET
+        if distance <= MAX_CENTERLINE_OFFSET_FEET and not is_behind:
+            # A side that is mostly shared must be clearly nearer than an open one.
+            ranks[index] = distance + (0 if side.is_open else POSITION_ERROR_FEET)
+    return sorted(ranks, key=ranks.__getitem__)[:1]
+
+
+def _extend_along_turnaround(
+    front_streets: _FrontStreets, sides: list[Side], frontages: list[list[RoadFrontage]]
+) -> _FrontStreets:
+    """Add the open sides with no road of their own that follow a front around concave corners."""
+    extended = dict(front_streets)
+    for front_index, step in product(front_streets, (-1, 1)):
+        previous = front_index
+        while (index := (previous + step) % len(sides)) not in extended:
+            is_concave = measure_turn(sides[previous], sides[index]) * step < 0
+            if frontages[index] or not (is_concave and sides[index].is_open):
+                break
+            extended[index] = front_streets[front_index]
+            previous = index
+    return extended
 
 
 def _find_only_street(sides: list[Side], frontages: list[list[RoadFrontage]]) -> _FrontStreets:
@@ -113,8 +140,9 @@ def _find_landlocked_front(
     if not (indexes and own_roads and surroundings.records):
         return {}
     offsets = {index: _measure_parallel_offset(sides[index], own_roads) for index in indexes}
+    lines = _collect_lines(own_roads)
     distances = {
-        index: _measure_distances(sides[index].points, own_roads).min() for index in indexes
+        index: lines.distance(shapely.multipoints(sides[index].points)) for index in indexes
     }
     front_index = min(indexes, key=offsets.__getitem__)
     if math.isinf(offsets[front_index]):

@@ -50,7 +50,7 @@ class Surroundings:
         sizes = np.array([sum(map(len, record.rings)) for record in self.records], dtype=np.intp)
         self._first_edge_indexes = sizes.cumsum() - sizes
         self._record_indexes = np.repeat(np.arange(len(sizes)), sizes)
-        self._is_ignored = self._test_containment(lot_point)
+        self._is_ignored = self._compute_containment_mask(lot_point)
         unnumbered_indexes = [
             index
             for index, record in enumerate(self.records)
@@ -103,9 +103,9 @@ class Surroundings:
         )
 
     def is_on_parcel(self, point: FloatArray) -> bool:
-        return bool(self._test_containment(point).any())
+        return bool(self._compute_containment_mask(point).any())
 
-    def _test_containment(self, point: FloatArray) -> NDArray[np.bool_]:
+    def _compute_containment_mask(self, point: FloatArray) -> NDArray[np.bool_]:
         """Return whether each record contains `point`, by the even-odd rule."""
         _, records, _ = self._find_crossings(point[np.newaxis], np.array([[1.0, 0.0]]))
         return (np.bincount(records, minlength=len(self.records)) % 2).astype(np.bool_)

@@ -96,6 +96,20 @@ def test_street_that_ends_at_the_lot_gives_its_front():
     assert list_roles(describe_shape(LOT, INTERIOR_BLOCK, streets=streets)) == INTERIOR_ROLES
 
 
+def test_opening_that_faces_away_from_a_dead_end_is_not_the_front():
+    shape = box(0, 0, 50, 60)
+    neighbors = INTERIOR_BLOCK | {"1 OAK": box(-150, -120, 200, 0), "2 OAK": box(0, 60, 35, 120)}
+    streets = [create_street("Main St", (25, -300), (25, 10))]
+    assert find_lot_line(describe_shape(shape, neighbors, streets=streets), 25, 0).role == "front"
+
+
+def test_side_on_a_turnaround_is_part_of_the_front():
+    shape = LOT - box(25, 0, 50, 25)
+    streets = [create_street("Main St", (-300, -30), (300, -30))]
+    lot = describe_shape(shape, INTERIOR_BLOCK, streets=streets)
+    assert {find_lot_line(lot, *point).role for point in [(12, 0), (25, 12), (37, 25)]} == {"front"}
+
+
 def test_only_street_is_the_front_whatever_its_name():
     streets = [create_street("State Hwy 9", (-300, -30), (300, -30))]
     assert describe_line(INTERIOR_BLOCK, streets, 25, 0) == ("front", "State Hwy 9")
