@@ -1,4 +1,4 @@
-"""One-line reports of the mistakes that an operator can make before the server starts."""
+"""One-line reports of the configuration errors that prevent the server from starting."""
 
 import sys
 from collections.abc import Iterator

@@ -69,7 +69,7 @@ def read_definition(path: Path, model: type[Definition]) -> Definition:
 
 
 def read_definitions(directory: Path, model: type[Definition]) -> list[Definition]:
-    """Read every file in `directory`, and report the mistakes of all of them together."""
+    """Read every file in `directory`, and report the errors of all of them together."""
     # Every visible file is read, so a misspelled extension cannot drop a city unnoticed.
     paths = sorted(directory.glob("[!.]*"))
     if not paths:

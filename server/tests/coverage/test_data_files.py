@@ -78,7 +78,7 @@ def test_invalid_file_is_rejected_with_its_cause(
         read_coverage_data(data_directory)
 
 
-def test_mistakes_in_several_files_are_reported_together(data_directory):
+def test_errors_in_several_files_are_reported_together(data_directory):
     for relative_path in (CITY_PATH, CLAUSE_PATH):
         (data_directory / relative_path).write_text("[]")
 

@@ -16,20 +16,28 @@ from tests.support.upstream import (
 UNMATCHED_ADDRESS = "150 Sample St, Grosse Pointe Park, MI"
 
 
-def test_match_includes_everything_a_job_needs_offline(client):
+def test_match_returns_the_formatted_address_as_unchanged(client):
     body = post_lookup(client).json()
 
     assert body["matchedAddress"] == "100 Sample St, Grosse Pointe Park, MI 48230"
     assert body["addressChanged"] is False
-    assert body["city"] == client.get("/cities/gp-park-mi").json()
-    assert body["parcel"]["sourceOfficeName"] == "Wayne County GIS"
-    assert "SEMCOG" in body["parcel"]["buildingCredit"]
 
 
-def test_untidy_input_gives_the_same_response(client):
-    untidy_address = "  100  sample street\nGrosse Pointe Park, mi, USA "
+def test_match_includes_the_whole_city(client):
+    assert post_lookup(client).json()["city"] == client.get("/cities/gp-park-mi").json()
 
-    assert post_lookup(client, untidy_address).json() == post_lookup(client).json()
+
+def test_match_credits_its_parcel_and_building_sources(client):
+    parcel = post_lookup(client).json()["parcel"]
+
+    assert parcel["sourceOfficeName"] == "Wayne County GIS"
+    assert "SEMCOG" in parcel["buildingCredit"]
+
+
+def test_case_whitespace_and_country_do_not_change_the_response(client):
+    typed_address = "  100  sample street\nGrosse Pointe Park, mi, USA "
+
+    assert post_lookup(client, typed_address).json() == post_lookup(client).json()
 
 
 def test_rewritten_street_is_flagged(client):
@@ -184,7 +192,12 @@ def test_lots_with_one_address_differ_in_parcel_id(client, upstream):
 
     assert first["siteAddress"] == second["siteAddress"]
     assert first["parcelId"] != second["parcelId"]
-    assert first["areaSquareFeet"] == pytest.approx(7200, abs=5)
+
+
+def test_candidate_has_its_area(client):
+    candidate = post_lookup(client, listCandidates=True).json()["parcelCandidates"][0]
+
+    assert candidate["areaSquareFeet"] == pytest.approx(7200, abs=5)
 
 
 def test_match_in_another_state_is_flagged(client):

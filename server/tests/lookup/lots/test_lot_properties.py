@@ -18,22 +18,34 @@ from tests.lookup.lots.blocks import (
 STREETS = [create_street("Main St", (-300, -30), (300, -30))]
 NEARBY_RECORDS = [create_record(*entry) for entry in CORNER_BLOCK.items()]
 
+
+def describe_rings(rings):
+    """Return None if `rings` have no area."""
+    parcel = select_parcel([ParcelRecord("1", "100 MAIN", rings)], create_address())
+    return parcel and describe_lot(parcel, create_address(), NEARBY_RECORDS, [rings], STREETS)
+
+
 positions = st.builds(
     lambda x, y: [-82.93 + x * 1e-5, 42.38 + y * 1e-5], st.integers(-40, 40), st.integers(-40, 40)
 )
+lots = (
+    st.lists(st.lists(positions, max_size=10), max_size=3)
+    .map(describe_rings)
+    .filter(lambda lot: lot is not None)
+)
 
 
-@given(st.lists(st.lists(positions, max_size=10), max_size=3))
-def test_any_selected_rings_give_lot_lines_that_cover_each_edge_once(rings):
-    parcel = select_parcel([ParcelRecord("1", "100 MAIN", rings)], create_address())
-    if parcel is None:
-        return
-    lot = describe_lot(parcel, create_address(), NEARBY_RECORDS, [rings], STREETS)
+@given(lots)
+def test_any_lot_is_counterclockwise(lot):
+    assert project_polygon(lot.polygon).exterior.is_ccw
+
+
+@given(lots)
+def test_lot_lines_cover_each_edge_once(lot):
     starts = [line.start_index for line in lot.lot_lines]
     assert len(starts) > 1
     assert starts == sorted(set(starts))
     assert [line.end_index for line in lot.lot_lines] == starts[1:] + starts[:1]
-    assert project_polygon(lot.polygon).exterior.is_ccw
 
 
 @settings(max_examples=25)
