@@ -1,5 +1,6 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -119,6 +120,17 @@ test('the picker’s own copy is moved on iOS, and the user’s file is only cop
     type: '*/*',
     copyToCacheDirectory: Platform.OS === 'ios',
   });
+});
+
+test('on Android, a file whose provider reports no size is copied as a stream', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await cache.writeBytes('provider/pipe', new Uint8Array());
+  const pipe = new File(Paths.cache, 'provider/pipe');
+  mockPickedFile(pipe);
+
+  await pickers.pickFile('streamed/a.zip');
+
+  expect(copyAsync).toHaveBeenCalledWith({ from: pipe.uri, to: cache.getUri('streamed/a.zip') });
 });
 
 test('canceling the picker gives null', async () => {

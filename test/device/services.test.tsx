@@ -58,6 +58,15 @@ describe('files', () => {
     expect(files.hasFile('jobs/a/page.pdf')).toBe(false);
   });
 
+  test('a write that stops short without an error is rejected', async () => {
+    const { write } = File.prototype;
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (bytes) {
+      write.call(this, bytes.slice(0, 1));
+    });
+
+    await expect(files.writeBytes('jobs/a/page.pdf', BYTES)).rejects.toThrow('Only 1 of');
+  });
+
   test('a copied directory outlives its source', async () => {
     await files.writeBytes('jobs/source/photo.jpg', BYTES);
 

@@ -16,6 +16,9 @@ function createFileService(rootName: 'document' | 'cache'): FileService {
       file.create({ intermediates: true, overwrite: true });
       try {
         file.write(bytes);
+        // Android makes a single write call, which stops short without an error when storage fills.
+        if (file.size < bytes.length)
+          throw new Error(`Only ${file.size} of ${bytes.length} bytes were written to "${path}".`);
       } catch (error) {
         // With storage full, `hasFile` must not report the partial file.
         file.delete();

@@ -1,5 +1,6 @@
 import * as DocumentPicker from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { ImageManipulator, SaveFormat, type SaveOptions } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
@@ -56,6 +57,14 @@ async function consumeAssets(
   return picked;
 }
 
+/** Copies the file at an Android content `uri`, off the UI thread. */
+async function copyContent(uri: string, destination: File): Promise<void> {
+  await new File(uri).copy(destination);
+  // A cloud drive may serve a pipe, whose size is 0, and `File.copy` stops at that size.
+  // `copyAsync` reads to the end of the stream.
+  if (destination.size === 0) await copyAsync({ from: uri, to: destination.uri });
+}
+
 export const pickers: PickerService = {
   async pickPhotos(source, maxCount, purpose) {
     // The system photo picker needs no permission.
@@ -87,7 +96,7 @@ export const pickers: PickerService = {
   },
 
   async pickFile(path) {
-    // On Android the picker would copy the file on the UI thread. `File.copy` uses an I/O thread.
+    // On Android the picker would copy the file on the UI thread.
     const copyToCacheDirectory = Platform.OS !== 'android';
     // Mail and cloud apps label a zip file with several media types, so none is filtered out.
     const result = await DocumentPicker.getDocumentAsync({ type: '*/*', copyToCacheDirectory });
@@ -95,8 +104,7 @@ export const pickers: PickerService = {
     const [{ name, uri }] = result.assets;
     const destination = new File(Paths.cache, path);
     destination.parentDirectory.create({ intermediates: true, idempotent: true });
-    const source = new File(uri);
-    await (copyToCacheDirectory ? source.move(destination) : source.copy(destination));
+    await (copyToCacheDirectory ? new File(uri).move(destination) : copyContent(uri, destination));
     return { name };
   },
 };
