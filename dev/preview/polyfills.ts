@@ -1,9 +1,12 @@
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 // react-native-web lacks currentlyFocusedInput, which BottomSheetTextInput calls on blur.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+
+// react-native-web cannot detect a screen reader, and always reports one.
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
 // The Escape key stands in for Android's back action.
 Object.assign(BackHandler, {
@@ -22,7 +25,9 @@ document.head.insertAdjacentHTML(
   '<style>input, textarea { outline: none } svg { flex-shrink: 0; user-select: none }</style>',
 );
 
-// Focusing a field in a sheet that is still sliding in would scroll the sheet's container.
-HTMLInputElement.prototype.focus = function focusWithoutScrolling() {
-  HTMLElement.prototype.focus.call(this, { preventScroll: true });
-};
+// A phone never scrolls a view that hides its overflow, such as a sheet's container. A browser does,
+// to reveal a control of a sheet that is sliding in, and the sheet jumps when that scroll ends.
+document.head.insertAdjacentHTML(
+  'beforeend',
+  '<style>[style*="overflow: hidden"] { overflow: clip !important }</style>',
+);

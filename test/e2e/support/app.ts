@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Job } from '@/lib/model/job';
 
@@ -17,25 +17,28 @@ export async function openApp(page: Page, url = '/', jobs: Job[] = []) {
   await page.goto(url);
 }
 
-/**
- * A new sheet rests below the window for a few frames before it slides in. Playwright takes that
- * for a stable position, scrolls the sheet's hidden container, and taps just as the sheet moves.
- */
 function isInEnteringSheet(element: Element) {
   const sheet = element.closest('[data-testid^="sheet-"]');
   return sheet !== null && sheet.getBoundingClientRect().top >= innerHeight;
 }
 
-export async function tapButton(page: Page, name: string | RegExp) {
-  const button = page.getByRole('button', { name, exact: true });
-  await expect.poll(() => button.evaluate(isInEnteringSheet)).toBe(false);
-  await button.tap();
+/**
+ * Taps `control` once it is at rest. A new sheet waits below the window for a few frames, which
+ * Playwright takes for a stable position. Chromium hit-tests a tap again for its click, so a tap
+ * on a sheet that has just started to slide can click another control.
+ */
+export async function tapControl(control: Locator) {
+  await expect.poll(() => control.evaluate(isInEnteringSheet)).toBe(false);
+  await control.tap();
 }
 
-/** Taps the field first, which waits until its sheet has stopped moving. */
+export function tapButton(page: Page, name: string | RegExp) {
+  return tapControl(page.getByRole('button', { name, exact: true }));
+}
+
 export async function fillField(page: Page, name: string | RegExp, text: string) {
   const field = page.getByRole('textbox', { name, exact: true });
-  await field.tap();
+  await tapControl(field);
   await field.fill(text);
 }
 
