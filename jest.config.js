@@ -43,5 +43,6 @@ module.exports = {
   testTimeout: 180000,
   // The default is one fewer than the core count, which is serial on 2 cores.
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/sequencer.js',
   projects: [unitProject, ...PLATFORMS.map(createPlatformProject)],
 };

@@ -8,10 +8,16 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
+// The package's own entry point for its mock loads a second copy of Reanimated, from source.
+jest.mock('react-native-reanimated/mock', () => require('react-native-reanimated/lib/module/mock'));
+
 // expo-router/testing-library mocks Reanimated on import; the bottom sheet needs the actual module.
 require('expo-router/testing-library');
 jest.dontMock('react-native-reanimated');
 require('react-native-reanimated').setUpTests();
+
+// React's development build captures a stack for each element, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
 
 function ignoreConsoleMessage(method, text) {
   const log = console[method];
