@@ -63,7 +63,7 @@ function BackupContents({
       <ListRow
         icon={Fence}
         title="Jobs"
-        detail="With photos, surveys and forms"
+        detail="With photos and files"
         trailing={renderCount(jobCount)}
       />
       {SETTING_KINDS.map((kind) => {
@@ -157,7 +157,7 @@ export function BackupScreen(): ReactElement {
           message={
             isEmpty
               ? 'Import a backup, or a job that someone sent you.'
-              : 'Keep it safe, or import it on a new phone.'
+              : 'For safekeeping, or a new phone.'
           }
         >
           {!isEmpty && <BackupContents jobCount={jobCount} settings={settings} />}

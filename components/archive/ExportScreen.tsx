@@ -5,15 +5,13 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { FailureNotice, useAction } from '@/components/ui/useAction';
-import { ARCHIVE_EXTENSION, ARCHIVE_FILE_TYPE, ArchiveLimitError } from '@/lib/jobs/archive/format';
+import { ARCHIVE_FILE_TYPE, ArchiveLimitError } from '@/lib/jobs/archive/format';
 import {
   type ArchiveContents,
   writeArchive,
@@ -23,6 +21,7 @@ import { useServices } from '@/lib/services/context';
 import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
 
+import { ArchiveCard } from './ArchiveCard';
 import { ProgressScreen } from './ProgressScreen';
 import { useArchiveTask } from './useArchiveTask';
 
@@ -118,13 +117,10 @@ export function ExportScreen({
         />
       )}
       <EmptyState icon={Check} title={texts.readyTitle} message={texts.readyMessage}>
-        <ListCard>
-          <ListRow
-            icon={FileArchive}
-            title={path.slice(path.lastIndexOf('/') + 1, -`.${ARCHIVE_EXTENSION}`.length)}
-            detail={`Zip file · ${formatFileSize(sizeBytes)}`}
-          />
-        </ListCard>
+        <ArchiveCard
+          fileName={path.slice(path.lastIndexOf('/') + 1)}
+          detail={`Zip file · ${formatFileSize(sizeBytes)}`}
+        />
       </EmptyState>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
-import FileArchive from 'lucide-react-native/icons/file-archive';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PlanThumbnail } from '@/components/plan/PlanThumbnail';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { Column, Row } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { JobGroups } from '@/lib/jobs/archive/importArchive';
 import type { Archive } from '@/lib/jobs/archive/readArchive';
 import { listSettingChanges } from '@/lib/jobs/archive/settings';
@@ -19,7 +20,9 @@ import { getJobSubtitle } from '@/lib/jobs/listing';
 import { getJobTitle, getPlan, type Job } from '@/lib/model/job';
 import { formatLongDate } from '@/lib/text/dates';
 import { formatCount, formatNumber } from '@/lib/text/format';
+import { SPACING } from '@/lib/theme/tokens';
 
+import { ArchiveCard } from './ArchiveCard';
 import { describeSettingChange, SETTING_LABELS } from './settingLabels';
 
 const MAX_LISTED_JOB_COUNT = 3;
@@ -46,7 +49,11 @@ function JobGroup({
             </Column>
           </Row>
         ))}
-        {hiddenCount > 0 && <ListRow title={`And ${formatNumber(hiddenCount, 0)} more`} />}
+        {hiddenCount > 0 && (
+          <Text variant="caption" color="textMuted" style={styles.hiddenCount}>
+            And {formatNumber(hiddenCount, 0)} more
+          </Text>
+        )}
         {children}
       </ListCard>
     </Section>
@@ -77,33 +84,29 @@ export function ImportReview({
     ...(keepsBoth.identical ? groups.identical : []),
   ];
   const hasAdditions = jobs.length > 0 || settingChanges.some(({ addedCount }) => addedCount > 0);
+  useAnnouncement(hasAdditions ? 'Ready to import' : 'Nothing new to import');
 
   const renderSwitch = (name: keyof typeof keepsBoth, title: string): ReactElement => (
     <SwitchRow
       title={title}
-      detail={keepsBoth[name] ? 'Added beside yours, as another option' : 'Skipped'}
+      detail={keepsBoth[name] ? 'Added as another option' : 'Skipped'}
       value={keepsBoth[name]}
       onChange={(value) => setKeepsBoth({ ...keepsBoth, [name]: value })}
     />
   );
+  const importLabel =
+    jobs.length > 0 ? `Import ${formatCount(jobs.length, 'job')}` : 'Import settings';
   const footer = hasAdditions ? (
-    <Button
-      label={jobs.length > 0 ? `Import ${formatCount(jobs.length, 'job')}` : 'Import settings'}
-      icon={Download}
-      onPress={() => onImport(jobs)}
-    />
+    <Button label={importLabel} icon={Download} onPress={() => onImport(jobs)} />
   ) : (
     <Button label="Done" onPress={onClose} />
   );
   return (
     <Screen header={<ScreenHeader title="Import" onBack={onClose} />} footer={footer}>
-      <ListCard>
-        <ListRow
-          icon={FileArchive}
-          title={fileName}
-          detail={`Made ${formatLongDate(new Date(archive.createdAt))}`}
-        />
-      </ListCard>
+      <ArchiveCard
+        fileName={fileName}
+        detail={`Made ${formatLongDate(new Date(archive.createdAt))}`}
+      />
       <JobGroup title="New" jobs={groups.new} />
       <JobGroup title="Already here, with differences" jobs={groups.different}>
         {renderSwitch('different', 'Keep both versions')}
@@ -129,8 +132,10 @@ export function ImportReview({
         </Section>
       )}
       <Text variant="caption" color="textMuted" isCentered>
-        Nothing on this device is replaced.
+        {hasAdditions ? 'Nothing on this device is replaced.' : 'Nothing new to import.'}
       </Text>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hiddenCount: { paddingVertical: SPACING.md } });

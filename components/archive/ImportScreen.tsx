@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useBackHandler } from '@/components/ui/useBackHandler';
@@ -18,6 +17,7 @@ import type { Job } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 import { formatCount } from '@/lib/text/format';
 
+import { ArchiveCard } from './ArchiveCard';
 import { describeImportFailure, type ImportFailure } from './importFailures';
 import { ImportReview } from './ImportReview';
 import { ProgressScreen } from './ProgressScreen';
@@ -86,9 +86,7 @@ export function ImportScreen({ file, onChooseAnother, onClose }: Props): ReactEl
     return (
       <Screen header={<ScreenHeader title="Import" onBack={onClose} />} footer={footer}>
         <EmptyState icon={FileX} title={failure.title} message={failure.message}>
-          <Text variant="caption" color="textMuted" isCentered>
-            {`${file.name}\nNothing was added.`}
-          </Text>
+          <ArchiveCard fileName={file.name} detail="Nothing was added" />
         </EmptyState>
       </Screen>
     );

@@ -25,7 +25,7 @@ import { ExportScreen } from './ExportScreen';
 const TEXTS = {
   progressTitle: 'Packing your job',
   readyTitle: 'Ready to send',
-  readyMessage: 'It opens with Import, in Cornerpost.',
+  readyMessage: 'To open it, choose Import in Cornerpost.',
 };
 
 function describeFiles({ property, documents: { photos, attachments, cityForm } }: Job): string {
@@ -54,7 +54,7 @@ export function SendJobScreen({ job }: { job: Job }): ReactElement {
         <Row gap="md">
           <PlanThumbnail plan={getPlan(job)} size={88} />
           <Column gap="xs" isFlexible>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="heading">
               {getJobTitle(job)}
             </Text>
             <Text variant="caption" color="textMuted">
@@ -63,18 +63,14 @@ export function SendJobScreen({ job }: { job: Job }): ReactElement {
           </Column>
         </Row>
       </Card>
-      <Section title="In one file, for Cornerpost on another device">
+      <Section title="For Cornerpost on another device">
         <ListCard>
           <ListRow
             icon={Fence}
             title="Plan and lot"
             detail={`${formatLength(computeTotals(getPlan(job)).lengthFt)} of fence`}
           />
-          <ListRow
-            icon={Contact}
-            title="Names and contacts"
-            detail="All that you entered for this job"
-          />
+          <ListRow icon={Contact} title="Names and contacts" />
           {filesText !== '' && <ListRow icon={Paperclip} title="Files" detail={filesText} />}
           {quote && <ListRow icon={Receipt} title="Quote" detail="What the client pays" />}
           {quote?.costs && (

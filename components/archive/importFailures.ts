@@ -5,16 +5,15 @@ export type ImportFailure = { title: string; message: string; canRetry: boolean 
 const REFUSALS: Record<RefusalReason, Omit<ImportFailure, 'canRetry'>> = {
   foreign: {
     title: 'This isn’t a job or a backup',
-    message:
-      'Choose a file made by Send job or Back up everything. Its name ends in “.cornerpost.zip”.',
+    message: 'Choose a file whose name ends in “.cornerpost.zip”.',
   },
   truncated: {
     title: 'This file is incomplete',
-    message: 'Its end is missing. Download it again, or ask for a new copy.',
+    message: 'Download it again, or ask for a new copy.',
   },
   corrupt: {
     title: 'This file is damaged',
-    message: 'Part of it can’t be read. Download it again, or ask for a new copy.',
+    message: 'Download it again, or ask for a new copy.',
   },
   repacked: {
     title: 'This file was zipped again',
@@ -26,7 +25,7 @@ const REFUSALS: Record<RefusalReason, Omit<ImportFailure, 'canRetry'>> = {
   },
   unsafe_name: {
     title: 'This file isn’t safe to import',
-    message: 'It names a file outside its own folders. Ask for a new copy.',
+    message: 'Ask for a new copy.',
   },
 };
 

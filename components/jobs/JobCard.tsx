@@ -23,7 +23,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { QuoteStatusChip } from './QuoteStatusChip';
 
-/** Below this width, in text-scaled points, the thumbnail gives room to the text. */
+/** Below this width, in text-scaled points, the length and chips move below a smaller thumbnail. */
 const MIN_REGULAR_WIDTH = 350;
 const MAX_INLINE_DATE_FONT_SCALE = 1.3;
 
@@ -53,6 +53,21 @@ export function JobCard({ job, optionNumber, today, onOpenMenu }: Props): ReactE
   const totalText = quote && (describeQuotedTotal(quote) ?? 'No total yet');
   const quoteLabel =
     quoteStatus && `Quote for ${title}, ${totalText}, ${STATUS_LABELS[quoteStatus]}`;
+  const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
+  const summary = (
+    <Row gap="xs" isWrapping isJustified>
+      <Text variant="title" isTabular>
+        {formatNumber(lengthFt, 1)}
+        <Text variant="captionStrong" color="textMuted">
+          {' ft'}
+        </Text>
+      </Text>
+      <Row gap="xs" isWrapping style={styles.chips}>
+        <Chip label={coverageLabel} tone={job.property.city ? 'primary' : 'neutral'} />
+        {failLabel !== null && <Chip label={failLabel} tone="fail" />}
+      </Row>
+    </Row>
+  );
   return (
     <View style={styles.card}>
       <Touchable
@@ -62,38 +77,30 @@ export function JobCard({ job, optionNumber, today, onOpenMenu }: Props): ReactE
         onPress={() => router.navigate(getJobHref(job.id, 'plot'))}
         style={styles.content}
       >
-        <PlanThumbnail plan={getPlan(job)} size={width / fontScale < MIN_REGULAR_WIDTH ? 64 : 88} />
-        <Column gap="sm" isFlexible style={styles.details}>
-          <Column>
-            <Row
-              isWrapping={fontScale > MAX_INLINE_DATE_FONT_SCALE}
-              isJustified
-              style={styles.titleRow}
-            >
-              <Text variant="heading" numberOfLines={2}>
-                {title}
+        <Row gap="md" style={styles.header}>
+          <PlanThumbnail plan={getPlan(job)} size={isNarrow ? 56 : 88} />
+          <Column gap="sm" isFlexible style={styles.details}>
+            <Column>
+              <Row
+                isWrapping={fontScale > MAX_INLINE_DATE_FONT_SCALE}
+                isJustified
+                style={styles.titleRow}
+              >
+                <Text variant="heading" numberOfLines={2}>
+                  {title}
+                </Text>
+                <Text variant="caption" color="textMuted" style={styles.date}>
+                  {date}
+                </Text>
+              </Row>
+              <Text variant="caption" color="textMuted" numberOfLines={Math.ceil(fontScale)}>
+                {subtitle}
               </Text>
-              <Text variant="caption" color="textMuted" style={styles.date}>
-                {date}
-              </Text>
-            </Row>
-            <Text variant="caption" color="textMuted" numberOfLines={Math.ceil(fontScale)}>
-              {subtitle}
-            </Text>
+            </Column>
+            {!isNarrow && summary}
           </Column>
-          <Row gap="xs" isWrapping isJustified>
-            <Text variant="title" isTabular>
-              {formatNumber(lengthFt, 1)}
-              <Text variant="captionStrong" color="textMuted">
-                {' ft'}
-              </Text>
-            </Text>
-            <Row gap="xs" isWrapping style={styles.chips}>
-              <Chip label={coverageLabel} tone={job.property.city ? 'primary' : 'neutral'} />
-              {failLabel !== null && <Chip label={failLabel} tone="fail" />}
-            </Row>
-          </Row>
-        </Column>
+        </Row>
+        {isNarrow && summary}
       </Touchable>
       {quoteStatus && quoteLabel ? (
         <Touchable
@@ -126,7 +133,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { flexGrow: 1, flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  content: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
+  header: { flexGrow: 1, alignItems: 'stretch' },
   details: { justifyContent: 'space-between', paddingVertical: 2 },
   date: { flexShrink: 0, paddingTop: 2 },
   titleRow: {
@@ -149,5 +157,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
   },
   chips: { flexShrink: 1 },
-  menuButton: { position: 'absolute', top: 3, right: -2 },
+  menuButton: { position: 'absolute', top: 3, right: -1 },
 }));

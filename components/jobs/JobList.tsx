@@ -18,6 +18,7 @@ import { UnreadableJobNotice } from './UnreadableJobNotice';
 import { useToday } from './useToday';
 
 const MIN_SEARCHABLE_COUNT = 7;
+/** In text-scaled points. */
 const MIN_COLUMN_WIDTH = TWO_PANE_MIN_WIDTH / 2;
 
 type CellProps = {
@@ -52,7 +53,8 @@ const JobCell = memo(function JobCell({
 export function JobList(): ReactElement {
   const jobs = useSortedJobs();
   const unreadableJobs = useJobStore((state) => state.unreadableJobs);
-  const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(1, Math.floor(width / Math.max(fontScale, 1) / MIN_COLUMN_WIDTH));
   const [query, setQuery] = useState('');
   const [action, setAction] = useState<JobAction | null>(null);
 
@@ -80,11 +82,7 @@ export function JobList(): ReactElement {
     </View>
   ));
   const noMatches = (
-    <EmptyState
-      icon={SearchX}
-      title="No jobs match"
-      message="Search by job name, address or client."
-    >
+    <EmptyState icon={SearchX} title="No jobs match" message="Try a name, address or client.">
       <Button label="Show all jobs" variant="secondary" onPress={() => setQuery('')} />
     </EmptyState>
   );
@@ -113,7 +111,7 @@ export function JobList(): ReactElement {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={<View>{notices}</View>}
+        ListHeaderComponent={hasQuery ? null : <View>{notices}</View>}
         ListEmptyComponent={hasQuery ? noMatches : null}
         contentContainerStyle={styles.list}
       />

@@ -18,6 +18,8 @@ import { SPACING } from '@/lib/theme/tokens';
 
 import { JobList } from './JobList';
 
+const NOTICE_FONT_SCALE = 1.4;
+
 function JobsContent(): ReactElement {
   const isLoaded = useJobStore((state) => state.isLoaded);
   const hasJobs = useJobStore((state) => state.jobsById.size + state.unreadableJobs.length > 0);
@@ -70,13 +72,17 @@ export function JobsScreen(): ReactElement {
         <Text
           variant="caption"
           color="textMuted"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={NOTICE_FONT_SCALE}
           style={styles.noticeText}
         >
           Independent. Represents no city, county or state.
         </Text>
         <Row>
-          <TextLink label="Sources" onPress={() => router.navigate('/sources')} />
+          <TextLink
+            label="Sources"
+            maxFontScale={NOTICE_FONT_SCALE}
+            onPress={() => router.navigate('/sources')}
+          />
         </Row>
       </Row>
     </>

@@ -11,15 +11,15 @@ import type { UnreadableJob } from '@/lib/jobs/storage';
 const MESSAGES: Record<UnreadableJob['reason'], { title: string; message: string }> = {
   read_failed: {
     title: 'A saved job didn’t load',
-    message: 'Storage didn’t answer. The job is still on this device.',
+    message: 'It’s still on this device.',
   },
   corrupt: {
     title: 'A saved job can’t be opened',
-    message: 'Its data is damaged. Your other jobs aren’t affected.',
+    message: 'It’s damaged. Your other jobs are fine.',
   },
   newer_version: {
     title: 'A saved job needs a newer Cornerpost',
-    message: 'Update the app to open it. It stays on this device until then.',
+    message: 'Update the app to open it.',
   },
 };
 

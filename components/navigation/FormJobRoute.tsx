@@ -30,7 +30,7 @@ export function FormJobRoute(props: ComponentProps<typeof JobRoute>): ReactEleme
   });
   if (!isLoading) return <JobRoute {...props} />;
   return (
-    <Screen header={<ScreenHeader title="" />}>
+    <Screen header={<ScreenHeader />}>
       <LoadingState message="Reading the form…" />
     </Screen>
   );

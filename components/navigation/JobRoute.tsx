@@ -33,18 +33,18 @@ export function JobRoute({ screen: JobScreen, requiresFence }: Props): ReactElem
   }
   if (!job) {
     return (
-      <Screen header={<ScreenHeader title="" />}>
+      <Screen header={<ScreenHeader />}>
         <LoadingState message="Opening your plan…" />
       </Screen>
     );
   }
   if (requiresFence && listNewSegments(getPlan(job)).length === 0) {
     return (
-      <Screen header={<ScreenHeader title="" />}>
+      <Screen header={<ScreenHeader />}>
         <EmptyState
           icon={PencilRuler}
           title="Draw your fence first"
-          message="Place at least two posts. The rules, materials and packet all follow from your plan."
+          message="Rules, materials and the packet follow from your plan."
         >
           <Button
             label="Open the plan"

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui/Notice';
-import { TextLink } from '@/components/ui/TextLink';
 import { flushWrites } from '@/lib/storage/writeQueue';
 import { useColors } from '@/lib/theme/hooks';
 
@@ -30,12 +29,10 @@ export function SaveFailureBanner(): ReactElement {
       <Notice
         tone="fail"
         icon={TriangleAlert}
-        title="Your latest changes aren’t saved yet"
-        message="Storage may be full. Free up some space, and don’t quit Cornerpost until this goes away."
+        title="Changes not saved yet"
+        message="Free up storage, and keep Cornerpost open."
         isAnnounced
-      >
-        <TextLink label="Try saving again" onPress={flushWrites} />
-      </Notice>
+      />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { type ColorName, TONES } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { BUTTON_HEIGHT, MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -46,7 +46,7 @@ export function Button({
   icon: Icon,
   badge,
   isCompact,
-  maxFontScale = 2,
+  maxFontScale = MAX_FONT_SCALE,
   isDisabled,
   isBusy,
   isRepeatable,

@@ -4,14 +4,19 @@ import { StyleSheet } from 'react-native';
 
 import { type Tone, TONES } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
-import { RADIUS } from '@/lib/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS } from '@/lib/theme/tokens';
 
 import { Row } from './Stack';
 import { Text } from './Text';
 
 type Props = { label: string; tone: Tone; icon?: LucideIcon; maxFontScale?: number };
 
-export function Chip({ label, tone, icon: Icon, maxFontScale = 2 }: Props): ReactElement {
+export function Chip({
+  label,
+  tone,
+  icon: Icon,
+  maxFontScale = MAX_FONT_SCALE,
+}: Props): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   return (

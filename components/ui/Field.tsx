@@ -5,7 +5,14 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createStylesHook, useColors } from '@/lib/theme/hooks';
-import { BUTTON_HEIGHT, FONT_FAMILY, RADIUS, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
+import {
+  BUTTON_HEIGHT,
+  FONT_FAMILY,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TEXT_STYLES,
+} from '@/lib/theme/tokens';
 
 import { SheetContext } from './SheetContext';
 import { Column, Row } from './Stack';
@@ -63,7 +70,7 @@ export function Field({
         <Input
           aria-label={label}
           accessibilityHint={note}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           {...(inputProps.returnKeyType === 'next' && NEXT_KEY_PROPS)}

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type Tone, TONES } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
-import { RADIUS, SPACING } from '@/lib/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
 
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -30,10 +30,16 @@ export function Notice({
 }: Props): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
+  const { fontScale } = useWindowDimensions();
+  const titleLineHeight = TEXT_STYLES.label.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   useAnnouncement(isAnnounced ? `${title}. ${message ?? ''}` : undefined);
   return (
     <Row gap="md" style={[styles.notice, { backgroundColor: colors[background] }]}>
-      {Icon && <Icon size={21} color={colors[foreground]} />}
+      {Icon && (
+        <Row style={{ height: titleLineHeight }}>
+          <Icon size={21} color={colors[foreground]} />
+        </Row>
+      )}
       <Column gap="sm" isFlexible>
         <Column gap="xs">
           <Text variant="label" color={foreground}>

@@ -9,7 +9,7 @@ import { navigateBack } from './navigateBack';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-type Props = { title: string; actions?: ReactNode; onBack?: () => void };
+type Props = { title?: string; actions?: ReactNode; onBack?: () => void };
 
 export function ScreenHeader({ title, actions, onBack = navigateBack }: Props): ReactElement {
   return (
@@ -17,9 +17,11 @@ export function ScreenHeader({ title, actions, onBack = navigateBack }: Props): 
       <Row style={styles.side}>
         <IconButton icon={ChevronLeft} accessibilityLabel="Back" onPress={onBack} />
       </Row>
-      <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {title}
-      </Text>
+      {title ? (
+        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+      ) : null}
       <Row style={[styles.side, styles.actions]}>{actions}</Row>
     </Row>
   );

@@ -14,7 +14,7 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useS
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook } from '@/lib/theme/hooks';
+import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { BUTTON_HEIGHT, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { Button } from './Button';
@@ -23,6 +23,7 @@ import { SheetContext } from './SheetContext';
 import { useSheetRegistration } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
@@ -45,8 +46,16 @@ const SPRING_CONFIG = { mass: 1, stiffness: 700, damping: 44, overshootClamping:
 // Screen readers stop at the library's default backdrop, background and handle. They skip these.
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const backgroundColor = useColors().scrim;
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...props}
+      style={[props.style, { backgroundColor }]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+    />
   );
 }
 
@@ -94,6 +103,11 @@ export function Sheet({
       Keyboard.dismiss();
     };
   }, []);
+  const hasDraft = onSave !== undefined;
+  useEffect(() => {
+    // An earlier toast would cover the first field, and its Undo would outdate the draft.
+    if (hasDraft) hideToast();
+  }, [hasDraft]);
   useSheetRegistration();
   useAnnouncement(title);
   useBackHandler(true, onClose);

@@ -32,7 +32,7 @@ export function SwitchRow({ title, icon, detail, action, value, onChange }: Prop
               icon={icon}
               detail={
                 <Text variant="caption" color="textMuted">
-                  {detail} ·&nbsp;
+                  {detail}&nbsp;·{' '}
                   <Text variant="captionStrong" color="primary">
                     {action.label}
                   </Text>

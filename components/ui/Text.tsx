@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/colors';
 import { useColors } from '@/lib/theme/hooks';
-import { TEXT_STYLES, type TextVariant } from '@/lib/theme/tokens';
+import { MAX_FONT_SCALE, TEXT_STYLES, type TextVariant } from '@/lib/theme/tokens';
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -24,7 +24,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.text,

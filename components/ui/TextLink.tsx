@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '@/lib/theme/hooks';
-import { MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +15,8 @@ type Props = {
   accessibilityLabel?: string;
   /** The link leaves the app. */
   isExternal?: boolean;
+  /** Limits the label's growth with the system's text size. */
+  maxFontScale?: number;
 };
 
 /** A caption-sized action. It takes one line in the layout and has a full-size touch target. */
@@ -23,6 +25,7 @@ export function TextLink({
   onPress,
   accessibilityLabel = label,
   isExternal,
+  maxFontScale = MAX_FONT_SCALE,
 }: Props): ReactElement {
   const colors = useColors();
   return (
@@ -32,7 +35,7 @@ export function TextLink({
       onPress={() => onPress()}
       style={styles.link}
     >
-      <Text variant="captionStrong" color="primary">
+      <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
       {isExternal && <ArrowUpRight size={15} color={colors.primary} />}

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -15,6 +15,8 @@ type ToastAction = { label: string; accessibilityLabel?: string; onPress: () => 
 type Toast = { message: string; action?: ToastAction };
 
 const DURATION_MS = 5000;
+/** Time to hear the message, and then to move a screen reader's focus to the action. */
+const SCREEN_READER_DURATION_MS = 30_000;
 /** Clears the header of every screen, so the back button stays reachable. */
 const TOP_OFFSET = 80;
 
@@ -24,7 +26,7 @@ export function showToast(message: string, action?: ToastAction): void {
   useToastStore.setState({ toast: { message, action } });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: undefined });
 }
 
@@ -32,12 +34,17 @@ export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const [hasScreenReader, setHasScreenReader] = useState(false);
+  useEffect(() => {
+    if (toast) void AccessibilityInfo.isScreenReaderEnabled().then(setHasScreenReader);
+  }, [toast]);
   useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, DURATION_MS);
+    const isExtended = hasScreenReader && toast.action !== undefined;
+    const timer = setTimeout(hideToast, isExtended ? SCREEN_READER_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, hasScreenReader]);
   useEffect(() => hideToast, []);
 
   if (!toast) return null;

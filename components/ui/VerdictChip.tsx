@@ -10,6 +10,15 @@ import { Chip } from './Chip';
 
 const ICONS = { pass: Check, check: CircleQuestionMark, fail: X };
 
-export function VerdictChip({ verdict }: { verdict: Verdict }): ReactElement {
-  return <Chip label={VERDICT_LABELS[verdict]} tone={verdict} icon={ICONS[verdict]} />;
+type Props = { verdict: Verdict; maxFontScale?: number };
+
+export function VerdictChip({ verdict, maxFontScale }: Props): ReactElement {
+  return (
+    <Chip
+      label={VERDICT_LABELS[verdict]}
+      tone={verdict}
+      icon={ICONS[verdict]}
+      maxFontScale={maxFontScale}
+    />
+  );
 }

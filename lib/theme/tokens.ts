@@ -4,6 +4,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 12, button: 14, card: 16, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
+export const MAX_FONT_SCALE = 2;
 export const MAX_CONTENT_WIDTH = 640;
 export const TWO_PANE_MIN_WIDTH = 700;
 export const FLOATING_SHADOW = '0 2px 12px rgba(23, 33, 28, 0.12)';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from 'expo-router/testing-library';
 import {
+  AccessibilityInfo,
   AppState,
   BackHandler,
   DeviceEventEmitter,
@@ -12,6 +13,7 @@ import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { IS_DRAWING_HINT_DISMISSED, PREFERS_IMAGERY } from '@/components/plot/preferences';
 import { Field } from '@/components/ui/Field';
+import { showUndoToast } from '@/components/ui/undoToast';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import { REMEMBERED_LIMITS } from '@/lib/jobs/ruleEdits';
 import { useJobStore } from '@/lib/jobs/store';
@@ -33,7 +35,7 @@ import {
   restartApp,
 } from './renderApp';
 
-const SAVE_FAILURE_TITLE = 'Your latest changes aren’t saved yet';
+const SAVE_FAILURE_TITLE = 'Changes not saved yet';
 
 async function typeJobName(title: string, name: string) {
   await pressControl(`Options for ${title}`);
@@ -95,7 +97,7 @@ describe('the job list', () => {
     expect(bytesByPath.size).toBe(0);
   });
 
-  test('cancelling the confirmation keeps the job', async () => {
+  test('canceling the confirmation keeps the job', async () => {
     const job = createGridJob({ name: 'Dog run' });
     await renderApp({ jobs: [job] });
     await pressControl('Options for Dog run');
@@ -171,6 +173,16 @@ describe('the job list', () => {
     expect(screen.getByRole('button', { name: / ft, / })).toHaveAccessibleName(/^Nguyễn yard/);
   });
 
+  test('a search hides the notice about an unreadable job', async () => {
+    await AsyncStorage.setItem('job:unreadable', '{');
+    await renderApp({ jobs: Array.from({ length: 7 }, () => createGridJob()) });
+    const notice = screen.getByText('A saved job can’t be opened');
+
+    await enterText('Search jobs', 'pool');
+
+    expect(notice).not.toBeOnTheScreen();
+  });
+
   test.each([
     ['corrupt', '{"schemaVersion":1,', 'A saved job can’t be opened'],
     ['newer', '{"schemaVersion":3}', 'A saved job needs a newer Cornerpost'],
@@ -230,6 +242,14 @@ describe('sheets and the keyboard', () => {
     expect(button).not.toBeVisible();
   });
 
+  test('opening a form dismisses an earlier toast', async () => {
+    await act(async () => showUndoToast('Gate deleted', jest.fn()));
+
+    await typeJobName('Dog run', 'Garden');
+
+    expect(screen.queryByText('Gate deleted')).toBeNull();
+  });
+
   test('opening a sheet dismisses the keyboard', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
 
@@ -262,6 +282,19 @@ test('the Next key moves to the following field', () => {
 
   expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
 });
+
+test.each([false, true])(
+  'Undo outlasts 10 s only with a screen reader: %p',
+  async (hasScreenReader) => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(hasScreenReader);
+    await renderApp();
+    await act(async () => showUndoToast('Gate deleted', jest.fn()));
+
+    await advanceTime(10_000);
+
+    expect(screen.queryByText('Undo') !== null).toBe(hasScreenReader);
+  },
+);
 
 describe('navigation', () => {
   test('an unknown route has a screen', async () => {

@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 
 import { EMPTY_PEOPLE } from '@/lib/model/people';
 import { openApp, tapButton } from '@/test/e2e/support/app';
+import { beginTouch } from '@/test/e2e/support/canvas';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createBackYardPlan, createPlan, createSite } from '@/test/fixtures/plans';
 
@@ -56,6 +57,8 @@ test('list and menu', async ({ page }) => {
   await tapButton(page, 'Options for Back yard');
   await tapButton(page, 'Rename');
   await captureScreen(page, 'jobs-rename', 'Rename job');
+  await page.getByRole('textbox', { name: 'Job name' }).fill('A very long name. '.repeat(10));
+  await captureScreen(page, 'jobs-rename-too-long', 'A name can have');
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new Error('Storage is full.');
@@ -63,7 +66,53 @@ test('list and menu', async ({ page }) => {
   });
   await page.getByRole('textbox', { name: 'Job name' }).fill('Garden');
   await tapButton(page, 'Save');
-  await captureScreen(page, 'jobs-save-failed', 'aren’t saved yet');
+  await captureScreen(page, 'jobs-save-failed', 'not saved yet');
+});
+
+test('swiping a card', async ({ page }) => {
+  await openApp(page, '/', createSampleJobs());
+  const { x, y } = (await page.getByText('Today').boundingBox())!;
+  const touch = await beginTouch(page, { x, y });
+  await touch.moveTo({ x: x - 180, y });
+  await captureScreen(page, 'jobs-swipe', 'Delete');
+});
+
+test('slow storage', async ({ page }) => {
+  // AsyncStorage resolves to the result of getItem, so a pending promise stalls the read.
+  await page.addInitScript(`{
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      return key.startsWith('job:') ? new Promise(() => {}) : getItem.call(this, key);
+    };
+  }`);
+  const job = createGridJob();
+  await openApp(page, '/', [job]);
+  await captureScreen(page, 'jobs-loading', 'Opening your plans');
+  await page.goto(`/jobs/${job.id}/plot`);
+  await captureScreen(page, 'job-loading', 'Opening your plan…');
+});
+
+test('storage that fails at startup', async ({ page }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('Storage is locked.');
+    };
+  });
+  await openApp(page, '/', [createGridJob()]);
+  await captureScreen(page, 'app-error', 'Something went wrong');
+});
+
+test('a newer job, and one whose read fails', async ({ page }) => {
+  await page.addInitScript(`{
+    localStorage.setItem('job:newer', '{"schemaVersion":99}');
+    localStorage.setItem('job:locked', '{}');
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      return key === 'job:locked' ? null : getItem.call(this, key);
+    };
+  }`);
+  await openApp(page);
+  await captureScreen(page, 'jobs-unreadable', 'needs a newer');
 });
 
 test('long list with an unreadable job', async ({ page }) => {

@@ -29,7 +29,7 @@ import { type AdvanceProgress, type TaskOptions, trackProgress } from './progres
 import { parseSettings, type Setting } from './settings';
 import { listZipEntries, readFirstEntryName, streamZipEntry, type ZipEntry } from './zip';
 
-export type ArchivedFile = {
+type ArchivedFile = {
   /** Null for a file that belongs to a setting. */
   jobId: string | null;
   /** Relative to the job's directory, or else to the document directory. */
