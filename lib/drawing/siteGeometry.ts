@@ -36,6 +36,11 @@ type SiteGeometry = {
   notes: Note[];
 };
 
+/** The front of a landlocked lot adjoins a neighbor, so no street is drawn or named along it. */
+export function isLandlockedFront({ role, streetName, adjoiningAddresses }: LotLine): boolean {
+  return role === 'front' && streetName === null && adjoiningAddresses.length > 0;
+}
+
 const buildLotLines = memoizeByReference((lot: Lot): LotLineGeometry[] =>
   lot.lotLines.map((lotLine, index) => {
     const path = getLotLinePath(lot, lotLine);

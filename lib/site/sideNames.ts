@@ -1,8 +1,10 @@
 import { PLANE_FRAME, toFrame } from '@/lib/geometry/frame';
+import { RADIANS_PER_DEGREE } from '@/lib/geometry/projection';
 import { getLeftNormal, getPointAtFraction, type Segment } from '@/lib/geometry/segment';
 import type { Lot } from '@/lib/model/site';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
+import { getCompassName } from './compass';
 import { getFrontFrame } from './lotLines';
 
 export const LOT_SIDES = ['Front', 'Left', 'Right', 'Rear'] as const;
@@ -27,17 +29,6 @@ export function getLotSide(lot: Lot, lotLineIndex: number): LotSide {
   return listLotSides(lot)[lotLineIndex];
 }
 
-const COMPASS_NAMES = [
-  'North',
-  'Northeast',
-  'East',
-  'Southeast',
-  'South',
-  'Southwest',
-  'West',
-  'Northwest',
-];
-const COMPASS_STEP_DEG = 360 / COMPASS_NAMES.length;
 /** Clockwise from the plane's +y axis. */
 const SIDE_BEARINGS_DEG: Record<LotSide, number> = { Rear: 0, Right: 90, Front: 180, Left: 270 };
 const RELATIVE_NAMES = { Front: 'Near', Left: 'Left', Right: 'Right', Rear: 'Far' };
@@ -49,8 +40,8 @@ const RELATIVE_NAMES = { Front: 'Near', Left: 'Left', Right: 'Right', Rear: 'Far
 export function getSideName(lot: Lot | null, side: LotSide): string {
   if (!lot || getFrontFrame(lot)) return side;
   if (lot.headingDeg === undefined) return RELATIVE_NAMES[side];
-  const stepCount = Math.round((lot.headingDeg + SIDE_BEARINGS_DEG[side]) / COMPASS_STEP_DEG);
-  return COMPASS_NAMES.at(stepCount % COMPASS_NAMES.length)!;
+  const bearingRad = (lot.headingDeg + SIDE_BEARINGS_DEG[side]) * RADIANS_PER_DEGREE;
+  return getCompassName({ x: Math.sin(bearingRad), y: Math.cos(bearingRad) });
 }
 
 /** The name of the end that `segment` runs toward: "Left", "Rear", "North". */

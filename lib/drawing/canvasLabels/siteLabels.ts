@@ -18,7 +18,12 @@ import { computeYardZones } from '@/lib/site/yardZones';
 import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
 import { memoizeLatestCall } from '@/lib/utils/memoize';
 
-import { buildSiteGeometry, type LotLineGeometry, type StructureGeometry } from '../siteGeometry';
+import {
+  buildSiteGeometry,
+  isLandlockedFront,
+  type LotLineGeometry,
+  type StructureGeometry,
+} from '../siteGeometry';
 import { createToCanvas } from '../viewport';
 import {
   getTextRotation,
@@ -118,7 +123,8 @@ function listStreetNames(site: Site, options: SiteLabelOptions): LabelRequest[] 
   return buildSiteGeometry(site).lotLines.flatMap((geometry) => {
     const { role, streetName } = geometry.lotLine;
     if (role === 'side_rear' || role === 'unknown') return [];
-    const name = (role === 'alley' ? 'Alley' : (streetName ?? 'Street')).toUpperCase();
+    const defaultName = isLandlockedFront(geometry.lotLine) ? 'Front' : 'Street';
+    const name = (role === 'alley' ? 'Alley' : (streetName ?? defaultName)).toUpperCase();
     const texts = [`${name} · ${formatLength(geometry.lengthFt)}`, name];
     return [requestLotLineLabel(geometry, { kind: 'street' }, texts, options)];
   });

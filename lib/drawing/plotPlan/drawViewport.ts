@@ -59,7 +59,7 @@ function drawLayout(
   const annotator = new Annotator();
   const siteShapes = drawSite(site, sightTriangles, view, annotator);
   const fenceShapes = drawFence(plan, view, annotator);
-  const streets = drawStreets(site, toCanvas, annotator);
+  const streets = drawStreets(site, view, annotator);
   if (kind === 'overview') labelDetailReference(plan, view, annotator);
   const siteOmissions = [...streets.omissions, ...labelStructures(site, toCanvas, annotator)];
   const gateOmissions = kind === 'overview' ? [] : labelGates(plan, view, annotator);

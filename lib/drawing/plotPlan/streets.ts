@@ -9,11 +9,12 @@ import { groupValues } from '@/lib/utils/groupValues';
 import { formatPath, type ToCanvas } from '../paths';
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
-import { buildSiteGeometry, type LotLineGeometry } from '../siteGeometry';
+import { buildSiteGeometry, isLandlockedFront, type LotLineGeometry } from '../siteGeometry';
 import type { Annotator } from './annotator';
 import { hasManyLotLines, rankLotLines } from './mainLotLines';
 import { createTextLabel, getTextRotation, listAnchors } from './placements';
 import { TEXT, type TextStyle } from './text';
+import type { View } from './view';
 
 /** In points: parcel maps give no pavement, so a street is a symbol and is not to scale. */
 type StreetStyle = {
@@ -49,21 +50,29 @@ const STRAIGHTNESS_TOLERANCE = 3;
 const MIN_STRAIGHT_FRACTION = 0.65;
 const CURB_WIDTH = 0.6;
 
-/** How far from `lotLine` its street's centerline is drawn, in points; 0 with no street. */
-export function getStreetExtent({ role }: LotLine): number {
-  return STYLES[role]?.offset ?? 0;
+function getStreetStyle(lotLine: LotLine): StreetStyle | undefined {
+  return isLandlockedFront(lotLine) ? undefined : STYLES[lotLine.role];
 }
 
+/** How far from `lotLine` its street's centerline is drawn, in points; 0 with no street. */
+export function getStreetExtent(lotLine: LotLine): number {
+  return getStreetStyle(lotLine)?.offset ?? 0;
+}
+
+/** `radius` is that of a lot line that is an arc, in points; otherwise 0. */
 function getCenterline(
   lotLinePath: CanvasPoint[],
   { offset, overrun }: StreetStyle,
+  radius: number,
 ): CanvasPoint[] {
   const simplePath = simplifyPath(lotLinePath, STRAIGHTNESS_TOLERANCE);
   const length = getPathLength(simplePath);
   const mainEdge = listPathEdges(simplePath).find(
     (edge) => getSegmentLength(edge) >= MIN_STRAIGHT_FRACTION * length,
   );
-  const path = offsetPath(mainEdge ? [mainEdge.start, mainEdge.end] : simplePath, offset);
+  // Offsetting a tighter arc toward its center would invert it.
+  const curvedPath = radius > 2 * offset ? lotLinePath : simplePath;
+  const path = offsetPath(mainEdge ? [mainEdge.start, mainEdge.end] : curvedPath, offset);
   const extension = overrun + (mainEdge ? length - getSegmentLength(mainEdge) : 0);
   const extendStart = ([start, end]: CanvasPoint[]): CanvasPoint =>
     getPointAtOffset({ start, end }, -extension);
@@ -98,17 +107,21 @@ function listStreetLines(site: Site, toCanvas: ToCanvas): LotLineGeometry[] {
 /** Draws and names the street or alley along each lot line that has one. `omissions` found no room. */
 export function drawStreets(
   site: Site,
-  toCanvas: ToCanvas,
+  { toCanvas, pointsPerFoot }: View,
   annotator: Annotator,
 ): { shapes: Shape[]; omissions: string[] } {
   const streets = listStreetLines(site, toCanvas).flatMap(({ lotLine, path }): Street[] => {
-    const style = STYLES[lotLine.role];
+    const style = getStreetStyle(lotLine);
     if (!style) return [];
     return [
       {
         ...style,
         name: lotLine.streetName ?? style.name,
-        centerline: getCenterline(path.map(toCanvas), style),
+        centerline: getCenterline(
+          path.map(toCanvas),
+          style,
+          (lotLine.radiusFt ?? 0) * pointsPerFoot,
+        ),
       },
     ];
   });

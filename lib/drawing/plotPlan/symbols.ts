@@ -15,19 +15,19 @@ const SCALE_BAR_MARKS_IN = [0, 0.5, 1, 2];
 
 export function drawScaleBar(feetPerInch: number): Shape[] {
   const { x, y, height } = SCALE_BAR;
-  const lastIndex = SCALE_BAR_MARKS_IN.length - 1;
-  const marks = SCALE_BAR_MARKS_IN.flatMap((inches, index): Shape[] => {
+  const marksIn = SCALE_BAR_MARKS_IN.filter((inches) => Number.isInteger(inches * feetPerInch));
+  const lastIndex = marksIn.length - 1;
+  const marks = marksIn.flatMap((inches, index): Shape[] => {
     const feet = inches * feetPerInch;
     const markX = x + inches * POINTS_PER_INCH;
-    const text =
-      formatNumber(feet, Number.isInteger(feet) ? 0 : 1) + (index === lastIndex ? ' ft' : '');
+    const text = formatNumber(feet, 0) + (index === lastIndex ? ' ft' : '');
     const label = drawText(
       text,
       { x: markX, y: y - 4 },
       { ...TEXT.body, fontSize: 7, textAnchor: 'middle' },
     );
     if (index === lastIndex) return [label];
-    const width = (SCALE_BAR_MARKS_IN[index + 1] - inches) * POINTS_PER_INCH;
+    const width = (marksIn[index + 1] - inches) * POINTS_PER_INCH;
     const fill = index % 2 === 0 ? ink : paper;
     return [
       label,
@@ -37,7 +37,7 @@ export function drawScaleBar(feetPerInch: number): Shape[] {
   const backdrop = {
     x: x - 10,
     y: y - 16,
-    width: SCALE_BAR_MARKS_IN[lastIndex] * POINTS_PER_INCH + 30,
+    width: marksIn[lastIndex] * POINTS_PER_INCH + 30,
     height: 26,
   };
   return [{ kind: 'rect', ...backdrop, fill: paper }, ...marks];

@@ -1,6 +1,6 @@
 import { PRINT_COLORS } from '../printColors';
 import type { Shape } from '../shapes';
-import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
+import { CELL_PADDING, SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP, VIEWPORT } from './sheetLayout';
 import { drawFittedText, drawText, TEXT } from './text';
 
 type TitleField = { label: string; value: string };
@@ -27,7 +27,9 @@ export function drawFrame(): Shape[] {
 
   const { ink, paper } = PRINT_COLORS;
   const inset = BORDER_WIDTH / 2;
-  const mask = `M${SIDEBAR_LEFT} 0H${width}V${height}H0V${TITLE_BLOCK_TOP}H${SIDEBAR_LEFT}Z`;
+  // The mask reaches past the sheet, whose clip a PDF viewer rounds outward.
+  const outerEdge = `M${-BORDER_WIDTH} ${-BORDER_WIDTH}H${width}V${height}H${-BORDER_WIDTH}Z`;
+  const mask = `${outerEdge}M${VIEWPORT.minX} ${VIEWPORT.minY}V${TITLE_BLOCK_TOP}H${SIDEBAR_LEFT}V${VIEWPORT.minY}Z`;
   const border = `M${inset} ${inset}H${width - inset}V${height - inset}H${inset}Z`;
   const cells = `M${SIDEBAR_LEFT} 0V${height}M0 ${TITLE_BLOCK_TOP}H${width}M${FIELDS_LEFT} ${TITLE_BLOCK_TOP}V${height}`;
   return [

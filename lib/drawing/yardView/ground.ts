@@ -9,6 +9,7 @@ import type { TakeoffInputs } from '@/lib/model/takeoffInputs';
 import { isBuilding } from '@/lib/site/structures';
 import { getChord, listFrontages } from '@/lib/site/yards/frontages';
 
+import { isLandlockedFront } from '../siteGeometry';
 import { formatCanvasPath, formatPath, formatSegmentsPath, type ToCanvas } from '../paths';
 import type { PathShape } from '../shapes';
 import { listRoofPoints } from './buildings';
@@ -42,9 +43,10 @@ function getOverrun(lot: Lot, endEdge: Segment, nearOffsetFt: number): number {
 }
 
 function listStreetRings(lot: Lot): Point[][] {
+  const isLandlocked = lot.lotLines.some(isLandlockedFront);
   return listFrontages(lot).flatMap(({ role, path }) => {
     const offsetsFt = PAVEMENT_OFFSETS_FT[role];
-    if (!offsetsFt) return [];
+    if (!offsetsFt || (role === 'front' && isLandlocked)) return [];
     const [startOverrunFt, endOverrunFt] = [path.slice(0, 2), path.slice(-2)].map((ends) =>
       getOverrun(lot, getChord(ends), offsetsFt[0]),
     );

@@ -306,3 +306,12 @@ test('no two texts overlap, whatever the lot and the fence', () => {
     { seed: 7, numRuns: 20 },
   );
 });
+
+test('no street is drawn along the front of a landlocked lot', () => {
+  const lot = createLot();
+  lot.lotLines[0] = { ...lot.lotLines[0], streetName: null, adjoiningAddresses: ['98 Sample St'] };
+
+  const [sheet] = drawSheets(createBackYardPlan({ site: createSite({ lot }) })).sheets;
+
+  expect(listTexts(sheet)).not.toContain('STREET');
+});
