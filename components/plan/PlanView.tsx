@@ -14,7 +14,7 @@ import { RADIUS } from '@/lib/theme/tokens';
 
 import { FenceLayer } from './FenceLayer';
 import { GridLayer } from './GridLayer';
-import { LabelLayer, useLabelFontScale } from './LabelLayer';
+import { LabelLayer, LeaderLayer, useLabelFontScale } from './LabelLayer';
 import { DetachedParts } from './markers';
 import { usePalette } from './palette';
 import { CanvasSvg, Highlight } from './primitives';
@@ -32,6 +32,7 @@ type Props = {
   focusBounds?: Bounds;
   /** Omits the labels and their margins. */
   isCompact?: boolean;
+  accessibilityLabel?: string;
 };
 
 function PlanDrawing({
@@ -68,6 +69,7 @@ function PlanDrawing({
         />
       </CanvasSvg>
       <DetachedParts plan={getPlan(job)} bounds={bounds} scale={scale} palette={palette} />
+      <LeaderLayer labels={labels} bounds={bounds} palette={palette} />
       <LabelLayer labels={labels} bounds={bounds} palette={palette} />
     </>
   );
@@ -82,7 +84,7 @@ export function PlanView(props: Props): ReactElement {
     <View
       accessible
       role="img"
-      aria-label="Plan preview"
+      aria-label={props.accessibilityLabel ?? 'Plan preview'}
       onLayout={handleLayout}
       style={styles.card}
     >

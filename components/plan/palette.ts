@@ -6,6 +6,8 @@ import { memoizeByReference } from '@/lib/utils/memoize';
 export type Palette = Colors & {
   isOverImagery: boolean;
   isOverSurvey?: boolean;
+  /** Text that lies directly on a structure or the ground. */
+  caption: string;
   lotLine: string;
   gate: string;
   failHighlight: string;
@@ -25,6 +27,7 @@ const getImageryPalette = memoizeByReference((colors: Colors): Palette => ({
   border: DARK_COLORS.scrim,
   text: colors.text,
   textMuted: DARK_COLORS.text,
+  caption: DARK_COLORS.text,
   lotLine: DARK_COLORS.lotLineOverImagery,
   gate: DARK_COLORS.text,
   failHighlight: LIGHT_COLORS.fail,
@@ -34,6 +37,7 @@ const getImageryPalette = memoizeByReference((colors: Colors): Palette => ({
 const getGridPalette = memoizeByReference((colors: Colors): Palette => ({
   ...colors,
   isOverImagery: false,
+  caption: colors.text,
   lotLine: colors.text,
   gate: colors.primary,
   failHighlight: colors.fail,

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { FenceLayer } from '@/components/plan/FenceLayer';
 import { GridLayer } from '@/components/plan/GridLayer';
-import { LabelLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
+import { LabelLayer, LeaderLayer, useLabelFontScale } from '@/components/plan/LabelLayer';
 import { DetachedParts, SnapGuides } from '@/components/plan/markers';
 import { hasBasemap, type Palette, type SvgLayerProps } from '@/components/plan/palette';
 import { CanvasSvg, CroppedSvg } from '@/components/plan/primitives';
@@ -93,6 +93,7 @@ export function PlotDrawing({ editor: { job, store }, layout, palette }: Props):
       <SiteSvg job={job} {...layerProps} />
       <Highlights scene={scene} {...layerProps} />
       <SnapGuides guides={state.dragFrame?.guides ?? []} {...layerProps} />
+      <LeaderLayer labels={scene.labels} bounds={bounds} palette={palette} />
       <FenceSvg segments={unmovedSegments} styles={plan.styles} {...layerProps} />
       <FenceSvg segments={movedSegments} styles={plan.styles} {...layerProps} />
       <DetachedParts plan={plan} {...layerProps} />

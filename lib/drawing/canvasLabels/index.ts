@@ -19,7 +19,12 @@ import { buildFenceGeometry } from '../fenceGeometry';
 import { LabelPlacer } from '../labelPlacer';
 import { createToCanvas } from '../viewport';
 import type { CanvasLabel, LabelRequest } from './label';
-import { type LengthLabelOptions, requestLengthLabel, type VisibleSegment } from './lengthLabels';
+import {
+  type LengthLabelOptions,
+  requestLeaderLabel,
+  requestLengthLabel,
+  type VisibleSegment,
+} from './lengthLabels';
 import { listLotLineLabels, listSiteCaptions, type SiteLabelOptions } from './siteLabels';
 
 type LabelOptions = LengthLabelOptions &
@@ -32,7 +37,8 @@ type LabelOptions = LengthLabelOptions &
     movingRunId?: string;
   };
 
-const MIN_LABELED_LENGTH = 5;
+/** In points. A fence with more than `MAX_LENGTH_LABEL_COUNT` segments in view is dense. */
+const MIN_LABELED_LENGTH = { sparse: 2, dense: 5 };
 const MAX_LENGTH_LABEL_COUNT = 24;
 const HANDLE_BOX_SIZE = 15;
 const MARKER_BOX_SIZE = 24;
@@ -86,7 +92,7 @@ function avoidSiteOutlines(placer: LabelPlacer, { lot, structures }: Site, scale
 
 function placeRequest(placer: LabelPlacer, request: LabelRequest): CanvasLabel | undefined {
   for (const { content, centers } of request) {
-    const { width, height, rotationRad } = content;
+    const { width, height, rotationRad, leaderEnd } = content;
     // The placer's cover of a diagonal label is thinner than the label, most of all at 45 degrees.
     const thickening = 1 + 0.4 * Math.abs(Math.sin(2 * rotationRad));
     const label = {
@@ -94,7 +100,13 @@ function placeRequest(placer: LabelPlacer, request: LabelRequest): CanvasLabel |
       height: height * thickening + 2 * LABEL_MARGIN,
       rotationRad,
     };
-    const placement = placer.reservePlacement(centers.map((center) => ({ label, center })));
+    const placement = placer.reservePlacement(
+      centers.map((center) => ({
+        label,
+        center,
+        lines: leaderEnd && [{ start: center, end: leaderEnd }],
+      })),
+    );
     if (placement) return { ...content, x: placement.center.x, y: placement.center.y };
   }
   return undefined;
@@ -110,12 +122,14 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
   const plan = getPlan(job);
   const { scale, bounds, reservedBoxes = [] } = options;
   const visibleSegments = listVisibleSegments(plan, options);
+  const isDense = visibleSegments.length > MAX_LENGTH_LABEL_COUNT;
+  const minLength = isDense ? MIN_LABELED_LENGTH.dense : MIN_LABELED_LENGTH.sparse;
   const selectedIds = new Set(options.selectedSegmentIds);
   const isSelected = ({ segment }: VisibleSegment): boolean => selectedIds.has(segment.id);
   const labeledSegments = [
     ...visibleSegments.filter(isSelected),
     ...visibleSegments
-      .filter((visible) => visible.length >= MIN_LABELED_LENGTH && !isSelected(visible))
+      .filter((visible) => visible.length >= minLength && !isSelected(visible))
       .sort((a, b) => Number(b.segment.isNew) - Number(a.segment.isNew) || b.length - a.length),
   ]
     .filter(({ segment }) => segment.runId !== options.movingRunId)
@@ -123,17 +137,27 @@ export function layOutCanvasLabels(job: Job, options: LabelOptions): CanvasLabel
 
   const placer = new LabelPlacer(bounds, MAX_BOX_EXCESS);
   for (const box of [...reservedBoxes, ...listFenceBoxes(plan, scale)]) placer.avoidBox(box);
-  for (const { line } of visibleSegments) placer.avoidLine(line);
+  // The boxes of its handles already cover a short segment.
+  for (const { line, length } of visibleSegments)
+    if (length > HANDLE_BOX_SIZE) placer.avoidLine(line);
   const lengthLabels = placeRequests(
     placer,
     labeledSegments.map((visible) => requestLengthLabel(plan, visible, options)),
+  );
+  // Around a dense fence, leaders would hide more than they explain.
+  const unlabeledSegments = (isDense ? [] : labeledSegments).filter(
+    ({ segment }) => segment.isNew && !lengthLabels.some(({ id }) => id === segment.id),
+  );
+  const leaderLabels = placeRequests(
+    placer,
+    unlabeledSegments.map((visible) => requestLeaderLabel(plan, visible, options)),
   );
   avoidSiteOutlines(placer, plan.site, scale);
   const siteLabels = placeRequests(placer, [
     ...listLotLineLabels(plan.site, options),
     ...listSiteCaptions(job, options),
   ]);
-  return [...lengthLabels, ...siteLabels];
+  return [...lengthLabels, ...leaderLabels, ...siteLabels];
 }
 
 /** Places the lot lines' lengths, then the site's captions. The fence gets no labels. */

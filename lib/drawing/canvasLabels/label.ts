@@ -31,6 +31,8 @@ export type LabelContent = Size & {
   rotationRad: number;
   segmentId?: string;
   lotLineIndex?: number;
+  /** The point that a leader line joins the label to, in canvas space. */
+  leaderEnd?: CanvasPoint;
 };
 
 /** One way to show a label: its content, and the centers to try for it, best first. */

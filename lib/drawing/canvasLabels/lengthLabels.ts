@@ -1,8 +1,15 @@
 import { getClosestPathPoint } from '@/lib/geometry/path';
-import { getCrossProduct, translatePoint } from '@/lib/geometry/point';
+import {
+  type CanvasPoint,
+  getCrossProduct,
+  getDistance,
+  rotatePoint,
+  translatePoint,
+} from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
 import {
   getDirection,
+  getDistanceToSegment,
   getLeftNormal,
   getPointAtFraction,
   type Segment,
@@ -11,16 +18,18 @@ import { describeStyle } from '@/lib/model/catalog';
 import type { ConstructionStatus, Plan } from '@/lib/model/plan';
 import type { Site } from '@/lib/model/site';
 import { isGateOnSegment } from '@/lib/plan/layout';
-import { listNewSegments, type PlanSegment } from '@/lib/plan/segments';
+import { listNewSegments, listPosts, type PlanSegment } from '@/lib/plan/segments';
 import { getYardSide } from '@/lib/plan/yardSide';
 import { listLotEdges } from '@/lib/site/lotLines';
 import { isBuilding } from '@/lib/site/structures';
 import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
+import { createToCanvas } from '../viewport';
 import {
   type CanvasLabel,
   getTextRotation,
+  type LabelContent,
   type LabelKind,
   type LabelRequest,
   listCentersAlong,
@@ -43,8 +52,6 @@ export type LengthLabelOptions = {
 
 /** From the fence to its label. It clears the handles. */
 const GAP = 12;
-/** The last resort of the shortest text, which clears the handles around a short segment. */
-const FAR_GAP = 22;
 /** A label that fits its segment leaves this much of it free. */
 const END_MARGIN = 10;
 /** A label goes beyond a parallel lot line that is within this distance of the fence. */
@@ -57,6 +64,13 @@ const GATE_CLEARANCE_FT = 4;
 const MIN_CHARACTER_WIDTH = 5;
 const FRACTIONS = [0.5, 0.35, 0.65];
 const SHORT_SEGMENT_FRACTIONS = [0.5, 0.2, 0.8, -0.1, 1.1];
+/** From the middle of a segment to the center of a letter that has a leader. */
+const LEADER_LENGTHS = [32, 42, 54, 68, 84];
+/** From the segment's normal, on either side of it. */
+const LEADER_ANGLES_RAD = [0, 0.25, 0.5, 0.75, 1, 1.25, 1.5].flatMap((angleRad) =>
+  angleRad === 0 ? [0] : [angleRad, -angleRad],
+);
+const HANDLE_RADIUS = 8;
 
 const STATUS_NAMES: Record<Exclude<ConstructionStatus, 'new'>, string> = {
   existing: 'Existing',
@@ -96,6 +110,23 @@ function getKind(segment: PlanSegment, options: LengthLabelOptions): LabelKind {
   return segment.isNew ? 'length' : 'existingLength';
 }
 
+/** A mark precedes the text of a failing segment, so that color alone does not show the fail. */
+function measureLengthLabel(
+  segment: PlanSegment,
+  text: string,
+  options: LengthLabelOptions,
+  rotationRad = 0,
+): LabelContent {
+  const identity = { id: segment.id, kind: getKind(segment, options), segmentId: segment.id };
+  const mark = identity.kind === 'failingLength' ? '! ' : '';
+  return measureLabel(identity, mark + text, options.fontScale, rotationRad);
+}
+
+/** Canvas space mirrors the plane, so a positive gap is on the segment's right side. */
+function getOutsideSign(plan: Plan, segment: PlanSegment): number {
+  return getYardSide(plan, segment) === 'left' ? 1 : -1;
+}
+
 /** Whether a label would reach a building, with its center `offsetFt` to the left of `segment`. */
 function reachesBuilding(
   { structures }: Site,
@@ -132,16 +163,12 @@ export function* requestLengthLabel(
   { segment, line, length }: VisibleSegment,
   options: LengthLabelOptions,
 ): LabelRequest {
-  const { scale, fontScale } = options;
-  const identity = { id: segment.id, kind: getKind(segment, options), segmentId: segment.id };
+  const { scale } = options;
   const earlierLabel = options.earlierLabels?.get(segment);
-  if (earlierLabel?.kind === identity.kind)
+  if (earlierLabel?.kind === getKind(segment, options))
     yield { content: earlierLabel, centers: [earlierLabel] };
-  // The mark keeps a fail from being shown by color alone.
-  const mark = identity.kind === 'failingLength' ? '! ' : '';
   const rotationRad = getTextRotation(getDirection(line));
-  // Canvas space mirrors the plane, so a positive gap is on the segment's right side.
-  const outsideSign = getYardSide(plan, segment) === 'left' ? 1 : -1;
+  const outsideSign = getOutsideSign(plan, segment);
   const hasGate = plan.gates.some((gate) => isGateOnSegment(gate, segment));
   const outerGap = getOuterGap(segment, plan.site, scale);
   const texts = listTexts(plan, segment);
@@ -150,7 +177,7 @@ export function* requestLengthLabel(
     const canOverhang = index >= texts.length - (segment.isNew ? 2 : 1);
     if (!canOverhang && text.length * MIN_CHARACTER_WIDTH > length) continue;
     const isLetter = text === segment.label;
-    const content = measureLabel(identity, mark + text, fontScale, isLetter ? 0 : rotationRad);
+    const content = measureLengthLabel(segment, text, options, isLetter ? 0 : rotationRad);
     const isOverhanging = content.width > length - END_MARGIN;
     if (isOverhanging && !canOverhang) continue;
     const offsetFt = (-outsideSign * (GAP + content.height / 2)) / scale;
@@ -160,11 +187,39 @@ export function* requestLengthLabel(
       ? [-outsideSign * GAP, ...outsideGaps]
       : [...outsideGaps, -outsideSign * GAP];
     if (hasGate) gaps.push(Math.sign(gaps[0]) * (GATE_CLEARANCE_FT * scale + GAP / 2));
-    if (index === texts.length - 1)
-      gaps.push(...[1, -1].map((sign) => sign * outsideSign * FAR_GAP));
     const fractions = isOverhanging ? SHORT_SEGMENT_FRACTIONS : FRACTIONS;
     for (const gap of gaps) {
       yield { content, centers: listCentersAlong(line, content, gap, fractions) };
     }
+  }
+}
+
+/** A new segment's letter on a leader line, for a segment with no room beside it. */
+export function* requestLeaderLabel(
+  plan: Plan,
+  { segment, line }: VisibleSegment,
+  options: LengthLabelOptions,
+): LabelRequest {
+  const leaderEnd = getPointAtFraction(line, 0.5);
+  const content = { ...measureLengthLabel(segment, segment.label, options), leaderEnd };
+  const directions = LEADER_ANGLES_RAD.map((angleRad) =>
+    rotatePoint(getLeftNormal(line), angleRad),
+  );
+  const outsideSign = getOutsideSign(plan, segment);
+  // A leader that crossed a handle would seem to end there. It cannot avoid those around its end.
+  const handles = listPosts(plan)
+    .map(createToCanvas(options.scale))
+    .filter((handle) => getDistance(handle, leaderEnd) > 1.5 * HANDLE_RADIUS);
+  const isClear = (start: CanvasPoint): boolean =>
+    handles.every(
+      (handle) => getDistanceToSegment({ start, end: leaderEnd }, handle) > HANDLE_RADIUS,
+    );
+  for (const length of LEADER_LENGTHS) {
+    const centers = directions.flatMap((direction) =>
+      [outsideSign, -outsideSign].map((sign) =>
+        translatePoint(leaderEnd, direction, sign * length),
+      ),
+    );
+    yield { content, centers: centers.filter(isClear) };
   }
 }

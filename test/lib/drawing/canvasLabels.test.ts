@@ -132,6 +132,24 @@ test('fence that is not new is labeled with its status', () => {
   );
 });
 
+test('a segment with no room beside it has its letter on a leader', () => {
+  const plan = createPlan(parseCoordinates('0,60 28,60 28,62 30,62 30,64 60,64'));
+
+  const labels = layOutLabels(plan);
+
+  expect(listTexts(labels).map((text) => text[0])).toEqual([...'ABCDE']);
+  expect(labels.some(({ leaderEnd }) => leaderEnd)).toBe(true);
+});
+
+test('the front of a landlocked lot is not labeled as a street', () => {
+  const lot = createLot();
+  lot.lotLines[0] = { ...lot.lotLines[0], streetName: null, adjoiningAddresses: ['98 Sample St'] };
+
+  const labels = layOutLabels(createBackYardPlan({ site: createSite({ lot }) }));
+
+  expect(listTexts(labels)).toContain('FRONT · 60.0 ft');
+});
+
 /** A label is a capsule: every point within half its height of this line. */
 function getSpine({ x, y, width, height, rotationRad }) {
   const reach = Math.max(0, width - height) / 2;
