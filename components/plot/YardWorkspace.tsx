@@ -1,8 +1,12 @@
+import Fence from 'lucide-react-native/icons/fence';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { YardView } from '@/components/plan/YardView';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { getPlanBounds } from '@/lib/drawing/fenceGeometry';
+import { getPlan } from '@/lib/model/job';
 import { useIsWide } from '@/lib/theme/hooks';
 import { SPACING } from '@/lib/theme/tokens';
 
@@ -16,7 +20,15 @@ export function YardWorkspace({ editor }: EditorProps): ReactElement {
   const isWide = useIsWide();
   return (
     <View style={styles.workspace}>
-      <YardView job={editor.job} coveredHeight={isWide ? safeArea.bottom : DOCK_OVERLAP} />
+      {getPlanBounds(getPlan(editor.job)) ? (
+        <YardView job={editor.job} coveredHeight={isWide ? safeArea.bottom : DOCK_OVERLAP} />
+      ) : (
+        <EmptyState
+          icon={Fence}
+          title="Your yard in 3D"
+          message="Draw a fence on the plan to see it here."
+        />
+      )}
       <View style={[styles.viewSwitch, { right: SPACING.sm + (isWide ? 0 : safeArea.right) }]}>
         <ViewSwitch editor={editor} />
       </View>

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -113,4 +113,9 @@ export async function addGate(widthText: string, position: Position = [15, 0]) {
   await tapPlan(position);
   await enterText('Width in feet', widthText);
   await pressControl('Add gate');
+}
+
+export async function openSegmentList() {
+  fireEvent(screen.getByLabelText('Fence drawing'), 'accessibilityTap');
+  await advanceTime(0);
 }

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import type { Action } from '@/components/ui/ActionBar';
 import { getViewTransform, REFERENCE_VIEWPORT, type Viewport } from '@/lib/drawing/viewport';
 
 import type { Palette } from '../palette';
@@ -22,7 +23,13 @@ type Props = {
   handlers: CanvasHandlers;
   palette: Palette;
   /** A screen reader cannot draw, so activating the canvas opens its content as a list. */
-  accessibility: { label: string; hint: string; onActivate: () => void };
+  accessibility: {
+    label: string;
+    hint: string;
+    onActivate: () => void;
+    /** Alternatives to tapping parts of the drawing. */
+    actions?: Action[];
+  };
   /** A layer under the drawing. It is not transformed, so it follows `liveViewport` itself. */
   renderBasemap?: (liveViewport: SharedValue<Viewport>) => ReactNode;
   /** The height of a strip at the bottom of the view in which only the basemap shows. */
@@ -56,6 +63,7 @@ export function PlanCanvas({
   }));
   const gesture = useCanvasGesture(handlers, layout, liveViewport);
   const drawingStyle = { transform: getViewTransform(viewport, REFERENCE_VIEWPORT) };
+  const { actions = [], onActivate } = accessibility;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -65,9 +73,14 @@ export function PlanCanvas({
         role="img"
         aria-label={accessibility.label}
         accessibilityHint={accessibility.hint}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={accessibility.onActivate}
-        onAccessibilityTap={accessibility.onActivate}
+        accessibilityActions={[
+          { name: 'activate' },
+          ...actions.map(({ label }) => ({ name: label, label })),
+        ]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          (actions.find(({ label }) => label === actionName)?.onPress ?? onActivate)()
+        }
+        onAccessibilityTap={onActivate}
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.background }]}
       >
         {renderBasemap?.(liveViewport)}

@@ -6,17 +6,27 @@ import { EditorCanvas } from '@/components/plan/canvas/EditorCanvas';
 import type { CanvasHandlers, CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
 import { useLabelFontScale } from '@/components/plan/LabelLayer';
 import { usePalette } from '@/components/plan/palette';
+import type { Action } from '@/components/ui/ActionBar';
+import { buildSiteGeometry } from '@/lib/drawing/siteGeometry';
 import { getPlan } from '@/lib/model/job';
 import { useServices } from '@/lib/services/context';
 
+import { fenceLotLine } from '../editor/commands';
 import { beginDrag, beginHold, endDrag, endHold, updateDrag } from '../editor/drags';
 import { listFenceDragTargets } from '../editor/fenceDrags';
-import type { EditorProps } from '../editor/store';
+import type { Editor, EditorProps } from '../editor/store';
 import { handleTap } from '../editor/taps';
 import { ATTRIBUTION_HEIGHT, MapLayer } from './MapLayer';
 import { PlotDrawing } from './PlotDrawing';
 import { buildScene, type SceneLayout } from './scene';
 import type { Basemap } from './useImagery';
+
+function listLotLineActions(editor: Editor): Action[] {
+  return buildSiteGeometry(editor.job.property.site).lotLines.map(({ name, index }) => ({
+    label: `Fence the ${name.toLowerCase()} lot line`,
+    onPress: () => fenceLotLine(editor, index),
+  }));
+}
 
 type Props = EditorProps & {
   layout: SceneLayout;
@@ -32,6 +42,7 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
   const palette = usePalette(isImageryVisible, Boolean(surveyUri));
   const fontScale = useLabelFontScale();
   const selection = useStore(editor.store, (state) => state.selection);
+  const isLotLineTool = useStore(editor.store, (state) => state.tool === 'lotLine');
 
   const handlers = useMemo((): CanvasHandlers => {
     const { job, store } = editor;
@@ -62,6 +73,7 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
         label: 'Fence drawing',
         hint: 'Opens the list of segments and gates',
         onActivate: () => openSheet(editor, { kind: 'segments' }),
+        actions: isLotLineTool ? listLotLineActions(editor) : undefined,
       }}
       renderBasemap={(liveViewport) =>
         map && (

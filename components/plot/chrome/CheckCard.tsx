@@ -6,6 +6,7 @@ import { FloatingSurface, OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSur
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { VerdictChip } from '@/components/ui/VerdictChip';
 import type { RuleCheck } from '@/lib/rules/types';
 import { SPACING } from '@/lib/theme/tokens';
@@ -14,6 +15,8 @@ type Props = { check: RuleCheck; onDismiss: () => void };
 
 /** The highlighted rule check. Its verdict follows each edit. */
 export function CheckCard({ check, onDismiss }: Props): ReactElement {
+  const message = check.reason || `Limit: ${check.limitText}. Your plan: ${check.planText}.`;
+  useAnnouncement(message);
   return (
     <FloatingSurface style={styles.card}>
       <Column gap="xs" isFlexible style={styles.content}>
@@ -24,7 +27,7 @@ export function CheckCard({ check, onDismiss }: Props): ReactElement {
           <VerdictChip verdict={check.verdict} />
         </Row>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-          {check.reason || `Limit: ${check.limitText}. Your plan: ${check.planText}.`}
+          {message}
         </Text>
       </Column>
       <IconButton icon={X} color="textMuted" accessibilityLabel="Dismiss" onPress={onDismiss} />

@@ -99,5 +99,10 @@ const useStyles = createStylesHook((colors) => ({
   sideDock: { borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   sideTools: { padding: SPACING.md, borderBottomWidth: 1, borderColor: colors.border },
   sideContent: { gap: SPACING.lg, padding: SPACING.lg },
-  sideFooter: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md },
+  sideFooter: {
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

@@ -46,7 +46,7 @@ export function StyleLegend({ plan }: { plan: Plan }): ReactElement {
     >
       {fenceStyles.length === 0 && (
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
-          Draw a fence to see it in your yard.
+          No new fence yet
         </Text>
       )}
       {fenceStyles.map((style) => (

@@ -16,7 +16,7 @@ import { measureText } from '@/lib/drawing/measureText';
 import { getPlan } from '@/lib/model/job';
 import { computeTotals } from '@/lib/plan/layout';
 import { formatCount, formatNumber } from '@/lib/text/format';
-import { createStylesHook } from '@/lib/theme/hooks';
+import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, TEXT_STYLES } from '@/lib/theme/tokens';
 
 import { setSelection } from '../editor/commands';
@@ -35,9 +35,12 @@ function Totals({ editor }: EditorProps): ReactElement {
   const plan = useStore(editor.store, (state) => state.dragFrame?.plan) ?? getPlan(editor.job);
   const { lengthFt, segmentCount, gateCount } = computeTotals(plan);
   const { width, fontScale } = useWindowDimensions();
+  const isWide = useIsWide();
   const isSingleLine =
-    SINGLE_LINE_WIDTH * Math.min(fontScale, OVERLAY_FONT_SCALE) <=
-      width - BUTTON_COUNT * MIN_TOUCH_SIZE && segmentCount < 10;
+    isWide ||
+    (SINGLE_LINE_WIDTH * Math.min(fontScale, OVERLAY_FONT_SCALE) <=
+      width - BUTTON_COUNT * MIN_TOUCH_SIZE &&
+      segmentCount < 10);
   const length = formatNumber(lengthFt, 1);
   const counts = [formatCount(segmentCount, 'segment'), formatCount(gateCount, 'gate')];
   const lineProps = {

@@ -7,7 +7,9 @@ import type { Plan } from '@/lib/model/plan';
 import { listYardProposals } from '@/lib/plan/backYard';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { describeChangedLengths } from '@/lib/plan/fixedLengths';
+import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { findPost } from '@/lib/plan/segments';
+import { getLotLineOffset } from '@/lib/rules/limits';
 import { getProposalLimits } from '@/lib/rules/proposalLimits';
 
 import type { Editor, Selection, Tool, ViewMode } from './store';
@@ -61,6 +63,12 @@ export function applyDeletion(editor: Editor, plan: Plan, message: string): void
   const warning = describeChangedLengths(getPlan(editor.job), plan);
   savePlanWithUndo(editor.job.id, plan, warning ? `${message}. ${warning}` : message);
   editor.store.setState({ selection: null, sheet: null });
+}
+
+export function fenceLotLine(editor: Editor, lotLineIndex: number): void {
+  const { job, store } = editor;
+  const offsetFt = store.getState().lotLineOffsetFt ?? getLotLineOffset(job, lotLineIndex);
+  applyEdit(editor, addLotLineFence(getPlan(job), lotLineIndex, offsetFt));
 }
 
 /** Offers the ways to fence the yard, or asks for what they lack. */

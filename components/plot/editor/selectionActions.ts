@@ -82,7 +82,7 @@ function createRunActions(editor: Editor, run: Run): ActionBarProps {
   const plan = getPlan(editor.job);
   const isNew = listRunSegments(plan, run.id).some((segment) => segment.isNew);
   return {
-    message: 'Drag to move the run',
+    message: 'Drag to move',
     actions: [
       {
         label: isNew ? 'Mark as existing' : 'Mark as new',

@@ -27,7 +27,7 @@ export type SheetRequest =
   | { kind: 'segments'; segmentId?: string }
   | { kind: 'segment'; segmentId: string; isFromList?: boolean }
   | { kind: 'gate'; gate: Gate }
-  | { kind: 'style'; brush?: StyleBrush; segmentId?: string }
+  | { kind: 'style'; brush?: StyleBrush }
   | { kind: 'proposals'; proposals: YardProposal[] };
 
 /** One frame of a drag. Its `plan` is a draft, saved when the drag ends. */

@@ -9,16 +9,14 @@ import { getPlan } from '@/lib/model/job';
 import { findStyle, type Plan, type Post, type Run } from '@/lib/model/plan';
 import { placeGate, proposeGate } from '@/lib/plan/gates';
 import { hitTestFence, hitTestLotLine, hitTestSegment } from '@/lib/plan/hitTesting';
-import { addLotLineFence } from '@/lib/plan/lotLineFence';
 import { createPost, extendRun, isRunEnd, startRun } from '@/lib/plan/postEdits';
 import { canCloseRun } from '@/lib/plan/runEdits';
 import { changeSegments } from '@/lib/plan/segmentEdits';
 import { findPost, findSegment, listNewSegments, type PlanSegment } from '@/lib/plan/segments';
 import { snapPoint } from '@/lib/plan/snapping';
-import { getLotLineOffset } from '@/lib/rules/limits';
 import { MIN_TOUCH_SIZE } from '@/lib/theme/tokens';
 
-import { applyEdit, openLotLine, setSelection } from './commands';
+import { applyEdit, fenceLotLine, openLotLine, setSelection } from './commands';
 import { getActivePost } from './selection';
 import type { Editor, Selection, Tool } from './store';
 
@@ -104,12 +102,8 @@ function handleGateToolTap(editor: Editor, touch: Touch): void {
 }
 
 function handleLotLineToolTap(editor: Editor, { point, scale, label }: Touch): void {
-  const { job, store } = editor;
-  const { lot } = job.property.site;
-  const index = label?.lotLineIndex ?? hitTestLotLine(getPlan(job), point, scale);
-  if (!lot || index === null) return;
-  const offsetFt = store.getState().lotLineOffsetFt ?? getLotLineOffset(job, index);
-  applyEdit(editor, addLotLineFence(getPlan(job), index, offsetFt));
+  const index = label?.lotLineIndex ?? hitTestLotLine(getPlan(editor.job), point, scale);
+  if (index !== null) fenceLotLine(editor, index);
 }
 
 function handleStyleToolTap(editor: Editor, touch: Touch): void {

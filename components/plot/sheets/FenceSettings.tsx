@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan } from '@/lib/model/job';
 import { getDefaultStyle, type Plan } from '@/lib/model/plan';
 import { setPlanHeight } from '@/lib/plan/segmentEdits';
@@ -13,7 +14,7 @@ import { formatCount, formatFeet } from '@/lib/text/format';
 
 import { applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { StyleChoices } from '../styles/StyleChoices';
+import { SpacingChoice, StyleChoices } from '../styles/StyleChoices';
 import { HEIGHT_PRESETS_FT } from '../styles/StyleFormSheet';
 
 export function describeHeightOverrides(plan: Plan): string | undefined {
@@ -27,6 +28,10 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
   const plan = getPlan(editor.job);
   const isPreset = HEIGHT_PRESETS_FT.includes(plan.heightFt);
   const overrideNote = describeHeightOverrides(plan);
+  const styleProps = {
+    style: getDefaultStyle(plan),
+    onChange: (style: FenceStyle) => applyEdit(editor, saveStyle(plan, style)),
+  };
   return (
     <>
       <Column gap="xs">
@@ -49,9 +54,9 @@ export function FenceSettings({ editor }: EditorProps): ReactElement {
           </Text>
         )}
       </Column>
-      <StyleChoices
-        style={getDefaultStyle(plan)}
-        onChange={(style) => applyEdit(editor, saveStyle(plan, style))}
+      <StyleChoices {...styleProps} />
+      <SpacingChoice
+        {...styleProps}
         onTypeSpacing={() => openSheet(editor, { kind: 'settings' })}
       />
     </>

@@ -9,6 +9,7 @@ import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import { findSwingObstacle } from '@/lib/plan/gateSwing';
+import { getEndName } from '@/lib/site/sideNames';
 import { SPACING } from '@/lib/theme/tokens';
 
 const MARGIN_FT = 2;
@@ -28,6 +29,16 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
     ? [geometry.start, geometry.end, ...geometry.arcs.flat()]
     : [gate.lastCenter];
   const flipHinge = (): void => onChangeHinge(gate.hingeEdge === 'start' ? 'end' : 'start');
+  const hingeName =
+    geometry &&
+    getEndName(
+      plan.site.lot,
+      gate.hingeEdge === 'start' ? { start: geometry.end, end: geometry.start } : geometry,
+    );
+  const description =
+    hingeName && gate.kind === 'single'
+      ? `Gate with its hinges at the ${hingeName.toLowerCase()} end`
+      : 'Gate preview';
   const obstacle = geometry && findSwingObstacle(plan.site, geometry.arcs);
   return (
     <>
@@ -36,6 +47,7 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
           job={replacePlan(job, plan)}
           focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
           isCompact
+          accessibilityLabel={description}
         />
         {gate.kind === 'single' && (
           <View style={styles.action}>

@@ -9,7 +9,14 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
+import { Field } from '@/components/ui/Field';
+import {
+  formatLengthInput,
+  formatMeasuredInput,
+  LENGTH_INPUT_PROPS,
+  LengthField,
+  lengthSchema,
+} from '@/components/ui/LengthField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet, type SheetProps } from '@/components/ui/Sheet';
 import { Column, Row } from '@/components/ui/Stack';
@@ -27,7 +34,8 @@ import {
 } from '@/lib/plan/gates';
 import type { PlanSegment } from '@/lib/plan/segments';
 import { getOppositeSide, getYardSide } from '@/lib/plan/yardSide';
-import { parseLength } from '@/lib/text/parseLength';
+import { getEndName } from '@/lib/site/sideNames';
+import { explainLengthError, parseLength } from '@/lib/text/parseLength';
 
 import { applyDeletion, applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
@@ -48,6 +56,8 @@ type FormProps = Props & { segment: PlanSegment; sheetProps: SheetProps };
 function GateFormSheet({ editor, gate, segment, sheetProps }: FormProps): ReactElement {
   const plan = getPlan(editor.job);
   const [choices, setChoices] = useState<Partial<Gate>>({});
+  // Without a typed distance, a change of width keeps the gate's center.
+  const [typedDistance, setTypedDistance] = useState<{ text: string; error?: string }>();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { widthFt: formatLengthInput(gate.widthFt) },
@@ -56,10 +66,24 @@ function GateFormSheet({ editor, gate, segment, sheetProps }: FormProps): ReactE
   // Until the user chooses, a changed width selects the usual kind for that width.
   const { kind } =
     widthFt === gate.widthFt ? gate : proposeGate(plan, segment, gate.lastCenter, widthFt);
-  const draft = { ...resizeGate(plan, gate, widthFt), kind, ...choices };
+  const resizedGate = resizeGate(plan, gate, widthFt);
+  const { start, end, lengthFt } = segment;
+  const isNearStart = gate.offsetFt + gate.widthFt / 2 <= lengthFt / 2;
+  const endName = getEndName(plan.site.lot, isNearStart ? { start: end, end: start } : segment);
+  /** Converts an offset from the segment's start to a distance from the nearer end, and back. */
+  const convertOffset = (valueFt: number): number =>
+    isNearStart ? valueFt : lengthFt - widthFt - valueFt;
+  const distanceFt = typedDistance ? parseLength(typedDistance.text) : null;
+  const offsetFt = distanceFt === null ? resizedGate.offsetFt : convertOffset(distanceFt);
+  const draft = { ...resizedGate, kind, offsetFt, ...choices };
   const yardSide = getYardSide(plan, segment);
+  const showError = (message: string): void =>
+    typedDistance && validateGate(plan, resizedGate) === null
+      ? setTypedDistance({ ...typedDistance, error: message })
+      : setError('widthFt', { message });
   const submitForm = handleSubmit(() => {
-    const showError = (message: string): void => setError('widthFt', { message });
+    if (typedDistance && distanceFt === null)
+      return setTypedDistance({ ...typedDistance, error: explainLengthError(typedDistance.text) });
     if (!applyEdit(editor, saveGate(plan, draft), showError)) return;
     editor.store.setState({ tool: 'post', sheet: null });
   });
@@ -69,7 +93,7 @@ function GateFormSheet({ editor, gate, segment, sheetProps }: FormProps): ReactE
       {sheetProps.children}
       <GatePreview
         job={editor.job}
-        gate={validateGate(plan, draft) === null ? draft : { ...gate, ...choices }}
+        gate={validateGate(plan, draft) === null ? draft : { ...gate, kind, ...choices }}
         onChangeHinge={(hingeEdge) => setChoices({ ...choices, hingeEdge })}
       />
       <LengthField
@@ -77,6 +101,15 @@ function GateFormSheet({ editor, gate, segment, sheetProps }: FormProps): ReactE
         name="widthFt"
         label="Width"
         presetsFt={WIDTH_PRESETS_FT}
+        onSubmitEditing={() => submitForm()}
+      />
+      <Field
+        {...LENGTH_INPUT_PROPS}
+        label={`Distance from the ${endName.toLowerCase()} end`}
+        value={typedDistance?.text ?? formatMeasuredInput(Math.max(0, convertOffset(offsetFt)))}
+        error={typedDistance?.error}
+        returnKeyType="done"
+        onChangeText={(text) => setTypedDistance({ text })}
         onSubmitEditing={() => submitForm()}
       />
       <Row gap="lg" isWrapping>

@@ -22,7 +22,7 @@ import type { EditorProps } from '../editor/store';
 export function MenuSheet({ editor }: EditorProps): ReactElement {
   const { job } = editor;
   const { parcel, site, addressText } = job.property;
-  const fenceLotLine = (): void => {
+  const selectLotLineTool = (): void => {
     closeSheet(editor);
     selectTool(editor, 'lotLine');
   };
@@ -44,7 +44,7 @@ export function MenuSheet({ editor }: EditorProps): ReactElement {
           }}
         />
         {site.lot && (
-          <ListRow icon={SquareDashed} title="Fence a lot line" onPress={fenceLotLine} />
+          <ListRow icon={SquareDashed} title="Fence a lot line" onPress={selectLotLineTool} />
         )}
         <ListRow
           icon={ListIcon}
@@ -69,7 +69,7 @@ export function MenuSheet({ editor }: EditorProps): ReactElement {
       </List>
       {parcel && site.lot?.source === 'county' && (
         <Text variant="caption" color="textMuted">
-          Lot lines are from {parcel.sourceOfficeName} and may be several feet off.
+          Lot lines from {parcel.sourceOfficeName} may be several feet off.
         </Text>
       )}
     </Sheet>

@@ -17,6 +17,7 @@ import { proposeGate } from '@/lib/plan/gates';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { formatFeet, formatLength } from '@/lib/text/format';
+import { joinUnits } from '@/lib/text/joinUnits';
 
 import type { EditorProps } from '../editor/store';
 import { PagedList } from './PagedList';
@@ -30,13 +31,15 @@ function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment })
   };
   const hasSeveralStyles = getPlan(editor.job).styles.length > 1;
   const styleText = hasSeveralStyles ? ` · ${describeStyle(segment.style)}` : '';
-  const direction = describeBearing(getSegmentBearing(segment));
+  const direction = `going ${describeBearing(getSegmentBearing(segment)).toLowerCase()}`;
   return (
     <Row gap="sm">
       <Column isFlexible>
         <ListRow
           title={title}
-          detail={`${formatLength(segment.lengthFt)} · ${direction} · ${formatFeet(segment.heightFt)} high${styleText}`}
+          detail={joinUnits(
+            `${formatLength(segment.lengthFt)} ${direction} · ${formatFeet(segment.heightFt)} high${styleText}`,
+          )}
           onPress={() =>
             openSheet(editor, { kind: 'segment', segmentId: segment.id, isFromList: true })
           }
@@ -67,7 +70,9 @@ export function SegmentListSheet({ editor, segmentId }: Props): ReactElement {
     <ListRow
       key={gate.id}
       title={`Gate ${label}`}
-      detail={`${formatFeet(gate.widthFt)} ${gate.kind} on ${segment.isNew ? `segment ${segment.label}` : 'existing fence'}, ${swingText}`}
+      detail={joinUnits(
+        `${formatFeet(gate.widthFt)} ${gate.kind} on ${segment.isNew ? `segment ${segment.label}` : 'existing fence'}, ${swingText}`,
+      )}
       onPress={() => openSheet(editor, { kind: 'gate', gate })}
     />
   ));

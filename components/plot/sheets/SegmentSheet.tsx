@@ -13,8 +13,9 @@ import {
 } from '@/components/ui/LengthField';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan } from '@/lib/model/job';
-import { CONSTRUCTION_STATUSES, type ConstructionStatus } from '@/lib/model/plan';
+import { CONSTRUCTION_STATUSES, type ConstructionStatus, findStyle } from '@/lib/model/plan';
 import { getSegmentBearing } from '@/lib/plan/directions';
 import { isRefusal } from '@/lib/plan/editResult';
 import { describeChangedLengths } from '@/lib/plan/fixedLengths';
@@ -25,9 +26,10 @@ import { findSegment, type PlanSegment } from '@/lib/plan/segments';
 import { parseLength } from '@/lib/text/parseLength';
 
 import { applyDeletion, applyEdit } from '../editor/commands';
-import type { EditorProps, SheetRequest } from '../editor/store';
+import type { EditorProps } from '../editor/store';
 import { dismissDrawingHint } from '../preferences';
 import { STATUS_NAMES } from '../styles/brushes';
+import { NewStyleSheet } from '../styles/NewStyleSheet';
 import { listStyleOptions } from '../styles/StyleChoices';
 import { addValidation, HEIGHT_PRESETS_FT } from '../styles/StyleFormSheet';
 import { DirectionChoice } from './DirectionChoice';
@@ -66,6 +68,7 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
   const plan = getPlan(editor.job);
   const [choices, setChoices] = useState<SegmentDraft>({});
   const [slopeSign, setSlopeSign] = useState(Math.sign(segment.elevationChangeFt) || -1);
+  const [isAddingStyle, setIsAddingStyle] = useState(false);
   // Typing the length that the field already shows fixes it too.
   const [isLengthTyped, setIsLengthTyped] = useState(false);
   const defaultValues = {
@@ -73,7 +76,7 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
     heightFt: formatLengthInput(segment.heightFt),
     dropFt: formatLengthInput(Math.abs(segment.elevationChangeFt) || undefined),
   };
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues,
   });
@@ -94,36 +97,51 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
   const preview = applySegmentDraft(plan, segment.id, { ...draft, bearingDeg: undefined });
   const draftSegment = (!isRefusal(preview) && findSegment(preview, segment.id)) || segment;
   const choose = (changes: SegmentDraft): void => setChoices({ ...choices, ...changes });
-  const listRequest: SheetRequest | null = isFromList
-    ? { kind: 'segments', segmentId: segment.id }
-    : null;
-  const leaveSheet = (sheet: SheetRequest | null = listRequest): void =>
-    editor.store.setState({ selection: null, sheet });
+  const leaveSheet = (): void =>
+    editor.store.setState({
+      selection: null,
+      sheet: isFromList ? { kind: 'segments', segmentId: segment.id } : null,
+    });
 
-  const submitForm = (nextSheet: SheetRequest | null = listRequest): Promise<void> =>
-    handleSubmit(({ lengthFt }) => {
-      const isTyped = isLengthTyped || texts.lengthFt !== defaultValues.lengthFt;
-      const result = applySegmentDraft(plan, segment.id, {
-        ...draft,
-        lengthFt: isTyped ? lengthFt : undefined,
-      });
-      const message = isRefusal(result) ? null : describeChangedLengths(plan, result);
-      if (message && message !== warning)
-        return setShownWarning({ message, lengthText: texts.lengthFt });
-      if (!applyEdit(editor, result, (refusal) => setError('lengthFt', { message: refusal })))
-        return;
-      dismissDrawingHint();
-      leaveSheet(nextSheet);
-    })();
+  const submitForm = handleSubmit(({ lengthFt }) => {
+    const isTyped = isLengthTyped || texts.lengthFt !== defaultValues.lengthFt;
+    const result = applySegmentDraft(plan, segment.id, {
+      ...draft,
+      lengthFt: isTyped ? lengthFt : undefined,
+    });
+    const message = isRefusal(result) ? null : describeChangedLengths(plan, result);
+    if (message && message !== warning)
+      return setShownWarning({ message, lengthText: texts.lengthFt });
+    if (!applyEdit(editor, result, (refusal) => setError('lengthFt', { message: refusal }))) return;
+    dismissDrawingHint();
+    leaveSheet();
+  });
 
+  if (isAddingStyle) {
+    const chooseStyle = (style: FenceStyle, heightFt: number): void => {
+      choose({ styleId: style.id, addedStyle: findStyle(plan, style.id) ? undefined : style });
+      setValue('heightFt', formatLengthInput(heightFt));
+      setIsAddingStyle(false);
+    };
+    return (
+      <NewStyleSheet
+        plan={plan}
+        heightFt={draftSegment.heightFt}
+        onSave={chooseStyle}
+        onClose={() => setIsAddingStyle(false)}
+      />
+    );
+  }
+
+  const styles = choices.addedStyle ? [...plan.styles, choices.addedStyle] : plan.styles;
   const status = choices.constructionStatus ?? segment.constructionStatus;
   const savedReplacedId =
     listReplacedFence(plan, segment).find(({ id }) => id !== segment.id)?.style.materialId ?? null;
   return (
     <Sheet
       title={getSegmentTitle(segment)}
-      onClose={() => leaveSheet()}
-      onSave={() => submitForm()}
+      onClose={leaveSheet}
+      onSave={submitForm}
       saveLabel={warning ? 'Save anyway' : 'Save'}
       footer={
         isFromList && (
@@ -146,7 +164,7 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
             ? 'You typed this, so it stays when other sides change.'
             : 'Type what your tape says: 58, 58.5 or 58’ 6”.'
         }
-        autoFocus={!isFromList && editor.store.getState().tool !== 'style'}
+        autoFocus={!isFromList && !choices.styleId && editor.store.getState().tool !== 'style'}
         onChange={() => setIsLengthTyped(true)}
         onSubmitEditing={() => submitForm()}
       />
@@ -162,17 +180,15 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
       <LengthField
         control={control}
         name="heightFt"
-        label="Height of this segment"
+        label="Height"
         presetsFt={HEIGHT_PRESETS_FT}
         onSubmitEditing={() => submitForm()}
       />
       <ChoiceGroup<string | null>
         label="Style"
-        options={[...listStyleOptions(plan.styles), { label: 'Another style…', value: null }]}
+        options={[...listStyleOptions(styles), { label: 'Another style…', value: null }]}
         value={choices.styleId ?? segment.style.id}
-        onChange={(styleId) =>
-          styleId ? choose({ styleId }) : submitForm({ kind: 'style', segmentId: segment.id })
-        }
+        onChange={(styleId) => (styleId ? choose({ styleId }) : setIsAddingStyle(true))}
       />
       <ChoiceGroup
         label="This side is"

@@ -31,7 +31,7 @@ export function SheetHost({ editor }: EditorProps): ReactNode {
     case 'proposals':
       return <ProposalSheet editor={editor} proposals={sheet.proposals} />;
     case 'style':
-      return <BrushSheet editor={editor} brush={sheet.brush} segmentId={sheet.segmentId} />;
+      return <BrushSheet editor={editor} brush={sheet.brush} />;
     case 'segments':
       return <SegmentListSheet editor={editor} segmentId={sheet.segmentId} />;
     case 'segment': {

@@ -11,7 +11,7 @@ import { MATERIALS } from '@/lib/model/catalog';
 import type { SlopeMethod } from '@/lib/model/plan';
 import type { MaterialId } from '@/lib/model/takeoffInputs';
 import type { PlanSegment } from '@/lib/plan/segments';
-import { formatFeet } from '@/lib/text/format';
+import { formatLength } from '@/lib/text/format';
 
 const SLOPE_METHOD_OPTIONS = [
   { label: 'Follows the ground', value: 'follow_ground' },
@@ -63,7 +63,7 @@ export function SlopeChoices({
         />
         {segment.slopeMethod === 'stepped' && (
           <Text variant="caption" color="textMuted">
-            Each step stands up to {formatFeet(segment.testedHeightFt)} above the ground.
+            Each step stands up to {formatLength(segment.testedHeightFt)} above the ground.
           </Text>
         )}
       </Column>

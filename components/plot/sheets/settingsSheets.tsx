@@ -1,10 +1,12 @@
 import { closeSheet } from '@/components/plan/editor';
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
-import { LengthsSheet } from '@/components/ui/LengthsSheet';
+import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/LengthField';
+import { Sheet } from '@/components/ui/Sheet';
 import { renameJob } from '@/lib/jobs/lifecycle';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, MAX_JOB_NAME_LENGTH } from '@/lib/model/job';
@@ -17,7 +19,7 @@ import { getClearOffset } from '@/lib/rules/limits';
 
 import { applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
-import { StyleFormSheet } from '../styles/StyleFormSheet';
+import { addValidation, StyleFormSheet } from '../styles/StyleFormSheet';
 import { describeHeightOverrides } from './FenceSettings';
 
 const OFFSET_PRESETS_FT = [0, 0.5, 1, 2, 3, 5, 10];
@@ -59,26 +61,36 @@ export function SettingsSheet({ editor }: EditorProps): ReactElement {
   );
 }
 
+const offsetFormSchema = z.object({
+  offsetFt: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(addValidation(lengthSchema, validateLotLineOffset).nullable()),
+});
+
+/** An empty field restores the default, which is each lot line's own setback. */
 export function OffsetSheet({ editor }: EditorProps): ReactElement {
   const { job, store } = editor;
-  const valueFt = store.getState().lotLineOffsetFt ?? getClearOffset(job, 'side_rear');
-  const saveOffset = (lotLineOffsetFt: number | null): void =>
-    store.setState({ lotLineOffsetFt, sheet: null });
+  const suggestedFt = getClearOffset(job, 'side_rear');
+  const initialFt = store.getState().lotLineOffsetFt ?? suggestedFt;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(offsetFormSchema),
+    defaultValues: { offsetFt: formatLengthInput(initialFt) },
+  });
+  const submitForm = handleSubmit(({ offsetFt }) =>
+    store.setState({ lotLineOffsetFt: offsetFt, sheet: null }),
+  );
   return (
-    <LengthsSheet
-      title="Distance inside the lot line"
-      fields={[
-        {
-          label: 'Distance',
-          valueFt,
-          presetsFt: OFFSET_PRESETS_FT,
-          validate: validateLotLineOffset,
-        },
-      ]}
-      onSubmit={([offsetFt]) => saveOffset(offsetFt)}
-      onClose={() => closeSheet(editor)}
-    >
-      <Button label="Use the suggested distance" variant="plain" onPress={() => saveOffset(null)} />
-    </LengthsSheet>
+    <Sheet title="Inside the lot line" onClose={() => closeSheet(editor)} onSave={submitForm}>
+      <LengthField
+        control={control}
+        name="offsetFt"
+        label="Distance"
+        placeholder={formatLengthInput(suggestedFt)}
+        hint="Clear it to use the suggested distance."
+        presetsFt={OFFSET_PRESETS_FT}
+        onSubmitEditing={() => submitForm()}
+      />
+    </Sheet>
   );
 }

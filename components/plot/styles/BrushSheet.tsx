@@ -1,30 +1,21 @@
 import { closeSheet } from '@/components/plan/editor';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { describeStyle, MATERIALS } from '@/lib/model/catalog';
+import { describeStyle } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan } from '@/lib/model/job';
 import { findStyle, getDefaultStyle, type Plan } from '@/lib/model/plan';
 import { type EditResult, isRefusal } from '@/lib/plan/editResult';
 import { changeSegments, setPlanHeight } from '@/lib/plan/segmentEdits';
-import { findSegment, listNewSegments } from '@/lib/plan/segments';
-import { createStyle, deleteStyle, isSameStyle, saveStyle } from '@/lib/plan/styleEdits';
+import { listNewSegments } from '@/lib/plan/segments';
+import { deleteStyle, saveStyle } from '@/lib/plan/styleEdits';
 
 import { applyDeletion, applyEdit } from '../editor/commands';
 import type { EditorProps } from '../editor/store';
 import { createStyleBrush, listPaintedSegments, type StyleBrush } from './brushes';
+import { NewStyleSheet } from './NewStyleSheet';
 import { StyleFormSheet } from './StyleFormSheet';
-
-/** Without `brush` the sheet adds a style, and gives it to the segment `segmentId` if there is one. */
-type Props = EditorProps & { brush?: StyleBrush; segmentId?: string };
-
-function proposeStyle({ styles }: Plan): FenceStyle {
-  const unusedMaterial = MATERIALS.find(({ id }) =>
-    styles.every(({ materialId }) => materialId !== id),
-  );
-  return createStyle((unusedMaterial ?? MATERIALS[0]).id);
-}
 
 /** Gives `heightFt` to the segments that `brush` painted. Other styles keep theirs. */
 function setBrushHeight(plan: Plan, brush: StyleBrush, heightFt: number): EditResult {
@@ -38,49 +29,45 @@ function setBrushHeight(plan: Plan, brush: StyleBrush, heightFt: number): EditRe
     : changeSegments(plan, segmentIds, { heightFt });
 }
 
-export function BrushSheet({ editor, brush, segmentId }: Props): ReactElement {
+/** Edits the style and the height of `brush` or, without one, adds a style. Save selects the brush. */
+export function BrushSheet({ editor, brush }: EditorProps & { brush?: StyleBrush }): ReactElement {
   const plan = getPlan(editor.job);
   const savedStyle = findStyle(plan, brush?.styleId);
-  const [initialStyle] = useState(() => savedStyle ?? proposeStyle(plan));
-  const segment = segmentId === undefined ? undefined : findSegment(plan, segmentId);
-
   const handleSave = (
-    draft: FenceStyle,
+    style: FenceStyle,
     heightFt: number,
-    showError: (message: string) => void,
+    showError?: (message: string) => void,
   ): void => {
-    // A second height of a style that the plan has needs no second style.
-    const style = (!savedStyle && plan.styles.find((other) => isSameStyle(other, draft))) || draft;
-    let result = saveStyle(plan, style);
-    if (brush && !isRefusal(result)) result = setBrushHeight(result, brush, heightFt);
-    if (segment && !isRefusal(result))
-      result = changeSegments(result, [segment.id], { styleId: style.id, heightFt });
+    const styledPlan = saveStyle(plan, style);
+    const result =
+      brush && !isRefusal(styledPlan) ? setBrushHeight(styledPlan, brush, heightFt) : styledPlan;
     if (!applyEdit(editor, result, showError)) return;
     editor.store.setState({ brush: createStyleBrush(style.id, heightFt), sheet: null });
   };
-  const handleDelete = (style: FenceStyle): void => {
+  const sheetProps = {
+    heightFt: (brush ?? plan).heightFt,
+    onSave: handleSave,
+    onClose: () => closeSheet(editor),
+  };
+  if (!savedStyle) return <NewStyleSheet plan={plan} {...sheetProps} />;
+
+  const defaultStyle = getDefaultStyle(plan);
+  const handleDelete = (): void => {
     applyDeletion(
       editor,
-      deleteStyle(plan, style.id),
-      `${describeStyle(style)} removed. Its sides are now ${describeStyle(getDefaultStyle(plan)).toLowerCase()}.`,
+      deleteStyle(plan, savedStyle.id),
+      `${describeStyle(savedStyle)} removed. Its sides are now ${describeStyle(defaultStyle).toLowerCase()}.`,
     );
     editor.store.setState({ brush: null });
   };
   return (
     <StyleFormSheet
-      title={savedStyle ? 'Edit style' : 'New style'}
-      style={initialStyle}
-      heightFt={(brush ?? segment ?? plan).heightFt}
-      onSave={handleSave}
-      onClose={() => closeSheet(editor)}
+      title="Edit style"
+      style={savedStyle}
+      {...sheetProps}
       footer={
-        savedStyle &&
-        savedStyle !== getDefaultStyle(plan) && (
-          <Button
-            label="Remove style"
-            variant="destructive"
-            onPress={() => handleDelete(savedStyle)}
-          />
+        savedStyle !== defaultStyle && (
+          <Button label="Remove style" variant="destructive" onPress={handleDelete} />
         )
       }
     />

@@ -47,17 +47,9 @@ function ColorChoice({ style, onChange }: StyleProps): ReactElement {
   );
 }
 
-type Props = StyleProps & { isSpacingTyped?: boolean; onTypeSpacing: () => void };
-
-/** A style's material, variant, color and usual post spacings. */
-export function StyleChoices({
-  style,
-  onChange,
-  isSpacingTyped,
-  onTypeSpacing,
-}: Props): ReactElement {
-  const { isPanel, variants, colorIds, spacingOptionsFt } = getMaterial(style.materialId);
-  const isUsualSpacing = spacingOptionsFt.includes(style.postSpacingFt);
+/** A style's material, variant and color. */
+export function StyleChoices({ style, onChange }: StyleProps): ReactElement {
+  const { variants, colorIds } = getMaterial(style.materialId);
   return (
     <>
       <Column gap="xs">
@@ -78,24 +70,34 @@ export function StyleChoices({
         />
       )}
       {colorIds.length > 1 && <ColorChoice style={style} onChange={onChange} />}
-      <ChoiceGroup<number | 'other'>
-        label={isPanel ? 'Post spacing (panel width)' : 'Post spacing'}
-        options={[
-          ...spacingOptionsFt.map((value) => ({ label: `Every ${formatFeet(value)}`, value })),
-          {
-            label:
-              isUsualSpacing || isSpacingTyped
-                ? 'Other spacing'
-                : formatSpacing(style.postSpacingFt),
-            value: 'other',
-          },
-        ]}
-        value={isUsualSpacing && !isSpacingTyped ? style.postSpacingFt : 'other'}
-        onChange={(value) =>
-          value === 'other' ? onTypeSpacing() : onChange({ ...style, postSpacingFt: value })
-        }
-      />
     </>
+  );
+}
+
+export function hasUsualSpacing({ materialId, postSpacingFt }: FenceStyle): boolean {
+  return getMaterial(materialId).spacingOptionsFt.includes(postSpacingFt);
+}
+
+/** The material's usual post spacings. The last option calls `onTypeSpacing`. */
+export function SpacingChoice({
+  style,
+  onChange,
+  onTypeSpacing,
+}: StyleProps & { onTypeSpacing: () => void }): ReactElement {
+  const { spacingOptionsFt } = getMaterial(style.materialId);
+  const isUsual = hasUsualSpacing(style);
+  return (
+    <ChoiceGroup<number | 'other'>
+      label="Post spacing"
+      options={[
+        ...spacingOptionsFt.map((value) => ({ label: `Every ${formatFeet(value)}`, value })),
+        { label: isUsual ? 'Other spacing' : formatSpacing(style.postSpacingFt), value: 'other' },
+      ]}
+      value={isUsual ? style.postSpacingFt : 'other'}
+      onChange={(value) =>
+        value === 'other' ? onTypeSpacing() : onChange({ ...style, postSpacingFt: value })
+      }
+    />
   );
 }
 

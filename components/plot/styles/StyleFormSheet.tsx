@@ -7,15 +7,14 @@ import { formatLengthInput, LengthField, lengthSchema } from '@/components/ui/Le
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { INCHES_PER_FOOT } from '@/lib/geometry/units';
-import { getMaterial } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { validateGroundGap, validateHeight, validatePostSpacing } from '@/lib/plan/limits';
 import { getRaisedHeight } from '@/lib/plan/segments';
-import { formatFeet } from '@/lib/text/format';
+import { formatLength } from '@/lib/text/format';
 import { parseInches, parseLength, parseSpacing } from '@/lib/text/parseLength';
 import { formatSpacing } from '@/lib/text/sizes';
 
-import { StyleChoices } from './StyleChoices';
+import { hasUsualSpacing, SpacingChoice, StyleChoices } from './StyleChoices';
 
 export const HEIGHT_PRESETS_FT = [3, 4, 5, 6, 8];
 
@@ -93,7 +92,7 @@ export function StyleFormSheet({
   const changeStyle = (nextStyle: FenceStyle): void => {
     setStyle(nextStyle);
     setValue('postSpacingFt', formatSpacing(nextStyle.postSpacingFt));
-    setIsSpacingTyped(false);
+    if (nextStyle.materialId !== style.materialId) setIsSpacingTyped(false);
   };
   const raisedFt = getRaisedHeight(draft);
   const submitForm = handleSubmit(() =>
@@ -108,20 +107,21 @@ export function StyleFormSheet({
         hint={heightHint}
         presetsFt={HEIGHT_PRESETS_FT}
       />
-      <StyleChoices
-        style={draft}
-        onChange={changeStyle}
-        isSpacingTyped={isSpacingTyped}
-        onTypeSpacing={() => setIsSpacingTyped(true)}
-      />
-      {isSpacingTyped && (
+      <StyleChoices style={draft} onChange={changeStyle} />
+      {isSpacingTyped || !hasUsualSpacing(style) ? (
         <LengthField
           control={control}
           name="postSpacingFt"
-          label={getMaterial(style.materialId).isPanel ? 'Panel width' : 'Spacing'}
-          hint="Post center to post center, such as 72¾ in or 7 ft."
+          label="Post spacing"
+          hint="Center to center, such as 72¾ in or 7 ft."
           suffix={undefined}
-          autoFocus
+          autoFocus={isSpacingTyped}
+        />
+      ) : (
+        <SpacingChoice
+          style={draft}
+          onChange={changeStyle}
+          onTypeSpacing={() => setIsSpacingTyped(true)}
         />
       )}
       <LengthField
@@ -132,7 +132,7 @@ export function StyleFormSheet({
         suffix="in"
         hint={
           raisedFt > 0 && heightFt
-            ? `The top is then ${formatFeet(heightFt + raisedFt)} above the ground.`
+            ? `The top is then ${formatLength(heightFt + raisedFt)} above the ground.`
             : undefined
         }
       />
