@@ -7,6 +7,7 @@ import { beginTouch, getPagePoint, holdDrag, tapLabel, tapPlan } from '@/test/e2
 import { CITIES } from '@/test/fixtures/cities';
 import { changeJob, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createMixedPlan } from '@/test/fixtures/mixedPlan';
+import { createShorelineJob } from '@/test/fixtures/packetJobs';
 import {
   createBackYardPlan,
   createGate,
@@ -17,15 +18,10 @@ import {
 } from '@/test/fixtures/plans';
 
 import { captureScreen } from './captureScreen';
+import { leaveSheet, scrollSheetToEnd } from './sheets';
 
 function openPlot(page: Page, job: Job, query = '') {
   return openApp(page, `/jobs/${job.id}/plot${query}`, [job]);
-}
-
-/** Taps a button that closes the open sheet, and waits for its backdrop to go. */
-async function leaveSheet(page: Page, buttonName = 'Close') {
-  await tapButton(page, buttonName);
-  await page.getByRole('button', { name: 'Close', exact: true }).waitFor({ state: 'detached' });
 }
 
 test('an empty lot, and a fence along its lines', async ({ page }) => {
@@ -41,14 +37,13 @@ test('an empty lot, and a fence along its lines', async ({ page }) => {
   await tapLabel(page, 'Rear');
   await captureScreen(page, 'plot-lot-line-tool', '2 segments');
   await tapButton(page, /ft inside$/);
-  await captureScreen(page, 'plot-offset', 'Distance inside the lot line');
+  await captureScreen(page, 'plot-offset', 'Inside the lot line');
 });
 
 test('editing a back yard fence', async ({ page }) => {
   await openPlot(page, createCoveredJob());
   await captureScreen(page, 'plot-hint', 'Drag a post');
   await tapButton(page, 'Dismiss');
-  await captureScreen(page, 'plot-imagery', '1 gate');
   await tapButton(page, 'Show the grid');
   await captureScreen(page, 'plot-grid', '1 gate');
   await tapButton(page, 'Gate');
@@ -63,7 +58,14 @@ test('editing a back yard fence', async ({ page }) => {
   await captureScreen(page, 'plot-selection', 'Add post');
   await tapButton(page, 'Edit');
   await captureScreen(page, 'plot-length', 'Segment D');
+  await page.getByLabel('Drop from end to end').fill('3');
+  await scrollSheetToEnd(page);
+  await captureScreen(page, 'plot-slope', 'Rear end');
   await leaveSheet(page);
+  await tapPlan(page, [58, 100]);
+  await tapButton(page, 'Whole run');
+  await captureScreen(page, 'plot-run', 'Mark as existing');
+  await tapButton(page, 'Post');
   const drag = await holdDrag(page, [58, 54], [58, 14]);
   await captureScreen(page, 'plot-drag', 'inside the lot line');
   await drag.release();
@@ -89,19 +91,43 @@ test('settings and lists', async ({ page }) => {
   await captureScreen(page, 'plot-menu', 'Not my lot');
   await tapButton(page, /^Height and material/);
   await captureScreen(page, 'plot-settings', 'Job name');
+  await scrollSheetToEnd(page);
+  await captureScreen(page, 'plot-settings-end', 'Job name');
   await leaveSheet(page);
   await tapButton(page, 'More');
   await tapButton(page, /^Segments and gates/);
   await captureScreen(page, 'plot-segments', 'Segment A');
-  await tapButton(page, 'Add a segment');
-  await captureScreen(page, 'plot-new-segment', 'New segment');
+  await tapButton(page, /^Segment B/);
+  await captureScreen(page, 'plot-segment-from-list', 'Direction on the plan');
 });
 
 test('a job with no lot', async ({ page }) => {
   await openPlot(page, createGridJob({ plan: EMPTY_PLAN }));
   await captureScreen(page, 'plot-no-lot', 'Tap the plan');
+  await tapButton(page, 'Yard view');
+  await captureScreen(page, 'plot-yard-empty', 'Your yard in 3D');
+  await tapButton(page, 'Plan view');
+  await tapButton(page, 'Type a side');
+  await captureScreen(page, 'plot-new-segment', 'New segment');
+  await tapButton(page, 'Close');
+  await captureScreen(page, 'plot-segments-empty', 'No fence yet');
+  await leaveSheet(page);
   await tapPlan(page, [0, 0], [30, 0], [45, 40]);
   await captureScreen(page, 'plot-drawing', 'Close loop');
+});
+
+test('a lot with no known front', async ({ page }) => {
+  const lot = { ...createLot(['unknown', 'side_rear', 'unknown', 'side_rear']), headingDeg: 20 };
+  await openPlot(page, createCoveredJob({ plan: { ...EMPTY_PLAN, site: createSite({ lot }) } }));
+  await captureScreen(page, 'plot-no-front', 'Is the south side');
+  await tapButton(page, 'Fence the back yard');
+  await captureScreen(page, 'plot-no-front-proposals', 'Mark the front');
+});
+
+test('a shoreline lot whose buildings did not load', async ({ page }) => {
+  await openPlot(page, changeJob(createShorelineJob(), { missingData: ['buildings'] }));
+  await tapButton(page, 'Show the grid');
+  await captureScreen(page, 'plot-shoreline', 'didn’t load');
 });
 
 test('a corner lot with a copyright notice', async ({ page }) => {
@@ -129,7 +155,6 @@ test('a long fence beside the house', async ({ page }) => {
   await tapButton(page, /^Segments and gates/);
   await captureScreen(page, 'plot-segment-pages', '1 to 26 of 40');
   await tapButton(page, 'Add a gate to Segment A');
-  await captureScreen(page, 'plot-gate-from-list', 'New gate');
   await page.getByRole('radio', { name: 'Outward' }).tap();
   await captureScreen(page, 'plot-gate-obstacle', 'would hit the house');
 });
@@ -146,6 +171,6 @@ test('problems', async ({ page }) => {
   await captureScreen(page, 'plot-offline', 'Offline');
   await tapButton(page, 'Fix');
   await captureScreen(page, 'plot-invalid-gate', 'No room for this gate');
-  await leaveSheet(page, 'Delete gate');
-  await captureScreen(page, 'plot-unknown-side', 'Answer');
+  await leaveSheet(page, 'Move gate');
+  await captureScreen(page, 'plot-gate-move', 'move the gate there');
 });
