@@ -1,4 +1,4 @@
-import Fence from 'lucide-react-native/icons/fence';
+import Box from 'lucide-react-native/icons/box';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,11 +23,7 @@ export function YardWorkspace({ editor }: EditorProps): ReactElement {
       {getPlanBounds(getPlan(editor.job)) ? (
         <YardView job={editor.job} coveredHeight={isWide ? safeArea.bottom : DOCK_OVERLAP} />
       ) : (
-        <EmptyState
-          icon={Fence}
-          title="Your yard in 3D"
-          message="Draw a fence on the plan to see it here."
-        />
+        <EmptyState icon={Box} title="Your yard in 3D" message="Draw a fence to see it here." />
       )}
       <View style={[styles.viewSwitch, { right: SPACING.sm + (isWide ? 0 : safeArea.right) }]}>
         <ViewSwitch editor={editor} />

@@ -172,5 +172,5 @@ test('problems', async ({ page }) => {
   await tapButton(page, 'Fix');
   await captureScreen(page, 'plot-invalid-gate', 'No room for this gate');
   await leaveSheet(page, 'Move gate');
-  await captureScreen(page, 'plot-gate-move', 'move the gate there');
+  await captureScreen(page, 'plot-gate-move', 'new spot');
 });

@@ -74,6 +74,7 @@ const useStyles = createStylesHook((colors) => ({
   frame: {
     ...FRAME,
     position: 'absolute',
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'none',

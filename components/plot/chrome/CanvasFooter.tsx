@@ -51,7 +51,7 @@ export function CanvasFooter({ job, scale, basemap }: Props): ReactElement {
           {notices.join(' ')}
         </Text>
       )}
-      <Row gap="xs" isJustified style={styles.line}>
+      <Row gap="xs" isJustified style={[styles.line, isExpanded && styles.expandedLine]}>
         <Row style={[styles.group, { backgroundColor }]}>
           <ScaleBar scale={scale} north={getNorthDirection(job.property)} color={color} />
         </Row>
@@ -61,7 +61,12 @@ export function CanvasFooter({ job, scale, basemap }: Props): ReactElement {
             aria-expanded={isExpanded}
             hitSlop={HIT_SLOP}
             onPress={() => setIsExpanded(!isExpanded)}
-            style={[styles.group, styles.credits, { backgroundColor }]}
+            style={[
+              styles.group,
+              styles.credits,
+              isExpanded && styles.expandedCredits,
+              { backgroundColor },
+            ]}
           >
             <Text {...textProps} numberOfLines={isExpanded ? undefined : 1} style={{ color }}>
               {city && (
@@ -92,6 +97,9 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   line: { alignItems: 'flex-end', pointerEvents: 'box-none' },
+  // Beside the scale bar, the text's height would depend on the scale, which is fitted to that height.
+  expandedLine: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
+  expandedCredits: { alignSelf: 'stretch', justifyContent: 'space-between' },
   group: {
     minHeight: FOOTER_HEIGHT,
     paddingHorizontal: SPACING.sm,

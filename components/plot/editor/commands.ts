@@ -1,4 +1,4 @@
-import { openJobScreen, openSheet } from '@/components/plan/editor';
+import { fitToPlan, openJobScreen, openSheet } from '@/components/plan/editor';
 import { showToast } from '@/components/ui/Toast';
 import { savePlanWithUndo } from '@/components/ui/undoToast';
 import { editPlan } from '@/lib/jobs/history';
@@ -15,7 +15,10 @@ import { getProposalLimits } from '@/lib/rules/proposalLimits';
 import type { Editor, Selection, Tool, ViewMode } from './store';
 
 /** Tools work on the plan, so this also leaves the yard view. */
-export function selectTool({ store }: Editor, tool: Tool): void {
+export function selectTool(editor: Editor, tool: Tool): void {
+  const { store } = editor;
+  // The plan grows back into the room that the Style tool's palette took.
+  if (store.getState().tool === 'style' && tool !== 'style') fitToPlan(editor);
   store.setState({ tool, viewMode: 'plan', selection: null, checkId: null });
 }
 

@@ -116,7 +116,7 @@ export function createSelectionActions(
     }
     case 'gate':
       return {
-        message: 'Tap the fence to move the gate there',
+        message: 'Tap the gate’s new spot',
         actions: [{ label: 'Cancel', onPress: () => setSelection(editor, null) }],
       };
   }

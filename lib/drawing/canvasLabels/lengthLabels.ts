@@ -4,6 +4,7 @@ import {
   getCrossProduct,
   getDistance,
   rotatePoint,
+  subtractPoints,
   translatePoint,
 } from '@/lib/geometry/point';
 import { isPointInRing } from '@/lib/geometry/polygon';
@@ -145,14 +146,18 @@ function reachesBuilding(
   );
 }
 
-/** The gap that puts a label beyond a lot line that runs beside `segment`, not on it. */
+/** The gap that puts a label beyond a lot line that runs along the outside of `segment`. */
 const getOuterGap = memoizeLatestCall(
-  (segment: PlanSegment, { lot }: Site, scale: number): number => {
+  (segment: PlanSegment, { lot }: Site, scale: number, outsideSign: number): number => {
     const middle = getPointAtFraction(segment, 0.5);
     const closest = lot && getClosestPathPoint(listLotEdges(lot), middle, MAX_LOT_LINE_GAP / scale);
     if (!closest) return GAP;
     const sine = getCrossProduct(getDirection(closest.edge), getDirection(segment));
-    if (Math.abs(sine) > MAX_PARALLEL_SINE) return GAP;
+    const leftOffsetFt = getCrossProduct(
+      getDirection(segment),
+      subtractPoints(closest.point, middle),
+    );
+    if (Math.abs(sine) > MAX_PARALLEL_SINE || leftOffsetFt * outsideSign > 0) return GAP;
     return Math.max(GAP, closest.distanceFt * scale + LOT_LINE_MARGIN);
   },
 );
@@ -170,7 +175,7 @@ export function* requestLengthLabel(
   const rotationRad = getTextRotation(getDirection(line));
   const outsideSign = getOutsideSign(plan, segment);
   const hasGate = plan.gates.some((gate) => isGateOnSegment(gate, segment));
-  const outerGap = getOuterGap(segment, plan.site, scale);
+  const outerGap = getOuterGap(segment, plan.site, scale, outsideSign);
   const texts = listTexts(plan, segment);
   for (const [index, text] of texts.entries()) {
     // Only the two shortest texts may be longer than their segment.

@@ -144,6 +144,7 @@ const listFrontYardCaptions = memoizeLatestCall(
       ? [`Front yard · ${limitText.toLowerCase()}`, limitText]
       : ['Front yard'];
     return computeYardZones(site).frontYards.map(({ area, labelPoint }, index) => {
+      if (area.length === 0) return [];
       const { minX, maxX } = getBounds(area);
       const maxWidth = (maxX - minX) * scale - FRONT_YARD_CAPTION_MARGIN;
       const listCenters = ({ width, height }: LabelContent): CanvasPoint[] =>
@@ -184,7 +185,7 @@ function listStreetSideCaptions(job: Job, { scale, fontScale }: SiteLabelOptions
   });
 }
 
-/** A name goes on its structure, level or lengthwise. A small building's goes beside it, in the lot. */
+/** A name goes on its structure, level or lengthwise. An outbuilding's may go beside it, in the lot. */
 function* requestStructureCaption(
   { lot }: Site,
   { structure, name, labelPoint }: StructureGeometry,
@@ -207,7 +208,8 @@ function* requestStructureCaption(
     const content = { ...level, rotationRad: getPlaneTextRotation(axis) };
     yield { content, centers: fittingAnchors.map(toCanvas) };
   }
-  if (!isBuilding(structure) || lengthFt * scale < level.width * MIN_STRUCTURE_WIDTH_RATIO) return;
+  const isOutbuilding = isBuilding(structure) && structure.kind !== 'house';
+  if (!isOutbuilding || lengthFt * scale < level.width * MIN_STRUCTURE_WIDTH_RATIO) return;
   const { minY, maxY } = getBounds(structure.ring);
   const marginFt = (level.height * 0.7) / scale;
   const outerAnchors = [minY - marginFt, maxY + marginFt]

@@ -48,6 +48,14 @@ test('new fence is labeled before the longer old fence that it replaces', () => 
   expect(labels[0].text).toMatch(/^A 20\.0/);
 });
 
+test('a front yard with no depth has no caption', () => {
+  const structures = [{ id: 'house', kind: 'house', ring: createRectangle(16, 0, 44, 54) }];
+
+  const labels = layOutLabels(createBackYardPlan({ site: createSite({ structures }) }));
+
+  expect(labels.filter(({ kind }) => kind === 'zone')).toEqual([]);
+});
+
 test('a narrow front yard keeps its limit', () => {
   const labels = layOutLabels(createBackYardPlan(), { centerX: 30, centerY: 60, scale: 1.6 });
 
