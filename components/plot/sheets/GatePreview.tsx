@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanView } from '@/components/plan/PlanView';
-import { ActionBar } from '@/components/ui/ActionBar';
+import { Button } from '@/components/ui/Button';
+import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Notice } from '@/components/ui/Notice';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
@@ -10,7 +11,7 @@ import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import { findSwingObstacle } from '@/lib/plan/gateSwing';
 import { getEndName } from '@/lib/site/sideNames';
-import { SPACING } from '@/lib/theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
 
 const MARGIN_FT = 2;
 
@@ -50,9 +51,13 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
           accessibilityLabel={description}
         />
         {gate.kind === 'single' && (
-          <View style={styles.action}>
-            <ActionBar actions={[{ label: 'Flip hinges', onPress: flipHinge }]} />
-          </View>
+          <Button
+            label="Flip hinges"
+            variant="secondary"
+            maxFontScale={OVERLAY_FONT_SCALE}
+            onPress={flipHinge}
+            style={styles.action}
+          />
         )}
       </View>
       {obstacle && (
@@ -68,5 +73,12 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   preview: { height: 124 },
-  action: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+  action: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 0,
+  },
 });

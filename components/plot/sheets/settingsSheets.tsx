@@ -53,7 +53,7 @@ export function SettingsSheet({ editor }: EditorProps): ReactElement {
         control={control}
         name="name"
         label="Job name"
-        placeholder="Optional, such as Back yard"
+        placeholder="Optional"
         maxLength={MAX_JOB_NAME_LENGTH}
         returnKeyType="done"
       />

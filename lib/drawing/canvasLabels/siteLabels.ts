@@ -155,7 +155,12 @@ const listFrontYardCaptions = memoizeLatestCall(
               y: labelPoint.y + offset / scale,
             })),
           )
-          .filter((center) => isPointInRing(area, center))
+          .filter(({ x, y }) =>
+            // A caption that is wider than the yard needs only its center there.
+            (width <= maxWidth ? [-0.5, 0.5] : [0]).every((share) =>
+              isPointInRing(area, { x: x + (share * width) / scale, y }),
+            ),
+          )
           .filter((center) => !isOnAnyStructure(site.structures, center, width / scale))
           .map(createToCanvas(scale));
       return texts
