@@ -44,6 +44,7 @@ export function listRingSections(
   minY: number,
   maxY: number,
 ): Pick<RingSection, 'startIndex' | 'endIndex'>[] {
+  if (ring.length === 0) return [];
   if (ring.length <= SECTION_EDGE_COUNT) return [{ startIndex: 0, endIndex: ring.length }];
   return splitRing(ring).filter((section) => section.minY <= maxY && section.maxY >= minY);
 }

@@ -139,3 +139,7 @@ test('a ring of many edges contains the points within its radius, at every edge'
   expect(createCircle(49.9).filter((point) => !isPointInRing(ring, point))).toEqual([]);
   expect(createCircle(50.1).filter((point) => isPointInRing(ring, point))).toEqual([]);
 });
+
+test('an empty ring contains no point', () => {
+  expect(isPointInRing([], { x: 0, y: 0 })).toBe(false);
+});
