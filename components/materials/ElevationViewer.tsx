@@ -5,7 +5,6 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { type ElevationOptions, listElevations } from '@/lib/drawing/elevation';
 import type { Job } from '@/lib/model/job';
 import { useColors } from '@/lib/theme/hooks';
-import { SPACING } from '@/lib/theme/tokens';
 
 import { PillTabs } from './PillTabs';
 
@@ -15,12 +14,9 @@ const LARGE_DRAWING_MIN_WINDOW_WIDTH = 1000;
 function useElevationOptions(): ElevationOptions {
   const colors = useColors();
   const isDark = useColorScheme() === 'dark';
-  const { width } = useWindowDimensions();
-  const isLarge = width >= LARGE_DRAWING_MIN_WINDOW_WIDTH;
-  // A drawing that is wider than its card would be scaled down, with its labels.
-  const smallWidth = Math.min(310, width - 4 * SPACING.lg);
+  const isLarge = useWindowDimensions().width >= LARGE_DRAWING_MIN_WINDOW_WIDTH;
   return {
-    ...(isLarge ? { width: 480, maxHeight: 220 } : { width: smallWidth, maxHeight: 200 }),
+    ...(isLarge ? { width: 480, maxHeight: 220 } : { width: 310, maxHeight: 200 }),
     palette: {
       text: colors.textMuted,
       line: colors.outline,

@@ -138,7 +138,7 @@ export function NumberFormSheet<Values extends Record<string, number | null | un
 const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   gridField: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-  listRow: { width: '100%', rowGap: 0 },
+  listRow: { width: '100%' },
   // The field keeps its own width beside the label, and fills the row once it wraps.
   listLabel: { flexGrow: 1000 },
   listField: { flexGrow: 1 },

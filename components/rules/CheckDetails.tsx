@@ -48,7 +48,7 @@ export function CheckValues({ check }: { check: RuleCheck }): ReactElement | nul
   const { limitText, planText, segmentText, verdict } = check;
   if (limitText === '') return null;
   return (
-    <Row gap="sm" isWrapping style={styles.values}>
+    <Row isWrapping style={styles.values}>
       <LabeledValue label={describeLimitScope(check)} value={limitText} />
       {planText !== '' && (
         <LabeledValue
@@ -128,6 +128,6 @@ export function CheckInputs({ job, check, onOpenSheet }: CheckProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  values: { columnGap: SPACING.lg },
+  values: { rowGap: SPACING.sm, columnGap: SPACING.lg },
   value: { minWidth: '40%', maxWidth: '100%' },
 });

@@ -99,6 +99,7 @@ test('an expired quote, after the prices and the company have changed', async ({
   await openApp(page, `/jobs/${quotedJob.id}/quote`, [changeJob(quotedJob, { quote })]);
   await captureScreen(page, 'quote-expired', 'Use my current prices');
   await tapButton(page, /^Your company/);
+  await captureScreen(page, 'quote-company-other', 'In place of');
   await page.getByRole('switch', { name: /^Save for my next jobs/ }).tap();
   const buffer = await createPhoto(page, 0);
   const [chooser] = await Promise.all([
