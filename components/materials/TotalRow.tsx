@@ -34,7 +34,7 @@ export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
   return (
     <Row gap="sm" isJustified isWrapping style={styles.row}>
       <Column accessible style={[styles.total, { flexBasis: MIN_TOTAL_WIDTH * fontScale }]}>
-        <Row isWrapping style={styles.figure}>
+        <Row isWrapping style={[styles.figure, { columnGap: SPACING.xs * fontScale }]}>
           <Text variant="figure" isTabular>
             {estimate.totalCents === null ? lengthText : formatCents(estimate.totalCents)}
           </Text>
@@ -62,6 +62,6 @@ export function TotalRow({ takeoff, estimate, onPress }: Props): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   row: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border },
   total: { flexGrow: 1, maxWidth: '100%' },
-  figure: { alignItems: 'baseline', columnGap: SPACING.xs },
+  figure: { alignItems: 'baseline' },
   button: { paddingHorizontal: SPACING.lg },
 }));

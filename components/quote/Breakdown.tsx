@@ -118,7 +118,7 @@ export function Breakdown({ editor, option, onOpenSheet }: Props): ReactElement 
       <ListCard>
         {(quote.options.length > 1 || option.substitution !== null) && (
           <Row style={styles.heading}>
-            <Column isFlexible>
+            <Column isFlexible style={styles.name}>
               <Text role="heading" variant="heading">
                 {name}
               </Text>
@@ -177,6 +177,7 @@ export function Breakdown({ editor, option, onOpenSheet }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   heading: { minHeight: MIN_TOUCH_SIZE, marginRight: -SPACING.md },
+  name: { paddingVertical: SPACING.sm },
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -29,6 +29,9 @@ const PICTURE_SIZES = {
 /** By the number of options. */
 const TOTAL_VARIANTS = ['display', 'title', 'label'] as const;
 
+/** Above it, a five-digit total would break across lines on a phone. */
+const MAX_TOTAL_FONT_SCALE = 1.6;
+
 type Layout = keyof typeof PICTURE_SIZES;
 
 const Picture = memo(function Picture({ job, layout }: { job: Job; layout: Layout }): ReactElement {
@@ -85,6 +88,7 @@ export function OptionTiles({ editor: { job, quote }, selectedId, onSelect }: Pr
             <Text
               variant={totalCents === null ? 'label' : TOTAL_VARIANTS[options.length - 1]}
               color={totalCents === null ? 'textMuted' : 'text'}
+              maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}
               isTabular
             >
               {totalText}

@@ -67,7 +67,7 @@ export function ExtraLineSheet({
         control={control}
         name="description"
         label="Description"
-        placeholder="Clear brush along the rear"
+        placeholder="Clear brush"
         returnKeyType="next"
       />
       <FormField
