@@ -17,15 +17,17 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
 type Props = { check: RuleCheck; isExpanded: boolean; hasSummary: boolean; onToggle: () => void };
 
 const MAX_ROW_FONT_SCALE = 1.3;
-/** A summary with no limit is the start of the rule's own text, and is cut to this. */
+/** Lines of the rule's own text that a row with no limit or reason shows, at font scale 1. */
 const MAX_EXCERPT_LINE_COUNT = 2;
 
 /** A row's title and verdict, which expand and collapse the row. */
 export function CheckHeader({ check, isExpanded, hasSummary, onToggle }: Props): ReactElement {
   const colors = useColors();
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const isStacked = fontScale > MAX_ROW_FONT_SCALE;
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const summary = summarizeCheck(check);
+  const isExcerpt = summary === check.ruleText;
   const chip = <VerdictChip verdict={check.verdict} />;
   return (
     <Touchable
@@ -46,7 +48,7 @@ export function CheckHeader({ check, isExpanded, hasSummary, onToggle }: Props):
         <Text
           variant="caption"
           color="textMuted"
-          numberOfLines={check.limitText ? undefined : MAX_EXCERPT_LINE_COUNT}
+          numberOfLines={isExcerpt ? Math.ceil(MAX_EXCERPT_LINE_COUNT * fontScale) : undefined}
         >
           {joinUnits(summary)}
         </Text>
