@@ -4,7 +4,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { PIE_CALLS, PIE_PICTURE } from '@/test/fixtures/plats';
 
-import { fillField, openApp, tapButton } from './support/app';
+import { fillField, openApp, tapButton, tapControl } from './support/app';
 import { submitAddress } from './support/lookup';
 import { readPageTexts } from './support/packet';
 import { choosePlat, markPixels } from './support/survey';
@@ -75,7 +75,7 @@ test('a pie-shaped lot goes from a photo to the plot plan and a marked survey', 
   await markPixels(page, house);
   await tapButton(page, 'Finish');
   await tapButton(page, 'Set north');
-  await page.getByRole('radio', { name: 'North is straight up' }).tap();
+  await tapControl(page.getByRole('radio', { name: 'North is straight up' }));
   await tapButton(page, 'Save');
 
   const pageTexts = await buildPacketTexts(page);

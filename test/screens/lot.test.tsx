@@ -189,6 +189,16 @@ describe('a length with more decimals than its field shows', () => {
   });
 });
 
+test('over a survey on a small phone, every lot line keeps its label', async () => {
+  const job = createGridJob({ plan: createBackYardPlan({ site: createSite({ survey: SURVEY }) }) });
+  resizeWindow(320, 640);
+
+  await renderApp({ url: `/jobs/${job.id}/lot`, jobs: [job] });
+
+  expect(screen.getByLabelText('Show the grid')).toBeOnTheScreen();
+  expect(screen.getAllByTestId(/^label-(Front|Rear|Left|Right) \d/)).toHaveLength(4);
+});
+
 test('a typed radius shows the length that the curve will have', async () => {
   await openLot();
   await tapLabel('Front 60');

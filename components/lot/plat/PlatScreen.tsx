@@ -146,12 +146,14 @@ export function PlatScreen({ job }: { job: Job }): ReactElement {
               </Text>
             )}
             {streetDirections.length > 1 && (
-              <ChoiceGroup
-                label="The street is to the"
-                options={listVariantOptions(streetDirections)}
-                value={isVariantKnown ? plat.variantIndex % streetDirections.length : null}
-                onChange={(variantIndex) => setDraft({ ...draft, variantIndex })}
-              />
+              <Card>
+                <ChoiceGroup
+                  label="The street is to the"
+                  options={listVariantOptions(streetDirections)}
+                  value={isVariantKnown ? plat.variantIndex % streetDirections.length : null}
+                  onChange={(variantIndex) => setDraft({ ...draft, variantIndex })}
+                />
+              </Card>
             )}
             <Button label="Save" onPress={handleSave} />
           </>
