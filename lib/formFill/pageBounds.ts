@@ -41,6 +41,12 @@ export function isSameRow(a: Bounds, b: Bounds): boolean {
   return Math.abs(a.minY + a.maxY - b.minY - b.maxY) < Math.max(a.maxY - a.minY, b.maxY - b.minY);
 }
 
+/** The two may overlap by a few points. */
+export function isDirectlyAbove(upper: Bounds, lower: Bounds, maxGap: number): boolean {
+  const gap = lower.minY - upper.maxY;
+  return gap >= -4 && gap <= maxGap && hasHorizontalOverlap(upper, lower);
+}
+
 /** Groups `items` into rows from top to bottom, each ordered from left to right. */
 export function groupIntoRows<Item extends { bounds: Bounds }>(
   items: readonly Item[],

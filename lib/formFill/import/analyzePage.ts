@@ -15,7 +15,7 @@ import {
   hasHorizontalOverlap,
   isSameRow,
 } from '../pageBounds';
-import { type Phrase, readPageMarks } from './contentStream';
+import { type Phrase, readPageMarks } from '@/lib/pdf/contentStream';
 import { labelBlanks, type LabeledBlank } from './labels';
 import { type PrintedBlank, readPrintedLayout } from './printedLayout';
 
@@ -70,7 +70,10 @@ export function analyzePage(
       ? readPageMarks(page, matrix)
       : { glyphs: [], lines: [], squares: [] },
   );
-  const phrases = layout.phrases.filter(({ text }) => /[a-z$\ufffd]|\d['’]/i.test(text));
+  // Character recognition reads a table's borders as I or l.
+  const phrases = layout.phrases.filter(
+    ({ text }) => /[a-z$\ufffd]|\d['’]/i.test(text) && !/^[Il]$/.test(text),
+  );
   const fields = listVisibleAnnotations(page)
     .filter(({ kind }) => kind !== 'markup' && kind !== 'button')
     .map((field) =>
@@ -89,8 +92,8 @@ export function analyzePage(
     hasCenterIn(bounds, getPageBounds(size)),
   );
   const isTooDense = Math.max(candidates.length, phrases.length) > MAX_ITEM_COUNT;
-  const blanks = isTooDense ? fields : labelBlanks(candidates, phrases);
-  const labels = new Set(blanks.map(({ label }) => label));
-  const headings = phrases.filter((phrase) => !labels.has(phrase));
-  return { ...size, blanks, phrases, headings, verticalRules: layout.verticalRules };
+  const labeled = isTooDense
+    ? { blanks: fields, headings: phrases }
+    : labelBlanks(candidates, phrases);
+  return { ...size, ...labeled, phrases, verticalRules: layout.verticalRules };
 }

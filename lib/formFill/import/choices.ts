@@ -3,8 +3,9 @@ import { ALWAYS_CHECKED_KEY } from '@/lib/permit/values';
 import { isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
 import type { LabeledBlank } from './labels';
-import type { Reading } from './meanings';
-import { findMatchingKey, mentionsOtherWork, normalizeLabel } from './vocabulary';
+import type { Section } from './sections';
+import { createMatcher, normalizeLabel, readTerms } from './terms';
+import { findMatchingKey, getLabelStem, mentionsOtherWork } from './vocabulary';
 
 /**
  * A row of boxes. Without `question`, its answers need a form or section about a fence. `context`
@@ -14,9 +15,9 @@ type Choice = { key: string; question?: RegExp; context?: RegExp; answers: Recor
 
 const YES_OR_NO = { yes: /^y(es)?$/, no: /^no?$/ };
 const ROLES = {
-  owner: /^(property |home ?)?owner( self)?$/,
-  tenant: /^tenant$/,
-  contractor: /^(fence )?contractor$/,
+  owner: /^owner( self)?$/,
+  tenant: /^(tenant|renter)$/,
+  contractor: /^(contractor|builder)$/,
 };
 const MATERIALS = {
   wood: /^wood(en)?( fence)?$/,
@@ -45,13 +46,14 @@ const CHOICES: Choice[] = [
   },
   {
     key: 'applicant_role',
-    question: /^(applicant( is| type)?|type applicant|who is applying)( (select )?one)?$/,
+    question:
+      /^(applicant( is| type)?|type applicant|who is applying|i am|relationship to (project|property)|role undersigned)( (select )?one)?$/,
     answers: ROLES,
   },
   {
     key: 'builder',
     question:
-      /\b(installed|built|erected|constructed|performed|done|completed) by( (select )?one)?$|^who (will|is) (be )?(install|build|erect|do|perform)(ing)? (fence|work)$/,
+      /^contractor( (select )?one)?$|\b(built|erected|constructed) by$|^who (will|is) (be )?(build|erect)(ing)? fence$/,
     answers: ROLES,
   },
   {
@@ -67,16 +69,15 @@ const CHOICES: Choice[] = [
     // A short line after "Front" may ask for a figure.
     context: /^(?!.*\b(set ?backs?|distances?|heights?|length|feet|ft)\b).*(locat|yard|where)/,
     answers: {
-      front: /^front( yard)?$/,
-      side: /^sides?( yards?)?$/,
-      rear: /^(rear|back|rear back|back rear)( ?yard)?$/,
+      front: /^front( yard| house| home)?$/,
+      side: /^sides?( yards?| house| home)?$/,
+      rear: /^(rear|back|rear or back|back or rear)( ?yard| house| home)?$/,
       all: /^all( yards)?$/,
     },
   },
 ];
 
-const FENCE_PATTERN =
-  /^fenc(e|es|ing)( permit| installation|( or| and)? (gates?|(retaining )?walls?))?$/;
+const isFenceBox = createMatcher('fence wall? gate? work?');
 const HEIGHT_PATTERN = /(?:^|height:? )([3-8])[ -]?(?:ft\.?|feet|foot|['’])(?: high| tall)?$/i;
 /** The question is about something other than the new fence. */
 const OTHER_SUBJECT_PATTERN = /\b(existing|current|old|neighbor|adjoining|gates?|posts?|pool)\b/;
@@ -96,13 +97,16 @@ function findQuestion({ bounds }: LabeledBlank, { headings }: AnalyzedPage): str
 
 /** The key of the value that checks the box `blank`, if its label and question are understood. */
 export function readChoice(
-  { blank, section }: Reading,
+  blank: LabeledBlank,
+  section: Section | undefined,
   page: AnalyzedPage,
   isAboutFence: boolean,
 ): string | undefined {
   const text = blank.label?.text ?? blank.field?.name ?? '';
   const answerWords = normalizeLabel(text);
-  if (FENCE_PATTERN.test(answerWords)) return ALWAYS_CHECKED_KEY;
+  const { terms, unknownCount } = readTerms(getLabelStem(text).replace(/permit/i, ''));
+  if (unknownCount === 0 && isFenceBox(terms)) return ALWAYS_CHECKED_KEY;
+  if (/^owner (or )?builder\b/.test(answerWords)) return 'builder_owner';
   const question = findQuestion(blank, page);
   const rowLabels = page.blanks
     .filter(({ bounds }) => isSameRow(bounds, blank.bounds))

@@ -12,7 +12,8 @@ import { createFormPdfs } from './formPdfs';
 import type { LabeledBlank } from './labels';
 import { listEvidence } from './meanings';
 import { type Recognition, recognizeBlanks } from './recognition';
-import { mentionsSignature, normalizeLabel, parseLabel } from './vocabulary';
+import { normalizeLabel } from './terms';
+import { mentionsSignature, parseLabel } from './vocabulary';
 
 const MAX_LABEL_LENGTH = 60;
 /** Bounds the size of the job's record. */
@@ -23,9 +24,7 @@ function getDisplayLabel(blank: LabeledBlank): string {
   const label = listEvidence(blank).find(
     (text) => normalizeLabel(text) !== '' && !text.includes('\ufffd'),
   );
-  const trimmed = cleanText(label ?? '')
-    .replace(/^[\s[\]),]+|^(ft|in)\. |[\s:$[(]+$/g, '')
-    .replace(/\x92/g, '’');
+  const trimmed = cleanText(label ?? '').replace(/^[\s[\]),]+|^(ft|in)\. |[\s:$[(]+$/g, '');
   return trimmed.length > MAX_LABEL_LENGTH ? `${trimmed.slice(0, MAX_LABEL_LENGTH)}…` : trimmed;
 }
 

@@ -8,12 +8,15 @@ import {
   getHeight,
   getWidth,
   groupIntoRows,
-  hasHorizontalOverlap,
+  hasCenterIn,
+  isDirectlyAbove,
   isSameRow,
   sortInReadingOrder,
 } from '../pageBounds';
-import type { Phrase } from './contentStream';
-import type { PrintedBlank } from './printedLayout';
+import type { Phrase } from '@/lib/pdf/contentStream';
+import { joinPhrases, type PrintedBlank } from './printedLayout';
+import { labelTableCells } from './tables';
+import { hasCommonWord } from './terms';
 import { parseLabel } from './vocabulary';
 
 /** A blank with the evidence for what it asks. */
@@ -27,8 +30,12 @@ const MAX_LINE_HEIGHT = 3 * BLANK_HEIGHT;
 const MAX_LABEL_GAP = 110;
 const MAX_CHECKBOX_LABEL_GAP = 22;
 const MAX_UNIT_GAP = 12;
+const MAX_AREA_CODE_WIDTH = 50;
 const MAX_GAP_ABOVE = 26;
 const MAX_CAPTION_GAP = 9;
+/** A label may sit this much higher than the room on its line. */
+const MAX_LABEL_RISE = 5;
+const MAX_LABEL_LINE_COUNT = 4;
 /** Up to this gap, a text under a line is that line's caption even if another line follows. */
 const CLOSE_CAPTION_GAP = 6;
 const MAX_CAPTION_LENGTH = 60;
@@ -53,14 +60,13 @@ function getLabelLine(bounds: Bounds): Bounds {
     : bounds;
 }
 
-/** The phrase next to `blank` in its row, unless another blank is closer. */
+/** The phrase next to `bounds` in their row, unless another blank is closer. */
 function findBeside(
-  blank: LabeledBlank,
+  bounds: Bounds,
   side: 'left' | 'right',
   maxGap: number,
   neighbors: (LabeledBlank | Phrase)[],
 ): Phrase | undefined {
-  const bounds = getLabelLine(blank.bounds);
   const getGap = ({ bounds: other }: { bounds: Bounds }): number =>
     side === 'right' ? other.minX - bounds.maxX : bounds.minX - other.maxX;
   const isOnSide = (other: Bounds): boolean =>
@@ -80,46 +86,95 @@ function findBeside(
 function labelRow(row: LabeledBlank[], neighbors: (LabeledBlank | Phrase)[]): LabeledBlank[] {
   const lastBox = row.filter(({ isCheckbox }) => isCheckbox).at(-1);
   const boxSide =
-    lastBox && findBeside(lastBox, 'right', MAX_CHECKBOX_LABEL_GAP, neighbors) ? 'right' : 'left';
-  return row.map((blank) => {
+    lastBox && findBeside(lastBox.bounds, 'right', MAX_CHECKBOX_LABEL_GAP, neighbors)
+      ? 'right'
+      : 'left';
+  const labeled = row.map((blank): LabeledBlank => {
     if (blank.isCheckbox)
-      return { ...blank, label: findBeside(blank, boxSide, MAX_CHECKBOX_LABEL_GAP, neighbors) };
+      return {
+        ...blank,
+        label: findBeside(blank.bounds, boxSide, MAX_CHECKBOX_LABEL_GAP, neighbors),
+      };
     // A tall blank, like one with a caption, is usually labeled at its top.
     const isLabeledAtTop = blank.caption !== undefined || getHeight(blank.bounds) > MAX_LINE_HEIGHT;
-    const left = findBeside(
-      blank,
-      'left',
-      isLabeledAtTop ? MAX_UNIT_GAP : MAX_LABEL_GAP,
-      neighbors,
-    );
-    // An X only marks where to sign.
-    const label = left && left.text !== 'X' ? left : blank.caption;
-    const suffix = findBeside(blank, 'right', MAX_UNIT_GAP, neighbors);
+    const line = getLabelLine(blank.bounds);
+    const raisedLine = { ...line, minY: blank.bounds.minY - MAX_LABEL_RISE };
+    const left =
+      findBeside(line, 'left', isLabeledAtTop ? MAX_UNIT_GAP : MAX_LABEL_GAP, neighbors) ??
+      findBeside(raisedLine, 'left', MAX_UNIT_GAP, neighbors);
+    // An X only marks where to sign, and a dollar sign is a unit.
+    const isCaptionLine = left && blank.caption && hasCenterIn(left.bounds, blank.caption.bounds);
+    const label = left && !/^[X$]$/.test(left.text) && !isCaptionLine ? left : blank.caption;
+    const suffix = findBeside(line, 'right', MAX_UNIT_GAP, neighbors);
     const [printedUnit] =
       UNIT_PATTERNS.find(
         ([, suffixPattern, labelPattern]) =>
-          suffixPattern.test(suffix?.text ?? '') || labelPattern.test(label?.text ?? ''),
+          suffixPattern.test(suffix?.text ?? '') || labelPattern.test((left ?? label)?.text ?? ''),
       ) ?? [];
     return { ...blank, label, printedUnit };
   });
+  // In "Phone (___) ______", the label also belongs to the blank after the area code.
+  return labeled.map((blank, index) => {
+    const previous = labeled[index - 1] as LabeledBlank | undefined;
+    const followsAreaCode =
+      previous?.label &&
+      getWidth(previous.bounds) < MAX_AREA_CODE_WIDTH &&
+      parseLabel(previous.label.text)?.attribute === 'phone';
+    return followsAreaCode && !blank.label ? { ...blank, label: previous.label } : blank;
+  });
 }
 
-function isDirectlyAbove(upper: Bounds, lower: Bounds, maxGap: number): boolean {
-  const gap = lower.minY - upper.maxY;
-  return gap >= -4 && gap <= maxGap && hasHorizontalOverlap(upper, lower);
+function asksForValue(phrase: Phrase | undefined): boolean {
+  const meaning = phrase && parseLabel(phrase.text);
+  return Boolean(meaning?.attribute ?? meaning?.valueKey);
 }
 
-function findAbove(
-  { bounds }: LabeledBlank,
-  neighbors: (LabeledBlank | Phrase)[],
-): Phrase | undefined {
-  const nearest = findMinimum(
-    neighbors.filter((other) => isDirectlyAbove(other.bounds, bounds, MAX_GAP_ABOVE)),
-    (other) => Math.round(bounds.minY - other.bounds.maxY) * 1000 + other.bounds.minX,
+/** `lastLine` with as many of the lines that wrap into it as still ask for a value. */
+function extendUpward(lastLine: Phrase, phrases: Phrase[]): Phrase {
+  const lines = [lastLine];
+  let label = lastLine;
+  while (lines.length < MAX_LABEL_LINE_COUNT) {
+    const [{ bounds }] = lines;
+    const previous = phrases.find(
+      (phrase) =>
+        phrase.bounds.maxY < bounds.minY &&
+        isDirectlyAbove(phrase.bounds, bounds, 1.5 * getHeight(bounds)),
+    );
+    if (!previous) break;
+    lines.unshift(previous);
+    if (asksForValue(joinPhrases(lines))) label = joinPhrases(lines);
+  }
+  return label;
+}
+
+/** The phrases after `label` in its row that ask for more values in the same blank. */
+function listLaterLabels(label: Phrase, { bounds }: LabeledBlank, phrases: Phrase[]): Phrase[] {
+  return phrases.filter(
+    (phrase) =>
+      phrase.bounds.minX > Math.max(label.bounds.maxX, bounds.minX + MIN_PART_WIDTH) &&
+      phrase.bounds.maxX < bounds.maxX + MAX_INDENT &&
+      isSameRow(phrase.bounds, label.bounds) &&
+      asksForValue(phrase),
   );
-  return nearest && 'text' in nearest && nearest.bounds.minX > bounds.minX - MAX_INDENT
-    ? nearest
-    : undefined;
+}
+
+/** The row of phrases directly over the blank, from left to right, unless another blank is closer. */
+function listLabelsAbove(blank: LabeledBlank, phrases: Phrase[], blanks: LabeledBlank[]): Phrase[] {
+  const { bounds } = blank;
+  const candidates = [...phrases, ...blanks].filter((other) =>
+    isDirectlyAbove(other.bounds, bounds, MAX_GAP_ABOVE),
+  );
+  // An option or a hint may lie between a blank and its label.
+  const isHint = (other: Phrase | LabeledBlank): boolean =>
+    'text' in other && other.bounds.minX > bounds.minX + 3 * MAX_INDENT && !asksForValue(other);
+  const nearest = findMinimum(
+    candidates.filter((other) => !isHint(other)),
+    (other) => Math.round((bounds.minY - other.bounds.maxY) / 3) * 1000 + other.bounds.minX,
+  );
+  if (!nearest || !('text' in nearest)) return [];
+  const label = extendUpward(nearest, phrases);
+  if (nearest.bounds.minX < bounds.minX - MAX_INDENT && !asksForValue(label)) return [];
+  return [label, ...listLaterLabels(nearest, blank, phrases)];
 }
 
 function listCaptionsBelow(
@@ -156,14 +211,10 @@ function splitAtLabels(blank: LabeledBlank, labels: Phrase[]): LabeledBlank[] {
   }
   return labels.map((label, index) => ({
     ...blank,
+    field: index === 0 ? blank.field : undefined,
     label,
     bounds: { ...blank.bounds, minX: index === 0 ? minX : edges[index - 1], maxX: edges[index] },
   }));
-}
-
-function asksForValue(phrase: Phrase | undefined): boolean {
-  const meaning = phrase && parseLabel(phrase.text);
-  return Boolean(meaning?.attribute ?? meaning?.valueKey);
 }
 
 /** Labels `blank` from above or below with `freePhrases`. A line with several captions is divided. */
@@ -172,7 +223,9 @@ function labelVertically(
   freePhrases: Phrase[],
   blanks: LabeledBlank[],
 ): LabeledBlank[] {
-  if (blank.isCheckbox || blank.caption) return [blank];
+  if (blank.isCheckbox) return [blank];
+  if (blank.caption && blank.label)
+    return splitAtLabels(blank, [blank.label, ...listLaterLabels(blank.label, blank, freePhrases)]);
   const captions = listCaptionsBelow(blank, freePhrases, blanks);
   if (blank.label) {
     const laterCaptions = captions.filter(
@@ -182,14 +235,15 @@ function labelVertically(
     );
     return blank.field ? [blank] : splitAtLabels(blank, [blank.label, ...laterCaptions]);
   }
-  const above = findAbove(blank, [...freePhrases, ...blanks]);
-  // The text above a typed or drawn line is not its label when it is the heading of a section.
-  const isAboveLabel =
-    asksForValue(above) ||
-    (captions.length === 0 && (blank.field || /[:?]$/.test(above?.text ?? '')));
-  if (above && isAboveLabel) return [{ ...blank, label: above }];
-  if (captions.length === 0) return [blank];
-  return splitAtLabels(blank, blank.field ? captions.slice(0, 1) : captions);
+  const above = listLabelsAbove(blank, freePhrases, blanks);
+  // The text above a typed or drawn line is not its label when it is a section's heading or ends a sentence.
+  const isLabeledAbove =
+    (asksForValue(above[0]) && !(/^[a-z]/.test(above[0].text) && asksForValue(captions[0]))) ||
+    hasCommonWord(blank.field?.name ?? '', above[0]?.text ?? '') ||
+    (captions.length === 0 && (blank.field || /[:?]$/.test(above[0]?.text ?? '')));
+  const labels = isLabeledAbove ? above : captions;
+  if (labels.length === 0) return [blank];
+  return splitAtLabels(blank, blank.field && !isLabeledAbove ? labels.slice(0, 1) : labels);
 }
 
 /** A drawn line or square without a label is a border or part of a logo, unless it continues a blank. */
@@ -236,20 +290,41 @@ function listUnruledBlanks(
     });
 }
 
-/** Gives each blank the phrase that labels it. Returns the blanks in reading order. */
-export function labelBlanks(blanks: LabeledBlank[], phrases: Phrase[]): LabeledBlank[] {
+/** A label that wraps is made of several of `phrases`. */
+function removeLines(phrases: Set<Phrase>, label: Phrase): void {
+  if (phrases.delete(label)) return;
+  for (const phrase of phrases)
+    if (hasCenterIn(phrase.bounds, label.bounds)) phrases.delete(phrase);
+}
+
+/** Gives each blank the phrase that labels it. Returns the blanks in reading order, and as `headings` the phrases that label none. */
+export function labelBlanks(
+  blanks: LabeledBlank[],
+  phrases: Phrase[],
+): { blanks: LabeledBlank[]; headings: Phrase[] } {
   const neighbors = [...phrases, ...blanks];
-  const rowBlanks = groupIntoRows(blanks).flatMap((row) => labelRow(row, neighbors));
+  const sideLabeledBlanks = groupIntoRows(blanks).flatMap((row) => labelRow(row, neighbors));
   const freePhrases = new Set(phrases);
-  for (const { label } of rowBlanks) if (label) freePhrases.delete(label);
+  const sideLabels = new Set(
+    sideLabeledBlanks.map(({ label, bounds }) => label && isSameRow(label.bounds, bounds) && label),
+  );
+  const rowBlanks = labelTableCells(
+    sideLabeledBlanks,
+    phrases.filter((phrase) => !sideLabels.has(phrase)),
+  );
+  for (const { label } of sideLabeledBlanks) if (label) removeLines(freePhrases, label);
 
   const labeledBlanks: LabeledBlank[] = [];
   for (const rowBlank of rowBlanks) {
     for (const blank of labelVertically(rowBlank, [...freePhrases], rowBlanks)) {
-      if (blank.label) freePhrases.delete(blank.label);
+      if (blank.label) removeLines(freePhrases, blank.label);
       if (isBlank(blank, labeledBlanks)) labeledBlanks.push(blank);
     }
   }
   const unruledBlanks = listUnruledBlanks([...freePhrases], [...phrases, ...labeledBlanks]);
-  return sortInReadingOrder([...labeledBlanks, ...unruledBlanks]);
+  for (const { label } of unruledBlanks) if (label) freePhrases.delete(label);
+  return {
+    blanks: sortInReadingOrder([...labeledBlanks, ...unruledBlanks]),
+    headings: [...freePhrases],
+  };
 }

@@ -1,40 +1,52 @@
-import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
+// What a blank asks for, by its own label and field name.
+import { doBoundsOverlap, expandBounds } from '@/lib/geometry/bounds';
 
-import { hasHorizontalOverlap, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
+import { readChoice } from './choices';
+import type { FormKind } from './formKind';
 import type { LabeledBlank } from './labels';
-import { isTitle, type Section } from './sections';
-import {
-  type Meaning,
-  mentionsThirdParty,
-  normalizeLabel,
-  parseLabel,
-  type Party,
-} from './vocabulary';
+import { findSection, findWorkTopic, listSections, type Section } from './sections';
+import { hasCommonWord, normalizeLabel } from './terms';
+import { findMentionedParty, type Meaning, mentionsThirdParty, parseLabel } from './vocabulary';
 
-/** A blank in its section, with what it asks. `partySource` is absent when its label names the party. */
+/** Who fills in a blank that the applicant leaves empty. */
+export type Reservation = 'signature' | 'office' | 'thirdParty';
+
+/** A blank on its page, with what it asks. `partySource` is absent when its label names the party. */
 export type Reading = Meaning & {
   blank: LabeledBlank;
+  page: AnalyzedPage;
   section?: Section;
   partySource?: 'row' | 'column' | 'section' | 'signature' | 'default';
+  reservation?: Reservation;
 };
 
-/** A longer tooltip is an instruction, which may mention anyone. */
-const MAX_TOOLTIP_LENGTH = 60;
-const MAX_BLOCK_GAP = 60;
-const MAX_SIGNATURE_GAP = 45;
-const COLUMN_TOLERANCE = 14;
-const ADDRESS_PARTS = ['city', 'state', 'zip', 'city_state_zip'];
+/** A longer tooltip or label is an instruction, which may mention anyone. */
+const MAX_NAME_LENGTH = 60;
+const CONTEXT_RANGE = 40;
+const COMMUNITY_NAME_PATTERN =
+  /^(the )?([\w ]{3,40}?) (home ?owner|property owner|community assoc|association|hoa\b)/i;
+/** A bare "Tax ID" may be a business's, and a bare "Carrier" that of any insurance. */
+const CONTEXT_PATTERNS: Partial<Record<string, RegExp>> = {
+  parcel_number: /^(project|property|site|job) (location|address|info)/i,
+  contractor_insurer: /compensation/i,
+};
+const KEY_SUFFIXES: Partial<Record<string, string>> = {
+  mailing_address: 'address',
+  location: 'address',
+  company: 'name',
+  expiry: 'license_expiry',
+};
 
 /** The blank's printed label, field name and tooltip. */
 export function listEvidence({ label, field }: LabeledBlank): string[] {
-  const tooltip = field && field.tooltip.length <= MAX_TOOLTIP_LENGTH ? field.tooltip : '';
+  const tooltip = field && field.tooltip.length <= MAX_NAME_LENGTH ? field.tooltip : '';
   return [label?.text ?? '', field?.name ?? '', tooltip];
 }
 
 /** The attribute as it ends a value's key. */
-export function getKeySuffix({ attribute = 'name' }: Meaning): string {
-  return attribute.replace('mailing_', '').replace('company', 'name');
+function getKeySuffix({ attribute = 'name' }: Meaning): string {
+  return KEY_SUFFIXES[attribute] ?? attribute;
 }
 
 /** Null when the two meanings disagree. */
@@ -57,15 +69,20 @@ function mergeMeanings(named: Meaning, printed: Meaning): Meaning | null {
     : null;
 }
 
-function hasCommonWord(first: string, second: string): boolean {
-  const words = normalizeLabel(second).split(' ');
-  return normalizeLabel(first)
-    .split(' ')
-    .some((word) => word !== 'name' && words.includes(word));
+/** An association's form calls the site by the name in its title, as in "Oak Hills address". */
+function replaceCommunityName(text: string, { headings }: AnalyzedPage): string {
+  const name = headings
+    .map((heading) => COMMUNITY_NAME_PATTERN.exec(heading.text)?.[2])
+    .find(Boolean);
+  return name && /address/i.test(text)
+    ? text.toLowerCase().replace(name.toLowerCase(), 'site')
+    : text;
 }
 
-function parseEvidence(blank: LabeledBlank, { blanks }: AnalyzedPage): Meaning | null {
-  const [label, name, tooltip] = listEvidence(blank);
+function parseEvidence(blank: LabeledBlank, page: AnalyzedPage): Meaning | null {
+  const [label, name, tooltip] = listEvidence(blank).map((text) =>
+    replaceCommunityName(text, page),
+  );
   const printed = parseLabel(label);
   const named = parseLabel(name);
   if (named && printed) return mergeMeanings(named, printed);
@@ -77,110 +94,83 @@ function parseEvidence(blank: LabeledBlank, { blanks }: AnalyzedPage): Meaning |
       ? named
       : null;
   }
+  // A name that is not understood may still say whose the blank is.
+  if (printed?.attribute && !printed.party && !/\bsame as/i.test(name))
+    return { ...printed, party: findMentionedParty(name) };
   if (label || normalizeLabel(name)) return printed;
   // Form editors copy a tooltip along with its field, so a repeated one proves nothing.
-  const isRepeated = blanks.some((other) => other !== blank && other.field?.tooltip === tooltip);
+  const isRepeated = page.blanks.some(
+    (other) => other !== blank && other.field?.tooltip === tooltip,
+  );
   return isRepeated ? null : parseLabel(tooltip);
 }
 
 /** What a text blank asks for. A name that is not understood is that of someone unknown. */
-export function readMeaning(blank: LabeledBlank, page: AnalyzedPage): Meaning {
+function readMeaning(blank: LabeledBlank, page: AnalyzedPage): Meaning {
   const evidence = listEvidence(blank);
-  if (evidence.some(mentionsThirdParty)) return { party: 'other', attribute: 'name' };
   const meaning = parseEvidence(blank, page);
+  const isNamed = meaning?.valueKey === 'work_description' || parseLabel(evidence[0])?.party;
+  // A description may be asked to cover the neighbors, and a field's name may lack the "or" of its label.
+  if (!isNamed && evidence.some(mentionsThirdParty)) return { party: 'other', attribute: 'name' };
   if (meaning) return meaning;
-  const words = normalizeLabel(evidence[0] || evidence[1]);
+  const text = evidence[0] || evidence[1];
+  const words = normalizeLabel(text);
+  // A label that is not understood still starts the block of whomever it names.
+  const party = text.length <= MAX_NAME_LENGTH ? findMentionedParty(text) : undefined;
+  if (party) return { party, attribute: 'unknown_name' };
   const isUnknownParty =
     /\b(name|company|contact)\b/.test(words) &&
-    !/qualifier|subdivision|project|community/.test(words);
+    !/qualifier|subdivision|project|community|association|development/.test(words);
   return isUnknownParty ? { party: 'other', attribute: 'name' } : {};
 }
 
-/** The blank together with its label. */
-function getExtent({ bounds, label }: LabeledBlank): Bounds {
-  return { ...bounds, minX: Math.min(bounds.minX, label?.bounds.minX ?? bounds.minX) };
+export function getValueKey(reading: Reading): string {
+  return reading.valueKey ?? `${reading.party}_${getKeySuffix(reading)}`;
 }
 
-/** The party of a "Print name" blank that is next to one of `signatures`, if that names a party. */
-export function findSigner({ blank }: Reading, signatures: Reading[]): Party | undefined {
-  if (!/\bprint/i.test(blank.label?.text ?? '')) return undefined;
-  const { x, y } = getBoundsCenter(blank.bounds);
-  const nearby = signatures
-    .map((signature) => signature.blank)
-    .filter(
-      ({ bounds }) =>
-        isSameRow(bounds, blank.bounds) ||
-        (x > bounds.minX && x < bounds.maxX && Math.abs(bounds.maxY - y) < MAX_SIGNATURE_GAP),
-    );
-  const [party, ...others] = nearby.map(
-    ({ label }) => parseLabel(label?.text.replace(/signature/i, '') ?? '')?.party,
-  );
-  if (others.some((other) => other !== party)) return 'other';
-  // The contractor's name is usually a company's, and a person signs.
-  return party === 'contractor' ? 'other' : party;
+export function isFenceValue({ valueKey = '' }: Reading): boolean {
+  return /^(fence_|gate|post_)/.test(valueKey);
 }
 
-/** The nearest reading over `reading` in its column, unless a title separates them. */
-function findAbove(
-  { blank }: Reading,
-  earlier: Reading[],
-  { headings }: AnalyzedPage,
-): Reading | undefined {
-  const extent = getExtent(blank);
-  const overlapping = earlier.filter(
-    (other) =>
-      hasHorizontalOverlap(getExtent(other.blank), extent) &&
-      other.blank.bounds.maxY < extent.maxY &&
-      extent.minY - other.blank.bounds.maxY < MAX_BLOCK_GAP,
-  );
-  const lowest = overlapping.at(-1);
-  if (!lowest) return undefined;
-  const isSeparated = headings.some(
-    (heading) =>
-      isTitle(heading) &&
-      heading.bounds.minY > lowest.blank.bounds.maxY - 2 &&
-      heading.bounds.maxY < extent.minY + 4 &&
-      hasHorizontalOverlap(heading.bounds, extent),
-  );
-  const row = overlapping.filter((other) => isSameRow(other.blank.bounds, lowest.blank.bounds));
-  return isSeparated
-    ? undefined
-    : (row.find((other) => other.blank.bounds.maxX > blank.bounds.minX) ?? lowest);
+export function isBareDate({ valueKey, isBare }: Reading): boolean {
+  return valueKey === 'today' && isBare === true;
 }
 
-/**
- * The party of a blank labeled only "Phone" or "City", from the `earlier` readings of its page or
- * from its section. Undefined when neither says.
- */
-export function inferParty(
-  reading: Reading,
-  earlier: Reading[],
-  page: AnalyzedPage,
-): Pick<Reading, 'party' | 'partySource'> | undefined {
-  const { blank, section, attribute = '' } = reading;
-  const canBe = (party: string | undefined): party is Party =>
-    party === 'site'
-      ? ADDRESS_PARTS.includes(attribute)
-      : ['owner', 'contractor', 'applicant', 'tenant', 'other'].includes(party ?? '');
-  const block = earlier.filter((other) => other.section === section && canBe(other.party));
-  const topic = section?.topic;
-  // A name starts a block, so it takes no party from the blanks before it.
-  if (attribute !== 'name' && block.length > 0) {
-    const left = block.filter((other) => isSameRow(other.blank.bounds, blank.bounds)).at(-1);
-    const above = findAbove(reading, block, page);
-    const continuesColumn =
-      above &&
-      Math.abs(getExtent(above.blank).minX - getExtent(blank).minX) < COLUMN_TOLERANCE &&
-      (above.attribute === 'name' || above.partySource === 'column');
-    if (left && (left.attribute === 'name' || !continuesColumn))
-      return { party: left.party, partySource: 'row' };
-    if (above) return { party: above.party, partySource: 'column' };
-  }
-  const isSectionOpen = block.every(
-    (other) => other.party === topic && other.attribute !== attribute,
+/** Whether a text just before or over the blank matches `pattern`. */
+export function hasContext({ blank, page }: Reading, pattern: RegExp): boolean {
+  const context = {
+    ...expandBounds(blank.bounds, CONTEXT_RANGE),
+    minX: 0,
+    maxY: blank.bounds.maxY,
+  };
+  return page.phrases.some(
+    ({ text, bounds }) => doBoundsOverlap(bounds, context) && pattern.test(text),
   );
-  const isSiteAddress = topic === 'site' && attribute === 'address';
-  return isSectionOpen && (canBe(topic) || isSiteAddress)
-    ? { party: topic, partySource: 'section' }
-    : undefined;
+}
+
+/** Whether the text around a blank supports what its label alone leaves open. */
+function fitsContext(reading: Reading, isAboutFence: boolean): boolean {
+  const { blank, section, valueKey = '', isBare } = reading;
+  if (isFenceValue(reading))
+    return isBare
+      ? isAboutFence
+      : section?.topic !== 'otherFence' || /proposed|new/i.test(listEvidence(blank).join());
+  const pattern = isBare && CONTEXT_PATTERNS[valueKey];
+  return !pattern || hasContext(reading, pattern);
+}
+
+export function readPage(page: AnalyzedPage, formKind: FormKind): Reading[] {
+  const sections = listSections(page);
+  return page.blanks.map((blank) => {
+    const section = findSection(blank.bounds, sections);
+    const topic = findWorkTopic(blank, section, page);
+    const isAboutFence =
+      topic === 'fence' ||
+      (formKind.isAboutFence && topic !== 'otherFence' && topic !== 'otherWork');
+    const unread = { blank, page, section };
+    if (blank.isCheckbox)
+      return { ...unread, valueKey: readChoice(blank, section, page, isAboutFence) };
+    const reading = { ...unread, ...readMeaning(blank, page) };
+    return fitsContext(reading, isAboutFence) ? reading : unread;
+  });
 }

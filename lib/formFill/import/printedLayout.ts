@@ -1,4 +1,10 @@
-import { type Bounds, expandBounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import {
+  type Bounds,
+  expandBounds,
+  getBounds,
+  getBoundsCenter,
+  listBoundsCorners,
+} from '@/lib/geometry/bounds';
 
 import {
   BLANK_HEIGHT,
@@ -8,7 +14,8 @@ import {
   hasCenterIn,
   isSameRow,
 } from '../pageBounds';
-import type { PageMarks, Phrase } from './contentStream';
+import type { Glyph, PageMarks, Phrase } from '@/lib/pdf/contentStream';
+import { parseLabel } from './vocabulary';
 
 /** `caption` is in the blank's table cell or the one before. A typed blank is made of characters. */
 export type PrintedBlank = {
@@ -22,13 +29,15 @@ export type PrintedLayout = { phrases: Phrase[]; blanks: PrintedBlank[]; vertica
 
 type Rules = { horizontal: Bounds[]; vertical: Bounds[] };
 
-/** Unicode ballot boxes, squares and circles, and the Wingdings boxes in the private use area. */
-const CHECKBOX_GLYPH = /[\u2610\u25a1\u25a2\u25cb\u25fb\u274d-\u2752\uf06d-\uf072\uf0a8]/;
+/** Unicode ballot boxes, squares and circles, and the Wingdings and Webdings boxes in the private use area. */
+const CHECKBOX_GLYPH =
+  /[\u2610\u25a1\u25a2\u25cb\u25fb\u274d-\u2752\uf02a\uf063\uf06d-\uf072\uf099\uf0a3\uf0a8]/;
 const MAX_BRACKET_GAP = 14;
 const MAX_LINE_THICKNESS = 2.5;
 /** A shorter typed line takes a check mark. */
 const MIN_BLANK_WIDTH = 22;
 const MIN_CHECK_LINE_WIDTH = 9;
+const MIN_DRAWN_LINE_WIDTH = 15;
 const MAX_CHECK_LINE_WIDTH = 36;
 const MAX_WORD_GAP = 10;
 const MIN_WRITING_HEIGHT = 9;
@@ -39,14 +48,14 @@ const MAX_CAPTION_LENGTH = 80;
 const MAX_RULE_COUNT = 400;
 
 /** Joins neighbors in each row whose gap is at most `getMaxGap` of the later one. */
-function joinNeighbors(items: Phrase[], getMaxGap: (bounds: Bounds) => number): Phrase[] {
+function joinNeighbors(items: Glyph[], getMaxGap: (bounds: Bounds) => number): Phrase[] {
   return groupIntoRows(items, MAX_LINE_THICKNESS).flatMap((row) => {
     const phrases: Phrase[] = [];
-    for (const { text, bounds } of row) {
+    for (const { text, bounds, isAfterSpace } of row) {
       const phrase = phrases.at(-1);
       const gap = phrase ? bounds.minX - phrase.bounds.maxX : Infinity;
       if (phrase && gap <= getMaxGap(bounds)) {
-        phrase.text += gap > getHeight(bounds) / 5 ? ` ${text}` : text;
+        phrase.text += gap > (isAfterSpace ? 0 : getHeight(bounds) / 5) ? ` ${text}` : text;
         phrase.bounds.maxX = Math.max(phrase.bounds.maxX, bounds.maxX);
       } else {
         phrases.push({ text, bounds: { ...bounds } });
@@ -147,17 +156,49 @@ function listCells(line: Bounds, rules: Rules): Bounds[] {
   });
 }
 
-/** The room that the cell's caption leaves under or beside itself. */
-function findRoomInCell(cell: Bounds, captions: Phrase[]): PrintedBlank | undefined {
+/** The lines of a label that wraps, as one phrase. */
+export function joinPhrases(phrases: Phrase[]): Phrase {
+  if (phrases.length === 1) return phrases[0];
+  return {
+    text: phrases.map(({ text }) => text).join(' '),
+    bounds: getBounds(phrases.flatMap(({ bounds }) => listBoundsCorners(bounds))),
+  };
+}
+
+/** The room that a cell's captions leave under themselves, or else beside each one. */
+function listRoomsInCell(cell: Bounds, captions: Phrase[]): PrintedBlank[] {
   const bounds = expandBounds(cell, -1);
+  const rows = groupIntoRows(captions);
   const [caption] = captions;
-  const last = captions[captions.length - 1];
-  if (captions.length > 2 || caption.text.length > MAX_CAPTION_LENGTH) return undefined;
-  const below = { ...bounds, minY: last.bounds.maxY + 2 };
-  if (getHeight(below) >= MIN_WRITING_HEIGHT) return { bounds: below, isCheckbox: false, caption };
-  const beside = { ...bounds, minX: last.bounds.maxX + 2 };
-  const hasRoom = getWidth(beside) >= MIN_ROOM_BESIDE_CAPTION && /[:#$?]$/.test(last.text);
-  return hasRoom ? { bounds: beside, isCheckbox: false } : undefined;
+  if (rows.length > 2 || caption.text.length > MAX_CAPTION_LENGTH) return [];
+  const lastRow = rows[rows.length - 1];
+  const below = { ...bounds, minY: lastRow[0].bounds.maxY + 2 };
+  if (getHeight(below) >= MIN_WRITING_HEIGHT)
+    return [{ bounds: below, isCheckbox: false, caption }];
+  return lastRow.flatMap(({ text, bounds: { minX, maxX } }, index) => {
+    const room = {
+      ...bounds,
+      minX: maxX + 2,
+      maxX: lastRow.at(index + 1)?.bounds.minX ?? bounds.maxX,
+    };
+    // A centered text is a title.
+    const isLabel =
+      /[:#$?]$/.test(text) || (minX - bounds.minX < MAX_WORD_GAP && parseLabel(text)?.attribute);
+    return isLabel && getWidth(room) >= MIN_ROOM_BESIDE_CAPTION
+      ? { bounds: room, isCheckbox: false }
+      : [];
+  });
+}
+
+function isCellBefore(left: Bounds, right: Bounds): boolean {
+  return left.maxX === right.minX && left.maxY === right.maxY;
+}
+
+function isCellOver(upper: Bounds, lower: Bounds): boolean {
+  return (
+    Math.abs(lower.minY - upper.maxY) < MIN_WRITING_HEIGHT / 2 &&
+    Math.abs(lower.minX - upper.minX) + Math.abs(lower.maxX - upper.maxX) < MAX_LINE_THICKNESS
+  );
 }
 
 function listCellBlanks(
@@ -169,21 +210,34 @@ function listCellBlanks(
     .filter((cell) => getWidth(cell) >= MIN_BLANK_WIDTH)
     .filter((cell) => getHeight(cell) >= MIN_WRITING_HEIGHT && getHeight(cell) <= MAX_CELL_HEIGHT)
     .filter((cell) => !otherBlanks.some(({ bounds }) => hasCenterIn(bounds, cell)))
-    .map((bounds) => ({
-      bounds,
-      captions: phrases.filter((phrase) => hasCenterIn(phrase.bounds, bounds)),
+    .map((bounds) => {
+      const captions = phrases.filter((phrase) => hasCenterIn(phrase.bounds, bounds));
+      // A cell with only a dollar sign is empty after that sign.
+      return captions.length === 1 && captions[0].text === '$'
+        ? { bounds, captions: [], roomX: captions[0].bounds.maxX }
+        : { bounds, captions, roomX: bounds.minX };
+    });
+  const textCells = cells.filter(({ captions }) => captions.length > 0);
+  // A cell before or over an empty one holds only that one's label.
+  const emptyCells = cells
+    .filter(({ captions }) => captions.length === 0)
+    .map(({ bounds, roomX }) => ({
+      bounds: { ...bounds, minX: roomX },
+      labelCells: [isCellBefore, isCellOver].flatMap((precedes) =>
+        textCells.filter((cell) => precedes(cell.bounds, bounds)),
+      ),
     }));
-  return cells.flatMap(({ bounds, captions }, index) => {
-    const previous = cells[index - 1];
-    const next = cells.at(index + 1);
-    // A cell before an empty one holds only that one's label.
-    if (captions.length === 0) {
-      const caption = previous?.bounds.maxX === bounds.minX ? previous.captions[0] : undefined;
-      return { bounds: expandBounds(bounds, -1), isCheckbox: false, caption };
-    }
-    const isLabelCell = next?.bounds.minX === bounds.maxX && next.captions.length === 0;
-    return isLabelCell ? [] : (findRoomInCell(bounds, captions) ?? []);
-  });
+  const labelCells = new Set(emptyCells.flatMap((cell) => cell.labelCells));
+  return [
+    ...emptyCells.map(({ bounds, labelCells: [labelCell] }) => ({
+      bounds: expandBounds(bounds, -1),
+      isCheckbox: false,
+      caption: labelCell && joinPhrases(labelCell.captions),
+    })),
+    ...textCells
+      .filter((cell) => !labelCells.has(cell))
+      .flatMap(({ bounds, captions }) => listRoomsInCell(bounds, captions)),
+  ];
 }
 
 function listCheckboxes(glyphs: Phrase[], squares: Bounds[]): PrintedBlank[] {
@@ -210,7 +264,7 @@ export function readPrintedLayout({ glyphs: rawGlyphs, lines, squares }: PageMar
   );
   const checkboxes = listCheckboxes(glyphs, squares.length > MAX_RULE_COUNT ? [] : squares);
   const rules = {
-    horizontal: listHorizontalRules(lines, MIN_BLANK_WIDTH),
+    horizontal: listHorizontalRules(lines, MIN_DRAWN_LINE_WIDTH),
     vertical: listHorizontalRules(lines.map(transposeBounds), MIN_WRITING_HEIGHT).map(
       transposeBounds,
     ),
@@ -236,7 +290,7 @@ export function readPrintedLayout({ glyphs: rawGlyphs, lines, squares }: PageMar
     return splitLine(
       line,
       [...obstacles, ...rules.vertical],
-      isTyped ? MIN_CHECK_LINE_WIDTH : MIN_BLANK_WIDTH,
+      isTyped ? MIN_CHECK_LINE_WIDTH : MIN_DRAWN_LINE_WIDTH,
     ).map((bounds) => ({ bounds, isCheckbox: isCheckLine(bounds, phrases), isTyped }));
   });
   const markedBlanks = [...checkboxes, ...lineBlanks];

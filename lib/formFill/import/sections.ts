@@ -1,18 +1,23 @@
 import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
+import { getWidth, hasCenterIn, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
-import type { Phrase } from './contentStream';
+import type { Phrase } from '@/lib/pdf/contentStream';
+import type { LabeledBlank } from './labels';
+import { normalizeLabel } from './terms';
 import {
   findMatchingKey,
-  mentionsThirdParty,
-  normalizeLabel,
+  getLabelStem,
+  mentionsFence,
+  mentionsOtherWork,
+  findMentionedParty,
   parseLabel,
   type Party,
 } from './vocabulary';
 
 /** Whom or what the blanks under a heading are about. `otherFence` is old, or one of several kinds. */
-export type Topic = Party | 'office' | 'neighbor' | 'otherFence' | 'fence' | 'work';
+export type Topic = Party | 'office' | 'neighbor' | 'otherFence' | 'fence' | 'otherWork' | 'work';
 
 /** `bounds` runs from the heading to the lowest point at which it can still apply. */
 export type Section = { topic: Topic; heading: Phrase; bounds: Bounds };
@@ -20,19 +25,15 @@ export type Section = { topic: Topic; heading: Phrase; bounds: Bounds };
 /** These restrict what is filled in, so even a sentence counts. */
 const RESTRICTING_PATTERNS = {
   office:
-    /\buse only\b|\b(office|official|department|dept|city|staff|internal|committee|board|association) (use|action|decision)$|do not (write|complete)|^disposition$|^to be completed by (?!.*(applicant|owner|contractor))/,
+    /\buse only\b|\b(office|official|department|dept|city|staff|internal|committee|board|association) (use|action|decision)$|do not (write|complete)|^disposition$|to be (completed|filled in|filled out) by (?!.*(applicant|owner|contractor))/,
   neighbor:
     /\b(adjoining|adjacent|abutting|affected|neighbo(u?rs?|ring)|next door|(common|shared) (lot|property|boundary))\b/,
   otherFence:
     /^(?!.*\b(proposed|new)\b).*\b(existing|current|old|removed)\b|^(wood(en)?|vinyl|pvc|aluminum|(wrought )?iron|chain ?link) fenc(e|es|ing)$/,
 };
 
-const WORK_PATTERNS = {
-  fence: /\bfenc(e|es|ing)\b/,
-  work: /\b(proposed|project|work|improvements?|description)\b/,
-};
-
 const MAX_TITLE_LENGTH = 50;
+const MAX_PARTY_TITLE_WORD_COUNT = 4;
 const MAX_HEADING_LENGTH = 75;
 /** The reach of a sentence, and of an office's corner in the upper half of a page. */
 const SHORT_RANGE = 80;
@@ -44,14 +45,18 @@ export function isTitle({ text }: Phrase): boolean {
 }
 
 function readTopic(heading: Phrase): Topic | undefined {
-  const words = normalizeLabel(heading.text.replace(/\(if .*\)|^(section|part) \w+/i, ''));
+  const words = normalizeLabel(heading.text.replace(/\((if|to be) .*\)$|^(section|part) \w+/i, ''));
   const restriction = findMatchingKey(RESTRICTING_PATTERNS, words);
   if (restriction || !isTitle(heading)) return restriction;
-  if (mentionsThirdParty(words)) return 'other';
-  return (
-    parseLabel(words.replace(/ (details?|contact)$/, ''))?.party ??
-    findMatchingKey(WORK_PATTERNS, words)
-  );
+  const party =
+    ((words.split(' ').length <= MAX_PARTY_TITLE_WORD_COUNT || /information/i.test(heading.text)) &&
+    !/associ|^owner (or )?builder/.test(words)
+      ? findMentionedParty(words)
+      : undefined) ?? parseLabel(words.replace(/ (details?|data|identification)$/, ''))?.party;
+  if (party) return party;
+  if (mentionsFence(words)) return 'fence';
+  if (mentionsOtherWork(words)) return 'otherWork';
+  return /\b(proposed|project|work|improvements?|description)\b/.test(words) ? 'work' : undefined;
 }
 
 /** A heading reaches to the nearest vertical rules, and to the bottom of the frame that they form. */
@@ -73,22 +78,38 @@ function getSectionBounds(
   const frameBottom = left && right ? Math.min(left.maxY, right.maxY) : 0;
   // A frame as low as its heading is a title bar.
   const isFramed = frameBottom > y + SHORT_RANGE / 3;
-  const isShort =
-    heading.text.length > MAX_HEADING_LENGTH || (topic === 'office' && !isFramed && y < height / 2);
+  const isCorner =
+    topic === 'office' && !isFramed && y < height / 2 && getWidth(heading.bounds) < width / 2;
+  const isSentence = heading.text.length > MAX_HEADING_LENGTH && /[a-z]/.test(heading.text);
   const bottom = isFramed && topic === 'office' ? frameBottom : height;
+  // The office's part at the foot of a page includes the cells beside its heading.
+  if (topic === 'office' && y > height * 0.8 && x < width / 2)
+    return { minX: 0, minY: heading.bounds.minY, maxX: width, maxY: bottom };
   const isInRightColumn = heading.bounds.minX > width * 0.48;
   return {
     minX: left?.minX ?? (isInRightColumn ? heading.bounds.minX - INDENT_TOLERANCE : 0),
     minY: heading.bounds.minY,
     maxX: right?.minX ?? width,
-    maxY: isShort ? y + SHORT_RANGE : bottom,
+    maxY: isCorner || isSentence ? y + SHORT_RANGE : bottom,
   };
 }
 
 export function listSections(page: AnalyzedPage): Section[] {
   return page.headings.flatMap((heading) => {
     const topic = readTopic(heading);
-    return topic ? { topic, heading, bounds: getSectionBounds(heading, topic, page) } : [];
+    if (!topic) return [];
+    const bounds = getSectionBounds(heading, topic, page);
+    const start = { ...bounds, maxY: bounds.minY + SHORT_RANGE };
+    // A letterhead may name an engineer or an owner too.
+    const isHeading =
+      topic in RESTRICTING_PATTERNS ||
+      page.blanks.some((blank) => hasCenterIn(blank.bounds, start));
+    // Three or more in a row are options to circle.
+    const isOption =
+      page.headings.filter(
+        (other) => isSameRow(other.bounds, heading.bounds) && findMentionedParty(other.text),
+      ).length > 2;
+    return isHeading && !isOption ? { topic, heading, bounds } : [];
   });
 }
 
@@ -101,4 +122,30 @@ export function findSection(bounds: Bounds, sections: Section[]): Section | unde
   const nearest = enclosing.at(-1);
   const startsParty = nearest && ['owner', 'applicant', 'contractor'].includes(nearest.topic);
   return (startsParty ? undefined : enclosing.find(({ topic }) => topic === 'office')) ?? nearest;
+}
+
+/**
+ * The kind of work that a blank describes: that of the box which it follows or is indented under,
+ * as in "☐ Fence  Height ____", or else that of its section.
+ */
+export function findWorkTopic(
+  { bounds, label }: LabeledBlank,
+  section: Section | undefined,
+  { blanks }: AnalyzedPage,
+): Topic | undefined {
+  const { minX } = label?.bounds ?? bounds;
+  const box = blanks
+    .filter((other) => other.isCheckbox && other.bounds.maxX < minX)
+    .filter(
+      (other) =>
+        isSameRow(other.bounds, bounds) ||
+        (other.bounds.maxY < bounds.maxY &&
+          bounds.maxY - other.bounds.maxY < INDENT_TOLERANCE &&
+          minX - other.bounds.minX < INDENT_TOLERANCE),
+    )
+    .map((other) => getLabelStem(other.label?.text ?? ''))
+    .filter((text) => mentionsFence(text) || mentionsOtherWork(text))
+    .at(-1);
+  if (box === undefined || section?.topic === 'otherFence') return section?.topic;
+  return mentionsFence(box) && !/existing|old|remov/i.test(box) ? 'fence' : 'otherWork';
 }

@@ -1,3 +1,5 @@
+import { createMatcher, normalizeLabel, readTerms, type Term } from './terms';
+
 /** `other` is anyone whom the job does not know. */
 export type Party = 'owner' | 'contractor' | 'applicant' | 'tenant' | 'site' | 'other';
 
@@ -13,121 +15,111 @@ export type Meaning = {
   isBusiness?: boolean;
 };
 
-const PARTY_PATTERNS: Record<string, RegExp> = {
-  owner:
-    /\b(applicant (or )?)?((property|home|land|unit|lot|legal) ?)?owners?( in fee| or lessee| record| property|( or)? (applicant|resident))?\b/g,
-  contractor:
-    /\b((general |fence )?(contractors?|installers?|builders?)( (or )?(company|co|firm|business))?( (doing|performing) work)?|(contracting|fence|fencing) co(mpany)?|work (to be )?(performed|done|completed) by)\b/g,
-  applicant: /\bapplicants?\b/g,
-  tenant: /\btenants?\b/g,
-  site: /\b(((job|work|project|construction|building) ?)?site|job|project|(subject )?property|premises|installation)\b/g,
-};
+/** A key and the pattern of its terms, as `createMatcher` reads it. The first match wins. */
+type Rule = [key: string, pattern: string];
 
-const PHONE = '(phone|telephone|tele?|ph|cell(phone)?|mobile)';
+const NAMED_PARTIES = ['owner', 'contractor', 'applicant', 'tenant'] as const;
+const DESCRIPTION_TERMS = 'proposed? structure? use? usual? type? location?';
 
-const ATTRIBUTE_PATTERNS: Record<string, RegExp> = {
-  name: /^((full|legal|company|business|first (and )?last) )?names?( first (and )?last)?$/,
-  mailing_address: /^mail(ing)? (street )?(address|addr)( city state (and )?zip( code)?)?$/,
-  address:
-    /^((street|company|business|home|full|complete|current|physical) )?(address|addr)( street| no (and )?street)?( city state (and )?zip( code)?)?$|^(no (and )?)?street$|^(building|house|street) no (and )?(street )?name$/,
-  city: /^(city|town|city (or )?(town|village)|muni|municipality)$/,
-  state: /^state$/,
-  zip: /^(zip|postal) ?(code)?$/,
-  city_state_zip: /^city (state |st )?(and )?zip ?(code)?$/,
-  phone: new RegExp(
-    `^((day ?time|day|primary|preferred|home|contact|best|main|cell|mobile|company) )*${PHONE}( no)?( (day ?(time)?|home|h|cell|(include|with) area code))?$|^contact no$`,
-  ),
-  email: /^((contact|primary|preferred|company) )?e ?mail( address| addr)?$/,
-  license:
-    /^(state )?(license|lic|registration)( registration)?( no)?( or (builder )?registration( no)?)?$/,
-  license_expiry: /^((license|lic) )?(expires|exp(iration|iry)?( date)?)$/,
-  insurer: /^workers? comp(ensation)?( insurance)? (carrier|company)( or reason for exemption)?$/,
-};
+const findSiteAttribute = compileRules([
+  [
+    'address',
+    'address site|property|lot|work|fence|location proposed? structure? usual? legal? mailing? street? number? name? city? state? zip?',
+  ],
+  ['address', 'location site|property|lot proposed? work? street?'],
+  ['address', 'site work proposed?'],
+  ['address', 'street site|property|work number name?'],
+  ['address', 'street site|property|work location?'],
+  // "Project location" asks for the address, unless another blank does.
+  ['location', 'location work proposed? use?'],
+]);
 
-const BUSINESS_ATTRIBUTE_PATTERNS: Record<string, RegExp> = {
-  company: /^(company|business|firm)( name)?$|^name (company|business|firm)$/,
-  contact: /^contact( person| name)?$/,
-  phone: new RegExp(`^(business|office|work) ${PHONE}( no)?$`),
-};
+/** Each is read with "fence", and without it as a bare value. */
+const FENCE_RULES: Rule[] = [
+  ['fence_height', 'height total? estimate? structure?'],
+  ['fence_length', 'length total? estimate? structure?'],
+  ['fence_dimensions', 'dimensions|size height? length? width? total? estimate? structure?'],
+  ['fence_dimensions', 'height length total? estimate?'],
+  ['fence_material', 'material type? color? description?'],
+  ['fence_material', 'type'],
+  ['fence_color', 'color description?'],
+  ['fence_location', 'location|placement description? structure?'],
+  ['gate_count', 'number gate total?'],
+  ['gates', 'gate number? size? width?'],
+  ['post_size', 'post size'],
+  ['post_depth', 'post depth'],
+  ['post_spacing', 'post spacing'],
+];
 
-const COST = '(value|costs?|valuation)';
-const ESTIMATED = '(estimated|est|approximate|approx|total)';
-const WORK =
-  '((proposed|requested|planned|fence|exterior|architectural) )*(job|project|construction|works?( (or|and) use)?|fenc(e|ing)|request|(improvement|change|modification|alteration)s?( (or|and) [a-z]+| (improvement|change|modification|alteration|addition)s?)?)( proposed| requested| (to be|being) (done|performed|completed|made))?';
-const FENCE = '((proposed|new) )?fenc(e|ing)';
-const LENGTH =
-  '(length( (in )?linea[lr] (feet|ft))?|(linea[lr]|lin) (feet|foot(age)?|ft)|footage|feet)';
-const MATERIAL = '((type|style|kind) (and )?)?materials?( (and )?(type|style|colors?))?';
+const findValueKey = compileRules([
+  ['parcel_number', 'parcel tax? id? number? property? usual?'],
+  ['parcel_number', 'property id|tax number?'],
+  ['work_description', `description work|fence property? lot? ${DESCRIPTION_TERMS}`],
+  ['work_value', 'cost work|fence|estimate proposed? structure? total? valuation? material?'],
+  ['work_value', 'valuation work? fence? proposed? estimate? total?'],
+  ['today', 'date application'],
+  ['contractor_insurer', 'compensation carrier|company contractor? name?'],
+  ...FENCE_RULES.map(([key, pattern]): Rule => [key, `${pattern} fence wall? proposed?`]),
+]);
 
-/** Matches "fence height" and "height of the fence". */
-function createFencePattern(property: string): RegExp {
-  return new RegExp(
-    `^((total|overall|proposed|approximate|approx) )*(${FENCE} ${property}|${property} ${FENCE})( proposed| to be (installed|built|erected|used))?$|^proposed ${property}$`,
-  );
-}
+const findBareValueKey = compileRules([
+  ['today', 'date'],
+  ['parcel_number', 'tax id|number'],
+  ['contractor_insurer', 'carrier name? company?'],
+  ['work_value', 'cost total?'],
+  ['work_description', 'description proposed? structure? use?'],
+  ['work_description', 'work type|proposed structure? use?'],
+  ...FENCE_RULES.map(([key, pattern]): Rule => [key, `${pattern} work? proposed?`]),
+]);
 
-const SITE_ADDRESS_PATTERN = new RegExp(
-  `^(work ?site|job ?site|((work|job|project|property|building) )?(site|work|job|project|property) location( address)?|(construction|unit|lot|work|building|fence) address|(street )?(address|location)( (or )?(address|location))? (proposed |subject )?(work|construction|improvements?|property|premises|project|job)( site)?|address ${FENCE}( location)?|address where (work|fence) (is|will) [a-z ]+|(property|premises) located at)$`,
-);
+const findAttribute = compileRules([
+  ['name', 'name legal? contact?'],
+  ['first_name', 'first name?'],
+  ['last_name', 'last name?'],
+  ['mailing_address', 'mailing address street? number? city? state? zip? legal? company?'],
+  ['address', 'address street? number? city? state? zip? company? contact?'],
+  ['address', 'street city? state? zip?'],
+  ['address', 'street number name'],
+  ['city', 'city mailing?'],
+  ['state', 'state mailing?'],
+  ['zip', 'zip mailing?'],
+  ['city_state_zip', 'city zip state? mailing?'],
+  ['city_state', 'city state'],
+  ['state_zip', 'state zip'],
+  ['phone', 'phone number? contact?'],
+  ['phone', 'contact number'],
+  ['email', 'email contact? company?'],
+  ['phone_email', 'phone email number? contact?'],
+  ['name_address', 'name address mailing?'],
+  ['name_phone', 'name phone number?'],
+  ['name_address_phone', 'name address phone number?'],
+  ['license', 'license state? number?'],
+  ['license_expiry', 'expiry license date? state?'],
+  ['expiry', 'expiry date?'],
+]);
 
-const VALUE_PATTERNS: Record<string, RegExp> = {
-  parcel_number:
-    /^(tax (map |id )?|property |permanent |assessor )?(parcel|folio|sidwell|apn|pin|pid)( tax)?( id| i d| identification| code)?( no)?( pin| apn)?$|^(property (tax )?(id|i d|identification|index)|tax key)( no)?( pin)?$/,
-  work_description: new RegExp(
-    `^(provide |give )?((brief(ly)?|detailed|narrative|general|complete|full|further) )*((description|scope|nature|summary|details|describe|explain)( in detail)? ${WORK}|${WORK} (desc(ription)?|scope))( in detail| below)?$`,
-  ),
-  work_value: new RegExp(
-    `^((${ESTIMATED} )*(${WORK} ${COST}|${COST} ${WORK}|contract (price|amount|value)|valuation)( ${ESTIMATED})?|(estimated|est|approximate|approx) (total )?${COST})$`,
-  ),
-  today:
-    /^(date (application|applied|submitted|submission|submittal|request)|(application|submission|submittal|request|today) date|todays date)$/,
-  fence_height: createFencePattern('(heights?|ht)'),
-  fence_length: createFencePattern(LENGTH),
-  fence_material: createFencePattern(`(${MATERIAL}|type( (or |and )?style)?|style)`),
-  fence_color: createFencePattern('colors?'),
-  fence_dimensions: createFencePattern('(dimensions?|height (and )?length|length (and )?height)'),
-  fence_location: createFencePattern('locations?( on (lot|property))?'),
-};
+const findBusinessAttribute = compileRules([
+  ['company', 'company name? legal?'],
+  ['contact', 'contact name?'],
+  ['phone', 'phone company|office|work number?'],
+]);
 
-const BARE_VALUE_PATTERNS: Record<string, RegExp> = {
-  today: /^date$/,
-  work_description: /^description$|^(proposed work|work to be (done|performed))$/,
-  fence_height: /^(overall )?(heights?|ht)( above grade)?$/,
-  fence_length: new RegExp(`^(?!feet$)(total )?${LENGTH}$`),
-  fence_material: new RegExp(`^(list )?(construction |proposed )?${MATERIAL}( used| to be used)?$`),
-  fence_color: /^colou?rs?( (or )?(stain|finish))?$/,
-  fence_dimensions: /^dimensions?$/,
-  fence_location: /^locations?( on (lot|property))?$/,
-  gate_count: /^(no|how many) gates$/,
-  gates: /^gates$|^no (and )?(size|width)s? gates$/,
-  post_size: /^(post size|size posts?)$/,
-  post_depth: /^((post|post hole|footing) depth|depth (post( hole)?|footing)s?)$/,
-  post_spacing: /^(post spacing|(spacing|distance between) posts)$/,
-};
-
-/** Grammar, and the words that form editors put in field names. */
-const FILLER_WORDS = new Set(
-  `s a of the your please print printed information info line txt text field fld fill undefined untitled
-   check box checkbox chk cb dropdown topmost subform form page row`.split(/\s+/),
-);
-
-/** Asides that change nothing about the answer. */
+/** An aside changes the meaning only if it is short and qualifies the answer, as "(inches)" does. */
 const ASIDE_PATTERN =
-  /\b(if (applicable|any|known|available)|if (different|other than|not) .*|if different|required|optional|be specific|or type$|^type or|(in )?(feet|ft)$(?<!lin(ea[lr])? \w+))/g;
+  /\((?!\W*(in|inches|w|work|office|evening|night|fax|existing|current)\W*\))[^)]*\)?/gi;
+/** What an answer should cover, or how to give it. */
+const INSTRUCTION_PATTERN =
+  /([:;?.,]\s|\s[-–—]+\s|\()(?=.*\w\W+\w)|\b(includ(e|ing)|such as|for which|and (attach|show|include|provide|drawing))\b/i;
+
+/** A letterhead's "Phone: 555-0100" is already answered. */
+const CONTACT_DETAIL_PATTERN = /:[^a-z]*\d{3}\W\d{4}|:\s*\S+@/i;
 
 const THIRD_PARTY_PATTERN =
-  /\b(architect\b|engineer|designer|surveyor|lender|mortgage|bond|agent|notary|sub ?contractor|electric|plumb|mechanical|neighbo(u?rs?|ring)\b|adjoining|adjacent|abutting|previous|former|(?<!owner or )lessee|emergency|witness|inspector|titleholder)/;
+  /\b(architect\b|engineer|designer|design professional|surveyor|lender|mortgage|bond|agent|notary|attorney|realtor|broker|sub ?contractor|electric|plumb|mechanical|hvac|neighbo(u?rs?|ring)\b|adjoining|adjacent|abutting|previous|former|(?<!owner )lessee|emergency|witness|manager|superintendent|inspector|titleholder)/;
 
-/** Lowercase words without punctuation, digits or fillers: "txtOwnerName_2" gives "owner name". */
-export function normalizeLabel(label: string): string {
-  return label
-    .replace(/^\s*([A-Z]|[IVX]+)\.\s|^(ft|feet|in)\.?,?\s(?=[A-Z])/, '')
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .toLowerCase()
-    .replace(/#|(?<!alumi)num(ber)?(?![a-z])/g, ' no ')
-    .split(/[^a-z\ufffd]+/)
-    .filter((word) => word !== '' && !FILLER_WORDS.has(word))
-    .join(' ');
+function compileRules(rules: Rule[]): (terms: Term[]) => string | undefined {
+  const matchers = rules.map(([key, pattern]) => ({ key, matches: createMatcher(pattern) }));
+  return (terms) => matchers.find(({ matches }) => matches(terms))?.key;
 }
 
 /** The first key whose pattern matches `words`. */
@@ -135,49 +127,107 @@ export function findMatchingKey<Key extends string>(
   patterns: Record<Key, RegExp>,
   words: string,
 ): Key | undefined {
-  return (Object.keys(patterns) as Key[]).find((key) => words.search(patterns[key]) >= 0);
+  return (Object.keys(patterns) as Key[]).find((key) => patterns[key].test(words));
 }
 
-function removeMatches(words: string, pattern: RegExp): string {
-  return words.replace(pattern, '').replace(/ +/g, ' ').trim();
+/** `label` without its instructions: "Fence - attach a survey" gives "Fence". */
+export function getLabelStem(label: string): string {
+  return label.replace(/^\W*\w{1,3}[.)]\s/, '').split(INSTRUCTION_PATTERN, 1)[0];
 }
 
-/** Null unless every word of `label` is understood, so "Owner’s agent" is not the owner. */
-export function parseLabel(label: string): Meaning | null {
-  // "Address (if different from the owner’s)" does not ask for the owner's.
-  const words = removeMatches(
-    normalizeLabel(label).replace(
-      /(mailing )?address if (different|not|other).*/,
-      'mailing address',
-    ),
-    ASIDE_PATTERN,
-  );
-  if (SITE_ADDRESS_PATTERN.test(words)) return { party: 'site', attribute: 'address' };
-  // What a description should cover is often added after it.
-  const stem = normalizeLabel(label.replace(/(\(|\binclud(e|ing)\b).*/i, ''));
-  const subject = /descri|^(scope|nature)/.test(stem) ? stem : words;
-  const valueKey = findMatchingKey(VALUE_PATTERNS, subject);
+function parseValue(terms: Term[]): Meaning | null {
+  const attribute = findSiteAttribute(terms);
+  if (attribute) return { party: 'site', attribute };
+  const valueKey = findValueKey(terms);
   if (valueKey) return { valueKey };
-  const bareKey = findMatchingKey(BARE_VALUE_PATTERNS, subject);
-  if (bareKey) return { valueKey: bareKey, isBare: true };
+  const bareKey = findBareValueKey(terms);
+  return bareKey ? { valueKey: bareKey, isBare: true } : null;
+}
 
-  const party = findMatchingKey(PARTY_PATTERNS, words) as Party | undefined;
-  const remainder = party ? removeMatches(words, PARTY_PATTERNS[party]) : words;
-  if (party && remainder === '') return { party };
-  const businessAttribute = findMatchingKey(BUSINESS_ATTRIBUTE_PATTERNS, remainder);
-  if (businessAttribute && (party ?? 'contractor') === 'contractor')
-    return { party, attribute: businessAttribute, isBusiness: true };
-  const attribute = findMatchingKey(ATTRIBUTE_PATTERNS, remainder);
+function parseContact(allTerms: Term[]): Meaning | null {
+  const terms = allTerms.filter((term) => term !== 'usual');
+  const named = NAMED_PARTIES.find((party) => terms.includes(party));
+  const partyTerms: Term[] = named ? [named] : ['site', 'property', 'lot', 'work'];
+  const remainder = terms.filter((term) => !partyTerms.includes(term));
+  const party = named ?? (remainder.length < terms.length ? 'site' : undefined);
+  if (party && remainder.length === 0) return { party };
+  const businessAttribute = findBusinessAttribute(named ? remainder : terms);
+  const attribute = findAttribute(remainder);
+  if (businessAttribute && (named ?? 'contractor') === 'contractor')
+    return { party: named, attribute: businessAttribute, isBusiness: true };
   return attribute ? { party, attribute } : null;
+}
+
+/** Whether two terms agree on `meaning`, so that one more word is unlikely to change it. */
+function isCorroborated({ party, attribute, valueKey }: Meaning, terms: Term[]): boolean {
+  if (terms.length < 2) return false;
+  if (party === 'site') return terms.includes('address');
+  if (valueKey === 'parcel_number') return terms.includes('parcel');
+  if (valueKey?.startsWith('work_'))
+    return terms.includes('work') && (terms.includes('description') || terms.includes('cost'));
+  return party ? attribute !== undefined : attribute === 'license';
+}
+
+function parseWords(text: string): Meaning | null {
+  const { terms, unknownCount } = readTerms(text);
+  if (terms.length === 0 || unknownCount > 1) return null;
+  const meaning = parseValue(terms) ?? parseContact(terms);
+  if (!meaning || unknownCount === 0) return meaning;
+  return isCorroborated(meaning, terms) && !mentionsOtherWork(text) && !mentionsThirdParty(text)
+    ? meaning
+    : null;
+}
+
+/** "Fence type: wood or vinyl" asks what its stem asks. "Owner: fax" and "Date: work starts" do not. */
+function parseStem(label: string): Meaning | null {
+  const [first, ...later] = label
+    .split(/\.\s+(?=[A-Z])/)
+    .map((sentence) => parseWords(getLabelStem(sentence)));
+  if (
+    (first?.party === 'site' && first.attribute) ||
+    (first?.valueKey && first.valueKey !== 'today')
+  )
+    return first;
+  return later.find((meaning) => meaning?.valueKey === 'work_description') ?? null;
+}
+
+/** "Address or lot no." and "Phone/fax" accept their first alternative. */
+function parseFirstAlternative(label: string): Meaning | null {
+  const meaning = parseWords(/^(.+?) or \w+( \w+)?$/.exec(normalizeLabel(label))?.[1] ?? '');
+  return /^(address|phone|parcel_number)$/.test(meaning?.attribute ?? meaning?.valueKey ?? '')
+    ? meaning
+    : null;
+}
+
+/** Null unless `label` is understood beyond doubt, so "Owner’s agent" is not the owner. */
+export function parseLabel(label: string): Meaning | null {
+  if (CONTACT_DETAIL_PATTERN.test(label)) return null;
+  const text = label.replace(ASIDE_PATTERN, ' ');
+  return parseWords(label) ?? parseWords(text) ?? parseStem(text) ?? parseFirstAlternative(text);
+}
+
+/** The one party that `text` names, whatever else it says. `other` if it names a third party or several. */
+export function findMentionedParty(text: string): Party | undefined {
+  const { terms } = readTerms(text.replace(/\(if .*/i, ''));
+  const parties = NAMED_PARTIES.filter((party) => terms.includes(party));
+  if (mentionsThirdParty(text) || parties.length > 1) return 'other';
+  // "Owner's spouse name" starts the block of someone else.
+  return parties.length > 0 && terms.includes('excluded') && terms.includes('name')
+    ? 'other'
+    : parties[0];
 }
 
 export function mentionsThirdParty(text: string): boolean {
   return THIRD_PARTY_PATTERN.test(normalizeLabel(text));
 }
 
+export function mentionsFence(text: string): boolean {
+  return /\bfenc(e|es|ing)\b/i.test(text);
+}
+
 /** Whether `text` names a kind of work that is not a fence. */
 export function mentionsOtherWork(text: string): boolean {
-  return /\b(deck|patio|porch|shed|garage|outbuilding|roof|siding|paint|repaint|trim|shutter|door|window|dish|solar|landscap|driveway|playset)/.test(
+  return /\b(deck|patio|porch|shed|garage|outbuilding|roof|siding|paint|repaint|trim|shutter|door|window|dish|solar|landscap|driveway|play|pool|sign\b|tree|addition\b)/.test(
     normalizeLabel(text),
   );
 }
@@ -188,7 +238,7 @@ export function mentionsSignature(text: string): boolean {
 
 /** Whether `text` labels something that the permit office or the association fills in. */
 export function mentionsOffice(text: string): boolean {
-  return /\b((dis)?approv|offic(er|ial|e use)|inspect|received|issued?\b|denied|committee|chairman|president|board\b|(?<!in )fees?\b(?! simple)|decision|a[cr]c sign|(permit|application) no\b)/.test(
+  return /\b((dis)?approv|offic(er|ial|e use)|inspect|received|issued?\b|denied|committee|chairman|president|board\b|fees?\b(?! simple)|decision|a[cr]c sign|(permit|application) no\b)/.test(
     normalizeLabel(text),
   );
 }

@@ -6,7 +6,7 @@ import {
   pushGraphicsState,
 } from '@cantoo/pdf-lib';
 
-import { readPageMarks } from '@/lib/formFill/import/contentStream';
+import { readPageMarks } from '@/lib/pdf/contentStream';
 import { doBoundsOverlap } from '@/lib/geometry/bounds';
 import { invertMatrix, multiplyMatrices } from '@/lib/pdf/matrix';
 import { getPageGeometry } from '@/lib/pdf/pageGeometry';

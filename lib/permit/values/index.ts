@@ -3,6 +3,7 @@ import type { Job } from '@/lib/model/job';
 import { cleanText } from '@/lib/text/cleanText';
 
 import { CONTACT_VALUES } from './contactValues';
+import { DERIVED_VALUES } from './derivedValues';
 import { FENCE_VALUES } from './fenceValues';
 import type { FormValue, ValueGroup } from './formValue';
 import { hasAnswer, MATERIAL_HEIGHT_QUESTIONS, QUESTIONS } from './questions';
@@ -34,7 +35,11 @@ export const FORM_VALUES: readonly FormValue[] = [
 ];
 
 /** The heights by material are only suggested, being too many to choose from. */
-const KNOWN_VALUES = [...FORM_VALUES, ...listAnswerValues(MATERIAL_HEIGHT_QUESTIONS)];
+const KNOWN_VALUES = [
+  ...FORM_VALUES,
+  ...DERIVED_VALUES,
+  ...listAnswerValues(MATERIAL_HEIGHT_QUESTIONS),
+];
 
 /** Undefined for a key that this version does not know, as from a newer template. */
 export function findFormValue(valueKey: string | null): FormValue | undefined {

@@ -26,6 +26,10 @@ function numberFields(lines: (string | FormLine)[]): FormLine[] {
   }));
 }
 
+function drawCell(document, rectangle) {
+  document.getPage(0).drawRectangle({ ...rectangle, borderWidth: 1, borderColor: rgb(0, 0, 0) });
+}
+
 const createHeading = (label: string) => ({ label, name: undefined });
 
 describe('by field name', () => {
@@ -58,6 +62,16 @@ describe('by field name', () => {
     ['Type of fence to be installed', 'fence_material'],
     ['Fence type/material', 'fence_material'],
     ['Estimated cost of construction', 'work_value'],
+    ['Name of Homeowner(s) (please type or print)', 'owner_name'],
+    ['Owner or Authorized Agent', 'owner_name'],
+    ['Owner Email (REQ)', 'owner_email'],
+    ['Owner Phone/Fax', 'owner_phone'],
+    ['Owner phone and email', 'owner_phone_email'],
+    ['Contractor’s Name, Address and Phone Number', 'contractor_name_address_phone'],
+    ['Who will do the actual work?', 'contractor_name'],
+    ['Auditor’s Parcel Number', 'parcel_number'],
+    ['Property address or lot no', 'site_address'],
+    ['Describe the project, including its effect on neighbors', 'work_description'],
   ])('%j gets %s', async (name, expected) => {
     expect(await recognizeFields([{ name }])).toEqual([expected]);
   });
@@ -82,6 +96,17 @@ describe('by field name', () => {
     'Tax ID',
     'Addition Value',
     'Fence Location',
+    'Fence Picket Color',
+    'Owner Phone (evening)',
+    'Owner Spouse Name',
+    'Contractor City License',
+    'Date work will be completed',
+    'Cost of roof work',
+    'Type of Construction',
+    'Legal Description',
+    'Job Site Acreage',
+    'Lot/Account No',
+    'Owner’s Attorney Name',
   ])('%j stays empty', async (name) => {
     expect(await recognizeFields([{ name }])).toEqual([null]);
   });
@@ -368,6 +393,102 @@ describe('printed forms', () => {
       [null],
     ],
     [
+      'a first and a last name',
+      ['Owner Information', 'First name _ Last name _', 'Phone _'],
+      ['owner_first_name', 'owner_last_name', 'owner_phone'],
+    ],
+    [
+      'a wordy heading',
+      ['IDENTIFICATION OF OWNER OR LESSEE', 'Name _ Phone _'],
+      ['owner_name', 'owner_phone'],
+    ],
+    [
+      'a heading shared with the architect',
+      ['Contractor/Architect/Engineer', 'Company name _ Phone _'],
+      ['contractor_name', 'contractor_phone'],
+    ],
+    [
+      'a party whose own label is not understood',
+      ['Contractor as shown on certificate _', 'Phone _'],
+      [null, 'contractor_phone'],
+    ],
+    [
+      'parties to circle',
+      [
+        ...['Owner', 'Tenant', 'Contractor'].map((label, index) => ({
+          label,
+          x: 50 + 150 * index,
+          y: 80,
+        })),
+        { label: `Name ${'_'.repeat(80)}`, y: 104 },
+      ],
+      ['applicant_name'],
+    ],
+    [
+      'the expiry of a license, not of a policy',
+      ['Contractor _', 'Policy no. _ Expires _', 'License no. _ Expires _'],
+      ['contractor_name', null, null, 'contractor_license', 'contractor_license_expiry'],
+    ],
+    [
+      'an address named for the association',
+      ['Oak Hills Homeowners Association', 'Mailing address _', 'Oak Hills address _'],
+      ['owner_address', 'site_address'],
+    ],
+    ['a project’s location alone', ['Project location _'], ['site_address']],
+    [
+      'a project’s location after its address',
+      ['Project address _', 'Project location _'],
+      ['site_address', 'fence_location'],
+    ],
+    [
+      'a height after the box of its work',
+      ['Building Permit', '[ ] Fence:          Height _', '[ ] Shed:          Height _'],
+      ['always_checked', 'fence_height', null, null],
+    ],
+    [
+      'a Fence box with instructions',
+      ['[ ] Fencing - attach the neighbors’ signatures'],
+      ['always_checked'],
+    ],
+    ['a rule under a letterhead', ['Phone: 313-555-0100', '_'], [null]],
+    [
+      'a part for the staff',
+      ['Job address _', ' ', ' ', 'To be completed by staff', 'Parcel no. _'],
+      ['site_address', null],
+    ],
+    ['a house’s color', ['Architectural Request', 'House color _'], [null]],
+    [
+      'a phone after its area code',
+      [{ label: `Owner phone (_____) ${'_'.repeat(30)}` }],
+      [null, 'owner_phone'],
+    ],
+    [
+      'a label that wraps',
+      [
+        { label: 'Describe the proposed improvement, including its size and', y: 100 },
+        { label: 'materials:', y: 112 },
+        { label: '_'.repeat(80), y: 132 },
+      ],
+      ['work_description'],
+    ],
+    [
+      'labels over one line',
+      [
+        { label: 'Owner name', y: 100 },
+        { label: 'Phone', x: 300, y: 100 },
+        { label: '_'.repeat(80), y: 120 },
+      ],
+      ['owner_name', 'owner_phone'],
+    ],
+    [
+      'a party under a line, which is signed',
+      [
+        { label: '_'.repeat(40), y: 100 },
+        { label: 'Homeowner', y: 112 },
+      ],
+      [null],
+    ],
+    [
       'captions under one line',
       [
         { label: '_'.repeat(80), y: 100 },
@@ -411,18 +532,29 @@ describe('printed forms', () => {
     'a table’s label %s is read, and its borders are not blanks',
     async (_, height, lines, expected) => {
       const document = await createFormDocument([{ label: 'Part 1', y: 95 }, ...lines]);
-      for (const x of [50, 250])
-        document.getPage(0).drawRectangle({
-          x,
-          y: 692 - height,
-          width: 200,
-          height,
-          borderWidth: 1,
-          borderColor: rgb(0, 0, 0),
-        });
+      for (const x of [50, 250]) drawCell(document, { x, y: 692 - height, width: 200, height });
       expect(listKeys(await importDocument(document))).toEqual(expected);
     },
   );
+});
+
+test('a cell of a grid is read from its row and its column', async () => {
+  const cells = [
+    ['', 'Name', 'Phone'],
+    ['Owner', '', ''],
+    ['Architect', '', ''],
+    ['Contractor', '', ''],
+  ].flatMap((row, rowIndex) =>
+    row.map((label, columnIndex) => ({ label, x: 53 + 150 * columnIndex, y: 113 + 20 * rowIndex })),
+  );
+  const document = await createFormDocument(cells);
+  for (const { x, y } of cells)
+    drawCell(document, { x: x - 3, y: 785 - y, width: 150, height: 20 });
+  expect(listKeys(await importDocument(document))).toEqual([
+    ...['owner_name', 'owner_phone'],
+    ...[null, null],
+    ...['contractor_name', 'contractor_phone'],
+  ]);
 });
 
 test('a second application in the file is filled in too', async () => {

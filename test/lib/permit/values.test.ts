@@ -24,6 +24,8 @@ test.each([
   ['parcel_number', '00-000-00-0000'],
   ['owner_phone', '(313) 555-0142'],
   ['contractor_city_state_zip', 'Sampleton, MI 48080'],
+  ['owner_phone_email', '(313) 555-0142, owner@example.com'],
+  ['contractor_state_zip', 'MI 48080'],
   ['work_description', '6 ft wood privacy fence, 212.0 ft long'],
   ['gates', '1 gate: 4 ft single'],
   ['post_size', '4×4'],
@@ -32,6 +34,27 @@ test.each([
   ['a_key_from_a_newer_template', ''],
 ])('%s is %j', (valueKey, expected) => {
   expect(getValue(valueKey, createPermitJob())).toBe(expected);
+});
+
+test.each([
+  ['Sample Nguyễn', 'Sample', 'Nguyễn'],
+  ['Sample Q. O’Example', 'Sample', 'O’Example'],
+  ['Sample and Test Example', '', ''],
+  ['Sample De Example', '', ''],
+  ['Example LLC', '', ''],
+  ['Example, Sample', '', ''],
+])('the name %j has the first name %j and the last name %j', (name, firstName, lastName) => {
+  const job = createPermitJob({ owner: { ...COMPLETE_PERMIT_INPUTS.owner, name } });
+  expect([getValue('owner_first_name', job), getValue('owner_last_name', job)]).toEqual([
+    firstName,
+    lastName,
+  ]);
+});
+
+test('a contractor who applies has no first name', () => {
+  const contractor = { ...COMPLETE_PERMIT_INPUTS.contractor, name: 'Sample Fence' };
+  const job = createPermitJob({ applicantRole: 'contractor', contractor });
+  expect(getValue('applicant_first_name', job)).toBe('');
 });
 
 test.each(['key', 'label'] as const)('every value has its own %s', (property) => {

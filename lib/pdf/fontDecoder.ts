@@ -5,14 +5,7 @@ import {
   StandardFontEmbedder,
 } from '@cantoo/pdf-lib';
 
-import {
-  lookUp,
-  readArray,
-  readNumber,
-  readNumbers,
-  readStream,
-  readText,
-} from '@/lib/pdf/pdfObjects';
+import { lookUp, readArray, readNumber, readNumbers, readStream, readText } from './pdfObjects';
 import { memoizeByReference } from '@/lib/utils/memoize';
 
 /** `width` is a fraction of the font size. */
@@ -22,6 +15,10 @@ const UNITS_PER_EM = 1000;
 const MAX_CHARACTER_MAP_BYTES = 300_000;
 /** Unicode maps a symbol font's codes into the private use area, from here. */
 const SYMBOL_CODE_OFFSET = 0xf000;
+
+/** Where the standard encodings differ from Latin-1, their punctuation by code. */
+const MAC_PUNCTUATION = { 0xd0: '–', 0xd1: '—', 0xd2: '“', 0xd3: '”', 0xd4: '‘', 0xd5: '’' };
+const WINDOWS_PUNCTUATION = { 0x91: '‘', 0x92: '’', 0x93: '“', 0x94: '”', 0x96: '–', 0x97: '—' };
 
 /** The W array mixes `first [width …]` and `first last width` entries. */
 function readCompositeWidths(font: PDFObject | undefined): (code: number) => number {
@@ -73,11 +70,15 @@ export const getFontDecoder = memoizeByReference((font: PDFObject): FontDecoder 
   const codeOffset = /dings|dingbats/i.test(readText(lookUp(font, 'BaseFont')))
     ? SYMBOL_CODE_OFFSET
     : 0;
+  const punctuation: Partial<Record<number, string>> =
+    readText(lookUp(font, 'Encoding')) === 'MacRomanEncoding'
+      ? MAC_PUNCTUATION
+      : WINDOWS_PUNCTUATION;
+  const decodeSimpleCode = (code: number): string =>
+    (codeOffset === 0 && punctuation[code]) || String.fromCharCode(codeOffset + code);
   return (bytes) =>
     (descendantFont ? readTwoByteCodes(bytes) : Array.from(bytes)).map((code) => ({
-      text:
-        textByCode.get(code) ??
-        (descendantFont ? '\ufffd' : String.fromCharCode(codeOffset + code)),
+      text: textByCode.get(code) ?? (descendantFont ? '\ufffd' : decodeSimpleCode(code)),
       width: getWidth(code) / UNITS_PER_EM,
     }));
 });

@@ -1,27 +1,23 @@
 import { mergeIntoTypedArray, type PDFObject, type PDFPage, PDFRawStream } from '@cantoo/pdf-lib';
 
-import { type Bounds, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
+import { type Bounds, getBounds, getBoundsSize, listBoundsCorners } from '@/lib/geometry/bounds';
 import type { PagePoint } from '@/lib/geometry/point';
-import { decodeStream } from '@/lib/pdf/decodeStream';
-import { listHiddenLayers } from '@/lib/pdf/insertPages';
-import {
-  IDENTITY_MATRIX,
-  type Matrix,
-  multiplyMatrices,
-  toMatrix,
-  transformPoint,
-} from '@/lib/pdf/matrix';
-import { lookUp, readArray, readNumbers, readText } from '@/lib/pdf/pdfObjects';
+import { decodeStream } from './decodeStream';
+import { listHiddenLayers } from './insertPages';
+import { IDENTITY_MATRIX, type Matrix, multiplyMatrices, toMatrix, transformPoint } from './matrix';
+import { lookUp, readArray, readNumbers, readText } from './pdfObjects';
 
-import { getHeight, getWidth } from '../pageBounds';
 import { getFontDecoder } from './fontDecoder';
-import { forEachOperation, type Operand } from './operations';
+import { forEachOperation, type Operand } from './contentOperations';
 
 /** The bottom of `bounds` is the baseline and their height is that of a capital letter. */
 export type Phrase = { text: string; bounds: Bounds };
 
+/** Tightly set words are no farther apart than their letters, so the space is recorded. */
+export type Glyph = Phrase & { isAfterSpace?: boolean };
+
 /** `lines` are horizontal or vertical, and `squares` have the size of a checkbox. */
-export type PageMarks = { glyphs: Phrase[]; lines: Bounds[]; squares: Bounds[] };
+export type PageMarks = { glyphs: Glyph[]; lines: Bounds[]; squares: Bounds[] };
 
 type GraphicsState = {
   matrix: Matrix;
@@ -55,16 +51,13 @@ const MAX_OPERATION_COUNT = 40_000;
 const MAX_GLYPH_COUNT = 20_000;
 
 function isThin(bounds: Bounds): boolean {
-  return Math.min(getWidth(bounds), getHeight(bounds)) <= MAX_LINE_THICKNESS;
+  const { width, height } = getBoundsSize(bounds);
+  return Math.min(width, height) <= MAX_LINE_THICKNESS;
 }
 
 function isSquare(bounds: Bounds): boolean {
-  const width = getWidth(bounds);
-  return (
-    width >= SQUARE_SIZES.min &&
-    width <= SQUARE_SIZES.max &&
-    Math.abs(width - getHeight(bounds)) < 3
-  );
+  const { width, height } = getBoundsSize(bounds);
+  return width >= SQUARE_SIZES.min && width <= SQUARE_SIZES.max && Math.abs(width - height) < 3;
 }
 
 /** pdf-lib's `extractContents` merges text runs and omits their widths, which labels require. */
@@ -77,6 +70,7 @@ class ContentInterpreter {
   private readonly hiddenFlags: boolean[] = [];
   private lineMatrix = IDENTITY_MATRIX;
   private textOffset = 0;
+  private isAfterSpace = false;
   private subpaths: PagePoint[][] = [];
   private remainingBytes = MAX_CONTENT_BYTES;
   private operationCount = 0;
@@ -226,8 +220,9 @@ class ContentInterpreter {
           maxX: x + advance * scaleX,
           maxY: baseline,
         };
-        this.marks.glyphs.push({ text, bounds });
+        this.marks.glyphs.push({ text, bounds, isAfterSpace: this.isAfterSpace });
       }
+      this.isAfterSpace = text.trim() === '';
       const spacing = characterSpacing + (text === ' ' ? wordSpacing : 0);
       this.textOffset += advance + spacing * horizontalScale;
     }
