@@ -197,6 +197,8 @@ function listCaptionsBelow(
 
 /** One blank for each of `labels`, which are ordered from left to right. */
 function splitAtLabels(blank: LabeledBlank, labels: Phrase[]): LabeledBlank[] {
+  // A field's answer covers all of its labels.
+  if (blank.field?.value) return [{ ...blank, label: labels[0] }];
   const { minX, maxX } = blank.bounds;
   const edges = [maxX];
   for (let index = labels.length - 1; index > 0; index--) {

@@ -23,6 +23,8 @@ export type Reading = Meaning & {
 
 /** A longer tooltip or label is an instruction, which may mention anyone. */
 const MAX_NAME_LENGTH = 60;
+/** Some patterns take quadratic time. */
+const MAX_EVIDENCE_LENGTH = 600;
 const CONTEXT_RANGE = 40;
 const COMMUNITY_NAME_PATTERN =
   /^(the )?([\w ]{3,40}?) (home ?owner|property owner|community assoc|association|hoa\b)/i;
@@ -41,7 +43,9 @@ const KEY_SUFFIXES: Partial<Record<string, string>> = {
 /** The blank's printed label, field name and tooltip. */
 export function listEvidence({ label, field }: LabeledBlank): string[] {
   const tooltip = field && field.tooltip.length <= MAX_NAME_LENGTH ? field.tooltip : '';
-  return [label?.text ?? '', field?.name ?? '', tooltip];
+  return [label?.text ?? '', field?.name ?? '', tooltip].map((text) =>
+    text.slice(0, MAX_EVIDENCE_LENGTH),
+  );
 }
 
 /** The attribute as it ends a value's key. */

@@ -33,6 +33,18 @@ test('a file’s answers are not mixed with the job’s, and leave the bare form
   expect(await readPrintedText(form.barePdf)).toBe('Owner');
 });
 
+test.each([
+  ['an empty field under two labels is divided', undefined, 2],
+  ['an answered field under two labels stays whole', 'Typed Earlier, 555-0100', 1],
+])('%s', async (_, value, blankCount) => {
+  const form = await importLines(
+    { label: 'Owner name', y: 100 },
+    { label: 'Phone', x: 300, y: 100 },
+    { name: 'Text1', y: 116, width: 400, value },
+  );
+  expect(form.pages[0].blanks).toHaveLength(blankCount);
+});
+
 test('a box that is already checked stays checked', async () => {
   const document = await createFormDocument([{ name: 'Residential', isCheckbox: true }]);
   document.getForm().getCheckBox('Residential').check();
