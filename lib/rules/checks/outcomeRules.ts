@@ -68,6 +68,14 @@ export const listOutcomeLimits = memoizeByProperty((job): Limit[] => {
   return [...solidLimits, ...limitsOnFile];
 });
 
+/** The reason for a pass of a rule that only objects to certain yards. Empty for any other rule. */
+function describeAvoidedYards({ clauses }: Limit): string {
+  const [{ when, label, outcome }] = clauses;
+  const isYardsOnly = clauses.length === 1 && Object.keys(when).join() === 'yards';
+  const isObjection = outcome === 'prohibited' || outcome === 'requires_review';
+  return isYardsOnly && isObjection ? `Your fence isn’t ${label}.` : '';
+}
+
 /** Null when no fence is in the rule's zone. */
 export function evaluateOutcomeRule(context: RuleContext, limit: Limit): Finding | null {
   const { zone } = limit;
@@ -87,7 +95,8 @@ export function evaluateOutcomeRule(context: RuleContext, limit: Limit): Finding
         ? judge(part)
         : judge(part).map((judgment) => holdAtCheck(judgment, 'fail', { unknownZone: zone }));
   });
-  return describeResolution(context, limit, resolution);
+  const finding = describeResolution(context, limit, resolution);
+  return finding.verdict === 'pass' ? { ...finding, reason: describeAvoidedYards(limit) } : finding;
 }
 
 function getTitle({ category, zone, rule }: Limit): string {

@@ -2,6 +2,7 @@ import { EMPTY_SITE } from '@/lib/model/site';
 import { evaluateRules, listInapplicableRules } from '@/lib/rules/evaluateRules';
 import { computeSightTriangles } from '@/lib/rules/sightTriangles';
 import { getOfficePhoneUrl, isSurveyRequested } from '@/lib/rules/summary';
+import { getCity } from '@/test/fixtures/cities';
 import {
   changeJob,
   createChainLinkBan,
@@ -27,6 +28,14 @@ const REAR_FENCE = '5,115 40,115';
 describe('rows', () => {
   test('a job with no city has none', () => {
     expect(evaluateRules(createGridJob())).toEqual([]);
+  });
+
+  test('a rule for certain yards says that a fence passes by being elsewhere', () => {
+    const job = changeJob(createFenceJob(REAR_FENCE), { city: getCity('gp-woods-mi') });
+    expect(findCheck(job, 'Side yards')).toMatchObject({
+      verdict: 'pass',
+      reason: 'Your fence isn’t in a side yard.',
+    });
   });
 
   test('the five main categories are check when nothing is on file', () => {
