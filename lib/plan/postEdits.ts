@@ -12,7 +12,7 @@ import { isGateOnSegment } from './layout';
 import { MIN_SEGMENT_LENGTH_FT } from './limits';
 import { appendRun, closeRun } from './runEdits';
 import { isEndLocation, joinRunsAt, MIN_LOOP_POST_COUNT } from './runJoining';
-import { finishEdit, replaceRun } from './runUpdates';
+import { finishEdit, finishSplit, replaceRun } from './runUpdates';
 import { deleteSegment } from './segmentEdits';
 import { findPost, findSegment, type PlanSegment, type PostLocation } from './segments';
 import { inheritSettings, replaceSettings, scaleSettings } from './segmentSettings';
@@ -58,7 +58,7 @@ function reassignSplitGate(gate: Gate, segment: PlanSegment, post: Post): Gate {
   return { ...gate, startPostId: post.id, offsetFt };
 }
 
-/** Splits a segment at `post`. Both halves keep its settings, and the second one's id is `post.id`. */
+/** Splits a segment at `post`, which is on it. Both halves keep its settings; the second is `post.id`. */
 export function insertPost(plan: Plan, segmentId: string, post: Post): EditResult {
   const segment = findSegment(plan, segmentId);
   const location = findPost(plan, segmentId);
@@ -77,7 +77,7 @@ export function insertPost(plan: Plan, segmentId: string, post: Post): EditResul
   const gates = plan.gates.map((gate) =>
     isGateOnSegment(gate, segment) ? reassignSplitGate(gate, segment, post) : gate,
   );
-  return finishEdit({ ...replaceRun(plan, run.id, { ...run, posts }), gates }, plan);
+  return finishSplit({ ...replaceRun(plan, run.id, { ...run, posts }), gates }, plan);
 }
 
 /** An end post moved onto another end closes the loop or joins the two runs. */

@@ -1,6 +1,6 @@
 import type { Plan, Run } from '@/lib/model/plan';
 
-import type { EditResult } from './editResult';
+import { type EditResult, isRefusal } from './editResult';
 import { refitGates } from './gateRefitting';
 import { isDoublingFence } from './junctions';
 import { validateRuns } from './limits';
@@ -11,12 +11,17 @@ export function replaceRun(plan: Plan, runId: string, ...replacements: Run[]): P
 }
 
 /**
- * The last step of an edit that adds or moves posts. It applies the limits and, against the plan
- * before the edit, refuses new fence on top of new fence and keeps the gates that have room.
+ * The last step of an edit that only splits or removes fence. It applies the limits, and keeps the
+ * gates of `oldPlan` that have room.
  */
-export function finishEdit(plan: Plan, oldPlan = plan): EditResult {
+export function finishSplit(plan: Plan, oldPlan: Plan): EditResult {
   const message = validateRuns(plan);
-  if (message) return { message };
-  if (isDoublingFence(oldPlan, plan)) return { message: 'There’s already a new fence along here.' };
-  return refitGates(oldPlan, plan);
+  return message ? { message } : refitGates(oldPlan, plan);
+}
+
+/** `finishSplit` for an edit that adds or moves fence. It also refuses new fence on new fence. */
+export function finishEdit(plan: Plan, oldPlan = plan): EditResult {
+  const result = finishSplit(plan, oldPlan);
+  const isDoubling = !isRefusal(result) && isDoublingFence(oldPlan, plan);
+  return isDoubling ? { message: 'There’s already a new fence along here.' } : result;
 }

@@ -7,7 +7,7 @@ import type { FencePart } from '@/lib/plan/fenceParts';
 import { computeLayout, type SegmentLayout } from '@/lib/plan/layout';
 import type { Interval } from '@/lib/plan/overlaps';
 import { createPost } from '@/lib/plan/postEdits';
-import { finishEdit } from '@/lib/plan/runUpdates';
+import { finishSplit } from '@/lib/plan/runUpdates';
 import { changeSegments, type SegmentChanges, setPlanHeight } from '@/lib/plan/segmentEdits';
 import { listNewSegments, listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { replaceSettings, scaleSettings } from '@/lib/plan/segmentSettings';
@@ -143,7 +143,7 @@ export function changeParts(
         ),
   );
   if (plan === oldPlan) return applyEdits(plan, [...firstEdits, ...edits]);
-  return applyEdits(plan, [...firstEdits, ...edits, (current) => finishEdit(current, oldPlan)]);
+  return applyEdits(plan, [...firstEdits, ...edits, (current) => finishSplit(current, oldPlan)]);
 }
 
 /** A fence that is all one height needs no overrides, which would defeat the height control. */

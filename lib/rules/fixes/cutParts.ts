@@ -6,7 +6,7 @@ import type { Plan } from '@/lib/model/plan';
 import type { EditResult } from '@/lib/plan/editResult';
 import { createFenceParts, type FencePart } from '@/lib/plan/fenceParts';
 import { deletePosts } from '@/lib/plan/postEdits';
-import { finishEdit } from '@/lib/plan/runUpdates';
+import { finishEdit, finishSplit } from '@/lib/plan/runUpdates';
 import { deleteSegments } from '@/lib/plan/segmentEdits';
 import { listNewSegments, listSegments } from '@/lib/plan/segments';
 
@@ -40,5 +40,5 @@ export function cutCorner(oldPlan: Plan, corner: Corner, depthFt: number): EditR
 /** Deletes `parts`, with the gates in them. */
 export function removeParts(oldPlan: Plan, parts: readonly FencePart[]): EditResult {
   const { plan, segmentIds } = isolateParts(oldPlan, parts);
-  return finishEdit(deleteSegments(plan, segmentIds), oldPlan);
+  return finishSplit(deleteSegments(plan, segmentIds), oldPlan);
 }
