@@ -149,7 +149,7 @@ export function findRearStreetYard(part: Segment, site: Site): Coverage {
   return lines.length < rearYards.length ? null : createCoverage(part, listPartsAhead(part, lines));
 }
 
-function testParallel(a: Segment, b: Segment): Truth {
+export function testParallel(a: Segment, b: Segment): Truth {
   const cosine = Math.abs(getDotProduct(getDirection(a), getDirection(b)));
   if (cosine < MAX_CROSSING_COSINE) return false;
   return cosine > MIN_PARALLEL_COSINE ? true : null;

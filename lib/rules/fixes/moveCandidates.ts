@@ -18,6 +18,7 @@ import type { RuleCheck } from '../types';
 import { type Candidate, createCandidate, listCheckedSegments } from './candidate';
 import { applyEdits, type Edit } from './changeParts';
 import { cutCorner } from './cutParts';
+import { listMoveAwayCandidates } from './moveAway';
 import { moveInside } from './moveInside';
 
 /** The distance from each lot line beyond which a fail ends. A line with no entry is not at fault. */
@@ -136,7 +137,7 @@ function listCornerCandidates({ job, site }: RuleContext, check: RuleCheck): Can
   return [createCandidate(job, applyEdits(getPlan(job), edits), texts)];
 }
 
-/** Moves that may end the fail, the shortest first. */
+/** Moves that may end the fail. Of those from the lot lines, the shortest comes first. */
 export function* listMoveCandidates(job: Job, check: RuleCheck): Generator<Candidate> {
   const { city, site } = job.property;
   const { lot } = site;
@@ -159,4 +160,5 @@ export function* listMoveCandidates(job: Job, check: RuleCheck): Generator<Candi
   for (const { clearances } of options) {
     yield createMoveCandidate(job, lot, check, { clearances, marginFt: LOT_LINE_MARGIN_FT });
   }
+  yield* listMoveAwayCandidates(job, check);
 }

@@ -232,3 +232,25 @@ test('a fail with no fix says why', () => {
   const job = createFenceJob('2,22 2,80', { rules: [createSetbackRule('any', 18)] });
   expect(getOptions(job, 'Setback').reason).toMatch(/^Moving it would run it through a building/);
 });
+
+test('a fence that doubles back at a narrow angle is lowered', () => {
+  const job = createFenceJob('58,47 58,22 59,47');
+  expect(listHeights(fixPlan(job, 'Front yard height', 'lower'))).toEqual([6, 4, 4, 6]);
+});
+
+describe('moving away from a structure', () => {
+  test.each([
+    ['14,30 14,50', '12,30 12,50'],
+    ['16,50 16,30', '12,50 12,30'],
+    ['14,30 14,40 14,50', '12,30 12,40 12,50'],
+    ['14,30 14,56 40,56', '12,30 12,58 40,58'],
+  ])('takes a fence through %s clear of the house', (postsText, expected) => {
+    const job = createCityJob('cleveland-oh', postsText);
+    expect(formatPosts(fixPlan(job, 'Gap to your buildings'))).toBe(expected);
+  });
+
+  test('takes a fence clear of the driveway, and the next segment follows', () => {
+    const job = createCityJob('mount-airy-md', '30,5 46,5 46,20', { site: EXAMPLE_SITES.driveway });
+    expect(formatPosts(fixPlan(job, 'Driveways'))).toBe('30,5 42,5 42,20');
+  });
+});
