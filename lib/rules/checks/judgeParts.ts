@@ -5,11 +5,10 @@ import { formatFeet } from '@/lib/text/format';
 import { findMinimum } from '@/lib/utils/findMinimum';
 import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
-import { isHeightAbove, isPlanWide } from '../clauses/conditions';
+import { isHeightAbove, isPlanWide, listQuestionIds } from '../clauses/conditions';
 import { decideClauses } from '../clauses/decideClauses';
 import {
   createJudgment,
-  isUndecided,
   type Judge,
   type Judgment,
   type Resolution,
@@ -200,11 +199,22 @@ function requestLowering(
     : { kind: 'lower', zone: limit.zone, heightFt, parts };
 }
 
-/** The tallest part, from among those that a question or a clause sets apart if there are any. */
-function findLead(causes: PartJudgment[], hasQuestions: boolean): PartJudgment | undefined {
-  const undecided = hasQuestions ? causes.filter(isUndecided) : [];
+function awaitsAnswer({ answers }: RuleContext, judgment: Judgment): boolean {
+  const alternative = judgment.isUndecided && findAlternative(judgment);
+  return !!alternative && listQuestionIds(alternative.when).some((id) => !(id in answers));
+}
+
+/** The tallest part. It prefers those that a question decides only if the row asks one. */
+function findLead(
+  context: RuleContext,
+  causes: PartJudgment[],
+  hasQuestions: boolean,
+): PartJudgment | undefined {
+  const preferredCauses = causes.filter((cause) =>
+    hasQuestions ? cause.isUndecided : !awaitsAnswer(context, cause),
+  );
   return findMinimum(
-    undecided.length > 0 ? undecided : causes,
+    preferredCauses.length > 0 ? preferredCauses : causes,
     ({ part }) => -part.segment.testedHeightFt,
   );
 }
@@ -215,7 +225,7 @@ export function describeResolution(
   limit: Limit,
   { verdict, judgments, causes, questionIds, isSetbackAssumed }: Resolution<PartJudgment>,
 ): Finding {
-  const lead = findLead(causes, questionIds.length > 0);
+  const lead = findLead(context, causes, questionIds.length > 0);
   if (!lead) return { verdict, limitText: describeLimit(limit, null, verdict) };
   const clause = getLastCandidate(lead);
   const alternative = findAlternative(lead);

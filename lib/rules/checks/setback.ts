@@ -59,6 +59,9 @@ const LOT_LINE_NAMES: Record<Rule['zone'], string> = {
   side_rear: 'a side or rear lot line',
 };
 
+/** Distances that differ by less may be displayed as equal. */
+const TIE_RANGE_FT = 0.1;
+
 /** A setback ignores the yards, so its part is the whole segment. */
 const getWholePart = memoizeByReference((segment: PlanSegment): TestedPart => ({
   start: segment.start,
@@ -82,31 +85,27 @@ function getReach({ value, outcome, clauses }: Limit): number {
   return Math.max(value ?? 0, ...distancesFt) + LOT_LINE_MARGIN_FT;
 }
 
-/** The pairs within the rule's reach, and the nearest pair that is certainly in its zone. */
+/** The pairs within the rule's reach, and the nearest ones that are certainly in its zone. */
 function listPairs(context: RuleContext, lot: Lot, limit: Limit): Pair[] {
   const reachFt = getReach(limit);
   const pairs: Pair[] = [];
   const { segments } = context;
   const clearances = listClearances(segments, lot);
-  let nearest: Pair | null = null;
-  let nearestFt = Infinity;
+  let zoneBoundFt = Infinity;
   for (const [index, boundary] of listBoundaries(lot).entries()) {
     const truth = testMembership(boundary.kinds, ZONE_LINE_KINDS[limit.zone]);
     if (truth === false) continue;
     const isInZone = truth === true;
     for (let segmentIndex = 0; segmentIndex < segments.length; segmentIndex++) {
-      const boundFt = isInZone && nearestFt > reachFt ? nearestFt : reachFt;
+      const boundFt = isInZone ? zoneBoundFt : reachFt;
       const distanceFt = measureBoundaryDistance(clearances[segmentIndex], index, boundFt);
       if (distanceFt >= boundFt) continue;
-      const pair = { part: getWholePart(segments[segmentIndex]), boundary, distanceFt, isInZone };
-      if (distanceFt < reachFt) pairs.push(pair);
-      if (isInZone && distanceFt < nearestFt) {
-        nearest = pair;
-        nearestFt = distanceFt;
-      }
+      pairs.push({ part: getWholePart(segments[segmentIndex]), boundary, distanceFt, isInZone });
+      if (isInZone)
+        zoneBoundFt = Math.max(reachFt, Math.min(zoneBoundFt, distanceFt + TIE_RANGE_FT));
     }
   }
-  return nearest && !pairs.includes(nearest) ? [...pairs, nearest] : pairs;
+  return pairs.filter(({ distanceFt }) => distanceFt < zoneBoundFt);
 }
 
 function judgeDistance(limit: Limit, clause: Clause | null, distanceFt: number): Verdict {

@@ -130,3 +130,11 @@ describe('the required front setback', () => {
     },
   );
 });
+
+test('a row that is check with every answer is explained by the part that makes it so', () => {
+  const site = createSite({ easements: [{ lotLineIndex: 2, widthFt: 6 }] });
+  const job = createCityJob(getCity('raleigh-nc'), '5,60 5,100 5,118', {}, { site });
+  expect(findCheck(job, 'Trees and easements').reason).toBe(
+    'Segment B: confirm the rule that applies in an easement.',
+  );
+});

@@ -191,3 +191,8 @@ test('a row names every segment that ties for the nearest', () => {
   const job = createFenceJob('1,60 1,119 50,119', { rules: [createSetbackRule('any', 3)] });
   expect(findCheck(job, 'Setback').segmentText).toBe('Segments A and B');
 });
+
+test('a passing row names every segment that ties for the nearest', () => {
+  const job = createFenceJob('9,60 9,111 40,111', { rules: [createSetbackRule('any', 3)] });
+  expect(findCheck(job, 'Setback').segmentText).toBe('Segments A and B');
+});
