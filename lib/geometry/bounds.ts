@@ -1,4 +1,5 @@
 import type { Point, Space } from './point';
+import type { Segment } from './segment';
 
 export type Size = { width: number; height: number };
 export type Bounds = { minX: number; minY: number; maxX: number; maxY: number };
@@ -59,4 +60,14 @@ export function listBoundsCorners<S extends Space = 'plane'>({
     { x: maxX, y: maxY },
     { x: minX, y: maxY },
   ];
+}
+
+/** Whether the bounding box of the segment overlaps or touches `bounds`. */
+export function isSegmentNearBounds({ start, end }: Segment, bounds: Bounds): boolean {
+  return (
+    (start.x >= bounds.minX || end.x >= bounds.minX) &&
+    (start.x <= bounds.maxX || end.x <= bounds.maxX) &&
+    (start.y >= bounds.minY || end.y >= bounds.minY) &&
+    (start.y <= bounds.maxY || end.y <= bounds.maxY)
+  );
 }

@@ -1,17 +1,16 @@
-import { type Bounds, doBoundsOverlap, expandBounds, getBounds } from './bounds';
+import {
+  type Bounds,
+  doBoundsOverlap,
+  expandBounds,
+  getBounds,
+  isSegmentNearBounds,
+} from './bounds';
 import { getDistance, type Point, TOLERANCE_FT } from './point';
 import { listPathEdges } from './polygon';
 import { getPointAtFraction, intersectSegments, type Segment } from './segment';
 
-/** The edges of `path` whose bounds overlap `bounds`. */
-function listEdgesNear(path: Point[], { minX, minY, maxX, maxY }: Bounds): Segment[] {
-  return listPathEdges(path).filter(
-    ({ start, end }) =>
-      (start.x > minX || end.x > minX) &&
-      (start.x < maxX || end.x < maxX) &&
-      (start.y > minY || end.y > minY) &&
-      (start.y < maxY || end.y < maxY),
-  );
+function listEdgesNear(path: Point[], bounds: Bounds): Segment[] {
+  return listPathEdges(path).filter((edge) => isSegmentNearBounds(edge, bounds));
 }
 
 function doEdgesCross(edges: Segment[], otherEdges: Segment[], joints: Point[]): boolean {

@@ -30,6 +30,7 @@ import {
   listStandingSegments,
   type PlanSegment,
 } from './segments';
+import { isBlockingDriveway } from './siteChecks/obstacles';
 
 export type ProposalLimits = { getOffset: GetLotLineOffset; listHeightLimits: ListHeightLimits };
 
@@ -181,6 +182,12 @@ function buildProposal(
   return { kind, plan, replacedLengthFt: sumDisplayedLengths(replacedSegments) };
 }
 
+/** Leaves out those that close a driveway where no drive gate fits, except for the first. */
+function omitBlockingProposals(oldPlan: Plan, proposals: YardProposal[]): YardProposal[] {
+  if (isBlockingDriveway(oldPlan)) return proposals;
+  return proposals.filter(({ plan }, index) => index === 0 || !isBlockingDriveway(plan));
+}
+
 /**
  * The ways to fence the yard: from the house's rear corners, from its front corners, and around the
  * whole lot. Each keeps its offsets, ties into buildings and fence that stays, and has its gates.
@@ -216,7 +223,7 @@ export function listYardProposals(
     if (![plan, ...proposals.map((proposal) => proposal.plan)].some(isRepeat))
       proposals.push(result);
   }
-  if (proposals.length > 0) return proposals;
+  if (proposals.length > 0) return omitBlockingProposals(plan, proposals);
   if (!frontFrame) return createRefusal('no_front');
 
   const [firstResult] = results;

@@ -9,6 +9,7 @@ export const MIN_HEIGHT_FT = 2;
 const MAX_HEIGHT_FT = 12;
 export const MIN_GATE_WIDTH_FT = 2;
 export const MAX_GATE_WIDTH_FT = 16;
+export const MIN_DRIVE_GATE_WIDTH_FT = 6;
 /** A shorter segment would be displayed as 0.0 ft. */
 export const MIN_SEGMENT_LENGTH_FT = 0.05;
 

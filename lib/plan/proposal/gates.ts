@@ -17,7 +17,7 @@ import { sumNumbers } from '@/lib/utils/numbers';
 
 import { isRefusal } from '../editResult';
 import { proposeGate, saveGate } from '../gates';
-import { MAX_GATE_WIDTH_FT } from '../limits';
+import { MAX_GATE_WIDTH_FT, MIN_DRIVE_GATE_WIDTH_FT } from '../limits';
 import { findOverlap } from '../overlaps';
 import type { PlanSegment } from '../segments';
 import { getOppositeSide } from '../yardSide';
@@ -26,21 +26,18 @@ import type { House } from './returns';
 
 export const MIN_WALK_GATE_WIDTH_FT = 3;
 const WALK_GATE_WIDTHS_FT = [4, MIN_WALK_GATE_WIDTH_FT];
-const MIN_DRIVE_GATE_FT = 6;
 /** A gate is this wide where there is room, also if the lot holds only a strip of the driveway. */
 const CAR_GATE_WIDTH_FT = 8;
 const CAR_LENGTH_FT = 15;
 /** A shorter crossing only clips the driveway's corner. */
 const MIN_CROSSING_FT = 3;
-/** Except at the front, a fence that is on a driveway for longer than this runs along it. */
-const MAX_DRIVEWAY_WIDTH_FT = 30;
 /** A gate needs this much of the user's own land outside it. */
 const MIN_APPROACH_FT = 4;
 
 /** What a gate in `segment` would open onto. */
 function classifyOutside(
   { lot, insetEdges }: Ground,
-  segment: PlanSegment,
+  segment: Segment,
 ): 'own_land' | 'front' | 'street' | 'neighbor' {
   const lotEdge = insetEdges.find((edge) => findOverlap(segment, edge, MIN_APPROACH_FT));
   if (!lotEdge) return 'own_land';
@@ -92,17 +89,14 @@ function addDriveGates(ground: Ground, firstPlan: Plan, segments: PlanSegment[])
     const crossings = driveways.flatMap(({ ring }) =>
       splitSegmentByRing(segment, ring).inside.filter((part) => isAcrossDriveway(part, ring)),
     );
-    if (crossings.length === 0) continue;
-    const outside = classifyOutside(ground, segment);
-    if (outside === 'neighbor') continue;
     for (const crossing of crossings) {
-      if (outside !== 'front' && getSegmentLength(crossing) > MAX_DRIVEWAY_WIDTH_FT) continue;
+      if (classifyOutside(ground, crossing) === 'neighbor') continue;
       const widthFt = Math.min(
         Math.max(Math.round(getSegmentLength(crossing)), CAR_GATE_WIDTH_FT),
         Math.floor(segment.lengthFt + TOLERANCE_FT),
         MAX_GATE_WIDTH_FT,
       );
-      if (widthFt < MIN_DRIVE_GATE_FT) continue;
+      if (widthFt < MIN_DRIVE_GATE_WIDTH_FT) continue;
       const gate = proposeGate(plan, segment, getPointAtFraction(crossing, 0.5), widthFt);
       plan = addGate(plan, segment, { ...gate, kind: 'double' }) ?? plan;
     }

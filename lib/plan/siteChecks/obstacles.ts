@@ -1,4 +1,4 @@
-import { expandBounds, getBounds } from '@/lib/geometry/bounds';
+import { expandBounds, getBounds, isSegmentNearBounds } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import { sumLengths } from '@/lib/geometry/path';
 import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
@@ -12,7 +12,9 @@ import { memoizeByReference, memoizeLatestCall } from '@/lib/utils/memoize';
 
 import { createFenceParts, type FencePart } from '../fenceParts';
 import { buildGateGeometry, findSwingObstacle } from '../gateSwing';
-import { computeLayout } from '../layout';
+import { computeLayout, type SegmentLayout } from '../layout';
+import { MIN_DRIVE_GATE_WIDTH_FT } from '../limits';
+import { findOverlap } from '../overlaps';
 import { listNewSegments, type PlanSegment } from '../segments';
 import { createSiteCheck, formatSubject, type SiteCheck } from './siteCheck';
 
@@ -21,24 +23,19 @@ const WALL_TOLERANCE_FT = 0.5;
 /** A fence this near to a driveway's edge runs beside it. */
 const DRIVEWAY_EDGE_FT = 1;
 const NEAR_LOT_LINE_FT = 2;
+/** A fence that follows a lot line at a setback still counts as on it. */
+const PARALLEL_LOT_LINE_FT = 4;
 const MIN_BLOCKING_LENGTH_FT = 3;
 /** Longer than a driveway is wide, so that a fence past its end does not run along it. */
 const MIN_ALONG_LENGTH_FT = 15;
-const MIN_CAR_GATE_WIDTH_FT = 6;
 
 const getOutline = memoizeByReference(({ ring }: Structure) => ({
   edges: listRingEdges(ring),
   bounds: expandBounds(getBounds(ring), DRIVEWAY_EDGE_FT),
 }));
 
-function isNearStructure({ start, end }: Segment, structure: Structure): boolean {
-  const { minX, minY, maxX, maxY } = getOutline(structure).bounds;
-  return (
-    (start.x >= minX || end.x >= minX) &&
-    (start.x <= maxX || end.x <= maxX) &&
-    (start.y >= minY || end.y >= minY) &&
-    (start.y <= maxY || end.y <= maxY)
-  );
+function isNearStructure(segment: Segment, structure: Structure): boolean {
+  return isSegmentNearBounds(segment, getOutline(structure).bounds);
 }
 
 /** The parts of `segment` that are more than `depthFt` inside `structure`. */
@@ -81,40 +78,66 @@ const listNeighborEdges = memoizeByReference(({ lot }: Site): Segment[] =>
     .flatMap((lotLine) => (lot ? listPathEdges(getLotLinePath(lot, lotLine)) : [])),
 );
 
+/** Splits `segment` into its parts on a neighbor's lot line, and the rest. */
+function splitAtNeighborLines(site: Site, segment: Segment): Record<'near' | 'far', Segment[]> {
+  const edges = listNeighborEdges(site);
+  const followsLine = edges.some((edge) => findOverlap(segment, edge, PARALLEL_LOT_LINE_FT));
+  return splitByProximity(segment, edges, followsLine ? PARALLEL_LOT_LINE_FT : NEAR_LOT_LINE_FT);
+}
+
+function hasDriveGate({ openings }: SegmentLayout, driveway: Structure): boolean {
+  return openings.some(
+    (opening) =>
+      opening.gate.widthFt >= MIN_DRIVE_GATE_WIDTH_FT &&
+      listInnerParts(opening, driveway, 0).length > 0,
+  );
+}
+
 function classifyDrivewayParts(
   plan: Plan,
   driveway: Structure,
 ): Record<'across' | 'along', FencePart[]> {
-  const { segmentLayouts } = computeLayout(plan);
   const across: FencePart[] = [];
   const along: FencePart[] = [];
-  for (const { segment, openings } of segmentLayouts) {
+  let ungatedLengthFt = 0;
+  for (const layout of computeLayout(plan).segmentLayouts) {
+    const { segment } = layout;
     if (!segment.isNew || !isNearStructure(segment, driveway)) continue;
-    const { near, far } = splitByProximity(segment, listNeighborEdges(plan.site), NEAR_LOT_LINE_FT);
+    const { near, far } = splitAtNeighborLines(plan.site, segment);
     const besideParts = near.flatMap((part) => [
       ...splitByProximity(part, getOutline(driveway).edges, DRIVEWAY_EDGE_FT).near,
       ...listInnerParts(part, driveway, DRIVEWAY_EDGE_FT),
     ]);
     along.push(...createFenceParts(segment, besideParts));
-    const hasCarGate = openings.some(
-      (opening) =>
-        opening.gate.widthFt >= MIN_CAR_GATE_WIDTH_FT &&
-        listInnerParts(opening, driveway, DRIVEWAY_EDGE_FT).length > 0,
-    );
+    if (hasDriveGate(layout, driveway)) continue;
     const blockingParts = far.flatMap((part) => listInnerParts(part, driveway, DRIVEWAY_EDGE_FT));
-    if (!hasCarGate && sumLengths(blockingParts) >= MIN_BLOCKING_LENGTH_FT) {
-      across.push(...createFenceParts(segment, blockingParts));
-    }
+    across.push(...createFenceParts(segment, blockingParts));
+    ungatedLengthFt += sumLengths(listInnerParts(segment, driveway, DRIVEWAY_EDGE_FT));
   }
-  return { across, along: sumLengths(along) >= MIN_ALONG_LENGTH_FT ? along : [] };
+  const blocking = sumLengths(across) >= MIN_BLOCKING_LENGTH_FT ? across : [];
+  // Whatever else stands in the driveway with no gate is on the lot line.
+  const isAlong =
+    sumLengths(along) >= MIN_ALONG_LENGTH_FT ||
+    ungatedLengthFt - sumLengths(blocking) >= MIN_BLOCKING_LENGTH_FT;
+  return { across: blocking, along: isAlong ? along : [] };
 }
 
-export function checkDriveways(plan: Plan): SiteCheck[] {
+function listDrivewayParts(plan: Plan): Record<'across' | 'along', FencePart[]> {
   const results = plan.site.structures
     .filter(({ kind }) => kind === 'driveway')
     .map((driveway) => classifyDrivewayParts(plan, driveway));
-  const across = results.flatMap((result) => result.across);
-  const along = results.flatMap((result) => result.along);
+  return {
+    across: results.flatMap((result) => result.across),
+    along: results.flatMap((result) => result.along),
+  };
+}
+
+export function isBlockingDriveway(plan: Plan): boolean {
+  return listDrivewayParts(plan).across.length > 0;
+}
+
+export function checkDriveways(plan: Plan): SiteCheck[] {
+  const { across, along } = listDrivewayParts(plan);
   return [
     createSiteCheck('across_driveway', across, {
       message: `${formatSubject(plan, across, ['blocks', 'block'])} the driveway`,

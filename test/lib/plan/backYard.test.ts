@@ -297,6 +297,24 @@ test('a fence along a strip of driveway gets no drive gate', () => {
   expect(listDriveGateWidths(proposeYard(createDrivewayPlan(45, 52, 58, 56)))).toEqual([]);
 });
 
+test('a driveway that is over 30 ft wide gets a drive gate', () => {
+  const lot = createLot(undefined, createRectangle(0, 0, 90, 120));
+  const plan = addStructure(
+    { ...createSitePlan(), site: createSite({ lot }) },
+    createRectangularStructure('driveway', 46, 0, 84, 90),
+  );
+  expect(listDriveGateWidths(proposeYard(plan))).toEqual([16]);
+});
+
+test('a larger yard is not offered if it closes a driveway that no drive gate fits', () => {
+  const lot = createLot(undefined, createRectangle(0, 0, 51.5, 120));
+  const plan = addStructure(
+    { ...createSitePlan(), site: createSite({ lot }) },
+    createRectangularStructure('driveway', 43, 0, 56, 40),
+  );
+  expect(listKinds(plan)).toEqual(['rear_corners', 'whole_lot']);
+});
+
 test('a wide parking apron at the front gets a drive gate', () => {
   const result = proposeYard(createDrivewayPlan(10, 0, 50, 20), {}, 'whole_lot');
   expect(listDriveGateWidths(result)).toHaveLength(1);

@@ -60,6 +60,21 @@ describe('a driveway', () => {
     ]);
   });
 
+  test.each([
+    ['crosses it on the lot line', '59,20 59,30', [50, 20, 70, 30]],
+    ['follows the lot line at a setback', '57,5 57,50', [52, 0, 64, 54]],
+  ] as const)('is reported as shared when a fence %s', (_, postsText, bounds) => {
+    const sharedSite = addStructure(createSite(), 'driveway', ...bounds);
+    expect(checkFence(postsText, { site: sharedSite })).toEqual([
+      'Segment A runs along a driveway on the lot line',
+    ]);
+  });
+
+  test('is blocked by short segments that cross it together', () => {
+    const postsText = '44,20 51,20 53,20 55,20 59,20';
+    expect(checkFence(postsText, { site })).toEqual(['Segments A, B, C and D block the driveway']);
+  });
+
   test('is not reported for a fence along its inner edge', () => {
     expect(checkFence('48,5 48,50', { site })).toEqual([]);
   });
