@@ -125,7 +125,10 @@ function listNodes(segmentParts: SegmentParts[]): PostNode[] {
         direction: { x, y },
       };
       const backward = {
-        connection: getConnection(segment, gate, elevationChangeFt < 0),
+        connection:
+          elevationChangeFt === 0
+            ? forward.connection
+            : getConnection(segment, gate, elevationChangeFt < 0),
         direction: { x: -x, y: -y },
       };
       let node: PostNode | undefined;

@@ -2,7 +2,7 @@ import type { FenceStyle } from '@/lib/model/fenceStyle';
 import type { Gate, Plan } from '@/lib/model/plan';
 import { getGateStyle } from '@/lib/plan/gates';
 import { measureSpan, type SpanSize } from '@/lib/plan/layout';
-import { listSegments, type PlanSegment } from '@/lib/plan/segments';
+import { indexSegments, type PlanSegment } from '@/lib/plan/segments';
 import { listDistinctSizes } from '@/lib/text/sizes';
 import { groupValues } from '@/lib/utils/groupValues';
 import { sumNumbers } from '@/lib/utils/numbers';
@@ -84,8 +84,7 @@ export function buildStyleModels(
   plan: Plan,
   measures: FenceMeasures = measureFence(plan),
 ): StyleModel[] {
-  const segmentsById = new Map<string, PlanSegment>();
-  listSegments(plan).forEach((segment) => segmentsById.set(segment.id, segment));
+  const segmentsById = indexSegments(plan);
   const getSegment = (segmentId: string): PlanSegment => segmentsById.get(segmentId)!;
   const sides: Side[] = [];
   const gates: SizedGate[] = [];

@@ -6,6 +6,7 @@ import { sumDisplayedLengths } from '@/lib/plan/layout';
 import { listSegments } from '@/lib/plan/segments';
 import { formatCount, formatFeet, formatLength } from '@/lib/text/format';
 import { formatHeights } from '@/lib/text/sizes';
+import { concatArrays } from '@/lib/utils/concatArrays';
 import { groupValues } from '@/lib/utils/groupValues';
 import { roundNumber, sumNumbers } from '@/lib/utils/numbers';
 
@@ -74,7 +75,7 @@ function describeItem({ heightFt, detail }: Item): string {
 function createLine({ style, settings }: TakeoffContext, items: Item[]): TakeoffLine {
   const { kind, productId, name, detail, isSpecialOrder } = items[0];
   const id = getLineId(style.id, style.materialId, productId);
-  const computedQuantity = sumNumbers(items.map(({ quantity }) => quantity));
+  const computedQuantity = items.reduce((total, { quantity }) => total + quantity, 0);
   const override = resolveOverride(settings.overrides[id], items);
   return {
     id,
@@ -104,12 +105,8 @@ function calculateStyle(model: StyleModel, settings: TakeoffSettings): StyleTake
     Object.assign({ specification: getPostSpecification(set, settings) }, set),
   );
   const context = { style, material: getMaterial(style.materialId), settings, model, posts };
-  const items = [
-    ...listPostItems(context),
-    ...listGateItems(context),
-    ...listInfillItems(context),
-    ...listMountItems(context),
-  ]
+  const items = listPostItems(context)
+    .concat(listGateItems(context), listInfillItems(context), listMountItems(context))
     .filter(({ quantity }) => quantity > 0)
     .sort((a, b) => KIND_INDEXES[a.kind] - KIND_INDEXES[b.kind]);
   const lines = groupValues(items, ({ productId }) => productId).map((productItems) =>
@@ -140,7 +137,7 @@ export function calculateTakeoff(job: Job, measures?: FenceMeasures): Takeoff {
   return {
     settings,
     styles,
-    lines: styles.flatMap(({ lines }) => lines),
+    lines: concatArrays(styles.map(({ lines }) => lines)),
     tearOutFt: sumDisplayedLengths(removedSegments),
     summaryText: styles.length === 1 ? styles[0].summaryText : summarizeFence(models),
   };

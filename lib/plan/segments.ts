@@ -154,14 +154,18 @@ export function isNewPost({ run, index, post }: PostLocation): boolean {
   );
 }
 
-const indexSegments = memoizeByReference((segments: PlanSegment[]) => {
+const createSegmentIndex = memoizeByReference((segments: PlanSegment[]) => {
   const segmentsById = new Map<string, PlanSegment>();
   segments.forEach((segment) => segmentsById.set(segment.id, segment));
   return segmentsById;
 });
 
+export function indexSegments(plan: Plan): ReadonlyMap<string, PlanSegment> {
+  return createSegmentIndex(listSegments(plan));
+}
+
 export function findSegment(plan: Plan, segmentId: string): PlanSegment | undefined {
-  return indexSegments(listSegments(plan)).get(segmentId);
+  return indexSegments(plan).get(segmentId);
 }
 
 /** The segment whose ends are at `a` and `b`, in either order. New fence comes before old. */

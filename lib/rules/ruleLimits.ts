@@ -2,7 +2,7 @@ import type { Rule } from '@/lib/model/city';
 import type { Clause, Outcome } from '@/lib/model/clause';
 import type { Job } from '@/lib/model/job';
 
-/** A rule on file, or the place of a missing one, with what the user entered for it. */
+/** A rule on file, or a placeholder for a missing one, with what the user entered for it. */
 export type Limit = {
   id: string;
   category: Rule['category'];

@@ -7,9 +7,3 @@ export const VERDICT_LABELS: Record<Verdict, string> = {
 };
 
 export const VERDICT_SEVERITY: Record<Verdict, number> = { pass: 0, check: 1, fail: 2 };
-
-/** Pass when `verdicts` is empty. */
-export function getWorstVerdict(verdicts: readonly Verdict[]): Verdict {
-  if (verdicts.includes('fail')) return 'fail';
-  return verdicts.includes('check') ? 'check' : 'pass';
-}

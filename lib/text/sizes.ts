@@ -47,6 +47,7 @@ export function selectStockLength(
   requiredFt: number,
   stockLengthsFt: readonly number[],
 ): { lengthFt: number; isSpecialOrder: boolean } {
-  const stockFt = stockLengthsFt.find((lengthFt) => lengthFt >= roundNumber(requiredFt, 4));
+  const roundedFt = roundNumber(requiredFt, 4);
+  const stockFt = stockLengthsFt.find((lengthFt) => lengthFt >= roundedFt);
   return { lengthFt: stockFt ?? roundUpCount(requiredFt), isSpecialOrder: stockFt === undefined };
 }

@@ -27,7 +27,7 @@ export function listFittingItems({ style, posts }: TakeoffContext, fitting: Fitt
 
 /** Another style's post has no holes for this style's rails, so each rail takes a bracket. */
 export function listMountItems({ style, material, settings, model }: TakeoffContext): Item[] {
-  if (!material.hasRoutedPosts) return [];
+  if (!material.hasRoutedPosts || model.mountedEnds.length === 0) return [];
   const counts = model.mountedEnds.map(
     ({ heightFt, count }) =>
       count * (material.panelRailCount ?? countRailsPerBay(style, settings, heightFt)),

@@ -1,7 +1,6 @@
 import type { Gate } from '@/lib/model/plan';
 import { formatFeet } from '@/lib/text/format';
 import { groupValues } from '@/lib/utils/groupValues';
-import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { SizedGate } from '../fenceModel';
 import {
@@ -88,14 +87,17 @@ function listLeafItems({ style, material, model }: TakeoffContext): Item[] {
 export function listGateItems(context: TakeoffContext): Item[] {
   const { material, model } = context;
   if (model.gates.length === 0) return [];
-  return [
-    ...listLeafItems(context),
-    ...HARDWARE.map(({ id, name, detail, countPerGate }): Item => ({
+  const items = listLeafItems(context);
+  HARDWARE.forEach(({ id, name, detail, countPerGate }) => {
+    const quantity = model.gates.reduce((total, { gate }) => total + countPerGate(gate), 0);
+    if (quantity === 0) return;
+    items.push({
       kind: 'hardware',
       productId: createProductId(material.id, id),
       name,
       detail,
-      quantity: sumNumbers(model.gates.map(({ gate }) => countPerGate(gate))),
-    })),
-  ];
+      quantity,
+    });
+  });
+  return items;
 }

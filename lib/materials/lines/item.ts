@@ -49,10 +49,12 @@ export type TakeoffContext = {
 };
 
 export function createProductId(name: string, ...parts: (string | number)[]): string {
-  return parts.reduce<string>(
-    (id, part) => `${id}:${typeof part === 'number' ? roundNumber(part, 3) : part}`,
-    name,
-  );
+  let id = name;
+  for (let index = 0; index < parts.length; index++) {
+    const part = parts[index];
+    id += `:${typeof part === 'number' ? roundNumber(part, 3) : part}`;
+  }
+  return id;
 }
 
 /** Extends `productId` for a product that is sold in the style's color. The usual color adds nothing. */

@@ -62,19 +62,22 @@ function listShortcuts(path: Point[], index: number): Point[][] {
   const [before, start, end, after] = [-1, 0, 1, 2].map(
     (step): Point | undefined => path[index + step],
   );
-  const replace = (...points: Point[]): Point[] => [
+  const replaceSegment = (...points: Point[]): Point[] => [
     ...path.slice(0, index),
     ...points,
     ...path.slice(index + 2),
   ];
   if (!start || !end) return [];
-  const shortcuts = [...(before ? [replace(end)] : []), ...(after ? [replace(start)] : [])];
+  const shortcuts = [
+    ...(before ? [replaceSegment(end)] : []),
+    ...(after ? [replaceSegment(start)] : []),
+  ];
   if (!before || !after) return shortcuts;
   const incoming = { start: before, end: start };
   const crossing = intersectLines(incoming, { start: end, end: after });
   const corner = crossing && getPointAtFraction(incoming, crossing.fractionA);
   return corner && getDistance(corner, start) < MAX_TIE_FT
-    ? [...shortcuts, replace(corner)]
+    ? [...shortcuts, replaceSegment(corner)]
     : shortcuts;
 }
 

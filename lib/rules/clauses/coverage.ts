@@ -81,10 +81,10 @@ export function createCoverage(
   const possible = possibleParts.map(toInterval);
   const pieces = cutAtIntervals(getDistance(part.start, part.end), [...certain, ...possible]);
   return buildCoverage(pieces, (offsetFt) => {
-    const contains = ({ startFt, endFt }: Interval): boolean =>
+    const containsOffset = ({ startFt, endFt }: Interval): boolean =>
       startFt <= offsetFt && offsetFt <= endFt;
-    if (certain.some(contains)) return true;
-    return possible.some(contains) ? null : false;
+    if (certain.some(containsOffset)) return true;
+    return possible.some(containsOffset) ? null : false;
   });
 }
 

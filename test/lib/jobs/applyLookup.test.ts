@@ -271,7 +271,7 @@ describe('a repeated lookup', () => {
     );
   });
 
-  test('fetches what failed before', () => {
+  describe('after its neighbors and buildings failed to load', () => {
     const { lotLines } = createLot(['front', 'unknown', 'side_rear', 'side_rear']);
     const first = applyParcel(createJob(), {
       ...createParcel(),
@@ -279,19 +279,25 @@ describe('a repeated lookup', () => {
       buildings: [],
       missingData: ['neighbors', 'buildings'],
     });
-    expect(first.property.missingData).toEqual(['buildings', 'neighbors']);
-
     const job = applyParcel(
       changeJob(first, { site: { ...getSite(first), structures: [createStructure('house')] } }),
       { ...createParcel(), neighbors },
     );
 
-    expect(job.property.missingData).toEqual([]);
-    expect(getSite(job).structures).toMatchObject([{ source: 'recorded' }]);
-    expect(getSite(job).lot.neighbors).toHaveLength(1);
-    expect(getSite(job).lot.lotLines[1]).toMatchObject({
-      role: 'side_rear',
-      adjoiningAddresses: ['102 Sample St'],
+    test('clears the record of what was missing', () => {
+      expect(first.property.missingData).toEqual(['buildings', 'neighbors']);
+      expect(job.property.missingData).toEqual([]);
+    });
+
+    test('replaces the drawn house with the recorded one', () => {
+      expect(getSite(job).structures).toMatchObject([{ source: 'recorded' }]);
+    });
+
+    test('adds the neighbors, and the sides that they adjoin', () => {
+      expect(getSite(job).lot).toMatchObject({
+        neighbors: [expect.anything()],
+        lotLines: [{}, { role: 'side_rear', adjoiningAddresses: ['102 Sample St'] }, {}, {}],
+      });
     });
   });
 

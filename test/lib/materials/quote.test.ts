@@ -128,13 +128,14 @@ describe('totals', () => {
 
   test('are the sum of the printed rows, in whole cents', () => {
     const cents = fc.integer({ min: 0, max: 100_000_000 });
-    const percent = (max) => fc.integer({ min: 0, max: max * 1000 }).map((value) => value / 1000);
+    const createPercents = (max) =>
+      fc.integer({ min: 0, max: max * 1000 }).map((value) => value / 1000);
     fc.assert(
       fc.property(
         cents,
         cents,
-        percent(100),
-        percent(25),
+        createPercents(100),
+        createPercents(25),
         (unitCents, feeCents, discount, taxPercent) => {
           const { rows, taxRows, totalCents } = getTotals(
             createCornerQuote(
