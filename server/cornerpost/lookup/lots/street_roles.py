@@ -42,8 +42,8 @@ def assign_street_roles(
     front_streets = (
         own_streets
         or _find_only_street(sides, frontages)
-        or _find_numbered_front(sides, surroundings, address)
         or _find_landlocked_front(sides, own_roads, surroundings, street)
+        or _find_numbered_front(sides, surroundings, address)
     )
     if not front_streets:
         return [SideRole("unknown")] * len(sides)
@@ -122,14 +122,6 @@ def _find_only_street(sides: list[Side], frontages: list[list[RoadFrontage]]) ->
     return streets if len(set(streets.values())) == 1 else {}
 
 
-def _find_numbered_front(
-    sides: list[Side], surroundings: Surroundings, address: StreetAddress | None
-) -> _FrontStreets:
-    """For a lot whose street is not mapped: the house numbers around it show the front."""
-    roles = assign_roles(sides, surroundings, address)
-    return {index: street for index, (role, street) in enumerate(roles) if role == "front"}
-
-
 def _find_landlocked_front(
     sides: list[Side], own_roads: list[Road], surroundings: Surroundings, street: Street | None
 ) -> _FrontStreets:
@@ -139,8 +131,13 @@ def _find_landlocked_front(
     ]
     if not (indexes and own_roads and surroundings.records):
         return {}
-    offsets = {index: _measure_parallel_offset(sides[index], own_roads) for index in indexes}
     lines = _collect_lines(own_roads)
+    hull = shapely.multipoints(np.concatenate([side.points for side in sides])).convex_hull
+    # A private way can cross the lot, and then lies behind every side.
+    min_offset = -math.inf if lines.intersects(hull) else 0
+    offsets = {
+        index: _measure_parallel_offset(sides[index], own_roads, min_offset) for index in indexes
+    }
     distances = {
         index: lines.distance(shapely.multipoints(sides[index].points)) for index in indexes
     }
@@ -155,10 +152,10 @@ def _find_landlocked_front(
     return {front_index: street if distances[front_index] <= POSITION_ERROR_FEET else None}
 
 
-def _measure_parallel_offset(side: Side, roads: list[Road]) -> float:
-    """Return the distance to one of `roads` that passes most of `side`, ahead or behind."""
+def _measure_parallel_offset(side: Side, roads: list[Road], min_offset: float) -> float:
+    """Return the distance to one of `roads` that passes most of `side`, or infinity."""
     return min(
-        float(np.median(abs(road.measure_offsets(side.points, side.normals, -math.inf))))
+        float(np.median(abs(road.measure_offsets(side.points, side.normals, min_offset))))
         for road in roads
     )
 
@@ -171,6 +168,14 @@ def _compute_approach_direction(sides: list[Side], roads: list[Road]) -> FloatAr
     near_end, far_end = sorted(edge, key=lambda point: math.dist(point, center))
     heading = math.atan2(far_end[1] - near_end[1], far_end[0] - near_end[0])
     return np.array([math.cos(heading), math.sin(heading)])
+
+
+def _find_numbered_front(
+    sides: list[Side], surroundings: Surroundings, address: StreetAddress | None
+) -> _FrontStreets:
+    """For a lot whose street is not mapped: the house numbers around it show the front."""
+    roles = assign_roles(sides, surroundings, address)
+    return {index: street for index, (role, street) in enumerate(roles) if role == "front"}
 
 
 def _classify_side(

@@ -147,6 +147,15 @@ def test_landlocked_lot_has_an_unnamed_front_toward_its_street():
     assert find_lot_line(lot, 25, 70).street_name is None
 
 
+def test_railway_behind_a_landlocked_lot_is_not_its_front():
+    neighbors = MAIN_STREET | {
+        "100A MAIN": box(0, 0, 50, 70),
+        "RAIL YARD": box(-150, 190, 200, 300),
+    }
+    lot = describe_shape(REAR_LOT, neighbors, streets=[MAIN])
+    assert list_roles(lot) == ["front", "side_rear", "unknown", "side_rear"]
+
+
 def test_landlocked_lot_without_neighbors_has_no_front():
     lot = describe_lot(create_record("100 MAIN", REAR_LOT), create_address(), [], [], [MAIN])
     assert list_roles(lot) == ["unknown"] * 4
