@@ -29,10 +29,10 @@ import {
 import type { Attachment } from '@/lib/model/documents';
 import type { Job } from '@/lib/model/job';
 import { getJobFilePath } from '@/lib/model/jobFiles';
-import { MAX_PDF_MEGABYTES, MAX_PDF_PAGE_COUNT } from '@/lib/pdf/limits';
 import { useServices } from '@/lib/services/context';
 import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
+import { SPACING } from '@/lib/theme/tokens';
 
 import { RemoveFileButton } from './RemoveFileButton';
 
@@ -73,11 +73,11 @@ function AttachmentRow({
       isDestructive={isMissing}
       detail={
         isMissing
-          ? 'Missing from this device. Remove it and attach it again.'
+          ? 'Missing from this device. Attach it again.'
           : `${formatCount(pageCount, 'page')} · ${isFilledIn ? 'Filled in' : formatFileSize(sizeBytes)}`
       }
       trailing={
-        <Row>
+        <Row style={styles.rowActions}>
           {!isMissing && (
             <Button
               label={actionLabel}
@@ -174,9 +174,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
             ))}
           </ListCard>
           <Text variant="caption" color="textMuted">
-            Each page keeps its scale, and a photo fills a page. Up to {MAX_ATTACHMENT_COUNT} files
-            and {MAX_TOTAL_MEGABYTES} MB in all; {MAX_PDF_MEGABYTES} MB and {MAX_PDF_PAGE_COUNT}{' '}
-            pages each.
+            Up to {MAX_ATTACHMENT_COUNT} files and {MAX_TOTAL_MEGABYTES} MB in all.
           </Text>
         </Section>
       )}
@@ -184,4 +182,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  rowActions: { marginRight: -SPACING.sm },
+});

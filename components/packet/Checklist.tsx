@@ -85,7 +85,7 @@ export function Checklist({ title, items, isInitiallyExpanded, ...rowProps }: Pr
         <View style={styles.leading}>
           <CircleAlert size={ICON_SIZE} color={colors.check} />
         </View>
-        <Column isFlexible>
+        <Column isFlexible style={styles.title}>
           <Text variant="label" color="check">
             {title}
           </Text>
@@ -106,7 +106,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.checkContainer,
   },
   header: { minHeight: BUTTON_HEIGHT, flexDirection: 'row', alignItems: 'center' },
-  item: { paddingBottom: SPACING.xs },
+  title: { paddingVertical: SPACING.md },
+  item: { paddingBottom: SPACING.sm },
   leading: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -23,11 +23,14 @@ import { listNextSteps } from '@/lib/packet/nextSteps';
 import { useServices } from '@/lib/services/context';
 import { formatFileSize } from '@/lib/text/fileSize';
 import { formatCount } from '@/lib/text/format';
-import { SPACING } from '@/lib/theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme/tokens';
 
 import { Checklist } from './Checklist';
 import { NextStepsSheet } from './NextStepsSheet';
 import { useOpenItems } from './useOpenItems';
+
+/** Larger captions would leave little room for the pages. */
+const MAX_FONT_SCALE = 1.4;
 
 const FAILURES = {
   print: {
@@ -58,9 +61,9 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
   const [hasViewerFailed, setHasViewerFailed] = useState(false);
   const { pendingName, failure, runAction } = useAction(FAILURES);
   const [showsNextSteps, setShowsNextSteps] = useState(false);
-  const openItems = useOpenItems(job, kind);
   const nextSteps = listNextSteps(job, kind);
   const { path, warnings } = document;
+  const openItems = useOpenItems(job, kind, warnings);
   const sendDocument = (name: keyof typeof FAILURES): Promise<void> =>
     runAction(name, async () => {
       await (name === 'print' ? printer.printFile(path) : sharing.sharePdf(path));
@@ -91,7 +94,7 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
         />
       </Row>
       {(kind === 'everything' || kind === 'city' || kind === 'neighbor') && (
-        <Text variant="caption" color="textMuted" isCentered>
+        <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={MAX_FONT_SCALE}>
           Print single-sided, at 100% scale.
         </Text>
       )}
@@ -101,10 +104,15 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Preview" />} footer={footer} isScrollable={false}>
       <Row isJustified isWrapping style={styles.inset}>
-        <Text variant="captionStrong" numberOfLines={1} ellipsizeMode="middle">
+        <Text
+          variant="captionStrong"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {document.fileName}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {summary}
         </Text>
       </Row>
@@ -129,7 +137,7 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
           <EmptyState
             icon={FileX}
             title="Couldn’t show the pages"
-            message="The PDF is built. You can still share or print it."
+            message="You can still share or print the PDF."
           />
         </ScrollView>
       ) : (
@@ -149,7 +157,14 @@ export function DocumentViewer({ job, kind, document }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  inset: { columnGap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  inset: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    columnGap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   checklists: { flexGrow: 0, maxHeight: '45%' },
   action: { flexGrow: 1 },
 });

@@ -8,24 +8,34 @@ import { DrawingView } from '@/components/ui/DrawingView';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { Drawing } from '@/lib/drawing/shapes';
 import { getPlan, type Job } from '@/lib/model/job';
 import { drawLetterPlan } from '@/lib/packet/letter/letterPlan';
-import { getRecipientTitle, listLetterCopies } from '@/lib/packet/letter/recipients';
+import {
+  getRecipientTitle,
+  listLetterCopies,
+  type Recipient,
+} from '@/lib/packet/letter/recipients';
 import { useColors } from '@/lib/theme/hooks';
 
 import { TextLines } from './SectionIllustration';
 import { Tile, TileGrid } from './Tile';
 
-const PLAN_SIZE = { width: 130, height: 136 };
+const PLAN_SIZE = { width: 130, height: 148 };
 
 type Props = { job: Job; selectedId: string; onSelect: (recipientId: string) => void };
 
 export function LetterTiles({ job, selectedId, onSelect }: Props): ReactElement {
   const colors = useColors();
+  // The plan's labels address the neighbor, and are too small to read here.
+  const drawThumbnail = ({ lot }: Recipient): Drawing => {
+    const drawing = drawLetterPlan(getPlan(job), lot, { ...PLAN_SIZE, palette: colors });
+    return { ...drawing, shapes: drawing.shapes.filter(({ kind }) => kind !== 'text') };
+  };
   return (
     <>
       <Text variant="caption" color="textMuted">
-        Each letter is its own PDF, about the fence along that lot.
+        Each letter is its own PDF.
       </Text>
       <Column role="radiogroup" aria-label="The letter to build">
         <TileGrid>
@@ -38,13 +48,8 @@ export function LetterTiles({ job, selectedId, onSelect }: Props): ReactElement 
               isChecked={recipient.id === selectedId}
               onPress={() => onSelect(recipient.id)}
             >
-              <TextLines count={2} />
-              <DrawingView
-                drawing={drawLetterPlan(getPlan(job), recipient.lot, {
-                  ...PLAN_SIZE,
-                  palette: colors,
-                })}
-              />
+              <TextLines count={1} />
+              <DrawingView drawing={drawThumbnail(recipient)} />
             </Tile>
           ))}
         </TileGrid>

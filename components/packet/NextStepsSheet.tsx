@@ -1,4 +1,4 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -46,7 +46,7 @@ export function NextStepsSheet({ steps, city, onClose }: Props): ReactElement {
             <ListRow
               title={city?.permitOffice.name ?? 'Permit office'}
               detail={city?.permitOffice.address ?? undefined}
-              icon={ExternalLink}
+              icon={Landmark}
               isExternal
               onPress={() => openUrl(officeUrl)}
             />

@@ -34,9 +34,9 @@ export function PacketDetails({ job, kind }: Props): ReactElement {
         )}
         {showsRails && (
           <SwitchRow
-            title="Finished side faces out"
+            title="Finished side out"
             icon={Eye}
-            detail="Stated on the elevations and letters"
+            detail="Toward the neighbors"
             value={job.fence.isFinishedSideOut}
             onChange={(isFinishedSideOut) => setFinishedSideOut(job.id, isFinishedSideOut)}
           />

@@ -66,7 +66,7 @@ export function PacketScreen({ job }: { job: Job }): ReactElement {
       />
       {openItems.items.length > 0 && <Checklist jobId={job.id} {...openItems} />}
       {openItems.items.length === 0 && kind !== 'neighbor' && (
-        <Notice tone="pass" icon={CircleCheck} title="Nothing missing that we can see" />
+        <Notice tone="pass" icon={CircleCheck} title="We see nothing missing" />
       )}
       {kind === 'neighbor' ? (
         <LetterTiles job={job} selectedId={recipientId} onSelect={setChosenRecipientId} />

@@ -70,7 +70,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
           />
         ))}
       </Row>
-      <Text variant="caption" color="textMuted" isCentered>
+      <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.4}>
         {remainingCount > 0
           ? `${photos.length} of ${MAX_PHOTO_COUNT} photos · Location data is removed`
           : LIMIT_MESSAGE}

@@ -106,7 +106,7 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
       return (
         <>
           <Paperclip size={22} color={colors.textMuted} />
-          <TextLines count={6} />
+          <TextLines count={5} />
         </>
       );
   }

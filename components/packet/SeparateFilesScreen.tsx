@@ -70,20 +70,22 @@ function SeparateFileList({ job }: { job: Job }): ReactElement {
       {openItems.items.length > 0 && <Checklist jobId={job.id} {...openItems} />}
       <ListCard>
         {separateFiles.map((file) => {
-          const isAttachment = 'attachment' in file;
           const isShared = sharedIds.includes(file.id);
           return (
             <ListRow
               key={file.id}
               title={file.title}
-              detail={isAttachment ? 'Your original, unchanged' : undefined}
+              detail={file.detail}
               trailing={
                 <Button
                   label="Share"
-                  accessibilityLabel={`Share ${file.title}${isShared ? ' again' : ''}`}
+                  accessibilityLabel={[`Share ${file.title}`, file.detail, isShared && 'again']
+                    .filter(Boolean)
+                    .join(', ')}
                   icon={isShared ? Check : Share}
                   variant="secondary"
                   isCompact
+                  maxFontScale={1.3}
                   isBusy={pendingName === file.id}
                   isDisabled={(pendingName ?? file.id) !== file.id}
                   onPress={() => runAction(file.id, () => shareFile(file))}

@@ -7,11 +7,13 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { createStylesHook, useColors } from '@/lib/theme/hooks';
+import { createStylesHook, useColors, useIsWide } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
-/** In text-scaled points. A narrower window cannot hold three labels side by side. */
-const MIN_THREE_COLUMN_WIDTH = 290;
+const MIN_COLUMN_COUNT = 2;
+/** In text-scaled points: each pane width from which the labels of one more column fit. */
+const COLUMN_BREAKPOINTS = [290, 450, 560];
+const PENCIL_SIZE = 14;
 const PAGE_ASPECT_RATIO = 0.8;
 const BADGE_SIZE = 22;
 const GUTTER = SPACING.md / 2;
@@ -21,7 +23,9 @@ const LABEL_OVERLAP = SPACING.sm;
 export function TileGrid({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const paneWidth = (useIsWide() ? width / 2 : width) / fontScale;
+  const columnCount =
+    MIN_COLUMN_COUNT + COLUMN_BREAKPOINTS.filter((minWidth) => paneWidth >= minWidth).length;
   return (
     <Row isWrapping style={styles.grid}>
       {Children.map(
@@ -59,6 +63,7 @@ type TileProps = {
 
 export function Tile(props: TileProps): ReactElement {
   const { role, title, label, isChecked, onPress, onEdit, children } = props;
+  const pencilScale = Math.min(useWindowDimensions().fontScale, 2);
   const isOff = role === 'switch' && !isChecked;
   const styles = useStyles();
   const colors = useColors();
@@ -81,7 +86,11 @@ export function Tile(props: TileProps): ReactElement {
           <Text variant="captionStrong" color="primary">
             {label}
           </Text>
-          <Pencil size={14} color={colors.primary} style={styles.pencil} />
+          <Pencil
+            size={PENCIL_SIZE * pencilScale}
+            color={colors.primary}
+            style={[styles.pencil, { marginTop: 2 * pencilScale }]}
+          />
         </Touchable>
       ) : (
         <TileLabel label={label} isMuted={isOff} />
@@ -123,7 +132,7 @@ const useStyles = createStylesHook((colors) => ({
     width: '82%',
     height: '84%',
     justifyContent: 'space-evenly',
-    gap: SPACING.sm,
+    gap: SPACING.xs + 2,
     overflow: 'hidden',
   },
   faded: { opacity: 0.45 },
@@ -147,8 +156,9 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'flex-start',
     gap: SPACING.xs,
     marginTop: -LABEL_OVERLAP,
+    marginRight: -SPACING.sm,
     paddingTop: LABEL_OVERLAP + SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  pencil: { flexShrink: 0, marginTop: 2 },
+  pencil: { flexShrink: 0 },
 }));

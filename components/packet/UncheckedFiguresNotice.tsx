@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { TextLink } from '@/components/ui/TextLink';
 import { saveLetter } from '@/lib/jobs/documentEdits';
 import type { Job } from '@/lib/model/job';
 
@@ -18,7 +18,7 @@ export function UncheckedFiguresNotice({ job }: { job: Job }): ReactElement | nu
       title="Check the figures in your message"
       message="Each letter now adds them from your plan. Take them out of your own text."
     >
-      <Button label="I’ve checked it" variant="secondary" isCompact onPress={confirmFigures} />
+      <TextLink label="I’ve checked it" onPress={confirmFigures} />
     </Notice>
   );
 }

@@ -12,11 +12,10 @@ function listFilingSteps(job: Job): string[] {
   const status = getPermitRequirement(job)?.status;
   if (status === 'not_required')
     return [`${city.name} needs no permit for a fence like this. Keep this for your records.`];
-  const officeName = city.permitOffice.name ?? 'permit office';
   return [
     status === 'required'
-      ? `File it with the ${officeName}. Cornerpost submits nothing.`
-      : `Ask the ${officeName} whether you need a permit. Cornerpost submits nothing.`,
+      ? 'File it with the permit office. Cornerpost submits nothing.'
+      : 'Ask the permit office whether you need a permit. Cornerpost submits nothing.',
     'Wait for the city’s answer before you build.',
   ];
 }

@@ -10,7 +10,7 @@ import type { DocumentRequest } from './documentKinds';
 import { getAttachmentFileName } from './fileName';
 import { getRecipientTitle, listLetterCopies } from './letter/recipients';
 
-export type SeparateFile = { id: string; title: string } & (
+export type SeparateFile = { id: string; title: string; detail?: string } & (
   { request: DocumentRequest } | { attachment: Attachment }
 );
 
@@ -20,17 +20,18 @@ export function listSeparateFiles(job: Job): SeparateFile[] {
     if (sectionId === 'attachments') {
       return job.documents.attachments.flatMap((attachment) => {
         const { id, name, form } = attachment;
-        const original = { id, title: name, attachment };
+        const original = { id, title: name, detail: 'Your original', attachment };
         const request = { kind: 'city', sectionId, attachmentId: id } as const;
         return form
-          ? [{ id: `filled:${id}`, title: `${name}, filled in`, request }, original]
+          ? [{ id: `filled:${id}`, title: name, detail: 'Filled in', request }, original]
           : [original];
       });
     }
     if (sectionId === 'neighborLetter') {
       return listLetterCopies(job).map((recipient) => ({
         id: `letter:${recipient.id}`,
-        title: `Letter: ${getRecipientTitle(recipient)}`,
+        title: getRecipientTitle(recipient),
+        detail: SECTION_TITLES.neighborLetter,
         request: { kind: 'neighbor', recipientId: recipient.id },
       }));
     }

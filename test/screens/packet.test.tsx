@@ -119,6 +119,14 @@ test('a missing photo file is named, and the rest of the packet is built', async
   expect(screen.getByTestId('pdf-viewer')).toBeVisible();
 });
 
+test('the preview does not repeat a missing file among the open items', async () => {
+  const photos = [{ id: 'lost', fileName: 'lost.jpg', caption: '' }];
+  await openPacket(setPacketInputs(createGridJob(), { photos }));
+  await buildPdf();
+  await pressControl(/before you file/);
+  expect(screen.getAllByText('Photo 1 is missing from this device')).toHaveLength(1);
+});
+
 test('a damaged photo is named', async () => {
   const job = setPacketInputs(createGridJob(), {
     photos: [{ id: 'yard', fileName: 'yard.jpg', caption: '' }],

@@ -69,7 +69,7 @@ test('a complete packet', async ({ page }) => {
   await tapButton(page, /before you file/);
   await page.getByRole('checkbox', { name: /^Check off/ }).tap();
   await page.getByRole('button', { name: /^Undo/ }).waitFor({ state: 'hidden' });
-  await captureScreen(page, 'packet-ready', 'Nothing missing');
+  await captureScreen(page, 'packet-ready', 'nothing missing');
 
   await tapButton(page, /^Separate files/);
   await captureScreen(page, 'separate-files', 'Your original');

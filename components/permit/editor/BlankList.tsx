@@ -7,7 +7,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { createFreeBlank, type EditableBlank } from '@/lib/formFill/editableBlanks';
-import { describeContent, getContentLabel } from '@/lib/permit/values';
+import { describeEntryProblem } from '@/lib/formFill/fill/entryProblems';
+import { describeContent, getContentLabel, resolveContent } from '@/lib/permit/values';
 import { SPACING } from '@/lib/theme/tokens';
 
 import type { FormEditor } from './useFormEditor';
@@ -18,6 +19,22 @@ export function getBlankTitle({ label, entry, isCheckbox }: EditableBlank): stri
   return isCheckbox ? 'Unlabeled box' : 'Unlabeled blank';
 }
 
+function BlankRow({ blank, editor }: { blank: EditableBlank; editor: FormEditor }): ReactElement {
+  const { entry } = blank;
+  const problem = entry && describeEntryProblem(entry, editor.job, editor.font);
+  return (
+    <ListRow
+      title={getBlankTitle(blank)}
+      detail={problem ?? (entry && describeContent(entry.content, editor.job))}
+      isDestructive={problem !== undefined}
+      onPress={() => {
+        editor.selectBlank(blank);
+        editor.openBlank(blank);
+      }}
+    />
+  );
+}
+
 type SectionProps = { title: string; blanks: EditableBlank[]; editor: FormEditor };
 
 function BlankSection({ title, blanks, editor }: SectionProps): ReactElement | null {
@@ -26,15 +43,7 @@ function BlankSection({ title, blanks, editor }: SectionProps): ReactElement | n
     <Section title={title}>
       <ListCard>
         {blanks.map((blank) => (
-          <ListRow
-            key={blank.id}
-            title={getBlankTitle(blank)}
-            detail={blank.entry && describeContent(blank.entry.content, editor.job)}
-            onPress={() => {
-              editor.selectBlank(blank);
-              editor.openBlank(blank);
-            }}
-          />
+          <BlankRow key={blank.id} blank={blank} editor={editor} />
         ))}
       </ListCard>
     </Section>
@@ -43,19 +52,16 @@ function BlankSection({ title, blanks, editor }: SectionProps): ReactElement | n
 
 /** The current page as rows, for checking it quickly and for screen readers. */
 export function BlankList({ editor }: { editor: FormEditor }): ReactElement {
-  const { form, page, pageIndex, pageBlanks } = editor;
-  const emptyBlanks = pageBlanks.filter(({ entry }) => !entry);
+  const { job, form, page, pageIndex, pageBlanks } = editor;
+  const filledBlanks = pageBlanks.filter(
+    ({ entry }) => entry && resolveContent(entry.content, job),
+  );
+  const emptyBlanks = pageBlanks.filter((blank) => !filledBlanks.includes(blank));
   const center = { x: page.width / 2, y: page.height / 2 };
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {page.blanks.length === 0 && (
-        <Text color="textMuted">No blanks found. Tap the page where a value should go.</Text>
-      )}
-      <BlankSection
-        title="Filled in"
-        blanks={pageBlanks.filter(({ entry }) => entry)}
-        editor={editor}
-      />
+      {page.blanks.length === 0 && <Text color="textMuted">No blanks found on this page.</Text>}
+      <BlankSection title="Filled in" blanks={filledBlanks} editor={editor} />
       <BlankSection
         title="Empty"
         blanks={emptyBlanks.filter(({ isReserved }) => !isReserved)}

@@ -123,6 +123,8 @@ export function ContentSheet({ editor, blank }: Props): ReactElement {
           hint={draft.kind === 'value' ? `From this job: ${getContentLabel(draft)}` : undefined}
           error={error}
           autoFocus={isTyped && !blank.isFree}
+          multiline
+          submitBehavior="blurAndSubmit"
           returnKeyType="done"
           onChangeText={(text) => setDraft({ kind: 'text', text })}
           onSubmitEditing={saveDraft}

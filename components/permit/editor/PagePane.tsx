@@ -27,7 +27,7 @@ export function PagePane({ editor }: { editor: FormEditor }): ReactElement {
       <EmptyState
         icon={FileX}
         title="This page can’t be shown"
-        message="Its values are still in the list. To see the page, remove the file and add its PDF again."
+        message="You can still fill it in from the list."
       />
     );
   }

@@ -80,9 +80,12 @@ export function SelectionFrame({
     const left = view.x + x * view.scale;
     // The viewport clips touches, and Android's back gesture takes those at the screen's edge.
     const maxLeft = Math.max(left + TOUCH_MARGIN, viewportWidth - MIN_TOUCH_SIZE);
+    const cornerLeft = left + width * view.scale + HANDLE_GAP;
+    // Short of the corner, the handle hangs under the frame, clear of the text.
+    const offsetY = cornerLeft > maxLeft ? HANDLE_SIZE / 2 : 0;
     return {
-      left: Math.min(left + width * view.scale + HANDLE_GAP, maxLeft),
-      top: view.y + (y + height) * view.scale - MIN_TOUCH_SIZE / 2,
+      left: Math.min(cornerLeft, maxLeft),
+      top: view.y + (y + height) * view.scale + offsetY - MIN_TOUCH_SIZE / 2,
     };
   });
 

@@ -10,7 +10,6 @@ import { List } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { FailureNotice } from '@/components/ui/useAction';
 import { useOpenUrl } from '@/components/ui/useOpenUrl';
 import type { City } from '@/lib/model/city';
 import type { Job } from '@/lib/model/job';
@@ -20,14 +19,10 @@ import { formatCount } from '@/lib/text/format';
 
 import { FormIllustration } from './FormIllustration';
 import { SourceCard } from './SourceCard';
-import {
-  type CityFormActions,
-  forgetFormWithUndo,
-  removeFormWithUndo,
-  useCityFormActions,
-} from './useCityFormActions';
+import { type CityFormActions, forgetFormWithUndo, removeFormWithUndo } from './useCityFormActions';
 
-type BodyProps = { job: Job; city: City; actions: CityFormActions; onOpenCityPage: () => void };
+type Props = { job: Job; city: City; actions: CityFormActions };
+type BodyProps = Props & { onOpenCityPage: () => void };
 
 function DownloadSteps({ city, actions, onOpenCityPage }: BodyProps): ReactElement {
   const title = city.cityForm?.title;
@@ -98,8 +93,7 @@ function describeForm(job: Job, hasSavedForm: boolean): string {
   return `${formatCount(filledCount, 'blank')} filled in`;
 }
 
-export function CityFormCard({ job, city }: { job: Job; city: City }): ReactElement {
-  const actions = useCityFormActions(job, city.id);
+export function CityFormCard({ job, city, actions }: Props): ReactElement {
   const openUrl = useOpenUrl();
   const form = getCityForm(job);
   const pageUrl = city.cityForm?.pageUrl ?? city.permitOffice.url ?? city.codeUrl;
@@ -113,7 +107,6 @@ export function CityFormCard({ job, city }: { job: Job; city: City }): ReactElem
       isSelected={getSelectedCityForm(job) !== null}
       onSelect={actions.selectForm}
     >
-      <FailureNotice failure={actions.failure} />
       <Body job={job} city={city} actions={actions} onOpenCityPage={() => openUrl(pageUrl)} />
     </SourceCard>
   );

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Section } from '@/components/ui/Section';
 import { Column } from '@/components/ui/Stack';
+import { FailureNotice } from '@/components/ui/useAction';
 import { setCityFormSelected } from '@/lib/jobs/forms';
 import type { Job } from '@/lib/model/job';
 import { getSelectedCityForm } from '@/lib/permit/formSelection';
@@ -20,9 +21,11 @@ import { ApplicantRow } from '../applicant/ApplicantRow';
 import { CityFormCard } from './CityFormCard';
 import { FormIllustration } from './FormIllustration';
 import { SourceCard } from './SourceCard';
+import { useCityFormActions } from './useCityFormActions';
 
 export function PermitFormScreen({ job }: { job: Job }): ReactElement {
   const { city } = job.property;
+  const actions = useCityFormActions(job, city?.id ?? '');
   const header = <ScreenHeader title="Permit form" />;
   if (!city?.formTemplate) {
     return (
@@ -44,7 +47,12 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
     <Screen
       header={header}
       aside={<PlanView job={job} />}
-      footer={<Button label="Done" onPress={navigateBack} />}
+      footer={
+        <>
+          <FailureNotice failure={actions.failure} />
+          <Button label="Done" onPress={navigateBack} />
+        </>
+      }
     >
       <ListCard>
         <ApplicantRow job={job} />
@@ -58,7 +66,7 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
             isSelected={getSelectedCityForm(job) === null}
             onSelect={() => setCityFormSelected(job.id, false)}
           />
-          <CityFormCard job={job} city={city} />
+          <CityFormCard job={job} city={city} actions={actions} />
         </Column>
       </Section>
     </Screen>

@@ -93,7 +93,7 @@ export function drawLetterPlan(
       : []),
     ...(front
       ? drawLabel(
-          front.lotLine.streetName ?? 'Street',
+          front.lotLine.streetName ?? 'Front',
           { ...TEXT.note, fill: palette.textMuted },
           {
             start: front.path[0],

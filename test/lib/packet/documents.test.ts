@@ -1,3 +1,4 @@
+import { renderNeighborLetters } from '@/lib/packet/sections/neighborLetter';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import type { Job } from '@/lib/model/job';
 import { buildDocument } from '@/lib/packet/buildDocument';
@@ -69,9 +70,9 @@ test('the separate files are the city’s sections, each letter and each attachm
     'Permit form',
     'Plot plan',
     'Elevation summary',
-    'Letter: 102 Sample St',
-    'Letter: 104 Sample St',
-    'Letter: 106 Sample St',
+    '102 Sample St',
+    '104 Sample St',
+    '106 Sample St',
     'Survey.pdf',
   ]);
 });
@@ -83,4 +84,12 @@ test('an attachment is exported as its original bytes, under a safe form of its 
   const path = await exportAttachment(job, attachment, { files, cache });
   expect(path).toBe(`jobs/${job.id}/survey/Sealed-plat-2.pdf`);
   expect(await cache.readBytes(path)).toBe(await files.readBytes(`jobs/${job.id}/survey.pdf`));
+});
+
+test.each([
+  ['unknown', createCoveredJob(), true],
+  ['known', createPermitJob(), false],
+])('a letter has a blank for its sender only if that is unknown: %s', (_, job, expected) => {
+  const [letter] = renderNeighborLetters({ job, date: new Date(), request: {} });
+  expect(letter.markup.includes('Name and phone')).toBe(expected);
 });
