@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getJobHref } from '@/components/navigation/routes';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -159,7 +160,11 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
   );
 
   return (
-    <Screen header={<ScreenHeader title="Attachments" />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title="Attachments" />}
+      aside={<PlanView job={job} />}
+      footer={footer}
+    >
       {attachments.length === 0 ? (
         <EmptyState
           icon={Paperclip}
@@ -174,7 +179,7 @@ export function AttachmentsScreen({ job }: { job: Job }): ReactElement {
             ))}
           </ListCard>
           <Text variant="caption" color="textMuted">
-            Up to {MAX_ATTACHMENT_COUNT} files and {MAX_TOTAL_MEGABYTES} MB in all.
+            Up to {MAX_ATTACHMENT_COUNT} files and {MAX_TOTAL_MEGABYTES} MB.
           </Text>
         </Section>
       )}

@@ -107,7 +107,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: { minHeight: BUTTON_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   title: { paddingVertical: SPACING.md },
-  item: { paddingBottom: SPACING.sm },
+  item: { borderTopWidth: 1, borderColor: colors.background },
   leading: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -122,6 +122,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   message: { fontSize: 15, lineHeight: 20 },
   icon: { flexShrink: 0 },

@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ListCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -23,6 +23,7 @@ type Props = {
 
 export function NextStepsSheet({ steps, city, onClose }: Props): ReactElement {
   const styles = useStyles();
+  const numberSize = SPACING.xl * Math.min(useWindowDimensions().fontScale, 2);
   const openUrl = useOpenUrl();
   const phoneUrl = city && getOfficePhoneUrl(city);
   const officeUrl = city?.permitOffice.url;
@@ -31,7 +32,7 @@ export function NextStepsSheet({ steps, city, onClose }: Props): ReactElement {
       <Column role="list" gap="md">
         {steps.map((step, index) => (
           <Row key={step} role="listitem" gap="md" style={styles.step}>
-            <View style={styles.number}>
+            <View style={[styles.number, { width: numberSize, height: numberSize }]}>
               <Text variant="captionStrong" color="primary">
                 {index + 1}
               </Text>
@@ -68,8 +69,6 @@ export function NextStepsSheet({ steps, city, onClose }: Props): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   step: { alignItems: 'flex-start' },
   number: {
-    minWidth: SPACING.xl,
-    minHeight: SPACING.xl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

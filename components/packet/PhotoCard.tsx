@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { memo, type ReactElement } from 'react';
-import { Image } from 'react-native';
+import { Image, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -10,13 +10,15 @@ import { setPhotoCaption } from '@/lib/jobs/documentEdits';
 import type { Photo } from '@/lib/model/documents';
 import { getJobFilePath } from '@/lib/model/jobFiles';
 import { useServices } from '@/lib/services/context';
-import { createStylesHook, useIsWide } from '@/lib/theme/hooks';
+import { createStylesHook } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { RemoveFileButton } from './RemoveFileButton';
 
 /** What fits beside the photo on its page. */
 const MAX_CAPTION_LENGTH = 300;
+/** The window width at which the pane beside the plan holds two cards. */
+const MIN_TWO_COLUMN_WIDTH = 1000;
 
 type Props = { jobId: string; photo: Photo; photoNumber: number };
 
@@ -26,12 +28,12 @@ export const PhotoCard = memo(function PhotoCard({
   photoNumber,
 }: Props): ReactElement {
   const styles = useStyles();
-  const isWide = useIsWide();
+  const isHalfWidth = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const { files } = useServices();
   const path = getJobFilePath(jobId, photo.fileName);
   const isAtLimit = photo.caption.length >= MAX_CAPTION_LENGTH;
   return (
-    <Card style={[styles.card, { width: isWide ? '48.5%' : '100%' }]}>
+    <Card style={[styles.card, { width: isHalfWidth ? '48.5%' : '100%' }]}>
       {files.hasFile(path) ? (
         <Image
           accessible

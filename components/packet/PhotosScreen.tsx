@@ -3,6 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -79,7 +80,7 @@ export function PhotosScreen({ job }: { job: Job }): ReactElement {
   );
 
   return (
-    <Screen header={<ScreenHeader title="Photos" />} footer={footer}>
+    <Screen header={<ScreenHeader title="Photos" />} aside={<PlanView job={job} />} footer={footer}>
       {photos.length === 0 ? (
         <EmptyState
           icon={Camera}

@@ -97,7 +97,7 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
       const uri = files.getUri(getJobFilePath(job.id, job.documents.photos[0].fileName));
       return (
         <>
-          <Image aria-hidden source={{ uri }} style={styles.picture} />
+          <Image aria-hidden source={{ uri }} style={[styles.picture, styles.photo]} />
           <TextLines count={2} />
         </>
       );
@@ -119,6 +119,7 @@ const useStyles = createStylesHook((colors) => ({
   quantity: { width: 12, backgroundColor: colors.gridMajor },
   dot: { width: 6, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
   field: { flex: 1, borderWidth: 1, borderColor: colors.gridMajor },
+  photo: { backgroundColor: colors.surfaceMuted },
   picture: {
     flex: 1,
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
 import { FormReviewGate } from '@/components/permit/source/FormReviewGate';
+import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -66,7 +67,11 @@ function SeparateFileList({ job }: { job: Job }): ReactElement {
     );
   }
   return (
-    <Screen header={header} footer={failure && <FailureNotice failure={failure} />}>
+    <Screen
+      header={header}
+      aside={<PlanView job={job} />}
+      footer={failure && <FailureNotice failure={failure} />}
+    >
       {openItems.items.length > 0 && <Checklist jobId={job.id} {...openItems} />}
       <ListCard>
         {separateFiles.map((file) => {

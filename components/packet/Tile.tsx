@@ -14,6 +14,8 @@ const MIN_COLUMN_COUNT = 2;
 /** In text-scaled points: each pane width from which the labels of one more column fit. */
 const COLUMN_BREAKPOINTS = [290, 450, 560];
 const PENCIL_SIZE = 14;
+/** Larger labels would run into their neighbors'. */
+const MAX_FONT_SCALE = 1.7;
 const PAGE_ASPECT_RATIO = 0.8;
 const BADGE_SIZE = 22;
 const GUTTER = SPACING.md / 2;
@@ -41,7 +43,11 @@ function TileLabel({ label, isMuted }: { label: string; isMuted?: boolean }): Re
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.label}>
-      <Text variant="captionStrong" color={isMuted ? 'textMuted' : 'text'}>
+      <Text
+        variant="captionStrong"
+        color={isMuted ? 'textMuted' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>
@@ -63,7 +69,7 @@ type TileProps = {
 
 export function Tile(props: TileProps): ReactElement {
   const { role, title, label, isChecked, onPress, onEdit, children } = props;
-  const pencilScale = Math.min(useWindowDimensions().fontScale, 2);
+  const pencilScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const isOff = role === 'switch' && !isChecked;
   const styles = useStyles();
   const colors = useColors();
@@ -82,8 +88,12 @@ export function Tile(props: TileProps): ReactElement {
         </View>
       </Touchable>
       {onEdit ? (
-        <Touchable aria-label={`Edit ${title}, ${label}`} onPress={onEdit} style={styles.label}>
-          <Text variant="captionStrong" color="primary">
+        <Touchable
+          aria-label={`Edit ${title}, ${label}`}
+          onPress={onEdit}
+          style={[styles.label, styles.editLabel]}
+        >
+          <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {label}
           </Text>
           <Pencil
@@ -156,9 +166,9 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'flex-start',
     gap: SPACING.xs,
     marginTop: -LABEL_OVERLAP,
-    marginRight: -SPACING.sm,
     paddingTop: LABEL_OVERLAP + SPACING.xs,
     paddingBottom: SPACING.sm,
   },
+  editLabel: { marginRight: -GUTTER },
   pencil: { flexShrink: 0 },
 }));

@@ -55,6 +55,7 @@ test('the city’s own form', async ({ page }) => {
   await captureScreen(page, 'form-own-text', /can’t be printed/);
   await tapButton(page, 'Choose from this job');
   await tapButton(page, /^Site’s full address/);
+  await resetSheetScroll(page);
   await captureScreen(page, 'form-values', 'Type it instead');
   await tapButton(page, 'Type it instead');
   await page.getByLabel('Answer').fill('R-1');
@@ -84,7 +85,8 @@ test('the city’s own form', async ({ page }) => {
   await page.getByRole('button', { name: /^Undo: / }).waitFor({ state: 'hidden' });
   await captureScreen(page, 'permit-form-city', 'Remove from this job');
   await tapButton(page, 'Remove from this job');
-  await page.getByRole('button', { name: /^Undo/ }).waitFor({ state: 'hidden' });
+  await page.getByText('Removed the form').first().waitFor();
+  await page.getByRole('button', { name: /^Undo: / }).waitFor({ state: 'hidden' });
   await captureScreen(page, 'permit-form-saved', 'Saved from an earlier job');
 });
 

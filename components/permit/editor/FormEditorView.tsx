@@ -57,7 +57,7 @@ export function FormEditorView(source: EditorSource): ReactElement {
         <Row gap="sm" style={styles.toolbar}>
           <Column isFlexible>
             {isWide ? (
-              <Text variant="heading" numberOfLines={1}>
+              <Text variant="heading" numberOfLines={1} style={styles.name}>
                 {source.name}
               </Text>
             ) : (
@@ -79,5 +79,6 @@ export function FormEditorView(source: EditorSource): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  name: { paddingVertical: SPACING.sm },
   toolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -60,7 +60,7 @@ export function BlankCheckScreen({ job }: { job: Job }): ReactElement {
   return (
     <FormQuestion
       title="Is this form blank?"
-      message="Any name or signature on these pages would print on other jobs."
+      message="Check every page. A name or signature would print on other jobs."
       pdfPath={directory ? getBarePdfPath(directory) : undefined}
       rejectLabel="It has writing"
       confirmLabel="It’s blank"

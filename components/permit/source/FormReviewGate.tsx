@@ -26,8 +26,8 @@ export function FormReviewGate({ job, sectionIds, children }: Props): ReactEleme
   if (!pdfPath || !files.hasFile(pdfPath)) return children;
   return (
     <FormQuestion
-      title="Check this form"
-      message="It may come from an earlier job. Is another client’s name or signature on it?"
+      title="Check every page"
+      message="This form may be from an earlier job. Is another client’s name or signature on it?"
       pdfPath={pdfPath}
       rejectLabel="Yes, remove it"
       confirmLabel="No, use it"

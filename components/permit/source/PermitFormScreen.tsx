@@ -33,7 +33,7 @@ export function PermitFormScreen({ job }: { job: Job }): ReactElement {
         <EmptyState
           icon={ClipboardPen}
           title="No form on file here"
-          message="Attach your city’s form as a PDF, and fill it in there."
+          message="Attach your city’s PDF to fill it in."
         >
           <Button
             label="Attach a form"

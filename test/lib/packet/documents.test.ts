@@ -1,4 +1,3 @@
-import { renderNeighborLetters } from '@/lib/packet/sections/neighborLetter';
 import { createMemoryFiles } from '@/dev/memoryFiles';
 import type { Job } from '@/lib/model/job';
 import { buildDocument } from '@/lib/packet/buildDocument';
@@ -89,7 +88,7 @@ test('an attachment is exported as its original bytes, under a safe form of its 
 test.each([
   ['unknown', createCoveredJob(), true],
   ['known', createPermitJob(), false],
-])('a letter has a blank for its sender only if that is unknown: %s', (_, job, expected) => {
-  const [letter] = renderNeighborLetters({ job, date: new Date(), request: {} });
-  expect(letter.markup.includes('Name and phone')).toBe(expected);
+])('a letter has a blank for its sender only if that is unknown: %s', async (_, job, expected) => {
+  const { markup } = await buildMarkup(job, { kind: 'neighbor' });
+  expect(markup.includes('Name and phone')).toBe(expected);
 });
