@@ -18,6 +18,7 @@ import { createStylesHook, useColors } from '@/lib/theme/hooks';
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 
 const ICON_SIZE = 20;
+const ROW_PADDING = { paddingLeft: SPACING.xs, paddingRight: SPACING.lg };
 
 type RowProps = { jobId: string; item: ChecklistItem; isInPreview?: boolean };
 
@@ -100,14 +101,12 @@ export function Checklist({ title, items, isInitiallyExpanded, ...rowProps }: Pr
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    paddingLeft: SPACING.xs,
-    paddingRight: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.checkContainer,
   },
-  header: { minHeight: BUTTON_HEIGHT, flexDirection: 'row', alignItems: 'center' },
+  header: { ...ROW_PADDING, minHeight: BUTTON_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   title: { paddingVertical: SPACING.md },
-  item: { borderTopWidth: 1, borderColor: colors.background },
+  item: { ...ROW_PADDING, borderTopWidth: 1, borderColor: colors.background },
   leading: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -115,10 +115,10 @@ export function SectionIllustration({ job, id }: { job: Job; id: SectionId }): R
 const useStyles = createStylesHook((colors) => ({
   lineRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   lineTrack: { flex: 1 },
-  line: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.border },
-  quantity: { width: 12, backgroundColor: colors.gridMajor },
+  line: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.outline, opacity: 0.35 },
+  quantity: { width: 12, opacity: 0.6 },
   dot: { width: 6, height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
-  field: { flex: 1, borderWidth: 1, borderColor: colors.gridMajor },
+  field: { flex: 1, borderWidth: 1, borderColor: colors.outline, opacity: 0.55 },
   photo: { backgroundColor: colors.surfaceMuted },
   picture: {
     flex: 1,

@@ -179,7 +179,7 @@ test('a file with answers offers this job’s', async () => {
 test('a name that the font cannot print is explained', async () => {
   await openEditor(createPermitJob({ owner: { ...COMPLETE_PERMIT_INPUTS.owner, name: '李' } }));
   await pressControl('“Owner” won’t print well');
-  expect(screen.getByText(/“李” can’t be printed/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Selected: Owner. “李” can’t be printed/)).toBeOnTheScreen();
 });
 
 test('a form confirmed to be blank opens in the next job, whose packet keeps our page', async () => {

@@ -1,4 +1,4 @@
-import { type Page, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { openApp, readStoredJobs, tapButton } from '@/test/e2e/support/app';
 import { chooseCityForm, locateFormPoint, tapFormPoint } from '@/test/e2e/support/cityForm';
@@ -7,13 +7,6 @@ import { createFormPdf, createSampleForm } from '@/test/fixtures/permitForms';
 import { createPermitJob, DEFAULT_PERMIT_INPUTS } from '@/test/fixtures/permitJobs';
 
 import { captureScreen } from './captureScreen';
-
-/** A browser scrolls a sheet's clipped container toward a field that is focused as it slides in. */
-function resetSheetScroll(page: Page) {
-  return page.getByTestId('sheet-content').evaluate((content) => {
-    for (let node: Element | null = content; node; node = node.parentElement) node.scrollTop = 0;
-  });
-}
 
 test('owner and contractor', async ({ page }) => {
   const job = createPermitJob({ isRemovingFence: true });
@@ -51,11 +44,10 @@ test('the city’s own form', async ({ page }) => {
   await captureScreen(page, 'form', /blank for me/);
   await tapFormPoint(page, 180, 245);
   await page.getByLabel('Answer').fill('R-1 区');
-  await resetSheetScroll(page);
   await captureScreen(page, 'form-own-text', /can’t be printed/);
   await tapButton(page, 'Choose from this job');
   await tapButton(page, /^Site’s full address/);
-  await resetSheetScroll(page);
+  await page.getByTestId('sheet-content').evaluate((content) => content.scrollIntoView());
   await captureScreen(page, 'form-values', 'Type it instead');
   await tapButton(page, 'Type it instead');
   await page.getByLabel('Answer').fill('R-1');
