@@ -234,13 +234,13 @@ describe('a form that may come from another client’s job', () => {
   test('is shown before the packet is built, and can be removed', async () => {
     const job = await openScreen('preview');
     expect(screen.getByTestId('pdf-viewer')).toBeOnTheScreen();
-    await pressControl('Yes, remove it');
+    await pressControl('Remove form');
     expect((await readStoredJob(job.id)).documents.cityForm).toBeNull();
   });
 
   test('is shown before the separate files, and can be kept', async () => {
     const job = await openScreen('files');
-    await pressControl('No, use it');
+    await pressControl('Use form');
     expect(screen.getByLabelText('Share Permit form')).toBeOnTheScreen();
     expect((await readStoredJob(job.id)).documents.cityForm?.needsReview).toBe(false);
   });

@@ -27,10 +27,10 @@ export function FormReviewGate({ job, sectionIds, children }: Props): ReactEleme
   return (
     <FormQuestion
       title="Check every page"
-      message="This form may be from an earlier job. Is another client’s name or signature on it?"
+      message="Remove this form if it has another client’s name or signature from an earlier job."
       pdfPath={pdfPath}
-      rejectLabel="Yes, remove it"
-      confirmLabel="No, use it"
+      rejectLabel="Remove form"
+      confirmLabel="Use form"
       onReject={() => removeFormWithUndo(job.id)}
       onConfirm={async () => confirmCityFormPages(job.id)}
     />
