@@ -1,6 +1,6 @@
 import { type Page, test } from '@playwright/test';
 
-import { openApp, tapButton } from '@/test/e2e/support/app';
+import { openApp, tapButton, tapControl } from '@/test/e2e/support/app';
 import { tapPlan } from '@/test/e2e/support/canvas';
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
 import { createLot, createPlan, createRun, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
@@ -9,7 +9,7 @@ import { captureScreen } from './captureScreen';
 import { leaveSheet, scrollSheetToEnd } from './sheets';
 
 const tapOption = (page: Page, name: string) =>
-  page.getByRole('radio', { name, exact: true }).last().tap();
+  tapControl(page.getByRole('radio', { name, exact: true }).last());
 
 test('vinyl, aluminum, old chain link and a neighbor’s fence on a corner lot', async ({ page }) => {
   const site = createSite({ lot: createLot(['front', 'street_side', 'side_rear', 'side_rear']) });

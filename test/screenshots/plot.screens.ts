@@ -2,7 +2,7 @@ import { type Page, test } from '@playwright/test';
 
 import type { Job } from '@/lib/model/job';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
-import { openApp, tapButton } from '@/test/e2e/support/app';
+import { openApp, tapButton, tapControl } from '@/test/e2e/support/app';
 import { beginTouch, getPagePoint, holdDrag, tapLabel, tapPlan } from '@/test/e2e/support/canvas';
 import { CITIES } from '@/test/fixtures/cities';
 import { changeJob, createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
@@ -155,7 +155,7 @@ test('a long fence beside the house', async ({ page }) => {
   await tapButton(page, /^Segments and gates/);
   await captureScreen(page, 'plot-segment-pages', '1 to 26 of 40');
   await tapButton(page, 'Add a gate to Segment A');
-  await page.getByRole('radio', { name: 'Outward' }).tap();
+  await tapControl(page.getByRole('radio', { name: 'Outward' }));
   await captureScreen(page, 'plot-gate-obstacle', 'would hit the house');
 });
 

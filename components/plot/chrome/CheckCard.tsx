@@ -24,7 +24,7 @@ export function CheckCard({ check, onDismiss }: Props): ReactElement {
           <Text variant="label" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
             {check.title}
           </Text>
-          <VerdictChip verdict={check.verdict} />
+          <VerdictChip verdict={check.verdict} maxFontScale={OVERLAY_FONT_SCALE} />
         </Row>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
           {message}
