@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,7 @@ import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import { findSwingObstacle } from '@/lib/plan/gateSwing';
 import { getEndName } from '@/lib/site/sideNames';
+import { createStylesHook } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
 
 const MARGIN_FT = 2;
@@ -19,6 +20,7 @@ type Props = { job: Job; gate: Gate; onChangeHinge: (hingeEdge: Gate['hingeEdge'
 
 /** The unsaved `gate` on its part of the plan. */
 export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
+  const styles = useStyles();
   const plan = {
     ...getPlan(job),
     gates: [...getPlan(job).gates.filter(({ id }) => id !== gate.id), gate],
@@ -71,7 +73,7 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   preview: { height: 124 },
   action: {
     position: 'absolute',
@@ -80,5 +82,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 0,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    backgroundColor: colors.surface,
   },
-});
+}));
