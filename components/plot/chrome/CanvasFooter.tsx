@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   line: { alignItems: 'flex-end', pointerEvents: 'box-none' },
   // Beside the scale bar, the text's height would depend on the scale, which is fitted to that height.
   expandedLine: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
-  expandedCredits: { alignSelf: 'stretch', justifyContent: 'space-between' },
+  expandedCredits: { alignSelf: 'flex-end', maxWidth: '100%' },
   group: {
     minHeight: FOOTER_HEIGHT,
     paddingHorizontal: SPACING.sm,
