@@ -1,8 +1,14 @@
 import { offsetPath } from '@/lib/geometry/offset';
 import { getPathLength, simplifyPath } from '@/lib/geometry/path';
-import type { CanvasPoint } from '@/lib/geometry/point';
+import {
+  type CanvasPoint,
+  getDistance,
+  getDotProduct,
+  subtractPoints,
+  translatePoint,
+} from '@/lib/geometry/point';
 import { listPathEdges } from '@/lib/geometry/polygon';
-import { getPointAtOffset, getSegmentLength } from '@/lib/geometry/segment';
+import { getClosestPoint, getPointAtOffset, getSegmentLength } from '@/lib/geometry/segment';
 import type { LotLine, LotLineRole, Site } from '@/lib/model/site';
 import { groupValues } from '@/lib/utils/groupValues';
 
@@ -12,7 +18,7 @@ import type { Shape } from '../shapes';
 import { buildSiteGeometry, isLandlockedFront, type LotLineGeometry } from '../siteGeometry';
 import type { Annotator } from './annotator';
 import { hasManyLotLines, rankLotLines } from './mainLotLines';
-import { createTextLabel, getTextRotation, listAnchors } from './placements';
+import { type Anchor, createTextLabel, getTextRotation, listAnchors } from './placements';
 import { TEXT, type TextStyle } from './text';
 import type { View } from './view';
 
@@ -79,13 +85,29 @@ function getCenterline(
   return [extendStart(path), ...path, extendStart([...path].reverse())];
 }
 
+/** On a bend, straight text `width` wide is centered between `point` and the chord that it spans. */
+function getNameCenter(
+  centerline: CanvasPoint[],
+  { point, normal }: Anchor,
+  width: number,
+): CanvasPoint {
+  const [startOffset, endOffset] = [-width / 2, width / 2].map((offset) => {
+    const end = translatePoint(point, { x: normal.y, y: -normal.x }, offset);
+    const [closest] = listPathEdges(centerline)
+      .map((edge) => getClosestPoint(edge, end))
+      .sort((a, b) => getDistance(a, end) - getDistance(b, end));
+    return getDotProduct(subtractPoints(closest, point), normal);
+  });
+  return translatePoint(point, normal, (startOffset + endOffset) / 4);
+}
+
 function labelStreet({ centerline, name, text }: Street, annotator: Annotator): boolean {
   const styles = [text, { ...text, fontSize: TEXT.note.fontSize, letterSpacing: 0 }];
   const placements = styles.flatMap((style) =>
-    listAnchors(centerline).map((anchor) => ({
-      label: createTextLabel([[name.toUpperCase(), style]], getTextRotation(anchor)),
-      center: anchor.point,
-    })),
+    listAnchors(centerline).map((anchor) => {
+      const label = createTextLabel([[name.toUpperCase(), style]], getTextRotation(anchor));
+      return { label, center: getNameCenter(centerline, anchor, label.width) };
+    }),
   );
   return annotator.placeLabel(placements);
 }

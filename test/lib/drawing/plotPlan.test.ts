@@ -7,6 +7,8 @@ import { VIEWPORT } from '@/lib/drawing/plotPlan/sheetLayout';
 import type { Drawing, TextShape } from '@/lib/drawing/shapes';
 import { doBoundsOverlap, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
+import { listPathEdges } from '@/lib/geometry/polygon';
+import { getDistanceToSegment } from '@/lib/geometry/segment';
 import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { listNewSegments } from '@/lib/plan/segments';
@@ -167,6 +169,35 @@ describe('with the front on the right of the plane', () => {
     const [unturnedSheet] = drawSheets(createBackYardPlan(), { x: 0, y: 1 }).sheets;
     expect(findText(sheet, 'N').x).toBeGreaterThan(findText(unturnedSheet, 'N').x + 10);
   });
+});
+
+test('the name of a cul-de-sac stays between its curbs', () => {
+  const getArcPoint = (radiusFt: number, angleRad: number) => ({
+    x: radiusFt * Math.sin(angleRad),
+    y: radiusFt * Math.cos(angleRad),
+  });
+  const arc = Array.from({ length: 17 }, (_, index) => getArcPoint(60, (index - 8) * 0.052));
+  const ring = [...arc, getArcPoint(210, 0.416), getArcPoint(210, -0.416)];
+  const lot = createLot();
+  const lotLines = lot.lotLines.map((lotLine, index) => ({
+    ...lotLine,
+    startIndex: [0, 16, 17, 18][index],
+    endIndex: [16, 17, 18, 0][index],
+    ...(index === 0 && { radiusFt: 60, streetName: 'Uncovered Rd' }),
+  }));
+  const site = createSite({ lot: { ...lot, ring, lotLines }, structures: [] });
+  const [sheet] = drawSheets(createPlan([], { site })).sheets;
+  const band = sheet.shapes
+    .filter((shape) => shape.kind === 'path')
+    .find(({ strokeWidth }) => strokeWidth === 28)!;
+  const centerline = [...band.d.matchAll(/([\d.]+)[ ,]([\d.]+)/g)].map(([, x, y]) => ({
+    x: Number(x),
+    y: Number(y),
+  }));
+  for (const corner of listBoundsCorners(getTextBox(findText(sheet, 'UNCOVERED RD')))) {
+    const distances = listPathEdges(centerline).map((edge) => getDistanceToSegment(edge, corner));
+    expect(Math.min(...distances)).toBeLessThan(10);
+  }
 });
 
 test('there is no north arrow when north is unknown', () => {
