@@ -106,13 +106,22 @@ function renderMeasurement(measurement: Measurement | undefined, suffix = ''): H
   return html`<p><b>${formatTapeLength(distanceFt, CORNER_STEP_IN)}</b> from ${name}${suffix}</p>`;
 }
 
+function renderPointMeasurements([first, second]: Measurement[], emptyText: string): Html[] {
+  if (!first) return [html`<p>${emptyText}</p>`, html`<p></p>`];
+  const isAtPoint = first.distanceFt * 12 < CORNER_STEP_IN / 2;
+  return [
+    isAtPoint ? html`<p><b>At ${first.name}</b></p>` : renderMeasurement(first),
+    renderMeasurement(second),
+  ];
+}
+
 function renderCorners({ lot }: Site, { corners, houseCorners }: CornerLayout): Html {
   const hasHouse = houseCorners.length > 0;
   const hasPoints = hasHouse || !lot;
   const renderRow = ({ number, fromPoints, fromLotLines, isOutsideLot }: FenceCorner): Html =>
     html`<div class="row layout-row">
       <b class="layout-narrow">${number}</b>
-      ${hasPoints && [renderMeasurement(fromPoints[0]), renderMeasurement(fromPoints[1])]}
+      ${hasPoints && renderPointMeasurements(fromPoints, lot || hasHouse ? '' : 'Wherever you choose')}
       ${lot && [renderMeasurement(fromLotLines[0], isOutsideLot ? ', outside the lot' : ''), renderMeasurement(fromLotLines[1])]}
     </div>`;
   const offsetText = lot?.source === 'county' ? ' They may be several feet off.' : '';
@@ -124,7 +133,6 @@ function renderCorners({ lot }: Site, { corners, houseCorners }: CornerLayout): 
     </div>
     ${corners.map(renderRow)}
     <p class="small muted" style="margin-top: 4pt">
-      ${!lot && !hasHouse && 'The plan has no house or lot, so choose where corner 1 goes.'}
       ${hasPoints && 'Stake each corner where its two tapes meet.'}
       ${lot && `Lot lines: ${describeLotSource(lot)}.${offsetText} Find the survey pins before you dig.`}
     </p>`;

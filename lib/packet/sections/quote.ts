@@ -171,7 +171,11 @@ function renderRows(rowsByOption: QuoteRow[][]): Html[] {
 function renderTable(quote: Quote): Html {
   const { options, terms } = quote;
   const totals = options.map((option) => calculateTotals(quote, option));
-  const totalTexts = totals.map(({ totalCents }) => formatCents(totalCents ?? 0));
+  // The total can be on a later page than the headings.
+  const totalTexts = totals.map(
+    ({ totalCents }, index) =>
+      html`${formatCents(totalCents ?? 0)}${options.length > 1 && html`<span class="quote-note muted">${getOptionName(index)}</span>`}`,
+  );
   const depositTexts = totals.map(({ depositCents }) => formatCents(depositCents ?? 0));
   const headings = options.map((_, index) =>
     options.length > 1 ? getOptionName(index) : 'Amount',

@@ -43,6 +43,11 @@ test.each([
   expect(markup.includes('Neighbor letter')).toBe(expected);
 });
 
+test('the layout sheet puts a corner on the house at that corner, not at a distance', async () => {
+  const { markup } = await buildMarkup(createCoveredJob(), { kind: 'layout' });
+  expect(markup).toContain('At H1');
+});
+
 describe('one neighbor’s letter', () => {
   const request = { kind: 'neighbor', recipientId: 'lot:104 Sample St' } as const;
 
