@@ -1,11 +1,13 @@
+import type { Phrase } from '@/lib/pdf/contentStream';
 import { ALWAYS_CHECKED_KEY } from '@/lib/permit/values';
+import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
 import type { LabeledBlank } from './labels';
 import type { Section } from './sections';
 import { createMatcher, normalizeLabel, readTerms } from './terms';
-import { findMatchingKey, getLabelStem, mentionsOtherWork } from './vocabulary';
+import { findMatchingKey, getLabelStem, mentionsOtherWork, removeAsides } from './vocabulary';
 
 /**
  * A row of boxes. Without `question`, its answers need a form or section about a fence. `context`
@@ -15,12 +17,12 @@ type Choice = { key: string; question?: RegExp; context?: RegExp; answers: Recor
 
 const YES_OR_NO = { yes: /^y(es)?$/, no: /^no?$/ };
 const ROLES = {
-  owner: /^owner( self)?$/,
-  tenant: /^(tenant|renter)$/,
+  owner: /^(own|owner( self)?)$/,
+  tenant: /^(tenant|renter|rent|lease or rent)$/,
   contractor: /^(contractor|builder)$/,
 };
 const MATERIALS = {
-  wood: /^wood(en)?( fence)?$/,
+  wood: /^((cedar|treated) (or )?)?wood(en)?( fence)?$/,
   vinyl: /^(vinyl|pvc|vinyl (or )?(pvc|plastic)|pvc (or )?vinyl)( fence)?$/,
   aluminum: /^((ornamental |decorative )?aluminum|ornamental( metal)?)( fence)?$/,
   chain_link: /^(chain ?link|cyclone)( fence)?$/,
@@ -30,24 +32,30 @@ const CHOICES: Choice[] = [
   {
     key: 'corner_lot',
     question:
-      /^(is )?(this |it )?(property |lot |parcel |site )?(located )?(on )?corner (lot|property)$/,
+      /^(is ((?!not|adjoining|neighbor)\w+ ){0,4})?corner( lot| property)?$|^does .* corner lot$/,
     answers: YES_OR_NO,
   },
   {
     key: 'corner_lot',
-    question: /^(lot type|type lot)$/,
+    question: /^(lot|lot type|type lot)$/,
     answers: { yes: /^corner( lot)?$/, no: /^interior( lot)?$/ },
   },
   {
     key: 'removing_fence',
     question:
-      /^(will|is|are) (you )?(be )?(an |any )?(removing (an )?(existing|old) fence|(existing|old) fence (be|being|to be) removed)$/,
+      /^(will|is|are) (you )?(be )?(any )?(removing (existing|old) fence|(existing|old) fence (be|being|to be) (removed|taken down))$/,
+    answers: YES_OR_NO,
+  },
+  {
+    key: 'next_to_water',
+    question:
+      /^(is (this|property|lot) )?(water|lake) ?front( lot| property)?$|^does (property|lot) (abut|border|adjoin) (lake|canal|river|water)\b/,
     answers: YES_OR_NO,
   },
   {
     key: 'applicant_role',
     question:
-      /^(applicant( is| type)?|type applicant|who is applying|i am|relationship to (project|property)|role undersigned)( (select )?one)?$/,
+      /^(applicant( is| type)?|type applicant|who is applying|i am|(relationship to|interest in) (project|property)|do you own or rent|role undersigned)( (select )?one)?$/,
     answers: ROLES,
   },
   {
@@ -59,8 +67,8 @@ const CHOICES: Choice[] = [
   {
     key: 'work_type',
     answers: {
-      new: /^(install )?new( fence)?( installation| construction)?$/,
-      replacement: /^(fence )?replac(e|ement|ing)( (an )?existing)?( fence)?$/,
+      new: /^(install |erect )?new( fence)?( installation| construction)?$/,
+      replacement: /^(fence )?replac(e|ement|ing)( existing)?( fence)?$/,
     },
   },
   { key: 'material', answers: MATERIALS },
@@ -70,9 +78,9 @@ const CHOICES: Choice[] = [
     context: /^(?!.*\b(set ?backs?|distances?|heights?|length|feet|ft)\b).*(locat|yard|where)/,
     answers: {
       front: /^front( yard| house| home)?$/,
-      side: /^sides?( yards?| house| home)?$/,
+      side: /^(interior )?sides?( yards?| house| home)?$/,
       rear: /^(rear|back|rear or back|back or rear)( ?yard| house| home)?$/,
-      all: /^all( yards)?$/,
+      all: /^(all( yards)?|entire perimeter)$/,
     },
   },
 ];
@@ -83,16 +91,34 @@ const HEIGHT_PATTERN = /(?:^|height:? )([3-8])[ -]?(?:ft\.?|feet|foot|['’])(?:
 const OTHER_SUBJECT_PATTERN = /\b(existing|current|old|neighbor|adjoining|gates?|posts?|pool)\b/;
 const MAX_QUESTION_GAP = 45;
 
-/** The text before the boxes of the row, or else the line above them. */
-function findQuestion({ bounds }: LabeledBlank, { headings }: AnalyzedPage): string {
-  const candidates = headings.filter(
+/** A label before its box may hold the question too, as in "Corner lot? Yes". */
+function splitLabel({ label, field }: LabeledBlank): { question?: string; answer: string } {
+  const text = removeAsides(label?.text ?? field?.name ?? '');
+  const [, question, answer = text] = /^(.+[?:]) (yes|no|own)$/i.exec(text) ?? [];
+  return { question, answer };
+}
+
+/** The nearest question in the labels of the row's boxes or before them, or else the line above. */
+function findQuestion(
+  { bounds }: LabeledBlank,
+  boxes: LabeledBlank[],
+  { phrases, headings }: AnalyzedPage,
+): string {
+  const isQuestion = (phrase: Phrase): boolean =>
+    headings.includes(phrase) ||
+    (/[?:]$/.test(phrase.text) && !boxes.some(({ label }) => label === phrase));
+  const rowQuestions = [
+    ...boxes.map((box) => ({ text: splitLabel(box).question, bounds: box.bounds })),
+    ...phrases.filter((phrase) => isSameRow(phrase.bounds, bounds) && isQuestion(phrase)),
+  ].filter((other) => other.text && other.bounds.minX <= bounds.minX);
+  const above = headings.filter(
     (heading) =>
       heading.bounds.minX < bounds.maxX &&
-      (isSameRow(heading.bounds, bounds) ||
-        (heading.bounds.maxY < bounds.maxY &&
-          bounds.minY - heading.bounds.maxY < MAX_QUESTION_GAP)),
+      heading.bounds.maxY < bounds.maxY &&
+      bounds.minY - heading.bounds.maxY < MAX_QUESTION_GAP,
   );
-  return normalizeLabel(candidates.at(-1)?.text ?? '');
+  const question = findMinimum(rowQuestions, (other) => -other.bounds.minX) ?? above.at(-1);
+  return normalizeLabel(question?.text ?? '');
 }
 
 /** The key of the value that checks the box `blank`, if its label and question are understood. */
@@ -102,15 +128,18 @@ export function readChoice(
   page: AnalyzedPage,
   isAboutFence: boolean,
 ): string | undefined {
-  const text = blank.label?.text ?? blank.field?.name ?? '';
+  const text = splitLabel(blank).answer;
   const answerWords = normalizeLabel(text);
   const { terms, unknownCount } = readTerms(getLabelStem(text).replace(/permit/i, ''));
   if (unknownCount === 0 && isFenceBox(terms)) return ALWAYS_CHECKED_KEY;
   if (/^owner (or )?builder\b/.test(answerWords)) return 'builder_owner';
-  const question = findQuestion(blank, page);
-  const rowLabels = page.blanks
-    .filter(({ bounds }) => isSameRow(bounds, blank.bounds))
-    .map(({ label }) => label?.text ?? '');
+  const row = page.blanks.filter(({ bounds }) => isSameRow(bounds, blank.bounds));
+  const question = findQuestion(
+    blank,
+    row.filter(({ isCheckbox }) => isCheckbox),
+    page,
+  );
+  const rowLabels = row.map(({ label }) => label?.text ?? '');
   const context = `${question} ${normalizeLabel(rowLabels.join(' '))}`;
   const isNewFence =
     (isAboutFence || (/\bfence\b/.test(question) && section?.topic !== 'otherFence')) &&

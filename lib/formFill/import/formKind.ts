@@ -15,9 +15,11 @@ const ZONING_TITLE = /^(?!.*building).*zoning (permit|certificate|compliance|app
 const ASSOCIATION_TITLE =
   /association|home ?owner|\bhoa\b|architectural|(property|exterior) (modification|change)/i;
 
+/** A title in a table cell is taken for that cell's caption, so captions count too. */
 function hasTitleWord(pages: AnalyzedPage[], pattern: RegExp): boolean {
-  return pages.some(({ headings }) =>
-    headings
+  return pages.some(({ headings, blanks }) =>
+    [...headings, ...blanks.flatMap(({ caption }) => caption ?? [])]
+      .sort((a, b) => a.bounds.minY - b.bounds.minY)
       .slice(0, TITLE_PHRASE_COUNT)
       .some(({ text }) => text.length < 80 && pattern.test(text)),
   );

@@ -63,6 +63,8 @@ function listExpectedBlanks(pages: FormPage[]): Form['expectedBlanks'] {
     .flatMap(({ blanks }, pageIndex) =>
       blanks
         .filter(({ label, isCheckbox, isReserved }) => label && !isCheckbox && !isReserved)
+        // "Other ____" is the exception among the options.
+        .filter(({ label }) => !/^other\b/i.test(label))
         .map(({ bounds, label }) => ({ pageIndex, bounds, label })),
     )
     .slice(0, MAX_EXPECTED_BLANK_COUNT);

@@ -1,4 +1,4 @@
-import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import { type Bounds, doBoundsOverlap, expandBounds, getBoundsCenter } from '@/lib/geometry/bounds';
 import type { PrintedUnit } from '@/lib/model/form';
 import type { Annotation } from '@/lib/pdf/annotations';
 import { findMinimum } from '@/lib/utils/findMinimum';
@@ -82,13 +82,25 @@ function findBeside(
   return nearest && 'text' in nearest && getGap(nearest) <= maxGap ? nearest : undefined;
 }
 
-/** Labels follow the boxes of a row, unless its last box has nothing after it. */
+/** Labels follow the boxes of a row, unless "Yes" precedes its first box or nothing follows its last. */
+function getBoxLabelSide(
+  row: LabeledBlank[],
+  neighbors: (LabeledBlank | Phrase)[],
+): 'left' | 'right' {
+  const boxes = row.filter(({ isCheckbox }) => isCheckbox);
+  if (boxes.length === 0) return 'right';
+  const first = findBeside(boxes[0].bounds, 'left', MAX_CHECKBOX_LABEL_GAP, neighbors);
+  const last = findBeside(
+    boxes[boxes.length - 1].bounds,
+    'right',
+    MAX_CHECKBOX_LABEL_GAP,
+    neighbors,
+  );
+  return last && !/\byes$/i.test(first?.text ?? '') ? 'right' : 'left';
+}
+
 function labelRow(row: LabeledBlank[], neighbors: (LabeledBlank | Phrase)[]): LabeledBlank[] {
-  const lastBox = row.filter(({ isCheckbox }) => isCheckbox).at(-1);
-  const boxSide =
-    lastBox && findBeside(lastBox.bounds, 'right', MAX_CHECKBOX_LABEL_GAP, neighbors)
-      ? 'right'
-      : 'left';
+  const boxSide = getBoxLabelSide(row, neighbors);
   const labeled = row.map((blank): LabeledBlank => {
     if (blank.isCheckbox)
       return {
@@ -104,7 +116,7 @@ function labelRow(row: LabeledBlank[], neighbors: (LabeledBlank | Phrase)[]): La
       findBeside(raisedLine, 'left', MAX_UNIT_GAP, neighbors);
     // An X only marks where to sign, and a dollar sign is a unit.
     const isCaptionLine = left && blank.caption && hasCenterIn(left.bounds, blank.caption.bounds);
-    const label = left && !/^[X$]$/.test(left.text) && !isCaptionLine ? left : blank.caption;
+    const label = left && !/^[Xx$]$/.test(left.text) && !isCaptionLine ? left : blank.caption;
     const suffix = findBeside(line, 'right', MAX_UNIT_GAP, neighbors);
     const [printedUnit] =
       UNIT_PATTERNS.find(
@@ -292,6 +304,19 @@ function listUnruledBlanks(
     });
 }
 
+/** A cell that says only "Owner", next to a blank for "Name", is the heading of that block. */
+function isHeadingCell(blank: LabeledBlank, blanks: LabeledBlank[]): boolean {
+  const { bounds, caption, field } = blank;
+  const meaning = caption && !field ? parseLabel(caption.text) : null;
+  if (!meaning?.party || meaning.attribute) return false;
+  const surroundings = expandBounds(bounds, MAX_INDENT);
+  return blanks.some(({ label }) => {
+    const other =
+      label && doBoundsOverlap(label.bounds, surroundings) ? parseLabel(label.text) : null;
+    return !other?.party && /name|company/.test(other?.attribute ?? '');
+  });
+}
+
 /** A label that wraps is made of several of `phrases`. */
 function removeLines(phrases: Set<Phrase>, label: Phrase): void {
   if (phrases.delete(label)) return;
@@ -305,7 +330,8 @@ export function labelBlanks(
   phrases: Phrase[],
 ): { blanks: LabeledBlank[]; headings: Phrase[] } {
   const neighbors = [...phrases, ...blanks];
-  const sideLabeledBlanks = groupIntoRows(blanks).flatMap((row) => labelRow(row, neighbors));
+  const candidates = groupIntoRows(blanks).flatMap((row) => labelRow(row, neighbors));
+  const sideLabeledBlanks = candidates.filter((blank) => !isHeadingCell(blank, candidates));
   const freePhrases = new Set(phrases);
   const sideLabels = new Set(
     sideLabeledBlanks.map(({ label, bounds }) => label && isSameRow(label.bounds, bounds) && label),

@@ -32,6 +32,9 @@ type Rules = { horizontal: Bounds[]; vertical: Bounds[] };
 /** Unicode ballot boxes, squares and circles, and the Wingdings and Webdings boxes in the private use area. */
 const CHECKBOX_GLYPH =
   /[\u2610\u25a1\u25a2\u25cb\u25fb\u274d-\u2752\uf02a\uf063\uf06d-\uf072\uf099\uf0a3\uf0a8]/;
+/** A short line before one of these takes a check mark. */
+const OPTION_PATTERN =
+  /^((yes|no|(erect )?new|replace(ment)?|repair|owner|contractor|wood|vinyl|chain link|aluminum)$|[3-8](['’]| ft))/i;
 const MAX_BRACKET_GAP = 14;
 const MAX_LINE_THICKNESS = 2.5;
 /** A shorter typed line takes a check mark. */
@@ -99,6 +102,13 @@ function joinBrackets(glyphs: Phrase[]): Phrase[] {
   return result;
 }
 
+/** Replaces each run of dots, as in "Name ........", with underscores. */
+function replaceDotLeaders(glyphs: Glyph[]): Glyph[] {
+  const marks = glyphs.map(({ text }) => (text === '.' || text === '…' ? '.' : ' ')).join('');
+  const leaders = marks.replace(/\.{6,}/g, (run) => '_'.repeat(run.length));
+  return glyphs.map((glyph, index) => (leaders[index] === '_' ? { ...glyph, text: '_' } : glyph));
+}
+
 function getSpaceAbove({ minX, minY, maxX }: Bounds): Bounds {
   return { minX, minY: minY - BLANK_HEIGHT, maxX, maxY: minY };
 }
@@ -122,17 +132,15 @@ function splitLine(line: Bounds, obstacles: Bounds[], minWidth: number): Bounds[
   return parts;
 }
 
-/** A line takes a check mark if it is too short for text, or short with its label only after it. */
+/** A line takes a check mark if it is too short for text, or short and beside an option. */
 function isCheckLine(bounds: Bounds, phrases: Phrase[]): boolean {
   const width = getWidth(bounds);
   if (width < MIN_BLANK_WIDTH || width > MAX_CHECK_LINE_WIDTH) return width < MIN_BLANK_WIDTH;
   const row = phrases.filter((phrase) => isSameRow(phrase.bounds, bounds));
-  return (
-    row.some(
-      (phrase) =>
-        Math.abs(phrase.bounds.minX - bounds.maxX) < MAX_WORD_GAP && /^[A-Z]/.test(phrase.text),
-    ) && !row.some((phrase) => Math.abs(bounds.minX - phrase.bounds.maxX) < MAX_WORD_GAP)
-  );
+  const before = row.find((phrase) => Math.abs(bounds.minX - phrase.bounds.maxX) < MAX_WORD_GAP);
+  const after = row.find((phrase) => Math.abs(phrase.bounds.minX - bounds.maxX) < MAX_WORD_GAP);
+  if (!before) return /^[A-Z]/.test(after?.text ?? '') || OPTION_PATTERN.test(after?.text ?? '');
+  return /(^|\? )(yes|no)$/i.test(before.text) || OPTION_PATTERN.test(after?.text ?? '');
 }
 
 /** The x of each vertical rule that passes through `y` within the width of `line`, ascending. */
@@ -169,7 +177,7 @@ export function joinPhrases(phrases: Phrase[]): Phrase {
 function listRoomsInCell(cell: Bounds, captions: Phrase[]): PrintedBlank[] {
   const bounds = expandBounds(cell, -1);
   const rows = groupIntoRows(captions);
-  const [caption] = captions;
+  const caption = rows.length === captions.length ? joinPhrases(captions) : captions[0];
   if (rows.length > 2 || caption.text.length > MAX_CAPTION_LENGTH) return [];
   const lastRow = rows[rows.length - 1];
   const below = { ...bounds, minY: lastRow[0].bounds.maxY + 2 };
@@ -257,7 +265,7 @@ function listCheckboxes(glyphs: Phrase[], squares: Bounds[]): PrintedBlank[] {
 
 /** Groups the marks of a page into phrases, and into the lines, cells and boxes left for answers. */
 export function readPrintedLayout({ glyphs: rawGlyphs, lines, squares }: PageMarks): PrintedLayout {
-  const glyphs = joinBrackets(rawGlyphs);
+  const glyphs = replaceDotLeaders(joinBrackets(rawGlyphs));
   const phrases = joinNeighbors(
     glyphs.filter(({ text }) => text !== '_' && !CHECKBOX_GLYPH.test(text)),
     (bounds) => getHeight(bounds) * 1.2,

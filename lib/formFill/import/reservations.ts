@@ -11,6 +11,7 @@ import {
   mentionsThirdParty,
   parseLabel,
   type Party,
+  removeAsides,
 } from './vocabulary';
 
 const MAX_SIGNATURE_GAP = 45;
@@ -32,11 +33,13 @@ function isUnmarkedSignature(
 }
 
 function findReservation(reading: Reading, readings: Reading[]): Reservation | undefined {
-  const { blank, section, valueKey } = reading;
+  const { blank, section, party, valueKey } = reading;
   // The instructions after a description or the Fence box may mention anyone.
   const hasInstructions = valueKey === 'work_description' || valueKey === ALWAYS_CHECKED_KEY;
   const evidence = hasInstructions ? [] : listEvidence(blank);
-  const label = normalizeLabel(evidence[0] ?? '');
+  // An aside on a party, as in "Owner (fee simple titleholder)", names nobody else.
+  const [text = ''] = evidence;
+  const label = normalizeLabel(party && party !== 'other' ? removeAsides(text) : text);
   if (section?.topic === 'office' || mentionsOffice(label)) return 'office';
   const isOwnValue = valueKey?.startsWith('work_') || /applicant|contractor/i.test(evidence.join());
   if (section?.topic === 'neighbor' && !isOwnValue) return 'thirdParty';

@@ -13,6 +13,7 @@ import {
   mentionsOtherWork,
   findMentionedParty,
   parseLabel,
+  removeAsides,
   type Party,
 } from './vocabulary';
 
@@ -37,6 +38,8 @@ const MAX_PARTY_TITLE_WORD_COUNT = 4;
 const MAX_HEADING_LENGTH = 75;
 /** The reach of a sentence, and of an office's corner in the upper half of a page. */
 const SHORT_RANGE = 80;
+/** A heading in a column that ends here applies to the rows beside it. */
+const MAX_MARGIN_COLUMN_X = 150;
 const INDENT_TOLERANCE = 40;
 
 /** A short line that is not part of a sentence. */
@@ -48,10 +51,11 @@ function readTopic(heading: Phrase): Topic | undefined {
   const words = normalizeLabel(heading.text.replace(/\((if|to be) .*\)$|^(section|part) \w+/i, ''));
   const restriction = findMatchingKey(RESTRICTING_PATTERNS, words);
   if (restriction || !isTitle(heading)) return restriction;
+  const stem = normalizeLabel(removeAsides(heading.text));
   const party =
-    ((words.split(' ').length <= MAX_PARTY_TITLE_WORD_COUNT || /information/i.test(heading.text)) &&
+    ((stem.split(' ').length <= MAX_PARTY_TITLE_WORD_COUNT || /information/i.test(heading.text)) &&
     !/associ|^owner (or )?builder/.test(words)
-      ? findMentionedParty(words)
+      ? findMentionedParty(stem)
       : undefined) ?? parseLabel(words.replace(/ (details?|data|identification)$/, ''))?.party;
   if (party) return party;
   if (mentionsFence(words)) return 'fence';
@@ -89,7 +93,7 @@ function getSectionBounds(
   return {
     minX: left?.minX ?? (isInRightColumn ? heading.bounds.minX - INDENT_TOLERANCE : 0),
     minY: heading.bounds.minY,
-    maxX: right?.minX ?? width,
+    maxX: right && right.minX > MAX_MARGIN_COLUMN_X ? right.minX : width,
     maxY: isCorner || isSentence ? y + SHORT_RANGE : bottom,
   };
 }
@@ -135,7 +139,7 @@ export function findWorkTopic(
 ): Topic | undefined {
   const { minX } = label?.bounds ?? bounds;
   const box = blanks
-    .filter((other) => other.isCheckbox && other.bounds.maxX < minX)
+    .filter((other) => other.isCheckbox && other.bounds !== bounds && other.bounds.maxX < minX)
     .filter(
       (other) =>
         isSameRow(other.bounds, bounds) ||

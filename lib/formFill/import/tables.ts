@@ -48,6 +48,7 @@ export function labelTableCells<Cell extends PrintedBlank & { label?: Phrase }>(
     const headerBounds = { ...top, minY: top.minY - HEADER_HEIGHT, maxY: top.minY };
     const header = phrases.filter(({ bounds }) => hasCenterIn(bounds, headerBounds));
     if (header.length === 0) return blank;
-    return { ...blank, label: { ...rowLabel, text: joinPhrases([rowLabel, ...header]).text } };
+    const { text } = joinPhrases([rowLabel, ...header]);
+    return { ...blank, label: { ...rowLabel, text }, isCheckbox: /\? (yes|no)$/i.test(text) };
   });
 }

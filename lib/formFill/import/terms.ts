@@ -3,7 +3,7 @@
 const WORDS_BY_TERM = {
   owner: 'owner resident',
   applicant: 'applicant requestor requester petitioner permittee',
-  contractor: 'contractor contracting installer builder vendor gc',
+  contractor: 'contractor contracting installer builder erector vendor gc',
   tenant: 'tenant renter',
   site: 'site premises situs',
   property: 'property subject physical',
@@ -40,9 +40,9 @@ const WORDS_BY_TERM = {
   expiry: 'expire exp expiration expiry',
   compensation: 'compensation',
   carrier: 'carrier insurer insurance ins policy',
-  parcel: 'parcel folio sidwell ap apn pin pid pidn pcn',
+  parcel: 'parcel folio sidwell ap apn pin pid pidn pcn ppn',
   tax: 'tax assessor',
-  id: 'id identification index key map account',
+  id: 'id identification index key map account item',
   description: 'description describe desc scope nature summary detail explain explanation',
   cost: 'cost value price',
   valuation: 'valuation',
@@ -108,7 +108,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
   [/(?<=owner)s? (in fee|record|property$)/, ''],
   [/(?<=applicant) (or )?(contractor|builder)|(contractor|builder) (or )?(?=applicant)/, ''],
   [/\bapplicant (or )?(?=owner)|(?<=owner)s? (or )?applicant/, ''],
-  [new RegExp(`(?<=owner|applicant|contractor)s?( or ${ALTERNATIVE})+`), ''],
+  [new RegExp(`(?<=owner|applicant|contractor|tenant)s?( or ${ALTERNATIVE})+`), ''],
   [new RegExp(`^(${ALTERNATIVE} or )+(?=owner|applicant|contractor)`), ''],
   [/fenc(e|ing) (company|co|contractor)\b/, 'contractor'],
   [
@@ -116,7 +116,7 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
     'contractor',
   ],
   [
-    /(who (will be|will|is)|(person or )?company|contractor) (do|perform|complet|install)(e|ing)? (\w+ )?(work|fence)/,
+    /(who (will be|will|is)|(person or )?company|contractor) (do|perform|complet|install|build)(e|ing)? (\w+ )?(work|fence)/,
     'contractor',
   ],
   [
@@ -124,12 +124,16 @@ const REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
     'applicant',
   ],
   [/work(er|men|man)s? comp(ensation)?/, 'compensation'],
+  [/how many/, 'no'],
+  [/how (tall|high|long)( will (it|fence) be)?/, '$1'],
+  [/^(what will fence be )?(made|constructed)$/, 'material'],
+  [/ for this permit| all sides| where you can be reached|home improvement (?=contractor)/, ''],
   [/\b(total|no) (feet|foot|ft)\b|^l f$/, 'length'],
   [/\bfirst (and |or )?(middle )?last|\blast first( middle| mi)?/, ''],
   [/locations? on (lot|property)/, 'placement'],
   [/(distance )?between(?= post)/, 'spacing'],
   [/above (grade|ground)/, ''],
-  [/how many/, 'no'],
+
   [/type construction|construction type/, 'class'],
 ];
 
@@ -147,6 +151,7 @@ function splitWords(text: string): Set<string> {
 export function normalizeLabel(label: string): string {
   const words = label
     .replace(/^\s*([A-Za-z]|[IVX]+)[.)]\s|^(ft|feet|in)\.?,?\s(?=[A-Z])/, '')
+    .replace(/\b([A-Z])\.([A-Z])\.([A-Z])\b/, '$1$2$3')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/#|(?<!alumi)num(ber)?s?(?![a-z])/g, ' no ')

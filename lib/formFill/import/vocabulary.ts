@@ -46,7 +46,7 @@ const FENCE_RULES: Rule[] = [
   ['fence_location', 'location|placement description? structure?'],
   ['gate_count', 'number gate total?'],
   ['gates', 'gate number? size? width?'],
-  ['post_size', 'post size'],
+  ['post_size', 'post size type?'],
   ['post_depth', 'post depth'],
   ['post_spacing', 'post spacing'],
 ];
@@ -102,17 +102,18 @@ const findBusinessAttribute = compileRules([
   ['company', 'company name? legal?'],
   ['contact', 'contact name?'],
   ['phone', 'phone company|office|work number?'],
+  ['phone', 'office number'],
 ]);
 
 /** An aside changes the meaning only if it is short and qualifies the answer, as "(inches)" does. */
 const ASIDE_PATTERN =
-  /\((?!\W*(in|inches|w|work|office|evening|night|fax|existing|current)\W*\))[^)]*\)?/gi;
+  /\((?!\W*(in|inches|w|work|office|evening|night|fax|existing|current)\W*\))[^)]*\)?|\binclud(e|ing)\b.*/gi;
 /** What an answer should cover, or how to give it. */
 const INSTRUCTION_PATTERN =
-  /([:;?.,]\s|\s[-–—]+\s|\()(?=.*\w\W+\w)|\b(includ(e|ing)|such as|for which|and (attach|show|include|provide|drawing))\b/i;
+  /([:;?.,]\s|\s[-–—]+\s|\()(?=.*\w\W+\w)|\b(such as|for which|and (attach|show|include|provide|drawing))\b/i;
 
-/** A letterhead's "Phone: 555-0100" is already answered. */
-const CONTACT_DETAIL_PATTERN = /:[^a-z]*\d{3}\W\d{4}|:\s*\S+@/i;
+/** A letterhead's "Phone: 555-0100" is already answered, and "feet in height and" follows its blank. */
+const NOT_A_LABEL_PATTERN = /:[^a-z]*\d{3}\W\d{4}|:\s*\S+@|^(feet|inches) .* and$/i;
 
 const THIRD_PARTY_PATTERN =
   /\b(architect\b|engineer|designer|design professional|surveyor|lender|mortgage|bond|agent|notary|attorney|realtor|broker|sub ?contractor|electric|plumb|mechanical|hvac|neighbo(u?rs?|ring)\b|adjoining|adjacent|abutting|previous|former|(?<!owner )lessee|emergency|witness|manager|superintendent|inspector|titleholder)/;
@@ -130,9 +131,15 @@ export function findMatchingKey<Key extends string>(
   return (Object.keys(patterns) as Key[]).find((key) => patterns[key].test(words));
 }
 
+export function removeAsides(label: string): string {
+  return label.replace(ASIDE_PATTERN, ' ').trim();
+}
+
 /** `label` without its instructions: "Fence - attach a survey" gives "Fence". */
 export function getLabelStem(label: string): string {
-  return label.replace(/^\W*\w{1,3}[.)]\s/, '').split(INSTRUCTION_PATTERN, 1)[0];
+  return removeAsides(label)
+    .replace(/^\W*\w{1,3}[.)]\s/, '')
+    .split(INSTRUCTION_PATTERN, 1)[0];
 }
 
 function parseValue(terms: Term[]): Meaning | null {
@@ -188,6 +195,8 @@ function parseStem(label: string): Meaning | null {
     (first?.valueKey && first.valueKey !== 'today')
   )
     return first;
+  const last = later.at(-1);
+  if (last?.valueKey && last.valueKey !== 'today') return last;
   return later.find((meaning) => meaning?.valueKey === 'work_description') ?? null;
 }
 
@@ -201,8 +210,8 @@ function parseFirstAlternative(label: string): Meaning | null {
 
 /** Null unless `label` is understood beyond doubt, so "Owner’s agent" is not the owner. */
 export function parseLabel(label: string): Meaning | null {
-  if (CONTACT_DETAIL_PATTERN.test(label)) return null;
-  const text = label.replace(ASIDE_PATTERN, ' ');
+  if (NOT_A_LABEL_PATTERN.test(label)) return null;
+  const text = removeAsides(label);
   return parseWords(label) ?? parseWords(text) ?? parseStem(text) ?? parseFirstAlternative(text);
 }
 

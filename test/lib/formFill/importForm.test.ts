@@ -125,6 +125,14 @@ test('signatures and the office’s blanks are not expected of the editor', asyn
   });
 });
 
+test('a line for another option is not expected of the editor', async () => {
+  const form = await importLines(
+    { label: `Other ${'_'.repeat(20)}` },
+    { label: `Remarks ${'_'.repeat(20)}` },
+  );
+  expect(form.expectedBlanks.map(({ label }) => label)).toEqual(['Remarks']);
+});
+
 test('a drawn line is a blank only where no text stands on it', async () => {
   const document = await createFormDocument([{ label: 'Zone', x: 50, y: 100 }]);
   document.getPage(0).drawLine({ start: { x: 50, y: 690 }, end: { x: 300, y: 690 } });

@@ -1,254 +1,18 @@
 import { rgb } from '@cantoo/pdf-lib';
 
-import { createFormDocument, type FormLine, importDocument } from '@/test/fixtures/permitForms';
+import { createFormDocument, type FormLine, listSuggestedKeys } from '@/test/fixtures/permitForms';
 
-const listKeys = ({ pages }) =>
-  pages.flatMap(({ blanks }) => blanks.map((blank) => blank.suggestedValueKey));
-
-/** The value key of each blank in reading order; null for one left empty. */
-async function recognizeFields(...pages: FormLine[][]) {
-  return listKeys(await importDocument(await createFormDocument(...pages)));
-}
-
-/** Each "_" in `lines` is a printed blank. */
-function recognizePrinted(...lines: (string | FormLine)[]) {
-  return recognizeFields(
-    lines.map((line) =>
-      typeof line === 'string' ? { label: line.replaceAll('_', '_'.repeat(30)) } : line,
-    ),
+/** Each "_" in a string of `lines` is a printed blank. */
+async function recognizePrinted(...lines: (string | FormLine)[]) {
+  const formLines = lines.map((line) =>
+    typeof line === 'string' ? { label: line.replaceAll('_', '_'.repeat(30)) } : line,
   );
-}
-
-function numberFields(lines: (string | FormLine)[]): FormLine[] {
-  return lines.map((line, index) => ({
-    name: `Text${index}`,
-    ...(typeof line === 'string' ? { label: line } : line),
-  }));
+  return listSuggestedKeys(await createFormDocument(formLines));
 }
 
 function drawCell(document, rectangle) {
   document.getPage(0).drawRectangle({ ...rectangle, borderWidth: 1, borderColor: rgb(0, 0, 0) });
 }
-
-const createHeading = (label: string) => ({ label, name: undefined });
-
-describe('by field name', () => {
-  test.each([
-    ['Owner Name', 'owner_name'],
-    ['NAME OF PROPERTY OWNER', 'owner_name'],
-    ['topmostSubform[0].Page1[0].txtOwnerPhoneNumber[0]', 'owner_phone'],
-    ['Owner eMail', 'owner_email'],
-    ['Zip:\nProperty Owner’s Information', 'owner_zip'],
-    ['contractor_license_#', 'contractor_license'],
-    ['3 Applicants Mailing Address', 'applicant_address'],
-    ['Job Site', 'site_address'],
-    ['Building Site Address', 'site_address'],
-    ['Describe the proposed work', 'work_description'],
-    ['Parcel ID', 'parcel_number'],
-    ['Fence Ht', 'fence_height'],
-    ['Owner/Applicant', 'owner_name'],
-    ['Owner (if different from applicant)', 'owner_name'],
-    ['Owner’s cell', 'owner_phone'],
-    ['Contractor/Company Name', 'contractor_name'],
-    ['Owner address (street, city, state, ZIP)', 'owner_address'],
-    ['Address where fence will be installed', 'site_address'],
-    ['Property address (if different from mailing address)', 'site_address'],
-    ['Permanent Parcel No', 'parcel_number'],
-    ['Property Tax ID #', 'parcel_number'],
-    ['Briefly describe the work to be performed', 'work_description'],
-    ['Approximate cost of fence', 'work_value'],
-    ['Contract price', 'work_value'],
-    ['Total lineal footage of fence', 'fence_length'],
-    ['Type of fence to be installed', 'fence_material'],
-    ['Fence type/material', 'fence_material'],
-    ['Estimated cost of construction', 'work_value'],
-    ['Name of Homeowner(s) (please type or print)', 'owner_name'],
-    ['Owner or Authorized Agent', 'owner_name'],
-    ['Owner Email (REQ)', 'owner_email'],
-    ['Owner Phone/Fax', 'owner_phone'],
-    ['Owner phone and email', 'owner_phone_email'],
-    ['Contractor’s Name, Address and Phone Number', 'contractor_name_address_phone'],
-    ['Who will do the actual work?', 'contractor_name'],
-    ['Auditor’s Parcel Number', 'parcel_number'],
-    ['Property address or lot no', 'site_address'],
-    ['Describe the project, including its effect on neighbors', 'work_description'],
-  ])('%j gets %s', async (name, expected) => {
-    expect(await recognizeFields([{ name }])).toEqual([expected]);
-  });
-
-  test.each([
-    'Height',
-    '17',
-    'Architect Name',
-    'Lender.Owner',
-    'Owner’s Agent',
-    'Owner/Contractor',
-    'Signature of Owner',
-    'Adjoining Owner Name',
-    'Subcontractor Phone',
-    'Contractor No',
-    'Contractor Fax',
-    'Owner License',
-    'Project Name',
-    'Existing Fence Height',
-    'Fence Height (inches)',
-    'Permit Cost',
-    'Tax ID',
-    'Addition Value',
-    'Fence Location',
-    'Fence Picket Color',
-    'Owner Phone (evening)',
-    'Owner Spouse Name',
-    'Contractor City License',
-    'Date work will be completed',
-    'Cost of roof work',
-    'Type of Construction',
-    'Legal Description',
-    'Job Site Acreage',
-    'Lot/Account No',
-    'Owner’s Attorney Name',
-  ])('%j stays empty', async (name) => {
-    expect(await recognizeFields([{ name }])).toEqual([null]);
-  });
-
-  test('only the first of two owners is filled', async () => {
-    expect(await recognizeFields([{ name: 'Owner' }], [{ name: 'Owner_2' }])).toEqual([
-      'owner_name',
-      null,
-    ]);
-  });
-
-  test('an address with a separate city field gets the street alone', async () => {
-    expect(await recognizeFields([{ name: 'Owner Address' }, { name: 'Owner City' }])).toEqual([
-      'owner_street',
-      'owner_city',
-    ]);
-  });
-
-  test('of the checkboxes, only Fence is checked', async () => {
-    const lines = ['Fence', 'Owner', 'Pool fence'].map((name) => ({
-      name,
-      label: name,
-      isCheckbox: true,
-    }));
-    expect(await recognizeFields(lines)).toEqual(['always_checked', null, null]);
-  });
-});
-
-describe('conflicting evidence', () => {
-  test.each<[string, FormLine[]]>([
-    ['a name copied from another field', [{ name: 'Owner Name', label: 'Contractor' }]],
-    ['a label for a third party', [{ name: 'Owner Name', label: 'Architect' }]],
-    ['a label for something else', [{ name: 'Owner Phone', label: 'Zoning district' }]],
-    ['a wrong tooltip on a named field', [{ name: 'Lender', tooltip: 'Owner name' }]],
-    ['a wrong tooltip on a labeled field', [{ name: '4', label: 'Zone', tooltip: 'Owner name' }]],
-    [
-      'a repeated tooltip',
-      [
-        { name: '4', tooltip: 'Owner name' },
-        { name: '5', tooltip: 'Owner name' },
-      ],
-    ],
-    [
-      'a line beside a date',
-      [
-        { name: 'Owner', y: 700 },
-        { name: 'Date', x: 300, y: 700 },
-      ],
-    ],
-    [
-      'a line captioned as a signature',
-      [
-        { name: 'Owner', y: 700 },
-        { label: 'Signature', y: 714 },
-      ],
-    ],
-    ['an area code box', [{ name: 'Owner Phone 1', width: 25 }]],
-    [
-      'the office’s area',
-      [
-        { label: 'FOR OFFICE USE ONLY', y: 560 },
-        { name: 'Fence Height', x: 350, y: 740 },
-      ],
-    ],
-    [
-      'a neighbor’s consent',
-      [{ label: 'Consent of adjoining property owner' }, { name: 'Owner Name' }],
-    ],
-  ])('%s leaves the field empty', async (_, lines) => {
-    expect(new Set(await recognizeFields(lines))).toEqual(new Set([null]));
-  });
-
-  test('a wrong tooltip does not override a clear name', async () => {
-    expect(await recognizeFields([{ name: 'Value of Work', tooltip: 'Floors' }])).toEqual([
-      'work_value',
-    ]);
-  });
-});
-
-describe('numbered fields', () => {
-  test('a unique tooltip is used when nothing is printed', async () => {
-    expect(await recognizeFields([{ name: '1', tooltip: 'Job address' }])).toEqual([
-      'site_address',
-    ]);
-  });
-
-  test('a phone belongs to the party above it, until another block starts', async () => {
-    const lines = numberFields(['Owner:', 'Phone:', 'Engineer:', 'Email:']);
-    expect(await recognizeFields(lines)).toEqual(['owner_name', 'owner_phone', null, null]);
-  });
-
-  test('a phone belongs to the party named in its row', async () => {
-    const lines = numberFields([
-      { label: 'Owner', y: 100 },
-      { label: 'Phone', x: 250, y: 100 },
-      { label: 'Contractor', y: 124 },
-      { label: 'Phone', x: 270, y: 124 },
-    ]);
-    expect(await recognizeFields(lines)).toEqual([
-      'owner_name',
-      'owner_phone',
-      'contractor_name',
-      'contractor_phone',
-    ]);
-  });
-
-  test('a heading names the party of the block under it', async () => {
-    const lines = numberFields([
-      createHeading('B. Contractor Information'),
-      'Name',
-      'Phone',
-      createHeading('C. Bonding'),
-      'Name',
-      'Email',
-    ]);
-    expect(await recognizeFields(lines)).toEqual([
-      'contractor_name',
-      'contractor_phone',
-      null,
-      null,
-    ]);
-  });
-
-  test('an unknown heading ends the block above it', async () => {
-    const lines = numberFields([
-      { label: 'Owner name', y: 100 },
-      { ...createHeading('In an emergency'), y: 116 },
-      { label: 'Phone', y: 132 },
-    ]);
-    expect(await recognizeFields(lines)).toEqual(['owner_name', null]);
-  });
-
-  test('a party does not spread into the next column', async () => {
-    const lines = numberFields([
-      { label: 'Owner name', y: 100 },
-      { label: 'Lessee', x: 280, y: 100 },
-      { label: 'Email', y: 124 },
-      { label: 'Phone', x: 280, y: 124 },
-    ]);
-    expect(await recognizeFields(lines)).toEqual(['owner_name', null, 'owner_email', null]);
-  });
-});
 
 describe('printed forms', () => {
   test.each([
@@ -456,6 +220,37 @@ describe('printed forms', () => {
       ['Job address _', ' ', ' ', 'To be completed by staff', 'Parcel no. _'],
       ['site_address', null],
     ],
+    ['dots for a line', [`Owner name ${'.'.repeat(60)}`], ['owner_name']],
+    [
+      'short lines after Yes and No',
+      [{ label: 'Is this a corner lot? Yes _____ No _____ If so, call the office.' }],
+      ['corner_lot_yes', 'corner_lot_no'],
+    ],
+    [
+      'short lines before heights',
+      ['Fence Application', { label: 'Height: ____ 4 ft ____ 6 ft' }],
+      ['height_4', 'height_6'],
+    ],
+    [
+      'two questions in a row',
+      ['Pool?  [ ] Yes  [ ] No          Waterfront lot?  [ ] Yes  [ ] No'],
+      [null, null, 'next_to_water_yes', 'next_to_water_no'],
+    ],
+    [
+      'an option with an aside',
+      ['Fence Application', 'Type: [ ] Chain link (barbs down)'],
+      ['material_chain_link'],
+    ],
+    [
+      'questions for labels',
+      ['Fence Application', 'How tall will it be? _', 'Who is building the fence? _'],
+      ['fence_height', 'contractor_name'],
+    ],
+    [
+      'a unit between two blanks',
+      ['Fence Application', 'to be _ feet in height and _'],
+      [null, null],
+    ],
     ['a house’s color', ['Architectural Request', 'House color _'], [null]],
     [
       'a phone after its area code',
@@ -533,9 +328,18 @@ describe('printed forms', () => {
     async (_, height, lines, expected) => {
       const document = await createFormDocument([{ label: 'Part 1', y: 95 }, ...lines]);
       for (const x of [50, 250]) drawCell(document, { x, y: 692 - height, width: 200, height });
-      expect(listKeys(await importDocument(document))).toEqual(expected);
+      expect(await listSuggestedKeys(document)).toEqual(expected);
     },
   );
+});
+
+test('a cell that names only a party is the heading of the cells under it', async () => {
+  const document = await createFormDocument([
+    { label: 'Contractor', x: 53, y: 110 },
+    { label: 'Name', x: 53, y: 140 },
+  ]);
+  for (const y of [662, 632]) drawCell(document, { x: 50, y, width: 400, height: 30 });
+  expect(await listSuggestedKeys(document)).toEqual(['contractor_name']);
 });
 
 test('a cell of a grid is read from its row and its column', async () => {
@@ -550,22 +354,9 @@ test('a cell of a grid is read from its row and its column', async () => {
   const document = await createFormDocument(cells);
   for (const { x, y } of cells)
     drawCell(document, { x: x - 3, y: 785 - y, width: 150, height: 20 });
-  expect(listKeys(await importDocument(document))).toEqual([
+  expect(await listSuggestedKeys(document)).toEqual([
     ...['owner_name', 'owner_phone'],
     ...[null, null],
     ...['contractor_name', 'contractor_phone'],
-  ]);
-});
-
-test('a second application in the file is filled in too', async () => {
-  const createPage = (suffix: number) => [
-    { name: `Owner Name ${suffix}` },
-    { name: `Date Submitted ${suffix}` },
-  ];
-  expect(await recognizeFields(createPage(1), createPage(2))).toEqual([
-    'owner_name',
-    'today',
-    'owner_name',
-    'today',
   ]);
 });
