@@ -3,7 +3,6 @@
 import asyncio
 import logging
 import ssl
-from collections import defaultdict
 from collections.abc import AsyncIterator, Callable, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, asynccontextmanager
@@ -12,13 +11,11 @@ from urllib.parse import urlencode
 
 import httpx2
 
+from cornerpost.upstream.connection_pool import ConnectionPool
+
 RETRY_DELAY_SECONDS = 0.1
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_REDIRECT_COUNT = 5
-# Per host. A pool polls every idle socket on each request, so idle connections cost CPU time.
-CONNECTION_LIMITS = httpx2.Limits(
-    max_connections=150, max_keepalive_connections=12, keepalive_expiry=55
-)
 # Before and after decompression.
 MAX_BODY_BYTES = 2_000_000
 # Parsing costs time and memory per JSON value, and these delimiters bound the number of values.
@@ -41,23 +38,6 @@ class UpstreamError(Exception):
 
 class TransientUpstreamError(UpstreamError):
     """A failure that may not recur, such as a reset connection or an overloaded server."""
-
-
-class PerHostTransport(httpx2.AsyncBaseTransport):
-    """Uses one httpx2 pool per host, so that an unresponsive host cannot block another."""
-
-    def __init__(self) -> None:
-        ssl_context = httpx2.create_ssl_context()
-        self._transports_by_host: dict[str, httpx2.AsyncHTTPTransport] = defaultdict(
-            lambda: httpx2.AsyncHTTPTransport(verify=ssl_context, limits=CONNECTION_LIMITS)
-        )
-
-    async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:
-        return await self._transports_by_host[request.url.host].handle_async_request(request)
-
-    async def aclose(self) -> None:
-        for transport in self._transports_by_host.values():
-            await transport.aclose()
 
 
 class BoundedStream(httpx2.AsyncByteStream):
@@ -85,7 +65,7 @@ def check_body_size(byte_count: int) -> None:
 
 
 def create_live_transport() -> httpx2.AsyncBaseTransport:
-    return PerHostTransport()
+    return ConnectionPool()
 
 
 def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClient:
