@@ -8,7 +8,7 @@ import shapely
 
 from cornerpost.lookup.addresses import Street, StreetAddress, is_same_street
 from cornerpost.lookup.lots.centerlines import POSITION_ERROR_FEET, Road
-from cornerpost.lookup.lots.projection import FloatArray
+from cornerpost.lookup.lots.fronting_lots import find_fronting_lots, has_facing_lot, identify_street
 from cornerpost.lookup.lots.road_frontages import (
     MAX_CENTERLINE_OFFSET_FEET,
     RoadFrontage,
@@ -18,10 +18,6 @@ from cornerpost.lookup.lots.roles import SideRole, assign_roles, is_gap_enclosed
 from cornerpost.lookup.lots.sides import MIN_ALLEY_WIDTH_FEET, Side, measure_turn
 from cornerpost.lookup.lots.surroundings import Surroundings
 
-# A shorter side of a landlocked lot is a jog.
-_MIN_LANDLOCKED_FRONT_FEET = 10.0
-_MIN_FACING_COSINE = math.cos(math.radians(45))
-
 # The street of each front side, by the index of the side.
 _FrontStreets = dict[int, Street | None]
 
@@ -29,12 +25,13 @@ _FrontStreets = dict[int, Street | None]
 def assign_street_roles(
     sides: list[Side], roads: list[Road], surroundings: Surroundings, address: StreetAddress | None
 ) -> list[SideRole]:
-    """Return the role of each of `sides`. `roads` are all those around the lot."""
+    """Return the role of each of `sides`. `roads` are all those around the lot.
+
+    A landlocked lot has no front.
+    """
     frontages = find_road_frontages(sides, roads, surroundings)
     street = address.street if address else None
-    own_roads = [
-        road for road in roads if street and road.street and is_same_street(road.street, street)
-    ]
+    own_roads = _filter_roads(roads, street)
     own_street_indexes = _find_frontage_sides(frontages, own_roads) or _find_dead_end_sides(
         sides, frontages, own_roads
     )
@@ -42,33 +39,36 @@ def assign_street_roles(
     front_streets = (
         own_streets
         or _find_only_street(sides, frontages)
-        or _find_landlocked_front(sides, own_roads, surroundings, street)
         or _find_numbered_front(sides, surroundings, address)
     )
-    if not front_streets:
-        return [SideRole("unknown")] * len(sides)
     front_streets = _extend_along_turnaround(front_streets, sides, frontages)
+    is_own_street_located = bool(front_streets or own_roads)
+
+    def classify_side(side: Side, side_frontages: list[RoadFrontage]) -> SideRole:
+        if side.is_open and not is_own_street_located:
+            return SideRole("unknown")
+        return _classify_side(side, side_frontages, roads, surroundings, street)
+
     return [
         SideRole("front", front_streets[index])
         if index in front_streets
-        else _classify_side(side, frontages[index], surroundings)
+        else classify_side(side, frontages[index])
         for index, side in enumerate(sides)
     ]
 
 
-def _collect_lines(roads: list[Road]) -> shapely.Geometry:
-    return shapely.geometrycollections([road.lines for road in roads])
+def _filter_roads(roads: list[Road], street: Street | None) -> list[Road]:
+    return [
+        road for road in roads if street and road.street and is_same_street(road.street, street)
+    ]
 
 
 def _find_frontage_sides(frontages: list[list[RoadFrontage]], own_roads: list[Road]) -> list[int]:
-    """Return the indexes of the sides along `own_roads`, without one that is behind another."""
+    """Return the indexes of the sides that certainly run along `own_roads`."""
     return [
         index
         for index, side_frontages in enumerate(frontages)
-        if any(
-            entry.road in own_roads and (entry.is_certain or entry.offset > 0)
-            for entry in side_frontages
-        )
+        if any(entry.road in own_roads and entry.is_certain for entry in side_frontages)
     ]
 
 
@@ -78,7 +78,7 @@ def _find_dead_end_sides(
     """Return the index of the side at which one of `own_roads` ends, as in a cul-de-sac."""
     if not own_roads:
         return []
-    lines = _collect_lines(own_roads)
+    lines = shapely.geometrycollections([road.lines for road in own_roads])
     ranks = {}
     for index, side in enumerate(sides):
         is_open = np.array(side.gaps) >= MIN_ALLEY_WIDTH_FEET
@@ -122,64 +122,26 @@ def _find_only_street(sides: list[Side], frontages: list[list[RoadFrontage]]) ->
     return streets if len(set(streets.values())) == 1 else {}
 
 
-def _find_landlocked_front(
-    sides: list[Side], own_roads: list[Road], surroundings: Surroundings, street: Street | None
-) -> _FrontStreets:
-    """Return the side toward `own_roads`. It has a street only if the centerline can reach it."""
-    indexes = [
-        index for index, side in enumerate(sides) if side.length >= _MIN_LANDLOCKED_FRONT_FEET
-    ]
-    if not (indexes and own_roads and surroundings.records):
-        return {}
-    lines = _collect_lines(own_roads)
-    hull = shapely.multipoints(np.concatenate([side.points for side in sides])).convex_hull
-    # A private way can cross the lot, and then lies behind every side.
-    min_offset = -math.inf if lines.intersects(hull) else 0
-    offsets = {
-        index: _measure_parallel_offset(sides[index], own_roads, min_offset) for index in indexes
-    }
-    distances = {
-        index: lines.distance(shapely.multipoints(sides[index].points)) for index in indexes
-    }
-    front_index = min(indexes, key=offsets.__getitem__)
-    if math.isinf(offsets[front_index]):
-        # The street ends before the lot, so the front faces back along it.
-        direction = _compute_approach_direction(sides, own_roads)
-        facing = [
-            index for index in indexes if sides[index].normal @ direction > _MIN_FACING_COSINE
-        ]
-        front_index = min(facing or indexes, key=distances.__getitem__)
-    return {front_index: street if distances[front_index] <= POSITION_ERROR_FEET else None}
-
-
-def _measure_parallel_offset(side: Side, roads: list[Road], min_offset: float) -> float:
-    """Return the distance to one of `roads` that passes most of `side`, or infinity."""
-    return min(
-        float(np.median(abs(road.measure_offsets(side.points, side.normals, min_offset))))
-        for road in roads
-    )
-
-
-def _compute_approach_direction(sides: list[Side], roads: list[Road]) -> FloatArray:
-    """Return the unit vector along the edge of `roads` nearest to the lot, away from the lot."""
-    center = np.concatenate([side.points for side in sides]).mean(axis=0)
-    edges = np.concatenate([road.edges for road in roads])
-    edge = edges[shapely.distance(shapely.linestrings(edges), shapely.points(center)).argmin()]
-    near_end, far_end = sorted(edge, key=lambda point: math.dist(point, center))
-    heading = math.atan2(far_end[1] - near_end[1], far_end[0] - near_end[0])
-    return np.array([math.cos(heading), math.sin(heading)])
-
-
 def _find_numbered_front(
     sides: list[Side], surroundings: Surroundings, address: StreetAddress | None
 ) -> _FrontStreets:
-    """For a lot whose street is not mapped: the house numbers around it show the front."""
+    """For a lot whose street is not mapped: the house numbers across a gap show the front."""
     roles = assign_roles(sides, surroundings, address)
-    return {index: street for index, (role, street) in enumerate(roles) if role == "front"}
+    return {
+        index: street
+        for index, (role, street) in enumerate(roles)
+        if role == "front"
+        and address
+        and has_facing_lot(find_fronting_lots(sides[index], surroundings), address)
+    }
 
 
 def _classify_side(
-    side: Side, frontages: list[RoadFrontage], surroundings: Surroundings
+    side: Side,
+    frontages: list[RoadFrontage],
+    roads: list[Road],
+    surroundings: Surroundings,
+    own_street: Street | None,
 ) -> SideRole:
     if not surroundings.records:
         return SideRole("unknown")
@@ -196,8 +158,29 @@ def _classify_side(
         return SideRole("street_side")
     if math.isinf(side.gap) or is_gap_enclosed(side, surroundings):
         return SideRole("side_rear")
-    # An open strip as wide as a street can be a railway, or a street that the map lacks.
-    return SideRole("unknown")
+    is_possible_street = _has_centerline_in_gap(side, roads) or _has_unmapped_street(
+        side, roads, surroundings, own_street
+    )
+    return SideRole("unknown" if is_possible_street else "side_rear")
+
+
+def _has_centerline_in_gap(side: Side, roads: list[Road]) -> bool:
+    """Return whether one of `roads` runs in the gap along any part of `side`, or ends near it."""
+    return any(
+        road.measure_offsets(side.points, side.normals, 0, POSITION_ERROR_FEET).min() <= side.gap
+        for road in roads
+    )
+
+
+def _has_unmapped_street(
+    side: Side, roads: list[Road], surroundings: Surroundings, own_street: Street | None
+) -> bool:
+    """Return whether the lots along `side` are numbered on a street that `roads` lack.
+
+    Lots that are numbered on a mapped street front on it, and only back onto the gap.
+    """
+    street = identify_street(side, surroundings, own_street) if own_street else None
+    return street is not None and not _filter_roads(roads, street)
 
 
 def _choose_street(frontages: list[RoadFrontage], surroundings: Surroundings) -> Street | None:

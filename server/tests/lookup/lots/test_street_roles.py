@@ -100,7 +100,7 @@ def test_opening_that_faces_away_from_a_dead_end_is_not_the_front():
     shape = box(0, 0, 50, 60)
     neighbors = INTERIOR_BLOCK | {"1 OAK": box(-150, -120, 200, 0), "2 OAK": box(0, 60, 35, 120)}
     streets = [create_street("Main St", (25, -300), (25, 10))]
-    assert find_lot_line(describe_shape(shape, neighbors, streets=streets), 25, 0).role == "front"
+    assert "front" not in list_roles(describe_shape(shape, neighbors, streets=streets))
 
 
 def test_side_on_a_turnaround_is_part_of_the_front():
@@ -125,8 +125,20 @@ def test_open_land_with_no_street_is_a_rear():
     assert describe_line(MAIN_STREET, [MAIN], 25, 120) == ("side_rear", None)
 
 
-def test_street_wide_gap_with_no_centerline_is_unknown():
-    assert describe_line(CORNER_BLOCK, [MAIN], 50, 60) == ("unknown", None)
+def test_railway_between_the_rears_of_two_rows_is_a_rear():
+    neighbors = MAIN_STREET | create_row("ELM", 95, -150, 180, 7)
+    streets = [MAIN, create_street("Elm St", (-300, 315), (300, 315))]
+    assert describe_line(neighbors, streets, 25, 120) == ("side_rear", None)
+
+
+def test_wide_gap_with_house_numbers_of_an_unmapped_street_is_unknown():
+    neighbors = MAIN_STREET | create_row("ELM", 95, -150, 180, 7)
+    assert describe_line(neighbors, [MAIN], 25, 120) == ("unknown", None)
+
+
+def test_wide_gap_with_a_centerline_along_part_of_the_side_is_unknown():
+    streets = [MAIN, create_street("Oak Ave", (80, -300), (80, 10))]
+    assert describe_line(CORNER_BLOCK, streets, 50, 60) == ("unknown", None)
 
 
 def test_unnamed_street_in_a_wide_gap_is_a_street_side():
@@ -141,38 +153,33 @@ def test_centerlines_are_clipped_around_the_lot():
     assert bounds == pytest.approx((-200, -30, 250, -30), abs=0.1)
 
 
-def test_landlocked_lot_has_an_unnamed_front_toward_its_street():
-    lot = describe_shape(REAR_LOT, REAR_LOT_BLOCK, streets=[MAIN])
-    assert list_roles(lot) == INTERIOR_ROLES
-    assert find_lot_line(lot, 25, 70).street_name is None
+@pytest.mark.parametrize(
+    "street",
+    [MAIN, create_street("Main St", (25, -300), (25, 75))],
+    ids=["beyond a neighbor", "ending on a neighbor"],
+)
+def test_landlocked_lot_has_no_front(street):
+    lot = describe_shape(REAR_LOT, REAR_LOT_BLOCK, streets=[street])
+    assert list_roles(lot) == ["side_rear"] * 4
 
 
-def test_railway_behind_a_landlocked_lot_is_not_its_front():
+@pytest.mark.parametrize(
+    ("streets", "expected_role"),
+    [([MAIN], "side_rear"), ([], "unknown")],
+    ids=["mapped street", "unmapped street"],
+)
+def test_railway_behind_a_landlocked_lot_is_not_its_front(streets, expected_role):
     neighbors = MAIN_STREET | {
         "100A MAIN": box(0, 0, 50, 70),
         "RAIL YARD": box(-150, 190, 200, 300),
     }
-    lot = describe_shape(REAR_LOT, neighbors, streets=[MAIN])
-    assert list_roles(lot) == ["front", "side_rear", "unknown", "side_rear"]
+    lot = describe_shape(REAR_LOT, neighbors, streets=streets)
+    assert list_roles(lot) == ["side_rear", "side_rear", expected_role, "side_rear"]
 
 
 def test_landlocked_lot_without_neighbors_has_no_front():
     lot = describe_lot(create_record("100 MAIN", REAR_LOT), create_address(), [], [], [MAIN])
     assert list_roles(lot) == ["unknown"] * 4
-
-
-@pytest.mark.parametrize("x", [25, 60], ids=["at the lot", "beside the lot"])
-def test_private_way_that_ends_near_a_landlocked_lot_gives_its_front(x):
-    streets = [create_street("Main St", (x, -300), (x, 75))]
-    line = find_lot_line(describe_shape(REAR_LOT, REAR_LOT_BLOCK, streets=streets), 25, 70)
-    assert (line.role, line.street_name) == ("front", "Main St")
-
-
-def test_private_way_across_the_lot_gives_the_nearer_parallel_side():
-    streets = [create_street("Main St", (-300, 90), (300, 90))]
-    neighbors = INTERIOR_BLOCK | create_row("OAK", 95, -150, -120, 7)
-    lot = describe_shape(LOT, neighbors, streets=streets)
-    assert list_roles(lot) == ["side_rear", "side_rear", "front", "side_rear"]
 
 
 @pytest.mark.parametrize(
