@@ -42,16 +42,14 @@ export function describeBearing(bearingDeg: number): string {
   return DIRECTION_NAMES[Math.round(bearingDeg / DIRECTION_STEP_DEG) % DIRECTION_NAMES.length];
 }
 
-function getDestination(start: Point, lengthFt: number, bearingDeg: number): Point {
+/** The vector of `lengthFt` toward `bearingDeg`. */
+export function getDisplacement(lengthFt: number, bearingDeg: number): Point {
   const { x, y } = rotatePoint({ x: 0, y: lengthFt }, -bearingDeg * RADIANS_PER_DEGREE);
-  return addPoints(start, {
-    x: roundNumber(x, VECTOR_DECIMAL_COUNT),
-    y: roundNumber(y, VECTOR_DECIMAL_COUNT),
-  });
+  return { x: roundNumber(x, VECTOR_DECIMAL_COUNT), y: roundNumber(y, VECTOR_DECIMAL_COUNT) };
 }
 
 /** Beside the fence so far, else the house's upper left corner, else the middle of the lot. */
-function getNewRunStart(plan: Plan): Point {
+export function getNewRunStart(plan: Plan): Point {
   if (plan.runs.length > 0) {
     const { minX, minY } = getBounds(listPosts(plan));
     return { x: minX, y: minY - NEW_RUN_GAP_FT };
@@ -61,17 +59,18 @@ function getNewRunStart(plan: Plan): Point {
   return houseCorner ?? (lot ? getInteriorPoint(lot.ring) : { x: 0, y: 0 });
 }
 
-/** Continues the run that ends at `fromPostId`, or with null starts a run. */
+/** Continues the run that ends at `fromPostId`, or with null starts a run at `newRunStart`. */
 export function addSegment(
   plan: Plan,
   fromPostId: string | null,
   { lengthFt, bearingDeg }: { lengthFt: number; bearingDeg: number },
+  newRunStart = getNewRunStart(plan),
 ): EditResult {
   const message = validateSegmentLength(lengthFt);
   if (message) return { message };
   const fromPost = fromPostId === null ? undefined : findPost(plan, fromPostId)?.post;
-  const start = fromPost ?? createPost(getNewRunStart(plan));
-  const end = createPost(getDestination(start, lengthFt, bearingDeg));
+  const start = fromPost ?? createPost(newRunStart);
+  const end = createPost(addPoints(start, getDisplacement(lengthFt, bearingDeg)));
   const result = fromPost
     ? extendRun(plan, fromPost.id, end)
     : finishEdit(appendRun(plan, [start, end]), plan);
@@ -87,7 +86,7 @@ export function setSegmentBearing(plan: Plan, segmentId: string, bearingDeg: num
   if (!segment || !location || getSegmentBearing(segment) === bearingDeg) return plan;
   const { run, index: startIndex } = location;
   const delta = subtractPoints(
-    getDestination(segment.start, segment.lengthFt, bearingDeg),
+    addPoints(segment.start, getDisplacement(segment.lengthFt, bearingDeg)),
     segment.end,
   );
   const posts = run.posts.map((post, index) => {

@@ -5,7 +5,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
 import { createCoveredJob, createGridJob } from '@/test/fixtures/jobs';
-import { createPlan, EMPTY_PLAN } from '@/test/fixtures/plans';
+import { createPlan, createSite, EMPTY_PLAN } from '@/test/fixtures/plans';
 
 import {
   addGate,
@@ -320,6 +320,46 @@ describe('typed values', () => {
     await pressControl('Add segment');
 
     expect((await readPlan()).runs[0].posts[3]).toMatchObject({ x: 18, y: 40 });
+  });
+
+  test('the segment list moves a run by distance and direction', async () => {
+    const { readPlan } = await openPlot(createGridJob());
+
+    await openSegmentList();
+    await pressControl(/^Move the whole run/);
+    await enterText('Distance', '5');
+    await pressControl('Left', 'radio');
+    await pressControl('Move');
+
+    expect((await readPlan()).runs[0].posts).toMatchObject([
+      { x: -5, y: 0 },
+      { x: 25, y: 0 },
+      { x: 25, y: 40 },
+    ]);
+  });
+
+  test('a new run starts at its typed distances from the lot lines', async () => {
+    const plan = createPlan(
+      [
+        [2, 60],
+        [2, 100],
+      ],
+      { site: createSite() },
+    );
+    const { readPlan } = await openPlot(createGridJob({ plan }));
+
+    await pressControl('New run');
+    await openSegmentList();
+    await pressControl('Add a segment');
+    await enterText('Length', '12');
+    await enterText('Distance from the front lot line', '70');
+    await enterText('Distance from the left lot line', '20');
+    await pressControl('Add segment');
+
+    expect((await readPlan()).runs[1].posts).toMatchObject([
+      { x: expect.closeTo(20), y: expect.closeTo(70) },
+      { x: expect.closeTo(20), y: expect.closeTo(82) },
+    ]);
   });
 
   test('an empty grid starts from a typed side', async () => {

@@ -30,7 +30,16 @@ test.each([
     () => enterHeight().then(() => enterText('Job name', 'Dog run')),
   ],
   ['segment', () => tapLabel('56.0 ft'), addStyleToSegment],
-  ['new segment', () => openSegmentList().then(() => pressControl('Add a segment')), enterLength],
+  [
+    'new segment',
+    () => openSegmentList().then(() => pressControl('Add a segment')),
+    () => enterLength().then(() => enterText('Distance from the left lot line', '5')),
+  ],
+  [
+    'move run',
+    () => openSegmentList().then(() => pressControl(/^Move the whole run/)),
+    () => enterText('Distance', '1').then(() => pressControl('Down', 'radio')),
+  ],
   ['gate', () => tapPlan([9, 54]), () => enterText('Width in feet', '5')],
   ['new style', () => pressButtons('Style', 'Add a style'), enterHeight],
   [

@@ -101,6 +101,22 @@ test('settings and lists', async ({ page }) => {
   await captureScreen(page, 'plot-segment-from-list', 'Direction on the plan');
 });
 
+test('moving a run and starting one without a gesture', async ({ page }) => {
+  await openPlot(page, createCoveredJob());
+  await tapButton(page, 'More');
+  await tapButton(page, /^Segments and gates/);
+  await page.getByText('Segment A', { exact: true }).waitFor();
+  await scrollSheetToEnd(page);
+  await captureScreen(page, 'plot-segments-end', 'Move the whole run');
+  await tapButton(page, /^Move the whole run/);
+  await captureScreen(page, 'plot-move-run', 'Move the run');
+  await tapButton(page, 'Close');
+  await tapButton(page, 'Add a segment');
+  await page.getByText('New segment').waitFor();
+  await scrollSheetToEnd(page);
+  await captureScreen(page, 'plot-first-post', 'First post to the lot lines');
+});
+
 test('a job with no lot', async ({ page }) => {
   await openPlot(page, createGridJob({ plan: EMPTY_PLAN }));
   await captureScreen(page, 'plot-no-lot', 'Tap the plan');
@@ -153,7 +169,7 @@ test('a long fence beside the house', async ({ page }) => {
   await openPlot(page, createCoveredJob({ plan }));
   await tapButton(page, 'More');
   await tapButton(page, /^Segments and gates/);
-  await captureScreen(page, 'plot-segment-pages', '1 to 26 of 40');
+  await captureScreen(page, 'plot-segment-pages', '1 to 26 of 41');
   await tapButton(page, 'Add a gate to Segment A');
   await tapControl(page.getByRole('radio', { name: 'Outward' }));
   await captureScreen(page, 'plot-gate-obstacle', 'would hit the house');

@@ -32,8 +32,12 @@ type PlacementFields = {
   resolveOffset: (newRing: Point[]) => Point | null;
 };
 
-/** The distances from `ring`, which is one point for a tree or a note, to two lot lines. */
-export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFields {
+/** The distances from `ring`, which is one point for a tree, a note or a post, to two lot lines. */
+export function usePlacementFields(
+  lot: Lot | null,
+  ring: Point[],
+  title = 'Distance from the lot lines',
+): PlacementFields {
   const measure = (side: LotSide): number | null => lot && measureToSide(lot, ring, side);
   const [entries, setEntries] = useState((): Entry[] =>
     lot ? listNearestSides(lot, ring).map(({ side }) => ({ side })) : [],
@@ -99,7 +103,7 @@ export function usePlacementFields(lot: Lot | null, ring: Point[]): PlacementFie
   const fields = (
     <Column gap="xs">
       <Text variant="captionStrong" color="textMuted">
-        Distance from the lot lines
+        {title}
       </Text>
       <FieldPair>
         {first}

@@ -26,6 +26,7 @@ export type SheetRequest =
   | { kind: 'menu' | 'settings' | 'addSegment' | 'offset' }
   | { kind: 'segments'; segmentId?: string }
   | { kind: 'segment'; segmentId: string; isFromList?: boolean }
+  | { kind: 'moveRun'; runId: string }
   | { kind: 'gate'; gate: Gate }
   | { kind: 'style'; brush?: StyleBrush }
   | { kind: 'proposals'; proposals: YardProposal[] };

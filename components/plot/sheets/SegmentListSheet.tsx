@@ -18,6 +18,7 @@ import { listGateSummaries } from '@/lib/plan/gateSummaries';
 import { listSegments, type PlanSegment } from '@/lib/plan/segments';
 import { formatFeet, formatLength } from '@/lib/text/format';
 import { joinUnits } from '@/lib/text/joinUnits';
+import { groupValues } from '@/lib/utils/groupValues';
 
 import type { EditorProps } from '../editor/store';
 import { PagedList } from './PagedList';
@@ -55,6 +56,18 @@ function SegmentRow({ editor, segment }: EditorProps & { segment: PlanSegment })
   );
 }
 
+/** `segments` are those of one run. */
+function RunRow({ editor, segments }: EditorProps & { segments: PlanSegment[] }): ReactElement {
+  const endTitles = new Set([segments[0], segments[segments.length - 1]].map(getSegmentTitle));
+  return (
+    <ListRow
+      title="Move the whole run"
+      detail={[...endTitles].join(' to ')}
+      onPress={() => openSheet(editor, { kind: 'moveRun', runId: segments[0].runId })}
+    />
+  );
+}
+
 /** The list opens on the page that has `segmentId`. */
 type Props = EditorProps & { segmentId?: string };
 
@@ -76,13 +89,16 @@ export function SegmentListSheet({ editor, segmentId }: Props): ReactElement {
       onPress={() => openSheet(editor, { kind: 'gate', gate })}
     />
   ));
+  const runRows = groupValues(segments, ({ runId }) => runId).map((runSegments) => (
+    <RunRow key={runSegments[0].runId} editor={editor} segments={runSegments} />
+  ));
   return (
     <Sheet title="Segments and gates" onClose={() => closeSheet(editor)}>
       {segments.length === 0 ? (
         <Text color="textMuted">No fence yet. Add each side by its length and direction.</Text>
       ) : (
         <PagedList
-          rows={[...segmentRows, ...gateRows]}
+          rows={[...segmentRows, ...gateRows, ...runRows]}
           initialRowIndex={Math.max(0, segmentIndex)}
         />
       )}

@@ -9,6 +9,7 @@ import { BrushSheet } from '../styles/BrushSheet';
 import { AddSegmentSheet } from './AddSegmentSheet';
 import { GateSheet } from './GateSheet';
 import { MenuSheet } from './MenuSheet';
+import { MoveRunSheet } from './MoveRunSheet';
 import { ProposalSheet } from './ProposalSheet';
 import { SegmentListSheet } from './SegmentListSheet';
 import { SegmentSheet } from './SegmentSheet';
@@ -39,6 +40,10 @@ export function SheetHost({ editor }: EditorProps): ReactNode {
       return (
         segment && <SegmentSheet editor={editor} segment={segment} isFromList={sheet.isFromList} />
       );
+    }
+    case 'moveRun': {
+      const run = plan.runs.find(({ id }) => id === sheet.runId);
+      return run && <MoveRunSheet editor={editor} run={run} />;
     }
     default: {
       const RequestedSheet = PARAMETERLESS_SHEETS[sheet.kind];
