@@ -1,4 +1,4 @@
-import { getBounds } from '@/lib/geometry/bounds';
+import { createBox, getBounds } from '@/lib/geometry/bounds';
 import { splitSegmentByRing } from '@/lib/geometry/clip';
 import type { CanvasPoint } from '@/lib/geometry/point';
 import type { Segment } from '@/lib/geometry/segment';
@@ -20,6 +20,8 @@ export type Label = {
 export type Placement = LabelPlacement & { label: Label };
 
 const AREA_LINE_PITCH = 7;
+/** Later labels keep out of a square of this size, in points, at the tip of each tick and leader. */
+const LINE_END_BOX_SIZE = 6;
 
 export function isInViewport({ x, y }: CanvasPoint): boolean {
   return x >= VIEWPORT.minX && x <= VIEWPORT.maxX && y >= VIEWPORT.minY && y <= VIEWPORT.maxY;
@@ -48,6 +50,9 @@ export class Annotator extends LabelPlacer {
     const placement = this.reservePlacement(placements);
     if (!placement) return false;
     const { label, center, lines = [] } = placement;
+    for (const tip of lines.flatMap(({ start, end }) => [start, end])) {
+      this.avoidBox(createBox(tip, LINE_END_BOX_SIZE, LINE_END_BOX_SIZE));
+    }
     const d = formatSegmentsPath(lines, (point) => point);
     this.shapes.push({ kind: 'path', d, ...PAINTS.dimension }, ...label.drawAt(center));
     return true;

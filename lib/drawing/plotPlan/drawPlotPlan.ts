@@ -4,6 +4,7 @@ import type { Plan } from '@/lib/model/plan';
 
 import type { Drawing } from '../shapes';
 import { drawViewport, type SheetKind } from './drawViewport';
+import { listLegendEntries } from './legend';
 import { SHEET } from './sheetLayout';
 import { drawSidebar } from './sidebar';
 import { drawNorthArrow, drawScaleBar } from './symbols';
@@ -27,7 +28,7 @@ function drawSheet(input: PlotPlanInput, view: View, kind: SheetKind): Sheet {
   const { toCanvas, feetPerInch } = view;
   const { shapes: siteShapes, omissions } = drawViewport({ plan, sightTriangles, view, kind });
   const { shapes: sidebarShapes, isItemized } = drawSidebar(plan, {
-    hasSightTriangles: sightTriangles.length > 0,
+    legendEntries: listLegendEntries(plan, sightTriangles, view),
     omissions,
     notes,
   });

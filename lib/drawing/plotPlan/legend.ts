@@ -1,24 +1,32 @@
-import type { CanvasPoint } from '@/lib/geometry/point';
+import { listBoundsCorners } from '@/lib/geometry/bounds';
+import { splitSegmentByRing } from '@/lib/geometry/clip';
+import type { CanvasPoint, Point } from '@/lib/geometry/point';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import type { Segment } from '@/lib/geometry/segment';
 import { describeStyle } from '@/lib/model/catalog';
 import type { Plan } from '@/lib/model/plan';
 import { listGateSummaries } from '@/lib/plan/gateSummaries';
-import { listNewStyles } from '@/lib/plan/segments';
+import { listNewStyles, listSegments } from '@/lib/plan/segments';
+import { listLotEdges } from '@/lib/site/lotLines';
 import { isBuilding } from '@/lib/site/structures';
 
 import { buildFenceGeometry } from '../fenceGeometry';
 import { PRINT_COLORS } from '../printColors';
 import type { Paint, Shape } from '../shapes';
+import { buildSiteGeometry, clipYardLine } from '../siteGeometry';
+import { isInViewport } from './annotator';
 import { drawNewFence, drawOldFence, drawPosts } from './fenceSymbols';
 import { listOldFenceStatuses, OLD_FENCE_NAMES } from './fenceText';
 import { PAINTS } from './paints';
+import { SIDEBAR_LEFT, TITLE_BLOCK_TOP, VIEWPORT } from './sheetLayout';
 import { listYards } from './siteLayer';
+import type { View } from './view';
 
 export const SWATCH_WIDTH = 28;
 
 /** Takes the middle of the swatch's left edge. */
 type DrawSwatch = (origin: CanvasPoint) => Shape[];
-type LegendEntry = { name: string; drawSwatch: DrawSwatch };
+export type LegendEntry = { name: string; drawSwatch: DrawSwatch };
 
 function getSwatchLine(start: CanvasPoint): Segment<'canvas'> {
   return { start, end: { x: start.x + SWATCH_WIDTH, y: start.y } };
@@ -47,37 +55,78 @@ function drawTreeSwatch({ x, y }: CanvasPoint): Shape[] {
   ];
 }
 
-function listFenceEntries(plan: Plan): LegendEntry[] {
+/** Whether the sheet's frame leaves any part of `edges` visible. */
+function isAnyEdgeVisible(edges: Segment[], { toCanvas }: View): boolean {
+  const visibleRing = listBoundsCorners<'canvas'>({
+    ...VIEWPORT,
+    maxX: SIDEBAR_LEFT,
+    maxY: TITLE_BLOCK_TOP,
+  });
+  return edges.some((edge) => {
+    const line = { start: toCanvas(edge.start), end: toCanvas(edge.end) };
+    return isInViewport(line.start) || splitSegmentByRing(line, visibleRing).inside.length > 0;
+  });
+}
+
+function listOutlineEdges(areas: { ring: Point[] }[]): Segment[] {
+  return areas.flatMap(({ ring }) => listRingEdges(ring));
+}
+
+function listFenceEntries(plan: Plan, view: View): LegendEntry[] {
   const newEntries = listNewStyles(plan).map((style, index): LegendEntry => ({
     name: `Proposed ${describeStyle(style).toLowerCase()}`,
     drawSwatch: (origin) => [...drawNewFence([getSwatchLine(origin)], index), drawPosts([origin])],
   }));
-  const oldEntries = listOldFenceStatuses(plan).map((status): LegendEntry => ({
-    name: OLD_FENCE_NAMES[status],
-    drawSwatch: (origin) => drawOldFence([getSwatchLine(origin)], status),
-  }));
+  const oldEntries = listOldFenceStatuses(plan)
+    .filter((status) =>
+      isAnyEdgeVisible(
+        listSegments(plan).filter(({ constructionStatus }) => constructionStatus === status),
+        view,
+      ),
+    )
+    .map((status): LegendEntry => ({
+      name: OLD_FENCE_NAMES[status],
+      drawSwatch: (origin) => drawOldFence([getSwatchLine(origin)], status),
+    }));
   return [...newEntries, ...oldEntries];
 }
 
-/** The symbols that the plan uses. */
-export function listLegendEntries(plan: Plan, hasSightTriangles: boolean): LegendEntry[] {
+/** The symbols that `view` shows. Every view has all of the new fence. */
+export function listLegendEntries(
+  plan: Plan,
+  sightTriangles: Point[][],
+  view: View,
+): LegendEntry[] {
   const { site } = plan;
-  const newGateCount = listGateSummaries(plan).length;
-  const gateCount = buildFenceGeometry(plan).flatMap(({ gates }) => gates).length;
+  const { easements, trees } = buildSiteGeometry(site);
+  const gates = buildFenceGeometry(plan).flatMap((geometry) => geometry.gates);
+  const newGates = new Set(listGateSummaries(plan).map(({ gate }) => gate));
+  const listGates = (areNew: boolean): Segment[] =>
+    gates.filter(({ gate }) => newGates.has(gate) === areNew);
+  const yardEdges = listYards(site)
+    .flatMap(({ line }) => clipYardLine(site, line))
+    .flatMap((path) => listPathEdges(path));
+  const triangleEdges = sightTriangles.flatMap((ring) => listRingEdges(ring));
   const lotLinePaint = { ...PAINTS.lotLine, strokeDasharray: [8.5, 2.5, 2, 2, 2, 2.5] };
   const easementPaint = { ...PAINTS.easement, fill: PRINT_COLORS.easement };
-  const entries: [isUsed: boolean, name: string, drawSwatch: DrawSwatch][] = [
-    [newGateCount > 0, 'Proposed gate', createGateSwatch(PAINTS.gate, PAINTS.fence)],
-    [gateCount > newGateCount, 'Existing gate', createGateSwatch(PAINTS.oldGate, PAINTS.oldFence)],
-    [site.lot !== null, 'Lot line', createLineSwatch(lotLinePaint)],
-    [site.structures.some(isBuilding), 'Building', createAreaSwatch(PAINTS.building)],
-    [site.easements.length > 0, 'Easement', createAreaSwatch(easementPaint)],
-    [listYards(site).length > 0, 'Yard line', createLineSwatch(PAINTS.yardLine)],
-    [hasSightTriangles, 'Corner visibility', createAreaSwatch(PAINTS.sightTriangle)],
-    [site.trees.length > 0, 'Tree', drawTreeSwatch],
+  const entries: [edges: Segment[], name: string, drawSwatch: DrawSwatch][] = [
+    [listGates(true), 'Proposed gate', createGateSwatch(PAINTS.gate, PAINTS.fence)],
+    [listGates(false), 'Existing gate', createGateSwatch(PAINTS.oldGate, PAINTS.oldFence)],
+    [site.lot ? listLotEdges(site.lot) : [], 'Lot line', createLineSwatch(lotLinePaint)],
+    [
+      listOutlineEdges(site.structures.filter(isBuilding)),
+      'Building',
+      createAreaSwatch(PAINTS.building),
+    ],
+    [listOutlineEdges(easements), 'Easement', createAreaSwatch(easementPaint)],
+    [yardEdges, 'Yard line', createLineSwatch(PAINTS.yardLine)],
+    [triangleEdges, 'Corner visibility', createAreaSwatch(PAINTS.sightTriangle)],
+    [listOutlineEdges(trees), 'Tree', drawTreeSwatch],
   ];
   return [
-    ...listFenceEntries(plan),
-    ...entries.filter(([isUsed]) => isUsed).map(([, name, drawSwatch]) => ({ name, drawSwatch })),
+    ...listFenceEntries(plan, view),
+    ...entries
+      .filter(([edges]) => isAnyEdgeVisible(edges, view))
+      .map(([, name, drawSwatch]) => ({ name, drawSwatch })),
   ];
 }

@@ -17,7 +17,7 @@ import {
   listHouseClearances,
 } from './clearances';
 import { describeHighestPoint, describeScheduledGate } from './fenceText';
-import { listLegendEntries, SWATCH_WIDTH } from './legend';
+import { type LegendEntry, SWATCH_WIDTH } from './legend';
 import { SHEET, SIDEBAR_LEFT, TITLE_BLOCK_TOP } from './sheetLayout';
 import { drawLines, drawText, LINE_SPACING, TEXT, type TextStyle, wrapStyledText } from './text';
 
@@ -153,8 +153,8 @@ function listOmissionRows(omissions: string[], isItemized: boolean): Row[] {
   ];
 }
 
-function listLegendRows(plan: Plan, hasSightTriangles: boolean): Row[] {
-  const rows = listLegendEntries(plan, hasSightTriangles).map(({ name, drawSwatch }): Row => {
+function listLegendRows(entries: LegendEntry[]): Row[] {
+  const rows = entries.map(({ name, drawSwatch }): Row => {
     const { height, drawAt } = createParagraph(name, LEGEND_TEXT, LEFT + SWATCH_WIDTH + 6);
     return { height, drawAt: (top) => [...drawSwatch({ x: LEFT, y: top + 7.6 }), ...drawAt(top)] };
   });
@@ -169,19 +169,19 @@ function drawRows(rows: Row[], top: number): Shape[] {
   return rows.flatMap((row, index) => row.drawAt(top + getTotalHeight(rows.slice(0, index))));
 }
 
-type SidebarOptions = { hasSightTriangles: boolean; omissions: string[]; notes: string[] };
+type SidebarOptions = { legendEntries: LegendEntry[]; omissions: string[]; notes: string[] };
 
 /** `isItemized` is false when the schedule's rows do not fit, and so need a page of their own. */
 export function drawSidebar(
   plan: Plan,
-  { hasSightTriangles, omissions, notes }: SidebarOptions,
+  { legendEntries, omissions, notes }: SidebarOptions,
 ): { shapes: Shape[]; isItemized: boolean } {
   const listRows = (isItemized: boolean): Row[] => [
     createHeading('FENCE SCHEDULE'),
     ...listScheduleRows(plan, isItemized),
     ...listDistanceRows(plan),
     ...listOmissionRows(omissions, isItemized),
-    ...listLegendRows(plan, hasSightTriangles),
+    ...listLegendRows(legendEntries),
   ];
   const noteRows = notes.map((note) => createParagraph(note, TEXT.note));
   const notesTop = BOTTOM - getTotalHeight(noteRows);

@@ -4,10 +4,10 @@ import { measureText } from '@/lib/drawing/measureText';
 import { drawPlotPlan, type PlotPlanInput } from '@/lib/drawing/plotPlan/drawPlotPlan';
 import { drawNewFence, drawOldFence } from '@/lib/drawing/plotPlan/fenceSymbols';
 import { VIEWPORT } from '@/lib/drawing/plotPlan/sheetLayout';
-import type { Drawing, TextShape } from '@/lib/drawing/shapes';
+import type { Drawing, PathShape, TextShape } from '@/lib/drawing/shapes';
 import { doBoundsOverlap, getBounds, listBoundsCorners } from '@/lib/geometry/bounds';
 import { addPoints, rotatePoint } from '@/lib/geometry/point';
-import { listPathEdges } from '@/lib/geometry/polygon';
+import { listPathEdges, listRingEdges } from '@/lib/geometry/polygon';
 import { getDistanceToSegment } from '@/lib/geometry/segment';
 import { getPlan } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
@@ -42,15 +42,24 @@ const joinTexts = (plan: Plan) => listTexts(drawSheets(plan).sheets[0]).join(' '
 const findText = (sheet: Drawing, text: string) =>
   listTextShapes(sheet).find((shape) => shape.text === text)!;
 
-function getTextBox(shape: TextShape) {
+function listPathPoints({ d }: PathShape) {
+  return [...d.matchAll(/([\d.]+)[ ,]([\d.]+)/g)].map(([, x, y]) => ({
+    x: Number(x),
+    y: Number(y),
+  }));
+}
+
+function listTextCorners(shape: TextShape) {
   const { text, fontSize, isBold, textAnchor = 'start', rotationDeg = 0 } = shape;
   const width = measureText(text, fontSize, isBold);
   const minX = -width * { start: 0, middle: 0.5, end: 1 }[textAnchor];
   const corners = listBoundsCorners({ minX, maxX: minX + width, minY: -0.73 * fontSize, maxY: 0 });
-  return getBounds(
-    corners.map((corner) => addPoints(shape, rotatePoint(corner, (rotationDeg * Math.PI) / 180))),
+  return corners.map((corner) =>
+    addPoints(shape, rotatePoint(corner, (rotationDeg * Math.PI) / 180)),
   );
 }
+
+const getTextBox = (shape: TextShape) => getBounds(listTextCorners(shape));
 
 function listOverlappingTexts(sheet: Drawing) {
   const shapes = listTextShapes(sheet);
@@ -171,33 +180,77 @@ describe('with the front on the right of the plane', () => {
   });
 });
 
-test('the name of a cul-de-sac stays between its curbs', () => {
+/** A pie lot on a cul-de-sac, fenced 1 ft inside its lines, with a gate near the left one. */
+function createPiePlan() {
   const getArcPoint = (radiusFt: number, angleRad: number) => ({
     x: radiusFt * Math.sin(angleRad),
     y: radiusFt * Math.cos(angleRad),
   });
   const arc = Array.from({ length: 17 }, (_, index) => getArcPoint(60, (index - 8) * 0.052));
-  const ring = [...arc, getArcPoint(210, 0.416), getArcPoint(210, -0.416)];
-  const lot = createLot();
+  const ring = [
+    ...arc,
+    ...createPoints([
+      [83.5, 189.8],
+      [-8.7, 212.3],
+      [-77, 175.3],
+    ]),
+  ];
+  const lot = createLot(['front', 'side_rear', 'side_rear', 'side_rear', 'side_rear'], ring);
   const lotLines = lot.lotLines.map((lotLine, index) => ({
     ...lotLine,
-    startIndex: [0, 16, 17, 18][index],
-    endIndex: [16, 17, 18, 0][index],
+    startIndex: [0, 16, 17, 18, 19][index],
+    endIndex: [16, 17, 18, 19, 0][index],
     ...(index === 0 && { radiusFt: 60, streetName: 'Uncovered Rd' }),
   }));
-  const site = createSite({ lot: { ...lot, ring, lotLines }, structures: [] });
-  const [sheet] = drawSheets(createPlan([], { site })).sheets;
+  const site = createSite({
+    lot: { ...lot, lotLines },
+    structures: [{ ...createSite().structures[0], ring: createRectangle(-22, 91.8, 22, 123.8) }],
+  });
+  const gates = [createGate({ offsetFt: 14, lastCenter: { x: -38, y: 123.8 } })];
+  return createPlan(
+    [
+      [-22, 123.8],
+      [-53.4, 123.8],
+      [-75.7, 174.9],
+      [-8.6, 211.2],
+      [82.1, 189.1],
+      [53.4, 123.8],
+      [22, 123.8],
+    ],
+    { site, gates },
+  );
+}
+
+test('the name of a cul-de-sac stays between its curbs', () => {
+  const [sheet] = drawSheets(createPiePlan()).sheets;
   const band = sheet.shapes
     .filter((shape) => shape.kind === 'path')
     .find(({ strokeWidth }) => strokeWidth === 28)!;
-  const centerline = [...band.d.matchAll(/([\d.]+)[ ,]([\d.]+)/g)].map(([, x, y]) => ({
-    x: Number(x),
-    y: Number(y),
-  }));
+  const centerline = listPathPoints(band);
   for (const corner of listBoundsCorners(getTextBox(findText(sheet, 'UNCOVERED RD')))) {
     const distances = listPathEdges(centerline).map((edge) => getDistanceToSegment(edge, corner));
     expect(Math.min(...distances)).toBeLessThan(10);
   }
+});
+
+test('a lot line’s label keeps 3 points from the ticks of a gate’s dimension', () => {
+  const [sheet] = drawSheets(createPiePlan()).sheets;
+  const label = findText(sheet, '131.5 ft lot line');
+  // A dimension's lines are the shape before its text.
+  const dimension = sheet.shapes[sheet.shapes.indexOf(findText(sheet, '13.4 ft')) - 1] as PathShape;
+
+  for (const point of listPathPoints(dimension)) {
+    const distances = listRingEdges(listTextCorners(label)).map((edge) =>
+      getDistanceToSegment(edge, point),
+    );
+    expect(Math.min(...distances)).toBeGreaterThan(3);
+  }
+});
+
+test('a legend lists the lot line only on a sheet that shows one', () => {
+  const { sheets } = drawSheets(getPlan(createFiveAcreJob()));
+
+  expect(sheets.map((sheet) => listTexts(sheet).includes('Lot line'))).toEqual([true, false]);
 });
 
 test('there is no north arrow when north is unknown', () => {
