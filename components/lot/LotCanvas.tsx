@@ -24,6 +24,7 @@ import type { Plan } from '@/lib/model/plan';
 import { isRefusal } from '@/lib/plan/editResult';
 import { listOutsideParts } from '@/lib/rules/outsideLot';
 
+import { READOUT_INSET } from './DockedReadout';
 import { createCanvasHandlers } from './editor/canvasHandlers';
 import { buildScene } from './editor/scene';
 import type { LotEditorProps } from './editor/store';
@@ -69,7 +70,13 @@ function LotDrawing({ editor, layout, palette }: DrawingProps): ReactElement {
   const job = draft && !isRefusal(draft) ? replacePlan(editor.job, draft) : editor.job;
   const plan = getPlan(job);
   const fontScale = useLabelFontScale();
-  const { handles, labels } = buildScene(job, selection, layout, { fontScale, palette });
+  const insets = draft ? { ...layout.insets, top: READOUT_INSET * fontScale } : layout.insets;
+  const { handles, labels } = buildScene(
+    job,
+    selection,
+    { ...layout, insets },
+    { fontScale, palette },
+  );
   const layerProps = { bounds: layout.drawingBounds, scale: layout.viewport.scale, palette };
   return (
     <>

@@ -20,6 +20,7 @@ import { createStylesHook, useColors, useIsWide } from '@/lib/theme/hooks';
 import { RADIUS, SPACING } from '@/lib/theme/tokens';
 
 import { fitToPlan, getFitBounds } from '@/components/plan/editor';
+import { DockedReadout } from './DockedReadout';
 import { getPrompt } from './editor/prompts';
 import type { LotEditorProps } from './editor/store';
 import { LotCanvas } from './LotCanvas';
@@ -40,6 +41,7 @@ export function LotWorkspace({ editor }: LotEditorProps): ReactElement {
   const isWide = useIsWide();
   const { width, height } = useWindowDimensions();
   const view = useStore(editor.store, (state) => state.view);
+  const isDragging = useStore(editor.store, (state) => state.dragFrame !== null);
   const prompt = getPrompt(
     editor,
     useStore(editor.store, (state) => state.selection),
@@ -60,7 +62,7 @@ export function LotWorkspace({ editor }: LotEditorProps): ReactElement {
   return (
     <View testID="lot-workspace" onLayout={handleLayout} style={styles.workspace}>
       <LotCanvas editor={editor} layout={layout} surveyUri={surveyUri} />
-      <View style={[styles.scale, { left }]}>
+      <View style={[styles.scale, { left }, isDragging && styles.hidden]}>
         <ScaleBar
           scale={layout.viewport.scale}
           north={getNorthDirection(editor.job.property)}
@@ -87,6 +89,7 @@ export function LotWorkspace({ editor }: LotEditorProps): ReactElement {
           </FloatingSurface>
         )}
       </Column>
+      <DockedReadout editor={editor} />
       <View style={[styles.prompt, { left, right, bottom }]}>
         {prompt && <ActionBar {...prompt} />}
       </View>
@@ -105,6 +108,7 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
+  hidden: { opacity: 0 },
   viewControls: { position: 'absolute', top: SPACING.sm, pointerEvents: 'box-none' },
   prompt: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
 }));

@@ -9,14 +9,11 @@ import { getPlan, type Job } from '@/lib/model/job';
 import type { Plan } from '@/lib/model/plan';
 import { listPageCorners } from '@/lib/site/survey';
 
-import type { Readout } from './canvas/DragReadout';
 import type { CanvasView } from './canvas/useCanvasLayout';
 
 export type PlanEditorState = {
   selection: object | null;
   sheet: object | null;
-  dragFrame: Readout | null;
-  heldItem?: Readout | null;
   view: CanvasView;
 };
 

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { createStylesHook } from '@/lib/theme/hooks';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
@@ -15,14 +16,21 @@ export type ChoiceProps<Value> = {
   onChange: (value: Value) => void;
 };
 
+type Props<Value> = ChoiceProps<Value> & { maxColumnCount?: number };
+
 /** A labeled radio group, drawn as buttons that wrap. */
 export function ChoiceGroup<Value>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  maxColumnCount,
+}: Props<Value>): ReactElement {
   const styles = useStyles();
+  // With the gaps, one more option of this width does not fit in a row.
+  const columnStyle: ViewStyle | undefined = maxColumnCount
+    ? { minWidth: `${100 / (maxColumnCount + 1)}%` }
+    : undefined;
   return (
     <Column gap="xs">
       <Text variant="captionStrong" color="textMuted">
@@ -38,7 +46,7 @@ export function ChoiceGroup<Value>({
               aria-label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[styles.option, columnStyle, isSelected && styles.selected]}
             >
               <Text
                 variant="captionStrong"

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
 import { getPlan, type Job } from '@/lib/model/job';
@@ -19,7 +19,7 @@ import {
   EMPTY_PLAN,
 } from '@/test/fixtures/plans';
 
-import { dragPlan, getCanvasScale, resizeWindow, tapLabel, tapPlan } from './canvas';
+import { beginDrag, dragPlan, getCanvasScale, resizeWindow, tapLabel, tapPlan } from './canvas';
 import {
   enterText,
   expectCloseToDiscard,
@@ -53,6 +53,40 @@ async function enterCalls(calls: string[]) {
 async function pressControls(...names: (string | RegExp)[]) {
   for (const name of names) await pressControl(name);
 }
+
+test('the readout of a drag stays above the lot while the finger moves', async () => {
+  await openLot();
+
+  const drag = await beginDrag([60, 0]);
+  await drag.moveTo([48, 0]);
+
+  const readout = screen.getByTestId('drag-readout');
+  expect(within(readout).getByText('48.0 · 120.6 ft')).toBeOnTheScreen();
+  expect(readout).toHaveStyle({ top: 4 });
+});
+
+test('the turn handle leaves a note behind the house readable', async () => {
+  await openSite({ notes: [{ id: 'note1', point: { x: 30, y: 61 }, text: 'Gas meter' }] });
+
+  await tapPlan([30, 40]);
+
+  expect(screen.getByTestId('handle-turn')).toBeOnTheScreen();
+  expect(screen.getByTestId('label-Gas meter')).toBeOnTheScreen();
+});
+
+test('the north sheet has at most four directions in a row', async () => {
+  await openSite({ lot: { ...createLot(), source: 'applicant' } });
+
+  await pressControls('List', /^North/);
+
+  expect(screen.getByRole('radio', { name: 'Northwest' })).toHaveStyle({ minWidth: '20%' });
+});
+
+test('a short lot line has its unit', async () => {
+  await openSite({ lot: createLot(undefined, createRectangle(0, 0, 60, 500)) });
+
+  expect(screen.getAllByTestId('label-60.0 ft')).toHaveLength(2);
+});
 
 test('a dragged corner reports the fence that is outside, and Undo takes it back', async () => {
   const readSite = await openLot();

@@ -57,7 +57,7 @@ export function createCanvasHandlers(editor: LotEditor, scene: Scene): CanvasHan
       const structure = hitTestStructure(plan, point, scale);
       const drag =
         findHandle(scene.handles, point) ??
-        (structure && createStructureDrag({ plan, scale }, structure, point));
+        (structure && createStructureDrag({ plan, scale }, structure));
       store.setState({ drag: drag && { ...drag, start: point } });
     },
     onDrag(point) {

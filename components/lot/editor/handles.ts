@@ -32,7 +32,9 @@ export type Handle = Drag & {
 /** `scale` is in points per foot. */
 type Context = { plan: Plan; scale: number };
 
-const TURN_HANDLE_GAP = 30;
+/** From a structure to its turn handle, in points. The first that clears every note is used. */
+const TURN_HANDLE_GAPS = [30, 56, 82];
+const NOTE_CLEARANCE = 25;
 /** A curve dragged to within this many points of its chord becomes straight. */
 const STRAIGHT_SNAP_DISTANCE = 6;
 const SQUARE_SNAP_DEG = 3;
@@ -47,12 +49,8 @@ function roundDelta({ plan, scale }: Context, { x, y }: Point): Point {
   return { x: Math.round(x / stepFt) * stepFt, y: Math.round(y / stepFt) * stepFt };
 }
 
-function createFrame(
-  result: EditResult,
-  anchor: Point,
-  describe: (plan: Plan) => string,
-): DragFrame {
-  return { result, anchor, readout: isRefusal(result) ? 'Not here' : describe(result) };
+function createFrame(result: EditResult, describe: (plan: Plan) => string): DragFrame {
+  return { result, readout: isRefusal(result) ? 'Not here' : describe(result) };
 }
 
 function describePosition({ site: { lot } }: Plan, ring: Point[], delta: Point): string {
@@ -81,7 +79,7 @@ function listCornerHandles(context: Context, structureId?: string): Handle[] {
     getFrame(delta) {
       const anchor = addPoints(point, roundDelta(context, delta));
       const result = moveCorner(plan, { structureId, index }, anchor);
-      return createFrame(result, anchor, (draft) => describeSides(draft, index));
+      return createFrame(result, (draft) => describeSides(draft, index));
     },
   }));
 }
@@ -100,7 +98,7 @@ function createBendHandle(context: Context, lotLineIndex: number): Handle[] {
     const anchor = addPoints(geometry.midpoint, delta);
     const isStraight = getDistanceToSegment(chord, anchor) * scale < STRAIGHT_SNAP_DISTANCE;
     const result = bendLotLine(plan, lotLineIndex, isStraight ? 0 : getSweepThrough(chord, anchor));
-    return createFrame(result, anchor, describeCurve);
+    return createFrame(result, describeCurve);
   };
   const selection: Selection = { kind: 'lotLine', lotLineIndex };
   const radiusFt = getTouchRadius(context);
@@ -126,11 +124,16 @@ function listBoxHandles(context: Context, structure: Structure): Handle[] {
     selection,
     getFrame(delta) {
       const anchor = addPoints(point, delta);
-      return createFrame(dragStructureCorner(plan, id, cornerIndex, anchor), anchor, describeSize);
+      return createFrame(dragStructureCorner(plan, id, cornerIndex, anchor), describeSize);
     },
   }));
 
-  const point = fromFrame(frame, { x: widthFt / 2, y: depthFt + TURN_HANDLE_GAP / scale });
+  const turnPoints = TURN_HANDLE_GAPS.map((gap) =>
+    fromFrame(frame, { x: widthFt / 2, y: depthFt + gap / scale }),
+  );
+  const isClearOfNotes = (candidate: Point): boolean =>
+    plan.site.notes.every((note) => getDistance(note.point, candidate) * scale >= NOTE_CLEARANCE);
+  const point = turnPoints.find(isClearOfNotes) ?? turnPoints[0];
   const getTurnFrame = (delta: Point): DragFrame => {
     const anchor = addPoints(point, delta);
     const { x, y } = subtractPoints(anchor, getStructureCenter(structure));
@@ -139,7 +142,7 @@ function listBoxHandles(context: Context, structure: Structure): Handle[] {
     const angleDeg =
       Math.abs(exactDeg - squareDeg) < SQUARE_SNAP_DEG ? squareDeg : Math.round(exactDeg);
     const turnRad = (getStructureAngle(structure) - angleDeg) * RADIANS_PER_DEGREE;
-    return { result: rotateStructure(plan, id, turnRad), anchor, readout: `${angleDeg + 0}°` };
+    return { result: rotateStructure(plan, id, turnRad), readout: `${angleDeg + 0}°` };
   };
   const radiusFt = getTouchRadius(context);
   return [...resizeHandles, { kind: 'turn', point, radiusFt, selection, getFrame: getTurnFrame }];
@@ -148,7 +151,6 @@ function listBoxHandles(context: Context, structure: Structure): Handle[] {
 function createMoveDrag(
   context: Context,
   { id, ring }: { id: string; ring: Point[] },
-  anchor: Point,
   move: (delta: Point) => EditResult,
 ): Drag {
   return {
@@ -156,15 +158,13 @@ function createMoveDrag(
     getFrame(rawDelta) {
       const delta = roundDelta(context, rawDelta);
       const movedRing = ring.map((point) => addPoints(point, delta));
-      return createFrame(move(delta), addPoints(anchor, delta), (draft) =>
-        describePosition(draft, movedRing, delta),
-      );
+      return createFrame(move(delta), (draft) => describePosition(draft, movedRing, delta));
     },
   };
 }
 
-export function createStructureDrag(context: Context, structure: Structure, point: Point): Drag {
-  return createMoveDrag(context, structure, point, (delta) =>
+export function createStructureDrag(context: Context, structure: Structure): Drag {
+  return createMoveDrag(context, structure, (delta) =>
     moveStructure(context.plan, structure.id, delta),
   );
 }
@@ -177,7 +177,7 @@ function listMarkerHandles(context: Context): Handle[] {
       const moved = { ...marker, point: addPoints(point, delta) };
       return 'text' in moved ? saveNote(plan, moved) : saveTree(plan, moved);
     };
-    const drag = createMoveDrag(context, { id, ring: [point] }, point, move);
+    const drag = createMoveDrag(context, { id, ring: [point] }, move);
     return { kind: 'marker', point, radiusFt: getTouchRadius(context), ...drag };
   });
 }
@@ -194,7 +194,7 @@ function listYardHandles(context: Context): Handle[] {
       const anchor = addPoints(point, delta);
       const depthFt = Math.max(1, Math.round(getFrontYardDepthAt(plan.site, anchor) ?? 0));
       const readout = `Front yard ${formatFeet(depthFt)} deep`;
-      return createFrame(setFrontYardDepth(plan, depthFt), anchor, () => readout);
+      return createFrame(setFrontYardDepth(plan, depthFt), () => readout);
     },
   }));
 }

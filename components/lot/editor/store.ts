@@ -30,7 +30,7 @@ export type SheetRequest =
   | { kind: 'note'; note: Note };
 
 /** `result` is saved when the drag ends. While it is a refusal, the saved plan is shown. */
-export type DragFrame = { result: EditResult; anchor: Point; readout: string };
+export type DragFrame = { result: EditResult; readout: string };
 
 export type Drag = { selection: Selection | null; getFrame: (delta: Point) => DragFrame };
 

@@ -39,6 +39,7 @@ export function NorthSheet({ editor }: LotEditorProps): ReactElement {
       <ChoiceGroup<typeof choice>
         label="From the house, the street is to the"
         options={STREET_OPTIONS}
+        maxColumnCount={4}
         value={choice}
         onChange={setChoice}
       />

@@ -2,6 +2,7 @@ import { openSheet } from '@/components/plan/editor';
 import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { DragReadout } from '@/components/plan/canvas/DragReadout';
 import { EditorCanvas } from '@/components/plan/canvas/EditorCanvas';
 import type { CanvasHandlers, CanvasTouch } from '@/components/plan/canvas/useCanvasGesture';
 import { useLabelFontScale } from '@/components/plan/LabelLayer';
@@ -26,6 +27,15 @@ function listLotLineActions(editor: Editor): Action[] {
     label: `Fence the ${name.toLowerCase()} lot line`,
     onPress: () => fenceLotLine(editor, index),
   }));
+}
+
+/** Subscribes by itself, so that a drag frame does not render the canvas. */
+function PlotReadout({
+  editor,
+  layout,
+}: EditorProps & { layout: SceneLayout }): ReactElement | null {
+  const readout = useStore(editor.store, (state) => state.dragFrame ?? state.heldItem);
+  return readout ? <DragReadout {...readout} layout={layout} /> : null;
 }
 
 type Props = EditorProps & {
@@ -63,31 +73,34 @@ export function PlotCanvas({ editor, layout, basemap, mapPadding }: Props): Reac
   }, [editor, selection, layout, fontScale, playSnapHaptic]);
 
   return (
-    <EditorCanvas
-      editor={editor}
-      surveyUri={surveyUri}
-      layout={layout}
-      handlers={handlers}
-      palette={palette}
-      accessibility={{
-        label: 'Fence drawing',
-        hint: 'Opens the list of segments and gates',
-        onActivate: () => openSheet(editor, { kind: 'segments' }),
-        actions: isLotLineTool ? listLotLineActions(editor) : undefined,
-      }}
-      renderBasemap={(liveViewport) =>
-        map && (
-          <MapLayer
-            map={map}
-            padding={mapPadding}
-            initialViewport={layout.viewport}
-            liveViewport={liveViewport}
-          />
-        )
-      }
-      clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
-    >
-      <PlotDrawing editor={editor} layout={layout} palette={palette} />
-    </EditorCanvas>
+    <>
+      <EditorCanvas
+        editor={editor}
+        surveyUri={surveyUri}
+        layout={layout}
+        handlers={handlers}
+        palette={palette}
+        accessibility={{
+          label: 'Fence drawing',
+          hint: 'Opens the list of segments and gates',
+          onActivate: () => openSheet(editor, { kind: 'segments' }),
+          actions: isLotLineTool ? listLotLineActions(editor) : undefined,
+        }}
+        renderBasemap={(liveViewport) =>
+          map && (
+            <MapLayer
+              map={map}
+              padding={mapPadding}
+              initialViewport={layout.viewport}
+              liveViewport={liveViewport}
+            />
+          )
+        }
+        clippedHeight={isImageryVisible ? mapPadding.vertical + ATTRIBUTION_HEIGHT : 0}
+      >
+        <PlotDrawing editor={editor} layout={layout} palette={palette} />
+      </EditorCanvas>
+      <PlotReadout editor={editor} layout={layout} />
+    </>
   );
 }

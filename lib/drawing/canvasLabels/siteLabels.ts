@@ -15,7 +15,7 @@ import { describeYardLimit } from '@/lib/rules/limits';
 import { isPointInLot } from '@/lib/site/lotLines';
 import { getStructureBox, isBuilding } from '@/lib/site/structures';
 import { computeYardZones } from '@/lib/site/yardZones';
-import { formatFeet, formatLength, formatNumber } from '@/lib/text/format';
+import { formatFeet, formatLength } from '@/lib/text/format';
 import { memoizeLatestCall } from '@/lib/utils/memoize';
 
 import {
@@ -104,7 +104,7 @@ function listLotLineTexts(
   }
   const roleName = ['street_side', 'alley'].includes(lotLine.role) && ROLE_NAMES[lotLine.role];
   const detail = lotLine.streetName ?? roleName;
-  return [...(detail ? [`${text} · ${detail}`] : []), text, formatNumber(lengthFt, 1)];
+  return [...(detail ? [`${text} · ${detail}`] : []), text, formatLength(lengthFt)];
 }
 
 /** Tappable labels: every lot line's with `hasLotLineLabels`, else only those of unknown role. */
