@@ -12,7 +12,7 @@ import type { City } from '@/lib/model/city';
 import { CityChooser } from './CityChooser';
 import { LookupMessage, useLookupFrame } from './LookupStep';
 
-const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: string }> = {
+const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message?: string }> = {
   not_found: {
     icon: SearchX,
     title: 'Address not found',
@@ -30,14 +30,10 @@ const MESSAGES: Record<FailureKind, { icon: LucideIcon; title: string; message: 
   },
   unreadable: {
     icon: CircleAlert,
-    title: 'Couldn’t read the answer',
-    message: 'A newer Cornerpost may be needed. You can go on without the lookup.',
+    title: 'The lookup didn’t work',
+    message: 'If this keeps happening, update Cornerpost.',
   },
-  refused: {
-    icon: CircleAlert,
-    title: 'Couldn’t look that up',
-    message: 'You can also go on without the lookup.',
-  },
+  refused: { icon: CircleAlert, title: 'Couldn’t look that up' },
 };
 
 type Props = {
@@ -55,12 +51,9 @@ export function LookupFailure({ error, knownCity, onRetry, onContinue }: Props):
 
   const { icon, title, message } = MESSAGES[error.kind];
   const hasServerCause = error.kind === 'not_found' || error.kind === 'refused';
+  const sentences = [hasServerCause && error.userMessage, message].filter(Boolean);
   return (
-    <LookupMessage
-      icon={icon}
-      title={title}
-      message={hasServerCause ? `${error.userMessage} ${message}` : message}
-    >
+    <LookupMessage icon={icon} title={title} message={sentences.join(' ')}>
       {error.kind === 'not_found' ? (
         <Button label="Fix the address" onPress={onEditAddress} />
       ) : (

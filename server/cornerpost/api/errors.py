@@ -48,8 +48,7 @@ class RateLimitedError(ApiError):
 
     def __init__(self, lookups_per_minute: int, retry_after_seconds: int) -> None:
         self.message = (
-            f"You've reached the limit of {lookups_per_minute} lookups a minute. "
-            "Wait a moment and try again."
+            f"The limit is {lookups_per_minute} lookups a minute. Wait a moment and try again."
         )
         self.headers = {"Retry-After": str(retry_after_seconds)}
 
