@@ -24,6 +24,7 @@ import { useSheetRegistration } from './SheetProvider';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { hideToast } from './Toast';
+import { type Failure, FailureNotice } from './useAction';
 import { useAnnouncement } from './useAnnouncement';
 import { useBackHandler } from './useBackHandler';
 import { useScrollToFocusedField } from './useScrollToFocusedField';
@@ -35,6 +36,8 @@ export type SheetProps = {
   /** Adds a primary button that stays in view. It is the only control that commits the draft. */
   onSave?: () => void;
   saveLabel?: string;
+  /** Shown above the primary button, where it is in view at any scroll position. */
+  saveFailure?: Failure;
   /** Secondary buttons at the end of the content, such as Delete. */
   footer?: ReactNode;
   children: ReactNode;
@@ -81,6 +84,7 @@ export function Sheet({
   onClose,
   onSave,
   saveLabel = 'Save',
+  saveFailure,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -126,11 +130,12 @@ export function Sheet({
           onLayout={(event) => setSaveBarHeight(event.nativeEvent.layout.height)}
           style={[styles.saveBar, { paddingBottom: saveBarPadding }]}
         >
+          <FailureNotice failure={saveFailure} />
           <Button label={saveLabel} onPress={() => onSaveRef.current?.()} />
         </View>
       </BottomSheetFooter>
     ),
-    [saveLabel, styles, saveBarPadding],
+    [saveLabel, saveFailure, styles, saveBarPadding],
   );
 
   // onDismiss also follows an unmount, by which time the parent may have opened another sheet.
@@ -192,6 +197,7 @@ const useStyles = createStylesHook((colors) => ({
   handle: { width: 36, backgroundColor: colors.border },
   content: { paddingHorizontal: SPACING.lg },
   saveBar: {
+    gap: SPACING.sm,
     paddingTop: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     backgroundColor: colors.surface,

@@ -5,7 +5,7 @@ import { DocumentError } from '@/lib/pdf/documentError';
 
 import { Notice } from './Notice';
 
-type Failure = { title: string; message: string };
+export type Failure = { title: string; message: string };
 
 type ActionState<Name> = {
   pendingName?: Name;

@@ -11,7 +11,7 @@ import {
 import { FormField } from '@/components/ui/FormField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { FailureNotice, useAction } from '@/components/ui/useAction';
+import { useAction } from '@/components/ui/useAction';
 import { getCompany, getLogoPath, isSavedCompany, SAVED_CONTRACTOR } from '@/lib/jobs/company';
 import { savePeople } from '@/lib/jobs/documentEdits';
 import { saveLogo } from '@/lib/jobs/quoteEdits';
@@ -100,7 +100,7 @@ export function CompanySheet({ editor: { job }, onClose }: QuoteSheetProps): Rea
     }),
   );
   return (
-    <Sheet title="Your company" onSave={submitForm} onClose={onClose}>
+    <Sheet title="Your company" onSave={submitForm} saveFailure={failure} onClose={onClose}>
       {isOtherCompany && (
         <SwitchRow
           title="Save for my next jobs"
@@ -112,7 +112,6 @@ export function CompanySheet({ editor: { job }, onClose }: QuoteSheetProps): Rea
       {isRemembered && (
         <LogoField savedUri={logoPath && files.getUri(logoPath)} onChange={setLogo} />
       )}
-      <FailureNotice failure={failure} />
       <ContactFields form={form} role="contractor" subject="Company" />
       <FormField
         {...VERBATIM_INPUT}
