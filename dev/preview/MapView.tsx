@@ -15,6 +15,9 @@ import { FONT_FAMILY } from '@/lib/theme/tokens';
 
 import { drawSampleGround, LAWN_COLOR } from './sampleGround';
 
+/** While this session storage key is set, the map never reports that its tiles have loaded. */
+const WITHHOLD_TILES_KEY = 'withholdsMapTiles';
+
 /** Draws an illustration of the open job's lot as it was when the map was mounted. */
 export function MapView({ camera, padding, onTilesLoaded }: MapViewProps): ReactElement | null {
   const job = getJob(useLocalSearchParams<{ jobId: string }>().jobId);
@@ -22,7 +25,9 @@ export function MapView({ camera, padding, onTilesLoaded }: MapViewProps): React
     () => job && <ShapeList shapes={drawSampleGround(job.property.site)} />,
   );
   const [size, handleLayout] = useViewSize({ width: 1, height: 1 });
-  useEffect(() => onTilesLoaded(), [onTilesLoaded]);
+  useEffect(() => {
+    if (!sessionStorage.getItem(WITHHOLD_TILES_KEY)) onTilesLoaded();
+  }, [onTilesLoaded]);
   if (!job?.property.origin) return null;
 
   const center = projectToPlane(job.property.origin, camera.center);

@@ -32,8 +32,14 @@ async function encodePhoto(file: File, purpose: PhotoPurpose): Promise<Uint8Arra
   return new Uint8Array(await blob.arrayBuffer());
 }
 
+async function isCameraDenied(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
+}
+
 export const createPickers = (cache: FileService): PickerService => ({
   async pickPhotos(source, maxCount, purpose) {
+    if (source === 'camera' && (await isCameraDenied()))
+      return { status: 'denied', canAskAgain: false };
     const files = await chooseFiles('image/*', source === 'library');
     return encodePhotos(files.slice(0, maxCount), (file) => encodePhoto(file, purpose));
   },
