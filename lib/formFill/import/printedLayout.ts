@@ -189,9 +189,12 @@ function listRoomsInCell(cell: Bounds, captions: Phrase[]): PrintedBlank[] {
       minX: maxX + 2,
       maxX: lastRow.at(index + 1)?.bounds.minX ?? bounds.maxX,
     };
-    // A centered text is a title.
+    // Without punctuation, a centered text is a title, and one with little room heads its row.
     const isLabel =
-      /[:#$?]$/.test(text) || (minX - bounds.minX < MAX_WORD_GAP && parseLabel(text)?.attribute);
+      /[:#$?]$/.test(text) ||
+      (minX - bounds.minX < MAX_WORD_GAP &&
+        getWidth(room) > 2.5 * MIN_ROOM_BESIDE_CAPTION &&
+        parseLabel(text)?.attribute);
     return isLabel && getWidth(room) >= MIN_ROOM_BESIDE_CAPTION
       ? { bounds: room, isCheckbox: false }
       : [];

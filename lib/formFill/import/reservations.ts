@@ -24,12 +24,11 @@ function isUnmarkedSignature(
 ): boolean {
   if (!party || party === 'site' || attribute) return false;
   const { bounds, label, field } = blank;
-  if (!field && label && label.bounds.minY > bounds.maxY - 4) return true;
+  const row = readings.filter((other) => isSameRow(other.blank.bounds, bounds));
+  const isCaptioned = !field && label !== undefined && label.bounds.minY > bounds.maxY - 4;
+  if (isCaptioned && !row.some((other) => other.attribute)) return true;
   const isFirstRow = bounds.maxY < page.height / 4 && isSameRow(bounds, page.blanks[0].bounds);
-  return (
-    !isFirstRow &&
-    readings.some((other) => isBareDate(other) && isSameRow(other.blank.bounds, bounds))
-  );
+  return !isFirstRow && row.some(isBareDate);
 }
 
 function findReservation(reading: Reading, readings: Reading[]): Reservation | undefined {

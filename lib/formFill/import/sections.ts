@@ -129,8 +129,8 @@ export function findSection(bounds: Bounds, sections: Section[]): Section | unde
 }
 
 /**
- * The kind of work that a blank describes: that of the box which it follows or is indented under,
- * as in "☐ Fence  Height ____", or else that of its section.
+ * The kind of work that a blank describes: that of the label which it follows or the box
+ * which it is indented under, as in "☐ Fence  Height ____", or else that of its section.
  */
 export function findWorkTopic(
   { bounds, label }: LabeledBlank,
@@ -138,18 +138,19 @@ export function findWorkTopic(
   { blanks }: AnalyzedPage,
 ): Topic | undefined {
   const { minX } = label?.bounds ?? bounds;
-  const box = blanks
-    .filter((other) => other.isCheckbox && other.bounds !== bounds && other.bounds.maxX < minX)
+  const subject = blanks
+    .filter((other) => other.bounds !== bounds && other.bounds.maxX < minX)
     .filter(
       (other) =>
         isSameRow(other.bounds, bounds) ||
-        (other.bounds.maxY < bounds.maxY &&
+        (other.isCheckbox &&
+          other.bounds.maxY < bounds.maxY &&
           bounds.maxY - other.bounds.maxY < INDENT_TOLERANCE &&
           minX - other.bounds.minX < INDENT_TOLERANCE),
     )
     .map((other) => getLabelStem(other.label?.text ?? ''))
     .filter((text) => mentionsFence(text) || mentionsOtherWork(text))
     .at(-1);
-  if (box === undefined || section?.topic === 'otherFence') return section?.topic;
-  return mentionsFence(box) && !/existing|old|remov/i.test(box) ? 'fence' : 'otherWork';
+  if (subject === undefined || section?.topic === 'otherFence') return section?.topic;
+  return mentionsFence(subject) && !/existing|old|remov/i.test(subject) ? 'fence' : 'otherWork';
 }

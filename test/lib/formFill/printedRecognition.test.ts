@@ -251,6 +251,11 @@ describe('printed forms', () => {
       ['Fence Application', 'to be _ feet in height and _'],
       [null, null],
     ],
+    [
+      'a row about a shed',
+      ['Fence and Shed Application', 'For sheds: Width _ Height _'],
+      [null, null],
+    ],
     ['a house’s color', ['Architectural Request', 'House color _'], [null]],
     [
       'a phone after its area code',
