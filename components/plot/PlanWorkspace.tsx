@@ -57,7 +57,8 @@ export function PlanWorkspace({ editor }: EditorProps): ReactElement {
   const [switchSize, handleSwitchLayout] = useViewSize({ width: 0, height: 3 * MIN_TOUCH_SIZE });
 
   const coveredHeight = isWide ? safeArea.bottom : DOCK_OVERLAP;
-  const footerBottom = coveredHeight + (imagery.maxScale ? ATTRIBUTION_HEIGHT : SPACING.xs);
+  const footerBottom =
+    coveredHeight + (imagery.hasAttributionStrip ? ATTRIBUTION_HEIGHT : SPACING.xs);
   const canvasLayout = useCanvasLayout(view, {
     size,
     insets: {
@@ -111,14 +112,7 @@ export function PlanWorkspace({ editor }: EditorProps): ReactElement {
         </View>
       </View>
       {basemap.fallbackNote !== undefined && (
-        <View
-          style={[
-            styles.note,
-            imagery.maxScale
-              ? { left, bottom: coveredHeight + SPACING.xs }
-              : { left, top: SPACING.xs },
-          ]}
-        >
+        <View style={[styles.note, { left, bottom: coveredHeight + SPACING.xs }]}>
           <Text variant="footnote" color="textMuted" maxFontSizeMultiplier={1.15}>
             {basemap.fallbackNote}
           </Text>

@@ -71,6 +71,15 @@ describe('basemap', () => {
     expect(screen.getByText('Imagery didn’t load')).toBeOnTheScreen();
   });
 
+  test('the plan keeps its scale when the imagery times out', async () => {
+    await openPlot(createCoveredJob(), { MapView: StalledMapView });
+    const expectedScale = getCanvasScale();
+
+    await advanceTime(10_000);
+
+    expect(getCanvasScale()).toBe(expectedScale);
+  });
+
   test('tiles that load after the timeout replace the grid', async () => {
     await openPlot(createCoveredJob(), { MapView: StalledMapView });
     await advanceTime(10_000);

@@ -35,6 +35,8 @@ export type Basemap = Partial<SurveyBasemap> & {
 type Imagery = {
   /** The largest scale that the map can show, in points per foot; undefined without a map. */
   maxScale?: number;
+  /** The strip under the footer holds the map's attribution, or else the `fallbackNote`. */
+  hasAttributionStrip: boolean;
   getBasemap: (scale: number) => Basemap;
 };
 
@@ -55,7 +57,12 @@ export function useImagery(origin: Origin | null): Imagery {
     return () => clearTimeout(timer);
   }, [isRequested, tileStatus]);
 
-  if (!origin || !MapView) return { getBasemap: () => ({ map: null, isImageryVisible: false }) };
+  if (!origin || !MapView) {
+    return {
+      hasAttributionStrip: false,
+      getBasemap: () => ({ map: null, isImageryVisible: false }),
+    };
+  }
   const maxScale = getMapScale(origin, maxZoom);
 
   const getFallbackNote = (isTooClose: boolean): string | undefined => {
@@ -87,5 +94,9 @@ export function useImagery(origin: Origin | null): Imagery {
       toggleImagery: () => toggleImagery(isTooClose),
     };
   };
-  return { maxScale: isRequested && tileStatus !== 'timedOut' ? maxScale : undefined, getBasemap };
+  return {
+    maxScale: isRequested && tileStatus !== 'timedOut' ? maxScale : undefined,
+    hasAttributionStrip: prefersImagery,
+    getBasemap,
+  };
 }
