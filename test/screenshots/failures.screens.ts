@@ -61,6 +61,15 @@ test('a city list that is loading', async ({ page }) => {
   await captureScreen(page, 'lookup-cities-loading', 'Loading cities');
 });
 
+test('a city whose rules are loading', async ({ page }) => {
+  await holdRequests(page, '**/cities/*');
+  await openApp(page, '/new-job');
+  await submitAddress(page, '1 Missing Rd');
+  await tapButton(page, 'Choose my city');
+  await tapButton(page, /^Goodyear/);
+  await captureScreen(page, 'lookup-city-loading', 'Loading the city’s rules');
+});
+
 test('a denied camera', async ({ page, context }) => {
   const job = createCoveredJob();
   await context.grantPermissions([]);
@@ -102,6 +111,8 @@ test('a saved survey', async ({ page }) => {
   await openApp(page, `/jobs/${job.id}/survey`, [job]);
   await page.getByText('Match the same one again').scrollIntoViewIfNeeded();
   await captureScreen(page, 'survey-match-again', 'Match the same one again');
+  await tapButton(page, 'Match the same one again');
+  await captureScreen(page, 'survey-missing', 'Your survey is missing');
 });
 
 test('imagery that does not load', async ({ page }) => {
