@@ -3,6 +3,7 @@ import type { PDFPage } from '@cantoo/pdf-lib';
 import { type Bounds, expandBounds, type Size } from '@/lib/geometry/bounds';
 import type { Blank } from '@/lib/model/form';
 import { type Annotation, listVisibleAnnotations } from '@/lib/pdf/annotations';
+import { type Phrase, readPageMarks } from '@/lib/pdf/contentStream';
 import { transformBounds } from '@/lib/pdf/matrix';
 
 import { getFormGeometry } from '../formGeometry';
@@ -15,9 +16,8 @@ import {
   hasHorizontalOverlap,
   isSameRow,
 } from '../pageBounds';
-import { type Phrase, readPageMarks } from '@/lib/pdf/contentStream';
-import { labelBlanks, type LabeledBlank } from './labels';
-import { type PrintedBlank, readPrintedLayout } from './printedLayout';
+import { labelBlanks } from './labels';
+import { type LabeledBlank, type PrintedBlank, readPrintedLayout } from './printedLayout';
 
 /** `blanks` are in reading order. `headings` are the phrases that label no blank. */
 export type AnalyzedPage = Size & {

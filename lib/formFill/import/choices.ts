@@ -4,7 +4,7 @@ import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
-import type { LabeledBlank } from './labels';
+import type { LabeledBlank } from './printedLayout';
 import type { Section } from './sections';
 import { createMatcher, normalizeLabel, readTerms } from './terms';
 import { findMatchingKey, getLabelStem, mentionsOtherWork, removeAsides } from './vocabulary';

@@ -4,7 +4,7 @@ import { doBoundsOverlap, expandBounds } from '@/lib/geometry/bounds';
 import type { AnalyzedPage } from './analyzePage';
 import { readChoice } from './choices';
 import type { FormKind } from './formKind';
-import type { LabeledBlank } from './labels';
+import type { LabeledBlank } from './printedLayout';
 import { findSection, findWorkTopic, listSections, type Section } from './sections';
 import { hasCommonWord, normalizeLabel } from './terms';
 import { findMentionedParty, type Meaning, mentionsThirdParty, parseLabel } from './vocabulary';

@@ -4,8 +4,8 @@ import type { Bounds } from '@/lib/geometry/bounds';
 import { hasHorizontalOverlap, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
 import type { FormKind } from './formKind';
-import type { LabeledBlank } from './labels';
 import { hasContext, type Reading } from './meanings';
+import type { LabeledBlank } from './printedLayout';
 import { isTitle, type Section } from './sections';
 import type { Party } from './vocabulary';
 

@@ -5,6 +5,9 @@ import {
   getBoundsCenter,
   listBoundsCorners,
 } from '@/lib/geometry/bounds';
+import type { PrintedUnit } from '@/lib/model/form';
+import type { Annotation } from '@/lib/pdf/annotations';
+import type { Glyph, PageMarks, Phrase } from '@/lib/pdf/contentStream';
 
 import {
   BLANK_HEIGHT,
@@ -14,7 +17,6 @@ import {
   hasCenterIn,
   isSameRow,
 } from '../pageBounds';
-import type { Glyph, PageMarks, Phrase } from '@/lib/pdf/contentStream';
 import { parseLabel } from './vocabulary';
 
 /** `caption` is in the blank's table cell or the one before. A typed blank is made of characters. */
@@ -23,6 +25,13 @@ export type PrintedBlank = {
   isCheckbox: boolean;
   isTyped?: boolean;
   caption?: Phrase;
+};
+
+/** A blank with the evidence for what it asks. */
+export type LabeledBlank = PrintedBlank & {
+  field?: Annotation;
+  label?: Phrase;
+  printedUnit?: PrintedUnit;
 };
 
 export type PrintedLayout = { phrases: Phrase[]; blanks: PrintedBlank[]; verticalRules: Bounds[] };

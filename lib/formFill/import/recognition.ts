@@ -1,9 +1,9 @@
 import type { AnalyzedPage } from './analyzePage';
 import { getClaimedKey, selectClaims } from './claims';
 import { readFormKind } from './formKind';
-import type { LabeledBlank } from './labels';
 import { listEvidence, type Reading, readPage, type Reservation } from './meanings';
 import { assignParties } from './parties';
+import type { LabeledBlank } from './printedLayout';
 import { assignReservations } from './reservations';
 import { assignSiteAddress } from './siteAddress';
 import { mentionsThirdParty } from './vocabulary';

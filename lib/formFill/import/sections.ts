@@ -1,10 +1,10 @@
 import { type Bounds, getBoundsCenter } from '@/lib/geometry/bounds';
+import type { Phrase } from '@/lib/pdf/contentStream';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { getWidth, hasCenterIn, isSameRow } from '../pageBounds';
 import type { AnalyzedPage } from './analyzePage';
-import type { Phrase } from '@/lib/pdf/contentStream';
-import type { LabeledBlank } from './labels';
+import type { LabeledBlank } from './printedLayout';
 import { normalizeLabel } from './terms';
 import {
   findMatchingKey,

@@ -1,8 +1,8 @@
 import type { Bounds } from '@/lib/geometry/bounds';
+import type { Phrase } from '@/lib/pdf/contentStream';
 
 import { getWidth, hasCenterIn, isSameRow } from '../pageBounds';
-import type { Phrase } from '@/lib/pdf/contentStream';
-import { joinPhrases, type PrintedBlank } from './printedLayout';
+import { joinPhrases, type LabeledBlank } from './printedLayout';
 
 const MAX_CELL_GAP = 9;
 const ALIGNMENT_TOLERANCE = 5;
@@ -21,11 +21,11 @@ function isOver(upper: Bounds, lower: Bounds): boolean {
 }
 
 /** The first cell of the row or column of `cell`. Undefined if `cell` is alone in it. */
-function findFirstCell<Cell extends PrintedBlank>(
-  cell: Cell,
-  cells: Cell[],
+function findFirstCell(
+  cell: LabeledBlank,
+  cells: LabeledBlank[],
   precedes: (first: Bounds, second: Bounds) => boolean,
-): Cell | undefined {
+): LabeledBlank | undefined {
   const previous = cells.find((other) => other !== cell && precedes(other.bounds, cell.bounds));
   if (previous) return findFirstCell(previous, cells, precedes) ?? previous;
   return cells.some((other) => other !== cell && precedes(cell.bounds, other.bounds))
@@ -34,10 +34,7 @@ function findFirstCell<Cell extends PrintedBlank>(
 }
 
 /** In a grid of blanks, a cell's label is its row's followed by its column's: "Owner" and "Phone". */
-export function labelTableCells<Cell extends PrintedBlank & { label?: Phrase }>(
-  blanks: Cell[],
-  phrases: Phrase[],
-): Cell[] {
+export function labelTableCells(blanks: LabeledBlank[], phrases: Phrase[]): LabeledBlank[] {
   const cells = blanks.filter(
     ({ isCheckbox, bounds }) => !isCheckbox && getWidth(bounds) > 2 * MAX_CELL_GAP,
   );
