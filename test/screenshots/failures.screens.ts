@@ -98,10 +98,10 @@ test('a survey of several pages', async ({ page }) => {
   const pages = ['Cover letter', 'Sample survey', 'Legal description'].map((label) => [{ label }]);
   await openApp(page, `/jobs/${job.id}/survey`, [job]);
   await chooseCityForm(page, await createFormPdf(...pages), 'Choose a PDF');
-  await tapButton(page, /^Page 1 of 3/);
-  await page.getByText('Page 2 of 3').waitFor();
+  await tapButton(page, /this is 1 of 3/);
+  await page.getByText('this is 2 of 3').waitFor();
   await page.getByTestId('survey').locator('img[src]').waitFor();
-  await captureScreen(page, 'survey-pages', 'Page 2 of 3');
+  await captureScreen(page, 'survey-pages', 'this is 2 of 3');
 });
 
 test('a saved survey', async ({ page }) => {
@@ -109,9 +109,9 @@ test('a saved survey', async ({ page }) => {
   const survey = { ...createUnmatchedSurvey(surveyPage), checkErrorFt: null };
   const job = createGridJob({ plan: { ...EMPTY_PLAN, site: createSite({ survey }) } });
   await openApp(page, `/jobs/${job.id}/survey`, [job]);
-  await page.getByText('Match the same one again').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'survey-match-again', 'Match the same one again');
-  await tapButton(page, 'Match the same one again');
+  await page.getByText('Match my survey again').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'survey-match-again', 'Match my survey again');
+  await tapButton(page, 'Match my survey again');
   await captureScreen(page, 'survey-missing', 'Your survey is missing');
 });
 

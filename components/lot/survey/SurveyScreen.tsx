@@ -102,7 +102,7 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
     const nextPage =
       pdf && pdf.pageCount > 1
         ? {
-            label: `Page ${pdf.pageIndex + 1} of ${pdf.pageCount}. Next page`,
+            label: `Next page (this is ${pdf.pageIndex + 1} of ${pdf.pageCount})`,
             onPress: () => stageNextPage(pdf),
           }
         : undefined;
@@ -156,7 +156,7 @@ export function SurveyScreen({ job }: { job: Job }): ReactElement {
         />
         {savedSurvey && (
           <Button
-            label="Match the same one again"
+            label="Match my survey again"
             icon={RotateCcw}
             variant="plain"
             {...getButtonState('reopen')}

@@ -10,7 +10,7 @@ import {
   isSameRow,
   sortInReadingOrder,
 } from '../pageBounds';
-import { type LabeledBlank } from './printedLayout';
+import type { LabeledBlank } from './printedLayout';
 import { labelRow } from './sideLabels';
 import { labelTableCells } from './tables';
 import {

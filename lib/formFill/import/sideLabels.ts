@@ -5,7 +5,7 @@ import type { Phrase } from '@/lib/pdf/contentStream';
 import { findMinimum } from '@/lib/utils/findMinimum';
 
 import { BLANK_HEIGHT, getHeight, getWidth, hasCenterIn, isSameRow } from '../pageBounds';
-import { type LabeledBlank } from './printedLayout';
+import type { LabeledBlank } from './printedLayout';
 import { parseLabel } from './vocabulary';
 
 const MAX_LINE_HEIGHT = 3 * BLANK_HEIGHT;
