@@ -16,6 +16,7 @@ import { listSiteChecks } from '@/lib/plan/siteChecks/listSiteChecks';
 import { describeSiteCheck } from '@/lib/plan/siteChecks/siteCheck';
 import { evaluateRules } from '@/lib/rules/evaluateRules';
 import type { FileService } from '@/lib/services/types';
+import { getFrontFrame } from '@/lib/site/lotLines';
 import { findHouse } from '@/lib/site/structures';
 import { formatCount } from '@/lib/text/format';
 
@@ -64,6 +65,7 @@ function listPlanItems(job: Job): ChecklistItem[] {
   const unknownIndex = site.lot?.lotLines.findIndex(({ role }) => role === 'unknown') ?? -1;
   if (unknownIndex >= 0)
     addLotItem('Say which lot lines face a street', { lotLineIndex: String(unknownIndex) });
+  else if (site.lot && !getFrontFrame(site.lot)) addLotItem('Mark the front of your lot', {});
   if (!findHouse(site)) addLotItem('Add your house to the plan', { action: 'addHouse' });
   return items;
 }

@@ -236,6 +236,14 @@ describe('site', () => {
     expect(screen.getPathname()).toMatch(/lot$/);
   });
 
+  test('a lot with neighbors on every side is asked for its front', async () => {
+    await openEmptyLot(createSite({ lot: createLot(Array(4).fill('side_rear')) }));
+
+    await pressControl('Mark it');
+
+    expect(await screen.findByText('Tap the label of the side on your street.')).toBeOnTheScreen();
+  });
+
   test('a run marked as existing is drawn but not counted', async () => {
     await openPlot(createGridJob());
 

@@ -140,6 +140,12 @@ test('a lot with no known front', async ({ page }) => {
   await captureScreen(page, 'plot-no-front-proposals', 'Mark the front');
 });
 
+test('a landlocked lot', async ({ page }) => {
+  const lot = { ...createLot(Array(4).fill('side_rear')), headingDeg: 20 };
+  await openPlot(page, createCoveredJob({ plan: { ...EMPTY_PLAN, site: createSite({ lot }) } }));
+  await captureScreen(page, 'plot-landlocked', 'Which side is the front?');
+});
+
 test('a shoreline lot whose buildings did not load', async ({ page }) => {
   await openPlot(page, changeJob(createShorelineJob(), { missingData: ['buildings'] }));
   await tapButton(page, 'Show the grid');

@@ -4,6 +4,7 @@ import { getPlan } from '@/lib/model/job';
 import { computeLayout } from '@/lib/plan/layout';
 import { listSegments } from '@/lib/plan/segments';
 import { getClearOffset } from '@/lib/rules/limits';
+import { getFrontFrame } from '@/lib/site/lotLines';
 import { getLotLineName } from '@/lib/site/sideNames';
 import { getStreetLine } from '@/lib/text/address';
 import { formatCount, formatFeet } from '@/lib/text/format';
@@ -31,12 +32,20 @@ function createProblemPrompt(editor: Editor): ActionBarProps | undefined {
     };
   }
   const { lot } = plan.site;
-  const lotLineIndex = lot?.lotLines.findIndex(({ role }) => role === 'unknown') ?? -1;
-  if (!lot || lotLineIndex < 0) return undefined;
+  if (!lot) return undefined;
+  const lotLineIndex = lot.lotLines.findIndex(({ role }) => role === 'unknown');
+  if (lotLineIndex >= 0) {
+    return {
+      tone: 'check',
+      message: `Is the ${getLotLineName(lot, lotLineIndex).toLowerCase()} side on a street?`,
+      actions: [{ label: 'Answer', onPress: () => openLotLine(editor, lotLineIndex) }],
+    };
+  }
+  if (getFrontFrame(lot)) return undefined;
   return {
     tone: 'check',
-    message: `Is the ${getLotLineName(lot, lotLineIndex).toLowerCase()} side on a street?`,
-    actions: [{ label: 'Answer', onPress: () => openLotLine(editor, lotLineIndex) }],
+    message: 'Which side is the front?',
+    actions: [{ label: 'Mark it', onPress: () => openJobScreen(editor, 'lot') }],
   };
 }
 

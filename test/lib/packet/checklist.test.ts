@@ -7,7 +7,7 @@ import { changeJob, createCity, createCoveredJob, createGridJob } from '@/test/f
 import { selectSections } from '@/test/fixtures/packetJobs';
 import { createCityForm } from '@/test/fixtures/permitForms';
 import { createPermitJob } from '@/test/fixtures/permitJobs';
-import { createBackYardPlan } from '@/test/fixtures/plans';
+import { createBackYardPlan, createLot, createSite } from '@/test/fixtures/plans';
 
 const listMessages = (job: Job) =>
   listChecklistItems(job, createMemoryFiles(), {}).map(({ message }) => message);
@@ -47,6 +47,12 @@ test('an item that the user checked off is no longer listed', () => {
 
 test('outside coverage, the city’s rules are an open item', () => {
   expect(listMessages(createGridJob())).toContain('Ask your city for its fence rules and its form');
+});
+
+test('a lot with no front is an open item', () => {
+  const site = createSite({ lot: createLot(Array(4).fill('side_rear')) });
+  const job = createCoveredJob({ plan: { ...createBackYardPlan(), site } });
+  expect(listMessages(job)).toContain('Mark the front of your lot');
 });
 
 test('a photo in a section that is off is an open item', () => {
