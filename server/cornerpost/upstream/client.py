@@ -3,6 +3,7 @@
 import asyncio
 import logging
 import ssl
+import time
 from collections.abc import AsyncIterator, Callable, Mapping
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, asynccontextmanager
@@ -24,6 +25,7 @@ MAX_DELIMITER_COUNTS = {b"{": 16_000, b"[": 45_000, b",": 130_000}
 # parser's memory and the event loop's wait for the GIL.
 MAX_INLINE_PARSE_BYTES = 200_000
 PARSE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
+PARSE_PAUSE_SECONDS_PER_BYTE = 0.04 / 1_000_000
 
 Parsed = TypeVar("Parsed")
 
@@ -128,6 +130,12 @@ async def read_json_body(response: httpx2.Response) -> bytes:
     return bytes(body)
 
 
+def parse_large_body(parse_body: Callable[[bytes], Parsed], body: bytes) -> Parsed:
+    """Pause first: the parser holds the GIL, so consecutive parses would stall other lookups."""
+    time.sleep(len(body) * PARSE_PAUSE_SECONDS_PER_BYTE)
+    return parse_body(body)
+
+
 async def fetch_parsed(
     client: httpx2.AsyncClient,
     url: str,
@@ -141,7 +149,8 @@ async def fetch_parsed(
             body = await read_json_body(response)
         if len(body) <= MAX_INLINE_PARSE_BYTES:
             return parse_body(body)
-        return await asyncio.get_running_loop().run_in_executor(PARSE_EXECUTOR, parse_body, body)
+        loop = asyncio.get_running_loop()
+        return await loop.run_in_executor(PARSE_EXECUTOR, parse_large_body, parse_body, body)
 
     try:
         return await fetch_once()
