@@ -27,7 +27,7 @@ import {
 } from './context';
 import { listLotLineKinds, LOT_LINE_MARGIN_FT, ZONE_LINE_KINDS } from './lotBoundary';
 import { getTerms, type Limit, listLimits } from './ruleLimits';
-import { formatHeightLimit } from './wording';
+import { formatHeightLimit, formatStatedSize } from './wording';
 
 /** A stretch of a line, and the heights that one rule allows there. 0 rules out the style. */
 export type HeightSpan = Segment & {
@@ -137,8 +137,14 @@ function findYardLimit(job: Job, zone: Zone): Limit | undefined {
   return findMinimum(listLimits(job, `height_${zone}`, zone), ({ value }) => value ?? Infinity);
 }
 
-/** The yard's height limit where no clause holds: "Up to 42 in". Null when it is not known. */
+/** The yard's height limit: "Up to 42 in", or "Up to 4 ft, 6 ft farther in". Null when it is not known. */
 export function describeYardLimit(job: Job, zone: Zone): string | null {
   const limit = findYardLimit(job, zone);
-  return limit && limit.value !== null ? formatHeightLimit(limit.value, limit.rule) : null;
+  if (!limit || limit.value === null) return null;
+  const { value, rule, clauses } = limit;
+  const text = formatHeightLimit(value, rule);
+  const isByDistanceAlone = ({ when: { beyond, ...others }, outcome }: Clause): boolean =>
+    beyond !== undefined && !outcome && Object.values(others).every((other) => other === undefined);
+  const innerFt = clauses.find(isByDistanceAlone)?.limitValue ?? 0;
+  return innerFt > value ? `${text}, ${formatStatedSize(innerFt, rule)} farther in` : text;
 }

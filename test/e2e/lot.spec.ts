@@ -63,8 +63,8 @@ test('a pie-shaped lot goes from a photo to the plot plan and a marked survey', 
   await tapButton(page, /^Trace a survey/);
   await choosePlat(page, 'photo');
   await markPixels(page, [rearLeft, rearRight, frontRight]);
-  await fillField(page, 'First side', '165.23');
-  await fillField(page, 'Second side', '120');
+  await fillField(page, 'Corner 1 to corner 2', '165.23');
+  await fillField(page, 'Corner 2 to corner 3', '120');
   await tapButton(page, 'Save');
   await page.getByText('Trace the lot').waitFor();
   await markPixels(page, [frontLeft]);

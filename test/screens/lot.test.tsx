@@ -305,7 +305,7 @@ describe('marking a survey with buttons alone', () => {
   test('closing the lengths sheet changes nothing', async () => {
     await markThreeCorners(EMPTY_PLAN);
 
-    await expectCloseToDiscard(() => enterText('First side', '100'));
+    await expectCloseToDiscard(() => enterText('Corner 1 to corner 2', '100'));
   });
 
   test('closing the report of a mismatch changes nothing', async () => {

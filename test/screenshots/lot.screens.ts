@@ -136,12 +136,12 @@ test('tracing a survey', async ({ page }) => {
   await captureScreen(page, 'survey-crosshair', 'Line up the cross');
   await tapButton(page, 'Mark corner');
   await captureScreen(page, 'survey-lengths', 'Lengths on the survey');
-  await fillField(page, 'First side', '165.23');
-  await fillField(page, 'Second side', '123');
+  await fillField(page, 'Corner 1 to corner 2', '165.23');
+  await fillField(page, 'Corner 2 to corner 3', '123');
   await tapButton(page, 'Save');
   await captureScreen(page, 'survey-mismatch', 'Corner 3 is');
   await tapButton(page, 'Check the lengths');
-  await fillField(page, 'Second side', '120');
+  await fillField(page, 'Corner 2 to corner 3', '120');
   await tapButton(page, 'Save');
   await page.getByText('Trace the lot').waitFor();
   await markPixels(page, [frontLeft]);

@@ -59,7 +59,7 @@ test('an assumed front setback', async ({ page }) => {
 
 test('a yard that cannot be fenced', async ({ page }) => {
   await openRules(page, createCornerJob('milford-mi', '2,118 2,2 58,2 58,118'));
-  await captureScreen(page, 'rules-side-effects', 'No other height');
+  await captureScreen(page, 'rules-side-effects', 'Changing its height');
 });
 
 test('a city with no limits on file', async ({ page }) => {

@@ -145,7 +145,7 @@ export function MatchStep({ plan, page, uri, nextPage, onMatch, onBack }: Props)
       {sheet?.kind === 'lengths' && (
         <LengthsSheet
           title="Lengths on the survey"
-          fields={['First side', 'Second side'].map((label, index) => ({
+          fields={['Corner 1 to corner 2', 'Corner 2 to corner 3'].map((label, index) => ({
             label,
             valueFt: lengthsFt.at(index),
             validate: (lengthFt) =>

@@ -113,7 +113,7 @@ function describeLimit(limit: Limit, clause: Clause | null, verdict: Verdict): s
 
 function describeAlternative(limit: Limit, { limitValue, outcome, label }: Clause): string {
   if (outcome === 'prohibited' || limitValue === 0) return `not allowed ${label}`;
-  if (outcome === 'requires_review') return `ask the city ${label}`;
+  if (outcome === 'requires_review') return `the city’s call ${label}`;
   return `${limitValue === null ? 'allowed' : formatStatedSize(limitValue, limit.rule)} ${label}`;
 }
 

@@ -38,7 +38,7 @@ export type FixOptions = { fixes: Fix[]; reason: string | null };
 
 const CROSSING_TOLERANCE_FT = 0.1;
 const NOT_ENOUGH_OBJECTION = 'would not be enough';
-const NO_OPTION_REASON = 'No other height or style is allowed there.';
+const NO_OPTION_REASON = 'Changing its height or style won’t fix it.';
 const NO_FIX_ADVICE = 'Redraw it on the plan, or ask the city about a variance.';
 const ACTIONS: Record<FixKind, string> = {
   lower: 'Lowering it',

@@ -61,6 +61,16 @@ describe('the height along a line', () => {
   test('is captioned in the city’s unit', () => {
     expect(describeYardLimit(createCityJob('toledo-oh'), 'front')).toBe('Up to 42 in');
   });
+
+  test('a yard’s label leaves out a higher limit that has further conditions', () => {
+    expect(describeYardLimit(createCityJob('durham-nc'), 'front')).toBe('Up to 4 ft');
+  });
+
+  test('a yard’s label has the higher limit that holds away from the street', () => {
+    expect(describeYardLimit(createCityJob('cleveland-oh'), 'street_side')).toBe(
+      'Up to 4 ft, 6 ft farther in',
+    );
+  });
 });
 
 describe('the tested fence', () => {
