@@ -175,7 +175,7 @@ test('a long fence beside the house', async ({ page }) => {
   await openPlot(page, createCoveredJob({ plan }));
   await tapButton(page, 'More');
   await tapButton(page, /^Segments and gates/);
-  await captureScreen(page, 'plot-segment-pages', '1 to 26 of 41');
+  await captureScreen(page, 'plot-segment-pages', 'Page 1 of 2');
   await tapButton(page, 'Add a gate to Segment A');
   await tapControl(page.getByRole('radio', { name: 'Outward' }));
   await captureScreen(page, 'plot-gate-obstacle', 'would hit the house');

@@ -26,7 +26,7 @@ export function PagedList({ rows, initialRowIndex }: Props): ReactElement {
             onPress={() => setStartIndex(startIndex - PAGE_SIZE)}
           />
           <Text variant="label" color="textMuted" isTabular>
-            {`${startIndex + 1} to ${endIndex} of ${rows.length}`}
+            {`Page ${startIndex / PAGE_SIZE + 1} of ${Math.ceil(rows.length / PAGE_SIZE)}`}
           </Text>
           <IconButton
             icon={ChevronRight}
