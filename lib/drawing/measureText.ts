@@ -13,3 +13,11 @@ export function measureText(text: string, fontSize: number, isBold = false): num
   }
   return (totalWidth * fontSize) / UNITS_PER_EM;
 }
+
+/** Joins the leading `items` that fit whole in `maxWidth`. The first item is always included. */
+export function joinFittingItems(items: string[], fontSize: number, maxWidth: number): string {
+  const lines = items.map((_, index) => items.slice(0, index + 1).join(' · '));
+  return (
+    lines.findLast((line, index) => index === 0 || measureText(line, fontSize) <= maxWidth) ?? ''
+  );
+}

@@ -1,23 +1,28 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ScaleBar } from '@/components/plan/canvas/ScaleBar';
+import { useLabelFontScale } from '@/components/plan/LabelLayer';
 import { usePalette } from '@/components/plan/palette';
 import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { joinFittingItems } from '@/lib/drawing/measureText';
 import type { Job } from '@/lib/model/job';
 import { describeLotSource, getNorthDirection } from '@/lib/site/lotSource';
-import { FONT_FAMILY, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { FONT_FAMILY, MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '@/lib/theme/tokens';
 
 import type { Basemap } from '../canvas/useImagery';
 
 export const FOOTER_HEIGHT = 24;
 /** Sources that give a copyright notice license their data on the condition that it shows whole. */
 const COPYRIGHT_PATTERN = /^(copyright|©)/i;
+const ICON_SIZE = 13;
+/** The width of the credits' padding and icon, plus a margin for the city's heavier font. */
+const CREDITS_INSET = 2 * SPACING.sm + SPACING.xs + ICON_SIZE + SPACING.sm;
 const HIT_SLOP = (MIN_TOUCH_SIZE - FOOTER_HEIGHT) / 2;
 
 /** The credits that the data sources ask for, then where the lot lines came from. */
@@ -36,6 +41,12 @@ export function CanvasFooter({ job, scale, basemap }: Props): ReactElement {
   const { city } = job.property;
   const notices = listCredits(job).filter((credit) => COPYRIGHT_PATTERN.test(credit));
   const credits = listCredits(job).filter((credit) => !notices.includes(credit));
+  const [creditsWidth, setCreditsWidth] = useState(Infinity);
+  const fontSize = TEXT_STYLES.footnote.fontSize * useLabelFontScale();
+  const items = city ? [city.name, ...credits] : credits;
+  const text = isExpanded
+    ? items.join('\n')
+    : joinFittingItems(items, fontSize, creditsWidth - CREDITS_INSET);
   const color = palette.textMuted;
   const backgroundColor = palette.isOverImagery ? palette.scrim : palette.background;
   const textProps = { variant: 'footnote', maxFontSizeMultiplier: OVERLAY_FONT_SCALE } as const;
@@ -55,29 +66,29 @@ export function CanvasFooter({ job, scale, basemap }: Props): ReactElement {
         <Row style={[styles.group, { backgroundColor }]}>
           <ScaleBar scale={scale} north={getNorthDirection(job.property)} color={color} />
         </Row>
-        {(city || credits.length > 0) && (
-          <Touchable
-            aria-label={[city?.name, ...credits].filter(Boolean).join('. ')}
-            aria-expanded={isExpanded}
-            hitSlop={HIT_SLOP}
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={[
-              styles.group,
-              styles.credits,
-              isExpanded && styles.expandedCredits,
-              { backgroundColor },
-            ]}
+        {items.length > 0 && (
+          <View
+            style={[styles.creditsArea, isExpanded && styles.expandedCreditsArea]}
+            onLayout={({ nativeEvent }) => setCreditsWidth(nativeEvent.layout.width)}
           >
-            <Text {...textProps} numberOfLines={isExpanded ? undefined : 1} style={{ color }}>
-              {city && (
-                <Text {...textProps} style={[styles.city, { color }]}>
-                  {city.name}
-                </Text>
-              )}
-              {[...(city ? [''] : []), ...credits].join(isExpanded ? '\n' : ' · ')}
-            </Text>
-            <Icon size={13} color={color} style={styles.icon} />
-          </Touchable>
+            <Touchable
+              aria-label={items.join('. ')}
+              aria-expanded={isExpanded}
+              hitSlop={HIT_SLOP}
+              onPress={() => setIsExpanded(!isExpanded)}
+              style={[styles.group, styles.credits, { backgroundColor }]}
+            >
+              <Text {...textProps} numberOfLines={isExpanded ? undefined : 1} style={{ color }}>
+                {city && (
+                  <Text {...textProps} style={[styles.city, { color }]}>
+                    {city.name}
+                  </Text>
+                )}
+                {text.slice(city?.name.length)}
+              </Text>
+              <Icon size={ICON_SIZE} color={color} style={styles.icon} />
+            </Touchable>
+          </View>
         )}
       </Row>
     </Column>
@@ -99,7 +110,14 @@ const styles = StyleSheet.create({
   line: { alignItems: 'flex-end', pointerEvents: 'box-none' },
   // Beside the scale bar, the text's height would depend on the scale, which is fitted to that height.
   expandedLine: { flexDirection: 'column-reverse', alignItems: 'flex-start' },
-  expandedCredits: { alignSelf: 'flex-end', maxWidth: '100%' },
+  creditsArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  expandedCreditsArea: { alignSelf: 'stretch' },
   group: {
     minHeight: FOOTER_HEIGHT,
     paddingHorizontal: SPACING.sm,
