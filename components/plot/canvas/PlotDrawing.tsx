@@ -70,11 +70,12 @@ type Props = EditorProps & { layout: SceneLayout; palette: Palette };
 export function PlotDrawing({ editor: { job, store }, layout, palette }: Props): ReactElement {
   const state = useStore(
     store,
-    useShallow(({ tool, selection, checkId, dragFrame }) => ({
+    useShallow(({ tool, selection, checkId, dragFrame, heldItem }) => ({
       tool,
       selection,
       checkId,
       dragFrame,
+      heldItem,
     })),
   );
   const scene = buildScene(job, state, layout, useLabelFontScale());

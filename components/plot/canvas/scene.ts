@@ -1,3 +1,4 @@
+import { getReadoutBox } from '@/components/plan/canvas/DragReadout';
 import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';
@@ -16,7 +17,7 @@ import { withScratchCaches } from '@/lib/utils/memoize';
 import { getActivePost, listSegmentsAtPost, listSelectedSegments } from '../editor/selection';
 import type { EditorState } from '../editor/store';
 
-type SceneState = Pick<EditorState, 'tool' | 'selection' | 'checkId' | 'dragFrame'>;
+type SceneState = Pick<EditorState, 'tool' | 'selection' | 'checkId' | 'dragFrame' | 'heldItem'>;
 
 export type Scene = {
   /** The draft during a drag, otherwise the saved plan. */
@@ -57,10 +58,12 @@ function mapLabelsBySegment(plan: Plan, labels: CanvasLabel[]): Map<PlanSegment,
 /** What the canvas shows. Without a drag the result is deterministic, so hit testing builds it again. */
 export function buildScene(
   savedJob: Job,
-  { tool, selection, checkId, dragFrame }: SceneState,
-  { viewport, size, insets, cornerSize }: SceneLayout,
+  { tool, selection, checkId, dragFrame, heldItem }: SceneState,
+  layout: SceneLayout,
   fontScale: number,
 ): Scene {
+  const { viewport, size, insets, cornerSize } = layout;
+  const readout = dragFrame ?? heldItem;
   const job = dragFrame ? replacePlan(savedJob, dragFrame.plan) : savedJob;
   const plan = getPlan(job);
   const checks = dragFrame ? withScratchCaches(() => evaluateRules(job)) : evaluateRules(job);
@@ -76,7 +79,10 @@ export function buildScene(
   const labels = layOutCanvasLabels(job, {
     scale: viewport.scale,
     bounds,
-    reservedBoxes: [getCornerBox(bounds, cornerSize)],
+    reservedBoxes: [
+      getCornerBox(bounds, cornerSize),
+      ...(readout ? [getReadoutBox(readout, layout, fontScale)] : []),
+    ],
     fontScale,
     earlierLabels: dragFrame ? restingLabelsByJob.get(savedJob) : undefined,
     movingRunId: dragFrame && selection?.kind === 'run' ? selection.id : undefined,
@@ -85,7 +91,7 @@ export function buildScene(
     checkedSegmentIds: uncertainCheck?.segmentIds,
     hasLotLineLabels: tool === 'lotLine',
   });
-  if (!dragFrame) restingLabelsByJob.set(savedJob, mapLabelsBySegment(plan, labels));
+  if (!readout) restingLabelsByJob.set(savedJob, mapLabelsBySegment(plan, labels));
   return {
     plan,
     labels,
