@@ -21,9 +21,9 @@ function StyleEntry({ plan, style }: { plan: Plan; style: FenceStyle }): ReactEl
   const segments = listNewSegments(plan).filter((segment) => segment.style === style);
   const heights = formatHeights(listFenceHeights(plan, style));
   return (
-    <Row accessible gap="sm">
+    <Row accessible gap="sm" style={styles.entry}>
       <MaterialSwatch materialId={style.materialId} size={40} />
-      <Column>
+      <Column style={styles.entryText}>
         <Text variant="captionStrong" maxFontSizeMultiplier={OVERLAY_FONT_SCALE}>
           {describeStyle(style)}
         </Text>
@@ -40,8 +40,8 @@ export function StyleLegend({ plan }: { plan: Plan }): ReactElement {
   const fenceStyles = listNewStyles(plan);
   return (
     <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
+      style={styles.legend}
+      alwaysBounceVertical={false}
       contentContainerStyle={styles.row}
     >
       {fenceStyles.length === 0 && (
@@ -57,10 +57,18 @@ export function StyleLegend({ plan }: { plan: Plan }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Half of a third row shows, as a cue to scroll.
+  legend: { flexGrow: 0, maxHeight: 2.5 * TOOL_BAR_HEIGHT },
+  entry: { maxWidth: '100%' },
+  entryText: { flexShrink: 1 },
   row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     minHeight: TOOL_BAR_HEIGHT,
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
+    rowGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
 });
