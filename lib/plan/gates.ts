@@ -154,7 +154,7 @@ export function validateGate(plan: Plan, gate: Gate): string | null {
     return `A gate must be ${MIN_GATE_WIDTH_FT} to ${MAX_GATE_WIDTH_FT} ft wide.`;
   }
   const segment = findGateSegment(plan, gate);
-  if (!segment) return 'This gate is no longer on a fence. Move it to a segment or delete it.';
+  if (!segment) return 'The fence here has changed. Move this gate to a segment or delete it.';
   if (widthFt > segment.lengthFt + TOLERANCE_FT) {
     // Rounding down keeps a 3.97 ft segment from reading as wide enough for a 4 ft gate.
     const lengthFt = Math.floor((segment.lengthFt + TOLERANCE_FT) * 10) / 10;

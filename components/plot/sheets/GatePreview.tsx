@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlanView } from '@/components/plan/PlanView';
 import { Button } from '@/components/ui/Button';
 import { OVERLAY_FONT_SCALE } from '@/components/ui/FloatingSurface';
 import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Stack';
 import { buildFenceGeometry } from '@/lib/drawing/fenceGeometry';
 import { expandBounds, getBounds } from '@/lib/geometry/bounds';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
 import type { Gate } from '@/lib/model/plan';
 import { findSwingObstacle } from '@/lib/plan/gateSwing';
 import { getEndName } from '@/lib/site/sideNames';
-import { createStylesHook } from '@/lib/theme/hooks';
-import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/tokens';
+import { SPACING } from '@/lib/theme/tokens';
 
 const MARGIN_FT = 2;
 
@@ -20,7 +20,6 @@ type Props = { job: Job; gate: Gate; onChangeHinge: (hingeEdge: Gate['hingeEdge'
 
 /** The unsaved `gate` on its part of the plan. */
 export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
-  const styles = useStyles();
   const plan = {
     ...getPlan(job),
     gates: [...getPlan(job).gates.filter(({ id }) => id !== gate.id), gate],
@@ -45,13 +44,15 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
   const obstacle = geometry && findSwingObstacle(plan.site, geometry.arcs);
   return (
     <>
-      <View style={styles.preview}>
-        <PlanView
-          job={replacePlan(job, plan)}
-          focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
-          isCompact
-          accessibilityLabel={description}
-        />
+      <Row gap="sm">
+        <View style={styles.preview}>
+          <PlanView
+            job={replacePlan(job, plan)}
+            focusBounds={expandBounds(getBounds(points), MARGIN_FT)}
+            isCompact
+            accessibilityLabel={description}
+          />
+        </View>
         {gate.kind === 'single' && (
           <Button
             label="Flip hinges"
@@ -61,7 +62,7 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
             style={styles.action}
           />
         )}
-      </View>
+      </Row>
       {obstacle && (
         <Notice
           tone="check"
@@ -73,17 +74,7 @@ export function GatePreview({ job, gate, onChangeHinge }: Props): ReactElement {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  preview: { height: 124 },
-  action: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 0,
-    borderWidth: 1,
-    borderColor: colors.primary,
-    backgroundColor: colors.surface,
-  },
-}));
+const styles = StyleSheet.create({
+  preview: { flex: 1, height: 124 },
+  action: { paddingHorizontal: SPACING.sm },
+});

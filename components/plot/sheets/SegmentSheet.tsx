@@ -160,7 +160,7 @@ export function SegmentSheet({ editor, segment, isFromList }: Props): ReactEleme
         name="lengthFt"
         label="Length"
         hint={
-          segment.isLengthFixed
+          segment.isLengthFixed && warning === undefined
             ? 'You typed this, so it stays when other sides change.'
             : 'Type what your tape says: 58, 58.5 or 58’ 6”.'
         }
