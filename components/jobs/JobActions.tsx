@@ -75,7 +75,7 @@ function DuplicateSheet({ job, onClose }: SheetProps): ReactElement {
         <ListRow
           icon={UserPlus}
           title="Same fence, new client"
-          detail="Only the new fence and the contractor"
+          detail="Keeps the design and the contractor"
           onPress={() => openCopy(createNewClientCopy(job))}
         />
       </List>

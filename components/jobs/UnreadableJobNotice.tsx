@@ -37,7 +37,7 @@ export function UnreadableJobNotice({
     <Notice tone="check" icon={TriangleAlert} {...MESSAGES[job.reason]}>
       <Row gap="xl" isWrapping>
         {job.reason !== 'newer_version' && <TextLink label="Retry" onPress={retryRead} />}
-        <TextLink label="Delete it" onPress={onDelete} />
+        <TextLink label="Delete it" isDestructive onPress={onDelete} />
       </Row>
     </Notice>
   );

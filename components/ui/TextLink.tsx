@@ -15,6 +15,7 @@ type Props = {
   accessibilityLabel?: string;
   /** The link leaves the app. */
   isExternal?: boolean;
+  isDestructive?: boolean;
   /** Limits the label's growth with the system's text size. */
   maxFontScale?: number;
 };
@@ -25,9 +26,11 @@ export function TextLink({
   onPress,
   accessibilityLabel = label,
   isExternal,
+  isDestructive,
   maxFontScale = MAX_FONT_SCALE,
 }: Props): ReactElement {
   const colors = useColors();
+  const color = isDestructive ? 'fail' : 'primary';
   return (
     <Touchable
       role={isExternal ? 'link' : 'button'}
@@ -35,10 +38,10 @@ export function TextLink({
       onPress={() => onPress()}
       style={styles.link}
     >
-      <Text variant="captionStrong" color="primary" maxFontSizeMultiplier={maxFontScale}>
+      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={maxFontScale}>
         {label}
       </Text>
-      {isExternal && <ArrowUpRight size={15} color={colors.primary} />}
+      {isExternal && <ArrowUpRight size={15} color={colors[color]} />}
     </Touchable>
   );
 }
