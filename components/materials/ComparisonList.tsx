@@ -10,7 +10,11 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { editPlan } from '@/lib/jobs/history';
-import { compareMaterials, separateSharedFails } from '@/lib/materials/comparison';
+import {
+  compareMaterials,
+  isCausedByOtherStyles,
+  separateSharedFails,
+} from '@/lib/materials/comparison';
 import { describeComparedFence } from '@/lib/materials/listText';
 import type { Prices } from '@/lib/materials/pricing';
 import type { StyleTakeoff } from '@/lib/materials/takeoff';
@@ -59,6 +63,8 @@ export function ComparisonList({
     () => separateSharedFails(compareMaterials(job, prices, styleId)),
     [job, prices, styleId],
   );
+  const ownFails = sharedFails.filter((check) => !isCausedByOtherStyles(job, check, styleId));
+  const hasOwnFails = ownFails.length > 0;
   const isMixed = styleTakeoffs.length > 1;
   const hasCosts = comparisons.some(({ estimate }) => estimate.materialsCents !== null);
   return (
@@ -67,8 +73,8 @@ export function ComparisonList({
         <Notice
           tone="fail"
           icon={CircleX}
-          title="Fails in every material"
-          message={sharedFails.map(({ title }) => title).join(' · ')}
+          title={hasOwnFails ? 'Fails in every material' : 'Another part of the fence fails'}
+          message={(hasOwnFails ? ownFails : sharedFails).map(({ title }) => title).join(' · ')}
         >
           <TextLink
             label="Open Rules"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -14,18 +14,11 @@ type Props = {
   onSelect: (id: string) => void;
 };
 
-/** A row of tabs that scrolls sideways, out to the edges of its parent's padding. */
+/** A row of tabs that wraps, so that every tab is visible. */
 export function PillTabs({ label, tabs, selectedId, isCentered, onSelect }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      style={styles.tabs}
-      contentContainerStyle={[styles.content, isCentered && styles.centered]}
-    >
+    <View role="tablist" aria-label={label} style={[styles.tabs, isCentered && styles.centered]}>
       {tabs.map((tab) => (
         <Touchable
           key={tab.id}
@@ -42,15 +35,24 @@ export function PillTabs({ label, tabs, selectedId, isCentered, onSelect }: Prop
           </View>
         </Touchable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  tabs: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
-  content: { paddingHorizontal: SPACING.md },
-  centered: { flexGrow: 1, justifyContent: 'center' },
-  tab: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: SPACING.sm },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.xs,
+    marginVertical: -SPACING.sm,
+  },
+  centered: { justifyContent: 'center' },
+  tab: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   pill: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
   selected: { backgroundColor: colors.primaryContainer },
 }));

@@ -1,6 +1,8 @@
 import { getMaterial, MATERIALS } from '@/lib/model/catalog';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getPlan, type Job, replacePlan } from '@/lib/model/job';
+import { listGateSummaries } from '@/lib/plan/gateSummaries';
+import { listSegments } from '@/lib/plan/segments';
 import { selectMaterial } from '@/lib/plan/styleEdits';
 import { evaluateRestyledRules } from '@/lib/rules/evaluateRestyledRules';
 import type { RuleCheck } from '@/lib/rules/types';
@@ -70,6 +72,23 @@ export function compareMaterials(job: Job, prices: Prices, styleId: string): Mat
           ...checks.filter(({ id, verdict }) => verdict === 'check' && passableIds.has(id)),
         ],
       })),
+  );
+}
+
+/** Whether every part that causes the verdict of `check` has a style other than `styleId`. */
+export function isCausedByOtherStyles(job: Job, check: RuleCheck, styleId: string): boolean {
+  const plan = getPlan(job);
+  const styledSegmentIds = new Set([
+    ...listSegments(plan)
+      .filter(({ style }) => style.id === styleId)
+      .map(({ id }) => id),
+    ...listGateSummaries(plan)
+      .filter(({ gate }) => gate.styleId === styleId)
+      .map(({ segment }) => segment.id),
+  ]);
+  const { highlights } = check;
+  return (
+    highlights.length > 0 && !highlights.some(({ segmentId }) => styledSegmentIds.has(segmentId))
   );
 }
 

@@ -74,7 +74,7 @@ describe('a gate in 70 ft of fence', () => {
 
   test('has its own drawing', async () => {
     await openMaterials(createGridJob({ plan: createCornerPlan({ gates: [createGate()] }) }));
-    await pressControl('4 ft gate', 'tab');
+    await pressControl('4 ft wide gate', 'tab');
     expect(screen.getByLabelText(/^Drawing: Wood privacy gate, 4 ft wide/)).toBeOnTheScreen();
   });
 
@@ -244,6 +244,16 @@ describe('Compare', () => {
     await pressControl(/^Aluminum\. Posts: 13\. Fencing: 12 panels/, 'radio');
     await pressControl('List', 'tab');
     expectQuantity('Panels, 6 ft high × 6 ft', 12);
+  });
+
+  test('attributes a shared fail to the style that causes it', async () => {
+    const plan = createCornerYardPlan();
+    plan.runs[0].posts[2].segmentSettings = { heightFt: 8 };
+    await openMaterials(createCoveredJob({ plan }));
+    await pressControl('Compare', 'tab');
+    expect(screen.getByText('Fails in every material')).toBeOnTheScreen();
+    await pressControl('4 ft black aluminum', 'tab');
+    expect(screen.getByText('Another part of the fence fails')).toBeOnTheScreen();
   });
 
   test('changes only the chosen style of two', async () => {

@@ -23,7 +23,7 @@ export type Elevation = {
   id: string;
   /** "6 ft white vinyl fence, stepped" or "Black aluminum gate, 4 ft wide". */
   title: string;
-  /** As short as the job allows: "6 ft fence" or "4 ft gate". */
+  /** As short as the job allows: "6 ft fence" or "4 ft wide gate". */
   label: string;
   style: FenceStyle;
   /** Where the plot plan shows it: "A and B: 70.0 ft". */
@@ -92,7 +92,7 @@ function listGateElevations(job: Job): Elevation[] {
     return {
       id: gate.id,
       title: `${describeStyle(style)} ${noun}, ${widthText} wide`,
-      label: `${widthText} ${noun}${groups.length > 1 ? ` (${summary.label})` : ''}`,
+      label: `${widthText} wide ${noun}${groups.length > 1 ? ` (${summary.label})` : ''}`,
       style,
       locationText:
         group.length <= 2
