@@ -13,7 +13,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/lib/theme/tokens';
 const MIN_COLUMN_COUNT = 2;
 /** In text-scaled points: each pane width from which the labels of one more column fit. */
 const COLUMN_BREAKPOINTS = [290, 450, 560];
-const PENCIL_SIZE = 14;
+const PENCIL_SIZE = 12;
 /** Larger labels would run into their neighbors'. */
 const MAX_FONT_SCALE = 1.7;
 const PAGE_ASPECT_RATIO = 0.8;
@@ -99,7 +99,7 @@ export function Tile(props: TileProps): ReactElement {
           <Pencil
             size={PENCIL_SIZE * pencilScale}
             color={colors.primary}
-            style={[styles.pencil, { marginTop: 2 * pencilScale }]}
+            style={[styles.pencil, { marginTop: 3 * pencilScale }]}
           />
         </Touchable>
       ) : (
@@ -169,6 +169,6 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: LABEL_OVERLAP + SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  editLabel: { marginRight: -GUTTER },
+  editLabel: { gap: 2 },
   pencil: { flexShrink: 0 },
 }));

@@ -28,6 +28,9 @@ import { BOW_OPTIONS } from '../sheets/fields';
 import { PlatDrawing } from './PlatDrawing';
 import { BLANK_ROW, type PlatDraft, usePlatDraft } from './usePlatDraft';
 
+/** Keeps a bearing with seconds and a distance within a phone's field. */
+const CALL_MAX_FONT_SCALE = 1.6;
+
 type Row = Plat['rows'][number];
 
 type RowProps = {
@@ -76,6 +79,7 @@ function CallRow({
         placeholder={index === 0 ? 'N 42 15 30 E 118.40' : undefined}
         hint={reading}
         error={error}
+        maxFontSizeMultiplier={CALL_MAX_FONT_SCALE}
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}

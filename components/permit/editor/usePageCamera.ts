@@ -19,7 +19,7 @@ type PageCamera = {
   pinch: PinchGesture;
   /** Brings the page point `focus` toward the center; without it, the center stays. */
   zoomBy: (factor: number, focus?: PagePoint) => void;
-  /** Pans to `bounds` unless their start is already in view. */
+  /** Pans to `bounds` unless their start is in view and their handle clears the zoom buttons. */
   revealBounds: (bounds: Bounds) => void;
 };
 
@@ -34,6 +34,8 @@ const MIN_VISIBLE_WIDTH = 120;
 const PAGE_MARGIN = SPACING.sm;
 /** Lets the bottom of the page scroll clear of the zoom buttons. */
 const BOTTOM_MARGIN = 64;
+/** The part of the resize handle's touch target that hangs under a selected blank. */
+const HANDLE_OVERHANG = 30;
 
 function constrainCamera({ x, y, scale }: Camera, { page, viewport }: Frame): Camera {
   'worklet';
@@ -100,11 +102,14 @@ export function usePageCamera(
       const next = focus ? { centerX: focus.x, centerY: -focus.y, scale } : { ...current, scale };
       camera.set(withTiming(convertToCamera(next, frame), { duration: 160 }));
     };
-    const revealBounds = ({ minX, minY, maxX }: Bounds): void => {
+    const revealBounds = ({ minX, minY, maxX, maxY }: Bounds): void => {
       const { x, y, scale } = camera.get();
       const isInColumn =
         x + minX * scale >= 0 && x + Math.min(maxX, minX + MIN_VISIBLE_WIDTH) * scale <= size.width;
-      const isInRows = y + minY * scale >= 0 && y + minY * scale <= size.height - BOTTOM_MARGIN;
+      const top = y + minY * scale;
+      const handleBottom = y + maxY * scale + HANDLE_OVERHANG;
+      const isInRows =
+        top >= 0 && (top <= size.height / 3 || handleBottom <= size.height - BOTTOM_MARGIN);
       if (isInColumn && isInRows) return;
       const labelWidth = Math.min(LABEL_WIDTH * scale, size.width * 0.4);
       const next = {
