@@ -25,6 +25,14 @@ export function formatTapeLength(lengthFt: number, stepIn = 0.25): string {
   return `${Math.floor(totalIn / INCHES_PER_FOOT)}′\u00a0${inchesText}`;
 }
 
+/** "6.75 ft" for a multiple of 3 in, otherwise rounded up to a whole inch: "6′ 7″". */
+export function formatDrawnHeight(heightFt: number): string {
+  const heightIn = roundNumber(heightFt * INCHES_PER_FOOT, 3);
+  return heightIn % 3 === 0
+    ? formatFeet(heightFt)
+    : formatTapeLength(Math.ceil(heightIn) / INCHES_PER_FOOT);
+}
+
 /** Ascending, without duplicates. */
 export function listDistinctSizes(sizes: readonly number[]): number[] {
   return [...new Set(sizes)].sort((a, b) => a - b);

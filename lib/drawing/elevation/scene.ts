@@ -2,8 +2,7 @@ import type { Bounds } from '@/lib/geometry/bounds';
 import type { PostSpecification } from '@/lib/materials/posts';
 import type { FenceStyle } from '@/lib/model/fenceStyle';
 import { getRaisedHeight } from '@/lib/plan/segments';
-import { formatFeet } from '@/lib/text/format';
-import { formatInches } from '@/lib/text/sizes';
+import { formatDrawnHeight, formatInches } from '@/lib/text/sizes';
 import { sumNumbers } from '@/lib/utils/numbers';
 
 import type { Drawing, Shape } from '../shapes';
@@ -145,7 +144,7 @@ export function drawScene(scene: Scene): Drawing {
       Boolean(bay.isOpening) === isOpening ? drawBay(scene, bay, posts.slice(index)) : [],
     );
 
-  const heightText = formatFeet((gradeY - box.minY) / style.scale);
+  const heightText = formatDrawnHeight((gradeY - box.minY) / style.scale);
   const depthText = formatInches(specification.depthIn);
   const height = box.maxY + SCENE_MARGINS.maxY;
   const shapes: Shape[] = [

@@ -83,6 +83,12 @@ test('a stepped fence with a gap is dimensioned at its highest point', () => {
   expect(fence.details).toContainEqual({ label: 'Height', value: '6 ft (6.75 ft at most)' });
 });
 
+test('a height that is no multiple of 3 in is dimensioned in feet and inches', () => {
+  const settings = { elevationChangeFt: -3, slopeMethod: 'stepped' } as const;
+  const [fence] = listSideElevations([{ ...WHITE_VINYL, groundGapIn: 1 }], { settings });
+  expect(listTexts(fence.draw(OPTIONS))).toContain('6′\u00a07″');
+});
+
 test('a gate of another style names the style of its posts', () => {
   const gates = [createGate({ styleId: BLACK_ALUMINUM.id })];
   const [, gate] = listSideElevations([WHITE_VINYL, BLACK_ALUMINUM], { gates });
