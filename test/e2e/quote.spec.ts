@@ -56,6 +56,6 @@ test('prices, terms and the company are entered once, and head the next job’s 
   expect(texts).toHaveLength(1);
   expect(texts[0]).toContain('Example Fence Co.');
   // (208 ft × $32.50 + $425) × 1.06 + $45, and (208 ft × $44 + $425) × 1.06 + $45.
-  expect(texts[0]).toContain('Total $7,661.10 $10,196.62');
+  expect(texts[0]).toContain('Total $7,661.10 Option A $10,196.62 Option B');
   expect(await countPagePhotos(bytes)).toEqual([1]);
 });
