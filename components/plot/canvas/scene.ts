@@ -1,4 +1,4 @@
-import { getReadoutBox } from '@/components/plan/canvas/DragReadout';
+import { getReadoutBox } from '@/components/plan/canvas/readoutLayout';
 import type { CanvasLayout } from '@/components/plan/canvas/useCanvasLayout';
 import { layOutCanvasLabels } from '@/lib/drawing/canvasLabels';
 import type { CanvasLabel } from '@/lib/drawing/canvasLabels/label';

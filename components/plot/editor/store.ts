@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Readout } from '@/components/plan/canvas/DragReadout';
+import type { Readout } from '@/components/plan/canvas/readoutLayout';
 import type { CanvasView } from '@/components/plan/canvas/useCanvasLayout';
 import { getFitBounds, type PlanEditor } from '@/components/plan/editor';
 import type { Point } from '@/lib/geometry/point';
